@@ -1,0 +1,32 @@
+import {defineConfig} from 'vitest/config';
+
+const resolve = {extensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json']};
+
+export default defineConfig({
+    cacheDir: '.cache/vitest',
+    test: {
+        projects: [
+            {
+                resolve,
+                test: {
+                    name: 'node',
+                    include: ['{src,server,scripts,soak}/**/*.test.ts'],
+                    exclude: ['**/*.phone.test.*'],
+                    testTimeout: 120_000,
+                    hookTimeout: 120_000,
+                },
+            },
+            {
+                resolve,
+                test: {
+                    name: 'browser',
+                    include: ['e2e/**/*.test.ts'],
+                    globalSetup: 'e2e/support/build.ts',
+                    testTimeout: 300_000,
+                    hookTimeout: 120_000,
+                    expect: {poll: {timeout: 20_000}},
+                },
+            },
+        ],
+    },
+});
