@@ -1,0 +1,4 @@
+// Every area's texts.
+export {accounts} from './accounts';
+export {common} from './common';
+export {errors} from './errors';

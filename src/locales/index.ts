@@ -1,0 +1,48 @@
+import {createInstance, type ResourceKey} from 'i18next';
+import {type Problem, Refusal} from '../rules/refusal';
+import * as areas from './areas';
+import {formatNumber} from './format';
+import type {TextKey, TextParams, Texts, Wording} from './keys';
+import {currentLanguage, LANGUAGES} from './language';
+
+export type {TextKey, TextParams} from './keys';
+
+function textsIn(texts: Texts, languageIndex: number): ResourceKey {
+    return Object.fromEntries(
+        Object.entries(texts).flatMap(([key, node]) => {
+            const text = Array.isArray(node) ? (node as Wording)[languageIndex] : textsIn(node as Texts, languageIndex);
+            // Brazilians say "0 clientes", though the standard plural rule makes zero singular.
+            return [key, ...(key.endsWith('_other') ? [key.replace(/other$/, 'zero')] : [])].map(name => [name, text]);
+        }),
+    );
+}
+
+const i18n = createInstance();
+void i18n.init({
+    initAsync: false,
+    lng: LANGUAGES[0],
+    resources: Object.fromEntries(LANGUAGES.map((code, index) => [code, {translation: textsIn({...areas}, index)}])),
+    // Texts are shown by React Native or drawn in PDFs, never parsed as HTML.
+    interpolation: {escapeValue: false},
+});
+
+/** A text in the user's language. Numbers among the params are written as that language writes them. */
+export function t(key: TextKey, params: TextParams = {}): string {
+    const replace = Object.fromEntries(
+        Object.entries(params).map(([name, value]) => [name, typeof value === 'number' ? formatNumber(value) : value]),
+    );
+    return i18n.t(key, {lng: currentLanguage(), count: params.count as number | undefined, replace});
+}
+
+export function describeProblem({key, params}: Pick<Problem, 'key' | 'params'>): string {
+    return t(key, params);
+}
+
+/** What to tell the user about anything that was thrown. */
+export function explain(error: unknown): string {
+    if (error instanceof Refusal) {
+        return [...new Set(error.problems.map(describeProblem))].join(' ');
+    }
+    const detail = (error as Error | undefined)?.message ?? String(error);
+    return /SQLITE_FULL|disk is full|ENOSPC|quota/i.test(detail) ? t('errors.diskFull') : t('errors.failed', {detail});
+}

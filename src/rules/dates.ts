@@ -1,0 +1,47 @@
+import {DateTime} from 'luxon';
+
+/** `2027-01-31`: a day on the calendar, the same in every time zone. */
+export type CalendarDate = string;
+/** Milliseconds since the epoch. */
+export type Instant = number;
+
+const DAY_MS = 86_400_000;
+
+/** The calendar day at an instant, in the given time zone or else the device's. */
+export function dateAt(instant: Instant, zone?: string): CalendarDate {
+    return DateTime.fromMillis(instant, {zone}).toISODate() as CalendarDate;
+}
+
+export function minuteOfDayAt(instant: Instant, zone?: string): number {
+    const {hour, minute} = DateTime.fromMillis(instant, {zone});
+    return hour * 60 + minute;
+}
+
+export function instantAt(date: CalendarDate, minuteOfDay = 0, zone?: string): Instant {
+    return DateTime.fromISO(date, {zone})
+        .set({hour: Math.floor(minuteOfDay / 60), minute: Math.round(minuteOfDay % 60)})
+        .toMillis();
+}
+
+// Day arithmetic runs in hot loops, where luxon is some thirty times slower than counting days.
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+    return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: CalendarDate, to: CalendarDate): number {
+    return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Keeps the day of the month, or takes the month's last day when it is shorter. */
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+    return DateTime.fromISO(date, {zone: 'utc'}).plus({months}).toISODate() as CalendarDate;
+}
+
+/** Monday is 1 and Sunday 7. */
+export function weekdayOf(date: CalendarDate): number {
+    return new Date(date).getUTCDay() || 7;
+}
+
+export function mondayOf(date: CalendarDate): CalendarDate {
+    return addDays(date, 1 - weekdayOf(date));
+}

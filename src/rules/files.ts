@@ -1,0 +1,4 @@
+export interface NamedBytes {
+    name: string;
+    bytes: Uint8Array;
+}

@@ -1,0 +1,26 @@
+export type DecimalMark = ',' | '.';
+
+const GROUPED_BY = {
+    '.': /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/,
+    ',': /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/,
+};
+
+/**
+ * Reads a number typed with either decimal mark, or gives NaN. `decimalMark` settles only what could be read both
+ * ways: `30.000` is thirty thousand where the mark is a comma.
+ */
+export function parseNumber(text: string, decimalMark: DecimalMark): number {
+    const compact = text.trim().replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, '$1');
+    const digits = compact.replace(/^[-−+]\s*/, '');
+    const sign = /^[-−]/.test(compact) ? -1 : 1;
+    const groupMark = decimalMark === ',' ? '.' : ',';
+    const ungrouped = (mark: DecimalMark) => sign * Number(digits.split(mark).join('').replace(',', '.'));
+
+    if (GROUPED_BY[groupMark].test(digits)) {
+        return ungrouped(groupMark);
+    }
+    if (/^(\d+[.,]?\d*|[.,]\d+)$/.test(digits)) {
+        return sign * Number(digits.replace(',', '.'));
+    }
+    return GROUPED_BY[decimalMark].test(digits) ? ungrouped(decimalMark) : NaN;
+}
