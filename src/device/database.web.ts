@@ -1,0 +1,29 @@
+import {wrap} from 'comlink';
+import type {SqliteWorker} from './sqlite.worker';
+import {asSqliteStorage} from './sqliteEngine';
+
+const worker = wrap<SqliteWorker>(new Worker(new URL('./sqlite.worker.ts', import.meta.url), {type: 'module'}));
+
+export const sqliteDriver: unknown = asSqliteStorage(async name => {
+    await worker.open(name);
+    return {run: (sql, params) => worker.run(name, sql, params), close: () => worker.close(name)};
+});
+
+export function deleteDatabase(name: string): Promise<void> {
+    return worker.remove(name);
+}
+
+/** Only one tab can hold the database files. Another waits here until the first is closed. */
+export function claimDatabases(onWait: () => void): Promise<void> {
+    return new Promise((claimed, failed) => {
+        // A reload waits a moment for the page that it replaces, which is not worth a message.
+        const notice = setTimeout(onWait, 700);
+        navigator.locks
+            .request('field-crm-databases', () => {
+                clearTimeout(notice);
+                claimed();
+                return new Promise(() => {});
+            })
+            .catch(failed);
+    });
+}

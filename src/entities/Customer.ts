@@ -1,0 +1,33 @@
+import {z} from 'zod';
+import {FIELD_STAFF} from '../rules/roles';
+import {fold} from '../rules/text';
+import {defineEntity, type RecordOf} from './core/entity';
+import {calendarDate, cents, list, name, notes, optional, ref, text} from './core/fields';
+
+export const CUSTOMER_STATUSES = ['prospect', 'active', 'inactive'] as const;
+export const CUSTOMER_CLASSES = ['A', 'B', 'C'] as const;
+
+export const Customer = defineEntity({
+    name: 'customer',
+    scope: 'customer',
+    fields: {
+        name: name(),
+        sortName: text(400),
+        taxId: text(40),
+        phone: text(40),
+        status: z.enum(CUSTOMER_STATUSES).default('prospect'),
+        /** Sets how often the customer should be visited. */
+        class: z.enum(CUSTOMER_CLASSES).default('B'),
+        /** Other buyers of the customer's grain. */
+        outlets: list(z.object({name: name(), yearlyKg: optional(z.number().min(0))}), 20),
+        notes: notes(),
+        ownerId: ref('user'),
+        activeSince: optional(calendarDate()),
+        creditLimitCents: optional(cents()),
+    },
+    indexes: [['sortName'], ['ownerId', 'sortName'], ['status', 'sortName'], ['taxId']],
+    writers: FIELD_STAFF,
+    guarded: {creditLimitCents: ['analyst', 'admin'], activeSince: [...FIELD_STAFF, 'analyst']},
+    derive: customer => ({sortName: fold(customer.name)}),
+});
+export type Customer = RecordOf<typeof Customer>;

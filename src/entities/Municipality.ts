@@ -1,0 +1,18 @@
+import {derivedId} from '../rules/ids';
+import {FIELD_STAFF} from '../rules/roles';
+import {fold} from '../rules/text';
+import {defineEntity, type RecordOf} from './core/entity';
+import {name, text} from './core/fields';
+
+export const Municipality = defineEntity({
+    name: 'municipality',
+    scope: 'organization',
+    fields: {name: name(), state: text(40)},
+    writers: FIELD_STAFF,
+});
+export type Municipality = RecordOf<typeof Municipality>;
+
+/** Spellings of one town share an id, so totals cannot split over them. */
+export function municipalityId(townName: string, state = ''): string {
+    return derivedId('municipality', fold(townName), fold(state));
+}

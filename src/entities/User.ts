@@ -1,0 +1,23 @@
+import {z} from 'zod';
+import {ROLES} from '../rules/roles';
+import {defineEntity, type RecordOf} from './core/entity';
+import {flag, name, text} from './core/fields';
+
+export const emailAddress = () => z.string().trim().toLowerCase().max(254).check(z.email());
+export const newPassword = () => z.string().min(8).max(200);
+
+export const User = defineEntity({
+    name: 'user',
+    scope: 'organization',
+    fields: {
+        name: name(),
+        email: emailAddress(),
+        role: z.enum(ROLES),
+        active: flag(true),
+        /** The adviser's professional registration (CREA, CFTA), printed on reports. */
+        registration: text(60),
+    },
+    writers: ['admin'],
+    frozen: () => ['deleted'],
+});
+export type User = RecordOf<typeof User>;

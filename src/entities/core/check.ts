@@ -1,0 +1,31 @@
+import type {Instant} from '../../rules/dates';
+import type {Actor} from '../../rules/roles';
+import type {Entity, FieldsOf, RecordOf} from './entity';
+
+/** The few reads that both the device's tables and the server's one table can answer. No scope applies. */
+export interface Lookup {
+    /** Deleted records are found too. */
+    get<E extends Entity>(entity: E, id: string): Promise<RecordOf<E> | null>;
+    ofCustomer<E extends Entity>(entity: E, customerId: string): Promise<RecordOf<E>[]>;
+    /** For small tables, such as users and catalogues. */
+    all<E extends Entity>(entity: E): Promise<RecordOf<E>[]>;
+}
+
+export interface Change<Record> {
+    actor: Actor;
+    before: Record | null;
+    after: Record;
+    now: Instant;
+    /** The server gets work done offline, so some rules that refuse on a device only flag there. */
+    side: 'device' | 'server';
+}
+
+/** A rule that needs other records. It throws a Refusal, or returns the fields that it decides. */
+export interface Check<E extends Entity = Entity> {
+    entity: E;
+    run(change: Change<RecordOf<E>>, lookup: Lookup): Promise<Partial<FieldsOf<E>> | void>;
+}
+
+export function defineCheck<E extends Entity>(entity: E, run: Check<E>['run']): Check<E> {
+    return {entity, run};
+}

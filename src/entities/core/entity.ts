@@ -1,0 +1,93 @@
+import {z} from 'zod';
+import type {Problem} from '../../rules/refusal';
+import type {Role} from '../../rules/roles';
+
+/**
+ * Who reads a record. Supervisors, analysts and administrators read all of them. An agent reads:
+ * - `customer`: those whose `customerId` she owns or has an open visit to;
+ * - `personal`: those whose `agentId` is hers;
+ * - `organization`: all;
+ * - `office`: none.
+ */
+export type Scope = 'customer' | 'personal' | 'organization' | 'office';
+
+export const stampFields = {
+    id: z.uuid(),
+    orgId: z.uuid(),
+    createdAt: z.int(),
+    updatedAt: z.int(),
+    updatedBy: z.uuid(),
+    /** The server version that this copy is based on; 0 until the server has seen it. */
+    baseVersion: z.int(),
+    syncState: z.enum(['local', 'synced', 'conflict']),
+    deleted: z.boolean(),
+};
+export type Stamp = z.output<z.ZodObject<typeof stampFields>>;
+
+export interface Step {
+    from: string;
+    to: string;
+    roles: readonly Role[];
+}
+
+export interface Table {
+    name: string;
+    columns: z.ZodRawShape;
+    /** Each index is a list of columns. */
+    indexes: string[][];
+}
+
+interface Declaration<Shape extends z.ZodRawShape, Fields = z.output<z.ZodObject<Shape>>> {
+    name: string;
+    scope: Scope;
+    fields: Shape;
+    indexes?: (keyof Shape | keyof Stamp)[][];
+    /** Roles that create, delete, and change any field that is not guarded. */
+    writers: readonly Role[];
+    /** An agent who only has an open visit to the customer may write it too. */
+    openToVisitors?: boolean;
+    /** Fields that only the listed roles may change, be they writers or not. */
+    guarded?: {[Field in keyof Shape]?: readonly Role[]};
+    /** The only moves that a status field can make, starting from its default. */
+    steps?: {field: keyof Shape; moves: Step[]};
+    /** Fields that can no longer change once the stored record looks like this. `deleted` counts as one. */
+    frozen?(stored: Fields): (keyof Shape | 'deleted')[];
+    /** Figures that follow from the record's other fields. Whatever the caller sent for them is replaced. */
+    derive?(fields: Fields): Partial<Fields>;
+    /** Rules between the record's own fields. */
+    validate?(fields: Fields): (Problem | false)[];
+}
+
+export interface Entity<Fields = unknown, Input = unknown> extends Table {
+    scope: Scope;
+    fields: z.ZodRawShape;
+    schema: z.ZodType<Fields, Input>;
+    writers: readonly Role[];
+    openToVisitors?: boolean;
+    guarded?: Partial<Record<string, readonly Role[]>>;
+    steps?: {field: string; moves: Step[]};
+    frozen?(stored: Fields): string[];
+    derive?(fields: Fields): Partial<Fields>;
+    validate?(fields: Fields): (Problem | false)[];
+}
+
+export type FieldsOf<E extends Entity> = z.output<E['schema']>;
+export type RecordOf<E extends Entity> = FieldsOf<E> & Stamp;
+/** What a caller hands to the write path. Without an id it is a new record. */
+export type DraftOf<E extends Entity> = z.input<E['schema']> & {id?: string; deleted?: boolean};
+export type AnyRecord = Stamp & Record<string, unknown>;
+
+export function defineEntity<Shape extends z.ZodRawShape>(declaration: Declaration<Shape>) {
+    const {fields, indexes = []} = declaration;
+    return {
+        ...declaration,
+        indexes,
+        schema: z.object(fields),
+        columns: {...stampFields, ...fields},
+    } as unknown as Entity<z.output<z.ZodObject<Shape>>, z.input<z.ZodObject<Shape>>>;
+}
+
+/** The customer that a record of `customer` scope belongs to. */
+export function customerIdOf(entity: Entity, record: AnyRecord): string {
+    return (entity.name === 'customer' ? record.id : record.customerId) as string;
+}

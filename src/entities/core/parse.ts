@@ -1,0 +1,59 @@
+import type {z} from 'zod';
+import type {TextKey} from '../../locales/keys';
+import {type Problem, Refusal} from '../../rules/refusal';
+import type {Entity, FieldsOf} from './entity';
+
+function describe(issue: z.core.$ZodIssue): Omit<Problem, 'path'> {
+    if (issue.code === 'custom') {
+        return {key: issue.message as TextKey, params: issue.params};
+    }
+    if (issue.input === null || issue.input === undefined || issue.input === '') {
+        return {key: 'errors.required'};
+    }
+    switch (issue.code) {
+        case 'too_small': {
+            const params = {limit: Number(issue.minimum)};
+            if (issue.origin === 'string') {
+                return {key: 'errors.tooShort', params};
+            }
+            if (issue.origin === 'array') {
+                return {key: 'errors.tooFew', params};
+            }
+            return {key: issue.inclusive ? 'errors.atLeast' : 'errors.above', params};
+        }
+        case 'too_big': {
+            const keys: Record<string, TextKey> = {string: 'errors.tooLong', array: 'errors.tooMany'};
+            return {key: keys[issue.origin] ?? 'errors.atMost', params: {limit: Number(issue.maximum)}};
+        }
+        case 'invalid_type': {
+            const keys: Record<string, TextKey> = {number: 'errors.number', int: 'errors.wholeNumber'};
+            return {key: keys[issue.expected] ?? 'errors.invalid'};
+        }
+        case 'invalid_format': {
+            const keys: Record<string, TextKey> = {date: 'errors.date', email: 'errors.email'};
+            return {key: keys[issue.format] ?? 'errors.invalid'};
+        }
+        default:
+            return {key: 'errors.invalid'};
+    }
+}
+
+/** Parses any input, refusing it field by field. A custom message in a schema is a text key. */
+export function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+    const result = schema.safeParse(input, {reportInput: true});
+    if (!result.success) {
+        throw new Refusal(result.error.issues.map(issue => ({path: issue.path.join('.'), ...describe(issue)})));
+    }
+    return result.data;
+}
+
+/** A record's own fields: validated, with defaults and derived figures filled in. */
+export function parseFields<E extends Entity>(entity: E, draft: unknown): FieldsOf<E> {
+    const fields = parse(entity.schema, draft) as object;
+    Object.assign(fields, entity.derive?.(fields));
+    const problems = (entity.validate?.(fields) ?? []).filter(problem => problem !== false);
+    if (problems.length > 0) {
+        throw new Refusal(problems);
+    }
+    return fields as FieldsOf<E>;
+}

@@ -1,0 +1,8 @@
+// Every record that is stored and synced.
+export {Attachment} from './Attachment';
+export {Customer} from './Customer';
+export {Municipality} from './Municipality';
+export {Organization} from './Organization';
+export {Property} from './Property';
+export {User} from './User';
+export {Visit} from './Visit';

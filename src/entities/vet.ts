@@ -1,0 +1,75 @@
+import {forbid, refuse} from '../rules/refusal';
+import * as declaredChecks from './checks';
+import type {Change, Check, Lookup} from './core/check';
+import {type AnyRecord, customerIdOf, type Entity} from './core/entity';
+import {assertRoleMayMake} from './core/permissions';
+import {referencesOf} from './core/references';
+import {Customer} from './Customer';
+import {entityNamed} from './registry';
+import {isOpen, Visit} from './Visit';
+
+const checks: Check[] = Object.values(declaredChecks);
+
+async function assertInAgentScope(entity: Entity, record: AnyRecord, agentId: string, lookup: Lookup) {
+    if (entity.scope === 'personal' && record.agentId !== agentId) {
+        forbid();
+    }
+    if (entity.scope !== 'customer') {
+        return;
+    }
+    const customerId = customerIdOf(entity, record);
+    const customer = entity === Customer ? record : await lookup.get(Customer, customerId);
+    if (customer?.ownerId === agentId) {
+        return;
+    }
+    const visits = entity.openToVisitors ? await lookup.ofCustomer(Visit, customerId) : [];
+    if (!visits.some(visit => visit.agentId === agentId && isOpen(visit))) {
+        forbid('errors.notYourCustomer');
+    }
+}
+
+async function assertParentsExist(entity: Entity, {before, after, side}: Change<AnyRecord>, lookup: Lookup) {
+    for (const {field, parent: parentName} of referencesOf(entity)) {
+        const parentId = after[field] as string | null;
+        if (parentId === null || parentId === before?.[field]) {
+            continue;
+        }
+        const parentEntity = entityNamed(parentName) as Entity;
+        const parent = (await lookup.get(parentEntity, parentId)) as AnyRecord | null;
+        const isForeign =
+            parent &&
+            parentEntity.scope === 'customer' &&
+            entity.scope === 'customer' &&
+            customerIdOf(parentEntity, parent) !== customerIdOf(entity, after);
+        // The server restores a parent that was deleted while its child was being made offline.
+        if (!parent || isForeign || (parent.deleted && side === 'device')) {
+            refuse('errors.missingParent', field);
+        }
+    }
+}
+
+/**
+ * The one gate for a change, on the device and again on the server: role, scope, status steps, references and the
+ * rules that need other records. `after` has been through `parseFields`. Returns the record to store.
+ */
+export async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: Lookup): Promise<AnyRecord> {
+    const {actor, before} = change;
+    let {after} = change;
+    assertRoleMayMake(entity, change);
+    if (before && entity.scope === 'customer' && customerIdOf(entity, before) !== customerIdOf(entity, after)) {
+        forbid('errors.frozen', 'customerId');
+    }
+    if (actor.role === 'agent') {
+        for (const record of before ? [before, after] : [after]) {
+            await assertInAgentScope(entity, record, actor.userId, lookup);
+        }
+    }
+    await assertParentsExist(entity, change, lookup);
+    for (const check of checks) {
+        if (check.entity === entity) {
+            const decided = await check.run({...change, after}, lookup);
+            after = decided ? {...after, ...decided} : after;
+        }
+    }
+    return after;
+}

@@ -1,0 +1,2 @@
+// `npm run migration` adds a line here.
+export * from './1799216196881-Initial';

@@ -1,0 +1,28 @@
+import {putRecords} from '../services/database/put';
+import type {Store} from '../services/database/store';
+import {addCampaigns} from './campaigns';
+import {addCatalogue} from './catalogue';
+import {addHarvest} from './harvest';
+import {addLand} from './land';
+import {addPeople} from './people';
+import {addProjects} from './projects';
+import {emptySample, type Sample, type SampleOptions} from './sample';
+import {addTrade} from './trade';
+import {addVisits} from './visits';
+
+const AREAS = [addPeople, addCatalogue, addLand, addHarvest, addVisits, addTrade, addProjects, addCampaigns];
+
+/** A believable organisation, the same for the same options. The demo is a small one; benchmarks use large ones. */
+export function buildSample(options: SampleOptions): Sample {
+    const sample = emptySample(options);
+    AREAS.forEach(addArea => addArea(sample));
+    return sample;
+}
+
+export function storeSample(store: Store, sample: Sample): Promise<void> {
+    return store.transact(async connection => {
+        for (const [entity, records] of sample.records) {
+            await putRecords(connection, entity, records);
+        }
+    });
+}

@@ -1,0 +1,4 @@
+import type {Sample} from './sample';
+
+/** Projects. */
+export function addProjects(_sample: Sample): void {}

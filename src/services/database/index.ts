@@ -1,0 +1,38 @@
+import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
+import {currentSession} from '../session';
+import {createReader, type Reader} from './reader';
+import {type Transaction, writeAs} from './writer';
+
+export {type Page, paged, type Reader} from './reader';
+export {allOf, contains, joinSql, rawSql, type Sql, sql} from './sql';
+export type {Transaction} from './writer';
+
+/** Reads as the signed-in user. Inside `write`, read through the transaction instead. */
+export const db: Reader = createReader(
+    (text, params) => currentSession().store.run(text, params),
+    () => currentSession().actor,
+);
+
+/** Writes as the signed-in user. */
+export async function write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const {store, actor} = currentSession();
+    return writeAs(store, actor, work);
+}
+
+export function getRecord<E extends Entity>(entity: E, id: string | null | undefined): Promise<RecordOf<E> | null> {
+    return db.get(entity, id);
+}
+
+export function saveRecord<E extends Entity>(entity: E, draft: DraftOf<E>): Promise<RecordOf<E>> {
+    return write(transaction => transaction.save(entity, draft));
+}
+
+export function updateRecord<E extends Entity>(entity: E, id: string, changes: Partial<DraftOf<E>>) {
+    return write(transaction => transaction.update(entity, id, changes));
+}
+
+/** Deletes a record and returns the way to undo it. */
+export async function removeRecord(entity: Entity, id: string): Promise<() => Promise<unknown>> {
+    const removed = await write(transaction => transaction.remove(entity, id));
+    return () => saveRecord(entity, {...removed, deleted: false});
+}

@@ -1,0 +1,66 @@
+import type {SqlValue} from '../../device/sqliteEngine';
+import {type AnyRecord, customerIdOf, type Entity, type Stamp, type Table} from '../../entities/core/entity';
+import {columnsOf, encode} from './columns';
+import type {LocalTable, Projection} from './localTable';
+import {rawSql, render, sql} from './sql';
+import type {Connection} from './store';
+import * as declared from './tables';
+
+const MAX_VARIABLES = 999;
+const IDS_PER_STATEMENT = 5000;
+
+export const LOCAL_TABLES: (LocalTable | Projection)[] = Object.values(declared);
+
+const projectionsOf = (entity: Entity) =>
+    LOCAL_TABLES.filter((table): table is Projection => 'source' in table && table.source === entity);
+
+export function inChunks<Item>(items: readonly Item[], size = IDS_PER_STATEMENT): Item[][] {
+    return Array.from({length: Math.ceil(items.length / size)}, (_, at) => items.slice(at * size, (at + 1) * size));
+}
+
+/** Inserts or replaces rows, as many to a statement as Android allows. */
+export async function putRows(connection: Connection, table: Table, rows: readonly object[]): Promise<void> {
+    const columns = columnsOf(table);
+    const head = `INSERT OR REPLACE INTO "${table.name}" (${columns.map(([name]) => `"${name}"`)}) VALUES `;
+    const placeholders = `(${columns.map(() => '?')})`;
+    for (const chunk of inChunks(rows, Math.floor(MAX_VARIABLES / columns.length))) {
+        const params: SqlValue[] = [];
+        for (const row of chunk as Record<string, unknown>[]) {
+            for (const [name, kind] of columns) {
+                params.push(encode(kind, row[name]));
+            }
+        }
+        await connection.run(head + chunk.map(() => placeholders), params);
+    }
+    connection.touch(table);
+}
+
+async function deleteRows(connection: Connection, table: Table, column: string, ids: string[]): Promise<void> {
+    for (const chunk of inChunks(ids)) {
+        const query = sql`DELETE FROM "${rawSql(table.name)}" WHERE ${rawSql(column)} IN ${chunk}`;
+        await connection.run(render(query, null).text);
+    }
+    connection.touch(table);
+}
+
+/** Stores records as they are and keeps their projections. Only the write path, sync, restore and samples call it. */
+export async function putRecords(connection: Connection, entity: Entity, records: readonly Stamp[]): Promise<void> {
+    await putRows(connection, entity, records);
+    for (const projection of projectionsOf(entity)) {
+        const ids = records.map(record => record.id);
+        await deleteRows(connection, projection, 'sourceId', ids);
+        const rows = (records as AnyRecord[]).flatMap(record => {
+            const owner = {sourceId: record.id, customerId: customerIdOf(entity, record), agentId: record.agentId};
+            return record.deleted ? [] : projection.rows(record).map(row => ({...owner, ...row}));
+        });
+        await putRows(connection, projection, rows);
+    }
+}
+
+/** Takes records off this device without a tombstone, as when they leave the user's scope. */
+export async function purgeRecords(connection: Connection, entity: Entity, ids: string[]): Promise<void> {
+    await deleteRows(connection, entity, 'id', ids);
+    for (const projection of projectionsOf(entity)) {
+        await deleteRows(connection, projection, 'sourceId', ids);
+    }
+}

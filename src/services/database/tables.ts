@@ -1,0 +1,2 @@
+// Every projection and local table.
+export {};

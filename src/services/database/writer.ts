@@ -1,0 +1,105 @@
+import {type AnyRecord, customerIdOf, type DraftOf, type Entity, type RecordOf} from '../../entities/core/entity';
+import {parseFields} from '../../entities/core/parse';
+import {referencesOf} from '../../entities/core/references';
+import {entityNamed} from '../../entities/registry';
+import {vetChange} from '../../entities/vet';
+import type {Instant} from '../../rules/dates';
+import {newId} from '../../rules/ids';
+import {Refusal} from '../../rules/refusal';
+import type {Actor} from '../../rules/roles';
+import {createBatchLookup} from './lookup';
+import {putRecords} from './put';
+import {createReader, type Reader} from './reader';
+import type {Connection, Store} from './store';
+
+export interface Transaction extends Reader {
+    actor: Actor;
+    now: Instant;
+    /** Creates a record, or replaces the one with the draft's id. */
+    save<E extends Entity>(entity: E, draft: DraftOf<E>): Promise<RecordOf<E>>;
+    /** The bulk path. With `onRefused`, a refused draft is reported and left out instead of ending the transaction. */
+    saveMany<E extends Entity>(
+        entity: E,
+        drafts: DraftOf<E>[],
+        onRefused?: (refusal: Refusal, index: number) => void,
+    ): Promise<RecordOf<E>[]>;
+    /** Changes some fields of the record as it is stored now. */
+    update<E extends Entity>(entity: E, id: string, changes: Partial<DraftOf<E>>): Promise<RecordOf<E>>;
+    /** Soft delete. Saving the returned record with `deleted: false` undoes it. */
+    remove<E extends Entity>(entity: E, id: string): Promise<RecordOf<E>>;
+}
+
+type Draft = Record<string, unknown> & {id: string; deleted?: boolean};
+
+const idsIn = (drafts: Draft[], field: string) =>
+    drafts.map(draft => draft[field]).filter(value => typeof value === 'string');
+
+function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Actor, now: Instant): AnyRecord {
+    return Object.assign(parseFields(entity, draft) as Record<string, unknown>, {
+        id: draft.id,
+        orgId: actor.orgId,
+        createdAt: before?.createdAt ?? now,
+        // Always moves forward, so that sync can tell whether a record changed while it was being sent.
+        updatedAt: Math.max(now, (before?.updatedAt ?? 0) + 1),
+        updatedBy: actor.userId,
+        baseVersion: before?.baseVersion ?? 0,
+        syncState: 'local' as const,
+        deleted: draft.deleted ?? false,
+    });
+}
+
+function createTransaction(connection: Connection, actor: Actor, now: Instant): Transaction {
+    const reader = createReader(connection.run, () => actor);
+
+    const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
+        const drafts = given.map(draft => ({...draft, id: draft.id ?? newId()} as Draft));
+        const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
+        const lookup = createBatchLookup(connection.run, customerIds);
+        await lookup.preload(entity, idsIn(drafts, 'id'));
+        for (const {field, parent} of referencesOf(entity)) {
+            await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));
+        }
+
+        const vetted = new Map<string, AnyRecord>();
+        for (const [index, draft] of drafts.entries()) {
+            try {
+                const before = (await lookup.get(entity, draft.id)) as AnyRecord | null;
+                const after = stamp(entity, draft, before, actor, now);
+                const record = await vetChange(entity, {actor, before, after, now, side: 'device'}, lookup);
+                lookup.stage(entity, record);
+                vetted.set(record.id, record);
+            } catch (error) {
+                if (!onRefused || !(error instanceof Refusal)) {
+                    throw error;
+                }
+                onRefused(error, index);
+            }
+        }
+        const records = [...vetted.values()];
+        await putRecords(connection, entity, records);
+        return records as RecordOf<typeof entity>[];
+    };
+    const save: Transaction['save'] = async (entity, draft) => (await saveMany(entity, [draft]))[0];
+    const update: Transaction['update'] = async (entity, id, changes) =>
+        save(entity, {...(await reader.require(entity, id)), ...changes} as DraftOf<typeof entity>);
+
+    return {
+        ...reader,
+        actor,
+        now,
+        save,
+        saveMany,
+        update,
+        remove: (entity, id) => update(entity, id, {deleted: true} as Partial<DraftOf<typeof entity>>),
+    };
+}
+
+/** The one way to write: all of `work` is checked, stamped, marked unsent and announced, or none of it happens. */
+export function writeAs<Result>(
+    store: Store,
+    actor: Actor,
+    work: (transaction: Transaction) => Promise<Result>,
+    now: Instant = Date.now(),
+): Promise<Result> {
+    return store.transact(connection => work(createTransaction(connection, actor, now)), 'user');
+}
