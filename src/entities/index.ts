@@ -3,6 +3,7 @@ export {Attachment} from './Attachment';
 export {Customer} from './Customer';
 export {Municipality} from './Municipality';
 export {Organization} from './Organization';
+export {Product} from './Product';
 export {Property} from './Property';
 export {User} from './User';
 export {Visit} from './Visit';

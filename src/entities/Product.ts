@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import {fold} from '../rules/text';
+import {defineEntity, type RecordOf} from './core/entity';
+import {cents, flag, name, text} from './core/fields';
+
+export const PRODUCT_CATEGORIES = [
+    'seed',
+    'fertiliser',
+    'soilAmendment',
+    'herbicide',
+    'fungicide',
+    'insecticide',
+    'biological',
+    'adjuvant',
+    'other',
+] as const;
+export type ProductCategory = (typeof PRODUCT_CATEGORIES)[number];
+
+export const DOSE_UNITS = ['kg', 'g', 't', 'L', 'mL', 'dose', 'unit'] as const;
+export type DoseUnit = (typeof DOSE_UNITS)[number];
+
+export const Product = defineEntity({
+    name: 'product',
+    scope: 'organization',
+    fields: {
+        name: name(),
+        sortName: text(400),
+        category: z.enum(PRODUCT_CATEGORIES).default('other'),
+        /** What one is sold as: a bag, a 20 L drum. */
+        unit: name(40),
+        /** The price of one sales unit. */
+        listPriceCents: cents(),
+        doseUnit: z.enum(DOSE_UNITS).default('unit'),
+        /** How many dose units one sales unit holds: 20 for a 20 L drum dosed in litres. */
+        packSize: z.number().positive().max(1e9).default(1),
+        active: flag(true),
+    },
+    indexes: [['sortName']],
+    writers: ['admin'],
+    derive: product => ({sortName: fold(product.name)}),
+    // Orders and plans keep pointing at a product, so it is made inactive instead.
+    frozen: () => ['deleted'],
+});
+export type Product = RecordOf<typeof Product>;
