@@ -1,13 +1,24 @@
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
+import {checkInFlagOf} from '../rules/farm/checkIn';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, id, instant, minuteOfDay, name, notes, optional, position, ref, text} from './core/fields';
+import {calendarDate, flag, id, list, minuteOfDay, name, notes, optional, ref, text} from './core/fields';
+import {mark, observation, recommendation, signature} from './visitRecord';
 
 /** "Missed" is not among them: it is computed from the visit's day, so it cannot overwrite an offline check-in. */
 export const VISIT_STATUSES = ['planned', 'in_progress', 'done', 'cancelled'] as const;
 export const OPEN_VISIT_STATUSES = ['planned', 'in_progress'];
+export const VISIT_KINDS = ['visit', 'unplanned', 'call'] as const;
+export const VISIT_TIMINGS = ['free', 'window', 'fixed'] as const;
 
-const mark = () => z.object({time: instant(), position: optional(position())});
+const MOVES = [
+    ['planned', 'in_progress'],
+    ['in_progress', 'done'],
+    ['in_progress', 'planned'],
+    ['planned', 'done'],
+    ['planned', 'cancelled'],
+    ['cancelled', 'planned'],
+];
 
 export const Visit = defineEntity({
     name: 'visit',
@@ -16,25 +27,62 @@ export const Visit = defineEntity({
         customerId: ref('customer'),
         propertyId: optional(ref('property')),
         agentId: ref('user'),
+        kind: z.enum(VISIT_KINDS).default('visit'),
         date: calendarDate(),
         /** The time zone that it was planned in. */
         zone: name(60),
-        timing: z.enum(['free', 'window', 'fixed']).default('free'),
+        timing: z.enum(VISIT_TIMINGS).default('free'),
         /** The fixed time, or the start of the window. */
         startMinute: optional(minuteOfDay()),
         windowEndMinute: optional(minuteOfDay()),
         durationMin: z.int().min(5).max(720).default(60),
         purpose: text(),
         status: z.enum(VISIT_STATUSES).default('planned'),
+        cancelReason: text(500),
+        seriesId: optional(id()),
+        /** The day that its series gave it, which stays when the visit is moved. */
+        seriesDate: optional(calendarDate()),
         actionId: optional(id()),
         projectId: optional(id()),
-        checkIn: optional(mark()),
-        checkOut: optional(mark()),
+        checkIn: optional(mark),
+        checkOut: optional(mark),
+        /** What a supervisor should know about the check-in. */
+        checkInFlag: optional(z.enum(['manual', 'far'])),
+        /** Recorded as done without a check-in. */
+        lateEntry: flag(),
+        observations: list(observation, 100),
+        recommendations: list(recommendation, 100),
+        /** The summary for the grower, printed on the report. */
         notes: notes(),
+        /** Never printed or exported. */
+        internalNotes: notes(),
+        nextVisitId: optional(id()),
+        signature: optional(signature),
     },
     indexes: [['customerId', 'status', 'date'], ['agentId', 'date'], ['agentId', 'status', 'customerId'], ['date']],
     writers: FIELD_STAFF,
     openToVisitors: true,
+    steps: {field: 'status', moves: MOVES.map(([from, to]) => ({from, to, roles: FIELD_STAFF}))},
+    frozen: ({status, checkIn}) =>
+        status === 'done' && checkIn ? ['checkIn', 'checkOut', 'date', 'agentId', 'propertyId', 'kind', 'deleted'] : [],
+    derive: visit => ({
+        startMinute: visit.timing === 'free' ? null : visit.startMinute,
+        windowEndMinute: visit.timing === 'window' ? visit.windowEndMinute : null,
+        cancelReason: visit.status === 'cancelled' ? visit.cancelReason : '',
+        checkInFlag: checkInFlagOf(visit.checkIn),
+        lateEntry: visit.status === 'done' && !visit.checkIn && visit.kind !== 'call',
+    }),
+    validate: ({timing, startMinute, windowEndMinute, status, cancelReason, checkIn, checkOut}) => [
+        timing !== 'free' && startMinute === null && {path: 'startMinute', key: 'errors.required'},
+        timing === 'window' && windowEndMinute === null && {path: 'windowEndMinute', key: 'errors.required'},
+        (windowEndMinute ?? Infinity) <= (startMinute ?? -1) && {path: 'windowEndMinute', key: 'farm.errors.windowEnd'},
+        status === 'cancelled' && !cancelReason && {path: 'cancelReason', key: 'errors.required'},
+        (status === 'done' ? !checkIn !== !checkOut : !!checkOut || !!checkIn !== (status === 'in_progress')) && {
+            path: 'status',
+            key: 'farm.errors.marks',
+        },
+        !!checkIn && !!checkOut && checkOut.time < checkIn.time && {path: 'checkOut', key: 'farm.errors.outBeforeIn'},
+    ],
 });
 export type Visit = RecordOf<typeof Visit>;
 

@@ -2,3 +2,4 @@
 export {accounts} from './accounts';
 export {common} from './common';
 export {errors} from './errors';
+export {farm} from './farm';

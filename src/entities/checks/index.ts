@@ -1,2 +1,10 @@
 // Every rule that needs more than the record itself.
 export {emailIsUnique, anAdministratorRemains, organizationIsTheActors} from './accounts';
+export {
+    onlySupervisorsAssignVisits,
+    visitsGoToFieldStaff,
+    agentsRecordTheirOwnVisits,
+    aSignedRecordStaysAsSigned,
+    aVisitIsNotDoneAhead,
+    aReviewIsOfADoneVisit,
+} from './farm';

@@ -1,0 +1,70 @@
+import {dateAt} from '../../rules/dates';
+import {forbid, refuse} from '../../rules/refusal';
+import {actsAs, FIELD_STAFF} from '../../rules/roles';
+import {defineCheck} from '../core/check';
+import {Customer} from '../Customer';
+import {User} from '../User';
+import {isOpen, Visit} from '../Visit';
+import {VisitReview} from '../VisitReview';
+
+const SIGNED_PARTS = ['observations', 'recommendations', 'notes'] as const;
+const FIELD_WORK = ['checkIn', 'checkOut', 'observations', 'recommendations', 'signature'] as const;
+
+function changes(before: Visit, after: Visit, fields: readonly (keyof Visit)[]): boolean {
+    return fields.some(field => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+}
+
+/** Otherwise an agent sent to a colleague's customer could book herself in again, and keep her access for ever. */
+export const onlySupervisorsAssignVisits = defineCheck(Visit, async ({actor, before, after}, lookup) => {
+    if (actor.role !== 'agent' || before?.agentId === after.agentId) {
+        return;
+    }
+    if ((await lookup.get(Customer, after.customerId))?.ownerId === after.agentId) {
+        return;
+    }
+    const continuesHerSeries = (visit: Visit) => visit.seriesId === after.seriesId && visit.agentId === after.agentId;
+    if (!after.seriesId || !(await lookup.ofCustomer(Visit, after.customerId)).some(continuesHerSeries)) {
+        forbid('farm.errors.onlySupervisorAssigns', 'agentId');
+    }
+});
+
+export const visitsGoToFieldStaff = defineCheck(Visit, async ({before, after, side}, lookup) => {
+    if (side === 'device' && isOpen(after) && before?.agentId !== after.agentId) {
+        const agent = await lookup.get(User, after.agentId);
+        if (!agent?.active || !actsAs(agent.role, FIELD_STAFF)) {
+            refuse('farm.errors.notFieldStaff', 'agentId');
+        }
+    }
+});
+
+export const agentsRecordTheirOwnVisits = defineCheck(Visit, async ({actor, before, after}) => {
+    if (actor.role !== 'agent' || after.agentId === actor.userId) {
+        return;
+    }
+    const rewritesHistory = before?.status === 'done' || after.status === 'done';
+    if (rewritesHistory || (before ? changes(before, after, FIELD_WORK) : after.checkIn)) {
+        forbid('farm.errors.anotherAgentsVisit');
+    }
+});
+
+export const aSignedRecordStaysAsSigned = defineCheck(Visit, async ({before, after}) => {
+    if (before?.signature && before.signature.time === after.signature?.time && changes(before, after, SIGNED_PARTS)) {
+        refuse('farm.errors.signed');
+    }
+});
+
+export const aVisitIsNotDoneAhead = defineCheck(Visit, async ({before, after, now, side}) => {
+    const isNewClaim = before?.status !== 'done' || before.date !== after.date;
+    if (side === 'device' && after.status === 'done' && isNewClaim && after.date > dateAt(now, after.zone)) {
+        refuse('farm.errors.doneAhead', 'date');
+    }
+});
+
+export const aReviewIsOfADoneVisit = defineCheck(VisitReview, async ({actor, after}, lookup) => {
+    if (after.reviewerId !== actor.userId) {
+        forbid();
+    }
+    if ((await lookup.get(Visit, after.visitId))?.status !== 'done') {
+        refuse('farm.errors.reviewTooSoon');
+    }
+});
