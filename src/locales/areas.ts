@@ -3,3 +3,4 @@ export {accounts} from './accounts';
 export {common} from './common';
 export {errors} from './errors';
 export {farm} from './farm';
+export {files} from './files';

@@ -1,0 +1,1 @@
+export const mapboxToken: string = import.meta.env.MAPBOX_TOKEN ?? '';

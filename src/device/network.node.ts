@@ -1,0 +1,4 @@
+export function watchNetwork(listener: (isOnline: boolean) => void): () => void {
+    listener(true);
+    return () => {};
+}

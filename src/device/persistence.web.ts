@@ -1,0 +1,3 @@
+export async function keepStorage(): Promise<boolean> {
+    return (await navigator.storage.persisted()) || navigator.storage.persist();
+}

@@ -1,0 +1,1 @@
+export {keyValues as secrets} from './keyValues.node';
