@@ -1,2 +1,2 @@
 // Every projection and local table.
-export {};
+export {PlanApplication, PlanPlot} from '../harvest/projections';

@@ -1,0 +1,80 @@
+import {z} from 'zod';
+import {inputsCostCents} from '../rules/harvest/inputs';
+import {dateProblems, expectedKgOf, PLAN_STATUSES, spanOf} from '../rules/harvest/plan';
+import {FIELD_STAFF} from '../rules/roles';
+import {tidy} from '../rules/units';
+import {defineEntity, type RecordOf} from './core/entity';
+import {calendarDate, cents, flag, id, list, name, notes, optional, ref, season, text} from './core/fields';
+import {yieldKgHa} from './Crop';
+import {inputFields, MAX_INPUT_LINES} from './InputPackage';
+
+const areaHa = () => z.number().positive().max(1_000_000);
+/** A rate, not an amount: it keeps its fraction, so that a cost typed per alqueire reads back as typed. */
+const centsPerHa = () => z.number().min(0).max(1_000_000_00);
+
+export const HarvestPlan = defineEntity({
+    name: 'harvestPlan',
+    scope: 'customer',
+    fields: {
+        customerId: ref('customer'),
+        propertyId: ref('property'),
+        /** Empty for a plan on the property as a whole. Otherwise the plan's area is their sum. */
+        plots: list(z.object({plotId: id(), areaHa: areaHa()})),
+        cropId: ref('crop'),
+        season: season(),
+        cultivar: text(80),
+        status: z.enum(PLAN_STATUSES).default('planned'),
+        areaHa: areaHa(),
+        /** The first estimate. Later ones are YieldEstimate records. */
+        yieldKgHa: yieldKgHa(),
+        /** Null for a perennial, and only then. */
+        plantDate: optional(calendarDate()),
+        harvestDate: calendarDate(),
+        actualPlantDate: optional(calendarDate()),
+        actualHarvestDate: optional(calendarDate()),
+        harvestedKg: optional(z.number().positive().max(1e11)),
+        lostDate: optional(calendarDate()),
+        lostReason: text(),
+        /** The crop that this one follows on the same land. */
+        previousPlanId: optional(id()),
+
+        /** These four choose the planting window. */
+        secondCrop: flag(),
+        cultivarGroup: text(40),
+        soilClass: text(40),
+        irrigated: optional(z.boolean()),
+
+        /** Each line keeps the pack and the price that it was costed with. */
+        inputs: list(
+            z.object({...inputFields, packSize: z.number().positive(), packPriceCents: cents()}),
+            MAX_INPUT_LINES,
+        ),
+        otherCosts: list(z.object({name: name(80), centsPerHa: centsPerHa()}), 30),
+        rentCentsPerHa: optional(centsPerHa()),
+        /** Rent paid in grain. */
+        rentKgHa: optional(z.number().min(0).max(100_000)),
+        /** Per sack; without it, the crop's catalogue price. */
+        priceCents: optional(cents()),
+        notes: notes(),
+
+        expectedKg: z.number().default(0),
+        inputsCents: z.number().default(0),
+        /** When the land is taken: actual dates where there are any, and the whole season for a perennial. */
+        startDate: text(10),
+        endDate: text(10),
+    },
+    indexes: [['customerId', 'season'], ['propertyId'], ['season', 'cropId'], ['status', 'endDate']],
+    writers: FIELD_STAFF,
+    derive: plan => {
+        const area = plan.plots.length > 0 ? tidy(plan.plots.reduce((sum, plot) => sum + plot.areaHa, 0)) : plan.areaHa;
+        const sized = {...plan, areaHa: area};
+        return {areaHa: area, expectedKg: expectedKgOf(sized), inputsCents: inputsCostCents(sized), ...spanOf(plan)};
+    },
+    validate: plan => [
+        ...dateProblems(plan),
+        plan.status === 'harvested' && plan.harvestedKg === null && {path: 'harvestedKg', key: 'errors.required'},
+        new Set(plan.plots.map(plot => plot.plotId)).size < plan.plots.length && {path: 'plots', key: 'errors.invalid'},
+    ],
+});
+export type HarvestPlan = RecordOf<typeof HarvestPlan>;
+export type PlanInput = HarvestPlan['inputs'][number];

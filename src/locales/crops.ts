@@ -1,0 +1,41 @@
+import type {Texts} from './keys';
+
+export const crops = {
+    starters: {
+        soybean: ['Soybean', 'Soja'],
+        maize: ['Maize', 'Milho'],
+        wheat: ['Wheat', 'Trigo'],
+        beans: ['Beans', 'Feijão'],
+        cotton: ['Cotton', 'Algodão'],
+        rice: ['Rice', 'Arroz'],
+        coffee: ['Coffee', 'Café'],
+    },
+    stageNames: {
+        emergence: ['Emergence', 'Emergência'],
+        vegetative: ['Vegetative', 'Vegetativo'],
+        fourLeaves: ['Four leaves', 'Quatro folhas'],
+        eightLeaves: ['Eight leaves', 'Oito folhas'],
+        tillering: ['Tillering', 'Perfilhamento'],
+        stemElongation: ['Stem elongation', 'Alongamento'],
+        heading: ['Heading', 'Espigamento'],
+        panicle: ['Panicle differentiation', 'Diferenciação da panícula'],
+        tasselling: ['Tasselling', 'Pendoamento'],
+        firstSquare: ['First square', 'Primeiro botão floral'],
+        dormantBud: ['Dormant bud', 'Gema dormente'],
+        flowering: ['Flowering', 'Florescimento'],
+        pinhead: ['Pinhead', 'Chumbinho'],
+        fruitGrowth: ['Fruit growth', 'Expansão dos frutos'],
+        podSet: ['Pod set', 'Formação de vagens'],
+        grainFill: ['Grain fill', 'Enchimento de grãos'],
+        milk: ['Milk', 'Grão leitoso'],
+        dent: ['Dent', 'Grão dentado'],
+        openBoll: ['First open boll', 'Primeiro capulho'],
+        ripening: ['Ripening', 'Início da maturação'],
+        maturity: ['Maturity', 'Maturação'],
+    },
+    errors: {
+        stageTwice: ['Another stage has this code.', 'Outro estádio já tem este código.'],
+        stageOrder: ['Must be later than the stage above.', 'Deve ser depois do estádio acima.'],
+        nameTaken: ['The catalogue already has this crop.', 'O catálogo já tem esta cultura.'],
+    },
+} satisfies Texts;
