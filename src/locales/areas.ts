@@ -5,4 +5,5 @@ export {crops} from './crops';
 export {errors} from './errors';
 export {farm} from './farm';
 export {files} from './files';
+export {finance} from './finance';
 export {harvest} from './harvest';
