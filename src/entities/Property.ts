@@ -1,5 +1,7 @@
+import {areaHaOf, innerPoint} from '../rules/geo';
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
+import {boundary, hectares} from './core/boundary';
 import {defineEntity, type RecordOf} from './core/entity';
 import {name, notes, optional, point, position, ref, text} from './core/fields';
 
@@ -12,7 +14,8 @@ export const Property = defineEntity({
         municipalityId: optional(ref('municipality')),
         point: optional(position()),
         gate: optional(point()),
-        areaHa: optional(z.number().positive()),
+        /** The boundary's area, else the typed one. With neither, see `propertyAreaHa`. */
+        areaHa: optional(hectares().positive()),
         /** How to get in: the road, the gate, the dogs. */
         access: notes(),
         landRegistry: text(),
@@ -20,12 +23,19 @@ export const Property = defineEntity({
         /** Where a visit goes: the gate, else the point, else a point inside the boundary. */
         lat: optional(z.number()),
         lng: optional(z.number()),
+        boundary: optional(boundary()),
     },
     indexes: [['customerId'], ['municipalityId']],
     writers: FIELD_STAFF,
     derive: property => {
-        const place = property.gate ?? property.point;
-        return {lat: place?.lat ?? null, lng: place?.lng ?? null};
+        const place = property.gate ?? property.point ?? (property.boundary && innerPoint(property.boundary));
+        const areaHa = property.boundary ? areaHaOf(property.boundary) : property.areaHa;
+        return {areaHa, lat: place?.lat ?? null, lng: place?.lng ?? null};
     },
 });
 export type Property = RecordOf<typeof Property>;
+
+/** The boundary's area, else the typed one, else the sum of the property's plots; null when nothing is known. */
+export function propertyAreaHa(property: Pick<Property, 'areaHa'>, itsPlots: {areaHa: number}[]): number | null {
+    return property.areaHa ?? (itsPlots.reduce((sum, plot) => sum + plot.areaHa, 0) || null);
+}

@@ -6,6 +6,7 @@ export {HarvestPlan} from './HarvestPlan';
 export {InputPackage} from './InputPackage';
 export {Municipality} from './Municipality';
 export {Organization} from './Organization';
+export {Plot} from './Plot';
 export {Product} from './Product';
 export {Property} from './Property';
 export {StageSighting} from './StageSighting';

@@ -7,3 +7,4 @@ export {farm} from './farm';
 export {files} from './files';
 export {finance} from './finance';
 export {harvest} from './harvest';
+export {land} from './land';

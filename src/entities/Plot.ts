@@ -1,0 +1,29 @@
+import {z} from 'zod';
+import {areaHaOf} from '../rules/geo';
+import {FIELD_STAFF} from '../rules/roles';
+import {boundary, hectares} from './core/boundary';
+import {defineEntity, type RecordOf} from './core/entity';
+import {name, notes, optional, ref} from './core/fields';
+
+export const TENURES = ['owned', 'rented'] as const;
+
+export const Plot = defineEntity({
+    name: 'plot',
+    scope: 'customer',
+    fields: {
+        customerId: ref('customer'),
+        propertyId: ref('property'),
+        name: name(),
+        tenure: z.enum(TENURES).default('owned'),
+        /** The boundary's area, else the typed one. */
+        areaHa: hectares().default(0),
+        notes: notes(),
+        boundary: optional(boundary()),
+    },
+    indexes: [['propertyId'], ['customerId']],
+    writers: FIELD_STAFF,
+    frozen: () => ['propertyId'],
+    derive: plot => (plot.boundary ? {areaHa: areaHaOf(plot.boundary)} : {}),
+    validate: plot => [plot.areaHa <= 0 && {path: 'areaHa', key: 'land.plotNeedsArea'}],
+});
+export type Plot = RecordOf<typeof Plot>;

@@ -1,0 +1,87 @@
+import {type Boundary, type Vertex} from './shapes';
+
+/** About a millimetre. A vertex this close to an edge touches it, which is not a crossing. */
+const TOUCH = 1e-8;
+const ENOUGH_CROSSINGS = 20;
+
+interface Edge {
+    before: Vertex;
+    from: Vertex;
+    to: Vertex;
+    length: number;
+    west: number;
+    east: number;
+    south: number;
+    north: number;
+}
+
+function edgesOf(boundary: Boundary): Edge[] {
+    return boundary.flat().flatMap(ring =>
+        ring.map((from, index) => {
+            const to = ring[(index + 1) % ring.length];
+            return {
+                before: ring[(index + ring.length - 1) % ring.length],
+                from,
+                to,
+                length: Math.hypot(to[0] - from[0], to[1] - from[1]),
+                west: Math.min(from[0], to[0]) - TOUCH,
+                east: Math.max(from[0], to[0]) + TOUCH,
+                south: Math.min(from[1], to[1]) - TOUCH,
+                north: Math.max(from[1], to[1]) + TOUCH,
+            };
+        }),
+    );
+}
+
+/** How far a vertex is to the left of an edge's line; zero when it touches. */
+function sideOf({from, to, length}: Edge, [x, y]: Vertex): number {
+    const distance = ((to[0] - from[0]) * (y - from[1]) - (to[1] - from[1]) * (x - from[0])) / length;
+    return Math.abs(distance) > TOUCH ? distance : 0;
+}
+
+const isNear = (a: Vertex, b: Vertex) => Math.abs(a[0] - b[0]) <= TOUCH && Math.abs(a[1] - b[1]) <= TOUCH;
+
+/** Whether the line through `corner.from` goes from one side of `other` to the other exactly at that vertex. */
+function passesThrough(corner: Edge, other: Edge): boolean {
+    const [x, y] = corner.from;
+    const isOnOther =
+        x >= other.west && x <= other.east && y >= other.south && y <= other.north && sideOf(other, corner.from) === 0;
+    if (!isOnOther || [other.to, corner.before, corner.to].some(vertex => isNear(corner.from, vertex))) {
+        return false;
+    }
+    const bearing = (vertex: Vertex) => Math.atan2(vertex[1] - y, vertex[0] - x);
+    const ends = [bearing(isNear(corner.from, other.from) ? other.before : other.from), bearing(other.to)];
+    const [low, high] = [Math.min(...ends), Math.max(...ends)];
+    const [first, second] = [bearing(corner.before), bearing(corner.to)];
+    const runsAlong = [first, second].some(angle => ends.some(end => Math.abs(Math.sin((angle - end) / 2)) < 1e-5));
+    return !runsAlong && (first > low && first < high) !== (second > low && second < high);
+}
+
+function crossingOf(a: Edge, b: Edge): Vertex | null {
+    const [start, end] = [sideOf(a, b.from), sideOf(a, b.to)];
+    if (start * end < 0 && sideOf(b, a.from) * sideOf(b, a.to) < 0) {
+        const share = start / (start - end);
+        return [b.from[0] + share * (b.to[0] - b.from[0]), b.from[1] + share * (b.to[1] - b.from[1])];
+    }
+    return passesThrough(a, b) ? a.from : passesThrough(b, a) ? b.from : null;
+}
+
+/**
+ * Where a boundary's lines cross; rings that only touch do not. The sweep stops after a few, since a scribble has
+ * millions and the libraries for this list them all.
+ */
+export function crossingsOf(boundary: Boundary): Vertex[] {
+    const edges = edgesOf(boundary).sort((a, b) => a.west - b.west);
+    const crossings: Vertex[] = [];
+    for (let index = 0; index < edges.length && crossings.length < ENOUGH_CROSSINGS; index++) {
+        const edge = edges[index];
+        for (let next = index + 1; next < edges.length && edges[next].west <= edge.east; next++) {
+            const other = edges[next];
+            const crossing = other.south <= edge.north && other.north >= edge.south && crossingOf(edge, other);
+            if (crossing) {
+                crossings.push(crossing);
+            }
+        }
+    }
+    return crossings.slice(0, ENOUGH_CROSSINGS);
+}

@@ -1,0 +1,4 @@
+export {areaHaOf} from './area';
+export {distanceKm, distanceToBoundaryKm, offsetByKm} from './distance';
+export {fitProjection, scaleBar} from './projection';
+export {type Boundary, innerPoint, isInside, type LatLng, toLatLng, toVertex, type Vertex, verticesOf} from './shapes';
