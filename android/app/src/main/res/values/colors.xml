@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#2E6B34</color>
+</resources>
