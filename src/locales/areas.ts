@@ -8,3 +8,4 @@ export {files} from './files';
 export {finance} from './finance';
 export {harvest} from './harvest';
 export {land} from './land';
+export {planning} from './planning';

@@ -1,0 +1,11 @@
+import {nearestNext} from '../../../src/rules/routes/nearestNext';
+import {runToEnd} from '../../../src/rules/routes/problem';
+import {shortestOrder} from '../../../src/rules/routes/solve';
+import type {Inspector} from '../main';
+import {readDays} from '../routeFiles';
+
+export const inspect: Inspector = ({bytes}) =>
+    readDays(bytes).map(({id, problem}) => {
+        const {order, leftOut} = runToEnd(shortestOrder(problem));
+        return {id, nearestNext: nearestNext(problem), shortest: order, feasible: leftOut.length === 0};
+    });

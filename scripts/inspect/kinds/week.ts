@@ -1,0 +1,10 @@
+import {runToEnd} from '../../../src/rules/routes/problem';
+import {solve} from '../../../src/rules/routes/solve';
+import type {Inspector} from '../main';
+import {readWeeks} from '../routeFiles';
+
+export const inspect: Inspector = ({bytes}) =>
+    readWeeks(bytes).map(({id, problem}) => {
+        const {routes, leftOut} = runToEnd(solve(problem));
+        return {id, days: routes, ...(leftOut.length > 0 && {leftOut})};
+    });

@@ -1,0 +1,2 @@
+// Every kind of reason for which a customer can be due a visit.
+export {dueByCadence, dueByMissedVisit, dueByTask} from './visitReasons';
