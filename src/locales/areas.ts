@@ -8,4 +8,5 @@ export {files} from './files';
 export {finance} from './finance';
 export {harvest} from './harvest';
 export {land} from './land';
+export {pdf} from './pdf';
 export {planning} from './planning';

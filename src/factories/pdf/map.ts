@@ -1,0 +1,89 @@
+import {formatKm} from '../../locales/format';
+import {fitProjection, innerPoint, scaleBar, toLatLng, verticesOf} from '../../rules/geo';
+import {type Ring, toMultiPolygon} from '../../rules/geo/shapes';
+import type {MapBlock} from './content';
+import {COLORS, leadingOf, PAGE, type Sheet, STYLES, WIDTH} from './sheet';
+
+const PADDING = 28;
+const LABEL = {size: 8, bold: true};
+const PAINTS = {
+    outline: {borderColor: COLORS.ink, borderWidth: 0.8, borderDashArray: [4, 2.5]},
+    plain: {color: COLORS.paper, borderColor: COLORS.muted, borderWidth: 0.6},
+    strong: {color: COLORS.fill, borderColor: COLORS.accent, borderWidth: 1.1},
+};
+
+function drawScaleAndNorth(sheet: Sheet, height: number, {metres, pixels}: ReturnType<typeof scaleBar>): void {
+    const [left, y] = [PAGE.left + 10, sheet.y + height - 9];
+    const bar = [
+        [left, y - 4],
+        [left, y],
+        [left + pixels, y],
+        [left + pixels, y - 4],
+    ];
+    sheet.trace([bar], {borderColor: COLORS.ink, borderWidth: 0.8});
+    sheet.write([metres < 1000 ? `${metres} m` : formatKm(metres / 1000)], left + pixels + 5, y - 8, STYLES.small);
+
+    const [x, top] = [PAGE.left + WIDTH - 14, sheet.y + 18];
+    sheet.write(['N'], x, top - 12, LABEL, 'center');
+    sheet.trace(
+        [
+            [
+                [x, top],
+                [x + 4, top + 13],
+                [x, top + 10],
+                [x - 4, top + 13],
+            ],
+        ],
+        {color: COLORS.ink},
+        true,
+    );
+}
+
+/** Gives a function that writes a label centred on a spot, unless it would cover one already written. */
+function labeller(sheet: Sheet) {
+    const taken: {x: number; top: number; width: number}[] = [];
+    const height = leadingOf(LABEL);
+    return (text: string | undefined, [centre, y]: number[]) => {
+        const lines = sheet.wrap(text ?? '', LABEL, 110, 1);
+        const width = sheet.widthOf(lines[0], LABEL) + 4;
+        const x = Math.max(PAGE.left + width / 2, Math.min(PAGE.left + WIDTH - width / 2, centre));
+        const top = y - height / 2;
+        const isCovered = taken.some(
+            other => Math.abs(other.top - top) < height && Math.abs(other.x - x) < (other.width + width) / 2,
+        );
+        if (text && !isCovered) {
+            taken.push({x, top, width});
+            sheet.write(lines, x, top, LABEL, 'center');
+        }
+    };
+}
+
+export function drawMap(sheet: Sheet, {shapes, points = [], height = 240}: MapBlock): void {
+    const extent = [...shapes.flatMap(shape => verticesOf(shape.boundary).map(toLatLng)), ...points];
+    if (extent.length === 0) {
+        return;
+    }
+    const {camera, project} = fitProjection(extent, {width: WIDTH, height}, PADDING);
+    sheet.reserve(height);
+    const place = (point: {lat: number; lng: number}) => {
+        const {x, y} = project(point);
+        return [PAGE.left + x, sheet.y + y];
+    };
+    const placeRing = (ring: Ring) => ring.map(vertex => place(toLatLng(vertex)));
+
+    sheet.box(PAGE.left, sheet.y, WIDTH, height, COLORS.tint);
+    for (const {boundary, style = 'strong'} of shapes) {
+        // Holes stay unfilled only when they run against their outline, as they do in GeoJSON.
+        sheet.trace(toMultiPolygon(boundary).coordinates.flat().map(placeRing), PAINTS[style], true);
+    }
+    const label = labeller(sheet);
+    for (const point of points) {
+        const [x, y] = place(point);
+        const paint = {color: COLORS.alert, borderColor: COLORS.paper, borderWidth: 1};
+        sheet.page.drawCircle({x, y: PAGE.height - y, size: 3.5, ...paint});
+        label(point.label, [x, y - 10]);
+    }
+    shapes.forEach(shape => shape.label && label(shape.label, place(innerPoint(shape.boundary))));
+    drawScaleAndNorth(sheet, height, scaleBar(camera, 90));
+    sheet.y += height;
+}

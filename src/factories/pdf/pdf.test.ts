@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import {getDocumentProxy, getResolvedPDFJS} from 'unpdf';
+import {describe, expect, test} from 'vitest';
+import {pdfPages, pdfText} from '../../../testing/pdfText';
+import {renderPdf} from './index';
+import {wrap} from './typeface';
+
+const render = async (...blocks) => (await renderPdf({organization: 'Coop', title: 'Report', blocks})).bytes;
+
+/** The headers of a 40 × 20 JPEG, which is all that a PDF writer reads. */
+function jpegHeaders(orientation) {
+    const exif = [0x45, 0x78, 0x69, 0x66, 0, 0, 0x4d, 0x4d, 0, 42, 0, 0, 0, 8, 0, 1];
+    const entry = [1, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0, 0, 0, 0, 0];
+    const frame = [0xff, 0xc0, 0, 11, 8, 0, 20, 0, 40, 1, 1, 0x11, 0];
+    return new Uint8Array([0xff, 0xd8, 0xff, 0xe1, 0, 34, ...exif, ...entry, ...frame, 0xff, 0xd9]);
+}
+
+describe('the PDF kit', () => {
+    test('prints what the standard fonts cannot, and a question mark for what it has no glyph for', async () => {
+        const text = 'Łukasz ≥ 1\u202f000 Conceic\u0327a\u0303o Жуков → 👍🏽 田';
+        expect(await pdfText(await render({kind: 'text', text}))).toContain('Łukasz ≥ 1 000 Conceição Жуков -> ? ?');
+    });
+
+    test('never fails on a character', async () => {
+        const texts = fc.sample(fc.string({unit: 'binary', maxLength: 80}), {seed: 1, numRuns: 200});
+        const bytes = await render(
+            {kind: 'table', columns: [{title: texts[0]}], rows: [...texts, '\ud83d'].map(text => [text])},
+            {kind: 'text', text: 'The end'},
+        );
+        expect(await pdfText(bytes)).toContain('The end');
+    });
+
+    test('a long table repeats its head, loses no row, and every page is numbered', async () => {
+        const rows = Array.from({length: 120}, (_, index) => [`row${index}.`, String(index)]);
+        const columns = [{title: 'Item'}, {title: 'Amount', align: 'right'}];
+        const pages = await pdfPages(await render({kind: 'table', columns, rows, total: ['Sum', '7140']}));
+        expect(pages).toHaveLength(4);
+        pages.forEach((page, index) => {
+            expect(page).toContain('Item Amount');
+            expect(page).toContain(`Page ${index + 1} of 4`);
+        });
+        expect(pages.join(' ').match(/row\d+\./g)).toEqual(rows.map(([name]) => name));
+    });
+
+    test.each(['table', 'facts'])('a cell of %s that is taller than a page goes on to the next', async kind => {
+        const words = Array.from({length: 2000}, (_, index) => `w${index}`);
+        const cell = ['Note', words.join(' ')];
+        const block = kind === 'table' ? {columns: [{title: 'A'}, {title: 'B'}], rows: [cell]} : {facts: [cell]};
+        const pages = await pdfPages(await render({kind, ...block}));
+        expect(pages.length).toBeGreaterThan(1);
+        expect(pages.join(' ').match(/w\d+/g)).toEqual(words);
+    });
+
+    test('a heading stays on the page of what follows it', async () => {
+        for (let lines = 42; lines < 48; lines++) {
+            const filler = {kind: 'text', text: 'line\n'.repeat(lines)};
+            const pages = await pdfPages(
+                await render(filler, {kind: 'heading', text: 'Advice'}, {kind: 'text', text: 'Spray'}),
+            );
+            expect(pages.find(page => page.includes('Advice'))).toContain('Spray');
+        }
+    });
+
+    test('a missing or unreadable photo leaves a frame that says so', async () => {
+        const photos = [null, new Uint8Array([0xff, 1, 2]), new Uint8Array([1, 2, 3])].map(bytes => ({bytes}));
+        expect((await pdfText(await render({kind: 'photos', photos}))).match(/not available/g)).toHaveLength(3);
+    });
+
+    test.each([
+        [1, [1, 0]],
+        [3, [-1, 0]],
+        [6, [0, -1]],
+        [8, [0, 1]],
+    ])('a photo with orientation %i is turned upright', async (orientation, direction) => {
+        const pdf = await getDocumentProxy(await render({kind: 'photos', photos: [{bytes: jpegHeaders(orientation)}]}));
+        const {fnArray, argsArray} = await (await pdf.getPage(1)).getOperatorList();
+        const {OPS} = await getResolvedPDFJS();
+        const beforeImage = argsArray.slice(0, fnArray.indexOf(OPS.paintImageXObject));
+        const rotation = beforeImage.filter((_, index) => fnArray[index] === OPS.transform).at(-3);
+        expect(rotation.slice(0, 2).map(value => Math.round(value) + 0)).toEqual(direction);
+    });
+
+    test('wrapping keeps every character and no line is too wide', () => {
+        fc.assert(
+            fc.property(fc.string({maxLength: 200}), fc.integer({min: 1, max: 40}), (text, width) => {
+                const lines = wrap(text, width, piece => piece.length);
+                expect(lines.join('').replace(/ /g, '')).toBe(text.replace(/ /g, ''));
+                expect(Math.max(...lines.map(line => line.length))).toBeLessThanOrEqual(width);
+            }),
+            {seed: 1},
+        );
+    });
+});

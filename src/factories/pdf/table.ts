@@ -1,0 +1,100 @@
+import type {FactsBlock, TableBlock} from './content';
+import {COLORS, leadingOf, PAGE, type Sheet, STYLES, type TextStyle, WIDTH} from './sheet';
+
+const PAD = {x: 5, y: 3.5};
+const WHOLE_ROW_LINES = 12;
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+const most = (values: number[]) => values.reduce((max, value) => Math.max(max, value), 0);
+
+/** Narrow columns get all that they need, so figures stay on one line; the wide ones share the rest. */
+function columnWidths(sheet: Sheet, {columns, rows, total = []}: TableBlock, style: TextStyle): number[] {
+    const bold = {...style, bold: true};
+    const wanted = columns.map(({title}, at) => {
+        const words = title.split(' ').map(word => sheet.widthOf(word, bold));
+        const cells = rows.map(row => sheet.widthOf(row[at] ?? '', style));
+        return most([...words, ...cells, sheet.widthOf(total[at] ?? '', bold)]) + 2 * PAD.x;
+    });
+    const widths = [...wanted];
+    let left = WIDTH;
+    [...wanted.keys()]
+        .sort((a, b) => wanted[a] - wanted[b])
+        .forEach((at, done) => {
+            widths[at] = Math.min(wanted[at], left / (columns.length - done));
+            left -= widths[at];
+        });
+    const shares = columns.some(column => column.width) ? columns.map(column => column.width ?? 1) : widths;
+    return shares.map(share => (share * WIDTH) / sum(shares));
+}
+
+export function drawTable(sheet: Sheet, table: TableBlock): void {
+    const {columns, rows, total} = table;
+    const style = {size: columns.length > 7 ? 7.5 : 9};
+    const bold = {...style, bold: true};
+    const leading = leadingOf(style);
+    const widths = columnWidths(sheet, table, style);
+    const set = (cells: string[], cellStyle: TextStyle) =>
+        widths.map((width, at) => sheet.wrap(cells[at] ?? '', cellStyle, width - 2 * PAD.x));
+    const linesIn = (cells: string[][]) => most(cells.map(lines => lines.length));
+    const heightOf = (lines: number) => lines * leading + 2 * PAD.y;
+
+    function drawRow(cells: string[][], cellStyle: TextStyle): void {
+        const height = heightOf(linesIn(cells));
+        if (cellStyle.bold) {
+            sheet.box(PAGE.left, sheet.y + 0.25, WIDTH, height, COLORS.tint);
+        }
+        let x = PAGE.left;
+        cells.forEach((lines, at) => {
+            const {align} = columns[at];
+            sheet.write(lines, align ? x + widths[at] - PAD.x : x + PAD.x, sheet.y + PAD.y, cellStyle, align);
+            x += widths[at];
+        });
+        sheet.y += height;
+        sheet.rule(sheet.y);
+    }
+
+    const head = set(
+        columns.map(column => column.title),
+        bold,
+    );
+    const body = [...rows.map(row => [row, style] as const), ...(total ? [[total, bold] as const] : [])];
+    const firstLines = Math.min(WHOLE_ROW_LINES, linesIn(set(rows[0] ?? [], style)));
+    sheet.reserve(heightOf(linesIn(head)) + heightOf(firstLines));
+    drawRow(head, bold);
+    for (const [row, rowStyle] of body) {
+        // A short row moves to the next page whole; a tall one is split.
+        for (let cells = set(row, rowStyle); linesIn(cells) > 0; ) {
+            if (sheet.reserve(heightOf(Math.min(WHOLE_ROW_LINES, linesIn(cells))))) {
+                drawRow(head, bold);
+            }
+            const fit = Math.max(1, Math.floor((PAGE.bottom - sheet.y - 2 * PAD.y + 0.01) / leading));
+            drawRow(
+                cells.map(lines => lines.slice(0, fit)),
+                rowStyle,
+            );
+            cells = cells.map(lines => lines.slice(fit));
+        }
+    }
+}
+
+export function drawFacts(sheet: Sheet, {facts, columns = 3}: FactsBlock): void {
+    const step = WIDTH / columns;
+    const cells = facts.flatMap(([label, value]) =>
+        value ? [[sheet.wrap(label, STYLES.small, step - 12), sheet.wrap(value, STYLES.body, step - 12)]] : [],
+    );
+    for (let first = 0; first < cells.length; first += columns) {
+        const row = cells.slice(first, first + columns);
+        const labelHeight = most(row.map(([label]) => label.length)) * leadingOf(STYLES.small);
+        const lines = most(row.map(([, value]) => value.length));
+        sheet.reserve(labelHeight + Math.min(WHOLE_ROW_LINES, lines) * leadingOf(STYLES.body));
+        row.forEach(([label], at) => sheet.write(label, PAGE.left + at * step, sheet.y, STYLES.small));
+        sheet.y += labelHeight;
+        for (let line = 0; line < lines; line++) {
+            sheet.reserve(leadingOf(STYLES.body));
+            row.forEach(([, value], at) =>
+                sheet.write(value.slice(line, line + 1), PAGE.left + at * step, sheet.y, STYLES.body),
+            );
+            sheet.y += leadingOf(STYLES.body);
+        }
+        sheet.y += 5;
+    }
+}
