@@ -10,7 +10,7 @@ const EXIF = {segment: 0xffe1, name: 0x45786966, orientationTag: 0x0112};
 const QUARTER_TURNS: Record<number, number> = {3: 2, 4: 2, 5: 3, 6: 1, 7: 1, 8: 3};
 
 /** Cameras store an upright photo on its side with a note to turn it, and PDF readers ignore that note. */
-function quarterTurnsOf(jpeg: Uint8Array): number {
+export function quarterTurnsOf(jpeg: Uint8Array): number {
     const view = new DataView(jpeg.buffer);
     for (let at = 2; jpeg[at] === 0xff && jpeg[at + 1] >= 0xe0; at += 2 + view.getUint16(at + 2)) {
         if (view.getUint16(at) === EXIF.segment && view.getUint32(at + 4) === EXIF.name) {
