@@ -1,7 +1,7 @@
 import {Linking, Platform} from 'react-native';
 import {refuse} from '../rules/refusal';
 
-const dialled = (phone: string) => phone.replace(/(?!^\s*\+)\D/g, '').trim();
+const dialled = (phone: string) => phone.trim().replace(/(?!^\+)\D/g, '');
 
 /** Hands an address to whichever app takes it. */
 export async function openLink(url: string): Promise<void> {

@@ -1,0 +1,33 @@
+import {PermissionsAndroid, Platform} from 'react-native';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {choosePhotos, takePhoto} from './photos';
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+test('a cancelled picker gives no photos', async () => {
+    expect([await takePhoto(), await choosePhotos(3)]).toEqual([[], []]);
+});
+
+test('asks for a scaled photo, and names it by its bytes', async () => {
+    launchImageLibrary.mockResolvedValueOnce({assets: [{base64: '/9j/4A==', type: 'image/heic', fileName: 'a.heic'}]});
+    expect(await choosePhotos(2)).toEqual([{name: 'photo.jpg', bytes: Uint8Array.of(255, 216, 255, 224)}]);
+    expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({maxWidth: 1600, maxHeight: 1600, selectionLimit: 2});
+});
+
+test('a denied camera is told apart on both platforms', async () => {
+    launchCamera.mockResolvedValueOnce({errorCode: 'permission'});
+    expect(await takePhoto()).toBe('denied');
+
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValueOnce('never_ask_again');
+    expect(await takePhoto()).toBe('denied');
+});
+
+test.each([
+    [{errorCode: 'camera_unavailable'}, 'files.noCamera'],
+    [{errorCode: 'others', errorMessage: 'Activity error'}, 'Activity error'],
+    [{assets: [{uri: 'file:///unreadable'}]}, 'files.notAPhoto'],
+])('%j is an error', async (reply, message) => {
+    launchCamera.mockResolvedValueOnce(reply);
+    await expect(takePhoto()).rejects.toThrow(message);
+});

@@ -1,0 +1,54 @@
+/* eslint-env jest */
+// Stand-ins for native code: the library's own where it ships one, else one written from its source.
+require('react-native').NativeModules.SQLite = require('./androidSqlite');
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./fileSystem'));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-quick-crypto', () => require('node:crypto'));
+jest.mock('react-native-quick-base64', () => {
+    const {Buffer} = require('node:buffer');
+    return {
+        toByteArray: text => Uint8Array.from(Buffer.from(text, 'base64')),
+        fromByteArray: bytes => Buffer.from(bytes).toString('base64'),
+    };
+});
+
+jest.mock('react-native-encrypted-storage', () => {
+    const items = new Map();
+    return {
+        // iOS answers undefined for a missing key, and refuses to remove one.
+        getItem: async key => items.get(key),
+        setItem: async (key, value) => void items.set(key, value),
+        removeItem: key => (items.delete(key) ? Promise.resolve() : Promise.reject(new Error('-25300'))),
+    };
+});
+
+jest.mock('@react-native-community/geolocation', () => ({
+    setRNConfiguration: jest.fn(),
+    getCurrentPosition: jest.fn(found =>
+        found({coords: {latitude: -24.955, longitude: -53.455, accuracy: 4.6}, timestamp: Date.now()}),
+    ),
+    watchPosition: jest.fn(() => 1000),
+    clearWatch: jest.fn(),
+}));
+
+jest.mock('react-native-image-picker', () => ({
+    launchCamera: jest.fn(async () => ({didCancel: true})),
+    launchImageLibrary: jest.fn(async () => ({didCancel: true})),
+}));
+
+jest.mock('@react-native-documents/picker', () => ({
+    ...jest.requireActual('../../node_modules/@react-native-documents/picker/src/errors'),
+    pick: jest.fn(() => Promise.reject({code: 'OPERATION_CANCELED'})),
+    keepLocalCopy: jest.fn(),
+}));
+jest.mock('@react-native-documents/viewer', () => ({viewDocument: jest.fn(async () => null)}));
+jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
