@@ -10,3 +10,4 @@ export {harvest} from './harvest';
 export {land} from './land';
 export {pdf} from './pdf';
 export {planning} from './planning';
+export {projects} from './projects';

@@ -8,3 +8,15 @@ export {
     aVisitIsNotDoneAhead,
     aReviewIsOfADoneVisit,
 } from './farm';
+export {
+    stageFollowsTheSteps,
+    submittedContentIsFrozen,
+    financingFits,
+    submissionIsComplete,
+    financedWorkNeedsAContract,
+    historyNamesItsAuthor,
+    submittedPapersStay,
+    contractFitsTheProject,
+    entryFitsTheContract,
+    inspectionFollowsItsVisit,
+} from './projects';

@@ -1,0 +1,32 @@
+import {z} from 'zod';
+import {MAX_TERM_MONTHS} from '../rules/finance/loan';
+import {defineEntity, type RecordOf} from './core/entity';
+import {calendarDate, cents, flag, name, percent} from './core/fields';
+
+export const CREDIT_LINE_KINDS = ['cropCosts', 'investment'] as const;
+
+/** A lender's offer, for loans released between two dates. */
+export const CreditLine = defineEntity({
+    name: 'creditLine',
+    scope: 'organization',
+    fields: {
+        name: name(),
+        kind: z.enum(CREDIT_LINE_KINDS),
+        validFrom: calendarDate(),
+        validTo: calendarDate(),
+        yearlyRatePct: percent(),
+        maxTermMonths: z.int().min(1).max(MAX_TERM_MONTHS),
+        maxGraceMonths: z.int().min(0).max(MAX_TERM_MONTHS).default(0),
+        ceilingCents: cents().min(1),
+        maxSharePct: z.number().positive().max(100).default(100),
+        isExample: flag(),
+    },
+    writers: ['admin'],
+    // Projects keep pointing at it, so it is ended by its dates instead.
+    frozen: () => ['deleted'],
+    validate: line => [
+        line.validTo < line.validFrom && {path: 'validTo', key: 'finance.errors.lineEndsFirst'},
+        line.maxGraceMonths >= line.maxTermMonths && {path: 'maxGraceMonths', key: 'finance.errors.graceTooLong'},
+    ],
+});
+export type CreditLine = RecordOf<typeof CreditLine>;

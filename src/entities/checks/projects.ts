@@ -1,0 +1,172 @@
+import {dateAt} from '../../rules/dates';
+import {sumCents} from '../../rules/finance/sum';
+import {fromCents} from '../../rules/money';
+import {hasBeenApproved, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
+import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
+import {defineCheck, type Lookup} from '../core/check';
+import {CreditLine} from '../CreditLine';
+import {Inspection} from '../Inspection';
+import {Project, PROJECT_CONTENT} from '../Project';
+import {contractIdOf, ProjectContract} from '../ProjectContract';
+import {ProjectDocument} from '../ProjectDocument';
+import {ProjectEntry} from '../ProjectEntry';
+import {ProjectEvent} from '../ProjectEvent';
+import {contentGaps, documentGaps, financingProblems} from '../projectReadiness';
+import {Visit} from '../Visit';
+
+const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+
+function refuseAll(problems: Problem[]): void {
+    if (problems.length > 0) {
+        throw new Refusal(problems);
+    }
+}
+
+const isNewSubmission = (before: Project | null, after: Project) =>
+    after.stage !== 'idea' && after.version > (before?.version ?? 0);
+
+export const stageFollowsTheSteps = defineCheck(Project, async ({actor, before, after, now}) => {
+    const from = before?.stage ?? 'idea';
+    const hasMoved = from !== after.stage || after.version !== (before?.version ?? 0);
+    if (!hasMoved) {
+        return {stageSince: after.stageSince ?? before?.stageSince ?? now};
+    }
+    const leavesAsIdea = from === 'idea' && after.outcome !== 'cancelled' && after.stage !== 'idea';
+    const hasRightVersion = after.version >= (before?.version ?? 0) + (leavesAsIdea ? 1 : 0);
+    if (!mayArrive(from, after, actor.role) || !hasRightVersion) {
+        forbid('errors.stepNotAllowed');
+    }
+    if ((after.stage === 'idea' || isAbandoned(after)) && !after.stageReason) {
+        refuse('errors.required', 'reason');
+    }
+    return {stageSince: after.stageSince ?? now};
+});
+
+export const submittedContentIsFrozen = defineCheck(Project, async ({before, after, side}) => {
+    if (!before || before.stage === 'idea') {
+        return;
+    }
+    // Offline, it may have been taken back, corrected and even submitted again before the server heard of any of it.
+    const wasReopened =
+        side === 'server' &&
+        before.stage === 'submitted' &&
+        (after.stage === 'idea' || after.outcome === 'cancelled' || isNewSubmission(before, after));
+    const changed = [...PROJECT_CONTENT, 'version' as const].find(field => differ(before[field], after[field]));
+    if (changed && !wasReopened) {
+        forbid('errors.frozen', changed);
+    }
+});
+
+/** A later change of budget only flags the sources. The server cannot tell which came first, and checks on submission. */
+export const financingFits = defineCheck(Project, async ({before, after, side}, lookup) => {
+    const fields = ['ownCents', 'financedCents', 'loan', 'alternative'] as const;
+    const isChanged = before ? fields.some(field => differ(before[field], after[field])) : after.loan !== null;
+    if (side === 'device' && isChanged) {
+        refuseAll(financingProblems(after, await lookup.all(CreditLine)));
+    }
+});
+
+export const submissionIsComplete = defineCheck(Project, async ({before, after, side, now}, lookup) => {
+    if (isNewSubmission(before, after)) {
+        // A project reaches the server before its documents.
+        const papers =
+            side === 'device'
+                ? documentGaps(after, await lookup.ofCustomer(ProjectDocument, after.customerId), dateAt(now))
+                : [];
+        refuseAll([...contentGaps(after, await lookup.all(CreditLine)), ...papers]);
+    }
+});
+
+export const financedWorkNeedsAContract = defineCheck(Project, async ({before, after, side}, lookup) => {
+    const isStarting = before?.stage === 'approved' && after.stage === 'executing';
+    if (side === 'device' && isStarting && after.type === 'financing') {
+        if (!(await lookup.get(ProjectContract, contractIdOf(after.id)))?.signedOn) {
+            refuse('projects.errors.noContract');
+        }
+    }
+});
+
+const projectOf = async ({projectId}: {projectId: string}, lookup: Lookup) =>
+    (await lookup.get(Project, projectId)) ?? refuse('errors.missingParent', 'projectId');
+
+/** The server takes what was recorded offline on a project that someone else has since closed. */
+async function approvedProjectOf(record: {projectId: string}, side: string, lookup: Lookup): Promise<Project> {
+    const project = await projectOf(record, lookup);
+    const isApproved = hasBeenApproved(project) || (side === 'server' && project.stage === 'closed');
+    return isApproved ? project : refuse('projects.errors.notApproved');
+}
+
+export const historyNamesItsAuthor = defineCheck(ProjectEvent, async ({actor, before, after}, lookup) => {
+    if (
+        !before &&
+        (after.userId !== actor.userId || !mayMake(after.move, (await projectOf(after, lookup)).type, actor.role))
+    ) {
+        forbid();
+    }
+});
+
+export const submittedPapersStay = defineCheck(ProjectDocument, async ({before, after, side}, lookup) => {
+    const parts = (paper: ProjectDocument) => [
+        paper.name,
+        paper.files,
+        paper.expiresOn,
+        paper.projectId,
+        paper.deleted,
+    ];
+    if (before && differ(parts(before), parts(after))) {
+        const projects = await lookup.ofCustomer(Project, after.customerId);
+        const holder = projects.find(
+            project => project.stage !== 'idea' && project.checklist.some(item => item.documentId === after.id),
+        );
+        // On the server, the last edit of a paper may arrive just after the submission that followed it.
+        if (holder && (side === 'device' || after.updatedAt > Number(holder.stageSince))) {
+            refuse('projects.errors.paperSubmitted', '', {title: holder.title});
+        }
+    }
+});
+
+async function disbursedCents(record: {customerId: string; projectId: string; id: string}, lookup: Lookup) {
+    const entries = await lookup.ofCustomer(ProjectEntry, record.customerId);
+    return sumCents(entries, ({id, kind, projectId, amountCents}) =>
+        kind === 'disbursement' && projectId === record.projectId && id !== record.id ? amountCents : 0,
+    );
+}
+
+export const contractFitsTheProject = defineCheck(ProjectContract, async ({after, side}, lookup) => {
+    const project = await approvedProjectOf(after, side, lookup);
+    if (project.type !== 'financing' || after.id !== contractIdOf(project.id)) {
+        refuse('errors.invalid', 'projectId');
+    }
+    if (after.amountCents > project.financedCents) {
+        refuse('projects.errors.aboveApproved', 'amountCents', {limit: fromCents(project.financedCents)});
+    }
+    const disbursed = side === 'device' ? await disbursedCents(after, lookup) : 0;
+    if (disbursed > (after.signedOn ? after.amountCents : 0)) {
+        refuse('projects.errors.belowDisbursed', 'amountCents', {amount: fromCents(disbursed)});
+    }
+});
+
+export const entryFitsTheContract = defineCheck(ProjectEntry, async ({after, side}, lookup) => {
+    await approvedProjectOf(after, side, lookup);
+    // Money that really moved is never turned away by the server; the project shows any excess.
+    if (after.kind === 'spending' || after.deleted || side === 'server') {
+        return;
+    }
+    const contract = await lookup.get(ProjectContract, contractIdOf(after.projectId));
+    if (!contract?.signedOn) {
+        refuse('projects.errors.noContract');
+    }
+    const left = contract.amountCents - (await disbursedCents(after, lookup));
+    if (after.kind === 'disbursement' && after.amountCents > left) {
+        refuse('projects.errors.aboveContract', 'amountCents', {limit: fromCents(left)});
+    }
+});
+
+export const inspectionFollowsItsVisit = defineCheck(Inspection, async ({before, after, side}, lookup) => {
+    await approvedProjectOf(after, side, lookup);
+    const visit = await lookup.get(Visit, after.visitId);
+    const hasBegun = visit?.status === 'done' || visit?.status === 'in_progress';
+    if (!before && (visit?.projectId !== after.projectId || !hasBegun)) {
+        refuse('projects.errors.visitNotMade');
+    }
+});

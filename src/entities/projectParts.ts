@@ -1,0 +1,104 @@
+import {z} from 'zod';
+import {GRACE_MODES} from '../rules/finance/amortise';
+import {FREQUENCIES, LOAN_SYSTEMS, type LoanTerms, MAX_TERM_MONTHS, termProblems} from '../rules/finance/loan';
+import {BUDGET_CATEGORIES} from '../rules/projects/budget';
+import type {Problem} from '../rules/refusal';
+import {fold} from '../rules/text';
+import {DEFAULT_SACK_KG} from '../rules/units';
+import {calendarDate, cents, flag, id, list, name, optional, percent, season, text} from './core/fields';
+import {MAX_YIELD_KG_HA} from './Crop';
+
+const amount = () => cents().default(0);
+
+export const loanTerms = z.object({
+    creditLineId: optional(id()),
+    system: z.enum(LOAN_SYSTEMS),
+    yearlyRatePct: percent(),
+    releaseDate: calendarDate(),
+    dueDate: optional(calendarDate()),
+    frequency: z.enum(FREQUENCIES).default('yearly'),
+    termMonths: z.int().min(1).max(MAX_TERM_MONTHS).default(12),
+    graceMonths: z.int().min(0).max(MAX_TERM_MONTHS).default(0),
+    graceMode: z.enum(GRACE_MODES).default('interestPaid'),
+    feeCents: amount(),
+    insurancePct: percent(50).default(0),
+});
+export type Loan = z.output<typeof loanTerms>;
+
+export function loanProblems(terms: LoanTerms | null, at: string): Problem[] {
+    return terms ? termProblems(terms).map(problem => ({...problem, path: `${at}.${problem.path}`})) : [];
+}
+
+export const PLAN_ASPECTS = ['land', 'yield', 'price', 'costs', 'dates'] as const;
+
+/** A copy, so that what was submitted stays as it was when the plan changes. */
+export const projectCrop = z.object({
+    /** The id of the harvest plan that it came from, if it came from one. */
+    key: id(),
+    name: name(),
+    season: season(),
+    propertyId: optional(id()),
+    plotIds: list(id()),
+    areaHa: z.number().positive().max(1_000_000),
+    yieldKgHa: z.number().min(0).max(MAX_YIELD_KG_HA),
+    sackKg: z.number().positive().max(2000).default(DEFAULT_SACK_KG),
+    /** Per sack. */
+    priceCents: amount(),
+    /** A year's cash costs. In a crop-cost project the budget stands for them. */
+    costsCents: amount(),
+    plantDate: optional(calendarDate()),
+    harvestDate: optional(calendarDate()),
+    /** What the plan said when it was copied. Null for a crop that was typed in. */
+    planMarks: optional(z.record(z.enum(PLAN_ASPECTS), z.string().max(200))),
+});
+export type ProjectCrop = z.output<typeof projectCrop>;
+
+export const lineHeading = {
+    category: z.enum(BUDGET_CATEGORIES).default('other'),
+    description: name(),
+    unit: text(40),
+};
+
+export const budgetLine = z.object({
+    ...lineHeading,
+    cropKey: optional(id()),
+    quantity: z.number().positive().max(1e9),
+    /** It keeps its fraction, as a plan's cost per hectare does. */
+    unitPriceCents: z.number().min(0).max(1e12),
+    date: optional(calendarDate()),
+    /** Updating from the plan replaces these lines and keeps the others. */
+    fromPlan: flag(),
+});
+export type BudgetLine = z.output<typeof budgetLine>;
+
+export const household = z.object({
+    otherRevenueCents: amount(),
+    otherCostsCents: amount(),
+    drawingsCents: amount(),
+    otherDebtsCents: amount(),
+    yieldFallPct: percent().default(20),
+    priceFallPct: percent().default(10),
+});
+
+export const investment = z.object({
+    phases: list(z.object({years: z.int().min(1).max(40), gainCents: amount(), costCents: amount()}), 10),
+    residualCents: amount(),
+    discountRatePct: percent().default(10),
+});
+
+export const MAX_CHECKLIST_ITEMS = 40;
+
+export const checklistFields = {
+    name: name(),
+    required: flag(true),
+    /** It is about the customer or the land, so it serves their next project too. */
+    reusable: flag(true),
+};
+
+export function repeatedItems(checklist: {name: string}[]): (Problem | false)[] {
+    const names = checklist.map(item => fold(item.name));
+    return names.map(
+        (itemName, index) =>
+            names.indexOf(itemName) < index && {path: `checklist.${index}.name`, key: 'projects.errors.itemTwice'},
+    );
+}

@@ -1,0 +1,77 @@
+import Big from 'big.js';
+import {sumCents} from '../finance/sum';
+import {type Cents, multiplyCents} from '../money';
+
+export const BUDGET_CATEGORIES = [
+    'seed',
+    'fertiliser',
+    'soilAmendment',
+    'cropProtection',
+    'operations',
+    'labour',
+    'rent',
+    'machinery',
+    'works',
+    'services',
+    'other',
+] as const;
+export type BudgetCategory = (typeof BUDGET_CATEGORIES)[number];
+
+interface Line {
+    category: BudgetCategory;
+    cropKey: string | null;
+    quantity: number;
+    unitPriceCents: number;
+}
+
+export const lineCents = (line: Pick<Line, 'quantity' | 'unitPriceCents'>) =>
+    multiplyCents(line.unitPriceCents, line.quantity);
+
+export function cropRevenueCents(crop: {areaHa: number; yieldKgHa: number; sackKg: number; priceCents: Cents}): Cents {
+    return Big(crop.priceCents)
+        .times(crop.areaHa)
+        .times(crop.yieldKgHa)
+        .div(crop.sackKg)
+        .round(0, Big.roundHalfUp)
+        .toNumber();
+}
+
+/** Each crop's lines apart, then the lines that belong to no crop. */
+export function linesByCrop<Row extends Line, Crop extends {key: string}>({
+    lines,
+    crops,
+}: {
+    lines: Row[];
+    crops: Crop[];
+}) {
+    return [...crops, null]
+        .map(crop => {
+            const own = lines.filter(line => line.cropKey === (crop?.key ?? null));
+            return {crop, lines: own, totalCents: sumCents(own, lineCents)};
+        })
+        .filter(group => group.lines.length > 0);
+}
+
+export function spentByCategory(lines: Line[], spending: {category: BudgetCategory | null; amountCents: Cents}[]) {
+    return BUDGET_CATEGORIES.map(category => ({
+        category,
+        budgetCents: sumCents(lines, line => (line.category === category ? lineCents(line) : 0)),
+        spentCents: sumCents(spending, entry => (entry.category === category ? entry.amountCents : 0)),
+    })).filter(row => row.budgetCents > 0 || row.spentCents > 0);
+}
+
+interface Land {
+    propertyId: string | null;
+    /** Empty for the property as a whole. */
+    plotIds: string[];
+    season: string;
+}
+
+export function sharesLandAndSeason(a: Land, b: Land): boolean {
+    return (
+        a.propertyId !== null &&
+        a.propertyId === b.propertyId &&
+        a.season === b.season &&
+        (a.plotIds.length === 0 || b.plotIds.length === 0 || a.plotIds.some(id => b.plotIds.includes(id)))
+    );
+}
