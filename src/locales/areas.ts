@@ -11,3 +11,4 @@ export {land} from './land';
 export {pdf} from './pdf';
 export {planning} from './planning';
 export {projects} from './projects';
+export {sheets} from './sheets';

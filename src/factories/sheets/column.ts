@@ -1,0 +1,70 @@
+import type {Wording} from '../../locales/keys';
+import {currentLanguage, LANGUAGES} from '../../locales/language';
+import {fold} from '../../rules/text';
+import type {Cell} from './sheet';
+
+/** How the importer took something that could be read in more than one way. */
+export interface Reading {
+    id: string;
+    title: string;
+    why: string;
+    options: {value: string; label: string}[];
+    chosen: string;
+    /** Nothing in the file settled it. */
+    guessed: boolean;
+}
+
+/** What a column may look at before it reads its cells. */
+export interface ColumnContext {
+    title: string;
+    /** The unit written in the header, or in a row of units under it. */
+    unit: string;
+    cells: Cell[];
+    /** The cells of every column of the same kind, this one included. */
+    kindred(): Cell[];
+    separator?: string;
+    /** Shows a reading in the preview, and returns the user's choice if there is one. */
+    settle<Option extends string>(
+        reading: Omit<Reading, 'title' | 'options' | 'chosen'> & {
+            options: {value: Option; label: string}[];
+            chosen: Option;
+        },
+    ): Option;
+}
+
+export interface ColumnOptions<Required extends boolean = boolean> {
+    /** Other headers that mean this column, separated by commas, the likeliest first. */
+    aliases?: string;
+    required?: Required;
+    /** Fills the template's sample row. */
+    example?: Cell | Wording;
+    /** Several columns may hold it, such as CPF and CNPJ: each row takes the first that is filled. */
+    spread?: boolean;
+}
+
+export interface Column<Value = unknown> extends ColumnOptions {
+    /** The header that templates and exports use. It is recognised in both languages. */
+    titles: Wording;
+    kind: 'text' | 'number' | 'date' | 'code';
+    isUnit?(text: string): boolean;
+    /** Returns the way to read a filled cell, which throws a Refusal for a bad one. */
+    reader(context: ColumnContext): (cell: Cell) => Value;
+}
+
+export type Columns = Record<string, Column>;
+/** An optional column gives null for an empty cell. */
+export type ColumnOf<Value, Required extends boolean> = Column<Required extends true ? Value : Value | null>;
+export type ValuesOf<C extends Columns> = {[Key in keyof C]: C[Key] extends Column<infer Value> ? Value : never};
+
+export function inUserLanguage(wording: Wording): string {
+    return wording[LANGUAGES.indexOf(currentLanguage())];
+}
+
+export const titleOf = (column: Column) => inUserLanguage(column.titles);
+
+/** Text reduced to its words, for comparing headers, keywords and names however they were typed. */
+export function plainWords(text: string): string {
+    return fold(text.normalize('NFKC'))
+        .replace(/[\s!-/:-@[-`{-~´\u2010-\u2027]+/g, ' ')
+        .trim();
+}

@@ -1,0 +1,40 @@
+import Papa from 'papaparse';
+import {refuse} from '../../rules/refusal';
+import {decodeText} from '../text';
+import {cleanText, type Sheet, SHEET_LIMITS, unguardFormula} from './sheet';
+
+/** In order of preference: a comma also turns up inside numbers and names. */
+const SEPARATORS = ['\t', ';', '|', ','];
+const SAMPLE = {characters: 50_000, rows: 100};
+
+/** The one that splits most rows. Papa's own guess wants even rows, and a title above the table defeats it. */
+function separatorOf(text: string): string {
+    const splitRows = SEPARATORS.map(
+        delimiter =>
+            Papa.parse<string[]>(text.slice(0, SAMPLE.characters), {delimiter, preview: SAMPLE.rows}).data.filter(
+                row => row.length > 1,
+            ).length,
+    );
+    return SEPARATORS[splitRows.indexOf(Math.max(...splitRows))];
+}
+
+function cellOf(field: string): string {
+    // Exports write ="00123" to stop Excel from dropping the zeros.
+    return cleanText(field[0] === '=' ? field.replace(/^="([\d./-]*)"$/, '$1') : unguardFormula(field));
+}
+
+export function readCsv(name: string, bytes: Uint8Array): Sheet {
+    const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+    if (/^\s*(<[!?a-z]|%PDF|[{[]\s*["{])/i.test(text.slice(0, 1000))) {
+        refuse('sheets.notASpreadsheet');
+    }
+    const separator = separatorOf(text);
+    const withoutPadding = text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
+    const options = {delimiter: separator, newline: '\n' as const, preview: 2 * SHEET_LIMITS.rows};
+    const {data, errors} = Papa.parse<string[]>(withoutPadding, options);
+    if (errors.length > 0) {
+        // An open quote swallows the rows after it, so nothing past it can be trusted.
+        refuse('sheets.openQuote', '', {row: String((errors[0].row ?? 0) + 1)});
+    }
+    return {name, separator, rows: data.map(row => row.map(cellOf))};
+}

@@ -1,0 +1,196 @@
+import {describeProblem, t} from '../../locales';
+import {Refusal, refuse} from '../../rules/refusal';
+import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
+import {isBlank, isSummary, repeatsHeader} from './furniture';
+import {findHeader, type Header, type Place, unitIn} from './header';
+import type {Cell, Sheet} from './sheet';
+
+/** The user's corrections to what the importer worked out. */
+export interface TableChoices {
+    sheet?: number;
+    headerRow?: number;
+    /** The sheet's column for each field, or null to leave the field out. */
+    places?: Record<string, number | null>;
+    readings?: Record<string, string>;
+}
+
+/** `line` is the row number that a spreadsheet shows. */
+export type SheetRow<C extends Columns> = ValuesOf<C> & {line: number};
+
+export interface RowProblem {
+    line: number;
+    message: string;
+}
+
+export interface Table<C extends Columns> {
+    sheet: number;
+    headerRow: number;
+    /** One for each of the sheet's columns. */
+    headers: string[];
+    places: Header['places'];
+    /** Titles of required columns that were not found. Until there are none, no row is read. */
+    missing: string[];
+    rows: SheetRow<C>[];
+    problems: RowProblem[];
+    readings: Reading[];
+    /** Lines left out as totals, footnotes or repeated headers. */
+    skipped: number[];
+}
+
+interface Line {
+    line: number;
+    cells: Cell[];
+}
+
+const ROWS_PER_TURN = 2000;
+
+function locate(sheets: Sheet[], columns: Columns, choices: TableChoices) {
+    const found = sheets.map(sheet => findHeader(sheet, columns));
+    const scores = found.map(({row, score}, index) => (row < sheets[index].rows.length - 1 ? score : score / 100));
+    const sheet = choices.sheet ?? scores.indexOf(Math.max(...scores));
+    const header =
+        choices.headerRow === undefined ? found[sheet] : findHeader(sheets[sheet], columns, choices.headerRow);
+    const titles = sheets[sheet].rows[header.row] ?? [];
+    for (const [name, index] of Object.entries(choices.places ?? {})) {
+        header.places[name] = index === null ? [] : [{index, unit: unitIn(String(titles[index] ?? ''), columns[name])}];
+    }
+    const rivals = sheets.filter((_, index) => index !== sheet && scores[index] >= scores[sheet] && scores[index] > 0);
+    return {sheet, header, titles, rivals};
+}
+
+const cellAt = (cells: Cell[], places: Place[]) => {
+    for (const {index} of places) {
+        if (!isBlank(cells[index])) {
+            return cells[index];
+        }
+    }
+    return '';
+};
+
+/** Sorts the rows under the header into data and layout. A row of units gives its units to the columns. */
+function bodyOf(sheet: Sheet, header: Header, used: [string, Column][]): {lines: Line[]; skipped: number[]} {
+    const filled = sheet.rows
+        .map((cells, index) => ({line: index + 1, cells}))
+        .filter(({line, cells}) => line > header.row + 1 && !cells.every(isBlank));
+    const hasOnlyFigures = ({cells}: Line) =>
+        used.every(([name, {kind}]) => kind === 'number' || kind === 'date' || !cellAt(cells, header.places[name]));
+    const hasText = used.some(([, {kind}]) => kind === 'text');
+
+    const [first] = filled;
+    if (first && hasText && hasOnlyFigures(first) && !first.cells.some(cell => /^-?\d/.test(String(cell)))) {
+        for (const place of Object.values(header.places).flat()) {
+            place.unit ||= String(cellAt(first.cells, [place])).replace(/^[([](.*)[)\]]$/, '$1');
+        }
+        filled.shift();
+    }
+    const isLayout = (line: Line, index: number) =>
+        isSummary(line.cells) ||
+        repeatsHeader(line.cells, sheet.rows[header.row] ?? []) ||
+        (index > 0 && index === filled.length - 1 && hasText && hasOnlyFigures(line));
+    const skipped = new Set(filled.filter(isLayout).map(({line}) => line));
+    return {lines: filled.filter(({line}) => !skipped.has(line)), skipped: [...skipped]};
+}
+
+function prepareReaders(
+    table: Table<Columns>,
+    used: [string, Column][],
+    lines: Line[],
+    source: Sheet,
+    choices: TableChoices,
+) {
+    const cellsOf = used.map(([name]) => lines.map(({cells}) => cellAt(cells, table.places[name])));
+    return used.map(([name, column], at) => {
+        const [{index, unit}] = table.places[name];
+        const title = table.headers[index] || titleOf(column);
+        const settle: ColumnContext['settle'] = reading => {
+            // Dates share one order, so they share one question.
+            const isShared = column.kind === 'date';
+            const id = isShared ? reading.id : `${name}.${reading.id}`;
+            const given = reading.options.find(option => option.value === choices.readings?.[id])?.value;
+            if (!table.readings.some(other => other.id === id)) {
+                const about = {id, title: isShared ? t('sheets.dates') : title};
+                table.readings.push({...reading, ...about, chosen: given ?? reading.chosen});
+            }
+            return given ?? reading.chosen;
+        };
+        const kindred = () => cellsOf.filter((_, other) => used[other][1].kind === column.kind).flat();
+        const cells = cellsOf[at];
+        const read = column.reader({title, unit, cells, kindred, separator: source.separator, settle});
+        return {name, title, cells, read, required: column.required};
+    });
+}
+
+/**
+ * Finds a table in a file's sheets and reads its rows. A row with a bad cell becomes a problem instead of a row.
+ * `pause` is awaited between batches of rows, and may throw to cancel.
+ */
+export async function readTable<C extends Columns>(
+    sheets: Sheet[],
+    columns: C,
+    choices: TableChoices = {},
+    pause?: (done: number) => Promise<void>,
+): Promise<Table<C>> {
+    const {sheet, header, titles, rivals} = locate(sheets, columns, choices);
+    const source = sheets[sheet];
+    const width = source.rows.reduce((widest, row) => Math.max(widest, row.length), 0);
+    const used = Object.entries(columns).filter(([name]) => header.places[name]?.length > 0);
+    const table: Table<C> = {
+        sheet,
+        headerRow: header.row,
+        headers: Array.from({length: width}, (_, index) => String(titles[index] ?? '')),
+        places: header.places,
+        missing: Object.entries(columns)
+            .filter(([name, column]) => column.required && !header.places[name]?.length)
+            .map(([, column]) => titleOf(column)),
+        ...{rows: [], problems: [], readings: [], skipped: []},
+    };
+    if (rivals.length > 0 && choices.sheet === undefined) {
+        const why = t('sheets.why.otherSheets', {sheet: source.name, others: rivals.map(({name}) => name).join(', ')});
+        table.readings.push({id: 'sheet', title: t('sheets.sheet'), why, options: [], chosen: '', guessed: true});
+    }
+    if (table.missing.length > 0) {
+        return table;
+    }
+
+    const {lines, skipped} = bodyOf(source, header, used);
+    table.skipped = skipped;
+    const readers = prepareReaders(table, used, lines, source, choices);
+    const blank = {line: 0, ...Object.fromEntries(Object.keys(columns).map(name => [name, null]))};
+    const lastColumn = source.separator && header.row >= 0 ? titles.length : width;
+
+    for (const [at, {line, cells}] of lines.entries()) {
+        if (at % ROWS_PER_TURN === ROWS_PER_TURN - 1) {
+            await pause?.(at / lines.length);
+        }
+        if (cells.length > lastColumn && cells.slice(lastColumn).some(cell => cell !== '')) {
+            table.problems.push({line, message: t('sheets.shifted', {separator: source.separator ?? ''})});
+            continue;
+        }
+        const row: Record<string, unknown> = {...blank, line};
+        const problemsBefore = table.problems.length;
+        for (const reader of readers) {
+            try {
+                const cell = reader.cells[at];
+                row[reader.name] = cell !== '' ? reader.read(cell) : reader.required ? refuse('errors.required') : null;
+            } catch (error) {
+                if (!(error instanceof Refusal)) {
+                    throw error;
+                }
+                table.problems.push({line, message: `${reader.title}: ${describeProblem(error.problems[0])}`});
+            }
+        }
+        if (table.problems.length === problemsBefore) {
+            table.rows.push(row as SheetRow<C>);
+        }
+    }
+    return table;
+}
+
+/** Why a table has nothing to import, if that is so. */
+export function whyUnusable({missing, headers, rows, problems}: Table<Columns>): Refusal | null {
+    if (missing.length > 0) {
+        const found = headers.filter(Boolean).slice(0, 12).join(', ').slice(0, 300);
+        return new Refusal([{path: '', key: 'sheets.missingColumns', params: {missing: missing.join(', '), found}}]);
+    }
+    return rows.length + problems.length === 0 ? new Refusal([{path: '', key: 'sheets.noRows'}]) : null;
+}

@@ -1,0 +1,38 @@
+/** What a cell holds. An empty one is '', and a spreadsheet's own date is ISO text. */
+export type Cell = string | number;
+
+export interface Sheet {
+    name: string;
+    rows: Cell[][];
+    /** Set when the sheet came from a text file. */
+    separator?: string;
+}
+
+export const SHEET_LIMITS = {fileMb: 20, unzippedMb: 150, rows: 100_000, columns: 500};
+
+const FORMULA = /^'*[=+\-@\t\r]/;
+
+/** Spreadsheets run CSV text that starts like a formula, unless an apostrophe comes first. */
+export function guardFormula(text: string): string {
+    return FORMULA.test(text) ? `'${text}` : text;
+}
+
+export function unguardFormula(text: string): string {
+    return text[0] === "'" && FORMULA.test(text) ? text.slice(1) : text;
+}
+
+/** Drops what copying leaves in text and nobody can see. */
+export function cleanText(text: string): string {
+    if (/^[ -~À-ÿ]*$/.test(text)) {
+        return text.trim();
+    }
+    return (
+        text
+            .normalize('NFC')
+            .replace(/\r\n?/g, '\n')
+            // eslint-disable-next-line no-control-regex
+            .replace(/\x1b\[[\d;]*m|[\0-\x08\x0b-\x1f\x7f\u200b\ufeff]/g, '')
+            .replace(/[\u00a0\u202f]/g, ' ')
+            .trim()
+    );
+}

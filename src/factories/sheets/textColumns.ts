@@ -1,0 +1,84 @@
+import {currentRegion} from '../../locales/format';
+import type {TextKey, Wording} from '../../locales/keys';
+import {parseTaxId, restoreTaxId} from '../../rules/input/taxId';
+import {refuse} from '../../rules/refusal';
+import {type ColumnOf, type ColumnOptions, inUserLanguage, plainWords} from './column';
+import type {Cell} from './sheet';
+
+const FORMULA_ERROR = /^#(N\/[AD]|REF!|DIV\/0!|VAL(UE|OR)!|N[AO]ME\?|N[UÚ]M!|NUL[LO]!)$/;
+
+function textOf(cell: Cell): string {
+    const text = String(cell);
+    return FORMULA_ERROR.test(text) ? refuse('sheets.formulaError', '', {value: text}) : text;
+}
+
+export function textColumn<Required extends boolean = false>(
+    titles: Wording,
+    options: ColumnOptions<Required> & {multiline?: boolean} = {},
+): ColumnOf<string, Required> {
+    const oneLine = (cell: Cell) => textOf(cell).replace(/[\n\t]+/g, ' ');
+    return {...options, titles, kind: 'text', reader: () => (options.multiline ? textOf : oneLine)};
+}
+
+/** A column read by a function that gives null for what it cannot read. `problem` may use `{{value}}`. */
+export function parsedColumn<Value, Required extends boolean = false>(
+    titles: Wording,
+    options: ColumnOptions<Required> & {parse(text: string): Value | null; problem: TextKey},
+): ColumnOf<Value, Required> {
+    const read = (cell: Cell) => options.parse(textOf(cell)) ?? refuse(options.problem, '', {value: String(cell)});
+    return {...options, titles, kind: 'code', reader: () => read} as ColumnOf<Value, Required>;
+}
+
+/** For each value, the words that mean it in each language, separated by commas. Exports write the first. */
+export type Choices<Value extends string> = Record<Value, Wording>;
+
+export const wordFor = (words: Wording) => inUserLanguage(words).split(',')[0];
+
+export function choiceColumn<Value extends string, Required extends boolean = false>(
+    titles: Wording,
+    options: ColumnOptions<Required> & {choices: Choices<Value>},
+): ColumnOf<Value, Required> {
+    const entries = Object.entries(options.choices) as [Value, Wording][];
+    const reader = () => {
+        const byWord = new Map(
+            entries.flatMap(([value, words]) =>
+                [value, ...words.join(',').split(',')].map(word => [plainWords(word), value] as const),
+            ),
+        );
+        const choices = entries.map(([, words]) => wordFor(words)).join(', ');
+        return (cell: Cell) =>
+            byWord.get(cell as string) ??
+            byWord.get(plainWords(String(cell))) ??
+            refuse('sheets.notAChoice', '', {value: String(cell), choices});
+    };
+    return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
+}
+
+function readTaxId(cell: Cell): string | null {
+    const text = textOf(cell).normalize('NFKC').replace(/^'/, '');
+    const {country} = currentRegion();
+    if (/^\d[.,]\d*e\+?\d+$/i.test(text)) {
+        refuse('sheets.taxIdRounded', '', {value: text});
+    }
+    // Office systems fill the field with zeros for those who have none.
+    if (/^[0./-]+$/.test(text)) {
+        return null;
+    }
+    return (
+        parseTaxId(text, country) ??
+        restoreTaxId(text.replace(/[.,]00?$/, '').replace(/[.,\s/-]/g, '')) ??
+        refuse('sheets.badTaxId', '', {value: text})
+    );
+}
+
+export function taxIdColumn(): ColumnOf<string, false> {
+    return {
+        titles: ['Tax ID', 'CPF/CNPJ'],
+        aliases: `cpf, cnpj, cpf ou cnpj, cpf or cnpj, cpfcnpj, taxid, tax number, tax id number, cpf cnpj cliente,
+            cpf cnpj produtor, cpf produtor, cpf cliente, customer tax id, documento, doc, document, nif, vat, tin`,
+        example: '123.456.789-09',
+        spread: true,
+        kind: 'code',
+        reader: () => readTaxId,
+    };
+}

@@ -1,0 +1,73 @@
+import {decimalMark} from '../../locales/format';
+import type {NamedBytes} from '../../rules/files';
+import {fromCents} from '../../rules/money';
+import {guardFormula} from './sheet';
+
+export const SHEET_FORMATS = ['xlsx', 'csv'] as const;
+export type SheetFormat = (typeof SHEET_FORMATS)[number];
+
+export interface ExportColumn<Row> {
+    title: string;
+    value(row: Row): string | number | null | undefined;
+    /** A `date` is given as a calendar date, and `money` in cents. */
+    kind?: 'date' | 'money';
+}
+
+export interface SheetExport<Row> {
+    /** Names the sheet and the file. */
+    name: string;
+    columns: ExportColumn<Row>[];
+    rows: readonly Row[];
+}
+
+export const SHEET_MIME: Record<SheetFormat, string> = {
+    xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    csv: 'text/csv',
+};
+
+const NUMBER_FORMATS = {date: 'dd/mm/yyyy', money: '#,##0.00'};
+
+function valueOf<Row>(column: ExportColumn<Row>, row: Row): string | number | null {
+    const value = column.value(row) ?? null;
+    return column.kind === 'money' && typeof value === 'number' ? fromCents(value) : value;
+}
+
+/** As Excel saves and opens it in the user's language: semicolons go with decimal commas. */
+async function csvOf<Row>({columns, rows}: SheetExport<Row>): Promise<Uint8Array> {
+    const {default: Papa} = await import('papaparse');
+    const mark = decimalMark();
+    const field = (value: string | number | null) =>
+        typeof value === 'number' ? String(value).replace('.', mark) : guardFormula(value ?? '');
+    const table = [
+        columns.map(column => field(column.title)),
+        ...rows.map(row => columns.map(column => field(valueOf(column, row)))),
+    ];
+    return new TextEncoder().encode(`\ufeff${Papa.unparse(table, {delimiter: mark === ',' ? ';' : ','})}\r\n`);
+}
+
+async function xlsxOf<Row>({name, columns, rows}: SheetExport<Row>): Promise<Uint8Array> {
+    const {writeXlsx} = await import('hucre/xlsx');
+    const cell = (column: ExportColumn<Row>, row: Row) => {
+        const value = valueOf(column, row);
+        return column.kind === 'date' && value ? new Date(value) : value;
+    };
+    const sheet = {
+        name: name.slice(0, 31).replace(/^'|'$/g, ''),
+        columns: columns.map(({title, kind}, index) => ({
+            header: title,
+            key: String(index),
+            width: Math.max(index === 0 ? 32 : 16, title.length + 2),
+            numFmt: kind && NUMBER_FORMATS[kind],
+        })),
+        data: rows.map(row => Object.fromEntries(columns.map((column, index) => [index, cell(column, row)]))),
+        freezePane: {rows: 1},
+    };
+    return writeXlsx({sheets: [sheet]});
+}
+
+/** The one way from rows to a spreadsheet. Text stays text, and figures and dates keep their types. */
+export async function writeSheet<Row>(sheet: SheetExport<Row>, format: SheetFormat): Promise<NamedBytes> {
+    const name = sheet.name.replace(/[\\/:*?"<>|[\]]/g, '-');
+    const write = format === 'csv' ? csvOf : xlsxOf;
+    return {name: `${name}.${format}`, bytes: await write({...sheet, name})};
+}

@@ -1,0 +1,44 @@
+import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
+import type {Columns} from '../../factories/sheets/column';
+import type {SheetRow} from '../../factories/sheets/readTable';
+import type {TextKey, TextParams} from '../../locales/keys';
+import type {Transaction} from '../database';
+
+/** A record to create, or with `before` to update. Fields that are undefined keep their stored value. */
+export interface Change<E extends Entity> {
+    /** The rows that it comes from, which are refused if it is. */
+    lines: number[];
+    fields: Partial<DraftOf<E>>;
+    before?: RecordOf<E> | null;
+}
+
+export interface ImportJob {
+    tx: Transaction;
+    /** Who gets new customers when the sheet does not say. */
+    ownerId: string;
+    /** Saves what is new or different through the write path, and counts it under `label`. */
+    put<E extends Entity>(entity: E, label: TextKey, changes: Change<E>[]): Promise<void>;
+    refuse(line: number, key: TextKey, params?: TextParams): void;
+    /** Refuses the row until the user says that it is right. Returns whether it may go on. */
+    ask(line: number, key: TextKey, params?: TextParams): boolean;
+    /** Tells the user something that does not stop a row. */
+    mention(key: TextKey, params?: TextParams): void;
+    isRefused(line: number): boolean;
+}
+
+export interface Importer<C extends Columns = Columns> {
+    /** What is imported, in the plural. It names the template. */
+    title: TextKey;
+    hint: TextKey;
+    columns: C;
+    /** It may create customers, so the screen asks who owns them. */
+    makesCustomers?: boolean;
+    /** One row of the preview, showing the values as they were read. */
+    describe(row: SheetRow<C>): {title: string; details: string};
+    /** Turns rows into records. It runs for the preview too, in a transaction that is rolled back. */
+    save(rows: SheetRow<C>[], job: ImportJob): Promise<void>;
+}
+
+export function defineImporter<C extends Columns>(importer: Importer<C>): Importer<C> {
+    return importer;
+}

@@ -1,0 +1,183 @@
+import type {DraftOf, Entity} from '../../entities/core/entity';
+import {type Columns, titleOf} from '../../factories/sheets/column';
+import {
+    readTable,
+    type RowProblem,
+    type SheetRow,
+    type Table,
+    type TableChoices,
+} from '../../factories/sheets/readTable';
+import type {Sheet} from '../../factories/sheets/sheet';
+import {describeProblem, t} from '../../locales';
+import type {TextKey} from '../../locales/keys';
+import {type Problem, refuse} from '../../rules/refusal';
+import {type Transaction, write} from '../database';
+import {inChunks} from '../database/put';
+import {currentSession} from '../session';
+import type {Change, Importer, ImportJob} from './importer';
+
+const RECORDS_PER_TURN = 2000;
+
+export interface ImportChoices extends TableChoices {
+    ownerId?: string;
+    /** The user has confirmed the figures that were queried. */
+    confirmed?: boolean;
+}
+
+export interface Progress {
+    signal?: AbortSignal;
+    onProgress?(fraction: number): void;
+}
+
+export interface Tally {
+    label: TextKey;
+    created: number;
+    updated: number;
+    unchanged: number;
+}
+
+interface Outcome {
+    tallies: Tally[];
+    problems: RowProblem[];
+    mentions: string[];
+    /** How many rows hold a figure that needs confirming. */
+    queried: number;
+}
+
+export interface ImportPreview<C extends Columns = Columns> extends Outcome {
+    table: Table<C>;
+    /** The rows that will be saved. */
+    rows: SheetRow<C>[];
+}
+
+/** Lets the screen draw, and is where a cancelled import stops. */
+async function pause({signal, onProgress}: Progress, fraction: number): Promise<void> {
+    onProgress?.(fraction);
+    await new Promise(resolve => setTimeout(resolve));
+    if (signal?.aborted) {
+        refuse('sheets.cancelled');
+    }
+}
+
+function draftOf<E extends Entity>({fields, before}: Change<E>): DraftOf<E> | null {
+    if (!before) {
+        return fields as DraftOf<E>;
+    }
+    const stored = before as Record<string, unknown>;
+    const changed = Object.entries(fields).filter(
+        ([name, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(stored[name]),
+    );
+    return changed.length > 0 ? ({...stored, ...Object.fromEntries(changed)} as DraftOf<E>) : null;
+}
+
+async function run<C extends Columns>(
+    importer: Importer<C>,
+    rows: SheetRow<C>[],
+    tx: Transaction,
+    options: ImportChoices & Progress,
+): Promise<Outcome> {
+    const outcome: Outcome = {tallies: [], problems: [], mentions: [], queried: 0};
+    const refused = new Set<number>();
+    const mentions = new Set<string>();
+    let saved = 0;
+
+    function report(line: number, problem: Problem): void {
+        const column = importer.columns[problem.path];
+        if (!refused.has(line)) {
+            outcome.problems.push({line, message: (column ? `${titleOf(column)}: ` : '') + describeProblem(problem)});
+        }
+        refused.add(line);
+    }
+
+    const job: ImportJob = {
+        tx,
+        ownerId: options.ownerId ?? tx.actor.userId,
+        refuse: (line, key, params) => report(line, {path: '', key, params}),
+        ask(line, key, params) {
+            outcome.queried++;
+            if (!options.confirmed) {
+                job.refuse(line, key, params);
+            }
+            return !!options.confirmed;
+        },
+        mention: (key, params) => void mentions.add(t(key, params)),
+        isRefused: line => refused.has(line),
+        async put(entity, label, changes) {
+            const tally = {label, created: 0, updated: 0, unchanged: 0};
+            outcome.tallies.push(tally);
+            for (const chunk of inChunks(changes, RECORDS_PER_TURN)) {
+                const pending: {lines: number[]; draft: DraftOf<typeof entity>}[] = [];
+                for (const change of chunk.filter(({lines}) => !lines.every(job.isRefused))) {
+                    const draft = draftOf(change);
+                    tally[!draft ? 'unchanged' : change.before ? 'updated' : 'created']++;
+                    if (draft) {
+                        pending.push({lines: change.lines, draft});
+                    }
+                }
+                await tx.saveMany(
+                    entity,
+                    pending.map(({draft}) => draft),
+                    (refusal, index) => pending[index].lines.forEach(line => report(line, refusal.problems[0])),
+                );
+                saved += chunk.length;
+                // How many records the rows make is not known ahead, so the bar closes in on its end.
+                await pause(options, saved / (saved + rows.length / 2));
+            }
+        },
+    };
+    await importer.save(rows, job);
+    return {...outcome, mentions: [...mentions]};
+}
+
+class Rehearsed extends Error {
+    constructor(readonly outcome: Outcome) {
+        super('rolled back');
+    }
+}
+
+/** Runs the real save and rolls it back, so that the preview cannot disagree with the import. */
+async function rehearse<C extends Columns>(
+    importer: Importer<C>,
+    rows: SheetRow<C>[],
+    options: ImportChoices & Progress,
+) {
+    if (rows.length === 0 || currentSession().isDemo) {
+        return {tallies: [], problems: [], mentions: [], queried: 0};
+    }
+    return write<Outcome>(async tx => {
+        throw new Rehearsed(await run(importer, rows, tx, options));
+    }).catch(error => (error instanceof Rehearsed ? error.outcome : Promise.reject(error)));
+}
+
+/** What importing would do, with every row's problems. Nothing is stored. */
+export async function previewImport<C extends Columns>(
+    importer: Importer<C>,
+    sheets: Sheet[],
+    options: ImportChoices & Progress = {},
+): Promise<ImportPreview<C>> {
+    const table = await readTable(sheets, importer.columns, options, done => pause(options, done));
+    let {rows, problems} = table;
+    let outcome = await rehearse(importer, rows, options);
+    const {queried} = outcome;
+    // A refused row must leave nothing behind, not even its customer, so the rest are tried again without it.
+    while (outcome.problems.length > 0) {
+        const refused = new Set(outcome.problems.map(({line}) => line));
+        problems = problems.concat(outcome.problems);
+        rows = rows.filter(({line}) => !refused.has(line));
+        outcome = await rehearse(importer, rows, options);
+    }
+    return {...outcome, table, rows, queried, problems: problems.sort((a, b) => a.line - b.line)};
+}
+
+/** Saves all of the rows, or none of them. */
+export function saveImport<C extends Columns>(
+    importer: Importer<C>,
+    rows: SheetRow<C>[],
+    options: ImportChoices & Progress = {},
+): Promise<Tally[]> {
+    return write(async tx => {
+        const {tallies, problems} = await run(importer, rows, tx, options);
+        const [first] = problems;
+        return first ? refuse('sheets.nothingSaved', '', {row: String(first.line), message: first.message}) : tallies;
+    });
+}
