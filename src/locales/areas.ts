@@ -1,5 +1,6 @@
 // Every area's texts.
 export {accounts} from './accounts';
+export {backup} from './backup';
 export {common} from './common';
 export {crops} from './crops';
 export {errors} from './errors';

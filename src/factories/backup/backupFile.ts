@@ -1,0 +1,113 @@
+import {z} from 'zod';
+import type {AnyRecord, Entity} from '../../entities/core/entity';
+import {entityNamed} from '../../entities/registry';
+import * as migrations from '../../migrations';
+import {type FileSource, MEGABYTE} from '../../rules/files';
+import {refuse} from '../../rules/refusal';
+import {ROLES} from '../../rules/roles';
+import {damaged, readArchive, writeArchive} from './archive';
+
+/** It rises with every migration, so that an older app never takes in fields that it would drop. */
+export const DATA_VERSION = Object.keys(migrations).length;
+
+const APP = 'field-crm';
+const MANIFEST = 'manifest.json';
+const PART_LENGTH = 2 * MEGABYTE;
+
+const headSchema = z.object({app: z.literal(APP), version: z.int()});
+const originSchema = z.object({
+    madeAt: z.int().min(0),
+    madeBy: z.object({id: z.uuid(), name: z.string(), role: z.enum(ROLES)}),
+    organization: z.object({id: z.uuid(), name: z.string(), syncEnabled: z.boolean()}),
+});
+const manifestSchema = originSchema.extend({
+    parts: z.array(z.object({entity: z.string(), path: z.string(), count: z.int()})),
+    files: z.array(z.string().regex(/^[0-9a-f]{64}$/)),
+});
+export type Origin = z.output<typeof originSchema>;
+export type Manifest = z.output<typeof manifestSchema>;
+
+export interface RecordPart {
+    entity: Entity;
+    count: number;
+    read(): Promise<AnyRecord[]>;
+}
+
+export interface Backup extends Origin {
+    parts: RecordPart[];
+    files: {hash: string; read(): Promise<Uint8Array>}[];
+}
+
+export const countRecords = ({parts}: {parts: {count: number}[]}) => parts.reduce((sum, {count}) => sum + count, 0);
+
+export function writeBackupFile(origin: Origin, append: (bytes: Uint8Array) => Promise<void>) {
+    const archive = writeArchive(append);
+    const manifest: Manifest = {...origin, parts: [], files: []};
+    const addJson = (path: string, json: string) => archive.add(path, new TextEncoder().encode(json), 'compressed');
+
+    return {
+        /** Splits by length, since one boundary can outweigh a thousand visits. */
+        async addRecords(entity: Entity, records: AnyRecord[]): Promise<void> {
+            let [lines, length]: [string[], number] = [[], 0];
+            for (const [index, record] of records.entries()) {
+                lines.push(JSON.stringify(record));
+                length += lines[lines.length - 1].length;
+                if (length > PART_LENGTH || index === records.length - 1) {
+                    const path = `records/${entity.name}-${manifest.parts.length + 1}.json`;
+                    manifest.parts.push({entity: entity.name, path, count: lines.length});
+                    await addJson(path, `[\n${lines.join(',\n')}\n]\n`);
+                    [lines, length] = [[], 0];
+                }
+            }
+        },
+        addFile(hash: string, bytes: Uint8Array): Promise<void> {
+            manifest.files.push(hash);
+            return archive.add(`files/${hash}`, bytes, 'stored');
+        },
+        async finish(): Promise<Manifest> {
+            await addJson(MANIFEST, JSON.stringify({app: APP, version: DATA_VERSION, ...manifest}, null, 2));
+            await archive.finish();
+            return manifest;
+        },
+    };
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+    try {
+        return JSON.parse(new TextDecoder().decode(bytes));
+    } catch {
+        return damaged();
+    }
+}
+
+const listSchemas = new Map<Entity, z.ZodType>();
+
+/** A field that an older backup lacks takes its default. */
+function parseRecords(entity: Entity, json: unknown): AnyRecord[] {
+    const schema = listSchemas.get(entity) ?? z.array(z.object(entity.columns));
+    listSchemas.set(entity, schema);
+    return (schema.safeParse(json).data as AnyRecord[] | undefined) ?? damaged();
+}
+
+/** Reads what the file says of itself. Each part is checked when it is read. */
+export async function openBackupFile(source: FileSource): Promise<Backup> {
+    const entries = await readArchive(source);
+    const json = parseJson(await (entries.get(MANIFEST) ?? refuse('backup.notABackup'))());
+    const {version} = headSchema.safeParse(json).data ?? refuse('backup.notABackup');
+    if (version > DATA_VERSION) {
+        refuse('backup.newerVersion');
+    }
+    const manifest = manifestSchema.safeParse(json).data ?? damaged();
+    const parts = manifest.parts.map(({entity: name, path, count}): RecordPart => {
+        const entity = entityNamed(name) ?? refuse('backup.newerVersion');
+        const readEntry = entries.get(path) ?? damaged();
+        async function read() {
+            const records = parseRecords(entity, parseJson(await readEntry()));
+            const isWhole = records.length === count && records.every(({orgId}) => orgId === manifest.organization.id);
+            return isWhole ? records : damaged();
+        }
+        return {entity, count, read};
+    });
+    const files = manifest.files.map(hash => ({hash, read: entries.get(`files/${hash}`) ?? damaged()}));
+    return {...manifest, parts, files};
+}

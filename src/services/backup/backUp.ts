@@ -1,0 +1,86 @@
+import type {AnyRecord} from '../../entities/core/entity';
+import type {StoredFile} from '../../entities/core/fields';
+import {storedFilesOf} from '../../entities/core/storedFiles';
+import {ENTITIES} from '../../entities/registry';
+import {countRecords, writeBackupFile} from '../../factories/backup/backupFile';
+import {dateAt, type Instant} from '../../rules/dates';
+import {forbid, Refusal} from '../../rules/refusal';
+import {decode} from '../database/columns';
+import {scopeCondition} from '../database/sql';
+import {readFile} from '../files';
+import {currentSession} from '../session';
+import {type OnProgress, stepper} from './progress';
+
+const PAGE = 2000;
+
+export interface BackupSummary {
+    madeAt: Instant;
+    records: number;
+    files: number;
+    /** Attachments that are on the server only and could not be downloaded. */
+    missingFiles: number;
+}
+
+type Writer = ReturnType<typeof writeBackupFile>;
+
+export function backupFileName(): string {
+    return `${dateAt(Date.now())} ${currentSession().organization.name}.fieldcrm.zip`;
+}
+
+/** One transaction, so that the backup is of one moment. Deleted records go too, or a merge would bring them back. */
+function addRecords(writer: Writer, onProgress: OnProgress): Promise<StoredFile[]> {
+    const {store, actor} = currentSession();
+    return store.transact(async ({run}) => {
+        const files = new Map<string, StoredFile>();
+        const sources = ENTITIES.map(entity => `FROM "${entity.name}" WHERE ${scopeCondition(entity, actor)}`);
+        const [{total}] = await run(`SELECT ${sources.map(from => `(SELECT count(*) ${from})`).join('+')} AS total`);
+        const step = stepper(Number(total), onProgress);
+
+        for (const [index, entity] of ENTITIES.entries()) {
+            let page: AnyRecord[] = [];
+            do {
+                const after = page[page.length - 1]?.id ?? '';
+                page = decode(
+                    entity,
+                    await run(`SELECT * ${sources[index]} AND id > ? ORDER BY id LIMIT ${PAGE}`, [after]),
+                );
+                page.flatMap(record => storedFilesOf(entity, record)).forEach(file => files.set(file.hash, file));
+                await writer.addRecords(entity, page);
+                await step(page.length);
+            } while (page.length === PAGE);
+        }
+        return [...files.values()];
+    });
+}
+
+/** Writes every record that the user may see, with its attachments. Passwords and tokens are not records. */
+export async function writeBackup(
+    append: (bytes: Uint8Array) => Promise<void>,
+    onProgress?: OnProgress,
+): Promise<BackupSummary> {
+    const {user, organization, isDemo} = currentSession();
+    if (isDemo) {
+        forbid('errors.demo');
+    }
+    const madeAt = Date.now();
+    const writer = writeBackupFile(
+        {
+            madeAt,
+            madeBy: {id: user.id, name: user.name, role: user.role},
+            organization: {id: organization.id, name: organization.name, syncEnabled: organization.syncEnabled},
+        },
+        append,
+    );
+    const files = await addRecords(writer, fraction => onProgress?.(fraction / 2));
+    const step = stepper(files.length, fraction => onProgress?.(0.5 + fraction / 2));
+    for (const file of files) {
+        const content = await readFile(file).catch(error => (error instanceof Refusal ? null : Promise.reject(error)));
+        if (content) {
+            await writer.addFile(file.hash, content.bytes);
+        }
+        await step();
+    }
+    const manifest = await writer.finish();
+    const saved = manifest.files.length;
+    return {madeAt, records: countRecords(manifest), files: saved, missingFiles: files.length - saved};
+}
