@@ -2,9 +2,9 @@ import {z} from 'zod';
 import {point} from '../../src/entities/core/fields';
 import {parse} from '../../src/entities/core/parse';
 import {describeProblem} from '../../src/locales';
+import {distanceKm} from '../../src/rules/geo';
 import {Refusal, refuse} from '../../src/rules/refusal';
 import {distanceTable, MOST_STOPS, type RoutingProblem} from '../../src/rules/routes/problem';
-import {straightLineKm} from '../../src/rules/routes/straightLine';
 
 const minutes = z.number().min(0).nullish();
 const speedKmh = z.number().positive().default(50);
@@ -39,7 +39,7 @@ function caseOf(given: z.output<typeof day>, days: number, kmh: number) {
             latest: stop.windowEndMin ?? Infinity,
         })),
         shifts: Array.from({length: days}, () => shift),
-        km: distanceTable(given.stops, given.start, given.returnToStart ? given.start : null, straightLineKm),
+        km: distanceTable(given.stops, given.start, given.returnToStart ? given.start : null, distanceKm),
         minutesPerKm: 60 / kmh,
     };
     return {id: given.id, problem};

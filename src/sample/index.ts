@@ -5,12 +5,23 @@ import {addCatalogue} from './catalogue';
 import {addHarvest} from './harvest';
 import {addLand} from './land';
 import {addPeople} from './people';
+import {addPlanning} from './planning';
 import {addProjects} from './projects';
 import {emptySample, type Sample, type SampleOptions} from './sample';
 import {addTrade} from './trade';
 import {addVisits} from './visits';
 
-const AREAS = [addPeople, addCatalogue, addLand, addHarvest, addVisits, addTrade, addProjects, addCampaigns];
+const AREAS = [
+    addPeople,
+    addCatalogue,
+    addLand,
+    addHarvest,
+    addVisits,
+    addPlanning,
+    addTrade,
+    addProjects,
+    addCampaigns,
+];
 
 /** A believable organisation, the same for the same options. The demo is a small one; benchmarks use large ones. */
 export function buildSample(options: SampleOptions): Sample {

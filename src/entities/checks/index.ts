@@ -8,6 +8,7 @@ export {
     aVisitIsNotDoneAhead,
     aReviewIsOfADoneVisit,
 } from './farm';
+export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './planning';
 export {
     stageFollowsTheSteps,
     submittedContentIsFrozen,

@@ -32,6 +32,8 @@ export interface RoutingProblem {
      */
     km: number[][];
     minutesPerKm: number;
+    /** For each shift, a route that is known to fit, for the search to start from. */
+    initial?: number[][];
 }
 
 export interface Solution {

@@ -137,12 +137,11 @@ function createPlanner(problem: RoutingProblem, random: Random) {
     }
 
     function build(): Plan {
-        const zeros = () => shifts.map(() => 0);
-        const everyStop = stops.map((_, stop) => stop);
-        return recreate(
-            {routes: shifts.map(() => []), kms: zeros(), services: zeros(), leftOut: [], cost: 0},
-            everyStop,
-        );
+        const routes = shifts.map((_, shift) => [...(problem.initial?.[shift] ?? [])]);
+        const kms = routes.map(route => routeKm(problem, route));
+        const services = routes.map(route => route.reduce((sum, stop) => sum + stops[stop].serviceMin, 0));
+        const waiting = [...stops.keys()].filter(stop => !routes.some(route => route.includes(stop)));
+        return recreate({routes, kms, services, leftOut: [], cost: 0}, waiting);
     }
 
     return {build, rework, effort: () => effort};

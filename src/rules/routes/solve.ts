@@ -4,9 +4,9 @@ import {ruinAndRecreate} from './ruinAndRecreate';
 import {fits, timetableOf} from './timetable';
 import {searchTour} from './tourSearch';
 
-const WEEK_EFFORT_PER_STOP = 90_000;
+const WEEK_EFFORT_PER_STOP = 130_000;
 const DAY_EFFORT_PER_STOP = 4_000;
-const MOST_EFFORT = 4_000_000;
+const MOST_EFFORT = 5_200_000;
 
 function* solveDay(problem: RoutingProblem): Steps<Solution> {
     const {stops, shifts} = problem;
@@ -38,7 +38,7 @@ export function* solve(problem: RoutingProblem): Steps<Solution> {
     if (shifts.length === 1 && stops.length <= (shifts[0].maxStops ?? Infinity)) {
         return yield* solveDay(problem);
     }
-    const effort = Math.min(stops.length * Math.min(stops.length * 3000, WEEK_EFFORT_PER_STOP), MOST_EFFORT);
+    const effort = Math.min(stops.length * Math.min(stops.length * 4500, WEEK_EFFORT_PER_STOP), MOST_EFFORT);
     return {...(yield* ruinAndRecreate(problem, effort)), proven: false};
 }
 

@@ -1,0 +1,114 @@
+import type {CalendarDate} from '../dates';
+import {nearestNext} from '../routes/nearestNext';
+import {routeKm, type RoutingProblem, type Shift, type Steps} from '../routes/problem';
+import {solve} from '../routes/solve';
+import {timetableOf} from '../routes/timetable';
+import {type Appointment, isLocated, type Located, routingProblem, shiftOf, type Working} from './workingDay';
+
+/** More than this cannot fit any week, and would only slow the search. */
+const MOST_CANDIDATES = 120;
+const URGENCY_LEVELS = 16;
+
+export interface OpenDay<Booked> {
+    date: CalendarDate;
+    /** Later than the start of work, for a day that has begun. */
+    depart?: number;
+    /** Visits already on the day. They stay on it, and keep their times. */
+    booked: Booked[];
+}
+
+export interface PlannedDay<Item extends Appointment> {
+    date: CalendarDate;
+    stops: {item: Located<Item>; begin: number}[];
+    km: number;
+    finish: number;
+}
+
+export interface WeekPlan<Booked extends Appointment, Wanted extends Appointment> {
+    days: PlannedDay<Booked | Wanted>[];
+    /** Days whose booked visits already do not fit. Nothing is added to them. */
+    overfull: CalendarDate[];
+    /** The most urgent first. */
+    noRoom: Wanted[];
+    unlocated: Wanted[];
+    km: number;
+    /** The same visits dealt out to the days in list order, each day driven nearest-next. */
+    listOrderKm: number;
+}
+
+function listOrderKm(problem: RoutingProblem, placed: number[]): number {
+    const free = placed.filter(stop => problem.stops[stop].shift === undefined).sort((a, b) => a - b);
+    const perDay = Math.ceil(free.length / problem.shifts.length);
+    return problem.shifts.reduce((km, _, day) => {
+        const booked = placed.filter(stop => problem.stops[stop].shift === day);
+        const stops = [...booked, ...free.slice(day * perDay, (day + 1) * perDay)];
+        return km + routeKm(problem, nearestNext(problem, stops));
+    }, 0);
+}
+
+function shiftFor({booked, depart}: OpenDay<Appointment>, working: Working, mostPerDay: number): Shift {
+    const shift = shiftOf(working, booked, depart);
+    const unlocated = booked.filter(visit => !visit.place);
+    const setAside = unlocated.reduce((minutes, visit) => minutes + visit.durationMin, 0);
+    return {...shift, end: shift.end - setAside, maxStops: Math.max(mostPerDay, booked.length) - unlocated.length};
+}
+
+/** Spreads the wanted visits, which come most urgent first, over the days for the least driving. */
+export function* planWeek<Booked extends Appointment, Wanted extends Appointment>(
+    days: OpenDay<Booked>[],
+    wanted: Wanted[],
+    working: Working,
+    mostPerDay = Infinity,
+): Steps<WeekPlan<Booked, Wanted>> {
+    const open: {date: CalendarDate; shift: Shift; booked: Located<Booked>[]}[] = [];
+    const overfull: CalendarDate[] = [];
+    for (const day of days) {
+        const [shift, booked] = [shiftFor(day, working, mostPerDay), day.booked.filter(isLocated)];
+        const {routes, leftOut} = yield* quietly(solve(routingProblem(working, booked, [shift])));
+        if (leftOut.length > 0) {
+            overfull.push(day.date);
+        } else {
+            open.push({date: day.date, shift, booked: routes[0].map(stop => booked[stop])});
+        }
+    }
+
+    const candidates = wanted.filter(isLocated).slice(0, MOST_CANDIDATES);
+    const items: Located<Booked | Wanted>[] = [...candidates, ...open.flatMap(day => day.booked)];
+    const shifts = open.map(day => day.shift);
+    const problem = routingProblem(working, items, shifts);
+    candidates.forEach((_, rank) => {
+        problem.stops[rank].weight = 2 ** (URGENCY_LEVELS * (1 - rank / candidates.length));
+    });
+    problem.initial = open.map((day, shift) =>
+        day.booked.map(visit => {
+            const stop = items.indexOf(visit);
+            Object.assign(problem.stops[stop], {shift, weight: MOST_CANDIDATES * 2 ** URGENCY_LEVELS});
+            return stop;
+        }),
+    );
+
+    const {routes} = yield* solve(problem);
+    const planned = routes.map((route, day) => {
+        const {legs, km, finish} = timetableOf(problem, shifts[day], route);
+        return {date: open[day].date, stops: legs.map(({stop, begin}) => ({item: items[stop], begin})), km, finish};
+    });
+    const placed = new Set<Appointment>(routes.flat().map(stop => items[stop]));
+    return {
+        days: planned,
+        overfull,
+        noRoom: wanted.filter(item => item.place && !placed.has(item)),
+        unlocated: wanted.filter(item => !item.place),
+        km: planned.reduce((km, day) => km + day.km, 0),
+        listOrderKm: listOrderKm(problem, routes.flat()),
+    };
+}
+
+/** Runs a preliminary step without moving the progress bar. */
+function* quietly<Result>(steps: Steps<Result>): Steps<Result> {
+    for (let step = steps.next(); ; step = steps.next()) {
+        if (step.done) {
+            return step.value;
+        }
+        yield 0;
+    }
+}
