@@ -52,6 +52,10 @@ export function boundsMeet(a: Bounds, b: Bounds): boolean {
     return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 
+export function isWithin({lat, lng}: LatLng, [west, south, east, north]: Bounds): boolean {
+    return lng >= west && lng <= east && lat >= south && lat <= north;
+}
+
 /** The longitudes at which a parallel crosses the rings. */
 function cutsAt(rings: Ring[], lat: number): number[] {
     const cuts: number[] = [];

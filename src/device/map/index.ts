@@ -1,0 +1,12 @@
+import {type ComponentType, lazy} from 'react';
+import type {Camera} from '../../rules/geo/projection';
+import {mapboxToken} from '../config';
+import type {CanvasProps} from './scene';
+
+/** Phones: Mapbox draws the whole scene, when a token is set. */
+export const TileMap: ComponentType<CanvasProps & {onFail(): void}> | null = mapboxToken
+    ? lazy(() => import('./MapboxMap'))
+    : null;
+
+/** Notebooks: imagery under the grid's own drawing, when a token is set. */
+export const Backdrop = null as ComponentType<{camera: Camera; onReady(): void}> | null;

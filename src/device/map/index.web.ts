@@ -1,0 +1,11 @@
+import {lazy} from 'react';
+import {mapboxToken} from '../config';
+
+export const TileMap = null;
+
+// Offline, the backdrop's code may not arrive; the grid is then all there is.
+export const Backdrop = mapboxToken
+    ? lazy<React.ComponentType<import('./MapboxBackdrop.web').BackdropProps>>(() =>
+          import('./MapboxBackdrop.web').catch(() => ({default: () => null})),
+      )
+    : null;

@@ -1,0 +1,75 @@
+import type {Boundary, Bounds, LatLng} from '../../rules/geo/shapes';
+
+export interface MapShape {
+    id: string;
+    boundary: Boundary;
+    color?: string;
+    /** Written inside the shape once there is room for it. */
+    label?: string;
+    /** Only its edge is drawn, as for a property around its plots. */
+    outline?: boolean;
+}
+
+export interface MapMarker extends LatLng {
+    id: string;
+    /** A stop's number or a letter, written in the marker. */
+    label?: string | number;
+    /** Written under it. */
+    title?: string;
+    color?: string;
+}
+
+export interface MapLine {
+    id: string;
+    /** Nothing is drawn between one segment and the next, so a gap in a track shows as one. */
+    segments: LatLng[][];
+    color?: string;
+    dashed?: boolean;
+}
+
+/** A point of the shape being edited. Pressing or dragging a `between` handle makes a new vertex. */
+export interface MapHandle extends LatLng {
+    id: string;
+    kind: 'vertex' | 'between';
+}
+
+/** What a map shows and reports, whichever way it is drawn. */
+export interface MapScene {
+    shapes?: MapShape[];
+    markers?: MapMarker[];
+    lines?: MapLine[];
+    handles?: MapHandle[];
+    /** The shape, marker or handle to highlight. */
+    selectedId?: string | null;
+    /** A tap on a handle, marker or shape. Shapes and markers take no taps where `onPress` is given. */
+    onSelect?(id: string): void;
+    /** A tap on the ground. */
+    onPress?(point: LatLng): void;
+    onDrag?(handleId: string, to: LatLng, isFirstMove: boolean): void;
+}
+
+export interface MapInks {
+    main: string;
+    selected: string;
+    text: string;
+    paper: string;
+    ground: string;
+    grid: string;
+}
+
+export interface MapControls {
+    zoomBy(factor: number): void;
+    show(bounds: Bounds): void;
+}
+
+export interface CanvasProps {
+    scene: MapScene;
+    inks: MapInks;
+    initialBounds: Bounds;
+    controls: React.Ref<MapControls>;
+    /** Inside a page that scrolls, which keeps the wheel and upright swipes. */
+    embedded: boolean;
+}
+
+export const FIT_PADDING = 44;
+export const MAP_STYLE = 'mapbox://styles/mapbox/satellite-streets-v12';
