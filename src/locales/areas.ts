@@ -9,6 +9,7 @@ export {files} from './files';
 export {finance} from './finance';
 export {harvest} from './harvest';
 export {land} from './land';
+export {map} from './map';
 export {pdf} from './pdf';
 export {planning} from './planning';
 export {projects} from './projects';

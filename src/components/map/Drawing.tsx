@@ -20,7 +20,7 @@ type Props = Sheet &
     Pick<MapScene, 'shapes' | 'markers' | 'lines' | 'handles' | 'selectedId'> & {inks: MapInks; hasGrid: boolean};
 
 /** The scene as one SVG picture. */
-export const Drawing = memo(function Drawing({camera, size, inks, hasGrid, selectedId, ...scene}: Props) {
+export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}: Props) => {
     const {fontFamily} = useTheme().fonts.labelMedium;
     const sheet = {camera, size};
     const shapes = shapesOn(sheet, (scene.shapes ?? []).map(projectShape));

@@ -1,3 +1,4 @@
+/* eslint-disable react-native/no-inline-styles -- a layer's `style` is Mapbox paint, not a view style */
 import Mapbox, {
     Camera,
     CircleLayer,
