@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {inputsCostCents} from '../rules/harvest/inputs';
 import {dateProblems, expectedKgOf, PLAN_STATUSES, spanOf} from '../rules/harvest/plan';
+import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../rules/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
 import {tidy} from '../rules/units';
 import {defineEntity, type RecordOf} from './core/entity';
@@ -40,9 +41,9 @@ export const HarvestPlan = defineEntity({
 
         /** These four choose the planting window. */
         secondCrop: flag(),
-        cultivarGroup: text(40),
-        soilClass: text(40),
-        irrigated: optional(z.boolean()),
+        cultivarGroup: optional(z.enum(CULTIVAR_GROUPS)),
+        soil: optional(z.enum(SOIL_CLASSES)),
+        water: optional(z.enum(WATER_REGIMES)),
 
         /** Each line keeps the pack and the price that it was costed with. */
         inputs: list(
@@ -67,12 +68,16 @@ export const HarvestPlan = defineEntity({
     writers: FIELD_STAFF,
     derive: plan => {
         const area = plan.plots.length > 0 ? tidy(plan.plots.reduce((sum, plot) => sum + plot.areaHa, 0)) : plan.areaHa;
-        const sized = {...plan, areaHa: area};
-        return {areaHa: area, expectedKg: expectedKgOf(sized), inputsCents: inputsCostCents(sized), ...spanOf(plan)};
+        const span = spanOf(plan);
+        const sized = {...plan, ...span, areaHa: area};
+        return {areaHa: area, expectedKg: expectedKgOf(sized), inputsCents: inputsCostCents(sized), ...span};
     },
     validate: plan => [
         ...dateProblems(plan),
         plan.status === 'harvested' && plan.harvestedKg === null && {path: 'harvestedKg', key: 'errors.required'},
+        plan.status !== 'harvested' &&
+            (plan.harvestedKg ?? plan.actualHarvestDate) !== null && {path: 'status', key: 'errors.invalid'},
+        plan.status !== 'lost' && plan.lostDate !== null && {path: 'status', key: 'errors.invalid'},
         new Set(plan.plots.map(plot => plot.plotId)).size < plan.plots.length && {path: 'plots', key: 'errors.invalid'},
     ],
 });

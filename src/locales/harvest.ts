@@ -20,6 +20,11 @@ export const harvest = {
         poorStand: ['Poor stand', 'Falha de estande'],
         other: ['Other', 'Outra'],
     },
+    stageDue: ['{{crop}} at {{stage}} on {{property}}', '{{crop}} em {{stage}} · {{property}}'],
+    copy: {
+        alreadyPlanned: ['Already planned for this season.', 'Já está planejado nesta safra.'],
+        cropRetired: ['This crop is no longer in use.', 'Esta cultura está desativada.'],
+    },
     errors: {
         harvestBeforePlanting: ['The harvest must come after the planting.', 'A colheita deve ser depois do plantio.'],
         lostBeforePlanting: ['The loss cannot come before the planting.', 'A perda não pode ser antes do plantio.'],
@@ -34,6 +39,12 @@ export const harvest = {
         landTaken: [
             '{{land}} has {{limit}} ha, and only {{free}} ha are free on these dates. In the way: {{plans}}.',
             '{{land}} tem {{limit}} ha, e só {{free}} ha estão livres nessas datas. Já ocupam a área: {{plans}}.',
+        ],
+        future: ['This day has not come yet.', 'Este dia ainda não chegou.'],
+        beforePlanting: ['This is before the planting.', 'Esta data é anterior ao plantio.'],
+        nextCropStuck: [
+            'The next crop cannot be put off. {{reason}}',
+            'Não é possível adiar a próxima cultura. {{reason}}',
         ],
         foreignPlot: ['Choose plots of this property.', 'Escolha talhões desta propriedade.'],
         perennialTwice: [

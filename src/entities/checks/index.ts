@@ -8,6 +8,14 @@ export {
     aVisitIsNotDoneAhead,
     aReviewIsOfADoneVisit,
 } from './farm';
+export {
+    planFitsItsCropAndLand,
+    actualDatesArePast,
+    estimateIsOfThePast,
+    sightingIsOfTheGrowingCrop,
+    cropNameIsUnique,
+    plannedPropertyStays,
+} from './harvest';
 export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './planning';
 export {
     stageFollowsTheSteps,

@@ -1,7 +1,7 @@
-import Big from 'big.js';
 import {addDays, type CalendarDate} from '../dates';
 import type {Cents} from '../money';
 import {tidy} from '../units';
+import {valueCents} from './value';
 
 export interface InputLine {
     doseHa: number;
@@ -31,16 +31,11 @@ export function packsToBuy(quantity: number, packSize: number): number {
 
 /** The cost of what goes on the land. What is left in the last pack is not this crop's cost. */
 export function lineCostCents(line: InputLine, areaHa: number): Cents {
-    const cost = Big(line.packPriceCents).times(quantityOf(line, areaHa)).div(line.packSize);
-    return cost.round(0, Big.roundHalfUp).toNumber();
-}
-
-export function inputsCostCents({inputs, areaHa}: {inputs: InputLine[]; areaHa: number}): Cents {
-    return inputs.reduce((sum, line) => sum + lineCostCents(line, areaHa), 0);
+    return valueCents(quantityOf(line, areaHa), line.packPriceCents, line.packSize);
 }
 
 /** A line's applications, whose values add up to the line's cost to the cent. */
-export function applicationsOf(line: InputLine, areaHa: number, startDate: CalendarDate): Application[] {
+function applicationsOf(line: InputLine, areaHa: number, startDate: CalendarDate): Application[] {
     const cost = lineCostCents(line, areaHa);
     const quantity = tidy(line.doseHa * areaHa);
     const costOfFirst = (count: number) => Math.round((cost * count) / line.applications);
@@ -50,4 +45,28 @@ export function applicationsOf(line: InputLine, areaHa: number, startDate: Calen
         packs: quantity / line.packSize,
         valueCents: costOfFirst(index + 1) - costOfFirst(index),
     }));
+}
+
+interface Supplied<Line> {
+    inputs: Line[];
+    areaHa: number;
+    startDate: CalendarDate;
+    lostDate: CalendarDate | null;
+}
+
+/** Every application of a plan. A lost crop needs nothing after the day it was lost. */
+export function scheduleOf<Line extends InputLine>({inputs, areaHa, startDate, lostDate}: Supplied<Line>) {
+    return inputs.flatMap(line =>
+        applicationsOf(line, areaHa, startDate)
+            .filter(({date}) => lostDate === null || date <= lostDate)
+            .map(application => ({...application, line})),
+    );
+}
+
+export function inputsCostCents(plan: Supplied<InputLine>): Cents {
+    const costs =
+        plan.lostDate === null
+            ? plan.inputs.map(line => lineCostCents(line, plan.areaHa))
+            : scheduleOf(plan).map(application => application.valueCents);
+    return costs.reduce((sum, cost) => sum + cost, 0);
 }

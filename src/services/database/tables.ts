@@ -1,2 +1,3 @@
 // Every projection and local table.
 export {PlanApplication, PlanPlot} from '../harvest/projections';
+export {VisitStage} from '../harvest/sightings';

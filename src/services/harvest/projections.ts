@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {HarvestPlan} from '../../entities/HarvestPlan';
-import {applicationsOf} from '../../rules/harvest/inputs';
+import {scheduleOf} from '../../rules/harvest/inputs';
 import {defineProjection} from '../database/localTable';
 
-/** One row for each application of each input. A lost crop needs nothing after the day it was lost. */
+/** One row for each application of each input. */
 export const PlanApplication = defineProjection({
     name: 'planApplication',
     source: HarvestPlan,
@@ -19,18 +19,24 @@ export const PlanApplication = defineProjection({
         valueCents: z.int(),
     },
     indexes: [['customerId', 'date'], ['season']],
-    rows: ({inputs, areaHa, startDate, season, cropId, lostDate}) =>
-        inputs.flatMap(line =>
-            applicationsOf(line, areaHa, startDate)
-                .filter(({date}) => lostDate === null || date <= lostDate)
-                .map(application => ({...application, season, cropId, productId: line.productId})),
-        ),
+    rows: plan =>
+        scheduleOf(plan).map(({line: {productId}, date, quantity, packs, valueCents}) => ({
+            season: plan.season,
+            cropId: plan.cropId,
+            productId,
+            date,
+            quantity,
+            packs,
+            valueCents,
+        })),
 });
 
+/** What each plan takes of each plot, and when. */
 export const PlanPlot = defineProjection({
     name: 'planPlot',
     source: HarvestPlan,
-    columns: {plotId: z.string()},
+    columns: {plotId: z.string(), areaHa: z.number(), startDate: z.string(), endDate: z.string()},
     indexes: [['plotId']],
-    rows: plan => plan.plots.map(({plotId}) => ({plotId})),
+    rows: ({plots, status, startDate, endDate}) =>
+        status === 'lost' ? [] : plots.map(use => ({...use, startDate, endDate})),
 });

@@ -1,0 +1,126 @@
+import {type CalendarDate, dateAt} from '../../rules/dates';
+import {excessOf, type Land, mayShareGround, type Overuse, overusesOf} from '../../rules/harvest/landUse';
+import {seasonSpan} from '../../rules/harvest/plan';
+import {type Problem, Refusal, refuse} from '../../rules/refusal';
+import {fold} from '../../rules/text';
+import {defineCheck, type Lookup} from '../core/check';
+import {Crop} from '../Crop';
+import {HarvestPlan} from '../HarvestPlan';
+import {Plot} from '../Plot';
+import {Property, propertyAreaHa} from '../Property';
+import {StageSighting} from '../StageSighting';
+import {YieldEstimate} from '../YieldEstimate';
+
+const MAX_PLANS_NAMED = 5;
+
+export function landOf(property: Pick<Property, 'name' | 'areaHa'>, itsPlots: Land['plots']): Land {
+    return {name: property.name, areaHa: propertyAreaHa(property, itsPlots), plots: itsPlots};
+}
+
+const dayFirst = (date: CalendarDate) => date.split('-').reverse().join('/');
+
+type Named = Pick<HarvestPlan, 'cropId' | 'season' | 'startDate' | 'endDate'>;
+
+export function overuseProblem(overuse: Overuse<Named>, crops: Crop[], path = 'areaHa'): Problem {
+    const {name: land, limitHa: limit, askedHa: area, takenHa, inTheWay} = overuse;
+    if (inTheWay.length === 0) {
+        return {path, key: 'harvest.errors.overArea', params: {land, limit, area}};
+    }
+    const names = inTheWay.slice(0, MAX_PLANS_NAMED).map(({cropId, season, startDate, endDate}) => {
+        const crop = crops.find(({id}) => id === cropId);
+        return `${crop?.name} ${season} (${dayFirst(startDate)} – ${dayFirst(endDate)})`;
+    });
+    const plans = names.join(', ') + (inTheWay.length > MAX_PLANS_NAMED ? '…' : '');
+    return {path, key: 'harvest.errors.landTaken', params: {land, limit, free: Math.max(0, limit - takenHa), plans}};
+}
+
+async function assertFitsItsLand(before: HarvestPlan | null, plan: HarvestPlan, lookup: Lookup): Promise<void> {
+    const isHere = (record: {propertyId: string}) => record.propertyId === plan.propertyId;
+    const property = (await lookup.get(Property, plan.propertyId)) ?? refuse('errors.missingParent', 'propertyId');
+    const land = landOf(property, (await lookup.ofCustomer(Plot, plan.customerId)).filter(isHere));
+    const others = (await lookup.ofCustomer(HarvestPlan, plan.customerId)).filter(
+        other => isHere(other) && other.id !== plan.id,
+    );
+    const former = before && !before.deleted && isHere(before) ? before : null;
+
+    const knownPlots = new Set([...land.plots.map(plot => plot.id), ...(former?.plots.map(use => use.plotId) ?? [])]);
+    if (plan.plots.some(use => !knownPlots.has(use.plotId))) {
+        refuse('harvest.errors.foreignPlot', 'plots');
+    }
+    const repeats = (own: HarvestPlan) =>
+        own.plantDate === null &&
+        others.some(other => other.cropId === own.cropId && other.season === own.season && mayShareGround(own, other));
+    if (repeats(plan) && !(former && repeats(former))) {
+        refuse('harvest.errors.perennialTwice', 'season');
+    }
+
+    // A plan that is already flagged can still be edited, so long as the edit does not make it worse.
+    const flagged = former ? overusesOf(former, others, land) : [];
+    const isNew = (overuse: Overuse<HarvestPlan>) =>
+        !flagged.some(old => old.plotId === overuse.plotId && excessOf(old) >= excessOf(overuse));
+    const overuses = overusesOf(plan, others, land).filter(isNew);
+    if (overuses.length > 0) {
+        const crops = await lookup.all(Crop);
+        const pathOf = ({plotId}: Overuse<HarvestPlan>) =>
+            plotId ? `plots.${plan.plots.findIndex(use => use.plotId === plotId)}.areaHa` : 'areaHa';
+        const named = overuses.filter(({plotId}) => plotId || overuses.length === 1);
+        throw new Refusal(named.map(overuse => overuseProblem(overuse, crops, pathOf(overuse))));
+    }
+}
+
+/** The server takes plans that two devices made for the same land; the screens then flag them. */
+export const planFitsItsCropAndLand = defineCheck(HarvestPlan, async ({before, after, side}, lookup) => {
+    if (after.deleted || side === 'server') {
+        return;
+    }
+    const keepsItsKind = before?.cropId === after.cropId && !before.plantDate === !after.plantDate;
+    const isPerennial = keepsItsKind ? !after.plantDate : (await lookup.get(Crop, after.cropId))?.perennial;
+    if (!isPerennial && !after.plantDate) {
+        refuse('errors.required', 'plantDate');
+    }
+    const status = after.status === 'planned' ? 'planted' : after.status;
+    const decided = isPerennial ? {plantDate: null, actualPlantDate: null, status, ...seasonSpan(after.season)} : {};
+    await assertFitsItsLand(before, {...after, ...decided}, lookup);
+    return decided;
+});
+
+export const actualDatesArePast = defineCheck(HarvestPlan, async ({before, after, side, now}) => {
+    for (const field of ['actualPlantDate', 'actualHarvestDate', 'lostDate'] as const) {
+        const date = after[field];
+        if (side === 'device' && date && date !== before?.[field] && date > dateAt(now)) {
+            refuse('harvest.errors.future', field);
+        }
+    }
+});
+
+export const estimateIsOfThePast = defineCheck(YieldEstimate, async ({after, side, now}) => {
+    if (side === 'device' && !after.deleted && after.date > dateAt(now)) {
+        refuse('harvest.errors.future', 'date');
+    }
+});
+
+export const sightingIsOfTheGrowingCrop = defineCheck(StageSighting, async ({after, side, now}, lookup) => {
+    if (side === 'server' || after.deleted) {
+        return;
+    }
+    if (after.date > dateAt(now)) {
+        refuse('harvest.errors.future', 'date');
+    }
+    if (after.date < ((await lookup.get(HarvestPlan, after.planId))?.startDate ?? '')) {
+        refuse('harvest.errors.beforePlanting', 'date');
+    }
+});
+
+export const cropNameIsUnique = defineCheck(Crop, async ({after, side}, lookup) => {
+    const isTwin = (crop: Crop) => crop.id !== after.id && fold(crop.name) === fold(after.name);
+    if (side === 'device' && (await lookup.all(Crop)).some(isTwin)) {
+        refuse('crops.errors.nameTaken', 'name');
+    }
+});
+
+export const plannedPropertyStays = defineCheck(Property, async ({after}, lookup) => {
+    const plans = after.deleted ? await lookup.ofCustomer(HarvestPlan, after.customerId) : [];
+    if (plans.some(plan => plan.propertyId === after.id)) {
+        refuse('harvest.errors.hasPlans');
+    }
+});

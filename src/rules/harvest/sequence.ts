@@ -1,0 +1,51 @@
+import {addDays, type CalendarDate, daysBetween} from '../dates';
+import {type Land, type LandUser, overusesOf} from './landUse';
+import {type PlanDates, spanOf} from './plan';
+
+type Sequenced = LandUser & PlanDates & {previousPlanId: string | null};
+
+export interface Postponement<Plan> {
+    /** With its new dates. */
+    plan: Plan;
+    formerPlantDate: CalendarDate;
+    days: number;
+}
+
+/**
+ * What a later harvest does to the crops that wait for the same land: each is put off until the land is free and keeps
+ * its cycle, and may put off the one after it. Only crops that are not yet planted can move.
+ */
+export function postponementsAfter<Plan extends Sequenced>(
+    changed: Sequenced,
+    propertyPlans: Plan[],
+    land: Land,
+): Postponement<Plan>[] {
+    const formerEnd = propertyPlans.find(plan => plan.id === changed.id)?.endDate ?? changed.endDate;
+    if (changed.status === 'lost' || changed.endDate <= formerEnd) {
+        return [];
+    }
+    const others = propertyPlans.filter(plan => plan.id !== changed.id);
+    const canMove = (plan: Plan) =>
+        plan.status === 'planned' &&
+        plan.plantDate !== null &&
+        (plan.startDate >= formerEnd || plan.previousPlanId === changed.id);
+    const delayed: Sequenced[] = [changed];
+    const settled: Sequenced[] = [changed, ...others.filter(plan => !canMove(plan))];
+    const postponements: Postponement<Plan>[] = [];
+
+    for (const next of others.filter(canMove).sort((a, b) => a.startDate.localeCompare(b.startDate))) {
+        const inTheWay = overusesOf(next, settled, land).flatMap(overuse => overuse.inTheWay);
+        const freeOn = delayed
+            .filter(earlier => earlier.id === next.previousPlanId || inTheWay.includes(earlier))
+            .reduce((latest, {endDate}) => (endDate > latest ? endDate : latest), next.startDate);
+        const days = daysBetween(next.startDate, freeOn);
+        const dated = {...next, plantDate: freeOn, harvestDate: addDays(next.harvestDate, days)};
+        const plan = {...dated, ...spanOf(dated)};
+        settled.push(plan);
+        if (days > 0) {
+            delayed.push(plan);
+            postponements.push({plan, formerPlantDate: next.startDate, days});
+        }
+    }
+    return postponements;
+}

@@ -1,0 +1,57 @@
+import {Customer} from '../../entities/Customer';
+import type {PlanStatus} from '../../rules/harvest/plan';
+import type {Season} from '../../rules/seasons';
+import {fold} from '../../rules/text';
+import {allOf, contains, type Sql, sql} from '../database';
+import {PlanOutlook} from './outlook';
+
+/** What each total of the dashboard stands for, so that it can lead to its plans. */
+export interface PlanFilter {
+    season?: Season;
+    customerId?: string;
+    cropId?: string;
+    status?: PlanStatus;
+    /** `NO_MUNICIPALITY` for properties that have none. */
+    municipalityId?: string;
+    agentId?: string;
+    /** `2027-02`. */
+    harvestMonth?: string;
+    inputMonth?: string;
+    productId?: string;
+    /** Words of the customer's name. */
+    search?: string;
+    ids?: string[];
+}
+
+export const NO_MUNICIPALITY = 'none';
+
+export const municipalityOfPlan = sql`COALESCE((SELECT municipalityId FROM property WHERE id = p.propertyId),
+    ${NO_MUNICIPALITY})`;
+
+/** Plans as `p`, each with its customer as `c`. */
+export const plansWithCustomers = sql`${PlanOutlook} p JOIN ${Customer} c ON c.id = p.customerId`;
+
+/** The condition on `p` and `c`. */
+export function matching(filter: PlanFilter): Sql {
+    const {season, customerId, cropId, status, municipalityId, agentId, harvestMonth, inputMonth, productId} = filter;
+    const application = allOf(
+        inputMonth && sql`substr(date, 1, 7) = ${inputMonth}`,
+        productId && sql`productId = ${productId}`,
+    );
+    return allOf(
+        season && sql`p.season = ${season}`,
+        customerId && sql`p.customerId = ${customerId}`,
+        cropId && sql`p.cropId = ${cropId}`,
+        // The plus keeps SQLite from preferring the status index, which is far less selective than the others.
+        status && sql`+p.status = ${status}`,
+        municipalityId && sql`${municipalityOfPlan} = ${municipalityId}`,
+        agentId && sql`c.ownerId = ${agentId}`,
+        harvestMonth && sql`substr(p.currentHarvestDate, 1, 7) = ${harvestMonth}`,
+        (inputMonth || productId) &&
+            sql`EXISTS (SELECT 1 FROM planApplication WHERE sourceId = p.id AND ${application})`,
+        filter.ids && sql`p.id IN ${filter.ids}`,
+        ...fold(filter.search ?? '')
+            .split(' ')
+            .map(word => word && contains('c.sortName', word)),
+    );
+}

@@ -1,0 +1,71 @@
+import {landOf} from '../../entities/checks/harvest';
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import {Plot} from '../../entities/Plot';
+import {Property} from '../../entities/Property';
+import {groupedBy} from '../../rules/harvest/collections';
+import {type Land, overusesOf} from '../../rules/harvest/landUse';
+import type {Season} from '../../rules/seasons';
+import {db, type Reader, type Sql, sql} from '../database';
+import {PlanPlot} from './projections';
+
+export interface PlannedLand {
+    land: Land;
+    /** In the order that they take the land. */
+    plans: HarvestPlan[];
+}
+
+type Named = {id: string; name: string};
+
+/** Properties with their plots and plans, in three queries and without their boundaries. */
+export async function loadLands(
+    reader: Reader,
+    propertyIds: string[],
+    which: Sql = sql`1`,
+): Promise<Map<string, PlannedLand>> {
+    const ids = [...new Set(propertyIds)];
+    const properties = await reader.rows<Named & {areaHa: number | null}>(
+        sql`SELECT id, name, areaHa FROM ${Property} WHERE id IN ${ids}`,
+    );
+    const plots = await reader.rows<Named & {areaHa: number; propertyId: string}>(
+        sql`SELECT id, name, areaHa, propertyId FROM ${Plot} WHERE propertyId IN ${ids} ORDER BY name`,
+    );
+    const plans = await reader.find(HarvestPlan, sql`propertyId IN ${ids} AND ${which} ORDER BY startDate`);
+    const plotsOf = groupedBy(plots, plot => plot.propertyId);
+    const plansOf = groupedBy(plans, plan => plan.propertyId);
+    return new Map(
+        properties.map(property => [
+            property.id,
+            {land: landOf(property, plotsOf.get(property.id) ?? []), plans: plansOf.get(property.id) ?? []},
+        ]),
+    );
+}
+
+export async function loadLand(
+    propertyId: string | null | undefined,
+    reader: Reader = db,
+): Promise<PlannedLand | null> {
+    return propertyId ? (await loadLands(reader, [propertyId])).get(propertyId) ?? null : null;
+}
+
+/**
+ * The season's plans that no longer fit, because a boundary shrank or two devices planned the same land. SQL finds the
+ * properties whose overlapping plans add up to too much, and the area rule judges only those.
+ */
+export async function flaggedPlanIds(season: Season): Promise<string[]> {
+    const suspects = await db.rows<{propertyId: string}>(sql`
+        SELECT DISTINCT p.propertyId FROM ${HarvestPlan} p JOIN property r ON r.id = p.propertyId
+        WHERE p.season = ${season} AND p.status <> 'lost' AND (
+            (SELECT SUM(o.areaHa) FROM harvestPlan o WHERE o.propertyId = p.propertyId AND o.deleted = 0
+                AND +o.status <> 'lost' AND o.startDate < p.endDate AND +o.endDate > p.startDate)
+            > COALESCE(r.areaHa, (SELECT SUM(areaHa) FROM plot WHERE propertyId = r.id AND deleted = 0))
+            OR EXISTS (SELECT 1 FROM ${PlanPlot} u JOIN plot t ON t.id = u.plotId
+                WHERE u.sourceId = p.id AND ROUND(t.areaHa, 2) < (SELECT SUM(v.areaHa) FROM planPlot v
+                    WHERE v.plotId = u.plotId AND v.startDate < u.endDate AND v.endDate > u.startDate)))`);
+    const lands = await loadLands(
+        db,
+        suspects.map(suspect => suspect.propertyId),
+    );
+    return [...lands.values()].flatMap(({land, plans}) =>
+        plans.filter(plan => plan.season === season && overusesOf(plan, plans, land).length > 0).map(plan => plan.id),
+    );
+}

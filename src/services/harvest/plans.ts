@@ -1,0 +1,71 @@
+import type {Crop} from '../../entities/Crop';
+import {Customer} from '../../entities/Customer';
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import {byId} from '../../rules/harvest/collections';
+import {type DatedStage, type StageCalendar, stageCalendar, stageOn} from '../../rules/harvest/stages';
+import {type Season, seasonOf, shiftSeason} from '../../rules/seasons';
+import {today} from '../clock';
+import {db, type Page, paged, type Sql, sql} from '../database';
+import {listCrops} from './catalogue';
+import {matching, type PlanFilter} from './filter';
+import {type Outlook, PlanOutlook} from './outlook';
+import {loadSightings} from './sightings';
+
+type Joined = HarvestPlan & Outlook & {customerName: string; propertyName: string};
+
+/** A plan as lists show it. */
+export interface PlanSummary extends Joined {
+    crop: Crop;
+    calendar: StageCalendar;
+    /** The stage expected today, corrected by what was last seen. */
+    stage: DatedStage | null;
+}
+
+/** `condition` is on the plan `p` and its customer `c`, and may end in ORDER BY and LIMIT. */
+export async function findPlans(condition: Sql, day = today()): Promise<PlanSummary[]> {
+    // CROSS JOIN makes SQLite walk the customers in name order, so a page reads little more than its own rows.
+    const plans = await db.decoded<Joined>(
+        HarvestPlan,
+        sql`SELECT p.*, c.name AS customerName, (SELECT name FROM property WHERE id = p.propertyId) AS propertyName
+            FROM ${Customer} c CROSS JOIN ${PlanOutlook} p ON p.customerId = c.id WHERE ${condition}`,
+    );
+    const crops = byId(await listCrops());
+    const sightingsOf = await loadSightings(db, plans);
+    return plans.flatMap(plan => {
+        const crop = crops.get(plan.cropId);
+        if (!crop) {
+            return [];
+        }
+        const calendar = stageCalendar(plan, crop, sightingsOf(plan));
+        return [{...plan, crop, calendar, stage: stageOn(day, plan, calendar)}];
+    });
+}
+
+export function listPlans(filter: PlanFilter, page: Page): Promise<PlanSummary[]> {
+    return findPlans(sql`${matching(filter)} ORDER BY c.sortName, p.customerId, p.startDate, p.id ${paged(page)}`);
+}
+
+/** Newest season first. */
+export function plansOfCustomer(customerId: string): Promise<PlanSummary[]> {
+    return findPlans(sql`c.id = ${customerId} ORDER BY p.season DESC, p.startDate`);
+}
+
+export async function getPlan(id: string): Promise<PlanSummary | null> {
+    return (
+        (await findPlans(sql`c.id = (SELECT customerId FROM harvestPlan WHERE id = ${id}) AND p.id = ${id}`))[0] ?? null
+    );
+}
+
+/** Newest first: two seasons ahead, five back, and any further that have plans. */
+export async function listSeasons(): Promise<Season[]> {
+    const current = seasonOf(today());
+    const [{first, last}] = await db.rows<{first: Season | null; last: Season | null}>(sql`SELECT
+        (SELECT season FROM ${HarvestPlan} ORDER BY season LIMIT 1) AS first,
+        (SELECT season FROM ${HarvestPlan} ORDER BY season DESC LIMIT 1) AS last`);
+    const ends = [first ?? current, last ?? current, shiftSeason(current, -5), shiftSeason(current, 2)].sort();
+    const seasons = [ends[3]];
+    while (seasons[seasons.length - 1] > ends[0]) {
+        seasons.push(shiftSeason(seasons[seasons.length - 1], -1));
+    }
+    return seasons;
+}
