@@ -24,6 +24,7 @@ interface State {
     boundFrom(stop: number): number;
     /** By last stop. */
     bounds: number[];
+    lastLeaves: number[];
     labels: Label[][];
 }
 
@@ -70,7 +71,24 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
             driveMin += shortestDrives[stop];
             lastLeave = Math.min(lastLeave, stops[stop].latest + stops[stop].serviceMin - serviceMin - driveMin);
         }
-        return {remaining, serviceMin, lastLeave, boundFrom: boundFor(remaining), bounds: [], labels: []};
+        return {
+            remaining,
+            serviceMin,
+            lastLeave,
+            boundFrom: boundFor(remaining),
+            bounds: [],
+            lastLeaves: [],
+            labels: [],
+        };
+    }
+
+    /** No way round to a stop is quicker than going straight there. */
+    function lastLeaveFrom(from: number, {remaining, lastLeave}: State): number {
+        let last = lastLeave;
+        for (let at = 0; at < remaining.length && stops[remaining[at]].latest < end; at++) {
+            last = Math.min(last, stops[remaining[at]].latest - km[from][remaining[at]] * minutesPerKm);
+        }
+        return last;
     }
 
     function extend(label: Label, next: number, state: State): void {
@@ -84,7 +102,7 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
         const leave = begin + stop.serviceMin;
         if (
             begin <= stop.latest + EPSILON &&
-            leave <= state.lastLeave + EPSILON &&
+            leave <= (state.lastLeaves[next] ??= lastLeaveFrom(next, state)) + EPSILON &&
             arrivalAfter(leave, state.serviceMin + bound * minutesPerKm, lunch) <= end + EPSILON
         ) {
             addUnlessBeaten((state.labels[next] ??= []), {stop: next, km: label.km + leg, leave, previous: label});

@@ -1,5 +1,5 @@
 import {MOST_EXACT_STOPS, searchExactly} from './exactSearch';
-import {routeKm, type RoutingProblem, type Solution, type Steps} from './problem';
+import {finishOf, routeKm, startOf, type RoutingProblem, type Solution, type Steps} from './problem';
 import {ruinAndRecreate} from './ruinAndRecreate';
 import {fits, timetableOf} from './timetable';
 import {searchTour} from './tourSearch';
@@ -7,6 +7,20 @@ import {searchTour} from './tourSearch';
 const WEEK_EFFORT_PER_STOP = 130_000;
 const DAY_EFFORT_PER_STOP = 4_000;
 const MOST_EFFORT = 5_200_000;
+
+/** When the stops that have times cannot fit even by themselves, the full search need not find that out slowly. */
+function* timedStopsFit(problem: RoutingProblem): Steps<boolean> {
+    const [{depart, end}] = problem.shifts;
+    const timed = [...problem.stops.keys()].filter(
+        stop => problem.stops[stop].earliest > depart || problem.stops[stop].latest < end,
+    );
+    if (timed.length === 0 || timed.length === problem.stops.length) {
+        return true;
+    }
+    const nodes = [...timed, startOf(problem), finishOf(problem)];
+    const km = nodes.map(from => nodes.map(to => problem.km[from][to]));
+    return (yield* searchExactly({...problem, stops: timed.map(stop => problem.stops[stop]), km}, Infinity)) !== null;
+}
 
 function* solveDay(problem: RoutingProblem): Steps<Solution> {
     const {stops, shifts} = problem;
@@ -18,6 +32,9 @@ function* solveDay(problem: RoutingProblem): Steps<Solution> {
         : yield* ruinAndRecreate(problem, effort);
     if (!isSmall || stops.length === 0) {
         return {...found, proven: isSmall};
+    }
+    if (found.leftOut.length > 0 && !(yield* timedStopsFit(problem))) {
+        return {...found, proven: true};
     }
     const better = yield* searchExactly(
         problem,
