@@ -24,7 +24,7 @@ const content = {
     title: name(),
     kind: z.enum(PROJECT_KINDS),
     season: season(),
-    /** Typed for an idea; the sum of the lines once there are any. */
+    /** Typed for an idea; the sum of the lines once any has a price. */
     budgetCents: cents().default(0),
     technicalPlan: notes(),
     guarantees: notes(),
@@ -69,7 +69,7 @@ export const Project = defineEntity({
     },
     derive: project => ({
         type: typeOf(project.kind),
-        budgetCents: project.lines.length > 0 ? sumCents(project.lines, lineCents) : project.budgetCents,
+        budgetCents: sumCents(project.lines, lineCents) || project.budgetCents,
         propertyIds: [...new Set([...project.propertyIds, ...project.crops.flatMap(crop => crop.propertyId ?? [])])],
         ...(project.kind === 'technical' && {ownCents: 0, financedCents: 0, loan: null, alternative: null}),
     }),

@@ -12,5 +12,7 @@ export {land} from './land';
 export {map} from './map';
 export {pdf} from './pdf';
 export {planning} from './planning';
+export {projectPapers} from './projectPapers';
+export {projectStarters} from './projectStarters';
 export {projects} from './projects';
 export {sheets} from './sheets';

@@ -1,5 +1,5 @@
-import Big from 'big.js';
 import {sumCents} from '../finance/sum';
+import {valueCents} from '../harvest/value';
 import {type Cents, multiplyCents} from '../money';
 
 export const BUDGET_CATEGORIES = [
@@ -28,12 +28,7 @@ export const lineCents = (line: Pick<Line, 'quantity' | 'unitPriceCents'>) =>
     multiplyCents(line.unitPriceCents, line.quantity);
 
 export function cropRevenueCents(crop: {areaHa: number; yieldKgHa: number; sackKg: number; priceCents: Cents}): Cents {
-    return Big(crop.priceCents)
-        .times(crop.areaHa)
-        .times(crop.yieldKgHa)
-        .div(crop.sackKg)
-        .round(0, Big.roundHalfUp)
-        .toNumber();
+    return valueCents(crop.yieldKgHa * crop.areaHa, crop.priceCents, crop.sackKg);
 }
 
 /** Each crop's lines apart, then the lines that belong to no crop. */

@@ -1,3 +1,5 @@
 // Every projection and local table.
 export {PlanApplication, PlanPlot} from '../harvest/projections';
 export {VisitStage} from '../harvest/sightings';
+export {ChecklistName} from '../projects/checklistNames';
+export {Instalment} from '../projects/instalments';

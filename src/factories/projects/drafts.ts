@@ -1,0 +1,65 @@
+import type {DraftOf} from '../../entities/core/entity';
+import type {CreditLine} from '../../entities/CreditLine';
+import type {Milestone} from '../../entities/Milestone';
+import type {Project} from '../../entities/Project';
+import {budgetLine, type Loan, loanTerms} from '../../entities/projectParts';
+import type {ProjectTemplate} from '../../entities/ProjectTemplate';
+import {addDays, addMonths, type CalendarDate} from '../../rules/dates';
+import {mostFinanced} from '../../rules/finance/creditLine';
+import {type PlanCopy, withPlans} from './fromPlans';
+
+const DAYS_TO_SELL = 60;
+
+export function contentFrom(template: ProjectTemplate, copies: PlanCopy[]) {
+    const {kind, technicalPlan, checklist} = template;
+    const lines = template.lines.map(line => budgetLine.parse({...line, quantity: 1, unitPriceCents: 0}));
+    const fillsBudget = kind === 'cropCosts' && copies.some(copy => copy.lines.length > 0);
+    return {kind, technicalPlan, checklist, ...withPlans({crops: [], lines}, copies, fillsBudget)};
+}
+
+/** Counted from the first planting in a crop-cost project, else from today; none starts out late. */
+export function milestonesFrom(
+    template: ProjectTemplate,
+    project: Project,
+    today: CalendarDate,
+): DraftOf<typeof Milestone>[] {
+    const plantings = project.kind === 'cropCosts' ? project.crops.flatMap(crop => crop.plantDate ?? []) : [];
+    return template.milestones.map(({afterDays, ...milestone}) => {
+        const dueDate = addDays(plantings.sort()[0] ?? today, afterDays);
+        return {
+            ...milestone,
+            customerId: project.customerId,
+            projectId: project.id,
+            dueDate: dueDate < today ? today : dueDate,
+        };
+    });
+}
+
+export function openLines(lines: CreditLine[], project: Pick<Project, 'kind'>, today: CalendarDate): CreditLine[] {
+    return lines.filter(line => line.kind === project.kind && line.validTo >= today);
+}
+
+/** Terms to start from, inside the line's limits: a crop is repaid once it is sold, an investment year by year. */
+export function suggestedTerms(project: Project, line: CreditLine | undefined, today: CalendarDate): Loan {
+    const releaseDate = line && line.validFrom > today ? line.validFrom : today;
+    const shared = {creditLineId: line?.id ?? null, yearlyRatePct: line?.yearlyRatePct ?? 10, releaseDate};
+    const maxMonths = line?.maxTermMonths ?? (project.kind === 'cropCosts' ? 12 : 84);
+    if (project.kind === 'cropCosts') {
+        const lastHarvest = [releaseDate, ...project.crops.flatMap(crop => crop.harvestDate ?? [])].sort().reverse()[0];
+        const [dueDate] = [addDays(lastHarvest, DAYS_TO_SELL), addMonths(releaseDate, maxMonths)].sort();
+        return loanTerms.parse({...shared, system: 'single', dueDate});
+    }
+    const frequency = maxMonths < 12 ? 'monthly' : 'yearly';
+    return loanTerms.parse({
+        ...shared,
+        system: 'sac',
+        frequency,
+        termMonths: maxMonths - (maxMonths < 12 ? 0 : maxMonths % 12),
+    });
+}
+
+export function suggestedFinancing(project: Project, lines: CreditLine[], today: CalendarDate) {
+    const [line] = openLines(lines, project, today);
+    const financedCents = line ? mostFinanced(line, project.budgetCents) : project.budgetCents;
+    return {financedCents, ownCents: project.budgetCents - financedCents, loan: suggestedTerms(project, line, today)};
+}

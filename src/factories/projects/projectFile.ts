@@ -1,0 +1,59 @@
+import type {Attachment} from '../../entities/Attachment';
+import type {CreditLine} from '../../entities/CreditLine';
+import type {Customer} from '../../entities/Customer';
+import type {Inspection} from '../../entities/Inspection';
+import type {Milestone} from '../../entities/Milestone';
+import type {Plot} from '../../entities/Plot';
+import type {Project} from '../../entities/Project';
+import type {ProjectContract} from '../../entities/ProjectContract';
+import type {ProjectDocument} from '../../entities/ProjectDocument';
+import type {ProjectEntry} from '../../entities/ProjectEntry';
+import type {ProjectEvent} from '../../entities/ProjectEvent';
+import type {Property} from '../../entities/Property';
+import type {User} from '../../entities/User';
+import type {Visit} from '../../entities/Visit';
+import type {CalendarDate} from '../../rules/dates';
+import type {Analysis} from '../../rules/projects/analysis';
+import type {PaperState} from '../../rules/projects/checklist';
+
+export interface ChecklistRow {
+    item: Project['checklist'][number];
+    paper: ProjectDocument | null;
+    state: PaperState;
+}
+
+/** A project with everything around it: what its screen shows and its papers print. */
+export interface ProjectFile extends Analysis {
+    today: CalendarDate;
+    organization: string;
+    project: Project;
+    customer: Customer;
+    users: User[];
+    creditLines: CreditLine[];
+    properties: (Property & {municipality: string | null})[];
+    /** The crops' plots, and every plot of a property that is used as a whole. */
+    plots: Plot[];
+    checklist: ChecklistRow[];
+    attachments: Attachment[];
+    events: ProjectEvent[];
+    contract: ProjectContract | null;
+    entries: ProjectEntry[];
+    milestones: Milestone[];
+    visits: Visit[];
+    inspections: Inspection[];
+}
+
+export const userIn = ({users}: ProjectFile, userId: string) => users.find(user => user.id === userId);
+
+/** Two plans of one crop are told apart by their land. */
+export function cropLabel(
+    {plots, properties}: Pick<ProjectFile, 'plots' | 'properties'>,
+    crop: Project['crops'][number],
+): string {
+    const places =
+        crop.plotIds.length > 0
+            ? plots.filter(plot => crop.plotIds.includes(plot.id))
+            : properties.filter(({id}) => id === crop.propertyId);
+    const land = places.map(place => place.name).join(', ');
+    return `${crop.name} ${crop.season}${land && ` (${land})`}`;
+}

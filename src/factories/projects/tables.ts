@@ -1,0 +1,194 @@
+import type {Loan} from '../../entities/projectParts';
+import {t, type TextKey} from '../../locales';
+import {formatDate, formatMoney, formatNumber} from '../../locales/format';
+import {areaUnit, massUnit, yieldUnit} from '../../locales/measures';
+import type {Capacity} from '../../rules/finance/cashFlow';
+import {dueDateOf, type ScheduleRow} from '../../rules/finance/loan';
+import {sumCents} from '../../rules/finance/sum';
+import {toLatLng, verticesOf} from '../../rules/geo';
+import type {Appraisal} from '../../rules/projects/analysis';
+import {cropRevenueCents, lineCents, linesByCrop} from '../../rules/projects/budget';
+import {fromStored} from '../../rules/units';
+import {cropLabel, type ProjectFile} from './projectFile';
+
+type Kind = 'text' | 'number' | 'degrees' | 'money' | 'date';
+export type Cell = string | number | null;
+
+/** Written once, then shown on the screen, printed in the dossier and saved as a sheet. Money is in cents. */
+export interface FigureTable {
+    title: string;
+    columns: {title: string; kind: Kind}[];
+    rows: Cell[][];
+    total?: Cell[];
+}
+
+const column = (key: TextKey, kind: Kind = 'money', unit?: string) => ({
+    title: unit ? `${t(key)} (${unit})` : t(key),
+    kind,
+});
+
+export const isFigure = (kind: Kind) => kind !== 'text' && kind !== 'date';
+
+export function formatCell(cell: Cell, kind: Kind): string {
+    if (typeof cell !== 'number') {
+        return cell && kind === 'date' ? formatDate(cell, 'numeric') : cell ?? '';
+    }
+    return kind === 'money' ? formatMoney(cell) : kind === 'degrees' ? cell.toFixed(6) : formatNumber(cell);
+}
+
+/** Rounded down, so that a cover just under 1 never reads as 1. */
+export const shownCover = (cover: number) => Math.floor(cover * 100 + 1e-9) / 100;
+
+export function budgetTables(file: ProjectFile): FigureTable[] {
+    const {crops, lines} = file.project;
+    return linesByCrop({crops, lines: lines.filter(line => line.unitPriceCents > 0)}).map(group => ({
+        title: group.crop ? cropLabel(file, group.crop) : t('projects.budget.general'),
+        columns: [
+            column('projects.budget.description', 'text'),
+            column('projects.budget.category', 'text'),
+            column('common.date', 'date'),
+            column('projects.budget.quantity', 'number'),
+            column('projects.budget.unit', 'text'),
+            column('projects.budget.unitPrice'),
+            column('common.total'),
+        ],
+        rows: group.lines.map(line => [
+            line.description,
+            t(`projects.categories.${line.category}`),
+            line.date,
+            line.quantity,
+            line.unit,
+            line.unitPriceCents,
+            lineCents(line),
+        ]),
+        total: [t('common.total'), null, null, null, null, null, group.totalCents],
+    }));
+}
+
+export function cropsTable(file: ProjectFile): FigureTable {
+    const {crops} = file.project;
+    // Sacks differ in weight from crop to crop, so each row is converted with its own.
+    const yieldOf = (crop: (typeof crops)[number]) =>
+        fromStored(crop.yieldKgHa, yieldUnit(massUnit(crop.sackKg)).factor);
+    return {
+        title: t('projects.crops.title'),
+        columns: [
+            column('common.crop', 'text'),
+            column('projects.crops.harvest', 'date'),
+            column('projects.crops.area', 'number', areaUnit().label),
+            column('projects.crops.yield', 'number', yieldUnit().label),
+            column('projects.crops.price'),
+            column('finance.revenue'),
+        ],
+        rows: crops.map(crop => [
+            cropLabel(file, crop),
+            crop.harvestDate,
+            fromStored(crop.areaHa, areaUnit().factor),
+            yieldOf(crop),
+            crop.priceCents,
+            cropRevenueCents(crop),
+        ]),
+        total: [t('common.total'), null, null, null, null, sumCents(crops, cropRevenueCents)],
+    };
+}
+
+/** With a limit it has the first rows, and still the totals of all. */
+export function scheduleTable(terms: Loan, rows: ScheduleRow[], limit?: number): FigureTable {
+    const parts = ['paymentCents', 'interestCents', 'principalCents'] as const;
+    return {
+        title: t('finance.schedule'),
+        columns: [
+            column('finance.number', 'number'),
+            column('finance.dueDate', 'date'),
+            column('finance.payment'),
+            column('finance.interest'),
+            column('finance.principal'),
+            column('finance.balance'),
+        ],
+        rows: rows
+            .slice(0, limit)
+            .map(row => [row.number, dueDateOf(terms, row.number), ...parts.map(part => row[part]), row.balanceCents]),
+        total: [t('common.total'), null, ...parts.map(part => sumCents(rows, row => row[part])), null],
+    };
+}
+
+export function cashFlowTable({years}: Capacity): FigureTable {
+    const parts = ['revenue', 'costs', 'drawings', 'otherDebts', 'available', 'instalments'] as const;
+    return {
+        title: t('finance.cashFlow'),
+        columns: [
+            column('finance.year', 'number'),
+            ...parts.map(part => column(`finance.${part}`)),
+            column('finance.cover', 'number'),
+        ],
+        rows: years.map(year => [
+            year.year,
+            ...parts.map(part => year[`${part}Cents`]),
+            year.cover === null ? null : shownCover(year.cover),
+        ]),
+    };
+}
+
+export function returnsTable({flowsCents}: Appraisal): FigureTable {
+    let running = 0;
+    return {
+        title: t('finance.returns'),
+        columns: [column('finance.year', 'number'), column('finance.netFlow'), column('finance.runningTotal')],
+        rows: flowsCents.map((flow, year) => [year, flow, (running += flow)]),
+    };
+}
+
+/** The plots, and the properties that have none in the project. */
+export function areasOf({plots, properties}: ProjectFile) {
+    const whole = properties.filter(({id}) => !plots.some(plot => plot.propertyId === id && plot.boundary));
+    return [...plots, ...whole].flatMap(({name, boundary, areaHa}) => (boundary ? [{name, boundary, areaHa}] : []));
+}
+
+export function coordinatesTable(file: ProjectFile, maxPointsEach = Infinity): FigureTable {
+    const corners = areasOf(file).flatMap(({name, boundary}) => {
+        const vertices = verticesOf(boundary).map(toLatLng);
+        const step = Math.ceil(vertices.length / maxPointsEach) || 1;
+        return vertices
+            .map(({lat, lng}, index) => [name, index + 1, lat, lng])
+            .filter((_, index) => index % step === 0);
+    });
+    const places = file.properties.flatMap(({name, lat, lng}) => (lat === null ? [] : [[name, null, lat, lng]]));
+    return {
+        title: t('projectPapers.coordinates'),
+        columns: [
+            column('projectPapers.place', 'text'),
+            column('projectPapers.point', 'number'),
+            column('projectPapers.latitude', 'degrees'),
+            column('projectPapers.longitude', 'degrees'),
+        ],
+        rows: [...places, ...corners],
+    };
+}
+
+export function checklistTable({checklist}: ProjectFile): FigureTable {
+    return {
+        title: t('projects.documents.title'),
+        columns: [
+            column('projects.documents.document', 'text'),
+            column('common.status', 'text'),
+            column('projects.documents.expiresOn', 'date'),
+        ],
+        rows: checklist.map(({item, paper, state}) => [
+            item.name,
+            t(`projects.papers.${state === 'missing' && !item.required ? 'optional' : state}`),
+            paper?.expiresOn ?? null,
+        ]),
+    };
+}
+
+export function milestonesTable({milestones}: ProjectFile): FigureTable {
+    return {
+        title: t('projects.milestones.title'),
+        columns: [
+            column('projects.milestones.milestone', 'text'),
+            column('common.date', 'date'),
+            column('projects.milestones.progress', 'number', '%'),
+        ],
+        rows: milestones.map(({title, dueDate, progressPct}) => [title, dueDate, progressPct]),
+    };
+}

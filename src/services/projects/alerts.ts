@@ -1,0 +1,64 @@
+import {Customer} from '../../entities/Customer';
+import {Milestone} from '../../entities/Milestone';
+import {Project} from '../../entities/Project';
+import {ProjectDocument} from '../../entities/ProjectDocument';
+import {Visit} from '../../entities/Visit';
+import {addDays, type CalendarDate} from '../../rules/dates';
+import type {Cents} from '../../rules/money';
+import {EXPIRY_WARNING_DAYS, REPORT_DAYS} from '../../rules/projects/checklist';
+import {RUNNING_STAGES} from '../../rules/projects/stages';
+import {today} from '../clock';
+import {db, type Page, paged, sql} from '../database';
+import {awaitsReport} from './inspections';
+import {Instalment} from './instalments';
+import {ChecklistName} from './checklistNames';
+
+const INSTALMENT_WARNING_DAYS = 30;
+
+export interface ProjectAlert {
+    kind: 'instalment' | 'paper' | 'milestone' | 'report';
+    id: string;
+    projectId: string;
+    date: CalendarDate;
+    /** The paper's or the milestone's name, or the instalment's number. */
+    subject: string;
+    amountCents: Cents | null;
+    title: string;
+    customerName: string;
+}
+
+/** Unpaid instalments, papers that run out with no renewal, late milestones and reports to write, the oldest first. */
+export function listAlerts(page: Page): Promise<ProjectAlert[]> {
+    const day = today();
+    return db.rows(sql`
+        SELECT alert.*, (SELECT name FROM ${Customer} WHERE id = alert.customerId) AS customerName FROM (
+            SELECT 'instalment' AS kind, i.sourceId || i.number AS id, p.id AS projectId, p.customerId AS customerId,
+                p.title AS title, i.dueDate AS date, CAST(i.number AS TEXT) AS subject,
+                i.paymentCents - (SELECT total(amountCents) FROM projectEntry
+                    WHERE projectId = p.id AND instalment = i.number AND deleted = 0) AS amountCents
+            FROM ${Instalment} i JOIN ${Project} p ON p.id = i.projectId
+            WHERE i.dueDate <= ${addDays(
+                day,
+                INSTALMENT_WARNING_DAYS,
+            )} AND (p.outcome IS NULL OR p.outcome = 'completed')
+            UNION ALL
+            SELECT 'paper', d.id, p.id, p.customerId, p.title, d.expiresOn, d.name, NULL
+            FROM ${ProjectDocument} d JOIN ${ChecklistName} c ON c.customerId = d.customerId AND c.nameKey = d.nameKey
+                JOIN ${Project} p ON p.id = c.sourceId AND p.id = coalesce(d.projectId, p.id)
+            WHERE d.expiresOn <= ${addDays(
+                day,
+                EXPIRY_WARNING_DAYS,
+            )} AND NOT EXISTS (SELECT 1 FROM projectDocument later
+                WHERE later.customerId = d.customerId AND later.nameKey = d.nameKey AND later.deleted = 0
+                    AND p.id = coalesce(later.projectId, p.id) AND coalesce(later.expiresOn, '9999') > d.expiresOn)
+            GROUP BY d.id
+            UNION ALL
+            SELECT 'milestone', m.id, p.id, p.customerId, p.title, m.dueDate, m.title, NULL
+            FROM ${Project} p JOIN ${Milestone} m ON m.projectId = p.id
+            WHERE p.stage IN ${RUNNING_STAGES} AND m.progressPct < 100 AND m.dueDate < ${day}
+            UNION ALL
+            SELECT 'report', v.id, p.id, p.customerId, p.title, date(v.date, ${`+${REPORT_DAYS} days`}), '', NULL
+            FROM ${Project} p JOIN ${Visit} v ON v.projectId = p.id
+            WHERE p.stage IN ${RUNNING_STAGES} AND ${awaitsReport}
+        ) alert WHERE amountCents IS NULL OR amountCents > 0 ORDER BY date, id ${paged(page)}`);
+}

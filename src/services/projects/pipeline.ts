@@ -1,0 +1,95 @@
+import {Customer} from '../../entities/Customer';
+import {Project} from '../../entities/Project';
+import {User} from '../../entities/User';
+import {dateAt, daysBetween} from '../../rules/dates';
+import type {Cents} from '../../rules/money';
+import {
+    mayMake,
+    PROJECT_TYPES,
+    type ProjectKind,
+    type ProjectType,
+    type Stage,
+    STAGES,
+} from '../../rules/projects/stages';
+import type {Season} from '../../rules/seasons';
+import {today} from '../clock';
+import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {currentSession} from '../session';
+
+export interface PipelineFilter {
+    agentId?: string | null;
+    type?: ProjectType | null;
+    season?: Season | null;
+    stage?: Stage | null;
+    customerId?: string;
+}
+
+export interface ProjectCard
+    extends Pick<Project, 'id' | 'title' | 'season' | 'stage' | 'outcome' | 'budgetCents' | 'syncState'> {
+    kind: ProjectKind;
+    customerName: string;
+    daysInStage: number;
+}
+
+export interface StageTotal {
+    stage: Stage;
+    count: number;
+    budgetCents: Cents;
+    longestDays: number;
+}
+
+const matching = ({agentId, type, season, stage, customerId}: PipelineFilter) =>
+    allOf(
+        agentId && sql`agentId = ${agentId}`,
+        type && sql`type = ${type}`,
+        season && sql`season = ${season}`,
+        stage && sql`stage = ${stage}`,
+        customerId && sql`customerId = ${customerId}`,
+    );
+
+const daysSince = (instant: number) => Math.max(0, daysBetween(dateAt(instant), today()));
+
+async function cardsWhere(condition: Sql, order: Sql, page: Page): Promise<ProjectCard[]> {
+    const rows = await db.rows<ProjectCard & {stageSince: number}>(sql`
+        SELECT id, title, kind, season, stage, outcome, budgetCents, syncState, stageSince,
+            (SELECT name FROM ${Customer} WHERE id = p.customerId) AS customerName
+        FROM ${Project} p WHERE ${condition} ORDER BY ${order}, id ${paged(page)}`);
+    return rows.map(row => ({...row, daysInStage: daysSince(row.stageSince)}));
+}
+
+/** Within an open stage, those that have waited longest come first; otherwise the latest to move. */
+export function listProjects(filter: PipelineFilter, page: Page): Promise<ProjectCard[]> {
+    const order = filter.stage && filter.stage !== 'closed' ? sql`stageSince` : sql`stageSince DESC`;
+    return cardsWhere(matching(filter), order, page);
+}
+
+export async function stageTotals(filter: PipelineFilter): Promise<StageTotal[]> {
+    const rows = await db.rows<StageTotal & {since: number}>(sql`
+        SELECT stage, count(*) AS count, sum(budgetCents) AS budgetCents, min(stageSince) AS since
+        FROM ${Project} WHERE ${matching({...filter, stage: null})} GROUP BY stage`);
+    return STAGES.map(stage => {
+        const row = rows.find(found => found.stage === stage);
+        return {
+            stage,
+            count: row?.count ?? 0,
+            budgetCents: row?.budgetCents ?? 0,
+            longestDays: row ? daysSince(row.since) : 0,
+        };
+    });
+}
+
+export async function pipelineChoices() {
+    const seasons = await db.rows<{season: Season}>(sql`SELECT DISTINCT season FROM ${Project} ORDER BY season DESC`);
+    const agents = await db.rows<Pick<User, 'id' | 'name'>>(sql`
+        SELECT id, name FROM ${User} u WHERE EXISTS (SELECT 1 FROM ${Project} WHERE agentId = u.id) ORDER BY name`);
+    return {seasons: seasons.map(row => row.season), agents};
+}
+
+export async function awaitingMyDecision(limit: number): Promise<{count: number; projects: ProjectCard[]}> {
+    const types = PROJECT_TYPES.filter(type => mayMake('approve', type, currentSession().actor.role));
+    const condition = sql`stage = 'submitted' AND type IN ${types}`;
+    return {
+        count: await db.total(sql`SELECT count(*) FROM ${Project} WHERE ${condition}`),
+        projects: await cardsWhere(condition, sql`stageSince`, {limit, offset: 0}),
+    };
+}

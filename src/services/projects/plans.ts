@@ -1,0 +1,54 @@
+import {Crop} from '../../entities/Crop';
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import {Product} from '../../entities/Product';
+import {Project} from '../../entities/Project';
+import {Property} from '../../entities/Property';
+import {copyPlan, type PlanCopy, withPlans} from '../../factories/projects/fromPlans';
+import {type Season, shiftSeason} from '../../rules/seasons';
+import {db, type Reader, type Sql, sql, write} from '../database';
+import {type Outlook, PlanOutlook} from '../harvest/outlook';
+
+export type PlanChoice = PlanCopy & {propertyName: string};
+
+async function copiesWhere(reader: Reader, condition: Sql): Promise<PlanChoice[]> {
+    const plans = await reader.decoded<HarvestPlan & Outlook & {propertyName: string}>(
+        HarvestPlan,
+        sql`SELECT p.*, (SELECT name FROM ${Property} WHERE id = p.propertyId) AS propertyName
+            FROM ${PlanOutlook} p WHERE ${condition} ORDER BY startDate, id`,
+    );
+    const crops = await reader.find(Crop, sql`id IN ${plans.map(plan => plan.cropId)}`);
+    const products = await reader.find(
+        Product,
+        sql`id IN ${plans.flatMap(plan => plan.inputs.map(input => input.productId))}`,
+    );
+    return plans.flatMap(plan =>
+        crops
+            .filter(crop => crop.id === plan.cropId)
+            .map(crop => ({
+                ...copyPlan(plan, plan.currentYieldKgHa, crop, products),
+                propertyName: plan.propertyName ?? '',
+            })),
+    );
+}
+
+export const copiesOfPlans = (reader: Reader, planIds: string[]) => copiesWhere(reader, sql`id IN ${planIds}`);
+
+/** The customer's plans that are still in the ground or yet to be planted, and any that are already chosen. */
+export function plansToChooseFrom(customerId: string, season: Season, chosenIds: string[] = []): Promise<PlanChoice[]> {
+    const isOpen = sql`status IN ('planned', 'planted') AND season >= ${shiftSeason(season, -1)}`;
+    return copiesWhere(db, sql`customerId = ${customerId} AND (${isOpen} OR id IN ${chosenIds})`);
+}
+
+/** Takes the crops, and in a crop-cost project the budget, from these plans as they are now. */
+export function fillFromPlans(projectId: string, planIds: string[]): Promise<Project> {
+    return write(async transaction => {
+        const project = await transaction.require(Project, projectId);
+        const copies = await copiesWhere(transaction, sql`id IN ${planIds} AND customerId = ${project.customerId}`);
+        const isCropCosts = project.kind === 'cropCosts';
+        const filled = withPlans(project, copies, isCropCosts && copies.some(copy => copy.lines.length > 0));
+        const budgetCents = project.lines.some(line => line.fromPlan) ? 0 : project.budgetCents;
+        const oldLand = project.crops.map(crop => crop.propertyId);
+        const propertyIds = project.propertyIds.filter(id => !oldLand.includes(id));
+        return transaction.update(Project, projectId, {...filled, budgetCents, propertyIds});
+    });
+}

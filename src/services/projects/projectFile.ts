@@ -1,0 +1,110 @@
+import {Attachment} from '../../entities/Attachment';
+import {CreditLine} from '../../entities/CreditLine';
+import {Customer} from '../../entities/Customer';
+import {Inspection} from '../../entities/Inspection';
+import {Milestone} from '../../entities/Milestone';
+import {Municipality} from '../../entities/Municipality';
+import {Plot} from '../../entities/Plot';
+import {Project} from '../../entities/Project';
+import {contractIdOf, ProjectContract} from '../../entities/ProjectContract';
+import {ProjectDocument} from '../../entities/ProjectDocument';
+import {ProjectEntry} from '../../entities/ProjectEntry';
+import {ProjectEvent} from '../../entities/ProjectEvent';
+import {contentGaps, documentGaps} from '../../entities/projectReadiness';
+import {Property} from '../../entities/Property';
+import {User} from '../../entities/User';
+import {Visit} from '../../entities/Visit';
+import {changesSince, type PlanChange} from '../../factories/projects/fromPlans';
+import {cropLabel, type ProjectFile} from '../../factories/projects/projectFile';
+import {analyse} from '../../rules/projects/analysis';
+import {sharesLandAndSeason} from '../../rules/projects/budget';
+import {matchChecklist} from '../../rules/projects/checklist';
+import {isAbandoned} from '../../rules/projects/stages';
+import type {Problem} from '../../rules/refusal';
+import {today} from '../clock';
+import {db, sql} from '../database';
+import {currentSession} from '../session';
+import {copiesOfPlans} from './plans';
+
+export interface ProjectView extends ProjectFile {
+    /** What stops it from being submitted. */
+    gaps: Problem[];
+    planChanges: PlanChange[];
+    financedTwice: {projectId: string; title: string; crop: string; otherCrop: string}[];
+}
+
+export function listCreditLines(): Promise<CreditLine[]> {
+    return db.find(CreditLine, sql`1 ORDER BY validTo DESC, isExample, name`);
+}
+
+async function landOf({propertyIds, crops, kind}: Project) {
+    const properties = await db.decoded<ProjectFile['properties'][number]>(
+        Property,
+        sql`SELECT p.*, (SELECT trim(name || ' ' || state) FROM ${Municipality} WHERE id = p.municipalityId) AS municipality
+            FROM ${Property} p WHERE id IN ${propertyIds} ORDER BY name`,
+    );
+    const partly =
+        kind === 'cropCosts' ? crops.filter(crop => crop.plotIds.length > 0).map(crop => crop.propertyId) : [];
+    const whole = propertyIds.filter(
+        id => !partly.includes(id) || crops.some(crop => crop.propertyId === id && crop.plotIds.length === 0),
+    );
+    const plots = await db.find(
+        Plot,
+        sql`id IN ${crops.flatMap(crop => crop.plotIds)} OR propertyId IN ${whole} ORDER BY name`,
+    );
+    return {properties, plots};
+}
+
+async function financedTwice(project: Project, land: Pick<ProjectFile, 'plots' | 'properties'>) {
+    const financesCrops = (candidate: Project) => candidate.kind === 'cropCosts' && !isAbandoned(candidate);
+    const others = financesCrops(project)
+        ? await db.find(Project, sql`customerId = ${project.customerId} AND id != ${project.id}`)
+        : [];
+    return others.filter(financesCrops).flatMap(other =>
+        project.crops.flatMap(crop => {
+            const clash = other.crops.find(otherCrop => sharesLandAndSeason(crop, otherCrop));
+            return clash
+                ? [{projectId: other.id, title: other.title, crop: cropLabel(land, crop), otherCrop: clash.name}]
+                : [];
+        }),
+    );
+}
+
+export async function loadProject(id: string): Promise<ProjectView> {
+    const project = await db.require(Project, id);
+    const ofProject = sql`projectId = ${id}`;
+    const papers = await db.find(ProjectDocument, sql`customerId = ${project.customerId}`);
+    const creditLines = await listCreditLines();
+    const events = await db.find(ProjectEvent, sql`${ofProject} ORDER BY at DESC, id DESC`);
+    const inspections = await db.find(Inspection, ofProject);
+    const userIds = [project.agentId, ...events.map(event => event.userId), ...inspections.map(({agentId}) => agentId)];
+    const land = await landOf(project);
+    const plans = await copiesOfPlans(
+        db,
+        project.crops.map(crop => crop.key),
+    );
+    return {
+        ...{project, creditLines, events, inspections},
+        ...land,
+        ...analyse(project),
+        today: today(),
+        organization: currentSession().organization.name,
+        customer: await db.require(Customer, project.customerId),
+        users: await db.find(User, sql`id IN ${userIds}`),
+        checklist: matchChecklist(project, papers, today()),
+        attachments: await db.find(Attachment, sql`recordId = ${id} ORDER BY id`),
+        contract: await db.get(ProjectContract, contractIdOf(id)),
+        entries: await db.find(ProjectEntry, sql`${ofProject} ORDER BY date DESC, id DESC`),
+        milestones: await db.find(Milestone, sql`${ofProject} ORDER BY dueDate, id`),
+        visits: await db.find(
+            Visit,
+            sql`customerId = ${project.customerId} AND ${ofProject} AND status != 'cancelled' AND kind != 'call' ORDER BY date DESC`,
+        ),
+        gaps:
+            project.stage === 'idea'
+                ? [...contentGaps(project, creditLines), ...documentGaps(project, papers, today())]
+                : [],
+        planChanges: project.stage === 'closed' ? [] : changesSince(project.crops, plans),
+        financedTwice: await financedTwice(project, land),
+    };
+}
