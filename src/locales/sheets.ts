@@ -49,6 +49,10 @@ export const sheets = {
         'Excel rounded this number to {{value}}. Format the column as text and save again, or save as XLSX.',
         'O Excel arredondou este número para {{value}}. Formate a coluna como texto e salve de novo, ou salve como XLSX.',
     ],
+    halfPosition: [
+        'Give both the latitude and the longitude, or neither.',
+        'Informe a latitude e a longitude, ou nenhuma das duas.',
+    ],
     cancelled: ['Cancelled. Nothing was saved.', 'Cancelado. Nada foi salvo.'],
     nothingSaved: ['Nothing was saved. Row {{row}}: {{message}}', 'Nada foi salvo. Linha {{row}}: {{message}}'],
     row: ['Row {{row}}', 'Linha {{row}}'],

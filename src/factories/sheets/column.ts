@@ -1,6 +1,5 @@
 import type {Wording} from '../../locales/keys';
 import {currentLanguage, LANGUAGES} from '../../locales/language';
-import {fold} from '../../rules/text';
 import type {Cell} from './sheet';
 
 /** How the importer took something that could be read in more than one way. */
@@ -61,10 +60,3 @@ export function inUserLanguage(wording: Wording): string {
 }
 
 export const titleOf = (column: Column) => inUserLanguage(column.titles);
-
-/** Text reduced to its words, for comparing headers, keywords and names however they were typed. */
-export function plainWords(text: string): string {
-    return fold(text.normalize('NFKC'))
-        .replace(/[\s!-/:-@[-`{-~´\u2010-\u2027]+/g, ' ')
-        .trim();
-}

@@ -1,4 +1,5 @@
-import {type Column, type Columns, plainWords} from './column';
+import {plainWords} from '../../rules/words';
+import {type Column, type Columns} from './column';
 import type {Cell, Sheet} from './sheet';
 
 const ROWS_SEARCHED = 40;

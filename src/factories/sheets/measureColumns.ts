@@ -3,7 +3,8 @@ import {currentRegion} from '../../locales/format';
 import type {Wording} from '../../locales/keys';
 import {refuse} from '../../rules/refusal';
 import {AREA_UNITS, type AreaUnit, HA_PER, kgPer, MASS_UNITS, type MassUnit, toStored} from '../../rules/units';
-import {type ColumnContext, type ColumnOf, type ColumnOptions, plainWords} from './column';
+import {plainWords} from '../../rules/words';
+import {type ColumnContext, type ColumnOf, type ColumnOptions} from './column';
 import {figureReader} from './numberColumns';
 import type {Cell} from './sheet';
 

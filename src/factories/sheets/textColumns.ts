@@ -2,7 +2,8 @@ import {currentRegion} from '../../locales/format';
 import type {TextKey, Wording} from '../../locales/keys';
 import {parseTaxId, restoreTaxId} from '../../rules/input/taxId';
 import {refuse} from '../../rules/refusal';
-import {type ColumnOf, type ColumnOptions, inUserLanguage, plainWords} from './column';
+import {plainWords} from '../../rules/words';
+import {type ColumnOf, type ColumnOptions, inUserLanguage} from './column';
 import type {Cell} from './sheet';
 
 const FORMULA_ERROR = /^#(N\/[AD]|REF!|DIV\/0!|VAL(UE|OR)!|N[AO]ME\?|N[UÚ]M!|NUL[LO]!)$/;

@@ -1,5 +1,5 @@
 import {decimalMark} from '../../locales/format';
-import type {NamedBytes} from '../../rules/files';
+import {type NamedBytes, safeFileName} from '../../rules/files';
 import {fromCents} from '../../rules/money';
 import {guardFormula} from './sheet';
 
@@ -19,11 +19,6 @@ export interface SheetExport<Row> {
     columns: ExportColumn<Row>[];
     rows: readonly Row[];
 }
-
-export const SHEET_MIME: Record<SheetFormat, string> = {
-    xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    csv: 'text/csv',
-};
 
 const NUMBER_FORMATS = {date: 'dd/mm/yyyy', money: '#,##0.00'};
 
@@ -52,7 +47,7 @@ async function xlsxOf<Row>({name, columns, rows}: SheetExport<Row>): Promise<Uin
         return column.kind === 'date' && value ? new Date(value) : value;
     };
     const sheet = {
-        name: name.slice(0, 31).replace(/^'|'$/g, ''),
+        name: name.slice(0, 31).replace(/[\\/:*?[\]]|^'|'$/g, '-'),
         columns: columns.map(({title, kind}, index) => ({
             header: title,
             key: String(index),
@@ -67,7 +62,5 @@ async function xlsxOf<Row>({name, columns, rows}: SheetExport<Row>): Promise<Uin
 
 /** The one way from rows to a spreadsheet. Text stays text, and figures and dates keep their types. */
 export async function writeSheet<Row>(sheet: SheetExport<Row>, format: SheetFormat): Promise<NamedBytes> {
-    const name = sheet.name.replace(/[\\/:*?"<>|[\]]/g, '-');
-    const write = format === 'csv' ? csvOf : xlsxOf;
-    return {name: `${name}.${format}`, bytes: await write({...sheet, name})};
+    return {name: safeFileName(`${sheet.name}.${format}`), bytes: await (format === 'csv' ? csvOf : xlsxOf)(sheet)};
 }

@@ -1,4 +1,5 @@
 // Every projection and local table.
+export {CustomerWord} from '../customers/words';
 export {PlanApplication, PlanPlot} from '../harvest/projections';
 export {VisitStage} from '../harvest/sightings';
 export {ChecklistName} from '../projects/checklistNames';

@@ -1,0 +1,31 @@
+import type {TextKey} from '../../locales/keys';
+import {dateAt} from '../../rules/dates';
+import {parseTaxId} from '../../rules/input/taxId';
+import {refuse} from '../../rules/refusal';
+import {defineCheck} from '../core/check';
+import type {Entity} from '../core/entity';
+import {Customer} from '../Customer';
+import {Organization} from '../Organization';
+import {Project} from '../Project';
+
+const KEPT_FOR: [Entity, TextKey][] = [[Project, 'customers.kept.projects']];
+
+export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after}, lookup) => {
+    if (after.taxId === '' || after.taxId === before?.taxId) {
+        return;
+    }
+    const organization = await lookup.get(Organization, actor.orgId);
+    return {taxId: parseTaxId(after.taxId, organization?.country ?? '') ?? refuse('customers.errors.taxId', 'taxId')};
+});
+
+export const activeCustomerHasStartDate = defineCheck(Customer, async ({after, now, side}) =>
+    side === 'device' && after.status === 'active' && !after.activeSince ? {activeSince: dateAt(now)} : undefined,
+);
+
+export const customerWithBusinessStays = defineCheck(Customer, async ({after}, lookup) => {
+    for (const [entity, key] of after.deleted ? KEPT_FOR : []) {
+        if ((await lookup.ofCustomer(entity, after.id)).length > 0) {
+            refuse(key, 'deleted');
+        }
+    }
+});

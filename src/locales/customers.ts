@@ -1,0 +1,96 @@
+import type {Texts} from './keys';
+
+export const customers = {
+    title: ['Customers', 'Clientes'],
+    add: ['Add customer', 'Adicionar cliente'],
+    edit: ['Edit customer', 'Editar cliente'],
+    search: ['Name, tax ID or phone', 'Nome, CPF/CNPJ ou telefone'],
+    empty: ['No customers yet', 'Nenhum cliente ainda'],
+    emptyHint: [
+        'Add your first grower, or import the list that you already have.',
+        'Adicione o primeiro produtor ou importe a lista que você já tem.',
+    ],
+    lastVisit: ['Last visit {{date}}', 'Última visita em {{date}}'],
+    neverVisited: ['Not visited yet', 'Ainda sem visita'],
+    profile: ['Profile', 'Cadastro'],
+    taxId: ['Tax ID', 'CPF/CNPJ'],
+    phone: ['Phone', 'Telefone'],
+    class: ['Class', 'Classe'],
+    classNamed: ['Class {{name}}', 'Classe {{name}}'],
+    cadence: ['Visits', 'Visitas'],
+    everyDays: ['Every {{days}} days', 'A cada {{days}} dias'],
+    classOption: ['{{name}} · {{days}} days', '{{name}} · {{days}} dias'],
+    classAndCadence: ['Class and days between visits', 'Classe e intervalo entre visitas'],
+    activeSince: ['Active since', 'Ativo desde'],
+    creditLimit: ['Credit limit', 'Limite de crédito'],
+    outlets: ['Other buyers', 'Outros compradores'],
+    outletsHint: ['Where else they deliver grain.', 'Onde mais o cliente entrega grãos.'],
+    outlet: ['Buyer', 'Comprador'],
+    yearlyVolume: ['A year', 'Por ano'],
+    perYear: ['{{mass}} a year', '{{mass}} por ano'],
+    addOutlet: ['Add buyer', 'Adicionar comprador'],
+    call: ['Call', 'Ligar'],
+    message: ['WhatsApp', 'WhatsApp'],
+    planVisit: ['Plan visit', 'Agendar visita'],
+    delete: ['Delete customer', 'Excluir cliente'],
+    deleted: [
+        '{{name}} was deleted, with their properties and plans',
+        '{{name}} foi excluído, com propriedades e planos',
+    ],
+    cannotDelete: ['This customer cannot be deleted', 'Este cliente não pode ser excluído'],
+    inactiveInstead: [
+        'You can make them inactive, which keeps their history.',
+        'Você pode torná-lo inativo, o que mantém o histórico.',
+    ],
+    makeInactive: ['Make inactive', 'Tornar inativo'],
+    madeInactive: ['The customer is now inactive', 'O cliente agora está inativo'],
+    statuses: {
+        prospect: ['Prospect', 'Prospecto'],
+        active: ['Active', 'Ativo'],
+        inactive: ['Inactive', 'Inativo'],
+    },
+    kept: {
+        orders: ['They have orders.', 'Ele tem pedidos.'],
+        receipts: ['They have production receipts.', 'Ele tem romaneios.'],
+        projects: ['They have projects.', 'Ele tem projetos.'],
+        proposals: ['They have credit proposals.', 'Ele tem propostas de crédito.'],
+    },
+    errors: {
+        taxId: [
+            'This is not a valid CPF or CNPJ. Check each digit.',
+            'Este CPF ou CNPJ não é válido. Confira os dígitos.',
+        ],
+        taxIdTaken: ['{{name}} already has this tax ID.', '{{name}} já tem este CPF/CNPJ.'],
+    },
+    import: {
+        action: ['Import customers', 'Importar clientes'],
+        hint: [
+            'One row for each customer, or for each of their properties. Only the name is required. Customers who are already here are updated, never doubled.',
+            'Uma linha por cliente, ou por propriedade. Só o nome é obrigatório. Clientes que já existem são atualizados, sem duplicar.',
+        ],
+        farms: ['Properties', 'Propriedades'],
+        towns: ['Municipalities', 'Municípios'],
+        unnamedFarm: ['Main property', 'Propriedade principal'],
+        unknownOwner: [
+            '“{{name}}” is not one active user. New customers on those rows go to the agent chosen here.',
+            '“{{name}}” não corresponde a um único usuário ativo. Os novos clientes dessas linhas ficam com o consultor escolhido aqui.',
+        ],
+        namesakes: [
+            'Several customers could be “{{name}}”. Add a tax ID that tells them apart.',
+            'Há vários clientes que podem ser “{{name}}”. Informe o CPF/CNPJ para distinguir.',
+        ],
+        taxIdTwice: [
+            'Row {{row}} has this tax ID under another name.',
+            'A linha {{row}} tem este CPF/CNPJ com outro nome.',
+        ],
+        twoAreas: ['Row {{row}} gives {{name}} another area.', 'A linha {{row}} informa outra área para {{name}}.'],
+        outside: [
+            'Some positions are outside the country. Check them for a missing minus sign.',
+            'Algumas posições ficam fora do país. Confira se falta o sinal de menos.',
+        ],
+        swapped: [
+            'Latitude and longitude were swapped in some rows, and have been put right.',
+            'Latitude e longitude estavam trocadas em algumas linhas e foram corrigidas.',
+        ],
+    },
+} satisfies Texts;

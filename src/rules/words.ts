@@ -1,0 +1,14 @@
+import {fold} from './text';
+
+/** Text reduced to its words, for comparing headers, keywords and names however they were typed. */
+export function plainWords(text: string): string {
+    return fold(text.normalize('NFKC'))
+        .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, ' ')
+        .trim();
+}
+
+/** The words that find a name: "D'Ávila" is found by `avila` and by `davila`. */
+export function searchWords(name: string): string[] {
+    const joined = /['’]/.test(name) ? ` ${name.replace(/['’]/g, '')}` : '';
+    return [...new Set(plainWords(name + joined).split(' '))].filter(Boolean);
+}

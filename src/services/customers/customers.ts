@@ -1,0 +1,79 @@
+import type {AnyRecord, DraftOf, Entity} from '../../entities/core/entity';
+import {referencesOf} from '../../entities/core/references';
+import {Customer} from '../../entities/Customer';
+import {Municipality} from '../../entities/Municipality';
+import {Property} from '../../entities/Property';
+import {ENTITIES, entityNamed} from '../../entities/registry';
+import {User} from '../../entities/User';
+import {Visit} from '../../entities/Visit';
+import type {CalendarDate} from '../../rules/dates';
+import {refuse} from '../../rules/refusal';
+import {db, type Page, type Reader, sql, write} from '../database';
+import {type CustomerFilter, findCustomers} from './search';
+
+export interface ListedCustomer extends Customer {
+    lastVisit: CalendarDate | null;
+    town: string | null;
+}
+
+export async function listCustomers(filter: CustomerFilter, page: Page): Promise<ListedCustomer[]> {
+    const customers = await findCustomers(filter, page);
+    const details = await db.rows<Pick<ListedCustomer, 'id' | 'lastVisit' | 'town'>>(
+        sql`SELECT c.id,
+            (SELECT MAX(date) FROM ${Visit} v
+                WHERE v.customerId = c.id AND v.status = 'done' AND v.kind != 'call') AS lastVisit,
+            (SELECT MIN(m.name) FROM ${Property} p JOIN ${Municipality} m ON m.id = p.municipalityId
+                WHERE p.customerId = c.id) AS town
+            FROM ${Customer} c WHERE c.id IN ${customers.map(({id}) => id)}`,
+    );
+    const byId = new Map(details.map(row => [row.id, row]));
+    return customers.map(customer => ({lastVisit: null, town: null, ...customer, ...byId.get(customer.id)}));
+}
+
+/** Those who can be given customers. */
+export function listOwners(reader: Reader = db): Promise<User[]> {
+    return reader.find(User, sql`active = 1 AND role != 'analyst' ORDER BY name`);
+}
+
+export function saveCustomer(draft: DraftOf<typeof Customer>): Promise<Customer> {
+    return write(async tx => {
+        const before = await tx.get(Customer, draft.id);
+        const saved = await tx.save(Customer, draft);
+        if (saved.taxId !== '' && saved.taxId !== before?.taxId) {
+            const [twin] = await tx.find(Customer, sql`taxId = ${saved.taxId} AND id != ${saved.id} LIMIT 1`);
+            return twin ? refuse('customers.errors.taxIdTaken', 'taxId', {name: twin.name}) : saved;
+        }
+        return saved;
+    });
+}
+
+function depthOf(entity: Entity): number {
+    const parents = referencesOf(entity).filter(({parent}) => parent !== entity.name);
+    return 1 + Math.max(0, ...parents.map(({parent}) => depthOf(entityNamed(parent) as Entity)));
+}
+
+/** Deletes a customer with their land, plans and open work, and returns the way to undo it. Finished visits stay. */
+export async function deleteCustomer(id: string): Promise<() => Promise<void>> {
+    const childrenFirst = ENTITIES.filter(entity => entity.scope === 'customer' && entity !== Customer).sort(
+        (a, b) => depthOf(b) - depthOf(a),
+    );
+    const parentsFirst = await write(async tx => {
+        // First, so that the customer's own check still sees their orders.
+        const customer = await tx.remove(Customer, id);
+        const batches: [Entity, unknown[]][] = [];
+        for (const entity of childrenFirst) {
+            const records = await tx.find(entity, sql`customerId = ${id}`);
+            const drafts = records.map(record => ({...record, deleted: true}));
+            // What is locked, or not this role's to delete, is kept as history.
+            batches.unshift([entity, await tx.saveMany(entity, drafts, () => {})]);
+        }
+        return [[Customer, [customer]], ...batches] as [Entity, AnyRecord[]][];
+    });
+    return () =>
+        write(async tx => {
+            for (const [entity, records] of parentsFirst) {
+                const restored = records.map(record => ({...record, deleted: false}));
+                await tx.saveMany(entity, restored);
+            }
+        });
+}

@@ -1,0 +1,23 @@
+// Columns that the customer list and the harvest plan sheet share.
+import {taxIdColumn, textColumn} from '../../factories/sheets/textColumns';
+
+export const CUSTOMER_ALIASES = `cliente, customer, produtor, cooperado, associado, grower, farmer, client, producer,
+    nome cliente, nome produtor, nome cooperado, nome associado, customer name, client name, grower name, farmer name,
+    nome, name, nome completo, full name, razao social, nome razao social, produtor rural, agricultor, proprietario,
+    clientes, customers, produtores, cliente produtor`;
+
+export const PROPERTY_ALIASES = `fazenda, farm, nome propriedade, nome fazenda, property name, farm name, imovel,
+    nome imovel, imovel rural, propriedade rural, sitio, propriedade fazenda`;
+
+export const GROWER_COLUMNS = {
+    taxId: taxIdColumn(),
+    owner: textColumn(['Agent', 'Consultor'], {
+        aliases: `vendedor, responsavel, tecnico, agronomo, representante, rtv, consultor tecnico, tecnico responsavel,
+            owner, field agent, sales rep, adviser, agent email, owner email, email consultor, agente`,
+    }),
+    municipality: textColumn(['Municipality', 'Município'], {
+        aliases: 'cidade, city, town, county, municipio uf, cidade uf, municipio propriedade',
+        example: 'Cascavel',
+    }),
+    state: textColumn(['State', 'UF'], {aliases: 'estado, province', example: 'PR'}),
+};

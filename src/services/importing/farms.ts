@@ -1,0 +1,111 @@
+import {Municipality, municipalityId} from '../../entities/Municipality';
+import {Property} from '../../entities/Property';
+import {t} from '../../locales';
+import {newId} from '../../rules/ids';
+import {plainWords} from '../../rules/words';
+import {sql} from '../database';
+import type {Change, ImportJob} from './importer';
+import {addTo, groupBy, remembered} from './lists';
+
+export interface FarmRow {
+    line: number;
+    customerId: string;
+    name: string | null;
+    municipality: string | null;
+    state: string | null;
+    areaHa: number | null;
+    point?: {lat: number; lng: number} | null;
+}
+
+interface Known {
+    id: string;
+    name: string;
+    municipalityId: string | null;
+    before: Property | null;
+    change?: Change<typeof Property>;
+}
+
+/** Takes the state from `Toledo - PR`, `Toledo/PR` or `Toledo (PR)`. */
+export function townOf({municipality, state}: Pick<FarmRow, 'municipality' | 'state'>) {
+    const [, name = municipality, suffix = ''] = /^(.*\S) ?[-–/,(] ?([A-Z]{2})\)?$/.exec(municipality ?? '') ?? [];
+    const given = state ?? suffix;
+    return {name, state: given.length === 2 ? given.toUpperCase() : given};
+}
+
+async function putTowns(rows: FarmRow[], job: ImportJob): Promise<Map<number, string>> {
+    const byName = groupBy<string, {id: string; state: string}>(await job.tx.find(Municipality), town =>
+        plainWords((town as Municipality).name),
+    );
+    const words = remembered(plainWords);
+    const created = new Map<string, Change<typeof Municipality>>();
+    const ids = new Map<number, string>();
+    for (const row of rows) {
+        const {name, state} = townOf(row);
+        if (name === null) {
+            continue;
+        }
+        const namesakes = byName.get(words(name)) ?? [];
+        const isTheOnlyOne = namesakes.length === 1 && (!state || !namesakes[0].state);
+        let town = isTheOnlyOne ? namesakes[0] : namesakes.find(other => words(other.state) === words(state));
+        if (!town) {
+            town = {id: municipalityId(name, state), state};
+            addTo(byName, words(name), town);
+            created.set(town.id, {lines: [], fields: {...town, name}});
+        }
+        created.get(town.id)?.lines.push(row.line);
+        ids.set(row.line, town.id);
+    }
+    await job.put(Municipality, 'customers.import.towns', [...created.values()]);
+    return ids;
+}
+
+/**
+ * Saves the property of each row once, and returns their ids by line. A customer's properties are told apart by name
+ * and municipality. Unless `replaces` is set, a stored one only gains what it lacks.
+ */
+export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boolean): Promise<Map<number, string>> {
+    const rows = given.filter(row => !job.isRefused(row.line));
+    const townIds = await putTowns(rows, job);
+    const stored = await job.tx.find(Property, sql`customerId IN ${[...new Set(rows.map(row => row.customerId))]}`);
+    const words = remembered(plainWords);
+    const byCustomer = new Map<string, Known[]>();
+    for (const before of stored) {
+        addTo(byCustomer, before.customerId, {...before, name: words(before.name), before});
+    }
+
+    const changes: Change<typeof Property>[] = [];
+    const ids = new Map<number, string>();
+    for (const {line, customerId, areaHa, point, ...row} of rows) {
+        const townId = townIds.get(line) ?? null;
+        const name = row.name ?? t('customers.import.unnamedFarm');
+        const owned = byCustomer.get(customerId) ?? [];
+        const namesakes = !row.name && owned.length === 1 ? owned : owned.filter(farm => farm.name === words(name));
+        const inTown = namesakes.filter(farm => !townId || !farm.municipalityId || farm.municipalityId === townId);
+        let known = inTown.find(farm => farm.before?.areaHa === areaHa) ?? inTown[0];
+        if (!known) {
+            known = {id: newId(), name: words(name), municipalityId: townId, before: null};
+            addTo(byCustomer, customerId, known);
+        }
+        const {id, before} = known;
+        if (!known.change) {
+            known.change = {lines: [], before, fields: before ? {} : {id, customerId, name}};
+            changes.push(known.change);
+        }
+        const {fields, lines} = known.change;
+        if (areaHa && fields.areaHa && Math.abs(areaHa - fields.areaHa) >= 0.01) {
+            job.refuse(line, 'customers.import.twoAreas', {name, row: String(lines[0])});
+            continue;
+        }
+        if (areaHa && !before?.boundary && (replaces || !before?.areaHa)) {
+            fields.areaHa ??= areaHa;
+        }
+        if (point && (point.lat !== before?.point?.lat || point.lng !== before.point.lng)) {
+            fields.point ??= {...point, accuracyM: null, manual: true};
+        }
+        fields.municipalityId ??= townId ?? undefined;
+        lines.push(line);
+        ids.set(line, id);
+    }
+    await job.put(Property, 'customers.import.farms', changes);
+    return ids;
+}

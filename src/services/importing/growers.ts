@@ -1,0 +1,136 @@
+import type {DraftOf} from '../../entities/core/entity';
+import {Customer} from '../../entities/Customer';
+import {Property} from '../../entities/Property';
+import {User} from '../../entities/User';
+import {newId} from '../../rules/ids';
+import {plainWords} from '../../rules/words';
+import {sql} from '../database';
+import type {Change, ImportJob} from './importer';
+import {addTo, groupBy, remembered} from './lists';
+
+type Fields = Partial<DraftOf<typeof Customer>>;
+
+export interface GrowerRow {
+    line: number;
+    name: string;
+    taxId: string | null;
+    phone?: string | null;
+    owner: string | null;
+    property: string | null;
+}
+
+/** A customer as the import knows them so far: stored, or made by an earlier row. */
+interface Known {
+    id: string;
+    name: string;
+    taxId: string;
+    phone: string;
+    before: Customer | null;
+    change?: Change<typeof Customer>;
+}
+
+const digitsOf = (phone?: string | null) => phone?.replace(/\D/g, '').slice(-8) ?? '';
+const agree = (a: string, b: string) => !a || !b || a === b;
+
+async function ownerFinder(job: ImportJob) {
+    const users = await job.tx.find(User);
+    const named = remembered((text: string) => {
+        const words = plainWords(text);
+        const exact = users.filter(user => user.email === text.toLowerCase() || plainWords(user.name) === words);
+        return exact.length > 0 ? exact : users.filter(user => plainWords(user.name).startsWith(`${words} `));
+    });
+    return (text: string | null, currentId?: string): string => {
+        const found = text === null ? [] : named(text);
+        const able = found.filter(user => user.active && user.role !== 'analyst');
+        if (text === null || found.some(user => user.id === currentId)) {
+            return currentId ?? job.ownerId;
+        }
+        if (able.length !== 1) {
+            job.mention('customers.import.unknownOwner', {name: text});
+        }
+        return able.length === 1 ? able[0].id : currentId ?? job.ownerId;
+    };
+}
+
+/**
+ * Saves the customer of each row once, and returns their ids by line. A row means a stored customer if it has their
+ * tax ID, or else their name with no tax ID or phone that says otherwise. Without `fieldsOf`, stored ones are left as
+ * they are.
+ */
+export async function putGrowers<Row extends GrowerRow>(
+    rows: Row[],
+    job: ImportJob,
+    fieldsOf?: (row: Row, before: Customer | null) => Fields,
+): Promise<Map<number, string>> {
+    const stored: Known[] = (await job.tx.find(Customer)).map(before => {
+        return {
+            id: before.id,
+            name: plainWords(before.name),
+            taxId: before.taxId,
+            phone: digitsOf(before.phone),
+            before,
+        };
+    });
+    const byTaxId = groupBy(stored, known => known.taxId);
+    const byName = groupBy(stored, known => known.name);
+    const ownerOf = await ownerFinder(job);
+    let farms: Set<string> | undefined;
+
+    async function namesakesOf(row: Row, name: string): Promise<Known[]> {
+        const phone = digitsOf(row.phone);
+        let found = (byName.get(name) ?? []).filter(
+            known => agree(known.taxId, row.taxId ?? '') && agree(known.phone, phone),
+        );
+        const prefer = (test: (known: Known) => unknown) => (found = found.some(test) ? found.filter(test) : found);
+        prefer(known => phone && known.phone === phone);
+        if (found.length > 1) {
+            const query = sql`SELECT customerId, name FROM ${Property}`;
+            farms ??= new Set(
+                (await job.tx.rows<Property>(query)).map(farm => farm.customerId + plainWords(farm.name)),
+            );
+            prefer(known => farms?.has(known.id + plainWords(row.property ?? '')));
+        }
+        return found;
+    }
+
+    const changes: Change<typeof Customer>[] = [];
+    const ids = new Map<number, string>();
+    const namesInFile = new Map<Known, string>();
+    for (const row of rows) {
+        const name = plainWords(row.name) || row.name;
+        const found = (row.taxId && byTaxId.get(row.taxId)) || (byName.has(name) ? await namesakesOf(row, name) : []);
+        const candidates = found.length > 1 ? found.filter(known => known.name === name) : found;
+        if (found.length > 1 && candidates.length !== 1) {
+            job.refuse(row.line, 'customers.import.namesakes', {name: row.name});
+            continue;
+        }
+        const known = candidates[0] ?? {id: newId(), name, taxId: '', phone: digitsOf(row.phone), before: null};
+        if (known.change && namesInFile.get(known) !== name) {
+            job.refuse(row.line, 'customers.import.taxIdTwice', {row: String(known.change.lines[0])});
+            continue;
+        }
+        if (candidates.length === 0) {
+            addTo(byName, name, known);
+        }
+        if (!known.change) {
+            const {id, before} = known;
+            const ownerId = ownerOf(fieldsOf || !before ? row.owner : null, before?.ownerId);
+            const fields = before && !fieldsOf ? {} : {id, name: row.name, ownerId};
+            known.change = {lines: [], before, fields};
+            namesInFile.set(known, name);
+            changes.push(known.change);
+        }
+        if (row.taxId && !known.taxId) {
+            known.taxId = known.change.fields.taxId = row.taxId;
+            addTo(byTaxId, row.taxId, known);
+        }
+        // Where a customer has several rows, each field comes from the first that fills it.
+        const fields = known.change.fields as Record<string, unknown>;
+        Object.entries(fieldsOf?.(row, known.before) ?? {}).forEach(([field, value]) => (fields[field] ??= value));
+        known.change.lines.push(row.line);
+        ids.set(row.line, known.id);
+    }
+    changes.filter(({before}) => !before).forEach(({fields}) => (fields.status ??= 'active'));
+    await job.put(Customer, 'customers.title', changes);
+    return ids;
+}

@@ -1,0 +1,61 @@
+import {dateColumn} from '../../factories/sheets/dateColumn';
+import {areaColumn, yieldColumn} from '../../factories/sheets/measureColumns';
+import type {SheetRow} from '../../factories/sheets/readTable';
+import {parsedColumn, textColumn} from '../../factories/sheets/textColumns';
+import {parseSeason} from '../../rules/seasons';
+import {CUSTOMER_ALIASES, GROWER_COLUMNS, PROPERTY_ALIASES} from './customerColumns';
+
+export const PLAN_COLUMNS = {
+    name: textColumn(['Customer', 'Cliente'], {required: true, aliases: CUSTOMER_ALIASES, example: 'Maria Souza'}),
+    taxId: GROWER_COLUMNS.taxId,
+    property: textColumn(['Property', 'Propriedade'], {
+        required: true,
+        aliases: PROPERTY_ALIASES,
+        example: 'Sítio Boa Vista',
+    }),
+    propertyAreaHa: areaColumn(['Property area (ha)', 'Área da propriedade (ha)'], {
+        aliases:
+            'farm area, area fazenda, area imovel, area total propriedade, total farm area, farm size, area total, total area',
+        example: 120.5,
+    }),
+    municipality: GROWER_COLUMNS.municipality,
+    state: GROWER_COLUMNS.state,
+    plot: textColumn(['Plot', 'Talhão'], {aliases: 'field, gleba, nome talhao, plot name, field name'}),
+    crop: textColumn(['Crop', 'Cultura'], {
+        required: true,
+        aliases: 'cultivo, lavoura, produto, crop name',
+        example: ['Soybean', 'Soja'],
+    }),
+    cultivar: textColumn(['Cultivar', 'Cultivar'], {aliases: 'variedade, variety, hibrido, hybrid'}),
+    season: parsedColumn(['Season', 'Safra'], {
+        aliases: 'ano safra, ano agricola, crop year, crop season, harvest year',
+        parse: text => parseSeason(text.normalize('NFKC').replace(/^(safra|season)\s*/i, '')),
+        problem: 'errors.season',
+        example: '2026/27',
+    }),
+    areaHa: areaColumn(['Area (ha)', 'Área (ha)'], {
+        required: true,
+        aliases:
+            'area plantada, planted area, area plantio, area cultivada, area cultura, crop area, area planejada, planned area, area semeada, hectares, alqueires, acres, ha',
+        example: 100,
+    }),
+    yieldKgHa: yieldColumn(['Yield (kg/ha)', 'Produtividade (kg/ha)'], {
+        required: true,
+        aliases: `produtividade esperada, produtividade estimada, produtividade prevista, produtividade media, rendimento,
+            rendimento esperado, expected yield, estimated yield, target yield, prod, produt, kg ha, sc ha, sacas ha, t ha`,
+        example: 3600,
+    }),
+    plantDate: dateColumn(['Planting date', 'Plantio'], {
+        aliases: `data plantio, planting, plant date, planted, planted on, semeadura, data semeadura, sowing, sowing date,
+            dt plantio, previsao plantio, plantio previsto, inicio plantio, data prevista plantio`,
+        example: '2026-10-01',
+    }),
+    harvestDate: dateColumn(['Harvest date', 'Colheita'], {
+        aliases: `data colheita, harvest, harvesting date, dt colheita, previsao colheita, colheita prevista,
+            expected harvest, expected harvest date, data prevista colheita`,
+        example: '2027-02-03',
+    }),
+    owner: GROWER_COLUMNS.owner,
+    notes: textColumn(['Notes', 'Observações'], {aliases: 'obs, observacao, notas, note, comments', multiline: true}),
+};
+export type PlanRow = SheetRow<typeof PLAN_COLUMNS>;
