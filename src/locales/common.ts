@@ -51,6 +51,12 @@ export const common = {
     discardDraft: ['Discard', 'Descartar'],
     screenFailed: ['This screen ran into a problem', 'Esta tela encontrou um problema'],
     screenFailedHint: ['Your saved work is safe.', 'O que você salvou está seguro.'],
+    typeToAdd: ['Type a name to add it.', 'Digite um nome para adicionar.'],
+    typeToNarrow: ['There are more. Type to find one.', 'Há mais opções. Digite para encontrar.'],
+    thousands: ['{{value}}k', '{{value}} mil'],
+    millions: ['{{value}}M', '{{value}} mi'],
+    updateReady: ['A new version is ready.', 'Há uma nova versão.'],
+    updateNow: ['Update', 'Atualizar'],
     tabs: {
         Home: ['Home', 'Início'],
         Visits: ['Visits', 'Visitas'],

@@ -1,0 +1,74 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button, IconButton} from 'react-native-paper';
+import {layout} from '../styles/layout';
+import {TOUCH_TARGET, useAppTheme} from '../styles/theme';
+import {type Action, type Actions, attempt, givenActions} from './feedback';
+
+/** Runs an action once however often it is tapped, and says whether it is still running. */
+function usePress(action: Action): [boolean, () => Promise<void>] {
+    const [isBusy, setIsBusy] = useState(false);
+    const isRunning = useRef(false);
+    const press = async () => {
+        if (!isRunning.current) {
+            isRunning.current = true;
+            const slow = setTimeout(() => setIsBusy(true), 150);
+            await attempt(action.onPress);
+            clearTimeout(slow);
+            isRunning.current = false;
+            setIsBusy(false);
+        }
+    };
+    return [isBusy, press];
+}
+
+export function ActionButton({mode = 'outlined', ...action}: Action & {mode?: 'contained' | 'outlined' | 'text'}) {
+    const {colors} = useAppTheme();
+    const [isBusy, press] = usePress(action);
+    return (
+        <Button
+            mode={mode}
+            icon={action.icon}
+            loading={isBusy}
+            disabled={action.disabled}
+            textColor={action.destructive && mode !== 'contained' ? colors.error : undefined}
+            contentStyle={styles.tall}
+            style={styles.button}
+            onPress={press}>
+            {action.label}
+        </Button>
+    );
+}
+
+export function ActionIcon(action: Action) {
+    const [isBusy, press] = usePress(action);
+    return (
+        <IconButton
+            icon={action.icon ?? 'dots-vertical'}
+            accessibilityLabel={action.label}
+            loading={isBusy}
+            disabled={action.disabled}
+            style={styles.icon}
+            onPress={press}
+        />
+    );
+}
+
+/** A row of buttons that wraps. The first is the main one, unless `quiet`. */
+export function Buttons({actions, quiet, centred}: {actions?: Actions; quiet?: boolean; centred?: boolean}) {
+    const given = givenActions(actions);
+    return given.length === 0 ? null : (
+        <View style={[layout.wrap, centred && styles.centred]}>
+            {given.map((action, index) => (
+                <ActionButton key={action.label} {...action} mode={index === 0 && !quiet ? 'contained' : 'outlined'} />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {maxWidth: '100%'},
+    tall: {minHeight: TOUCH_TARGET - 2},
+    icon: {width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0},
+    centred: {justifyContent: 'center'},
+});

@@ -1,0 +1,83 @@
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {TOUCH_TARGET, useAppTheme} from '../styles/theme';
+import {Glyph} from './Glyph';
+
+export interface Option<Value = string> {
+    value: Value;
+    label: string;
+    detail?: string;
+}
+
+interface Props<Value> {
+    /** Names the group for screen readers. */
+    label: string;
+    options: Option<Value>[];
+    /** With a list, several can be on at once. */
+    value: Value | Value[] | null | undefined;
+    onPress(value: Value): void;
+    /** One line that scrolls sideways, for filters. */
+    scrolls?: boolean;
+}
+
+/** A few choices, all in view. */
+export function Chips<Value>({label, options, value, onPress, scrolls}: Props<Value>) {
+    const {colors} = useAppTheme();
+    const isMultiple = Array.isArray(value);
+    const chips = (
+        <View
+            role={isMultiple ? 'group' : 'radiogroup'}
+            aria-label={label}
+            style={[styles.group, !scrolls && styles.wrap]}>
+            {options.map(option => {
+                const isOn = isMultiple ? value.includes(option.value) : value === option.value;
+                const ink = isOn ? colors.onPrimaryContainer : colors.onSurfaceVariant;
+                const look = isOn
+                    ? {backgroundColor: colors.primaryContainer, borderColor: colors.primary}
+                    : {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
+                return (
+                    <Pressable
+                        key={String(option.value)}
+                        role={isMultiple ? 'checkbox' : 'radio'}
+                        aria-checked={isOn}
+                        onPress={() => onPress(option.value)}
+                        style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+                        <View style={[styles.chip, look]}>
+                            {isOn && isMultiple && <Glyph name="check" size={16} color={ink} />}
+                            <Text variant="labelLarge" style={[styles.label, {color: ink}]}>
+                                {option.label}
+                            </Text>
+                        </View>
+                    </Pressable>
+                );
+            })}
+        </View>
+    );
+    return scrolls ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
+            {chips}
+        </ScrollView>
+    ) : (
+        chips
+    );
+}
+
+const styles = StyleSheet.create({
+    line: {flexGrow: 0, flexShrink: 0},
+    group: {flexDirection: 'row', columnGap: 8},
+    wrap: {flexWrap: 'wrap'},
+    target: {minHeight: TOUCH_TARGET, justifyContent: 'center', maxWidth: '100%'},
+    pressed: {opacity: 0.6},
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 4,
+        minHeight: 38,
+        minWidth: TOUCH_TARGET,
+        paddingHorizontal: 14,
+        borderRadius: 10,
+        borderWidth: 1,
+    },
+    label: {flexShrink: 1},
+});

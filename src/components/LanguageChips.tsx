@@ -1,0 +1,16 @@
+import {t} from '../locales';
+import {currentLanguage, LANGUAGE_NAMES, LANGUAGES} from '../locales/language';
+import {chooseLanguage} from '../services/language';
+import {Chips} from './Chips';
+import {attempt} from './feedback';
+
+export function LanguageChips() {
+    return (
+        <Chips
+            label={t('accounts.language')}
+            options={LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}))}
+            value={currentLanguage()}
+            onPress={language => attempt(() => chooseLanguage(language))}
+        />
+    );
+}

@@ -1,0 +1,96 @@
+import {createContext, type ReactNode, useContext, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {t} from '../locales';
+import {usePlace} from '../navigation/context';
+import {layout} from '../styles/layout';
+import {useAppTheme} from '../styles/theme';
+import {ActionSheet} from './ActionSheet';
+import {ActionIcon} from './Buttons';
+import {type Actions, givenActions} from './feedback';
+import {DemoBanner} from './frame/DemoBanner';
+import {KeyboardAwareScrollView} from './frame/keyboard';
+import {useOptionalSession} from './useSession';
+
+export interface ScreenProps {
+    title: string;
+    subtitle?: string;
+    /** Icons in the top bar; two at most. */
+    actions?: Actions;
+    /** The rest, in an action sheet. */
+    menu?: Actions;
+    /** `column` scrolls cards in a readable column, `wide` in a wider one; `fill` is for lists, maps and boards. */
+    body?: 'column' | 'wide' | 'fill';
+    /** Stays at the foot of the screen. */
+    footer?: ReactNode;
+    children?: ReactNode;
+}
+
+/** Set by a split view, which shows the demo's banner once above both panes. */
+export const InPaneContext = createContext(false);
+
+/** The strip under the status bar, with the demo's banner. */
+export function ScreenTop() {
+    const {colors} = useAppTheme();
+    const {top} = useSafeAreaInsets();
+    const isDemo = useOptionalSession()?.isDemo;
+    return <View style={{paddingTop: top, backgroundColor: colors.surface}}>{isDemo && <DemoBanner />}</View>;
+}
+
+export function Screen({title, subtitle, actions, menu, body = 'column', footer, children}: ScreenProps) {
+    const {canGoBack, back} = usePlace();
+    const {colors} = useAppTheme();
+    const {bottom} = useSafeAreaInsets();
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const chrome = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
+
+    return (
+        <View style={layout.fill}>
+            {!useContext(InPaneContext) && <ScreenTop />}
+            <View style={[styles.bar, chrome]}>
+                {canGoBack && <ActionIcon label={t('common.back')} icon="arrow-left" onPress={back} />}
+                <View style={[layout.fill, !canGoBack && styles.inset]}>
+                    <Text variant="titleLarge" role="heading" numberOfLines={1} style={styles.title}>
+                        {title}
+                    </Text>
+                    {!!subtitle && (
+                        <Text variant="bodySmall" numberOfLines={1} style={{color: colors.onSurfaceVariant}}>
+                            {subtitle}
+                        </Text>
+                    )}
+                </View>
+                {givenActions(actions).map(action => (
+                    <ActionIcon key={action.label} {...action} />
+                ))}
+                {givenActions(menu).length > 0 && (
+                    <ActionIcon label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />
+                )}
+            </View>
+            {body === 'fill' ? (
+                <View style={layout.fill}>{children}</View>
+            ) : (
+                <KeyboardAwareScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={layout.fill}>
+                    <View style={[styles.column, body === 'wide' && styles.wide, {paddingBottom: bottom + 24}]}>
+                        {children}
+                    </View>
+                </KeyboardAwareScrollView>
+            )}
+            {!!footer && (
+                <View style={[styles.footer, chrome, {paddingBottom: bottom}]}>
+                    <View style={[styles.column, body !== 'column' && styles.wide]}>{footer}</View>
+                </View>
+            )}
+            {isMenuOpen && <ActionSheet title={title} actions={menu ?? []} onClose={() => setIsMenuOpen(false)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4, borderBottomWidth: 1},
+    inset: {paddingLeft: 12},
+    title: {fontSize: 20, lineHeight: 26, fontWeight: '600'},
+    column: {width: '100%', maxWidth: 760, alignSelf: 'center', padding: 12, gap: 12},
+    wide: {maxWidth: 1200},
+    footer: {borderTopWidth: 1},
+});

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {t} from '../locales';
+import {usePlace} from '../navigation/context';
+import {layout, useHasRail} from '../styles/layout';
+import {useAppTheme} from '../styles/theme';
+import {ActionIcon} from './Buttons';
+
+interface Props {
+    title: string;
+    onClose(): void;
+    /** Stays above the scrolling content, such as a search box. */
+    header?: ReactNode;
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+/** A modal: it rises from the foot of a phone and sits in the middle of a wide screen. Mount it to open it. */
+export function Sheet({title, onClose, header, footer, children}: Props) {
+    const {colors} = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const isCentred = useHasRail();
+
+    return (
+        <Modal
+            transparent
+            visible={usePlace().isFocused}
+            onRequestClose={onClose}
+            aria-label={title}
+            statusBarTranslucent>
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.backdrop, isCentred && styles.centred, {backgroundColor: colors.backdrop}]}>
+                <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+                <View
+                    style={[
+                        styles.sheet,
+                        isCentred && styles.dialog,
+                        {backgroundColor: colors.surface, paddingBottom: insets.bottom + 8},
+                    ]}>
+                    <View style={styles.top}>
+                        <Text variant="titleLarge" role="heading" style={layout.fill}>
+                            {title}
+                        </Text>
+                        <ActionIcon label={t('common.close')} icon="close" onPress={onClose} />
+                    </View>
+                    {header}
+                    <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+                    {footer}
+                </View>
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    backdrop: {flex: 1, justifyContent: 'flex-end', alignItems: 'center'},
+    centred: {justifyContent: 'center'},
+    sheet: {width: '100%', maxHeight: '88%', borderTopLeftRadius: 20, borderTopRightRadius: 20, overflow: 'hidden'},
+    dialog: {maxWidth: 560, borderRadius: 20},
+    top: {flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingTop: 8},
+});

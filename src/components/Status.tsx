@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import type {Stamp} from '../entities/core/entity';
+import {t} from '../locales';
+import {type Tone, useAppTheme} from '../styles/theme';
+import {Glyph} from './Glyph';
+
+export interface StatusProps {
+    label: string;
+    tone?: Tone;
+}
+
+/** A status is a word and a colour. */
+export function Status({label, tone = 'neutral'}: StatusProps) {
+    const {ground, ink} = useAppTheme().tones[tone];
+    return (
+        <View style={[styles.tag, {backgroundColor: ground}]}>
+            <Text variant="labelMedium" style={{color: ink}}>
+                {label}
+            </Text>
+        </View>
+    );
+}
+
+export function SyncMark({state}: {state?: Stamp['syncState']}) {
+    const {tones, colors} = useAppTheme();
+    if (!state || state === 'synced') {
+        return null;
+    }
+    const isConflict = state === 'conflict';
+    return (
+        <View role="img" aria-label={t(isConflict ? 'common.conflict' : 'common.unsynced')}>
+            <Glyph
+                name={isConflict ? 'cloud-alert' : 'cloud-upload-outline'}
+                size={16}
+                color={isConflict ? tones.bad.ink : colors.outline}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({tag: {borderRadius: 6, paddingHorizontal: 8, paddingVertical: 3, maxWidth: '100%'}});

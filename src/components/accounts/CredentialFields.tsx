@@ -1,0 +1,37 @@
+import {useState} from 'react';
+import {t} from '../../locales';
+import {ActionIcon} from '../Buttons';
+import {TextField} from '../form';
+
+export function EmailField() {
+    return (
+        <TextField
+            name="email"
+            label={t('accounts.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="email"
+        />
+    );
+}
+
+export function PasswordField({label, isNew, hint}: {label?: string; isNew?: boolean; hint?: string}) {
+    const [isShown, setIsShown] = useState(false);
+    return (
+        <TextField
+            name="password"
+            label={label ?? t('accounts.password')}
+            hint={hint ?? (isNew ? t('accounts.passwordHint') : undefined)}
+            secureTextEntry={!isShown}
+            autoCapitalize="none"
+            autoComplete={isNew ? 'new-password' : 'current-password'}
+            trailing={
+                <ActionIcon
+                    label={t(isShown ? 'accounts.hidePassword' : 'accounts.showPassword')}
+                    icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+                    onPress={() => setIsShown(!isShown)}
+                />
+            }
+        />
+    );
+}

@@ -1,0 +1,33 @@
+import {StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+import {t} from '../../locales';
+import {type Admission, enterAs} from '../../services/accounts/signIn';
+import {Banner} from '../Banner';
+import {Buttons} from '../Buttons';
+import {Screen} from '../Screen';
+import {Section} from '../Section';
+
+export function CodeText({children}: {children: string}) {
+    return (
+        <Text variant="headlineMedium" selectable testID="code" style={styles.code}>
+            {children}
+        </Text>
+    );
+}
+
+/** The screen that shows a recovery code once, and then signs its owner in. */
+export function RecoveryCode({account, recoveryCode}: Admission) {
+    return (
+        <Screen title={t('accounts.recoveryTitle')}>
+            <Section>
+                <CodeText>{recoveryCode ?? ''}</CodeText>
+                <Banner tone="warning">{t('accounts.recoveryHint')}</Banner>
+                <Buttons centred actions={[{label: t('accounts.recoveryKept'), onPress: () => enterAs(account)}]} />
+            </Section>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    code: {textAlign: 'center', fontWeight: '700', letterSpacing: 2, paddingVertical: 12},
+});

@@ -1,0 +1,70 @@
+import {t} from '../../locales';
+import {formatDate, formatTime} from '../../locales/format';
+import type {CalendarDate} from '../../rules/dates';
+import {parseDate} from '../../rules/input/date';
+import {parseTime} from '../../rules/input/time';
+import {today} from '../../services/clock';
+import {PickerButton} from './PickerButton';
+import {TextBox} from './TextField';
+import {type FieldProps, type InputProps, useField} from './useField';
+import {useTypedText} from './useTypedText';
+
+/** The value of a date that is half typed or cannot be read. It is falsy, and every schema refuses it. */
+const UNREADABLE = '';
+
+/** The one date input: typed day first, or picked. The date as read is shown back in words. */
+export function DateInput({value, onChange, ...props}: InputProps<CalendarDate | null>) {
+    const [text, setText] = useTypedText(value, onChange, {
+        read: typed => parseDate(typed, today()) ?? UNREADABLE,
+        print: date => date && formatDate(date, 'numeric'),
+    });
+    return (
+        <TextBox
+            {...props}
+            value={text}
+            onChange={typed => setText(typed ?? '')}
+            placeholder={t('common.datePattern')}
+            hint={[value && formatDate(value, 'long'), props.hint].filter(Boolean).join(' · ')}
+            error={props.error && value === UNREADABLE ? t('errors.date') : props.error}
+            trailing={
+                !props.disabled && (
+                    <PickerButton mode="date" label={t('common.pickDate')} value={value || today()} onPick={onChange} />
+                )
+            }
+        />
+    );
+}
+
+/** The value is minutes after midnight. */
+export function TimeInput({value, onChange, ...props}: InputProps<number | null>) {
+    const isUnreadable = Number.isNaN(value);
+    const [text, setText] = useTypedText(value, onChange, {read: parseTime, print: formatTime});
+    const start = formatTime(value === null || isUnreadable ? 8 * 60 : value ?? 0);
+    return (
+        <TextBox
+            {...props}
+            value={text}
+            onChange={typed => setText(typed ?? '')}
+            placeholder="hh:mm"
+            error={props.error && isUnreadable ? t('errors.time') : props.error}
+            trailing={
+                !props.disabled && (
+                    <PickerButton
+                        mode="time"
+                        label={t('common.pickTime')}
+                        value={start}
+                        onPick={time => onChange(parseTime(time))}
+                    />
+                )
+            }
+        />
+    );
+}
+
+export function DateField({name, ...props}: FieldProps) {
+    return <DateInput {...props} {...useField<CalendarDate | null>(name)} />;
+}
+
+export function TimeField({name, ...props}: FieldProps) {
+    return <TimeInput {...props} {...useField<number | null>(name)} />;
+}

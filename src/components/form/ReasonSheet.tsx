@@ -1,0 +1,27 @@
+import {t} from '../../locales';
+import {refuse} from '../../rules/refusal';
+import {Form} from './Form';
+import {TextField} from './TextField';
+
+interface Props {
+    title: string;
+    saveLabel: string;
+    label?: string;
+    isOptional?: boolean;
+    save(reason: string): Promise<unknown>;
+    onClose(): void;
+}
+
+/** Asks why, for a rejection, a cancellation or a comment. */
+export function ReasonSheet({label = t('common.reason'), isOptional, save, ...props}: Props) {
+    return (
+        <Form
+            {...props}
+            load={() => ({reason: ''})}
+            save={async ({reason}) =>
+                reason.trim() || isOptional ? save(reason.trim()) : refuse('errors.required', 'reason')
+            }>
+            <TextField name="reason" label={label} multiline autoFocus />
+        </Form>
+    );
+}

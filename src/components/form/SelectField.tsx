@@ -1,0 +1,163 @@
+import {useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {t} from '../../locales';
+import {fold} from '../../rules/text';
+import {layout} from '../../styles/layout';
+import {useAppTheme} from '../../styles/theme';
+import type {Option} from '../Chips';
+import {FilterBar, SearchBox} from '../FilterBar';
+import {Glyph} from '../Glyph';
+import {Hint} from '../Hint';
+import {Row} from '../Row';
+import {Sheet} from '../Sheet';
+import {FieldNote} from './FieldNote';
+import {FieldLabel, fieldStyles} from './TextField';
+import {type FieldProps, type InputProps, useField} from './useField';
+
+const SEARCH_FROM = 9;
+const MAX_SHOWN = 50;
+
+export interface SelectExtras {
+    options: Option[] | undefined;
+    /** For lists too long to load: the owner searches, and names the chosen one in `chosenLabel`. */
+    onSearch?(text: string): void;
+    chosenLabel?: string;
+    /** Offers this as the empty choice, such as "None" or "All". */
+    noneLabel?: string;
+    /** Offers to add what was typed, and gives the new value. */
+    onCreate?(text: string): Promise<string>;
+    /** Called after the user's own choice, to fill in what follows from it. */
+    onChosen?(value: string | null): void;
+    /** As a chip in a filter bar. */
+    compact?: boolean;
+}
+
+type Props = InputProps<string | null> & SelectExtras;
+
+function OptionSheet({
+    label,
+    value,
+    options = [],
+    onSearch,
+    noneLabel,
+    onCreate,
+    onChange,
+    onClose,
+}: Props & {onClose(): void}) {
+    const [text, setText] = useState('');
+    const wanted = fold(text);
+    const matches = onSearch
+        ? options
+        : options.filter(option => fold(`${option.label} ${option.detail ?? ''}`).includes(wanted));
+    const canCreate = onCreate && wanted !== '' && !options.some(option => fold(option.label) === wanted);
+    const search = (typed: string) => {
+        setText(typed);
+        onSearch?.(typed);
+    };
+    const close = () => {
+        onSearch?.('');
+        onClose();
+    };
+    const choose = (chosen: string | null) => {
+        close();
+        onChange(chosen);
+    };
+    const searchBox = (onSearch || onCreate || options.length >= SEARCH_FROM) && (
+        <FilterBar>
+            <SearchBox autoFocus value={text} onChange={search} />
+        </FilterBar>
+    );
+
+    return (
+        <Sheet title={label} onClose={close} header={searchBox}>
+            {!!noneLabel && wanted === '' && <Row title={noneLabel} selected={!value} onPress={() => choose(null)} />}
+            {matches.slice(0, MAX_SHOWN).map(option => (
+                <Row
+                    key={option.value}
+                    title={option.label}
+                    subtitle={option.detail}
+                    selected={option.value === value}
+                    onPress={() => choose(option.value)}
+                />
+            ))}
+            {canCreate && (
+                <Row
+                    icon="plus"
+                    title={t('common.addNamed', {name: text.trim()})}
+                    onPress={async () => choose(await onCreate(text.trim()))}
+                />
+            )}
+            {matches.length === 0 && !canCreate && (
+                <Hint style={layout.padded}>{t(onCreate ? 'common.typeToAdd' : 'common.noMatches')}</Hint>
+            )}
+            {matches.length > MAX_SHOWN && <Hint style={layout.padded}>{t('common.typeToNarrow')}</Hint>}
+        </Sheet>
+    );
+}
+
+/** One of many, chosen in a sheet. */
+export function SelectInput(props: Props) {
+    const {label, value, options, chosenLabel, noneLabel, error, hint, disabled, compact} = props;
+    const {colors} = useAppTheme();
+    const [isOpen, setIsOpen] = useState(false);
+    const chosen = value ? chosenLabel ?? options?.find(option => option.value === value)?.label : undefined;
+    const shown = chosen ?? (compact ? label : noneLabel);
+    const look = compact
+        ? [
+              styles.chip,
+              {
+                  borderColor: value ? colors.primary : colors.outlineVariant,
+                  backgroundColor: value ? colors.primaryContainer : colors.surface,
+              },
+          ]
+        : [
+              fieldStyles.box,
+              {
+                  borderColor: error ? colors.error : colors.outline,
+                  backgroundColor: disabled ? colors.surfaceVariant : colors.surface,
+              },
+          ];
+
+    function choose(next: string | null) {
+        props.onChange(next);
+        props.onChosen?.(next);
+    }
+
+    return (
+        <View>
+            {!compact && <FieldLabel>{label}</FieldLabel>}
+            <Pressable
+                role="button"
+                aria-label={chosen ? `${label}: ${chosen}` : label}
+                disabled={disabled}
+                onPress={() => setIsOpen(true)}
+                style={({pressed}) => [compact && styles.chipTarget, pressed && styles.pressed]}>
+                <View style={look}>
+                    <Text
+                        variant={compact ? 'labelLarge' : 'bodyLarge'}
+                        numberOfLines={compact ? 1 : 2}
+                        style={styles.chosen}>
+                        {shown}
+                    </Text>
+                    {!disabled && <Glyph name="menu-down" />}
+                    <View style={styles.end} />
+                </View>
+            </Pressable>
+            <FieldNote error={error} hint={hint} />
+            {isOpen && <OptionSheet {...props} onChange={choose} onClose={() => setIsOpen(false)} />}
+        </View>
+    );
+}
+
+export function SelectField({name, ...props}: FieldProps & SelectExtras) {
+    return <SelectInput {...props} {...useField<string | null>(name)} />;
+}
+
+const styles = StyleSheet.create({
+    chosen: {flexGrow: 1, flexShrink: 1, paddingLeft: 12},
+    end: {width: 6},
+    chip: {flexDirection: 'row', alignItems: 'center', minHeight: 38, maxWidth: 220, borderWidth: 1, borderRadius: 10},
+    chipTarget: {paddingVertical: 5},
+    pressed: {opacity: 0.6},
+});

@@ -1,0 +1,107 @@
+import {type ReactNode, useContext, createContext} from 'react';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {useState} from 'react';
+import {Text} from 'react-native-paper';
+import {useAppTheme} from '../../styles/theme';
+import {Hint} from '../Hint';
+import {FieldNote} from './FieldNote';
+import {type FieldProps, type InputProps, useField} from './useField';
+
+type Extras = Pick<
+    TextInputProps,
+    | 'inputMode'
+    | 'multiline'
+    | 'placeholder'
+    | 'secureTextEntry'
+    | 'autoComplete'
+    | 'autoCapitalize'
+    | 'autoFocus'
+    | 'onBlur'
+> & {
+    /** A unit, after the value. */
+    suffix?: string;
+    trailing?: ReactNode;
+};
+
+/** Lets Enter in a one-line field submit a short form, such as signing in. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
+export function FieldLabel({children}: {children: string}) {
+    const {colors} = useAppTheme();
+    return (
+        <Text variant="labelLarge" style={[fieldStyles.label, {color: colors.onSurfaceVariant}]}>
+            {children}
+        </Text>
+    );
+}
+
+/** The label stands above the box, where a long one can wrap and sunlight cannot wash it out. */
+export function TextBox({
+    label,
+    value,
+    onChange,
+    error,
+    hint,
+    disabled,
+    suffix,
+    trailing,
+    onBlur,
+    ...input
+}: InputProps<string | null> & Extras) {
+    const {colors} = useAppTheme();
+    const [hasFocus, setHasFocus] = useState(false);
+    const submit = useContext(SubmitContext);
+    const borderColor = error ? colors.error : hasFocus ? colors.primary : colors.outline;
+
+    return (
+        <View>
+            <FieldLabel>{label}</FieldLabel>
+            <View
+                style={[
+                    fieldStyles.box,
+                    {borderColor, backgroundColor: disabled ? colors.surfaceVariant : colors.surface},
+                    hasFocus && {boxShadow: `0 0 0 1px ${borderColor}`},
+                ]}>
+                <TextInput
+                    {...input}
+                    aria-label={label}
+                    aria-invalid={!!error}
+                    readOnly={disabled}
+                    value={value ?? ''}
+                    placeholderTextColor={colors.outline}
+                    onChangeText={onChange}
+                    onSubmitEditing={input.multiline ? undefined : submit}
+                    onFocus={() => setHasFocus(true)}
+                    onBlur={event => {
+                        setHasFocus(false);
+                        onBlur?.(event);
+                    }}
+                    style={[fieldStyles.input, input.multiline && fieldStyles.lines, {color: colors.onSurface}]}
+                />
+                {!!suffix && <Hint style={fieldStyles.suffix}>{suffix}</Hint>}
+                {trailing}
+            </View>
+            <FieldNote error={error} hint={hint} />
+        </View>
+    );
+}
+
+export function TextField({name, ...props}: FieldProps & Extras) {
+    return <TextBox {...props} {...useField<string | null>(name)} />;
+}
+
+export const fieldStyles = StyleSheet.create({
+    label: {paddingBottom: 4, paddingHorizontal: 2},
+    box: {flexDirection: 'row', alignItems: 'center', minHeight: 50, borderWidth: 1, borderRadius: 8},
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: 48,
+        paddingHorizontal: 12,
+        fontSize: 16,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+    lines: {minHeight: 96, paddingVertical: 12, textAlignVertical: 'top'},
+    suffix: {paddingRight: 12},
+});

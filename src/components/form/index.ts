@@ -1,0 +1,10 @@
+export {AgentField, useAgentOptions} from './AgentField';
+export {CheckField, CheckInput, ChoiceField} from './ChoiceField';
+export {DateField, DateInput, TimeField, TimeInput} from './DateField';
+export {FieldNote, FieldRow} from './FieldNote';
+export {blankOf, Form, RecordForm} from './Form';
+export {MoneyField, NumberField, NumberInput} from './NumberField';
+export {ReasonSheet} from './ReasonSheet';
+export {type SelectExtras, SelectField, SelectInput} from './SelectField';
+export {FieldLabel, TextBox, TextField} from './TextField';
+export {type FieldProps, type InputProps, useField} from './useField';

@@ -1,0 +1,2 @@
+/** A browser handles the keyboard and gestures itself. */
+export {Fragment as NativeRoot} from 'react';

@@ -1,0 +1,40 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import type {ComponentProps} from 'react';
+import {useColorScheme, View} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+import {type Place, PlaceContext} from '../../navigation/context';
+import {layout, useHasRail} from '../../styles/layout';
+import {darkTheme, lightTheme} from '../../styles/theme';
+import {Glyph} from '../Glyph';
+import {queryClient} from '../useRead';
+import {FeedbackHost} from './FeedbackHost';
+import {NativeRoot} from './NativeRoot';
+import {RoutedScreen} from './RoutedScreen';
+import {TabLinks} from './TabLinks';
+
+const paperSettings = {icon: (props: ComponentProps<typeof Glyph>) => <Glyph {...props} />};
+
+/** Everything around one screen. On phones each screen is its own React root, so each gets the providers. */
+export function ScreenFrame({place, hasTabBar}: {place: Place; hasTabBar?: boolean}) {
+    const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+    const hasRail = useHasRail();
+
+    return (
+        <PlaceContext value={place}>
+            <QueryClientProvider client={queryClient}>
+                <NativeRoot>
+                    <PaperProvider theme={theme} settings={paperSettings}>
+                        <View style={[layout.panes, {backgroundColor: theme.colors.background}]}>
+                            {place.tab && hasRail && <TabLinks direction="column" />}
+                            <View style={layout.fill} role="main">
+                                <RoutedScreen />
+                                {place.isFocused && <FeedbackHost />}
+                            </View>
+                        </View>
+                        {place.tab && hasTabBar && !hasRail && <TabLinks direction="row" />}
+                    </PaperProvider>
+                </NativeRoot>
+            </QueryClientProvider>
+        </PlaceContext>
+    );
+}

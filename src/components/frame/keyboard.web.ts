@@ -1,0 +1,1 @@
+export {KeyboardAvoidingView, ScrollView as KeyboardAwareScrollView} from 'react-native';

@@ -1,0 +1,73 @@
+import type {ComponentType} from 'react';
+import type {TextKey} from '../locales';
+import {actsAs, type Role} from '../rules/roles';
+import type {Session} from '../services/session';
+import type {RouteName, Routes, TabName} from './routes';
+
+export type Loader<Props> = () => Promise<{default: ComponentType<Props>}>;
+
+/** The places where one area's screen shows parts that other areas supply, and the props that each part gets. */
+export interface Slots {
+    home: object;
+    customer: {customerId: string};
+    property: {customerId: string; propertyId: string};
+    briefing: {customerId: string; visitId: string};
+}
+
+interface Listed {
+    /** Lower comes first. */
+    order: number;
+    roles?: readonly Role[];
+}
+
+export interface MenuEntry extends Listed {
+    route: RouteName;
+    title: TextKey;
+    icon: string;
+    /** `work` entries are also Home's tiles. */
+    group: 'work' | 'catalogues' | 'organization' | 'device';
+}
+
+export interface Area {
+    /** The tab that is marked when one of its screens is opened from a link. */
+    tab: TabName;
+    screens: {[Name in RouteName]?: Loader<Routes[Name]>};
+    /** Its screens that open without signing in. */
+    open?: RouteName[];
+    menu?: MenuEntry[];
+    parts?: {[Slot in keyof Slots]?: (Listed & {load: Loader<Slots[Slot]>})[]};
+    /** Runs when someone signs in, and returns what to do when they leave. */
+    onSession?(session: Session): Promise<(() => void) | void>;
+}
+
+export function defineArea(area: Area): Area {
+    return area;
+}
+
+let areas: Area[] = [];
+
+export function registerAreas(all: Area[]): void {
+    areas = all;
+}
+
+export function allAreas(): Area[] {
+    return areas;
+}
+
+export function areaOf(route: string): Area | undefined {
+    return areas.find(area => Object.keys(area.screens).includes(route));
+}
+
+function listedFor<Item extends Listed>(role: Role, items: Item[]): Item[] {
+    return items.filter(item => !item.roles || actsAs(role, item.roles)).sort((a, b) => a.order - b.order);
+}
+
+export function menuFor(role: Role): MenuEntry[] {
+    const entries = areas.flatMap(area => area.menu ?? []);
+    return listedFor(role, entries);
+}
+
+export function partsFor<Slot extends keyof Slots>(slot: Slot, role: Role): Loader<Slots[Slot]>[] {
+    const parts = areas.flatMap(area => (area.parts?.[slot] ?? []) as (Listed & {load: Loader<Slots[Slot]>})[]);
+    return listedFor(role, parts).map(part => part.load);
+}

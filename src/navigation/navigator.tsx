@@ -1,0 +1,145 @@
+import {useEffect, useMemo, useState} from 'react';
+import {Appearance, Dimensions, type ImageSourcePropType} from 'react-native';
+import {type Layout, Navigation, type Options} from 'react-native-navigation';
+import {ScreenFrame} from '../components/frame/ScreenFrame';
+import {t} from '../locales';
+import {RAIL_FROM} from '../styles/layout';
+import {darkTheme, lightTheme} from '../styles/theme';
+import {allAreas} from './area';
+import {tabBadges} from './badges';
+import type {Place} from './context';
+import {type Params, STARTING_SCREEN, type TabName, tabRootedAt, TABS, WELCOME_SCREEN} from './routes';
+
+export type Root = 'starting' | 'welcome' | 'tabs';
+
+interface Passed {
+    params: Params;
+    tab: TabName | null;
+    isRoot: boolean;
+}
+
+const TABS_ID = 'tabs';
+const TAB_ICONS: Record<TabName, ImageSourcePropType> = {
+    Home: require('../../assets/tabs/Home.png'),
+    Visits: require('../../assets/tabs/Visits.png'),
+    Harvest: require('../../assets/tabs/Harvest.png'),
+    Projects: require('../../assets/tabs/Projects.png'),
+    More: require('../../assets/tabs/More.png'),
+};
+
+const stackId = (tab: TabName | null) => `stack-${tab ?? 'welcome'}`;
+const screen = (name: string, passProps: Passed): Layout => ({component: {name, passProps}});
+
+const badgeOf = (tab: TabName) => String(tabBadges.getState()[tab] || '');
+
+function appearance(): Options {
+    const isDark = Appearance.getColorScheme() === 'dark';
+    const {colors} = isDark ? darkTheme : lightTheme;
+    return {
+        // Each screen draws its own top bar, the same as on notebooks.
+        topBar: {visible: false},
+        statusBar: {style: isDark ? 'light' : 'dark', backgroundColor: colors.surface},
+        layout: {backgroundColor: colors.background, componentBackgroundColor: colors.background},
+        bottomTabs: {
+            visible: Dimensions.get('window').width < RAIL_FROM,
+            backgroundColor: colors.surface,
+            titleDisplayMode: 'alwaysShow',
+            tabsAttachMode: 'onSwitchToTab',
+        },
+        bottomTab: {
+            iconColor: colors.onSurfaceVariant,
+            textColor: colors.onSurfaceVariant,
+            selectedIconColor: colors.primary,
+            selectedTextColor: colors.primary,
+        },
+    };
+}
+
+function useIsShown(componentId: string): boolean {
+    const [isShown, setIsShown] = useState(true);
+    useEffect(() => {
+        const listener = {componentDidAppear: () => setIsShown(true), componentDidDisappear: () => setIsShown(false)};
+        const subscription = Navigation.events().registerComponentListener(listener, componentId);
+        const restyle = () => Navigation.mergeOptions(componentId, appearance());
+        const changes = [Appearance.addChangeListener(restyle), Dimensions.addEventListener('change', restyle)];
+        return () => [subscription, ...changes].forEach(each => each.remove());
+    }, [componentId]);
+    return isShown;
+}
+
+function NativeScreen({route, componentId, tab, isRoot, ...passed}: Passed & {route: string; componentId: string}) {
+    const [params, setParams] = useState(passed.params);
+    const isFocused = useIsShown(componentId);
+
+    const place = useMemo((): Place => {
+        const push = (name: string, next: Params = {}) =>
+            Navigation.push(stackId(tab), screen(name, {params: next, tab, isRoot: false}));
+        const go: Place['go'] = (name, next) => {
+            const target = !next && tabRootedAt(name);
+            if (target) {
+                Navigation.mergeOptions(TABS_ID, {bottomTabs: {currentTabIndex: TABS.indexOf(target)}});
+                void Navigation.popToRoot(stackId(target.name)).catch(() => {});
+            } else {
+                void push(name, next);
+            }
+        };
+        const pop = (options?: Options) => (isRoot ? Promise.resolve() : Navigation.pop(componentId, options));
+        return {
+            route,
+            params,
+            tab,
+            isFocused,
+            canGoBack: !isRoot,
+            go,
+            replace: (name, next) => void pop({animations: {pop: {enabled: false}}}).then(() => go(name, next)),
+            back: () => void pop(),
+            setParams: changes => setParams(current => ({...current, ...changes})),
+        };
+    }, [route, params, tab, isFocused, isRoot, componentId]);
+
+    return <ScreenFrame place={place} />;
+}
+
+export function startNavigation(onLaunch: () => void): void {
+    for (const route of allAreas().flatMap(area => Object.keys(area.screens))) {
+        Navigation.registerComponent(route, () => (props: Passed & {componentId: string}) => (
+            <NativeScreen {...props} route={route} />
+        ));
+    }
+    const restyle = () => Navigation.setDefaultOptions(appearance());
+    Appearance.addChangeListener(restyle);
+    Dimensions.addEventListener('change', restyle);
+    tabBadges.subscribe((badges, previous) =>
+        TABS.filter(({name}) => badges[name] !== previous[name]).forEach(({name}) =>
+            Navigation.mergeOptions(stackId(name), {bottomTab: {badge: badgeOf(name)}}),
+        ),
+    );
+    // Android calls this again whenever it makes the activity anew.
+    Navigation.events().registerAppLaunchedListener(() => {
+        restyle();
+        onLaunch();
+    });
+}
+
+/** Starts again from a root. Every screen is made anew, which is also how a new language reaches them. */
+export function showRoot(root: Root): void {
+    const stack = (name: string, tab: TabName | null, options?: Options): Layout => ({
+        stack: {id: stackId(tab), children: [screen(name, {params: {}, tab, isRoot: true})], options},
+    });
+    const tabs = TABS.map(({name, root: first}) =>
+        stack(first, name, {
+            bottomTab: {
+                text: t(`common.tabs.${name}`),
+                icon: TAB_ICONS[name],
+                badge: badgeOf(name),
+                testID: `tab-${name}`,
+            },
+        }),
+    );
+    void Navigation.setRoot({
+        root:
+            root === 'tabs'
+                ? {bottomTabs: {id: TABS_ID, children: tabs}}
+                : stack(root === 'welcome' ? WELCOME_SCREEN : STARTING_SCREEN, null),
+    });
+}
