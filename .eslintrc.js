@@ -26,6 +26,7 @@ module.exports = {
     settings: {'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}}},
     rules: {'no-void': 'off', 'react/no-unstable-nested-components': ['error', {allowAsProps: true}]},
     overrides: [
+        {files: ['e2e/**'], env: {browser: true}},
         {files: ['*.mjs', '*.mts'], parser: '@typescript-eslint/parser', parserOptions: {sourceType: 'module'}},
         {
             files: ['src/**', 'server/**'],

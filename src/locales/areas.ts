@@ -9,6 +9,7 @@ export {farm} from './farm';
 export {files} from './files';
 export {finance} from './finance';
 export {harvest} from './harvest';
+export {home} from './home';
 export {land} from './land';
 export {map} from './map';
 export {pdf} from './pdf';

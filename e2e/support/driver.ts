@@ -1,0 +1,131 @@
+import {readFile} from 'node:fs/promises';
+
+export const PASSWORD = 'long enough';
+export const ADMIN_EMAIL = 'admin@example.com';
+
+const ROLE_LABELS = {agent: 'Field agent', supervisor: 'Supervisor', analyst: 'Credit analyst', admin: 'Administrator'};
+
+const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+
+/** Uses the app as a person does: by the words on screen. While a sheet is open, only the sheet can be touched. */
+export function driverFor(page, width) {
+    const shown = locator => locator.filter({visible: true});
+    const front = async () => ((await page.getByRole('dialog').count()) > 0 ? page.getByRole('dialog').last() : page);
+    const controls = (scope, name, exact) =>
+        ['button', 'radio', 'checkbox', 'link', 'tab']
+            .map(role => scope.getByRole(role, {name, exact}))
+            .reduce((all, next) => all.or(next));
+
+    /** Waits for `find` to match something in front, as a sheet may open or close meanwhile. */
+    async function reach(find) {
+        await find(page).first().waitFor();
+        const inFront = find(await front());
+        return (await inFront.count()) > 0 ? inFront : find(page);
+    }
+
+    const app = {
+        page,
+        /** A control with exactly this name, else the first whose name contains it. */
+        async control(name) {
+            const loose = await reach(scope => controls(scope, name, false));
+            const exact = controls(await front(), name, true);
+            return ((await exact.count()) > 0 ? exact : loose).first();
+        },
+        tap: async name => (await app.control(name)).click(),
+        hasControl: async name => (await controls(await front(), name, true).count()) > 0,
+        field: async (label, index = 0) =>
+            (
+                await reach(scope =>
+                    shown(scope.getByLabel(label, {exact: true})).and(scope.locator('input, textarea')),
+                )
+            ).nth(index),
+        fill: async (label, text, index = 0) => (await app.field(label, index)).fill(String(text)),
+        async fillAll(values) {
+            for (const [label, text] of Object.entries(values)) {
+                await app.fill(label, text);
+            }
+        },
+        /** Opens a select and takes an option. */
+        async choose(label, option, index = 0) {
+            const name = new RegExp(`^${escaped(label)}(: |$)`);
+            await (await reach(scope => scope.getByRole('button', {name}))).nth(index).click();
+            const sheet = page.getByRole('dialog', {name: label, exact: true});
+            await sheet.waitFor();
+            if ((await sheet.getByRole('searchbox').count()) > 0) {
+                await sheet.getByRole('searchbox').fill(option);
+            }
+            await sheet.getByRole('button', {name: option}).first().click();
+            await sheet.waitFor({state: 'detached'});
+        },
+        see: (text, options?) => shown(page.getByText(text, options)).first().waitFor(),
+        notSee: (text, options?) => shown(page.getByText(text, options)).first().waitFor({state: 'detached'}),
+        /** Follows a link to a screen. */
+        open: (route, params = {}) =>
+            page.evaluate(hash => (location.hash = hash), `#/${route}?${new URLSearchParams(params)}`),
+        async upload(name, file) {
+            const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(name)]);
+            await chooser.setFiles(file);
+        },
+        async download(name) {
+            const [download] = await Promise.all([page.waitForEvent('download'), app.tap(name)]);
+            return {name: download.suggestedFilename(), bytes: new Uint8Array(await readFile(await download.path()))};
+        },
+        /** With SCREENSHOTS=1, saves .cache/screenshots/<name>-<width>.png. */
+        async shot(name) {
+            if (process.env.SCREENSHOTS) {
+                await page.waitForTimeout(400);
+                await page.screenshot({path: `.cache/screenshots/${name}-${width}.png`});
+            }
+        },
+
+        /** From Welcome. Gives the recovery code. */
+        async register() {
+            await app.tap('Create an organisation');
+            await app.fillAll({
+                'Organisation name': 'Coop Oeste',
+                'Your name': 'Marta Admin',
+                'E-mail': ADMIN_EMAIL,
+                Password: PASSWORD,
+            });
+            await app.tap('Create');
+            const code = await page.getByTestId('code').textContent();
+            await app.tap('I have written it down');
+            await app.see('Hello, Marta');
+            return code;
+        },
+        /** As the administrator. The user's e-mail is <role>@example.com unless given. */
+        async addUser(role, name = `${ROLE_LABELS[role]} One`, email = `${role}@example.com`) {
+            await app.open('Users/List');
+            await app.tap('New user');
+            await app.fillAll({Name: name, 'E-mail': email, Password: PASSWORD});
+            await app.tap(ROLE_LABELS[role]);
+            await app.tap('Save');
+            await app.see(email);
+        },
+        async signOut() {
+            await page.getByRole('link', {name: 'More', exact: true}).click();
+            await app.tap('Sign out');
+            await page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
+            await app.see('Open the demo');
+        },
+        /** From Welcome. */
+        async signIn(email, password = PASSWORD) {
+            await app.tap('Sign in');
+            await app.fillAll({'E-mail': email, Password: password});
+            await app.tap('Sign in');
+            await app.see('Hello, ');
+        },
+        async switchTo(role) {
+            await app.signOut();
+            await app.signIn(`${role}@example.com`);
+        },
+        /** In the demo. */
+        async viewAs(role) {
+            await app.tap('View as');
+            await page.getByRole('dialog').getByRole('button', {name: ROLE_LABELS[role]}).click();
+            await page.getByRole('dialog').waitFor({state: 'detached'});
+            await app.see(ROLE_LABELS[role]);
+        },
+    };
+    return app;
+}

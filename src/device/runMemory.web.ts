@@ -1,0 +1,3 @@
+export const runMemory = sessionStorage;
+
+export const canStoreData = isSecureContext;

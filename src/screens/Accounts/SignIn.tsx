@@ -1,0 +1,26 @@
+import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
+import {ActionButton} from '../../components/Buttons';
+import {Form} from '../../components/form';
+import {Section} from '../../components/Section';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {signIn} from '../../services/accounts/signIn';
+
+export default function SignIn() {
+    const {go} = useNavigator();
+    return (
+        <Form
+            title={t('accounts.signIn')}
+            saveLabel={t('accounts.signIn')}
+            submitOnEnter
+            load={() => ({email: '', password: ''})}
+            save={signIn}
+            onSaved={() => {}}>
+            <Section>
+                <EmailField />
+                <PasswordField />
+                <ActionButton mode="text" label={t('accounts.forgotPassword')} onPress={() => go('Accounts/Reset')} />
+            </Section>
+        </Form>
+    );
+}

@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {CodeText} from '../../components/accounts/RecoveryCode';
+import {Hint} from '../../components/Hint';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {Sheet} from '../../components/Sheet';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import {CODE_LIFETIME_HOURS, issueCode, listUsers} from '../../services/accounts/users';
+import {layout} from '../../styles/layout';
+
+export default function UserList() {
+    const {go} = useNavigator();
+    const me = useSession().user;
+    const users = useRead(listUsers);
+    const [issued, setIssued] = useState<{name: string; code: string} | null>(null);
+    const add = {label: t('accounts.newUser'), icon: 'plus', onPress: () => go('Users/Form')};
+
+    return (
+        <Screen title={t('accounts.users')} actions={[add]} body="fill">
+            <PagedList
+                pages={users}
+                empty={{icon: 'account-multiple-outline', title: t('accounts.users'), actions: [add]}}
+                row={({id, name, role, email, active, syncState}) => (
+                    <Row
+                        icon="account-outline"
+                        title={name}
+                        subtitle={joinDetails(t(`common.roles.${role}`), email)}
+                        status={!active && {label: t('accounts.inactive')}}
+                        syncState={syncState}
+                        onPress={() => go('Users/Form', {id})}
+                        actions={[
+                            active &&
+                                id !== me.id && {
+                                    label: t('accounts.issueCode', {name}),
+                                    icon: 'key-outline',
+                                    onPress: async () => setIssued({name, code: await issueCode(id)}),
+                                },
+                        ]}
+                    />
+                )}
+            />
+            {issued && (
+                <Sheet title={t('accounts.issueCode', {name: issued.name})} onClose={() => setIssued(null)}>
+                    <View style={layout.padded}>
+                        <CodeText>{issued.code}</CodeText>
+                        <Hint>{t('accounts.issuedCodeHint', {hours: CODE_LIFETIME_HOURS})}</Hint>
+                    </View>
+                </Sheet>
+            )}
+        </Screen>
+    );
+}

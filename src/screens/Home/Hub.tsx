@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+import {Parts} from '../../components/Parts';
+import {Screen} from '../../components/Screen';
+import {useSession} from '../../components/useSession';
+import {t} from '../../locales';
+import {formatDate, joinDetails} from '../../locales/format';
+import {today} from '../../services/clock';
+import {layout, useIsWide} from '../../styles/layout';
+import {Tiles} from './Tiles';
+
+export default function Hub() {
+    const {user, organization} = useSession();
+    const isWide = useIsWide();
+
+    return (
+        <Screen
+            title={t('home.hello', {name: user.name.split(' ')[0]})}
+            subtitle={joinDetails(formatDate(today(), 'weekdayDayMonth'), organization.name)}
+            body={isWide ? 'wide' : 'column'}>
+            <View style={[layout.stack, isWide && styles.columns]}>
+                <View style={[layout.stack, isWide && layout.fill]}>
+                    <Parts slot="home" props={{}} />
+                </View>
+                <View style={isWide && styles.side}>
+                    <Tiles />
+                </View>
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({columns: {flexDirection: 'row', alignItems: 'flex-start'}, side: {width: 400}});

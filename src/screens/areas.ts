@@ -1,0 +1,4 @@
+// Every area of the app.
+export {accountsArea} from './Accounts/area';
+export {homeArea} from './Home/area';
+export {moreArea} from './More/area';

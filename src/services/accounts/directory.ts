@@ -1,0 +1,35 @@
+import type {Instant} from '../../rules/dates';
+import {preference} from '../preferences';
+import type {SecretHash} from './secretHash';
+
+/** Someone who can sign in on this device. It is kept outside the database, so it is never synced or backed up. */
+export interface Account {
+    userId: string;
+    email: string;
+    storeName: string;
+    password: SecretHash | null;
+    /** A one-time code for setting the password. A recovery code has no expiry. */
+    code: (SecretHash & {expiresAt: Instant | null}) | null;
+}
+
+const accounts = preference<Account[]>('accounts');
+
+/** Who was signed in when the app was last open. */
+export const lastSignedIn = preference<Pick<Account, 'userId' | 'storeName'>>('signed-in');
+
+export async function listAccounts(): Promise<Account[]> {
+    return (await accounts.read()) ?? [];
+}
+
+export async function accountWithEmail(email: string): Promise<Account | undefined> {
+    return (await listAccounts()).find(account => account.email === email);
+}
+
+/** Adds the user's account, or changes the given parts of it. */
+export async function saveAccount(changes: Pick<Account, 'userId' | 'email' | 'storeName'> & Partial<Account>) {
+    const all = await listAccounts();
+    const known = all.find(account => account.userId === changes.userId);
+    const account: Account = {password: null, code: null, ...known, ...changes};
+    await accounts.write([...all.filter(other => other !== known), account]);
+    return account;
+}

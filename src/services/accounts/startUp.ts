@@ -1,0 +1,48 @@
+import {createStore} from 'zustand/vanilla';
+import {claimDatabases} from '../../device/database';
+import {canStoreData} from '../../device/runMemory';
+import {Refusal, refuse} from '../../rules/refusal';
+import {restoreLanguage} from '../language';
+import {clearDemo, interruptedDemoRole, openDemo} from './demo';
+import {lastSignedIn} from './directory';
+import {enterAs} from './signIn';
+
+export const startUpState = createStore<{
+    phase: 'opening' | 'waitingForOtherTab' | 'failed' | 'ready';
+    error?: unknown;
+}>(() => ({phase: 'opening'}));
+
+let claim: Promise<void> | undefined;
+
+async function resume(): Promise<void> {
+    const demoRole = interruptedDemoRole();
+    if (demoRole) {
+        return openDemo(demoRole);
+    }
+    await clearDemo();
+    const account = await lastSignedIn.read();
+    if (account) {
+        await enterAs(account).catch(error => {
+            // Someone who was deactivated meanwhile starts at Welcome.
+            if (!(error instanceof Refusal)) {
+                throw error;
+            }
+        });
+    }
+}
+
+/** Takes the app back to where it was: signed in, in the demo, or at Welcome. */
+export async function startUp(): Promise<void> {
+    try {
+        await restoreLanguage();
+        if (!canStoreData) {
+            refuse('accounts.needsHttps');
+        }
+        await (claim ??= claimDatabases(() => startUpState.setState({phase: 'waitingForOtherTab'})));
+        startUpState.setState({phase: 'opening'});
+        await resume();
+        startUpState.setState({phase: 'ready'});
+    } catch (error) {
+        startUpState.setState({phase: 'failed', error});
+    }
+}
