@@ -27,7 +27,7 @@ export const files = {
     openSettings: ['Open settings', 'Abrir configurações'],
     photo: ['Photo', 'Foto'],
     open: ['Open {{name}}', 'Abrir {{name}}'],
-    remove: ['Remove {{name}}', 'Remover {{name}}'],
+    whereTaken: ['Where it was taken', 'Onde foi tirada'],
     share: ['Share', 'Compartilhar'],
     caption: ['Caption', 'Legenda'],
     none: ['No photos or files.', 'Nenhuma foto ou arquivo.'],

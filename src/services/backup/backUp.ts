@@ -2,8 +2,8 @@ import type {AnyRecord} from '../../entities/core/entity';
 import type {StoredFile} from '../../entities/core/fields';
 import {storedFilesOf} from '../../entities/core/storedFiles';
 import {ENTITIES} from '../../entities/registry';
-import {countRecords, writeBackupFile} from '../../factories/backup/backupFile';
-import {dateAt, type Instant} from '../../rules/dates';
+import {countRecords, type Origin, writeBackupFile} from '../../factories/backup/backupFile';
+import {dateAt} from '../../rules/dates';
 import {forbid, Refusal} from '../../rules/refusal';
 import {decode} from '../database/columns';
 import {scopeCondition} from '../database/sql';
@@ -13,8 +13,7 @@ import {type OnProgress, stepper} from './progress';
 
 const PAGE = 2000;
 
-export interface BackupSummary {
-    madeAt: Instant;
+export interface BackupSummary extends Origin {
     records: number;
     files: number;
     /** Attachments that are on the server only and could not be downloaded. */
@@ -62,15 +61,12 @@ export async function writeBackup(
     if (isDemo) {
         forbid('errors.demo');
     }
-    const madeAt = Date.now();
-    const writer = writeBackupFile(
-        {
-            madeAt,
-            madeBy: {id: user.id, name: user.name, role: user.role},
-            organization: {id: organization.id, name: organization.name, syncEnabled: organization.syncEnabled},
-        },
-        append,
-    );
+    const origin = {
+        madeAt: Date.now(),
+        madeBy: {id: user.id, name: user.name, role: user.role},
+        organization: {id: organization.id, name: organization.name, syncEnabled: organization.syncEnabled},
+    };
+    const writer = writeBackupFile(origin, append);
     const files = await addRecords(writer, fraction => onProgress?.(fraction / 2));
     const step = stepper(files.length, fraction => onProgress?.(0.5 + fraction / 2));
     for (const file of files) {
@@ -82,5 +78,5 @@ export async function writeBackup(
     }
     const manifest = await writer.finish();
     const saved = manifest.files.length;
-    return {madeAt, records: countRecords(manifest), files: saved, missingFiles: files.length - saved};
+    return {...origin, records: countRecords(manifest), files: saved, missingFiles: files.length - saved};
 }

@@ -41,7 +41,11 @@ async function takeFiles(backup: Backup, store: Store, step: (steps: number) => 
 
 /** No server knows a record of an organisation that lives on the device. */
 function makeLocal(entity: Entity, record: AnyRecord): AnyRecord {
-    return Object.assign(record, {syncState: 'local', baseVersion: 0}, entity === Organization && {syncEnabled: false});
+    return Object.assign(
+        record,
+        {syncState: 'local', baseVersion: 0, seal: ''},
+        entity === Organization && {syncEnabled: false},
+    );
 }
 
 /** Fills an empty store, whole or not at all. */
@@ -85,6 +89,10 @@ async function storedStamps(run: Run, entity: Entity, records: AnyRecord[]): Pro
 }
 
 function outcomeOf({organization, actor}: Session, entity: Entity, record: AnyRecord, here?: Stamp): Outcome {
+    if (entity.writers.length === 0) {
+        // Only the server makes these.
+        return 'same';
+    }
     const outcome = organization.syncEnabled
         ? outcomeWithServer(record, here, actor.role)
         : outcomeOnDevice(record, here);

@@ -1,0 +1,4 @@
+import './src/device/globals';
+import {startApp} from './src/startApp';
+
+startApp();

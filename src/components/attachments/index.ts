@@ -1,0 +1,5 @@
+export {AttachmentList} from './AttachmentList';
+export {openStoredFile} from './openStoredFile';
+export {PhotoButtons} from './PhotoButtons';
+export {PhotoField} from './PhotoField';
+export {StoredImage} from './StoredImage';

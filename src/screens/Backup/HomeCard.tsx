@@ -1,0 +1,14 @@
+import {Section} from '../../components/Section';
+import {useSession} from '../../components/useSession';
+import {useNavigator} from '../../navigation/context';
+import {BackupAge} from './BackupAge';
+
+export default function HomeCard() {
+    const {organization, isDemo} = useSession();
+    const {go} = useNavigator();
+    return organization.syncEnabled || isDemo ? null : (
+        <Section rows>
+            <BackupAge onPress={() => go('Backup/Maintenance')} />
+        </Section>
+    );
+}
