@@ -19,6 +19,7 @@ export {ProjectEntry} from './ProjectEntry';
 export {ProjectEvent} from './ProjectEvent';
 export {ProjectTemplate} from './ProjectTemplate';
 export {Property} from './Property';
+export {ReviewEntry} from './ReviewEntry';
 export {StageSighting} from './StageSighting';
 export {Task} from './Task';
 export {User} from './User';

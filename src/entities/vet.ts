@@ -59,7 +59,11 @@ export async function vetChange(entity: Entity, change: Change<AnyRecord>, looku
     if (before && entity.scope === 'customer' && customerIdOf(entity, before) !== customerIdOf(entity, after)) {
         forbid('errors.frozen', 'customerId');
     }
-    if (actor.role === 'agent') {
+    if (before && entity.scope === 'personal' && before.agentId !== after.agentId) {
+        forbid('errors.frozen', 'agentId');
+    }
+    const hadAccess = change.access === 'owner' || (change.access === 'visitor' && entity.openToVisitors);
+    if (actor.role === 'agent' && !hadAccess) {
         for (const record of before ? [before, after] : [after]) {
             await assertInAgentScope(entity, record, actor.userId, lookup);
         }

@@ -20,3 +20,4 @@ export {projectPapers} from './projectPapers';
 export {projectStarters} from './projectStarters';
 export {projects} from './projects';
 export {sheets} from './sheets';
+export {sync} from './sync';

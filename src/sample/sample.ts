@@ -47,6 +47,7 @@ export function emptySample(options: SampleOptions): Sample {
             updatedAt: draft.updatedAt ?? createdAt,
             updatedBy: draft.updatedBy ?? orgId,
             baseVersion: 0,
+            seal: '',
             syncState: 'synced',
             deleted: false,
         };

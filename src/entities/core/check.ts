@@ -11,6 +11,8 @@ export interface Lookup {
     all<E extends Entity>(entity: E): Promise<RecordOf<E>[]>;
 }
 
+export type Access = 'owner' | 'visitor';
+
 export interface Change<Record> {
     actor: Actor;
     before: Record | null;
@@ -18,6 +20,8 @@ export interface Change<Record> {
     now: Instant;
     /** The server gets work done offline, so some rules that refuse on a device only flag there. */
     side: 'device' | 'server';
+    /** What an agent was to the customer when she made the change, which the server may get after a handover. */
+    access?: Access;
 }
 
 /** A rule that needs other records. It throws a Refusal, or returns the fields that it decides. */

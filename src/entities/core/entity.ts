@@ -5,7 +5,7 @@ import type {Role} from '../../rules/roles';
 /**
  * Who reads a record. Supervisors, analysts and administrators read all of them. An agent reads:
  * - `customer`: those whose `customerId` she owns or has an open visit to;
- * - `personal`: those whose `agentId` is hers;
+ * - `personal`: those whose `agentId`, or `sharedWithId` if they have one, is hers;
  * - `organization`: all;
  * - `office`: none.
  */
@@ -19,6 +19,8 @@ export const stampFields = {
     updatedBy: z.uuid(),
     /** The server version that this copy is based on; 0 until the server has seen it. */
     baseVersion: z.int(),
+    /** The server's signature of this very copy, with which it takes the copy back after a restore. An edit clears it. */
+    seal: z.string(),
     syncState: z.enum(['local', 'synced', 'conflict']),
     deleted: z.boolean(),
 };

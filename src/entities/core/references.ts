@@ -1,5 +1,5 @@
 import type {Entity} from './entity';
-import {bareField, type StoredFile} from './fields';
+import {bareField} from './fields';
 
 export interface Reference {
     field: string;
@@ -19,12 +19,4 @@ export function referencesOf(entity: Entity): Reference[] {
         known.set(entity, references);
     }
     return references;
-}
-
-/** Every stored file that a record holds, at any depth. */
-export function filesOf(value: unknown): StoredFile[] {
-    if (typeof value !== 'object' || value === null) {
-        return [];
-    }
-    return 'hash' in value && 'mime' in value ? [value as StoredFile] : Object.values(value).flatMap(filesOf);
 }

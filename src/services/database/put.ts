@@ -1,5 +1,6 @@
 import type {SqlValue} from '../../device/sqliteEngine';
 import {type AnyRecord, customerIdOf, type Entity, type Stamp, type Table} from '../../entities/core/entity';
+import {inChunks} from '../../rules/chunks';
 import {columnsOf, encode} from './columns';
 import type {LocalTable, Projection} from './localTable';
 import {rawSql, render, sql} from './sql';
@@ -7,16 +8,11 @@ import type {Connection} from './store';
 import * as declared from './tables';
 
 const MAX_VARIABLES = 999;
-const IDS_PER_STATEMENT = 5000;
 
 export const LOCAL_TABLES: (LocalTable | Projection)[] = Object.values(declared);
 
 const projectionsOf = (entity: Entity) =>
     LOCAL_TABLES.filter((table): table is Projection => 'source' in table && table.source === entity);
-
-export function inChunks<Item>(items: readonly Item[], size = IDS_PER_STATEMENT): Item[][] {
-    return Array.from({length: Math.ceil(items.length / size)}, (_, at) => items.slice(at * size, (at + 1) * size));
-}
 
 /** Inserts or replaces rows, as many to a statement as Android allows. */
 export async function putRows(connection: Connection, table: Table, rows: readonly object[]): Promise<void> {

@@ -47,7 +47,7 @@ function literal(value: string | number): string {
 
 const listOf = (values: readonly (string | number)[]) => `(${values.map(literal).join(', ')})`;
 
-function agentCondition({name, scope}: Source, agentId: string): string {
+function agentCondition({name, scope, columns}: Source, agentId: string): string {
     const me = literal(agentId);
     switch (scope) {
         case 'customer':
@@ -55,7 +55,7 @@ function agentCondition({name, scope}: Source, agentId: string): string {
                 UNION ALL SELECT customerId FROM visit
                 WHERE agentId = ${me} AND status IN ${listOf(OPEN_VISIT_STATUSES)} AND deleted = 0)`;
         case 'personal':
-            return `agentId = ${me}`;
+            return 'sharedWithId' in columns ? `${me} IN (agentId, sharedWithId)` : `agentId = ${me}`;
         case 'office':
             return '0';
         default:

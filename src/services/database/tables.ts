@@ -4,3 +4,4 @@ export {PlanApplication, PlanPlot} from '../harvest/projections';
 export {VisitStage} from '../harvest/sightings';
 export {ChecklistName} from '../projects/checklistNames';
 export {Instalment} from '../projects/instalments';
+export {SyncLink, SyncRefusal, SyncUpload, SeenReview} from '../sync/tables';

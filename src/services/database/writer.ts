@@ -1,3 +1,4 @@
+import {createBatchLookup} from '../../entities/core/batchLookup';
 import {type AnyRecord, customerIdOf, type DraftOf, type Entity, type RecordOf} from '../../entities/core/entity';
 import {parseFields} from '../../entities/core/parse';
 import {referencesOf} from '../../entities/core/references';
@@ -7,7 +8,7 @@ import type {Instant} from '../../rules/dates';
 import {newId} from '../../rules/ids';
 import {Refusal} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
-import {createBatchLookup} from './lookup';
+import {createLoader} from './lookup';
 import {putRecords} from './put';
 import {createReader, type Reader} from './reader';
 import type {Connection, Store} from './store';
@@ -39,10 +40,11 @@ function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Ac
         id: draft.id,
         orgId: actor.orgId,
         createdAt: before?.createdAt ?? now,
-        // Always moves forward, so that sync can tell whether a record changed while it was being sent.
-        updatedAt: Math.max(now, (before?.updatedAt ?? 0) + 1),
+        // Moves forward while unsent, so that sync can tell whether a record changed while it was being sent.
+        updatedAt: before && before.syncState !== 'synced' ? Math.max(now, before.updatedAt + 1) : now,
         updatedBy: actor.userId,
         baseVersion: before?.baseVersion ?? 0,
+        seal: '',
         syncState: 'local' as const,
         deleted: draft.deleted ?? false,
     });
@@ -54,7 +56,7 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
         const drafts = given.map(draft => ({...draft, id: draft.id ?? newId()} as Draft));
         const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
-        const lookup = createBatchLookup(connection.run, customerIds);
+        const lookup = createBatchLookup(createLoader(connection.run), customerIds);
         await lookup.preload(entity, idsIn(drafts, 'id'));
         for (const {field, parent} of referencesOf(entity)) {
             await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));

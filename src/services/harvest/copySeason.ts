@@ -9,7 +9,7 @@ import {mayShareGround, overusesOf} from '../../rules/harvest/landUse';
 import type {Problem} from '../../rules/refusal';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {allOf, db, sql, write} from '../database';
-import {inChunks} from '../database/put';
+import {inChunks} from '../../rules/chunks';
 import {listCrops} from './catalogue';
 import {atCataloguePrices} from './costing';
 import {loadLands, type PlannedLand} from './land';

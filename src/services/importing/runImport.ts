@@ -12,7 +12,7 @@ import {describeProblem, t} from '../../locales';
 import type {TextKey} from '../../locales/keys';
 import {type Problem, refuse} from '../../rules/refusal';
 import {type Transaction, write} from '../database';
-import {inChunks} from '../database/put';
+import {inChunks} from '../../rules/chunks';
 import {currentSession} from '../session';
 import type {Change, Importer, ImportJob} from './importer';
 

@@ -1,0 +1,40 @@
+import {decodeJwt, jwtVerify, SignJWT} from 'jose';
+import {createHmac} from 'node:crypto';
+import type {AccountRow} from '../database/schema';
+
+const LIFE_SECONDS = 30 * 24 * 3600;
+
+type Holder = AccountRow & {secret: string};
+
+export interface Tokens {
+    issue(holder: Holder, now: number): Promise<string>;
+    isValid(token: string, holder: Holder, now: number): Promise<boolean>;
+}
+
+/** The key depends on the password, so a new password ends every older token. */
+function keyOf({secret, passwordHash}: Holder): Uint8Array {
+    return createHmac('sha256', secret).update(`token ${passwordHash}`).digest();
+}
+
+export const signedTokens: Tokens = {
+    issue: (holder, now) =>
+        new SignJWT({orgId: holder.orgId, role: holder.role})
+            .setProtectedHeader({alg: 'HS256'})
+            .setSubject(holder.userId)
+            .setExpirationTime(Math.floor(now / 1000) + LIFE_SECONDS)
+            .sign(keyOf(holder)),
+    isValid: (token, holder, now) =>
+        jwtVerify(token, keyOf(holder), {algorithms: ['HS256'], currentDate: new Date(now)}).then(
+            () => true,
+            () => false,
+        ),
+};
+
+/** Who a token says it is from. Nothing is checked yet. */
+export function claimsOf(token: string): unknown {
+    try {
+        return decodeJwt(token);
+    } catch {
+        return null;
+    }
+}

@@ -1,0 +1,70 @@
+import Sqlite from 'better-sqlite3';
+import {type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect} from 'kysely';
+import pg from 'pg';
+import {inChunks} from '../../src/rules/chunks';
+import {MIGRATIONS} from './migrations';
+import {type Database, PRIMARY_KEYS, type Schema} from './schema';
+
+export type {Database} from './schema';
+
+const ROWS_PER_STATEMENT = 250;
+
+// Versions and instants stay below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+function dialectOf(location: string): Dialect {
+    if (/^postgres(ql)?:/.test(location)) {
+        const pool = new pg.Pool({connectionString: location});
+        // The pool replaces a connection that breaks; unheard, its error would end the process.
+        pool.on('error', () => {}).on('connect', client => client.on('error', () => {}));
+        return new PostgresDialect({pool});
+    }
+    const database = new Sqlite(location, {timeout: 30_000});
+    database.pragma('journal_mode = WAL');
+    // A change is on disk before it is acknowledged.
+    database.pragma('synchronous = FULL');
+    return new SqliteDialect({database});
+}
+
+/** Opens a PostgreSQL URL or an SQLite file, and brings its schema up to date. */
+export async function openDatabase(location: string): Promise<Database> {
+    const db = new Kysely<Schema>({dialect: dialectOf(location)});
+    const {error} = await new Migrator({db, provider: {getMigrations: async () => MIGRATIONS}}).migrateToLatest();
+    if (error) {
+        await db.destroy();
+        throw error;
+    }
+    return db;
+}
+
+/** Reads that all see the database at one moment. */
+export function inSnapshot<Result>(db: Database, read: (snapshot: Database) => Promise<Result>): Promise<Result> {
+    return db.transaction().setIsolationLevel('repeatable read').execute(read);
+}
+
+/** Inserts rows. Where the key is there already, the columns that the rows carry are replaced. */
+export async function upsert<Table extends keyof Schema>(db: Database, table: Table, rows: Partial<Schema[Table]>[]) {
+    const anyTable = db as unknown as Kysely<Record<string, Record<string, unknown>>>;
+    for (const chunk of inChunks(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
+        await anyTable
+            .insertInto(table as string)
+            .values(chunk)
+            .onConflict(conflict =>
+                conflict
+                    .columns(PRIMARY_KEYS[table])
+                    .doUpdateSet(({ref}) =>
+                        Object.fromEntries(Object.keys(chunk[0]).map(column => [column, ref(`excluded.${column}`)])),
+                    ),
+            )
+            .execute();
+    }
+}
+
+/** Runs a query over a list that may be empty, or longer than a statement allows. */
+export async function forAll<Row>(values: Iterable<string>, query: (chunk: string[]) => Promise<Row[]>) {
+    const found: Row[][] = [];
+    for (const chunk of inChunks([...new Set(values)])) {
+        found.push(await query(chunk));
+    }
+    return found.flat();
+}

@@ -1,0 +1,91 @@
+import type {Kysely} from 'kysely';
+import type {Scope} from '../../src/entities/core/entity';
+import type {Role} from '../../src/rules/roles';
+
+export interface OrganizationRow {
+    id: string;
+    /** Raised inside each write's transaction, so that versions appear in the order of their commits. */
+    counter: number;
+    /** JSON of the version ranges lost in restores. */
+    gaps: string;
+    /** Signs the organisation's tokens and seals. */
+    secret: string;
+    /** The registering administrator, until the first upload is complete. */
+    uploaderId: string | null;
+}
+
+export interface AccountRow {
+    orgId: string;
+    userId: string;
+    email: string;
+    role: Role;
+    active: number;
+    passwordHash: string | null;
+}
+
+export interface DocumentRow {
+    orgId: string;
+    type: string;
+    id: string;
+    /** Its place in the stream of changes: its version, or higher once it has been offered to a new reader. */
+    sequence: number;
+    scope: Scope;
+    customerId: string | null;
+    agentId: string | null;
+    sharedWithId: string | null;
+    /** 1 if a new device needs it before it is usable. */
+    essential: number;
+    /** The device that holds this version because it sent it. */
+    sender: string | null;
+    /** The record as devices get it. */
+    body: string;
+}
+
+/** What a user is, or has been, to a customer. */
+export interface GrantRow {
+    orgId: string;
+    customerId: string;
+    userId: string;
+    access: 'owner' | 'visitor' | 'none';
+    sequence: number;
+    ownedUntil: number;
+    visitedUntil: number;
+}
+
+/** The last change to a record that was taken from a device. */
+export interface ReceiptRow {
+    orgId: string;
+    sender: string;
+    type: string;
+    id: string;
+    baseVersion: number;
+    updatedAt: number;
+    /** The latest version that the device's copy is known to descend from. */
+    version: number;
+}
+
+export interface Schema {
+    organizations: OrganizationRow;
+    contracts: {codeHash: string; orgId: string | null};
+    accounts: AccountRow;
+    resetCodes: {codeHash: string; orgId: string; userId: string; expiresAt: number};
+    attempts: {key: string; count: number; expiresAt: number};
+    documents: DocumentRow;
+    grants: GrantRow;
+    receipts: ReceiptRow;
+    fileUses: {orgId: string; type: string; id: string; hash: string};
+}
+
+export type Database = Kysely<Schema>;
+
+export const PRIMARY_KEYS: {[Table in keyof Schema]: (keyof Schema[Table] & string)[]} = {
+    organizations: ['id'],
+    contracts: ['codeHash'],
+    accounts: ['orgId', 'userId'],
+    resetCodes: ['codeHash'],
+    attempts: ['key'],
+    documents: ['orgId', 'type', 'id'],
+    grants: ['orgId', 'customerId', 'userId'],
+    receipts: ['orgId', 'sender', 'type', 'id'],
+    fileUses: ['orgId', 'type', 'id', 'hash'],
+};

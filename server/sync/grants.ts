@@ -1,0 +1,81 @@
+import type {Access} from '../../src/entities/core/check';
+import {type AnyRecord, customerIdOf} from '../../src/entities/core/entity';
+import {Customer} from '../../src/entities/Customer';
+import {isOpen, Visit} from '../../src/entities/Visit';
+import {forAll, upsert} from '../database';
+import type {GrantRow} from '../database/schema';
+import {type Batch, keyOf, type Write} from './batch';
+
+/** How long after a handover the work done before it is still taken. */
+const GRACE_MS = 60 * 24 * 3600_000;
+
+export function grantsOn({tx, actor}: Batch, customerIds: Iterable<string>): Promise<GrantRow[]> {
+    return forAll(customerIds, chunk =>
+        tx.selectFrom('grants').selectAll().where('orgId', '=', actor.orgId).where('customerId', 'in', chunk).execute(),
+    );
+}
+
+/** What the user was to the customer at the moment of an edit. */
+export function accessAt(grant: GrantRow | undefined, editedAt: number, now: number): Access | undefined {
+    const held = (access: Access, until = 0) =>
+        grant?.access === access || (editedAt <= until && now - until < GRACE_MS);
+    return held('owner', grant?.ownedUntil) ? 'owner' : held('visitor', grant?.visitedUntil) ? 'visitor' : undefined;
+}
+
+function changesReaders({entity, before, record}: Write): boolean {
+    const visitorOf = (visit: AnyRecord | null) =>
+        visit && !visit.deleted && isOpen(visit as Visit) ? visit.agentId : null;
+    return entity === Customer
+        ? before?.ownerId !== record.ownerId
+        : entity === Visit && visitorOf(before) !== visitorOf(record);
+}
+
+async function readersOf({lookup}: Batch, customerId: string): Promise<Map<string, Access>> {
+    const visits = (await lookup.ofCustomer(Visit, customerId)).filter(isOpen);
+    const readers = new Map<string, Access>(visits.map(visit => [visit.agentId, 'visitor']));
+    const customer = await lookup.get(Customer, customerId);
+    return customer ? readers.set(customer.ownerId, 'owner') : readers;
+}
+
+/** Moves the customers' records to the end of the stream, so that a new reader's next pull brings their history. */
+async function offerAgain(batch: Batch, customerIds: Set<string>): Promise<void> {
+    const documents = batch.tx.selectFrom('documents').selectAll().where('orgId', '=', batch.actor.orgId);
+    const rows = await forAll(customerIds, chunk => documents.where('customerId', 'in', chunk).execute());
+    const untouched = rows.filter(({type, id}) => !batch.writes.has(keyOf(type, id)));
+    const moved = untouched.map(row => ({...row, sequence: batch.nextSequence(), sender: null}));
+    await upsert(batch.tx, 'documents', moved);
+}
+
+/** Brings the grants in line with the owners and the open visits that the batch leaves. */
+export async function updateGrants(batch: Batch): Promise<void> {
+    const {actor, now} = batch;
+    const writes = [...batch.writes.values()].filter(changesReaders);
+    const customerIds = new Set(writes.map(({entity, record}) => customerIdOf(entity, record)));
+    const stored = await grantsOn(batch, customerIds);
+    const changed: GrantRow[] = [];
+    const gained = new Set<string>();
+
+    for (const customerId of customerIds) {
+        const readers = await readersOf(batch, customerId);
+        const known = stored.filter(grant => grant.customerId === customerId);
+        for (const userId of new Set([...readers.keys(), ...known.map(grant => grant.userId)])) {
+            const previous = known.find(grant => grant.userId === userId);
+            const [was, access] = [previous?.access ?? 'none', readers.get(userId) ?? 'none'] as const;
+            if (was !== access) {
+                changed.push({
+                    ...{orgId: actor.orgId, customerId, userId, access, sequence: batch.nextSequence()},
+                    ownedUntil: was === 'owner' ? now : previous?.ownedUntil ?? 0,
+                    visitedUntil: was === 'visitor' ? now : previous?.visitedUntil ?? 0,
+                });
+            }
+            if (was === 'none' && access !== 'none') {
+                gained.add(customerId);
+            }
+        }
+    }
+    await upsert(batch.tx, 'grants', changed);
+    // During the first upload nobody else has pulled yet.
+    if (!batch.organization.uploaderId) {
+        await offerAgain(batch, gained);
+    }
+}

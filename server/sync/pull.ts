@@ -1,0 +1,87 @@
+import type {Cursor, PullRequest} from '../../src/entities/sync/protocol';
+import type {Caller} from '../accounts';
+import type {Context} from '../context';
+import {type Database, inSnapshot} from '../database';
+import {assertEpoch} from './epochs';
+import {grantedCustomers, readableDocuments} from './scope';
+
+const PAGE_RECORDS = 2000;
+const PAGE_CHARACTERS = 2_000_000;
+
+interface Row {
+    type: string;
+    sequence: number;
+    body: string;
+}
+
+export const senderOf = ({userId}: Caller, deviceId: string) => `${userId} ${deviceId}`;
+
+/** Stored bodies go out as they are, without being parsed. */
+function replyOf(cursor: Cursor, more: boolean, customerIds: string[] | null, rows: Row[]): string {
+    const byType: Record<string, string[]> = {};
+    rows.forEach(({type, body}) => (byType[type] ??= []).push(body));
+    const records = Object.entries(byType).map(([type, bodies]) => `"${type}":[${bodies}]`);
+    return `${JSON.stringify({cursor, more, customerIds}).slice(0, -1)},"records":{${records}}}`;
+}
+
+async function readPage(db: Database, caller: Caller, request: PullRequest, {part, after, upTo}: Cursor) {
+    const {pushedAfter, limit = PAGE_RECORDS} = request;
+    let query = readableDocuments(db, caller).where('sequence', '>', after).where('sequence', '<=', upTo);
+    if (part !== 'changes') {
+        query = query.where('essential', '=', Number(part === 'essentials'));
+    } else if (pushedAfter !== undefined) {
+        const sender = senderOf(caller, request.deviceId);
+        query = query.where(eb =>
+            eb.or([eb('sequence', '<=', pushedAfter), eb('sender', 'is', null), eb('sender', '!=', sender)]),
+        );
+    }
+    const found = await query.select(['type', 'sequence', 'body']).orderBy('sequence').limit(limit).execute();
+    let size = 0;
+    const rows = found.filter(({body}) => (size += body.length) - body.length < PAGE_CHARACTERS);
+    return {rows, isFull: found.length === limit || rows.length < found.length};
+}
+
+function hasLostACustomer(db: Database, {orgId, userId}: Caller, after: number) {
+    return db
+        .selectFrom('grants')
+        .select('customerId')
+        .where(eb => eb.and({orgId, userId, access: 'none'}))
+        .where('sequence', '>', after)
+        .limit(1)
+        .executeTakeFirst();
+}
+
+function nextPart(cursor: Cursor): Cursor {
+    return cursor.part === 'essentials'
+        ? {...cursor, part: 'history', after: 0}
+        : {...cursor, part: 'changes', after: cursor.upTo};
+}
+
+/** The next page of what the caller may read, as JSON. A device whose user's role has changed starts over. */
+export async function pull({db, files}: Context, caller: Caller, request: PullRequest): Promise<string> {
+    const {role, orgId} = caller;
+    const given = request.cursor?.role === role ? request.cursor : null;
+    await assertEpoch(db, files, caller, caller, request.epoch);
+    if (given?.part === 'changes' && given.after === caller.counter) {
+        return replyOf(given, false, null, []);
+    }
+
+    return inSnapshot(db, async snapshot => {
+        const organization = snapshot.selectFrom('organizations').selectAll().where('id', '=', orgId);
+        const history = await organization.executeTakeFirstOrThrow();
+        await assertEpoch(snapshot, files, caller, history, request.epoch);
+        const from: Cursor = given ? {...given} : {role, part: 'essentials', after: 0, upTo: history.counter};
+        if (from.part === 'changes') {
+            from.upTo = history.counter;
+        }
+        const {rows, isFull} = await readPage(snapshot, caller, request, from);
+        const cursor = isFull ? {...from, after: rows[rows.length - 1].sequence} : nextPart(from);
+
+        const needsNotice =
+            role === 'agent' &&
+            (!given || (from.part === 'changes' && (await hasLostACustomer(snapshot, caller, from.after))));
+        const granted = needsNotice ? await grantedCustomers(snapshot, caller).execute() : null;
+        const more = cursor.part !== 'changes' || cursor.after < history.counter;
+        return replyOf(cursor, more, granted && granted.map(grant => grant.customerId), rows);
+    });
+}

@@ -1,0 +1,37 @@
+import type {AnyRecord, Entity} from '../core/entity';
+import type {StoredFile} from '../core/fields';
+import {referencesOf} from '../core/references';
+import {storedFilesOf} from '../core/storedFiles';
+import {ENTITIES, entityNamed} from '../registry';
+import {ReviewEntry} from '../ReviewEntry';
+
+function orderByReferences(): Entity[] {
+    const entered = new Set<Entity>();
+    const ordered: Entity[] = [];
+    const enter = (entity: Entity) => {
+        if (!entered.has(entity)) {
+            entered.add(entity);
+            referencesOf(entity).forEach(({parent}) => enter(entityNamed(parent) as Entity));
+            ordered.push(entity);
+        }
+    };
+    [...ENTITIES.filter(entity => entity.scope === 'organization'), ...ENTITIES].forEach(enter);
+    return ordered;
+}
+
+/** Every entity, each after those that it refers to. */
+export const PARENTS_FIRST = orderByReferences();
+
+/** The fields, `deleted` among them, in which two copies of a record differ. */
+export function differingFields(entity: Entity, one: AnyRecord, other: AnyRecord): string[] {
+    return [...Object.keys(entity.fields), 'deleted'].filter(
+        field => one[field] !== other[field] && JSON.stringify(one[field]) !== JSON.stringify(other[field]),
+    );
+}
+
+/** The files that a record names. A review entry keeps those of its losing copy. */
+export function filesNamedBy(entity: Entity, record: AnyRecord): StoredFile[] {
+    return entity === ReviewEntry
+        ? storedFilesOf(entityNamed(record.type as string) ?? entity, record.copy as object)
+        : storedFilesOf(entity, record);
+}

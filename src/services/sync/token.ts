@@ -1,0 +1,20 @@
+import {jwtDecode} from 'jwt-decode';
+import {secrets} from '../../device/secrets';
+import type {Link} from './link';
+
+const keyOf = ({deviceId}: Link) => `sync.token.${deviceId}`;
+
+/** Null if there is none or it has expired, which saves a call. The server checks it again. */
+export async function readToken(link: Link, now: number): Promise<string | null> {
+    const token = await secrets.getItem(keyOf(link));
+    // A day's slack, so that a wrong clock does not shut out a good token.
+    return token && (jwtDecode(token).exp ?? Infinity) * 1000 + 86_400_000 > now ? token : null;
+}
+
+export function saveToken(link: Link, token: string): Promise<void> {
+    return secrets.setItem(keyOf(link), token);
+}
+
+export function forgetToken(link: Link): Promise<void> {
+    return secrets.removeItem(keyOf(link));
+}

@@ -1,0 +1,53 @@
+import type {AnyRecord, Entity} from '../../entities/core/entity';
+import {PARENTS_FIRST} from '../../entities/sync/records';
+import type {Reader} from '../database/reader';
+import {joinSql, rawSql, render, type Sql, sql} from '../database/sql';
+import type {Connection} from '../database/store';
+import {SyncUpload} from './tables';
+
+/** The whole table: deleted rows, and rows that have left the user's scope, may be unsent too. */
+export const tableOf = (entity: Entity) => rawSql(`"${entity.name}"`);
+
+/** SQLite uses the partial index of unsent rows only if a query repeats its condition. */
+export const NOT_SYNCED = rawSql("syncState <> 'synced'");
+export const inState = (state: 'local' | 'conflict') => sql`${NOT_SYNCED} AND +syncState = '${rawSql(state)}'`;
+
+/** How many rows of each entity meet the condition, parents first. */
+export async function countEach(reader: Reader, condition: Sql): Promise<{entity: Entity; count: number}[]> {
+    const counts = PARENTS_FIRST.map(
+        entity => sql`(SELECT count(*) FROM ${tableOf(entity)} WHERE ${condition}) AS ${tableOf(entity)}`,
+    );
+    const [row] = await reader.rows<Record<string, number>>(sql`SELECT ${joinSql(counts, ', ')}`);
+    return PARENTS_FIRST.map(entity => ({entity, count: row[entity.name]})).filter(({count}) => count > 0);
+}
+
+export const totalOf = (counts: {count: number}[]) => counts.reduce((sum, {count}) => sum + count, 0);
+
+export interface Unsynced {
+    /** Records and files that the server has not acknowledged, conflicts included. */
+    total: number;
+    files: number;
+    conflicts: number;
+}
+
+export async function countUnsynced(reader: Reader): Promise<Unsynced> {
+    const files = await reader.total(sql`SELECT count(*) FROM ${SyncUpload}`);
+    const records = totalOf(await countEach(reader, NOT_SYNCED));
+    const conflicts = records > 0 ? totalOf(await countEach(reader, inState('conflict'))) : 0;
+    return {total: records + files, files, conflicts};
+}
+
+export function findRows(reader: Reader, entity: Entity, condition: Sql): Promise<AnyRecord[]> {
+    return reader.decoded(entity, sql`SELECT * FROM ${tableOf(entity)} WHERE ${condition}`);
+}
+
+export async function execute(connection: Connection, statement: Sql): Promise<void> {
+    const {text, params} = render(statement, null);
+    await connection.run(text, params);
+}
+
+/** Queues rows as they are, without making an edit of them. */
+export async function markUnsent(connection: Connection, entity: Entity, condition: Sql): Promise<void> {
+    await execute(connection, sql`UPDATE ${tableOf(entity)} SET syncState = 'local' WHERE ${condition}`);
+    connection.touch(entity);
+}
