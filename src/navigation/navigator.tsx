@@ -20,11 +20,11 @@ interface Passed {
 
 const TABS_ID = 'tabs';
 const TAB_ICONS: Record<TabName, ImageSourcePropType> = {
-    Home: require('../../assets/tabs/Home.png'),
-    Visits: require('../../assets/tabs/Visits.png'),
-    Harvest: require('../../assets/tabs/Harvest.png'),
-    Projects: require('../../assets/tabs/Projects.png'),
-    More: require('../../assets/tabs/More.png'),
+    Home: require('../../assets/tabs/home.png'),
+    Visits: require('../../assets/tabs/visits.png'),
+    Harvest: require('../../assets/tabs/harvest.png'),
+    Projects: require('../../assets/tabs/projects.png'),
+    More: require('../../assets/tabs/more.png'),
 };
 
 const stackId = (tab: TabName | null) => `stack-${tab ?? 'welcome'}`;

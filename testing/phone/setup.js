@@ -52,3 +52,12 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('@react-native-documents/viewer', () => ({viewDocument: jest.fn(async () => null)}));
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
+
+// What Node has and Hermes lacks, so that a library which needs one fails here and not on a phone.
+[
+    [globalThis, 'structuredClone'],
+    [Array.prototype, 'toSorted'],
+    [Object, 'groupBy'],
+    [Intl, 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'],
+    [Intl.NumberFormat.prototype, 'formatToParts'],
+].forEach(([owner, ...names]) => names.forEach(name => delete owner[name]));

@@ -25,6 +25,7 @@ export default function Welcome() {
             <ActionButton mode="contained" label={t('accounts.signIn')} onPress={() => go('Accounts/SignIn')} />
             <ActionButton label={t('accounts.createOrganization')} onPress={() => go('Accounts/Register')} />
             <ActionButton label={t('accounts.openDemo')} onPress={() => openDemo()} />
+            <ActionButton mode="text" label={t('backup.restoreTitle')} onPress={() => go('Backup/Restore')} />
             <View style={styles.language}>
                 <LanguageChips />
             </View>

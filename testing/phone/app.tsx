@@ -1,0 +1,66 @@
+import {act, configure, fireEvent, render, screen, waitFor, within} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import {Navigation} from 'react-native-navigation';
+import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
+import {queryClient} from '../../src/components/useRead';
+
+configure({asyncUtilTimeout: 30_000});
+// Unused answers would be dropped by timers that keep Jest from ending.
+queryClient.setDefaultOptions({queries: {...queryClient.getDefaultOptions().queries, gcTime: Infinity}});
+
+const front = () => within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
+const pause = (ms = 0) => new Promise(resume => setTimeout(resume, ms));
+
+function control(name) {
+    const found = ['button', 'radio', 'checkbox'].flatMap(role => front().queryAllByRole(role, {name}));
+    if (found.length === 0) {
+        throw new Error(`No control named ${name} among: ${app.texts().join(' | ')}`);
+    }
+    // A sheet comes after the screen under it.
+    return found[found.length - 1];
+}
+
+/** The phone app on its navigation library's own mock, used by the words on screen. */
+export const app = {
+    front,
+    texts: () =>
+        front()
+            .queryAllByText(/./)
+            .map(({children}) => children.filter(child => typeof child === 'string').join('')),
+    see: text => waitFor(() => front().getAllByText(text, {exact: false})),
+    /** Waits until no read is under way. */
+    async settle() {
+        do {
+            await act(() => pause(30));
+        } while (queryClient.isFetching() > 0);
+    },
+    async tap(name) {
+        const target = await waitFor(() => control(name));
+        await act(async () => void fireEvent.press(target));
+        await app.settle();
+    },
+    async fill(values) {
+        for (const [label, text] of Object.entries(values)) {
+            const input = await waitFor(() => front().getByLabelText(label));
+            await act(async () => void fireEvent.changeText(input, text));
+        }
+    },
+    async tab(name) {
+        await act(async () => void fireEvent.press(front().getByTestId(`tab-${name}`)));
+        await app.settle();
+    },
+    /** Pushes a screen on Home's stack, and returns the way back. */
+    async open(name, params = {}) {
+        await act(() => Navigation.push('stack-Home', {component: {name, passProps: {params, tab: 'Home'}}}));
+        await app.settle();
+        return () => act(async () => void Navigation.popToRoot('stack-Home'));
+    },
+};
+
+/** Starts the app from its real entry, on a phone-sized window. */
+export async function launch() {
+    Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
+    mockNativeComponents();
+    render(<ApplicationMock entryPoint={() => require('../../index')} />);
+    await app.see('Open the demo');
+}
