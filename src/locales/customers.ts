@@ -5,6 +5,7 @@ export const customers = {
     add: ['Add customer', 'Adicionar cliente'],
     edit: ['Edit customer', 'Editar cliente'],
     search: ['Name, tax ID or phone', 'Nome, CPF/CNPJ ou telefone'],
+    find: ['Find a customer', 'Buscar cliente'],
     empty: ['No customers yet', 'Nenhum cliente ainda'],
     emptyHint: [
         'Add your first grower, or import the list that you already have.',
@@ -15,7 +16,6 @@ export const customers = {
     profile: ['Profile', 'Cadastro'],
     taxId: ['Tax ID', 'CPF/CNPJ'],
     phone: ['Phone', 'Telefone'],
-    class: ['Class', 'Classe'],
     classNamed: ['Class {{name}}', 'Classe {{name}}'],
     cadence: ['Visits', 'Visitas'],
     everyDays: ['Every {{days}} days', 'A cada {{days}} dias'],
@@ -30,7 +30,7 @@ export const customers = {
     perYear: ['{{mass}} a year', '{{mass}} por ano'],
     addOutlet: ['Add buyer', 'Adicionar comprador'],
     call: ['Call', 'Ligar'],
-    message: ['WhatsApp', 'WhatsApp'],
+    message: ['Message', 'Mensagem'],
     planVisit: ['Plan visit', 'Agendar visita'],
     delete: ['Delete customer', 'Excluir cliente'],
     deleted: [

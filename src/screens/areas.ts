@@ -1,5 +1,7 @@
 // Every area of the app.
 export {accountsArea} from './Accounts/area';
 export {backupArea} from './Backup/area';
+export {customersArea} from './Customers/area';
 export {homeArea} from './Home/area';
 export {moreArea} from './More/area';
+export {productsArea} from './Products/area';

@@ -5,8 +5,8 @@ import type {Cell} from './sheet';
 const TOTAL =
     /^(sub-? ?|grand )?(totals?|totais|soma|sum|media|average)( geral| gerais)?( ?[:(=-].*| (de|of|\d+)\b.*)?$/;
 const FOOTNOTE =
-    /^((fonte|source|obs|observacao|notas?|notes?)\.? ?:|(gerado|emitido|exportado|impresso|generated|exported|printed) |(pagina|page) \d|[#*] |```)/;
-const BLANK = /^([-–—?]+|n\/?[ad]|null|none|nao informado)$/i;
+    /^((fonte|source|obs|observacao|notas?|notes?)\.? ?:|(gerado|emitido|exportado|impresso|generated|exported|printed) |(pagina|page) \d|[#*] )/;
+const BLANK = /^([-–—?`]+|n\/?[ad]|null|none|nao informado)$/i;
 
 /** What people type in a cell to say that there is nothing to put there. */
 export const isBlank = (cell: Cell | undefined) => cell === undefined || cell === '' || BLANK.test(cell as string);

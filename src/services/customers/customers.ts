@@ -4,11 +4,10 @@ import {Customer} from '../../entities/Customer';
 import {Municipality} from '../../entities/Municipality';
 import {Property} from '../../entities/Property';
 import {ENTITIES, entityNamed} from '../../entities/registry';
-import {User} from '../../entities/User';
 import {Visit} from '../../entities/Visit';
 import type {CalendarDate} from '../../rules/dates';
 import {refuse} from '../../rules/refusal';
-import {db, type Page, type Reader, sql, write} from '../database';
+import {db, type Page, sql, write} from '../database';
 import {type CustomerFilter, findCustomers} from './search';
 
 export interface ListedCustomer extends Customer {
@@ -30,15 +29,14 @@ export async function listCustomers(filter: CustomerFilter, page: Page): Promise
     return customers.map(customer => ({lastVisit: null, town: null, ...customer, ...byId.get(customer.id)}));
 }
 
-/** Those who can be given customers. */
-export function listOwners(reader: Reader = db): Promise<User[]> {
-    return reader.find(User, sql`active = 1 AND role != 'analyst' ORDER BY name`);
-}
-
-export function saveCustomer(draft: DraftOf<typeof Customer>): Promise<Customer> {
+/** Creates a customer or, if it is stored, applies the changes to it. */
+export function saveCustomer(
+    draft: DraftOf<typeof Customer>,
+    changes: Partial<typeof draft> = draft,
+): Promise<Customer> {
     return write(async tx => {
         const before = await tx.get(Customer, draft.id);
-        const saved = await tx.save(Customer, draft);
+        const saved = await tx.save(Customer, before ? {...before, ...changes} : draft);
         if (saved.taxId !== '' && saved.taxId !== before?.taxId) {
             const [twin] = await tx.find(Customer, sql`taxId = ${saved.taxId} AND id != ${saved.id} LIMIT 1`);
             return twin ? refuse('customers.errors.taxIdTaken', 'taxId', {name: twin.name}) : saved;

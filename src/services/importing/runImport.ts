@@ -25,8 +25,8 @@ export interface ImportChoices extends TableChoices {
 }
 
 export interface Progress {
-    signal?: AbortSignal;
-    onProgress?(fraction: number): void;
+    /** Awaited between batches with the fraction done. Throwing from it cancels the work, and nothing is saved. */
+    onProgress?(fraction: number): Promise<void>;
 }
 
 export interface Tally {
@@ -48,15 +48,7 @@ export interface ImportPreview<C extends Columns = Columns> extends Outcome {
     table: Table<C>;
     /** The rows that will be saved. */
     rows: SheetRow<C>[];
-}
-
-/** Lets the screen draw, and is where a cancelled import stops. */
-async function pause({signal, onProgress}: Progress, fraction: number): Promise<void> {
-    onProgress?.(fraction);
-    await new Promise(resolve => setTimeout(resolve));
-    if (signal?.aborted) {
-        refuse('sheets.cancelled');
-    }
+    refusedRows: number;
 }
 
 function draftOf<E extends Entity>({fields, before}: Change<E>): DraftOf<E> | null {
@@ -121,7 +113,7 @@ async function run<C extends Columns>(
                 );
                 saved += chunk.length;
                 // How many records the rows make is not known ahead, so the bar closes in on its end.
-                await pause(options, saved / (saved + rows.length / 2));
+                await options.onProgress?.(saved / (saved + rows.length / 2));
             }
         },
     };
@@ -155,7 +147,7 @@ export async function previewImport<C extends Columns>(
     sheets: Sheet[],
     options: ImportChoices & Progress = {},
 ): Promise<ImportPreview<C>> {
-    const table = await readTable(sheets, importer.columns, options, done => pause(options, done));
+    const table = await readTable(sheets, importer.columns, options, options.onProgress);
     let {rows, problems} = table;
     let outcome = await rehearse(importer, rows, options);
     const {queried} = outcome;
@@ -166,7 +158,8 @@ export async function previewImport<C extends Columns>(
         rows = rows.filter(({line}) => !refused.has(line));
         outcome = await rehearse(importer, rows, options);
     }
-    return {...outcome, table, rows, queried, problems: problems.sort((a, b) => a.line - b.line)};
+    const refusedRows = new Set(problems.map(({line}) => line)).size;
+    return {...outcome, table, rows, refusedRows, queried, problems: problems.sort((a, b) => a.line - b.line)};
 }
 
 /** Saves all of the rows, or none of them. */

@@ -1,0 +1,165 @@
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import type {Columns} from '../../factories/sheets/column';
+import {whyUnusable} from '../../factories/sheets/readTable';
+import {explain, t} from '../../locales';
+import {formatNumber, joinDetails} from '../../locales/format';
+import type {Importer} from '../../services/importing/importer';
+import type {ImportChoices, ImportPreview, Tally} from '../../services/importing/runImport';
+import {layout} from '../../styles/layout';
+import {Banner} from '../Banner';
+import {ActionButton, Buttons} from '../Buttons';
+import {Facts} from '../Figures';
+import {CheckInput, SelectInput, useAgentOptions} from '../form';
+import {Hint} from '../Hint';
+import {Row} from '../Row';
+import {Section} from '../Section';
+import {Summary} from '../Summary';
+import {useSession} from '../useSession';
+import {ColumnChoices} from './ColumnChoices';
+import type {OpenFile} from './useImport';
+
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 50;
+
+export interface PreviewProps<C extends Columns> {
+    importer: Importer<C>;
+    file: OpenFile<C>;
+    onChoose(choices: ImportChoices): void;
+}
+
+export const hasNothingNew = ({tallies}: Pick<ImportPreview, 'tallies'>) =>
+    tallies.length > 0 && tallies.every(tally => tally.created + tally.updated === 0);
+
+const describeTally = (tally: Tally) =>
+    joinDetails(
+        ...(['created', 'updated', 'unchanged'] as const).map(
+            kind => tally[kind] > 0 && t(`sheets.${kind}`, {number: tally[kind]}),
+        ),
+    );
+
+function FirstFew<Item>({items, row}: {items: Item[]; row(item: Item, index: number): ReactNode}) {
+    const [shown, setShown] = useState(FIRST_SHOWN);
+    const label = t('sheets.showMore', {left: items.length - shown});
+    return (
+        <>
+            {items.slice(0, shown).map(row)}
+            {items.length > shown && (
+                <ActionButton mode="text" label={label} onPress={() => setShown(shown + MORE_SHOWN)} />
+            )}
+        </>
+    );
+}
+
+export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> & {onPick(): unknown}) {
+    const {importer, file, onChoose} = props;
+    const {choices, preview} = file;
+    const {table, rows, problems, refusedRows, tallies, mentions} = preview;
+    const {user} = useSession();
+    const agents = useAgentOptions();
+    const unusable = whyUnusable(table);
+    const rowNamed = (line: number) => t('sheets.row', {row: String(line)});
+
+    return (
+        <>
+            <Summary
+                title={file.name}
+                figures={[
+                    {
+                        label: t('sheets.ready'),
+                        value: formatNumber(rows.length),
+                        tone: rows.length > 0 ? 'good' : undefined,
+                    },
+                    {
+                        label: t('sheets.withProblems'),
+                        value: formatNumber(refusedRows),
+                        tone: refusedRows > 0 ? 'bad' : undefined,
+                    },
+                ]}>
+                <Facts facts={tallies.map(tally => [t(tally.label), describeTally(tally)])} />
+                {importer.makesCustomers && user.role !== 'agent' && (
+                    <SelectInput
+                        label={t('sheets.owner')}
+                        options={agents}
+                        value={choices.ownerId ?? user.id}
+                        onChange={ownerId => onChoose({...choices, ownerId: ownerId ?? undefined})}
+                    />
+                )}
+                <Buttons quiet actions={[{label: t('sheets.anotherFile'), onPress: onPick}]} />
+            </Summary>
+            {unusable && <Banner tone="bad">{explain(unusable)}</Banner>}
+            {hasNothingNew(preview) && refusedRows === 0 && <Banner tone="good">{t('sheets.nothingNew')}</Banner>}
+            <FirstFew
+                items={mentions}
+                row={mention => (
+                    <Banner key={mention} tone="warning">
+                        {mention}
+                    </Banner>
+                )}
+            />
+            {table.readings.length + table.skipped.length > 0 && (
+                <Section title={t('sheets.readings')}>
+                    {table.readings.map(({id, title, why, options, chosen, guessed}) => (
+                        <View key={id} style={layout.stack}>
+                            {options.length > 0 && (
+                                <SelectInput
+                                    label={title}
+                                    options={options}
+                                    value={chosen}
+                                    onChange={value =>
+                                        onChoose({...choices, readings: {...choices.readings, [id]: value ?? ''}})
+                                    }
+                                />
+                            )}
+                            {!choices.readings?.[id] &&
+                                (guessed ? <Banner tone="warning">{why}</Banner> : <Hint>{why}</Hint>)}
+                        </View>
+                    ))}
+                    {table.skipped.length > 0 && (
+                        <Hint>
+                            {t('sheets.skipped', {rows: table.skipped.slice(0, MORE_SHOWN).join(', ')})}
+                            {table.skipped.length > MORE_SHOWN && '..'}
+                        </Hint>
+                    )}
+                </Section>
+            )}
+            {problems.length > 0 && (
+                <Section title={t('sheets.problems')} rows>
+                    <FirstFew
+                        items={problems}
+                        row={({line, message}, index) => (
+                            <Row
+                                key={index}
+                                icon="alert-circle-outline"
+                                tone="bad"
+                                title={rowNamed(line)}
+                                subtitle={message}
+                            />
+                        )}
+                    />
+                </Section>
+            )}
+            {preview.queried > 0 && (
+                <Section>
+                    <CheckInput
+                        label={t('sheets.confirmFigures')}
+                        value={!!choices.confirmed}
+                        onChange={confirmed => onChoose({...choices, confirmed})}
+                    />
+                </Section>
+            )}
+            <ColumnChoices {...props} />
+            {rows.length > 0 && (
+                <Section title={t('sheets.preview')} rows>
+                    <FirstFew
+                        items={rows}
+                        row={row => {
+                            const {title, details} = importer.describe(row);
+                            return <Row key={row.line} title={title} subtitle={details} />;
+                        }}
+                    />
+                </Section>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,117 @@
+import {customerStatus} from '../../components/customers/CustomerRow';
+import {confirm, notify, notifyWithUndo} from '../../components/feedback';
+import {Facts} from '../../components/Figures';
+import {Loaded} from '../../components/Loaded';
+import {Parts} from '../../components/Parts';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Summary} from '../../components/Summary';
+import {useRecord} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {callPhone, messagePhone} from '../../device/links';
+import {mayWrite} from '../../entities/core/permissions';
+import {Customer} from '../../entities/Customer';
+import {User} from '../../entities/User';
+import {explain, t} from '../../locales';
+import {formatDate, formatMoney, joinDetails} from '../../locales/format';
+import {formatMass} from '../../locales/measures';
+import {usePlace} from '../../navigation/context';
+import {Refusal} from '../../rules/refusal';
+import {deleteCustomer} from '../../services/customers/customers';
+import {updateRecord} from '../../services/database';
+
+async function offerInactive(customer: Customer, why: string) {
+    const title = t('customers.cannotDelete');
+    if (customer.status === 'inactive') {
+        notify(`${title}. ${why}`);
+    } else if (
+        await confirm({title, message: `${why} ${t('customers.inactiveInstead')}`, yes: t('customers.makeInactive')})
+    ) {
+        await updateRecord(Customer, customer.id, {status: 'inactive'});
+        notify(t('customers.madeInactive'));
+    }
+}
+
+function Page({customer}: {customer: Customer}) {
+    const {go, back} = usePlace();
+    const {user, organization} = useSession();
+    const {data: owner} = useRecord(User, customer.ownerId);
+    const {id, name, phone, activeSince, creditLimitCents} = customer;
+    const isHers = user.role !== 'agent' || customer.ownerId === user.id;
+    const mayManage = isHers && mayWrite(Customer, user.role);
+    const outlets = customer.outlets.map(({name: buyer, yearlyKg}) =>
+        joinDetails(buyer, yearlyKg !== null && t('customers.perYear', {mass: formatMass(yearlyKg)})),
+    );
+
+    async function remove() {
+        try {
+            notifyWithUndo(t('customers.deleted', {name}), await deleteCustomer(id));
+            back();
+        } catch (error) {
+            if (!(error instanceof Refusal && error.kind === 'invalid' && error.problems[0].path === 'deleted')) {
+                throw error;
+            }
+            await offerInactive(customer, explain(error));
+        }
+    }
+
+    return (
+        <Screen
+            title={t('common.customer')}
+            actions={[
+                isHers && {
+                    label: t('customers.edit'),
+                    icon: 'pencil-outline',
+                    onPress: () => go('Customers/Form', {id}),
+                },
+            ]}
+            menu={[
+                mayManage && {label: t('customers.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
+            ]}>
+            <Summary
+                title={name}
+                statuses={[customerStatus(customer), {label: t('customers.classNamed', {name: customer.class})}]}
+                syncState={customer.syncState}
+                actions={[
+                    mayManage && {
+                        label: t('customers.planVisit'),
+                        icon: 'calendar-plus',
+                        onPress: () => go('Visits/Form', {customerId: id}),
+                    },
+                    !!phone && {label: t('customers.call'), icon: 'phone-outline', onPress: () => callPhone(phone)},
+                    !!phone && {
+                        label: t('customers.message'),
+                        icon: 'message-outline',
+                        onPress: () => messagePhone(phone),
+                    },
+                ]}
+            />
+            <Section title={t('customers.profile')}>
+                <Facts
+                    facts={[
+                        [t('customers.taxId'), customer.taxId],
+                        [t('customers.phone'), phone],
+                        [t('common.agent'), owner?.name],
+                        [
+                            t('customers.cadence'),
+                            t('customers.everyDays', {days: organization[`cadenceDays${customer.class}`]}),
+                        ],
+                        [t('customers.activeSince'), activeSince && formatDate(activeSince)],
+                        [t('customers.creditLimit'), creditLimitCents !== null && formatMoney(creditLimitCents)],
+                        [t('customers.outlets'), outlets.join('\n')],
+                        [t('common.notes'), customer.notes],
+                    ]}
+                />
+            </Section>
+            <Parts slot="customer" props={{customerId: id}} />
+        </Screen>
+    );
+}
+
+export default function CustomerDetail({id}: {id: string}) {
+    return (
+        <Loaded reading={useRecord(Customer, id)} screenTitle={t('common.customer')}>
+            {customer => <Page customer={customer} />}
+        </Loaded>
+    );
+}

@@ -1,0 +1,100 @@
+import {useFieldArray} from 'react-hook-form';
+import {View} from 'react-native';
+import {Buttons} from '../../components/Buttons';
+import {
+    AgentField,
+    ChoiceField,
+    DateField,
+    FieldRow,
+    MoneyField,
+    NumberField,
+    RecordForm,
+    TextField,
+} from '../../components/form';
+import {Hint} from '../../components/Hint';
+import {Section} from '../../components/Section';
+import {useSession} from '../../components/useSession';
+import {mayChange, mayWrite} from '../../entities/core/permissions';
+import {Customer, CUSTOMER_CLASSES, CUSTOMER_STATUSES} from '../../entities/Customer';
+import {t} from '../../locales';
+import {massUnit} from '../../locales/measures';
+import {saveCustomer} from '../../services/customers/customers';
+import {layout} from '../../styles/layout';
+
+function Outlets() {
+    const {fields, append, remove} = useFieldArray({name: 'outlets'});
+    return (
+        <Section title={t('customers.outlets')}>
+            <Hint>{t('customers.outletsHint')}</Hint>
+            {fields.map(({id}, index) => (
+                <View key={id} style={layout.stack}>
+                    <FieldRow>
+                        <TextField name={`outlets.${index}.name`} label={t('customers.outlet')} />
+                        <NumberField
+                            name={`outlets.${index}.yearlyKg`}
+                            label={t('customers.yearlyVolume')}
+                            unit={massUnit()}
+                        />
+                    </FieldRow>
+                    <Buttons
+                        quiet
+                        actions={[{label: t('common.remove'), destructive: true, onPress: () => remove(index)}]}
+                    />
+                </View>
+            ))}
+            <Buttons
+                quiet
+                actions={[
+                    {label: t('customers.addOutlet'), icon: 'plus', onPress: () => append({name: '', yearlyKg: null})},
+                ]}
+            />
+        </Section>
+    );
+}
+
+function Profile() {
+    const {user, organization} = useSession();
+    const statuses = CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)}));
+    const classes = CUSTOMER_CLASSES.map(value => ({
+        value,
+        label: t('customers.classOption', {name: value, days: organization[`cadenceDays${value}`]}),
+    }));
+    return (
+        <Section>
+            <TextField name="name" label={t('common.name')} autoCapitalize="words" />
+            <FieldRow>
+                <TextField name="taxId" label={t('customers.taxId')} autoCapitalize="characters" />
+                <TextField name="phone" label={t('customers.phone')} inputMode="tel" />
+            </FieldRow>
+            <ChoiceField name="status" label={t('common.status')} options={statuses} />
+            <ChoiceField name="class" label={t('customers.classAndCadence')} options={classes} />
+            {user.role !== 'agent' && <AgentField name="ownerId" label={t('common.agent')} />}
+            <TextField name="notes" label={t('common.notes')} multiline />
+        </Section>
+    );
+}
+
+/** An analyst sees only the credit fields, which are all that an analyst may change. */
+export default function CustomerForm({id}: {id?: string}) {
+    const {user} = useSession();
+    const isWriter = mayWrite(Customer, user.role);
+    return (
+        <RecordForm
+            entity={Customer}
+            id={id}
+            title={t(id ? 'customers.edit' : 'customers.add')}
+            initial={() => ({ownerId: user.id})}
+            save={saveCustomer}>
+            {isWriter && <Profile />}
+            {isWriter && <Outlets />}
+            {mayChange(Customer, user.role, 'creditLimitCents') && (
+                <Section>
+                    <FieldRow>
+                        <MoneyField name="creditLimitCents" label={t('customers.creditLimit')} />
+                        <DateField name="activeSince" label={t('customers.activeSince')} />
+                    </FieldRow>
+                </Section>
+            )}
+        </RecordForm>
+    );
+}

@@ -1,0 +1,93 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Chips} from '../../components/Chips';
+import {CustomerRow} from '../../components/customers/CustomerRow';
+import {useExport} from '../../components/exporting';
+import {FilterBar, SearchBox} from '../../components/FilterBar';
+import {SelectInput, useAgentOptions} from '../../components/form';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {SplitView} from '../../components/SplitView';
+import {usePages} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {Customer, CUSTOMER_STATUSES} from '../../entities/Customer';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {listCustomers} from '../../services/customers/customers';
+import {layout} from '../../styles/layout';
+
+export default function CustomerList(params: {search?: string}) {
+    const {go} = useNavigator();
+    const {role} = useSession().user;
+    const [search, setSearch] = useState(params.search ?? '');
+    const [status, setStatus] = useState<Customer['status'] | null>(null);
+    const [ownerId, setOwnerId] = useState<string | null>(null);
+    const filter = {search, status, ownerId};
+    const pages = usePages(listCustomers, filter);
+    const agents = useAgentOptions();
+    const [exportAction, exportDialog] = useExport(async () =>
+        (await import('../../services/importing/customers')).customerSheet(filter),
+    );
+
+    const mayAdd = mayWrite(Customer, role);
+    const add = mayAdd && {label: t('customers.add'), icon: 'plus', onPress: () => go('Customers/Form')};
+    const importAction = mayAdd && {
+        label: t('customers.import.action'),
+        icon: 'tray-arrow-up',
+        onPress: () => go('Customers/Import'),
+    };
+    const statuses = [
+        {value: null, label: t('common.all')},
+        ...CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)})),
+    ];
+
+    return (
+        <SplitView detail="Customers/Detail">
+            {(open, selectedId) => (
+                <Screen title={t('customers.title')} body="fill" actions={[add]} menu={[importAction, exportAction]}>
+                    <FilterBar>
+                        <SearchBox label={t('customers.search')} value={search} onChange={setSearch} />
+                        <Chips
+                            scrolls
+                            label={t('common.status')}
+                            options={statuses}
+                            value={status}
+                            onPress={setStatus}
+                        />
+                        {role !== 'agent' && (agents?.length ?? 0) > 1 && (
+                            <View style={layout.wrap}>
+                                <SelectInput
+                                    compact
+                                    label={t('common.agent')}
+                                    noneLabel={t('common.all')}
+                                    options={agents}
+                                    value={ownerId}
+                                    onChange={setOwnerId}
+                                />
+                            </View>
+                        )}
+                    </FilterBar>
+                    <PagedList
+                        pages={pages}
+                        isFiltered={!!(search || status || ownerId)}
+                        empty={{
+                            icon: 'account-group-outline',
+                            title: t('customers.empty'),
+                            message: t('customers.emptyHint'),
+                            actions: [add, importAction],
+                        }}
+                        row={customer => (
+                            <CustomerRow
+                                customer={customer}
+                                selected={customer.id === selectedId}
+                                onPress={() => open(customer.id)}
+                            />
+                        )}
+                    />
+                    {exportDialog}
+                </Screen>
+            )}
+        </SplitView>
+    );
+}

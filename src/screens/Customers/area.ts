@@ -1,0 +1,22 @@
+import {defineArea} from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Customers/List': {search?: string};
+        'Customers/Detail': {id: string};
+        'Customers/Form': {id?: string};
+        'Customers/Import': NoParams;
+    }
+}
+
+export const customersArea = defineArea({
+    tab: 'Home',
+    screens: {
+        'Customers/List': () => import('./List'),
+        'Customers/Detail': () => import('./Detail'),
+        'Customers/Form': () => import('./Form'),
+        'Customers/Import': () => import('./Import'),
+    },
+    parts: {home: [{order: 5, load: () => import('./HomeSearch')}]},
+    menu: [{route: 'Customers/List', title: 'customers.title', icon: 'account-group-outline', group: 'work', order: 1}],
+});

@@ -1,0 +1,60 @@
+import {Figures} from '../../components/Figures';
+import {
+    CheckField,
+    ChoiceField,
+    FieldRow,
+    MoneyField,
+    NumberField,
+    RecordForm,
+    SelectField,
+    TextField,
+} from '../../components/form';
+import {Section} from '../../components/Section';
+import {DOSE_UNITS, type DoseUnit, Product, PRODUCT_CATEGORIES} from '../../entities/Product';
+import {t} from '../../locales';
+import {formatMoney} from '../../locales/format';
+
+const unitLabel = (unit: DoseUnit) => t(`products.doseUnits.${unit}`);
+
+function PricePerDoseUnit({listPriceCents, packSize, doseUnit}: Product) {
+    const label = t('products.pricePer', {unit: unitLabel(doseUnit)});
+    return (
+        <Figures
+            figures={[listPriceCents > 0 && packSize > 0 && {label, value: formatMoney(listPriceCents / packSize)}]}
+        />
+    );
+}
+
+export default function ProductForm({id}: {id?: string}) {
+    const categories = PRODUCT_CATEGORIES.map(value => ({value, label: t(`products.categories.${value}`)}));
+    const doseUnits = DOSE_UNITS.map(value => ({value, label: unitLabel(value)}));
+    return (
+        <RecordForm
+            entity={Product}
+            id={id}
+            title={t(id ? 'products.edit' : 'products.add')}
+            figure={product => <PricePerDoseUnit {...product} />}>
+            {product => (
+                <>
+                    <Section>
+                        <TextField name="name" label={t('common.name')} />
+                        <SelectField name="category" label={t('products.category')} options={categories} />
+                        <FieldRow>
+                            <TextField name="unit" label={t('products.unit')} hint={t('products.unitHint')} />
+                            <MoneyField name="listPriceCents" label={t('products.listPrice')} />
+                        </FieldRow>
+                        <CheckField name="active" label={t('products.active')} />
+                    </Section>
+                    <Section title={t('products.dosing')}>
+                        <ChoiceField name="doseUnit" label={t('products.doseUnit')} options={doseUnits} />
+                        <NumberField
+                            name="packSize"
+                            label={t('products.packSize')}
+                            suffix={unitLabel(product.doseUnit)}
+                        />
+                    </Section>
+                </>
+            )}
+        </RecordForm>
+    );
+}

@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import {Chips} from '../../components/Chips';
+import {useExport} from '../../components/exporting';
+import {FilterBar, SearchBox} from '../../components/FilterBar';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {Product, PRODUCT_CATEGORIES, type ProductCategory} from '../../entities/Product';
+import {t} from '../../locales';
+import {formatMoney, joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import {productSheet} from '../../services/importing/products';
+import {listProducts} from '../../services/products';
+
+export default function ProductList() {
+    const {go} = useNavigator();
+    const mayEdit = mayWrite(Product, useSession().user.role);
+    const [search, setSearch] = useState('');
+    const [category, setCategory] = useState<ProductCategory | null>(null);
+    const pages = usePages(listProducts, {search, category});
+    const [exportAction, exportDialog] = useExport(async () => productSheet(await listProducts({search, category})));
+
+    const add = mayEdit && {label: t('products.add'), icon: 'plus', onPress: () => go('Products/Form')};
+    const importAction = mayEdit && {
+        label: t('products.import'),
+        icon: 'tray-arrow-up',
+        onPress: () => go('Products/Import'),
+    };
+    const categories = [
+        {value: null, label: t('common.all')},
+        ...PRODUCT_CATEGORIES.map(value => ({value, label: t(`products.categories.${value}`)})),
+    ];
+
+    return (
+        <Screen title={t('products.title')} body="fill" actions={[add]} menu={[importAction, exportAction]}>
+            <FilterBar>
+                <SearchBox label={t('products.search')} value={search} onChange={setSearch} />
+                <Chips
+                    scrolls
+                    label={t('products.category')}
+                    options={categories}
+                    value={category}
+                    onPress={setCategory}
+                />
+            </FilterBar>
+            <PagedList
+                pages={pages}
+                isFiltered={!!(search || category)}
+                empty={{
+                    icon: 'package-variant-closed',
+                    title: t('products.empty'),
+                    message: t(mayEdit ? 'products.emptyHint' : 'products.emptyForOthers'),
+                    actions: [add, importAction],
+                }}
+                row={product => (
+                    <Row
+                        title={product.name}
+                        subtitle={joinDetails(t(`products.categories.${product.category}`), product.unit)}
+                        value={formatMoney(product.listPriceCents)}
+                        status={!product.active && {label: t('products.inactive')}}
+                        syncState={product.syncState}
+                        onPress={mayEdit ? () => go('Products/Form', {id: product.id}) : undefined}
+                    />
+                )}
+            />
+            {exportDialog}
+        </Screen>
+    );
+}
