@@ -4,4 +4,5 @@ export {backupArea} from './Backup/area';
 export {customersArea} from './Customers/area';
 export {homeArea} from './Home/area';
 export {moreArea} from './More/area';
+export {planImportArea} from './PlanImport/area';
 export {productsArea} from './Products/area';

@@ -37,7 +37,7 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
         ),
     );
 
-    function place(name: string, index: string | null) {
+    function assign(name: string, index: string | null) {
         setWantsChange(true);
         onChoose({...choices, places: {...choices.places, [name]: index === null ? null : Number(index)}});
     }
@@ -72,7 +72,7 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
                                 noneLabel={t('sheets.notInFile')}
                                 value={table.places[name]?.[0]?.index.toString() ?? null}
                                 error={table.missing.includes(titleOf(column)) ? t('errors.required') : undefined}
-                                onChange={index => place(name, index)}
+                                onChange={index => assign(name, index)}
                             />
                         ))}
                     </FieldRow>
