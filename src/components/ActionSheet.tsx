@@ -1,6 +1,10 @@
+import {Platform} from 'react-native';
 import {type Actions, attempt, givenActions} from './feedback';
 import {Row} from './Row';
 import {Sheet} from './Sheet';
+
+// On iOS a picker or share sheet that opens over a closing modal is closed along with it.
+const IOS_CLOSING_MS = 250;
 
 export function ActionSheet({title, actions, onClose}: {title: string; actions: Actions; onClose(): void}) {
     return (
@@ -15,7 +19,11 @@ export function ActionSheet({title, actions, onClose}: {title: string; actions: 
                         tone={destructive ? 'bad' : undefined}
                         onPress={() => {
                             onClose();
-                            void attempt(onPress);
+                            if (Platform.OS === 'ios') {
+                                setTimeout(() => attempt(onPress), IOS_CLOSING_MS);
+                            } else {
+                                void attempt(onPress);
+                            }
                         }}
                     />
                 ))}

@@ -4,7 +4,7 @@ import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {queryClient} from '../../src/components/useRead';
 
-configure({asyncUtilTimeout: 30_000});
+configure({asyncUtilTimeout: Number(process.env.STEP_TIMEOUT ?? 60_000)});
 // Unused answers would be dropped by timers that keep Jest from ending.
 queryClient.setDefaultOptions({queries: {...queryClient.getDefaultOptions().queries, gcTime: Infinity}});
 

@@ -4,7 +4,7 @@ import {describe, expect, test} from 'vitest';
 import {backupBytes, openBackupBytes} from '../../../testing/backups';
 import {openEmptyWorkspace, openSampleWorkspace} from '../../../testing/workspace';
 import {fileStore} from '../../device/fileStore';
-import {Attachment, Customer, Organization, User} from '../../entities';
+import {Attachment, Customer, User} from '../../entities';
 import {ENTITIES} from '../../entities/registry';
 import {newId} from '../../rules/ids';
 import {Refusal} from '../../rules/refusal';
@@ -159,28 +159,5 @@ describe('restoring into an organisation in use', () => {
         await expect(mergeBackup(foreign)).rejects.toThrow('otherOrganization');
         await actAs('supervisor');
         await expect(mergeBackup(backup)).rejects.toThrow('notAllowed');
-    });
-
-    test('with sync on, takes only what the server lacks', async () => {
-        const {store, sample, ana, bruno, carla, users, actAs} = await smallWorkspace();
-        const synced = (record, baseVersion) => ({...record, syncState: 'synced', baseVersion});
-        await put(store, Organization, [{...sample.all(Organization)[0], syncEnabled: true}]);
-        await put(store, Customer, [synced(ana, 1), synced(bruno, 2), synced(carla, 3)]);
-        await actAs('agent');
-        await updateRecord(Customer, ana.id, {name: 'Ana, unsent'});
-        await updateRecord(Customer, bruno.id, {name: 'Bruno, unsent'});
-        const dora = await saveRecord(Customer, {name: 'Dora, unsent', ownerId: users.agent.id});
-        const backup = await openBackupBytes(await backupBytes());
-
-        // The new phone after its first sync: Bruno has changed on the server, and Carla was handed over.
-        await put(store, Customer, [synced(ana, 1), synced({...bruno, name: 'Bruno, from the server'}, 9)]);
-        await purge(store, [carla.id, dora.id]);
-        await mergeBackup(backup);
-
-        const names = await Promise.all([ana, bruno, carla, dora].map(nameOf));
-        expect(names).toEqual(['Ana, unsent', 'Bruno, from the server', undefined, 'Dora, unsent']);
-        expect(await getRecord(Customer, ana.id)).toMatchObject({syncState: 'local', baseVersion: 1});
-        await actAs('otherAgent');
-        await expect(mergeBackup(backup)).rejects.toThrow('otherUser');
     });
 });

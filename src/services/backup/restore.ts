@@ -10,6 +10,7 @@ import {putRecords} from '../database/put';
 import {rawSql, render, sql} from '../database/sql';
 import type {Run, Store} from '../database/store';
 import {currentSession, type Session} from '../session';
+import {syncNow, syncStatus} from '../sync/scheduler';
 import {type OnProgress, stepper} from './progress';
 
 /** A file takes about as long as this many records. */
@@ -39,13 +40,13 @@ async function takeFiles(backup: Backup, store: Store, step: (steps: number) => 
     return count;
 }
 
+/** Such as the review log, which no device can send. */
+const isServerMade = (entity: Entity) => entity.writers.length === 0;
+
 /** No server knows a record of an organisation that lives on the device. */
 function makeLocal(entity: Entity, record: AnyRecord): AnyRecord {
-    return Object.assign(
-        record,
-        {syncState: 'local', baseVersion: 0, seal: ''},
-        entity === Organization && {syncEnabled: false},
-    );
+    const stamp = !isServerMade(entity) && {syncState: 'local', baseVersion: 0, seal: ''};
+    return Object.assign(record, stamp, entity === Organization && {syncEnabled: false});
 }
 
 /** Fills an empty store, whole or not at all. */
@@ -89,8 +90,7 @@ async function storedStamps(run: Run, entity: Entity, records: AnyRecord[]): Pro
 }
 
 function outcomeOf({organization, actor}: Session, entity: Entity, record: AnyRecord, here?: Stamp): Outcome {
-    if (entity.writers.length === 0) {
-        // Only the server makes these.
+    if (isServerMade(entity)) {
         return 'same';
     }
     const outcome = organization.syncEnabled
@@ -100,10 +100,21 @@ function outcomeOf({organization, actor}: Session, entity: Entity, record: AnyRe
     return outcome === 'updated' && entity === User && record.id === actor.userId ? 'kept' : outcome;
 }
 
-function merge(backup: Backup, isPreview: boolean, onProgress?: OnProgress): Promise<MergeCounts> {
+/** Only a device that is level with the server can tell what the server lacks. */
+async function catchUpWithServer(): Promise<void> {
+    await syncNow();
+    if (syncStatus.getState().phase !== 'idle') {
+        refuse('backup.syncFirst');
+    }
+}
+
+async function merge(backup: Backup, isPreview: boolean, onProgress?: OnProgress): Promise<MergeCounts> {
     const session = currentSession();
     assertMayMerge(session, backup);
     const {store, organization} = session;
+    if (organization.syncEnabled) {
+        await catchUpWithServer();
+    }
     const step = stepperFor(backup, onProgress);
     const counts = {added: 0, updated: 0, kept: 0, same: 0};
 
@@ -131,11 +142,11 @@ function merge(backup: Backup, isPreview: boolean, onProgress?: OnProgress): Pro
 }
 
 /** Reads the whole backup and tells what `mergeBackup` would do, changing nothing. */
-export async function previewMerge(backup: Backup, onProgress?: OnProgress): Promise<MergeCounts> {
+export function previewMerge(backup: Backup, onProgress?: OnProgress): Promise<MergeCounts> {
     return merge(backup, true, onProgress);
 }
 
 /** Adds to the open organisation what it lacks, and keeps whatever is newer here. */
-export async function mergeBackup(backup: Backup, onProgress?: OnProgress): Promise<MergeCounts> {
+export function mergeBackup(backup: Backup, onProgress?: OnProgress): Promise<MergeCounts> {
     return merge(backup, false, onProgress);
 }
