@@ -15,8 +15,9 @@ export interface Figure {
 
 type Listed<Item> = (Item | false | null | undefined | '')[];
 
-/** The few large numbers of a page, side by side. */
-export function Figures({figures}: {figures: Listed<Figure>}) {
+/** The few large numbers of a page, side by side. `compact` fits three short ones across a phone. */
+export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: boolean}) {
+    const size = [styles.figure, compact && styles.compact];
     const {colors, tones} = useAppTheme();
     return (
         <View style={styles.grid}>
@@ -36,11 +37,11 @@ export function Figures({figures}: {figures: Listed<Figure>}) {
                             key={label}
                             role="button"
                             onPress={onPress}
-                            style={({pressed}) => [styles.figure, pressed && styles.pressed]}>
+                            style={({pressed}) => [size, pressed && styles.pressed]}>
                             {content}
                         </Pressable>
                     ) : (
-                        <View key={label} style={styles.figure}>
+                        <View key={label} style={size}>
                             {content}
                         </View>
                     );
@@ -72,6 +73,7 @@ export function Facts({facts}: {facts: Listed<[label: string, value: string | fa
 const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
     figure: {flexGrow: 1, flexBasis: 140, minHeight: TOUCH_TARGET},
+    compact: {flexBasis: 84},
     pressed: {opacity: 0.6},
     value: {fontSize: 19, lineHeight: 26, fontWeight: '700'},
     facts: {gap: 8},

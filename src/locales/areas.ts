@@ -1,5 +1,6 @@
 // Every area's texts.
 export {accounts} from './accounts';
+export {agenda} from './agenda';
 export {backup} from './backup';
 export {common} from './common';
 export {crops} from './crops';
@@ -19,5 +20,6 @@ export {products} from './products';
 export {projectPapers} from './projectPapers';
 export {projectStarters} from './projectStarters';
 export {projects} from './projects';
+export {routing} from './routing';
 export {sheets} from './sheets';
 export {sync} from './sync';

@@ -6,3 +6,4 @@ export {homeArea} from './Home/area';
 export {moreArea} from './More/area';
 export {planImportArea} from './PlanImport/area';
 export {productsArea} from './Products/area';
+export {visitsArea} from './Visits/area';

@@ -4,6 +4,7 @@ import {layout} from '../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 import {Chips, type Option} from '../Chips';
 import {Glyph} from '../Glyph';
+import {Hint} from '../Hint';
 import {FieldNote} from './FieldNote';
 import {FieldLabel} from './TextField';
 import {type FieldProps, type InputProps, useField} from './useField';
@@ -27,7 +28,15 @@ export function ChoiceField<Value>({name, label, hint, options}: FieldProps & {o
     );
 }
 
-export function CheckInput({label, value, onChange, error, hint, disabled}: InputProps<boolean>) {
+export function CheckInput({
+    label,
+    value,
+    onChange,
+    error,
+    hint,
+    disabled,
+    detail,
+}: InputProps<boolean> & {detail?: string}) {
     const {colors} = useAppTheme();
     return (
         <View>
@@ -41,9 +50,10 @@ export function CheckInput({label, value, onChange, error, hint, disabled}: Inpu
                     name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
                     color={value ? colors.primary : undefined}
                 />
-                <Text variant="bodyLarge" style={layout.fill}>
-                    {label}
-                </Text>
+                <View style={[layout.fill, !!detail && styles.detailed]}>
+                    <Text variant="bodyLarge">{label}</Text>
+                    {!!detail && <Hint small>{detail}</Hint>}
+                </View>
             </Pressable>
             <FieldNote error={error} hint={hint} />
         </View>
@@ -54,4 +64,8 @@ export function CheckField({name, ...props}: FieldProps) {
     return <CheckInput {...props} {...useField<boolean>(name)} />;
 }
 
-const styles = StyleSheet.create({target: {minHeight: TOUCH_TARGET}, dimmed: {opacity: 0.6}});
+const styles = StyleSheet.create({
+    target: {minHeight: TOUCH_TARGET},
+    detailed: {paddingVertical: 6},
+    dimmed: {opacity: 0.6},
+});

@@ -103,3 +103,17 @@ export function runToEnd<Result>(steps: Steps<Result>): Result {
         }
     }
 }
+
+/** Waits for `onProgress` at every pause, which is where a screen draws, or cancels by throwing. */
+export async function runWatched<Result>(
+    steps: Steps<Result>,
+    onProgress: (share: number) => unknown,
+): Promise<Result> {
+    for (;;) {
+        const step = steps.next();
+        if (step.done) {
+            return step.value;
+        }
+        await onProgress(step.value);
+    }
+}

@@ -8,7 +8,8 @@ import type {CalendarDate} from '../../rules/dates';
 import type {LatLng} from '../../rules/geo';
 import {clashesWith} from '../../rules/visits/clashes';
 import {type DayOrder, type DayPlan, planDay} from '../../rules/visits/dayPlan';
-import type {Working} from '../../rules/visits/workingDay';
+import type {Appointment, Working} from '../../rules/visits/workingDay';
+import {today} from '../clock';
 import {db, type Page, paged, rawSql, type Reader, type Sql, sql} from '../database';
 import {currentSession} from '../session';
 
@@ -56,8 +57,16 @@ export function visitsBetween(agentId: string, from: CalendarDate, to: CalendarD
     return findAgendaVisits(condition, reader);
 }
 
-export function visitsOfCustomer(customerId: string, page: Page) {
+export function visitsOfCustomer(customerId: string, page: Page): Promise<AgendaVisit[]> {
     return findAgendaVisits(sql`v.customerId = ${customerId} ORDER BY v.date DESC, v.id DESC ${paged(page)}`);
+}
+
+/** A customer's next two visits and last three, the latest first. */
+export async function visitsAroundToday(customerId: string): Promise<AgendaVisit[]> {
+    const ofCustomer = sql`v.customerId = ${customerId} AND v.status != 'cancelled'`;
+    const next = await findAgendaVisits(sql`${ofCustomer} AND v.date >= ${today()} ORDER BY v.date LIMIT 2`);
+    const last = await findAgendaVisits(sql`${ofCustomer} AND v.date < ${today()} ORDER BY v.date DESC LIMIT 3`);
+    return [...next.reverse(), ...last];
 }
 
 /** An agent who has set nothing works ordinary hours from no base. */
@@ -98,4 +107,28 @@ export async function loadAgenda(agentId: string, dates: CalendarDate[]): Promis
 
 export async function loadDay(agentId: string, date: CalendarDate): Promise<AgendaDay> {
     return (await loadAgenda(agentId, [date]))[0];
+}
+
+/** The customers whose visits clash with one that is still being typed. */
+export async function clashingCustomers(
+    visit: Omit<Appointment, 'place'> & Pick<Visit, 'agentId' | 'date' | 'propertyId'>,
+): Promise<string[]> {
+    const sameDay = await visitsBetween(visit.agentId, visit.date, visit.date);
+    const property = await db.get(Property, visit.propertyId);
+    const appointment = {...visit, place: property && placeOf(property)};
+    const planned = sameDay.filter(other => other.status === 'planned');
+    return clashesWith(appointment, planned, await workingOf(visit.agentId)).map(other => other.customerName);
+}
+
+/** Of a customer's properties, a visit goes by default to the largest that has a location. */
+export const MAIN_PROPERTY_FIRST = sql`lat IS NULL, areaHa DESC, id`;
+
+export function propertyChoices(customerId: string | null): Promise<Pick<Property, 'id' | 'name'>[]> {
+    return db.rows(
+        sql`SELECT id, name FROM ${Property} WHERE customerId = ${customerId} ORDER BY ${MAIN_PROPERTY_FIRST}`,
+    );
+}
+
+export async function mainPropertyOf(customerId: string): Promise<string | null> {
+    return (await propertyChoices(customerId))[0]?.id ?? null;
 }

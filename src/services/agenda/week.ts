@@ -2,12 +2,12 @@ import {DayRoute} from '../../entities/DayRoute';
 import {Visit} from '../../entities/Visit';
 import {type CalendarDate, minuteOfDayAt} from '../../rules/dates';
 import {refuse} from '../../rules/refusal';
+import {runWatched} from '../../rules/routes/problem';
 import {planWeek, type WeekPlan} from '../../rules/visits/weekPlan';
 import type {Appointment, Working} from '../../rules/visits/workingDay';
 import {today} from '../clock';
 import {type DueCustomer, visitDraftsFor} from '../due';
 import {type AgendaVisit, loadAgenda, visitsBetween} from './agenda';
-import {inSlices, type Watch} from './inSlices';
 import {assertNotPast, routeDraft} from './scheduling';
 import {type Undo, writeWithUndo} from './undo';
 
@@ -36,8 +36,12 @@ const basisOf = (visits: AgendaVisit[]) => String(visits.map(visit => visit.id +
 
 export const isWanted = (item: AgendaVisit | WantedVisit): item is WantedVisit => 'due' in item;
 
-/** Works out a week and saves nothing. Gives null if it was cancelled. */
-export async function proposeWeek(request: WeekRequest, watch?: Watch): Promise<WeekProposal | null> {
+export function newVisitCount({days}: WeekProposal): number {
+    return days.flatMap(day => day.stops).filter(stop => isWanted(stop.item)).length;
+}
+
+/** Works out a week and saves nothing. */
+export async function proposeWeek(request: WeekRequest, onProgress: (share: number) => unknown): Promise<WeekProposal> {
     const agenda = await loadAgenda(request.agentId, request.dates);
     const {working} = agenda[0].plan;
     const days = agenda.map(({date, visits, plan}) => ({
@@ -58,8 +62,8 @@ export async function proposeWeek(request: WeekRequest, watch?: Watch): Promise<
             due,
         }),
     );
-    const plan = await inSlices(planWeek(days, wanted, working, request.mostPerDay), watch);
-    return plan && {...plan, request, working, basis: basisOf(agenda.flatMap(day => day.visits))};
+    const plan = await runWatched(planWeek(days, wanted, working, request.mostPerDay), onProgress);
+    return {...plan, request, working, basis: basisOf(agenda.flatMap(day => day.visits))};
 }
 
 /** Adds the proposal's visits and saves each day's order, all or nothing. */

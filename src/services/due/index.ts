@@ -7,7 +7,7 @@ import {addDays, type CalendarDate} from '../../rules/dates';
 import type {LatLng} from '../../rules/geo';
 import {detourTo, orderOf} from '../../rules/visits/dayPlan';
 import {type DueReason, weighReasons} from '../../rules/visits/due';
-import {loadDay, placeOf} from '../agenda/agenda';
+import {loadDay, MAIN_PROPERTY_FIRST, placeOf} from '../agenda/agenda';
 import {assertNotPast, routeDraft} from '../agenda/scheduling';
 import {type Undo, writeWithUndo} from '../agenda/undo';
 import {deviceZone, today} from '../clock';
@@ -41,7 +41,7 @@ async function rank(agentId: string, condition: Sql, until: CalendarDate): Promi
     const properties = byCustomer(
         await db.rows<Pick<Property, 'id' | 'customerId' | 'name' | 'lat' | 'lng'>>(sql`
             SELECT id, customerId, name, lat, lng FROM ${Property} WHERE customerId IN ${customerIds}
-            ORDER BY lat IS NULL, areaHa DESC, id`),
+            ORDER BY ${MAIN_PROPERTY_FIRST}`),
     );
     const customers = await db.rows<Pick<Customer, 'id' | 'name' | 'class'>>(
         sql`SELECT id, name, class FROM ${Customer} WHERE ${condition} ORDER BY sortName, id`,
@@ -72,7 +72,7 @@ export async function listDue(agentId: string, until = addDays(today(), LOOK_AHE
 }
 
 /** Any customers, due or not, ranked in the same way. */
-export function rankCustomers(agentId: string, customerIds: string[]): Promise<DueCustomer[]> {
+function rankCustomers(agentId: string, customerIds: string[]): Promise<DueCustomer[]> {
     return rank(agentId, sql`id IN ${customerIds}`, addDays(today(), LOOK_AHEAD_DAYS));
 }
 
@@ -130,4 +130,16 @@ export async function scheduleDue(customer: DueCustomer, booking: Booking, onThe
             await saveAll(DayRoute, [routeDraft(booking.agentId, booking.date, {...order, visitIds})]);
         }
     });
+}
+
+/** What a week is planned from: the chosen customers, or else those due by its end, and any added by hand. */
+export async function weekCandidates(
+    agentId: string,
+    until: CalendarDate,
+    chosenIds: string[] | null,
+    addedIds: string[],
+) {
+    const listed = chosenIds ? await rankCustomers(agentId, chosenIds) : await listDue(agentId, until);
+    const extraIds = addedIds.filter(id => !listed.some(customer => customer.id === id));
+    return [...(extraIds.length > 0 ? await rankCustomers(agentId, extraIds) : []), ...listed];
 }

@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Divider} from 'react-native-paper';
+import {ActionSheet} from '../../components/ActionSheet';
+import type {Actions} from '../../components/feedback';
+import type {StatusProps} from '../../components/Status';
+import {useSession} from '../../components/useSession';
+import {CancelVisitSheet} from '../../components/visits/CancelVisitSheet';
+import {VisitRow} from '../../components/visits/VisitRow';
+import {openInMaps} from '../../device/links';
+import {mayWrite} from '../../entities/core/permissions';
+import {Visit} from '../../entities/Visit';
+import {t} from '../../locales';
+import {formatDuration} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import {takesLunch, type Working} from '../../rules/visits/workingDay';
+import type {AgendaDay, AgendaVisit} from '../../services/agenda/agenda';
+import {today} from '../../services/clock';
+
+export function navigateAction({place, propertyName, customerName}: AgendaVisit): Actions[number] {
+    return (
+        place && {
+            label: t('routing.navigate'),
+            icon: 'navigation-variant-outline',
+            onPress: () => openInMaps(place, propertyName ?? customerName),
+        }
+    );
+}
+
+/** The sheet of what can be done with a planned visit. Render the node. */
+export function useVisitMenu() {
+    const {go} = useNavigator();
+    const mayPlan = mayWrite(Visit, useSession().user.role);
+    const [menu, setMenu] = useState<{visit: AgendaVisit; first: Actions} | null>(null);
+    const [cancelling, setCancelling] = useState<AgendaVisit | null>(null);
+    const actionsOf = (visit: AgendaVisit): Actions => [
+        navigateAction(visit),
+        mayPlan && {label: t('agenda.move'), icon: 'calendar-edit', onPress: () => go('Visits/Form', {id: visit.id})},
+        mayPlan && {
+            label: t('agenda.cancel'),
+            icon: 'calendar-remove',
+            destructive: true,
+            onPress: () => setCancelling(visit),
+        },
+    ];
+    return {
+        button: (visit: AgendaVisit, first: Actions = []): Actions[number] =>
+            visit.status === 'planned' &&
+            (mayPlan || !!visit.place) && {
+                label: t('agenda.actionsFor', {name: visit.customerName}),
+                onPress: () => setMenu({visit, first}),
+            },
+        node: (
+            <>
+                {menu && (
+                    <ActionSheet
+                        title={menu.visit.customerName}
+                        actions={[...menu.first, ...actionsOf(menu.visit)]}
+                        onClose={() => setMenu(null)}
+                    />
+                )}
+                {cancelling && <CancelVisitSheet visit={cancelling} onClose={() => setCancelling(null)} />}
+            </>
+        ),
+    };
+}
+
+export function warningsFor(visit: AgendaVisit, working: Working, clashName?: string, lateMin = 0): StatusProps[] {
+    const labels = [
+        clashName
+            ? t('agenda.clash', {name: clashName})
+            : lateMin > 0 && t('agenda.late', {duration: formatDuration(Math.ceil(lateMin))}),
+        takesLunch(visit, working) && t('agenda.takesLunch'),
+        !visit.place && visit.kind !== 'call' && t('agenda.noLocation'),
+    ];
+    return labels.flatMap(label => (label ? [{label, tone: 'warning'}] : []));
+}
+
+/** A day's visits in order, each with its estimated time and what is wrong with it. */
+export function DayRows({day: {date, visits, plan, clashes}}: {day: AgendaDay}) {
+    const menu = useVisitMenu();
+    return (
+        <>
+            {visits.map((visit, index) => {
+                const isAhead = visit.status === 'planned' && date >= today();
+                const stop = isAhead ? plan.stops.find(other => other.visit.id === visit.id) : undefined;
+                return (
+                    <View key={visit.id}>
+                        {index > 0 && <Divider />}
+                        <VisitRow
+                            visit={visit}
+                            estimate={stop?.begin}
+                            warnings={isAhead ? warningsFor(visit, plan.working, clashes[visit.id], stop?.lateMin) : []}
+                            actions={[menu.button(visit)]}
+                        />
+                    </View>
+                );
+            })}
+            {menu.node}
+        </>
+    );
+}

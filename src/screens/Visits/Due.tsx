@@ -1,0 +1,140 @@
+import {View} from 'react-native';
+import {Chips} from '../../components/Chips';
+import {notifyWithUndo} from '../../components/feedback';
+import {FilterBar} from '../../components/FilterBar';
+import {SelectInput} from '../../components/form';
+import {Hint} from '../../components/Hint';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import type {StatusProps} from '../../components/Status';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {Tags} from '../../components/visits/VisitRow';
+import {t} from '../../locales';
+import {formatDate, formatKm} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {daysBetween} from '../../rules/dates';
+import {actsAs} from '../../rules/roles';
+import {today} from '../../services/clock';
+import {type DueCustomer, listDue, listDueNear, scheduleDue} from '../../services/due';
+import {layout} from '../../styles/layout';
+import {linkedDate, useAgendaOwner} from './useAgendaOwner';
+import {daysFrom} from './weekdays';
+
+const MOST_REASONS = 3;
+const DAYS_OFFERED = 8;
+
+function lateness({reasons}: DueCustomer): StatusProps {
+    const days = daysBetween(reasons[0].dueDate, today());
+    if (days === 0) {
+        return {label: t('common.today'), tone: 'warning'};
+    }
+    return days > 0
+        ? {label: t('routing.due.late', {count: days}), tone: 'bad'}
+        : {label: t('routing.due.soon', {count: -days}), tone: 'info'};
+}
+
+function readDue(agentId: string, nearDate: string | null): Promise<(DueCustomer & {addedKm?: number})[]> {
+    return nearDate ? listDueNear(agentId, nearDate) : listDue(agentId);
+}
+
+export default function Due(params: Routes['Visits/Due']) {
+    const {go, setParams} = useNavigator();
+    const {agentId, mayPlan, link, picker, name} = useAgendaOwner(params.agentId);
+    const maySetRules = actsAs(useSession().user.role, ['supervisor']);
+    const date = [linkedDate(params.date), today()].sort()[1];
+    const isNear = !!params.near;
+    const customers = useRead(readDue, agentId, isNear ? date : null);
+    const dayName = (day: string) => (day === today() ? t('common.today') : formatDate(day, 'weekdayDayMonth'));
+    const when = formatDate(date, 'weekdayDayMonth');
+
+    async function schedule(customer: DueCustomer) {
+        const undo = await scheduleDue(customer, {agentId, date}, isNear);
+        notifyWithUndo(t('routing.due.scheduled', {name: customer.name, date: when}), undo);
+    }
+
+    return (
+        <Screen
+            title={t('routing.due.title')}
+            subtitle={name}
+            body="fill"
+            actions={[
+                mayPlan && {
+                    label: t('routing.week.title'),
+                    icon: 'calendar-star',
+                    onPress: () => go('Visits/Week', link),
+                },
+                maySetRules && {label: t('agenda.rules.title'), icon: 'tune', onPress: () => go('Visits/Rules')},
+            ]}>
+            <FilterBar>
+                <Chips
+                    label={t('routing.due.order')}
+                    options={[
+                        {value: false, label: t('routing.due.urgent')},
+                        {value: true, label: t(date === today() ? 'routing.due.nearToday' : 'routing.due.near')},
+                    ]}
+                    value={isNear}
+                    onPress={near => setParams({near: near ? 'yes' : undefined})}
+                />
+                <View style={layout.wrap}>
+                    <Hint>{t('routing.due.day')}</Hint>
+                    <SelectInput
+                        compact
+                        label={t('routing.due.day')}
+                        options={[...new Set([...daysFrom(today(), DAYS_OFFERED), date])].map(value => ({
+                            value,
+                            label: dayName(value),
+                        }))}
+                        value={date}
+                        onChange={day => setParams({date: day ?? undefined})}
+                    />
+                    {picker}
+                </View>
+            </FilterBar>
+            <PagedList
+                pages={customers}
+                empty={
+                    isNear
+                        ? {
+                              icon: 'map-marker-path',
+                              title: t('routing.due.emptyNear'),
+                              message: t('routing.due.emptyNearHint'),
+                          }
+                        : {icon: 'check-all', title: t('routing.due.empty'), message: t('routing.due.emptyHint')}
+                }
+                row={customer => (
+                    <Row
+                        title={customer.name}
+                        onPress={() => go('Customers/Detail', {id: customer.id})}
+                        actions={[
+                            mayPlan && {
+                                label: t('routing.due.schedule', {name: customer.name, date: when}),
+                                icon: 'calendar-plus',
+                                onPress: () => schedule(customer),
+                            },
+                        ]}>
+                        {customer.reasons.slice(0, MOST_REASONS).map((reason, rank) => (
+                            <Hint key={rank}>{t(reason.key, reason.params)}</Hint>
+                        ))}
+                        {customer.reasons.length > MOST_REASONS && (
+                            <Hint small>{t('routing.due.more', {count: customer.reasons.length - MOST_REASONS})}</Hint>
+                        )}
+                        <Tags
+                            tags={[
+                                customer.addedKm !== undefined && {
+                                    label: `+${formatKm(customer.addedKm)}`,
+                                    tone: 'good',
+                                },
+                                lateness(customer),
+                                {label: t('agenda.rules.class', {class: customer.class})},
+                                !customer.property?.place && {label: t('agenda.noLocation')},
+                            ]}
+                        />
+                    </Row>
+                )}
+            />
+        </Screen>
+    );
+}

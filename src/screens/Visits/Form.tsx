@@ -1,0 +1,110 @@
+import type {UseFormReturn} from 'react-hook-form';
+import {Chips} from '../../components/Chips';
+import {CustomerField} from '../../components/customers/CustomerField';
+import {attempt, notify, notifyWithUndo} from '../../components/feedback';
+import {AgentField, Form, SelectField, TextField} from '../../components/form';
+import {Hint} from '../../components/Hint';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {ReachField} from '../../components/visits/CancelVisitSheet';
+import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
+import {usePlace} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {propertyChoices} from '../../services/agenda/agenda';
+import {changeVisit} from '../../services/agenda/scheduling';
+import {
+    addFromValues,
+    defaultsFor,
+    followingFrom,
+    loadValues,
+    MODES,
+    timesOf,
+    type VisitValues,
+} from './form/visitForm';
+import {DateAndDuration, RepeatFields, seriesPreview, WhenFields} from './form/WhenFields';
+
+type Params = Routes['Visits/Form'];
+
+function Fields({params, values, form}: {params: Params; values: VisitValues; form: UseFormReturn<VisitValues>}) {
+    const {mode, customerId} = values;
+    const isNew = !params.id;
+    const mayAssign = useSession().user.role !== 'agent';
+    const {data: properties = []} = useRead(propertyChoices, customerId);
+    const setAll = (changes: Partial<VisitValues>) =>
+        Object.entries(changes).forEach(([name, value]) => form.setValue(name as keyof VisitValues, value));
+
+    return (
+        <>
+            {isNew && (
+                <Chips
+                    label={t('agenda.form.mode')}
+                    options={MODES.map(value => ({value, label: t(`agenda.form.modes.${value}`)}))}
+                    value={mode}
+                    onPress={chosen => chosen !== mode && setAll({...defaultsFor(chosen), mode: chosen})}
+                />
+            )}
+            <Section>
+                <CustomerField
+                    disabled={!isNew}
+                    onChosen={id => attempt(async () => setAll(await followingFrom(id, mode, params.agentId)))}
+                />
+                {mode !== 'call' && properties.length > 0 && (
+                    <SelectField
+                        name="propertyId"
+                        label={t('common.property')}
+                        options={properties.map(({id, name}) => ({value: id, label: name}))}
+                    />
+                )}
+                {mayAssign && <AgentField name="agentId" label={t('common.agent')} />}
+                <TextField name="purpose" label={t('agenda.form.purpose')} />
+            </Section>
+            {mode === 'plan' && (
+                <Section>
+                    <WhenFields values={values} />
+                    {isNew ? <RepeatFields values={values} form={form} /> : !!values.seriesId && <ReachField />}
+                </Section>
+            )}
+            {(mode === 'call' || mode === 'late') && (
+                <Section>
+                    <DateAndDuration />
+                    <TextField name="notes" label={t('common.notes')} multiline />
+                </Section>
+            )}
+        </>
+    );
+}
+
+export default function VisitForm(params: Params) {
+    const {back, replace} = usePlace();
+
+    /** Gives what to do once the form has let go of its draft. */
+    async function save(values: VisitValues, changes: Partial<VisitValues>): Promise<() => void> {
+        if (params.id) {
+            const times = ['timing', 'startMinute', 'windowEndMinute'].some(name => name in changes) && timesOf(values);
+            notifyWithUndo(t('common.saved'), await changeVisit(params.id, {...changes, ...times}, values.reach));
+            return back;
+        }
+        const visits = await addFromValues(values);
+        const [{id, date}] = visits;
+        if (values.mode === 'unplanned' || values.mode === 'late') {
+            return () => replace('Visits/Detail', {id});
+        }
+        const planned = t('agenda.form.planned', {count: visits.length, date: formatDate(date, 'weekdayDayMonth')});
+        notify(values.mode === 'call' ? t('common.saved') : planned);
+        return back;
+    }
+
+    return (
+        <Form
+            title={t(params.id ? 'agenda.form.editTitle' : 'agenda.newVisit')}
+            draftKey={`visitPlan/${JSON.stringify(params)}`}
+            load={() => loadValues(params)}
+            save={save}
+            onSaved={leave => leave()}
+            figure={values => <Hint>{seriesPreview(values)}</Hint>}>
+            {(values, form) => <Fields params={params} values={values} form={form} />}
+        </Form>
+    );
+}

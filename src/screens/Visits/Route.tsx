@@ -1,0 +1,120 @@
+import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {attempt} from '../../components/feedback';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {locate, type LocationFailure} from '../../device/location';
+import {t} from '../../locales';
+import {formatDate, joinDetails} from '../../locales/format';
+import {usePlace} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {actsAs} from '../../rules/roles';
+import {type AgendaDay, loadDay} from '../../services/agenda/agenda';
+import {today} from '../../services/clock';
+import {navigateAction} from './DayRows';
+import {PlaceSheet} from './route/PlaceSheet';
+import {RouteSummary} from './route/RouteSummary';
+import {StopList} from './route/StopList';
+import {useRouteEditor} from './route/useRouteEditor';
+import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
+import {type AgendaOwner, linkedDate, useAgendaOwner} from './useAgendaOwner';
+
+function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner; opensBuilt: boolean}) {
+    const {go, setParams} = usePlace();
+    const maySetRules = actsAs(useSession().user.role, ['supervisor']);
+    const {agentId, mayPlan, isOwn, link} = owner;
+    const editor = useRouteEditor(agentId, day);
+    const {plan} = editor;
+    const routes = useMemo(() => [drawnRouteOf(plan)], [plan]);
+    const [locationFailure, setLocationFailure] = useState<LocationFailure | null>(null);
+    const hasStops = plan.stops.length > 0;
+
+    const buildOnce = useEffectEvent(() => {
+        setParams({build: undefined});
+        void attempt(editor.build);
+    });
+    useEffect(() => void (opensBuilt && buildOnce()), [opensBuilt]);
+
+    async function replan() {
+        const fix = await locate();
+        return fix.position ? editor.replanFrom(fix.position) : setLocationFailure(fix.failure);
+    }
+
+    return (
+        <Screen
+            title={t('routing.title')}
+            subtitle={joinDetails(formatDate(day.date, 'weekdayDayMonth'), owner.name)}
+            body="fill"
+            actions={[
+                hasStops &&
+                    isOwn &&
+                    day.date === today() && {label: t('routing.replan'), icon: 'crosshairs-gps', onPress: replan},
+                hasStops && navigateAction(plan.stops[0].visit),
+            ]}
+            menu={[
+                {
+                    label: t('routing.due.near'),
+                    icon: 'map-marker-radius',
+                    onPress: () => go('Visits/Due', {...link, date: day.date, near: 'yes'}),
+                },
+                mayPlan &&
+                    !!editor.restart && {
+                        label: t('routing.forgetRestart'),
+                        icon: 'restore',
+                        onPress: editor.forgetRestart,
+                    },
+                mayPlan && {
+                    label: t('agenda.profile.title'),
+                    icon: 'home-clock',
+                    onPress: () => go('Visits/Hours', link),
+                },
+                maySetRules && {
+                    label: t('agenda.rules.title'),
+                    icon: 'road-variant',
+                    onPress: () => go('Visits/Rules'),
+                },
+            ]}>
+            <BesideMap
+                map={<RouteMap routes={routes} working={plan.working} onSelect={id => go('Visits/Detail', {id})} />}>
+                {map => (
+                    <StopList
+                        editor={editor}
+                        clashes={day.clashes}
+                        mayPlan={mayPlan}
+                        header={
+                            hasStops ? (
+                                <>
+                                    <RouteSummary editor={editor} owner={owner} />
+                                    {map}
+                                </>
+                            ) : (
+                                <EmptyState icon="map-marker-path" title={t('routing.empty')} />
+                            )
+                        }
+                    />
+                )}
+            </BesideMap>
+            {editor.progress}
+            {locationFailure && (
+                <PlaceSheet
+                    failure={locationFailure}
+                    near={plan.start}
+                    onChosen={editor.replanFrom}
+                    onClose={() => setLocationFailure(null)}
+                />
+            )}
+        </Screen>
+    );
+}
+
+export default function Route(params: Routes['Visits/Route']) {
+    const owner = useAgendaOwner(params.agentId);
+    const reading = useRead(loadDay, owner.agentId, linkedDate(params.date));
+    return (
+        <Loaded reading={reading} screenTitle={t('routing.title')}>
+            {day => <DayRoute key={day.date} day={day} owner={owner} opensBuilt={!!params.build && owner.mayPlan} />}
+        </Loaded>
+    );
+}

@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+import {Buttons} from '../../components/Buttons';
+import {Hint} from '../../components/Hint';
+import {Loaded} from '../../components/Loaded';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {loadDay} from '../../services/agenda/agenda';
+import {today} from '../../services/clock';
+import {layout} from '../../styles/layout';
+import {DayRows} from './DayRows';
+import {dayHeadline, keptVisits} from './dayTexts';
+
+export default function TodayCard() {
+    const {go} = useNavigator();
+    const reading = useRead(loadDay, useSession().user.id, today());
+    const add = {label: t('agenda.newVisit'), icon: 'plus', onPress: () => go('Visits/Form')};
+    const route = {label: t('routing.open'), icon: 'map-marker-path', onPress: () => go('Visits/Route')};
+    const due = {label: t('routing.due.title'), icon: 'account-clock', onPress: () => go('Visits/Due')};
+    return (
+        <Section title={t('agenda.todaysVisits')} rows actions={[add]}>
+            <Loaded reading={reading}>
+                {day => (
+                    <>
+                        <DayRows day={{...day, visits: keptVisits(day)}} />
+                        <View style={layout.padded}>
+                            <Hint>{keptVisits(day).length > 0 ? dayHeadline(day) : t('agenda.noneToday')}</Hint>
+                            <Buttons quiet actions={[day.plan.stops.length > 0 && route, due]} />
+                        </View>
+                    </>
+                )}
+            </Loaded>
+        </Section>
+    );
+}

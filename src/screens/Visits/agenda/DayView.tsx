@@ -1,0 +1,96 @@
+import {useMemo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {Banner} from '../../../components/Banner';
+import {Buttons} from '../../../components/Buttons';
+import {EmptyState} from '../../../components/EmptyState';
+import {Section} from '../../../components/Section';
+import {t} from '../../../locales';
+import {usePlace} from '../../../navigation/context';
+import type {CalendarDate} from '../../../rules/dates';
+import type {AgendaDay} from '../../../services/agenda/agenda';
+import {today} from '../../../services/clock';
+import {useAppTheme} from '../../../styles/theme';
+import {DayRows} from '../DayRows';
+import {dayHeadline, faultOf} from '../dayTexts';
+import {BesideMap, drawnRouteOf, pageStyles, RouteMap} from '../RouteMap';
+import type {AgendaOwner} from '../useAgendaOwner';
+import {DayCell} from './DayCell';
+
+interface Props {
+    week: AgendaDay[];
+    day: AgendaDay;
+    owner: AgendaOwner;
+    onOpenDay(date: CalendarDate): void;
+    onMoveDay(): void;
+}
+
+export function DayView({week, day, owner: {mayPlan, link}, onOpenDay, onMoveDay}: Props) {
+    const {go} = usePlace();
+    const {colors} = useAppTheme();
+    const {date, plan, visits} = day;
+    const routes = useMemo(() => [drawnRouteOf(plan)], [plan]);
+    const isPast = date < today();
+    const missed = isPast ? visits.filter(visit => visit.status === 'planned').length : 0;
+    const fault = !isPast && faultOf(plan);
+    const isBuilt = !mayPlan || plan.stops.some(stop => day.order.visitIds.includes(stop.visit.id));
+    const route = {
+        label: t(isBuilt ? 'routing.open' : 'routing.build'),
+        icon: 'map-marker-path',
+        onPress: () => go('Visits/Route', {...link, date, build: isBuilt ? undefined : 'yes'}),
+    };
+    const due = {
+        label: t('routing.due.title'),
+        icon: 'account-clock',
+        onPress: () => go('Visits/Due', {...link, date}),
+    };
+    const add = mayPlan && {label: t('agenda.newVisitHere'), onPress: () => go('Visits/Form', {...link, date})};
+
+    return (
+        <BesideMap map={<RouteMap routes={routes} working={plan.working} onSelect={id => go('Visits/Detail', {id})} />}>
+            {() => (
+                <>
+                    <View style={[styles.strip, {backgroundColor: colors.surface, borderColor: colors.outlineVariant}]}>
+                        {week.map(other => (
+                            <DayCell
+                                key={other.date}
+                                day={other}
+                                showsWeekday
+                                isSelected={other.date === date}
+                                onPress={() => onOpenDay(other.date)}
+                            />
+                        ))}
+                    </View>
+                    <ScrollView contentContainerStyle={pageStyles.content}>
+                        {visits.length === 0 ? (
+                            <EmptyState
+                                icon="calendar-blank"
+                                title={t('agenda.emptyDay')}
+                                message={isPast ? undefined : t('agenda.emptyDayHint')}
+                                actions={isPast ? [] : [add, due]}
+                            />
+                        ) : (
+                            <>
+                                <Text variant="titleSmall">{dayHeadline(day)}</Text>
+                                {!isPast && <Buttons actions={[plan.stops.length > 0 && route, due]} />}
+                                {!!fault && <Banner tone="warning">{fault}</Banner>}
+                                {missed > 0 && (
+                                    <Banner
+                                        tone="warning"
+                                        action={mayPlan && {label: t('agenda.moveDaySave'), onPress: onMoveDay}}>
+                                        {t('agenda.missed', {count: missed})}
+                                    </Banner>
+                                )}
+                                <Section rows>
+                                    <DayRows day={day} />
+                                </Section>
+                            </>
+                        )}
+                    </ScrollView>
+                </>
+            )}
+        </BesideMap>
+    );
+}
+
+const styles = StyleSheet.create({strip: {flexDirection: 'row', padding: 4, borderBottomWidth: 1}});

@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {notifyWithUndo} from '../../../components/feedback';
+import {DateField, Form} from '../../../components/form';
+import {Hint} from '../../../components/Hint';
+import {calendarDate} from '../../../entities/core/fields';
+import {parse} from '../../../entities/core/parse';
+import {t} from '../../../locales';
+import {formatDate} from '../../../locales/format';
+import {addDays} from '../../../rules/dates';
+import {workingDaysFrom} from '../../../rules/visits/workingDay';
+import type {AgendaDay} from '../../../services/agenda/agenda';
+import {moveDay} from '../../../services/agenda/scheduling';
+import {today} from '../../../services/clock';
+
+const target = z.object({date: calendarDate()});
+
+export function MoveDaySheet({agentId, day, onClose}: {agentId: string; day: AgendaDay; onClose(): void}) {
+    const count = day.visits.filter(visit => visit.status === 'planned').length;
+    const earliest = day.date < today() ? today() : addDays(day.date, 1);
+    async function save(values: unknown) {
+        const {date} = parse(target, values);
+        const undo = await moveDay(agentId, day.date, date);
+        notifyWithUndo(t('agenda.dayMoved', {date: formatDate(date, 'weekdayDayMonth')}), undo);
+    }
+    return (
+        <Form
+            title={t('agenda.moveDay')}
+            saveLabel={t('agenda.moveDaySave')}
+            onClose={onClose}
+            load={() => ({date: workingDaysFrom(earliest, day.plan.working.weekdays, 1)[0]})}
+            save={save}>
+            <Hint>{t('agenda.moveDayHint', {count})}</Hint>
+            <DateField name="date" label={t('agenda.moveTo')} />
+        </Form>
+    );
+}

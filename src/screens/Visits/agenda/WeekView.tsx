@@ -1,0 +1,64 @@
+import {useMemo} from 'react';
+import {ScrollView} from 'react-native';
+import {Buttons} from '../../../components/Buttons';
+import {Section} from '../../../components/Section';
+import {t} from '../../../locales';
+import {formatDate} from '../../../locales/format';
+import {usePlace} from '../../../navigation/context';
+import {type CalendarDate, weekdayOf} from '../../../rules/dates';
+import type {AgendaDay} from '../../../services/agenda/agenda';
+import {today} from '../../../services/clock';
+import {DayHeading, seriesOf} from '../DayHeading';
+import {DayRows} from '../DayRows';
+import {dayHeadline} from '../dayTexts';
+import {BesideMap, drawnRouteOf, pageStyles, RouteMap} from '../RouteMap';
+import type {AgendaOwner} from '../useAgendaOwner';
+
+interface Props {
+    days: AgendaDay[];
+    owner: AgendaOwner;
+    onOpenDay(date: CalendarDate): void;
+}
+
+export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
+    const {go} = usePlace();
+    const {working} = days[0].plan;
+    const routes = useMemo(() => days.map(({date, plan}) => ({...drawnRouteOf(plan), series: seriesOf(date)})), [days]);
+    const shown = days.filter(day => day.visits.length > 0 || working.weekdays.includes(weekdayOf(day.date)));
+    const plan = {
+        label: t('routing.week.title'),
+        icon: 'calendar-star',
+        onPress: () => go('Visits/Week', {...link, date: days[0].date}),
+    };
+    const due = {label: t('routing.due.title'), icon: 'account-clock', onPress: () => go('Visits/Due', link)};
+
+    return (
+        <BesideMap map={<RouteMap routes={routes} working={working} onSelect={id => go('Visits/Detail', {id})} />}>
+            {() => (
+                <ScrollView contentContainerStyle={pageStyles.content}>
+                    {days[6].date >= today() && <Buttons actions={[mayPlan && plan, due]} />}
+                    {shown.map(day => (
+                        <Section key={day.date} rows>
+                            <DayHeading
+                                date={day.date}
+                                subtitle={day.visits.length > 0 ? dayHeadline(day) : t('agenda.freeDay')}
+                                onPress={() => onOpenDay(day.date)}
+                                actions={[
+                                    mayPlan &&
+                                        day.date >= today() && {
+                                            label: t('agenda.newVisitOn', {
+                                                date: formatDate(day.date, 'weekdayDayMonth'),
+                                            }),
+                                            icon: 'plus',
+                                            onPress: () => go('Visits/Form', {...link, date: day.date}),
+                                        },
+                                ]}
+                            />
+                            <DayRows day={day} />
+                        </Section>
+                    ))}
+                </ScrollView>
+            )}
+        </BesideMap>
+    );
+}

@@ -1,0 +1,71 @@
+import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Visits/Agenda': {date?: string; view?: string; agentId?: string};
+        'Visits/Form': {
+            id?: string;
+            mode?: 'plan' | 'unplanned' | 'call' | 'late';
+            customerId?: string;
+            propertyId?: string;
+            agentId?: string;
+            date?: string;
+            purpose?: string;
+            actionId?: string;
+            projectId?: string;
+        };
+        /** With `build`, it opens by ordering the day nearest-next. */
+        'Visits/Route': {date?: string; agentId?: string; build?: string};
+        'Visits/Due': {date?: string; agentId?: string; near?: string};
+        /** `customerIds` are parted by commas; without them it starts from who is due. */
+        'Visits/Week': {date?: string; agentId?: string; customerIds?: string; actionId?: string};
+        'Visits/Hours': {agentId?: string};
+        'Visits/Rules': NoParams;
+        'Visits/History': {customerId: string};
+    }
+}
+
+export const visitsArea = defineArea({
+    tab: 'Visits',
+    screens: {
+        'Visits/Agenda': () => import('./Agenda'),
+        'Visits/Form': () => import('./Form'),
+        'Visits/Route': () => import('./Route'),
+        'Visits/Due': () => import('./Due'),
+        'Visits/Week': () => import('./Week'),
+        'Visits/Hours': () => import('./Hours'),
+        'Visits/Rules': () => import('./Rules'),
+        'Visits/History': () => import('./History'),
+    },
+    menu: [
+        {
+            route: 'Visits/Due',
+            title: 'routing.due.title',
+            icon: 'account-clock',
+            group: 'work',
+            order: 12,
+            roles: FIELD_STAFF,
+        },
+        {
+            route: 'Visits/Hours',
+            title: 'agenda.profile.title',
+            icon: 'home-clock',
+            group: 'device',
+            order: 15,
+            roles: FIELD_STAFF,
+        },
+        {
+            route: 'Visits/Rules',
+            title: 'agenda.rules.title',
+            icon: 'road-variant',
+            group: 'organization',
+            order: 25,
+            roles: ['supervisor'],
+        },
+    ],
+    parts: {
+        home: [{order: 20, roles: FIELD_STAFF, load: () => import('./TodayCard')}],
+        customer: [{order: 30, load: () => import('./CustomerVisits')}],
+    },
+});

@@ -1,0 +1,103 @@
+import type {UseFormReturn} from 'react-hook-form';
+import {View} from 'react-native';
+import {Banner} from '../../../components/Banner';
+import {Chips} from '../../../components/Chips';
+import {ChoiceField, DateField, FieldLabel, FieldRow, NumberField, TimeField} from '../../../components/form';
+import {useRead} from '../../../components/useRead';
+import {VISIT_TIMINGS} from '../../../entities/Visit';
+import {t} from '../../../locales';
+import {formatDate} from '../../../locales/format';
+import {Refusal} from '../../../rules/refusal';
+import {REPEAT_RHYTHMS, repeatDates} from '../../../rules/visits/repeats';
+import {clashingCustomers} from '../../../services/agenda/agenda';
+import {weekdayOptions} from '../weekdays';
+import {repeatOf, repeatSchema, timesOf, type VisitValues} from './visitForm';
+
+function ClashWarning({values}: {values: VisitValues}) {
+    const {id = '', agentId, date, propertyId, durationMin} = values;
+    const {data: names = []} = useRead(clashingCustomers, {
+        id,
+        agentId,
+        date,
+        propertyId,
+        durationMin,
+        ...timesOf(values),
+    });
+    return names.length > 0 && <Banner tone="warning">{t('agenda.form.clash', {names: names.join(', ')})}</Banner>;
+}
+
+export function WhenFields({values}: {values: VisitValues}) {
+    const {timing, startMinute, durationMin, date} = values;
+    const isComplete = timing !== 'free' && Number.isFinite(startMinute) && Number.isFinite(durationMin) && !!date;
+    return (
+        <>
+            <DateAndDuration />
+            <ChoiceField
+                name="timing"
+                label={t('agenda.form.timing')}
+                options={VISIT_TIMINGS.map(value => ({value, label: t(`agenda.form.timings.${value}`)}))}
+            />
+            {timing === 'fixed' && <TimeField name="startMinute" label={t('agenda.form.at')} />}
+            {timing === 'window' && (
+                <FieldRow>
+                    <TimeField name="startMinute" label={t('agenda.form.from')} />
+                    <TimeField name="windowEndMinute" label={t('agenda.form.to')} />
+                </FieldRow>
+            )}
+            {isComplete && <ClashWarning values={values} />}
+        </>
+    );
+}
+
+export function DateAndDuration() {
+    return (
+        <FieldRow>
+            <DateField name="date" label={t('common.date')} />
+            <NumberField name="durationMin" label={t('agenda.form.duration')} suffix="min" />
+        </FieldRow>
+    );
+}
+
+/** What the series would be, or nothing while its fields are not yet right. */
+export function seriesPreview(values: VisitValues): string | null {
+    const repeat = repeatSchema.safeParse(repeatOf(values)).data;
+    try {
+        const dates = repeat && values.date && values.mode === 'plan' ? repeatDates(values.date, repeat) : null;
+        return dates && t('agenda.form.series', {count: dates.length, first: formatDate(dates[0], 'weekdayDayMonth')});
+    } catch (error) {
+        if (error instanceof Refusal) {
+            return null;
+        }
+        throw error;
+    }
+}
+
+export function RepeatFields({values, form}: {values: VisitValues; form: UseFormReturn<VisitValues>}) {
+    const isRepeating = values.rhythm !== 'none';
+    return (
+        <>
+            <ChoiceField
+                name="rhythm"
+                label={t('agenda.form.repeat')}
+                options={(['none', ...REPEAT_RHYTHMS] as const).map(value => ({
+                    value,
+                    label: t(`agenda.form.rhythms.${value}`),
+                }))}
+            />
+            {isRepeating && (
+                <>
+                    <View>
+                        <FieldLabel>{t('agenda.form.weekday')}</FieldLabel>
+                        <Chips
+                            label={t('agenda.form.weekday')}
+                            options={weekdayOptions()}
+                            value={repeatOf(values).weekday}
+                            onPress={weekday => form.setValue('weekday', weekday)}
+                        />
+                    </View>
+                    <DateField name="until" label={t('agenda.form.until')} />
+                </>
+            )}
+        </>
+    );
+}

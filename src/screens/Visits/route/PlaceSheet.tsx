@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Buttons} from '../../../components/Buttons';
+import {PositionEntry} from '../../../components/map/PositionEntry';
+import {Sheet} from '../../../components/Sheet';
+import type {LocationFailure} from '../../../device/location';
+import type {Position} from '../../../entities/core/fields';
+import {t} from '../../../locales';
+import type {LatLng} from '../../../rules/geo';
+import {layout} from '../../../styles/layout';
+
+interface Props {
+    failure: LocationFailure;
+    near: LatLng | null;
+    onChosen(place: LatLng): unknown;
+    onClose(): void;
+}
+
+/** Asks where the agent is, when GPS cannot say. */
+export function PlaceSheet({failure, near, onChosen, onClose}: Props) {
+    const [position, setPosition] = useState<Position | null>(null);
+    const choose = () => {
+        onClose();
+        return position && onChosen(position);
+    };
+    return (
+        <Sheet title={t('routing.replan')} onClose={onClose}>
+            <View style={layout.padded}>
+                <PositionEntry
+                    label={t('routing.whereAreYou')}
+                    value={position}
+                    onChange={setPosition}
+                    failure={failure}
+                    near={near}
+                />
+                <Buttons actions={[{label: t('common.continue'), disabled: !position, onPress: choose}]} />
+            </View>
+        </Sheet>
+    );
+}

@@ -1,0 +1,46 @@
+import {Banner} from '../../../components/Banner';
+import {Buttons} from '../../../components/Buttons';
+import {Figures} from '../../../components/Figures';
+import {Hint} from '../../../components/Hint';
+import {Section} from '../../../components/Section';
+import {t} from '../../../locales';
+import {formatKm, formatNumber, formatTime} from '../../../locales/format';
+import {useNavigator} from '../../../navigation/context';
+import {estimatesNote, faultOf, finishLabel} from '../dayTexts';
+import type {AgendaOwner} from '../useAgendaOwner';
+import type {RouteEditor} from './useRouteEditor';
+
+export function RouteSummary({editor, owner: {mayPlan, link}}: {editor: RouteEditor; owner: AgendaOwner}) {
+    const {go} = useNavigator();
+    const {plan, outcome} = editor;
+    const fault = faultOf(plan);
+    const figures = [
+        {label: t('routing.stops'), value: formatNumber(plan.stops.length)},
+        {label: t(plan.made.length > 0 ? 'routing.distanceLeft' : 'routing.distance'), value: formatKm(plan.km)},
+        {label: finishLabel(plan.working), value: formatTime(plan.finish)},
+    ];
+    const actions = [
+        {label: t('routing.shorten'), onPress: editor.shorten},
+        {label: t('routing.build'), onPress: editor.build},
+    ];
+    return (
+        <>
+            <Section>
+                <Figures compact figures={figures} />
+                <Hint small>{estimatesNote(plan.working)}</Hint>
+                {mayPlan && <Buttons actions={actions} />}
+            </Section>
+            {outcome && (
+                <Banner tone={outcome.tone} action={{label: t('common.undo'), onPress: editor.undo}}>
+                    {outcome.message}
+                </Banner>
+            )}
+            {!!fault && outcome?.tone !== 'bad' && <Banner tone="warning">{fault}</Banner>}
+            {!plan.start && (
+                <Banner action={mayPlan && {label: t('routing.setBase'), onPress: () => go('Visits/Hours', link)}}>
+                    {t('routing.noBase')}
+                </Banner>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,105 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import {attempt} from '../../../components/feedback';
+import {Section} from '../../../components/Section';
+import {VisitRow} from '../../../components/visits/VisitRow';
+import {t} from '../../../locales';
+import {formatKm, formatTime, joinDetails} from '../../../locales/format';
+import {finishPlace} from '../../../rules/visits/workingDay';
+import type {AgendaDay, AgendaVisit} from '../../../services/agenda/agenda';
+import {useVisitMenu, warningsFor} from '../DayRows';
+import {pageStyles} from '../RouteMap';
+import {RouteNote, StopRow} from './StopRow';
+import type {RouteEditor} from './useRouteEditor';
+
+interface Props {
+    editor: RouteEditor;
+    clashes: AgendaDay['clashes'];
+    mayPlan: boolean;
+    header: ReactNode;
+}
+
+export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props) {
+    const menu = useVisitMenu();
+    const {stops, working} = plan;
+    const [{lunch}] = plan.problem.shifts;
+    const lunchNote =
+        lunch && plan.depart < lunch.to && t('routing.lunch', {from: formatTime(lunch.from), to: formatTime(lunch.to)});
+    const firstAfterLunch = lunch ? stops.findIndex(stop => stop.begin >= lunch.to) : -1;
+    const isAtBase = plan.start === working.base;
+    const aside = (title: string, visits: AgendaVisit[]) =>
+        visits.length > 0 && (
+            <Section title={title} rows>
+                {visits.map(visit => (
+                    <VisitRow key={visit.id} visit={visit} actions={[menu.button(visit)]} />
+                ))}
+            </Section>
+        );
+
+    return (
+        <GestureHandlerRootView>
+            <ReorderableList
+                data={stops}
+                keyExtractor={stop => stop.visit.id}
+                initialNumToRender={20}
+                onReorder={({from, to}) => void attempt(() => move(from, to))}
+                ListHeaderComponent={
+                    <>
+                        <View style={pageStyles.content}>{header}</View>
+                        {stops.length > 0 && !!plan.start && (
+                            <RouteNote icon={isAtBase ? 'home-outline' : 'crosshairs-gps'}>
+                                {t(isAtBase ? 'routing.leaveBase' : 'routing.leaveHere', {
+                                    time: formatTime(plan.depart),
+                                })}
+                            </RouteNote>
+                        )}
+                    </>
+                }
+                renderItem={({item: stop, index}) => (
+                    <StopRow
+                        stop={stop}
+                        number={index + 1}
+                        note={index === firstAfterLunch && (lunchNote ?? false)}
+                        warnings={warningsFor(stop.visit, working, clashes[stop.visit.id], stop.lateMin)}
+                        isDraggable={mayPlan}
+                        actions={[
+                            menu.button(stop.visit, [
+                                mayPlan &&
+                                    index > 0 && {
+                                        label: t('routing.up'),
+                                        icon: 'arrow-up',
+                                        onPress: () => move(index, index - 1),
+                                    },
+                                mayPlan &&
+                                    index < stops.length - 1 && {
+                                        label: t('routing.down'),
+                                        icon: 'arrow-down',
+                                        onPress: () => move(index, index + 1),
+                                    },
+                            ]),
+                        ]}
+                    />
+                )}
+                ListFooterComponent={
+                    <>
+                        {stops.length > 0 && !!finishPlace(working) && (
+                            <RouteNote icon="home-outline">
+                                {joinDetails(
+                                    t('routing.returnToBase', {time: formatTime(plan.finish)}),
+                                    formatKm(plan.returnKm),
+                                )}
+                            </RouteNote>
+                        )}
+                        <View style={pageStyles.content}>
+                            {aside(t('routing.unlocated'), plan.unlocated)}
+                            {aside(t('routing.made'), plan.made)}
+                        </View>
+                    </>
+                }
+            />
+            {menu.node}
+        </GestureHandlerRootView>
+    );
+}

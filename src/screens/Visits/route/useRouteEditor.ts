@@ -1,0 +1,109 @@
+import {useMemo, useState} from 'react';
+import {useLongWork} from '../../../components/LongWork';
+import {useSession} from '../../../components/useSession';
+import {t} from '../../../locales';
+import {formatKm, formatPercent} from '../../../locales/format';
+import {minuteOfDayAt} from '../../../rules/dates';
+import type {LatLng} from '../../../rules/geo';
+import {runWatched} from '../../../rules/routes/problem';
+import {
+    type DayOrder,
+    type DayPlan,
+    nearestNextOrder,
+    orderOf,
+    planDay,
+    shortenDay,
+} from '../../../rules/visits/dayPlan';
+import type {AgendaDay, AgendaVisit} from '../../../services/agenda/agenda';
+import {saveDayOrder} from '../../../services/agenda/scheduling';
+import type {Tone} from '../../../styles/theme';
+
+const NOTICEABLE_KM = 0.05;
+
+/** What the last change did, and the order to go back to. */
+export interface Outcome {
+    message: string;
+    tone: Tone;
+    before: DayOrder;
+}
+
+type Plan = DayPlan<AgendaVisit>;
+
+function savingOf(before: Plan, after: Plan, proven: boolean): string {
+    const saved = before.km - after.km;
+    if (saved > NOTICEABLE_KM) {
+        return t('routing.saved', {km: formatKm(saved), percent: formatPercent(saved / before.km)});
+    }
+    if (before.atFault) {
+        return saved < -NOTICEABLE_KM ? t('routing.longerToFit', {km: formatKm(-saved)}) : t('routing.nowFits');
+    }
+    return t(proven ? 'routing.alreadyShortest' : 'routing.noShorterFound');
+}
+
+/** Every change shows at once and is then saved. In the demo it is only shown. */
+export function useRouteEditor(agentId: string, day: AgendaDay) {
+    const {isDemo} = useSession();
+    const [runLongWork, progress] = useLongWork();
+    // It stands in for the stored order until that has been read again.
+    const [pending, setPending] = useState<{order: DayOrder; over: DayOrder} | null>(null);
+    const [outcome, setOutcome] = useState<Outcome | null>(null);
+    const order = pending && (isDemo || pending.over === day.order) ? pending.order : day.order;
+    const plan = useMemo(() => planDay(day.visits, order, day.plan.working), [day, order]);
+    const planFor = (changed: DayOrder) => planDay(day.visits, changed, plan.working);
+
+    async function apply(changed: DayOrder, result?: Omit<Outcome, 'before'>) {
+        setPending({order: changed, over: day.order});
+        setOutcome(result ? {...result, before: {...order, visitIds: orderOf(plan)}} : null);
+        try {
+            await (isDemo || saveDayOrder(agentId, day.date, changed));
+        } catch (error) {
+            setPending(null);
+            setOutcome(null);
+            throw error;
+        }
+    }
+
+    async function shorten(restart = order.restart) {
+        const before = planFor({...order, restart});
+        const found = await runLongWork(t('routing.shorten'), onProgress => runWatched(shortenDay(before), onProgress));
+        if (!found) {
+            return;
+        }
+        const after = planFor({restart, visitIds: found.visitIds});
+        // A long day is not searched in full, so an order that the user found may be the better one.
+        const keepsOwn = !before.atFault && (!!after.atFault || after.km > before.km - NOTICEABLE_KM);
+        const names = found.unfitting.map(visit => visit.customerName).join(', ');
+        const saving =
+            restart === order.restart
+                ? savingOf(before, keepsOwn ? before : after, found.proven)
+                : t('routing.replanned');
+        await apply(
+            {restart, visitIds: orderOf(keepsOwn ? before : after)},
+            names && !keepsOwn
+                ? {tone: 'bad', message: t('routing.cannotFit', {names})}
+                : {tone: 'good', message: saving},
+        );
+    }
+
+    return {
+        plan,
+        restart: order.restart,
+        outcome,
+        progress,
+        shorten: () => shorten(),
+        replanFrom: ({lat, lng}: LatLng) => shorten({lat, lng, minute: minuteOfDayAt(Date.now())}),
+        forgetRestart: () => apply({visitIds: orderOf(plan), restart: null}),
+        undo: () => outcome && apply(outcome.before),
+        build() {
+            const built = {...order, visitIds: nearestNextOrder(plan)};
+            return apply(built, {tone: 'info', message: t('routing.built', {km: formatKm(planFor(built).km)})});
+        },
+        move(from: number, to: number) {
+            const visitIds = orderOf(plan);
+            visitIds.splice(to, 0, ...visitIds.splice(from, 1));
+            return apply({...order, visitIds});
+        },
+    };
+}
+
+export type RouteEditor = ReturnType<typeof useRouteEditor>;

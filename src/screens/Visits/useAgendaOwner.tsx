@@ -1,0 +1,44 @@
+import {SelectInput, useAgentOptions} from '../../components/form';
+import {useSession} from '../../components/useSession';
+import {calendarDate} from '../../entities/core/fields';
+import {mayWrite} from '../../entities/core/permissions';
+import {Visit} from '../../entities/Visit';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import type {CalendarDate} from '../../rules/dates';
+import {today} from '../../services/clock';
+
+/** A date from a link, which may have been typed wrong. */
+export function linkedDate(date?: string): CalendarDate {
+    return calendarDate().safeParse(date).data ?? today();
+}
+
+/** Whose agenda is shown. An agent has only her own; the others can pick anyone's. */
+export function useAgendaOwner(wantedId?: string) {
+    const {user} = useSession();
+    const {setParams} = useNavigator();
+    const options = useAgentOptions();
+    const mayPlan = mayWrite(Visit, user.role);
+    const mayPick = user.role !== 'agent' && (options?.length ?? 0) > 1;
+    const agentId = (user.role !== 'agent' && wantedId) || (mayPlan ? user.id : options?.[0]?.value ?? user.id);
+    const isOwn = agentId === user.id;
+    return {
+        agentId,
+        isOwn,
+        mayPlan,
+        /** For links to the other planning screens. */
+        link: isOwn ? {} : {agentId},
+        name: isOwn ? undefined : options?.find(option => option.value === agentId)?.label,
+        picker: mayPick && (
+            <SelectInput
+                compact
+                label={t('common.agent')}
+                options={options}
+                value={agentId}
+                onChange={id => setParams({agentId: id ?? undefined})}
+            />
+        ),
+    };
+}
+
+export type AgendaOwner = ReturnType<typeof useAgendaOwner>;

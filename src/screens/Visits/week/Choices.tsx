@@ -1,0 +1,112 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Chips} from '../../../components/Chips';
+import {CustomerInput} from '../../../components/customers/CustomerField';
+import {CheckInput, FieldLabel, FieldRow, NumberInput} from '../../../components/form';
+import {Hint} from '../../../components/Hint';
+import {Section} from '../../../components/Section';
+import {Buttons} from '../../../components/Buttons';
+import {t} from '../../../locales';
+import {formatDate, joinDetails} from '../../../locales/format';
+import {addDays, mondayOf} from '../../../rules/dates';
+import {today} from '../../../services/clock';
+import type {DueCustomer} from '../../../services/due';
+import type {WeekChoices} from './useWeekChoices';
+
+const SHOWN_AT_FIRST = 40;
+
+export function firstReason({reasons: [reason]}: DueCustomer): string {
+    return reason ? t(reason.key, reason.params) : '';
+}
+
+export function DayChoices({choices}: {choices: WeekChoices}) {
+    const {monday, openDates, dates, durationMin, mostPerDay, errors, change} = choices;
+    const thisMonday = mondayOf(today());
+    const mondays = [...new Set([...[0, 7, 14].map(days => addDays(thisMonday, days)), monday])];
+    return (
+        <Section>
+            <Chips
+                label={t('routing.week.week')}
+                options={mondays.map(value => ({
+                    value,
+                    label: value === thisMonday ? t('routing.week.thisWeek') : formatDate(value, 'dayMonth'),
+                }))}
+                value={monday}
+                onPress={chosen => change({monday: chosen, dates: undefined})}
+            />
+            <View>
+                <FieldLabel>{t('routing.week.days')}</FieldLabel>
+                <Chips
+                    label={t('routing.week.days')}
+                    options={openDates.map(value => ({
+                        value,
+                        label: `${formatDate(value, 'weekday')} ${Number(value.slice(8))}`,
+                    }))}
+                    value={dates}
+                    onPress={date =>
+                        change({dates: openDates.filter(other => dates.includes(other) !== (other === date))})
+                    }
+                />
+            </View>
+            <FieldRow>
+                <NumberInput
+                    label={t('routing.week.duration')}
+                    suffix="min"
+                    value={durationMin}
+                    error={errors.durationMin}
+                    onChange={minutes => change({durationMin: minutes})}
+                />
+                <NumberInput
+                    label={t('routing.week.mostPerDay')}
+                    hint={t('routing.week.noLimit')}
+                    value={mostPerDay}
+                    error={errors.mostPerDay}
+                    onChange={count => change({mostPerDay: count})}
+                />
+            </FieldRow>
+        </Section>
+    );
+}
+
+export function CustomerChoices({choices}: {choices: WeekChoices}) {
+    const {candidates = [], chosen, skippedIds, addedIds, change} = choices;
+    const [shown, setShown] = useState(SHOWN_AT_FIRST);
+    const except = (id: string) => skippedIds.filter(other => other !== id);
+    const hasAll = chosen.length === candidates.length;
+    return (
+        <Section
+            title={t('routing.week.customers', {chosen: chosen.length, total: candidates.length})}
+            actions={[
+                candidates.length > 0 && {
+                    label: t(hasAll ? 'common.none' : 'common.all'),
+                    onPress: () => change({skippedIds: hasAll ? candidates.map(customer => customer.id) : []}),
+                },
+            ]}>
+            <CustomerInput
+                label={t('routing.week.addCustomer')}
+                value={null}
+                onChange={id => id && change({addedIds: [...addedIds, id], skippedIds: except(id)})}
+            />
+            {candidates.length === 0 && <Hint>{t('routing.week.nobody')}</Hint>}
+            <View>
+                {candidates.slice(0, shown).map(customer => (
+                    <CheckInput
+                        key={customer.id}
+                        label={customer.name}
+                        detail={joinDetails(firstReason(customer), !customer.property?.place && t('agenda.noLocation'))}
+                        value={!skippedIds.includes(customer.id)}
+                        onChange={isOn =>
+                            change({skippedIds: isOn ? except(customer.id) : [...skippedIds, customer.id]})
+                        }
+                    />
+                ))}
+            </View>
+            {candidates.length > shown && (
+                <Buttons
+                    quiet
+                    actions={[{label: t('routing.week.showMore'), onPress: () => setShown(shown + SHOWN_AT_FIRST)}]}
+                />
+            )}
+        </Section>
+    );
+}

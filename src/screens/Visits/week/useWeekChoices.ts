@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import {z} from 'zod';
+import {useRead} from '../../../components/useRead';
+import {parse} from '../../../entities/core/parse';
+import {Visit} from '../../../entities/Visit';
+import {describeProblem} from '../../../locales';
+import type {Routes} from '../../../navigation/routes';
+import {addDays, type CalendarDate, mondayOf, weekdayOf} from '../../../rules/dates';
+import {Refusal, refuse} from '../../../rules/refusal';
+import {workingDaysFrom} from '../../../rules/visits/workingDay';
+import {workingOf} from '../../../services/agenda/agenda';
+import type {WeekRequest} from '../../../services/agenda/week';
+import {today} from '../../../services/clock';
+import {weekCandidates} from '../../../services/due';
+import {linkedDate} from '../useAgendaOwner';
+import {weekOf} from '../weekdays';
+
+const limits = z.object({
+    durationMin: Visit.fields.durationMin as z.ZodType<number>,
+    mostPerDay: z.int().min(1).nullable(),
+});
+
+interface Chosen {
+    monday?: CalendarDate;
+    dates?: CalendarDate[];
+    durationMin: number | null;
+    mostPerDay: number | null;
+    skippedIds: string[];
+    addedIds: string[];
+}
+
+/** What the user has chosen so far, over defaults that follow from her working days and from who is due. */
+export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
+    const [state, setState] = useState<Chosen>({durationMin: 60, mostPerDay: null, skippedIds: [], addedIds: []});
+    const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
+    const {data: working} = useRead(workingOf, agentId);
+    const weekdays = working?.weekdays ?? [1];
+    const from = [linkedDate(params.date), today()].sort()[1];
+    const monday = state.monday ?? mondayOf(workingDaysFrom(from, weekdays, 1)[0]);
+    const openDates = weekOf(monday).filter(date => date >= today());
+    const dates = state.dates ?? openDates.filter(date => weekdays.includes(weekdayOf(date)));
+    const chosenIds = params.customerIds?.split(',') ?? null;
+    const {data: candidates, error} = useRead(weekCandidates, agentId, addDays(monday, 6), chosenIds, state.addedIds);
+    const chosen = candidates?.filter(customer => !state.skippedIds.includes(customer.id)) ?? [];
+
+    function request(): WeekRequest {
+        try {
+            const {durationMin, mostPerDay} = parse(limits, state);
+            return {
+                agentId,
+                dates: dates.length > 0 ? dates : refuse('routing.week.chooseDay'),
+                customers: chosen.length > 0 ? chosen : refuse('routing.week.chooseSomeone'),
+                durationMin,
+                mostPerDay: mostPerDay ?? undefined,
+                actionId: params.actionId,
+            };
+        } catch (refusal) {
+            const problems = refusal instanceof Refusal ? refusal.problems : [];
+            setErrors(Object.fromEntries(problems.map(problem => [problem.path, describeProblem(problem)])));
+            throw refusal;
+        }
+    }
+
+    function change(changes: Partial<Chosen>) {
+        setErrors({});
+        setState({...state, ...changes});
+    }
+
+    return {...state, working, monday, openDates, dates, candidates, error, chosen, errors, change, request};
+}
+
+export type WeekChoices = ReturnType<typeof useWeekChoices>;
