@@ -2,6 +2,7 @@ import {Customer} from '../entities/Customer';
 import {Organization} from '../entities/Organization';
 import {User} from '../entities/User';
 import {addDays} from '../rules/dates';
+import {starterCropId} from '../rules/harvest/starterCrops';
 import type {Role} from '../rules/roles';
 import {fold} from '../rules/text';
 import type {Sample} from './sample';
@@ -43,6 +44,7 @@ export function addPeople(sample: Sample): void {
         name: 'Cooperativa Vale Verde',
         massUnit: 'sack',
         kmRateCents: 120,
+        referenceCropId: starterCropId('soybean'),
         defaultCreditLimitCents: 800_000_00,
     });
     const agents = addTeam(sample);

@@ -30,3 +30,10 @@ export {
     entryFitsTheContract,
     inspectionFollowsItsVisit,
 } from './projects';
+export {
+    orderPassesPriceAndCredit,
+    proposalIsAssessed,
+    receiptKeepsItsDiscounts,
+    receiptMatchesItsPlan,
+    tripKeepsItsRate,
+} from './trade';

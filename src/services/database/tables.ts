@@ -5,3 +5,4 @@ export {VisitStage} from '../harvest/sightings';
 export {ChecklistName} from '../projects/checklistNames';
 export {Instalment} from '../projects/instalments';
 export {SyncLink, SyncRefusal, SyncUpload, SeenReview} from '../sync/tables';
+export {OrderedLine} from '../trade/orderLines';

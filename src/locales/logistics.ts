@@ -1,0 +1,53 @@
+import type {Texts} from './keys';
+
+export const logistics = {
+    title: ['Logistics', 'Logística'],
+    board: ['Production and logistics', 'Produção e logística'],
+    intake: ['Intake and stock, in tonnes', 'Recebimento e estoque, em toneladas'],
+    explanation: [
+        'Intake is what was received plus what the plans’ latest estimates still expect. Stock takes off the loads that leave our warehouses.',
+        'O recebimento soma o já recebido ao que as últimas estimativas ainda preveem. O estoque desconta as cargas que saem dos nossos armazéns.',
+    ],
+    empty: [
+        'No harvest is expected in the next twelve months. Add harvest plans to see it here.',
+        'Nenhuma colheita prevista nos próximos doze meses. Cadastre planos de safra para vê-la aqui.',
+    ],
+    month: ['Month', 'Mês'],
+    stock: ['Stock', 'Estoque'],
+    opening: ['Stock at the start of the month', 'Estoque no início do mês'],
+    expected: ['Intake in 12 months', 'Recebimento em 12 meses'],
+    peak: ['Highest stock', 'Maior estoque'],
+    leaving: ['Leaving', 'Saídas'],
+    capacity: ['Capacity', 'Capacidade'],
+    overCapacity: [
+        'Stock passes the capacity in {{month}}, by {{excess}}. Assign loads to make room.',
+        'O estoque passa da capacidade em {{month}}, em {{excess}}. Programe cargas para abrir espaço.',
+    ],
+    noCapacity: [
+        'No warehouse is registered, so there is no capacity to compare with.',
+        'Não há armazém cadastrado, então não há capacidade para comparar.',
+    ],
+    loads: ['Loads', 'Cargas'],
+    addLoad: ['Assign a load', 'Programar carga'],
+    editLoad: ['Edit load', 'Editar carga'],
+    noLoads: ['No loads yet', 'Nenhuma carga ainda'],
+    volume: ['Volume', 'Volume'],
+    truck: ['Truck', 'Caminhão'],
+    origin: ['Origin', 'Origem'],
+    originName: ['Name of the origin', 'Nome da origem'],
+    destination: ['Destination', 'Destino'],
+    destinationName: ['Name of the destination', 'Nome do destino'],
+    elsewhere: ['Another place', 'Outro local'],
+    sameEnds: ['The destination must differ from the origin.', 'O destino deve ser diferente da origem.'],
+    status: {planned: ['Planned', 'Programada'], loaded: ['Loaded', 'Carregada'], delivered: ['Delivered', 'Entregue']},
+    advance: {
+        planned: ['Mark {{truck}} loaded', 'Marcar {{truck}} como carregada'],
+        loaded: ['Mark {{truck}} delivered', 'Marcar {{truck}} como entregue'],
+    },
+    warehouses: ['Warehouses', 'Armazéns'],
+    addWarehouse: ['New warehouse', 'Novo armazém'],
+    editWarehouse: ['Edit warehouse', 'Editar armazém'],
+    noWarehouses: ['No warehouses yet', 'Nenhum armazém ainda'],
+    inUse: ['In use', 'Em uso'],
+    outOfUse: ['Out of use', 'Fora de uso'],
+} satisfies Texts;

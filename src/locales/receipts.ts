@@ -1,0 +1,36 @@
+import type {Texts} from './keys';
+
+export const receipts = {
+    title: ['Receipts', 'Romaneios'],
+    deliveries: ['Deliveries', 'Entregas'],
+    one: ['Receipt', 'Romaneio'],
+    add: ['New receipt', 'Novo romaneio'],
+    edit: ['Edit receipt', 'Editar romaneio'],
+    empty: ['No receipts yet', 'Nenhum romaneio ainda'],
+    emptyHint: [
+        'Record each load of grain that a customer delivers.',
+        'Registre cada carga de grãos que o cliente entregar.',
+    ],
+    weighing: ['Weighing', 'Pesagem'],
+    gross: ['Gross weight', 'Peso bruto'],
+    tare: ['Tare', 'Tara'],
+    moisture: ['Moisture', 'Umidade'],
+    impurity: ['Impurity', 'Impureza'],
+    load: ['Gross less tare', 'Bruto menos tara'],
+    moistureDiscount: [
+        'Moisture discount (base {{base}}%, factor {{factor}})',
+        'Desconto de umidade (base {{base}}%, fator {{factor}})',
+    ],
+    impurityDiscount: ['Impurity discount (base {{base}}%)', 'Desconto de impureza (base {{base}}%)'],
+    net: ['Net weight', 'Peso líquido'],
+    warehouse: ['Warehouse', 'Armazém'],
+    plan: ['Harvest plan', 'Plano de safra'],
+    openPlan: ['Open the harvest plan', 'Abrir o plano de safra'],
+    ticket: ['Ticket photo', 'Foto do tíquete'],
+    grossNotAboveTare: ['The gross weight must be above the tare.', 'O peso bruto deve ser maior que a tara.'],
+    nothingLeft: [
+        'The discounts leave no net weight. Check the moisture and impurity.',
+        'Os descontos não deixam peso líquido. Confira umidade e impureza.',
+    ],
+    otherPlan: ['This plan is of another crop or season.', 'Este plano é de outra cultura ou safra.'],
+} satisfies Texts;

@@ -1,0 +1,11 @@
+import type {Texts} from './keys';
+
+export const waiting = {
+    forYou: ['Waiting for your decision', 'Aguardando sua decisão'],
+    forOthers: ['Waiting for others', 'Aguardando outras pessoas'],
+    proposals: ['Pending credit proposals', 'Propostas de crédito pendentes'],
+    pendingOrders: ['Orders pending credit', 'Pedidos aguardando crédito'],
+    prices: ['Prices to approve', 'Preços a aprovar'],
+    trips: ['Trips to approve', 'Viagens a aprovar'],
+    rejectedTrips: ['Trips to correct', 'Viagens a corrigir'],
+} satisfies Texts;

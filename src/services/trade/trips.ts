@@ -1,0 +1,78 @@
+import type {DraftOf} from '../../entities/core/entity';
+import {parse} from '../../entities/core/parse';
+import {expenseFields, Trip} from '../../entities/Trip';
+import {User} from '../../entities/User';
+import {refuse} from '../../rules/refusal';
+import {isWorthKeeping, MAX_TRACK_POINTS, type TrackPoint} from '../../rules/trade/trips';
+import {allOf, db, type Page, paged, type Reader, sql, write} from '../database';
+import {currentSession} from '../session';
+
+export type TripRow = Omit<Trip, 'track' | 'expenses'> & {agentName: string};
+
+export interface TripFilter {
+    status?: Trip['status'];
+    agentId?: string | null;
+}
+
+export function listTrips({status, agentId}: TripFilter, page?: Page): Promise<TripRow[]> {
+    return db.rows(sql`SELECT t.id, t.date, t.purpose, t.status, t.startOdo, t.endOdo, t.km, t.kmRateCents,
+            t.reimbursementCents, t.syncState, (SELECT name FROM ${User} WHERE id = t.agentId) AS agentName
+        FROM ${Trip} t WHERE ${allOf(status && sql`t.status = ${status}`, agentId && sql`t.agentId = ${agentId}`)}
+        ORDER BY t.date DESC, t.createdAt DESC ${page && paged(page)}`);
+}
+
+export async function readTrip(id: string) {
+    const trip = await db.get(Trip, id);
+    return trip && {trip, agent: await db.get(User, trip.agentId), decider: await db.get(User, trip.decidedBy)};
+}
+
+export async function myOpenTrip(reader: Reader = db): Promise<Trip | null> {
+    const [trip] = await reader.find(Trip, sql`agentId = ${currentSession().user.id} AND status = 'open' LIMIT 1`);
+    return trip ?? null;
+}
+
+export async function myLastOdometer(): Promise<number | null> {
+    const [last] = await db.rows<Pick<Trip, 'endOdo'>>(sql`SELECT endOdo FROM ${Trip}
+        WHERE agentId = ${currentSession().user.id} AND endOdo IS NOT NULL ORDER BY date DESC, createdAt DESC LIMIT 1`);
+    return last?.endOdo ?? null;
+}
+
+export function startTrip(draft: DraftOf<typeof Trip>): Promise<Trip> {
+    return write(async transaction => {
+        const open = await myOpenTrip(transaction);
+        return open && open.id !== draft.id ? refuse('trips.alreadyOpen') : transaction.save(Trip, draft);
+    });
+}
+
+function changeExpenses(tripId: string, change: (expenses: Trip['expenses']) => Trip['expenses']): Promise<Trip> {
+    return write(async transaction =>
+        transaction.update(Trip, tripId, {expenses: change((await transaction.require(Trip, tripId)).expenses)}),
+    );
+}
+
+export async function saveExpense(tripId: string, draft: unknown): Promise<Trip> {
+    const expense = parse(expenseFields(), draft);
+    return changeExpenses(tripId, expenses =>
+        expenses.some(({id}) => id === expense.id)
+            ? expenses.map(other => (other.id === expense.id ? expense : other))
+            : [...expenses, expense],
+    );
+}
+
+export function removeExpense(tripId: string, expenseId: string): Promise<Trip> {
+    return changeExpenses(tripId, expenses => expenses.filter(({id}) => id !== expenseId));
+}
+
+/** Stores each point as it comes, so that the track survives the app being closed. */
+export function extendTrack(tripId: string, point: TrackPoint): Promise<void> {
+    return write(async transaction => {
+        const {status, track} = await transaction.require(Trip, tripId);
+        if (status === 'open' && track.length < MAX_TRACK_POINTS && isWorthKeeping(track[track.length - 1], point)) {
+            await transaction.update(Trip, tripId, {track: [...track, point]});
+        }
+    });
+}
+
+export function decideTrip(id: string, status: 'approved' | 'rejected', reason = ''): Promise<Trip> {
+    return write(transaction => transaction.update(Trip, id, {status, reason, decidedBy: transaction.actor.userId}));
+}
