@@ -7,6 +7,12 @@ export function plainWords(text: string): string {
         .trim();
 }
 
+/** A phone number without its country and area codes, however it was typed. */
+export function localPhone(phone: string): string {
+    const digits = phone.replace(/\D/g, '').replace(/^0(?=\d{10})/, '');
+    return digits.slice(digits.length % 2 === 1 ? -9 : -8);
+}
+
 /** The words that find a name: "D'Ávila" is found by `avila` and by `davila`. */
 export function searchWords(name: string): string[] {
     const joined = /['’]/.test(name) ? ` ${name.replace(/['’]/g, '')}` : '';

@@ -3,10 +3,10 @@ import {fold} from '../../rules/text';
 import type {Cell} from './sheet';
 
 const TOTAL =
-    /^(sub-? ?|grand )?(totals?|totais|soma|sum|media|average)( geral| gerais)?( ?[:(=-].*| (de|of|\d+)\b.*)?$/;
+    /^(sub-? ?|grand )?(totals?|totais|soma|sum|media|average)( geral| gerais)?( ?[:(=-].*| (de|of) \w+s\b.*| \d+\b.*)?$/;
 const FOOTNOTE =
     /^((fonte|source|obs|observacao|notas?|notes?)\.? ?:|(gerado|emitido|exportado|impresso|generated|exported|printed) |(pagina|page) \d|[#*] )/;
-const BLANK = /^([-–—?`]+|n\/?[ad]|null|none|nao informado)$/i;
+const BLANK = /^([-–—?`]+|n\/[ad]|null|none|nao informado)$/i;
 
 /** What people type in a cell to say that there is nothing to put there. */
 export const isBlank = (cell: Cell | undefined) => cell === undefined || cell === '' || BLANK.test(cell as string);

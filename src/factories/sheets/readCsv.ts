@@ -9,12 +9,11 @@ const SAMPLE = {characters: 50_000, rows: 100};
 
 /** The one that splits most rows. Papa's own guess wants even rows, and a title above the table defeats it. */
 function separatorOf(text: string): string {
-    const splitRows = SEPARATORS.map(
-        delimiter =>
-            Papa.parse<string[]>(text.slice(0, SAMPLE.characters), {delimiter, preview: SAMPLE.rows}).data.filter(
-                row => row.length > 1,
-            ).length,
-    );
+    const lines = text
+        .slice(0, SAMPLE.characters)
+        .replace(/"[^"]*"/g, '')
+        .split('\n', SAMPLE.rows);
+    const splitRows = SEPARATORS.map(separator => lines.filter(line => line.includes(separator)).length);
     return SEPARATORS[splitRows.indexOf(Math.max(...splitRows))];
 }
 

@@ -72,12 +72,17 @@ function bodyOf(sheet: Sheet, header: Header, used: [string, Column][]): {lines:
     const filled = sheet.rows
         .map((cells, index) => ({line: index + 1, cells}))
         .filter(({line, cells}) => line > header.row + 1 && !cells.every(isBlank));
-    const hasOnlyFigures = ({cells}: Line) =>
-        used.every(([name, {kind}]) => kind === 'number' || kind === 'date' || !cellAt(cells, header.places[name]));
+    const holdsOnly = ({cells}: Line, kinds: Column['kind'][]) =>
+        used.every(([name, {kind}]) => kinds.includes(kind) || !cellAt(cells, header.places[name]));
     const hasText = used.some(([, {kind}]) => kind === 'text');
 
     const [first] = filled;
-    if (first && hasText && hasOnlyFigures(first) && !first.cells.some(cell => /^-?\d/.test(String(cell)))) {
+    if (
+        first &&
+        hasText &&
+        holdsOnly(first, ['number', 'date']) &&
+        !first.cells.some(cell => /^-?\d/.test(String(cell)))
+    ) {
         for (const place of Object.values(header.places).flat()) {
             place.unit ||= String(cellAt(first.cells, [place])).replace(/^[([](.*)[)\]]$/, '$1');
         }
@@ -86,7 +91,7 @@ function bodyOf(sheet: Sheet, header: Header, used: [string, Column][]): {lines:
     const isLayout = (line: Line, index: number) =>
         isSummary(line.cells) ||
         repeatsHeader(line.cells, sheet.rows[header.row] ?? []) ||
-        (index > 0 && index === filled.length - 1 && hasText && hasOnlyFigures(line));
+        (index > 0 && index === filled.length - 1 && hasText && holdsOnly(line, ['number']));
     const skipped = new Set(filled.filter(isLayout).map(({line}) => line));
     return {lines: filled.filter(({line}) => !skipped.has(line)), skipped: [...skipped]};
 }

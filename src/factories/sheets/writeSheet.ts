@@ -44,7 +44,11 @@ async function xlsxOf<Row>({name, columns, rows}: SheetExport<Row>): Promise<Uin
     const {writeXlsx} = await import('hucre/xlsx');
     const cell = (column: ExportColumn<Row>, row: Row) => {
         const value = valueOf(column, row);
-        return column.kind === 'date' && value ? new Date(value) : value;
+        if (typeof value !== 'string' || value === '') {
+            return value;
+        }
+        // In a workbook `_x000D_` is an escape, which the writer leaves as it finds it.
+        return column.kind === 'date' ? new Date(value) : value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
     };
     const sheet = {
         name: name.slice(0, 31).replace(/[\\/:*?[\]]|^'|'$/g, '-'),

@@ -2,7 +2,7 @@ import {Customer} from '../../entities/Customer';
 import {bareTaxId} from '../../rules/input/taxId';
 import {nearWords, type Vocabulary, vocabularyOf} from '../../rules/nearWords';
 import {fold} from '../../rules/text';
-import {plainWords} from '../../rules/words';
+import {localPhone, plainWords} from '../../rules/words';
 import {allOf, db, joinSql, type Page, paged, rawSql, type Sql, sql} from '../database';
 import {currentSession, type Session} from '../session';
 import {CustomerWord} from './words';
@@ -50,7 +50,7 @@ const has = (text: string) => sql`instr(words, ${text}) > 0`;
 function termsOf(search: string): Term[] {
     if (/^[\d\s()+./-]+$/.test(search) || /^[\da-z]{2}\.[\da-z]{3}\.\S*$/i.test(search)) {
         const typed = bareTaxId(search).replace(/[()+]/g, '').toLowerCase();
-        return [{typed, near: typed.length > 8 ? [typed.slice(-8)] : []}];
+        return [{typed, near: typed.length > 8 ? [localPhone(typed)] : []}];
     }
     const words = plainWords(search).split(' ').slice(0, MAX_WORDS);
     return words.map(word => ({typed: word.slice(0, MAX_WORD_LENGTH), near: []}));

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {Customer} from '../../entities/Customer';
 import {bareTaxId} from '../../rules/input/taxId';
-import {searchWords} from '../../rules/words';
+import {localPhone, searchWords} from '../../rules/words';
 import {defineProjection} from '../database/localTable';
 
 /** Each word that finds a customer, beside all of them, so that a search of several words needs no join. */
@@ -11,8 +11,7 @@ export const CustomerWord = defineProjection({
     columns: {word: z.string(), words: z.string()},
     indexes: [['word']],
     rows: ({name, taxId, phone}) => {
-        // A phone is found by its last eight digits, whatever codes were typed before them.
-        const numbers = [bareTaxId(taxId).toLowerCase(), phone.replace(/\D/g, '').slice(-8)].filter(Boolean);
+        const numbers = [bareTaxId(taxId).toLowerCase(), localPhone(phone)].filter(Boolean);
         const all = [...searchWords(name), ...numbers];
         const words = ` ${all.join(' ')} `;
         return all.map(word => ({word, words}));

@@ -3,7 +3,7 @@ import {Customer} from '../../entities/Customer';
 import {Property} from '../../entities/Property';
 import {User} from '../../entities/User';
 import {newId} from '../../rules/ids';
-import {plainWords} from '../../rules/words';
+import {localPhone, plainWords} from '../../rules/words';
 import {sql} from '../database';
 import type {Change, ImportJob} from './importer';
 import {addTo, groupBy, remembered} from './lists';
@@ -29,7 +29,6 @@ interface Known {
     change?: Change<typeof Customer>;
 }
 
-const digitsOf = (phone?: string | null) => phone?.replace(/\D/g, '').slice(-8) ?? '';
 const agree = (a: string, b: string) => !a || !b || a === b;
 
 async function ownerFinder(job: ImportJob) {
@@ -67,7 +66,7 @@ export async function putGrowers<Row extends GrowerRow>(
             id: before.id,
             name: plainWords(before.name),
             taxId: before.taxId,
-            phone: digitsOf(before.phone),
+            phone: localPhone(before.phone),
             before,
         };
     });
@@ -77,7 +76,7 @@ export async function putGrowers<Row extends GrowerRow>(
     let farms: Set<string> | undefined;
 
     async function namesakesOf(row: Row, name: string): Promise<Known[]> {
-        const phone = digitsOf(row.phone);
+        const phone = localPhone(row.phone ?? '');
         let found = (byName.get(name) ?? []).filter(
             known => agree(known.taxId, row.taxId ?? '') && agree(known.phone, phone),
         );
@@ -104,7 +103,7 @@ export async function putGrowers<Row extends GrowerRow>(
             job.refuse(row.line, 'customers.import.namesakes', {name: row.name});
             continue;
         }
-        const known = candidates[0] ?? {id: newId(), name, taxId: '', phone: digitsOf(row.phone), before: null};
+        const known = candidates[0] ?? {id: newId(), name, taxId: '', phone: localPhone(row.phone ?? ''), before: null};
         if (known.change && namesInFile.get(known) !== name) {
             job.refuse(row.line, 'customers.import.taxIdTwice', {row: String(known.change.lines[0])});
             continue;

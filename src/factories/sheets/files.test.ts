@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import {strFromU8, unzipSync, zipSync} from 'fflate';
+import {writeOds} from 'hucre/ods';
+import {writeXlsx} from 'hucre/xlsx';
+import {afterEach, expect, test} from 'vitest';
+import {csv, tableOf} from '../../../testing/sheets';
+import {languageState} from '../../locales/language';
+import {addDays} from '../../rules/dates';
+import {Refusal} from '../../rules/refusal';
+import {dateColumn} from './dateColumn';
+import {numberColumn} from './numberColumns';
+import {readSheets} from './readSheets';
+import {SHEET_LIMITS} from './sheet';
+import {importableSheet} from './template';
+import {textColumn} from './textColumns';
+import {writeSheet} from './writeSheet';
+
+const columns = {
+    name: textColumn(['Name', 'Nome'], {required: true}),
+    notes: textColumn(['Notes', 'Notas'], {multiline: true}),
+    price: numberColumn(['Price', 'Preço']),
+    day: dateColumn(['Date', 'Data']),
+};
+const file = bytes => ({name: 'file', bytes: new Uint8Array(bytes)});
+const written = (rows, format) => writeSheet(importableSheet('A/B: [2027]', columns, rows), format);
+
+afterEach(() => languageState.setState({language: 'en'}));
+
+test.each([
+    ['Windows-1252', Buffer.from('Nome\nIn\xeas D\x92\xc1vila \x96 Gon\xe7alves', 'latin1')],
+    ['UTF-8', Buffer.from('Nome\nInês D’Ávila – Gonçalves')],
+    ['UTF-8 with loose accents', Buffer.from('\ufeffNome\nInês D’Ávila – Gonçalves'.normalize('NFD'))],
+    ['UTF-16', Buffer.from('\ufeffNome\nInês D’Ávila – Gonçalves', 'utf16le')],
+    ['a late first accent', Buffer.from(`Nome${'\nAna'.repeat(9000)}\nInês D’Ávila – Gonçalves`)],
+])('reads %s', async (_, bytes) => {
+    expect((await tableOf(file(bytes), columns)).rows.at(-1).name).toBe('Inês D’Ávila – Gonçalves');
+});
+
+test.each([writeXlsx, writeOds])('finds the table on a second sheet, with merged names', async write => {
+    const rows = [
+        ['Nome', 'Preço', 'Data'],
+        ['Ana', 1.234, new Date('2026-10-01')],
+        [null, 2, null],
+    ];
+    const merges = [{startRow: 1, endRow: 2, startCol: 0, endCol: 0}];
+    const bytes = await write({
+        sheets: [
+            {name: 'Cover', rows: [['Read me']]},
+            {name: 'Data', rows, merges},
+        ],
+    });
+    expect((await tableOf(file(bytes), columns)).rows).toMatchObject([
+        {name: 'Ana', price: 1.234, day: '2026-10-01'},
+        {name: 'Ana', price: 2},
+    ]);
+});
+
+test('writes a name that looks like a formula as text', async () => {
+    const rows = [{name: '=1+1', notes: '<b>&"', price: -1}];
+    const [asCsv, asXlsx] = [await written(rows, 'csv'), await written(rows, 'xlsx')];
+    expect(asCsv.name).toBe('A-B- [2027].csv');
+    expect(strFromU8(asCsv.bytes)).toContain(`'=1+1,"<b>&""",-1,`);
+    expect(strFromU8(unzipSync(asXlsx.bytes)['xl/worksheets/sheet1.xml'])).not.toContain('<f>');
+});
+
+test.each(['en', 'pt-BR'].flatMap(language => ['csv', 'xlsx'].map(format => [language, format])))(
+    'what is exported in %s as %s imports unchanged',
+    async (language, format) => {
+        languageState.setState({language});
+        const pieces = [...`="'+-@,;|<>&\\ãЖ丢1.`, '😀', ' x', '_x000D_', '&amp;', '; "'];
+        const text = units =>
+            fc.string({unit: fc.constantFrom(...units), maxLength: 8}).map(start => `${start}z`.trim());
+        const row = fc.record({
+            name: text(pieces),
+            notes: text([...pieces, '\n']),
+            price: fc.integer({min: -99_999, max: 99_999}).map(thousandths => thousandths / 1000),
+            day: fc.integer({min: -9000, max: 9000}).map(days => addDays('2027-01-01', days)),
+        });
+        const roundTrip = fc.asyncProperty(fc.array(row, {minLength: 1, maxLength: 5}), async rows => {
+            expect((await tableOf(await written(rows, format), columns)).rows).toMatchObject(rows);
+        });
+        await fc.assert(roundTrip, {seed: 1, numRuns: 150});
+    },
+);
+
+test.each([
+    ['sheets.empty', () => csv(' ', ';;')],
+    ['sheets.notASpreadsheet', () => csv('%PDF-1.7')],
+    ['sheets.unreadable', () => file(zipSync({'photo.jpg': new Uint8Array(9)}))],
+    ['sheets.tooLarge', () => file(new Uint8Array(SHEET_LIMITS.fileMb * 2 ** 20 + 1))],
+    ['sheets.tooManyRows', () => csv('a\n'.repeat(SHEET_LIMITS.rows + 1))],
+    ['sheets.tooManyColumns', () => csv('a,'.repeat(SHEET_LIMITS.columns + 1))],
+])('refuses with %s', (key, make) => expect(readSheets(make())).rejects.toMatchObject({problems: [{key}]}));
+
+test('refuses a workbook that unpacks past the limit, without unpacking it', async () => {
+    const bytes = Buffer.from(zipSync({'xl/workbook.xml': new Uint8Array(200_000)}, {level: 0}));
+    bytes.writeUInt32LE(2 ** 30, bytes.indexOf('PK\x01\x02') + 24);
+    await expect(readSheets(file(bytes))).rejects.toMatchObject({problems: [{key: 'sheets.unzipsTooLarge'}]});
+});
+
+test('a damaged workbook is read or refused', async () => {
+    const {bytes} = await written([{name: 'Ana', price: 1}], 'xlsx');
+    const survives = fc.asyncProperty(fc.nat(bytes.length - 1), fc.nat(255), async (at, byte) => {
+        const damaged = file(bytes);
+        damaged.bytes[at] = byte;
+        await tableOf(damaged, columns).catch(error => expect(error).toBeInstanceOf(Refusal));
+    });
+    await fc.assert(survives, {seed: 1, numRuns: 200});
+});

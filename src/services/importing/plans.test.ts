@@ -1,0 +1,90 @@
+import {beforeEach, expect, test} from 'vitest';
+import {hasOutsideData, outsideFile} from '../../../testing/outsideData';
+import {csv, importFile} from '../../../testing/sheets';
+import {openEmptyWorkspace, openSampleWorkspace} from '../../../testing/workspace';
+import {Customer, HarvestPlan, Plot} from '../../entities';
+import {templateOf} from '../../factories/sheets/template';
+import {writeSheet} from '../../factories/sheets/writeSheet';
+import {db, sql, write} from '../database';
+import {addStarterCatalogue} from '../harvest/starterCatalogue';
+import {planImporter} from './plans';
+import {planSheet} from './planSheet';
+
+const HEADER = 'Cliente;Propriedade;Área da propriedade;Cultura;Área;Produtividade (sc/ha);Plantio;Colheita;Talhão';
+const load = (rows, choices = {}) => importFile(planImporter, csv(HEADER, ...rows), choices);
+const plans = () => db.find(HarvestPlan, sql`1 ORDER BY plantDate`);
+
+beforeEach(async () => {
+    await (await openEmptyWorkspace()).actAs('admin');
+    await write(addStarterCatalogue);
+});
+
+test.skipIf(!hasOutsideData)('both reference sheets hold the same 101 plans and 58,606,311 kg', async () => {
+    expect((await importFile(planImporter, outsideFile('sheets/harvest-plans-excel-br.csv'))).messages).toEqual([]);
+    const saved = await plans();
+    expect([saved.length, Math.round(saved.reduce((kg, plan) => kg + plan.expectedKg, 0))]).toEqual([101, 58_606_311]);
+    expect(await importFile(planImporter, outsideFile('sheets/harvest-plans.csv'))).toMatchObject({
+        changed: 0,
+        messages: [],
+    });
+});
+
+test('fills in the season and harvest, links a second crop, and weighs each crop by its own sack', async () => {
+    await load([
+        'Ana;Alfa;100;Soja;100;60;20/09/2026;29/01/2027',
+        'Ana;Alfa;100;Milho 2ª safra;100;100;29/01/2027;',
+        'Rui;Beta;;Arroz;10;150;15/10/2026;',
+    ]);
+    const [soybean, rice, maize] = await plans();
+    expect(maize).toMatchObject({
+        season: '2026/27',
+        harvestDate: '2027-06-18',
+        secondCrop: true,
+        previousPlanId: soybean.id,
+    });
+    expect([soybean.expectedKg, rice.yieldKgHa]).toEqual([360_000, 7500]);
+});
+
+test('refuses each bad row by its cause, and creates no customer for it', async () => {
+    const {messages} = await load([
+        'Ana;Alfa;100;Soja;60;60;20/09/2026;29/01/2027',
+        'Ana;Alfa;100;Milho;60;100;25/09/2026;20/02/2027',
+        'Rui;Beta;100;Soja;60;60;20/09/2026;19/09/2026',
+        'Eva;Gama;100;Soja;0;60;20/09/2026;',
+        'Ivo;Delta;100;Kiwi;5;60;20/09/2026;',
+    ]);
+    const causes = [/^3 Area.*Soybean 2026\/27/, /^4 Harvest date/, /^5 Área: Must be above 0/, /^6 .*“Kiwi”/];
+    expect(messages).toEqual(causes.map(cause => expect.stringMatching(cause)));
+    expect(await db.find(Customer)).toMatchObject([{name: 'Ana'}]);
+});
+
+test('asks before it takes kilos typed as sacks', async () => {
+    const rows = ['Ana;Alfa;100;Soja;60;3600;20/09/2026;'];
+    expect(await load(rows)).toMatchObject({queried: 1, changed: 0});
+    await load(rows, {confirmed: true});
+    expect(await plans()).toMatchObject([{yieldKgHa: 216_000}]);
+});
+
+test('a corrected sheet updates its plans, plot by plot', async () => {
+    const sheet = day =>
+        ['Norte', 'Sul'].map(plot => `Ana;Alfa;100;Soja;40;60;${plot === 'Sul' ? day : 20}/09/2026;;${plot}`);
+    await load(sheet(20));
+    expect((await load(sheet(28))).changed).toBe(1);
+    const [south] = await db.find(Plot, sql`name = 'Sul'`);
+    expect(await plans()).toMatchObject([
+        {plantDate: '2026-09-20'},
+        {plantDate: '2026-09-28', plots: [{plotId: south.id}]},
+    ]);
+});
+
+test('the template imports as it is', async () => {
+    await importFile(planImporter, await writeSheet(templateOf('t', planImporter.columns), 'csv'));
+    expect(await plans()).toMatchObject([{expectedKg: 360_000}]);
+});
+
+test.each(['csv', 'xlsx'])('plans exported as %s import unchanged', async format => {
+    await (await openSampleWorkspace()).actAs('admin');
+    const stored = await plans();
+    const {rows, changed, messages} = await importFile(planImporter, await writeSheet(await planSheet(stored), format));
+    expect([messages, rows.length, changed]).toEqual([[], stored.length, 0]);
+});
