@@ -8,7 +8,9 @@ import {DEFAULT_SACK_KG} from '../rules/units';
 import {calendarDate, cents, flag, id, list, name, optional, percent, season, text} from './core/fields';
 import {MAX_YIELD_KG_HA} from './Crop';
 
-const amount = () => cents().default(0);
+/** A field that is left empty counts as zero. */
+const orZero = (field: z.ZodNumber) => field.nullish().transform(value => value ?? 0);
+const amount = () => orZero(cents());
 
 export const loanTerms = z.object({
     creditLineId: optional(id()),
@@ -18,10 +20,10 @@ export const loanTerms = z.object({
     dueDate: optional(calendarDate()),
     frequency: z.enum(FREQUENCIES).default('yearly'),
     termMonths: z.int().min(1).max(MAX_TERM_MONTHS).default(12),
-    graceMonths: z.int().min(0).max(MAX_TERM_MONTHS).default(0),
+    graceMonths: orZero(z.int().min(0).max(MAX_TERM_MONTHS)),
     graceMode: z.enum(GRACE_MODES).default('interestPaid'),
     feeCents: amount(),
-    insurancePct: percent(50).default(0),
+    insurancePct: orZero(percent(50)),
 });
 export type Loan = z.output<typeof loanTerms>;
 

@@ -83,7 +83,7 @@ function drawMargins(sheet: Sheet, {organization, title, subtitle, footer = ''}:
     });
 }
 
-export async function render(content: PdfContent, onProgress?: (fraction: number) => void): Promise<Uint8Array> {
+export async function render(content: PdfContent, onProgress?: (fraction: number) => unknown): Promise<Uint8Array> {
     const document = await PDFDocument.create({updateMetadata: false});
     document.registerFontkit(fontkit);
     document.setTitle(joinDetails(content.title, content.subtitle));
@@ -99,7 +99,7 @@ export async function render(content: PdfContent, onProgress?: (fraction: number
         if (block) {
             await drawBlock(sheet, block);
             sheet.y += block.kind === 'heading' || block.kind === 'pageBreak' ? 0 : BLOCK_GAP;
-            onProgress?.((at + 1) / content.blocks.length);
+            await onProgress?.((at + 1) / content.blocks.length);
             // Lets the screen draw between blocks.
             await new Promise(resolve => setTimeout(resolve));
         }

@@ -1,4 +1,4 @@
-import type {DraftOf} from '../../entities/core/entity';
+import type {DraftOf, FieldsOf} from '../../entities/core/entity';
 import type {CreditLine} from '../../entities/CreditLine';
 import type {Milestone} from '../../entities/Milestone';
 import type {Project} from '../../entities/Project';
@@ -40,7 +40,11 @@ export function openLines(lines: CreditLine[], project: Pick<Project, 'kind'>, t
 }
 
 /** Terms to start from, inside the line's limits: a crop is repaid once it is sold, an investment year by year. */
-export function suggestedTerms(project: Project, line: CreditLine | undefined, today: CalendarDate): Loan {
+export function suggestedTerms(
+    project: FieldsOf<typeof Project>,
+    line: CreditLine | undefined,
+    today: CalendarDate,
+): Loan {
     const releaseDate = line && line.validFrom > today ? line.validFrom : today;
     const shared = {creditLineId: line?.id ?? null, yearlyRatePct: line?.yearlyRatePct ?? 10, releaseDate};
     const maxMonths = line?.maxTermMonths ?? (project.kind === 'cropCosts' ? 12 : 84);
@@ -58,7 +62,7 @@ export function suggestedTerms(project: Project, line: CreditLine | undefined, t
     });
 }
 
-export function suggestedFinancing(project: Project, lines: CreditLine[], today: CalendarDate) {
+export function suggestedFinancing(project: FieldsOf<typeof Project>, lines: CreditLine[], today: CalendarDate) {
     const [line] = openLines(lines, project, today);
     const financedCents = line ? mostFinanced(line, project.budgetCents) : project.budgetCents;
     return {financedCents, ownCents: project.budgetCents - financedCents, loan: suggestedTerms(project, line, today)};

@@ -192,3 +192,16 @@ export function milestonesTable({milestones}: ProjectFile): FigureTable {
         rows: milestones.map(({title, dueDate, progressPct}) => [title, dueDate, progressPct]),
     };
 }
+
+export function sourcesTable({project}: ProjectFile): FigureTable {
+    const isFinancing = project.type === 'financing';
+    return {
+        title: t('finance.sources'),
+        columns: [column('finance.sources', 'text'), column('projects.entries.amount')],
+        rows: [
+            [t('finance.own'), isFinancing ? project.ownCents : project.budgetCents],
+            [t('finance.financed'), project.financedCents],
+        ],
+        total: [t('projects.budget.total'), project.budgetCents],
+    };
+}

@@ -22,6 +22,8 @@ export interface SheetExport<Row> {
 
 const NUMBER_FORMATS = {date: 'dd/mm/yyyy', money: '#,##0.00'};
 
+const plainName = (name: string) => name.replace(/[\\/:*?"<>|[\]]/g, '-');
+
 function valueOf<Row>(column: ExportColumn<Row>, row: Row): string | number | null {
     const value = column.value(row) ?? null;
     return column.kind === 'money' && typeof value === 'number' ? fromCents(value) : value;
@@ -40,8 +42,7 @@ async function csvOf<Row>({columns, rows}: SheetExport<Row>): Promise<Uint8Array
     return new TextEncoder().encode(`\ufeff${Papa.unparse(table, {delimiter: mark === ',' ? ';' : ','})}\r\n`);
 }
 
-async function xlsxOf<Row>({name, columns, rows}: SheetExport<Row>): Promise<Uint8Array> {
-    const {writeXlsx} = await import('hucre/xlsx');
+function worksheetOf<Row>({name, columns, rows}: SheetExport<Row>) {
     const cell = (column: ExportColumn<Row>, row: Row) => {
         const value = valueOf(column, row);
         if (typeof value !== 'string' || value === '') {
@@ -50,8 +51,10 @@ async function xlsxOf<Row>({name, columns, rows}: SheetExport<Row>): Promise<Uin
         // In a workbook `_x000D_` is an escape, which the writer leaves as it finds it.
         return column.kind === 'date' ? new Date(value) : value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
     };
-    const sheet = {
-        name: name.slice(0, 31).replace(/[\\/:*?[\]]|^'|'$/g, '-'),
+    return {
+        name: plainName(name)
+            .slice(0, 31)
+            .replace(/[\\/:*?[\]]|^'|'$/g, '-'),
         columns: columns.map(({title, kind}, index) => ({
             header: title,
             key: String(index),
@@ -61,10 +64,17 @@ async function xlsxOf<Row>({name, columns, rows}: SheetExport<Row>): Promise<Uin
         data: rows.map(row => Object.fromEntries(columns.map((column, index) => [index, cell(column, row)]))),
         freezePane: {rows: 1},
     };
-    return writeXlsx({sheets: [sheet]});
+}
+
+/** Several sheets in one XLSX. Their names must differ within the first 31 characters. */
+export async function writeWorkbook<Row>(name: string, sheets: SheetExport<Row>[]): Promise<NamedBytes> {
+    const {writeXlsx} = await import('hucre/xlsx');
+    return {name: safeFileName(`${name}.xlsx`), bytes: await writeXlsx({sheets: sheets.map(worksheetOf)})};
 }
 
 /** The one way from rows to a spreadsheet. Text stays text, and figures and dates keep their types. */
 export async function writeSheet<Row>(sheet: SheetExport<Row>, format: SheetFormat): Promise<NamedBytes> {
-    return {name: safeFileName(`${sheet.name}.${format}`), bytes: await (format === 'csv' ? csvOf : xlsxOf)(sheet)};
+    return format === 'csv'
+        ? {name: safeFileName(`${sheet.name}.csv`), bytes: await csvOf(sheet)}
+        : writeWorkbook(sheet.name, [sheet]);
 }

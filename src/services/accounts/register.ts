@@ -8,6 +8,7 @@ import {refuse} from '../../rules/refusal';
 import {openStore} from '../database/store';
 import {writeAs} from '../database/writer';
 import {addStarterCatalogue} from '../harvest/starterCatalogue';
+import {addStarterProjectTables} from '../projects/starterTables';
 import {accountWithEmail} from './directory';
 import {type Admission, admitAdministrator} from './signIn';
 
@@ -29,6 +30,7 @@ export async function createOrganization(input: z.input<typeof registration>): P
             await transaction.save(Organization, {id: actor.orgId, name: given.organization});
             await transaction.save(User, {id: actor.userId, name: given.name, email: given.email, role: 'admin'});
             await addStarterCatalogue(transaction);
+            await addStarterProjectTables(transaction);
         });
     } finally {
         await store.close();

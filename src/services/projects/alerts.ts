@@ -56,6 +56,7 @@ export function listAlerts(page: Page): Promise<ProjectAlert[]> {
             SELECT 'milestone', m.id, p.id, p.customerId, p.title, m.dueDate, m.title, NULL
             FROM ${Project} p JOIN ${Milestone} m ON m.projectId = p.id
             WHERE p.stage IN ${RUNNING_STAGES} AND m.progressPct < 100 AND m.dueDate < ${day}
+                AND NOT (m.isInspection = 1 AND EXISTS (SELECT 1 FROM ${Visit} v WHERE v.projectId = p.id AND ${awaitsReport}))
             UNION ALL
             SELECT 'report', v.id, p.id, p.customerId, p.title, date(v.date, ${`+${REPORT_DAYS} days`}), '', NULL
             FROM ${Project} p JOIN ${Visit} v ON v.projectId = p.id
