@@ -56,7 +56,6 @@ export const Visit = defineEntity({
         notes: notes(),
         /** Never printed or exported. */
         internalNotes: notes(),
-        nextVisitId: optional(id()),
         signature: optional(signature),
     },
     indexes: [

@@ -20,7 +20,7 @@ export const COUNT_UNITS = [
 export const mark = z.object({
     time: instant(),
     position: optional(position()),
-    /** How far outside the property, or null when either place is unknown. */
+    /** How far outside the property the check-in was, or null when either place is unknown. */
     distanceM: optional(z.number().min(0)),
 });
 export type Mark = z.output<typeof mark>;

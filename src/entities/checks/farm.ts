@@ -1,8 +1,11 @@
 import {dateAt} from '../../rules/dates';
+import {checkInFlagOf, metresFromProperty} from '../../rules/farm/checkIn';
 import {forbid, refuse} from '../../rules/refusal';
 import {actsAs, FIELD_STAFF} from '../../rules/roles';
 import {defineCheck} from '../core/check';
 import {Customer} from '../Customer';
+import {Plot} from '../Plot';
+import {Property} from '../Property';
 import {User} from '../User';
 import {isOpen, Visit} from '../Visit';
 import {VisitReview} from '../VisitReview';
@@ -58,6 +61,30 @@ export const aVisitIsNotDoneAhead = defineCheck(Visit, async ({before, after, no
     if (side === 'device' && after.status === 'done' && isNewClaim && after.date > dateAt(now, after.zone)) {
         refuse('farm.errors.doneAhead', 'date');
     }
+});
+
+/** The distance is measured here and never taken from the caller, so the server's figure is its own. */
+export const aCheckInIsMeasured = defineCheck(Visit, async ({before, after}, lookup) => {
+    if (!after.checkIn || (before && !changes(before, after, ['checkIn', 'propertyId']))) {
+        return;
+    }
+    const {position} = after.checkIn;
+    const properties = await lookup.ofCustomer(Property, after.customerId);
+    const plots = await lookup.ofCustomer(Plot, after.customerId);
+    const distances = properties
+        .filter(property => property.id === (after.propertyId ?? property.id))
+        .map(
+            property =>
+                position &&
+                metresFromProperty(
+                    position,
+                    property,
+                    plots.filter(plot => plot.propertyId === property.id),
+                ),
+        )
+        .filter(distance => distance !== null);
+    const checkIn = {...after.checkIn, distanceM: distances.length > 0 ? Math.min(...distances) : null};
+    return {checkIn, checkInFlag: checkInFlagOf(checkIn)};
 });
 
 export const aReviewIsOfADoneVisit = defineCheck(VisitReview, async ({actor, after}, lookup) => {

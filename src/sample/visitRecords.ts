@@ -1,0 +1,89 @@
+import {Attachment} from '../entities/Attachment';
+import {Crop} from '../entities/Crop';
+import {HarvestPlan} from '../entities/HarvestPlan';
+import {Product, type ProductCategory} from '../entities/Product';
+import type {Visit} from '../entities/Visit';
+import type {Observation, Recommendation} from '../entities/visitRecord';
+import {type CalendarDate, daysBetween} from '../rules/dates';
+import {stageCalendar, stageOn} from '../rules/harvest/stages';
+import {addSamplePhoto} from './photos';
+import type {Sample} from './sample';
+
+type Finding = Pick<Observation, 'problem' | 'severity' | 'count' | 'countUnit' | 'note'> & {
+    /** The share of the crop's cycle from which this is found. */
+    from: number;
+    remedy?: [ProductCategory, dosePerHa: number, note: string];
+};
+
+// prettier-ignore
+const FINDINGS: Finding[] = [
+    {from: 0, problem: '', severity: 'none', count: 12, countUnit: 'perMetre', note: 'Even stand, good colour.'},
+    {from: 0, problem: 'Horseweed', severity: 'medium', count: 3, countUnit: 'perSquareMetre', note: 'Patches along the road.',
+        remedy: ['herbicide', 2.5, 'Early morning, wind under 10 km/h.']},
+    {from: 0.2, problem: 'Armyworm', severity: 'low', count: 6, countUnit: 'percentOfPlants', note: 'Below the action level.'},
+    {from: 0.4, problem: 'Rust', severity: 'medium', count: 5, countUnit: 'percentOfLeaf', note: 'First pustules on the lower leaves.',
+        remedy: ['fungicide', 0.4, 'Within three days; repeat after 14.']},
+    {from: 0.5, problem: 'Brown stink bug', severity: 'high', count: 3, countUnit: 'perBeatCloth', note: 'Worst on the forest edge.',
+        remedy: ['insecticide', 0.75, 'Start with the borders.']},
+];
+
+export type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes'>;
+
+export function byCustomer<Item extends {customerId: string}>(items: Item[]): Map<string, Item[]> {
+    const groups = new Map<string, Item[]>();
+    items.forEach(item => groups.set(item.customerId, [...(groups.get(item.customerId) ?? []), item]));
+    return groups;
+}
+
+/** Gives a function that makes up what an agent found on a day, true to the crops that were then in the ground. */
+export function fieldRecorder(sample: Sample) {
+    const plansOf = byCustomer(sample.all(HarvestPlan));
+    const crops = new Map(sample.all(Crop).map(crop => [crop.id, crop]));
+
+    return (customerId: string, propertyId: string | null, date: CalendarDate): FieldRecord => {
+        const observations: Observation[] = [];
+        const recommendations: Recommendation[] = [];
+        const plan = plansOf
+            .get(customerId)
+            ?.find(one => one.propertyId === propertyId && one.startDate <= date && date < one.endDate);
+        if (!plan) {
+            return {observations, recommendations, notes: 'Went over the plan for the coming crop and its inputs.'};
+        }
+        const crop = crops.get(plan.cropId) as Crop;
+        const stage = stageOn(date, {status: 'planted'}, stageCalendar(plan, crop, []))?.code ?? '';
+        const findings = FINDINGS.filter(({from}) => from <= daysBetween(plan.startDate, date) / crop.cycleDays);
+        const plots = plan.plots.length > 0 ? plan.plots.slice(0, 2) : [{plotId: null, areaHa: plan.areaHa}];
+        for (const {plotId, areaHa} of plots) {
+            const {problem, severity, count, countUnit, note, remedy} = sample.random.pick(findings.slice(-3));
+            const seen = {problem, severity, count, countUnit, note};
+            observations.push({id: sample.nextId(), plotId, cropId: crop.id, stage, ...seen});
+            const product = remedy && sample.all(Product).find(({category}) => category === remedy[0]);
+            if (product) {
+                const {id: productId, name: productName, doseUnit} = product;
+                const advice = {productId, productName, doseUnit, dosePerHa: remedy[1], note: remedy[2]};
+                recommendations.push({id: sample.nextId(), plotId, areaHa: Number(areaHa.toFixed(2)), ...advice});
+            }
+        }
+        const notes = recommendations.length
+            ? 'Walked the fields with the grower. Treat as advised; we will check the result next time.'
+            : 'The crop is doing well. Nothing to apply for now; keep scouting weekly.';
+        return {observations, recommendations, notes};
+    };
+}
+
+export function addPhotos(sample: Sample, {id: recordId, customerId, observations, checkIn}: Visit): void {
+    observations.forEach(({id: partId}, index) => {
+        const file = addSamplePhoto(sample, index + 1);
+        sample.add(Attachment, {customerId, recordId, partId, file, position: checkIn?.position});
+    });
+}
+
+/** A looping scrawl. */
+export function scrawl(sample: Sample): number[][] {
+    const pace = sample.random.between(0.5, 0.8);
+    const points = Array.from({length: 90}, (_, step) => [
+        90 + step * 4.6 + 26 * Math.cos(step * pace),
+        125 + (75 - step * 0.6) * Math.sin(step * pace) * Math.cos(step / 9),
+    ]);
+    return [points.flat().map(Math.round)];
+}
