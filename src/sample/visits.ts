@@ -7,7 +7,7 @@ import {User} from '../entities/User';
 import {Visit} from '../entities/Visit';
 import {VisitReview} from '../entities/VisitReview';
 import {addDays, instantAt, weekdayOf} from '../rules/dates';
-import {MINUTE_MS} from '../rules/farm/checkIn';
+import {MINUTE_MS, placeOf} from '../rules/farm/checkIn';
 import {offsetByKm} from '../rules/geo';
 import {deviceZone} from '../services/clock';
 import type {Sample} from './sample';
@@ -60,7 +60,7 @@ function visitMaker(sample: Sample) {
         const addDone = (day: number, isSigned: boolean) => {
             const time = midnight + (workday(day) * 1440 + random.pick([485, 560, 630, 810, 900, 965])) * MINUTE_MS;
             const [isManual, distanceM] = [random.chance(0.07), random.chance(0.07) ? random.int(900, 3200) : 0];
-            const place = property?.lat && property.lng ? {lat: property.lat, lng: property.lng} : null;
+            const place = placeOf(property);
             const position = place && {
                 ...offsetByKm(place, distanceM / 1000, 0),
                 accuracyM: isManual ? null : random.int(4, 18),

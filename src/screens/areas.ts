@@ -2,6 +2,7 @@
 export {accountsArea} from './Accounts/area';
 export {backupArea} from './Backup/area';
 export {customersArea} from './Customers/area';
+export {farm} from './Farm/area';
 export {homeArea} from './Home/area';
 export {moreArea} from './More/area';
 export {planImportArea} from './PlanImport/area';

@@ -63,9 +63,9 @@ export const aVisitIsNotDoneAhead = defineCheck(Visit, async ({before, after, no
     }
 });
 
-/** The distance is measured here and never taken from the caller, so the server's figure is its own. */
-export const aCheckInIsMeasured = defineCheck(Visit, async ({before, after}, lookup) => {
-    if (!after.checkIn || (before && !changes(before, after, ['checkIn', 'propertyId']))) {
+/** Measured once, against the land as the agent's device had it: a boundary redrawn later changes no flag. */
+export const aCheckInIsMeasured = defineCheck(Visit, async ({before, after, side}, lookup) => {
+    if (side === 'server' || !after.checkIn || (before && !changes(before, after, ['checkIn', 'propertyId']))) {
         return;
     }
     const {position} = after.checkIn;

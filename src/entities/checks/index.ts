@@ -7,6 +7,7 @@ export {
     agentsRecordTheirOwnVisits,
     aSignedRecordStaysAsSigned,
     aVisitIsNotDoneAhead,
+    aCheckInIsMeasured,
     aReviewIsOfADoneVisit,
 } from './farm';
 export {

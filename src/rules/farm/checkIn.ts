@@ -40,9 +40,10 @@ interface Site {
 export function metresFromProperty(point: LatLng, property: Site, plots: Pick<Site, 'boundary'>[]): number | null {
     const drawn = [property, ...plots].flatMap(({boundary}) => (boundary ? [boundary] : []));
     const distances = drawn.map(boundary => distanceToBoundaryKm(point, boundary));
-    if (property.lat !== null && property.lng !== null) {
+    const place = placeOf(property);
+    if (place) {
         const radiusKm = drawn.length > 0 ? 0 : Math.sqrt((property.areaHa ?? 0) / 100 / Math.PI);
-        distances.push(Math.max(0, distanceKm(point, {lat: property.lat, lng: property.lng}) - radiusKm));
+        distances.push(Math.max(0, distanceKm(point, place) - radiusKm));
     }
     return distances.length > 0 ? Math.round(Math.min(...distances) * 1000) : null;
 }
@@ -50,4 +51,8 @@ export function metresFromProperty(point: LatLng, property: Site, plots: Pick<Si
 /** When a visit that is still in progress probably lacks its check-out. */
 export function forgottenAt(checkInTime: Instant, durationMin: number): Instant {
     return checkInTime + (durationMin + FORGOTTEN_AFTER_MIN) * MINUTE_MS;
+}
+
+export function placeOf(site: Pick<Site, 'lat' | 'lng'> | null | undefined): LatLng | null {
+    return site && site.lat !== null && site.lng !== null ? {lat: site.lat, lng: site.lng} : null;
 }

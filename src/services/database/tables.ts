@@ -1,5 +1,6 @@
 // Every projection and local table.
 export {CustomerWord} from '../customers/words';
+export {KeptReport} from '../farm/keptReportTable';
 export {PlanApplication, PlanPlot} from '../harvest/projections';
 export {VisitStage} from '../harvest/sightings';
 export {ChecklistName} from '../projects/checklistNames';

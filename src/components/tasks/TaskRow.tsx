@@ -1,0 +1,35 @@
+import {mayWrite} from '../../entities/core/permissions';
+import {Task} from '../../entities/Task';
+import {t} from '../../locales';
+import {today} from '../../services/clock';
+import {updateRecord} from '../../services/database';
+import {type Actions, notifyWithUndo} from '../feedback';
+import {Row} from '../Row';
+import {Status} from '../Status';
+import {useSession} from '../useSession';
+
+interface Props {
+    task: Task;
+    subtitle?: string;
+    actions?: Actions;
+    onEdit(): void;
+}
+
+export function TaskRow({task: {id, text, dueDate, done, syncState}, subtitle, actions = [], onEdit}: Props) {
+    const mayEdit = mayWrite(Task, useSession().actor.role);
+    async function toggle() {
+        await updateRecord(Task, id, {done: !done});
+        notifyWithUndo(t(done ? 'tasks.reopened' : 'tasks.finished'), () => updateRecord(Task, id, {done}));
+    }
+    const tick = {
+        label: t(done ? 'tasks.reopen' : 'tasks.finish', {text}),
+        icon: done ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline',
+        disabled: !mayEdit,
+        onPress: toggle,
+    };
+    return (
+        <Row date={dueDate} title={text} subtitle={subtitle} syncState={syncState} actions={[...actions, tick]} onPress={mayEdit ? onEdit : undefined}>
+            {!done && dueDate < today() && <Status label={t('tasks.overdue')} tone="bad" />}
+        </Row>
+    );
+}

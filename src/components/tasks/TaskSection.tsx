@@ -1,0 +1,29 @@
+import {useState} from 'react';
+import {mayWrite} from '../../entities/core/permissions';
+import {Task} from '../../entities/Task';
+import {Section} from '../Section';
+import {useSession} from '../useSession';
+import {TaskForm, type TaskSubject} from './TaskForm';
+import {TaskRow} from './TaskRow';
+
+interface Props {
+    title: string;
+    emptyText: string;
+    addLabel: string;
+    tasks: Task[];
+    /** What a task added here is about. */
+    about: TaskSubject;
+}
+
+export function TaskSection({title, emptyText, addLabel, tasks, about}: Props) {
+    const [form, setForm] = useState<{id?: string} | null>(null);
+    const mayAdd = mayWrite(Task, useSession().actor.role);
+    return (
+        <>
+            <Section rows title={title} emptyText={tasks.length === 0 && emptyText} actions={[mayAdd && {label: addLabel, icon: 'plus', onPress: () => setForm({})}]}>
+                {tasks.map(task => <TaskRow key={task.id} task={task} onEdit={() => setForm({id: task.id})} />)}
+            </Section>
+            {form && <TaskForm id={form.id} about={about} onClose={() => setForm(null)} />}
+        </>
+    );
+}

@@ -1,0 +1,19 @@
+import {defineArea} from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Visits/Detail': {id: string; view?: string};
+    }
+}
+
+export const farmArea = defineArea({
+    tab: 'Visits',
+    screens: {'Visits/Detail': () => import('./Detail')},
+    parts: {
+        home: [{order: 8, load: () => import('./HomeCard')}],
+        briefing: [
+            {order: 10, load: () => import('./parts/LastVisitCard')},
+            {order: 30, load: () => import('./parts/CropsCard')},
+        ],
+    },
+});

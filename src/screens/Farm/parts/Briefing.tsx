@@ -1,0 +1,60 @@
+import {useMemo} from 'react';
+import {Text} from 'react-native-paper';
+import {Buttons} from '../../../components/Buttons';
+import {Hint} from '../../../components/Hint';
+import {MapView} from '../../../components/map/MapView';
+import {Parts} from '../../../components/Parts';
+import {Section} from '../../../components/Section';
+import {callPhone, messagePhone, openInMaps} from '../../../device/links';
+import {placeOf} from '../../../rules/farm/checkIn';
+import {t} from '../../../locales';
+import {joinDetails} from '../../../locales/format';
+import {formatArea} from '../../../locales/measures';
+import type {VisitFile} from '../../../services/farm/visitFile';
+
+export function SiteMap({file: {visit, property, plots}}: {file: VisitFile}) {
+    const arrival = visit.checkIn?.position;
+    const {shapes, markers} = useMemo(() => {
+        const place = placeOf(property);
+        const itsPlots = plots.filter(plot => plot.propertyId === property?.id);
+        return {
+            shapes: [
+                ...(property?.boundary ? [{id: property.id, boundary: property.boundary, outline: true}] : []),
+                ...itsPlots.flatMap(({id, name, boundary}) => (boundary ? [{id, boundary, label: name}] : [])),
+            ],
+            markers: [
+                ...(place ? [{...place, id: 'place', title: property?.gate ? t('farm.gate') : property?.name}] : []),
+                ...(arrival ? [{...arrival, id: 'checkIn', title: t('farm.checkInNoun')}] : []),
+            ],
+        };
+    }, [property, plots, arrival]);
+    return shapes.length + markers.length > 0 && <MapView label={t('farm.map')} height={220} shapes={shapes} markers={markers} />;
+}
+
+/** How to get in, then a card from each area that has something to say before a visit. */
+export function Briefing({file}: {file: VisitFile}) {
+    const {visit, customer, property, municipality} = file;
+    const place = placeOf(property);
+    const {phone} = customer;
+
+    return (
+        <>
+            <Section title={t('farm.gettingIn')}>
+                <Hint>
+                    {joinDetails(property?.name ?? t('farm.noProperty'), municipality?.name, !!property?.areaHa && formatArea(property.areaHa), phone)}
+                </Hint>
+                {[property?.access, customer.notes].map((note, at) => !!note && <Text key={at} variant="bodyLarge">{note}</Text>)}
+                <Buttons
+                    quiet
+                    actions={[
+                        place && {label: t('farm.navigate'), icon: 'navigation-variant', onPress: () => openInMaps(place, customer.name)},
+                        !!phone && {label: t('farm.call'), icon: 'phone', onPress: () => callPhone(phone)},
+                        !!phone && {label: t('farm.message'), icon: 'message-text', onPress: () => messagePhone(phone)},
+                    ]}
+                />
+            </Section>
+            <Parts slot="briefing" props={{customerId: customer.id, visitId: visit.id}} />
+            <SiteMap file={file} />
+        </>
+    );
+}

@@ -1,0 +1,32 @@
+import {useState} from 'react';
+import {Section} from '../../components/Section';
+import {TaskForm} from '../../components/tasks/TaskForm';
+import {TaskRow} from '../../components/tasks/TaskRow';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {today} from '../../services/clock';
+import {countTasks, listTasks} from '../../services/farm/tasks';
+import {PermissionBanner} from './Reminders';
+
+const SHOWN = {limit: 3, offset: 0};
+
+export default function HomeCard() {
+    const {go} = useNavigator();
+    const [editing, setEditing] = useState<string>();
+    const due = {done: false, ownerId: useSession().user.id, dueBy: today()};
+    const tasks = useRead(listTasks, due, SHOWN).data ?? [];
+    const count = useRead(countTasks, due).data ?? 0;
+    return (
+        <>
+            {tasks.length > 0 && (
+                <Section rows title={t('tasks.reminders.tasksDue', {count})} actions={[{label: t('common.seeAll'), onPress: () => go('Tasks/List', {whose: 'mine'})}]}>
+                    {tasks.map(task => <TaskRow key={task.id} task={task} subtitle={task.customerName} onEdit={() => setEditing(task.id)} />)}
+                </Section>
+            )}
+            <PermissionBanner />
+            {!!editing && <TaskForm id={editing} onClose={() => setEditing(undefined)} />}
+        </>
+    );
+}

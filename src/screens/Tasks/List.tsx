@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Chips} from '../../components/Chips';
+import {FilterBar} from '../../components/FilterBar';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {TaskForm} from '../../components/tasks/TaskForm';
+import {TaskRow} from '../../components/tasks/TaskRow';
+import {usePages} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {daysBetween} from '../../rules/dates';
+import {today} from '../../services/clock';
+import {listTasks, type TaskItem} from '../../services/farm/tasks';
+import {layout} from '../../styles/layout';
+
+function headingOf({dueDate}: TaskItem): string {
+    const days = daysBetween(today(), dueDate);
+    return t(days < 0 ? 'tasks.overdue' : days === 0 ? 'common.today' : days <= 7 ? 'tasks.nextSevenDays' : 'tasks.later');
+}
+
+export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List']) {
+    const {go, setParams} = useNavigator();
+    const {user} = useSession();
+    const [form, setForm] = useState<{id?: string} | null>(null);
+    const isAgent = user.role === 'agent';
+    const done = show === 'done';
+    const pages = usePages(listTasks, {done, ownerId: !isAgent && whose === 'mine' ? user.id : undefined});
+    const add = {label: t('tasks.new'), icon: 'plus', onPress: () => setForm({})};
+    const options = (...values: ('open' | 'done' | 'mine' | 'team')[]) => values.map(value => ({value: value as string, label: t(`tasks.filters.${value}`)}));
+
+    return (
+        <Screen title={t('tasks.title')} body="fill" actions={[{label: t('tasks.reminders.title'), icon: 'bell-outline', onPress: () => go('Tasks/Reminders')}, add]}>
+            <FilterBar>
+                <View style={layout.wrap}>
+                    <Chips label={t('common.status')} options={options('open', 'done')} value={show} onPress={next => setParams({show: next})} />
+                    {!isAgent && <Chips label={t('common.agent')} options={options('team', 'mine')} value={whose} onPress={next => setParams({whose: next})} />}
+                </View>
+            </FilterBar>
+            <PagedList
+                pages={pages}
+                sectionOf={done ? undefined : headingOf}
+                empty={{icon: 'check-all', title: t(done ? 'tasks.noneDone' : 'tasks.noneOpen'), message: t('tasks.emptyHint'), actions: [add]}}
+                row={task => (
+                    <TaskRow
+                        task={task}
+                        subtitle={task.customerName}
+                        onEdit={() => setForm({id: task.id})}
+                        actions={[{label: task.customerName, icon: 'account-arrow-right-outline', onPress: () => go('Customers/Detail', {id: task.customerId})}]}
+                    />
+                )}
+            />
+            {form && <TaskForm id={form.id} onClose={() => setForm(null)} />}
+        </Screen>
+    );
+}

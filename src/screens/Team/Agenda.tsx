@@ -1,0 +1,94 @@
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {ActionIcon} from '../../components/Buttons';
+import {Glyph} from '../../components/Glyph';
+import {MapView} from '../../components/map/MapView';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {useRead} from '../../components/useRead';
+import {visitStatus} from '../../components/visits/visitStatus';
+import {timeText} from '../../factories/visitWording';
+import {t} from '../../locales';
+import {formatDate, formatTime, joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {addDays} from '../../rules/dates';
+import {placeOf} from '../../rules/farm/checkIn';
+import {today} from '../../services/clock';
+import {teamDay, type TeamVisit} from '../../services/farm/team';
+import {layout, useIsWide} from '../../styles/layout';
+import {useAppTheme} from '../../styles/theme';
+import {flagOf} from '../Farm/parts/flags';
+import {AgentFilter, TeamScreen} from './TeamScreen';
+
+function whenOf({checkIn, checkOut, zone, startMinute}: TeamVisit): string {
+    const marks = [checkIn, checkOut].flatMap(mark => (mark ? [timeText(mark, zone)] : []));
+    return marks.join('–') || (startMinute === null ? '' : formatTime(startMinute));
+}
+
+export default function Agenda({date = today(), agentId}: Routes['Team/Agenda']) {
+    const {go, setParams} = useNavigator();
+    const {series} = useAppTheme();
+    const isWide = useIsWide();
+    const reading = useRead(teamDay, date, agentId);
+    const visits = reading.data;
+
+    const {agents, markers} = useMemo(() => {
+        const byAgent = new Map<string, {color: string; done: number; all: number}>();
+        for (const visit of visits ?? []) {
+            const agent = byAgent.get(visit.agentId) ?? {color: series[byAgent.size % series.length], done: 0, all: 0};
+            byAgent.set(visit.agentId, {...agent, all: agent.all + 1, done: agent.done + Number(visit.status === 'done')});
+        }
+        const placed = (visits ?? []).flatMap(visit => {
+            const place = visit.kind === 'call' ? null : placeOf(visit) ?? visit.checkIn?.position;
+            return place ? [{...place, id: visit.id, title: visit.customerName, color: byAgent.get(visit.agentId)?.color}] : [];
+        });
+        return {agents: byAgent, markers: placed};
+    }, [visits, series]);
+
+    const open = (id: string) => go('Visits/Detail', {id});
+    const assign = {label: t('team.assignNew'), icon: 'plus', onPress: () => go('Visits/Form', {date, agentId})};
+    const map = <MapView label={t('team.map')} markers={markers} onSelect={open} height={isWide ? undefined : 240} />;
+
+    return (
+        <TeamScreen
+            actions={[assign]}
+            filters={
+                <>
+                    <View style={styles.day}>
+                        <ActionIcon label={t('team.dayBefore')} icon="chevron-left" onPress={() => setParams({date: addDays(date, -1)})} />
+                        <Text variant="titleMedium">{date === today() ? t('common.today') : formatDate(date, 'weekdayDayMonth')}</Text>
+                        <ActionIcon label={t('team.dayAfter')} icon="chevron-right" onPress={() => setParams({date: addDays(date, 1)})} />
+                    </View>
+                    <AgentFilter value={agentId} />
+                </>
+            }>
+            <View style={layout.panes}>
+                <View style={isWide ? styles.list : layout.fill}>
+                    <PagedList
+                        pages={reading}
+                        header={!isWide && markers.length > 0 ? map : undefined}
+                        sectionOf={visit => joinDetails(visit.agentName, t('team.doneOf', {done: agents.get(visit.agentId)?.done ?? 0, all: agents.get(visit.agentId)?.all ?? 0}))}
+                        empty={{icon: 'calendar-blank-outline', title: t('team.noVisits'), actions: [assign]}}
+                        row={visit => (
+                            <Row
+                                leading={<Glyph name={visit.kind === 'call' ? 'phone' : 'map-marker'} color={agents.get(visit.agentId)?.color} />}
+                                title={visit.customerName}
+                                subtitle={joinDetails(whenOf(visit), visit.purpose, flagOf(visit)?.label)}
+                                status={visitStatus(visit)}
+                                onPress={() => open(visit.id)}
+                            />
+                        )}
+                    />
+                </View>
+                {isWide && <View style={layout.fill}>{map}</View>}
+            </View>
+        </TeamScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    day: {flexDirection: 'row', alignItems: 'center'},
+    list: {width: 420},
+});

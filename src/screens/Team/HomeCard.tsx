@@ -1,0 +1,20 @@
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {datesOf} from '../../rules/farm/tally';
+import {today} from '../../services/clock';
+import {countToReview} from '../../services/farm/team';
+
+export default function HomeCard() {
+    const {go} = useNavigator();
+    const count = useRead(countToReview, {...datesOf('last7', today()), filter: 'waiting'}).data;
+    return (
+        !!count && (
+            <Section rows>
+                <Row icon="clipboard-check-outline" tone="info" title={t('team.waiting', {count})} subtitle={t('team.periods.last7')} onPress={() => go('Team/Reviews', {period: 'last7'})} />
+            </Section>
+        )
+    );
+}

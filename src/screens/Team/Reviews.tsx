@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+import {SelectInput} from '../../components/form';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {SplitView} from '../../components/SplitView';
+import {Status} from '../../components/Status';
+import {usePages} from '../../components/useRead';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {datesOf} from '../../rules/farm/tally';
+import {today} from '../../services/clock';
+import {REVIEW_FILTERS, visitsToReview} from '../../services/farm/team';
+import {layout} from '../../styles/layout';
+import {flagOf, outcomeStatus} from '../Farm/parts/flags';
+import {AgentFilter, PeriodFilter, TeamScreen} from './TeamScreen';
+
+export default function Reviews({period = 'last30', agentId, ...params}: Routes['Team/Reviews']) {
+    const {setParams} = useNavigator();
+    const filter = REVIEW_FILTERS.find(known => known === params.filter) ?? 'waiting';
+    const pages = usePages(visitsToReview, {...datesOf(period, today()), filter, agentId});
+    const filters = (
+        <>
+            <SelectInput
+                compact
+                label={t('team.show')}
+                options={REVIEW_FILTERS.map(value => ({value, label: t(`team.filters.${value}`)}))}
+                value={filter}
+                onChange={next => setParams({filter: next ?? undefined})}
+            />
+            <PeriodFilter value={period} />
+            <AgentFilter value={agentId} />
+        </>
+    );
+
+    return (
+        <SplitView detail="Visits/Detail">
+            {(open, selectedId) => (
+                <TeamScreen filters={filters}>
+                    <PagedList
+                        pages={pages}
+                        empty={{icon: 'check-all', title: t('team.nothingToReview'), message: t('team.nothingToReviewHint')}}
+                        row={visit => (
+                            <Row date={visit.date} title={visit.customerName} subtitle={joinDetails(visit.agentName, visit.purpose)} selected={visit.id === selectedId} onPress={() => open(visit.id)}>
+                                <View style={layout.wrap}>
+                                    {[flagOf(visit), visit.outcome && outcomeStatus(visit.outcome)].map(status => status && <Status key={status.label} {...status} />)}
+                                </View>
+                            </Row>
+                        )}
+                    />
+                </TeamScreen>
+            )}
+        </SplitView>
+    );
+}

@@ -1,0 +1,24 @@
+import {defineArea} from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Team/Agenda': {date?: string; agentId?: string};
+        'Team/Results': {period?: string};
+        'Team/Reviews': {period?: string; filter?: string; agentId?: string};
+        'Team/Handover': {fromId?: string};
+    }
+}
+
+const roles = ['supervisor'] as const;
+
+export const teamArea = defineArea({
+    tab: 'Visits',
+    screens: {
+        'Team/Agenda': () => import('./Agenda'),
+        'Team/Results': () => import('./Results'),
+        'Team/Reviews': () => import('./Reviews'),
+        'Team/Handover': () => import('./Handover'),
+    },
+    menu: [{route: 'Team/Agenda', title: 'team.title', icon: 'account-group', group: 'work', order: 14, roles}],
+    parts: {home: [{order: 18, roles, load: () => import('./HomeCard')}]},
+});

@@ -1,0 +1,98 @@
+import {Customer} from '../../entities/Customer';
+import {User} from '../../entities/User';
+import {Visit} from '../../entities/Visit';
+import {VisitReview} from '../../entities/VisitReview';
+import {addDays, type CalendarDate, dateAt} from '../../rules/dates';
+import {type Period, tallyByAgent, type VisitCount} from '../../rules/farm/tally';
+import {allOf, db, type Page, paged, sql} from '../database';
+import {currentSession} from '../session';
+
+export type TeamVisit = Visit & {
+    customerName: string;
+    agentName: string;
+    lat: number | null;
+    lng: number | null;
+    outcome: VisitReview['outcome'] | null;
+};
+
+const teamVisits = sql`
+    SELECT v.*, c.name AS customerName, u.name AS agentName, p.lat, p.lng,
+        (SELECT outcome FROM ${VisitReview} r WHERE r.visitId = v.id ORDER BY createdAt DESC LIMIT 1) AS outcome
+    FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId JOIN ${User} u ON u.id = v.agentId
+    LEFT JOIN property p ON p.id = v.propertyId AND p.deleted = 0`;
+
+export function teamDay(date: CalendarDate, agentId?: string): Promise<TeamVisit[]> {
+    const wanted = allOf(sql`v.date = ${date} AND v.status != 'cancelled'`, agentId && sql`v.agentId = ${agentId}`);
+    return db.decoded(Visit, sql`${teamVisits} WHERE ${wanted} ORDER BY u.name, u.id, v.startMinute IS NULL, v.startMinute, c.sortName`);
+}
+
+export const REVIEW_FILTERS = ['waiting', 'manual', 'far', 'late', 'all'] as const;
+export type ReviewFilter = (typeof REVIEW_FILTERS)[number];
+
+const REVIEW_CONDITIONS = {
+    waiting: sql`v.status = 'done' AND v.kind != 'call' AND NOT EXISTS (SELECT 1 FROM ${VisitReview} r WHERE r.visitId = v.id)`,
+    manual: sql`v.checkInFlag = 'manual'`,
+    far: sql`v.checkInFlag = 'far'`,
+    late: sql`v.lateEntry = 1`,
+    all: sql`v.status = 'done'`,
+};
+
+interface ReviewQuery extends Period {
+    filter: ReviewFilter;
+    agentId?: string;
+}
+
+/** Nobody waits to review a visit of their own. */
+function toReview({from, to, filter, agentId}: ReviewQuery) {
+    return allOf(
+        sql`v.date BETWEEN ${from} AND ${to}`,
+        REVIEW_CONDITIONS[filter],
+        agentId && sql`v.agentId = ${agentId}`,
+        filter === 'waiting' && sql`v.agentId != ${currentSession().actor.userId}`,
+    );
+}
+
+export function visitsToReview(query: ReviewQuery, page: Page): Promise<TeamVisit[]> {
+    return db.decoded(Visit, sql`${teamVisits} WHERE ${toReview(query)} ORDER BY v.date DESC, v.id ${paged(page)}`);
+}
+
+export function countToReview(query: ReviewQuery): Promise<number> {
+    return db.total(sql`SELECT count(*) FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId WHERE ${toReview(query)}`);
+}
+
+export function reviewsOf(customerId: string, id: string): Promise<(VisitReview & {reviewerName: string})[]> {
+    return db.decoded(
+        VisitReview,
+        sql`SELECT r.*, u.name AS reviewerName FROM ${VisitReview} r JOIN ${User} u ON u.id = r.reviewerId
+            WHERE r.customerId = ${customerId} AND r.visitId = ${id} ORDER BY r.createdAt`,
+    );
+}
+
+/** Planned against done, for each agent with a visit in the period. */
+export async function teamResults({from, to}: Period, now = Date.now()) {
+    // Only around today does a visit's own day and zone decide whether it was missed; the other days are summed.
+    const [before, after] = [addDays(dateAt(now), -3), addDays(dateAt(now), 3)];
+    const counts = await db.rows<VisitCount>(sql`
+        SELECT agentId, status, kind, checkInFlag, lateEntry, zone, max(date) AS date, count(*) AS count
+        FROM ${Visit} WHERE date BETWEEN ${from} AND ${to}
+        GROUP BY agentId, status, kind, checkInFlag, lateEntry, zone, min(max(date, ${before}), ${after})`);
+    return tallyByAgent(counts, now);
+}
+
+export interface Coverage {
+    agentId: string;
+    class: Customer['class'];
+    customers: number;
+    covered: number;
+}
+
+/** A customer is covered while the last visit, by anyone, is within the cadence of their class. Calls do not count. */
+export function coverage(today: CalendarDate): Promise<Coverage[]> {
+    const {cadenceDaysA, cadenceDaysB, cadenceDaysC} = currentSession().organization;
+    const [a, b, c] = [cadenceDaysA, cadenceDaysB, cadenceDaysC].map(days => addDays(today, -days));
+    return db.rows(sql`
+        SELECT ownerId AS agentId, class, count(*) AS customers, sum(EXISTS (
+            SELECT 1 FROM ${Visit} v WHERE v.customerId = c.id AND v.status = 'done' AND v.kind != 'call'
+                AND v.date >= CASE c.class WHEN 'A' THEN ${a} WHEN 'B' THEN ${b} ELSE ${c} END)) AS covered
+        FROM ${Customer} c WHERE status != 'inactive' GROUP BY ownerId, class ORDER BY class`);
+}
