@@ -48,10 +48,20 @@ function factsOf({visit, customer, property, municipality, agent}: VisitFile): B
         kind: 'facts',
         facts: [
             [t('report.grower'), lines(customer.name, customer.taxId)],
-            [t('common.property'), property && lines(property.name, joinDetails(municipality?.name, !!property.areaHa && formatArea(property.areaHa)))],
+            [
+                t('common.property'),
+                property &&
+                    lines(
+                        property.name,
+                        joinDetails(municipality?.name, !!property.areaHa && formatArea(property.areaHa)),
+                    ),
+            ],
             [t('report.adviser'), lines(agent.name, agent.registration)],
             [t('common.date'), lines(formatDate(visit.date), visit.lateEntry && t('farm.flags.late'), times)],
-            [t('farm.checkInNoun'), checkIn?.position && lines(formatCoordinates(checkIn.position), sourceText(checkIn))],
+            [
+                t('farm.checkInNoun'),
+                checkIn?.position && lines(formatCoordinates(checkIn.position), sourceText(checkIn)),
+            ],
             [t('farm.purpose'), visit.purpose],
         ],
     };
@@ -65,7 +75,10 @@ function mapOf(file: VisitFile): Block {
             ? [{boundary, label, style: seen.has(id) || seen.has(null) ? ('strong' as const) : ('plain' as const)}]
             : [],
     );
-    const shapes = [...drawnPlots, ...(property?.boundary ? [{boundary: property.boundary, style: 'outline' as const}] : [])];
+    const shapes = [
+        ...drawnPlots,
+        ...(property?.boundary ? [{boundary: property.boundary, style: 'outline' as const}] : []),
+    ];
     const photos = reportPhotos(file).flatMap(({position}, at) =>
         position ? [{...position, label: t('report.photo', {number: at + 1})}] : [],
     );
@@ -96,7 +109,11 @@ function recommendationsOf({visit, plots}: VisitFile): Block {
     const figures = [t('farm.dose'), t('farm.area'), t('common.total')];
     return {
         kind: 'table',
-        columns: [{title: t('farm.plot')}, {title: t('report.advice')}, ...figures.map(title => ({title, align: 'right' as const}))],
+        columns: [
+            {title: t('farm.plot')},
+            {title: t('report.advice')},
+            ...figures.map(title => ({title, align: 'right' as const})),
+        ],
         rows: visit.recommendations.map(advice => [
             plotName(plots, advice.plotId),
             lines(advice.productName, advice.note),
@@ -110,7 +127,12 @@ function recommendationsOf({visit, plots}: VisitFile): Block {
 function photosOf(file: VisitFile, bytes: (Uint8Array | null)[]): Block {
     const photos = reportPhotos(file).map(({partId, caption, position}, at) => {
         const seen = file.visit.observations.find(({id}) => id === partId);
-        const about = [seen && plotName(file.plots, seen.plotId), seen?.problem, caption, position && formatCoordinates(position)];
+        const about = [
+            seen && plotName(file.plots, seen.plotId),
+            seen?.problem,
+            caption,
+            position && formatCoordinates(position),
+        ];
         return {bytes: bytes[at], caption: joinDetails(t('report.photo', {number: at + 1}), ...about)};
     });
     return {kind: 'photos', photos};
@@ -120,7 +142,10 @@ function signaturesOf({visit: {signature, zone}, agent, customer}: VisitFile): B
     const grower = signature
         ? {...signature, detail: t('report.signedAt', {time: formatInstant(signature.time, zone)})}
         : {name: customer.name, detail: t('report.grower')};
-    return {kind: 'signatures', signers: [{name: agent.name, detail: joinDetails(t('report.adviser'), agent.registration)}, grower]};
+    return {
+        kind: 'signatures',
+        signers: [{name: agent.name, detail: joinDetails(t('report.adviser'), agent.registration)}, grower],
+    };
 }
 
 /** What the grower gets. Internal notes, reviews and the check-in's distance are never on it. */
@@ -130,7 +155,10 @@ export function visitReport(file: VisitFile, organization: string, photoBytes: (
         ...tasks.map(task => [formatDate(task.dueDate), task.text]),
         ...(nextVisit ? [[formatDate(nextVisit.date), t('farm.nextVisit')]] : []),
     ];
-    const stepColumns = [{title: t('common.date'), width: 1}, {title: t('report.step'), width: 5}];
+    const stepColumns = [
+        {title: t('common.date'), width: 1},
+        {title: t('report.step'), width: 5},
+    ];
     return {
         organization,
         title: t(visit.kind === 'call' ? 'report.callTitle' : 'report.title'),

@@ -50,7 +50,10 @@ export const farm = {
     },
     confirm: {
         checkIn: ['Check in now?', 'Fazer o check-in agora?'],
-        otherDay: ['It is planned for {{date}} and will move to today.', 'Ela está agendada para {{date}} e passará para hoje.'],
+        otherDay: [
+            'It is planned for {{date}} and will move to today.',
+            'Ela está agendada para {{date}} e passará para hoje.',
+        ],
         takeOver: ['It is {{agent}}’s visit and will become yours.', 'A visita é de {{agent}} e passará a ser sua.'],
         late: [
             'It will have no time or position, and is marked as entered late.',
@@ -61,7 +64,10 @@ export const farm = {
         label: ['Where you are', 'Onde você está'],
         finding: ['Finding your position…', 'Buscando sua posição…'],
         enter: ['Enter manually', 'Informar manualmente'],
-        flagged: ['A point that is not from GPS is flagged as manual.', 'Um ponto que não vem do GPS é marcado como manual.'],
+        flagged: [
+            'A point that is not from GPS is flagged as manual.',
+            'Um ponto que não vem do GPS é marcado como manual.',
+        ],
         atProperty: ['Use the property’s point', 'Usar o ponto da propriedade'],
         without: ['Go on without a point', 'Seguir sem ponto'],
     },
@@ -119,7 +125,10 @@ export const farm = {
     empty: {
         observations: ['Nothing noted about the plots.', 'Nada anotado sobre os talhões.'],
         recommendations: ['Nothing recommended.', 'Nada recomendado.'],
-        needs: ['None noted. Each need becomes a task with a date.', 'Nenhuma anotada. Cada necessidade vira uma tarefa com prazo.'],
+        needs: [
+            'None noted. Each need becomes a task with a date.',
+            'Nenhuma anotada. Cada necessidade vira uma tarefa com prazo.',
+        ],
         nextVisit: ['None booked.', 'Nenhuma agendada.'],
     },
     removed: ['Removed', 'Removido'],
@@ -182,7 +191,10 @@ export const farm = {
         ],
         notPlanned: ['This visit is no longer planned.', 'Esta visita não está mais agendada.'],
         leftInFuture: ['That time has not come yet.', 'Esse horário ainda não chegou.'],
-        nextTooSoon: ['Choose a day after this visit, and not in the past.', 'Escolha um dia depois desta visita, e não no passado.'],
+        nextTooSoon: [
+            'Choose a day after this visit, and not in the past.',
+            'Escolha um dia depois desta visita, e não no passado.',
+        ],
         fixRecord: ['Correct the marked field in the record first.', 'Corrija antes o campo marcado no registro.'],
         windowEnd: ['The window must end after it starts.', 'A janela deve terminar depois de começar.'],
         marks: [

@@ -9,7 +9,10 @@ export const tasks = {
     openTasks: ['Open tasks', 'Tarefas em aberto'],
     noneOpen: ['No open tasks', 'Nenhuma tarefa em aberto'],
     noneDone: ['No finished tasks yet', 'Nenhuma tarefa concluída ainda'],
-    emptyHint: ['A need noted on a visit becomes a task here.', 'Uma necessidade anotada na visita vira uma tarefa aqui.'],
+    emptyHint: [
+        'A need noted on a visit becomes a task here.',
+        'Uma necessidade anotada na visita vira uma tarefa aqui.',
+    ],
     overdue: ['Overdue', 'Em atraso'],
     nextSevenDays: ['Next 7 days', 'Próximos 7 dias'],
     later: ['Later', 'Mais adiante'],
@@ -38,7 +41,10 @@ export const tasks = {
             'Às 07:00 para as visitas e tarefas do dia, antes de cada visita com horário e quando o check-out parece esquecido.',
         ],
         lead: ['Before a visit with a time', 'Antes de uma visita com horário'],
-        onlyWhileOpen: ['A browser reminds only while the app is open.', 'O navegador só lembra enquanto o app está aberto.'],
+        onlyWhileOpen: [
+            'A browser reminds only while the app is open.',
+            'O navegador só lembra enquanto o app está aberto.',
+        ],
         next: ['Coming up', 'Próximos lembretes'],
         none: ['Nothing to remind you of in the next three weeks.', 'Nada a lembrar nas próximas três semanas.'],
         noneInDemo: ['The demo sets no reminders.', 'A demonstração não cria lembretes.'],

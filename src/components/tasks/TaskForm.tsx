@@ -40,7 +40,9 @@ export function TaskForm({id, about = {}, onClose}: {id?: string; about?: TaskSu
             <TextField name="text" label={t('tasks.text')} autoFocus={!id && !!about.customerId} />
             <DateField name="dueDate" label={t('tasks.dueDate')} />
             <QuickDates />
-            {!!id && <Buttons quiet actions={[{label: t('common.delete'), destructive: true, onPress: () => remove(id)}]} />}
+            {!!id && (
+                <Buttons quiet actions={[{label: t('common.delete'), destructive: true, onPress: () => remove(id)}]} />
+            )}
         </RecordForm>
     );
 }

@@ -28,7 +28,13 @@ export function TaskRow({task: {id, text, dueDate, done, syncState}, subtitle, a
         onPress: toggle,
     };
     return (
-        <Row date={dueDate} title={text} subtitle={subtitle} syncState={syncState} actions={[...actions, tick]} onPress={mayEdit ? onEdit : undefined}>
+        <Row
+            date={dueDate}
+            title={text}
+            subtitle={subtitle}
+            syncState={syncState}
+            actions={[...actions, tick]}
+            onPress={mayEdit ? onEdit : undefined}>
             {!done && dueDate < today() && <Status label={t('tasks.overdue')} tone="bad" />}
         </Row>
     );

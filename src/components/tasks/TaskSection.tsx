@@ -20,8 +20,14 @@ export function TaskSection({title, emptyText, addLabel, tasks, about}: Props) {
     const mayAdd = mayWrite(Task, useSession().actor.role);
     return (
         <>
-            <Section rows title={title} emptyText={tasks.length === 0 && emptyText} actions={[mayAdd && {label: addLabel, icon: 'plus', onPress: () => setForm({})}]}>
-                {tasks.map(task => <TaskRow key={task.id} task={task} onEdit={() => setForm({id: task.id})} />)}
+            <Section
+                rows
+                title={title}
+                emptyText={tasks.length === 0 && emptyText}
+                actions={[mayAdd && {label: addLabel, icon: 'plus', onPress: () => setForm({})}]}>
+                {tasks.map(task => (
+                    <TaskRow key={task.id} task={task} onEdit={() => setForm({id: task.id})} />
+                ))}
             </Section>
             {form && <TaskForm id={form.id} about={about} onClose={() => setForm(null)} />}
         </>

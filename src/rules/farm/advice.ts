@@ -16,7 +16,9 @@ interface Planting {
  * and the area planted with it, else the land's own.
  */
 export function growingOn(plotId: string | null, plans: Planting[], landHa: number | null) {
-    const onPlot = plans.flatMap(({cropId, plots}) => plots.filter(use => use.plotId === plotId).map(({areaHa}) => ({cropId, areaHa})));
+    const onPlot = plans.flatMap(({cropId, plots}) =>
+        plots.filter(use => use.plotId === plotId).map(({areaHa}) => ({cropId, areaHa})),
+    );
     const unplaced = plans.filter(plan => plan.plots.length === 0);
     const found = !plotId ? plans : onPlot.length > 0 ? onPlot : unplaced;
     const isOneCrop = new Set(found.map(({cropId}) => cropId)).size === 1;

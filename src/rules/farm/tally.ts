@@ -11,7 +11,10 @@ export interface Period {
 /** Both ends are included. A name that is not among the periods gives the last 30 days. */
 export function datesOf(period: string, today: CalendarDate): Period {
     const first = `${today.slice(0, 8)}01`;
-    const week = (weeks: number) => ({from: addDays(mondayOf(today), weeks * 7), to: addDays(mondayOf(today), weeks * 7 + 6)});
+    const week = (weeks: number) => ({
+        from: addDays(mondayOf(today), weeks * 7),
+        to: addDays(mondayOf(today), weeks * 7 + 6),
+    });
     const month = (months: number) => ({from: addMonths(first, months), to: addDays(addMonths(first, months + 1), -1)});
     switch (period) {
         case 'thisWeek':
@@ -50,7 +53,11 @@ export function tallyByAgent(counts: VisitCount[], now: Instant): Map<string, Ta
     for (const visits of counts) {
         const tally = tallies.get(visits.agentId) ?? {...NONE};
         tallies.set(visits.agentId, tally);
-        for (const heading of [headingOf(visits, now), visits.checkInFlag, visits.lateEntry ? ('late' as const) : null]) {
+        for (const heading of [
+            headingOf(visits, now),
+            visits.checkInFlag,
+            visits.lateEntry ? ('late' as const) : null,
+        ]) {
             if (heading) {
                 tally[heading] += visits.count;
             }

@@ -55,8 +55,17 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
             }>
             <Header file={file} actions={showsFooter ? [] : main} onAskWhenLeft={askWhenLeft} />
             {visit.status === 'done' && <Reviews visit={visit} />}
-            <Chips label={t('farm.views.label')} options={views} value={view} onPress={next => setParams({view: next})} />
-            {view === 'record' ? <Record file={file} recorder={recorder} isEditable={isEditable} /> : <Briefing file={file} />}
+            <Chips
+                label={t('farm.views.label')}
+                options={views}
+                value={view}
+                onPress={next => setParams({view: next})}
+            />
+            {view === 'record' ? (
+                <Record file={file} recorder={recorder} isEditable={isEditable} />
+            ) : (
+                <Briefing file={file} />
+            )}
             {overlay}
         </Screen>
     );
@@ -77,7 +86,9 @@ export default function Detail({id, view}: {id: string; view?: string}) {
                     icon="file-check-outline"
                     title={t('farm.kept.title')}
                     message={t('farm.kept.message', {customer: kept.customerName})}
-                    actions={[{label: t('farm.shareReport'), icon: 'share-variant', onPress: () => shareKeptReport(kept)}]}
+                    actions={[
+                        {label: t('farm.shareReport'), icon: 'share-variant', onPress: () => shareKeptReport(kept)},
+                    ]}
                 />
             ) : (
                 <NotLoaded data={reports && reading.data} error={reading.error} />

@@ -21,8 +21,18 @@ export default function HomeCard() {
     return (
         <>
             {tasks.length > 0 && (
-                <Section rows title={t('tasks.reminders.tasksDue', {count})} actions={[{label: t('common.seeAll'), onPress: () => go('Tasks/List', {whose: 'mine'})}]}>
-                    {tasks.map(task => <TaskRow key={task.id} task={task} subtitle={task.customerName} onEdit={() => setEditing(task.id)} />)}
+                <Section
+                    rows
+                    title={t('tasks.reminders.tasksDue', {count})}
+                    actions={[{label: t('common.seeAll'), onPress: () => go('Tasks/List', {whose: 'mine'})}]}>
+                    {tasks.map(task => (
+                        <TaskRow
+                            key={task.id}
+                            task={task}
+                            subtitle={task.customerName}
+                            onEdit={() => setEditing(task.id)}
+                        />
+                    ))}
                 </Section>
             )}
             <PermissionBanner />

@@ -18,7 +18,9 @@ import {layout} from '../../styles/layout';
 
 function headingOf({dueDate}: TaskItem): string {
     const days = daysBetween(today(), dueDate);
-    return t(days < 0 ? 'tasks.overdue' : days === 0 ? 'common.today' : days <= 7 ? 'tasks.nextSevenDays' : 'tasks.later');
+    return t(
+        days < 0 ? 'tasks.overdue' : days === 0 ? 'common.today' : days <= 7 ? 'tasks.nextSevenDays' : 'tasks.later',
+    );
 }
 
 export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List']) {
@@ -29,26 +31,56 @@ export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List
     const done = show === 'done';
     const pages = usePages(listTasks, {done, ownerId: !isAgent && whose === 'mine' ? user.id : undefined});
     const add = {label: t('tasks.new'), icon: 'plus', onPress: () => setForm({})};
-    const options = (...values: ('open' | 'done' | 'mine' | 'team')[]) => values.map(value => ({value: value as string, label: t(`tasks.filters.${value}`)}));
+    const options = (...values: ('open' | 'done' | 'mine' | 'team')[]) =>
+        values.map(value => ({value: value as string, label: t(`tasks.filters.${value}`)}));
 
     return (
-        <Screen title={t('tasks.title')} body="fill" actions={[{label: t('tasks.reminders.title'), icon: 'bell-outline', onPress: () => go('Tasks/Reminders')}, add]}>
+        <Screen
+            title={t('tasks.title')}
+            body="fill"
+            actions={[
+                {label: t('tasks.reminders.title'), icon: 'bell-outline', onPress: () => go('Tasks/Reminders')},
+                add,
+            ]}>
             <FilterBar>
                 <View style={layout.wrap}>
-                    <Chips label={t('common.status')} options={options('open', 'done')} value={show} onPress={next => setParams({show: next})} />
-                    {!isAgent && <Chips label={t('common.agent')} options={options('team', 'mine')} value={whose} onPress={next => setParams({whose: next})} />}
+                    <Chips
+                        label={t('common.status')}
+                        options={options('open', 'done')}
+                        value={show}
+                        onPress={next => setParams({show: next})}
+                    />
+                    {!isAgent && (
+                        <Chips
+                            label={t('common.agent')}
+                            options={options('team', 'mine')}
+                            value={whose}
+                            onPress={next => setParams({whose: next})}
+                        />
+                    )}
                 </View>
             </FilterBar>
             <PagedList
                 pages={pages}
                 sectionOf={done ? undefined : headingOf}
-                empty={{icon: 'check-all', title: t(done ? 'tasks.noneDone' : 'tasks.noneOpen'), message: t('tasks.emptyHint'), actions: [add]}}
+                empty={{
+                    icon: 'check-all',
+                    title: t(done ? 'tasks.noneDone' : 'tasks.noneOpen'),
+                    message: t('tasks.emptyHint'),
+                    actions: [add],
+                }}
                 row={task => (
                     <TaskRow
                         task={task}
                         subtitle={task.customerName}
                         onEdit={() => setForm({id: task.id})}
-                        actions={[{label: task.customerName, icon: 'account-arrow-right-outline', onPress: () => go('Customers/Detail', {id: task.customerId})}]}
+                        actions={[
+                            {
+                                label: task.customerName,
+                                icon: 'account-arrow-right-outline',
+                                onPress: () => go('Customers/Detail', {id: task.customerId}),
+                            },
+                        ]}
                     />
                 )}
             />

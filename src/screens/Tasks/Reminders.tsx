@@ -25,7 +25,12 @@ async function change(settings: Partial<ReminderSettings>) {
 }
 
 async function allow() {
-    const blocked = {title: t('tasks.reminders.blocked'), message: t('tasks.reminders.blockedHint'), yes: t('tasks.reminders.turnOff'), no: t('common.close')};
+    const blocked = {
+        title: t('tasks.reminders.blocked'),
+        message: t('tasks.reminders.blockedHint'),
+        yes: t('tasks.reminders.turnOff'),
+        no: t('common.close'),
+    };
     await change({enabled: (await askForReminders()) || !(await confirm(blocked))});
 }
 
@@ -33,8 +38,12 @@ async function allow() {
 export function PermissionBanner() {
     const status = useRead(reminderStatus).data;
     return (
-        !!status && !status.isAllowed && status.upcoming.length > 0 && (
-            <Banner action={{label: t('tasks.reminders.allow'), onPress: allow}}>{t('tasks.reminders.needPermission')}</Banner>
+        !!status &&
+        !status.isAllowed &&
+        status.upcoming.length > 0 && (
+            <Banner action={{label: t('tasks.reminders.allow'), onPress: allow}}>
+                {t('tasks.reminders.needPermission')}
+            </Banner>
         )
     );
 }
@@ -48,7 +57,12 @@ export default function Reminders() {
                     <>
                         <PermissionBanner />
                         <Section>
-                            <CheckInput label={t('tasks.reminders.enabled')} hint={t('tasks.reminders.what')} value={enabled} onChange={next => attempt(() => change({enabled: next}))} />
+                            <CheckInput
+                                label={t('tasks.reminders.enabled')}
+                                hint={t('tasks.reminders.what')}
+                                value={enabled}
+                                onChange={next => attempt(() => change({enabled: next}))}
+                            />
                             <FieldLabel>{t('tasks.reminders.lead')}</FieldLabel>
                             <Chips
                                 label={t('tasks.reminders.lead')}
@@ -58,9 +72,21 @@ export default function Reminders() {
                             />
                             {Platform.OS === 'web' && <Hint>{t('tasks.reminders.onlyWhileOpen')}</Hint>}
                         </Section>
-                        <Section rows title={t('tasks.reminders.next')} emptyText={upcoming.length === 0 && t(isDemo ? 'tasks.reminders.noneInDemo' : 'tasks.reminders.none')}>
+                        <Section
+                            rows
+                            title={t('tasks.reminders.next')}
+                            emptyText={
+                                upcoming.length === 0 &&
+                                t(isDemo ? 'tasks.reminders.noneInDemo' : 'tasks.reminders.none')
+                            }>
                             {upcoming.slice(0, SHOWN).map(({id, at, title, body}) => (
-                                <Row key={id} date={dateAt(at)} title={title} subtitle={body} value={formatTime(minuteOfDayAt(at))} />
+                                <Row
+                                    key={id}
+                                    date={dateAt(at)}
+                                    title={title}
+                                    subtitle={body}
+                                    value={formatTime(minuteOfDayAt(at))}
+                                />
                             ))}
                         </Section>
                     </>

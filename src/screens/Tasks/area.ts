@@ -14,8 +14,22 @@ export const tasksArea = defineArea({
     tab: 'Visits',
     screens: {'Tasks/List': () => import('./List'), 'Tasks/Reminders': () => import('./Reminders')},
     menu: [
-        {route: 'Tasks/List', title: 'tasks.title', icon: 'checkbox-marked-circle-outline', group: 'work', order: 13, roles: FIELD_STAFF},
-        {route: 'Tasks/Reminders', title: 'tasks.reminders.title', icon: 'bell-outline', group: 'device', order: 16, roles: FIELD_STAFF},
+        {
+            route: 'Tasks/List',
+            title: 'tasks.title',
+            icon: 'checkbox-marked-circle-outline',
+            group: 'work',
+            order: 13,
+            roles: FIELD_STAFF,
+        },
+        {
+            route: 'Tasks/Reminders',
+            title: 'tasks.reminders.title',
+            icon: 'bell-outline',
+            group: 'device',
+            order: 16,
+            roles: FIELD_STAFF,
+        },
     ],
     parts: {
         home: [{order: 30, roles: FIELD_STAFF, load: () => import('./HomeCard')}],

@@ -38,11 +38,17 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
         const byAgent = new Map<string, {color: string; done: number; all: number}>();
         for (const visit of visits ?? []) {
             const agent = byAgent.get(visit.agentId) ?? {color: series[byAgent.size % series.length], done: 0, all: 0};
-            byAgent.set(visit.agentId, {...agent, all: agent.all + 1, done: agent.done + Number(visit.status === 'done')});
+            byAgent.set(visit.agentId, {
+                ...agent,
+                all: agent.all + 1,
+                done: agent.done + Number(visit.status === 'done'),
+            });
         }
         const placed = (visits ?? []).flatMap(visit => {
             const place = visit.kind === 'call' ? null : placeOf(visit) ?? visit.checkIn?.position;
-            return place ? [{...place, id: visit.id, title: visit.customerName, color: byAgent.get(visit.agentId)?.color}] : [];
+            return place
+                ? [{...place, id: visit.id, title: visit.customerName, color: byAgent.get(visit.agentId)?.color}]
+                : [];
         });
         return {agents: byAgent, markers: placed};
     }, [visits, series]);
@@ -57,9 +63,19 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
             filters={
                 <>
                     <View style={styles.day}>
-                        <ActionIcon label={t('team.dayBefore')} icon="chevron-left" onPress={() => setParams({date: addDays(date, -1)})} />
-                        <Text variant="titleMedium">{date === today() ? t('common.today') : formatDate(date, 'weekdayDayMonth')}</Text>
-                        <ActionIcon label={t('team.dayAfter')} icon="chevron-right" onPress={() => setParams({date: addDays(date, 1)})} />
+                        <ActionIcon
+                            label={t('team.dayBefore')}
+                            icon="chevron-left"
+                            onPress={() => setParams({date: addDays(date, -1)})}
+                        />
+                        <Text variant="titleMedium">
+                            {date === today() ? t('common.today') : formatDate(date, 'weekdayDayMonth')}
+                        </Text>
+                        <ActionIcon
+                            label={t('team.dayAfter')}
+                            icon="chevron-right"
+                            onPress={() => setParams({date: addDays(date, 1)})}
+                        />
                     </View>
                     <AgentFilter value={agentId} />
                 </>
@@ -69,11 +85,24 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
                     <PagedList
                         pages={reading}
                         header={!isWide && markers.length > 0 ? map : undefined}
-                        sectionOf={visit => joinDetails(visit.agentName, t('team.doneOf', {done: agents.get(visit.agentId)?.done ?? 0, all: agents.get(visit.agentId)?.all ?? 0}))}
+                        sectionOf={visit =>
+                            joinDetails(
+                                visit.agentName,
+                                t('team.doneOf', {
+                                    done: agents.get(visit.agentId)?.done ?? 0,
+                                    all: agents.get(visit.agentId)?.all ?? 0,
+                                }),
+                            )
+                        }
                         empty={{icon: 'calendar-blank-outline', title: t('team.noVisits'), actions: [assign]}}
                         row={visit => (
                             <Row
-                                leading={<Glyph name={visit.kind === 'call' ? 'phone' : 'map-marker'} color={agents.get(visit.agentId)?.color} />}
+                                leading={
+                                    <Glyph
+                                        name={visit.kind === 'call' ? 'phone' : 'map-marker'}
+                                        color={agents.get(visit.agentId)?.color}
+                                    />
+                                }
                                 title={visit.customerName}
                                 subtitle={joinDetails(whenOf(visit), visit.purpose, flagOf(visit)?.label)}
                                 status={visitStatus(visit)}

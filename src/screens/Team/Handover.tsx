@@ -20,11 +20,19 @@ function CustomerPicker({fromId}: {fromId: string}) {
     const [search, setSearch] = useState('');
     const customers = useRead(portfolioOf, fromId).data ?? [];
     const matches = customers.filter(customer => customer.sortName.includes(fold(search)));
-    const options = [{value: false, label: t('team.handover.everyone', {count: customers.length})}, {value: true, label: t('team.handover.some')}];
+    const options = [
+        {value: false, label: t('team.handover.everyone', {count: customers.length})},
+        {value: true, label: t('team.handover.some')},
+    ];
 
     return (
         <Section title={t('team.handover.which')}>
-            <Chips label={t('team.handover.which')} options={options} value={value !== null} onPress={isSome => onChange(isSome ? value ?? [] : null)} />
+            <Chips
+                label={t('team.handover.which')}
+                options={options}
+                value={value !== null}
+                onPress={isSome => onChange(isSome ? value ?? [] : null)}
+            />
             {value !== null && (
                 <View>
                     <SearchBox value={search} onChange={setSearch} />
@@ -46,11 +54,18 @@ function CustomerPicker({fromId}: {fromId: string}) {
 
 export default function Handover({fromId}: Routes['Team/Handover']) {
     const owners = useRead(portfolios).data;
-    const options = owners?.map(({id, name, customers}) => ({value: id, label: name, detail: t('team.handover.customers', {count: customers})}));
+    const options = owners?.map(({id, name, customers}) => ({
+        value: id,
+        label: name,
+        detail: t('team.handover.customers', {count: customers}),
+    }));
 
     async function save(values: Values) {
         const {customers, visits, undo} = await handOver(values);
-        const moved = {customers: t('team.handover.customers', {count: customers}), visits: t('team.handover.visits', {count: visits})};
+        const moved = {
+            customers: t('team.handover.customers', {count: customers}),
+            visits: t('team.handover.visits', {count: visits}),
+        };
         notifyWithUndo(t('team.handover.done', moved), undo);
     }
 
@@ -61,13 +76,19 @@ export default function Handover({fromId}: Routes['Team/Handover']) {
             load={() => ({fromId: fromId ?? null, toId: null, customerIds: null})}
             save={save}
             figure={values => {
-                const count = values.customerIds?.length ?? owners?.find(owner => owner.id === values.fromId)?.customers;
+                const count =
+                    values.customerIds?.length ?? owners?.find(owner => owner.id === values.fromId)?.customers;
                 return count !== undefined && <Hint>{t('team.handover.customers', {count})}</Hint>;
             }}>
             {(values, form) => (
                 <>
                     <Section>
-                        <SelectField name="fromId" label={t('team.handover.from')} options={options} onChosen={() => form.setValue('customerIds', null)} />
+                        <SelectField
+                            name="fromId"
+                            label={t('team.handover.from')}
+                            options={options}
+                            onChosen={() => form.setValue('customerIds', null)}
+                        />
                         <AgentField name="toId" label={t('team.handover.to')} />
                         <Hint>{t('team.handover.hint')}</Hint>
                     </Section>

@@ -13,7 +13,13 @@ export default function HomeCard() {
     return (
         !!count && (
             <Section rows>
-                <Row icon="clipboard-check-outline" tone="info" title={t('team.waiting', {count})} subtitle={t('team.periods.last7')} onPress={() => go('Team/Reviews', {period: 'last7'})} />
+                <Row
+                    icon="clipboard-check-outline"
+                    tone="info"
+                    title={t('team.waiting', {count})}
+                    subtitle={t('team.periods.last7')}
+                    onPress={() => go('Team/Reviews', {period: 'last7'})}
+                />
             </Section>
         )
     );

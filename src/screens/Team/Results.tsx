@@ -8,6 +8,7 @@ import {Table} from '../../components/Table';
 import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
 import {CUSTOMER_CLASSES} from '../../entities/Customer';
+import type {User} from '../../entities/User';
 import {t} from '../../locales';
 import {formatDate, formatNumber, formatPercent} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -25,7 +26,9 @@ const LOW_SHARE = 0.6;
 const percent = (share: number | null) => (share === null ? '–' : formatPercent(share));
 
 function covered(groups: Coverage[]) {
-    const [part, whole] = (['covered', 'customers'] as const).map(key => groups.reduce((sum, group) => sum + group[key], 0));
+    const [part, whole] = (['covered', 'customers'] as const).map(key =>
+        groups.reduce((sum, group) => sum + group[key], 0),
+    );
     const share = whole > 0 ? part / whole : null;
     return {share, text: whole > 0 ? `${percent(share)} (${formatNumber(part)}/${formatNumber(whole)})` : '–'};
 }
@@ -38,7 +41,9 @@ function PlannedAndDone({period}: {period: string}) {
     return (
         <Loaded reading={useRead(teamResults, dates)}>
             {tallies => {
-                const rows = users.flatMap(({id, name}) => (tallies.has(id) ? [{id, name, ...(tallies.get(id) as Tally)}] : []));
+                const rows = users.flatMap(({id, name}) =>
+                    tallies.has(id) ? [{id, name, ...(tallies.get(id) as Tally)}] : [],
+                );
                 const total = sumTallies([...tallies.values()]);
                 return (
                     <>
@@ -47,13 +52,28 @@ function PlannedAndDone({period}: {period: string}) {
                             <Figures
                                 figures={[
                                     {label: t('team.counts.planned'), value: formatNumber(plannedIn(total))},
-                                    {label: t('team.counts.done'), value: formatNumber(total.done), note: t('team.ofThoseDue', {share: percent(shareDone(total))})},
-                                    {label: t('team.counts.missed'), value: formatNumber(total.missed), tone: total.missed > 0 ? 'bad' : undefined},
-                                    ...(['manual', 'far', 'late'] as const).map(flag => ({label: t(`team.filters.${flag}`), value: formatNumber(total[flag]), onPress: () => review(flag)})),
+                                    {
+                                        label: t('team.counts.done'),
+                                        value: formatNumber(total.done),
+                                        note: t('team.ofThoseDue', {share: percent(shareDone(total))}),
+                                    },
+                                    {
+                                        label: t('team.counts.missed'),
+                                        value: formatNumber(total.missed),
+                                        tone: total.missed > 0 ? 'bad' : undefined,
+                                    },
+                                    ...(['manual', 'far', 'late'] as const).map(flag => ({
+                                        label: t(`team.filters.${flag}`),
+                                        value: formatNumber(total[flag]),
+                                        onPress: () => review(flag),
+                                    })),
                                 ]}
                             />
                         </Section>
-                        <Section rows title={t('team.byAgent')} emptyText={rows.length === 0 && t('team.noVisitsInPeriod')}>
+                        <Section
+                            rows
+                            title={t('team.byAgent')}
+                            emptyText={rows.length === 0 && t('team.noVisitsInPeriod')}>
                             <Table
                                 label={t('team.byAgent')}
                                 items={rows}
@@ -61,8 +81,16 @@ function PlannedAndDone({period}: {period: string}) {
                                 columns={[
                                     {title: t('common.agent'), isText: true, width: 150, cell: row => row.name},
                                     {title: t('team.counts.share'), width: 80, cell: row => percent(shareDone(row))},
-                                    {title: t('team.counts.planned'), width: 88, cell: row => formatNumber(plannedIn(row))},
-                                    ...COUNTED.map(key => ({title: t(`team.counts.${key}`), width: 88, cell: (row: Tally) => formatNumber(row[key])})),
+                                    {
+                                        title: t('team.counts.planned'),
+                                        width: 88,
+                                        cell: row => formatNumber(plannedIn(row)),
+                                    },
+                                    ...COUNTED.map(key => ({
+                                        title: t(`team.counts.${key}`),
+                                        width: 88,
+                                        cell: (row: (typeof rows)[number]) => formatNumber(row[key]),
+                                    })),
                                 ]}
                             />
                         </Section>
@@ -80,7 +108,12 @@ function CoverageByClass() {
         <Loaded reading={useRead(coverage, today())}>
             {groups => {
                 const of = (agentId?: string, only?: string) =>
-                    covered(groups.filter(group => group.agentId === (agentId ?? group.agentId) && group.class === (only ?? group.class)));
+                    covered(
+                        groups.filter(
+                            group =>
+                                group.agentId === (agentId ?? group.agentId) && group.class === (only ?? group.class),
+                        ),
+                    );
                 const agents = users.filter(user => groups.some(group => group.agentId === user.id));
                 return (
                     <>
@@ -89,7 +122,10 @@ function CoverageByClass() {
                             <BarList
                                 full={1}
                                 bars={CUSTOMER_CLASSES.map(name => ({
-                                    label: t('team.classEvery', {class: name, days: organization[`cadenceDays${name}`]}),
+                                    label: t('team.classEvery', {
+                                        class: name,
+                                        days: organization[`cadenceDays${name}`],
+                                    }),
                                     amount: of(undefined, name).share ?? 0,
                                     text: of(undefined, name).text,
                                 }))}
@@ -104,8 +140,11 @@ function CoverageByClass() {
                                         {title: t('common.agent'), isText: true, width: 150, cell: agent => agent.name},
                                         ...[undefined, ...CUSTOMER_CLASSES].map(name => ({
                                             title: name ?? t('common.all'),
-                                            cell: (agent: {id: string}) => of(agent.id, name).text,
-                                            tone: (agent: {id: string}) => ((of(agent.id, name).share ?? 1) < LOW_SHARE ? ('bad' as const) : undefined),
+                                            cell: (agent: User) => of(agent.id, name).text,
+                                            tone: (agent: User) =>
+                                                (of(agent.id, name).share ?? 1) < LOW_SHARE
+                                                    ? ('bad' as const)
+                                                    : undefined,
                                         })),
                                     ]}
                                 />

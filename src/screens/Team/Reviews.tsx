@@ -40,11 +40,22 @@ export default function Reviews({period = 'last30', agentId, ...params}: Routes[
                 <TeamScreen filters={filters}>
                     <PagedList
                         pages={pages}
-                        empty={{icon: 'check-all', title: t('team.nothingToReview'), message: t('team.nothingToReviewHint')}}
+                        empty={{
+                            icon: 'check-all',
+                            title: t('team.nothingToReview'),
+                            message: t('team.nothingToReviewHint'),
+                        }}
                         row={visit => (
-                            <Row date={visit.date} title={visit.customerName} subtitle={joinDetails(visit.agentName, visit.purpose)} selected={visit.id === selectedId} onPress={() => open(visit.id)}>
+                            <Row
+                                date={visit.date}
+                                title={visit.customerName}
+                                subtitle={joinDetails(visit.agentName, visit.purpose)}
+                                selected={visit.id === selectedId}
+                                onPress={() => open(visit.id)}>
                                 <View style={layout.wrap}>
-                                    {[flagOf(visit), visit.outcome && outcomeStatus(visit.outcome)].map(status => status && <Status key={status.label} {...status} />)}
+                                    {[flagOf(visit), visit.outcome && outcomeStatus(visit.outcome)].map(
+                                        status => status && <Status key={status.label} {...status} />,
+                                    )}
                                 </View>
                             </Row>
                         )}

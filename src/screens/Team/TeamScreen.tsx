@@ -14,7 +14,11 @@ import {layout} from '../../styles/layout';
 const VIEWS = ['Agenda', 'Results', 'Reviews'] as const;
 
 /** The frame that the team's three views share. */
-export function TeamScreen({filters, actions, children}: Pick<ScreenProps, 'actions' | 'children'> & {filters: ReactNode}) {
+export function TeamScreen({
+    filters,
+    actions,
+    children,
+}: Pick<ScreenProps, 'actions' | 'children'> & {filters: ReactNode}) {
     const {go, replace} = useNavigator();
     const {route} = usePlace();
     const {role} = useSession().actor;
@@ -26,7 +30,11 @@ export function TeamScreen({filters, actions, children}: Pick<ScreenProps, 'acti
         );
     }
     return (
-        <Screen title={t('team.title')} body="fill" actions={actions} menu={[{label: t('team.handover.title'), icon: 'account-switch', onPress: () => go('Team/Handover')}]}>
+        <Screen
+            title={t('team.title')}
+            body="fill"
+            actions={actions}
+            menu={[{label: t('team.handover.title'), icon: 'account-switch', onPress: () => go('Team/Handover')}]}>
             <FilterBar>
                 <Chips
                     scrolls
@@ -46,11 +54,28 @@ export function TeamScreen({filters, actions, children}: Pick<ScreenProps, 'acti
 
 export function AgentFilter({value}: {value?: string}) {
     const {setParams} = useNavigator();
-    return <SelectInput compact label={t('common.agent')} noneLabel={t('common.all')} options={useAgentOptions()} value={value ?? null} onChange={id => setParams({agentId: id ?? undefined})} />;
+    return (
+        <SelectInput
+            compact
+            label={t('common.agent')}
+            noneLabel={t('common.all')}
+            options={useAgentOptions()}
+            value={value ?? null}
+            onChange={id => setParams({agentId: id ?? undefined})}
+        />
+    );
 }
 
 export function PeriodFilter({value}: {value: string}) {
     const {setParams} = useNavigator();
     const options = PERIODS.map(period => ({value: period, label: t(`team.periods.${period}`)}));
-    return <SelectInput compact label={t('team.period')} options={options} value={value} onChange={period => setParams({period: period ?? undefined})} />;
+    return (
+        <SelectInput
+            compact
+            label={t('team.period')}
+            options={options}
+            value={value}
+            onChange={period => setParams({period: period ?? undefined})}
+        />
+    );
 }

@@ -19,15 +19,26 @@ export function portfolioOf(agentId: string): Promise<Customer[]> {
 }
 
 async function move(tx: Transaction, fromId: string, toId: string, customerIds: string[] | null, visitIds?: string[]) {
-    const customers = await tx.find(Customer, allOf(sql`ownerId = ${fromId}`, customerIds && sql`id IN ${customerIds}`));
+    const customers = await tx.find(
+        Customer,
+        allOf(sql`ownerId = ${fromId}`, customerIds && sql`id IN ${customerIds}`),
+    );
     const movedIds = customers.map(customer => customer.id);
     // Missed visits go too: any visit left planned would let the old agent go on reading the customer.
     const visits = await tx.find(
         Visit,
-        sql`customerId IN ${movedIds} AND agentId = ${fromId} AND status = 'planned' ${visitIds && sql`AND id IN ${visitIds}`}`,
+        sql`customerId IN ${movedIds} AND agentId = ${fromId} AND status = 'planned' ${
+            visitIds && sql`AND id IN ${visitIds}`
+        }`,
     );
-    await tx.saveMany(Customer, customers.map(customer => ({...customer, ownerId: toId})));
-    await tx.saveMany(Visit, visits.map(visit => ({...visit, agentId: toId})));
+    await tx.saveMany(
+        Customer,
+        customers.map(customer => ({...customer, ownerId: toId})),
+    );
+    await tx.saveMany(
+        Visit,
+        visits.map(visit => ({...visit, agentId: toId})),
+    );
     return {customerIds: movedIds, visitIds: visits.map(visit => visit.id)};
 }
 

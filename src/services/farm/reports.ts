@@ -12,7 +12,12 @@ const KEPT_MS = 14 * 86_400_000;
 export async function makeReport(file: VisitFile, onProgress?: (fraction: number) => void): Promise<NamedBytes> {
     const photos: (Uint8Array | null)[] = [];
     for (const photo of reportPhotos(file)) {
-        photos.push(await readFile(photo.file).then(({bytes}) => bytes, () => null));
+        photos.push(
+            await readFile(photo.file).then(
+                ({bytes}) => bytes,
+                () => null,
+            ),
+        );
     }
     return renderPdf(visitReport(file, currentSession().organization.name, photos), onProgress);
 }

@@ -25,7 +25,10 @@ const matching = ({done, ownerId, customerId, dueBy}: TaskFilter) => sql`
 /** Open tasks come most overdue first, and done ones latest first. */
 export function listTasks(filter: TaskFilter, page: Page = {limit: 100, offset: 0}): Promise<TaskItem[]> {
     const order = filter.done ? sql`t.dueDate DESC, t.id` : sql`t.dueDate, t.id`;
-    return db.decoded(Task, sql`SELECT t.*, c.name AS customerName ${matching(filter)} ORDER BY ${order} ${paged(page)}`);
+    return db.decoded(
+        Task,
+        sql`SELECT t.*, c.name AS customerName ${matching(filter)} ORDER BY ${order} ${paged(page)}`,
+    );
 }
 
 export function countTasks(filter: TaskFilter): Promise<number> {

@@ -23,7 +23,10 @@ const teamVisits = sql`
 
 export function teamDay(date: CalendarDate, agentId?: string): Promise<TeamVisit[]> {
     const wanted = allOf(sql`v.date = ${date} AND v.status != 'cancelled'`, agentId && sql`v.agentId = ${agentId}`);
-    return db.decoded(Visit, sql`${teamVisits} WHERE ${wanted} ORDER BY u.name, u.id, v.startMinute IS NULL, v.startMinute, c.sortName`);
+    return db.decoded(
+        Visit,
+        sql`${teamVisits} WHERE ${wanted} ORDER BY u.name, u.id, v.startMinute IS NULL, v.startMinute, c.sortName`,
+    );
 }
 
 export const REVIEW_FILTERS = ['waiting', 'manual', 'far', 'late', 'all'] as const;
@@ -57,7 +60,9 @@ export function visitsToReview(query: ReviewQuery, page: Page): Promise<TeamVisi
 }
 
 export function countToReview(query: ReviewQuery): Promise<number> {
-    return db.total(sql`SELECT count(*) FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId WHERE ${toReview(query)}`);
+    return db.total(
+        sql`SELECT count(*) FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId WHERE ${toReview(query)}`,
+    );
 }
 
 export function reviewsOf(customerId: string, id: string): Promise<(VisitReview & {reviewerName: string})[]> {

@@ -70,5 +70,12 @@ export function bookNextVisit({visit, customer}: VisitFile, details: Pick<Visit,
         refuse('farm.errors.nextTooSoon', 'date');
     }
     const {customerId, propertyId, durationMin} = visit;
-    return saveRecord(Visit, {...details, customerId, propertyId, durationMin, agentId: customer.ownerId, zone: deviceZone()});
+    return saveRecord(Visit, {
+        ...details,
+        customerId,
+        propertyId,
+        durationMin,
+        agentId: customer.ownerId,
+        zone: deviceZone(),
+    });
 }

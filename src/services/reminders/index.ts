@@ -47,7 +47,10 @@ export async function upcomingReminders(now = Date.now()): Promise<Reminder[]> {
     }
     const days = Array.from({length: DAYS_AHEAD}, (_, day) => addDays(dateAt(now), day));
     const found = await Promise.all(SOURCES.map(source => source.find({userId: session.user.id, days, leadMin})));
-    return found.flat().filter(({at}) => at > now).sort((a, b) => a.at - b.at);
+    return found
+        .flat()
+        .filter(({at}) => at > now)
+        .sort((a, b) => a.at - b.at);
 }
 
 export async function reminderStatus() {

@@ -13,7 +13,8 @@ import {MORNING_MINUTE, type ReminderSource} from './source';
 const NAMED_IN_A_DIGEST = 4;
 const MAX_TASKS = 1000;
 
-const digest = (names: string[]) => joinDetails(...names.slice(0, NAMED_IN_A_DIGEST), names.length > NAMED_IN_A_DIGEST && '…');
+const digest = (names: string[]) =>
+    joinDetails(...names.slice(0, NAMED_IN_A_DIGEST), names.length > NAMED_IN_A_DIGEST && '…');
 
 type Booked = Pick<Visit, 'id' | 'date' | 'zone' | 'startMinute' | 'purpose'> & {customerName: string};
 
@@ -28,14 +29,18 @@ export const plannedVisits: ReminderSource = {
         const mornings = days.flatMap(date => {
             const names = visits.filter(visit => visit.date === date).map(visit => visit.customerName);
             const title = t('tasks.reminders.visitsToday', {count: names.length});
-            return names.length ? [{id: `day-${date}`, at: instantAt(date, MORNING_MINUTE), title, body: digest(names)}] : [];
+            return names.length
+                ? [{id: `day-${date}`, at: instantAt(date, MORNING_MINUTE), title, body: digest(names)}]
+                : [];
         });
         const timed = visits.flatMap(({id, date, zone, startMinute, purpose, customerName}) => {
             if (startMinute === null) {
                 return [];
             }
             const title = t('tasks.reminders.visitAt', {time: formatTime(startMinute), customer: customerName});
-            return [{id: `visit-${id}`, at: instantAt(date, startMinute, zone) - leadMin * MINUTE_MS, title, body: purpose}];
+            return [
+                {id: `visit-${id}`, at: instantAt(date, startMinute, zone) - leadMin * MINUTE_MS, title, body: purpose},
+            ];
         });
         return [...mornings, ...timed];
     },
@@ -56,11 +61,16 @@ export const forgottenCheckOuts: ReminderSource = {
 export const dueTasks: ReminderSource = {
     tables: [Task, Customer],
     async find({userId, days}) {
-        const tasks = await listTasks({done: false, ownerId: userId, dueBy: days[days.length - 1]}, {limit: MAX_TASKS, offset: 0});
+        const tasks = await listTasks(
+            {done: false, ownerId: userId, dueBy: days[days.length - 1]},
+            {limit: MAX_TASKS, offset: 0},
+        );
         return days.flatMap(date => {
             const due = tasks.filter(task => task.dueDate <= date).map(task => `${task.customerName}: ${task.text}`);
             const title = t('tasks.reminders.tasksDue', {count: due.length});
-            return due.length ? [{id: `tasks-${date}`, at: instantAt(date, MORNING_MINUTE), title, body: digest(due.reverse())}] : [];
+            return due.length
+                ? [{id: `tasks-${date}`, at: instantAt(date, MORNING_MINUTE), title, body: digest(due.reverse())}]
+                : [];
         });
     },
 };

@@ -28,7 +28,11 @@ export function SiteMap({file: {visit, property, plots}}: {file: VisitFile}) {
             ],
         };
     }, [property, plots, arrival]);
-    return shapes.length + markers.length > 0 && <MapView label={t('farm.map')} height={220} shapes={shapes} markers={markers} />;
+    return (
+        shapes.length + markers.length > 0 && (
+            <MapView label={t('farm.map')} height={220} shapes={shapes} markers={markers} />
+        )
+    );
 }
 
 /** How to get in, then a card from each area that has something to say before a visit. */
@@ -41,13 +45,29 @@ export function Briefing({file}: {file: VisitFile}) {
         <>
             <Section title={t('farm.gettingIn')}>
                 <Hint>
-                    {joinDetails(property?.name ?? t('farm.noProperty'), municipality?.name, !!property?.areaHa && formatArea(property.areaHa), phone)}
+                    {joinDetails(
+                        property?.name ?? t('farm.noProperty'),
+                        municipality?.name,
+                        !!property?.areaHa && formatArea(property.areaHa),
+                        phone,
+                    )}
                 </Hint>
-                {[property?.access, customer.notes].map((note, at) => !!note && <Text key={at} variant="bodyLarge">{note}</Text>)}
+                {[property?.access, customer.notes].map(
+                    (note, at) =>
+                        !!note && (
+                            <Text key={at} variant="bodyLarge">
+                                {note}
+                            </Text>
+                        ),
+                )}
                 <Buttons
                     quiet
                     actions={[
-                        place && {label: t('farm.navigate'), icon: 'navigation-variant', onPress: () => openInMaps(place, customer.name)},
+                        place && {
+                            label: t('farm.navigate'),
+                            icon: 'navigation-variant',
+                            onPress: () => openInMaps(place, customer.name),
+                        },
                         !!phone && {label: t('farm.call'), icon: 'phone', onPress: () => callPhone(phone)},
                         !!phone && {label: t('farm.message'), icon: 'message-text', onPress: () => messagePhone(phone)},
                     ]}

@@ -5,11 +5,11 @@ import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import type {Slots} from '../../../navigation/area';
-import {useNavigator} from '../../../navigation/context';
+import {usePlace} from '../../../navigation/context';
 import {cropsInTheGround} from '../../../services/farm/visitFile';
 
 export default function CropsCard({visitId}: Slots['briefing']) {
-    const {go} = useNavigator();
+    const {go} = usePlace();
     const plans = useRead(cropsInTheGround, visitId).data ?? [];
     return (
         plans.length > 0 && (
@@ -23,7 +23,13 @@ export default function CropsCard({visitId}: Slots['briefing']) {
                             stage && t('farm.expectedStage', {stage: `${stage.code} ${stage.name}`}),
                             t('farm.harvestOn', {date: formatDate(currentHarvestDate, 'dayMonth')}),
                         )}
-                        actions={[{label: t('farm.reviseYield'), icon: 'chart-line', onPress: () => go('Harvest/Estimate', {planId: id, visitId})}]}
+                        actions={[
+                            {
+                                label: t('farm.reviseYield'),
+                                icon: 'chart-line',
+                                onPress: () => go('Harvest/Estimate', {planId: id, visitId}),
+                            },
+                        ]}
                         onPress={() => go('Harvest/Detail', {id})}
                     />
                 ))}

@@ -21,9 +21,14 @@ function figuresOf({visit}: VisitFile) {
         ];
     }
     const {distanceM} = checkIn;
-    const distance = distanceM === 0 ? t('farm.onProperty') : !!distanceM && t('farm.away', {distance: distanceText(distanceM)});
+    const distance =
+        distanceM === 0 ? t('farm.onProperty') : !!distanceM && t('farm.away', {distance: distanceText(distanceM)});
     return [
-        {label: t('farm.checkInNoun'), value: timeText(checkIn, zone), note: joinDetails(sourceText(checkIn), distance)},
+        {
+            label: t('farm.checkInNoun'),
+            value: timeText(checkIn, zone),
+            note: joinDetails(sourceText(checkIn), distance),
+        },
         checkOut && {label: t('farm.checkOutNoun'), value: timeText(checkOut, zone), note: sourceText(checkOut)},
         checkOut && {label: t('farm.duration'), value: formatDuration((checkOut.time - checkIn.time) / MINUTE_MS)},
     ];
@@ -47,21 +52,31 @@ export function Header({file, actions, onAskWhenLeft}: Props) {
             <Summary
                 title={customer.name}
                 subtitle={joinDetails(visit.purpose, property?.name, agent.name)}
-                statuses={[visitStatus(visit), flagOf(visit), !!visit.signature && {label: t('farm.signature.signed'), tone: 'info'}]}
+                statuses={[
+                    visitStatus(visit),
+                    flagOf(visit),
+                    !!visit.signature && {label: t('farm.signature.signed'), tone: 'info'},
+                ]}
                 syncState={visit.syncState}
                 figures={figuresOf(file)}
                 actions={actions}
             />
             {isForgotten && (
-                <Banner tone="warning" action={onAskWhenLeft && {label: t('farm.forgotten.answer'), onPress: onAskWhenLeft}}>
+                <Banner
+                    tone="warning"
+                    action={onAskWhenLeft && {label: t('farm.forgotten.answer'), onPress: onAskWhenLeft}}>
                     {t('farm.forgotten.title')}
                 </Banner>
             )}
             {!!checkIn && isFar(checkIn) && (
-                <Banner tone="warning">{t('farm.banners.far', {distance: distanceText(checkIn.distanceM ?? 0)})}</Banner>
+                <Banner tone="warning">
+                    {t('farm.banners.far', {distance: distanceText(checkIn.distanceM ?? 0)})}
+                </Banner>
             )}
             {status === 'missed' && <Banner tone="warning">{t('farm.banners.missed')}</Banner>}
-            {status === 'cancelled' && <Banner tone="neutral">{t('farm.banners.cancelled', {reason: visit.cancelReason})}</Banner>}
+            {status === 'cancelled' && (
+                <Banner tone="neutral">{t('farm.banners.cancelled', {reason: visit.cancelReason})}</Banner>
+            )}
             {isVisitor(file) && <Banner>{t('farm.banners.visitor')}</Banner>}
         </>
     );

@@ -37,12 +37,20 @@ export default function LastVisitCard({visitId}: Slots['briefing']) {
                     {!!(visit.notes || visit.internalNotes) && (
                         <View style={layout.padded}>
                             {!!visit.notes && <Text variant="bodyMedium">{visit.notes}</Text>}
-                            {!!visit.internalNotes && <Hint>{`${t('farm.internalNotes')}: ${visit.internalNotes}`}</Hint>}
+                            {!!visit.internalNotes && (
+                                <Hint>{`${t('farm.internalNotes')}: ${visit.internalNotes}`}</Hint>
+                            )}
                         </View>
                     )}
-                    {visit.observations.map(seen => <ObservationRow key={seen.id} seen={seen} file={last} />)}
-                    {!!lastAdvice && <ListHeading>{t('farm.advisedOn', {date: formatDate(lastAdvice.date)})}</ListHeading>}
-                    {lastAdvice?.recommendations.map(advice => <RecommendationRow key={advice.id} advice={advice} file={last} />)}
+                    {visit.observations.map(seen => (
+                        <ObservationRow key={seen.id} seen={seen} file={last} />
+                    ))}
+                    {!!lastAdvice && (
+                        <ListHeading>{t('farm.advisedOn', {date: formatDate(lastAdvice.date)})}</ListHeading>
+                    )}
+                    {lastAdvice?.recommendations.map(advice => (
+                        <RecommendationRow key={advice.id} advice={advice} file={last} />
+                    ))}
                 </>
             )}
         </Section>

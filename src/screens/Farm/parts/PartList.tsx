@@ -28,7 +28,16 @@ interface Props<Part> {
 }
 
 /** A visit's observations or recommendations as rows, of which one at a time opens in place to be edited. */
-export function PartList<Part extends {id: string}>({field, parts, problems, onChange, create, isBlank, row, editor}: Props<Part>) {
+export function PartList<Part extends {id: string}>({
+    field,
+    parts,
+    problems,
+    onChange,
+    create,
+    isBlank,
+    row,
+    editor,
+}: Props<Part>) {
     const [openId, setOpenId] = useState<string | null>(null);
     // An undo can come after further edits.
     const latest = useRef(parts);
@@ -47,7 +56,9 @@ export function PartList<Part extends {id: string}>({field, parts, problems, onC
     }
     function remove(part: Part, index: number) {
         onChange?.(parts.filter(other => other !== part));
-        notifyWithUndo(t('farm.removed'), () => onChange?.([...latest.current.slice(0, index), part, ...latest.current.slice(index)]));
+        notifyWithUndo(t('farm.removed'), () =>
+            onChange?.([...latest.current.slice(0, index), part, ...latest.current.slice(index)]),
+        );
     }
 
     return (
@@ -66,14 +77,22 @@ export function PartList<Part extends {id: string}>({field, parts, problems, onC
                             <View style={layout.padded}>
                                 {editor({
                                     part,
-                                    onChange: changes => onChange(parts.map(other => (other === part ? {...part, ...changes} : other))),
-                                    errorOf: name => itsProblems.filter(({path}) => path.endsWith(`.${name}`)).map(describeProblem)[0],
+                                    onChange: changes =>
+                                        onChange(parts.map(other => (other === part ? {...part, ...changes} : other))),
+                                    errorOf: name =>
+                                        itsProblems
+                                            .filter(({path}) => path.endsWith(`.${name}`))
+                                            .map(describeProblem)[0],
                                 })}
                                 <Buttons
                                     quiet
                                     actions={[
                                         {label: t('common.done'), icon: 'check', onPress: () => open(null)},
-                                        {label: t('common.remove'), destructive: true, onPress: () => remove(part, index)},
+                                        {
+                                            label: t('common.remove'),
+                                            destructive: true,
+                                            onPress: () => remove(part, index),
+                                        },
                                     ]}
                                 />
                             </View>

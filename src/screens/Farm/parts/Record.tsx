@@ -37,7 +37,10 @@ function Findings({file, recorder, isEditable}: Props) {
     const {observations, recommendations} = {...visit, ...typed};
     const plans = useRead(cropsInTheGround, visit.id).data ?? [];
     const itsPlots = plots.filter(plot => plot.propertyId === property?.id);
-    const areaOf = (plotId: string | null) => (plotId ? plots.find(plot => plot.id === plotId)?.areaHa ?? null : property && propertyAreaHa(property, itsPlots));
+    const areaOf = (plotId: string | null) =>
+        plotId
+            ? plots.find(plot => plot.id === plotId)?.areaHa ?? null
+            : property && propertyAreaHa(property, itsPlots);
     const context = {file, growingOn: (plotId: string | null) => growingOn(plotId, plans, areaOf(plotId))};
     const hasPhotos = (partId: string) => attachments.some(photo => photo.partId === partId);
 
@@ -58,14 +61,26 @@ function Findings({file, recorder, isEditable}: Props) {
                 problems={problems}
                 onChange={isEditable ? parts => recorder.change({observations: parts}) : undefined}
                 create={nextObservation}
-                isBlank={seen => !seen.stage && !seen.problem && !seen.note && seen.count === null && seen.severity === 'none' && !hasPhotos(seen.id)}
+                isBlank={seen =>
+                    !seen.stage &&
+                    !seen.problem &&
+                    !seen.note &&
+                    seen.count === null &&
+                    seen.severity === 'none' &&
+                    !hasPhotos(seen.id)
+                }
                 editor={props => <ObservationEditor {...props} {...context} />}
                 row={(seen, props) => (
                     <>
                         <ObservationRow {...props} seen={seen} file={file} />
                         {!props.selected && hasPhotos(seen.id) && (
                             <View style={layout.padded}>
-                                <AttachmentList readOnly customerId={visit.customerId} recordId={visit.id} partId={seen.id} />
+                                <AttachmentList
+                                    readOnly
+                                    customerId={visit.customerId}
+                                    recordId={visit.id}
+                                    partId={seen.id}
+                                />
                             </View>
                         )}
                     </>
@@ -127,7 +142,12 @@ export function Record(props: Props) {
             <Notes {...signedParts} field="notes" />
             {(isEditable || attachments.some(photo => !photo.partId)) && (
                 <Section title={t('farm.photos')}>
-                    <AttachmentList photosOnly readOnly={!signedParts.isEditable} customerId={visit.customerId} recordId={visit.id} />
+                    <AttachmentList
+                        photosOnly
+                        readOnly={!signedParts.isEditable}
+                        customerId={visit.customerId}
+                        recordId={visit.id}
+                    />
                 </Section>
             )}
             <TaskSection
@@ -143,9 +163,19 @@ export function Record(props: Props) {
                     rows
                     title={t('farm.nextVisit')}
                     emptyText={!nextVisit && t('farm.empty.nextVisit')}
-                    actions={[isEditable && {label: t('farm.add.nextVisit'), icon: 'calendar-plus', onPress: () => setBooking(true)}]}>
+                    actions={[
+                        isEditable && {
+                            label: t('farm.add.nextVisit'),
+                            icon: 'calendar-plus',
+                            onPress: () => setBooking(true),
+                        },
+                    ]}>
                     {!!nextVisit && (
-                        <Row date={nextVisit.date} title={nextVisit.purpose || t('farm.kinds.visit')} onPress={() => go('Visits/Detail', {id: nextVisit.id})} />
+                        <Row
+                            date={nextVisit.date}
+                            title={nextVisit.purpose || t('farm.kinds.visit')}
+                            onPress={() => go('Visits/Detail', {id: nextVisit.id})}
+                        />
                     )}
                 </Section>
             )}

@@ -29,14 +29,28 @@ export function Reviews({visit: {id: visitId, customerId, agentId}}: {visit: Vis
                 emptyText={reviews.length === 0 && t('team.notReviewed')}
                 actions={[mayReview && {label: t('team.addReview'), onPress: () => setOpen(true)}]}>
                 {reviews.map(({id, reviewerName, createdAt, outcome, comment, syncState}) => (
-                    <Row key={id} title={reviewerName} subtitle={formatInstant(createdAt)} status={outcomeStatus(outcome)} syncState={syncState}>
+                    <Row
+                        key={id}
+                        title={reviewerName}
+                        subtitle={formatInstant(createdAt)}
+                        status={outcomeStatus(outcome)}
+                        syncState={syncState}>
                         {!!comment && <Text variant="bodyMedium">{comment}</Text>}
                     </Row>
                 ))}
             </Section>
             {isOpen && (
-                <RecordForm entity={VisitReview} title={t('team.addReview')} draftKey={`review/${visitId}`} initial={() => ({customerId, visitId, reviewerId: actor.userId})} onClose={() => setOpen(false)}>
-                    <ChoiceField name="outcome" label={t('team.outcome')} options={REVIEW_OUTCOMES.map(value => ({value, label: t(`team.outcomes.${value}`)}))} />
+                <RecordForm
+                    entity={VisitReview}
+                    title={t('team.addReview')}
+                    draftKey={`review/${visitId}`}
+                    initial={() => ({customerId, visitId, reviewerId: actor.userId})}
+                    onClose={() => setOpen(false)}>
+                    <ChoiceField
+                        name="outcome"
+                        label={t('team.outcome')}
+                        options={REVIEW_OUTCOMES.map(value => ({value, label: t(`team.outcomes.${value}`)}))}
+                    />
                     <TextField name="comment" label={t('team.comment')} multiline />
                 </RecordForm>
             )}

@@ -23,9 +23,24 @@ function Ink({strokes}: {strokes: number[][]}) {
     return (
         <View style={styles.ink}>
             <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-                <Line x1={30} x2={WIDTH - 30} y1={HEIGHT - 40} y2={HEIGHT - 40} stroke={colors.outlineVariant} strokeWidth={2} />
+                <Line
+                    x1={30}
+                    x2={WIDTH - 30}
+                    y1={HEIGHT - 40}
+                    y2={HEIGHT - 40}
+                    stroke={colors.outlineVariant}
+                    strokeWidth={2}
+                />
                 {strokes.map((stroke, index) => (
-                    <Polyline key={index} points={stroke.join(' ')} fill="none" stroke={colors.onSurface} strokeWidth={4} strokeLinecap="round" strokeLinejoin="round" />
+                    <Polyline
+                        key={index}
+                        points={stroke.join(' ')}
+                        fill="none"
+                        stroke={colors.onSurface}
+                        strokeWidth={4}
+                        strokeLinecap="round"
+                        strokeLinejoin="round"
+                    />
                 ))}
             </Svg>
         </View>
@@ -41,7 +56,11 @@ function Pad({name}: {name: string}) {
 
     const [responder] = useState(() => {
         const reach = (dx: number, dy: number) => {
-            pen.stroke = [...pen.stroke, within((pen.x + dx) * pen.scale, WIDTH), within((pen.y + dy) * pen.scale, HEIGHT)];
+            pen.stroke = [
+                ...pen.stroke,
+                within((pen.x + dx) * pen.scale, WIDTH),
+                within((pen.y + dy) * pen.scale, HEIGHT),
+            ];
             setDrawing(pen.stroke);
         };
         const lift = () => {
@@ -78,7 +97,15 @@ function Pad({name}: {name: string}) {
     );
 }
 
-export function Signature({file: {visit, customer}, recorder, isEditable}: {file: VisitFile; recorder: Recorder; isEditable: boolean}) {
+export function Signature({
+    file: {visit, customer},
+    recorder,
+    isEditable,
+}: {
+    file: VisitFile;
+    recorder: Recorder;
+    isEditable: boolean;
+}) {
     const [isSigning, setSigning] = useState(false);
     const {id, signature} = visit;
 
@@ -101,7 +128,11 @@ export function Signature({file: {visit, customer}, recorder, isEditable}: {file
                     <Ink strokes={signature.strokes} />
                 </View>
             ) : null}
-            <Hint>{signature ? joinDetails(signature.name, formatInstant(signature.time, visit.zone)) : t('farm.signature.optional')}</Hint>
+            <Hint>
+                {signature
+                    ? joinDetails(signature.name, formatInstant(signature.time, visit.zone))
+                    : t('farm.signature.optional')}
+            </Hint>
             {isEditable && (
                 <Buttons
                     quiet

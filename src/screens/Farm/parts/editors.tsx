@@ -21,11 +21,23 @@ interface Context {
     growingOn(plotId: string | null): {cropId: string | null; areaHa: number | null};
 }
 
-function PlotInput({file: {plots, visit}, value, onChange}: {file: VisitFile; value: string | null; onChange(id: string | null): void}) {
+function PlotInput({
+    file: {plots, visit},
+    value,
+    onChange,
+}: {
+    file: VisitFile;
+    value: string | null;
+    onChange(id: string | null): void;
+}) {
     const options = plots
         .filter(plot => plot.id === value || plot.propertyId === (visit.propertyId ?? plot.propertyId))
         .map(plot => ({value: plot.id, label: plot.name, detail: formatArea(plot.areaHa)}));
-    return options.length > 0 && <SelectInput label={t('farm.plot')} noneLabel={t('farm.wholeProperty')} {...{options, value, onChange}} />;
+    return (
+        options.length > 0 && (
+            <SelectInput label={t('farm.plot')} noneLabel={t('farm.wholeProperty')} {...{options, value, onChange}} />
+        )
+    );
 }
 
 export function ObservationEditor({part, onChange, errorOf, file, growingOn}: EditorProps<Observation> & Context) {
@@ -38,12 +50,18 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn}: Ed
 
     return (
         <>
-            <PlotInput file={file} value={part.plotId} onChange={plotId => onChange({plotId, ...setCrop(growingOn(plotId).cropId ?? part.cropId)})} />
+            <PlotInput
+                file={file}
+                value={part.plotId}
+                onChange={plotId => onChange({plotId, ...setCrop(growingOn(plotId).cropId ?? part.cropId)})}
+            />
             <FieldRow>
                 <SelectInput
                     label={t('common.crop')}
                     noneLabel={t('common.none')}
-                    options={crops.filter(crop => crop.active || crop.id === part.cropId).map(crop => ({value: crop.id, label: crop.name}))}
+                    options={crops
+                        .filter(crop => crop.active || crop.id === part.cropId)
+                        .map(crop => ({value: crop.id, label: crop.name}))}
                     value={part.cropId}
                     onChange={cropId => onChange(setCrop(cropId))}
                 />
@@ -56,7 +74,12 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn}: Ed
                     onChange={stage => onChange({stage: stage ?? ''})}
                 />
             </FieldRow>
-            <TextBox label={t('farm.problem')} value={part.problem} error={errorOf('problem')} onChange={problem => onChange({problem: problem ?? ''})} />
+            <TextBox
+                label={t('farm.problem')}
+                value={part.problem}
+                error={errorOf('problem')}
+                onChange={problem => onChange({problem: problem ?? ''})}
+            />
             {suggestions.length > 0 && (
                 <Chips
                     scrolls
@@ -76,7 +99,12 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn}: Ed
                 />
             </View>
             <FieldRow>
-                <NumberInput label={t('farm.count')} value={part.count} error={errorOf('count')} onChange={count => onChange({count})} />
+                <NumberInput
+                    label={t('farm.count')}
+                    value={part.count}
+                    error={errorOf('count')}
+                    onChange={count => onChange({count})}
+                />
                 <SelectInput
                     label={t('farm.countUnit')}
                     options={COUNT_UNITS.map(value => ({value, label: t(`farm.counts.${value}`, {value: ''}).trim()}))}
@@ -84,13 +112,25 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn}: Ed
                     onChange={countUnit => onChange({countUnit: countUnit as Observation['countUnit']})}
                 />
             </FieldRow>
-            <TextBox multiline label={t('farm.note')} value={part.note} error={errorOf('note')} onChange={note => onChange({note: note ?? ''})} />
+            <TextBox
+                multiline
+                label={t('farm.note')}
+                value={part.note}
+                error={errorOf('note')}
+                onChange={note => onChange({note: note ?? ''})}
+            />
             <AttachmentList photosOnly customerId={visit.customerId} recordId={visit.id} partId={part.id} />
         </>
     );
 }
 
-export function RecommendationEditor({part, onChange, errorOf, file, growingOn}: EditorProps<Recommendation> & Context) {
+export function RecommendationEditor({
+    part,
+    onChange,
+    errorOf,
+    file,
+    growingOn,
+}: EditorProps<Recommendation> & Context) {
     const products = useRead(activeProducts).data;
     const area = areaUnit();
 
@@ -103,7 +143,11 @@ export function RecommendationEditor({part, onChange, errorOf, file, growingOn}:
 
     return (
         <>
-            <PlotInput file={file} value={part.plotId} onChange={plotId => onChange({plotId, areaHa: growingOn(plotId).areaHa})} />
+            <PlotInput
+                file={file}
+                value={part.plotId}
+                onChange={plotId => onChange({plotId, areaHa: growingOn(plotId).areaHa})}
+            />
             <SelectInput
                 label={t('farm.product')}
                 noneLabel={t('farm.noProduct')}
@@ -123,10 +167,22 @@ export function RecommendationEditor({part, onChange, errorOf, file, growingOn}:
                         onChange={dosePerHa => onChange({dosePerHa})}
                     />
                 )}
-                <NumberInput label={t('farm.area')} unit={area} value={part.areaHa} error={errorOf('areaHa')} onChange={areaHa => onChange({areaHa})} />
+                <NumberInput
+                    label={t('farm.area')}
+                    unit={area}
+                    value={part.areaHa}
+                    error={errorOf('areaHa')}
+                    onChange={areaHa => onChange({areaHa})}
+                />
             </FieldRow>
             {totalText(part) !== '' && <Facts facts={[[t('common.total'), totalText(part)]]} />}
-            <TextBox multiline label={t('farm.instructions')} value={part.note} error={errorOf('note')} onChange={note => onChange({note: note ?? ''})} />
+            <TextBox
+                multiline
+                label={t('farm.instructions')}
+                value={part.note}
+                error={errorOf('note')}
+                onChange={note => onChange({note: note ?? ''})}
+            />
         </>
     );
 }

@@ -27,7 +27,11 @@ export function RecommendationRow({advice, file, ...row}: Props & {advice: Recom
         <Row
             {...row}
             title={advice.productName || t('farm.advice')}
-            subtitle={joinDetails(plotName(file.plots, advice.plotId), doseText(advice), !!advice.areaHa && formatArea(advice.areaHa))}
+            subtitle={joinDetails(
+                plotName(file.plots, advice.plotId),
+                doseText(advice),
+                !!advice.areaHa && formatArea(advice.areaHa),
+            )}
             value={totalText(advice)}>
             {!!advice.note && !row.selected && <Text variant="bodyMedium">{advice.note}</Text>}
         </Row>

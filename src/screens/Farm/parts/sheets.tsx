@@ -58,7 +58,11 @@ export function NextVisitSheet({file, onClose}: SheetProps) {
             onClose={onClose}
             load={() => ({date: cadence > 2 ? friday : due, purpose: ''})}
             save={values => bookNextVisit(file, values)}>
-            <DateField name="date" label={t('common.date')} hint={t('farm.cadenceHint', {class: file.customer.class, days: cadence})} />
+            <DateField
+                name="date"
+                label={t('common.date')}
+                hint={t('farm.cadenceHint', {class: file.customer.class, days: cadence})}
+            />
             <TextField name="purpose" label={t('farm.purpose')} />
         </Form>
     );

@@ -56,7 +56,10 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             visit.date !== daysToday && t('farm.confirm.otherDay', {date: formatDate(visit.date)}),
             !isHers && t('farm.confirm.takeOver', {agent: file.agent.name}),
         ].filter(Boolean);
-        return doubts.length === 0 || confirm({title: t('farm.confirm.checkIn'), message: doubts.join(' '), yes: t('farm.checkIn')});
+        return (
+            doubts.length === 0 ||
+            confirm({title: t('farm.confirm.checkIn'), message: doubts.join(' '), yes: t('farm.checkIn')})
+        );
     }
 
     async function arrive() {
@@ -76,7 +79,11 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         await settle();
         const isLate = Date.now() > forgottenAt(visit.checkIn?.time ?? 0, visit.durationMin);
         if (!isHers || isLate) {
-            const question = {title: t('farm.forgotten.stillThere'), yes: t('farm.forgotten.leavingNow'), no: t('farm.forgotten.leftEarlier')};
+            const question = {
+                title: t('farm.forgotten.stillThere'),
+                yes: t('farm.forgotten.leavingNow'),
+                no: t('farm.forgotten.leftEarlier'),
+            };
             if (!isHers || !(await confirm(question))) {
                 return setSheet('whenLeft');
             }
@@ -90,7 +97,10 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
 
     async function finishWithoutCheckIn() {
         await settle();
-        if (visit.kind === 'call' || (await confirm({title: t('farm.enterLate'), message: t('farm.confirm.late'), yes: t('farm.markDone')}))) {
+        if (
+            visit.kind === 'call' ||
+            (await confirm({title: t('farm.enterLate'), message: t('farm.confirm.late'), yes: t('farm.markDone')}))
+        ) {
             await markDone(id);
             setParams({view: undefined});
         }
@@ -117,26 +127,50 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         setCorrecting(false);
     };
     const main: Actions = [
-        mayRecord && status === 'planned' && !isCall && {label: t('farm.checkIn'), icon: 'map-marker-check', onPress: arrive},
+        mayRecord &&
+            status === 'planned' &&
+            !isCall && {label: t('farm.checkIn'), icon: 'map-marker-check', onPress: arrive},
         mayFinish && isCall && {label: t('farm.markDone'), icon: 'check', onPress: finishWithoutCheckIn},
         mayRecord && status === 'in_progress' && {label: t('farm.checkOut'), icon: 'flag-checkered', onPress: leave},
         isCorrecting && {label: t('common.done'), icon: 'check', onPress: stopCorrecting},
         status === 'done' && report,
-        status === 'done' && isHers && {label: t('farm.editRecord'), icon: 'pencil', onPress: () => {
-            setCorrecting(true);
-            setParams({view: undefined});
-        }},
+        status === 'done' &&
+            isHers && {
+                label: t('farm.editRecord'),
+                icon: 'pencil',
+                onPress: () => {
+                    setCorrecting(true);
+                    setParams({view: undefined});
+                },
+            },
         mayPlan && {label: t('farm.move'), icon: 'calendar-edit', onPress: () => go('Visits/Form', {id})},
-        mayRecord && status === 'cancelled' && {label: t('farm.restore'), onPress: () => updateRecord(Visit, id, {status: 'planned'})},
+        mayRecord &&
+            status === 'cancelled' && {
+                label: t('farm.restore'),
+                onPress: () => updateRecord(Visit, id, {status: 'planned'}),
+            },
     ];
     const menu: Actions = [
         {label: t('farm.openCustomer'), icon: 'account', onPress: () => go('Customers/Detail', {id: customer.id})},
         status === 'in_progress' && report,
         mayFinish && !isCall && {label: t('farm.enterLate'), icon: 'clock-edit-outline', onPress: finishWithoutCheckIn},
-        isSupervisor && status === 'planned' && {label: t('team.assign'), icon: 'account-switch', onPress: () => setSheet('assign')},
-        mayRecord && status === 'in_progress' && {label: t('farm.undoCheckIn'), icon: 'undo', onPress: () => undoCheckIn(id)},
-        mayPlan && {label: t('farm.cancelVisit'), icon: 'calendar-remove', destructive: true, onPress: () => setSheet('cancel')},
-        mayRecord && status === 'done' && !visit.checkIn && {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
+        isSupervisor &&
+            status === 'planned' && {
+                label: t('team.assign'),
+                icon: 'account-switch',
+                onPress: () => setSheet('assign'),
+            },
+        mayRecord &&
+            status === 'in_progress' && {label: t('farm.undoCheckIn'), icon: 'undo', onPress: () => undoCheckIn(id)},
+        mayPlan && {
+            label: t('farm.cancelVisit'),
+            icon: 'calendar-remove',
+            destructive: true,
+            onPress: () => setSheet('cancel'),
+        },
+        mayRecord &&
+            status === 'done' &&
+            !visit.checkIn && {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
     ];
     const onClose = () => setSheet(null);
 

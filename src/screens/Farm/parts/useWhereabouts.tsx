@@ -41,7 +41,10 @@ function ManualEntry({asking: {title, failure, answer}, property}: {asking: Aski
             <Buttons
                 actions={[
                     {label: title, disabled: !position || isUnreadable, onPress: () => finish(position)},
-                    near && {label: t('farm.position.atProperty'), onPress: () => finish({...near, accuracyM: null, manual: true})},
+                    near && {
+                        label: t('farm.position.atProperty'),
+                        onPress: () => finish({...near, accuracyM: null, manual: true}),
+                    },
                     {label: t('farm.position.without'), onPress: () => finish(null)},
                 ]}
             />
@@ -56,7 +59,8 @@ export function useWhereabouts(property: Property | null): [(title: string) => P
     const ask = (title: string) =>
         new Promise<Whereabouts | null>(resolve => {
             let isWaiting = true;
-            const show = (failure?: LocationFailure) => setAsking({title, failure, answer, giveUp: () => fail('timeout')});
+            const show = (failure?: LocationFailure) =>
+                setAsking({title, failure, answer, giveUp: () => fail('timeout')});
             const timer = setTimeout(show, SHOW_WAIT_AFTER_MS);
             function stopWaiting() {
                 isWaiting = false;
@@ -71,7 +75,10 @@ export function useWhereabouts(property: Property | null): [(title: string) => P
                 setAsking(null);
                 resolve(whereabouts);
             }
-            void locate().then(fix => isWaiting && (fix.position ? answer({time: fix.time, position: fix.position}) : fail(fix.failure)));
+            void locate().then(
+                fix =>
+                    isWaiting && (fix.position ? answer({time: fix.time, position: fix.position}) : fail(fix.failure)),
+            );
         });
 
     const sheet = asking && (
