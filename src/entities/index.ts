@@ -13,6 +13,7 @@ export {Load} from './Load';
 export {Milestone} from './Milestone';
 export {Municipality} from './Municipality';
 export {Organization} from './Organization';
+export {PlantingWindow} from './PlantingWindow';
 export {Plot} from './Plot';
 export {Product} from './Product';
 export {ProductionReceipt} from './ProductionReceipt';

@@ -2,6 +2,7 @@
 export {accounts} from './accounts';
 export {agenda} from './agenda';
 export {backup} from './backup';
+export {boundaries} from './boundaries';
 export {common} from './common';
 export {credit} from './credit';
 export {crops} from './crops';
@@ -32,3 +33,4 @@ export {tasks} from './tasks';
 export {team} from './team';
 export {trips} from './trips';
 export {waiting} from './waiting';
+export {windows} from './windows';

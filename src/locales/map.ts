@@ -27,6 +27,44 @@ export const map = {
             'Este ponto fica fora do seu país. Faltou um sinal de menos?',
         ],
     },
+    editor: {
+        map: [
+            'Map: tap to add a point, drag a point to move it',
+            'Mapa: toque para incluir um ponto, arraste para movê-lo',
+        ],
+        tapCorners: ['Tap each corner in turn.', 'Toque em cada canto, na ordem.'],
+        dragPoints: [
+            'Drag a point to move it, or a small dot to add one.',
+            'Arraste um ponto para movê-lo, ou um pontinho para incluir outro.',
+        ],
+        tapPart: ['Tap the corners of the new part.', 'Toque nos cantos da nova parte.'],
+        tapHole: ['Tap the corners of the area to leave out.', 'Toque nos cantos da área a descontar.'],
+        unplaced: [
+            'The map does not know where this land is. Start with “Type a point” or “Walk with GPS”.',
+            'O mapa não sabe onde fica esta área. Comece por “Digitar ponto” ou “Percorrer com GPS”.',
+        ],
+        points_one: ['{{count}} point', '{{count}} ponto'],
+        points_other: ['{{count}} points', '{{count}} pontos'],
+        removePoint: ['Remove the point', 'Remover o ponto'],
+        typePoint: ['Type a point', 'Digitar ponto'],
+        coordinates: ['Coordinates', 'Coordenadas'],
+        addPoint: ['Add point', 'Incluir ponto'],
+        movePoint: ['Move the selected point here', 'Mover o ponto selecionado para cá'],
+        walk: ['Walk with GPS', 'Percorrer com GPS'],
+        stopWalking: ['Stop walking', 'Parar o percurso'],
+        walking: [
+            'Walk or drive along the edge with the screen on. It closes when you are back at the start.',
+            'Caminhe ou dirija pela divisa com a tela ligada. O limite fecha quando você voltar ao início.',
+        ],
+        weakSignal: [
+            'The GPS signal is weak. Waiting for a better one.',
+            'Sinal de GPS fraco. Aguardando um sinal melhor.',
+        ],
+        tools: ['More drawing tools', 'Mais ferramentas de desenho'],
+        addPart: ['Add a separate part', 'Incluir uma parte separada'],
+        addHole: ['Cut out a hole', 'Recortar uma área interna'],
+        startOver: ['Erase the boundary', 'Apagar o limite'],
+    },
     position: {
         off: ['Location off — enter manually', 'Localização desligada — informe manualmente'],
         deniedHint: [
@@ -42,6 +80,7 @@ export const map = {
         hint: ['Type or paste coordinates or a map link.', 'Digite ou cole coordenadas ou um link de mapa.'],
         manual: ['Manual point', 'Ponto manual'],
         fromGps: ['From GPS', 'Pelo GPS'],
+        locating: ['Finding you…', 'Localizando…'],
         useGps: ['Use GPS', 'Usar GPS'],
         drop: ['Drop on the map', 'Marcar no mapa'],
         hideMap: ['Hide the map', 'Ocultar o mapa'],

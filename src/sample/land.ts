@@ -5,6 +5,7 @@ import {Property} from '../entities/Property';
 import {distanceKm, type LatLng, offsetByKm, toLatLng, toVertex, type Vertex} from '../rules/geo';
 import type {Random} from '../rules/random';
 import type {Sample} from './sample';
+import {addWindows} from './windows';
 
 /** Town seats in western Paraná. The agents' bases take them in this order. */
 export const TOWNS = [
@@ -94,6 +95,7 @@ function addFarm(sample: Sample, customer: Customer, town: Town, place: LatLng):
 /** Municipalities, properties and plots. Each agent's customers farm around her base town and its two neighbours. */
 export function addLand(sample: Sample): void {
     TOWNS.forEach(({name}) => sample.add(Municipality, {id: municipalityId(name, 'PR'), name, state: 'PR'}));
+    TOWNS.forEach(({name}) => addWindows(sample, name));
     const districts = TOWNS.map(base =>
         [...TOWNS].sort((a, b) => distanceKm(base, a) - distanceKm(base, b)).slice(0, TOWNS_PER_AGENT),
     );

@@ -7,6 +7,8 @@ export {homeArea} from './Home/area';
 export {moreArea} from './More/area';
 export {planImportArea} from './PlanImport/area';
 export {productsArea} from './Products/area';
+export {propertiesArea} from './Properties/area';
 export {tasksArea} from './Tasks/area';
 export {teamArea} from './Team/area';
 export {visitsArea} from './Visits/area';
+export {windowsArea} from './Windows/area';

@@ -27,7 +27,7 @@ export interface MapViewProps extends MapScene {
     children?: ReactNode;
 }
 
-export function MapButton({icon, label, onPress}: {icon: string; label: string; onPress(): void}) {
+function MapButton({icon, label, onPress}: {icon: string; label: string; onPress(): void}) {
     const {colors} = useTheme();
     return (
         <IconButton
@@ -84,7 +84,7 @@ export function MapView(props: MapViewProps) {
             selected: colors.onSurface,
             text: colors.onSurface,
             paper: colors.surface,
-            ground: colors.elevation.level1,
+            ground: colors.background,
             grid: colors.outlineVariant,
         }),
         [colors],

@@ -1,6 +1,6 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {get, useFormState} from 'react-hook-form';
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, HelperText, Text, TextInput, useTheme} from 'react-native-paper';
 import {openAppSettings} from '../../device/links';
 import {locate, type LocationFailure} from '../../device/location';
 import type {Position} from '../../entities/core/fields';
@@ -8,6 +8,11 @@ import {explain, t} from '../../locales';
 import {currentRegion, joinDetails} from '../../locales/format';
 import type {LatLng} from '../../rules/geo';
 import {formatCoordinates, parseCoordinates} from '../../rules/input/coordinates';
+import {Banner} from '../Banner';
+import {Buttons} from '../Buttons';
+import {type FieldProps, TextBox, useField} from '../form';
+import {ShownFieldsContext} from '../form/useField';
+import {Hint} from '../Hint';
 import {type MapShape, MapView} from './MapView';
 
 export interface PositionEntryProps {
@@ -22,6 +27,9 @@ export interface PositionEntryProps {
     /** Where the map opens, and what it shows for bearings. */
     near?: LatLng | null;
     shapes?: MapShape[];
+    withoutMap?: boolean;
+    hint?: string;
+    error?: string;
 }
 
 function read(text: string, near?: LatLng | null) {
@@ -33,8 +41,17 @@ function read(text: string, near?: LatLng | null) {
 }
 
 /** A position from GPS, typed or pasted, or dropped on the map. Any but the first is flagged as manual. */
-export function PositionEntry({label, value, onChange, autoLocate, near, shapes, ...given}: PositionEntryProps) {
-    const {colors} = useTheme();
+export function PositionEntry({
+    label,
+    value,
+    onChange,
+    autoLocate,
+    near,
+    shapes,
+    withoutMap,
+    hint,
+    ...given
+}: PositionEntryProps) {
     const [typed, setTyped] = useState<string | null>(null);
     const [isTyping, setTyping] = useState(false);
     const [failure, setFailure] = useState(given.failure);
@@ -51,6 +68,7 @@ export function PositionEntry({label, value, onChange, autoLocate, near, shapes,
     function type(text: string) {
         const next = read(text, near);
         setTyped(text);
+        setTyping(true);
         setJumps(jumps + 1);
         onChange(next?.point ? manual(next.point) : null, !!next?.error);
     }
@@ -68,66 +86,60 @@ export function PositionEntry({label, value, onChange, autoLocate, near, shapes,
     useEffect(() => void askAtOnce(), []);
 
     const error = !isTyping && reading?.error;
-    const source = value && (value.manual ? t('map.position.manual') : t('map.position.fromGps'));
+    const source = value?.manual !== undefined && (value.manual ? t('map.position.manual') : t('map.position.fromGps'));
     const note = joinDetails(
         reading?.point && t('common.readAs', {value: formatCoordinates(reading.point)}),
         source,
         !!value?.accuracyM && `± ${value.accuracyM} m`,
     );
 
+    const toggleMap = () => setMapOpen(!isMapOpen);
+
     return (
         <View style={styles.entry}>
             {failure && (
-                <View role="alert" style={[styles.failure, {backgroundColor: colors.errorContainer}]}>
-                    <Text variant="titleSmall" style={{color: colors.onErrorContainer}}>
+                <>
+                    <Banner
+                        tone="warning"
+                        action={
+                            failure === 'denied' &&
+                            openAppSettings && {label: t('map.position.openSettings'), onPress: openAppSettings}
+                        }>
                         {t('map.position.off')}
-                    </Text>
-                    <Text style={{color: colors.onErrorContainer}}>{t(`map.position.${failure}Hint`)}</Text>
-                    {failure === 'denied' && openAppSettings && (
-                        <Button onPress={openAppSettings}>{t('map.position.openSettings')}</Button>
-                    )}
-                </View>
+                    </Banner>
+                    <Hint small>{t(`map.position.${failure}Hint`)}</Hint>
+                </>
             )}
-            <View>
-                <TextInput
-                    mode="outlined"
-                    label={label}
-                    accessibilityLabel={label}
-                    placeholder="-24.9555, -53.4552"
-                    value={typed ?? (value ? formatCoordinates(value) : '')}
-                    onChangeText={type}
-                    onFocus={() => setTyping(true)}
-                    onBlur={() => setTyping(false)}
-                    error={!!error}
-                    autoCapitalize="none"
-                    autoCorrect={false}
-                />
-                <HelperText type={error ? 'error' : 'info'}>{error || note || t('map.position.hint')}</HelperText>
-                {reading?.doubt && <HelperText type="error">{t(`map.coordinates.${reading.doubt}`)}</HelperText>}
-            </View>
-            <View style={styles.buttons}>
-                <Button
-                    mode="contained-tonal"
-                    icon="crosshairs-gps"
-                    accessibilityLabel={t('map.position.useGps')}
-                    loading={isLocating}
-                    disabled={isLocating}
-                    contentStyle={styles.button}
-                    onPress={askGps}>
-                    {t('map.position.useGps')}
-                </Button>
-                <Button
-                    icon="map-marker-outline"
-                    accessibilityLabel={t(isMapOpen ? 'map.position.hideMap' : 'map.position.drop')}
-                    contentStyle={styles.button}
-                    onPress={() => setMapOpen(!isMapOpen)}>
-                    {t(isMapOpen ? 'map.position.hideMap' : 'map.position.drop')}
-                </Button>
-            </View>
+            <TextBox
+                label={label}
+                value={typed ?? (value ? formatCoordinates(value) : '')}
+                onChange={text => type(text ?? '')}
+                onBlur={() => setTyping(false)}
+                error={error || (reading?.error ? undefined : given.error)}
+                hint={note || hint || t('map.position.hint')}
+                autoCapitalize="none"
+            />
+            {reading?.doubt && <Banner tone="warning">{t(`map.coordinates.${reading.doubt}`)}</Banner>}
+            <Buttons
+                quiet
+                actions={[
+                    {
+                        label: t(isLocating ? 'map.position.locating' : 'map.position.useGps'),
+                        icon: 'crosshairs-gps',
+                        disabled: isLocating,
+                        onPress: askGps,
+                    },
+                    !withoutMap && {
+                        label: t(isMapOpen ? 'map.position.hideMap' : 'map.position.drop'),
+                        icon: 'map-marker-outline',
+                        onPress: toggleMap,
+                    },
+                ]}
+            />
             {isMapOpen && (
                 <MapView
                     label={t('map.position.tapToDrop')}
-                    height={240}
+                    height={260}
                     near={near}
                     fitKey={jumps}
                     shapes={shapes}
@@ -139,9 +151,22 @@ export function PositionEntry({label, value, onChange, autoLocate, near, shapes,
     );
 }
 
-const styles = StyleSheet.create({
-    entry: {gap: 8},
-    failure: {padding: 12, borderRadius: 12, gap: 2},
-    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-    button: {minHeight: 48},
-});
+const UNREADABLE = {lat: NaN, lng: NaN};
+
+/** In a form. What cannot be read is kept as NaN, which the schema refuses, so that it is never saved as "none". */
+export function PositionField({name, ...props}: FieldProps & Pick<PositionEntryProps, 'near' | 'shapes'>) {
+    const {value, onChange} = useField<(LatLng & Partial<Position>) | null>(name);
+    const {errors} = useFormState({name});
+    const shown = useContext(ShownFieldsContext);
+    useEffect(() => void shown.add(`${name}.lat`).add(`${name}.lng`), [shown, name]);
+    return (
+        <PositionEntry
+            {...props}
+            value={value && Number.isFinite(value.lat) ? (value as Position) : null}
+            onChange={(position, isUnreadable) => onChange(isUnreadable ? UNREADABLE : position)}
+            error={get(errors, name) ? t('map.coordinates.unreadable') : undefined}
+        />
+    );
+}
+
+const styles = StyleSheet.create({entry: {gap: 8}});

@@ -18,6 +18,7 @@ export {
     cropNameIsUnique,
     plannedPropertyStays,
 } from './harvest';
+export {propertyToVisitStays, plannedPlotStays} from './land';
 export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './planning';
 export {
     stageFollowsTheSteps,

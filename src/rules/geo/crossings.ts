@@ -1,4 +1,4 @@
-import {type Boundary, type Vertex} from './shapes';
+import {type Boundary, isSameVertex, type Ring, type Vertex} from './shapes';
 
 /** About a millimetre. A vertex this close to an edge touches it, which is not a crossing. */
 const TOUCH = 1e-8;
@@ -66,13 +66,18 @@ function crossingOf(a: Edge, b: Edge): Vertex | null {
     return passesThrough(a, b) ? a.from : passesThrough(b, a) ? b.from : null;
 }
 
+function revisitedVertices(ring: Ring): Vertex[] {
+    const sorted = [...ring].sort((a, b) => a[0] - b[0] || a[1] - b[1]);
+    return sorted.filter((vertex, index) => index > 0 && isSameVertex(vertex, sorted[index - 1]));
+}
+
 /**
- * Where a boundary's lines cross; rings that only touch do not. The sweep stops after a few, since a scribble has
- * millions and the libraries for this list them all.
+ * Where a boundary's lines cross, or a ring comes back to one of its own vertices; two rings may touch.
+ * The sweep stops after a few, since a scribble has millions and the libraries for this list them all.
  */
 export function crossingsOf(boundary: Boundary): Vertex[] {
     const edges = edgesOf(boundary).sort((a, b) => a.west - b.west);
-    const crossings: Vertex[] = [];
+    const crossings = boundary.flat().flatMap(revisitedVertices);
     for (let index = 0; index < edges.length && crossings.length < ENOUGH_CROSSINGS; index++) {
         const edge = edges[index];
         for (let next = index + 1; next < edges.length && edges[next].west <= edge.east; next++) {

@@ -53,7 +53,7 @@ export function faultOf(boundary: Boundary): BoundaryFault | null {
     }
     const netWinding = (part: Part) =>
         part.reduce((sum, ring, index) => sum + (index === 0 ? 1 : -1) * Math.abs(windingOf(ring)), 0);
-    if (boundary.some(part => netWinding(part) < FLAT_WINDING)) {
+    if (boundary.reduce((sum, part) => sum + netWinding(part), 0) < FLAT_WINDING) {
         return {key: 'land.faults.flat'};
     }
     return liesOnAnother(boundary) ? {key: 'land.faults.partsOverlap'} : null;

@@ -1,0 +1,7 @@
+import {readBoundaries} from '../../../src/factories/boundaries/readBoundaries';
+import type {Inspector} from '../main';
+
+export const inspect: Inspector = async file => {
+    const {fields, problems} = (await readBoundaries(file)).reading;
+    return {fields: fields.map(({name, areaHa}) => ({name, areaHa})), problems};
+};

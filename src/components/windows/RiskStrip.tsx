@@ -1,0 +1,59 @@
+import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
+import {PERIODS} from '../../rules/plantingWindows';
+import {describeSpans, periodStart} from '../../services/land/windowWords';
+import {type Theme, useAppTheme} from '../../styles/theme';
+import {Legend} from '../charts/Legend';
+import {Hint} from '../Hint';
+
+/** A season's periods, from July to June. */
+export const SEASON_PERIODS = Array.from({length: PERIODS}, (_, index) => (index + PERIODS / 2) % PERIODS);
+
+export function riskColor({series, colors}: Theme, risk: number): string {
+    return risk === 0 ? colors.surfaceVariant : series[risk <= 20 ? 0 : risk <= 30 ? 1 : 3];
+}
+
+/** The year as ten-day periods coloured by risk. With `marked`, that period is framed and the colours are named. */
+export function RiskStrip({risks, marked}: {risks: number[]; marked?: number}) {
+    const theme = useAppTheme();
+    const levels = [...new Set(risks)].filter(Boolean).sort((a, b) => a - b);
+    return (
+        <View style={styles.strip}>
+            <View role="img" aria-label={describeSpans(risks)}>
+                <View style={styles.line}>
+                    {SEASON_PERIODS.map(period => (
+                        <View
+                            key={period}
+                            style={[
+                                styles.period,
+                                {backgroundColor: riskColor(theme, risks[period]), borderColor: theme.colors.onSurface},
+                                period === marked && styles.marked,
+                            ]}
+                        />
+                    ))}
+                </View>
+                <View style={styles.line}>
+                    {SEASON_PERIODS.filter(period => period % 6 === 0).map(period => (
+                        <Hint key={period} small numberOfLines={1} style={styles.month}>
+                            {formatDate(periodStart(period), 'month')}
+                        </Hint>
+                    ))}
+                </View>
+            </View>
+            {marked !== undefined && (
+                <Legend
+                    items={levels.map(risk => ({label: t('windows.risk', {risk}), color: riskColor(theme, risk)}))}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    strip: {gap: 4, paddingTop: 4},
+    line: {flexDirection: 'row', alignItems: 'center', gap: 1},
+    period: {flex: 1, height: 12, borderRadius: 2},
+    marked: {height: 24, borderWidth: 2},
+    month: {flex: 1},
+});

@@ -1,0 +1,31 @@
+import {MEGABYTE} from '../../rules/files';
+
+export const BOUNDARY_LIMITS = {
+    /** For the file itself and for each file in a zip. */
+    fileBytes: 32 * MEGABYTE,
+    unzippedBytes: 150 * MEGABYTE,
+    zipDepth: 3,
+    filesInZip: 1000,
+    features: 20_000,
+};
+
+/** Awaited between steps with the fraction done. It lets the screen draw, and may throw to cancel. */
+export type Pause = (fraction: number) => Promise<void>;
+
+/** A feature as the file has it. Nothing about it has been checked. */
+export interface RawFeature {
+    geometry: unknown;
+    properties: Record<string, unknown>;
+}
+
+export interface LayerContent {
+    features: RawFeature[];
+    /** A projection that the file names and that could not be converted. */
+    unknownProjection?: string;
+}
+
+/** One shapefile, KML, GPX or GeoJSON. It is read only when it is chosen. */
+export interface Layer {
+    name: string;
+    read(pause: Pause): Promise<LayerContent>;
+}

@@ -1,0 +1,108 @@
+import {describeProblem, t} from '../../locales';
+import type {NamedBytes} from '../../rules/files';
+import {areaHaOf, type Boundary} from '../../rules/geo';
+import {faultOf} from '../../rules/geo/validity';
+import {Refusal, refuse} from '../../rules/refusal';
+import {detailsOf, namesOf} from './attributes';
+import {boundaryOf} from './geometry';
+import {BOUNDARY_LIMITS, type Layer, type LayerContent, type Pause} from './layer';
+import {openLayers} from './openLayers';
+
+export interface FoundField extends ReturnType<typeof detailsOf> {
+    name: string;
+    boundary: Boundary;
+    areaHa: number;
+}
+
+export interface LayerReading {
+    fields: FoundField[];
+    /** The features that could not be taken. */
+    problems: {where: string; message: string}[];
+    /** Why the layer as a whole gave nothing. */
+    refusal?: Refusal;
+}
+
+export interface BoundaryFile {
+    layers: Layer[];
+    /** The index of the layer that was read. */
+    chosen: number;
+    reading: LayerReading;
+}
+
+const noPause: Pause = async () => {};
+
+async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
+    let cancellation: unknown;
+    const watched: Pause = fraction => pause(fraction).catch(error => Promise.reject((cancellation = error)));
+    // The parsers throw whatever they run into on a damaged file.
+    return layer.read(watched).catch(error => {
+        return error instanceof Refusal || error === cancellation
+            ? Promise.reject(error)
+            : refuse('boundaries.damaged');
+    });
+}
+
+async function measure({features, unknownProjection}: LayerContent, pause: Pause): Promise<LayerReading> {
+    if (features.length > BOUNDARY_LIMITS.features) {
+        refuse('boundaries.tooManyFeatures', '', {limit: BOUNDARY_LIMITS.features});
+    }
+    const reading: LayerReading = {fields: [], problems: []};
+    const names = namesOf(features);
+    let isInMetres = false;
+    for (const [index, feature] of features.entries()) {
+        await pause(index / features.length);
+        const number = String(index + 1);
+        const boundary = boundaryOf(feature.geometry);
+        const fault = typeof boundary === 'string' ? {key: boundary} : faultOf(boundary);
+        if (fault) {
+            isInMetres ||= fault.key === 'land.faults.notDegrees';
+            const where = [t('boundaries.feature', {number}), names[index]].filter(Boolean).join(': ');
+            reading.problems.push({where, message: describeProblem(fault)});
+        } else {
+            const name = names[index] || t('boundaries.unnamed', {number});
+            const sound = boundary as Boundary;
+            reading.fields.push({...detailsOf(feature), name, boundary: sound, areaHa: areaHaOf(sound)});
+        }
+    }
+    if (isInMetres && reading.fields.length === 0) {
+        refuse(unknownProjection ? 'boundaries.unknownProjection' : 'boundaries.noProjection', '', {
+            name: unknownProjection ?? '',
+        });
+    }
+    return reading;
+}
+
+/** A layer that is refused still gives a reading, so that the user can choose another. */
+export async function readLayer(layer: Layer, pause = noPause): Promise<LayerReading> {
+    try {
+        const content = await contentOf(layer, done => pause(done / 2));
+        return await measure(content, done => pause((1 + done) / 2));
+    } catch (error) {
+        if (error instanceof Refusal) {
+            return {fields: [], problems: [], refusal: error};
+        }
+        throw error;
+    }
+}
+
+/** Opens KML, KMZ, GeoJSON, GPX or a zipped shapefile at its likeliest layer that has boundaries. */
+export async function readBoundaries(file: NamedBytes, pause = noPause): Promise<BoundaryFile> {
+    const layers = await openLayers(file);
+    const failures: LayerReading[] = [];
+    for (const [chosen, layer] of layers.entries()) {
+        const reading = await readLayer(layer, pause);
+        if (reading.fields.length > 0) {
+            // A likelier layer that was refused may be the one that the user wanted.
+            const refused = failures.flatMap(({refusal}, at) =>
+                refusal ? [{where: layers[at].name, message: describeProblem(refusal.problems[0])}] : [],
+            );
+            return {layers, chosen, reading: {...reading, problems: [...refused, ...reading.problems]}};
+        }
+        failures.push(reading);
+    }
+    const [problem] = failures.flatMap(({problems}) => problems);
+    throw (
+        failures.find(({refusal}) => refusal)?.refusal ??
+        new Refusal([{path: '', key: problem ? 'boundaries.noneUsable' : 'boundaries.noneFound', params: problem}])
+    );
+}

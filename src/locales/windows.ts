@@ -1,0 +1,79 @@
+import type {Texts} from './keys';
+
+export const windows = {
+    title: ['Planting windows', 'Janelas de plantio'],
+    none: ['No planting windows yet', 'Nenhuma janela de plantio ainda'],
+    noneHint: [
+        'Import a ZARC table or type a window, and each plan’s planting date is checked against it.',
+        'Importe uma tabela do ZARC ou digite uma janela, e a data de plantio de cada plano será conferida.',
+    ],
+    import: ['Import ZARC table', 'Importar tabela do ZARC'],
+    importHint: [
+        'A ZARC risk table as CSV or XLSX: crop, state, municipality, group, soil, and the ten-day periods dec1 to dec36.',
+        'Uma tábua de risco do ZARC em CSV ou XLSX: cultura, UF, município, grupo, solo e os decêndios dec1 a dec36.',
+    ],
+    new: ['New window', 'Nova janela'],
+    edit: ['Planting window', 'Janela de plantio'],
+    searchTowns: ['Search by municipality', 'Buscar por município'],
+    secondCrop: ['Second crop', 'Segunda safra (safrinha)'],
+    secondCropOf: ['{{crop}}, second crop', '{{crop}} 2ª safra'],
+    cultivarGroup: ['Cultivar group', 'Grupo da cultivar'],
+    group: ['Group {{group}}', 'Grupo {{group}}'],
+    soil: ['Soil class', 'Classe de solo'],
+    soils: {
+        sandy: ['Sandy', 'Arenoso'],
+        medium: ['Medium texture', 'Textura média'],
+        clay: ['Clay', 'Argiloso'],
+    },
+    water: ['Irrigation', 'Irrigação'],
+    waters: {rainfed: ['Rainfed', 'Sequeiro'], irrigated: ['Irrigated', 'Irrigado']},
+    any: ['Any', 'Qualquer'],
+    notKnown: ['Not known', 'Não informado'],
+    periods: ['Risk by ten-day period', 'Risco por decêndio'],
+    periodsHint: [
+        'Choose a risk, then tap the periods that have it.',
+        'Escolha um risco e toque nos decêndios correspondentes.',
+    ],
+    riskToMark: ['Risk to mark', 'Risco a marcar'],
+    risk: ['{{risk}}% risk', 'Risco de {{risk}}%'],
+    neverOpen: ['Not recommended', 'Não indicado'],
+    example: ['Example', 'Exemplo'],
+    exampleHint: ['example values, not the official ZARC', 'valores de exemplo, não o ZARC oficial'],
+    tableOf: ['table of {{season}}', 'tabela de {{season}}'],
+    keys: {
+        state: ['state', 'UF'],
+        cultivarGroup: ['cultivar group', 'grupo da cultivar'],
+        soil: ['soil class', 'classe de solo'],
+        water: ['irrigation', 'irrigação'],
+        variant: ['climate or management', 'clima ou manejo'],
+    },
+    inside: ['Inside the planting window: {{risk}}% risk.', 'Dentro da janela de plantio: risco de {{risk}}%.'],
+    outside: ['Outside the planting window ({{spans}}).', 'Fora da janela de plantio ({{spans}}).'],
+    depends: [
+        'The risk on this date depends on {{keys}}: {{outcomes}}.',
+        'O risco nesta data depende de {{keys}}: {{outcomes}}.',
+    ],
+    orOutside: ['or outside the window', 'ou fora da janela'],
+    noMunicipality: [
+        'Planting window not checked: the property has no municipality.',
+        'Janela de plantio não conferida: a propriedade não tem município.',
+    ],
+    noTable: [
+        'Planting window not checked: there is none for this crop in {{town}}.',
+        'Janela de plantio não conferida: não há nenhuma para esta cultura em {{town}}.',
+    ],
+    noRow: [
+        'Planting window not checked: none for {{town}} matches the plan’s {{keys}}.',
+        'Janela de plantio não conferida: nenhuma de {{town}} corresponde ao plano em {{keys}}.',
+    ],
+    noPeriods: ['Mark at least one period.', 'Marque pelo menos um decêndio.'],
+    exists: [
+        'There is already a window for this crop, municipality and case. Edit that one.',
+        'Já existe uma janela para esta cultura, município e caso. Edite-a.',
+    ],
+    unknownCrop: ['“{{name}}” is not in the crop catalogue.', '“{{name}}” não está no catálogo de culturas.'],
+    contradicts: [
+        'Row {{row}} gives other risks for the same case.',
+        'A linha {{row}} traz outros riscos para o mesmo caso.',
+    ],
+} satisfies Texts;

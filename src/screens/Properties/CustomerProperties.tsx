@@ -1,0 +1,70 @@
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {MapView} from '../../components/map/MapView';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {useRead, useRecord} from '../../components/useRead';
+import {Customer} from '../../entities/Customer';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {formatArea} from '../../locales/measures';
+import {useNavigator} from '../../navigation/context';
+import {farmsOfCustomer, placeOf} from '../../services/land/properties';
+import {outlineShapes, plotShapes} from './farmShapes';
+import {useMayEditLand} from './useMayEditLand';
+
+export default function CustomerProperties({customerId}: {customerId: string}) {
+    const {go} = useNavigator();
+    const {data: farms} = useRead(farmsOfCustomer, customerId);
+    const mayEdit = useMayEditLand(useRecord(Customer, customerId).data);
+    const scene = useMemo(
+        () => ({
+            shapes: farms?.flatMap(farm =>
+                [...outlineShapes(farm), ...plotShapes(farm.plots)].map(shape => ({...shape, id: farm.id})),
+            ),
+            markers: farms?.flatMap(farm => {
+                const place = placeOf(farm);
+                return place ? [{...place, id: farm.id, title: farm.name}] : [];
+            }),
+        }),
+        [farms],
+    );
+    const open = (id: string) => go('Properties/Detail', {id});
+
+    return (
+        <Section
+            rows
+            title={t('land.properties')}
+            actions={[
+                mayEdit && {
+                    label: t('land.newProperty'),
+                    icon: 'plus',
+                    onPress: () => go('Properties/Form', {customerId}),
+                },
+            ]}
+            emptyText={farms?.length === 0 && t('land.noProperties')}>
+            {!!scene.markers?.length && (
+                <View style={styles.map}>
+                    <MapView {...scene} label={t('land.propertiesMap')} height={200} onSelect={open} />
+                </View>
+            )}
+            {farms?.map(farm => (
+                <Row
+                    key={farm.id}
+                    icon="barn"
+                    title={farm.name}
+                    subtitle={joinDetails(
+                        farm.municipality,
+                        farm.plots.length > 0 && t('land.plotCount', {count: farm.plots.length}),
+                    )}
+                    value={farm.totalHa === null ? undefined : formatArea(farm.totalHa)}
+                    status={farm.lat === null && {label: t('land.noLocation'), tone: 'warning'}}
+                    syncState={farm.syncState}
+                    onPress={() => open(farm.id)}
+                />
+            ))}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({map: {paddingHorizontal: 16, paddingBottom: 4}});

@@ -1,0 +1,148 @@
+import {Banner} from '../../components/Banner';
+import {type Actions, notify, notifyWithUndo} from '../../components/feedback';
+import {Facts} from '../../components/Figures';
+import {Loaded} from '../../components/Loaded';
+import {Parts} from '../../components/Parts';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Summary} from '../../components/Summary';
+import {useRead} from '../../components/useRead';
+import {shareFile} from '../../device/files';
+import {openInMaps} from '../../device/links';
+import type {Customer} from '../../entities/Customer';
+import type {Plot} from '../../entities/Plot';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {formatArea} from '../../locales/measures';
+import {useNavigator} from '../../navigation/context';
+import {formatCoordinates} from '../../rules/input/coordinates';
+import {exportBoundaries} from '../../services/land/boundaryFiles';
+import {isDrawn, plotOverlaps} from '../../services/land/plots';
+import {type Farm, getFarm, placeOf, removeProperty} from '../../services/land/properties';
+import {FarmMap, PlotList} from './Plots';
+import {useMayEditLand} from './useMayEditLand';
+
+const FORMATS = {kml: 'KML', geojson: 'GeoJSON'} as const;
+/** Plots traced one by one never add up to their property exactly. */
+const TRACING_MARGIN = 1.01;
+
+const hectaresOf = (plots: Plot[]) => plots.reduce((sum, plot) => sum + plot.areaHa, 0);
+
+function exportActions(farm: Farm, what: 'plots' | 'boundary'): Actions {
+    const leftOut = what === 'plots' ? farm.plots.filter(plot => !plot.boundary).length : 0;
+    return (Object.keys(FORMATS) as (keyof typeof FORMATS)[]).map(format => ({
+        label: t(what === 'plots' ? 'land.exportPlots' : 'land.exportBoundary', {format: FORMATS[format]}),
+        icon: 'export-variant',
+        async onPress() {
+            if ((await shareFile(await exportBoundaries(farm, what, format))) && leftOut > 0) {
+                notify(t('land.leftOutOfExport', {count: leftOut}));
+            }
+        },
+    }));
+}
+
+function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
+    const {id, customerId, name, plots, boundary, areaHa, totalHa, point, gate} = farm;
+    const {go, back} = useNavigator();
+    const mayEdit = useMayEditLand(farm.customer);
+    const {data: overlaps} = useRead(plotOverlaps, customerId);
+    const place = placeOf(farm);
+    const [plotsHa, rentedHa] = [hectaresOf(plots), hectaresOf(plots.filter(plot => plot.tenure === 'rented'))];
+    const edit = () => go('Properties/Form', {id, customerId});
+
+    async function remove() {
+        const undo = await removeProperty(id);
+        back();
+        notifyWithUndo(t('common.deleted'), undo);
+    }
+
+    return (
+        <Screen
+            title={t('common.property')}
+            actions={[mayEdit && {label: t('land.editProperty'), icon: 'pencil-outline', onPress: edit}]}
+            menu={[
+                ...(plots.some(isDrawn) ? exportActions(farm, 'plots') : []),
+                ...(boundary ? exportActions(farm, 'boundary') : []),
+                mayEdit && {
+                    label: t('land.deleteProperty'),
+                    icon: 'delete-outline',
+                    destructive: true,
+                    onPress: remove,
+                },
+            ]}>
+            <Summary
+                title={name}
+                subtitle={joinDetails(farm.customer.name, farm.municipality)}
+                figures={[
+                    totalHa !== null && {
+                        label: t('land.area'),
+                        value: formatArea(totalHa),
+                        note: t(`land.areaFrom.${boundary ? 'boundary' : areaHa ? 'typed' : 'plots'}`),
+                    },
+                    plots.length > 0 && {
+                        label: t('land.inPlots'),
+                        value: formatArea(plotsHa),
+                        note: joinDetails(
+                            t('land.plotCount', {count: plots.length}),
+                            rentedHa > 0 && t('land.ofWhichRented', {area: formatArea(rentedHa)}),
+                        ),
+                    },
+                ]}
+                actions={[
+                    mayEdit && {
+                        label: t(boundary ? 'land.editBoundary' : 'land.drawBoundary'),
+                        icon: 'vector-polyline-edit',
+                        onPress: () => go('Properties/Boundary', {id}),
+                    },
+                    mayEdit && {
+                        label: t('common.import'),
+                        icon: 'file-import-outline',
+                        onPress: () => go('Properties/Import', {id}),
+                    },
+                    place && {label: t('land.directions'), icon: 'directions', onPress: () => openInMaps(place, name)},
+                ]}>
+                {(place || plots.some(isDrawn)) && <FarmMap farm={farm} overlaps={overlaps} mayEdit={mayEdit} />}
+            </Summary>
+            {!place && (
+                <Banner tone="warning" action={mayEdit && {label: t('land.setLocation'), onPress: edit}}>
+                    {t('land.noLocationHint')}
+                </Banner>
+            )}
+            {areaHa !== null && plotsHa > areaHa * TRACING_MARGIN && (
+                <Banner tone="warning">
+                    {t('land.plotsExceed', {plots: formatArea(plotsHa), property: formatArea(areaHa)})}
+                </Banner>
+            )}
+            <PlotList farm={farm} overlaps={overlaps} mayEdit={mayEdit} />
+            <Parts slot="property" props={{customerId, propertyId: id}} />
+            {!!(point || gate || farm.access || farm.landRegistry || farm.ruralRegistry) && (
+                <Section title={t('land.details')}>
+                    <Facts
+                        facts={[
+                            [
+                                t('land.point'),
+                                point &&
+                                    joinDetails(
+                                        formatCoordinates(point),
+                                        t(point.manual ? 'map.position.manual' : 'map.position.fromGps'),
+                                    ),
+                            ],
+                            [t('land.gate'), gate && formatCoordinates(gate)],
+                            [t('land.access'), farm.access],
+                            [t('land.landRegistry'), farm.landRegistry],
+                            [t('land.ruralRegistry'), farm.ruralRegistry],
+                        ]}
+                    />
+                </Section>
+            )}
+        </Screen>
+    );
+}
+
+export default function PropertyDetail({id}: {id: string}) {
+    return (
+        <Loaded reading={useRead(getFarm, id)} screenTitle={t('common.property')}>
+            {farm => <FarmPage farm={farm} />}
+        </Loaded>
+    );
+}

@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import {Banner} from '../../components/Banner';
+import {EmptyState} from '../../components/EmptyState';
+import {attempt} from '../../components/feedback';
+import {Loaded} from '../../components/Loaded';
+import {type OnProgress, useLongWork} from '../../components/LongWork';
+import {Screen} from '../../components/Screen';
+import {useRead} from '../../components/useRead';
+import {pickFile} from '../../device/files';
+import {BOUNDARY_LIMITS} from '../../factories/boundaries/layer';
+import {explain, t} from '../../locales';
+import {type BoundaryPreview, previewBoundaries, previewLayer} from '../../services/land/boundaryFiles';
+import {type Farm, getFarm} from '../../services/land/properties';
+import {ImportPreview} from './ImportPreview';
+
+function ImportIntoFarm({farm}: {farm: Farm}) {
+    const [run, progress] = useLongWork();
+    const [{preview, failure, count}, setOutcome] = useState<{
+        preview?: BoundaryPreview;
+        failure?: string;
+        count: number;
+    }>({count: 0});
+
+    async function read(work: (pause: OnProgress) => Promise<BoundaryPreview>) {
+        const next = await run(t('boundaries.reading'), work);
+        if (next) {
+            setOutcome({preview: next, count: count + 1});
+        }
+    }
+
+    async function pick() {
+        try {
+            const file = await pickFile(BOUNDARY_LIMITS.fileBytes);
+            await (file && read(pause => previewBoundaries(file, farm, pause)));
+        } catch (error) {
+            setOutcome({failure: explain(error), count});
+        }
+    }
+
+    return (
+        <>
+            {preview ? (
+                <ImportPreview
+                    key={count}
+                    farm={farm}
+                    preview={preview}
+                    onPickFile={pick}
+                    onLayer={index => attempt(() => read(pause => previewLayer(preview, index, farm, pause)))}
+                />
+            ) : (
+                <Screen title={t('boundaries.title')} subtitle={farm.name}>
+                    {!!failure && <Banner tone="bad">{failure}</Banner>}
+                    <EmptyState
+                        icon="file-import-outline"
+                        title={t('boundaries.intro')}
+                        message={t('boundaries.formats')}
+                        actions={[{label: t('boundaries.choose'), onPress: pick}]}
+                    />
+                </Screen>
+            )}
+            {progress}
+        </>
+    );
+}
+
+export default function BoundaryImport({id}: {id: string}) {
+    return (
+        <Loaded reading={useRead(getFarm, id)} screenTitle={t('boundaries.title')}>
+            {farm => <ImportIntoFarm farm={farm} />}
+        </Loaded>
+    );
+}

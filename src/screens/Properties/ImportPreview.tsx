@@ -1,0 +1,173 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {Banner} from '../../components/Banner';
+import {ActionButton, Buttons} from '../../components/Buttons';
+import {Chips} from '../../components/Chips';
+import {notify} from '../../components/feedback';
+import {FieldLabel, SelectInput} from '../../components/form';
+import {useLongWork} from '../../components/LongWork';
+import {MapView} from '../../components/map/MapView';
+import {Screen} from '../../components/Screen';
+import {explain, t} from '../../locales';
+import {currentRegion, formatKm} from '../../locales/format';
+import {formatArea} from '../../locales/measures';
+import {useNavigator} from '../../navigation/context';
+import {distanceKm, toLatLng} from '../../rules/geo';
+import {isOutsideCountry} from '../../rules/input/coordinates';
+import {
+    type BoundaryPreview,
+    importPlots,
+    importPropertyBoundary,
+    type PreviewField,
+} from '../../services/land/boundaryFiles';
+import {type Farm, placeOf} from '../../services/land/properties';
+import {layout, useIsWide} from '../../styles/layout';
+import {useAppTheme} from '../../styles/theme';
+import {FoundFields, NotTaken} from './FoundFields';
+
+const FAR_KM = 30;
+
+function doubtAbout(fields: PreviewField[], farm: Farm): string | null {
+    const corners = fields.map(field => toLatLng(field.boundary[0][0][0]));
+    if (corners.some(corner => isOutsideCountry(corner, currentRegion().country))) {
+        return t('boundaries.abroad');
+    }
+    const place = placeOf(farm);
+    const km = place ? corners.reduce((nearest, corner) => Math.min(nearest, distanceKm(place, corner)), Infinity) : 0;
+    return km > FAR_KM && km < Infinity ? t('boundaries.farAway', {distance: formatKm(km)}) : null;
+}
+
+interface Props {
+    farm: Farm;
+    preview: BoundaryPreview;
+    onLayer(index: number): unknown;
+    onPickFile(): unknown;
+}
+
+export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
+    const {fields, layers, problems, refusal, isRegional} = preview;
+    const {back} = useNavigator();
+    const {colors} = useAppTheme();
+    const isWide = useIsWide();
+    const [run, progress] = useLongWork();
+    const [chosen, setChosen] = useState<ReadonlySet<string>>(() => new Set(preview.preselected));
+    const [lastTapped, setLastTapped] = useState<string>();
+    const [asPlots, setAsPlots] = useState(!!farm.boundary || (fields.length > 1 && !isRegional));
+
+    const picked = useMemo(() => fields.filter(field => chosen.has(field.id)), [fields, chosen]);
+    const shapes = useMemo(
+        () =>
+            fields.map(({id, name, boundary, overlap}) => ({
+                id,
+                boundary,
+                label: name,
+                color: !chosen.has(id) ? colors.outline : overlap && asPlots ? colors.error : colors.primary,
+            })),
+        [fields, chosen, asPlots, colors],
+    );
+    const doubt = doubtAbout(picked, farm);
+    const area = formatArea(picked.reduce((sum, field) => sum + field.areaHa, 0));
+
+    function toggle(id: string) {
+        const next = new Set(chosen);
+        setChosen(next.delete(id) ? next : next.add(id));
+        setLastTapped(id);
+    }
+
+    async function save() {
+        if (!asPlots) {
+            await importPropertyBoundary(farm.id, picked);
+        } else if (!(await run(t('boundaries.saving'), pause => importPlots(farm, picked, pause)))) {
+            return;
+        }
+        back();
+        notify(asPlots ? t('boundaries.imported', {count: picked.length}) : t('common.saved'));
+    }
+
+    const map = fields.length > 0 && (
+        <MapView
+            label={t('boundaries.map')}
+            height={isWide ? undefined : 240}
+            shapes={shapes}
+            selectedId={lastTapped}
+            onSelect={toggle}
+        />
+    );
+    const header = (
+        <>
+            {!isWide && map}
+            {layers.length > 1 && (
+                <SelectInput
+                    label={t('boundaries.layer')}
+                    value={String(preview.layerIndex)}
+                    options={layers.map(({name}, index) => ({value: String(index), label: name}))}
+                    onChange={index => onLayer(Number(index))}
+                />
+            )}
+            <View>
+                <FieldLabel>{t('boundaries.importAs')}</FieldLabel>
+                <Chips
+                    label={t('boundaries.importAs')}
+                    value={asPlots}
+                    onPress={setAsPlots}
+                    options={[
+                        {value: true, label: t('land.plots')},
+                        {value: false, label: t('boundaries.asBoundary')},
+                    ]}
+                />
+            </View>
+            {fields.length === 0 && (
+                <Banner tone="bad">{refusal ? explain(refusal) : t('boundaries.noneFound')}</Banner>
+            )}
+            {problems.length > 0 && <NotTaken problems={problems} />}
+            {isRegional && picked.length === 0 && <Banner>{t('boundaries.pickYours')}</Banner>}
+            {!asPlots && farm.boundary && <Banner>{t('boundaries.replacesBoundary')}</Banner>}
+            {doubt && <Banner tone="warning">{doubt}</Banner>}
+            <Buttons
+                quiet
+                actions={[
+                    fields.length > 1 &&
+                        picked.length < fields.length && {
+                            label: t('boundaries.chooseAll'),
+                            onPress: () => setChosen(new Set(fields.map(({id}) => id))),
+                        },
+                    fields.length > 1 &&
+                        picked.length > 0 && {label: t('boundaries.chooseNone'), onPress: () => setChosen(new Set())},
+                ]}
+            />
+        </>
+    );
+    const footer = (
+        <View style={layout.row}>
+            <Text variant="titleSmall" style={layout.fill}>
+                {t('boundaries.chosen', {chosen: picked.length, found: fields.length, area})}
+            </Text>
+            <ActionButton
+                mode="contained"
+                label={asPlots ? t('boundaries.importPlots', {count: picked.length}) : t('boundaries.useAsBoundary')}
+                disabled={picked.length === 0}
+                onPress={save}
+            />
+        </View>
+    );
+
+    return (
+        <Screen
+            title={t('boundaries.title')}
+            subtitle={preview.fileName}
+            body="fill"
+            actions={[{label: t('boundaries.chooseAnother'), icon: 'folder-open-outline', onPress: onPickFile}]}
+            footer={footer}>
+            <View style={layout.panes}>
+                <View style={isWide ? [styles.list, {borderColor: colors.outlineVariant}] : layout.fill}>
+                    <FoundFields fields={fields} chosen={chosen} asPlots={asPlots} onToggle={toggle} header={header} />
+                </View>
+                {isWide && map}
+            </View>
+            {progress}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({list: {width: 420, borderRightWidth: 1}});

@@ -1,0 +1,6 @@
+import {ImportScreen} from '../../components/importing';
+import {windowImporter} from '../../services/land/windowImporter';
+
+export default function WindowImport() {
+    return <ImportScreen importer={windowImporter} />;
+}

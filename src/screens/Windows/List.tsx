@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {FilterBar, SearchBox} from '../../components/FilterBar';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {RiskStrip} from '../../components/windows/RiskStrip';
+import {mayWrite} from '../../entities/core/permissions';
+import {PlantingWindow} from '../../entities/PlantingWindow';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import {townLabel} from '../../services/land/municipalities';
+import {listWindows} from '../../services/land/windows';
+import {cropCycleName, describeCase, describeSpans} from '../../services/land/windowWords';
+
+export default function WindowList() {
+    const {go} = useNavigator();
+    const mayEdit = mayWrite(PlantingWindow, useSession().user.role);
+    const [search, setSearch] = useState('');
+    const actions = [
+        mayEdit && {label: t('windows.import'), icon: 'file-import-outline', onPress: () => go('Windows/Import')},
+        mayEdit && {label: t('windows.new'), icon: 'plus', onPress: () => go('Windows/Form')},
+    ];
+
+    return (
+        <Screen title={t('windows.title')} actions={actions} body="fill">
+            <FilterBar>
+                <SearchBox label={t('windows.searchTowns')} value={search} onChange={setSearch} />
+            </FilterBar>
+            <PagedList
+                pages={usePages(listWindows, search)}
+                isFiltered={search !== ''}
+                empty={{icon: 'calendar-range', title: t('windows.none'), message: t('windows.noneHint'), actions}}
+                sectionOf={({town, state}) => townLabel({name: town, state})}
+                row={row => (
+                    <Row
+                        title={joinDetails(cropCycleName(row.cropName, row.secondCrop), describeSpans(row.risks))}
+                        subtitle={joinDetails(describeCase(row), row.isExample && t('windows.example'))}
+                        syncState={row.syncState}
+                        onPress={mayEdit ? () => go('Windows/Form', {id: row.id}) : undefined}>
+                        <RiskStrip risks={row.risks} />
+                    </Row>
+                )}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {Chips} from '../../components/Chips';
+import {FieldNote, useField} from '../../components/form';
+import {Hint} from '../../components/Hint';
+import {SEASON_PERIODS} from '../../components/windows/RiskStrip';
+import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
+import {inChunks} from '../../rules/chunks';
+import {describeSpan, periodStart} from '../../services/land/windowWords';
+import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
+
+const RISKS = [20, 30, 40];
+const DAYS = ['1–10', '11–20', '21–31'];
+
+/** A month to a line. A tap gives a period the chosen risk, and a second tap clears it. */
+export function PeriodGrid({name}: {name: string}) {
+    const {tones} = useAppTheme();
+    const {value: risks, onChange, error} = useField<number[]>(name);
+    const [brush, setBrush] = useState(RISKS[0]);
+    const mark = (period: number) =>
+        onChange(risks.map((risk, at) => (at !== period ? risk : risk === brush ? 0 : brush)));
+
+    function renderPeriod(period: number) {
+        const risk = risks[period];
+        const {ground, ink} = tones[risk === 0 ? 'neutral' : risk <= 20 ? 'good' : risk <= 30 ? 'warning' : 'bad'];
+        return (
+            <Pressable
+                key={period}
+                role="button"
+                aria-label={`${describeSpan([period, period])}: ${
+                    risk > 0 ? t('windows.risk', {risk}) : t('windows.neverOpen')
+                }`}
+                onPress={() => mark(period)}
+                style={({pressed}) => [styles.period, {backgroundColor: ground}, pressed && styles.pressed]}>
+                <Text variant={risk > 0 ? 'titleSmall' : 'bodySmall'} style={{color: ink}}>
+                    {risk > 0 ? `${risk}%` : DAYS[period % 3]}
+                </Text>
+            </Pressable>
+        );
+    }
+
+    return (
+        <View>
+            <Chips
+                label={t('windows.riskToMark')}
+                value={brush}
+                onPress={setBrush}
+                options={RISKS.map(risk => ({value: risk, label: t('windows.risk', {risk})}))}
+            />
+            <FieldNote error={error} hint={t('windows.periodsHint')} />
+            <View style={styles.months}>
+                {inChunks(SEASON_PERIODS, 3).map(periods => (
+                    <View key={periods[0]} style={styles.month}>
+                        <Hint style={styles.monthName}>{formatDate(periodStart(periods[0]), 'month')}</Hint>
+                        {periods.map(renderPeriod)}
+                    </View>
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    months: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 3, paddingTop: 12},
+    month: {flexGrow: 1, flexBasis: 260, flexDirection: 'row', alignItems: 'center', gap: 3},
+    monthName: {width: 40},
+    period: {flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: 6},
+    pressed: {opacity: 0.6},
+});
