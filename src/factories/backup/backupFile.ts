@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {sha256} from '../../device/digest';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {entityNamed} from '../../entities/registry';
 import * as migrations from '../../migrations';
@@ -21,7 +22,7 @@ const originSchema = z.object({
     organization: z.object({id: z.uuid(), name: z.string(), syncEnabled: z.boolean()}),
 });
 const manifestSchema = originSchema.extend({
-    parts: z.array(z.object({entity: z.string(), path: z.string(), count: z.int()})),
+    parts: z.array(z.object({entity: z.string(), path: z.string(), count: z.int(), hash: z.string()})),
     files: z.array(z.string().regex(/^[0-9a-f]{64}$/)),
 });
 export type Origin = z.output<typeof originSchema>;
@@ -43,7 +44,7 @@ export const countRecords = ({parts}: {parts: {count: number}[]}) => parts.reduc
 export function writeBackupFile(origin: Origin, append: (bytes: Uint8Array) => Promise<void>) {
     const archive = writeArchive(append);
     const manifest: Manifest = {...origin, parts: [], files: []};
-    const addJson = (path: string, json: string) => archive.add(path, new TextEncoder().encode(json), 'compressed');
+    const encoder = new TextEncoder();
 
     return {
         /** Splits by length, since one boundary can outweigh a thousand visits. */
@@ -54,8 +55,9 @@ export function writeBackupFile(origin: Origin, append: (bytes: Uint8Array) => P
                 length += lines[lines.length - 1].length;
                 if (length > PART_LENGTH || index === records.length - 1) {
                     const path = `records/${entity.name}-${manifest.parts.length + 1}.json`;
-                    manifest.parts.push({entity: entity.name, path, count: lines.length});
-                    await addJson(path, `[\n${lines.join(',\n')}\n]\n`);
+                    const bytes = encoder.encode(`[\n${lines.join(',\n')}\n]\n`);
+                    manifest.parts.push({entity: entity.name, path, count: lines.length, hash: await sha256(bytes)});
+                    await archive.add(path, bytes, 'compressed');
                     [lines, length] = [[], 0];
                 }
             }
@@ -65,7 +67,8 @@ export function writeBackupFile(origin: Origin, append: (bytes: Uint8Array) => P
             return archive.add(`files/${hash}`, bytes, 'stored');
         },
         async finish(): Promise<Manifest> {
-            await addJson(MANIFEST, JSON.stringify({app: APP, version: DATA_VERSION, ...manifest}, null, 2));
+            const json = JSON.stringify({app: APP, version: DATA_VERSION, ...manifest}, null, 2);
+            await archive.add(MANIFEST, encoder.encode(json), 'compressed');
             await archive.finish();
             return manifest;
         },
@@ -80,13 +83,9 @@ function parseJson(bytes: Uint8Array): unknown {
     }
 }
 
-const listSchemas = new Map<Entity, z.ZodType>();
-
 /** A field that an older backup lacks takes its default. */
-function parseRecords(entity: Entity, json: unknown): AnyRecord[] {
-    const schema = listSchemas.get(entity) ?? z.array(z.object(entity.columns));
-    listSchemas.set(entity, schema);
-    return (schema.safeParse(json).data as AnyRecord[] | undefined) ?? damaged();
+function upgradeRecords(entity: Entity, json: unknown): AnyRecord[] {
+    return (z.array(z.object(entity.columns)).safeParse(json).data as AnyRecord[] | undefined) ?? damaged();
 }
 
 /** Reads what the file says of itself. Each part is checked when it is read. */
@@ -98,11 +97,14 @@ export async function openBackupFile(source: FileSource): Promise<Backup> {
         refuse('backup.newerVersion');
     }
     const manifest = manifestSchema.safeParse(json).data ?? damaged();
-    const parts = manifest.parts.map(({entity: name, path, count}): RecordPart => {
+    const parts = manifest.parts.map(({entity: name, path, count, hash}): RecordPart => {
         const entity = entityNamed(name) ?? refuse('backup.newerVersion');
         const readEntry = entries.get(path) ?? damaged();
         async function read() {
-            const records = parseRecords(entity, parseJson(await readEntry()));
+            const bytes = await readEntry();
+            const part = (await sha256(bytes)) === hash ? parseJson(bytes) : damaged();
+            // Records that are just as this version wrote them were validated when they were saved.
+            const records = version === DATA_VERSION ? (part as AnyRecord[]) : upgradeRecords(entity, part);
             const isWhole = records.length === count && records.every(({orgId}) => orgId === manifest.organization.id);
             return isWhole ? records : damaged();
         }

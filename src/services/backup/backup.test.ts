@@ -3,6 +3,7 @@ import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {describe, expect, test} from 'vitest';
 import {backupBytes, openBackupBytes} from '../../../testing/backups';
 import {openEmptyWorkspace, openSampleWorkspace} from '../../../testing/workspace';
+import {sha256} from '../../device/digest';
 import {fileStore} from '../../device/fileStore';
 import {Attachment, Customer, User} from '../../entities';
 import {ENTITIES} from '../../entities/registry';
@@ -75,6 +76,19 @@ describe('a backup', () => {
         expect(Object.values(entries).some(entry => strFromU8(entry).includes(ana.id))).toBe(false);
     });
 
+    test('of an older version gets the defaults of the fields that it lacks', async () => {
+        const {ana} = await smallWorkspace();
+        const older = rezip(await backupBytes(), 'customer', json => json.replaceAll('"outlets":[],', ''));
+        const entries = unzipSync(older);
+        const manifest = {...JSON.parse(strFromU8(entries['manifest.json'])), version: 0};
+        const part = manifest.parts.find(({entity}) => entity === 'customer');
+        part.hash = await sha256(entries[part.path]);
+        expect(strFromU8(entries[part.path])).not.toContain('outlets');
+
+        const {parts} = await openBackupBytes(rezip(older, 'manifest', () => JSON.stringify(manifest)));
+        expect(await parts.find(({entity}) => entity === Customer).read()).toContainEqual(ana);
+    });
+
     test('is not made of the demo', async () => {
         const {store, users} = await openEmptyWorkspace();
         await beginSession(store, users.admin.id, true);
@@ -88,7 +102,7 @@ describe('a bad file changes nothing', () => {
         ['an empty file', () => new Uint8Array(), 'notABackup'],
         ['half a download', bytes => bytes.subarray(0, bytes.length / 2), 'notABackup'],
         ['a newer version', bytes => rezip(bytes, 'manifest', json => json.replace(/"version": /, '$&9')), 'newer'],
-        ['an invalid record', bytes => rezip(bytes, 'user', json => json.replace('"admin"', '"root"')), 'damaged'],
+        ['an edited record', bytes => rezip(bytes, 'user', json => json.replace('"admin"', '"root"')), 'damaged'],
         ['a swapped attachment', bytes => rezip(bytes, 'files/', () => 'other'), 'damaged'],
         ['a zip bomb', bytes => rezip(bytes, 'user', json => json + ' '.repeat(40_000_000)), 'damaged'],
     ])('%s', async (_name, spoil, message) => {
