@@ -89,10 +89,13 @@ export function checkWindow(
 
     const period = periodOf(plantDate);
     const risks = [...new Set(matching.map(row => row.risks[period]))].sort((a, b) => a - b);
+    const differenceOf = (a: WindowRow, b: WindowRow) => {
+        const unequal = WINDOW_KEYS.filter(key => !plan[key] && a[key] !== b[key]);
+        const stated = unequal.filter(key => a[key] && b[key]);
+        return stated.length > 0 ? stated : unequal;
+    };
     const differences = matching.flatMap(a =>
-        matching
-            .filter(b => a.risks[period] < b.risks[period])
-            .map(b => WINDOW_KEYS.filter(key => !plan[key] && a[key] !== b[key])),
+        matching.filter(b => a.risks[period] < b.risks[period]).map(b => differenceOf(a, b)),
     );
     // Windows that differ in one thing alone show that it matters. In a table with gaps there may be no such pair.
     const decisive = differences.filter(keys => keys.length === 1).flat();
