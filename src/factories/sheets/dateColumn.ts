@@ -2,6 +2,7 @@ import {t} from '../../locales';
 import type {Wording} from '../../locales/keys';
 import {addDays, type CalendarDate} from '../../rules/dates';
 import {type DateOrder, parseDate} from '../../rules/input/date';
+import {remembered} from '../../rules/lists';
 import {refuse} from '../../rules/refusal';
 import type {ColumnContext, ColumnOf, ColumnOptions} from './column';
 import type {Cell} from './sheet';
@@ -15,7 +16,7 @@ const CENTURY_ANCHOR = '2050-01-01';
 
 function tally(cells: Cell[]) {
     const found = {dayFirst: [] as string[], monthFirst: [] as string[], either: [] as string[]};
-    for (const cell of cells) {
+    for (const cell of new Set(cells)) {
         const parts = typeof cell === 'string' && DAY_AND_MONTH.exec(cell);
         const [first, second] = parts ? [Number(parts[1]), Number(parts[2])] : [0, 0];
         if (first !== second && Math.min(first, second) <= 12) {
@@ -57,8 +58,9 @@ export function dateColumn<Required extends boolean = false>(
 ): ColumnOf<CalendarDate, Required> {
     const reader = (context: ColumnContext) => {
         const order = orderOf(context);
+        const read = remembered(text => dateIn(text.normalize('NFKC'), order));
         return (cell: Cell) =>
-            dateIn(String(cell).normalize('NFKC'), order) ??
+            read(String(cell)) ??
             refuse('sheets.notADate', '', {value: String(cell), order: t(`sheets.${order}`).toLowerCase()});
     };
     return {...options, titles, kind: 'date', reader};

@@ -25,7 +25,8 @@ export function figureOf(digits: string, mark: DecimalMark): number {
     if (digits.length > LONGEST_FIGURE) {
         return NaN;
     }
-    return EXPONENT.test(digits) ? Number(digits.replace(',', '.')) : parseNumber(digits, mark);
+    const isPlain = /^-?\d+([.,](\d\d?|\d{4,}))?$/.test(digits) || EXPONENT.test(digits);
+    return isPlain ? Number(digits.replace(',', '.')) : parseNumber(digits, mark);
 }
 
 const digitsIn = (cells: Cell[]) =>

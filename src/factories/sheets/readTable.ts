@@ -171,7 +171,8 @@ export async function readTable<C extends Columns>(
             table.problems.push({line, message: t('sheets.shifted', {separator: source.separator ?? ''})});
             continue;
         }
-        const row: Record<string, unknown> = {...blank, line};
+        const row: Record<string, unknown> = {...blank};
+        row.line = line;
         const problemsBefore = table.problems.length;
         for (const reader of readers) {
             try {

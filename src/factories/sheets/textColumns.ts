@@ -1,6 +1,7 @@
 import {currentRegion} from '../../locales/format';
 import type {TextKey, Wording} from '../../locales/keys';
 import {parseTaxId, restoreTaxId} from '../../rules/input/taxId';
+import {remembered} from '../../rules/lists';
 import {refuse} from '../../rules/refusal';
 import {plainWords} from '../../rules/words';
 import {type ColumnOf, type ColumnOptions, inUserLanguage} from './column';
@@ -26,8 +27,11 @@ export function parsedColumn<Value, Required extends boolean = false>(
     titles: Wording,
     options: ColumnOptions<Required> & {parse(text: string): Value | null; problem: TextKey},
 ): ColumnOf<Value, Required> {
-    const read = (cell: Cell) => options.parse(textOf(cell)) ?? refuse(options.problem, '', {value: String(cell)});
-    return {...options, titles, kind: 'code', reader: () => read} as ColumnOf<Value, Required>;
+    const reader = () => {
+        const read = remembered(options.parse);
+        return (cell: Cell) => read(textOf(cell)) ?? refuse(options.problem, '', {value: String(cell)});
+    };
+    return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
 }
 
 /** For each value, the words that mean it in each language, separated by commas. Exports write the first. */
@@ -47,10 +51,8 @@ export function choiceColumn<Value extends string, Required extends boolean = fa
             ),
         );
         const choices = entries.map(([, words]) => wordFor(words)).join(', ');
-        return (cell: Cell) =>
-            byWord.get(cell as string) ??
-            byWord.get(plainWords(String(cell))) ??
-            refuse('sheets.notAChoice', '', {value: String(cell), choices});
+        const read = remembered(text => byWord.get(plainWords(text)));
+        return (cell: Cell) => read(String(cell)) ?? refuse('sheets.notAChoice', '', {value: String(cell), choices});
     };
     return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
 }

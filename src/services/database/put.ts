@@ -47,7 +47,7 @@ export async function putRecords(connection: Connection, entity: Entity, records
         await deleteRows(connection, projection, 'sourceId', ids);
         const rows = (records as AnyRecord[]).flatMap(record => {
             const owner = {sourceId: record.id, customerId: customerIdOf(entity, record), agentId: record.agentId};
-            return record.deleted ? [] : projection.rows(record).map(row => ({...owner, ...row}));
+            return record.deleted ? [] : projection.rows(record).map(row => Object.assign(row, owner));
         });
         await putRows(connection, projection, rows);
     }

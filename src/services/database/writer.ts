@@ -54,7 +54,7 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
     const reader = createReader(connection.run, () => actor);
 
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
-        const drafts = given.map(draft => ({...draft, id: draft.id ?? newId()} as Draft));
+        const drafts = given.map(draft => (draft.id ? draft : {...draft, id: newId()}) as Draft);
         const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
         const lookup = createBatchLookup(createLoader(connection.run), customerIds);
         await lookup.preload(entity, idsIn(drafts, 'id'));

@@ -5,7 +5,7 @@ import {newId} from '../../rules/ids';
 import {plainWords} from '../../rules/words';
 import {sql} from '../database';
 import type {Change, ImportJob} from './importer';
-import {addTo, groupBy, remembered} from './lists';
+import {addTo, groupBy, remembered} from '../../rules/lists';
 
 export interface FarmRow {
     line: number;
@@ -67,23 +67,29 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
     const rows = given.filter(row => !job.isRefused(row.line));
     const townIds = await putTowns(rows, job);
     const stored = await job.tx.find(Property, sql`customerId IN ${[...new Set(rows.map(row => row.customerId))]}`);
-    const words = remembered(plainWords);
     const byCustomer = new Map<string, Known[]>();
     for (const before of stored) {
-        addTo(byCustomer, before.customerId, {...before, name: words(before.name), before});
+        addTo(byCustomer, before.customerId, {
+            id: before.id,
+            name: plainWords(before.name),
+            municipalityId: before.municipalityId,
+            before,
+        });
     }
 
     const changes: Change<typeof Property>[] = [];
     const ids = new Map<number, string>();
-    for (const {line, customerId, areaHa, point, ...row} of rows) {
+    for (const row of rows) {
+        const {line, customerId, areaHa, point} = row;
         const townId = townIds.get(line) ?? null;
         const name = row.name ?? t('customers.import.unnamedFarm');
+        const key = plainWords(name);
         const owned = byCustomer.get(customerId) ?? [];
-        const namesakes = !row.name && owned.length === 1 ? owned : owned.filter(farm => farm.name === words(name));
+        const namesakes = !row.name && owned.length === 1 ? owned : owned.filter(farm => farm.name === key);
         const inTown = namesakes.filter(farm => !townId || !farm.municipalityId || farm.municipalityId === townId);
         let known = inTown.find(farm => farm.before?.areaHa === areaHa) ?? inTown[0];
         if (!known) {
-            known = {id: newId(), name: words(name), municipalityId: townId, before: null};
+            known = {id: newId(), name: key, municipalityId: townId, before: null};
             addTo(byCustomer, customerId, known);
         }
         const {id, before} = known;
@@ -100,7 +106,7 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
             fields.areaHa ??= areaHa;
         }
         if (point && (point.lat !== before?.point?.lat || point.lng !== before.point.lng)) {
-            fields.point ??= {...point, accuracyM: null, manual: true};
+            fields.point ??= {lat: point.lat, lng: point.lng, accuracyM: null, manual: true};
         }
         fields.municipalityId ??= townId ?? undefined;
         lines.push(line);

@@ -6,7 +6,7 @@ import {newId} from '../../rules/ids';
 import {localPhone, plainWords} from '../../rules/words';
 import {sql} from '../database';
 import type {Change, ImportJob} from './importer';
-import {addTo, groupBy, remembered} from './lists';
+import {addTo, groupBy, remembered} from '../../rules/lists';
 
 type Fields = Partial<DraftOf<typeof Customer>>;
 
@@ -125,7 +125,10 @@ export async function putGrowers<Row extends GrowerRow>(
         }
         // Where a customer has several rows, each field comes from the first that fills it.
         const fields = known.change.fields as Record<string, unknown>;
-        Object.entries(fieldsOf?.(row, known.before) ?? {}).forEach(([field, value]) => (fields[field] ??= value));
+        const given: Record<string, unknown> = fieldsOf?.(row, known.before) ?? {};
+        for (const field in given) {
+            fields[field] ??= given[field];
+        }
         known.change.lines.push(row.line);
         ids.set(row.line, known.id);
     }

@@ -15,7 +15,7 @@ import {sql} from '../database';
 import {putFarms} from './farms';
 import {putGrowers} from './growers';
 import {type Change, defineImporter, type ImportJob} from './importer';
-import {groupBy, remembered} from './lists';
+import {groupBy, remembered} from '../../rules/lists';
 import {PLAN_COLUMNS, type PlanRow} from './planColumns';
 
 const CROP_CYCLE = / (safrinha|verao|inverno|[12][ao]? safra|(primeira|segunda) safra|(first|second|1st|2nd) crop)$/;
@@ -71,7 +71,9 @@ async function entriesOf(rows: PlanRow[], job: ImportJob): Promise<Entry[]> {
             const usual = named.crop.usualYieldKgHa ?? 0;
             job.ask(row.line, 'planImport.unusualYield', {value: plan.yieldKgHa, crop: named.crop.name, usual});
         }
-        return job.isRefused(row.line) ? [] : [{row, ...named, ...plan, id: newId(), customerId: '', propertyId: ''}];
+        return job.isRefused(row.line)
+            ? []
+            : Object.assign(plan, named, {row, id: newId(), customerId: '', propertyId: ''});
     });
 }
 
@@ -147,9 +149,13 @@ function changeOf(entry: Entry, neighbours: Entry[], job: ImportJob): Change<typ
     if (before && !keepsArea && before.plots.length > 1) {
         job.refuse(row.line, 'planImport.severalPlots');
     }
-    const fields = {
-        ...(before ? {} : {id, customerId, propertyId, cropId, ...sequenceOf(entry, neighbours)}),
-        ...(keepsArea ? {} : {areaHa, plots: plotId ? [{plotId, areaHa}] : []}),
+    const fields: Change<typeof HarvestPlan>['fields'] = {
+        id,
+        customerId,
+        propertyId,
+        cropId,
+        areaHa: keepsArea ? undefined : areaHa,
+        plots: keepsArea ? undefined : plotId ? [{plotId, areaHa}] : [],
         season: entry.season ?? undefined,
         yieldKgHa: before && sameYield(entry, before) ? undefined : yieldKgHa,
         plantDate: entry.crop.perennial ? null : entry.plantDate,
@@ -157,7 +163,7 @@ function changeOf(entry: Entry, neighbours: Entry[], job: ImportJob): Change<typ
         cultivar: row.cultivar ?? undefined,
         notes: row.notes ?? undefined,
     };
-    return {lines: [row.line], before, fields};
+    return {lines: [row.line], before, fields: before ? fields : Object.assign(fields, sequenceOf(entry, neighbours))};
 }
 
 export const planImporter = defineImporter({

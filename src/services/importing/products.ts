@@ -7,7 +7,7 @@ import {formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {fromCents, toCents} from '../../rules/money';
 import {fold} from '../../rules/text';
 import {type Change, defineImporter} from './importer';
-import {groupBy} from './lists';
+import {groupBy} from '../../rules/lists';
 
 const CATEGORIES: Choices<ProductCategory> = {
     seed: ['Seed, seeds', 'Semente, sementes'],

@@ -1,0 +1,61 @@
+import {describe, expect, test} from 'vitest';
+import {openDemo, openOrganization, WIDTHS} from './support/app';
+
+describe.each(WIDTHS)('customers on a %s', width => {
+    test('check 1: an empty list, then a customer who is added, found, edited, deleted and brought back', async () => {
+        const app = await openOrganization(width);
+        await app.tap('Customers');
+        await app.see('No customers yet');
+        await app.shot('customers-empty');
+
+        await app.tap('Add customer');
+        await app.fillAll({Name: 'Inês Gonçalves', 'Tax ID': '12345678900', Phone: '(45) 99876-5432'});
+        await app.tap('Add buyer');
+        await app.fillAll({Buyer: 'Moinho do Vale', 'A year': '120,000'});
+        await app.tap('Save');
+        await app.see('This is not a valid CPF or CNPJ');
+        await app.shot('customer-form');
+        await app.fill('Tax ID', '12345678909');
+        await app.tap('Save');
+        await app.see('Not visited yet');
+
+        await app.fill('Name, tax ID or phone', 'zeca');
+        await app.see('Nothing matches');
+        await app.fill('Name, tax ID or phone', 'gonsalves ines');
+        await app.tap('Inês Gonçalves');
+        await app.see('123.456.789-09');
+        await app.see('Moinho do Vale · 120,000 kg a year');
+
+        await app.tap('Edit customer');
+        await app.fill('Notes', '=Prefers mornings');
+        await app.tap('Save');
+        await app.see('=Prefers mornings');
+
+        await app.page.getByRole('button', {name: 'More actions'}).last().click();
+        await app.tap('Delete customer');
+        await app.see('was deleted');
+        await app.tap('Undo');
+        await app.see('Not visited yet');
+    });
+
+    test('the demo is searched from Home and filtered by status, in Portuguese', async () => {
+        const app = await openDemo(width, {locale: 'pt-BR'});
+        await app.fill('Buscar cliente', 'a');
+        await app.shot('customers-home');
+        await app.open('Customers/List');
+        await app.page
+            .getByRole('button', {name: /Última visita/})
+            .first()
+            .waitFor();
+        await app.shot('customers-list');
+        await app.tap('Prospecto');
+        await expect.poll(() => app.page.getByRole('button', {name: /Ativo$/}).count()).toBe(0);
+        await app.tap('Ativo');
+        await app.tap(/Última visita/);
+        await app.see('Cadastro');
+        await app.shot('customer-detail');
+        await app.open('Products/List');
+        await app.see('Fertilizante');
+        await app.shot('products-list');
+    });
+});
