@@ -9,7 +9,7 @@ import {type Boundary, innerPoint, isInside} from '../../rules/geo';
 import {findOverlaps} from '../../rules/geo/overlaps';
 import {fold} from '../../rules/text';
 import {write} from '../database';
-import {groupBy} from '../importing/lists';
+import {groupBy} from '../../rules/lists';
 import {isDrawn, type Overlap, placeProperty} from './plots';
 import {type Farm, placeOf} from './properties';
 
