@@ -6,7 +6,7 @@ import {emptySample, type Sample, type SampleOptions} from '../src/sample/sample
 import {openStore} from '../src/services/database/store';
 import {beginSession, endSession} from '../src/services/session';
 
-async function open(sample: Sample) {
+export async function openWorkspace(sample: Sample) {
     await endSession();
     const store = await openStore(newId());
     await storeSample(store, sample);
@@ -26,10 +26,10 @@ export function openEmptyWorkspace() {
     (['admin', 'supervisor', 'analyst', 'agent', 'agent'] as const).forEach((role, index) =>
         sample.add(User, {name: `${role} ${index}`, email: `${role}${index}@example.com`, role}),
     );
-    return open(sample);
+    return openWorkspace(sample);
 }
 
 /** A real, writable database holding a made-up organisation. The agent is signed in. */
 export function openSampleWorkspace(options: Partial<SampleOptions> = {}) {
-    return open(buildSample({seed: 1, customers: 40, now: Date.now(), ...options}));
+    return openWorkspace(buildSample({seed: 1, customers: 40, now: Date.now(), ...options}));
 }

@@ -51,7 +51,6 @@ export const Crop = defineEntity({
                 key: 'crops.errors.stageTwice',
             },
             day > cycleDays && {path: `stages.${index}.day`, key: 'errors.atMost', params: {limit: cycleDays}},
-            index > 0 && day <= stages[index - 1].day && {path: `stages.${index}.day`, key: 'crops.errors.stageOrder'},
         ]),
 });
 export type Crop = RecordOf<typeof Crop>;

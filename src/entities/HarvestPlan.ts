@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {inputsCostCents} from '../rules/harvest/inputs';
-import {dateProblems, expectedKgOf, PLAN_STATUSES, spanOf} from '../rules/harvest/plan';
+import {areaOf, dateProblems, expectedKgOf, PLAN_STATUSES, spanOf} from '../rules/harvest/plan';
 import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../rules/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
-import {tidy} from '../rules/units';
+import {AREA_UNITS, MASS_UNITS} from '../rules/units';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, flag, id, list, name, notes, optional, ref, season, text} from './core/fields';
 import {yieldKgHa} from './Crop';
@@ -57,6 +57,9 @@ export const HarvestPlan = defineEntity({
         /** Per sack; without it, the crop's catalogue price. */
         priceCents: optional(cents()),
         notes: notes(),
+        /** The units that this grower thinks in, where they are not the organisation's. */
+        areaUnit: optional(z.enum(AREA_UNITS)),
+        massUnit: optional(z.enum(MASS_UNITS)),
 
         expectedKg: z.number().default(0),
         inputsCents: z.number().default(0),
@@ -67,7 +70,7 @@ export const HarvestPlan = defineEntity({
     indexes: [['customerId', 'season'], ['propertyId'], ['season', 'cropId'], ['status', 'endDate']],
     writers: FIELD_STAFF,
     derive: plan => {
-        const area = plan.plots.length > 0 ? tidy(plan.plots.reduce((sum, plot) => sum + plot.areaHa, 0)) : plan.areaHa;
+        const area = areaOf(plan);
         const span = spanOf(plan);
         const sized = {...plan, ...span, areaHa: area};
         return {areaHa: area, expectedKg: expectedKgOf(sized), inputsCents: inputsCostCents(sized), ...span};

@@ -1,8 +1,10 @@
 // Every area of the app.
 export {accountsArea} from './Accounts/area';
 export {backupArea} from './Backup/area';
+export {cropsArea} from './Crops/area';
 export {customersArea} from './Customers/area';
 export {farmArea} from './Farm/area';
+export {harvestArea} from './Harvest/area';
 export {homeArea} from './Home/area';
 export {moreArea} from './More/area';
 export {planImportArea} from './PlanImport/area';

@@ -14,10 +14,10 @@ export function FieldNote({error, hint}: {error?: string; hint?: string}) {
 }
 
 /** Short fields side by side, as far as they fit. */
-export function FieldRow({children}: {children: ReactNode}) {
+export function FieldRow({children, basis = 150}: {children: ReactNode; basis?: number}) {
     return (
         <View style={styles.row}>
-            {Children.map(children, child => !!child && <View style={styles.cell}>{child}</View>)}
+            {Children.map(children, child => !!child && <View style={[styles.cell, {flexBasis: basis}]}>{child}</View>)}
         </View>
     );
 }
@@ -25,5 +25,5 @@ export function FieldRow({children}: {children: ReactNode}) {
 const styles = StyleSheet.create({
     note: {paddingHorizontal: 4, paddingTop: 4},
     row: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-    cell: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+    cell: {flexGrow: 1, flexShrink: 1},
 });

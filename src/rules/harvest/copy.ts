@@ -1,9 +1,8 @@
 import {addMonths} from '../dates';
 import {derivedId} from '../ids';
 import {type Season, shiftSeason} from '../seasons';
-import {tidy} from '../units';
 import type {Land, LandUser} from './landUse';
-import {expectedKgOf, type PlanDates, spanOf} from './plan';
+import {areaOf, expectedKgOf, type PlanDates, spanOf} from './plan';
 
 type Source = LandUser & PlanDates & {yieldKgHa: number; previousPlanId: string | null};
 
@@ -19,7 +18,7 @@ export function copiedToNextSeason<Plan extends Source>(source: Plan, land: Land
         previousPlanId: source.previousPlanId && copyId(source.previousPlanId, season),
         season,
         plots,
-        areaHa: tidy(plots.reduce((sum, use) => sum + use.areaHa, 0)) || source.areaHa,
+        areaHa: areaOf({...source, plots}),
         status: source.plantDate ? 'planned' : 'planted',
         plantDate: source.plantDate && addMonths(source.startDate, 12),
         harvestDate: addMonths(source.actualHarvestDate ?? source.harvestDate, 12),

@@ -26,6 +26,10 @@ export interface Span {
 /** Winter crops are planted before their season's July, and second crops are harvested after its June. */
 const MAX_DAYS_OUTSIDE_SEASON = 365;
 
+export function areaOf({plots, areaHa}: {plots: {areaHa: number}[]; areaHa: number}): number {
+    return plots.length > 0 ? tidy(plots.reduce((sum, use) => sum + use.areaHa, 0)) : areaHa;
+}
+
 export function expectedKgOf(plan: {areaHa: number; yieldKgHa: number}): number {
     return tidy(plan.areaHa * plan.yieldKgHa);
 }

@@ -26,6 +26,10 @@ export interface StageCalendar {
 
 type Growing = Span & Pick<PlanDates, 'plantDate' | 'harvestDate' | 'status'>;
 
+export function inOrder(stages: StageTiming[]): StageTiming[] {
+    return [...stages].sort((a, b) => a.day - b.day);
+}
+
 /**
  * The day each stage should begin. The crop's usual timing is stretched to the plan's own cycle. If the latest sighting
  * falls outside the days expected for its stage, every stage moves so that this one begins on the day it was seen.
@@ -36,8 +40,9 @@ export function stageCalendar(
     sightings: Sighting[],
 ): StageCalendar {
     const cycleDays = plan.plantDate === null ? crop.cycleDays : daysBetween(plan.startDate, plan.harvestDate);
-    const days = crop.stages.map(({day}) => Math.round((day * cycleDays) / crop.cycleDays));
-    const indexOf = ({stageCode}: Sighting) => crop.stages.findIndex(({code}) => fold(code) === fold(stageCode));
+    const timings = inOrder(crop.stages);
+    const days = timings.map(({day}) => Math.round((day * cycleDays) / crop.cycleDays));
+    const indexOf = ({stageCode}: Sighting) => timings.findIndex(({code}) => fold(code) === fold(stageCode));
     const sighting = sightings
         .filter(seen => seen.date >= plan.startDate && indexOf(seen) >= 0)
         .reduce<Sighting | null>((latest, seen) => (latest && latest.date > seen.date ? latest : seen), null);
@@ -48,7 +53,7 @@ export function stageCalendar(
         const isAsExpected = seenDay >= days[index] && seenDay < (days[index + 1] ?? Infinity);
         shiftDays = isAsExpected ? 0 : seenDay - days[index];
     }
-    const stages = crop.stages.map((stage, index) => ({
+    const stages = timings.map((stage, index) => ({
         ...stage,
         date: addDays(plan.startDate, Math.max(0, days[index] + shiftDays)),
     }));

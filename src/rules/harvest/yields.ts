@@ -5,6 +5,8 @@ import {type LandUser, mayShareGround} from './landUse';
 /** The best and worst real harvests are well within this; a sack typed as a kg is 15 to 60 times off. */
 const UNUSUAL_RATIO = 3;
 const SEASONS_OF_HISTORY = 3;
+/** Half a 60 kg sack, so that a proposal is a round figure in kg and in sacks. */
+const PROPOSAL_STEP_KG = 30;
 
 export function isUnusualYield(yieldKgHa: number, usualYieldKgHa: number | null): boolean {
     return (
@@ -44,7 +46,8 @@ export function proposeYield(
     const recent = history.filter(past => seasons.includes(past.season));
     const kg = recent.reduce((sum, past) => sum + (past.harvestedKg ?? 0), 0);
     return {
-        yieldKgHa: kg / recent.reduce((sum, past) => sum + past.areaHa, 0),
+        yieldKgHa:
+            Math.round(kg / recent.reduce((sum, past) => sum + past.areaHa, 0) / PROPOSAL_STEP_KG) * PROPOSAL_STEP_KG,
         basis: onPlots.length > 0 ? 'plots' : 'property',
         seasons: seasons.length,
     };

@@ -17,6 +17,7 @@ import {loadLands, type PlannedLand} from './land';
 const BATCH = 250;
 
 export interface Copy {
+    id: string;
     plan: HarvestPlan;
     customerName: string;
     propertyName: string;
@@ -25,17 +26,17 @@ export interface Copy {
     problem: Problem | null;
 }
 
-export interface Watch {
-    onProgress?(fraction: number): void;
-    signal?: {aborted: boolean};
-}
+/** It lets the screen draw, and throws to cancel. */
+type OnProgress = (fraction: number) => Promise<void>;
 
-async function inBatches<Item>(items: Item[], {onProgress, signal}: Watch, work: (batch: Item[]) => Promise<unknown>) {
-    const batches = inChunks(items, BATCH);
-    for (let index = 0; index < batches.length && !signal?.aborted; index++) {
-        await work(batches[index]);
-        onProgress?.((index + 1) / batches.length);
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
+async function inBatches<Item>(
+    items: Item[],
+    onProgress: OnProgress | undefined,
+    work: (batch: Item[]) => Promise<unknown>,
+) {
+    for (const [index, batch] of inChunks(items, BATCH).entries()) {
+        await onProgress?.((index * BATCH) / items.length);
+        await work(batch);
     }
 }
 
@@ -62,7 +63,7 @@ function obstacleTo(
 }
 
 /** What copying the season before into `season` would make, for one grower or for all but the inactive. Stores nothing. */
-export async function previewCopy(season: Season, customerId?: string, watch: Watch = {}): Promise<Copy[]> {
+export async function previewCopy(season: Season, customerId?: string, onProgress?: OnProgress): Promise<Copy[]> {
     const former = shiftSeason(season, -1);
     const wanted = allOf(
         sql`p.season = ${former}`,
@@ -76,7 +77,7 @@ export async function previewCopy(season: Season, customerId?: string, watch: Wa
     const products = byId(await db.find(Product));
     const preview: Copy[] = [];
 
-    await inBatches(properties, watch, async batch => {
+    await inBatches(properties, onProgress, async batch => {
         const lands = await loadLands(db, [...byId(batch).keys()], sql`+season >= ${former}`);
         for (const {id, customerName} of batch) {
             const here = lands.get(id);
@@ -97,7 +98,7 @@ export async function previewCopy(season: Season, customerId?: string, watch: Wa
                     here.plans.push(plan);
                 }
                 const cropName = cropsById.get(plan.cropId)?.name ?? '';
-                preview.push({plan, customerName, propertyName: here.land.name, cropName, problem});
+                preview.push({id: plan.id, plan, customerName, propertyName: here.land.name, cropName, problem});
             }
         }
     });
@@ -105,10 +106,10 @@ export async function previewCopy(season: Season, customerId?: string, watch: Wa
 }
 
 /** Saves in batches. Ids are derived, so a copy that was cancelled can be run again and makes nothing twice. */
-export async function copyPlans(plans: HarvestPlan[], watch: Watch = {}) {
+export async function copyPlans(plans: HarvestPlan[], onProgress?: OnProgress) {
     const savedIds: string[] = [];
     const refused: Problem[] = [];
-    await inBatches(plans, watch, batch =>
+    await inBatches(plans, onProgress, batch =>
         write(async transaction => {
             // Another device's copy may have arrived since the preview, and may have been edited.
             const present = byId(await transaction.find(HarvestPlan, sql`id IN ${batch.map(plan => plan.id)}`));
@@ -121,7 +122,7 @@ export async function copyPlans(plans: HarvestPlan[], watch: Watch = {}) {
 }
 
 export function undoCopy(ids: string[]): Promise<void> {
-    return inBatches(ids, {}, batch =>
+    return inBatches(ids, undefined, batch =>
         write(async transaction => {
             const plans = await transaction.find(HarvestPlan, sql`id IN ${batch}`);
             await transaction.saveMany(

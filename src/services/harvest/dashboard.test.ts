@@ -53,7 +53,7 @@ test('each total leads to exactly its plans', async () => {
 test('growers with no plan are those who are not inactive and have none', async () => {
     const planned = new Set((await listPlans({season}, everything)).map(plan => plan.customerId));
     const expected = workspace.sample.all(Customer).filter(({id, status}) => status !== 'inactive' && !planned.has(id));
-    const growers = await listUnplannedGrowers(season, '2025/26', everything);
+    const growers = await listUnplannedGrowers(season, everything);
     expect(growers.map(({id}) => id).sort()).toEqual(expected.map(({id}) => id).sort());
     expect(growers.some(grower => grower.formerAreaHa > 0)).toBe(true);
 });

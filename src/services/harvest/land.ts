@@ -9,9 +9,15 @@ import {db, type Reader, type Sql, sql} from '../database';
 import {PlanPlot} from './projections';
 
 export interface PlannedLand {
+    customerId: string;
     land: Land;
     /** In the order that they take the land. */
     plans: HarvestPlan[];
+}
+
+/** Newest first. */
+export function seasonsOf(plans: {season: Season}[]): Season[] {
+    return [...new Set(plans.map(plan => plan.season))].sort().reverse();
 }
 
 type Named = {id: string; name: string};
@@ -23,8 +29,8 @@ export async function loadLands(
     which: Sql = sql`1`,
 ): Promise<Map<string, PlannedLand>> {
     const ids = [...new Set(propertyIds)];
-    const properties = await reader.rows<Named & {areaHa: number | null}>(
-        sql`SELECT id, name, areaHa FROM ${Property} WHERE id IN ${ids}`,
+    const properties = await reader.rows<Named & {areaHa: number | null; customerId: string}>(
+        sql`SELECT id, name, areaHa, customerId FROM ${Property} WHERE id IN ${ids}`,
     );
     const plots = await reader.rows<Named & {areaHa: number; propertyId: string}>(
         sql`SELECT id, name, areaHa, propertyId FROM ${Plot} WHERE propertyId IN ${ids} ORDER BY name`,
@@ -35,7 +41,11 @@ export async function loadLands(
     return new Map(
         properties.map(property => [
             property.id,
-            {land: landOf(property, plotsOf.get(property.id) ?? []), plans: plansOf.get(property.id) ?? []},
+            {
+                customerId: property.customerId,
+                land: landOf(property, plotsOf.get(property.id) ?? []),
+                plans: plansOf.get(property.id) ?? [],
+            },
         ]),
     );
 }

@@ -42,7 +42,12 @@ export async function findPlans(condition: Sql, day = today()): Promise<PlanSumm
 }
 
 export function listPlans(filter: PlanFilter, page: Page): Promise<PlanSummary[]> {
-    return findPlans(sql`${matching(filter)} ORDER BY c.sortName, p.customerId, p.startDate, p.id ${paged(page)}`);
+    // The condition on the name is always true; it is what makes SQLite choose that index.
+    return findPlans(
+        sql`c.sortName >= '' AND ${matching(filter)} ORDER BY c.sortName, p.customerId, p.startDate, p.id ${paged(
+            page,
+        )}`,
+    );
 }
 
 /** Newest season first. */

@@ -18,7 +18,10 @@ export const PlanApplication = defineProjection({
         packs: z.number(),
         valueCents: z.int(),
     },
-    indexes: [['customerId', 'date'], ['season']],
+    indexes: [
+        ['customerId', 'date'],
+        ['season', 'productId'],
+    ],
     rows: plan =>
         scheduleOf(plan).map(({line: {productId}, date, quantity, packs, valueCents}) => ({
             season: plan.season,

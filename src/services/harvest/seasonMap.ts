@@ -1,7 +1,7 @@
 import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
 import type {CalendarDate} from '../../rules/dates';
-import type {Boundary, LatLng} from '../../rules/geo';
+import {type Boundary, innerPoint, type LatLng} from '../../rules/geo';
 import {byId} from '../../rules/harvest/collections';
 import {stageOn} from '../../rules/harvest/stages';
 import {db, sql} from '../database';
@@ -26,7 +26,7 @@ export async function placePlans(plans: PlanSummary[]): Promise<MappedPlan[]> {
         return {
             plan,
             boundaries: plan.plots.length === 0 && boundary ? [boundary] : drawn,
-            point: lat !== null && lng !== null ? {lat, lng} : null,
+            point: drawn.length > 0 ? innerPoint(drawn[0]) : lat !== null && lng !== null ? {lat, lng} : null,
         };
     });
 }

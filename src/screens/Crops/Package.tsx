@@ -1,0 +1,37 @@
+import {notifyWithUndo} from '../../components/feedback';
+import {RecordForm, TextField} from '../../components/form';
+import {CropField} from '../../components/harvest/CropField';
+import {InputLines} from '../../components/harvest/InputLines';
+import {Hint} from '../../components/Hint';
+import {Section} from '../../components/Section';
+import {InputPackage} from '../../entities/InputPackage';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {removeRecord} from '../../services/database';
+
+export default function PackageForm({id, cropId}: {id?: string; cropId?: string}) {
+    const {back} = useNavigator();
+
+    async function remove(packageId: string) {
+        notifyWithUndo(t('common.deleted'), await removeRecord(InputPackage, packageId));
+        back();
+    }
+
+    return (
+        <RecordForm
+            entity={InputPackage}
+            id={id}
+            initial={() => ({cropId, lines: []})}
+            title={t(id ? 'crops.package' : 'crops.newPackage')}
+            menu={[!!id && {label: t('common.delete'), icon: 'delete', destructive: true, onPress: () => remove(id)}]}>
+            <Section>
+                <TextField name="name" label={t('common.name')} />
+                <CropField />
+            </Section>
+            <Section title={t('harvest.inputs.title')}>
+                <Hint>{t('harvest.inputs.hint')}</Hint>
+                <InputLines name="lines" />
+            </Section>
+        </RecordForm>
+    );
+}

@@ -1,0 +1,21 @@
+import {defineArea} from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Crops/List': NoParams;
+        'Crops/Detail': {id: string};
+        'Crops/Form': {id?: string};
+        'Crops/Package': {id?: string; cropId?: string};
+    }
+}
+
+export const cropsArea = defineArea({
+    tab: 'Harvest',
+    screens: {
+        'Crops/List': () => import('./List'),
+        'Crops/Detail': () => import('./Detail'),
+        'Crops/Form': () => import('./Form'),
+        'Crops/Package': () => import('./Package'),
+    },
+    menu: [{route: 'Crops/List', title: 'crops.title', icon: 'barley', group: 'catalogues', order: 20}],
+});

@@ -1,0 +1,129 @@
+import {View} from 'react-native';
+import {Chips} from '../../components/Chips';
+import {EmptyState} from '../../components/EmptyState';
+import {Figures} from '../../components/Figures';
+import {CropInput, SeasonInput, useCrop} from '../../components/harvest/CropField';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {formatMoney, formatNumber, formatPercent} from '../../locales/format';
+import {formatArea} from '../../locales/measures';
+import {formatProduction} from '../../locales/planMeasures';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {seasonDashboard} from '../../services/harvest/dashboard';
+import {layout} from '../../styles/layout';
+import {Breakdowns, MEASURES} from './dashboard/Breakdowns';
+import {DemandSection} from './dashboard/DemandSection';
+import {type FilterParams, seasonParam} from './filterParams';
+import {usePlanExport} from './usePlanExport';
+
+export default function Dashboard(params: Routes['Harvest/Dashboard']) {
+    const {go, setParams} = useNavigator();
+    const filter = {season: seasonParam(params.season), cropId: params.cropId};
+    const {season, cropId} = filter;
+    const measure = MEASURES.find(each => each === params.measure) ?? 'areaHa';
+    const reading = useRead(seasonDashboard, filter);
+    const [exportActions, exportDialog] = usePlanExport(filter);
+    const crop = useCrop(cropId);
+    const openPlans = (narrowing: FilterParams = {}) => go('Harvest/Plans', {...filter, ...narrowing});
+
+    return (
+        <Screen
+            title={t('harvest.dashboard.title')}
+            body="wide"
+            actions={[{label: t('harvest.map.title'), icon: 'map', onPress: () => go('Harvest/Map', filter)}]}
+            menu={exportActions}>
+            <View style={layout.wrap}>
+                <SeasonInput compact value={season} onChange={value => setParams({season: value ?? undefined})} />
+                <CropInput
+                    compact
+                    noneLabel={t('harvest.allCrops')}
+                    value={cropId ?? null}
+                    onChange={value => setParams({cropId: value ?? undefined})}
+                />
+            </View>
+            <Loaded reading={reading}>
+                {dashboard => {
+                    const {totals, deliveredKg, unplannedGrowers, demandByProduct} = dashboard;
+                    return (
+                        <>
+                            <Section>
+                                <Figures
+                                    figures={[
+                                        {
+                                            label: t('harvest.plantedArea'),
+                                            value: formatArea(totals.areaHa),
+                                            note: t('harvest.plans', {count: totals.plans}),
+                                            onPress: () => openPlans(),
+                                        },
+                                        {
+                                            label: t('harvest.expected'),
+                                            value: formatProduction(totals.kg, crop),
+                                            note: `${t('harvest.estimates.first')}: ${formatProduction(
+                                                totals.firstKg,
+                                                crop,
+                                            )}`,
+                                            onPress: () => openPlans(),
+                                        },
+                                        deliveredKg > 0 && {
+                                            label: t('harvest.delivered.title'),
+                                            value: formatProduction(deliveredKg, crop),
+                                            note:
+                                                totals.kg > 0
+                                                    ? t('harvest.delivered.share', {
+                                                          percent: formatPercent(deliveredKg / totals.kg),
+                                                      })
+                                                    : undefined,
+                                        },
+                                        {
+                                            label: t('harvest.dashboard.demand'),
+                                            value: formatMoney(totals.inputsCents, 0),
+                                            onPress: () => openPlans(),
+                                        },
+                                        {
+                                            label: t('harvest.unplanned.title'),
+                                            value: formatNumber(unplannedGrowers),
+                                            tone: unplannedGrowers > 0 ? 'warning' : undefined,
+                                            onPress: () => go('Harvest/Unplanned', {season}),
+                                        },
+                                    ]}
+                                />
+                            </Section>
+                            {totals.plans === 0 ? (
+                                <EmptyState
+                                    icon="chart-box"
+                                    title={t('harvest.empty', {season})}
+                                    message={t('harvest.emptyHint')}
+                                    actions={[{label: t('harvest.title'), onPress: () => openPlans()}]}
+                                />
+                            ) : (
+                                <>
+                                    <Chips
+                                        label={t('harvest.dashboard.measure')}
+                                        options={MEASURES.map(value => ({
+                                            value,
+                                            label: t(`harvest.dashboard.measures.${value}`),
+                                        }))}
+                                        value={measure}
+                                        onPress={value => setParams({measure: value})}
+                                    />
+                                    <Breakdowns
+                                        dashboard={dashboard}
+                                        measure={measure}
+                                        crop={crop}
+                                        openPlans={openPlans}
+                                    />
+                                    <DemandSection demand={demandByProduct} openPlans={openPlans} />
+                                </>
+                            )}
+                        </>
+                    );
+                }}
+            </Loaded>
+            {exportDialog}
+        </Screen>
+    );
+}

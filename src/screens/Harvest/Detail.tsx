@@ -1,0 +1,149 @@
+import {useState} from 'react';
+import {Banner} from '../../components/Banner';
+import {notifyWithUndo} from '../../components/feedback';
+import {Facts} from '../../components/Figures';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Summary} from '../../components/Summary';
+import {useRead} from '../../components/useRead';
+import {WindowCheck} from '../../components/windows/WindowCheck';
+import {shareFile} from '../../device/files';
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import {describeProblem, t} from '../../locales';
+import {formatPercent, joinDetails} from '../../locales/format';
+import {planMeasures} from '../../locales/planMeasures';
+import {useNavigator} from '../../navigation/context';
+import {isOpenPlan} from '../../rules/harvest/plan';
+import {today} from '../../services/clock';
+import {removeRecord} from '../../services/database';
+import {type PlanDetail, planDetail} from '../../services/harvest/detail';
+import {stepBack} from '../../services/harvest/editing';
+import {growerPlanPdf} from '../../services/harvest/growerPlan';
+import {planFacts} from '../../services/harvest/wording';
+import {DeliveredSection} from './detail/DeliveredSection';
+import {InputsSection} from './detail/InputsSection';
+import {LandSection} from './detail/LandSection';
+import {MoneySection} from './detail/MoneySection';
+import {StageSection} from './detail/StageSection';
+import {HarvestSheet, LossSheet, PlantingSheet} from './detail/StepSheets';
+import {YieldSection} from './detail/YieldSection';
+import {cropTitle, planStatus} from './PlanRow';
+import {useMayPlan} from './useMayPlan';
+
+const SHEETS = {planting: PlantingSheet, harvest: HarvestSheet, loss: LossSheet};
+
+function PlanPage({detail}: {detail: PlanDetail}) {
+    const {plan, flags} = detail;
+    const {id, customerId, status, season} = plan;
+    const {go, back} = useNavigator();
+    const [step, setStep] = useState<keyof typeof SHEETS | null>(null);
+    const mayPlan = useMayPlan(customerId);
+    const show = planMeasures(plan, plan.crop);
+    const StepSheet = step && SHEETS[step];
+    const change = plan.currentYieldKgHa / plan.yieldKgHa - 1;
+
+    async function remove() {
+        notifyWithUndo(t('common.deleted'), await removeRecord(HarvestPlan, id));
+        back();
+    }
+
+    const edit = mayPlan && {label: t('common.edit'), icon: 'pencil', onPress: () => go('Harvest/Form', {id})};
+    const harvest = {label: t('harvest.steps.harvest'), icon: 'tractor', onPress: () => setStep('harvest')};
+    const addNext = {
+        label: t('harvest.addNext'),
+        icon: 'plus',
+        onPress: () => go('Harvest/Form', {previousPlanId: id}),
+    };
+    const canStepBack = !isOpenPlan(plan) || (status === 'planted' && plan.plantDate !== null);
+
+    return (
+        <Screen
+            title={t('harvest.plan')}
+            subtitle={season}
+            actions={[edit]}
+            menu={[
+                {
+                    label: t('harvest.pdf.share'),
+                    icon: 'file-pdf-box',
+                    onPress: async () => shareFile(await growerPlanPdf(customerId, season)),
+                },
+                {
+                    label: t('harvest.openCustomer'),
+                    icon: 'account',
+                    onPress: () => go('Customers/Detail', {id: customerId}),
+                },
+                mayPlan && status === 'planned' && harvest,
+                mayPlan &&
+                    isOpenPlan(plan) && {
+                        label: t('harvest.steps.loss'),
+                        icon: 'weather-hail',
+                        onPress: () => setStep('loss'),
+                    },
+                mayPlan &&
+                    canStepBack && {
+                        label: t(`harvest.steps.undo.${status as 'planted'}`),
+                        icon: 'undo',
+                        onPress: () => stepBack(plan),
+                    },
+                mayPlan && {label: t('common.delete'), icon: 'delete', destructive: true, onPress: remove},
+            ]}>
+            {flags.map((flag, index) => (
+                <Banner key={index} tone="warning" action={edit}>
+                    {describeProblem(flag)}
+                </Banner>
+            ))}
+            {status === 'planned' && plan.startDate < today() && <Banner>{t('harvest.plantingPassed')}</Banner>}
+            <Summary
+                title={joinDetails(cropTitle(plan), plan.propertyName)}
+                subtitle={plan.customerName}
+                statuses={[planStatus(status), plan.stage && {label: `${plan.stage.code} ${plan.stage.name}`}]}
+                syncState={plan.syncState}
+                figures={[
+                    {
+                        label: t(status === 'harvested' ? 'harvest.statuses.harvested' : 'harvest.expected'),
+                        value: show.mass(plan.currentKg),
+                        note: show.inKg(plan.currentKg),
+                    },
+                    {
+                        label: t('harvest.yield'),
+                        value: show.yield(plan.currentYieldKgHa),
+                        note:
+                            Math.abs(change) >= 0.005
+                                ? t(change > 0 ? 'harvest.abovePlan' : 'harvest.belowPlan', {
+                                      percent: formatPercent(Math.abs(change)),
+                                  })
+                                : undefined,
+                    },
+                    {label: t('harvest.area'), value: show.area(plan.areaHa)},
+                ]}
+                actions={[
+                    mayPlan &&
+                        status === 'planned' && {
+                            label: t('harvest.steps.planting'),
+                            icon: 'seed',
+                            onPress: () => setStep('planting'),
+                        },
+                    mayPlan && status === 'planted' && harvest,
+                    mayPlan && plan.plantDate !== null && detail.next.length === 0 && addNext,
+                ]}>
+                <Facts facts={[...planFacts(detail), [t('common.notes'), plan.notes]]} />
+            </Summary>
+            {isOpenPlan(plan) && <WindowCheck {...plan} plantDate={plan.actualPlantDate ?? plan.plantDate} />}
+            <StageSection detail={detail} />
+            <YieldSection detail={detail} />
+            <DeliveredSection detail={detail} />
+            <InputsSection detail={detail} mayPlan={mayPlan} />
+            <MoneySection detail={detail} mayPlan={mayPlan} />
+            <LandSection detail={detail} />
+            {StepSheet && <StepSheet detail={detail} onClose={() => setStep(null)} />}
+        </Screen>
+    );
+}
+
+export default function PlanDetailScreen({id}: {id: string}) {
+    return (
+        <Loaded reading={useRead(planDetail, id)} screenTitle={t('harvest.plan')}>
+            {detail => <PlanPage detail={detail} />}
+        </Loaded>
+    );
+}

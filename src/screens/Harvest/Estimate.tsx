@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {Text} from 'react-native-paper';
+import {DateField, FieldRow, NumberField, RecordForm, SelectField, TextField} from '../../components/form';
+import {Hint} from '../../components/Hint';
+import {Loaded} from '../../components/Loaded';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {Visit} from '../../entities/Visit';
+import {ESTIMATE_CAUSES, YieldEstimate} from '../../entities/YieldEstimate';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {planMeasures} from '../../locales/planMeasures';
+import {today} from '../../services/clock';
+import {getRecord, saveRecord} from '../../services/database';
+import {getPlan, type PlanSummary} from '../../services/harvest/plans';
+import {layout} from '../../styles/layout';
+import {confirmYield} from './confirmYield';
+import {CountsCalculator} from './form/CountsCalculator';
+
+function EstimateForm({plan, visitId}: {plan: PlanSummary; visitId?: string}) {
+    const [isCounting, setIsCounting] = useState(false);
+    const show = planMeasures(plan, plan.crop);
+
+    async function initial() {
+        const visitDate = (await getRecord(Visit, visitId))?.date;
+        const date = visitDate && visitDate < today() ? visitDate : today();
+        return {customerId: plan.customerId, planId: plan.id, visitId, date};
+    }
+
+    return (
+        <RecordForm
+            entity={YieldEstimate}
+            title={t('harvest.estimates.new')}
+            subtitle={joinDetails(plan.crop.name, plan.propertyName)}
+            initial={initial}
+            save={async estimate =>
+                (await confirmYield(estimate.yieldKgHa, plan.crop, show)) && saveRecord(YieldEstimate, estimate)
+            }
+            figure={({yieldKgHa}) => (
+                <>
+                    <Hint small>{t('harvest.expected')}</Hint>
+                    <Text variant="titleLarge" style={layout.strong}>
+                        {show.mass((yieldKgHa ?? plan.currentYieldKgHa) * plan.areaHa)}
+                    </Text>
+                </>
+            )}>
+            {(_, form) => (
+                <>
+                    <Section>
+                        <FieldRow>
+                            <NumberField
+                                name="yieldKgHa"
+                                label={t('harvest.expectedYield')}
+                                unit={show.units.yield}
+                                hint={t('harvest.estimates.sofar', {yield: show.yield(plan.currentYieldKgHa)})}
+                            />
+                            <DateField name="date" label={t('common.date')} />
+                        </FieldRow>
+                        <SelectField
+                            name="cause"
+                            label={t('harvest.estimates.cause')}
+                            options={ESTIMATE_CAUSES.map(value => ({value, label: t(`harvest.causes.${value}`)}))}
+                        />
+                        <TextField name="note" label={t('common.notes')} multiline />
+                    </Section>
+                    <Section
+                        title={t('harvest.counts.title')}
+                        emptyText={!isCounting && t('harvest.counts.hint')}
+                        actions={[
+                            !isCounting && {label: t('harvest.counts.open'), onPress: () => setIsCounting(true)},
+                        ]}>
+                        <CountsCalculator
+                            thousandGrainG={plan.crop.thousandGrainG}
+                            show={show}
+                            onUse={(yieldKgHa, working) => {
+                                form.setValue('yieldKgHa', yieldKgHa);
+                                form.setValue('cause', form.getValues('cause') ?? 'fieldCount');
+                                form.setValue('note', form.getValues('note') || working);
+                                setIsCounting(false);
+                            }}
+                        />
+                    </Section>
+                </>
+            )}
+        </RecordForm>
+    );
+}
+
+export default function Estimate({planId, visitId}: {planId: string; visitId?: string}) {
+    return (
+        <Loaded reading={useRead(getPlan, planId)} screenTitle={t('harvest.estimates.new')}>
+            {plan => <EstimateForm plan={plan} visitId={visitId} />}
+        </Loaded>
+    );
+}

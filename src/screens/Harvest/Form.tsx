@@ -1,0 +1,59 @@
+import {Text} from 'react-native-paper';
+import {RecordForm} from '../../components/form';
+import {useCrop, useCrops} from '../../components/harvest/CropField';
+import {Hint} from '../../components/Hint';
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {planMeasures} from '../../locales/planMeasures';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {areaOf, expectedKgOf} from '../../rules/harvest/plan';
+import {addPlan, changePlan} from '../../services/harvest/editing';
+import {newPlan} from '../../services/harvest/newPlan';
+import {layout} from '../../styles/layout';
+import {confirmYield} from './confirmYield';
+import {seasonParam} from './filterParams';
+import {PlanFields} from './form/PlanFields';
+
+function ExpectedProduction({plan}: {plan: HarvestPlan}) {
+    const show = planMeasures(plan, useCrop(plan.cropId));
+    const kg = expectedKgOf({...plan, areaHa: areaOf(plan)});
+    return (
+        <>
+            <Hint small>{joinDetails(t('harvest.expected'), kg > 0 && show.inKg(kg))}</Hint>
+            <Text variant="titleLarge" style={layout.strong}>
+                {kg > 0 ? show.mass(kg) : '–'}
+            </Text>
+        </>
+    );
+}
+
+export default function PlanForm({id, ...origin}: Routes['Harvest/Form']) {
+    const {back, replace} = useNavigator();
+    const crops = useCrops();
+    const season = seasonParam(origin.season);
+
+    async function save(plan: HarvestPlan, changes: Partial<HarvestPlan>) {
+        const crop = crops?.find(each => each.id === plan.cropId);
+        const isYieldNew = !id || 'yieldKgHa' in changes || 'cropId' in changes;
+        if (isYieldNew && !(await confirmYield(plan.yieldKgHa, crop, planMeasures(plan, crop)))) {
+            return false;
+        }
+        const settled = {areaHa: areaOf(plan), ...(crop?.perennial && {plantDate: null})};
+        return id ? changePlan(id, {...changes, ...settled}) : addPlan({...plan, ...settled});
+    }
+
+    return (
+        <RecordForm
+            entity={HarvestPlan}
+            id={id}
+            title={t(id ? 'harvest.edit' : 'harvest.new')}
+            initial={() => newPlan({...origin, season})}
+            save={save}
+            onSaved={plan => (id ? back() : replace('Harvest/Detail', {id: plan.id}))}
+            figure={plan => <ExpectedProduction plan={plan} />}>
+            {plan => <PlanFields plan={plan} isNew={!id} openedIn={season} />}
+        </RecordForm>
+    );
+}

@@ -1,0 +1,40 @@
+import {Text} from 'react-native-paper';
+import {RecordForm} from '../../components/form';
+import {InputLines} from '../../components/harvest/InputLines';
+import {Hint} from '../../components/Hint';
+import {Section} from '../../components/Section';
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import {t} from '../../locales';
+import {formatMoney} from '../../locales/format';
+import {planMeasures} from '../../locales/planMeasures';
+import {inputsCostCents} from '../../rules/harvest/inputs';
+import {layout} from '../../styles/layout';
+
+function Cost({plan}: {plan: HarvestPlan}) {
+    const inputs = plan.inputs.filter(line => line.doseHa * line.applications * line.packPriceCents > 0);
+    const cents = inputsCostCents({...plan, inputs, lostDate: null});
+    return (
+        <>
+            <Hint small>{planMeasures(plan).moneyPerArea(cents / plan.areaHa)}</Hint>
+            <Text variant="titleLarge" style={layout.strong}>
+                {formatMoney(cents)}
+            </Text>
+        </>
+    );
+}
+
+export default function PlanInputs({id}: {id: string}) {
+    return (
+        <RecordForm
+            entity={HarvestPlan}
+            id={id}
+            draftKey={`planInputs/${id}`}
+            title={t('harvest.inputs.edit')}
+            figure={plan => <Cost plan={plan} />}>
+            <Section>
+                <Hint>{t('harvest.inputs.hint')}</Hint>
+                <InputLines name="inputs" isPriced />
+            </Section>
+        </RecordForm>
+    );
+}

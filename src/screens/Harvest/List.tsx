@@ -1,0 +1,158 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {FilterBar, SearchBox} from '../../components/FilterBar';
+import {SelectInput} from '../../components/form';
+import {CropInput, SeasonInput, useCrop, useCropColor} from '../../components/harvest/CropField';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {SplitView} from '../../components/SplitView';
+import {usePages, useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {formatArea} from '../../locales/measures';
+import {formatProduction} from '../../locales/planMeasures';
+import {useNavigator} from '../../navigation/context';
+import {PLAN_STATUSES} from '../../rules/harvest/plan';
+import {totalsOf} from '../../services/harvest/dashboard';
+import {flaggedPlanIds} from '../../services/harvest/land';
+import {listPlans} from '../../services/harvest/plans';
+import {filterOf, type FilterParams, NARROWINGS} from './filterParams';
+import {PlanRow} from './PlanRow';
+import {useMayPlan} from './useMayPlan';
+import {usePlanExport} from './usePlanExport';
+
+export default function PlanList(params: FilterParams) {
+    const {go, setParams} = useNavigator();
+    const [search, setSearch] = useState('');
+    const chosen = filterOf(params);
+    const {season, cropId, status} = chosen;
+    const {data: flagged = []} = useRead(flaggedPlanIds, season);
+    const filter = {...chosen, search, ids: params.flagged ? flagged : undefined};
+    const pages = usePages(listPlans, filter);
+    const {data: totals} = useRead(totalsOf, filter);
+    const [exportActions, exportDialog] = usePlanExport(filter);
+    const crop = useCrop(cropId);
+    const colorOf = useCropColor();
+    const mayPlan = useMayPlan();
+
+    const isNarrowed = NARROWINGS.some(name => params[name]);
+    const widen = () => setParams(Object.fromEntries([...NARROWINGS, 'label'].map(name => [name, undefined])));
+    const choose = (name: string) => (value: string | null) => setParams({[name]: value ?? undefined});
+    const openDashboard = () => go('Harvest/Dashboard', {season, cropId});
+    const add = mayPlan && {label: t('harvest.new'), icon: 'plus', onPress: () => go('Harvest/Form', {season})};
+    const copy = mayPlan && {
+        label: t('harvest.copy.title'),
+        icon: 'content-copy',
+        onPress: () => go('Harvest/Copy', {season}),
+    };
+    const load = mayPlan && {label: t('harvest.import'), icon: 'file-import', onPress: () => go('Harvest/Import')};
+
+    const header = (
+        <View>
+            {isNarrowed && (
+                <View style={styles.banner}>
+                    <Banner action={{label: t('common.clear'), onPress: widen}}>
+                        {params.flagged ? t('harvest.overArea') : params.label ?? ''}
+                    </Banner>
+                </View>
+            )}
+            {flagged.length > 0 && !params.flagged && (
+                <View style={styles.banner}>
+                    <Banner
+                        tone="warning"
+                        action={{label: t('common.seeAll'), onPress: () => setParams({flagged: 'yes'})}}>
+                        {t('harvest.flagged', {count: flagged.length})}
+                    </Banner>
+                </View>
+            )}
+            {!!totals?.plans && (
+                <Row
+                    icon="chart-box"
+                    tone="good"
+                    title={joinDetails(formatArea(totals.areaHa), formatProduction(totals.kg, crop))}
+                    subtitle={joinDetails(t('harvest.plans', {count: totals.plans}), t('harvest.dashboard.open'))}
+                    onPress={openDashboard}
+                />
+            )}
+        </View>
+    );
+
+    return (
+        <SplitView detail="Harvest/Detail">
+            {(open, selectedId) => (
+                <Screen
+                    title={t('harvest.title')}
+                    body="fill"
+                    actions={[add]}
+                    menu={[
+                        {label: t('harvest.dashboard.title'), icon: 'chart-box', onPress: openDashboard},
+                        {
+                            label: t('harvest.map.title'),
+                            icon: 'map',
+                            onPress: () => go('Harvest/Map', {season, cropId}),
+                        },
+                        {
+                            label: t('harvest.unplanned.title'),
+                            icon: 'account-question',
+                            onPress: () => go('Harvest/Unplanned', {season}),
+                        },
+                        copy,
+                        load,
+                        ...exportActions,
+                        {label: t('windows.title'), icon: 'calendar-range', onPress: () => go('Windows/List')},
+                        {label: t('crops.title'), icon: 'barley', onPress: () => go('Crops/List')},
+                    ]}>
+                    <FilterBar>
+                        <SearchBox label={t('harvest.search')} value={search} onChange={setSearch} />
+                        <ScrollView
+                            horizontal
+                            showsHorizontalScrollIndicator={false}
+                            contentContainerStyle={styles.chips}>
+                            <SeasonInput compact value={season} onChange={choose('season')} />
+                            <CropInput
+                                compact
+                                noneLabel={t('harvest.allCrops')}
+                                value={cropId ?? null}
+                                onChange={choose('cropId')}
+                            />
+                            <SelectInput
+                                compact
+                                label={t('common.status')}
+                                noneLabel={t('common.all')}
+                                options={PLAN_STATUSES.map(value => ({value, label: t(`harvest.statuses.${value}`)}))}
+                                value={status ?? null}
+                                onChange={choose('status')}
+                            />
+                        </ScrollView>
+                    </FilterBar>
+                    <PagedList
+                        pages={pages}
+                        header={header}
+                        isFiltered={!!(search || cropId || status) || isNarrowed}
+                        sectionOf={plan => plan.customerName}
+                        empty={{
+                            icon: 'sprout',
+                            title: t('harvest.empty', {season}),
+                            message: t('harvest.emptyHint'),
+                            actions: [add, copy, load],
+                        }}
+                        row={plan => (
+                            <PlanRow
+                                plan={plan}
+                                color={colorOf(plan.cropId)}
+                                isFlagged={flagged.includes(plan.id)}
+                                selected={plan.id === selectedId}
+                                onPress={() => open(plan.id)}
+                            />
+                        )}
+                    />
+                    {exportDialog}
+                </Screen>
+            )}
+        </SplitView>
+    );
+}
+
+const styles = StyleSheet.create({chips: {gap: 8}, banner: {padding: 8}});

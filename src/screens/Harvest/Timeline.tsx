@@ -1,0 +1,37 @@
+import {EmptyState} from '../../components/EmptyState';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {loadLand, seasonsOf} from '../../services/harvest/land';
+import {SeasonTimeline} from './SeasonTimeline';
+import {useMayPlan} from './useMayPlan';
+
+export default function Timeline({propertyId}: {propertyId: string}) {
+    const {go} = useNavigator();
+    const reading = useRead(loadLand, propertyId);
+    const add = useMayPlan(reading.data?.customerId) && {
+        label: t('harvest.new'),
+        icon: 'plus',
+        onPress: () => go('Harvest/Form', {propertyId}),
+    };
+    return (
+        <Screen title={t('harvest.timeline.title')} subtitle={reading.data?.land.name} actions={[add]}>
+            <Loaded reading={reading}>
+                {here =>
+                    here.plans.length === 0 ? (
+                        <EmptyState icon="sprout" title={t('harvest.noneYet')} actions={[add]} />
+                    ) : (
+                        seasonsOf(here.plans).map(season => (
+                            <Section key={season} title={season}>
+                                <SeasonTimeline season={season} here={here} />
+                            </Section>
+                        ))
+                    )
+                }
+            </Loaded>
+        </Screen>
+    );
+}

@@ -1,0 +1,26 @@
+import {confirm} from '../../components/feedback';
+import type {Crop} from '../../entities/Crop';
+import {t} from '../../locales';
+import type {PlanMeasures} from '../../locales/planMeasures';
+import {isUnusualYield} from '../../rules/harvest/yields';
+
+/** Asks about a yield far from the crop's usual one. A missing or zero yield is left for the record's own rules. */
+export async function confirmYield(
+    yieldKgHa: number | null | undefined,
+    crop: Crop | undefined,
+    show: PlanMeasures,
+): Promise<boolean> {
+    if (!crop?.usualYieldKgHa || !yieldKgHa || yieldKgHa < 0 || !isUnusualYield(yieldKgHa, crop.usualYieldKgHa)) {
+        return true;
+    }
+    return confirm({
+        title: t('harvest.unusual.title'),
+        message: t('harvest.unusual.message', {
+            crop: crop.name,
+            typed: show.yield(yieldKgHa),
+            usual: show.yield(crop.usualYieldKgHa),
+        }),
+        yes: t('harvest.unusual.yes'),
+        no: t('harvest.unusual.no'),
+    });
+}

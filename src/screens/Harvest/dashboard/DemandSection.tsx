@@ -1,0 +1,44 @@
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {t} from '../../../locales';
+import {formatMoney, formatNumber, joinDetails} from '../../../locales/format';
+import {packsToBuy} from '../../../rules/harvest/inputs';
+import type {ProductDemand} from '../../../services/harvest/dashboard';
+import {formatQuantity} from '../../../services/harvest/wording';
+import type {FilterParams} from '../filterParams';
+
+const MAX_SHOWN = 40;
+
+export function DemandSection({
+    demand,
+    openPlans,
+}: {
+    demand: ProductDemand[];
+    openPlans(narrowing: FilterParams): void;
+}) {
+    return (
+        <Section
+            rows
+            title={t('harvest.dashboard.byProduct')}
+            emptyText={demand.length === 0 && t('harvest.dashboard.noDemand')}>
+            {demand.slice(0, MAX_SHOWN).map(({productId, name, unit, doseUnit, quantity, packs, valueCents}) => (
+                <Row
+                    key={productId}
+                    title={name}
+                    subtitle={joinDetails(
+                        formatQuantity(quantity, doseUnit),
+                        `${formatNumber(packsToBuy(packs, 1))} × ${unit}`,
+                    )}
+                    value={formatMoney(valueCents, 0)}
+                    onPress={() => openPlans({productId, label: name})}
+                />
+            ))}
+            {demand.length > MAX_SHOWN && (
+                <Row
+                    icon="dots-horizontal"
+                    title={t('harvest.dashboard.moreProducts', {count: demand.length - MAX_SHOWN})}
+                />
+            )}
+        </Section>
+    );
+}

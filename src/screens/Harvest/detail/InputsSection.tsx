@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {ActionSheet} from '../../../components/ActionSheet';
+import {notifyWithUndo} from '../../../components/feedback';
+import {Hint} from '../../../components/Hint';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {useRead} from '../../../components/useRead';
+import type {PlanInput} from '../../../entities/HarvestPlan';
+import {t} from '../../../locales';
+import {joinDetails} from '../../../locales/format';
+import {planMeasures} from '../../../locales/planMeasures';
+import {useNavigator} from '../../../navigation/context';
+import {listPackages} from '../../../services/harvest/catalogue';
+import {atCataloguePrices} from '../../../services/harvest/costing';
+import type {PlanDetail} from '../../../services/harvest/detail';
+import {changePlan} from '../../../services/harvest/editing';
+import {describeInput, inputsInOrder} from '../../../services/harvest/wording';
+
+export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: boolean}) {
+    const {plan, products} = detail;
+    const {go} = useNavigator();
+    const [isChoosing, setIsChoosing] = useState(false);
+    const {data: packages = []} = useRead(listPackages, plan.cropId);
+    const show = planMeasures(plan, plan.crop);
+    const repriced = atCataloguePrices(plan.inputs, products);
+    const isStale = repriced.some((line, index) => line.packPriceCents !== plan.inputs[index].packPriceCents);
+
+    async function replaceInputs(inputs: PlanInput[]) {
+        await changePlan(plan.id, {inputs});
+        notifyWithUndo(t('harvest.inputs.replaced'), () => changePlan(plan.id, {inputs: plan.inputs}));
+    }
+
+    return (
+        <Section
+            rows
+            title={t('harvest.inputs.title')}
+            emptyText={plan.inputs.length === 0 && t('harvest.inputs.empty')}
+            actions={[
+                mayPlan && {label: t('harvest.inputs.usePackage'), onPress: () => setIsChoosing(true)},
+                mayPlan && {
+                    label: t('harvest.inputs.edit'),
+                    icon: 'pencil',
+                    onPress: () => go('Harvest/Inputs', {id: plan.id}),
+                },
+            ]}>
+            {inputsInOrder(plan.inputs).map((line, index) => {
+                const {name, dose, dates, quantity, packs, cost} = describeInput(line, detail);
+                return (
+                    <Row key={index} title={name} subtitle={joinDetails(dose, dates)} value={cost}>
+                        <Hint small>{joinDetails(quantity, packs)}</Hint>
+                    </Row>
+                );
+            })}
+            {mayPlan && isStale && (
+                <Row
+                    icon="update"
+                    tone="info"
+                    title={t('harvest.inputs.reprice')}
+                    onPress={() => replaceInputs(repriced)}
+                />
+            )}
+            {isChoosing && (
+                <ActionSheet
+                    title={t('crops.packages')}
+                    onClose={() => setIsChoosing(false)}
+                    actions={[
+                        ...packages.map(({name, centsPerHa, inputs}) => ({
+                            label: joinDetails(name, show.moneyPerArea(centsPerHa)),
+                            icon: 'package-variant-closed',
+                            onPress: () => replaceInputs(inputs),
+                        })),
+                        {
+                            label: t('crops.newPackage'),
+                            icon: 'plus',
+                            onPress: () => go('Crops/Package', {cropId: plan.cropId}),
+                        },
+                    ]}
+                />
+            )}
+        </Section>
+    );
+}

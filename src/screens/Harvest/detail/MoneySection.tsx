@@ -1,0 +1,82 @@
+import {Facts, Figures} from '../../../components/Figures';
+import {Hint} from '../../../components/Hint';
+import {Section} from '../../../components/Section';
+import {Table} from '../../../components/Table';
+import {t} from '../../../locales';
+import {formatMoney, formatNumber} from '../../../locales/format';
+import {planMeasures} from '../../../locales/planMeasures';
+import {useNavigator} from '../../../navigation/context';
+import {marginGrid, type Market} from '../../../rules/harvest/economics';
+import {fromCents} from '../../../rules/money';
+import type {PlanDetail} from '../../../services/harvest/detail';
+import {breakEvenFacts, moneyFacts} from '../../../services/harvest/wording';
+import {layout} from '../../../styles/layout';
+
+const toneOf = (cents: number) => (cents < 0 ? 'bad' : 'good');
+
+function MarginGrid({plan, market}: {plan: PlanDetail['plan']; market: Market}) {
+    const {units} = planMeasures(plan, plan.crop);
+    const {pricesCents, rows} = marginGrid(plan, market);
+    type GridRow = (typeof rows)[number];
+    return (
+        <Section rows title={t('harvest.money.gridIn', {unit: units.moneyPerArea.label})}>
+            <Table<GridRow>
+                label={t('harvest.money.grid')}
+                items={rows}
+                columns={[
+                    {
+                        title: units.yield.label,
+                        isText: true,
+                        width: 76,
+                        cell: row => formatNumber(row.yieldKgHa / units.yield.factor, 1),
+                    },
+                    ...pricesCents.map((price, index) => ({
+                        title: formatNumber(fromCents(price)),
+                        width: 66,
+                        cell: (row: GridRow) => formatNumber(row.centsPerHa[index] / units.moneyPerArea.factor, 0),
+                        tone: (row: GridRow) => toneOf(row.centsPerHa[index]),
+                    })),
+                ]}
+            />
+            <Hint small style={layout.padded}>
+                {t('harvest.money.gridHint')}
+            </Hint>
+        </Section>
+    );
+}
+
+export function MoneySection({detail, mayPlan}: {detail: PlanDetail; mayPlan: boolean}) {
+    const {plan, market, economics} = detail;
+    const {go} = useNavigator();
+    const {marginCents, costCents} = economics;
+    const show = planMeasures(plan, plan.crop);
+    return (
+        <>
+            <Section
+                title={t('harvest.money.title')}
+                emptyText={costCents === 0 && t('harvest.money.empty')}
+                actions={[
+                    mayPlan && {
+                        label: t('harvest.money.edit'),
+                        icon: 'pencil',
+                        onPress: () => go('Harvest/Costs', {id: plan.id}),
+                    },
+                ]}>
+                <Figures
+                    figures={[
+                        market && {
+                            label: t('harvest.money.margin'),
+                            value: formatMoney(marginCents, 0),
+                            note: show.moneyPerArea(marginCents / plan.areaHa),
+                            tone: toneOf(marginCents),
+                        },
+                        ...breakEvenFacts(detail).map(([label, value]) => value && {label, value}),
+                    ]}
+                />
+                <Facts facts={moneyFacts(detail)} />
+                {!market && <Hint>{t('harvest.money.noPrice')}</Hint>}
+            </Section>
+            {!!market && costCents > 0 && market.yieldKgHa > 0 && <MarginGrid plan={plan} market={market} />}
+        </>
+    );
+}

@@ -1,0 +1,40 @@
+import {overuseProblem} from '../../entities/checks/harvest';
+import {ProductionReceipt} from '../../entities/ProductionReceipt';
+import {YieldEstimate} from '../../entities/YieldEstimate';
+import {planEconomics} from '../../rules/harvest/economics';
+import {overusesOf} from '../../rules/harvest/landUse';
+import {db, sql} from '../database';
+import {listCrops, productsOf} from './catalogue';
+import {loadLand} from './land';
+import {getPlan} from './plans';
+import {placePlans} from './seasonMap';
+
+/** Everything that a plan's page and its PDF show. */
+export async function planDetail(id: string) {
+    const plan = await getPlan(id);
+    const here = await loadLand(plan?.propertyId);
+    if (!plan || !here) {
+        return null;
+    }
+    const crops = await listCrops();
+    const priceCents = plan.priceCents ?? plan.crop.priceCents;
+    const market = {yieldKgHa: plan.currentYieldKgHa, priceCents: priceCents ?? 0, sackKg: plan.crop.sackKg};
+    const [place] = await placePlans([plan]);
+    return {
+        plan,
+        here,
+        place,
+        plotNames: here.land.plots
+            .filter(plot => plan.plots.some(use => use.plotId === plot.id))
+            .map(plot => plot.name),
+        flags: overusesOf(plan, here.plans, here.land).map(overuse => overuseProblem(overuse, crops)),
+        next: here.plans.filter(other => other.previousPlanId === id),
+        estimates: await db.find(YieldEstimate, sql`planId = ${id} ORDER BY date, createdAt`),
+        receipts: await db.find(ProductionReceipt, sql`planId = ${id} ORDER BY date DESC`),
+        products: await productsOf(plan.inputs),
+        /** Null while the crop has no price. */
+        market: priceCents === null ? null : market,
+        economics: planEconomics(plan, market),
+    };
+}
+export type PlanDetail = NonNullable<Awaited<ReturnType<typeof planDetail>>>;

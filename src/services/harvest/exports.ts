@@ -1,0 +1,39 @@
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import type {SheetExport} from '../../factories/sheets/writeSheet';
+import {t} from '../../locales';
+import {tidy} from '../../rules/units';
+import {db, sql} from '../database';
+import {planSheet} from '../importing/planSheet';
+import {demandByProduct, type ProductDemand} from './dashboard';
+import {matching, type PlanFilter, plansWithCustomers} from './filter';
+import type {Outlook} from './outlook';
+
+export async function plansExport(filter: PlanFilter) {
+    const plans = await db.decoded<HarvestPlan & Outlook>(
+        HarvestPlan,
+        sql`SELECT p.* FROM ${plansWithCustomers} WHERE ${matching(filter)} ORDER BY c.sortName, p.startDate`,
+    );
+    return planSheet(plans, [
+        {title: t('common.status'), value: plan => t(`harvest.statuses.${plan.status}`)},
+        {title: t('harvest.sheet.firstKg'), value: plan => plan.expectedKg},
+        {title: t('harvest.sheet.currentKg'), value: plan => tidy(plan.currentKg)},
+        {title: t('harvest.sheet.actualStart'), kind: 'date', value: plan => plan.actualPlantDate},
+        {title: t('harvest.sheet.actualEnd'), kind: 'date', value: plan => plan.actualHarvestDate ?? plan.lostDate},
+        {title: t('harvest.inputs.title'), kind: 'money', value: plan => plan.inputsCents},
+    ]);
+}
+
+export async function demandExport(filter: PlanFilter): Promise<SheetExport<ProductDemand>> {
+    return {
+        name: `${t('harvest.dashboard.demand')} ${filter.season ?? ''}`.trim(),
+        rows: await demandByProduct(filter),
+        columns: [
+            {title: t('harvest.inputs.product'), value: row => row.name},
+            {title: t('harvest.inputs.quantity'), value: row => tidy(row.quantity)},
+            {title: t('products.doseUnit'), value: row => t(`products.doseUnits.${row.doseUnit}`)},
+            {title: t('harvest.inputs.toBuy'), value: row => Math.ceil(tidy(row.packs))},
+            {title: t('harvest.sheet.salesUnit'), value: row => row.unit},
+            {title: t('harvest.inputs.cost'), kind: 'money', value: row => row.valueCents},
+        ],
+    };
+}

@@ -1,0 +1,77 @@
+import type {PlanInput} from '../../entities/HarvestPlan';
+import type {DoseUnit} from '../../entities/Product';
+import {t} from '../../locales';
+import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
+import {planMeasures} from '../../locales/planMeasures';
+import {lineCostCents, packsToBuy, quantityOf, scheduleOf} from '../../rules/harvest/inputs';
+import type {PlanDetail} from './detail';
+
+// What the plan's page and the grower's PDF both say.
+
+type Fact = [label: string, value: string | false | null];
+
+export const formatQuantity = (quantity: number, unit?: DoseUnit) =>
+    `${formatNumber(quantity, quantity < 10 ? 3 : 1)} ${unit ? t(`products.doseUnits.${unit}`) : ''}`.trim();
+
+export function planFacts({plan, plotNames}: PlanDetail): Fact[] {
+    const dated = (planned: string | null, actual: string | null) =>
+        actual && planned && actual !== planned
+            ? t('harvest.actualAndPlanned', {actual: formatDate(actual), planned: formatDate(planned)})
+            : planned && formatDate(planned);
+    return [
+        [t('harvest.plots'), plotNames.join(', ')],
+        [t('harvest.cultivar'), plan.cultivar],
+        [t('harvest.planting'), dated(plan.plantDate, plan.actualPlantDate)],
+        [t('harvest.harvest'), dated(plan.harvestDate, plan.actualHarvestDate)],
+        [t('harvest.statuses.lost'), plan.lostDate && joinDetails(formatDate(plan.lostDate), plan.lostReason)],
+    ];
+}
+
+export function describeInput(line: PlanInput, {plan, products}: PlanDetail) {
+    const product = products.get(line.productId);
+    const applications = scheduleOf({...plan, inputs: [line]});
+    const isCut = applications.length < line.applications;
+    const used = {...line, applications: applications.length};
+    const quantity = quantityOf(used, plan.areaHa);
+    const dose = `${formatQuantity(line.doseHa, product?.doseUnit)}/ha`;
+    return {
+        name: product?.name ?? t('harvest.inputs.product'),
+        dose: line.applications > 1 ? `${line.applications} × ${dose}` : dose,
+        dates: applications.map(({date}) => formatDate(date, 'dayMonth')).join(', '),
+        quantity: formatQuantity(quantity, product?.doseUnit),
+        packs: `${formatNumber(packsToBuy(quantity, line.packSize))} × ${product?.unit ?? ''}`,
+        cost: formatMoney(
+            isCut ? applications.reduce((sum, each) => sum + each.valueCents, 0) : lineCostCents(line, plan.areaHa),
+        ),
+    };
+}
+
+export const inputsInOrder = (inputs: PlanInput[]) => [...inputs].sort((a, b) => a.day - b.day);
+
+export function moneyFacts({plan, economics, market}: PlanDetail): Fact[] {
+    const show = planMeasures(plan, plan.crop);
+    const amount = (cents: number) => joinDetails(formatMoney(cents), show.moneyPerArea(cents / plan.areaHa));
+    return [
+        [t('harvest.inputs.title'), economics.inputsCents > 0 && amount(economics.inputsCents)],
+        [t('harvest.money.otherCosts'), economics.otherCents > 0 && amount(economics.otherCents)],
+        [t('harvest.money.rent'), economics.rentCents > 0 && amount(economics.rentCents)],
+        [t('harvest.money.cost'), amount(economics.costCents)],
+        [t('harvest.money.revenue'), market && amount(economics.revenueCents)],
+        [
+            t('crops.price'),
+            market &&
+                joinDetails(
+                    show.perSack(market.priceCents),
+                    plan.priceCents === null && plan.crop.priceIsExample && t('crops.example'),
+                ),
+        ],
+    ];
+}
+
+export function breakEvenFacts({plan, economics: {breakEvenKgHa, breakEvenPriceCents}}: PlanDetail): Fact[] {
+    const show = planMeasures(plan, plan.crop);
+    return [
+        [t('harvest.money.breakEvenYield'), breakEvenKgHa !== null && show.sacksPerArea(breakEvenKgHa)],
+        [t('harvest.money.breakEvenPrice'), breakEvenPriceCents !== null && show.perSack(breakEvenPriceCents)],
+    ];
+}
