@@ -58,11 +58,12 @@ export const fileExchange: FileExchange = {
         if (!document) {
             return null;
         }
-        assertFileSize(document.size ?? 0, maxBytes);
+        const name = document.name ?? 'file';
+        assertFileSize(document.size ?? 0, maxBytes, name);
         const files: [{uri: string; fileName: string}] = [{uri: document.uri, fileName: 'picked'}];
         const [copy] = await keepLocalCopy({files, destination: 'cachesDirectory'});
         if (copy.status !== 'success') {
-            return refuse('files.unreadable');
+            return refuse('files.unreadable', '', {name});
         }
         const path = pathOfUri(copy.localUri);
         // A provider need not tell the name or the size.
@@ -70,9 +71,9 @@ export const fileExchange: FileExchange = {
         if (size > maxBytes) {
             await removePath(path);
         }
-        assertFileSize(size, maxBytes);
+        assertFileSize(size, maxBytes, name);
         return {
-            name: document.name ?? 'file',
+            name,
             size,
             read: (offset, length) => readBytes(path, offset, Math.max(0, Math.min(length, size - offset))),
             release: () => removePath(path),

@@ -16,7 +16,7 @@ export const fileExchange: FileExchange = {
         if (!file) {
             return null;
         }
-        assertFileSize(file.size, maxBytes);
+        assertFileSize(file.size, maxBytes, file.name);
         return {
             name: file.name,
             size: file.size,

@@ -14,6 +14,11 @@ test('asks for a scaled photo, and names it by its bytes', async () => {
     expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({maxWidth: 1600, maxHeight: 1600, selectionLimit: 2});
 });
 
+test('an unreadable picture is named, and the others are kept', async () => {
+    launchImageLibrary.mockResolvedValueOnce({assets: [{fileName: 'a.gif', base64: 'R0lG'}, {base64: 'iVBORw=='}]});
+    expect(await choosePhotos(2)).toMatchObject([{problems: [{params: {name: 'a.gif'}}]}, {name: 'photo.png'}]);
+});
+
 test('a denied camera is told apart on both platforms', async () => {
     launchCamera.mockResolvedValueOnce({errorCode: 'permission'});
     expect(await takePhoto()).toBe('denied');
@@ -26,7 +31,6 @@ test('a denied camera is told apart on both platforms', async () => {
 test.each([
     [{errorCode: 'camera_unavailable'}, 'files.noCamera'],
     [{errorCode: 'others', errorMessage: 'Activity error'}, 'Activity error'],
-    [{assets: [{uri: 'file:///unreadable'}]}, 'files.notAPhoto'],
 ])('%j is an error', async (reply, message) => {
     launchCamera.mockResolvedValueOnce(reply);
     await expect(takePhoto()).rejects.toThrow(message);

@@ -1,11 +1,11 @@
 import {PermissionsAndroid, Platform} from 'react-native';
 import {type Asset, type ImagePickerResponse, launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {toByteArray} from 'react-native-quick-base64';
-import {MAX_PHOTO_SIDE, type NamedBytes, PHOTO_QUALITY} from '../rules/files';
-import {refuse} from '../rules/refusal';
+import {MAX_PHOTO_SIDE, type NamedBytes, PHOTO_QUALITY, pictureExtensionOf} from '../rules/files';
+import {Refusal, refuse} from '../rules/refusal';
 
-/** No photos when the user cancels. */
-export type PhotoResult = NamedBytes[] | 'denied';
+/** No photos when the user cancels. One that cannot be read does not spoil the others. */
+export type PhotoResult = (NamedBytes | Refusal)[] | 'denied';
 
 const OPTIONS = {
     mediaType: 'photo',
@@ -19,14 +19,13 @@ const OPTIONS = {
 
 export const hasCamera = true;
 
-function photoOf({base64 = ''}: Asset): NamedBytes {
+function photoOf({base64 = '', fileName = 'photo'}: Asset): NamedBytes | Refusal {
+    const bytes = toByteArray(base64, true);
     // Android scales a HEIC or WebP into a JPEG and still reports the first type, so the bytes decide.
-    const extension = base64.startsWith('/9j/')
-        ? 'jpg'
-        : base64.startsWith('iVBOR')
-        ? 'png'
-        : refuse('files.notAPhoto');
-    return {name: `photo.${extension}`, bytes: toByteArray(base64, true)};
+    const extension = pictureExtensionOf(bytes);
+    return extension
+        ? {name: `photo.${extension}`, bytes}
+        : new Refusal([{path: '', key: 'files.notAPhoto', params: {name: fileName}}]);
 }
 
 function resultOf({errorCode, errorMessage, assets = []}: ImagePickerResponse): PhotoResult {

@@ -1,5 +1,5 @@
 import {assertFileSize, MAX_PHOTO_SIDE, MAX_PICKED_BYTES, type NamedBytes, PHOTO_QUALITY} from '../rules/files';
-import {refuse} from '../rules/refusal';
+import {Refusal, refuse} from '../rules/refusal';
 import {chooseFiles} from './fileInput.web';
 import type {PhotoResult} from './photos';
 
@@ -7,8 +7,8 @@ import type {PhotoResult} from './photos';
 export const hasCamera = 'capture' in HTMLInputElement.prototype;
 
 async function scaledDown(file: File): Promise<NamedBytes> {
-    assertFileSize(file.size, MAX_PICKED_BYTES);
-    const image = await createImageBitmap(file).catch(() => refuse('files.notAPhoto'));
+    assertFileSize(file.size, MAX_PICKED_BYTES, file.name);
+    const image = await createImageBitmap(file).catch(() => refuse('files.notAPhoto', '', {name: file.name}));
     const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(image.width, image.height));
     const [width, height] = [image.width, image.height].map(side => Math.max(1, Math.round(side * scale)));
     const canvas = new OffscreenCanvas(width, height);
@@ -23,6 +23,9 @@ async function scaledDown(file: File): Promise<NamedBytes> {
     return {name: `${file.name.replace(/\.\w+$/, '')}.jpg`, bytes: new Uint8Array(await jpeg.arrayBuffer())};
 }
 
+const photoOf = (file: File) =>
+    scaledDown(file).catch(error => (error instanceof Refusal ? error : Promise.reject(error)));
+
 export async function isCameraDenied(): Promise<boolean> {
     // Older browsers do not know this permission.
     const permission = await navigator.permissions.query({name: 'camera'}).catch(() => null);
@@ -30,7 +33,7 @@ export async function isCameraDenied(): Promise<boolean> {
 }
 
 export async function takePhoto(): Promise<PhotoResult> {
-    return Promise.all((await chooseFiles({accept: 'image/*', capture: 'environment'})).map(scaledDown));
+    return Promise.all((await chooseFiles({accept: 'image/*', capture: 'environment'})).map(photoOf));
 }
 
 export async function choosePhotos(limit: number): Promise<PhotoResult> {
@@ -38,5 +41,5 @@ export async function choosePhotos(limit: number): Promise<PhotoResult> {
     if (files.length > limit) {
         refuse('errors.tooMany', '', {limit});
     }
-    return Promise.all(files.map(scaledDown));
+    return Promise.all(files.map(photoOf));
 }

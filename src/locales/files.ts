@@ -1,14 +1,15 @@
 import type {Texts} from './keys';
 
 export const files = {
-    tooLarge: ['This file is larger than {{limit}} MB.', 'Este arquivo tem mais de {{limit}} MB.'],
+    tooLarge: ['{{name}} is larger than {{limit}} MB.', '{{name}} tem mais de {{limit}} MB.'],
     unreadable: [
-        'This file could not be read. If it is in a cloud drive, download it first.',
-        'Não foi possível ler este arquivo. Se ele estiver na nuvem, baixe-o primeiro.',
+        '{{name}} could not be read. If it is in a cloud drive, download it first.',
+        'Não foi possível ler {{name}}. Se o arquivo estiver na nuvem, baixe-o primeiro.',
     ],
+    broken: ['{{name}} is empty or damaged.', '{{name}} está vazio ou danificado.'],
     notAPhoto: [
-        'This picture could not be read. Use a JPEG or PNG.',
-        'Não foi possível ler a imagem. Use JPEG ou PNG.',
+        '{{name}} could not be read as a picture. Use a JPEG or PNG.',
+        'Não foi possível ler {{name}} como imagem. Use JPEG ou PNG.',
     ],
     notHere: [
         'This file is not on this device yet. Connect and try again.',

@@ -65,8 +65,27 @@ export function safeFileName(name: string): string {
     return [short.replace(/[. ]+$/, '') || 'file', extension].filter(Boolean).join('.');
 }
 
-export function assertFileSize(size: number, maxBytes: number): void {
+export function assertFileSize(size: number, maxBytes: number, name: string): void {
     if (size > maxBytes) {
-        refuse('files.tooLarge', '', {limit: maxBytes / MEGABYTE});
+        refuse('files.tooLarge', '', {name, limit: maxBytes / MEGABYTE});
     }
+}
+
+const headOf = (bytes: Uint8Array, length: number) => String.fromCharCode(...bytes.subarray(0, length));
+
+/** What a picture is by its first bytes, whatever it is called. */
+export function pictureExtensionOf(bytes: Uint8Array): 'jpg' | 'png' | null {
+    const head = headOf(bytes, 4);
+    return head.startsWith('\xff\xd8\xff') ? 'jpg' : head === '\x89PNG' ? 'png' : null;
+}
+
+/** The type to keep a file under. One that is empty, or is not the picture or PDF that its name says, is refused. */
+export function checkedMimeOf({name, bytes}: NamedBytes): string {
+    const mime = mimeOf(name);
+    if (isPicture(mime)) {
+        return mimeOf(`.${pictureExtensionOf(bytes) ?? refuse('files.notAPhoto', '', {name})}`);
+    }
+    // PDF readers look for the header in the first kilobyte.
+    const isBroken = bytes.length === 0 || (mime === 'application/pdf' && !headOf(bytes, 1024).includes('%PDF-'));
+    return isBroken ? refuse('files.broken', '', {name}) : mime;
 }

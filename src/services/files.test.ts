@@ -9,14 +9,14 @@ import {MAX_ATTACHMENT_BYTES, safeFileName} from '../rules/files';
 import {deleteStoreFiles, readFile, setFileFetcher, storeFile} from './files';
 import {beginSession} from './session';
 
-const file = {name: 'Laudo.PDF', bytes: Uint8Array.of(1, 2, 3)};
+const file = {name: 'Laudo.PDF', bytes: new TextEncoder().encode('%PDF-1.7')};
 
 afterEach(() => setFileFetcher(null));
 
 test('a stored file reads back, until its store is deleted', async () => {
     const {store} = await openEmptyWorkspace();
     const stored = await storeFile(file);
-    expect(stored).toMatchObject({mime: 'application/pdf', size: 3});
+    expect(stored).toMatchObject({mime: 'application/pdf', size: 8});
     expect(await readFile(stored)).toEqual(file);
     await deleteStoreFiles(store.name);
     await expect(readFile(stored)).rejects.toThrow('files.notHere');
@@ -37,6 +37,21 @@ test('refuses a file past the limit, and any file in the demo', async () => {
     await expect(storeFile({...file, bytes: new Uint8Array(MAX_ATTACHMENT_BYTES + 1)})).rejects.toThrow('tooLarge');
     await beginSession(store, users.agent.id, true);
     await expect(storeFile(file)).rejects.toThrow('errors.demo');
+});
+
+test.each([
+    ['scan.pdf', '<html>Sign in to download'],
+    ['ticket.jpg', 'not a picture'],
+    ['notes.txt', ''],
+])('refuses %s, by name, when it holds "%s"', async (name, content) => {
+    await openEmptyWorkspace();
+    const storing = storeFile({name, bytes: new TextEncoder().encode(content)});
+    await expect(storing).rejects.toMatchObject({problems: [{params: {name}}]});
+});
+
+test('a PNG that is called a JPEG is kept as a PNG', async () => {
+    await openEmptyWorkspace();
+    expect((await storeFile({name: 'a.jpg', bytes: Uint8Array.of(137, 80, 78, 71)})).mime).toBe('image/png');
 });
 
 test('finds files at any depth of a record', () => {

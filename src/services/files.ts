@@ -1,7 +1,7 @@
 import {sha256} from '../device/digest';
 import {fileStore} from '../device/fileStore';
 import type {StoredFile} from '../entities/core/fields';
-import {assertFileSize, MAX_ATTACHMENT_BYTES, mimeOf, type NamedBytes, safeFileName} from '../rules/files';
+import {assertFileSize, checkedMimeOf, MAX_ATTACHMENT_BYTES, type NamedBytes, safeFileName} from '../rules/files';
 import {forbid, refuse} from '../rules/refusal';
 import {currentSession} from './session';
 
@@ -21,10 +21,11 @@ export async function storeFile({name, bytes}: NamedBytes): Promise<StoredFile> 
     if (isDemo) {
         forbid('errors.demo');
     }
-    assertFileSize(bytes.length, MAX_ATTACHMENT_BYTES);
+    assertFileSize(bytes.length, MAX_ATTACHMENT_BYTES, name);
+    const mime = checkedMimeOf({name, bytes});
     const hash = await sha256(bytes);
     await fileStore.write(store.name, hash, bytes);
-    return {hash, name: safeFileName(name), mime: mimeOf(name), size: bytes.length};
+    return {hash, name: safeFileName(name), mime, size: bytes.length};
 }
 
 /** Downloads the file if it is not here yet, and returns the name of the store that holds it. */

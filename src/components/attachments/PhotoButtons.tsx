@@ -6,6 +6,7 @@ import {openAppSettings} from '../../device/links';
 import {choosePhotos, hasCamera, isCameraDenied, type PhotoResult, takePhoto} from '../../device/photos';
 import {t} from '../../locales';
 import type {NamedBytes} from '../../rules/files';
+import {Refusal} from '../../rules/refusal';
 import {Banner} from '../Banner';
 import {Buttons} from '../Buttons';
 import type {Action} from '../feedback';
@@ -44,8 +45,14 @@ export function PhotoButtons({limit, onPhotos, extra}: Props) {
     async function receive(result: PhotoResult, source: 'camera' | 'library') {
         if (result === 'denied') {
             cameraState.setState({isDenied: true});
-        } else if (result.length > 0) {
-            await onPhotos(result, source);
+            return;
+        }
+        const photos = result.filter((photo): photo is NamedBytes => !(photo instanceof Refusal));
+        if (photos.length > 0) {
+            await onPhotos(photos, source);
+        }
+        if (photos.length < result.length) {
+            throw new Refusal(result.flatMap(photo => (photo instanceof Refusal ? photo.problems : [])));
         }
     }
     const take = {

@@ -57,7 +57,7 @@ async function entriesOf({name, bytes}: NamedBytes, spent: {bytes: number; files
     [...(await readArchive(source).catch(damaged))].forEach(([path, read], index) => {
         if (USEFUL_FILE.test(path) && !HIDDEN_FILE.test(path)) {
             entries.set(path, async () => {
-                assertFileSize(sizes[index], BOUNDARY_LIMITS.fileBytes);
+                assertFileSize(sizes[index], BOUNDARY_LIMITS.fileBytes, path);
                 return read().catch(damaged);
             });
         }
@@ -113,7 +113,7 @@ async function layersInZip(zip: NamedBytes, depth: number, spent: {bytes: number
 /** A file's layers, the likeliest to hold fields first. Its content decides the format, not its name. */
 export async function openLayers(file: NamedBytes): Promise<Layer[]> {
     const {name, bytes} = file;
-    assertFileSize(bytes.length, BOUNDARY_LIMITS.fileBytes);
+    assertFileSize(bytes.length, BOUNDARY_LIMITS.fileBytes, name);
     if (startsWith(bytes, ZIP)) {
         const layers = await layersInZip(file, 1, {bytes: 0, files: 0});
         return layers.sort((a, b) => unlikelihood(a) - unlikelihood(b));

@@ -21,7 +21,7 @@ async function contentsOf(store) {
     const contents = {};
     for (const {name} of [...ENTITIES, ...LOCAL_TABLES.filter(table => 'source' in table)]) {
         const rows = await store.run(`SELECT * FROM "${name}"`);
-        contents[name] = rows.map(row => JSON.stringify({...row, syncState: null})).sort();
+        contents[name] = rows.map(row => JSON.stringify({...row, syncState: null, rowNumber: null})).sort();
     }
     return contents;
 }
