@@ -4,11 +4,19 @@ import {parseTaxId} from '../../rules/input/taxId';
 import {refuse} from '../../rules/refusal';
 import {defineCheck} from '../core/check';
 import type {Entity} from '../core/entity';
+import {CreditProposal} from '../CreditProposal';
 import {Customer} from '../Customer';
 import {Organization} from '../Organization';
+import {ProductionReceipt} from '../ProductionReceipt';
 import {Project} from '../Project';
+import {SalesOrder} from '../SalesOrder';
 
-const KEPT_FOR: [Entity, TextKey][] = [[Project, 'customers.kept.projects']];
+const KEPT_FOR: [Entity, TextKey][] = [
+    [SalesOrder, 'customers.kept.orders'],
+    [ProductionReceipt, 'customers.kept.receipts'],
+    [Project, 'customers.kept.projects'],
+    [CreditProposal, 'customers.kept.proposals'],
+];
 
 export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after}, lookup) => {
     if (after.taxId === '' || after.taxId === before?.taxId) {
