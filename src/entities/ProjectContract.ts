@@ -26,7 +26,16 @@ export const ProjectContract = defineEntity({
     indexes: [['projectId'], ['customerId']],
     writers: PROJECT_STAFF,
     frozen: () => ['projectId', 'deleted'],
-    derive: ({answer}) => (answer === 'granted' ? {} : {amountCents: 0, number: '', signedOn: null, terms: null}),
+    derive: ({answer}) =>
+        answer === 'granted'
+            ? {}
+            : {
+                  ...(answer === 'waiting' && {answeredOn: null}),
+                  amountCents: 0,
+                  number: '',
+                  signedOn: null,
+                  terms: null,
+              },
     validate: ({answer, answeredOn, amountCents, number, signedOn, terms}) => [
         answer !== 'waiting' && !answeredOn && {path: 'answeredOn', key: 'errors.required'},
         answer === 'granted' && amountCents === 0 && {path: 'amountCents', key: 'errors.above', params: {limit: 0}},

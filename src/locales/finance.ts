@@ -58,6 +58,7 @@ export const finance = {
     otherOption: ['Option B', 'Opção B'],
     chooseOther: ['Choose option B', 'Escolher a opção B'],
     fillTerms: ['Complete the terms to see the figures.', 'Complete as condições para ver os valores.'],
+    fillFigures: ['Complete the figures to see the result.', 'Complete os valores para ver o resultado.'],
     noLoan: [
         'Set the sources and the terms to see the schedule and whether the grower can pay.',
         'Defina as fontes e as condições para ver o cronograma e a capacidade de pagamento.',
@@ -109,7 +110,6 @@ export const finance = {
         'Add what the investment brings in and costs each year to see its NPV, IRR and payback.',
         'Informe o ganho e o custo anuais do investimento para ver VPL, TIR e payback.',
     ],
-    phase: ['Period {{number}}', 'Período {{number}}'],
     addPhase: ['Add a period', 'Adicionar período'],
     phaseYears: ['Years', 'Anos'],
     phaseGain: ['Yearly gain or saving', 'Ganho ou economia anual'],

@@ -4,6 +4,7 @@ export const projects = {
     title: ['Projects', 'Projetos'],
     project: ['Project', 'Projeto'],
     add: ['New project', 'Novo projeto'],
+    fromPlan: ['Start a project', 'Iniciar projeto'],
     empty: ['No projects yet', 'Nenhum projeto ainda'],
     emptyHint: [
         'Start one from a harvest plan, or save an idea in a minute.',
@@ -145,6 +146,10 @@ export const projects = {
     crops: {
         title: ['Crops and revenue', 'Culturas e receita'],
         add: ['Add a crop', 'Adicionar cultura'],
+        none: [
+            'None yet. Crops give the revenue that repays a loan.',
+            'Nenhuma ainda. As culturas dão a receita que paga o crédito.',
+        ],
         area: ['Area', 'Área'],
         yield: ['Yield', 'Produtividade'],
         price: ['Price per sack', 'Preço por saca'],
@@ -160,6 +165,7 @@ export const projects = {
         total: ['Total budget', 'Orçamento total'],
         estimate: ['Budget estimate', 'Orçamento estimado'],
         estimateHint: ['Priced budget lines replace it.', 'Os itens com preço o substituem.'],
+        noLines: ['It has no lines yet.', 'Ainda não há itens.'],
         general: ['General items', 'Itens gerais'],
         line: ['Budget line', 'Item do orçamento'],
         add: ['Add a line', 'Adicionar item'],
@@ -188,6 +194,7 @@ export const projects = {
         document: ['Document', 'Documento'],
         expiresOn: ['Valid until', 'Válido até'],
         expiresHint: ['Leave it empty if it does not expire.', 'Deixe em branco se não vence.'],
+        none: ['The checklist is empty.', 'A lista está vazia.'],
         editList: ['Edit the checklist', 'Editar a lista'],
         addItem: ['Add a document', 'Adicionar documento'],
         required: ['Needed to submit', 'Obrigatório para enviar'],
@@ -253,6 +260,7 @@ export const projects = {
         progress: ['Progress', 'Andamento'],
         isInspection: ['It is an inspection visit', 'É uma visita de vistoria'],
         afterDays: ['Days after the start', 'Dias após o início'],
+        none: ['No milestones yet.', 'Nenhum marco ainda.'],
         late: ['Late', 'Em atraso'],
         done: ['Done', 'Concluído'],
     },
@@ -262,6 +270,10 @@ export const projects = {
         plan: ['Plan an inspection', 'Agendar vistoria'],
         due: ['Inspection of “{{title}}” due {{date}}', 'Vistoria de “{{title}}” prevista para {{date}}'],
         report: ['Inspection report', 'Laudo de vistoria'],
+        none: [
+            'None yet. An inspection milestone puts the grower on “Who is due”.',
+            'Nenhuma ainda. Um marco de vistoria põe o produtor na lista de quem visitar.',
+        ],
         reportPdf: ['Report (PDF)', 'Laudo (PDF)'],
         reported: ['Report made', 'Laudo feito'],
         reportBy: ['Report due {{date}}', 'Laudo até {{date}}'],

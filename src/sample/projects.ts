@@ -38,7 +38,7 @@ interface Story {
 
 // prettier-ignore
 const STORIES: Story[] = [
-    {template: 'cropCosts', title: 'Summer crop costs', moves: [['submit', 104], ['approve', 100, 'Good cover and a clean record.'], ['start', 92]]},
+    {template: 'cropCosts', title: 'Crop costs for the year', moves: [['submit', 104], ['approve', 100, 'Good cover and a clean record.'], ['start', 92]]},
     {template: 'cropCosts', title: 'Season’s crop costs', moves: [['submit', 9], ['return', 7, 'The lease on file had expired.'], ['submit', 4]]},
     {template: 'storage', title: 'Grain silo and dryer', moves: [['submit', 362], ['approve', 356], ['start', 348]]},
     {template: 'cropCosts', title: 'Crop costs, all plots', moves: []},

@@ -9,6 +9,7 @@ export {homeArea} from './Home/area';
 export {moreArea} from './More/area';
 export {planImportArea} from './PlanImport/area';
 export {productsArea} from './Products/area';
+export {projectsArea} from './Projects/area';
 export {propertiesArea} from './Properties/area';
 export {tasksArea} from './Tasks/area';
 export {teamArea} from './Team/area';

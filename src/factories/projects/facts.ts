@@ -4,6 +4,7 @@ import type {Loan} from '../../entities/projectParts';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatNumber, formatPercent, joinDetails} from '../../locales/format';
 import type {Capacity, CashYear} from '../../rules/finance/cashFlow';
+import type {LineLimits} from '../../rules/finance/creditLine';
 import {dueDateOf, type Simulation} from '../../rules/finance/loan';
 import type {Appraisal} from '../../rules/projects/analysis';
 import {shownCover} from './tables';
@@ -89,3 +90,13 @@ export function appraisalFacts({npvCents, rates, paybackYears}: Appraisal, disco
 
 export const standingOf = ({stage, outcome}: Pick<Project, 'stage' | 'outcome'>) =>
     outcome ? t(`projects.outcomes.${outcome}`) : t(`projects.stages.${stage}`);
+
+export function describeLimits(line: LineLimits): string {
+    return t('finance.lines.limits', {
+        rate: formatNumber(line.yearlyRatePct, 4),
+        term: line.maxTermMonths,
+        grace: line.maxGraceMonths,
+        ceiling: formatMoney(line.ceilingCents, 0),
+        share: line.maxSharePct,
+    });
+}

@@ -11,7 +11,7 @@ import {cropRevenueCents, lineCents, linesByCrop} from '../../rules/projects/bud
 import {fromStored} from '../../rules/units';
 import {cropLabel, type ProjectFile} from './projectFile';
 
-type Kind = 'text' | 'number' | 'degrees' | 'money' | 'date';
+type Kind = 'text' | 'number' | 'quantity' | 'degrees' | 'money' | 'date';
 export type Cell = string | number | null;
 
 /** Written once, then shown on the screen, printed in the dossier and saved as a sheet. Money is in cents. */
@@ -33,7 +33,11 @@ export function formatCell(cell: Cell, kind: Kind): string {
     if (typeof cell !== 'number') {
         return cell && kind === 'date' ? formatDate(cell, 'numeric') : cell ?? '';
     }
-    return kind === 'money' ? formatMoney(cell) : kind === 'degrees' ? cell.toFixed(6) : formatNumber(cell);
+    return kind === 'money'
+        ? formatMoney(cell)
+        : kind === 'degrees'
+        ? cell.toFixed(6)
+        : formatNumber(cell, kind === 'quantity' ? 4 : 2);
 }
 
 /** Rounded down, so that a cover just under 1 never reads as 1. */
@@ -47,7 +51,7 @@ export function budgetTables(file: ProjectFile): FigureTable[] {
             column('projects.budget.description', 'text'),
             column('projects.budget.category', 'text'),
             column('common.date', 'date'),
-            column('projects.budget.quantity', 'number'),
+            column('projects.budget.quantity', 'quantity'),
             column('projects.budget.unit', 'text'),
             column('projects.budget.unitPrice'),
             column('common.total'),

@@ -9,6 +9,7 @@ import {RUNNING_STAGES} from '../../rules/projects/stages';
 import {refuse} from '../../rules/refusal';
 import {db, sql, write} from '../database';
 import {defineDueSource} from '../due/source';
+import {plansOfCustomer} from '../harvest/plans';
 import {loadProject} from './projectFile';
 
 /** A visit `v` that was made and has no report yet. */
@@ -46,6 +47,31 @@ export async function loadInspection(visitId: string) {
 }
 
 type Report = Pick<DraftOf<typeof Inspection>, 'findings' | 'progressPct' | 'useOfFunds' | 'remarks' | 'advice'>;
+
+export const inspectedCrops = ({kind, crops}: Project) => (kind === 'cropCosts' ? crops : []);
+
+/** The report so far, or a new one that starts from each plan's stage and latest estimate. */
+export async function reportToEdit(visitId: string): Promise<Report> {
+    const {file, visit, inspection} = await loadInspection(visitId);
+    const plans = inspection ? [] : await plansOfCustomer(visit.customerId);
+    const fresh = inspectedCrops(file.project).map(({key, areaHa, yieldKgHa}) => {
+        const plan = plans.find(({id}) => id === key);
+        return {
+            cropKey: key,
+            foundHa: areaHa,
+            stage: plan?.stage?.name ?? '',
+            revisedYieldKgHa: plan?.currentYieldKgHa ?? yieldKgHa,
+        };
+    });
+    const {
+        findings = fresh,
+        progressPct = null,
+        useOfFunds = 'asPlanned',
+        remarks = '',
+        advice = '',
+    } = inspection ?? {};
+    return {findings, progressPct, useOfFunds, remarks, advice};
+}
 
 /** The first save completes the project's next inspection milestone. */
 export function saveInspection(visitId: string, report: Report): Promise<Inspection> {

@@ -4,7 +4,8 @@ import {Product} from '../../entities/Product';
 import {Project} from '../../entities/Project';
 import {Property} from '../../entities/Property';
 import {copyPlan, type PlanCopy, withPlans} from '../../factories/projects/fromPlans';
-import {type Season, shiftSeason} from '../../rules/seasons';
+import {seasonOf, shiftSeason} from '../../rules/seasons';
+import {today} from '../clock';
 import {db, type Reader, type Sql, sql, write} from '../database';
 import {type Outlook, PlanOutlook} from '../harvest/outlook';
 
@@ -34,8 +35,8 @@ async function copiesWhere(reader: Reader, condition: Sql): Promise<PlanChoice[]
 export const copiesOfPlans = (reader: Reader, planIds: string[]) => copiesWhere(reader, sql`id IN ${planIds}`);
 
 /** The customer's plans that are still in the ground or yet to be planted, and any that are already chosen. */
-export function plansToChooseFrom(customerId: string, season: Season, chosenIds: string[] = []): Promise<PlanChoice[]> {
-    const isOpen = sql`status IN ('planned', 'planted') AND season >= ${shiftSeason(season, -1)}`;
+export function plansToChooseFrom(customerId: string, chosenIds: string[] = []): Promise<PlanChoice[]> {
+    const isOpen = sql`status IN ('planned', 'planted') AND season >= ${shiftSeason(seasonOf(today()), -1)}`;
     return copiesWhere(db, sql`customerId = ${customerId} AND (${isOpen} OR id IN ${chosenIds})`);
 }
 

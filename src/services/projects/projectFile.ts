@@ -1,5 +1,6 @@
 import {Attachment} from '../../entities/Attachment';
 import {CreditLine} from '../../entities/CreditLine';
+import {CreditProposal} from '../../entities/CreditProposal';
 import {Customer} from '../../entities/Customer';
 import {Inspection} from '../../entities/Inspection';
 import {Milestone} from '../../entities/Milestone';
@@ -30,6 +31,7 @@ export interface ProjectView extends ProjectFile {
     /** What stops it from being submitted. */
     gaps: Problem[];
     planChanges: PlanChange[];
+    proposals: CreditProposal[];
     financedTwice: {projectId: string; title: string; crop: string; otherCrop: string}[];
 }
 
@@ -93,6 +95,7 @@ export async function loadProject(id: string): Promise<ProjectView> {
         users: await db.find(User, sql`id IN ${userIds}`),
         checklist: matchChecklist(project, papers, today()),
         attachments: await db.find(Attachment, sql`recordId = ${id} ORDER BY id`),
+        proposals: await db.find(CreditProposal, sql`${ofProject} ORDER BY date DESC`),
         contract: await db.get(ProjectContract, contractIdOf(id)),
         entries: await db.find(ProjectEntry, sql`${ofProject} ORDER BY date DESC, id DESC`),
         milestones: await db.find(Milestone, sql`${ofProject} ORDER BY dueDate, id`),

@@ -1,4 +1,5 @@
 import {Customer} from '../../entities/Customer';
+import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Milestone} from '../../entities/Milestone';
 import {Project} from '../../entities/Project';
 import {ProjectDocument} from '../../entities/ProjectDocument';
@@ -11,7 +12,8 @@ import type {Cents} from '../../rules/money';
 import {matchChecklist} from '../../rules/projects/checklist';
 import {type MoveName, MOVES, movesFor} from '../../rules/projects/stages';
 import {forbid, refuse} from '../../rules/refusal';
-import type {Season} from '../../rules/seasons';
+import {type Season, seasonOf} from '../../rules/seasons';
+import {today} from '../clock';
 import {db, sql, write} from '../database';
 import {copiesOfPlans} from './plans';
 
@@ -26,6 +28,30 @@ export interface NewProject {
 
 export function listTemplates(): Promise<ProjectTemplate[]> {
     return db.find(ProjectTemplate, sql`1 ORDER BY kind, id`);
+}
+
+export function propertyChoices(customerId: string): Promise<{value: string; label: string}[]> {
+    return db.rows(
+        sql`SELECT id AS value, name AS label FROM ${Property} WHERE customerId = ${customerId} ORDER BY name`,
+    );
+}
+
+export async function newProjectFrom(
+    templateId: string,
+    customerId = '',
+    planId?: string,
+): Promise<Required<NewProject>> {
+    const {name} = await db.require(ProjectTemplate, templateId);
+    const plan = await db.get(HarvestPlan, planId);
+    const season = plan?.season ?? seasonOf(today());
+    return {
+        templateId,
+        season,
+        customerId: plan?.customerId ?? customerId,
+        title: name,
+        budgetCents: null,
+        planIds: plan ? [plan.id] : [],
+    };
 }
 
 export function createProject({templateId, planIds = [], budgetCents, ...fields}: NewProject): Promise<Project> {

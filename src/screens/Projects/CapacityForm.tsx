@@ -1,0 +1,97 @@
+import {FieldRow, MoneyField, NumberField, RecordForm} from '../../components/form';
+import {Section} from '../../components/Section';
+import {Project} from '../../entities/Project';
+import {household, investment} from '../../entities/projectParts';
+import {t} from '../../locales';
+import {analyse} from '../../rules/projects/analysis';
+import {ListFields} from './parts/fields';
+import {Panes} from './parts/Panes';
+import {CapacityResults, ReturnResults} from './parts/Results';
+
+function InvestmentFields() {
+    return (
+        <Section title={t('finance.returns')}>
+            <ListFields
+                name="investment.phases"
+                addLabel={t('finance.addPhase')}
+                blank={{years: 10, gainCents: null, costCents: null}}>
+                {at => (
+                    <FieldRow>
+                        <NumberField name={`${at}.years`} label={t('finance.phaseYears')} />
+                        <MoneyField name={`${at}.gainCents`} label={t('finance.phaseGain')} />
+                        <MoneyField name={`${at}.costCents`} label={t('finance.phaseCost')} />
+                    </FieldRow>
+                )}
+            </ListFields>
+            <FieldRow>
+                <MoneyField name="investment.residualCents" label={t('finance.residual')} />
+                <NumberField name="investment.discountRatePct" label={t('finance.discountRate')} suffix="%" />
+            </FieldRow>
+        </Section>
+    );
+}
+
+function LiveResults({typed}: {typed: Project}) {
+    const [home, invested] = [household.safeParse(typed.household).data, investment.safeParse(typed.investment).data];
+    if (!home || !invested) {
+        return <Section title={t('finance.capacity')} emptyText={t('finance.fillFigures')} />;
+    }
+    const project = {...typed, household: home, investment: invested};
+    const {capacity, appraisal} = analyse(project);
+    return (
+        <>
+            {project.kind === 'investment' && (
+                <ReturnResults appraisal={appraisal} discountRatePct={invested.discountRatePct} />
+            )}
+            {capacity ? (
+                <CapacityResults capacity={capacity} project={project} />
+            ) : (
+                <Section title={t('finance.capacity')} emptyText={t('finance.noLoan')} />
+            )}
+        </>
+    );
+}
+
+export default function CapacityForm({id}: {id: string}) {
+    return (
+        <RecordForm
+            entity={Project}
+            id={id}
+            title={t('finance.capacity')}
+            body="wide"
+            draftKey={`project/${id}/capacity`}>
+            {project => (
+                <Panes
+                    first={
+                        <>
+                            <Section title={t('finance.eachYear')}>
+                                <FieldRow>
+                                    <MoneyField name="household.otherRevenueCents" label={t('finance.otherRevenue')} />
+                                    <MoneyField name="household.otherCostsCents" label={t('finance.otherCosts')} />
+                                    <MoneyField name="household.drawingsCents" label={t('finance.drawings')} />
+                                    <MoneyField name="household.otherDebtsCents" label={t('finance.otherDebts')} />
+                                </FieldRow>
+                            </Section>
+                            <Section title={t('finance.badYear')}>
+                                <FieldRow>
+                                    <NumberField
+                                        name="household.yieldFallPct"
+                                        label={t('finance.yieldFall')}
+                                        suffix="%"
+                                    />
+                                    <NumberField
+                                        name="household.priceFallPct"
+                                        label={t('finance.priceFall')}
+                                        suffix="%"
+                                    />
+                                </FieldRow>
+                            </Section>
+                            {project.kind === 'investment' && <InvestmentFields />}
+                        </>
+                    }
+                    second={<LiveResults typed={project} />}
+                />
+            )}
+        </RecordForm>
+    );
+}

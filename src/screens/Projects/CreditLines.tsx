@@ -1,0 +1,46 @@
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {CreditLine} from '../../entities/CreditLine';
+import {describeLimits} from '../../factories/projects/facts';
+import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import {today} from '../../services/clock';
+import {listCreditLines} from '../../services/projects/projectFile';
+
+export default function CreditLines() {
+    const {go} = useNavigator();
+    const mayEdit = mayWrite(CreditLine, useSession().actor.role);
+    const add = mayEdit && {label: t('finance.lines.add'), icon: 'plus', onPress: () => go('Projects/CreditLine')};
+    return (
+        <Screen title={t('finance.lines.title')} actions={[add]} body="fill">
+            <PagedList
+                pages={useRead(listCreditLines)}
+                empty={{
+                    icon: 'bank-outline',
+                    title: t('finance.lines.empty'),
+                    message: t('finance.lines.emptyHint'),
+                    actions: [add],
+                }}
+                sectionOf={line => `${formatDate(line.validFrom)} – ${formatDate(line.validTo)}`}
+                row={line => (
+                    <Row
+                        title={line.name}
+                        subtitle={describeLimits(line)}
+                        status={
+                            line.validTo < today()
+                                ? {label: t('finance.lines.ended')}
+                                : line.isExample && {label: t('finance.example'), tone: 'warning'}
+                        }
+                        syncState={line.syncState}
+                        onPress={mayEdit ? () => go('Projects/CreditLine', {id: line.id}) : undefined}
+                    />
+                )}
+            />
+        </Screen>
+    );
+}

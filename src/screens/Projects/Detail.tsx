@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {Chips} from '../../components/Chips';
+import type {Action} from '../../components/feedback';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Summary} from '../../components/Summary';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {Project} from '../../entities/Project';
+import {formatCover, verdictOf} from '../../factories/projects/facts';
+import {t} from '../../locales';
+import {formatMoney, joinDetails} from '../../locales/format';
+import {useNavigator, usePlace} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {type MoveName, MOVES, movesFor} from '../../rules/projects/stages';
+import {loadProject, type ProjectView} from '../../services/projects/projectFile';
+import {BudgetTab} from './detail/BudgetTab';
+import {DocumentsTab} from './detail/DocumentsTab';
+import {useExport} from './detail/useExport';
+import {FinancingTab} from './detail/FinancingTab';
+import {FollowUpTab} from './detail/FollowUpTab';
+import {MoveSheet} from './detail/MoveSheet';
+import {Notices} from './detail/Notices';
+import {SummaryTab} from './detail/SummaryTab';
+import {removal} from './parts/fields';
+import {Panes} from './parts/Panes';
+import {stageStatus} from './parts/ProjectRow';
+import {VERDICT_TONES} from './parts/Results';
+
+const TABS = {
+    summary: SummaryTab,
+    budget: BudgetTab,
+    financing: FinancingTab,
+    documents: DocumentsTab,
+    followUp: FollowUpTab,
+};
+type Tab = keyof typeof TABS;
+
+const IN_MENU: MoveName[] = ['withdraw', 'refusedByLender', 'cancel'];
+
+function Page({file, tab}: {file: ProjectView; tab?: string}) {
+    const {go, back, setParams} = useNavigator();
+    const place = usePlace();
+    const {role} = useSession().actor;
+    const [move, setMove] = useState<MoveName>();
+    const [openExport, exporting] = useExport(file);
+    const {project, customer, capacity} = file;
+    const mayEdit = project.stage === 'idea' && mayWrite(Project, role);
+    const tabs = (Object.keys(TABS) as Tab[]).filter(name => name !== 'financing' || project.type === 'financing');
+    const shown = tabs.find(name => name === tab) ?? 'summary';
+    const Content = TABS[shown];
+    const moves = movesFor(project, role);
+    const actionFor = (name: MoveName): Action => ({
+        label: t(`projects.moves.${name}`),
+        destructive: !!MOVES[name].outcome && name !== 'complete',
+        onPress: () => setMove(name),
+    });
+
+    return (
+        <Screen
+            title={t('projects.project')}
+            subtitle={customer.name}
+            body="wide"
+            actions={[
+                mayEdit && {
+                    label: t('common.edit'),
+                    icon: 'pencil-outline',
+                    onPress: () => go('Projects/Form', {id: project.id}),
+                },
+            ]}
+            menu={[
+                {
+                    label: customer.name,
+                    icon: 'account-outline',
+                    onPress: () => place.go('Customers/Detail', {id: customer.id}),
+                },
+                ...moves
+                    .filter(name => IN_MENU.includes(name))
+                    .map(name => ({...actionFor(name), icon: name === 'withdraw' ? 'undo' : 'cancel'})),
+                mayEdit && project.version === 0 && removal(Project, project.id, back),
+            ]}>
+            <Panes
+                first={
+                    <>
+                        <Summary
+                            title={project.title}
+                            subtitle={joinDetails(
+                                t(`projects.kinds.${project.kind}`),
+                                project.season,
+                                project.stage !== 'idea' &&
+                                    project.version > 0 &&
+                                    t('projects.version', {version: project.version}),
+                            )}
+                            statuses={[stageStatus(project)]}
+                            syncState={project.syncState}
+                            figures={[
+                                {label: t('projects.budget.title'), value: formatMoney(project.budgetCents)},
+                                capacity && {label: t('finance.financed'), value: formatMoney(project.financedCents)},
+                                capacity && {
+                                    label: t('finance.worstCover'),
+                                    value: formatCover(capacity.worst),
+                                    tone: VERDICT_TONES[verdictOf(capacity)],
+                                },
+                            ]}
+                            actions={[
+                                ...moves.filter(name => !IN_MENU.includes(name)).map(actionFor),
+                                {label: t('projectPapers.dossier'), icon: 'file-export-outline', onPress: openExport},
+                            ]}
+                        />
+                        <Notices file={file} mayEdit={mayEdit} />
+                    </>
+                }
+                second={
+                    <>
+                        <Chips
+                            scrolls
+                            label={t('projects.project')}
+                            value={shown}
+                            options={tabs.map(value => ({value, label: t(`projects.tabs.${value}`)}))}
+                            onPress={name => setParams({tab: name})}
+                        />
+                        <Content file={file} mayEdit={mayEdit} />
+                    </>
+                }
+            />
+            {move && <MoveSheet file={file} move={move} onClose={() => setMove(undefined)} />}
+            {exporting}
+        </Screen>
+    );
+}
+
+export default function Detail({id, tab}: Routes['Projects/Detail']) {
+    return (
+        <Loaded reading={useRead(loadProject, id)} screenTitle={t('projects.project')}>
+            {file => <Page file={file} tab={tab} />}
+        </Loaded>
+    );
+}

@@ -1,0 +1,74 @@
+import {AttachmentList} from '../../components/attachments';
+import {Banner} from '../../components/Banner';
+import {ChoiceField, FieldRow, Form, NumberField, TextField} from '../../components/form';
+import {Loaded} from '../../components/Loaded';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {USES_OF_FUNDS} from '../../entities/Inspection';
+import {cropLabel} from '../../factories/projects/projectFile';
+import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
+import {areaUnit, formatArea, formatYield, massUnit, yieldUnit} from '../../locales/measures';
+import {reportDueDate} from '../../rules/projects/checklist';
+import {inspectedCrops, loadInspection, reportToEdit, saveInspection} from '../../services/projects/inspections';
+
+export default function InspectionForm({visitId}: {visitId: string}) {
+    const title = t('projects.inspections.report');
+    return (
+        <Loaded reading={useRead(loadInspection, visitId)} screenTitle={title}>
+            {({file, visit, inspection}) => (
+                <Form
+                    title={title}
+                    subtitle={file.project.title}
+                    draftKey={`inspection/${visitId}`}
+                    load={() => reportToEdit(visitId)}
+                    save={report => saveInspection(visitId, report)}>
+                    {!inspection && (
+                        <Banner>
+                            {t('projects.inspections.reportBy', {date: formatDate(reportDueDate(visit.date))})}
+                        </Banner>
+                    )}
+                    {inspectedCrops(file.project).map((crop, at) => (
+                        <Section key={crop.key} title={cropLabel(file, crop)}>
+                            <FieldRow>
+                                <NumberField
+                                    name={`findings.${at}.foundHa`}
+                                    label={t('projects.inspections.foundArea')}
+                                    unit={areaUnit()}
+                                    hint={t('projects.inspections.inProject', {value: formatArea(crop.areaHa)})}
+                                />
+                                <NumberField
+                                    name={`findings.${at}.revisedYieldKgHa`}
+                                    label={t('projects.inspections.revisedYield')}
+                                    unit={yieldUnit(massUnit(crop.sackKg))}
+                                    hint={t('projects.inspections.inProject', {
+                                        value: formatYield(crop.yieldKgHa, crop.sackKg),
+                                    })}
+                                />
+                            </FieldRow>
+                            <TextField name={`findings.${at}.stage`} label={t('projects.inspections.cropStage')} />
+                        </Section>
+                    ))}
+                    <Section>
+                        {file.project.kind !== 'cropCosts' && (
+                            <NumberField name="progressPct" label={t('projects.inspections.workDone')} suffix="%" />
+                        )}
+                        <ChoiceField
+                            name="useOfFunds"
+                            label={t('projects.inspections.useOfFunds')}
+                            options={USES_OF_FUNDS.map(value => ({
+                                value,
+                                label: t(`projects.inspections.uses.${value}`),
+                            }))}
+                        />
+                        <TextField name="remarks" label={t('projects.inspections.remarks')} multiline />
+                        <TextField name="advice" label={t('projects.inspections.advice')} multiline />
+                    </Section>
+                    <Section title={t('projectPapers.photos')}>
+                        <AttachmentList photosOnly customerId={visit.customerId} recordId={visitId} />
+                    </Section>
+                </Form>
+            )}
+        </Loaded>
+    );
+}

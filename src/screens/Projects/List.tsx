@@ -1,0 +1,143 @@
+import {View} from 'react-native';
+import {Chips} from '../../components/Chips';
+import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
+import {FilterBar} from '../../components/FilterBar';
+import {SelectInput} from '../../components/form';
+import {Loaded} from '../../components/Loaded';
+import {ListHeading, PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {usePages, useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {Project} from '../../entities/Project';
+import {ProjectTemplate} from '../../entities/ProjectTemplate';
+import {t} from '../../locales';
+import {formatMoney} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {sumCents} from '../../rules/finance/sum';
+import {PROJECT_TYPES, STAGES} from '../../rules/projects/stages';
+import {
+    listProjects,
+    pipelineChoices,
+    type PipelineFilter,
+    type StageTotal,
+    stageTotals,
+} from '../../services/projects/pipeline';
+import {layout, useIsWide} from '../../styles/layout';
+import {Board, describeTotal} from './parts/Board';
+import {ProjectRow} from './parts/ProjectRow';
+
+function StageList({totals, filter, empty}: {totals: StageTotal[]; filter: PipelineFilter; empty: EmptyStateProps}) {
+    const chosen = totals.find(total => total.stage === filter.stage);
+    const heading = chosen
+        ? describeTotal(chosen)
+        : `${t('common.total')}: ${formatMoney(
+              sumCents(totals, total => total.budgetCents),
+              0,
+          )}`;
+    return (
+        <PagedList
+            isFiltered
+            pages={usePages(listProjects, filter)}
+            empty={empty}
+            header={<ListHeading>{heading}</ListHeading>}
+            row={card => <ProjectRow card={card} />}
+        />
+    );
+}
+
+export default function List({agentId, season, ...params}: Routes['Projects/List']) {
+    const {go, setParams} = useNavigator();
+    const {role} = useSession().actor;
+    const isWide = useIsWide();
+    const filter = {
+        agentId,
+        season,
+        type: PROJECT_TYPES.find(type => type === params.type),
+        stage: STAGES.find(stage => stage === params.stage),
+    };
+    const reading = useRead(stageTotals, filter);
+    const choices = useRead(pipelineChoices).data;
+    const add = mayWrite(Project, role) && {label: t('projects.add'), icon: 'plus', onPress: () => go('Projects/New')};
+    const empty = {
+        icon: 'clipboard-text-outline',
+        title: t('projects.empty'),
+        message: t('projects.emptyHint'),
+        actions: [add],
+    };
+    const select = (name: 'agentId' | 'type' | 'season') => ({
+        compact: true,
+        noneLabel: t('common.all'),
+        value: filter[name] ?? null,
+        onChange: (value: string | null) => setParams({[name]: value ?? undefined}),
+    });
+    const menu = [
+        {label: t('projects.alerts.title'), icon: 'calendar-alert', onPress: () => go('Projects/Deadlines')},
+        {label: t('finance.lines.title'), icon: 'bank-outline', onPress: () => go('Projects/CreditLines')},
+        mayWrite(ProjectTemplate, role) && {
+            label: t('projects.templates.title'),
+            icon: 'clipboard-list-outline',
+            onPress: () => go('Projects/Templates'),
+        },
+    ];
+
+    return (
+        <Screen title={t('projects.title')} actions={[add]} menu={menu} body="fill">
+            {choices?.seasons.length === 0 ? (
+                <EmptyState {...empty} />
+            ) : (
+                <Loaded reading={reading}>
+                    {totals => (
+                        <>
+                            <FilterBar>
+                                <View style={layout.wrap}>
+                                    {role !== 'agent' && (
+                                        <SelectInput
+                                            {...select('agentId')}
+                                            label={t('common.agent')}
+                                            options={choices?.agents.map(({id, name}) => ({value: id, label: name}))}
+                                        />
+                                    )}
+                                    <SelectInput
+                                        {...select('type')}
+                                        label={t('projects.type')}
+                                        options={PROJECT_TYPES.map(value => ({
+                                            value,
+                                            label: t(`projects.types.${value}`),
+                                        }))}
+                                    />
+                                    <SelectInput
+                                        {...select('season')}
+                                        label={t('common.season')}
+                                        options={choices?.seasons.map(value => ({value, label: value}))}
+                                    />
+                                </View>
+                                {!isWide && (
+                                    <Chips<string | undefined>
+                                        scrolls
+                                        label={t('projects.stage')}
+                                        value={filter.stage}
+                                        options={[
+                                            {value: undefined, label: t('common.all')},
+                                            ...totals.map(({stage, count}) => ({
+                                                value: stage,
+                                                label: `${t(`projects.stages.${stage}`)} ${count}`,
+                                            })),
+                                        ]}
+                                        onPress={stage => setParams({stage})}
+                                    />
+                                )}
+                            </FilterBar>
+                            {isWide ? (
+                                <Board totals={totals} filter={filter} />
+                            ) : (
+                                <StageList totals={totals} filter={filter} empty={empty} />
+                            )}
+                        </>
+                    )}
+                </Loaded>
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,64 @@
+import {Banner} from '../../components/Banner';
+import {CheckField, ChoiceField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
+import {Section} from '../../components/Section';
+import {ProjectTemplate} from '../../entities/ProjectTemplate';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {PROJECT_KINDS} from '../../rules/projects/stages';
+import {CategoryField, ChecklistFields, ListFields, removal} from './parts/fields';
+
+export default function TemplateForm({id}: {id?: string}) {
+    const {back} = useNavigator();
+    return (
+        <RecordForm
+            entity={ProjectTemplate}
+            id={id}
+            title={t(id ? 'projects.templates.template' : 'projects.templates.add')}
+            initial={() => ({kind: 'cropCosts' as const})}
+            menu={[!!id && removal(ProjectTemplate, id, back)]}>
+            <Banner>{t('projects.templates.hint')}</Banner>
+            <Section>
+                <TextField name="name" label={t('common.name')} />
+                <ChoiceField
+                    name="kind"
+                    label={t('projects.kind')}
+                    options={PROJECT_KINDS.map(value => ({value, label: t(`projects.kinds.${value}`)}))}
+                />
+                <TextField name="technicalPlan" label={t('projects.technicalPlan')} multiline />
+            </Section>
+            <Section title={t('projects.budget.title')}>
+                <ListFields
+                    name="lines"
+                    addLabel={t('projects.budget.add')}
+                    blank={{description: '', category: 'other', unit: ''}}>
+                    {at => (
+                        <FieldRow>
+                            <TextField name={`${at}.description`} label={t('projects.budget.description')} />
+                            <CategoryField name={`${at}.category`} />
+                            <TextField name={`${at}.unit`} label={t('projects.budget.unit')} />
+                        </FieldRow>
+                    )}
+                </ListFields>
+            </Section>
+            <Section title={t('projects.documents.title')}>
+                <ChecklistFields />
+            </Section>
+            <Section title={t('projects.milestones.title')}>
+                <ListFields
+                    name="milestones"
+                    addLabel={t('projects.milestones.add')}
+                    blank={{title: '', afterDays: 30, isInspection: false}}>
+                    {at => (
+                        <>
+                            <FieldRow>
+                                <TextField name={`${at}.title`} label={t('projects.milestones.milestone')} />
+                                <NumberField name={`${at}.afterDays`} label={t('projects.milestones.afterDays')} />
+                            </FieldRow>
+                            <CheckField name={`${at}.isInspection`} label={t('projects.milestones.isInspection')} />
+                        </>
+                    )}
+                </ListFields>
+            </Section>
+        </RecordForm>
+    );
+}

@@ -1,0 +1,15 @@
+import {Screen} from '../../components/Screen';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {TemplateChoices} from './parts/TemplateChoices';
+
+export default function Templates() {
+    const {go} = useNavigator();
+    return (
+        <Screen
+            title={t('projects.templates.title')}
+            actions={[{label: t('projects.templates.add'), icon: 'plus', onPress: () => go('Projects/Template')}]}>
+            <TemplateChoices onPress={id => go('Projects/Template', {id})} />
+        </Screen>
+    );
+}

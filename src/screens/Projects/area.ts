@@ -1,0 +1,64 @@
+import {defineArea} from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Projects/List': {stage?: string; agentId?: string; type?: string; season?: string};
+        'Projects/New': {customerId?: string; planId?: string};
+        'Projects/Start': {templateId: string; customerId?: string; planId?: string};
+        'Projects/Detail': {id: string; tab?: string};
+        'Projects/Form': {id: string};
+        'Projects/Financing': {id: string};
+        'Projects/Capacity': {id: string};
+        'Projects/Contract': {id: string};
+        'Projects/Inspection': {visitId: string};
+        'Projects/Deadlines': NoParams;
+        'Projects/Templates': NoParams;
+        'Projects/Template': {id?: string};
+        'Projects/CreditLines': NoParams;
+        'Projects/CreditLine': {id?: string};
+    }
+}
+
+export const projectsArea = defineArea({
+    tab: 'Projects',
+    screens: {
+        'Projects/List': () => import('./List'),
+        'Projects/New': () => import('./New'),
+        'Projects/Start': () => import('./Start'),
+        'Projects/Detail': () => import('./Detail'),
+        'Projects/Form': () => import('./ProjectForm'),
+        'Projects/Financing': () => import('./FinancingForm'),
+        'Projects/Capacity': () => import('./CapacityForm'),
+        'Projects/Contract': () => import('./ContractForm'),
+        'Projects/Inspection': () => import('./InspectionForm'),
+        'Projects/Deadlines': () => import('./Deadlines'),
+        'Projects/Templates': () => import('./Templates'),
+        'Projects/Template': () => import('./TemplateForm'),
+        'Projects/CreditLines': () => import('./CreditLines'),
+        'Projects/CreditLine': () => import('./CreditLineForm'),
+    },
+    menu: [
+        {
+            route: 'Projects/CreditLines',
+            title: 'finance.lines.title',
+            icon: 'bank-outline',
+            group: 'catalogues',
+            order: 50,
+        },
+        {
+            route: 'Projects/Templates',
+            title: 'projects.templates.title',
+            icon: 'clipboard-list-outline',
+            group: 'catalogues',
+            order: 51,
+            roles: ['supervisor'],
+        },
+    ],
+    parts: {
+        home: [
+            {order: 14, roles: ['analyst', 'supervisor'], load: () => import('./parts/DecisionsCard')},
+            {order: 45, load: () => import('./parts/DeadlinesCard')},
+        ],
+        customer: [{order: 70, load: () => import('./parts/CustomerProjects')}],
+    },
+});

@@ -1,0 +1,83 @@
+import {type ReactNode, useState} from 'react';
+import {Buttons} from '../../../components/Buttons';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import type {BudgetLine, ProjectCrop} from '../../../entities/projectParts';
+import {cropLabel} from '../../../factories/projects/projectFile';
+import {t} from '../../../locales';
+import {formatDate, formatMoney, formatNumber, joinDetails} from '../../../locales/format';
+import {formatArea, formatYield} from '../../../locales/measures';
+import {cropRevenueCents, lineCents, linesByCrop} from '../../../rules/projects/budget';
+import {CropSheet, LineSheet, PlansSheet} from './BudgetSheets';
+import type {TabProps} from './tab';
+
+function describeLine({category, quantity, unit, unitPriceCents, date}: BudgetLine): string {
+    const price =
+        unitPriceCents > 0
+            ? `${formatNumber(quantity)} ${unit} × ${formatMoney(unitPriceCents)}`
+            : t('projects.budget.noPrice');
+    return joinDetails(t(`projects.categories.${category}`), price, date && formatDate(date, 'dayMonth'));
+}
+
+export function BudgetTab({file, mayEdit}: TabProps) {
+    const {project} = file;
+    const [sheet, setSheet] = useState<ReactNode>();
+    const common = {file, onClose: () => setSheet(null)};
+    const editLine = (line: BudgetLine | null) => setSheet(<LineSheet {...common} line={line} />);
+    const editCrop = (crop: ProjectCrop | null) => setSheet(<CropSheet {...common} crop={crop} />);
+
+    return (
+        <>
+            {mayEdit && (
+                <Buttons
+                    quiet
+                    actions={[
+                        {label: t('projects.budget.add'), icon: 'plus', onPress: () => editLine(null)},
+                        {
+                            label: t('projects.plans.choose'),
+                            icon: 'sprout-outline',
+                            onPress: () => setSheet(<PlansSheet {...common} />),
+                        },
+                    ]}
+                />
+            )}
+            {project.lines.length === 0 && (
+                <Section title={t('projects.budget.title')} emptyText={t('projects.budget.noLines')} />
+            )}
+            {linesByCrop(project).map(({crop, lines, totalCents}) => (
+                <Section rows key={crop?.key ?? ''} title={crop ? cropLabel(file, crop) : t('projects.budget.general')}>
+                    {lines.map((line, index) => (
+                        <Row
+                            key={index}
+                            title={line.description}
+                            subtitle={describeLine(line)}
+                            value={formatMoney(lineCents(line))}
+                            onPress={mayEdit ? () => editLine(line) : undefined}
+                        />
+                    ))}
+                    <Row selected title={t('common.total')} value={formatMoney(totalCents)} />
+                </Section>
+            ))}
+            <Section
+                rows
+                title={t('projects.crops.title')}
+                actions={[mayEdit && {label: t('projects.crops.add'), icon: 'plus', onPress: () => editCrop(null)}]}
+                emptyText={project.crops.length === 0 && t('projects.crops.none')}>
+                {project.crops.map(crop => (
+                    <Row
+                        key={crop.key}
+                        title={cropLabel(file, crop)}
+                        subtitle={joinDetails(
+                            formatArea(crop.areaHa),
+                            formatYield(crop.yieldKgHa, crop.sackKg),
+                            `${formatMoney(crop.priceCents)}/${crop.sackKg} kg`,
+                        )}
+                        value={formatMoney(cropRevenueCents(crop), 0)}
+                        onPress={mayEdit ? () => editCrop(crop) : undefined}
+                    />
+                ))}
+            </Section>
+            {sheet}
+        </>
+    );
+}

@@ -1,0 +1,75 @@
+import {Banner} from '../../../components/Banner';
+import {Buttons} from '../../../components/Buttons';
+import {Facts} from '../../../components/Figures';
+import {Hint} from '../../../components/Hint';
+import {Section} from '../../../components/Section';
+import {sourceFacts} from '../../../factories/projects/facts';
+import {describeProblem, t} from '../../../locales';
+import {joinDetails} from '../../../locales/format';
+import {useNavigator} from '../../../navigation/context';
+import {optionOf} from '../parts/options';
+import {CapacityResults, LoanResults, ReturnResults, Schedule} from '../parts/Results';
+import {Proposals} from './Proposals';
+import type {TabProps} from './tab';
+
+export function FinancingTab({file, mayEdit}: TabProps) {
+    const {go} = useNavigator();
+    const {project, simulation, capacity, appraisal} = file;
+    const {id, loan} = project;
+    const line = file.creditLines.find(candidate => candidate.id === loan?.creditLineId);
+    const editLoan = mayEdit && {
+        label: t('finance.setUp'),
+        icon: 'pencil-outline',
+        onPress: () => go('Projects/Financing', {id}),
+    };
+    const editFigures = mayEdit && {
+        label: t('finance.editFigures'),
+        icon: 'pencil-outline',
+        onPress: () => go('Projects/Capacity', {id}),
+    };
+    const problems = file.gaps.filter(gap => /Cents$|^loan\./.test(gap.path));
+
+    return (
+        <>
+            {problems.map(problem => (
+                <Banner key={problem.path} tone="warning" action={editLoan}>
+                    {describeProblem(problem)}
+                </Banner>
+            ))}
+            {loan && simulation ? (
+                <>
+                    <Section title={t('finance.sources')} actions={[editLoan]}>
+                        <Facts
+                            facts={[
+                                ...sourceFacts(project),
+                                line && [
+                                    t('finance.creditLine'),
+                                    joinDetails(line.name, line.isExample && t('finance.example')),
+                                ],
+                            ]}
+                        />
+                    </Section>
+                    <LoanResults
+                        option={{terms: loan, simulation, capacity, appraisal}}
+                        other={optionOf(project, project.alternative)}
+                    />
+                    <Schedule terms={loan} rows={simulation.rows} />
+                </>
+            ) : (
+                <Section title={t('finance.title')}>
+                    <Hint>{t('finance.noLoan')}</Hint>
+                    <Buttons actions={[editLoan]} />
+                </Section>
+            )}
+            {capacity && <CapacityResults capacity={capacity} project={project} actions={[editFigures]} />}
+            {project.kind === 'investment' && (
+                <ReturnResults
+                    appraisal={appraisal}
+                    discountRatePct={project.investment.discountRatePct}
+                    actions={[editFigures]}
+                />
+            )}
+            {simulation && <Proposals file={file} />}
+        </>
+    );
+}

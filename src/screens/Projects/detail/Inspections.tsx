@@ -1,0 +1,92 @@
+import {useLongWork} from '../../../components/LongWork';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {useSession} from '../../../components/useSession';
+import {shareFile} from '../../../device/files';
+import {mayWrite} from '../../../entities/core/permissions';
+import {Inspection} from '../../../entities/Inspection';
+import type {Visit} from '../../../entities/Visit';
+import type {ProjectFile} from '../../../factories/projects/projectFile';
+import {t} from '../../../locales';
+import {formatDate} from '../../../locales/format';
+import {usePlace} from '../../../navigation/context';
+import {reportDueDate} from '../../../rules/projects/checklist';
+import {RUNNING_STAGES} from '../../../rules/projects/stages';
+import {buildInspectionReport} from '../../../services/projects/papers';
+
+export function Inspections({file: {project, visits, inspections, today}}: {file: ProjectFile}) {
+    const {go} = usePlace();
+    const [run, progress] = useLongWork();
+    const mayReport = mayWrite(Inspection, useSession().actor.role);
+    const plan = () =>
+        go('Visits/Form', {
+            customerId: project.customerId,
+            propertyId: project.propertyIds[0],
+            projectId: project.id,
+            purpose: t('projects.inspections.inspection'),
+        });
+
+    async function share(visitId: string) {
+        const pdf = await run(t('projects.inspections.report'), onProgress =>
+            buildInspectionReport(visitId, onProgress),
+        );
+        return pdf && shareFile(pdf);
+    }
+
+    function row({id, date, purpose, status}: Visit) {
+        const report = inspections.find(inspection => inspection.visitId === id);
+        const dueDate = reportDueDate(date);
+        const isMade = status !== 'planned';
+        const openVisit = () => go('Visits/Detail', {id});
+        return (
+            <Row
+                key={id}
+                date={date}
+                title={purpose || t('projects.inspections.inspection')}
+                subtitle={
+                    report
+                        ? t(`projects.inspections.uses.${report.useOfFunds}`)
+                        : isMade
+                        ? t('projects.inspections.reportBy', {date: formatDate(dueDate)})
+                        : t('planning.status.planned')
+                }
+                status={isMade && !report && dueDate < today && {label: t('projects.milestones.late'), tone: 'bad'}}
+                syncState={report?.syncState}
+                actions={[
+                    isMade &&
+                        mayReport && {
+                            label: t('projects.inspections.openVisit'),
+                            icon: 'map-marker-check-outline',
+                            onPress: openVisit,
+                        },
+                    report && {
+                        label: t('projects.inspections.reportPdf'),
+                        icon: 'file-pdf-box',
+                        onPress: () => share(id),
+                    },
+                ]}
+                onPress={isMade && mayReport ? () => go('Projects/Inspection', {visitId: id}) : openVisit}
+            />
+        );
+    }
+
+    return (
+        <>
+            <Section
+                rows
+                title={t('projects.inspections.title')}
+                actions={[
+                    mayReport &&
+                        RUNNING_STAGES.includes(project.stage) && {
+                            label: t('projects.inspections.plan'),
+                            icon: 'calendar-plus',
+                            onPress: plan,
+                        },
+                ]}
+                emptyText={visits.length === 0 && t('projects.inspections.none')}>
+                {visits.map(row)}
+            </Section>
+            {progress}
+        </>
+    );
+}

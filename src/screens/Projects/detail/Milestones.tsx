@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {Buttons} from '../../../components/Buttons';
+import {Meter} from '../../../components/charts/Meter';
+import {CheckField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../../components/form';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {useSession} from '../../../components/useSession';
+import {mayWrite} from '../../../entities/core/permissions';
+import {Milestone} from '../../../entities/Milestone';
+import type {ProjectFile} from '../../../factories/projects/projectFile';
+import {t} from '../../../locales';
+import {RUNNING_STAGES} from '../../../rules/projects/stages';
+import {removal} from '../parts/fields';
+
+export function Milestones({file: {project, milestones, today}}: {file: ProjectFile}) {
+    const [editing, setEditing] = useState<{id?: string}>();
+    const isRunning = RUNNING_STAGES.includes(project.stage);
+    const mayEdit = mayWrite(Milestone, useSession().actor.role) && (isRunning || project.stage === 'idea');
+    const close = () => setEditing(undefined);
+
+    return (
+        <>
+            <Section
+                rows
+                title={t('projects.milestones.title')}
+                actions={[
+                    mayEdit && {label: t('projects.milestones.add'), icon: 'plus', onPress: () => setEditing({})},
+                ]}
+                emptyText={milestones.length === 0 && t('projects.milestones.none')}>
+                {milestones.map(({id, title, dueDate, progressPct, syncState}) => (
+                    <Row
+                        key={id}
+                        date={dueDate}
+                        title={title}
+                        value={progressPct < 100 ? `${progressPct}%` : undefined}
+                        status={
+                            progressPct === 100
+                                ? {label: t('projects.milestones.done'), tone: 'good'}
+                                : isRunning && dueDate < today && {label: t('projects.milestones.late'), tone: 'bad'}
+                        }
+                        syncState={syncState}
+                        onPress={mayEdit ? () => setEditing({id}) : undefined}>
+                        {progressPct > 0 && progressPct < 100 && (
+                            <Meter label={t('projects.milestones.progress')} fraction={progressPct / 100} />
+                        )}
+                    </Row>
+                ))}
+            </Section>
+            {editing && (
+                <RecordForm
+                    entity={Milestone}
+                    id={editing.id}
+                    title={t('projects.milestones.milestone')}
+                    initial={() => ({customerId: project.customerId, projectId: project.id, dueDate: today})}
+                    onClose={close}>
+                    <TextField name="title" label={t('projects.projectTitle')} />
+                    <FieldRow>
+                        <DateField name="dueDate" label={t('common.date')} />
+                        <NumberField name="progressPct" label={t('projects.milestones.progress')} suffix="%" />
+                    </FieldRow>
+                    <CheckField name="isInspection" label={t('projects.milestones.isInspection')} />
+                    <Buttons quiet actions={[!!editing.id && removal(Milestone, editing.id, close)]} />
+                </RecordForm>
+            )}
+        </>
+    );
+}

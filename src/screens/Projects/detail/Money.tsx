@@ -1,0 +1,223 @@
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {ActionButton, Buttons} from '../../../components/Buttons';
+import {Meter} from '../../../components/charts/Meter';
+import {Facts} from '../../../components/Figures';
+import {DateField, FieldRow, MoneyField, RecordForm, TextField} from '../../../components/form';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {ProjectEntry} from '../../../entities/ProjectEntry';
+import type {ProjectFile} from '../../../factories/projects/projectFile';
+import {t} from '../../../locales';
+import {formatDate, formatMoney, joinDetails} from '../../../locales/format';
+import {useNavigator} from '../../../navigation/context';
+import {sumCents} from '../../../rules/finance/sum';
+import {spentByCategory} from '../../../rules/projects/budget';
+import {instalmentsOf} from '../../../services/projects/instalments';
+import {layout} from '../../../styles/layout';
+import {useAppTheme} from '../../../styles/theme';
+import {CategoryField, removal} from '../parts/fields';
+import {FilesField} from './FilesField';
+
+const NEXT_INSTALMENTS = 4;
+
+export type EntryDraft = Pick<ProjectEntry, 'kind'> & Partial<ProjectEntry>;
+
+interface Props {
+    file: ProjectFile;
+    edit(entry: EntryDraft): void;
+}
+
+export function EntrySheet({
+    file: {project, today},
+    entry,
+    onClose,
+}: {
+    file: ProjectFile;
+    entry: EntryDraft;
+    onClose(): void;
+}) {
+    const {id, kind, instalment} = entry;
+    const initial = () => ({customerId: project.customerId, projectId: project.id, date: today, ...entry});
+    return (
+        <RecordForm
+            entity={ProjectEntry}
+            id={id}
+            title={t(`projects.entries.kinds.${kind}`)}
+            draftKey={`entry/${id ?? project.id}/${kind}/${instalment}`}
+            initial={initial}
+            onClose={onClose}>
+            <FieldRow>
+                <MoneyField name="amountCents" label={t('projects.entries.amount')} />
+                <DateField name="date" label={t('common.date')} />
+            </FieldRow>
+            {kind === 'spending' && <CategoryField name="category" />}
+            <TextField name="note" label={t('common.notes')} />
+            <FilesField name="receipts" label={t('projectPapers.receipts')} />
+            <Buttons quiet actions={[!!id && removal(ProjectEntry, id, onClose)]} />
+        </RecordForm>
+    );
+}
+
+function EntryRows({file, edit, kind}: Props & Pick<ProjectEntry, 'kind'>) {
+    return file.entries
+        .filter(entry => entry.kind === kind)
+        .map(entry => (
+            <Row
+                key={entry.id}
+                date={entry.date}
+                title={
+                    entry.category ? t(`projects.categories.${entry.category}`) : t(`projects.entries.kinds.${kind}`)
+                }
+                subtitle={joinDetails(
+                    !!entry.instalment && t('projects.entries.instalment', {number: entry.instalment}),
+                    entry.note,
+                    entry.receipts.length > 0 && t('projects.entries.receipts', {count: entry.receipts.length}),
+                )}
+                value={formatMoney(entry.amountCents)}
+                syncState={entry.syncState}
+                onPress={() => edit(entry)}
+            />
+        ));
+}
+
+function Progress({title, partCents, totalCents}: {title: string; partCents: number; totalCents: number}) {
+    const {tones} = useAppTheme();
+    const isOver = partCents > totalCents;
+    return (
+        <Row
+            title={title}
+            subtitle={t('projects.entries.ofTotal', {part: formatMoney(partCents), total: formatMoney(totalCents)})}
+            status={
+                isOver && {
+                    label: t('projects.entries.over', {amount: formatMoney(partCents - totalCents)}),
+                    tone: 'bad',
+                }
+            }>
+            <Meter label={title} fraction={partCents / totalCents} color={isOver ? tones.bad.ink : undefined} />
+        </Row>
+    );
+}
+
+export function Contract({file, edit}: Props) {
+    const {go} = useNavigator();
+    const {contract, entries, project} = file;
+    const record = {
+        label: t('projects.contract.record'),
+        icon: 'pencil-outline',
+        onPress: () => go('Projects/Contract', {id: project.id}),
+    };
+    if (!contract) {
+        return (
+            <Section title={t('projects.contract.title')}>
+                <Buttons actions={[record]} />
+            </Section>
+        );
+    }
+    const {lender, answer, answeredOn, amountCents, number, signedOn, note} = contract;
+    const disbursed = sumCents(entries, entry => (entry.kind === 'disbursement' ? entry.amountCents : 0));
+    const disburse = !!signedOn &&
+        disbursed < amountCents && {
+            label: t('projects.entries.addDisbursement'),
+            icon: 'plus',
+            onPress: () => edit({kind: 'disbursement', amountCents: amountCents - disbursed}),
+        };
+    return (
+        <Section rows title={t('projects.contract.title')} actions={[record, disburse]}>
+            <View style={layout.padded}>
+                <Facts
+                    facts={[
+                        [t('projects.contract.lender'), lender],
+                        [
+                            t('projects.contract.answer'),
+                            joinDetails(t(`projects.contract.answers.${answer}`), answeredOn && formatDate(answeredOn)),
+                        ],
+                        [t('projects.contract.amount'), amountCents > 0 && formatMoney(amountCents)],
+                        [t('projects.contract.number'), number],
+                        [t('projects.contract.signedOn'), signedOn && formatDate(signedOn)],
+                        [t('common.notes'), note],
+                    ]}
+                />
+            </View>
+            {!!signedOn && (
+                <Progress title={t('projects.entries.disbursed')} partCents={disbursed} totalCents={amountCents} />
+            )}
+            <EntryRows file={file} edit={edit} kind="disbursement" />
+        </Section>
+    );
+}
+
+export function Spending({file, edit}: Props) {
+    const categories = spentByCategory(
+        file.project.lines,
+        file.entries.filter(entry => entry.kind === 'spending'),
+    );
+    const hasLines = categories.some(row => row.budgetCents > 0);
+    return (
+        <Section
+            rows
+            title={t('projects.entries.againstBudget')}
+            actions={[
+                {label: t('projects.entries.addSpending'), icon: 'plus', onPress: () => edit({kind: 'spending'})},
+            ]}>
+            <Progress
+                title={t('common.total')}
+                partCents={sumCents(categories, row => row.spentCents)}
+                totalCents={file.project.budgetCents}
+            />
+            {hasLines &&
+                categories.map(row => (
+                    <Progress
+                        key={row.category}
+                        title={t(`projects.categories.${row.category}`)}
+                        partCents={row.spentCents}
+                        totalCents={row.budgetCents}
+                    />
+                ))}
+            <EntryRows file={file} edit={edit} kind="spending" />
+        </Section>
+    );
+}
+
+export function Instalments({file, edit}: Props) {
+    const {contract, entries, today} = file;
+    const [showsAll, setShowsAll] = useState(false);
+    const all = useMemo(() => (contract ? instalmentsOf(contract) : []), [contract]);
+    const open = all
+        .map(row => ({
+            ...row,
+            leftCents:
+                row.paymentCents -
+                sumCents(entries, entry => (entry.instalment === row.number ? entry.amountCents : 0)),
+        }))
+        .filter(row => row.leftCents > 0);
+    return (
+        all.length > 0 && (
+            <Section rows title={t('finance.instalments')}>
+                {open.slice(0, showsAll ? undefined : NEXT_INSTALMENTS).map(({number, dueDate, leftCents}) => (
+                    <Row
+                        key={number}
+                        date={dueDate}
+                        title={t('projects.entries.instalment', {number})}
+                        subtitle={formatDate(dueDate)}
+                        value={formatMoney(leftCents)}
+                        status={
+                            dueDate < today
+                                ? {label: t('projects.milestones.late'), tone: 'bad'}
+                                : {label: t('projects.entries.open')}
+                        }
+                        onPress={() => edit({kind: 'repayment', instalment: number, amountCents: leftCents})}
+                    />
+                ))}
+                {!showsAll && open.length > NEXT_INSTALMENTS && (
+                    <ActionButton
+                        mode="text"
+                        label={t('finance.showAllRows', {count: open.length})}
+                        onPress={() => setShowsAll(true)}
+                    />
+                )}
+                <EntryRows file={file} edit={edit} kind="repayment" />
+            </Section>
+        )
+    );
+}

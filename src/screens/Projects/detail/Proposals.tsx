@@ -1,0 +1,45 @@
+import {Hint} from '../../../components/Hint';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {useSession} from '../../../components/useSession';
+import {mayWrite} from '../../../entities/core/permissions';
+import {CreditProposal} from '../../../entities/CreditProposal';
+import {t} from '../../../locales';
+import {formatMoney} from '../../../locales/format';
+import {usePlace} from '../../../navigation/context';
+import {termDaysOf} from '../../../rules/finance/loan';
+import type {ProjectView} from '../../../services/projects/projectFile';
+import {layout} from '../../../styles/layout';
+
+export function Proposals({file: {project, proposals}}: {file: ProjectView}) {
+    const {go} = usePlace();
+    const {id: projectId, customerId, loan, financedCents} = project;
+    const mayRaise = mayWrite(CreditProposal, useSession().actor.role) && project.stage !== 'closed';
+    const raise = mayRaise &&
+        loan && {
+            label: t('projects.raiseCredit'),
+            icon: 'plus',
+            onPress: () =>
+                go('Credit/Form', {
+                    customerId,
+                    projectId,
+                    amountCents: String(financedCents),
+                    termDays: String(termDaysOf(loan)),
+                }),
+        };
+    return (
+        <Section rows title={t('projects.creditProposals')} actions={[raise]}>
+            {proposals.map(({id, date, amountCents, status, syncState}) => (
+                <Row
+                    key={id}
+                    date={date}
+                    title={formatMoney(amountCents)}
+                    status={{label: t(`credit.status.${status}`)}}
+                    syncState={syncState}
+                    onPress={() => go('Credit/Detail', {id})}
+                />
+            ))}
+            <Hint style={layout.padded}>{t('projects.creditHint')}</Hint>
+        </Section>
+    );
+}

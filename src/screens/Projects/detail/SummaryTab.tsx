@@ -1,0 +1,80 @@
+import {useMemo} from 'react';
+import {Text} from 'react-native-paper';
+import {Banner} from '../../../components/Banner';
+import {Facts} from '../../../components/Figures';
+import {Hint} from '../../../components/Hint';
+import {MapView} from '../../../components/map/MapView';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {userIn} from '../../../factories/projects/projectFile';
+import {areasOf} from '../../../factories/projects/tables';
+import {t} from '../../../locales';
+import {formatInstant, formatMoney, joinDetails} from '../../../locales/format';
+import {dateAt} from '../../../rules/dates';
+import {Gaps} from './Gaps';
+import type {TabProps} from './tab';
+
+export function SummaryTab({file, mayEdit}: TabProps) {
+    const {project, properties, gaps} = file;
+    const adviser = userIn(file, project.agentId);
+    const shapes = useMemo(
+        () => areasOf(file).map(({name, boundary}, index) => ({id: String(index), label: name, boundary})),
+        [file],
+    );
+    const notGiven = t('projectPapers.notGiven');
+
+    return (
+        <>
+            {mayEdit && gaps.length === 0 && <Banner tone="good">{t('projects.ready')}</Banner>}
+            {mayEdit && gaps.length > 0 && (
+                <Section rows title={t('projects.missing')}>
+                    <Gaps file={file} />
+                </Section>
+            )}
+            <Section title={t('projects.technicalPlan')}>
+                {!!project.technicalPlan && <Text variant="bodyMedium">{project.technicalPlan}</Text>}
+                <Facts
+                    facts={[
+                        [t('projects.adviser'), joinDetails(adviser?.name, adviser?.registration)],
+                        project.type === 'financing' && [t('projects.guarantees'), project.guarantees || notGiven],
+                    ]}
+                />
+            </Section>
+            {properties.length > 0 && (
+                <Section title={t('projectPapers.land')}>
+                    {shapes.length > 0 && <MapView label={t('projectPapers.land')} shapes={shapes} height={220} />}
+                    {properties.map(({id, name, municipality, landRegistry, ruralRegistry}) => (
+                        <Facts
+                            key={id}
+                            facts={[
+                                [t('common.property'), joinDetails(name, municipality)],
+                                [t('projectPapers.landRegistry'), landRegistry || notGiven],
+                                [t('projectPapers.ruralRegistry'), ruralRegistry || notGiven],
+                            ]}
+                        />
+                    ))}
+                </Section>
+            )}
+            <Section rows title={t('projects.history')}>
+                {file.events.map(({id, at, move, userId, reason, version, budgetCents}) => (
+                    <Row
+                        key={id}
+                        date={dateAt(at)}
+                        title={joinDetails(
+                            t(`projects.moved.${move}`),
+                            move === 'submit' && t('projects.version', {version}),
+                            move === 'submit' && formatMoney(budgetCents, 0),
+                        )}
+                        subtitle={joinDetails(userIn(file, userId)?.name, formatInstant(at))}>
+                        {!!reason && <Hint>{`“${reason}”`}</Hint>}
+                    </Row>
+                ))}
+                <Row
+                    date={dateAt(project.createdAt)}
+                    title={t('projects.created')}
+                    subtitle={formatInstant(project.createdAt)}
+                />
+            </Section>
+        </>
+    );
+}

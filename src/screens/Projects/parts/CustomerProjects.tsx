@@ -1,0 +1,30 @@
+import {Section} from '../../../components/Section';
+import {useRead} from '../../../components/useRead';
+import {useSession} from '../../../components/useSession';
+import {mayWrite} from '../../../entities/core/permissions';
+import {Project} from '../../../entities/Project';
+import {t} from '../../../locales';
+import {useNavigator} from '../../../navigation/context';
+import {listProjects} from '../../../services/projects/pipeline';
+import {ProjectRow} from './ProjectRow';
+
+export default function CustomerProjects({customerId}: {customerId: string}) {
+    const {go} = useNavigator();
+    const {data: cards} = useRead(listProjects, {customerId}, {limit: 100, offset: 0});
+    const add = mayWrite(Project, useSession().actor.role) && {
+        label: t('projects.add'),
+        icon: 'plus',
+        onPress: () => go('Projects/New', {customerId}),
+    };
+    return (
+        <Section
+            rows
+            title={t('projects.title')}
+            actions={[add]}
+            emptyText={cards?.length === 0 && t('projects.empty')}>
+            {cards?.map(card => (
+                <ProjectRow key={card.id} card={card} hidesCustomer />
+            ))}
+        </Section>
+    );
+}

@@ -1,0 +1,136 @@
+import {Attachment} from '../../entities/Attachment';
+import type {StoredFile} from '../../entities/core/fields';
+import {writeArchive} from '../../factories/backup/archive';
+import {writeBoundaries} from '../../factories/boundaries/writeBoundaries';
+import {renderPdf} from '../../factories/pdf';
+import {dossierContent, type Photos} from '../../factories/projects/dossier';
+import {inspectionContent} from '../../factories/projects/inspectionReport';
+import type {ProjectFile} from '../../factories/projects/projectFile';
+import {
+    areasOf,
+    budgetTables,
+    cashFlowTable,
+    checklistTable,
+    coordinatesTable,
+    cropsTable,
+    type FigureTable,
+    returnsTable,
+    scheduleTable,
+    sourcesTable,
+} from '../../factories/projects/tables';
+import {writeWorkbook} from '../../factories/sheets/writeSheet';
+import {t} from '../../locales';
+import {isPicture, type NamedBytes, safeFileName} from '../../rules/files';
+import {Refusal, refuse} from '../../rules/refusal';
+import {db, sql} from '../database';
+import {readFile} from '../files';
+import {loadInspection} from './inspections';
+
+type OnProgress = (fraction: number) => unknown;
+
+const READING_SHARE = 0.3;
+
+/** Maps the progress of one step onto its part of the whole. */
+const part = (onProgress: OnProgress, from: number, to: number) => (fraction: number) =>
+    onProgress(from + fraction * (to - from));
+
+async function bytesIfHere(file: StoredFile): Promise<Uint8Array | null> {
+    try {
+        return (await readFile(file)).bytes;
+    } catch (error) {
+        if (error instanceof Refusal) {
+            return null;
+        }
+        throw error;
+    }
+}
+
+async function readPhotos(attachments: Attachment[], onProgress: OnProgress): Promise<Photos> {
+    const pictures = attachments.filter(({file}) => isPicture(file.mime));
+    const photos: Photos = [];
+    for (const {file, caption} of pictures) {
+        photos.push({bytes: await bytesIfHere(file), caption});
+        await onProgress((READING_SHARE * photos.length) / pictures.length);
+    }
+    return photos;
+}
+
+export async function buildDossier(file: ProjectFile, onProgress: OnProgress = () => {}): Promise<NamedBytes> {
+    const photos = await readPhotos(file.attachments, onProgress);
+    return renderPdf(dossierContent(file, photos), part(onProgress, READING_SHARE, 1));
+}
+
+export async function buildInspectionReport(visitId: string, onProgress: OnProgress = () => {}): Promise<NamedBytes> {
+    const {file, visit, inspection} = await loadInspection(visitId);
+    const photos = await readPhotos(await db.find(Attachment, sql`recordId = ${visitId} ORDER BY id`), onProgress);
+    const content = inspectionContent(file, inspection ?? refuse('errors.notFound'), visit, photos);
+    return renderPdf(content, part(onProgress, READING_SHARE, 1));
+}
+
+export function buildWorkbook(file: ProjectFile): Promise<NamedBytes> {
+    const {project, simulation, capacity, appraisal} = file;
+    const tables = [
+        sourcesTable(file),
+        ...budgetTables(file),
+        cropsTable(file),
+        project.loan && simulation && {...scheduleTable(project.loan, simulation.rows), title: t('finance.simulation')},
+        capacity && cashFlowTable(capacity),
+        appraisal && returnsTable(appraisal),
+        coordinatesTable(file),
+        checklistTable(file),
+    ].filter((table): table is FigureTable => !!table && table.rows.length > 0);
+    const sheets = tables.map(({title, columns, rows, total}, index) => ({
+        name: `${index + 1} ${title}`,
+        rows: total ? [...rows, total] : rows,
+        columns: columns.map(({title: heading, kind}, at) => ({
+            title: heading,
+            kind: kind === 'money' || kind === 'date' ? kind : undefined,
+            value: (row: FigureTable['rows'][number]) => row[at],
+        })),
+    }));
+    return writeWorkbook(project.title, sheets);
+}
+
+/** Numbered, since two files may have the same name. */
+function inFolder(folder: string, files: {file: StoredFile; label?: string}[]) {
+    return files.map(({file, label}, index) => {
+        const name = [index + 1, label && `${label.slice(0, 40)} -`, file.name].filter(Boolean).join(' ');
+        return {file, path: `${folder}/${safeFileName(name)}`};
+    });
+}
+
+/** The zip is handed over piece by piece, so that its attachments are never in memory together. */
+export async function writePackage(
+    file: ProjectFile,
+    append: (bytes: Uint8Array) => Promise<void>,
+    onProgress: OnProgress = () => {},
+): Promise<void> {
+    const archive = writeArchive(append);
+    const name = t('projectPapers.dossier');
+    await archive.add(`${name}.pdf`, (await buildDossier(file, part(onProgress, 0, 0.6))).bytes, 'stored');
+    await archive.add(`${name}.xlsx`, (await buildWorkbook(file)).bytes, 'stored');
+    const areas = areasOf(file);
+    if (areas.length > 0) {
+        await archive.add(`${name}.kml`, writeBoundaries(file.project.title, areas, 'kml').bytes, 'compressed');
+    }
+    const stored = [
+        ...inFolder(
+            t('projects.documents.title'),
+            file.checklist.flatMap(({item, paper}) =>
+                (paper?.files ?? []).map(page => ({file: page, label: item.name})),
+            ),
+        ),
+        ...inFolder(t('projectPapers.attachments'), file.attachments),
+        ...inFolder(
+            t('projectPapers.receipts'),
+            file.entries.flatMap(({date, receipts}) => receipts.map(receipt => ({file: receipt, label: date}))),
+        ),
+    ];
+    for (const [index, entry] of stored.entries()) {
+        const bytes =
+            (await bytesIfHere(entry.file)) ?? refuse('projectPapers.fileNotHere', '', {name: entry.file.name});
+        await archive.add(entry.path, bytes, 'stored');
+        await onProgress(0.6 + (0.4 * (index + 1)) / stored.length);
+    }
+    await archive.finish();
+}
