@@ -16,8 +16,8 @@ export const routing = {
     backAt: ['Back at', 'Volta às'],
     endsAt: ['Ends at', 'Termina às'],
     estimates: [
-        'Km and times are estimates: straight line × {{factor}}, at {{speed}} km/h.',
-        'Km e horários são estimativas: linha reta × {{factor}}, a {{speed}} km/h.',
+        'Estimates: straight line × {{factor}}, at {{speed}} km/h.',
+        'Estimativas: linha reta × {{factor}}, a {{speed}} km/h.',
     ],
     built: ['Ordered nearest-next: {{km}}.', 'Ordenada pelo mais próximo: {{km}}.'],
     saved: ['{{km}} shorter ({{percent}}).', '{{km}} a menos ({{percent}}).'],

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {t} from '../../locales';
 import {formatDuration, formatTime, joinDetails} from '../../locales/format';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import {minuteOfDayAt} from '../../rules/dates';
 import type {AgendaVisit} from '../../services/agenda/agenda';
 import {layout} from '../../styles/layout';
@@ -74,7 +74,7 @@ export function Tags({tags}: {tags: (StatusProps | false)[]}) {
 }
 
 export function VisitRow({visit, dated, title = visit.customerName, estimate, warnings = [], actions}: Props) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const start = startOf(visit, estimate);
     const kind = visit.kind !== 'visit' ? t(`agenda.${visit.kind}`) : visit.lateEntry && t('agenda.lateEntry');
     return (

@@ -21,6 +21,7 @@ export interface PlannedDay<Item extends Appointment> {
     date: CalendarDate;
     stops: {item: Located<Item>; begin: number}[];
     km: number;
+    depart: number;
     finish: number;
 }
 
@@ -90,7 +91,13 @@ export function* planWeek<Booked extends Appointment, Wanted extends Appointment
     const {routes} = yield* solve(problem);
     const planned = routes.map((route, day) => {
         const {legs, km, finish} = timetableOf(problem, shifts[day], route);
-        return {date: open[day].date, stops: legs.map(({stop, begin}) => ({item: items[stop], begin})), km, finish};
+        return {
+            date: open[day].date,
+            stops: legs.map(({stop, begin}) => ({item: items[stop], begin})),
+            km,
+            depart: shifts[day].depart,
+            finish,
+        };
     });
     const placed = new Set<Appointment>(routes.flat().map(stop => items[stop]));
     return {

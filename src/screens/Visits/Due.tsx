@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Chips} from '../../components/Chips';
 import {notifyWithUndo} from '../../components/feedback';
 import {FilterBar} from '../../components/FilterBar';
@@ -116,7 +116,10 @@ export default function Due(params: Routes['Visits/Due']) {
                             },
                         ]}>
                         {customer.reasons.slice(0, MOST_REASONS).map((reason, rank) => (
-                            <Hint key={rank}>{t(reason.key, reason.params)}</Hint>
+                            <View key={rank} style={styles.reason}>
+                                <Hint aria-hidden>•</Hint>
+                                <Hint style={layout.fill}>{t(reason.key, reason.params)}</Hint>
+                            </View>
                         ))}
                         {customer.reasons.length > MOST_REASONS && (
                             <Hint small>{t('routing.due.more', {count: customer.reasons.length - MOST_REASONS})}</Hint>
@@ -138,3 +141,5 @@ export default function Due(params: Routes['Visits/Due']) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({reason: {flexDirection: 'row', gap: 6}});

@@ -2,17 +2,16 @@ import type {UseFormReturn} from 'react-hook-form';
 import {Chips} from '../../components/Chips';
 import {CustomerField} from '../../components/customers/CustomerField';
 import {attempt, notify, notifyWithUndo} from '../../components/feedback';
-import {AgentField, Form, SelectField, TextField} from '../../components/form';
+import {AgentField, Form, TextField} from '../../components/form';
 import {Hint} from '../../components/Hint';
+import {PropertyField} from '../../components/land/PropertyField';
 import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
 import {ReachField} from '../../components/visits/CancelVisitSheet';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {propertyChoices} from '../../services/agenda/agenda';
 import {changeVisit} from '../../services/agenda/scheduling';
 import {
     addFromValues,
@@ -31,7 +30,6 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
     const {mode, customerId} = values;
     const isNew = !params.id;
     const mayAssign = useSession().user.role !== 'agent';
-    const {data: properties = []} = useRead(propertyChoices, customerId);
     const setAll = (changes: Partial<VisitValues>) =>
         Object.entries(changes).forEach(([name, value]) => form.setValue(name as keyof VisitValues, value));
 
@@ -50,11 +48,12 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
                     disabled={!isNew}
                     onChosen={id => attempt(async () => setAll(await followingFrom(id, mode, params.agentId)))}
                 />
-                {mode !== 'call' && properties.length > 0 && (
-                    <SelectField
+                {mode !== 'call' && (
+                    <PropertyField
                         name="propertyId"
                         label={t('common.property')}
-                        options={properties.map(({id, name}) => ({value: id, label: name}))}
+                        customerId={customerId}
+                        noneLabel={customerId ? t('common.none') : undefined}
                     />
                 )}
                 {mayAssign && <AgentField name="agentId" label={t('common.agent')} />}
@@ -77,7 +76,7 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
 }
 
 export default function VisitForm(params: Params) {
-    const {back, replace} = usePlace();
+    const {back, replace} = useNavigator();
 
     /** Gives what to do once the form has let go of its draft. */
     async function save(values: VisitValues, changes: Partial<VisitValues>): Promise<() => void> {

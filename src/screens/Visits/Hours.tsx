@@ -1,8 +1,7 @@
-import {CheckField, ChoiceField, FieldRow, Form, NumberField, TimeField, useField} from '../../components/form';
+import {CheckField, ChoiceField, FieldRow, Form, NumberField, TimeField} from '../../components/form';
 import {Hint} from '../../components/Hint';
-import {PositionEntry} from '../../components/map/PositionEntry';
+import {PositionField} from '../../components/map/PositionEntry';
 import {Section} from '../../components/Section';
-import type {Position} from '../../entities/core/fields';
 import {WorkProfile, workProfileId} from '../../entities/WorkProfile';
 import {t} from '../../locales';
 import type {Routes} from '../../navigation/routes';
@@ -10,10 +9,6 @@ import {workingOf} from '../../services/agenda/agenda';
 import {saveRecord} from '../../services/database';
 import {useAgendaOwner} from './useAgendaOwner';
 import {weekdayOptions} from './weekdays';
-
-function PositionField({name, label}: {name: string; label: string}) {
-    return <PositionEntry label={label} {...useField<Position | null>(name)} />;
-}
 
 export default function Hours(params: Routes['Visits/Hours']) {
     const {agentId, name} = useAgendaOwner(params.agentId);
@@ -41,9 +36,9 @@ export default function Hours(params: Routes['Visits/Hours']) {
                     />
                 </FieldRow>
             </Section>
-            <Section title={t('agenda.profile.base')}>
-                <Hint>{t('agenda.profile.baseHint')}</Hint>
+            <Section>
                 <PositionField name="base" label={t('agenda.profile.base')} />
+                <Hint>{t('agenda.profile.baseHint')}</Hint>
                 <CheckField name="returnsToBase" label={t('agenda.profile.returns')} />
             </Section>
         </Form>

@@ -8,7 +8,7 @@ import {useSession} from '../../components/useSession';
 import {locate, type LocationFailure} from '../../device/location';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {actsAs} from '../../rules/roles';
 import {type AgendaDay, loadDay} from '../../services/agenda/agenda';
@@ -22,7 +22,7 @@ import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
 import {type AgendaOwner, linkedDate, useAgendaOwner} from './useAgendaOwner';
 
 function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner; opensBuilt: boolean}) {
-    const {go, setParams} = usePlace();
+    const {go, setParams} = useNavigator();
     const maySetRules = actsAs(useSession().user.role, ['supervisor']);
     const {agentId, mayPlan, isOwn, link} = owner;
     const editor = useRouteEditor(agentId, day);
@@ -47,12 +47,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
             title={t('routing.title')}
             subtitle={joinDetails(formatDate(day.date, 'weekdayDayMonth'), owner.name)}
             body="fill"
-            actions={[
-                hasStops &&
-                    isOwn &&
-                    day.date === today() && {label: t('routing.replan'), icon: 'crosshairs-gps', onPress: replan},
-                hasStops && navigateAction(plan.stops[0].visit),
-            ]}
+            actions={[hasStops && navigateAction(plan.stops[0].visit)]}
             menu={[
                 {
                     label: t('routing.due.near'),
@@ -86,7 +81,11 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                         header={
                             hasStops ? (
                                 <>
-                                    <RouteSummary editor={editor} owner={owner} />
+                                    <RouteSummary
+                                        editor={editor}
+                                        owner={owner}
+                                        onReplan={isOwn && day.date === today() ? replan : undefined}
+                                    />
                                     {map}
                                 </>
                             ) : (

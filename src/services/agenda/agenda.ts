@@ -11,6 +11,7 @@ import {type DayOrder, type DayPlan, planDay} from '../../rules/visits/dayPlan';
 import type {Appointment, Working} from '../../rules/visits/workingDay';
 import {today} from '../clock';
 import {db, type Page, paged, rawSql, type Reader, type Sql, sql} from '../database';
+import {placeOf} from '../land/properties';
 import {currentSession} from '../session';
 
 const COLUMNS = [
@@ -35,9 +36,6 @@ export interface AgendaDay {
     /** For each visit that clashes, the name of a customer that it clashes with. */
     clashes: Record<string, string>;
 }
-
-export const placeOf = ({lat, lng}: {lat: number | null; lng: number | null}) =>
-    lat === null || lng === null ? null : {lat, lng};
 
 /** The condition may end in ORDER BY and LIMIT, and calls the visit `v`. */
 export async function findAgendaVisits(condition: Sql, reader: Reader = db): Promise<AgendaVisit[]> {
@@ -123,12 +121,9 @@ export async function clashingCustomers(
 /** Of a customer's properties, a visit goes by default to the largest that has a location. */
 export const MAIN_PROPERTY_FIRST = sql`lat IS NULL, areaHa DESC, id`;
 
-export function propertyChoices(customerId: string | null): Promise<Pick<Property, 'id' | 'name'>[]> {
-    return db.rows(
-        sql`SELECT id, name FROM ${Property} WHERE customerId = ${customerId} ORDER BY ${MAIN_PROPERTY_FIRST}`,
-    );
-}
-
 export async function mainPropertyOf(customerId: string): Promise<string | null> {
-    return (await propertyChoices(customerId))[0]?.id ?? null;
+    const [main] = await db.rows<{id: string}>(
+        sql`SELECT id FROM ${Property} WHERE customerId = ${customerId} ORDER BY ${MAIN_PROPERTY_FIRST} LIMIT 1`,
+    );
+    return main?.id ?? null;
 }

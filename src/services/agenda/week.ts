@@ -67,7 +67,7 @@ export async function proposeWeek(request: WeekRequest, onProgress: (share: numb
 }
 
 /** Adds the proposal's visits and saves each day's order, all or nothing. */
-export function acceptWeek({request, days, basis}: WeekProposal): Promise<Undo> {
+export function acceptWeek({request, days, working, basis}: WeekProposal): Promise<Undo> {
     const {agentId, dates, durationMin, actionId} = request;
     return writeWithUndo(async (transaction, saveAll) => {
         assertNotPast(dates[0], transaction.now);
@@ -75,14 +75,18 @@ export function acceptWeek({request, days, basis}: WeekProposal): Promise<Undo> 
         if (basisOf(current.filter(visit => dates.includes(visit.date))) !== basis) {
             refuse('planning.errors.agendaChanged');
         }
-        for (const {date, stops} of days.filter(day => day.stops.length > 0)) {
+        for (const {date, stops, depart} of days.filter(day => day.stops.length > 0)) {
             const items = stops.map((stop): AgendaVisit | WantedVisit => stop.item);
             const added = items.filter(isWanted);
             const customers = added.map(item => item.due);
             const drafts = await visitDraftsFor(transaction, customers, {agentId, date, durationMin, actionId});
             const saved = await saveAll(Visit, drafts);
             const visitIds = items.map(item => (isWanted(item) ? saved[added.indexOf(item)].id : item.id));
-            await saveAll(DayRoute, [routeDraft(agentId, date, {visitIds})]);
+            const restart =
+                working.base && depart > working.startMinute
+                    ? {...working.base, minute: Math.min(depart, working.endMinute)}
+                    : null;
+            await saveAll(DayRoute, [routeDraft(agentId, date, {visitIds, restart})]);
         }
     });
 }

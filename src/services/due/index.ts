@@ -7,11 +7,12 @@ import {addDays, type CalendarDate} from '../../rules/dates';
 import type {LatLng} from '../../rules/geo';
 import {detourTo, orderOf} from '../../rules/visits/dayPlan';
 import {type DueReason, weighReasons} from '../../rules/visits/due';
-import {loadDay, MAIN_PROPERTY_FIRST, placeOf} from '../agenda/agenda';
+import {loadDay, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
 import {assertNotPast, routeDraft} from '../agenda/scheduling';
 import {type Undo, writeWithUndo} from '../agenda/undo';
 import {deviceZone, today} from '../clock';
 import {db, type Reader, type Sql, sql} from '../database';
+import {placeOf} from '../land/properties';
 import * as sources from './sources';
 
 const LOOK_AHEAD_DAYS = 7;

@@ -6,7 +6,7 @@ import {Buttons} from '../../../components/Buttons';
 import {EmptyState} from '../../../components/EmptyState';
 import {Section} from '../../../components/Section';
 import {t} from '../../../locales';
-import {usePlace} from '../../../navigation/context';
+import {useNavigator} from '../../../navigation/context';
 import type {CalendarDate} from '../../../rules/dates';
 import type {AgendaDay} from '../../../services/agenda/agenda';
 import {today} from '../../../services/clock';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function DayView({week, day, owner: {mayPlan, link}, onOpenDay, onMoveDay}: Props) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const {colors} = useAppTheme();
     const {date, plan, visits} = day;
     const routes = useMemo(() => [drawnRouteOf(plan)], [plan]);

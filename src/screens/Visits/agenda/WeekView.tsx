@@ -4,7 +4,7 @@ import {Buttons} from '../../../components/Buttons';
 import {Section} from '../../../components/Section';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
-import {usePlace} from '../../../navigation/context';
+import {useNavigator} from '../../../navigation/context';
 import {type CalendarDate, weekdayOf} from '../../../rules/dates';
 import type {AgendaDay} from '../../../services/agenda/agenda';
 import {today} from '../../../services/clock';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const {working} = days[0].plan;
     const routes = useMemo(() => days.map(({date, plan}) => ({...drawnRouteOf(plan), series: seriesOf(date)})), [days]);
     const shown = days.filter(day => day.visits.length > 0 || working.weekdays.includes(weekdayOf(day.date)));

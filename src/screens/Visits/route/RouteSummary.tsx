@@ -10,7 +10,14 @@ import {estimatesNote, faultOf, finishLabel} from '../dayTexts';
 import type {AgendaOwner} from '../useAgendaOwner';
 import type {RouteEditor} from './useRouteEditor';
 
-export function RouteSummary({editor, owner: {mayPlan, link}}: {editor: RouteEditor; owner: AgendaOwner}) {
+interface Props {
+    editor: RouteEditor;
+    owner: AgendaOwner;
+    /** Only for one's own day, today. */
+    onReplan?(): unknown;
+}
+
+export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) {
     const {go} = useNavigator();
     const {plan, outcome} = editor;
     const fault = faultOf(plan);
@@ -22,6 +29,7 @@ export function RouteSummary({editor, owner: {mayPlan, link}}: {editor: RouteEdi
     const actions = [
         {label: t('routing.shorten'), onPress: editor.shorten},
         {label: t('routing.build'), onPress: editor.build},
+        onReplan && {label: t('routing.replan'), icon: 'crosshairs-gps', onPress: onReplan},
     ];
     return (
         <>

@@ -9,7 +9,7 @@ import type {StatusProps} from '../../../components/Status';
 import {Tags, windowOf} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatKm, formatTime, joinDetails} from '../../../locales/format';
-import {usePlace} from '../../../navigation/context';
+import {useNavigator} from '../../../navigation/context';
 import type {PlannedStop} from '../../../rules/visits/dayPlan';
 import type {AgendaVisit} from '../../../services/agenda/agenda';
 import {layout} from '../../../styles/layout';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function StopRow({stop: {visit, km, arrival, begin}, number, warnings, actions, note, isDraggable}: Props) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const {colors, series} = useAppTheme();
     const drag = useReorderableDrag();
     const agreed =

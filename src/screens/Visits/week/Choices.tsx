@@ -25,15 +25,18 @@ export function DayChoices({choices}: {choices: WeekChoices}) {
     const mondays = [...new Set([...[0, 7, 14].map(days => addDays(thisMonday, days)), monday])];
     return (
         <Section>
-            <Chips
-                label={t('routing.week.week')}
-                options={mondays.map(value => ({
-                    value,
-                    label: value === thisMonday ? t('routing.week.thisWeek') : formatDate(value, 'dayMonth'),
-                }))}
-                value={monday}
-                onPress={chosen => change({monday: chosen, dates: undefined})}
-            />
+            <View>
+                <FieldLabel>{t('routing.week.week')}</FieldLabel>
+                <Chips
+                    label={t('routing.week.week')}
+                    options={mondays.map(value => ({
+                        value,
+                        label: value === thisMonday ? t('routing.week.thisWeek') : formatDate(value, 'dayMonth'),
+                    }))}
+                    value={monday}
+                    onPress={chosen => change({monday: chosen, dates: undefined})}
+                />
+            </View>
             <View>
                 <FieldLabel>{t('routing.week.days')}</FieldLabel>
                 <Chips

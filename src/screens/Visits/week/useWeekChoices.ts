@@ -5,7 +5,7 @@ import {parse} from '../../../entities/core/parse';
 import {Visit} from '../../../entities/Visit';
 import {describeProblem} from '../../../locales';
 import type {Routes} from '../../../navigation/routes';
-import {addDays, type CalendarDate, mondayOf, weekdayOf} from '../../../rules/dates';
+import {addDays, type CalendarDate, minuteOfDayAt, mondayOf, weekdayOf} from '../../../rules/dates';
 import {Refusal, refuse} from '../../../rules/refusal';
 import {workingDaysFrom} from '../../../rules/visits/workingDay';
 import {workingOf} from '../../../services/agenda/agenda';
@@ -35,10 +35,12 @@ export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
     const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
     const {data: working} = useRead(workingOf, agentId);
     const weekdays = working?.weekdays ?? [1];
-    const from = [linkedDate(params.date), today()].sort()[1];
+    // A day that has begun can still be chosen, but is not offered.
+    const firstFree = addDays(today(), minuteOfDayAt(Date.now()) > (working?.startMinute ?? 0) ? 1 : 0);
+    const from = [linkedDate(params.date), firstFree].sort()[1];
     const monday = state.monday ?? mondayOf(workingDaysFrom(from, weekdays, 1)[0]);
     const openDates = weekOf(monday).filter(date => date >= today());
-    const dates = state.dates ?? openDates.filter(date => weekdays.includes(weekdayOf(date)));
+    const dates = state.dates ?? openDates.filter(date => date >= firstFree && weekdays.includes(weekdayOf(date)));
     const chosenIds = params.customerIds?.split(',') ?? null;
     const {data: candidates, error} = useRead(weekCandidates, agentId, addDays(monday, 6), chosenIds, state.addedIds);
     const chosen = candidates?.filter(customer => !state.skippedIds.includes(customer.id)) ?? [];
