@@ -11,7 +11,7 @@ describe.each(WIDTHS)('customers on a %s', width => {
         await app.tap('Add customer');
         await app.fillAll({Name: 'Inês Gonçalves', 'Tax ID': '12345678900', Phone: '(45) 99876-5432'});
         await app.tap('Add buyer');
-        await app.fillAll({Buyer: 'Moinho do Vale', 'A year': '120,000'});
+        await app.fillAll({Buyer: 'Moinho do Vale', 'Yearly volume': '120,000'});
         await app.tap('Save');
         await app.see('This is not a valid CPF or CNPJ');
         await app.shot('customer-form');

@@ -26,7 +26,7 @@ export const customers = {
     outlets: ['Other buyers', 'Outros compradores'],
     outletsHint: ['Where else they deliver grain.', 'Onde mais o cliente entrega grãos.'],
     outlet: ['Buyer', 'Comprador'],
-    yearlyVolume: ['A year', 'Por ano'],
+    yearlyVolume: ['Yearly volume', 'Volume anual'],
     perYear: ['{{mass}} a year', '{{mass}} por ano'],
     addOutlet: ['Add buyer', 'Adicionar comprador'],
     call: ['Call', 'Ligar'],
@@ -78,6 +78,10 @@ export const customers = {
         namesakes: [
             'Several customers could be “{{name}}”. Add a tax ID that tells them apart.',
             'Há vários clientes que podem ser “{{name}}”. Informe o CPF/CNPJ para distinguir.',
+        ],
+        numberForName: [
+            '“{{name}}” is a number, not a name. Check which column holds the names.',
+            '“{{name}}” é um número, não um nome. Confira qual coluna tem os nomes.',
         ],
         taxIdTwice: [
             'Row {{row}} has this tax ID under another name.',

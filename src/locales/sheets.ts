@@ -139,6 +139,14 @@ export const sheets = {
             'The header names no unit. It was chosen to fit a typical figure of {{value}}.',
             'O cabeçalho não diz a unidade. Ela foi escolhida pelo valor típico de {{value}}.',
         ],
+        twinColumns: [
+            'More than one column has the header “{{title}}”. The first was read.',
+            'Mais de uma coluna tem o cabeçalho “{{title}}”. Foi lida a primeira.',
+        ],
+        carried: [
+            'Rows with nothing under {{titles}} were taken to continue the row above. The first is row {{row}}.',
+            'As linhas sem nada em {{titles}} foram lidas como continuação da linha de cima. A primeira é a linha {{row}}.',
+        ],
         otherSheets: [
             'Only “{{sheet}}” was read. These have the same columns and can be imported next: {{others}}.',
             'Só a aba “{{sheet}}” foi lida. Estas têm as mesmas colunas e podem ser importadas depois: {{others}}.',

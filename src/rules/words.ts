@@ -3,7 +3,7 @@ import {fold} from './text';
 /** Text reduced to its words, for comparing headers, keywords and names however they were typed. */
 export function plainWords(text: string): string {
     return fold(/[^ -~À-ÿ]/.test(text) ? text.normalize('NFKC') : text)
-        .replace(/ ?[!-/:-@[-`{-~\u2010-\u2027][ -/:-@[-`{-~\u2010-\u2027]*/g, ' ')
+        .replace(/ ?[!-/:-@[-`{-~\u2010-\u2027−][ -/:-@[-`{-~\u2010-\u2027−]*/g, ' ')
         .trim();
 }
 

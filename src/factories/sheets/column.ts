@@ -39,6 +39,8 @@ export interface ColumnOptions<Required extends boolean = boolean> {
     example?: Cell | Wording;
     /** Several columns may hold it, such as CPF and CNPJ: each row takes the first that is filled. */
     spread?: boolean;
+    /** Where a row leaves all such columns empty, it continues the row above, as under merged cells. */
+    carried?: boolean;
 }
 
 export interface Column<Value = unknown> extends ColumnOptions {

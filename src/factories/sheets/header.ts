@@ -4,12 +4,20 @@ import type {Cell, Sheet} from './sheet';
 
 const ROWS_SEARCHED = 40;
 const LONGEST_HEADER = 80;
-const SMALL_WORDS = new Set('de da do das dos of the em in n no nº'.split(' '));
+/** Words that do not change which column a header means. */
+const SMALL_WORDS = new Set(
+    `de da do das dos of the em in n no nº num numero number completo full principal main atual current titular rural
+    previsto prevista esperada estimada planejado planejada expected estimated planned decimal graus degrees sede`.split(
+        /\s+/,
+    ),
+);
 
 /** Where a column is in the sheet, and the unit that its header names. */
 export interface Place {
     index: number;
     unit: string;
+    /** A later column has the same header. */
+    hasTwin?: boolean;
 }
 
 export interface Header {
@@ -88,9 +96,18 @@ function matchRow(rows: Cell[][], row: number, columns: Columns, names: Map<stri
 
     const places: Header['places'] = {};
     const taken = new Set<number>();
-    for (const {name, index, unit} of matches) {
+    for (const {name, index, unit, rank, fallback} of matches) {
         if (!taken.has(index) && (!places[name] || columns[name].spread)) {
-            places[name] = [...(places[name] ?? []), {index, unit}];
+            const hasTwin =
+                !columns[name].spread &&
+                matches.some(
+                    other =>
+                        other.name === name &&
+                        other.rank === rank &&
+                        other.fallback === fallback &&
+                        other.index > index,
+                );
+            places[name] = [...(places[name] ?? []), {index, unit, hasTwin}];
             taken.add(index);
         }
     }

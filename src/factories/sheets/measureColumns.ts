@@ -29,16 +29,18 @@ function areaUnitOf(text: string): AreaUnit | undefined {
     return AREA_WORDS.find(([pattern]) => pattern.test(words))?.[1];
 }
 
-type YieldUnit = `${MassUnit}/${AreaUnit}`;
+/** The mass is a unit's name, or the kilos of a sack whose weight the header states. */
+type YieldUnit = `${MassUnit | number}/${AreaUnit}`;
 const partsOf = (unit: YieldUnit) => unit.split('/') as [MassUnit, AreaUnit];
+const ARROBA_KG = 15;
 
 function yieldUnitOf(text: string): YieldUnit | undefined {
-    const [massWord, ...rest] = plainWords(text)
-        .replace(/^(em|in) | (por|per)\b| (de )?60 ?kg\b| 1$/g, '')
-        .split(' ');
-    const mass = MASS_WORDS.find(([pattern]) => pattern.test(massWord))?.[1];
-    const area = rest.length > 0 ? areaUnitOf(rest.join(' ')) : 'ha';
-    return mass && area && `${mass}/${area}`;
+    const words = plainWords(text.replace('@', 'arroba ')).replace(/^(em|in) | (por|per|de|of)\b| 1$/g, '');
+    const [, massWord = '', statedKg, areaWords = 'ha'] = /^(\S+?)(?: ?(\d+) ?kg)?(?: (.+))?$/.exec(words) ?? [];
+    const named = /^arrobas?$/.test(massWord) ? ARROBA_KG : MASS_WORDS.find(([pattern]) => pattern.test(massWord))?.[1];
+    const mass = named === 'sack' && statedKg ? Number(statedKg) : named;
+    const area = areaUnitOf(areaWords);
+    return mass && area ? `${mass}/${area}` : undefined;
 }
 
 interface Measure<Unit extends string, Value> {
@@ -128,6 +130,6 @@ export const yieldColumn = measureColumn<YieldUnit, (sackKg: number) => number>(
     },
     value: (amount, unit) => {
         const [mass, area] = partsOf(unit);
-        return sackKg => toStored(amount, kgPer(mass, sackKg) / HA_PER[area]);
+        return sackKg => toStored(amount, (Number(mass) || kgPer(mass, sackKg)) / HA_PER[area]);
     },
 });

@@ -49,6 +49,11 @@ describe('layout', () => {
     test('refuses an open quote instead of losing the rows after it', () =>
         expect(read('Name', 'Ana', '"Rui', 'Eva')).rejects.toMatchObject({problems: [{params: {row: '3'}}]}));
 
+    test('says so when two columns have one header', async () => {
+        const {rows, readings} = await read('Name,Area (ha),Area (ha)', 'Ana,10,5');
+        expect([rows[0].area, readings[0].why]).toEqual([10, expect.stringMatching('More than one column')]);
+    });
+
     test('takes the columns that the user chooses, with or without a header', async () => {
         const file = csv('Ana;10', 'Rui;2');
         expect((await tableOf(file, columns)).missing).toEqual(['Name']);
@@ -87,6 +92,16 @@ describe('values', () => {
         expect(rows[0].area * rows[0].crop(60)).toBeCloseTo(450_000, 6);
         expect(await values('area', 'Name;Area (alq. mineiro)', 'a;10')).toEqual([48.4]);
         expect((await read('Name;Area (tarefas)', 'a;10')).problems[0].message).toMatch('“tarefas” is not known');
+    });
+
+    test.each([
+        ['sacas de 60 kg/ha', 600],
+        ['sc60kg/ha', 600],
+        ['sacos por hectare', 500],
+        ['@/ha', 150],
+        ['t.ha⁻¹', 10_000],
+    ])('reads 10 %s of a crop with 50 kg sacks as %d kg/ha', async (unit, kgHa) => {
+        expect((await read(`Name;Yield (${unit})`, 'a;10')).rows[0].crop(50)).toBe(kgHa);
     });
 
     test.each(['3,6', '60', '3.600'])('takes a yield of %s with no unit as 3,600 kg/ha, and says so', async figure => {

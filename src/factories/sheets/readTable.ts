@@ -1,9 +1,9 @@
 import {describeProblem, t} from '../../locales';
 import {Refusal, refuse} from '../../rules/refusal';
+import {bodyOf, carryDown, cellAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
-import {isBlank, isSummary, repeatsHeader} from './furniture';
-import {findHeader, type Header, type Place, unitIn} from './header';
-import type {Cell, Sheet} from './sheet';
+import {findHeader, type Header, unitIn} from './header';
+import type {Sheet} from './sheet';
 
 /** The user's corrections to what the importer worked out. */
 export interface TableChoices {
@@ -37,11 +37,6 @@ export interface Table<C extends Columns> {
     skipped: number[];
 }
 
-interface Line {
-    line: number;
-    cells: Cell[];
-}
-
 const ROWS_PER_TURN = 2000;
 
 function locate(sheets: Sheet[], columns: Columns, choices: TableChoices) {
@@ -56,44 +51,6 @@ function locate(sheets: Sheet[], columns: Columns, choices: TableChoices) {
     }
     const rivals = sheets.filter((_, index) => index !== sheet && scores[index] >= scores[sheet] && scores[index] > 0);
     return {sheet, header, titles, rivals};
-}
-
-const cellAt = (cells: Cell[], places: Place[]) => {
-    for (const {index} of places) {
-        if (!isBlank(cells[index])) {
-            return cells[index];
-        }
-    }
-    return '';
-};
-
-/** Sorts the rows under the header into data and layout. A row of units gives its units to the columns. */
-function bodyOf(sheet: Sheet, header: Header, used: [string, Column][]): {lines: Line[]; skipped: number[]} {
-    const filled = sheet.rows
-        .map((cells, index) => ({line: index + 1, cells}))
-        .filter(({line, cells}) => line > header.row + 1 && !cells.every(isBlank));
-    const holdsOnly = ({cells}: Line, kinds: Column['kind'][]) =>
-        used.every(([name, {kind}]) => kinds.includes(kind) || !cellAt(cells, header.places[name]));
-    const hasText = used.some(([, {kind}]) => kind === 'text');
-
-    const [first] = filled;
-    if (
-        first &&
-        hasText &&
-        holdsOnly(first, ['number', 'date']) &&
-        !first.cells.some(cell => /^-?\d/.test(String(cell)))
-    ) {
-        for (const place of Object.values(header.places).flat()) {
-            place.unit ||= String(cellAt(first.cells, [place])).replace(/^[([](.*)[)\]]$/, '$1');
-        }
-        filled.shift();
-    }
-    const isLayout = (line: Line, index: number) =>
-        isSummary(line.cells) ||
-        repeatsHeader(line.cells, sheet.rows[header.row] ?? []) ||
-        (index > 0 && index === filled.length - 1 && hasText && holdsOnly(line, ['number']));
-    const skipped = new Set(filled.filter(isLayout).map(({line}) => line));
-    return {lines: filled.filter(({line}) => !skipped.has(line)), skipped: [...skipped]};
 }
 
 function prepareReaders(
@@ -149,9 +106,11 @@ export async function readTable<C extends Columns>(
             .map(([, column]) => titleOf(column)),
         ...{rows: [], problems: [], readings: [], skipped: []},
     };
+    const tell = (id: string, title: string, why: string) =>
+        table.readings.push({id, title, why, options: [], chosen: '', guessed: true});
     if (rivals.length > 0 && choices.sheet === undefined) {
         const why = t('sheets.why.otherSheets', {sheet: source.name, others: rivals.map(({name}) => name).join(', ')});
-        table.readings.push({id: 'sheet', title: t('sheets.sheet'), why, options: [], chosen: '', guessed: true});
+        tell('sheet', t('sheets.sheet'), why);
     }
     if (table.missing.length > 0) {
         return table;
@@ -159,6 +118,19 @@ export async function readTable<C extends Columns>(
 
     const {lines, skipped} = bodyOf(source, header, used);
     table.skipped = skipped;
+    const placesOf = (some: typeof used) => some.flatMap(([name]) => header.places[name]);
+    for (const {index} of placesOf(used).filter(place => place.hasTwin)) {
+        tell(`twin.${index}`, t('sheets.columns'), t('sheets.why.twinColumns', {title: table.headers[index]}));
+    }
+    const carriedPlaces = placesOf(used.filter(([, column]) => column.carried));
+    const [firstCarried] = carryDown(lines, carriedPlaces);
+    if (firstCarried) {
+        const params = {
+            titles: carriedPlaces.map(({index}) => table.headers[index]).join(', '),
+            row: String(firstCarried),
+        };
+        tell('carried', t('sheets.columns'), t('sheets.why.carried', params));
+    }
     const readers = prepareReaders(table, used, lines, source, choices);
     const blank = {line: 0, ...Object.fromEntries(Object.keys(columns).map(name => [name, null]))};
     const lastColumn = source.separator && header.row >= 0 ? titles.length : width;

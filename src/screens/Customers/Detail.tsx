@@ -15,7 +15,7 @@ import {User} from '../../entities/User';
 import {explain, t} from '../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../locales/format';
 import {formatMass} from '../../locales/measures';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import {Refusal} from '../../rules/refusal';
 import {deleteCustomer} from '../../services/customers/customers';
 import {updateRecord} from '../../services/database';
@@ -33,7 +33,7 @@ async function offerInactive(customer: Customer, why: string) {
 }
 
 function Page({customer}: {customer: Customer}) {
-    const {go, back} = usePlace();
+    const {go, back} = useNavigator();
     const {user, organization} = useSession();
     const {data: owner} = useRecord(User, customer.ownerId);
     const {id, name, phone, activeSince, creditLimitCents} = customer;

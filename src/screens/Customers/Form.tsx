@@ -1,6 +1,6 @@
 import {useFieldArray} from 'react-hook-form';
 import {View} from 'react-native';
-import {Buttons} from '../../components/Buttons';
+import {ActionIcon, Buttons} from '../../components/Buttons';
 import {
     AgentField,
     ChoiceField,
@@ -27,19 +27,18 @@ function Outlets() {
         <Section title={t('customers.outlets')}>
             <Hint>{t('customers.outletsHint')}</Hint>
             {fields.map(({id}, index) => (
-                <View key={id} style={layout.stack}>
-                    <FieldRow>
-                        <TextField name={`outlets.${index}.name`} label={t('customers.outlet')} />
-                        <NumberField
-                            name={`outlets.${index}.yearlyKg`}
-                            label={t('customers.yearlyVolume')}
-                            unit={massUnit()}
-                        />
-                    </FieldRow>
-                    <Buttons
-                        quiet
-                        actions={[{label: t('common.remove'), destructive: true, onPress: () => remove(index)}]}
-                    />
+                <View key={id} style={layout.row}>
+                    <View style={layout.fill}>
+                        <FieldRow>
+                            <TextField name={`outlets.${index}.name`} label={t('customers.outlet')} />
+                            <NumberField
+                                name={`outlets.${index}.yearlyKg`}
+                                label={t('customers.yearlyVolume')}
+                                unit={massUnit()}
+                            />
+                        </FieldRow>
+                    </View>
+                    <ActionIcon label={t('common.remove')} icon="close" onPress={() => remove(index)} />
                 </View>
             ))}
             <Buttons

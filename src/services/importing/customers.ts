@@ -27,7 +27,10 @@ const STATUSES: Choices<Customer['status']> = {
         'Prospecto, prospeccao, em prospeccao, potencial, prospectivo',
     ],
     active: ['Active, yes, true, a', 'Ativo, ativa, sim, s, verdadeiro, cliente'],
-    inactive: ['Inactive, no, false, i', 'Inativo, inativa, nao, n, falso, desativado, desligado'],
+    inactive: [
+        'Inactive, no, false, i',
+        'Inativo, inativa, nao, n, falso, desativado, desligado, bloqueado, cancelado, ex-cliente',
+    ],
 };
 
 const columns = {

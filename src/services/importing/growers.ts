@@ -97,6 +97,10 @@ export async function putGrowers<Row extends GrowerRow>(
     const namesInFile = new Map<Known, string>();
     for (const row of rows) {
         const name = plainWords(row.name) || row.name;
+        if (/^[\d ]+$/.test(name)) {
+            job.refuse(row.line, 'customers.import.numberForName', {name: row.name});
+            continue;
+        }
         const found = (row.taxId && byTaxId.get(row.taxId)) || (byName.has(name) ? await namesakesOf(row, name) : []);
         const candidates = found.length > 1 ? found.filter(known => known.name === name) : found;
         if (found.length > 1 && candidates.length !== 1) {

@@ -2,20 +2,33 @@ import {dateColumn} from '../../factories/sheets/dateColumn';
 import {areaColumn, yieldColumn} from '../../factories/sheets/measureColumns';
 import type {SheetRow} from '../../factories/sheets/readTable';
 import {parsedColumn, textColumn} from '../../factories/sheets/textColumns';
-import {parseSeason} from '../../rules/seasons';
+import {parseSeason, type Season} from '../../rules/seasons';
 import {CUSTOMER_ALIASES, GROWER_COLUMNS, PROPERTY_ALIASES} from './customerColumns';
 
+/** A single year, as winter crops are labelled, gives '' and leaves the season to the planting date. */
+function seasonIn(text: string): Season | null {
+    const years = text.normalize('NFKC').replace(/^\D+/, '');
+    return /^(20\d\d)([/\\-]\1)?$/.test(years) ? '' : parseSeason(years);
+}
+
 export const PLAN_COLUMNS = {
-    name: textColumn(['Customer', 'Cliente'], {required: true, aliases: CUSTOMER_ALIASES, example: 'Maria Souza'}),
-    taxId: GROWER_COLUMNS.taxId,
+    name: textColumn(['Customer', 'Cliente'], {
+        required: true,
+        carried: true,
+        aliases: CUSTOMER_ALIASES,
+        example: 'Maria Souza',
+    }),
+    taxId: {...GROWER_COLUMNS.taxId, carried: true},
     property: textColumn(['Property', 'Propriedade'], {
         required: true,
+        carried: true,
         aliases: PROPERTY_ALIASES,
         example: 'Sítio Boa Vista',
     }),
     propertyAreaHa: areaColumn(['Property area (ha)', 'Área da propriedade (ha)'], {
         aliases:
             'farm area, area fazenda, area imovel, area total propriedade, total farm area, farm size, area total, total area',
+        carried: true,
         example: 120.5,
     }),
     municipality: GROWER_COLUMNS.municipality,
@@ -29,7 +42,7 @@ export const PLAN_COLUMNS = {
     cultivar: textColumn(['Cultivar', 'Cultivar'], {aliases: 'variedade, variety, hibrido, hybrid'}),
     season: parsedColumn(['Season', 'Safra'], {
         aliases: 'ano safra, ano agricola, crop year, crop season, harvest year',
-        parse: text => parseSeason(text.normalize('NFKC').replace(/^(safra|season)\s*/i, '')),
+        parse: seasonIn,
         problem: 'errors.season',
         example: '2026/27',
     }),

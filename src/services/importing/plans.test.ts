@@ -58,6 +58,17 @@ test('refuses each bad row by its cause, and creates no customer for it', async 
     expect(await db.find(Customer)).toMatchObject([{name: 'Ana'}]);
 });
 
+test('a row with no grower continues the one above, but one that only lacks the name is refused', async () => {
+    const {messages, table} = await load([
+        'Ana;Alfa;100;Soja;100;60;20/09/2026;29/01/2027',
+        ';;;Milho;100;100;29/01/2027;',
+        ';Beta;50;Soja;50;60;20/09/2026;',
+    ]);
+    expect([messages, table.readings.at(0).id]).toEqual([['4 Cliente: Fill this in.'], 'carried']);
+    expect(new Set((await plans()).map(plan => plan.propertyId)).size).toBe(1);
+    expect(await plans()).toHaveLength(2);
+});
+
 test('asks before it takes kilos typed as sacks', async () => {
     const rows = ['Ana;Alfa;100;Soja;60;3600;20/09/2026;'];
     expect(await load(rows)).toMatchObject({queried: 1, changed: 0});

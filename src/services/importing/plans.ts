@@ -37,7 +37,7 @@ export function cropFinder(crops: Crop[]) {
 export function planOf(row: PlanRow, crop: Crop) {
     const {areaHa, plantDate} = row;
     const harvestDate = row.harvestDate ?? (plantDate && addDays(plantDate, crop.cycleDays));
-    const season = row.season ?? (harvestDate && seasonOf(plantDate ?? harvestDate));
+    const season = row.season || (harvestDate && seasonOf(plantDate ?? harvestDate));
     return {cropId: crop.id, season, areaHa, yieldKgHa: row.yieldKgHa(crop.sackKg), plantDate, harvestDate};
 }
 
