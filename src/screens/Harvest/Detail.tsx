@@ -72,6 +72,11 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                     icon: 'account',
                     onPress: () => go('Customers/Detail', {id: customerId}),
                 },
+                mayPlan && {
+                    label: t('projects.fromPlan'),
+                    icon: 'clipboard-text-outline',
+                    onPress: () => go('Projects/New', {planId: plan.id}),
+                },
                 mayPlan && status === 'planned' && harvest,
                 mayPlan &&
                     isOpenPlan(plan) && {

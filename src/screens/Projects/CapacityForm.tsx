@@ -1,28 +1,28 @@
 import {FieldRow, MoneyField, NumberField, RecordForm} from '../../components/form';
+import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Section} from '../../components/Section';
 import {Project} from '../../entities/Project';
 import {household, investment} from '../../entities/projectParts';
 import {t} from '../../locales';
 import {analyse} from '../../rules/projects/analysis';
-import {ListFields} from './parts/fields';
 import {Panes} from './parts/Panes';
 import {CapacityResults, ReturnResults} from './parts/Results';
 
 function InvestmentFields() {
     return (
         <Section title={t('finance.returns')}>
-            <ListFields
+            <RepeatedFields
                 name="investment.phases"
                 addLabel={t('finance.addPhase')}
                 blank={{years: 10, gainCents: null, costCents: null}}>
-                {at => (
+                {path => (
                     <FieldRow>
-                        <NumberField name={`${at}.years`} label={t('finance.phaseYears')} />
-                        <MoneyField name={`${at}.gainCents`} label={t('finance.phaseGain')} />
-                        <MoneyField name={`${at}.costCents`} label={t('finance.phaseCost')} />
+                        <NumberField name={path('years')} label={t('finance.phaseYears')} />
+                        <MoneyField name={path('gainCents')} label={t('finance.phaseGain')} />
+                        <MoneyField name={path('costCents')} label={t('finance.phaseCost')} />
                     </FieldRow>
                 )}
-            </ListFields>
+            </RepeatedFields>
             <FieldRow>
                 <MoneyField name="investment.residualCents" label={t('finance.residual')} />
                 <NumberField name="investment.discountRatePct" label={t('finance.discountRate')} suffix="%" />

@@ -1,11 +1,12 @@
 import {Banner} from '../../components/Banner';
 import {CheckField, ChoiceField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
+import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Section} from '../../components/Section';
 import {ProjectTemplate} from '../../entities/ProjectTemplate';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {PROJECT_KINDS} from '../../rules/projects/stages';
-import {CategoryField, ChecklistFields, ListFields, removal} from './parts/fields';
+import {CategoryField, ChecklistFields, removal} from './parts/fields';
 
 export default function TemplateForm({id}: {id?: string}) {
     const {back} = useNavigator();
@@ -27,37 +28,37 @@ export default function TemplateForm({id}: {id?: string}) {
                 <TextField name="technicalPlan" label={t('projects.technicalPlan')} multiline />
             </Section>
             <Section title={t('projects.budget.title')}>
-                <ListFields
+                <RepeatedFields
                     name="lines"
                     addLabel={t('projects.budget.add')}
                     blank={{description: '', category: 'other', unit: ''}}>
-                    {at => (
+                    {path => (
                         <FieldRow>
-                            <TextField name={`${at}.description`} label={t('projects.budget.description')} />
-                            <CategoryField name={`${at}.category`} />
-                            <TextField name={`${at}.unit`} label={t('projects.budget.unit')} />
+                            <TextField name={path('description')} label={t('projects.budget.description')} />
+                            <CategoryField name={path('category')} />
+                            <TextField name={path('unit')} label={t('projects.budget.unit')} />
                         </FieldRow>
                     )}
-                </ListFields>
+                </RepeatedFields>
             </Section>
             <Section title={t('projects.documents.title')}>
                 <ChecklistFields />
             </Section>
             <Section title={t('projects.milestones.title')}>
-                <ListFields
+                <RepeatedFields
                     name="milestones"
                     addLabel={t('projects.milestones.add')}
                     blank={{title: '', afterDays: 30, isInspection: false}}>
-                    {at => (
+                    {path => (
                         <>
                             <FieldRow>
-                                <TextField name={`${at}.title`} label={t('projects.milestones.milestone')} />
-                                <NumberField name={`${at}.afterDays`} label={t('projects.milestones.afterDays')} />
+                                <TextField name={path('title')} label={t('projects.milestones.milestone')} />
+                                <NumberField name={path('afterDays')} label={t('projects.milestones.afterDays')} />
                             </FieldRow>
-                            <CheckField name={`${at}.isInspection`} label={t('projects.milestones.isInspection')} />
+                            <CheckField name={path('isInspection')} label={t('projects.milestones.isInspection')} />
                         </>
                     )}
-                </ListFields>
+                </RepeatedFields>
             </Section>
         </RecordForm>
     );

@@ -1,10 +1,7 @@
-import type {ReactNode} from 'react';
-import {useFieldArray} from 'react-hook-form';
 import {View} from 'react-native';
-import {Divider} from 'react-native-paper';
-import {ActionIcon, Buttons} from '../../../components/Buttons';
 import {type Action, notifyWithUndo} from '../../../components/feedback';
 import {CheckField, CheckInput, type FieldProps, SelectField, TextField, useField} from '../../../components/form';
+import {RepeatedFields} from '../../../components/harvest/RepeatedFields';
 import {Hint} from '../../../components/Hint';
 import {useRead} from '../../../components/useRead';
 import type {Entity} from '../../../entities/core/entity';
@@ -14,7 +11,6 @@ import {formatArea} from '../../../locales/measures';
 import {BUDGET_CATEGORIES} from '../../../rules/projects/budget';
 import {removeRecord} from '../../../services/database';
 import {plansToChooseFrom} from '../../../services/projects/plans';
-import {layout} from '../../../styles/layout';
 
 export function removal(entity: Entity, id: string, onRemoved: () => void): Action {
     const onPress = async () => {
@@ -24,53 +20,20 @@ export function removal(entity: Entity, id: string, onRemoved: () => void): Acti
     return {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress};
 }
 
-interface ListProps {
-    name: string;
-    addLabel: string;
-    blank: object;
-    /** The fields of one item, given its path. */
-    children(at: string): ReactNode;
-}
-
-export function ListFields({name, addLabel, blank, children}: ListProps) {
-    const {fields, append, remove} = useFieldArray({name});
-    return (
-        <>
-            {fields.map((field, index) => (
-                <View key={field.id} style={layout.stack}>
-                    <View style={layout.row}>
-                        <View style={[layout.fill, layout.stack]}>{children(`${name}.${index}`)}</View>
-                        <ActionIcon
-                            label={`${t('common.remove')} ${index + 1}`}
-                            icon="close"
-                            onPress={() => remove(index)}
-                        />
-                    </View>
-                    <Divider />
-                </View>
-            ))}
-            <Buttons
-                quiet
-                actions={[{label: addLabel, icon: 'plus', onPress: () => append(blank, {shouldFocus: false})}]}
-            />
-        </>
-    );
-}
-
 export function ChecklistFields() {
     return (
-        <ListFields
+        <RepeatedFields
             name="checklist"
             addLabel={t('projects.documents.addItem')}
             blank={{name: '', required: true, reusable: true}}>
-            {at => (
+            {path => (
                 <View>
-                    <TextField name={`${at}.name`} label={t('projects.documents.document')} />
-                    <CheckField name={`${at}.required`} label={t('projects.documents.required')} />
-                    <CheckField name={`${at}.reusable`} label={t('projects.documents.reusable')} />
+                    <TextField name={path('name')} label={t('projects.documents.document')} />
+                    <CheckField name={path('required')} label={t('projects.documents.required')} />
+                    <CheckField name={path('reusable')} label={t('projects.documents.reusable')} />
                 </View>
             )}
-        </ListFields>
+        </RepeatedFields>
     );
 }
 
