@@ -10,7 +10,7 @@ export const Load = defineEntity({
     fields: {
         cropId: ref('crop'),
         date: calendarDate(),
-        volumeKg: z.number().positive().max(1e9),
+        volumeKg: z.number().positive().max(1e11),
         truck: name(60),
         /** Each end is one of our warehouses, or else a place by its name. */
         originId: optional(ref('warehouse')),

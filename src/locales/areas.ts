@@ -27,6 +27,7 @@ export {projects} from './projects';
 export {receipts} from './receipts';
 export {report} from './report';
 export {routing} from './routing';
+export {settings} from './settings';
 export {sheets} from './sheets';
 export {sync} from './sync';
 export {tasks} from './tasks';

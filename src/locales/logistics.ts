@@ -28,6 +28,8 @@ export const logistics = {
         'Não há armazém cadastrado, então não há capacidade para comparar.',
     ],
     loads: ['Loads', 'Cargas'],
+    nextLoads: ['Next loads', 'Próximas cargas'],
+    noNextLoads: ['No load is planned or on the road.', 'Nenhuma carga programada ou a caminho.'],
     addLoad: ['Assign a load', 'Programar carga'],
     editLoad: ['Edit load', 'Editar carga'],
     noLoads: ['No loads yet', 'Nenhuma carga ainda'],

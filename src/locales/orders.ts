@@ -19,6 +19,8 @@ export const orders = {
     },
     products: ['Products', 'Produtos'],
     product: ['Product', 'Produto'],
+    lineCount_one: ['{{count}} product', '{{count}} produto'],
+    lineCount_other: ['{{count}} products', '{{count}} produtos'],
     addLine: ['Add a product', 'Incluir produto'],
     removeLine: ['Remove product {{number}}', 'Remover produto {{number}}'],
     quantity: ['Quantity', 'Quantidade'],

@@ -1,4 +1,5 @@
 import {t} from '../../locales';
+import {usePlace} from '../../navigation/context';
 import {refuse} from '../../rules/refusal';
 import {Form} from './Form';
 import {TextField} from './TextField';
@@ -14,8 +15,10 @@ interface Props {
 
 /** Asks why, for a rejection, a cancellation or a comment. */
 export function ReasonSheet({label = t('common.reason'), isOptional, save, ...props}: Props) {
+    const {route, params} = usePlace();
     return (
         <Form
+            draftKey={`${route}/${params.id}/${props.title}`}
             {...props}
             load={() => ({reason: ''})}
             save={async ({reason}) =>

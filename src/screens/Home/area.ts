@@ -9,4 +9,10 @@ declare module '../../navigation/routes' {
 export const homeArea = defineArea({
     tab: 'Home',
     screens: {'Home/Hub': () => import('./Hub')},
+    parts: {
+        home: [
+            {order: 10, load: async () => ({default: (await import('./Waiting')).WaitingForMe})},
+            {order: 58, load: async () => ({default: (await import('./Waiting')).WaitingForOthers})},
+        ],
+    },
 });

@@ -8,7 +8,7 @@ import {PlanOutlook} from '../harvest/outlook';
 
 const MONTHS = 12;
 /** Grain that has not come this long after its harvest went elsewhere. */
-export const DELIVERY_DAYS = 60;
+const DELIVERY_DAYS = 60;
 
 export type LoadRow = Load & {cropName: string; originName: string; destinationName: string};
 
@@ -16,12 +16,18 @@ export function listWarehouses(): Promise<Warehouse[]> {
     return db.find(Warehouse, sql`1 ORDER BY active DESC, name COLLATE NOCASE`);
 }
 
+const namedLoads = sql`SELECT l.*, (SELECT name FROM ${Crop} WHERE id = l.cropId) AS cropName,
+        COALESCE((SELECT name FROM ${Warehouse} WHERE id = l.originId), l.origin) AS originName,
+        COALESCE((SELECT name FROM ${Warehouse} WHERE id = l.destinationId), l.destination) AS destinationName
+    FROM ${Load} l`;
+
 export function listLoads({status}: {status?: Load['status']}, page?: Page): Promise<LoadRow[]> {
-    return db.rows(sql`SELECT l.*, (SELECT name FROM ${Crop} WHERE id = l.cropId) AS cropName,
-            COALESCE((SELECT name FROM ${Warehouse} WHERE id = l.originId), l.origin) AS originName,
-            COALESCE((SELECT name FROM ${Warehouse} WHERE id = l.destinationId), l.destination) AS destinationName
-        FROM ${Load} l WHERE ${allOf(status && sql`l.status = ${status}`)}
+    return db.rows(sql`${namedLoads} WHERE ${allOf(status && sql`l.status = ${status}`)}
         ORDER BY l.date DESC, l.createdAt DESC ${page && paged(page)}`);
+}
+
+export function listNextLoads(): Promise<LoadRow[]> {
+    return db.rows(sql`${namedLoads} WHERE l.status IN ('planned', 'loaded') ORDER BY l.date LIMIT 8`);
 }
 
 export interface BoardMonth {

@@ -65,3 +65,10 @@ export function listReceivablePlans(
             WHERE p.customerId = ${customerId} AND p.cropId = ${cropId} AND p.status <> 'lost')
         ORDER BY CAST(abs(julianday(harvestDate) - julianday(${date})) / 90 AS INTEGER), leftKg <= 0, harvestDate`);
 }
+
+/** Where the last receipt went, else the first warehouse in use. */
+export async function usualWarehouseId(): Promise<string | null> {
+    const [usual] = await db.rows<{id: string}>(sql`SELECT id FROM ${Warehouse} WHERE active = 1
+        ORDER BY id IS (SELECT warehouseId FROM ${ProductionReceipt} ORDER BY date DESC LIMIT 1) DESC, name LIMIT 1`);
+    return usual?.id ?? null;
+}

@@ -1,0 +1,49 @@
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {expect, onTestFinished, test} from 'vitest';
+import {openApp, openDemo, WIDTHS} from './support/app';
+
+/** Looks through every byte that the page keeps in its private file system. */
+function storedTraces(page) {
+    return page.evaluate(async () => {
+        const traces = [];
+        async function search(folder) {
+            for await (const entry of folder.values()) {
+                if (entry.kind === 'directory') {
+                    await search(entry);
+                } else if (/Vale Verde|^.PNG/.test(await (await entry.getFile()).text())) {
+                    traces.push(entry.name);
+                }
+            }
+        }
+        await search(await navigator.storage.getDirectory());
+        return traces;
+    });
+}
+
+test.each(WIDTHS)('acceptance 11: the demo blocks an edit, and leaving it removes the sample data', async width => {
+    const app = await openDemo(width);
+    await app.tap('Customers');
+    await app.tap(/Cascavel/);
+    await app.tap('Edit customer');
+    await app.fill('Name', 'Changed');
+    await app.tap('Save');
+    await app.see('The demo is read-only, so nothing was saved.');
+    expect((await storedTraces(app.page)).length).toBeGreaterThan(1);
+
+    await app.tap('Leave the demo');
+    await app.see('Open the demo');
+    await expect.poll(() => storedTraces(app.page).catch(() => 'still changing')).toEqual([]);
+});
+
+test('a demo that the app was closed in is cleared away at the next start', async () => {
+    const profile = mkdtempSync(join(tmpdir(), 'field-crm-'));
+    onTestFinished(() => rmSync(profile, {recursive: true, force: true}));
+    const first = await openDemo('phone', {profile});
+    await first.context.close();
+
+    const second = await openApp('phone', {profile});
+    await second.see('Open the demo');
+    expect(await storedTraces(second.page)).toEqual([]);
+});

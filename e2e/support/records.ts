@@ -1,0 +1,22 @@
+export async function addCustomer(app, name) {
+    await app.open('Customers/Form');
+    await app.fill('Name', name);
+    await app.tap('Save');
+    await app.control('Plan a visit');
+}
+
+/** As the administrator. */
+export async function addProduct(app, name, price) {
+    await app.open('Products/List');
+    await app.tap('Add product');
+    await app.fillAll({Name: name, 'Sales unit': 'bag', 'List price': price});
+    await app.tap('Save');
+    await app.see(name);
+}
+
+export async function fillOrder(app, customer, product, quantity) {
+    await app.open('Orders/Form');
+    await app.choose('Customer', customer);
+    await app.choose('Product', product);
+    await app.fill('Quantity', quantity);
+}

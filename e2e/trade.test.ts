@@ -1,0 +1,203 @@
+import {describe, expect, test} from 'vitest';
+import {openDemo, openOrganization, WIDTHS} from './support/app';
+import {addCustomer, addProduct, fillOrder} from './support/records';
+
+async function openShop(width, roles = []) {
+    const app = await openOrganization(width);
+    await addProduct(app, 'Urea', '34.35');
+    for (const role of roles) {
+        await app.addUser(role);
+    }
+    return app;
+}
+
+async function propose(app, amount) {
+    await app.open('Credit/Form');
+    await app.choose('Customer', 'Vânia');
+    await app.fill('Requested amount', amount);
+    await app.see('Suggested score: 50');
+    await app.shot('credit-form');
+    await app.tap('Submit');
+    await app.see('It waits for a credit analyst');
+}
+
+async function openProposalAsAnalyst(app) {
+    await app.switchTo('analyst');
+    await app.tap('Pending credit proposals');
+    await app.tap('Vânia');
+}
+
+describe.each(WIDTHS)('at %s width', width => {
+    test('acceptance 3: a receipt of 30,000 gross, 10,000 tare, 16% moisture and 2% impurity nets 19,200 kg', async () => {
+        const app = await openOrganization(width);
+        await addCustomer(app, 'Vânia');
+        await app.tap('New receipt');
+        await app.choose('Crop', 'Soybean');
+        await app.fillAll({'Gross weight': '9,000', Tare: '10,000', Moisture: '16', Impurity: '2'});
+        await app.tap('Save');
+        await app.see('The gross weight must be above the tare.');
+        await app.fill('Gross weight', '30,000');
+        await app.see('19,200 kg');
+        await app.shot('receipt-form');
+        await (await app.control('Save')).dblclick();
+        await app.see('-24.95730, -53.45900');
+
+        await app.open('Receipts/List');
+        await app.tap('Export');
+        const csv = new TextDecoder().decode((await app.download('CSV')).bytes);
+        expect(csv.match(/30000,10000,16,2,19200/g)).toHaveLength(1);
+    });
+
+    test('acceptance 7: an order of a customer with no approved credit becomes pending credit', async () => {
+        const app = await openShop(width);
+        await addCustomer(app, 'Vânia');
+        await fillOrder(app, 'Vânia', 'Urea', '0');
+        await app.tap('Submit');
+        await app.see('Must be above 0.');
+        await app.fill('Quantity', '10');
+        await app.see('R$343.50');
+        await app.shot('order-form');
+        await app.tap('Submit');
+        await app.see('Pending credit');
+        await app.see('Approved credit is R$343.50 short');
+    });
+
+    test('acceptance 8: an agent has no approve button, and an analyst cannot reject without a reason', async () => {
+        const app = await openShop(width, ['agent', 'analyst']);
+        await app.switchTo('agent');
+        await addCustomer(app, 'Vânia');
+        await propose(app, '5,000');
+        expect([await app.hasControl('Approve'), await app.hasControl('Reject')]).toEqual([false, false]);
+
+        await openProposalAsAnalyst(app);
+        await app.shot('credit-detail');
+        await app.tap('Reject');
+        await app.tap('Reject');
+        await app.see('Give the reason for rejecting it.');
+        await app.fill('Reason', 'No guarantees');
+        await app.tap('Reject');
+        await app.see(/^Credit analyst One · /);
+        expect(await app.hasControl('Approve')).toBe(false);
+    });
+
+    test('acceptance 9: a trip of 120 km at 1.20 with an expense of 30 pays 174', async () => {
+        const app = await openOrganization(width);
+        await app.open('Settings/Organization');
+        await app.fill('Rate per km', '1.2');
+        await app.shot('settings');
+        await app.tap('Save');
+        await app.see('Saved');
+
+        await app.open('Trips/Form');
+        await app.fill('Odometer at start', '1,000');
+        await app.tap('Start');
+        await app.tap('Add an expense');
+        await app.fill('Amount', '30');
+        await app.tap('Save');
+        await app.see('R$30.00');
+        await app.tap('Stop the trip');
+        await app.fill('Odometer at end', '900');
+        await app.tap('Stop the trip');
+        await app.see('Cannot be below the start');
+        await app.fill('Odometer at end', '1,120');
+        await app.tap('Stop the trip');
+        await app.see('Awaiting approval');
+        await app.see('R$174.00');
+        expect(await app.hasControl('Add an expense')).toBe(false);
+        await app.tap('Approve');
+        await app.see('Approved', {exact: true});
+    });
+
+    test('acceptance 12: a customer with a confirmed order cannot be deleted, and can be made inactive', async () => {
+        const app = await openShop(width, ['analyst']);
+        await addCustomer(app, 'Vânia');
+        await propose(app, '1,000');
+        await openProposalAsAnalyst(app);
+        await app.tap('Approve');
+        await app.tap('Approve');
+        await app.see('Open until');
+
+        await app.switchTo('admin');
+        await fillOrder(app, 'Vânia', 'Urea', '10');
+        await app.tap('Submit');
+        await app.see('Confirmed', {exact: true});
+        await app.tap('More actions');
+        await app.tap('Open the customer');
+        await app.see('Profile');
+        await app.tap('More actions');
+        await app.tap('Delete');
+        await app.see('They have orders.');
+        await app.tap('Make inactive');
+        await app.see('Inactive', {exact: true});
+    });
+
+    test('the demo shows a price to approve, a track with a gap and the logistics board', async () => {
+        const app = await openDemo(width);
+        await app.viewAs('supervisor');
+        await app.shot('home-supervisor');
+        await app.tap('Prices to approve');
+        await app.tap('R$');
+        await app.see('Under 80% of list', {exact: true});
+        await app.shot('order-detail');
+        await app.open('Trips/List', {status: 'closed'});
+        await app.tap('km');
+        await app.see('drawn dashed');
+        await app.shot('trip');
+        await app.open('Logistics/Board');
+        await app.see('Highest stock');
+        await app.shot('board');
+    });
+});
+
+test('a low price waits for the supervisor, and the analyst releases the order and marks it paid', async () => {
+    const app = await openShop('phone', ['analyst']);
+    await addCustomer(app, 'Vânia');
+    await fillOrder(app, 'Vânia', 'Urea', '1');
+    await app.fill('Unit price', '27.47');
+    await app.see('a supervisor must approve');
+    await app.tap('Submit');
+    await app.tap('Approve prices');
+    await app.see('Pending credit');
+
+    await app.switchTo('analyst');
+    await app.tap('Orders pending credit');
+    await app.tap('Vânia');
+    await app.tap('Release');
+    await app.fill('Reason', 'Pays on delivery');
+    await app.tap('Release');
+    await app.tap('Mark paid');
+    await app.tap('Save');
+    await app.see('Paid', {exact: true});
+});
+
+test('a trip’s track survives a restart', async () => {
+    const app = await openOrganization();
+    await app.open('Trips/Form');
+    await app.fill('Odometer at start', '10');
+    await app.tap('Record the GPS track');
+    await app.tap('Start');
+    await app.see('A', {exact: true});
+    await app.page.reload();
+    await app.see('A', {exact: true});
+    await app.context.setGeolocation({latitude: -24.99, longitude: -53.5, accuracy: 5});
+    await app.see('B', {exact: true});
+});
+
+test('a load is assigned and moved through its states', async () => {
+    const app = await openOrganization();
+    await app.open('Logistics/Board');
+    await app.tap('Warehouses');
+    await app.tap('New warehouse');
+    await app.fillAll({Name: 'Main silo', Capacity: '5,000'});
+    await app.tap('Save');
+    await app.see('5,000 t');
+    await app.tap('Back');
+    await app.tap('Assign a load');
+    await app.choose('Crop', 'Maize');
+    await app.fillAll({Truck: 'ABC1D23', Volume: '37', 'Name of the destination': 'Port'});
+    await app.tap('Save');
+    await app.see('Main silo → Port');
+    await app.tap('Mark ABC1D23 loaded');
+    await app.tap('Mark ABC1D23 delivered');
+    await app.see('No load is planned or on the road.');
+});

@@ -1,0 +1,78 @@
+import {type ReactNode, useState} from 'react';
+import type {Entity} from '../../entities/core/entity';
+import {mayWrite} from '../../entities/core/permissions';
+import {Customer} from '../../entities/Customer';
+import type {ExportColumn} from '../../factories/sheets/writeSheet';
+import {t} from '../../locales';
+import type {RouteName} from '../../navigation/routes';
+import type {Page} from '../../services/database';
+import type {DocumentFilter} from '../../services/trade/documents';
+import type {EmptyStateProps} from '../EmptyState';
+import {useExport} from '../exporting';
+import type {Action} from '../feedback';
+import {FilterBar, SearchBox} from '../FilterBar';
+import {PagedList} from '../PagedList';
+import {Row, type RowProps} from '../Row';
+import {Screen} from '../Screen';
+import {SplitView} from '../SplitView';
+import {usePages, useRecord} from '../useRead';
+import {useSession} from '../useSession';
+
+interface Props<Filter, Item> {
+    entity: Entity;
+    title: string;
+    detail: RouteName;
+    add: Action;
+    empty: EmptyStateProps;
+    /** Gives every match when there is no page. */
+    list(filter: Filter, page?: Page): Promise<Item[]>;
+    filter: Filter;
+    isFiltered: boolean;
+    rowOf(item: Item): RowProps;
+    columns: ExportColumn<Item>[];
+    /** For documents that have no customer to search by. */
+    withoutSearch?: boolean;
+    /** The filter's controls. */
+    children: ReactNode;
+}
+
+/** The list that orders, receipts, proposals and trips share: search, filters, export, and the detail beside it. */
+export function DocumentList<Filter extends object, Item extends {id: string}>(
+    props: Props<Filter & DocumentFilter, Item>,
+) {
+    const {entity, title, list, columns} = props;
+    const [search, setSearch] = useState('');
+    const filter = {...props.filter, search};
+    const pages = usePages(list, filter);
+    const {data: customer} = useRecord(Customer, filter.customerId);
+    const add = mayWrite(entity, useSession().user.role) && {...props.add, icon: 'plus'};
+    const [exportAction, exportDialog] = useExport(async () => ({name: title, columns, rows: await list(filter)}));
+
+    return (
+        <SplitView detail={props.detail}>
+            {(open, selectedId) => (
+                <Screen title={title} subtitle={customer?.name} actions={[exportAction, add]} body="fill">
+                    <FilterBar>
+                        {!props.withoutSearch && !filter.customerId && (
+                            <SearchBox label={t('orders.searchCustomer')} value={search} onChange={setSearch} />
+                        )}
+                        {props.children}
+                    </FilterBar>
+                    <PagedList
+                        pages={pages}
+                        isFiltered={props.isFiltered || search !== ''}
+                        empty={{...props.empty, actions: [add]}}
+                        row={item => (
+                            <Row
+                                {...props.rowOf(item)}
+                                selected={item.id === selectedId}
+                                onPress={() => open(item.id)}
+                            />
+                        )}
+                    />
+                    {exportDialog}
+                </Screen>
+            )}
+        </SplitView>
+    );
+}

@@ -1,0 +1,21 @@
+import type {CreditProposal} from '../../entities/CreditProposal';
+import {defineArea} from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Credit/List': {customerId?: string; status?: CreditProposal['status']};
+        'Credit/Detail': {id: string};
+        'Credit/Form': {id?: string; customerId?: string; projectId?: string; amountCents?: string; termDays?: string};
+    }
+}
+
+export const creditArea = defineArea({
+    tab: 'Home',
+    screens: {
+        'Credit/List': () => import('./List'),
+        'Credit/Detail': () => import('./Detail'),
+        'Credit/Form': () => import('./Form'),
+    },
+    menu: [{route: 'Credit/List', title: 'credit.title', icon: 'bank-outline', group: 'work', order: 42}],
+    parts: {customer: [{order: 80, load: () => import('./CustomerCredit')}]},
+});

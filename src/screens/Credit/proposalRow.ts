@@ -1,0 +1,28 @@
+import type {RowProps} from '../../components/Row';
+import type {StatusProps} from '../../components/Status';
+import type {CreditProposal} from '../../entities/CreditProposal';
+import {t} from '../../locales';
+import {formatMoney, joinDetails} from '../../locales/format';
+import type {ProposalRow} from '../../services/trade/credit';
+
+const TONES = {draft: 'neutral', submitted: 'warning', approved: 'good', expired: 'neutral', rejected: 'bad'} as const;
+
+export function proposalStatus({status, openUntil}: CreditProposal): StatusProps {
+    const shown = openUntil !== null && openUntil <= Date.now() ? 'expired' : status;
+    return {label: t(`credit.status.${shown}`), tone: TONES[shown]};
+}
+
+export function proposalRow(proposal: ProposalRow): RowProps {
+    const {date, customerName, termDays, assessment, amountCents, syncState} = proposal;
+    return {
+        date,
+        title: customerName,
+        subtitle: joinDetails(
+            t('orders.dayCount', {count: termDays}),
+            assessment && t('credit.scoreOf', {score: assessment.score}),
+        ),
+        value: formatMoney(amountCents),
+        status: proposalStatus(proposal),
+        syncState,
+    };
+}

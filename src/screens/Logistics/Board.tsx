@@ -1,0 +1,159 @@
+import {Banner} from '../../components/Banner';
+import {Chart, type Series} from '../../components/charts/Chart';
+import {useExport} from '../../components/exporting';
+import {Figures} from '../../components/Figures';
+import {useCropColor} from '../../components/harvest/CropField';
+import {Hint} from '../../components/Hint';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {type Column, Table} from '../../components/Table';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {Load} from '../../entities/Load';
+import {Warehouse} from '../../entities/Warehouse';
+import {t} from '../../locales';
+import {formatDate, formatNumber} from '../../locales/format';
+import {formatIn} from '../../locales/measures';
+import {useNavigator} from '../../navigation/context';
+import {today} from '../../services/clock';
+import {type Board as Figured, type BoardMonth, listNextLoads, readBoard} from '../../services/trade/logistics';
+import {useAppTheme} from '../../styles/theme';
+import {LoadLine, tonnes} from './LoadLine';
+
+const inTonnes = (kg: number) => formatIn(tonnes(), kg, 0);
+const monthName = ({month}: BoardMonth) => formatDate(month, 'monthYear');
+
+/** The figures of a month, for the table and the export alike. */
+function measuresOf({crops}: Figured): {title: string; kgOf(month: BoardMonth): number}[] {
+    return [
+        {title: t('logistics.stock'), kgOf: month => month.stockKg},
+        ...crops.map(({id, name}) => ({title: name, kgOf: (month: BoardMonth) => month.intakeKg[id]})),
+        {title: t('logistics.leaving'), kgOf: month => month.leavingKg},
+    ];
+}
+
+function Outlook({board}: {board: Figured}) {
+    const {crops, months, capacityKg, openingKg} = board;
+    const {go} = useNavigator();
+    const {colors} = useAppTheme();
+    const colorOf = useCropColor();
+    const addWarehouse = mayWrite(Warehouse, useSession().user.role) && {
+        label: t('logistics.warehouses'),
+        onPress: () => go('Logistics/Warehouses'),
+    };
+    const isOver = (month: BoardMonth) => capacityKg > 0 && month.stockKg > capacityKg;
+    const firstOver = months.find(isOver);
+    const valuesOf = (kgOf: (month: BoardMonth) => number) => months.map(month => kgOf(month) / 1000);
+
+    const series: Series[] = [
+        ...crops.map(({id, name}) => ({
+            label: name,
+            color: colorOf(id),
+            values: valuesOf(month => month.intakeKg[id]),
+        })),
+        {label: t('logistics.stock'), kind: 'line', color: colors.onSurface, values: valuesOf(month => month.stockKg)},
+    ];
+    const capacity: Series = {
+        label: t('logistics.capacity'),
+        kind: 'limit',
+        color: colors.error,
+        values: valuesOf(() => capacityKg),
+    };
+    const columns = measuresOf(board).map(
+        ({title, kgOf}, index): Column<BoardMonth> => ({
+            title,
+            width: 84,
+            cell: month => (kgOf(month) === 0 ? '–' : formatNumber(kgOf(month) / 1000, 1)),
+            tone: month => (index === 0 && isOver(month) ? 'bad' : undefined),
+        }),
+    );
+
+    return (
+        <>
+            {capacityKg === 0 && <Banner action={addWarehouse}>{t('logistics.noCapacity')}</Banner>}
+            {firstOver && (
+                <Banner tone="warning">
+                    {t('logistics.overCapacity', {
+                        month: monthName(firstOver),
+                        excess: inTonnes(firstOver.stockKg - capacityKg),
+                    })}
+                </Banner>
+            )}
+            <Section
+                title={t('logistics.intake')}
+                emptyText={crops.length === 0 && openingKg === 0 && t('logistics.empty')}>
+                <Figures
+                    figures={[
+                        {label: t('logistics.opening'), value: inTonnes(openingKg)},
+                        {
+                            label: t('logistics.expected'),
+                            value: inTonnes(
+                                months.flatMap(month => Object.values(month.intakeKg)).reduce((sum, kg) => sum + kg, 0),
+                            ),
+                        },
+                        {
+                            label: t('logistics.peak'),
+                            value: inTonnes(Math.max(...months.map(month => month.stockKg))),
+                            tone: firstOver && 'bad',
+                        },
+                        {label: t('logistics.capacity'), value: inTonnes(capacityKg)},
+                    ]}
+                />
+                <Chart
+                    stacked
+                    height={240}
+                    label={t('logistics.intake')}
+                    categories={months.map(({month}) => formatDate(month, 'month'))}
+                    series={capacityKg > 0 ? [...series, capacity] : series}
+                />
+                <Table
+                    label={t('logistics.intake')}
+                    items={months}
+                    columns={[{title: t('logistics.month'), isText: true, width: 90, cell: monthName}, ...columns]}
+                />
+                <Hint small>{t('logistics.explanation')}</Hint>
+            </Section>
+        </>
+    );
+}
+
+export default function Board() {
+    const {go} = useNavigator();
+    const board = useRead(readBoard, today());
+    const {data: loads} = useRead(listNextLoads);
+    const add = mayWrite(Load, useSession().user.role) && {
+        label: t('logistics.addLoad'),
+        icon: 'plus',
+        onPress: () => go('Logistics/LoadForm'),
+    };
+    const [exportAction, exportDialog] = useExport<BoardMonth>(async () => {
+        const figured = await readBoard(today());
+        const measures = measuresOf(figured).map(({title, kgOf}) => ({
+            title: `${title} (kg)`,
+            value: (month: BoardMonth) => Math.round(kgOf(month)),
+        }));
+        return {
+            name: t('logistics.board'),
+            rows: figured.months,
+            columns: [{title: t('logistics.month'), value: monthName}, ...measures],
+        };
+    });
+
+    return (
+        <Screen title={t('logistics.board')} actions={[exportAction, add]} body="wide">
+            <Loaded reading={board}>{figured => <Outlook board={figured} />}</Loaded>
+            <Section
+                title={t('logistics.nextLoads')}
+                rows
+                actions={[{label: t('common.seeAll'), onPress: () => go('Logistics/Loads')}]}
+                emptyText={loads?.length === 0 && t('logistics.noNextLoads')}>
+                {loads?.map(load => (
+                    <LoadLine key={load.id} load={load} />
+                ))}
+            </Section>
+            {exportDialog}
+        </Screen>
+    );
+}

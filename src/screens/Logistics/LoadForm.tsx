@@ -1,0 +1,52 @@
+import {ChoiceField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
+import {CropField} from '../../components/harvest/CropField';
+import {Section} from '../../components/Section';
+import {useDeleteAction} from '../../components/trade/useDocumentForm';
+import {WarehouseField} from '../../components/trade/WarehouseField';
+import {Load, LOAD_STATUSES} from '../../entities/Load';
+import {t} from '../../locales';
+import {today} from '../../services/clock';
+import {usualWarehouseId} from '../../services/trade/receipts';
+import {tonnes} from './LoadLine';
+
+export default function LoadForm({id}: {id?: string}) {
+    const remove = useDeleteAction(Load, id ?? '');
+    return (
+        <RecordForm
+            entity={Load}
+            id={id}
+            title={t(id ? 'logistics.editLoad' : 'logistics.addLoad')}
+            actions={[!!id && remove]}
+            initial={async () => ({date: today(), originId: await usualWarehouseId()})}>
+            {load => (
+                <Section>
+                    <CropField />
+                    <DateField name="date" label={t('common.date')} />
+                    <FieldRow>
+                        <TextField name="truck" label={t('logistics.truck')} autoCapitalize="characters" />
+                        <NumberField name="volumeKg" label={t('logistics.volume')} unit={tonnes()} />
+                    </FieldRow>
+                    <WarehouseField
+                        name="originId"
+                        label={t('logistics.origin')}
+                        noneLabel={t('logistics.elsewhere')}
+                    />
+                    {!load.originId && <TextField name="origin" label={t('logistics.originName')} />}
+                    <WarehouseField
+                        name="destinationId"
+                        label={t('logistics.destination')}
+                        noneLabel={t('logistics.elsewhere')}
+                    />
+                    {!load.destinationId && <TextField name="destination" label={t('logistics.destinationName')} />}
+                    {!!id && (
+                        <ChoiceField
+                            name="status"
+                            label={t('common.status')}
+                            options={LOAD_STATUSES.map(value => ({value, label: t(`logistics.status.${value}`)}))}
+                        />
+                    )}
+                </Section>
+            )}
+        </RecordForm>
+    );
+}

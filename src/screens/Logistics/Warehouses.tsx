@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {CheckField, NumberField, RecordForm, TextField} from '../../components/form';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {useRead} from '../../components/useRead';
+import {Warehouse} from '../../entities/Warehouse';
+import {t} from '../../locales';
+import {formatIn} from '../../locales/measures';
+import {listWarehouses} from '../../services/trade/logistics';
+import {tonnes} from './LoadLine';
+
+export default function Warehouses() {
+    const [editing, setEditing] = useState<{id?: string} | null>(null);
+    const add = {label: t('logistics.addWarehouse'), icon: 'plus', onPress: () => setEditing({})};
+    return (
+        <Screen title={t('logistics.warehouses')} actions={[add]} body="fill">
+            <PagedList
+                pages={useRead(listWarehouses)}
+                empty={{icon: 'silo-outline', title: t('logistics.noWarehouses'), actions: [add]}}
+                row={({id, name, capacityKg, active, syncState}) => (
+                    <Row
+                        icon="silo-outline"
+                        title={name}
+                        value={formatIn(tonnes(), capacityKg)}
+                        status={!active && {label: t('logistics.outOfUse')}}
+                        syncState={syncState}
+                        onPress={() => setEditing({id})}
+                    />
+                )}
+            />
+            {editing && (
+                <RecordForm
+                    entity={Warehouse}
+                    id={editing.id}
+                    title={t(editing.id ? 'logistics.editWarehouse' : 'logistics.addWarehouse')}
+                    onClose={() => setEditing(null)}>
+                    <TextField name="name" label={t('common.name')} />
+                    <NumberField name="capacityKg" label={t('logistics.capacity')} unit={tonnes()} />
+                    {!!editing.id && <CheckField name="active" label={t('logistics.inUse')} />}
+                </RecordForm>
+            )}
+        </Screen>
+    );
+}

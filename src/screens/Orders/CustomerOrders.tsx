@@ -1,0 +1,28 @@
+import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {SalesOrder} from '../../entities/SalesOrder';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {listOrders} from '../../services/trade/orders';
+import {orderRow} from './orderRow';
+
+export default function CustomerOrders({customerId}: {customerId: string}) {
+    const {go} = useNavigator();
+    const mayAdd = mayWrite(SalesOrder, useSession().user.role);
+    return (
+        <DocumentSection
+            title={t('orders.title')}
+            emptyText={t('orders.empty')}
+            items={useRead(listOrders, {customerId}, SECTION_PAGE).data}
+            rowOf={order => ({
+                ...orderRow(order),
+                title: t('orders.one'),
+                onPress: () => go('Orders/Detail', {id: order.id}),
+            })}
+            actions={[mayAdd && {label: t('orders.add'), icon: 'plus', onPress: () => go('Orders/Form', {customerId})}]}
+            onSeeAll={() => go('Orders/List', {customerId})}
+        />
+    );
+}

@@ -1,0 +1,88 @@
+import {CustomerField} from '../../components/customers/CustomerField';
+import {Figures} from '../../components/Figures';
+import {DateField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
+import {SeasonField} from '../../components/harvest/CropField';
+import {Hint} from '../../components/Hint';
+import {Section} from '../../components/Section';
+import {useDocumentForm} from '../../components/trade/useDocumentForm';
+import {usePositionIfAny} from '../../components/trade/usePositionIfAny';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {SalesOrder} from '../../entities/SalesOrder';
+import {t} from '../../locales';
+import {formatMoney} from '../../locales/format';
+import type {Routes} from '../../navigation/routes';
+import {addDays} from '../../rules/dates';
+import {headroomOf} from '../../rules/trade/credit';
+import {orderTotalCents} from '../../rules/trade/orders';
+import {today} from '../../services/clock';
+import {readCreditPosition} from '../../services/trade/credit';
+import {proposeSeason, SUBMITTED} from '../../services/trade/orders';
+import {blankLine, isPriced, LineFields} from './LineFields';
+
+const USUAL_DELIVERY_DAYS = 7;
+
+function Headroom({customerId}: {customerId: string}) {
+    const {data} = useRead(readCreditPosition, customerId);
+    return data && <Hint>{t('orders.headroom', {amount: formatMoney(Math.max(0, headroomOf(data)))})}</Hint>;
+}
+
+export default function OrderForm({id, customerId, visitId}: Routes['Orders/Form']) {
+    const {user} = useSession();
+    const position = usePositionIfAny(!id);
+    const {saveWith, onSaved} = useDocumentForm(SalesOrder, id, 'Orders/Detail');
+    const place = id ? {} : {position};
+
+    return (
+        <RecordForm
+            entity={SalesOrder}
+            id={id}
+            title={t(id ? 'orders.edit' : 'orders.add')}
+            initial={async () => ({
+                customerId,
+                visitId,
+                agentId: user.id,
+                date: today(),
+                deliveryDate: addDays(today(), USUAL_DELIVERY_DAYS),
+                season: await proposeSeason(customerId),
+                lines: [blankLine()],
+            })}
+            saveLabel={t('orders.submit')}
+            save={saveWith({...place, ...SUBMITTED})}
+            alternative={{
+                label: t('orders.saveDraft'),
+                save: saveWith({...place, status: 'draft', awaitsPriceApproval: false}),
+            }}
+            onSaved={onSaved}
+            figure={({lines}) => (
+                <Figures
+                    figures={[{label: t('common.total'), value: formatMoney(orderTotalCents(lines.filter(isPriced)))}]}
+                />
+            )}>
+            {(order, form) => (
+                <>
+                    <Section>
+                        <CustomerField
+                            disabled={!!id}
+                            onChosen={async chosen => form.setValue('season', await proposeSeason(chosen))}
+                        />
+                        {!!order.customerId && <Headroom customerId={order.customerId} />}
+                    </Section>
+                    <LineFields lines={order.lines} />
+                    <Section title={t('orders.terms')}>
+                        <FieldRow>
+                            <NumberField
+                                name="paymentTermDays"
+                                label={t('orders.paymentTerm')}
+                                suffix={t('orders.days')}
+                            />
+                            <SeasonField />
+                        </FieldRow>
+                        <DateField name="deliveryDate" label={t('orders.deliveryDate')} />
+                        <TextField name="notes" label={t('common.notes')} multiline />
+                    </Section>
+                </>
+            )}
+        </RecordForm>
+    );
+}

@@ -1,0 +1,21 @@
+import {defineArea} from '../../navigation/area';
+import type {OrderView} from '../../services/trade/orders';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Orders/List': {customerId?: string; status?: OrderView};
+        'Orders/Detail': {id: string};
+        'Orders/Form': {id?: string; customerId?: string; visitId?: string};
+    }
+}
+
+export const ordersArea = defineArea({
+    tab: 'Home',
+    screens: {
+        'Orders/List': () => import('./List'),
+        'Orders/Detail': () => import('./Detail'),
+        'Orders/Form': () => import('./Form'),
+    },
+    menu: [{route: 'Orders/List', title: 'orders.title', icon: 'cart-outline', group: 'work', order: 40}],
+    parts: {customer: [{order: 40, load: () => import('./CustomerOrders')}]},
+});

@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {confirm} from '../../components/feedback';
+import {DateField, Form, ReasonSheet} from '../../components/form';
+import {useDeleteAction} from '../../components/trade/useDocumentForm';
+import {useSession} from '../../components/useSession';
+import {mayChange, mayStep, mayWrite} from '../../entities/core/permissions';
+import {SalesOrder} from '../../entities/SalesOrder';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {refuse} from '../../rules/refusal';
+import {today} from '../../services/clock';
+import {
+    approvePrices,
+    cancelOrder,
+    markPaid,
+    refusePrices,
+    releaseOrder,
+    submitOrder,
+} from '../../services/trade/orders';
+
+async function confirmCancel(id: string): Promise<void> {
+    if (
+        await confirm({
+            title: t('orders.cancelQuestion'),
+            message: t('orders.cancelHint'),
+            yes: t('orders.cancel'),
+            no: t('orders.keep'),
+        })
+    ) {
+        await cancelOrder(id);
+    }
+}
+
+/** What this user can do with the order as it stands, and the sheet that one of those may open. */
+export function useOrderActions(order: SalesOrder) {
+    const {id, status, customerId, paidDate, awaitsPriceApproval} = order;
+    const {role} = useSession().user;
+    const {go} = useNavigator();
+    const [open, setOpen] = useState<'refuse' | 'release' | 'pay' | null>(null);
+    const remove = useDeleteAction(SalesOrder, id);
+    const onClose = () => setOpen(null);
+    const isEditable = mayWrite(SalesOrder, role) && (status === 'draft' || status === 'pending_credit');
+    const decidesPrices = awaitsPriceApproval && mayChange(SalesOrder, role, 'priceApproval');
+    const takesPayment = status === 'confirmed' && mayChange(SalesOrder, role, 'paidDate');
+
+    const main = [
+        decidesPrices && {label: t('orders.approvePrices'), onPress: () => approvePrices(order)},
+        decidesPrices && {label: t('orders.refusePrices'), onPress: () => setOpen('refuse')},
+        isEditable &&
+            status === 'draft' &&
+            !awaitsPriceApproval && {label: t('orders.submit'), onPress: () => submitOrder(id)},
+        status === 'pending_credit' &&
+            mayChange(SalesOrder, role, 'release') && {label: t('orders.release'), onPress: () => setOpen('release')},
+        takesPayment && !paidDate && {label: t('orders.markPaid'), onPress: () => setOpen('pay')},
+        isEditable && {label: t('common.edit'), onPress: () => go('Orders/Form', {id})},
+    ];
+    const menu = [
+        {
+            label: t('orders.openCustomer'),
+            icon: 'account-outline',
+            onPress: () => go('Customers/Detail', {id: customerId}),
+        },
+        takesPayment && !!paidDate && {label: t('orders.markUnpaid'), icon: 'undo', onPress: () => markPaid(id, null)},
+        !paidDate &&
+            mayStep(SalesOrder, role, status, 'cancelled') && {
+                label: t('orders.cancel'),
+                icon: 'cancel',
+                destructive: true,
+                onPress: () => confirmCancel(id),
+            },
+        isEditable && status === 'draft' && remove,
+    ];
+    const sheets = {
+        refuse: (
+            <ReasonSheet
+                title={t('orders.refusePrices')}
+                saveLabel={t('orders.refusePrices')}
+                save={reason => refusePrices(id, reason)}
+                onClose={onClose}
+            />
+        ),
+        release: (
+            <ReasonSheet
+                title={t('orders.release')}
+                saveLabel={t('orders.release')}
+                save={reason => releaseOrder(id, reason)}
+                onClose={onClose}
+            />
+        ),
+        pay: (
+            <Form
+                title={t('orders.markPaid')}
+                load={() => ({paidDate: today()})}
+                save={async values => markPaid(id, values.paidDate ?? refuse('errors.required', 'paidDate'))}
+                onClose={onClose}>
+                <DateField name="paidDate" label={t('orders.paidOn')} />
+            </Form>
+        ),
+    };
+    return {main, menu, sheet: open && sheets[open]};
+}

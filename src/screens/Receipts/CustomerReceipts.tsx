@@ -1,0 +1,31 @@
+import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {ProductionReceipt} from '../../entities/ProductionReceipt';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {listReceipts} from '../../services/trade/receipts';
+import {receiptRow} from './receiptRow';
+
+export default function CustomerReceipts({customerId}: {customerId: string}) {
+    const {go} = useNavigator();
+    const mayAdd = mayWrite(ProductionReceipt, useSession().user.role);
+    return (
+        <DocumentSection
+            title={t('receipts.deliveries')}
+            emptyText={t('receipts.empty')}
+            items={useRead(listReceipts, {customerId}, SECTION_PAGE).data}
+            rowOf={receipt => ({
+                ...receiptRow(receipt),
+                title: receipt.cropName,
+                subtitle: receipt.season,
+                onPress: () => go('Receipts/Detail', {id: receipt.id}),
+            })}
+            actions={[
+                mayAdd && {label: t('receipts.add'), icon: 'plus', onPress: () => go('Receipts/Form', {customerId})},
+            ]}
+            onSeeAll={() => go('Receipts/List', {customerId})}
+        />
+    );
+}

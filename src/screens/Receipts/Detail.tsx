@@ -1,0 +1,86 @@
+import {openStoredFile, StoredImage} from '../../components/attachments';
+import {Facts} from '../../components/Figures';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Summary} from '../../components/Summary';
+import {useDeleteAction} from '../../components/trade/useDocumentForm';
+import {formatPosition} from '../../components/trade/usePositionIfAny';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {ProductionReceipt} from '../../entities/ProductionReceipt';
+import {t} from '../../locales';
+import {formatDate, formatPercent, joinDetails} from '../../locales/format';
+import {formatIn, massUnit} from '../../locales/measures';
+import {usePlace} from '../../navigation/context';
+import {readReceipt} from '../../services/trade/receipts';
+import {Discounts} from './Discounts';
+import {formatKg} from './receiptRow';
+
+function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awaited<ReturnType<typeof readReceipt>>>) {
+    const {id, netKg, ticketPhoto} = receipt;
+    const {go} = usePlace();
+    const mayEdit = mayWrite(ProductionReceipt, useSession().user.role);
+    const remove = useDeleteAction(ProductionReceipt, id);
+
+    return (
+        <Screen
+            title={t('receipts.one')}
+            menu={[
+                {
+                    label: t('orders.openCustomer'),
+                    icon: 'account-outline',
+                    onPress: () => go('Customers/Detail', {id: customer.id}),
+                },
+                mayEdit && remove,
+            ]}>
+            <Summary
+                title={customer.name}
+                subtitle={formatDate(receipt.date)}
+                statuses={[{label: joinDetails(crop.name, receipt.season), tone: 'good'}]}
+                syncState={receipt.syncState}
+                figures={[
+                    {
+                        label: t('receipts.net'),
+                        value: formatKg(netKg),
+                        note: formatIn(massUnit(crop.sackKg, 'sack'), netKg, 1),
+                    },
+                ]}
+                actions={[
+                    mayEdit && {label: t('common.edit'), onPress: () => go('Receipts/Form', {id})},
+                    hasPlan && {
+                        label: t('receipts.openPlan'),
+                        onPress: () => go('Harvest/Detail', {id: receipt.planId ?? ''}),
+                    },
+                ]}
+            />
+            <Section title={t('receipts.weighing')}>
+                <Facts
+                    facts={[
+                        [t('receipts.warehouse'), warehouse?.name],
+                        [t('orders.place'), formatPosition(receipt.position)],
+                        [t('receipts.gross'), formatKg(receipt.grossKg)],
+                        [t('receipts.tare'), formatKg(receipt.tareKg)],
+                        [t('receipts.moisture'), formatPercent(receipt.moisturePct / 100, 2)],
+                        [t('receipts.impurity'), formatPercent(receipt.impurityPct / 100, 2)],
+                    ]}
+                />
+                <Discounts weighing={receipt} />
+            </Section>
+            {ticketPhoto && (
+                <Section title={t('receipts.ticket')}>
+                    <StoredImage file={ticketPhoto} size={200} onPress={() => openStoredFile(ticketPhoto)} />
+                </Section>
+            )}
+        </Screen>
+    );
+}
+
+export default function Detail({id}: {id: string}) {
+    return (
+        <Loaded reading={useRead(readReceipt, id)} screenTitle={t('receipts.one')}>
+            {page => <Receipt {...page} />}
+        </Loaded>
+    );
+}

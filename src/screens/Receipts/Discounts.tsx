@@ -1,0 +1,23 @@
+import {Facts} from '../../components/Figures';
+import {t} from '../../locales';
+import {formatPercent} from '../../locales/format';
+import {weigh, type Weighing} from '../../rules/trade/weighing';
+import {formatKg} from './receiptRow';
+
+/** How the net weight comes about. */
+export function Discounts({weighing}: {weighing: Weighing}) {
+    const {loadKg, moistureDiscount, impurityDiscount} = weigh(weighing);
+    const less = (fraction: number) => `−${formatKg(loadKg * fraction)} (${formatPercent(fraction, 2)})`;
+    return (
+        <Facts
+            facts={[
+                [t('receipts.load'), formatKg(loadKg)],
+                [
+                    t('receipts.moistureDiscount', {base: weighing.moistureBase, factor: weighing.moistureFactor}),
+                    less(moistureDiscount),
+                ],
+                [t('receipts.impurityDiscount', {base: weighing.impurityBase}), less(impurityDiscount)],
+            ]}
+        />
+    );
+}

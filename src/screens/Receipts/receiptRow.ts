@@ -1,0 +1,10 @@
+import type {RowProps} from '../../components/Row';
+import {formatNumber, joinDetails} from '../../locales/format';
+import type {ReceiptRow} from '../../services/trade/receipts';
+
+/** Scale tickets are in kg, whatever unit the organisation reads its totals in. */
+export const formatKg = (kg: number) => `${formatNumber(kg, 0)} kg`;
+
+export function receiptRow({date, customerName, cropName, season, netKg, syncState}: ReceiptRow): RowProps {
+    return {date, title: customerName, subtitle: joinDetails(cropName, season), value: formatKg(netKg), syncState};
+}

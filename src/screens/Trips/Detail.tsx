@@ -1,0 +1,114 @@
+import {useState} from 'react';
+import {Banner} from '../../components/Banner';
+import {Facts, Figures} from '../../components/Figures';
+import {NumberField, ReasonSheet, RecordForm} from '../../components/form';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Summary} from '../../components/Summary';
+import {useDeleteAction} from '../../components/trade/useDocumentForm';
+import {useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayStep} from '../../entities/core/permissions';
+import {isTripEditable, Trip} from '../../entities/Trip';
+import {t} from '../../locales';
+import {formatDate, formatKm, formatMoney, formatNumber, joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import {tripTotals} from '../../rules/trade/trips';
+import {updateRecord} from '../../services/database';
+import {decideTrip, readTrip} from '../../services/trade/trips';
+import {Expenses} from './Expenses';
+import {Track} from './Track';
+import {tripStatus} from './tripRow';
+
+function StopSheet({id, onClose}: {id: string; onClose(): void}) {
+    const {kmRateCents} = useSession().organization;
+    return (
+        <RecordForm
+            entity={Trip}
+            id={id}
+            draftKey={`stopTrip/${id}`}
+            title={t('trips.stop')}
+            saveLabel={t('trips.stop')}
+            save={({endOdo}) => updateRecord(Trip, id, {endOdo, status: 'closed'})}
+            onClose={onClose}
+            figure={trip =>
+                (trip.endOdo ?? -1) >= trip.startOdo && (
+                    <Figures
+                        figures={[
+                            {
+                                label: t('trips.reimbursement'),
+                                value: formatMoney(tripTotals({...trip, kmRateCents}).reimbursementCents),
+                            },
+                        ]}
+                    />
+                )
+            }>
+            <NumberField name="endOdo" label={t('trips.endOdo')} suffix="km" hint={t('trips.stopHint')} />
+        </RecordForm>
+    );
+}
+
+function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof readTrip>>>) {
+    const {id, status, endOdo} = trip;
+    const {go} = useNavigator();
+    const {role} = useSession().user;
+    const [open, setOpen] = useState<'stop' | 'reject' | null>(null);
+    const remove = useDeleteAction(Trip, id);
+    const mayEdit = isTripEditable(trip) && mayStep(Trip, role, status, 'closed');
+    const mayDecide = mayStep(Trip, role, status, 'approved');
+
+    return (
+        <Screen title={t('trips.one')} menu={[mayEdit && remove]}>
+            <Summary
+                title={trip.purpose || t('trips.one')}
+                subtitle={joinDetails(formatDate(trip.date), agent?.name)}
+                statuses={[tripStatus(trip)]}
+                syncState={trip.syncState}
+                figures={[
+                    {label: t('trips.distance'), value: endOdo === null ? '—' : formatKm(trip.km)},
+                    {label: t('trips.reimbursement'), value: formatMoney(trip.reimbursementCents)},
+                ]}
+                actions={[
+                    mayEdit && status === 'open' && {label: t('trips.stop'), onPress: () => setOpen('stop')},
+                    mayEdit &&
+                        status === 'rejected' && {
+                            label: t('trips.sendAgain'),
+                            onPress: () => updateRecord(Trip, id, {status: 'closed'}),
+                        },
+                    mayEdit && {label: t('common.edit'), onPress: () => go('Trips/Form', {id})},
+                    mayDecide && {label: t('credit.approve'), onPress: () => decideTrip(id, 'approved')},
+                    mayDecide && {label: t('credit.reject'), destructive: true, onPress: () => setOpen('reject')},
+                ]}>
+                <Facts
+                    facts={[
+                        [t('trips.startOdo'), formatNumber(trip.startOdo)],
+                        [t('trips.endOdo'), endOdo !== null && formatNumber(endOdo)],
+                        [t('trips.kmRate'), formatMoney(trip.kmRateCents)],
+                        [t('credit.decidedBy'), status !== 'closed' && decider?.name],
+                    ]}
+                />
+            </Summary>
+            {status === 'closed' && !mayDecide && <Banner>{t('trips.locked')}</Banner>}
+            {status === 'rejected' && <Banner tone="warning">{t('trips.rejectedHint', {reason: trip.reason})}</Banner>}
+            <Expenses trip={trip} mayEdit={mayEdit} />
+            {(trip.track.length > 0 || (trip.recordsTrack && status === 'open')) && <Track track={trip.track} />}
+            {open === 'stop' && <StopSheet id={id} onClose={() => setOpen(null)} />}
+            {open === 'reject' && (
+                <ReasonSheet
+                    title={t('credit.reject')}
+                    saveLabel={t('credit.reject')}
+                    save={reason => decideTrip(id, 'rejected', reason)}
+                    onClose={() => setOpen(null)}
+                />
+            )}
+        </Screen>
+    );
+}
+
+export default function Detail({id}: {id: string}) {
+    return (
+        <Loaded reading={useRead(readTrip, id)} screenTitle={t('trips.one')}>
+            {page => <TripPage {...page} />}
+        </Loaded>
+    );
+}

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {openStoredFile, PhotoField, StoredImage} from '../../components/attachments';
+import {notifyWithUndo} from '../../components/feedback';
+import {ChoiceField, Form, MoneyField} from '../../components/form';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {type Expense, EXPENSE_TYPES, type Trip} from '../../entities/Trip';
+import {t} from '../../locales';
+import {formatMoney} from '../../locales/format';
+import {newId} from '../../rules/ids';
+import {removeExpense, saveExpense} from '../../services/trade/trips';
+
+export function Expenses({trip, mayEdit}: {trip: Trip; mayEdit: boolean}) {
+    const [editing, setEditing] = useState<Partial<Expense> | null>(null);
+    const add = {label: t('trips.addExpense'), icon: 'plus', onPress: () => setEditing({})};
+
+    async function remove(expense: Expense) {
+        await removeExpense(trip.id, expense.id);
+        notifyWithUndo(t('common.deleted'), () => saveExpense(trip.id, expense));
+    }
+
+    return (
+        <>
+            <Section
+                title={t('trips.expenses')}
+                rows
+                actions={[mayEdit && add]}
+                emptyText={trip.expenses.length === 0 && t('trips.noExpenses')}>
+                {trip.expenses.map(expense => {
+                    const {id, type, amountCents, photo} = expense;
+                    const name = t(`trips.types.${type}`);
+                    return (
+                        <Row
+                            key={id}
+                            icon={photo ? undefined : 'receipt-text-outline'}
+                            leading={photo && <StoredImage file={photo} size={40} />}
+                            title={name}
+                            value={formatMoney(amountCents)}
+                            onPress={
+                                mayEdit ? () => setEditing(expense) : photo ? () => openStoredFile(photo) : undefined
+                            }
+                            actions={[
+                                mayEdit && {
+                                    label: t('trips.removeExpense', {name}),
+                                    icon: 'delete-outline',
+                                    onPress: () => remove(expense),
+                                },
+                            ]}
+                        />
+                    );
+                })}
+            </Section>
+            {editing && (
+                <Form
+                    title={t('trips.expense')}
+                    draftKey={`expense/${editing.id ?? trip.id}`}
+                    load={() => ({id: newId(), type: 'fuel', amountCents: null, photo: null, ...editing})}
+                    save={expense => saveExpense(trip.id, expense)}
+                    onClose={() => setEditing(null)}>
+                    <ChoiceField
+                        name="type"
+                        label={t('trips.type')}
+                        options={EXPENSE_TYPES.map(value => ({value, label: t(`trips.types.${value}`)}))}
+                    />
+                    <MoneyField name="amountCents" label={t('trips.amount')} />
+                    <PhotoField name="photo" label={t('trips.photo')} />
+                </Form>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,23 @@
+import type {RowProps} from '../../components/Row';
+import type {StatusProps} from '../../components/Status';
+import type {Trip} from '../../entities/Trip';
+import {t} from '../../locales';
+import {formatKm, formatMoney, joinDetails} from '../../locales/format';
+import type {TripRow} from '../../services/trade/trips';
+
+const TONES = {open: 'info', closed: 'warning', approved: 'good', rejected: 'bad'} as const;
+
+export function tripStatus({status}: Pick<Trip, 'status'>): StatusProps {
+    return {label: t(`trips.status.${status}`), tone: TONES[status]};
+}
+
+export function tripRow(trip: TripRow): RowProps {
+    return {
+        date: trip.date,
+        title: trip.purpose || t('trips.one'),
+        subtitle: joinDetails(trip.agentName, trip.endOdo !== null && formatKm(trip.km)),
+        value: formatMoney(trip.reimbursementCents),
+        status: tripStatus(trip),
+        syncState: trip.syncState,
+    };
+}
