@@ -78,9 +78,11 @@ export function checkWindow(
         plan.season,
     );
     if (fitting.length === 0) {
-        const absent = WINDOW_KEYS.filter(key => !rows.some(row => fits(row, key)));
-        const clashing = WINDOW_KEYS.filter(key => rows.some(row => !fits(row, key)));
-        return {isChecked: false, unmatched: rows.length > 0 && absent.length > 0 ? absent : clashing};
+        // Another state's windows belong to another town of the same name.
+        const local = rows.filter(row => fits(row, 'state'));
+        const clashing = WINDOW_KEYS.filter(key => local.some(row => !fits(row, key)));
+        const absent = clashing.filter(key => !local.some(row => fits(row, key)));
+        return {isChecked: false, unmatched: absent.length > 0 ? absent : clashing};
     }
     // A window for the plan's very soil or group wins over one for any.
     const refines = (a: WindowRow, b: WindowRow) =>

@@ -12,6 +12,7 @@ export const windowsArea = defineArea({
     tab: 'More',
     screens: {
         'Windows/List': () => import('./List'),
+        'Windows/Form': () => import('./WindowForm'),
         'Windows/Import': () => import('./Import'),
     },
     menu: [{route: 'Windows/List', title: 'windows.title', icon: 'calendar-range', group: 'catalogues', order: 15}],
