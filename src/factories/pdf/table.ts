@@ -85,15 +85,16 @@ export function drawFacts(sheet: Sheet, {facts, columns = 3}: FactsBlock): void 
         const row = cells.slice(first, first + columns);
         const labelHeight = most(row.map(([label]) => label.length)) * leadingOf(STYLES.small);
         const lines = most(row.map(([, value]) => value.length));
-        sheet.reserve(labelHeight + Math.min(WHOLE_ROW_LINES, lines) * leadingOf(STYLES.body));
-        row.forEach(([label], at) => sheet.write(label, PAGE.left + at * step, sheet.y, STYLES.small));
-        sheet.y += labelHeight;
-        for (let line = 0; line < lines; line++) {
-            sheet.reserve(leadingOf(STYLES.body));
-            row.forEach(([, value], at) =>
-                sheet.write(value.slice(line, line + 1), PAGE.left + at * step, sheet.y, STYLES.body),
-            );
-            sheet.y += leadingOf(STYLES.body);
+        // Cell by cell, so that copied text and screen readers keep each value with its label.
+        for (let line = 0; line < lines; line += WHOLE_ROW_LINES) {
+            const above = line === 0 ? labelHeight : 0;
+            const height = above + Math.min(WHOLE_ROW_LINES, lines - line) * leadingOf(STYLES.body);
+            sheet.reserve(height);
+            row.forEach(([label, value], at) => {
+                sheet.write(line === 0 ? label : [], PAGE.left + at * step, sheet.y, STYLES.small);
+                sheet.write(value.slice(line, line + WHOLE_ROW_LINES), PAGE.left + at * step, sheet.y + above, STYLES.body);
+            });
+            sheet.y += height;
         }
         sheet.y += 5;
     }
