@@ -35,7 +35,12 @@ async function sign(app) {
     const {x, y, width, height} = await app.page.getByRole('img', {name: 'Signature box'}).boundingBox();
     await app.page.mouse.move(x + width * 0.1, y + height * 0.7);
     await app.page.mouse.down();
-    for (const [across, down] of [[0.25, 0.2], [0.35, 0.8], [0.55, 0.3], [0.9, 0.6]]) {
+    for (const [across, down] of [
+        [0.25, 0.2],
+        [0.35, 0.8],
+        [0.55, 0.3],
+        [0.9, 0.6],
+    ]) {
         await app.page.mouse.move(x + width * across, y + height * down, {steps: 3});
     }
     await app.page.mouse.up();
@@ -97,7 +102,11 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
         await app.see('Correct the marked field in the record first.');
         await app.fill('Count', '4');
         await app.choose('Unit', '% of leaf area');
-        await app.upload('Choose photo', {name: 'leaf.png', mimeType: 'image/png', buffer: Buffer.from(farm.sample.files[0].bytes)});
+        await app.upload('Choose photo', {
+            name: 'leaf.png',
+            mimeType: 'image/png',
+            buffer: Buffer.from(farm.sample.files[0].bytes),
+        });
         await app.control('Photo 1');
         await app.shot('farm-observation');
         await app.tap('Done');
@@ -134,7 +143,15 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
         const report = await app.download('Share report');
         const text = await pdfText(report.bytes);
         expect(report.name).toMatch(/^Visit report - João Müller, .*\.pdf$/);
-        ['CREA-PR 12345/D', 'R1', 'Rust High 4% of leaf area', '0.4 L/ha 50 ha 20 L', 'Send a seed quote', 'Photo 1 · East · Rust', 'Signed on screen'].forEach(part => expect(text).toContain(part));
+        [
+            'CREA-PR 12345/D',
+            'R1',
+            'Rust High 4% of leaf area',
+            '0.4 L/ha 50 ha 20 L',
+            'Send a seed quote',
+            'Photo 1 · East · Rust',
+            'Signed on screen',
+        ].forEach(part => expect(text).toContain(part));
         expect(text).not.toMatch(/Slow to pay|not available/);
 
         await app.open('Tasks/List');

@@ -10,7 +10,16 @@ import {openEmptyWorkspace} from './workspace';
 export const ZONE = 'America/Sao_Paulo';
 export const ON_THE_FARM = {lat: -24.9573, lng: -53.459, accuracyM: 8, manual: false};
 
-const box = (west, east) => [[[[west, -24.95], [east, -24.95], [east, -24.96], [west, -24.96]]]];
+const box = (west, east) => [
+    [
+        [
+            [west, -24.95],
+            [east, -24.95],
+            [east, -24.96],
+            [west, -24.96],
+        ],
+    ],
+];
 
 /** A grower with soybean on one of two plots, advice from ten days ago and a visit today. The agent is signed in. */
 export async function openFarm() {
@@ -22,9 +31,19 @@ export async function openFarm() {
     await write(addStarterCatalogue);
     await updateRecord(User, agentId, {name: 'Ana Łęcka', registration: 'CREA-PR 12345/D'});
     const product = await saveRecord(Product, {name: 'Fungicide One', unit: '5 L', listPriceCents: 1, doseUnit: 'L'});
-    const customer = await saveRecord(Customer, {name: 'João Müller', phone: '45 99999-0000', status: 'active', ownerId: agentId});
+    const customer = await saveRecord(Customer, {
+        name: 'João Müller',
+        phone: '45 99999-0000',
+        status: 'active',
+        ownerId: agentId,
+    });
     const customerId = customer.id;
-    const property = await saveRecord(Property, {customerId, name: 'Boa Vista', boundary: box(-53.46, -53.45), access: 'Second gate after the chapel.'});
+    const property = await saveRecord(Property, {
+        customerId,
+        name: 'Boa Vista',
+        boundary: box(-53.46, -53.45),
+        access: 'Second gate after the chapel.',
+    });
     const here = {customerId, propertyId: property.id};
     const plots = [
         await saveRecord(Plot, {...here, name: 'East', boundary: box(-53.455, -53.45)}),

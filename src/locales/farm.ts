@@ -126,8 +126,8 @@ export const farm = {
         observations: ['Nothing noted about the plots.', 'Nada anotado sobre os talhões.'],
         recommendations: ['Nothing recommended.', 'Nada recomendado.'],
         needs: [
-            'None noted. Each need becomes a task with a date.',
-            'Nenhuma anotada. Cada necessidade vira uma tarefa com prazo.',
+            'None noted. Each need becomes a dated task and is listed on the report.',
+            'Nenhuma anotada. Cada necessidade vira uma tarefa com prazo e sai no relatório.',
         ],
         nextVisit: ['None booked.', 'Nenhuma agendada.'],
     },

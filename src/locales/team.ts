@@ -60,6 +60,7 @@ export const team = {
     waiting_other: ['{{count}} visits to review', '{{count}} visitas para revisar'],
     nothingToReview: ['No visits here', 'Nenhuma visita aqui'],
     nothingToReviewHint: ['Try another period or filter.', 'Tente outro período ou filtro.'],
+    followUps: ['Your supervisor asks', 'Seu supervisor pede'],
     review: ['Review', 'Revisão'],
     addReview: ['Review this visit', 'Revisar esta visita'],
     notReviewed: ['Not reviewed yet.', 'Ainda sem revisão.'],

@@ -135,6 +135,7 @@ export const Initial1799216196881 = forwardMigration('Initial1799216196881', [
     `CREATE TABLE "visitReview" ("id" text PRIMARY KEY NOT NULL, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "customerId" text, "visitId" text, "reviewerId" text, "outcome" text, "comment" text)`,
     `CREATE INDEX "visitReview_visitId" ON "visitReview" ("visitId")`,
     `CREATE INDEX "visitReview_customerId" ON "visitReview" ("customerId")`,
+    `CREATE INDEX "visitReview_outcome_createdAt" ON "visitReview" ("outcome", "createdAt")`,
     `CREATE INDEX "visitReview_unsent" ON "visitReview" ("syncState") WHERE syncState <> 'synced'`,
     `CREATE TABLE "warehouse" ("id" text PRIMARY KEY NOT NULL, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "name" text, "capacityKg" real, "active" integer)`,
     `CREATE INDEX "warehouse_unsent" ON "warehouse" ("syncState") WHERE syncState <> 'synced'`,

@@ -6,6 +6,7 @@ import type {Visit} from '../entities/Visit';
 import type {Observation, Recommendation} from '../entities/visitRecord';
 import {type CalendarDate, daysBetween} from '../rules/dates';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
+import {groupBy} from '../rules/lists';
 import {addSamplePhoto} from './photos';
 import type {Sample} from './sample';
 
@@ -27,17 +28,11 @@ const FINDINGS: Finding[] = [
         remedy: ['insecticide', 0.75, 'Start with the borders.']},
 ];
 
-export type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes'>;
-
-export function byCustomer<Item extends {customerId: string}>(items: Item[]): Map<string, Item[]> {
-    const groups = new Map<string, Item[]>();
-    items.forEach(item => groups.set(item.customerId, [...(groups.get(item.customerId) ?? []), item]));
-    return groups;
-}
+type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes'>;
 
 /** Gives a function that makes up what an agent found on a day, true to the crops that were then in the ground. */
 export function fieldRecorder(sample: Sample) {
-    const plansOf = byCustomer(sample.all(HarvestPlan));
+    const plansOf = groupBy(sample.all(HarvestPlan), plan => plan.customerId);
     const crops = new Map(sample.all(Crop).map(crop => [crop.id, crop]));
 
     return (customerId: string, propertyId: string | null, date: CalendarDate): FieldRecord => {

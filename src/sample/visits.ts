@@ -9,9 +9,10 @@ import {VisitReview} from '../entities/VisitReview';
 import {addDays, instantAt, weekdayOf} from '../rules/dates';
 import {MINUTE_MS, placeOf} from '../rules/farm/checkIn';
 import {offsetByKm} from '../rules/geo';
+import {groupBy} from '../rules/lists';
 import {deviceZone} from '../services/clock';
 import type {Sample} from './sample';
-import {addPhotos, byCustomer, fieldRecorder, scrawl} from './visitRecords';
+import {addPhotos, fieldRecorder, scrawl} from './visitRecords';
 
 const PAST_VISITS = 10;
 const RECORDED_DAYS = 75;
@@ -87,7 +88,7 @@ export function addVisits(sample: Sample): void {
     const {random} = sample;
     const [organization] = sample.all(Organization);
     const supervisor = sample.all(User).find(user => user.role === 'supervisor') as User;
-    const propertiesOf = byCustomer(sample.all(Property));
+    const propertiesOf = groupBy(sample.all(Property), property => property.customerId);
     const visitsTo = visitMaker(sample);
     const ranks = new Map<string, number>();
 

@@ -18,15 +18,12 @@ function changes(before: Visit, after: Visit, fields: readonly (keyof Visit)[]):
 }
 
 /** Otherwise an agent sent to a colleague's customer could book herself in again, and keep her access for ever. */
-export const onlySupervisorsAssignVisits = defineCheck(Visit, async ({actor, before, after}, lookup) => {
-    if (actor.role !== 'agent' || before?.agentId === after.agentId) {
+export const onlySupervisorsAssignVisits = defineCheck(Visit, async ({actor, before, after, access}, lookup) => {
+    const wasHersToPlan = access === 'owner' && !before && after.agentId === actor.userId;
+    if (actor.role !== 'agent' || before?.agentId === after.agentId || wasHersToPlan) {
         return;
     }
-    if ((await lookup.get(Customer, after.customerId))?.ownerId === after.agentId) {
-        return;
-    }
-    const continuesHerSeries = (visit: Visit) => visit.seriesId === after.seriesId && visit.agentId === after.agentId;
-    if (!after.seriesId || !(await lookup.ofCustomer(Visit, after.customerId)).some(continuesHerSeries)) {
+    if ((await lookup.get(Customer, after.customerId))?.ownerId !== after.agentId) {
         forbid('farm.errors.onlySupervisorAssigns', 'agentId');
     }
 });

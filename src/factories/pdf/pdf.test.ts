@@ -51,6 +51,18 @@ describe('the PDF kit', () => {
         expect(pages.join(' ').match(/w\d+/g)).toEqual(words);
     });
 
+    test('a total is never alone on its page', async () => {
+        for (let count = 29; count < 36; count++) {
+            const table = {
+                kind: 'table',
+                columns: [{title: 'Item'}],
+                rows: Array(count).fill(['entry']),
+                total: ['Sum'],
+            };
+            expect((await pdfPages(await render(table))).at(-1)).toMatch(/entry\s+Sum/);
+        }
+    });
+
     test('a heading stays on the page of what follows it', async () => {
         for (let lines = 42; lines < 48; lines++) {
             const filler = {kind: 'text', text: 'line\n'.repeat(lines)};

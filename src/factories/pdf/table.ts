@@ -60,10 +60,12 @@ export function drawTable(sheet: Sheet, table: TableBlock): void {
     const firstLines = Math.min(WHOLE_ROW_LINES, linesIn(set(rows[0] ?? [], style)));
     sheet.reserve(heightOf(linesIn(head)) + heightOf(firstLines));
     drawRow(head, bold);
-    for (const [row, rowStyle] of body) {
+    for (const [at, [row, rowStyle]] of body.entries()) {
+        // The last row takes the total with it.
+        const after = total && at === rows.length - 1 ? heightOf(linesIn(set(total, bold))) : 0;
         // A short row moves to the next page whole; a tall one is split.
         for (let cells = set(row, rowStyle); linesIn(cells) > 0; ) {
-            if (sheet.reserve(heightOf(Math.min(WHOLE_ROW_LINES, linesIn(cells))))) {
+            if (sheet.reserve(heightOf(Math.min(WHOLE_ROW_LINES, linesIn(cells))) + after)) {
                 drawRow(head, bold);
             }
             const fit = Math.max(1, Math.floor((PAGE.bottom - sheet.y - 2 * PAD.y + 0.01) / leading));
@@ -92,7 +94,12 @@ export function drawFacts(sheet: Sheet, {facts, columns = 3}: FactsBlock): void 
             sheet.reserve(height);
             row.forEach(([label, value], at) => {
                 sheet.write(line === 0 ? label : [], PAGE.left + at * step, sheet.y, STYLES.small);
-                sheet.write(value.slice(line, line + WHOLE_ROW_LINES), PAGE.left + at * step, sheet.y + above, STYLES.body);
+                sheet.write(
+                    value.slice(line, line + WHOLE_ROW_LINES),
+                    PAGE.left + at * step,
+                    sheet.y + above,
+                    STYLES.body,
+                );
             });
             sheet.y += height;
         }

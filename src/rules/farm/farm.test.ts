@@ -16,7 +16,14 @@ test('a total is dose times area, without binary noise', () => {
 });
 
 test('a crop and its area are proposed only where there is no doubt', () => {
-    const soy = {cropId: 'soy', areaHa: 70, plots: [{plotId: 'a', areaHa: 40}, {plotId: 'b', areaHa: 30}]};
+    const soy = {
+        cropId: 'soy',
+        areaHa: 70,
+        plots: [
+            {plotId: 'a', areaHa: 40},
+            {plotId: 'b', areaHa: 30},
+        ],
+    };
     const maize = {cropId: 'maize', areaHa: 20, plots: []};
     expect(growingOn('a', [soy, maize], 45)).toEqual({cropId: 'soy', areaHa: 40});
     expect(growingOn('c', [soy, maize], 25)).toEqual({cropId: 'maize', areaHa: 25});

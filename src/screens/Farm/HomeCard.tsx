@@ -7,12 +7,14 @@ import {useNavigator} from '../../navigation/context';
 import {forgottenAt} from '../../rules/farm/checkIn';
 import {visitsUnderWay} from '../../services/farm/checkIn';
 import {keptReports} from '../../services/farm/reports';
+import {followUpsAsked} from '../../services/farm/team';
 import {shareKeptReport} from './parts/useVisitActions';
 
-/** The visit that the user is checked in to, and the reports of visits that she can no longer open. */
+/** The visit that the user is checked in to, her supervisor's requests, and reports of visits that she cannot open. */
 export default function HomeCard() {
     const {go} = useNavigator();
     const underWay = useRead(visitsUnderWay).data ?? [];
+    const followUps = useRead(followUpsAsked).data ?? [];
     const kept = useRead(keptReports).data ?? [];
 
     return (
@@ -32,6 +34,19 @@ export default function HomeCard() {
                     </Section>
                 );
             })}
+            {followUps.length > 0 && (
+                <Section rows title={t('team.followUps')}>
+                    {followUps.map(({id, date, customerName, comment}) => (
+                        <Row
+                            key={id}
+                            date={date}
+                            title={customerName}
+                            subtitle={comment}
+                            onPress={() => go('Visits/Detail', {id})}
+                        />
+                    ))}
+                </Section>
+            )}
             {kept.length > 0 && (
                 <Section rows title={t('farm.kept.list')}>
                     {kept.map(report => (

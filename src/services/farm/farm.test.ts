@@ -27,7 +27,11 @@ const signature = {name: 'João', time: 1, strokes: [[0, 0, 50, 50]]};
 describe('checking in and out', () => {
     test('stores the fix and its time, and ends done', async () => {
         const arrival = {time: Date.now() - 5000, position: ON_THE_FARM};
-        expect(await checkIn(farm.visit.id, arrival)).toMatchObject({status: 'in_progress', checkIn: {...arrival, distanceM: 0}, checkInFlag: null});
+        expect(await checkIn(farm.visit.id, arrival)).toMatchObject({
+            status: 'in_progress',
+            checkIn: {...arrival, distanceM: 0},
+            checkInFlag: null,
+        });
         expect(await checkOut(farm.visit.id, now())).toMatchObject({status: 'done', lateEntry: false});
     });
 
@@ -67,7 +71,10 @@ describe('checking in and out', () => {
         await checkIn(farm.visit.id, {time, position: ON_THE_FARM});
         await expect(checkOutAt(farm.visit.id, time - 1)).rejects.toThrow('outBeforeIn');
         await expect(checkOutAt(farm.visit.id, Date.now() + 60_000)).rejects.toThrow('leftInFuture');
-        expect((await checkOutAt(farm.visit.id, time + 60_000)).checkOut).toMatchObject({time: time + 60_000, position: null});
+        expect((await checkOutAt(farm.visit.id, time + 60_000)).checkOut).toMatchObject({
+            time: time + 60_000,
+            position: null,
+        });
     });
 
     test('a GPS clock that runs ahead cannot block the check-out', async () => {
@@ -91,7 +98,9 @@ describe('the record', () => {
         const seen = observation.parse({id: newId(), problem: 'Rust'});
         recorder.change({observations: [{...seen, count: NaN}], notes: 'Typed'});
         await expect(recorder.settle()).rejects.toThrow('fixRecord');
-        expect(recorder.state.getState().problems).toMatchObject([{path: 'observations.0.count', key: 'errors.number'}]);
+        expect(recorder.state.getState().problems).toMatchObject([
+            {path: 'observations.0.count', key: 'errors.number'},
+        ]);
         expect(await stored()).toMatchObject({notes: 'Typed', observations: [{problem: 'Rust', count: null}]});
 
         recorder.change({observations: [{...seen, count: 3}]});
@@ -102,7 +111,9 @@ describe('the record', () => {
     test('saves by itself, and only what was touched', async () => {
         createRecorder(farm.visit.id).change({notes: 'Typed'});
         await updateRecord(Visit, farm.visit.id, {internalNotes: 'From another device'});
-        await expect.poll(stored, {timeout: 20_000}).toMatchObject({notes: 'Typed', internalNotes: 'From another device'});
+        await expect
+            .poll(stored, {timeout: 20_000})
+            .toMatchObject({notes: 'Typed', internalNotes: 'From another device'});
     });
 
     test('a signed record refuses changes, and what was refused is saved once the signature is removed', async () => {
@@ -125,7 +136,11 @@ describe('the record', () => {
     });
 
     test('tasks are listed most overdue first, and only to those who may read their customer', async () => {
-        for (const [text, days, done] of [['Later', 5, false], ['Overdue', -2, false], ['Finished', -9, true]]) {
+        for (const [text, days, done] of [
+            ['Later', 5, false],
+            ['Overdue', -2, false],
+            ['Finished', -9, true],
+        ]) {
             await saveRecord(Task, {customerId: farm.customer.id, text, dueDate: farm.day(days), done});
         }
         expect((await listTasks({done: false})).map(task => task.text)).toEqual(['Overdue', 'Later']);
@@ -140,7 +155,9 @@ describe('the report', () => {
         const plotId = farm.plots[0].id;
         const dose = {productName: 'Fungicide One', doseUnit: 'L', dosePerHa: 0.35, areaHa: 48.4};
         return updateRecord(Visit, farm.visit.id, {
-            observations: [observation.parse({id: newId(), plotId, problem: 'Rust ≥ 5%', severity: 'high', count: 2.5})],
+            observations: [
+                observation.parse({id: newId(), plotId, problem: 'Rust ≥ 5%', severity: 'high', count: 2.5}),
+            ],
             recommendations: [recommendation.parse({id: newId(), plotId, ...dose})],
             notes: 'Spray this week.',
             internalNotes: 'Owes us money',
@@ -154,10 +171,24 @@ describe('the report', () => {
         await bookNextVisit(await loadVisitFile(farm.visit.id), {date: farm.day(14), purpose: 'Collect the debt'});
         await checkOut(farm.visit.id, now());
         await farm.actAs('supervisor');
-        await saveRecord(VisitReview, {customerId: farm.customer.id, visitId: farm.visit.id, reviewerId: farm.users.supervisor.id, comment: 'Too slow'});
+        await saveRecord(VisitReview, {
+            customerId: farm.customer.id,
+            visitId: farm.visit.id,
+            reviewerId: farm.users.supervisor.id,
+            comment: 'Too slow',
+        });
 
         const text = await reportText();
-        const wanted = ['Test co-operative', 'Ana Łęcka CREA-PR 12345/D', 'Rust ≥ 5% High 2.5 per metre', '0.35 L/ha 48.4 ha 16.94 L', 'Spray this week.', 'Next visit', 'Signed on screen', 'not a legal prescription'];
+        const wanted = [
+            'Test co-operative',
+            'Ana Łęcka CREA-PR 12345/D',
+            'Rust ≥ 5% High 2.5 per metre',
+            '0.35 L/ha 48.4 ha 16.94 L',
+            'Spray this week.',
+            'Next visit',
+            'Signed on screen',
+            'not a legal prescription',
+        ];
         wanted.forEach(part => expect(text).toContain(part));
         expect(text).not.toMatch(/Owes us|Too slow|Collect the debt/);
     });
@@ -174,7 +205,11 @@ describe('the report', () => {
     });
 
     test('a photo that has not reached this device leaves a frame; one of a removed observation, nothing', async () => {
-        const photo = {customerId: farm.customer.id, recordId: farm.visit.id, file: {hash: 'a'.repeat(64), name: 'a.jpg', mime: 'image/jpeg', size: 1}};
+        const photo = {
+            customerId: farm.customer.id,
+            recordId: farm.visit.id,
+            file: {hash: 'a'.repeat(64), name: 'a.jpg', mime: 'image/jpeg', size: 1},
+        };
         await saveRecord(Attachment, photo);
         await saveRecord(Attachment, {...photo, partId: newId()});
         expect((await reportText()).match(/not available on this device/g)).toHaveLength(1);
@@ -190,8 +225,15 @@ describe('a visit to a colleague’s customer', () => {
 
     test.each(['check-out', 'late entry'])('after its %s she has the report and nothing else', async way => {
         await updateRecord(Visit, farm.visit.id, {notes: 'Stood in for Ana'});
-        await saveRecord(Task, {customerId: farm.customer.id, visitId: farm.visit.id, text: 'Send a quote', dueDate: farm.day(3)});
-        await (way === 'check-out' ? checkIn(farm.visit.id, now()).then(({id}) => checkOut(id, now())) : markDone(farm.visit.id));
+        await saveRecord(Task, {
+            customerId: farm.customer.id,
+            visitId: farm.visit.id,
+            text: 'Send a quote',
+            dueDate: farm.day(3),
+        });
+        await (way === 'check-out'
+            ? checkIn(farm.visit.id, now()).then(({id}) => checkOut(id, now()))
+            : markDone(farm.visit.id));
 
         expect([await db.get(Customer, farm.customer.id), await loadVisitFile(farm.visit.id)]).toEqual([null, null]);
         const [kept] = await keptReports();
@@ -217,7 +259,9 @@ describe('a visit to a colleague’s customer', () => {
 
 test('a visit needs a time for its timing and a reason to be cancelled, and analysts make none', async () => {
     await expect(farm.addVisit({timing: 'fixed'})).rejects.toThrow('startMinute');
-    await expect(farm.addVisit({timing: 'window', startMinute: 600, windowEndMinute: 540})).rejects.toThrow('windowEndMinute');
+    await expect(farm.addVisit({timing: 'window', startMinute: 600, windowEndMinute: 540})).rejects.toThrow(
+        'windowEndMinute',
+    );
     await expect(farm.addVisit({status: 'cancelled'})).rejects.toThrow('cancelReason');
     await expect(farm.addVisit({status: 'in_progress'})).rejects.toThrow('marks');
     await farm.actAs('supervisor');

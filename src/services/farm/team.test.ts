@@ -7,7 +7,7 @@ import {db, saveRecord} from '../database';
 import {checkIn, checkOut} from './checkIn';
 import {handOver} from './handover';
 import {countTasks} from './tasks';
-import {countToReview, coverage, teamDay, teamResults, visitsToReview} from './team';
+import {countToReview, coverage, followUpsAsked, teamDay, teamResults, visitsToReview} from './team';
 
 let farm;
 beforeEach(async () => {
@@ -34,16 +34,29 @@ test('planned against done counts each visit once, and keeps calls and unplanned
 
     await farm.actAs('supervisor');
     const tally = (await teamResults(month())).get(farm.users.agent.id);
-    expect(tally).toEqual({done: 2, missed: 2, cancelled: 1, ahead: 1, unplanned: 1, calls: 1, manual: 1, far: 1, late: 1});
+    expect(tally).toEqual({
+        done: 2,
+        missed: 2,
+        cancelled: 1,
+        ahead: 1,
+        unplanned: 1,
+        calls: 1,
+        manual: 1,
+        far: 1,
+        late: 1,
+    });
     expect([plannedIn(tally), shareDone(tally)]).toEqual([6, 0.5]);
-    expect(await visitsToReview({...month(), filter: 'far'}, {limit: 9, offset: 0})).toMatchObject([{id: farm.visit.id}]);
+    expect(await visitsToReview({...month(), filter: 'far'}, {limit: 9, offset: 0})).toMatchObject([
+        {id: farm.visit.id},
+    ]);
     expect(await teamDay(farm.day(0))).toHaveLength(3);
 });
 
 test('at 22:30 in Cuiabá that day’s visit is not yet missed, wherever the supervisor is', async () => {
     const [date, zone] = ['2026-10-20', 'America/Cuiaba'];
     await farm.addVisit({date, zone});
-    const at = async (day, minute) => (await teamResults({from: date, to: date}, instantAt(day, minute, zone))).get(farm.users.agent.id);
+    const at = async (day, minute) =>
+        (await teamResults({from: date, to: date}, instantAt(day, minute, zone))).get(farm.users.agent.id);
     expect(await at(date, 22 * 60 + 30)).toMatchObject({ahead: 1, missed: 0});
     expect(await at('2026-10-21', 0)).toMatchObject({ahead: 0, missed: 1});
 });
@@ -51,12 +64,20 @@ test('at 22:30 in Cuiabá that day’s visit is not yet missed, wherever the sup
 test('a customer is covered up to the last day of the cadence, and not by a call', async () => {
     await farm.addVisit({status: 'done', kind: 'call'});
     await saveRecord(Customer, {name: 'Left', status: 'inactive', ownerId: farm.users.agent.id});
-    expect(await coverage(farm.day(20))).toEqual([{agentId: farm.users.agent.id, class: 'B', customers: 1, covered: 1}]);
+    expect(await coverage(farm.day(20))).toEqual([
+        {agentId: farm.users.agent.id, class: 'B', customers: 1, covered: 1},
+    ]);
     expect(await coverage(farm.day(21))).toMatchObject([{covered: 0}]);
 });
 
 test('only a supervisor reviews, only a done visit, and a follow-up needs a comment', async () => {
-    const review = (who, details) => saveRecord(VisitReview, {customerId: farm.customer.id, visitId: farm.visit.id, reviewerId: farm.users[who].id, ...details});
+    const review = (who, details) =>
+        saveRecord(VisitReview, {
+            customerId: farm.customer.id,
+            visitId: farm.visit.id,
+            reviewerId: farm.users[who].id,
+            ...details,
+        });
     await farm.actAs('supervisor');
     await expect(review('supervisor')).rejects.toThrow('reviewTooSoon');
     await farm.actAs('agent');
@@ -68,8 +89,14 @@ test('only a supervisor reviews, only a done visit, and a follow-up needs a comm
     await expect(review('admin')).rejects.toThrow('notAllowed');
     await expect(review('supervisor', {outcome: 'followUp'})).rejects.toThrow('comment');
     expect(await countToReview({...month(), filter: 'waiting'})).toBe(2);
-    await review('supervisor');
+    await review('supervisor', {outcome: 'followUp', comment: 'Add photos'});
     expect(await countToReview({...month(), filter: 'waiting'})).toBe(1);
+    await farm.actAs('agent');
+    expect(await followUpsAsked()).toMatchObject([{id: farm.visit.id, comment: 'Add photos'}]);
+    await farm.actAs('supervisor');
+    await review('supervisor');
+    await farm.actAs('agent');
+    expect(await followUpsAsked()).toEqual([]);
 });
 
 test('a handover moves customers, tasks and planned visits, leaves the history as it was, and can be undone', async () => {

@@ -73,6 +73,20 @@ export function reviewsOf(customerId: string, id: string): Promise<(VisitReview 
     );
 }
 
+const FOLLOW_UP_SHOWN_MS = 7 * 86_400_000;
+
+/** The user's own visits whose latest review, made in the past week, asks for a follow-up. */
+export function followUpsAsked(): Promise<(Pick<Visit, 'id' | 'date'> & {customerName: string; comment: string})[]> {
+    return db.rows(sql`
+        SELECT v.id, v.date, c.name AS customerName, r.comment
+        FROM ${VisitReview} r CROSS JOIN ${Visit} v ON v.id = r.visitId JOIN ${Customer} c ON c.id = v.customerId
+        WHERE r.outcome = 'followUp' AND r.createdAt > ${Date.now() - FOLLOW_UP_SHOWN_MS}
+            AND v.agentId = ${currentSession().actor.userId}
+            AND NOT EXISTS (SELECT 1 FROM visitReview later
+                WHERE later.visitId = v.id AND later.createdAt > r.createdAt AND later.deleted = 0)
+        ORDER BY r.createdAt DESC`);
+}
+
 /** Planned against done, for each agent with a visit in the period. */
 export async function teamResults({from, to}: Period, now = Date.now()) {
     // Only around today does a visit's own day and zone decide whether it was missed; the other days are summed.

@@ -25,7 +25,10 @@ test('a visit’s reminder follows it when it is moved, and goes when it is canc
 
     await updateRecord(Visit, id, {date: farm.day(3)});
     await expect.poll(() => timeOf(`visit-${id}`), soon).toBe(instantAt(farm.day(3), 810, ZONE));
-    expect([timeOf(`day-${farm.day(2)}`), timeOf(`day-${farm.day(3)}`)]).toEqual([undefined, instantAt(farm.day(3), 420)]);
+    expect([timeOf(`day-${farm.day(2)}`), timeOf(`day-${farm.day(3)}`)]).toEqual([
+        undefined,
+        instantAt(farm.day(3), 420),
+    ]);
 
     await updateRecord(Visit, id, {status: 'cancelled', cancelReason: 'Rain'});
     await expect.poll(() => timeOf(`visit-${id}`), soon).toBeUndefined();
@@ -36,9 +39,16 @@ test('tasks make one reminder a morning, from their day until they are done', as
     const add = (text, days) => saveRecord(Task, {customerId: farm.customer.id, text, dueDate: day(days)});
     const first = await add('Quote', 2);
     await add('Samples', 3);
-    const titles = async () => (await upcomingReminders()).filter(({id}) => id.startsWith('tasks')).slice(0, 2).map(({id, title}) => [id, title]);
+    const titles = async () =>
+        (await upcomingReminders())
+            .filter(({id}) => id.startsWith('tasks'))
+            .slice(0, 2)
+            .map(({id, title}) => [id, title]);
 
-    expect(await titles()).toEqual([[`tasks-${day(2)}`, '1 task due'], [`tasks-${day(3)}`, '2 tasks due']]);
+    expect(await titles()).toEqual([
+        [`tasks-${day(2)}`, '1 task due'],
+        [`tasks-${day(3)}`, '2 tasks due'],
+    ]);
     await updateRecord(Task, first.id, {done: true});
     expect((await titles())[0]).toEqual([`tasks-${day(3)}`, '1 task due']);
 });

@@ -5,11 +5,11 @@ import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import type {Slots} from '../../../navigation/area';
-import {usePlace} from '../../../navigation/context';
+import {useNavigator} from '../../../navigation/context';
 import {cropsInTheGround} from '../../../services/farm/visitFile';
 
 export default function CropsCard({visitId}: Slots['briefing']) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const plans = useRead(cropsInTheGround, visitId).data ?? [];
     return (
         plans.length > 0 && (
