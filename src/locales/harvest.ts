@@ -28,6 +28,10 @@ export const harvest = {
         'The planting date has passed. Record the planting, or move the date.',
         'A data de plantio já passou. Registre o plantio ou altere a data.',
     ],
+    harvestPassed: [
+        'The harvest date has passed. Record the harvest, or move the date.',
+        'A data de colheita já passou. Registre a colheita ou altere a data.',
+    ],
     area: ['Area', 'Área'],
     plantedArea: ['Planted area', 'Área plantada'],
     areaIn: ['Area in {{plot}}', 'Área em {{plot}}'],

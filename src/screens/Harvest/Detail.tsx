@@ -98,10 +98,14 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                 </Banner>
             ))}
             {status === 'planned' && plan.startDate < today() && <Banner>{t('harvest.plantingPassed')}</Banner>}
+            {status === 'planted' && plan.harvestDate < today() && <Banner>{t('harvest.harvestPassed')}</Banner>}
             <Summary
                 title={joinDetails(cropTitle(plan), plan.propertyName)}
                 subtitle={plan.customerName}
-                statuses={[planStatus(status), plan.stage && {label: `${plan.stage.code} ${plan.stage.name}`}]}
+                statuses={[
+                    planStatus(status),
+                    status === 'planted' && plan.stage && {label: `${plan.stage.code} ${plan.stage.name}`},
+                ]}
                 syncState={plan.syncState}
                 figures={[
                     {

@@ -71,3 +71,8 @@ test("an agent's dashboard holds her own growers only", async () => {
     expect(own.byAgent).toEqual(byAgent.filter(group => group.key === workspace.users.agent.id));
     expect(sum(own.demandByProduct, 'valueCents')).toBe(own.totals.inputsCents);
 });
+
+test.each(['2027-03-20', '2027-07-01', '2027-09-25'])('the sample fits its land when built on %s', async day => {
+    await (await openSampleWorkspace({now: Date.parse(day)})).actAs('supervisor');
+    expect([await flaggedPlanIds('2026/27'), await flaggedPlanIds('2027/28')]).toEqual([[], []]);
+});
