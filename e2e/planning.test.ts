@@ -85,7 +85,7 @@ describe.each(WIDTHS)('planning at %s width', width => {
         await app.page.mouse.move(from.x + 20, from.y + from.height / 2);
         await app.page.mouse.down();
         await app.page.waitForTimeout(300);
-        await app.page.mouse.move(from.x + 20, to.y + 5, {steps: 20});
+        await app.page.mouse.move(from.x + 20, to.y - 10, {steps: 20});
         await app.page.waitForTimeout(300);
         await app.page.mouse.up();
         await expectOrder(app, ['Alceu', 'Berta', 'Celso', 'Dalva']);

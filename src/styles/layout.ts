@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions, type ViewStyle} from 'react-native';
 
 export const RAIL_FROM = 768;
 const TWO_PANES_FROM = 960;
@@ -11,6 +11,9 @@ export function useHasRail(): boolean {
 export function useIsWide(): boolean {
     return useWindowDimensions().width >= TWO_PANES_FROM;
 }
+
+/** Keeps a browser from scrolling or selecting under a finger that draws or drags. */
+export const holdsTouch = Platform.select({web: {touchAction: 'none', userSelect: 'none'}}) as ViewStyle | undefined;
 
 export const layout = StyleSheet.create({
     fill: {flex: 1, minWidth: 0},

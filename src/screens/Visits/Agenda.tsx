@@ -35,7 +35,7 @@ function monthGrid(date: CalendarDate): CalendarDate[] {
 export default function Agenda(params: Routes['Visits/Agenda']) {
     const {go, setParams} = useNavigator();
     const owner = useAgendaOwner(params.agentId);
-    const {agentId, mayPlan, link} = owner;
+    const {agentId, mayPlan, leadsTeam, link} = owner;
     const date = linkedDate(params.date);
     const view = VIEWS.find(name => name === params.view) ?? 'day';
     const dates = view === 'month' ? monthGrid(date) : weekOf(date);
@@ -92,6 +92,12 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                         icon: 'weather-pouring',
                         onPress: () => setSheet('move'),
                     },
+                mayPlan && {
+                    label: t('tasks.title'),
+                    icon: 'checkbox-marked-circle-outline',
+                    onPress: () => go('Tasks/List'),
+                },
+                leadsTeam && {label: t('team.title'), icon: 'account-group', onPress: () => go('Team/Agenda')},
                 {label: t('agenda.exportCalendar'), icon: 'calendar-export', onPress: () => setSheet('export')},
                 mayPlan && {
                     label: t('agenda.profile.title'),

@@ -9,14 +9,12 @@ import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import type {StatusProps} from '../../components/Status';
 import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
 import {Tags} from '../../components/visits/VisitRow';
 import {t} from '../../locales';
 import {formatDate, formatKm} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {daysBetween} from '../../rules/dates';
-import {actsAs} from '../../rules/roles';
 import {today} from '../../services/clock';
 import {type DueCustomer, listDue, listDueNear, scheduleDue} from '../../services/due';
 import {layout} from '../../styles/layout';
@@ -42,8 +40,7 @@ function readDue(agentId: string, nearDate: string | null): Promise<(DueCustomer
 
 export default function Due(params: Routes['Visits/Due']) {
     const {go, setParams} = useNavigator();
-    const {agentId, mayPlan, link, picker, name} = useAgendaOwner(params.agentId);
-    const maySetRules = actsAs(useSession().user.role, ['supervisor']);
+    const {agentId, mayPlan, leadsTeam, link, picker, name} = useAgendaOwner(params.agentId);
     const date = [linkedDate(params.date), today()].sort()[1];
     const isNear = !!params.near;
     const customers = useRead(readDue, agentId, isNear ? date : null);
@@ -66,7 +63,7 @@ export default function Due(params: Routes['Visits/Due']) {
                     icon: 'calendar-star',
                     onPress: () => go('Visits/Week', link),
                 },
-                maySetRules && {label: t('agenda.rules.title'), icon: 'tune', onPress: () => go('Visits/Rules')},
+                leadsTeam && {label: t('agenda.rules.title'), icon: 'tune', onPress: () => go('Visits/Rules')},
             ]}>
             <FilterBar>
                 <Chips

@@ -4,13 +4,11 @@ import {attempt} from '../../components/feedback';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
 import {locate, type LocationFailure} from '../../device/location';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {actsAs} from '../../rules/roles';
 import {type AgendaDay, loadDay} from '../../services/agenda/agenda';
 import {today} from '../../services/clock';
 import {navigateAction} from './DayRows';
@@ -23,8 +21,7 @@ import {type AgendaOwner, linkedDate, useAgendaOwner} from './useAgendaOwner';
 
 function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner; opensBuilt: boolean}) {
     const {go, setParams} = useNavigator();
-    const maySetRules = actsAs(useSession().user.role, ['supervisor']);
-    const {agentId, mayPlan, isOwn, link} = owner;
+    const {agentId, mayPlan, leadsTeam, isOwn, link} = owner;
     const editor = useRouteEditor(agentId, day);
     const {plan} = editor;
     const routes = useMemo(() => [drawnRouteOf(plan)], [plan]);
@@ -65,7 +62,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                     icon: 'home-clock',
                     onPress: () => go('Visits/Hours', link),
                 },
-                maySetRules && {
+                leadsTeam && {
                     label: t('agenda.rules.title'),
                     icon: 'road-variant',
                     onPress: () => go('Visits/Rules'),

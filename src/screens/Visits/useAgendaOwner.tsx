@@ -6,6 +6,7 @@ import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {CalendarDate} from '../../rules/dates';
+import {actsAs} from '../../rules/roles';
 import {today} from '../../services/clock';
 
 /** A date from a link, which may have been typed wrong. */
@@ -26,6 +27,7 @@ export function useAgendaOwner(wantedId?: string) {
         agentId,
         isOwn,
         mayPlan,
+        leadsTeam: actsAs(user.role, ['supervisor']),
         /** For links to the other planning screens. */
         link: isOwn ? {} : {agentId},
         name: isOwn ? undefined : options?.find(option => option.value === agentId)?.label,

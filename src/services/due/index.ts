@@ -5,6 +5,7 @@ import {Property} from '../../entities/Property';
 import {Visit} from '../../entities/Visit';
 import {addDays, type CalendarDate} from '../../rules/dates';
 import type {LatLng} from '../../rules/geo';
+import {groupBy} from '../../rules/lists';
 import {detourTo, orderOf} from '../../rules/visits/dayPlan';
 import {type DueReason, weighReasons} from '../../rules/visits/due';
 import {loadDay, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
@@ -28,11 +29,7 @@ export interface DueCustomer extends Pick<Customer, 'id' | 'name' | 'class'> {
     property: {id: string; name: string; place: LatLng | null} | null;
 }
 
-function byCustomer<Row extends {customerId: string}>(rows: Row[]): Map<string, Row[]> {
-    const groups = new Map<string, Row[]>();
-    rows.forEach(row => groups.set(row.customerId, [...(groups.get(row.customerId) ?? []), row]));
-    return groups;
-}
+const byCustomer = <Row extends {customerId: string}>(rows: Row[]) => groupBy(rows, row => row.customerId);
 
 async function rank(agentId: string, condition: Sql, until: CalendarDate): Promise<DueCustomer[]> {
     const customerIds = sql`(SELECT id FROM ${Customer} WHERE ${condition})`;

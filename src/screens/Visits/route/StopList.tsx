@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import {attempt} from '../../../components/feedback';
@@ -29,6 +29,8 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
         lunch && plan.depart < lunch.to && t('routing.lunch', {from: formatTime(lunch.from), to: formatTime(lunch.to)});
     const firstAfterLunch = lunch ? stops.findIndex(stop => stop.begin >= lunch.to) : -1;
     const isAtBase = plan.start === working.base;
+    // A browser reports a row's place only when its size changes, so rows are made anew for dragging to find them.
+    const arrangement = Platform.OS === 'web' ? stops.map(stop => stop.visit.id + stop.begin).join() : '';
     const aside = (title: string, visits: AgendaVisit[]) =>
         visits.length > 0 && (
             <Section title={title} rows>
@@ -42,7 +44,7 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
         <GestureHandlerRootView>
             <ReorderableList
                 data={stops}
-                keyExtractor={stop => stop.visit.id}
+                keyExtractor={stop => stop.visit.id + arrangement}
                 initialNumToRender={20}
                 onReorder={({from, to}) => void attempt(() => move(from, to))}
                 ListHeaderComponent={

@@ -12,7 +12,7 @@ import {formatKm, formatTime, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import type {PlannedStop} from '../../../rules/visits/dayPlan';
 import type {AgendaVisit} from '../../../services/agenda/agenda';
-import {layout} from '../../../styles/layout';
+import {holdsTouch, layout} from '../../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../../styles/theme';
 
 interface Props {
@@ -59,7 +59,12 @@ export function StopRow({stop: {visit, km, arrival, begin}, number, warnings, ac
                 </View>
                 {isDraggable && (
                     // Screen readers and keyboards reorder through the stop's menu instead.
-                    <Pressable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={drag} style={styles.handle}>
+                    <Pressable
+                        aria-hidden
+                        tabIndex={-1}
+                        testID="drag-handle"
+                        onPressIn={drag}
+                        style={[styles.handle, holdsTouch]}>
                         <Glyph name="drag-horizontal-variant" />
                     </Pressable>
                 )}

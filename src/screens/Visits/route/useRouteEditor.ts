@@ -14,7 +14,7 @@ import {
     planDay,
     shortenDay,
 } from '../../../rules/visits/dayPlan';
-import type {AgendaDay, AgendaVisit} from '../../../services/agenda/agenda';
+import {type AgendaDay, type AgendaVisit, loadDay} from '../../../services/agenda/agenda';
 import {saveDayOrder} from '../../../services/agenda/scheduling';
 import type {Tone} from '../../../styles/theme';
 
@@ -51,9 +51,9 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
     const plan = useMemo(() => planDay(day.visits, order, day.plan.working), [day, order]);
     const planFor = (changed: DayOrder) => planDay(day.visits, changed, plan.working);
 
-    async function apply(changed: DayOrder, result?: Omit<Outcome, 'before'>) {
+    async function apply(changed: DayOrder, result: Outcome | null = null) {
         setPending({order: changed, over: day.order});
-        setOutcome(result ? {...result, before: {...order, visitIds: orderOf(plan)}} : null);
+        setOutcome(result);
         try {
             await (isDemo || saveDayOrder(agentId, day.date, changed));
         } catch (error) {
@@ -80,8 +80,8 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
         await apply(
             {restart, visitIds: orderOf(keepsOwn ? before : after)},
             names && !keepsOwn
-                ? {tone: 'bad', message: t('routing.cannotFit', {names})}
-                : {tone: 'good', message: saving},
+                ? {tone: 'bad', message: t('routing.cannotFit', {names}), before: order}
+                : {tone: 'good', message: saving, before: order},
         );
     }
 
@@ -94,9 +94,13 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
         replanFrom: ({lat, lng}: LatLng) => shorten({lat, lng, minute: minuteOfDayAt(Date.now())}),
         forgetRestart: () => apply({visitIds: orderOf(plan), restart: null}),
         undo: () => outcome && apply(outcome.before),
-        build() {
-            const built = {...order, visitIds: nearestNextOrder(plan)};
-            return apply(built, {tone: 'info', message: t('routing.built', {km: formatKm(planFor(built).km)})});
+        async build() {
+            // It may run as the screen opens, while what is shown is still an earlier reading of the day.
+            const fresh = await loadDay(agentId, day.date);
+            const before = isDemo ? order : fresh.order;
+            const built = {...before, visitIds: nearestNextOrder(planDay(fresh.visits, before, fresh.plan.working))};
+            const km = formatKm(planDay(fresh.visits, built, fresh.plan.working).km);
+            return apply(built, {tone: 'info', message: t('routing.built', {km}), before});
         },
         move(from: number, to: number) {
             const visitIds = orderOf(plan);
