@@ -67,6 +67,7 @@ export function bodyOf(sheet: Sheet, header: Header, used: [string, Column][]): 
         filled.shift();
     }
     const isLayout = (line: Line, index: number) =>
+        holdsOnly(line, []) ||
         isSummary(line.cells) ||
         repeatsHeader(line.cells, sheet.rows[header.row] ?? []) ||
         (index > 0 && index === filled.length - 1 && hasText && holdsOnly(line, ['number']));

@@ -28,6 +28,7 @@ describe('layout', () => {
         ['group names above', ['Grower,,Land', 'Name,Code,Area', 'Ana,1,10', 'Rui,2,2.5']],
         ['a header merged over two rows', ['Name,Land,', ',Area,Price', 'Ana,10,1', 'Rui,2.5,1']],
         ['a row of units', ['Name,Area', ',(ha)', 'Ana,10', 'Rui,2.5']],
+        ['a remark on an otherwise empty row', ['Name,Area,Remarks', 'Ana,10,', ',,checked', 'Rui,2.5,']],
         ['units in cells', ['Name,Area', 'Ana,10 ha', 'Rui,2.5ha']],
         ['spaces before quotes', ['Name, Area', 'Ana, "10"', 'Rui, "2,5"']],
         ['old line ends and a code fence', ['```\rName,Area\rAna,10\r\nRui,2.5\r```']],
@@ -108,6 +109,13 @@ describe('values', () => {
         const {rows, readings} = await read('Name;Yield', `a;${figure}`);
         expect([rows[0].crop(60), readings.find(({id}) => id === 'crop.unit').guessed]).toEqual([3600, true]);
     });
+
+    test.each(['1112220011.0', '1112220011,00', '1.112.220.011', '1,112220011E+09', '="01112220011"'])(
+        'restores the CPF written %s',
+        async written => {
+            expect(await values('taxId', 'Nome;CPF', `a;${written}`)).toEqual(['011.122.200-11']);
+        },
+    );
 
     test('takes a tax ID from either column, and names the damage that Excel did', async () => {
         const {rows, problems} = await read('Nome;CPF;CNPJ', 'a;1234567890;', 'b;;112233000186', 'c;;1,12223E+13');

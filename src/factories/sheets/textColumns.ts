@@ -1,6 +1,6 @@
 import {currentRegion} from '../../locales/format';
 import type {TextKey, Wording} from '../../locales/keys';
-import {parseTaxId, restoreTaxId} from '../../rules/input/taxId';
+import {parseBrazilianTaxId, restoreTaxId} from '../../rules/input/taxId';
 import {remembered} from '../../rules/lists';
 import {refuse} from '../../rules/refusal';
 import {plainWords} from '../../rules/words';
@@ -57,19 +57,33 @@ export function choiceColumn<Value extends string, Required extends boolean = fa
     return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
 }
 
-function readTaxId(cell: Cell): string | null {
-    const text = textOf(cell).normalize('NFKC').replace(/^'/, '');
-    const {country} = currentRegion();
-    if (/^\d[.,]\d*e\+?\d+$/i.test(text)) {
-        refuse('sheets.taxIdRounded', '', {value: text});
+/** Excel shows six digits of a long number. With nine or more, only final zeros are missing. */
+const KEPT_DIGITS = 9;
+
+/** Undoes what a program did to a tax ID that it took for a number: `2439332828.0`, `2.439332828E+09`. */
+function asTyped(text: string): string {
+    const [, decimals] = /^\d[.,](\d*)e\+?\d\d?$/i.exec(text) ?? [];
+    if (decimals === undefined) {
+        return text.replace(/^(\d+|\d{1,3}(?:[.,]\d{3})+)(?:[.,]0|,00)$/, '$1');
     }
+    return decimals.length + 1 < KEPT_DIGITS
+        ? refuse('sheets.taxIdRounded', '', {value: text})
+        : String(Number(text.replace(',', '.')));
+}
+
+function readTaxId(cell: Cell): string | null {
+    const {country} = currentRegion();
+    if (country !== 'BR') {
+        return textOf(cell);
+    }
+    const text = asTyped(textOf(cell).normalize('NFKC').replace(/^'/, ''));
     // Office systems fill the field with zeros for those who have none.
     if (/^[0./-]+$/.test(text)) {
         return null;
     }
     return (
-        parseTaxId(text, country) ??
-        restoreTaxId(text.replace(/[.,]00?$/, '').replace(/[.,\s/-]/g, '')) ??
+        parseBrazilianTaxId(text) ??
+        restoreTaxId(text.replace(/[.,\s/-]/g, '')) ??
         refuse('sheets.badTaxId', '', {value: text})
     );
 }

@@ -1,12 +1,18 @@
 import {describe, expect, test} from 'vitest';
-import {importFile} from '../../../testing/sheets';
 import {openEmptyWorkspace, openSampleWorkspace} from '../../../testing/workspace';
-import {Customer, HarvestPlan, Property} from '../../entities';
-import {templateOf} from '../../factories/sheets/template';
-import {writeSheet} from '../../factories/sheets/writeSheet';
+import {
+    CreditProposal,
+    Customer,
+    HarvestPlan,
+    Plot,
+    ProductionReceipt,
+    Project,
+    Property,
+    SalesOrder,
+    Visit,
+} from '../../entities';
 import {today} from '../clock';
 import {db, sql} from '../database';
-import {planImporter} from '../importing/plans';
 import {deleteCustomer, listCustomers, saveCustomer} from './customers';
 
 const names = async (search, filter = {}, page = {limit: 30, offset: 0}) =>
@@ -70,19 +76,39 @@ test('a tax ID is checked, stored in its printed form and used once', async () =
 });
 
 describe('deleting', () => {
-    test('takes their land and plans with it, and undo brings all of it back', async () => {
-        await (await openSampleWorkspace({customers: 14})).actAs('admin');
-        await importFile(planImporter, await writeSheet(templateOf('t', planImporter.columns), 'csv'));
-        const [{id: customerId}] = await db.find(Customer, sql`name = 'Maria Souza'`);
-        const owned = () =>
-            Promise.all(
-                [Property, HarvestPlan].map(
-                    async entity => (await db.find(entity, sql`customerId = ${customerId}`)).length,
-                ),
-            );
-        const undo = await deleteCustomer(customerId);
-        expect([await db.get(Customer, customerId), await owned()]).toEqual([null, [0, 0]]);
-        await undo();
-        expect(await owned()).toEqual([1, 1]);
+    const BUSINESS = {orders: SalesOrder, receipts: ProductionReceipt, projects: Project, proposals: CreditProposal};
+
+    async function openWithOnly(kept?) {
+        const {store, actAs} = await openSampleWorkspace();
+        await actAs('admin');
+        for (const entity of Object.values(BUSINESS).filter(other => other !== kept)) {
+            await store.run(`DELETE FROM ${entity.name}`);
+        }
+    }
+
+    test.each(Object.entries(BUSINESS))('is refused for a customer with %s', async (what, entity) => {
+        await openWithOnly(entity);
+        const [{customerId}] = await db.find(entity);
+        await expect(deleteCustomer(customerId)).rejects.toThrow(`deleted customers.kept.${what}`);
+        expect(await db.get(Customer, customerId)).not.toBeNull();
+    });
+
+    test('takes their land, plans and open visits too, and undo brings all of it back', async () => {
+        await openWithOnly();
+        const live = async () =>
+            [
+                ...(await Promise.all([Customer, Property, Plot, HarvestPlan].map(entity => db.find(entity)))),
+                await db.find(Visit, sql`status = 'planned'`),
+            ].map(records => records.length);
+        const before = await live();
+        const undos = [];
+        for (const {id} of await db.find(Customer)) {
+            undos.push(await deleteCustomer(id));
+        }
+        expect(await live()).toEqual([0, 0, 0, 0, 0]);
+        for (const undo of undos) {
+            await undo();
+        }
+        expect(await live()).toEqual(before);
     });
 });
