@@ -2,7 +2,7 @@ export async function addCustomer(app, name) {
     await app.open('Customers/Form');
     await app.fill('Name', name);
     await app.tap('Save');
-    await app.control('Plan a visit');
+    await app.control('Plan visit');
 }
 
 /** As the administrator. */
