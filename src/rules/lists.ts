@@ -20,3 +20,7 @@ export function remembered<Answer>(work: (text: string) => Answer): (text: strin
         return answers.get(text) as Answer;
     };
 }
+
+export function byId<Item extends {id: string}>(items: readonly Item[]): Map<string, Item> {
+    return new Map(items.map(item => [item.id, item]));
+}

@@ -9,7 +9,7 @@ import {Property} from '../entities/Property';
 import {StageSighting} from '../entities/StageSighting';
 import {YieldEstimate} from '../entities/YieldEstimate';
 import {addDays, type CalendarDate, daysBetween} from '../rules/dates';
-import {byId, groupedBy} from '../rules/harvest/collections';
+import {byId, groupBy} from '../rules/lists';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
 import {starterCropId, type StarterCropKey} from '../rules/harvest/starterCrops';
 import {type Season, seasonOf, shiftSeason, startYearOf} from '../rules/seasons';
@@ -41,7 +41,7 @@ function createPlanter(sample: Sample) {
     const isDemo = sample.customers <= DEMO_SIZE;
     const crops = byId(sample.all(Crop));
     const products = byId(sample.all(Product));
-    const packages = groupedBy(sample.all(InputPackage), recipe => recipe.cropId);
+    const packages = groupBy(sample.all(InputPackage), recipe => recipe.cropId);
     const thisSeason = seasonOf(today);
 
     function follow(plan: HarvestPlan, crop: Crop): void {
@@ -124,7 +124,7 @@ export function addHarvest(sample: Sample): void {
     const isDemo = sample.customers <= DEMO_SIZE;
     const plant = createPlanter(sample);
     const customers = byId(sample.all(Customer));
-    const plotsOf = groupedBy(sample.all(Plot), plot => plot.propertyId);
+    const plotsOf = groupBy(sample.all(Plot), plot => plot.propertyId);
     const thisSeason = seasonOf(sample.today);
 
     sample.all(Property).forEach((property, index) => {

@@ -16,7 +16,7 @@ import {contentFrom, suggestedFinancing} from '../factories/projects/drafts';
 import {copyPlan} from '../factories/projects/fromPlans';
 import {addDays, dateAt} from '../rules/dates';
 import {sumCents} from '../rules/finance/sum';
-import {byId, groupedBy} from '../rules/harvest/collections';
+import {byId, groupBy} from '../rules/lists';
 import {cropRevenueCents} from '../rules/projects/budget';
 import {approverOf, MOVES, type MoveName} from '../rules/projects/stages';
 import {seasonOf} from '../rules/seasons';
@@ -100,7 +100,7 @@ export function addProjects(sample: Sample): void {
     const templates = new Map(STARTER_NAMES.map(name => [name, sample.add(ProjectTemplate, starterTemplate(name))]));
     const lines = [addDays(today, -366), today].flatMap(exampleCreditLines).map(line => sample.add(CreditLine, line));
     const [crops, products, users] = [byId(sample.all(Crop)), sample.all(Product), sample.all(User)];
-    const plansOf = groupedBy(
+    const plansOf = groupBy(
         sample.all(HarvestPlan).filter(plan => plan.season === seasonOf(today) && plan.status !== 'lost'),
         plan => plan.customerId,
     );

@@ -4,7 +4,7 @@ import {Customer} from '../../entities/Customer';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {User} from '../../entities/User';
 import {addDays} from '../../rules/dates';
-import {groupedBy} from '../../rules/harvest/collections';
+import {groupBy} from '../../rules/lists';
 import {creditPositionOf, scoreOf, scorePointsOf} from '../../rules/trade/credit';
 import type {Sample} from '../sample';
 
@@ -15,7 +15,7 @@ const roundedUp = (cents: number) => Math.ceil(cents / 10_000_00) * 10_000_00;
 /** Approved credit covers each grower's unpaid orders, and a proposal waits wherever an order does. */
 export function addCredit(sample: Sample): void {
     const {random, today} = sample;
-    const ordersOf = groupedBy(sample.all(SalesOrder), order => order.customerId);
+    const ordersOf = groupBy(sample.all(SalesOrder), order => order.customerId);
     const [analyst, supervisor] = (['analyst', 'supervisor'] as const).map(
         role => sample.all(User).find(user => user.role === role) as User,
     );

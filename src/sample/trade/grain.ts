@@ -4,7 +4,7 @@ import {Organization} from '../../entities/Organization';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Warehouse} from '../../entities/Warehouse';
 import {addDays} from '../../rules/dates';
-import {groupedBy} from '../../rules/harvest/collections';
+import {groupBy} from '../../rules/lists';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {discountTableFor} from '../../rules/trade/weighing';
 import type {Sample} from '../sample';
@@ -50,7 +50,7 @@ function addLoads(sample: Sample, warehouses: Warehouse[]): void {
             status: date < today ? 'delivered' : date === today ? 'loaded' : 'planned',
         });
 
-    for (const receipts of groupedBy(
+    for (const receipts of groupBy(
         sample.all(ProductionReceipt),
         ({cropId, date}) => cropId + date.slice(0, 7),
     ).values()) {
@@ -61,7 +61,7 @@ function addLoads(sample: Sample, warehouses: Warehouse[]): void {
         );
     }
     const growing = sample.all(HarvestPlan).filter(plan => plan.status === 'planted' || plan.status === 'planned');
-    for (const plans of groupedBy(growing, ({cropId, endDate}) => cropId + endDate.slice(0, 7)).values()) {
+    for (const plans of groupBy(growing, ({cropId, endDate}) => cropId + endDate.slice(0, 7)).values()) {
         ship(
             plans[0].cropId,
             addDays(plans[0].endDate, 55),

@@ -4,7 +4,7 @@ import {InputPackage} from '../../entities/InputPackage';
 import {Product} from '../../entities/Product';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {addDays} from '../../rules/dates';
-import {byId, groupedBy} from '../../rules/harvest/collections';
+import {byId, groupBy} from '../../rules/lists';
 import {packsToBuy} from '../../rules/harvest/inputs';
 import type {Sample} from '../sample';
 
@@ -15,7 +15,7 @@ export function addOrders(sample: Sample): void {
     const {random, today} = sample;
     const customers = byId(sample.all(Customer));
     const products = byId(sample.all(Product));
-    const packages = groupedBy(sample.all(InputPackage), recipe => recipe.cropId);
+    const packages = groupBy(sample.all(InputPackage), recipe => recipe.cropId);
     let recent = 0;
 
     for (const plan of sample.all(HarvestPlan)) {

@@ -70,7 +70,18 @@ function CropMap({placed, colouring}: {placed: MappedPlan[]; colouring: (typeof 
                 })),
             ),
             // At the scale of a district a field is a speck, so each plan also has a marker.
-            markers: placed.flatMap(({plan, point}) => (point ? [{id: plan.id, ...point, ...look(plan)}] : [])),
+            markers: placed.flatMap(({plan, point}) =>
+                point
+                    ? [
+                          {
+                              id: plan.id,
+                              ...point,
+                              ...look(plan),
+                              label: colouring === 'stage' ? plan.stage?.code : undefined,
+                          },
+                      ]
+                    : [],
+            ),
         };
     }, [placed, colouring, colorOf, series]);
 

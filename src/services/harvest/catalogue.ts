@@ -3,7 +3,7 @@ import {Crop} from '../../entities/Crop';
 import type {PlanInput} from '../../entities/HarvestPlan';
 import {InputPackage} from '../../entities/InputPackage';
 import {Product} from '../../entities/Product';
-import {byId} from '../../rules/harvest/collections';
+import {byId} from '../../rules/lists';
 import {inputsCostCents} from '../../rules/harvest/inputs';
 import {fold} from '../../rules/text';
 import {today} from '../clock';

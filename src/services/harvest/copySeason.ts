@@ -3,7 +3,7 @@ import type {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Product} from '../../entities/Product';
-import {byId} from '../../rules/harvest/collections';
+import {byId} from '../../rules/lists';
 import {copiedToNextSeason} from '../../rules/harvest/copy';
 import {mayShareGround, overusesOf} from '../../rules/harvest/landUse';
 import type {Problem} from '../../rules/refusal';

@@ -4,7 +4,7 @@ import {Municipality} from '../../entities/Municipality';
 import {type DoseUnit, Product} from '../../entities/Product';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {User} from '../../entities/User';
-import {byId, groupedBy} from '../../rules/harvest/collections';
+import {byId, groupBy} from '../../rules/lists';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {matching, municipalityOfPlan, type PlanFilter, plansWithCustomers} from './filter';
@@ -56,7 +56,7 @@ async function breakdownsOf(filter: PlanFilter) {
             UNION ALL SELECT id, name FROM ${Municipality} UNION ALL SELECT id, name FROM ${User}`),
     );
     const by = (dimension: Exclude<keyof Cell, keyof Totals>): Group[] =>
-        [...groupedBy(cells, cell => cell[dimension])]
+        [...groupBy(cells, cell => cell[dimension])]
             .map(([key, rows]) => ({key, name: names.get(key)?.name ?? null, ...added(rows)}))
             .sort((a, b) => a.key.localeCompare(b.key));
     return {

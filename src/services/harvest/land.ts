@@ -2,7 +2,7 @@ import {landOf} from '../../entities/checks/harvest';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
-import {groupedBy} from '../../rules/harvest/collections';
+import {groupBy} from '../../rules/lists';
 import {type Land, overusesOf} from '../../rules/harvest/landUse';
 import type {Season} from '../../rules/seasons';
 import {db, type Reader, type Sql, sql} from '../database';
@@ -36,8 +36,8 @@ export async function loadLands(
         sql`SELECT id, name, areaHa, propertyId FROM ${Plot} WHERE propertyId IN ${ids} ORDER BY name`,
     );
     const plans = await reader.find(HarvestPlan, sql`propertyId IN ${ids} AND ${which} ORDER BY startDate`);
-    const plotsOf = groupedBy(plots, plot => plot.propertyId);
-    const plansOf = groupedBy(plans, plan => plan.propertyId);
+    const plotsOf = groupBy(plots, plot => plot.propertyId);
+    const plansOf = groupBy(plans, plan => plan.propertyId);
     return new Map(
         properties.map(property => [
             property.id,

@@ -1,7 +1,7 @@
 import type {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
-import {byId} from '../../rules/harvest/collections';
+import {byId} from '../../rules/lists';
 import {type DatedStage, type StageCalendar, stageCalendar, stageOn} from '../../rules/harvest/stages';
 import {type Season, seasonOf, shiftSeason} from '../../rules/seasons';
 import {today} from '../clock';

@@ -3,7 +3,7 @@ import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {StageSighting} from '../../entities/StageSighting';
 import {Visit} from '../../entities/Visit';
 import {addDays} from '../../rules/dates';
-import {groupedBy} from '../../rules/harvest/collections';
+import {groupBy} from '../../rules/lists';
 import type {Sighting} from '../../rules/harvest/stages';
 import {defineProjection} from '../database/localTable';
 import type {Reader} from '../database/reader';
@@ -63,6 +63,6 @@ export async function loadSightings(reader: Reader, plans: SightedPlan[]): Promi
         FROM ${VisitStage} WHERE ${wanted}
         UNION ALL SELECT customerId, date, stageCode, planId, NULL, NULL, NULL, createdAt
         FROM ${StageSighting} WHERE ${wanted} ORDER BY createdAt`);
-    const byCustomer = groupedBy(rows, seen => seen.customerId);
+    const byCustomer = groupBy(rows, seen => seen.customerId);
     return plan => (byCustomer.get(plan.customerId) ?? []).filter(seen => isOfPlan(seen, plan));
 }

@@ -31,34 +31,36 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
     }
 
     return (
-        <Section
-            rows
-            title={t('harvest.inputs.title')}
-            emptyText={plan.inputs.length === 0 && t('harvest.inputs.empty')}
-            actions={[
-                mayPlan && {label: t('harvest.inputs.usePackage'), onPress: () => setIsChoosing(true)},
-                mayPlan && {
-                    label: t('harvest.inputs.edit'),
-                    icon: 'pencil',
-                    onPress: () => go('Harvest/Inputs', {id: plan.id}),
-                },
-            ]}>
-            {inputsInOrder(plan.inputs).map((line, index) => {
-                const {name, dose, dates, quantity, packs, cost} = describeInput(line, detail);
-                return (
-                    <Row key={index} title={name} subtitle={joinDetails(dose, dates)} value={cost}>
-                        <Hint small>{joinDetails(quantity, packs)}</Hint>
-                    </Row>
-                );
-            })}
-            {mayPlan && isStale && (
-                <Row
-                    icon="update"
-                    tone="info"
-                    title={t('harvest.inputs.reprice')}
-                    onPress={() => replaceInputs(repriced)}
-                />
-            )}
+        <>
+            <Section
+                rows
+                title={t('harvest.inputs.title')}
+                emptyText={plan.inputs.length === 0 && t('harvest.inputs.empty')}
+                actions={[
+                    mayPlan && {label: t('harvest.inputs.usePackage'), onPress: () => setIsChoosing(true)},
+                    mayPlan && {
+                        label: t('harvest.inputs.edit'),
+                        icon: 'pencil',
+                        onPress: () => go('Harvest/Inputs', {id: plan.id}),
+                    },
+                ]}>
+                {inputsInOrder(plan.inputs).map((line, index) => {
+                    const {name, dose, dates, quantity, packs, cost} = describeInput(line, detail);
+                    return (
+                        <Row key={index} title={name} subtitle={joinDetails(dose, dates)} value={cost}>
+                            <Hint small>{joinDetails(quantity, packs)}</Hint>
+                        </Row>
+                    );
+                })}
+                {mayPlan && isStale && (
+                    <Row
+                        icon="update"
+                        tone="info"
+                        title={t('harvest.inputs.reprice')}
+                        onPress={() => replaceInputs(repriced)}
+                    />
+                )}
+            </Section>
             {isChoosing && (
                 <ActionSheet
                     title={t('crops.packages')}
@@ -77,6 +79,6 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
                     ]}
                 />
             )}
-        </Section>
+        </>
     );
 }
