@@ -31,6 +31,11 @@ describe('the same field, as people save it', () => {
         ['KML wound the other way', kmlOf(placemark('Sede', [...box].reverse(), hole))],
         ['KML with spaces after commas and CRLF', kml.replace(/,/g, ', ').replace(/></g, '>\r\n<')],
         ['KML with a namespace prefix', kml.replace(/<(\/?)(?=\w)/g, '<$1kml:').replace('xmlns', 'xmlns:kml')],
+        ['KML with a field commented out', kml.replace('<Document>', `$&<!-- ${placemark('Old', hole)} -->`)],
+        [
+            'KML with tags in a description',
+            kml.replace('</name>', '$&<description><![CDATA[</Placemark>]]></description>'),
+        ],
         ['KML in UTF-16', new Uint8Array(Buffer.from(`\ufeff${kml}`, 'utf16le'))],
         ['KMZ with folders, styles, altitudes and an overlay', zipSync({'doc.kml': strToU8(kmlOf(styled))})],
         ['GeoJSON', geoJsonOf(polygon(box, hole))],

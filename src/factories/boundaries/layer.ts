@@ -1,4 +1,5 @@
 import {MEGABYTE} from '../../rules/files';
+import {refuse} from '../../rules/refusal';
 
 export const BOUNDARY_LIMITS = {
     /** For the file itself and for each file in a zip. */
@@ -8,6 +9,12 @@ export const BOUNDARY_LIMITS = {
     filesInZip: 1000,
     features: 20_000,
 };
+
+export function assertFeatureCount(count: number): void {
+    if (count > BOUNDARY_LIMITS.features) {
+        refuse('boundaries.tooManyFeatures', '', {limit: BOUNDARY_LIMITS.features});
+    }
+}
 
 /** Awaited between steps with the fraction done. It lets the screen draw, and may throw to cancel. */
 export type Pause = (fraction: number) => Promise<void>;

@@ -68,10 +68,10 @@ async function entriesOf({name, bytes}: NamedBytes, spent: {bytes: number; files
 function textLayer(name: string, load: () => Promise<Uint8Array>): Layer {
     return {
         name,
-        async read() {
+        async read(pause) {
             const text = decodeText(await load()).trim();
             if (text[0] === '<') {
-                return (await import('./xml')).readXml(text);
+                return (await import('./xml')).readXml(text, pause);
             }
             return /^[{[]/.test(text)
                 ? (await import('./geojson')).readGeoJson(text)

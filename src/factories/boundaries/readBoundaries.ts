@@ -5,7 +5,7 @@ import {faultOf} from '../../rules/geo/validity';
 import {Refusal, refuse} from '../../rules/refusal';
 import {detailsOf, namesOf} from './attributes';
 import {boundaryOf} from './geometry';
-import {BOUNDARY_LIMITS, type Layer, type LayerContent, type Pause} from './layer';
+import {assertFeatureCount, type Layer, type LayerContent, type Pause} from './layer';
 import {openLayers} from './openLayers';
 
 export interface FoundField extends ReturnType<typeof detailsOf> {
@@ -43,9 +43,7 @@ async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
 }
 
 async function measure({features, unknownProjection}: LayerContent, pause: Pause): Promise<LayerReading> {
-    if (features.length > BOUNDARY_LIMITS.features) {
-        refuse('boundaries.tooManyFeatures', '', {limit: BOUNDARY_LIMITS.features});
-    }
+    assertFeatureCount(features.length);
     const reading: LayerReading = {fields: [], problems: []};
     const names = namesOf(features);
     let isInMetres = false;

@@ -1,7 +1,7 @@
 import {parseDbf, parseShp} from 'shpjs';
 import {refuse} from '../../rules/refusal';
 import {decodeText, encodingOf} from '../text';
-import {BOUNDARY_LIMITS, type LayerContent, type Pause, type RawFeature} from './layer';
+import {assertFeatureCount, type LayerContent, type Pause, type RawFeature} from './layer';
 
 interface Parts {
     shp: Uint8Array;
@@ -36,9 +36,7 @@ function recordOffsets(shp: Uint8Array): number[] {
         if (at > shp.length) {
             refuse('boundaries.cutShort');
         }
-        if (offsets.length > BOUNDARY_LIMITS.features) {
-            refuse('boundaries.tooManyFeatures', '', {limit: BOUNDARY_LIMITS.features});
-        }
+        assertFeatureCount(offsets.length);
     }
     return offsets;
 }

@@ -1,7 +1,10 @@
 import {gpx, kml} from '@tmcw/togeojson';
 import {DOMParser} from '@xmldom/xmldom';
+import {inChunks} from '../../rules/chunks';
 import {refuse} from '../../rules/refusal';
-import type {LayerContent} from './layer';
+import {assertFeatureCount, type LayerContent, type Pause, type RawFeature} from './layer';
+
+const FEATURES_PER_TURN = 10;
 
 const isFigure = (text: string | null) => !!text?.trim() && Number.isFinite(Number(text));
 const elementsNamed = (xml: Document, name: string) => Array.from(xml.getElementsByTagName(name));
@@ -35,21 +38,49 @@ function assertGpxCoordinates(xml: Document): void {
     }
 }
 
-/** KML or GPX. */
-export function readXml(text: string): LayerContent {
+/** The text of each feature's element. Comments and CDATA, which may hold anything, are stepped over. */
+function featureTexts(text: string, names: string): string[] {
+    const marks = new RegExp(`<!--|<!\\[CDATA\\[|<(/?)(?:${names})(?=[\\s>/])`, 'g');
+    const after = (end: string) => text.indexOf(end, marks.lastIndex) + end.length;
+    const texts: string[] = [];
+    let start = -1;
+    for (let mark = marks.exec(text); mark; mark = marks.exec(text)) {
+        const isTag = mark[1] !== undefined;
+        const end = after(isTag ? '>' : mark[0] === '<!--' ? '-->' : ']]>');
+        if (end <= marks.lastIndex || (isTag && (mark[1] === '/') === start < 0)) {
+            refuse('boundaries.damaged');
+        }
+        marks.lastIndex = end;
+        start = isTag && start < 0 ? mark.index : start;
+        if (isTag && (mark[1] === '/' || text[end - 2] === '/')) {
+            texts.push(text.slice(start, end));
+            start = -1;
+        }
+    }
+    return start < 0 ? texts : refuse('boundaries.damaged');
+}
+
+/** KML or GPX, parsed a few features at a time: the whole of a large file would freeze the screen and fill the memory. */
+export async function readXml(text: string, pause: Pause): Promise<LayerContent> {
     const [, prefix, root] =
         /<(\w{1,20}:)?(kml|gpx|Document|Folder|Placemark)[\s>/]/.exec(text) ?? refuse('boundaries.unknownFormat');
     const plain = prefix ? text.replace(new RegExp(`(</?)${prefix}`, 'g'), '$1') : text;
-    // The parser forgives a missing end, so a download cut short would lose its last fields unnoticed.
+    // A download cut short between two fields would otherwise lose the rest unnoticed.
     if (!new RegExp(`</${root}\\s*>|<${root}[^<>]*/>`).test(plain)) {
         refuse('boundaries.cutShort');
     }
+    const texts = featureTexts(plain, root === 'gpx' ? 'trk|rte|wpt' : 'Placemark');
+    assertFeatureCount(texts.length);
+
     const errorHandler = (level: string) => level === 'fatalError' && refuse('boundaries.damaged');
-    const xml = new DOMParser({errorHandler}).parseFromString(plain, 'text/xml');
-    (root === 'gpx' ? assertGpxCoordinates : tidyKmlCoordinates)(xml);
-    const features = (root === 'gpx' ? gpx(xml) : kml(xml)).features
-        .map(({geometry, properties}) => ({geometry, properties: properties ?? {}}))
-        // Image overlays and links to other files come back as rectangles.
-        .filter(({properties}) => !properties['@geometry-type']);
+    const features: RawFeature[] = [];
+    for (const batch of inChunks(texts, FEATURES_PER_TURN)) {
+        await pause(features.length / texts.length);
+        const xml = new DOMParser({errorHandler}).parseFromString(`<batch>${batch.join('')}</batch>`, 'text/xml');
+        (root === 'gpx' ? assertGpxCoordinates : tidyKmlCoordinates)(xml);
+        for (const {geometry, properties} of (root === 'gpx' ? gpx(xml) : kml(xml)).features) {
+            features.push({geometry, properties: properties ?? {}});
+        }
+    }
     return {features};
 }

@@ -1,0 +1,56 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {PaperProvider} from 'react-native-paper';
+import {MapView} from '../../components/map/MapView';
+
+jest.mock('../config', () => ({mapboxToken: 'pk.test'}));
+jest.mock('@rnmapbox/maps', () => ({
+    __esModule: true,
+    default: {setAccessToken: jest.fn(async () => {}), setTelemetryEnabled: jest.fn()},
+    ...Object.fromEntries(
+        'MapView Camera ShapeSource FillLayer LineLayer CircleLayer SymbolLayer PointAnnotation'
+            .split(' ')
+            .map(name => [name, name]),
+    ),
+}));
+
+const ring = [
+    [-53.46, -24.96],
+    [-53.45, -24.96],
+    [-53.45, -24.95],
+];
+const at = (lng, lat) => ({geometry: {type: 'Point', coordinates: [lng, lat]}});
+const drawn = (type, id?) => screen.UNSAFE_getAllByType(type).find(node => !id || node.props.id === id).props;
+
+async function show(scene) {
+    render(
+        <PaperProvider settings={{icon: () => null}}>
+            <MapView label="Farm" shapes={[{id: 'a', boundary: [[ring]]}]} {...scene} />
+        </PaperProvider>,
+    );
+    await act(async () => {});
+}
+
+it('hands Mapbox closed rings, with telemetry off, and reports taps and drags', async () => {
+    const [onPress, onDrag] = [jest.fn(), jest.fn()];
+    await show({onPress, onDrag, selectedId: 'h', handles: [{id: 'h', kind: 'vertex', lat: -24.96, lng: -53.46}]});
+
+    expect(require('@rnmapbox/maps').default.setTelemetryEnabled).toHaveBeenCalledWith(false);
+    expect(drawn('ShapeSource', 'shapes').shape.features[0].geometry.coordinates).toEqual([[[...ring, ring[0]]]]);
+    drawn('MapView').onPress(at(-53.4, -24.9));
+    drawn('PointAnnotation').onDragEnd(at(-53.5, -25));
+    expect(onPress).toHaveBeenCalledWith({lat: -24.9, lng: -53.4});
+    expect(onDrag).toHaveBeenCalledWith('h', {lat: -25, lng: -53.5}, true);
+});
+
+it('falls back to the grid when the map does not load, where a tap still selects', async () => {
+    const onSelect = jest.fn();
+    await show({onSelect});
+    fireEvent(screen.UNSAFE_getByType('MapView'), 'layout', {nativeEvent: {layout: {width: 400, height: 400}}});
+    act(() => void drawn('MapView').onMapLoadingError());
+
+    const {onResponderGrant, onResponderRelease} = screen.getByLabelText('Farm').props;
+    onResponderGrant({nativeEvent: {pageX: 300, pageY: 400, locationX: 300, locationY: 300}});
+    onResponderRelease();
+    expect(onSelect).toHaveBeenCalledWith('a');
+    expect(screen.getByText('200 m')).toBeTruthy();
+});
