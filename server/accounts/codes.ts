@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {CODE_LIFETIME_HOURS} from '../../src/entities/User';
 import type {Database} from '../database';
 import {sha256} from '../files';
 
@@ -6,7 +7,7 @@ import {sha256} from '../files';
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 export const MAILED_CODE_MS = 3600_000;
-export const HANDED_CODE_MS = 7 * 24 * 3600_000;
+export const HANDED_CODE_MS = CODE_LIFETIME_HOURS * 3600_000;
 
 function newCode(groups: number): string {
     const group = () => Array.from({length: 4}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');

@@ -92,7 +92,7 @@ export async function signIn(context: Context, {email, password}: z.output<typeo
             return admit(context, account);
         }
     }
-    throw new Failure(401, 'sync.errors.badCredentials');
+    throw new Failure(401, 'accounts.wrongCredentials', 'password');
 }
 
 export async function resetPassword(context: Context, {email, code, password}: z.output<typeof resetRequest>) {
@@ -106,7 +106,7 @@ export async function resetPassword(context: Context, {email, code, password}: z
             .executeTakeFirst();
         const account = used && (await findAccount(tx, used.orgId, used.userId));
         if (account?.email !== email) {
-            refuse('sync.errors.badCode', 'code');
+            refuse('accounts.wrongCode', 'code');
         }
         const key = {orgId: account.orgId, userId: account.userId};
         await tx

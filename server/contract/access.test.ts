@@ -1,7 +1,8 @@
 import {expect, test} from 'vitest';
 import {Attachment, Customer, Organization, ReviewEntry, Task, User} from '../../src/entities';
 import {newId} from '../../src/rules/ids';
-import {callRaw, describeContract, pushUnchecked, taskFor} from '../../testing/sync/contract';
+import {callRaw, describeContract, pushUnchecked} from '../../testing/sync/contract';
+import {taskFor} from '../../testing/sync/drafts';
 import {joinTeam} from '../../testing/sync/devices';
 import {sha256} from '../files';
 

@@ -30,13 +30,13 @@ describeContract('accounts', scene => {
         const {email} = users.ana;
         const expired = await issueResetCode(server.db, ana.actor, Date.now() - 1);
         const {code} = await admin.api.userCode({userId: ana.id});
-        await expect(api.resetPassword({email, code: expired.code, password: PASSWORD})).rejects.toThrow('badCode');
+        await expect(api.resetPassword({email, code: expired.code, password: PASSWORD})).rejects.toThrow('wrongCode');
         await expect(api.resetPassword({email: users.admin.email, code, password: PASSWORD})).rejects.toThrow(
-            'badCode',
+            'wrongCode',
         );
 
         await api.resetPassword({email, code, password: PASSWORD});
-        await expect(api.resetPassword({email, code, password: 'another password'})).rejects.toThrow('badCode');
+        await expect(api.resetPassword({email, code, password: 'another password'})).rejects.toThrow('wrongCode');
         expect(await api.signIn({email: email.toUpperCase(), password: PASSWORD})).toMatchObject(ana.actor);
     });
 
@@ -45,7 +45,7 @@ describeContract('accounts', scene => {
         for (const email of [users.admin.email, users.ana.email, 'nobody@example.com']) {
             await expect(createApi(server).signIn({email, password: 'guess'})).rejects.toMatchObject({
                 status: 401,
-                problems: [{path: '', key: 'sync.errors.badCredentials'}],
+                problems: [{path: 'password', key: 'accounts.wrongCredentials'}],
             });
         }
     });

@@ -2,7 +2,8 @@ import {expect, test} from 'vitest';
 import {Customer, Municipality, Property, Task, Visit} from '../../src/entities';
 import {municipalityId} from '../../src/entities/Municipality';
 import {allowedChanges, discard, keepAllowedChanges} from '../../src/services/sync/conflicts';
-import {describeContract, taskFor, VISITED, visitTo} from '../../testing/sync/contract';
+import {describeContract} from '../../testing/sync/contract';
+import {taskFor, VISITED, visitTo} from '../../testing/sync/drafts';
 import {syncInTurn} from '../../testing/sync/devices';
 
 const DAY_MS = 86_400_000;

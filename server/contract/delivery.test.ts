@@ -5,7 +5,8 @@ import {putRecords} from '../../src/services/database/put';
 import {discard} from '../../src/services/sync/conflicts';
 import {readPosition, savePosition} from '../../src/services/sync/link';
 import {pullEssentials} from '../../src/services/sync/syncOnce';
-import {describeContract, pushUnchecked, taskFor, VISITED, visitTo} from '../../testing/sync/contract';
+import {describeContract, pushUnchecked} from '../../testing/sync/contract';
+import {taskFor, VISITED, visitTo} from '../../testing/sync/drafts';
 import {addDevice, syncInTurn} from '../../testing/sync/devices';
 
 const online = (_url, _request, send) => send();

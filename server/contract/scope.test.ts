@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 import {Attachment, Customer, Task, User, Visit} from '../../src/entities';
-import {describeContract, pushUnchecked, taskFor, VISITED, visitTo} from '../../testing/sync/contract';
+import {describeContract, pushUnchecked} from '../../testing/sync/contract';
+import {taskFor, VISITED, visitTo} from '../../testing/sync/drafts';
 import {syncInTurn} from '../../testing/sync/devices';
 
 describeContract('scope', scene => {

@@ -16,6 +16,7 @@ import {grantsOn, updateGrants} from './grants';
 import {judge} from './judge';
 import {isLostCopy, takeBack} from './offers';
 import {senderOf} from './pull';
+import {recheckOrders} from './rechecks';
 import {type Change, resultsOf} from './results';
 
 function asRefusal(error: unknown): Refusal {
@@ -141,6 +142,7 @@ export function push({db, files, now: clock}: Context, caller: Caller, request: 
         await takeAll(batch, changes, request, sender, customerIds);
         if (!organization.uploaderId) {
             await undoBlindDeletions(batch, request.seen);
+            await recheckOrders(batch);
         }
         await updateGrants(batch);
         await batch.store();

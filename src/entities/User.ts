@@ -3,6 +3,9 @@ import {ROLES} from '../rules/roles';
 import {defineEntity, type RecordOf} from './core/entity';
 import {flag, name, text} from './core/fields';
 
+/** How long a one-time code from the administrator lasts. */
+export const CODE_LIFETIME_HOURS = 24;
+
 export const emailAddress = () => z.string().trim().toLowerCase().max(254).check(z.email());
 export const newPassword = () => z.string().min(8).max(200);
 

@@ -25,6 +25,7 @@ export {projectPapers} from './projectPapers';
 export {projectStarters} from './projectStarters';
 export {projects} from './projects';
 export {receipts} from './receipts';
+export {recordNames} from './recordNames';
 export {report} from './report';
 export {routing} from './routing';
 export {settings} from './settings';

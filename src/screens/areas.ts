@@ -16,6 +16,7 @@ export {projectsArea} from './Projects/area';
 export {propertiesArea} from './Properties/area';
 export {receiptsArea} from './Receipts/area';
 export {settingsArea} from './Settings/area';
+export {syncArea} from './Sync/area';
 export {tasksArea} from './Tasks/area';
 export {teamArea} from './Team/area';
 export {tripsArea} from './Trips/area';

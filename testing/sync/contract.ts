@@ -32,21 +32,6 @@ export function describeContract(subject: string, tests: (scene: Scene) => void)
     }
 }
 
-export const visitTo = (customer: Customer, agent: Device) => ({
-    customerId: customer.id,
-    agentId: agent.id,
-    date: '2027-01-04',
-    zone: 'America/Sao_Paulo',
-});
-
-export const taskFor = (customer: Customer, text = 'Send the quote') => ({
-    customerId: customer.id,
-    text,
-    dueDate: '2027-01-11',
-});
-
-export const VISITED = {status: 'done', checkIn: {time: 1000}, checkOut: {time: 2000}} as const;
-
 /** Pushes records that did not go through the device's checks, as a modified app could. */
 export async function pushUnchecked({api, run}: Device, entity: Entity, ...records: object[]) {
     const changes = records.map(record => ({

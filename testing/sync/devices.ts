@@ -2,7 +2,7 @@ import {activeAccounts} from '../../server/accounts';
 import {issueContractCode} from '../../server/accounts/codes';
 import {sha256} from '../../server/files';
 import {fileStore} from '../../src/device/fileStore';
-import {Organization, ReviewEntry, User} from '../../src/entities';
+import {Organization, Product, ReviewEntry, User} from '../../src/entities';
 import type {DraftOf, Entity, RecordOf} from '../../src/entities/core/entity';
 import {newId} from '../../src/rules/ids';
 import type {Actor, Role} from '../../src/rules/roles';
@@ -19,6 +19,8 @@ import {countUnsynced, findRows} from '../../src/services/sync/unsent';
 import type {Fetch, TestServer} from './servers';
 
 export const PASSWORD = 'correct horse battery';
+
+export const PRODUCT_ID = newId();
 
 export type Server = Pick<TestServer, 'address' | 'fetch' | 'db' | 'tokens'>;
 export type Device = ReturnType<typeof deviceOn>;
@@ -99,6 +101,7 @@ export async function localOrganization() {
     const founder: Actor = {orgId: newId(), userId: newId(), role: 'admin'};
     const users = await writeAs(store, founder, async tx => {
         await tx.save(Organization, {id: founder.orgId, name: 'Test co-operative'});
+        await tx.save(Product, {id: PRODUCT_ID, name: 'Urea', unit: 'bag', listPriceCents: 100_00});
         const drafts = Object.entries<Role>(TEAM).map(([name, role]) => ({
             ...{name, role, email: `${name}.${founder.orgId}@example.com`},
             id: role === 'admin' ? founder.userId : newId(),

@@ -23,6 +23,9 @@ export interface TestServer {
 }
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+if (process.env.REQUIRE_POSTGRES && !POSTGRES_URL) {
+    throw new Error('The PostgreSQL tests may not be skipped here: set TEST_DATABASE_URL');
+}
 
 export function scratchFolder(): string {
     const folder = scratchPath(newId());
@@ -44,9 +47,9 @@ export async function createPostgresDatabase(): Promise<{url: string; drop(): Pr
 }
 
 /** The real server on loopback, on SQLite unless the variables name another database. */
-export async function startServer(variables: NodeJS.ProcessEnv = {}): Promise<TestServer> {
+export async function startServer(variables: NodeJS.ProcessEnv = {}, webFolder?: string): Promise<TestServer> {
     const settings = readSettings({PORT: '0', DATA_DIR: scratchFolder(), LOG_LEVEL: 'silent', ...variables});
-    return {...(await serve(settings)), fetch, tokens: signedTokens, filesFolder: settings.filesFolder};
+    return {...(await serve(settings, webFolder)), fetch, tokens: signedTokens, filesFolder: settings.filesFolder};
 }
 
 export async function startPostgresServer(): Promise<TestServer> {
@@ -102,6 +105,6 @@ export async function startStandIn(): Promise<TestServer & {switches: Switches}>
 /** What the contract suite runs against. */
 export const SERVER_KINDS = [
     {name: 'the stand-in', start: startStandIn, isSkipped: false},
-    {name: 'SQLite', start: startServer, isSkipped: false},
+    {name: 'SQLite', start: () => startServer(), isSkipped: false},
     {name: 'PostgreSQL', start: startPostgresServer, isSkipped: !POSTGRES_URL},
 ];

@@ -1,11 +1,14 @@
 import {useState} from 'react';
+import {AddressField} from '../../components/accounts/AddressField';
 import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
 import {RecoveryCode} from '../../components/accounts/RecoveryCode';
 import {Banner} from '../../components/Banner';
-import {attempt} from '../../components/feedback';
+import {ActionButton} from '../../components/Buttons';
+import {attempt, notify} from '../../components/feedback';
 import {Form, TextField} from '../../components/form';
 import {Section} from '../../components/Section';
 import {t} from '../../locales';
+import {mailCode, suggestedAddress} from '../../services/accounts/server';
 import {type Admission, enterAs, resetPassword} from '../../services/accounts/signIn';
 
 export default function Reset() {
@@ -16,20 +19,40 @@ export default function Reset() {
         <Form
             title={t('accounts.resetTitle')}
             submitOnEnter
-            load={() => ({email: '', code: '', password: ''})}
+            load={async () => ({email: '', code: '', password: '', address: await suggestedAddress()})}
             save={resetPassword}
             onSaved={reset => (reset.recoveryCode ? setAdmission(reset) : attempt(() => enterAs(reset.account)))}>
-            <Banner>{t('accounts.resetHint')}</Banner>
-            <Section>
-                <EmailField />
-                <TextField
-                    name="code"
-                    label={t('accounts.code')}
-                    autoCapitalize="characters"
-                    autoComplete="one-time-code"
-                />
-                <PasswordField isNew label={t('accounts.newPassword')} />
-            </Section>
+            {({address, email}) => (
+                <>
+                    <Banner>{t(address === null ? 'accounts.resetHint' : 'sync.resetHint')}</Banner>
+                    <Section>
+                        <AddressField />
+                        <EmailField />
+                        {address !== null && (
+                            <ActionButton
+                                mode="text"
+                                label={t('sync.mailCode')}
+                                onPress={async () =>
+                                    notify(
+                                        t(
+                                            (await mailCode({address: address ?? '', email}))
+                                                ? 'sync.mailed'
+                                                : 'sync.noMail',
+                                        ),
+                                    )
+                                }
+                            />
+                        )}
+                        <TextField
+                            name="code"
+                            label={t('accounts.code')}
+                            autoCapitalize="characters"
+                            autoComplete="one-time-code"
+                        />
+                        <PasswordField isNew label={t('accounts.newPassword')} />
+                    </Section>
+                </>
+            )}
         </Form>
     );
 }

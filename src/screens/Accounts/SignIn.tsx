@@ -1,9 +1,11 @@
+import {AddressField} from '../../components/accounts/AddressField';
 import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
 import {ActionButton} from '../../components/Buttons';
 import {Form} from '../../components/form';
 import {Section} from '../../components/Section';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
+import {suggestedAddress} from '../../services/accounts/server';
 import {signIn} from '../../services/accounts/signIn';
 
 export default function SignIn() {
@@ -13,10 +15,11 @@ export default function SignIn() {
             title={t('accounts.signIn')}
             saveLabel={t('accounts.signIn')}
             submitOnEnter
-            load={() => ({email: '', password: ''})}
+            load={async () => ({email: '', password: '', address: await suggestedAddress()})}
             save={signIn}
             onSaved={() => {}}>
             <Section>
+                <AddressField />
                 <EmailField />
                 <PasswordField />
                 <ActionButton mode="text" label={t('accounts.forgotPassword')} onPress={() => go('Accounts/Reset')} />

@@ -1,12 +1,14 @@
 import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
 import {CheckField, ChoiceField, RecordForm, TextField} from '../../components/form';
 import {Section} from '../../components/Section';
+import {useSession} from '../../components/useSession';
 import {User} from '../../entities/User';
 import {t} from '../../locales';
 import {ROLES} from '../../rules/roles';
 import {saveUser} from '../../services/accounts/users';
 
 export default function UserForm({id}: {id?: string}) {
+    const {syncEnabled} = useSession().organization;
     return (
         <RecordForm
             entity={User}
@@ -27,11 +29,13 @@ export default function UserForm({id}: {id?: string}) {
                     label={t('accounts.registration')}
                     hint={t('accounts.registrationHint')}
                 />
-                <PasswordField
-                    isNew
-                    label={t(id ? 'accounts.newPassword' : 'accounts.password')}
-                    hint={t('accounts.userPasswordHint')}
-                />
+                {!syncEnabled && (
+                    <PasswordField
+                        isNew
+                        label={t(id ? 'accounts.newPassword' : 'accounts.password')}
+                        hint={t('accounts.userPasswordHint')}
+                    />
+                )}
                 {!!id && <CheckField name="active" label={t('accounts.active')} />}
             </Section>
         </RecordForm>

@@ -8,10 +8,11 @@ import {Screen} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
+import {CODE_LIFETIME_HOURS} from '../../entities/User';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
-import {CODE_LIFETIME_HOURS, issueCode, listUsers} from '../../services/accounts/users';
+import {issueCode, listUsers} from '../../services/accounts/users';
 import {layout} from '../../styles/layout';
 
 export default function UserList() {

@@ -7,6 +7,8 @@ export interface Account {
     userId: string;
     email: string;
     storeName: string;
+    /** The server that the database syncs with; null in a local organisation. */
+    address: string | null;
     password: SecretHash | null;
     /** A one-time code for setting the password. A recovery code has no expiry. */
     code: (SecretHash & {expiresAt: Instant | null}) | null;
@@ -21,15 +23,20 @@ export async function listAccounts(): Promise<Account[]> {
     return (await accounts.read()) ?? [];
 }
 
-export async function accountWithEmail(email: string): Promise<Account | undefined> {
-    return (await listAccounts()).find(account => account.email === email);
+export async function accountWithEmail(email: string, address: string | null = null): Promise<Account | undefined> {
+    return (await listAccounts()).find(account => account.email === email && account.address === address);
 }
 
 /** Adds the user's account, or changes the given parts of it. */
 export async function saveAccount(changes: Pick<Account, 'userId' | 'email' | 'storeName'> & Partial<Account>) {
     const all = await listAccounts();
-    const known = all.find(account => account.userId === changes.userId);
-    const account: Account = {password: null, code: null, ...known, ...changes};
+    const known = all.find(({userId, storeName}) => userId === changes.userId && storeName === changes.storeName);
+    const account: Account = {address: null, password: null, code: null, ...known, ...changes};
     await accounts.write([...all.filter(other => other !== known), account]);
     return account;
+}
+
+/** Leaves a database to this one account. */
+export async function keepOnly(kept: Account): Promise<void> {
+    await accounts.write([...(await listAccounts()).filter(({storeName}) => storeName !== kept.storeName), kept]);
 }

@@ -2,15 +2,18 @@ import {z} from 'zod';
 import {parse} from '../../entities/core/parse';
 import {emailAddress, newPassword, User} from '../../entities/User';
 import {refuse} from '../../rules/refusal';
+import {parseServerAddress} from '../../rules/serverAddress';
 import {createReader} from '../database/reader';
 import {openStore} from '../database/store';
 import {restoreLanguage} from '../language';
 import {beginSession, endSession} from '../session';
 import {type Account, accountWithEmail, lastSignedIn, saveAccount} from './directory';
 import {hashSecret, matchesSecret, newCode, plainCode} from './secretHash';
+import {joinServer} from './server';
 
-const credentials = z.object({email: emailAddress(), password: z.string().min(1)});
-const reset = z.object({email: emailAddress(), code: z.string().trim().min(1), password: newPassword()});
+const address = z.string().nullish();
+const credentials = z.object({email: emailAddress(), password: z.string().min(1), address});
+const reset = z.object({email: emailAddress(), code: z.string().trim().min(1), password: newPassword(), address});
 
 /** Opens an account's database as its user, and remembers that for the next start. */
 export async function enterAs({userId, storeName}: Pick<Account, 'userId' | 'storeName'>): Promise<void> {
@@ -25,13 +28,20 @@ export async function enterAs({userId, storeName}: Pick<Account, 'userId' | 'sto
     await beginSession(store, userId);
 }
 
+/** Someone who has signed in on this device before needs no call. Anyone else is asked about at the server, if one is given. */
 export async function signIn(input: z.input<typeof credentials>): Promise<void> {
-    const {email, password} = parse(credentials, input);
-    const account = await accountWithEmail(email);
-    if (!account || !(await matchesSecret(password, account.password))) {
-        refuse('accounts.wrongCredentials', 'password');
+    const {email, password, address: typed} = parse(credentials, input);
+    const server = typed?.trim() ? parseServerAddress(typed) : null;
+    for (const place of new Set([server, null])) {
+        const account = await accountWithEmail(email, place);
+        if (account && (await matchesSecret(password, account.password))) {
+            return enterAs(account);
+        }
     }
-    await enterAs(account);
+    if (!server) {
+        refuse(typed === '' ? 'errors.required' : 'accounts.wrongCredentials', typed === '' ? 'address' : 'password');
+    }
+    await enterAs(await joinServer(server, {email, password}, api => api.signIn({email, password})));
 }
 
 /** The data stays on the device, unsent work included. */
@@ -65,11 +75,13 @@ export async function admitAdministrator(
 }
 
 export async function resetPassword(input: z.input<typeof reset>): Promise<Admission> {
-    const {email, code, password} = parse(reset, input);
+    const {email, code, password, address: typed} = parse(reset, input);
     const account = await accountWithEmail(email);
     const isExpired = (account?.code?.expiresAt ?? Infinity) < Date.now();
     if (!account || isExpired || !(await matchesSecret(plainCode(code), account.code))) {
-        refuse('accounts.wrongCode', 'code');
+        const server = typed?.trim() ? parseServerAddress(typed) : refuse('accounts.wrongCode', 'code');
+        const joined = await joinServer(server, {email, password}, api => api.resetPassword({email, code, password}));
+        return {account: joined, recoveryCode: null};
     }
     if (account.code?.expiresAt === null) {
         return admitAdministrator(account.storeName, {id: account.userId, email}, password);

@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {watchNetwork} from '../../device/network';
 import type {Store} from '../database/store';
 import {setFileFetcher} from '../files';
-import {type Session, sessionState} from '../session';
+import {sessionState} from '../session';
 import {type Api, callFailure, createApi, hasStatus} from './api';
 import {type Link, readLink, readPosition} from './link';
 import type {Progress} from './run';
@@ -26,6 +26,8 @@ const OFF: SyncStatus = {phase: 'off', link: null, progress: null, error: null, 
 
 export const syncStatus = createStore<SyncStatus>(() => OFF);
 
+/** Shared, so that a sync which has been stopped has ended before the next one begins. */
+let running = Promise.resolve();
 let active: {sync(): Promise<void>; stop(): void} | null = null;
 
 /** Doubles with each failure. The random part keeps a whole team from returning at the same moment. */
@@ -46,7 +48,6 @@ function keepInSync(store: Store, firstLink: Link) {
     const show = (status: Partial<SyncStatus>) => !stopped.signal.aborted && syncStatus.setState(status);
     let [link, failures, isOnline] = [firstLink, 0, true];
     let timer: ReturnType<typeof setTimeout> | undefined;
-    let running = Promise.resolve();
     let queued: Promise<void> | null = null;
 
     function schedule(delay: number): void {
@@ -117,8 +118,6 @@ function keepInSync(store: Store, firstLink: Link) {
     };
 }
 
-const isSame = (one: Session | null, other: Session | null) =>
-    one?.store === other?.store && one?.user.id === other?.user.id;
 let generation = 0;
 
 /** Syncs the open database if it is tied to a server, and otherwise makes no call at all. */
@@ -134,14 +133,6 @@ export async function restartSync(): Promise<void> {
         syncStatus.setState({phase: 'idle', link, syncedAt: position?.syncedAt ?? null});
         active = keepInSync(session.store, link);
     }
-}
-
-/** Starts and stops sync as users sign in and out. */
-export function followSessions(): () => void {
-    // Signing out may close the database under the read.
-    const restart = () => void restartSync().catch(() => {});
-    restart();
-    return sessionState.subscribe(({session}, previous) => isSame(session, previous.session) || restart());
 }
 
 export async function syncNow(): Promise<void> {

@@ -1,0 +1,20 @@
+import {expect, test} from 'vitest';
+import {soak} from './run';
+
+const [SEED, STEPS] = [1, 600];
+
+test('a short history ends with no loss, duplicate, leak or divergence', async () => {
+    const {faults, tally} = await soak(SEED, STEPS);
+    expect(faults).toEqual([]);
+    expect(tally['edits saved']).toBeGreaterThan(100);
+    expect(tally['copies logged']).toBeGreaterThan(0);
+});
+
+test.each([
+    ['review-log', /loss/],
+    ['history-for-new-readers', /missing/],
+    ['removal-notices', /leak/],
+    ['epochs', /leak|divergence|loss/],
+])('the same history fails without %s', async (safeguard, fault) => {
+    expect((await soak(SEED, STEPS, safeguard)).faults.join('\n')).toMatch(fault);
+});

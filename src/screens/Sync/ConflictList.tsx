@@ -1,0 +1,34 @@
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../components/useRead';
+import {explain, t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {Refusal} from '../../rules/refusal';
+import {listConflictRows} from '../../services/sync/overview';
+import {recordTitle} from './describe';
+
+export default function ConflictList() {
+    const {go} = useNavigator();
+    return (
+        <Screen title={t('sync.conflicts.title')} body="fill">
+            <PagedList
+                pages={usePages(listConflictRows, null)}
+                empty={{
+                    icon: 'cloud-check-outline',
+                    title: t('sync.conflicts.empty'),
+                    message: t('sync.conflicts.emptyHint'),
+                }}
+                row={({id, entity, record, problems, names}) => (
+                    <Row
+                        icon="cloud-alert"
+                        tone="bad"
+                        title={recordTitle(entity.name, record, names)}
+                        subtitle={explain(new Refusal(problems))}
+                        onPress={() => go('Sync/Conflict', {type: entity.name, id})}
+                    />
+                )}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,90 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {ActionButton} from '../../components/Buttons';
+import {Hint} from '../../components/Hint';
+import {Section} from '../../components/Section';
+import {Status} from '../../components/Status';
+import type {AnyRecord, Entity} from '../../entities/core/entity';
+import {differingFields} from '../../entities/sync/records';
+import {t} from '../../locales';
+import {formatInstant} from '../../locales/format';
+import type {Names} from '../../services/sync/recordNames';
+import {layout} from '../../styles/layout';
+import {useAppTheme} from '../../styles/theme';
+import {describeValue, fieldLabel} from './describe';
+
+interface Props {
+    entity: Entity;
+    names: Names;
+    /** A copy that is null is left out. */
+    copies: {title: string; record: AnyRecord | null}[];
+}
+
+/** Two copies of a record side by side, with the differences marked. */
+export function Copies({entity, names, copies}: Props) {
+    const {colors, tones} = useAppTheme();
+    const [showsAll, setShowsAll] = useState(false);
+    const given = copies.flatMap(({title, record}) => (record ? {title, record} : []));
+    const isPair = given.length === 2;
+    const differing = isPair ? differingFields(entity, given[0].record, given[1].record) : [];
+    const lines = [...Object.keys(entity.fields), 'deleted']
+        .map(field => ({
+            field,
+            label: fieldLabel(field),
+            differs: differing.includes(field),
+            isSet: given.some(({record}) => record[field]),
+            texts: given.map(({record}) => describeValue(field, entity.columns[field], record[field], names)),
+        }))
+        .filter(({label, differs, isSet, texts}) => label && (differs || ((showsAll || !isPair) && isSet && texts[0])));
+
+    return (
+        <Section>
+            <View style={styles.columns}>
+                {given.map(({title, record}) => (
+                    <View key={title} style={layout.fill}>
+                        <Text variant="titleSmall" style={layout.strong}>
+                            {title}
+                        </Text>
+                        <Hint small>
+                            {[names[record.updatedBy], formatInstant(record.updatedAt)].filter(Boolean).join('\n')}
+                        </Hint>
+                    </View>
+                ))}
+            </View>
+            {isPair && differing.length === 0 && <Hint>{t('sync.copies.same')}</Hint>}
+            {lines.map(({field, label, differs, texts}) => (
+                <View key={field} style={[styles.line, {borderColor: colors.outlineVariant}]}>
+                    <View style={layout.wrap}>
+                        <Hint>{label}</Hint>
+                        {differs && showsAll && <Status label={t('sync.copies.differs')} tone="warning" />}
+                    </View>
+                    <View style={styles.columns}>
+                        {texts.map((text, index) => (
+                            <View
+                                key={given[index].title}
+                                style={[styles.cell, differs && {backgroundColor: tones.warning.ground}]}>
+                                <Text selectable style={differs && {color: tones.warning.ink}}>
+                                    {text || '—'}
+                                </Text>
+                            </View>
+                        ))}
+                    </View>
+                </View>
+            ))}
+            {isPair && (
+                <ActionButton
+                    mode="text"
+                    label={t(showsAll ? 'sync.copies.showDifferences' : 'sync.copies.showAll')}
+                    onPress={() => setShowsAll(!showsAll)}
+                />
+            )}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    columns: {flexDirection: 'row', gap: 8},
+    line: {borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 8, gap: 4},
+    cell: {flex: 1, minWidth: 0, padding: 8, borderRadius: 6},
+});

@@ -1,0 +1,31 @@
+import {AddressField} from '../../components/accounts/AddressField';
+import {PasswordField} from '../../components/accounts/CredentialFields';
+import {Banner} from '../../components/Banner';
+import {Form, TextField} from '../../components/form';
+import {Section} from '../../components/Section';
+import {ownAddress} from '../../device/ownAddress';
+import {t} from '../../locales';
+import {switchSyncOn} from '../../services/accounts/server';
+
+export default function SwitchOn() {
+    return (
+        <Form
+            title={t('sync.switchOn')}
+            saveLabel={t('sync.switchOn')}
+            submitOnEnter
+            load={() => ({address: ownAddress, contractCode: '', password: ''})}
+            save={switchSyncOn}>
+            <Banner>{t('sync.switchOnHint')}</Banner>
+            <Section>
+                <AddressField />
+                <TextField
+                    name="contractCode"
+                    label={t('sync.contractCode')}
+                    hint={t('sync.contractCodeHint')}
+                    autoCapitalize="characters"
+                />
+                <PasswordField label={t('sync.yourPassword')} />
+            </Section>
+        </Form>
+    );
+}

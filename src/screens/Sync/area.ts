@@ -1,0 +1,33 @@
+import {defineArea} from '../../navigation/area';
+import {restartSync} from '../../services/sync/scheduler';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Sync/Status': NoParams;
+        'Sync/SwitchOn': NoParams;
+        'Sync/SignIn': NoParams;
+        'Sync/Conflicts': NoParams;
+        'Sync/Conflict': {type: string; id: string};
+        'Sync/Reviews': NoParams;
+        'Sync/Review': {id: string};
+    }
+}
+
+export const syncArea = defineArea({
+    tab: 'More',
+    screens: {
+        'Sync/Status': () => import('./Status'),
+        'Sync/SwitchOn': () => import('./SwitchOn'),
+        'Sync/SignIn': () => import('./SignIn'),
+        'Sync/Conflicts': () => import('./ConflictList'),
+        'Sync/Conflict': () => import('./ConflictDetail'),
+        'Sync/Reviews': () => import('./ReviewList'),
+        'Sync/Review': () => import('./ReviewDetail'),
+    },
+    menu: [{route: 'Sync/Status', title: 'sync.title', icon: 'cloud-sync-outline', group: 'device', order: 10}],
+    parts: {home: [{order: 80, load: () => import('./HomeCard')}]},
+    async onSession() {
+        await restartSync();
+        return restartSync;
+    },
+});

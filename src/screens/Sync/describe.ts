@@ -1,0 +1,95 @@
+import {z} from 'zod';
+import type {Entity} from '../../entities/core/entity';
+import {bareField, type Position} from '../../entities/core/fields';
+import {t, type TextKey} from '../../locales';
+import * as areas from '../../locales/areas';
+import {formatDate, formatInstant, formatMoney, formatNumber, formatTime, joinDetails} from '../../locales/format';
+import type {Texts} from '../../locales/keys';
+import {recordNames} from '../../locales/recordNames';
+import {type Names, TITLE_FIELDS} from '../../services/sync/recordNames';
+
+type Fields = Record<string, unknown>;
+
+const CALENDAR_DATE = /^\d{4}-\d\d-\d\d$/;
+const INSTANT_FIELD = /^(at|time)$|At$/;
+
+function nameOf(group: keyof typeof recordNames, key: string): string | null {
+    return key in recordNames[group] ? t(`recordNames.${group}.${key}` as TextKey) : null;
+}
+
+export const typeLabel = (type: string) => nameOf('types', type) ?? type;
+
+/** Null for the app's own bookkeeping, such as sort keys, which is not worth a line. */
+export const fieldLabel = (field: string) => nameOf('fields', field.replace(/(Ids?|Cents)$/, ''));
+
+/** The screens already word each choice, in a group of texts that has a key for every option. */
+function choiceLabel(options: unknown[], choice: string): string {
+    const pending: [string, Texts][] = Object.entries(areas);
+    for (const [path, texts] of pending) {
+        if (options.every(option => Array.isArray(texts[option as string]))) {
+            return t(`${path}.${choice}` as TextKey);
+        }
+        const groups = Object.entries(texts).filter(([, node]) => !Array.isArray(node));
+        pending.push(...groups.map(([key, node]): [string, Texts] => [`${path}.${key}`, node as Texts]));
+    }
+    return choice;
+}
+
+function describeNumber(field: string, value: number): string {
+    if (/cents/i.test(field)) {
+        return formatMoney(value);
+    }
+    if (/minute$/i.test(field)) {
+        return formatTime(value);
+    }
+    return INSTANT_FIELD.test(field) ? formatInstant(value) : formatNumber(value, 6);
+}
+
+function describeText(value: string, names: Names): string {
+    const text = names[value] ?? (z.uuid().safeParse(value).success ? `#${value.slice(-6)}` : value);
+    return CALENDAR_DATE.test(text) ? formatDate(text) : text;
+}
+
+function describeObject(shape: z.ZodRawShape, value: Fields, names: Names): string {
+    if ('hash' in shape) {
+        return value.name as string;
+    }
+    if ('lat' in shape && Object.keys(shape).length <= 4) {
+        const {lat, lng} = value as Position;
+        return `${formatNumber(lat, 5)}; ${formatNumber(lng, 5)}`;
+    }
+    const parts = Object.entries(shape).map(([field, schema]) => {
+        const [label, text] = [fieldLabel(field), describeValue(field, schema, value[field], names)];
+        return label && text && value[field] !== false && `${label}: ${text}`;
+    });
+    return joinDetails(...parts);
+}
+
+/** Any field's value as a person reads it. */
+export function describeValue(field: string, schema: z.core.$ZodType, value: unknown, names: Names): string {
+    const bare = bareField(schema);
+    if (value === null || value === undefined) {
+        return '';
+    }
+    if (Array.isArray(value)) {
+        return Array.isArray(value[0]) || !(bare instanceof z.ZodArray)
+            ? t('sync.copies.points', {count: value.flat(3).length / 2})
+            : value.map(item => describeValue(field, bare.element, item, names)).join('\n');
+    }
+    if (bare instanceof z.ZodObject) {
+        return describeObject(bare.shape, value as Fields, names);
+    }
+    if (bare instanceof z.ZodEnum) {
+        return choiceLabel(bare.options, String(value));
+    }
+    if (typeof value === 'boolean') {
+        return t(value ? 'sync.copies.yes' : 'sync.copies.no');
+    }
+    return typeof value === 'number' ? describeNumber(field, value) : describeText(String(value), names);
+}
+
+/** "Visit · João Becker · 4 Jan 2027" */
+export function recordTitle(type: Entity['name'], record: Fields, names: Names): string {
+    const own = TITLE_FIELDS.map(field => record[field]).find(Boolean) as string | undefined;
+    return joinDetails(typeLabel(type), names[record.customerId as string], own && describeText(own, names));
+}

@@ -1,0 +1,33 @@
+import {useStore} from 'zustand';
+import {useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {formatInstant} from '../../locales/format';
+import {readSyncCounts} from '../../services/sync/overview';
+import {syncStatus} from '../../services/sync/scheduler';
+import type {Tone} from '../../styles/theme';
+
+const LOOKS = {
+    off: {icon: 'cloud-off-outline', tone: 'neutral'},
+    idle: {icon: 'cloud-check-outline', tone: 'good'},
+    waiting: {icon: 'cloud-upload-outline', tone: 'info'},
+    attention: {icon: 'cloud-alert', tone: 'bad'},
+    syncing: {icon: 'cloud-sync-outline', tone: 'info'},
+    offline: {icon: 'cloud-off-outline', tone: 'warning'},
+    failed: {icon: 'cloud-alert', tone: 'warning'},
+    signInNeeded: {icon: 'cloud-lock-outline', tone: 'bad'},
+} satisfies Record<string, {icon: string; tone: Tone}>;
+
+/** The sync state in words, with the counts that go beside it. */
+export function useSyncState() {
+    const status = useStore(syncStatus);
+    const counts = useRead(readSyncCounts).data;
+    const {phase, progress, syncedAt} = status;
+    const atRest = counts?.conflicts ? 'attention' : counts?.total ? 'waiting' : 'idle';
+    const shown = phase === 'idle' ? atRest : phase;
+    const detail = progress
+        ? t(`sync.steps.${progress.step}`, {done: progress.done, total: progress.total ?? 0})
+        : syncedAt
+        ? t('sync.lastSynced', {time: formatInstant(syncedAt)})
+        : undefined;
+    return {...status, ...LOOKS[shown], counts, detail, label: t(`sync.phases.${shown}`)};
+}
