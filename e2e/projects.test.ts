@@ -101,9 +101,9 @@ async function prepare(app) {
         await app.see('scan.pdf');
         if (paper === 'Land title or lease') {
             await app.upload('Attach file', file('broken.pdf', 'not a PDF'));
-            await app.see(/broken\.pdf.* read/);
+            await app.see('broken.pdf is empty or damaged.');
             await app.upload('Attach file', file('huge.pdf', Buffer.alloc(21 * 1024 * 1024)));
-            await app.see(/huge\.pdf.* larger than 20 MB/);
+            await app.see('huge.pdf is larger than 20 MB.');
             await app.fill('Valid until', '20/01/2027');
             await app.shot('project-paper');
         }

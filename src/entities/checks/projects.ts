@@ -67,7 +67,7 @@ export const financingFits = defineCheck(Project, async ({before, after, side}, 
 });
 
 export const submissionIsComplete = defineCheck(Project, async ({before, after, side, now}, lookup) => {
-    if (isNewSubmission(before, after)) {
+    if (isNewSubmission(before, after) && after.outcome !== 'cancelled') {
         // A project reaches the server before its documents.
         const papers =
             side === 'device'

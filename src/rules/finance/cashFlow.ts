@@ -14,7 +14,7 @@ export interface CashYear extends YearInput {
     year: number;
     availableCents: Cents;
     surplusCents: Cents;
-    /** Available ÷ instalments; null in a year without any. */
+    /** Available ÷ instalments, never below 0; null in a year without any. */
     cover: number | null;
 }
 
@@ -33,14 +33,18 @@ function cashYear(input: YearInput, index: number): CashYear {
         year: index + 1,
         availableCents,
         surplusCents: availableCents - input.instalmentsCents,
-        cover: input.instalmentsCents > 0 ? availableCents / input.instalmentsCents : null,
+        cover: input.instalmentsCents > 0 ? Math.max(0, availableCents) / input.instalmentsCents : null,
     };
 }
 
 const withInstalments = (years: CashYear[]) => years.filter(year => year.cover !== null);
 
 function worstOf(years: CashYear[]): CashYear | null {
-    return withInstalments(years).sort((a, b) => Number(a.cover) - Number(b.cover) || a.year - b.year)[0] ?? null;
+    return (
+        withInstalments(years).sort(
+            (a, b) => Number(a.cover) - Number(b.cover) || a.surplusCents - b.surplusCents || a.year - b.year,
+        )[0] ?? null
+    );
 }
 
 export function capacityOf(inputs: YearInput[], badYear: {yieldFallPct: number; priceFallPct: number}): Capacity {

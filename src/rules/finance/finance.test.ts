@@ -166,6 +166,11 @@ describe('capacity to pay', () => {
         });
     });
 
+    it('calls the largest shortfall the worst year when nothing is available', () => {
+        const years = [300, 100].map(instalmentsCents => ({...year, costsCents: 900, instalmentsCents}));
+        expect(capacityOf(years, {yieldFallPct: 0, priceFallPct: 0}).worst).toMatchObject({year: 1, cover: 0});
+    });
+
     it('has no room to fall when cover is already below 1', () => {
         expect(paying(100, 301).breakEvenFall).toBeNull();
     });

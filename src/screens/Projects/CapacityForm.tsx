@@ -3,10 +3,11 @@ import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Section} from '../../components/Section';
 import {Project} from '../../entities/Project';
 import {household, investment} from '../../entities/projectParts';
+import {formatCover} from '../../factories/projects/facts';
 import {t} from '../../locales';
 import {analyse} from '../../rules/projects/analysis';
 import {Panes} from './parts/Panes';
-import {CapacityResults, ReturnResults} from './parts/Results';
+import {CapacityResults, FooterFigure, ReturnResults} from './parts/Results';
 
 function InvestmentFields() {
     return (
@@ -31,17 +32,30 @@ function InvestmentFields() {
     );
 }
 
-function LiveResults({typed}: {typed: Project}) {
+/** Null while a figure cannot be read. */
+function readable(typed: Project): Project | null {
     const [home, invested] = [household.safeParse(typed.household).data, investment.safeParse(typed.investment).data];
-    if (!home || !invested) {
+    return home && invested ? {...typed, household: home, investment: invested} : null;
+}
+
+function WorstCover({project}: {project: Project | null}) {
+    return (
+        <FooterFigure
+            label={t('finance.worstCover')}
+            value={formatCover((project && analyse(project).capacity?.worst) ?? null)}
+        />
+    );
+}
+
+function LiveResults({project}: {project: Project | null}) {
+    if (!project) {
         return <Section title={t('finance.capacity')} emptyText={t('finance.fillFigures')} />;
     }
-    const project = {...typed, household: home, investment: invested};
     const {capacity, appraisal} = analyse(project);
     return (
         <>
             {project.kind === 'investment' && (
-                <ReturnResults appraisal={appraisal} discountRatePct={invested.discountRatePct} />
+                <ReturnResults appraisal={appraisal} discountRatePct={project.investment.discountRatePct} />
             )}
             {capacity ? (
                 <CapacityResults capacity={capacity} project={project} />
@@ -59,6 +73,7 @@ export default function CapacityForm({id}: {id: string}) {
             id={id}
             title={t('finance.capacity')}
             body="wide"
+            figure={project => <WorstCover project={readable(project)} />}
             draftKey={`project/${id}/capacity`}>
             {project => (
                 <Panes
@@ -89,7 +104,7 @@ export default function CapacityForm({id}: {id: string}) {
                             {project.kind === 'investment' && <InvestmentFields />}
                         </>
                     }
-                    second={<LiveResults typed={project} />}
+                    second={<LiveResults project={readable(project)} />}
                 />
             )}
         </RecordForm>

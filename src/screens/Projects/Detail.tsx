@@ -11,15 +11,17 @@ import {Project} from '../../entities/Project';
 import {formatCover, verdictOf} from '../../factories/projects/facts';
 import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
-import {useNavigator, usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {type MoveName, MOVES, movesFor} from '../../rules/projects/stages';
 import {loadProject, type ProjectView} from '../../services/projects/projectFile';
+import {useIsWide} from '../../styles/layout';
 import {BudgetTab} from './detail/BudgetTab';
 import {DocumentsTab} from './detail/DocumentsTab';
 import {useExport} from './detail/useExport';
 import {FinancingTab} from './detail/FinancingTab';
 import {FollowUpTab} from './detail/FollowUpTab';
+import {History} from './detail/History';
 import {MoveSheet} from './detail/MoveSheet';
 import {Notices} from './detail/Notices';
 import {SummaryTab} from './detail/SummaryTab';
@@ -41,8 +43,8 @@ const IN_MENU: MoveName[] = ['withdraw', 'refusedByLender', 'cancel'];
 
 function Page({file, tab}: {file: ProjectView; tab?: string}) {
     const {go, back, setParams} = useNavigator();
-    const place = usePlace();
     const {role} = useSession().actor;
+    const isWide = useIsWide();
     const [move, setMove] = useState<MoveName>();
     const [openExport, exporting] = useExport(file);
     const {project, customer, capacity} = file;
@@ -73,7 +75,7 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                 {
                     label: customer.name,
                     icon: 'account-outline',
-                    onPress: () => place.go('Customers/Detail', {id: customer.id}),
+                    onPress: () => go('Customers/Detail', {id: customer.id}),
                 },
                 ...moves
                     .filter(name => IN_MENU.includes(name))
@@ -95,8 +97,14 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                             statuses={[stageStatus(project)]}
                             syncState={project.syncState}
                             figures={[
-                                {label: t('projects.budget.title'), value: formatMoney(project.budgetCents)},
-                                capacity && {label: t('finance.financed'), value: formatMoney(project.financedCents)},
+                                {
+                                    label: t('projects.budget.title'),
+                                    value: formatMoney(project.budgetCents),
+                                    note: capacity
+                                        ? `${t('finance.financed')}: ${formatMoney(project.financedCents, 0)}`
+                                        : undefined,
+                                },
+
                                 capacity && {
                                     label: t('finance.worstCover'),
                                     value: formatCover(capacity.worst),
@@ -109,12 +117,12 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                             ]}
                         />
                         <Notices file={file} mayEdit={mayEdit} />
+                        {isWide && <History file={file} />}
                     </>
                 }
                 second={
                     <>
                         <Chips
-                            scrolls
                             label={t('projects.project')}
                             value={shown}
                             options={tabs.map(value => ({value, label: t(`projects.tabs.${value}`)}))}

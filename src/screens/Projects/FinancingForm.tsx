@@ -1,5 +1,4 @@
 import {useFormContext} from 'react-hook-form';
-import {Text} from 'react-native-paper';
 import {Banner} from '../../components/Banner';
 import {Buttons} from '../../components/Buttons';
 import {FieldRow, Form, MoneyField, NumberInput, SelectField, useField} from '../../components/form';
@@ -18,7 +17,7 @@ import {updateRecord} from '../../services/database';
 import {loadProject, type ProjectView} from '../../services/projects/projectFile';
 import {optionOf} from './parts/options';
 import {Panes} from './parts/Panes';
-import {LoanResults, Schedule} from './parts/Results';
+import {FooterFigure, LoanResults, Schedule} from './parts/Results';
 import {TermsFields} from './parts/TermsFields';
 
 type Financing = Pick<Project, 'ownCents' | 'financedCents' | 'loan' | 'alternative'>;
@@ -143,12 +142,16 @@ function Fields({file, values}: {file: ProjectView; values: Financing}) {
 }
 
 function FirstInstalment({project}: {project: Project}) {
-    const simulation = optionOf(project, project.loan)?.simulation;
+    const {loan, alternative} = project;
+    const amounts = (alternative ? [loan, alternative] : [loan]).map(terms => {
+        const simulation = optionOf(project, terms)?.simulation;
+        return simulation ? formatMoney(simulation.firstInstalmentCents) : '–';
+    });
     return (
-        <>
-            <Hint small>{t('finance.firstInstalment')}</Hint>
-            <Text variant="titleMedium">{simulation ? formatMoney(simulation.firstInstalmentCents) : '–'}</Text>
-        </>
+        <FooterFigure
+            label={joinDetails(t('finance.firstInstalment'), alternative && 'A / B')}
+            value={amounts.join(' / ')}
+        />
     );
 }
 

@@ -53,7 +53,6 @@ export function FinancingTab({file, mayEdit}: TabProps) {
                         option={{terms: loan, simulation, capacity, appraisal}}
                         other={optionOf(project, project.alternative)}
                     />
-                    <Schedule terms={loan} rows={simulation.rows} />
                 </>
             ) : (
                 <Section title={t('finance.title')}>
@@ -69,6 +68,7 @@ export function FinancingTab({file, mayEdit}: TabProps) {
                     actions={[editFigures]}
                 />
             )}
+            {loan && simulation && <Schedule terms={loan} rows={simulation.rows} />}
             {simulation && <Proposals file={file} />}
         </>
     );

@@ -9,13 +9,13 @@ import type {Visit} from '../../../entities/Visit';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
-import {usePlace} from '../../../navigation/context';
+import {useNavigator} from '../../../navigation/context';
 import {reportDueDate} from '../../../rules/projects/checklist';
 import {RUNNING_STAGES} from '../../../rules/projects/stages';
 import {buildInspectionReport} from '../../../services/projects/papers';
 
 export function Inspections({file: {project, visits, inspections, today}}: {file: ProjectFile}) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const [run, progress] = useLongWork();
     const mayReport = mayWrite(Inspection, useSession().actor.role);
     const plan = () =>

@@ -6,13 +6,13 @@ import {mayWrite} from '../../../entities/core/permissions';
 import {CreditProposal} from '../../../entities/CreditProposal';
 import {t} from '../../../locales';
 import {formatMoney} from '../../../locales/format';
-import {usePlace} from '../../../navigation/context';
+import {useNavigator} from '../../../navigation/context';
 import {termDaysOf} from '../../../rules/finance/loan';
 import type {ProjectView} from '../../../services/projects/projectFile';
 import {layout} from '../../../styles/layout';
 
 export function Proposals({file: {project, proposals}}: {file: ProjectView}) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const {id: projectId, customerId, loan, financedCents} = project;
     const mayRaise = mayWrite(CreditProposal, useSession().actor.role) && project.stage !== 'closed';
     const raise = mayRaise &&

@@ -2,16 +2,15 @@ import {useMemo} from 'react';
 import {Text} from 'react-native-paper';
 import {Banner} from '../../../components/Banner';
 import {Facts} from '../../../components/Figures';
-import {Hint} from '../../../components/Hint';
 import {MapView} from '../../../components/map/MapView';
-import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {userIn} from '../../../factories/projects/projectFile';
 import {areasOf} from '../../../factories/projects/tables';
 import {t} from '../../../locales';
-import {formatInstant, formatMoney, joinDetails} from '../../../locales/format';
-import {dateAt} from '../../../rules/dates';
+import {joinDetails} from '../../../locales/format';
+import {useIsWide} from '../../../styles/layout';
 import {Gaps} from './Gaps';
+import {History} from './History';
 import type {TabProps} from './tab';
 
 export function SummaryTab({file, mayEdit}: TabProps) {
@@ -21,6 +20,7 @@ export function SummaryTab({file, mayEdit}: TabProps) {
         () => areasOf(file).map(({name, boundary}, index) => ({id: String(index), label: name, boundary})),
         [file],
     );
+    const isWide = useIsWide();
     const notGiven = t('projectPapers.notGiven');
 
     return (
@@ -55,26 +55,7 @@ export function SummaryTab({file, mayEdit}: TabProps) {
                     ))}
                 </Section>
             )}
-            <Section rows title={t('projects.history')}>
-                {file.events.map(({id, at, move, userId, reason, version, budgetCents}) => (
-                    <Row
-                        key={id}
-                        date={dateAt(at)}
-                        title={joinDetails(
-                            t(`projects.moved.${move}`),
-                            move === 'submit' && t('projects.version', {version}),
-                            move === 'submit' && formatMoney(budgetCents, 0),
-                        )}
-                        subtitle={joinDetails(userIn(file, userId)?.name, formatInstant(at))}>
-                        {!!reason && <Hint>{`“${reason}”`}</Hint>}
-                    </Row>
-                ))}
-                <Row
-                    date={dateAt(project.createdAt)}
-                    title={t('projects.created')}
-                    subtitle={formatInstant(project.createdAt)}
-                />
-            </Section>
+            {!isWide && <History file={file} />}
         </>
     );
 }

@@ -1,16 +1,25 @@
 import {Table} from '../../../components/Table';
 import {type Cell, type FigureTable, formatCell, isFigure} from '../../../factories/projects/tables';
+import {formatMoney} from '../../../locales/format';
 
-const WIDTHS = {text: 170, number: 84, quantity: 100, degrees: 110, money: 140, date: 104};
+const CHARACTER_WIDTH = 8;
+const CELL_PADDING = 18;
 
-export function FigureGrid({table}: {table: FigureTable}) {
-    const columns = table.columns.map(({title, kind}, at) => ({
-        title,
-        isText: !isFigure(kind),
-        width: WIDTHS[kind],
-        cell: (row: Cell[]) => formatCell(row[at], kind),
-        tone: (row: Cell[]) => (Number(row[at]) < 0 ? ('bad' as const) : undefined),
-        total: table.total && formatCell(table.total[at], kind),
-    }));
+/** `inWholeUnits` drops the cents of a forecast, so that its many columns fit. */
+export function FigureGrid({table, inWholeUnits}: {table: FigureTable; inWholeUnits?: boolean}) {
+    const columns = table.columns.map(({title, kind}, at) => {
+        const cell = (row: Cell[]) =>
+            inWholeUnits && kind === 'money' ? formatMoney(Number(row[at]), 0) : formatCell(row[at], kind);
+        const total = table.total && cell(table.total);
+        const longest = Math.max(
+            ...[...title.split(' '), ...table.rows.map(cell), total ?? ''].map(text => text.length),
+        );
+        return {
+            ...{title, cell, total},
+            isText: !isFigure(kind),
+            width: longest * CHARACTER_WIDTH + CELL_PADDING,
+            tone: (row: Cell[]) => (Number(row[at]) < 0 ? ('bad' as const) : undefined),
+        };
+    });
     return <Table label={table.title} columns={columns} items={table.rows} />;
 }

@@ -33,6 +33,16 @@ export const VERDICT_TONES = {covered: 'good', tight: 'warning', short: 'bad'} a
 
 const asFigures = (facts: Fact[]) => facts.map(([label, value]) => ({label, value}));
 
+/** The one figure that stays beside a form's Save button. */
+export function FooterFigure({label, value}: {label: string; value: string}) {
+    return (
+        <>
+            <Hint small>{label}</Hint>
+            <Text variant="titleMedium">{value}</Text>
+        </>
+    );
+}
+
 export interface Option extends Analysis {
     terms: Loan;
 }
@@ -117,7 +127,7 @@ export function CapacityResults({
                     series={series}
                 />
             </View>
-            <FigureGrid table={cashFlowTable(capacity)} />
+            <FigureGrid table={cashFlowTable(capacity)} inWholeUnits />
             <Hint small style={layout.padded}>
                 {t(project.kind === 'cropCosts' ? 'finance.cropCostsNote' : 'finance.investmentNote')}
             </Hint>
