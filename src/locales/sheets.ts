@@ -26,6 +26,10 @@ export const sheets = {
         'This sheet has over {{limit}} rows. Split it into smaller ones.',
         'Esta planilha passa de {{limit}} linhas. Divida-a em planilhas menores.',
     ],
+    tooManyCells: [
+        'This file has over {{limit}} cells. Remove the columns that you do not need.',
+        'Este arquivo passa de {{limit}} células. Remova as colunas desnecessárias.',
+    ],
     tooManyColumns: ['This sheet has over {{limit}} columns.', 'Esta planilha passa de {{limit}} colunas.'],
     openQuote: [
         'Row {{row}} has a quotation mark (") out of place. Remove it, or save the file as XLSX.',
@@ -39,7 +43,10 @@ export const sheets = {
         'This row has more cells than the header. A value with “{{separator}}” in it needs quotation marks.',
         'Esta linha tem mais células que o cabeçalho. Um valor que contém “{{separator}}” precisa de aspas.',
     ],
-    formulaError: ['The formula in this cell failed ({{value}}).', 'A fórmula desta célula deu erro ({{value}}).'],
+    formulaError: [
+        'The formula in this cell has no result ({{value}}). Correct it in Excel and save again.',
+        'A fórmula desta célula não tem resultado ({{value}}). Corrija no Excel e salve de novo.',
+    ],
     notANumber: ['“{{value}}” is not a number.', '“{{value}}” não é um número.'],
     notADate: ['“{{value}}” is not a full date ({{order}}).', '“{{value}}” não é uma data completa ({{order}}).'],
     notAChoice: ['“{{value}}” is not one of: {{choices}}.', '“{{value}}” não é uma das opções: {{choices}}.'],

@@ -55,6 +55,22 @@ test.each([writeXlsx, writeOds])('finds the table on a second sheet, with merged
     ]);
 });
 
+test('refuses a formula with no result, and ignores formatting far from the table', async () => {
+    const cells = new Map([
+        ['1,1', {formula: '1+1'}],
+        ['2,1', {formula: '1+2', formulaResult: 3}],
+        ['3,1', {formula: '""', formulaResult: ''}],
+        ['1300,16000', {style: {font: {bold: true}}}],
+    ]);
+    const bytes = await writeXlsx({
+        sheets: [{name: 'Data', rows: [['Name', 'Price'], ['Ana'], ['Rui'], ['Eva']], cells}],
+    });
+    expect(await tableOf(file(bytes), columns)).toMatchObject({
+        rows: [{price: 3}, {price: null}],
+        problems: [{line: 2}],
+    });
+});
+
 test('writes a name that looks like a formula as text', async () => {
     const rows = [{name: '=1+1', notes: '<b>&"', price: -1}];
     const [asCsv, asXlsx] = [await written(rows, 'csv'), await written(rows, 'xlsx')];
@@ -89,6 +105,7 @@ test.each([
     ['sheets.unreadable', () => file(zipSync({'photo.jpg': new Uint8Array(9)}))],
     ['sheets.tooLarge', () => file(new Uint8Array(SHEET_LIMITS.fileMb * 2 ** 20 + 1))],
     ['sheets.tooManyRows', () => csv('a\n'.repeat(SHEET_LIMITS.rows + 1))],
+    ['sheets.tooManyCells', () => csv(','.repeat(SHEET_LIMITS.csvCells + 1))],
     ['sheets.tooManyColumns', () => csv('a,'.repeat(SHEET_LIMITS.columns + 1))],
 ])('refuses with %s', (key, make) => expect(readSheets(make())).rejects.toMatchObject({problems: [{key}]}));
 

@@ -17,6 +17,14 @@ function separatorOf(text: string): string {
     return SEPARATORS[splitRows.indexOf(Math.max(...splitRows))];
 }
 
+function countOf(character: string, text: string): number {
+    let count = 0;
+    for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) {
+        count++;
+    }
+    return count;
+}
+
 function cellOf(field: string): string {
     // Exports write ="00123" to stop Excel from dropping the zeros.
     return cleanText(field[0] === '=' ? field.replace(/^="([\d./-]*)"$/, '$1') : unguardFormula(field));
@@ -28,6 +36,9 @@ export function readCsv(name: string, bytes: Uint8Array): Sheet {
         refuse('sheets.notASpreadsheet');
     }
     const separator = separatorOf(text);
+    if (countOf(separator, text) > SHEET_LIMITS.csvCells) {
+        refuse('sheets.tooManyCells', '', {limit: SHEET_LIMITS.csvCells});
+    }
     const withoutPadding = text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
     const options = {delimiter: separator, newline: '\n' as const, preview: 2 * SHEET_LIMITS.rows};
     const {data, errors} = Papa.parse<string[]>(withoutPadding, options);

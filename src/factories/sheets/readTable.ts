@@ -3,7 +3,7 @@ import {Refusal, refuse} from '../../rules/refusal';
 import {bodyOf, carryDown, cellAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
 import {findHeader, type Header, unitIn} from './header';
-import type {Sheet} from './sheet';
+import type {Cell, Sheet} from './sheet';
 
 /** The user's corrections to what the importer worked out. */
 export interface TableChoices {
@@ -38,6 +38,7 @@ export interface Table<C extends Columns> {
 }
 
 const ROWS_PER_TURN = 2000;
+const FORMULA_ERROR = /^#(N\/[AD]|REF!|DIV\/0!|VAL(UE|OR)!|N[AO]ME\?|N[UÚ]M!|NUL[LO]!)$/;
 
 function locate(sheets: Sheet[], columns: Columns, choices: TableChoices) {
     const found = sheets.map(sheet => findHeader(sheet, columns));
@@ -77,8 +78,15 @@ function prepareReaders(
         };
         const kindred = () => cellsOf.filter((_, other) => used[other][1].kind === column.kind).flat();
         const cells = cellsOf[at];
-        const read = column.reader({title, unit, cells, kindred, separator: source.separator, settle});
-        return {name, title, cells, read, required: column.required};
+        const readFilled = column.reader({title, unit, cells, kindred, separator: source.separator, settle});
+        const read = (cell: Cell) => {
+            if (cell === '') {
+                return column.required ? refuse('errors.required') : null;
+            }
+            const isError = typeof cell === 'string' && FORMULA_ERROR.test(cell);
+            return isError ? refuse('sheets.formulaError', '', {value: cell}) : readFilled(cell);
+        };
+        return {name, title, cells, read};
     });
 }
 
@@ -148,8 +156,7 @@ export async function readTable<C extends Columns>(
         const problemsBefore = table.problems.length;
         for (const reader of readers) {
             try {
-                const cell = reader.cells[at];
-                row[reader.name] = cell !== '' ? reader.read(cell) : reader.required ? refuse('errors.required') : null;
+                row[reader.name] = reader.read(reader.cells[at]);
             } catch (error) {
                 if (!(error instanceof Refusal)) {
                     throw error;

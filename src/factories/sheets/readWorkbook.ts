@@ -1,7 +1,7 @@
 import {unzipSync} from 'fflate';
 import type {CellValue, Workbook} from 'hucre';
 import {readOds} from 'hucre/ods';
-import {readXls, readXlsx} from 'hucre/xlsx';
+import {colToLetter, readXls, readXlsx} from 'hucre/xlsx';
 import {Refusal, refuse} from '../../rules/refusal';
 import {type Cell, cleanText, type Sheet, SHEET_LIMITS} from './sheet';
 
@@ -22,7 +22,9 @@ function entriesWithinLimit(bytes: Uint8Array): string[] {
 }
 
 async function open(bytes: Uint8Array, isZip: boolean): Promise<Workbook> {
-    const options = {maxRows: 2 * SHEET_LIMITS.rows};
+    // Past the limits there is often formatting and no data. Enough is read to tell which.
+    const maxRows = 2 * SHEET_LIMITS.rows;
+    const options = {maxRows, range: `A1:${colToLetter(SHEET_LIMITS.columns)}${maxRows}`};
     try {
         const read = !isZip ? readXls : entriesWithinLimit(bytes).includes('content.xml') ? readOds : readXlsx;
         return await read(bytes, options);
@@ -45,6 +47,13 @@ export async function readWorkbook(bytes: Uint8Array, isZip: boolean): Promise<S
         .filter(sheet => !sheet.hidden && !sheet.veryHidden)
         .map(sheet => {
             const rows = Array.from(sheet.rows, row => Array.from(row ?? [], cellOf));
+            // Programs other than spreadsheets write formulas without their results.
+            sheet.cells?.forEach(({formula, value}, address) => {
+                const [row, column] = address.split(',').map(Number);
+                if (formula && value === null && rows[row]) {
+                    rows[row][column] = '#N/A';
+                }
+            });
             // A grower's name merged down over several rows belongs to each of them. A merged figure counts once.
             for (const {startRow, endRow, startCol} of sheet.merges ?? []) {
                 const value = rows[startRow]?.[startCol];

@@ -8,7 +8,7 @@ export interface Sheet {
     separator?: string;
 }
 
-export const SHEET_LIMITS = {fileMb: 20, unzippedMb: 150, rows: 100_000, columns: 500};
+export const SHEET_LIMITS = {fileMb: 20, unzippedMb: 150, rows: 100_000, columns: 500, csvCells: 5_000_000};
 
 const FORMULA = /^'*[=+\-@\t\r]/;
 

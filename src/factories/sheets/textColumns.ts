@@ -7,19 +7,12 @@ import {plainWords} from '../../rules/words';
 import {type ColumnOf, type ColumnOptions, inUserLanguage} from './column';
 import type {Cell} from './sheet';
 
-const FORMULA_ERROR = /^#(N\/[AD]|REF!|DIV\/0!|VAL(UE|OR)!|N[AO]ME\?|N[UÚ]M!|NUL[LO]!)$/;
-
-function textOf(cell: Cell): string {
-    const text = String(cell);
-    return FORMULA_ERROR.test(text) ? refuse('sheets.formulaError', '', {value: text}) : text;
-}
-
 export function textColumn<Required extends boolean = false>(
     titles: Wording,
     options: ColumnOptions<Required> & {multiline?: boolean} = {},
 ): ColumnOf<string, Required> {
-    const oneLine = (cell: Cell) => textOf(cell).replace(/[\n\t]+/g, ' ');
-    return {...options, titles, kind: 'text', reader: () => (options.multiline ? textOf : oneLine)};
+    const oneLine = (cell: Cell) => String(cell).replace(/[\n\t]+/g, ' ');
+    return {...options, titles, kind: 'text', reader: () => (options.multiline ? String : oneLine)};
 }
 
 /** A column read by a function that gives null for what it cannot read. `problem` may use `{{value}}`. */
@@ -29,7 +22,7 @@ export function parsedColumn<Value, Required extends boolean = false>(
 ): ColumnOf<Value, Required> {
     const reader = () => {
         const read = remembered(options.parse);
-        return (cell: Cell) => read(textOf(cell)) ?? refuse(options.problem, '', {value: String(cell)});
+        return (cell: Cell) => read(String(cell)) ?? refuse(options.problem, '', {value: String(cell)});
     };
     return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
 }
@@ -74,9 +67,9 @@ function asTyped(text: string): string {
 function readTaxId(cell: Cell): string | null {
     const {country} = currentRegion();
     if (country !== 'BR') {
-        return textOf(cell);
+        return String(cell);
     }
-    const text = asTyped(textOf(cell).normalize('NFKC').replace(/^'/, ''));
+    const text = asTyped(String(cell).normalize('NFKC').replace(/^'/, ''));
     // Office systems fill the field with zeros for those who have none.
     if (/^[0./-]+$/.test(text)) {
         return null;
