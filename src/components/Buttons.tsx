@@ -1,9 +1,13 @@
 import {useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button, IconButton} from 'react-native-paper';
+import {t} from '../locales';
 import {layout} from '../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../styles/theme';
 import {type Action, type Actions, attempt, givenActions} from './feedback';
+
+// Paper's own spinner turns in JavaScript on notebooks, and so slows the work that it waits for.
+const spinner = ({color}: {color: string}) => <ActivityIndicator aria-label={t('common.loading')} color={color} />;
 
 /** Runs an action once however often it is tapped, and says whether it is still running. */
 function usePress(action: Action): [boolean, () => Promise<void>] {
@@ -28,8 +32,7 @@ export function ActionButton({mode = 'outlined', ...action}: Action & {mode?: 'c
     return (
         <Button
             mode={mode}
-            icon={action.icon}
-            loading={isBusy}
+            icon={isBusy ? spinner : action.icon}
             disabled={action.disabled}
             textColor={action.destructive && mode !== 'contained' ? colors.error : undefined}
             contentStyle={styles.tall}
@@ -44,9 +47,8 @@ export function ActionIcon(action: Action) {
     const [isBusy, press] = usePress(action);
     return (
         <IconButton
-            icon={action.icon ?? 'dots-vertical'}
+            icon={isBusy ? spinner : action.icon ?? 'dots-vertical'}
             accessibilityLabel={action.label}
-            loading={isBusy}
             disabled={action.disabled}
             style={styles.icon}
             onPress={press}
