@@ -30,9 +30,8 @@ export async function openApp(
         serviceWorkers: 'block',
         ...options,
     };
-    const browser = profile ? null : await chromium.launch(launch);
-    const context = await (browser?.newContext(settings) ??
-        chromium.launchPersistentContext(profile, {...launch, ...settings}));
+    // Without a profile Playwright makes a temporary one. A private window's storage is several times slower.
+    const context = await chromium.launchPersistentContext(profile, {...launch, ...settings});
     context.setDefaultTimeout(Number(process.env.STEP_TIMEOUT ?? 30_000));
 
     const faults = [];
@@ -44,13 +43,13 @@ export async function openApp(
         }
     });
 
-    const page = await context.newPage();
+    const page = context.pages()[0];
     const app = {context, ...driverFor(page, width)};
     onTestFinished(async ({task}) => {
         if (task.result?.state === 'fail' && !page.isClosed()) {
             await page.screenshot({path: `.cache/screenshots/failed-${width}.png`}).catch(() => {});
         }
-        await (browser ?? context).close();
+        await context.close();
         expect(faults.filter(fault => !allowErrors?.test(fault))).toEqual([]);
     });
     await page.goto(url);
