@@ -1,9 +1,11 @@
 import {unzipSync} from 'fflate';
 import {describe, expect, test} from 'vitest';
+import {formatDate} from '../src/locales/format';
+import {addDays, dateAt} from '../src/rules/dates';
 import {pdfText} from '../testing/pdfText';
-import {openApp, openDemo, WIDTHS} from './support/app';
+import {openDemo, openOrganization, WIDTHS} from './support/app';
 
-const NOW = new Date('2027-01-06T12:00:00-03:00');
+const inDays = (days, style = 'numeric') => formatDate(addDays(dateAt(Date.now(), 'America/Sao_Paulo'), days), style);
 const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
 const SCAN = file('scan.pdf', '%PDF-1.4\n%%EOF');
 
@@ -27,9 +29,7 @@ async function openProject(app, title) {
 
 /** As the administrator: the team and a credit line. Then, as the agent, a grower with 100 ha of soybean. */
 async function openWithPlan(width) {
-    const app = await openApp(width);
-    await app.page.clock.setSystemTime(NOW);
-    await app.register();
+    const app = await openOrganization(width);
     for (const role of ['agent', 'analyst', 'supervisor']) {
         await app.addUser(role);
     }
@@ -51,7 +51,7 @@ async function openWithPlan(width) {
     await app.control('Property: Boa Vista');
     await app.choose('Crop', 'Soybean');
     await app.see('Usual for this crop');
-    await app.fillAll({'Expected yield': 3600, 'Planting date': '10/11/2026'});
+    await app.fillAll({'Expected yield': 3600, 'Planting date': inDays(-57)});
     await app.tap('Save');
     await app.see('Soybean · Boa Vista');
     return app;
@@ -81,7 +81,7 @@ async function prepare(app) {
     await app.tap('Financing');
     await app.tap('Set up financing');
     await app.choose('Credit line', 'Oeste crops');
-    await app.fillAll({Financed: 400_001, 'Due date': '06/01/2028'});
+    await app.fillAll({Financed: 400_001, 'Due date': inDays(365)});
     await app.tap('Save');
     await app.see('Not saved.');
     await app.see('The credit line’s ceiling is 400,000.');
@@ -94,6 +94,10 @@ async function prepare(app) {
     await save(app);
     await app.see('covered, but not in a bad year');
 
+    await app.tap('Raise a credit proposal');
+    expect(await (await app.field('Requested amount')).inputValue()).toBe('400,000');
+    await app.tap('Back');
+
     await app.tap('Documents');
     for (const paper of ['Identity and tax ID', 'Land title or lease', 'Rural registry receipt']) {
         await app.tap(paper);
@@ -104,7 +108,7 @@ async function prepare(app) {
             await app.see('broken.pdf is empty or damaged.');
             await app.upload('Attach file', file('huge.pdf', Buffer.alloc(21 * 1024 * 1024)));
             await app.see('huge.pdf is larger than 20 MB.');
-            await app.fill('Valid until', '20/01/2027');
+            await app.fill('Valid until', inDays(14));
             await app.shot('project-paper');
         }
         await save(app);
@@ -121,11 +125,12 @@ async function inspect(app) {
     await save(app);
     await app.tap(/Inspection\s*Planned/);
     await app.tap('Check in');
+    await app.see('This visit is an inspection of “Soybean 26/27”.');
     await app.tap('Check out');
     await app.open('Home/Hub');
     await app.see('Renew: Land title or lease');
     await app.tap('Inspection report to write');
-    await app.see('Report due 21 Jan 2027');
+    await app.see(`Report due ${inDays(15, 'medium')}`);
     await app.fillAll({'Area found': 92, 'Revised yield': 3300, 'Crop stage': 'Flowering'});
     await app.shot('project-inspection');
     await save(app);
@@ -157,7 +162,7 @@ describe.each(WIDTHS)('projects on a %s', width => {
         await openProject(app, 'Soybean 26/27');
         await app.tap('Follow-up');
         await app.tap('Record the lender’s answer');
-        await app.fillAll({Lender: 'Banco Oeste', 'Contract number': '40/1', 'Signed on': '06/01/2027'});
+        await app.fillAll({Lender: 'Banco Oeste', 'Contract number': '40/1', 'Signed on': inDays(0)});
         await save(app);
         await app.tap('Add a disbursement');
         await save(app);

@@ -274,6 +274,7 @@ export const projects = {
             'None yet. An inspection milestone puts the grower on “Who is due”.',
             'Nenhuma ainda. Um marco de vistoria põe o produtor na lista de quem visitar.',
         ],
+        of: ['This visit is an inspection of “{{title}}”.', 'Esta visita é uma vistoria de “{{title}}”.'],
         reportPdf: ['Report (PDF)', 'Laudo (PDF)'],
         reported: ['Report made', 'Laudo feito'],
         reportBy: ['Report due {{date}}', 'Laudo até {{date}}'],
@@ -326,6 +327,10 @@ export const projects = {
         ],
     },
     errors: {
+        overtaken: [
+            'This step did not count: the project had changed meanwhile.',
+            'Esta etapa não valeu: o projeto tinha mudado nesse meio-tempo.',
+        ],
         newerVersion: [
             'A newer version was submitted meanwhile. Read it before deciding.',
             'Uma versão mais nova foi enviada nesse meio-tempo. Leia-a antes de decidir.',

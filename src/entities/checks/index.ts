@@ -26,7 +26,7 @@ export {
     financingFits,
     submissionIsComplete,
     financedWorkNeedsAContract,
-    historyNamesItsAuthor,
+    historyTellsWhatHappened,
     submittedPapersStay,
     contractFitsTheProject,
     entryFitsTheContract,

@@ -1,7 +1,7 @@
 import {dateAt} from '../../rules/dates';
 import {sumCents} from '../../rules/finance/sum';
 import {fromCents} from '../../rules/money';
-import {hasBeenApproved, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
+import {hasBeenApproved, hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
 import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
 import {defineCheck, type Lookup} from '../core/check';
 import {CreditLine} from '../CreditLine';
@@ -96,12 +96,17 @@ async function approvedProjectOf(record: {projectId: string}, side: string, look
     return isApproved ? project : refuse('projects.errors.notApproved');
 }
 
-export const historyNamesItsAuthor = defineCheck(ProjectEvent, async ({actor, before, after}, lookup) => {
-    if (
-        !before &&
-        (after.userId !== actor.userId || !mayMake(after.move, (await projectOf(after, lookup)).type, actor.role))
-    ) {
+/** A step that lost to someone else's while offline leaves no line in the history. */
+export const historyTellsWhatHappened = defineCheck(ProjectEvent, async ({actor, before, after}, lookup) => {
+    if (before) {
+        return;
+    }
+    const project = await projectOf(after, lookup);
+    if (after.userId !== actor.userId || !mayMake(after.move, project.type, actor.role)) {
         forbid();
+    }
+    if (!hasTakenEffect(after.move, after.version, project)) {
+        refuse('projects.errors.overtaken');
     }
 });
 

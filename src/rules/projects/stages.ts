@@ -102,3 +102,17 @@ export function isAbandoned({outcome}: Pick<Standing, 'outcome'>): boolean {
 export function hasBeenApproved({stage, outcome}: Pick<Standing, 'stage' | 'outcome'>): boolean {
     return RUNNING_STAGES.includes(stage) || outcome === 'completed';
 }
+
+/** Whether a project can have got to where it is by way of this move, made on that version. */
+export function hasTakenEffect(name: MoveName, version: number, project: Standing & {version: number}): boolean {
+    const {to, outcome} = MOVES[name];
+    if (project.version !== version) {
+        return project.version > version && (to === 'idea' || to === 'submitted');
+    }
+    if (to === 'idea') {
+        return project.stage === 'idea' || project.outcome === 'cancelled';
+    }
+    return outcome
+        ? project.outcome === outcome
+        : to === 'submitted' || STAGES.indexOf(project.stage) >= STAGES.indexOf(to);
+}

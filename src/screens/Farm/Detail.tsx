@@ -3,6 +3,7 @@ import {AppState} from 'react-native';
 import {Chips} from '../../components/Chips';
 import {EmptyState} from '../../components/EmptyState';
 import {NotLoaded} from '../../components/Loaded';
+import {InspectionBanner} from '../../components/projects/InspectionBanner';
 import {Screen} from '../../components/Screen';
 import {useRead} from '../../components/useRead';
 import {t} from '../../locales';
@@ -54,6 +55,7 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
                 )
             }>
             <Header file={file} actions={showsFooter ? [] : main} onAskWhenLeft={askWhenLeft} />
+            {!!visit.projectId && <InspectionBanner visit={visit} />}
             {visit.status === 'done' && <Reviews visit={visit} />}
             <Chips
                 label={t('farm.views.label')}

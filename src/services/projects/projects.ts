@@ -104,14 +104,15 @@ export function moveProject(
                 documentId: paper?.id ?? null,
             }));
         }
-        const {customerId, budgetCents, financedCents} = project;
+        const moved = await transaction.update(Project, id, changes);
+        const {customerId, budgetCents, financedCents} = moved;
         await transaction.save(ProjectEvent, {
             ...{customerId, budgetCents, financedCents, move, reason},
             projectId: id,
             userId: actor.userId,
             at: now,
-            version: changes.version ?? version,
+            version: moved.version,
         });
-        return transaction.update(Project, id, changes);
+        return moved;
     });
 }

@@ -10,6 +10,7 @@ import {useNavigator} from '../../../navigation/context';
 import {termDaysOf} from '../../../rules/finance/loan';
 import type {ProjectView} from '../../../services/projects/projectFile';
 import {layout} from '../../../styles/layout';
+import {proposalStatus} from '../../Credit/proposalRow';
 
 export function Proposals({file: {project, proposals}}: {file: ProjectView}) {
     const {go} = useNavigator();
@@ -29,14 +30,14 @@ export function Proposals({file: {project, proposals}}: {file: ProjectView}) {
         };
     return (
         <Section rows title={t('projects.creditProposals')} actions={[raise]}>
-            {proposals.map(({id, date, amountCents, status, syncState}) => (
+            {proposals.map(proposal => (
                 <Row
-                    key={id}
-                    date={date}
-                    title={formatMoney(amountCents)}
-                    status={{label: t(`credit.status.${status}`)}}
-                    syncState={syncState}
-                    onPress={() => go('Credit/Detail', {id})}
+                    key={proposal.id}
+                    date={proposal.date}
+                    title={formatMoney(proposal.amountCents)}
+                    status={proposalStatus(proposal)}
+                    syncState={proposal.syncState}
+                    onPress={() => go('Credit/Detail', {id: proposal.id})}
                 />
             ))}
             <Hint style={layout.padded}>{t('projects.creditHint')}</Hint>

@@ -52,7 +52,11 @@ export function PlansField({customerId, keptIds}: {customerId: string; keptIds?:
         <CheckInput
             key={crop.key}
             label={`${crop.name} ${crop.season}`}
-            hint={joinDetails(propertyName, formatArea(crop.areaHa), formatMoney(crop.costsCents, 0))}
+            detail={joinDetails(
+                propertyName,
+                formatArea(crop.areaHa),
+                crop.costsCents > 0 && formatMoney(crop.costsCents, 0),
+            )}
             value={value.includes(crop.key)}
             onChange={isOn => onChange(isOn ? [...value, crop.key] : value.filter(id => id !== crop.key))}
         />

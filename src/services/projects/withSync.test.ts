@@ -1,0 +1,82 @@
+import {afterAll, beforeAll, expect, it} from 'vitest';
+import {type Device, joinTeam, syncInTurn} from '../../../testing/sync/devices';
+import {startStandIn} from '../../../testing/sync/servers';
+import {Customer, Project, ProjectContract, ProjectDocument, ProjectEntry, ProjectEvent, Visit} from '../../entities';
+import {contractIdOf} from '../../entities/ProjectContract';
+import type {MoveName} from '../../rules/projects/stages';
+import {today} from '../clock';
+import {beginSession} from '../session';
+import {saveInspection} from './inspections';
+import {moveProject} from './projects';
+
+let server: Awaited<ReturnType<typeof startStandIn>>;
+beforeAll(async () => void (server = await startStandIn()));
+afterAll(() => server.close());
+
+async function move(device: Device, id: string, ...moves: MoveName[]) {
+    await beginSession(device.store, device.id);
+    for (const name of moves) {
+        await moveProject(await device.reader.require(Project, id), name, 'Because');
+    }
+}
+
+async function submittedProject() {
+    const team = await joinTeam(server);
+    const {ana, analyst} = team;
+    const {id: customerId} = await ana.save(Customer, {name: 'Grower', ownerId: ana.id});
+    const {id, loan} = await ana.save(Project, {
+        ...{customerId, agentId: ana.id, title: 'Silo', kind: 'investment' as const, season: '2026/27'},
+        ...{budgetCents: 1000_00, financedCents: 1000_00, checklist: [{name: 'Quote'}]},
+        loan: {system: 'sac', yearlyRatePct: 10, releaseDate: today()},
+    });
+    await ana.save(ProjectDocument, {customerId, projectId: id, name: 'Quote', files: [await ana.addFile('quote')]});
+    await move(ana, id, 'submit');
+    await syncInTurn(ana, analyst);
+    return {...team, id, customerId, loan};
+}
+
+it('takes a project that was approved, financed, inspected and closed offline', async () => {
+    const {ana, analyst, id, customerId, loan} = await submittedProject();
+    await move(analyst, id, 'approve');
+    await syncInTurn(analyst, ana);
+
+    const ofProject = {customerId, projectId: id, date: today(), amountCents: 1000_00};
+    const signed = {lender: 'Bank', number: '1', answeredOn: today(), signedOn: today(), terms: loan};
+    await ana.save(ProjectContract, {...ofProject, ...signed, id: contractIdOf(id), answer: 'granted'});
+    await ana.save(ProjectEntry, {...ofProject, kind: 'disbursement'});
+    await move(ana, id, 'start');
+    const visit = await ana.save(Visit, {...ofProject, agentId: ana.id, zone: 'UTC', status: 'done'});
+    await saveInspection(visit.id, {useOfFunds: 'asPlanned'});
+    await move(ana, id, 'complete');
+    await syncInTurn(ana, analyst);
+
+    expect([await ana.conflicts(), await ana.unsynced()]).toEqual([[], 0]);
+    expect(await analyst.get(Project, id)).toMatchObject({stage: 'closed', outcome: 'completed'});
+});
+
+it('refuses the approval of a version that was replaced meanwhile', async () => {
+    const {ana, analyst, supervisor, id} = await submittedProject();
+    await move(ana, id, 'withdraw');
+    await ana.update(Project, id, {title: 'Larger silo'});
+    await move(ana, id, 'submit');
+    await move(analyst, id, 'approve');
+    await syncInTurn(ana, analyst, supervisor);
+
+    expect(await ana.conflicts()).toEqual([]);
+    expect(await supervisor.get(Project, id)).toMatchObject({stage: 'submitted', version: 2, title: 'Larger silo'});
+    expect((await supervisor.all(ProjectEvent)).map(event => event.move).sort()).toEqual([
+        'submit',
+        'submit',
+        'withdraw',
+    ]);
+});
+
+it('does not let a late withdrawal undo an approval', async () => {
+    const {ana, analyst, supervisor, id} = await submittedProject();
+    await move(analyst, id, 'approve');
+    await move(ana, id, 'withdraw');
+    await syncInTurn(analyst, ana, supervisor);
+
+    expect(await supervisor.get(Project, id)).toMatchObject({stage: 'approved'});
+    expect((await supervisor.all(ProjectEvent)).map(event => event.move).sort()).toEqual(['approve', 'submit']);
+});
