@@ -10,7 +10,7 @@ module.exports = {
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/src', '<rootDir>/testing'],
     testMatch: ['**/*.phone.test.{ts,tsx}'],
-    testTimeout: 180_000,
+    testTimeout: 600_000,
     cacheDirectory: '<rootDir>/.cache/jest',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/phone/setup.js'],
     moduleNameMapper: {

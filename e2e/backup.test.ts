@@ -3,28 +3,13 @@ import {describe, expect, test} from 'vitest';
 import {backupBytes} from '../testing/backups';
 import {openSampleWorkspace} from '../testing/workspace';
 import {storeSampleFiles} from '../src/services/files';
-import {openApp, openOrganization, WIDTHS} from './support/app';
-import {PASSWORD} from './support/driver';
-
-const asUpload = bytes => ({name: 'coop.fieldcrm.zip', mimeType: 'application/zip', buffer: Buffer.from(bytes)});
+import {openOrganization, WIDTHS} from './support/app';
+import {asUpload, restoreOnNewProfile} from './support/restore';
 
 /** Every entry but the manifest, which says when it was made. */
 function contentsOf(bytes) {
     const entries = Object.entries(unzipSync(bytes)).filter(([name]) => name !== 'manifest.json');
     return Object.fromEntries(entries.map(([name, entry]) => [name, Buffer.from(entry).toString('latin1')]));
-}
-
-async function restoreOnNewProfile(width, bytes) {
-    const app = await openApp(width);
-    await app.tap('Restore a backup');
-    await app.shot('restore-choose');
-    await app.upload('Choose backup file', asUpload(bytes));
-    await app.fill('New password', PASSWORD);
-    await app.shot('restore-set-up');
-    await app.tap('Restore');
-    await app.tap('I have written it down');
-    await app.see('Backed up today');
-    return app;
 }
 
 async function backUp(app) {

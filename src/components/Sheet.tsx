@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ComponentType, type ReactNode, useContext, useEffect, useId} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import {usePlace} from '../navigation/context';
 import {layout, useHasRail} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
 import {ActionIcon} from './Buttons';
+import {feedbackState, SheetFeedbackContext} from './feedback';
 
 interface Props {
     title: string;
@@ -17,11 +18,26 @@ interface Props {
     children: ReactNode;
 }
 
+/** Mounted only while its sheet is shown. */
+function SheetFeedback({Host}: {Host: ComponentType<{sheetId: string}>}) {
+    const sheetId = useId();
+    useEffect(() => {
+        feedbackState.setState(({sheetIds}) => ({sheetIds: [...sheetIds, sheetId]}));
+        return () => feedbackState.setState(({sheetIds}) => ({sheetIds: sheetIds.filter(open => open !== sheetId)}));
+    }, [sheetId]);
+    return (
+        <SheetFeedbackContext value={null}>
+            <Host sheetId={sheetId} />
+        </SheetFeedbackContext>
+    );
+}
+
 /** A modal: it rises from the foot of a phone and sits in the middle of a wide screen. Mount it to open it. */
 export function Sheet({title, onClose, header, footer, children}: Props) {
     const {colors} = useAppTheme();
     const insets = useSafeAreaInsets();
     const isCentred = useHasRail();
+    const feedbackHost = useContext(SheetFeedbackContext);
 
     return (
         <Modal
@@ -50,6 +66,7 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
                     <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
                     {footer}
                 </View>
+                {feedbackHost && <SheetFeedback Host={feedbackHost} />}
             </KeyboardAvoidingView>
         </Modal>
     );

@@ -1,3 +1,4 @@
+import {type ComponentType, createContext} from 'react';
 import {createStore} from 'zustand/vanilla';
 import {explain, t} from '../locales';
 
@@ -23,12 +24,19 @@ interface Question {
 }
 
 export const feedbackState = createStore<{
-    notice: {message: string; action?: Action; shownAt: number} | null;
-    question: (Question & {answer(isYes: boolean): void}) | null;
-}>(() => ({notice: null, question: null}));
+    notice: {message: string; action?: Action; shownAt: number; sheetId?: string} | null;
+    question: (Question & {answer(isYes: boolean): void; sheetId?: string}) | null;
+    /** The open sheets, the front one last. */
+    sheetIds: string[];
+}>(() => ({notice: null, question: null, sheetIds: []}));
+
+/** Feedback shows in the sheet that was in front: it would hide a notice, and iOS opens no modal beside another. */
+export const SheetFeedbackContext = createContext<ComponentType<{sheetId: string}> | null>(null);
+
+const frontSheetId = () => feedbackState.getState().sheetIds.slice(-1)[0];
 
 export function notify(message: string, action?: Action): void {
-    feedbackState.setState({notice: {message, action, shownAt: Date.now()}});
+    feedbackState.setState({notice: {message, action, shownAt: Date.now(), sheetId: frontSheetId()}});
 }
 
 export function notifyWithUndo(message: string, undo: () => unknown): void {
@@ -54,6 +62,6 @@ export function confirm(question: Question): Promise<boolean> {
             feedbackState.setState({question: null});
             resolve(isYes);
         };
-        feedbackState.setState({question: {...question, answer}});
+        feedbackState.setState({question: {...question, answer, sheetId: frontSheetId()}});
     });
 }

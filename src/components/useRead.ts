@@ -16,6 +16,8 @@ export const queryClient = new QueryClient({
 });
 
 export function refreshReads(): Promise<void> {
+    // A screen that opens later must not act on an outdated answer. Lists keep their pages, and so their place.
+    queryClient.removeQueries({type: 'inactive', predicate: ({queryKey}) => queryKey[1] !== 'pages'});
     return queryClient.invalidateQueries();
 }
 

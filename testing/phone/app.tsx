@@ -45,6 +45,11 @@ export const app = {
             await act(async () => void fireEvent.changeText(input, text));
         }
     },
+    /** Opens a select and takes an option. */
+    async choose(label, option) {
+        await app.tap(new RegExp(`^${label}(: |$)`));
+        await app.tap(new RegExp(option));
+    },
     async tab(name) {
         await act(async () => void fireEvent.press(front().getByTestId(`tab-${name}`)));
         await app.settle();
@@ -60,6 +65,8 @@ export const app = {
 /** Starts the app from its real entry, on a phone-sized window. */
 export async function launch() {
     Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
+    // The app goes on with timers and reads between a test's steps, as it would on a phone.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     mockNativeComponents();
     render(<ApplicationMock entryPoint={() => require('../../index')} />);
     await app.see('Open the demo');

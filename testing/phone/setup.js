@@ -10,6 +10,9 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
+// The navigation mock calls a deprecated function of this library.
+jest.mock('remx/dist/utils/console');
+
 jest.mock('react-native-config', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));

@@ -9,8 +9,13 @@ import {Sheet} from '../Sheet';
 
 const [BRIEF_MS, WITH_ACTION_MS] = [4000, 10_000];
 
-export function FeedbackHost() {
-    const {notice, question} = useStore(feedbackState);
+export function FeedbackHost({sheetId}: {sheetId?: string}) {
+    const state = useStore(feedbackState);
+    // When its sheet closes, feedback moves to the screen.
+    const shownHere = <Item extends {sheetId?: string}>(item: Item | null) =>
+        state.sheetIds.find(open => open === item?.sheetId) === sheetId ? item : null;
+    const notice = shownHere(state.notice);
+    const question = shownHere(state.question);
     const action = notice?.action;
 
     return (
@@ -21,7 +26,7 @@ export function FeedbackHost() {
                     visible
                     duration={action || notice.message.length > 60 ? WITH_ACTION_MS : BRIEF_MS}
                     onDismiss={() => feedbackState.setState(now => (now.notice === notice ? {notice: null} : now))}
-                    wrapperStyle={styles.notice}
+                    wrapperStyle={sheetId ? styles.overSheet : styles.notice}
                     style={styles.bar}
                     action={action && {label: action.label, onPress: () => void attempt(action.onPress)}}>
                     {notice.message}
@@ -44,5 +49,9 @@ export function FeedbackHost() {
     );
 }
 
-// It floats above a form's Save button.
-const styles = StyleSheet.create({notice: {bottom: 68, alignItems: 'center'}, bar: {width: '94%', maxWidth: 560}});
+const styles = StyleSheet.create({
+    overSheet: {top: 40, bottom: undefined, alignItems: 'center'},
+    // It floats above a form's Save button.
+    notice: {bottom: 68, alignItems: 'center'},
+    bar: {width: '94%', maxWidth: 560},
+});

@@ -5,6 +5,7 @@ import {PaperProvider} from 'react-native-paper';
 import {type Place, PlaceContext} from '../../navigation/context';
 import {layout, useHasRail} from '../../styles/layout';
 import {darkTheme, lightTheme} from '../../styles/theme';
+import {SheetFeedbackContext} from '../feedback';
 import {Glyph} from '../Glyph';
 import {queryClient} from '../useRead';
 import {FeedbackHost} from './FeedbackHost';
@@ -27,7 +28,9 @@ export function ScreenFrame({place, hasTabBar}: {place: Place; hasTabBar?: boole
                         <View style={[layout.panes, {backgroundColor: theme.colors.background}]}>
                             {place.tab && hasRail && <TabLinks direction="column" />}
                             <View style={layout.fill} role="main">
-                                <RoutedScreen />
+                                <SheetFeedbackContext value={FeedbackHost}>
+                                    <RoutedScreen />
+                                </SheetFeedbackContext>
                                 {place.isFocused && <FeedbackHost />}
                             </View>
                         </View>
