@@ -173,13 +173,15 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.tap('Costs and price');
         await app.fill('Rent in money', 1000);
         await app.tap('Add a cost');
-        await app.fillAll({'What for': 'Machinery', Amount: 3000});
+        await app.fillAll({Item: 'Machinery', Amount: 3000});
         await app.shot('plan-costs');
         await app.tap('Save');
-        await app.see('R$5,400/ha');
+        await app.see('R$540,000.00');
         await app.see('45 sacks/ha');
         await app.see('R$90.00/sack');
         await app.see('-792');
+        await app.page.getByText('-792').scrollIntoViewIfNeeded();
+        await app.shot('plan-margin');
 
         await app.page.getByRole('button', {name: 'More actions'}).last().click();
         const text = await pdfText((await app.download('PDF for the grower')).bytes);

@@ -62,10 +62,9 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
                                         {
                                             label: t('harvest.expected'),
                                             value: formatProduction(totals.kg, crop),
-                                            note: `${t('harvest.estimates.first')}: ${formatProduction(
-                                                totals.firstKg,
-                                                crop,
-                                            )}`,
+                                            note: t('harvest.dashboard.planned', {
+                                                total: formatProduction(totals.firstKg, crop),
+                                            }),
                                             onPress: () => openPlans(),
                                         },
                                         deliveredKg > 0 && {

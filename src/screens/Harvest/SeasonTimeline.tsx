@@ -19,14 +19,14 @@ const percent = (fraction: number) => `${fraction * 100}%` as const;
 /** One season of a property: each plot's crops as bars over the months, with a line at today. */
 export function SeasonTimeline({season, here, selectedId}: {season: Season; here: PlannedLand; selectedId?: string}) {
     const {go} = useNavigator();
-    const {colors} = useAppTheme();
+    const {colors, tones} = useAppTheme();
     const crops = useCrops();
     const colorOf = useCropColor();
     const {months, lanes, positionOf} = layOutSeason(season, here.plans, here.land);
     const now = positionOf(today());
 
     function bar(plan: HarvestPlan, plotId?: string) {
-        const color = plan.status === 'lost' ? colors.error : colorOf(plan.cropId);
+        const color = plan.status === 'lost' ? tones.bad.ink : colorOf(plan.cropId);
         const name = crops?.find(crop => crop.id === plan.cropId)?.name;
         const area = formatArea(plan.plots.find(use => use.plotId === plotId)?.areaHa ?? plan.areaHa);
         const status = t(`harvest.statuses.${plan.status}`);

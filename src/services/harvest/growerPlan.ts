@@ -13,7 +13,7 @@ import {db} from '../database';
 import {currentSession} from '../session';
 import {type PlanDetail, planDetail} from './detail';
 import {plansOfCustomer} from './plans';
-import {breakEvenFacts, describeInput, inputsInOrder, moneyFacts, planFacts} from './wording';
+import {breakEvenFacts, describeInput, inputsInOrder, moneyTable, planFacts, priceFact} from './wording';
 
 type Blocks = PdfContent['blocks'];
 
@@ -58,17 +58,12 @@ function moneyBlocks(detail: PlanDetail): Blocks {
         return [];
     }
     const show = planMeasures(plan, plan.crop);
+    const {titles, rows} = moneyTable(detail);
     const grid = marginGrid(plan, market);
     return [
         {kind: 'heading', level: 2, text: t('harvest.money.title')},
-        {
-            kind: 'facts',
-            facts: [
-                ...moneyFacts(detail),
-                [t('harvest.money.margin'), formatMoney(economics.marginCents)],
-                ...breakEvenFacts(detail),
-            ],
-        },
+        {kind: 'table', columns: titles.map((title, index) => (index === 0 ? left : right)(title)), rows},
+        {kind: 'facts', facts: [priceFact(detail), ...breakEvenFacts(detail)]},
         plan.status !== 'lost' && {
             kind: 'table',
             columns: [left(t('harvest.money.grid')), ...grid.pricesCents.map(price => right(formatMoney(price)))],

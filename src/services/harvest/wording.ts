@@ -48,24 +48,28 @@ export function describeInput(line: PlanInput, {plan, products}: PlanDetail) {
 
 export const inputsInOrder = (inputs: PlanInput[]) => [...inputs].sort((a, b) => a.day - b.day);
 
-export function moneyFacts({plan, economics, market}: PlanDetail): Fact[] {
-    const show = planMeasures(plan, plan.crop);
-    const amount = (cents: number) => joinDetails(formatMoney(cents), show.moneyPerArea(cents / plan.areaHa));
-    return [
-        [t('harvest.inputs.title'), economics.inputsCents > 0 && amount(economics.inputsCents)],
-        [t('harvest.money.otherCosts'), economics.otherCents > 0 && amount(economics.otherCents)],
-        [t('harvest.money.rent'), economics.rentCents > 0 && amount(economics.rentCents)],
-        [t('harvest.money.cost'), amount(economics.costCents)],
-        [t('harvest.money.revenue'), market && amount(economics.revenueCents)],
-        [
-            t('crops.price'),
-            market &&
-                joinDetails(
-                    show.perSack(market.priceCents),
-                    plan.priceCents === null && plan.crop.priceIsExample && t('crops.example'),
-                ),
-        ],
+/** The costs, the revenue and the margin, each for one unit of area and in all. */
+export function moneyTable({plan, economics, market}: PlanDetail): {titles: string[]; rows: string[][]} {
+    const perArea = planMeasures(plan, plan.crop).units.moneyPerArea;
+    const lines: [string, number | false][] = [
+        [t('harvest.inputs.title'), economics.inputsCents || false],
+        [t('harvest.money.otherCosts'), economics.otherCents || false],
+        [t('harvest.money.rent'), economics.rentCents || false],
+        [t('harvest.money.cost'), economics.costCents],
+        [t('harvest.money.revenue'), !!market && economics.revenueCents],
+        [t('harvest.money.margin'), !!market && economics.marginCents],
     ];
+    return {
+        titles: [t('harvest.money.costName'), perArea.label, t('common.total')],
+        rows: lines.flatMap(([name, cents]) =>
+            cents === false ? [] : [[name, formatNumber(cents / plan.areaHa / perArea.factor, 0), formatMoney(cents)]],
+        ),
+    };
+}
+
+export function priceFact({plan, market}: PlanDetail): Fact {
+    const isExample = plan.priceCents === null && plan.crop.priceIsExample;
+    return [t(isExample ? 'crops.example' : 'crops.price'), market && planMeasures(plan).perSack(market.priceCents)];
 }
 
 export function breakEvenFacts({plan, economics: {breakEvenKgHa, breakEvenPriceCents}}: PlanDetail): Fact[] {

@@ -3,9 +3,11 @@ import {Section} from '../../../components/Section';
 import {t} from '../../../locales';
 import {formatDate, formatPercent} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';
+import {useNavigator} from '../../../navigation/context';
 import type {PlanDetail} from '../../../services/harvest/detail';
 
 export function DeliveredSection({detail: {plan, receipts}}: {detail: PlanDetail}) {
+    const {go} = useNavigator();
     if (receipts.length === 0 && plan.status !== 'harvested') {
         return null;
     }
@@ -14,6 +16,7 @@ export function DeliveredSection({detail: {plan, receipts}}: {detail: PlanDetail
     const bar = {
         label: t('harvest.delivered.of', {delivered: show.mass(kg), expected: show.mass(plan.currentKg)}),
         amount: kg,
+        onPress: () => go('Receipts/List', {planId: plan.id}),
         text: plan.currentKg > 0 ? formatPercent(kg / plan.currentKg) : '',
         detail:
             receipts.length === 0

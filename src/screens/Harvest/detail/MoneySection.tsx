@@ -1,4 +1,5 @@
-import {Facts, Figures} from '../../../components/Figures';
+import {View} from 'react-native';
+import {Figures} from '../../../components/Figures';
 import {Hint} from '../../../components/Hint';
 import {Section} from '../../../components/Section';
 import {Table} from '../../../components/Table';
@@ -9,14 +10,23 @@ import {useNavigator} from '../../../navigation/context';
 import {marginGrid, type Market} from '../../../rules/harvest/economics';
 import {fromCents} from '../../../rules/money';
 import type {PlanDetail} from '../../../services/harvest/detail';
-import {breakEvenFacts, moneyFacts} from '../../../services/harvest/wording';
+import {breakEvenFacts, moneyTable, priceFact} from '../../../services/harvest/wording';
 import {layout} from '../../../styles/layout';
 
+const LINE_WIDTHS = [116, 80, 140];
+/** Enough for a text in bold figures, with the cell's padding. */
+const widthFor = (text: string) => 16 + text.length * 7.6;
 const toneOf = (cents: number) => (cents < 0 ? 'bad' : 'good');
 
 function MarginGrid({plan, market}: {plan: PlanDetail['plan']; market: Market}) {
     const {units} = planMeasures(plan, plan.crop);
     const {pricesCents, rows} = marginGrid(plan, market);
+    const printed = (centsPerHa: number) => formatNumber(centsPerHa / units.moneyPerArea.factor, 0);
+    const texts = [
+        ...rows.flatMap(row => row.centsPerHa.map(printed)),
+        ...pricesCents.map(price => formatNumber(fromCents(price))),
+    ];
+    const width = Math.max(...texts.map(widthFor));
     type GridRow = (typeof rows)[number];
     return (
         <Section rows title={t('harvest.money.gridIn', {unit: units.moneyPerArea.label})}>
@@ -27,13 +37,13 @@ function MarginGrid({plan, market}: {plan: PlanDetail['plan']; market: Market}) 
                     {
                         title: units.yield.label,
                         isText: true,
-                        width: 76,
+                        width: 74,
                         cell: row => formatNumber(row.yieldKgHa / units.yield.factor, 1),
                     },
                     ...pricesCents.map((price, index) => ({
                         title: formatNumber(fromCents(price)),
-                        width: 66,
-                        cell: (row: GridRow) => formatNumber(row.centsPerHa[index] / units.moneyPerArea.factor, 0),
+                        width,
+                        cell: (row: GridRow) => printed(row.centsPerHa[index]),
                         tone: (row: GridRow) => toneOf(row.centsPerHa[index]),
                     })),
                 ]}
@@ -49,10 +59,12 @@ export function MoneySection({detail, mayPlan}: {detail: PlanDetail; mayPlan: bo
     const {plan, market, economics} = detail;
     const {go} = useNavigator();
     const {marginCents, costCents} = economics;
+    const {titles, rows} = moneyTable(detail);
     const show = planMeasures(plan, plan.crop);
     return (
         <>
             <Section
+                rows
                 title={t('harvest.money.title')}
                 emptyText={costCents === 0 && t('harvest.money.empty')}
                 actions={[
@@ -62,19 +74,32 @@ export function MoneySection({detail, mayPlan}: {detail: PlanDetail; mayPlan: bo
                         onPress: () => go('Harvest/Costs', {id: plan.id}),
                     },
                 ]}>
-                <Figures
-                    figures={[
-                        market && {
-                            label: t('harvest.money.margin'),
-                            value: formatMoney(marginCents, 0),
-                            note: show.moneyPerArea(marginCents / plan.areaHa),
-                            tone: toneOf(marginCents),
-                        },
-                        ...breakEvenFacts(detail).map(([label, value]) => value && {label, value}),
-                    ]}
+                <View style={layout.padded}>
+                    <Figures
+                        figures={[
+                            market && {
+                                label: t('harvest.money.margin'),
+                                value: formatMoney(marginCents, 0),
+                                note: show.moneyPerArea(marginCents / plan.areaHa),
+                                tone: toneOf(marginCents),
+                            },
+                            ...[priceFact(detail), ...breakEvenFacts(detail)].map(
+                                ([label, value]) => value && {label, value},
+                            ),
+                        ]}
+                    />
+                    {!market && <Hint>{t('harvest.money.noPrice')}</Hint>}
+                </View>
+                <Table<string[]>
+                    label={t('harvest.money.title')}
+                    items={rows}
+                    columns={titles.map((title, index) => ({
+                        title,
+                        isText: index === 0,
+                        width: LINE_WIDTHS[index],
+                        cell: row => row[index],
+                    }))}
                 />
-                <Facts facts={moneyFacts(detail)} />
-                {!market && <Hint>{t('harvest.money.noPrice')}</Hint>}
             </Section>
             {!!market && costCents > 0 && market.yieldKgHa > 0 && <MarginGrid plan={plan} market={market} />}
         </>
