@@ -32,7 +32,9 @@ async function enter(farm, width, who, options = {}) {
 }
 
 async function sign(app) {
-    const {x, y, width, height} = await app.page.getByRole('img', {name: 'Signature box'}).boundingBox();
+    const box = app.page.getByRole('img', {name: 'Signature box'});
+    await box.evaluate(element => element.scrollIntoView());
+    const {x, y, width, height} = await box.boundingBox();
     await app.page.mouse.move(x + width * 0.1, y + height * 0.7);
     await app.page.mouse.down();
     for (const [across, down] of [
@@ -131,6 +133,8 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
         await app.tap('Save');
         await app.notSee('None booked.');
         await app.tap('Collect signature');
+        await app.see('Signed by');
+        await app.notSee('Internal notes');
         await app.tap('Save');
         await app.see('Sign in the box first.');
         await sign(app);
@@ -269,7 +273,7 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
 
     test.each([
         ['en-GB', 'Share report', /Crop scouting/, 'days ago', 'Recommendations'],
-        ['pt-BR', 'Enviar relatório', /Crop scouting/, 'dias, por', 'Recomendações'],
+        ['pt-BR', 'Enviar relatório', /Monitoramento/, 'dias ·', 'Recomendações'],
     ])('the demo shows a briefing, a report and tasks in %s', async (locale, share, purpose, ago, advice) => {
         const app = await openDemo(width, {locale});
         await app.tap(purpose);

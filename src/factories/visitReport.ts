@@ -87,7 +87,7 @@ function mapOf(file: VisitFile): Block {
     const site = place && shapes.length === 0 ? [{...place, label: property?.name}] : [];
     // Points taken far away would shrink the farm to a dot.
     const points = [...site, ...(visit.checkInFlag === 'far' ? [] : [...checkIn, ...photos])];
-    return {kind: 'map', shapes, points, height: shapes.length > 0 ? 170 : 110};
+    return {kind: 'map', shapes, points, height: shapes.length > 0 ? 190 : 110};
 }
 
 function observationsOf({visit, plots, crops}: VisitFile): Block {

@@ -4,28 +4,37 @@ import {HarvestPlan} from '../entities/HarvestPlan';
 import {Product, type ProductCategory} from '../entities/Product';
 import type {Visit} from '../entities/Visit';
 import type {Observation, Recommendation} from '../entities/visitRecord';
+import {currentLanguage, LANGUAGES} from '../locales/language';
+import {sampleVisits} from '../locales/sampleVisits';
 import {type CalendarDate, daysBetween} from '../rules/dates';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
 import {groupBy} from '../rules/lists';
 import {addSamplePhoto} from './photos';
 import type {Sample} from './sample';
 
-type Finding = Pick<Observation, 'problem' | 'severity' | 'count' | 'countUnit' | 'note'> & {
+export type Phrase = keyof typeof sampleVisits;
+
+/** The demo is written in its visitor's language. */
+export const say = (phrase: Phrase) => sampleVisits[phrase][LANGUAGES.indexOf(currentLanguage())];
+
+type Finding = Pick<Observation, 'severity' | 'count' | 'countUnit'> & {
+    problem?: Phrase;
+    note: Phrase;
     /** The share of the crop's cycle from which this is found. */
     from: number;
-    remedy?: [ProductCategory, dosePerHa: number, note: string];
+    remedy?: [ProductCategory, dosePerHa: number, note: Phrase];
 };
 
 // prettier-ignore
 const FINDINGS: Finding[] = [
-    {from: 0, problem: '', severity: 'none', count: 12, countUnit: 'perMetre', note: 'Even stand, good colour.'},
-    {from: 0, problem: 'Horseweed', severity: 'medium', count: 3, countUnit: 'perSquareMetre', note: 'Patches along the road.',
-        remedy: ['herbicide', 2.5, 'Early morning, wind under 10 km/h.']},
-    {from: 0.2, problem: 'Armyworm', severity: 'low', count: 6, countUnit: 'percentOfPlants', note: 'Below the action level.'},
-    {from: 0.4, problem: 'Rust', severity: 'medium', count: 5, countUnit: 'percentOfLeaf', note: 'First pustules on the lower leaves.',
-        remedy: ['fungicide', 0.4, 'Within three days; repeat after 14.']},
-    {from: 0.5, problem: 'Brown stink bug', severity: 'high', count: 3, countUnit: 'perBeatCloth', note: 'Worst on the forest edge.',
-        remedy: ['insecticide', 0.75, 'Start with the borders.']},
+    {from: 0, severity: 'none', count: 12, countUnit: 'perMetre', note: 'evenStand'},
+    {from: 0, problem: 'weed', severity: 'medium', count: 3, countUnit: 'perSquareMetre', note: 'patches',
+        remedy: ['herbicide', 2.5, 'earlyMorning']},
+    {from: 0.2, problem: 'worm', severity: 'low', count: 6, countUnit: 'percentOfPlants', note: 'belowLevel'},
+    {from: 0.4, problem: 'rust', severity: 'medium', count: 5, countUnit: 'percentOfLeaf', note: 'pustules',
+        remedy: ['fungicide', 0.4, 'repeat']},
+    {from: 0.5, problem: 'bug', severity: 'high', count: 3, countUnit: 'perBeatCloth', note: 'forestEdge',
+        remedy: ['insecticide', 0.75, 'borders']},
 ];
 
 type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes'>;
@@ -42,7 +51,7 @@ export function fieldRecorder(sample: Sample) {
             .get(customerId)
             ?.find(one => one.propertyId === propertyId && one.startDate <= date && date < one.endDate);
         if (!plan) {
-            return {observations, recommendations, notes: 'Went over the plan for the coming crop and its inputs.'};
+            return {observations, recommendations, notes: say('offSeason')};
         }
         const crop = crops.get(plan.cropId) as Crop;
         const stage = stageOn(date, {status: 'planted'}, stageCalendar(plan, crop, []))?.code ?? '';
@@ -50,18 +59,16 @@ export function fieldRecorder(sample: Sample) {
         const plots = plan.plots.length > 0 ? plan.plots.slice(0, 2) : [{plotId: null, areaHa: plan.areaHa}];
         for (const {plotId, areaHa} of plots) {
             const {problem, severity, count, countUnit, note, remedy} = sample.random.pick(findings.slice(-3));
-            const seen = {problem, severity, count, countUnit, note};
+            const seen = {problem: problem ? say(problem) : '', severity, count, countUnit, note: say(note)};
             observations.push({id: sample.nextId(), plotId, cropId: crop.id, stage, ...seen});
             const product = remedy && sample.all(Product).find(({category}) => category === remedy[0]);
             if (product) {
                 const {id: productId, name: productName, doseUnit} = product;
-                const advice = {productId, productName, doseUnit, dosePerHa: remedy[1], note: remedy[2]};
+                const advice = {productId, productName, doseUnit, dosePerHa: remedy[1], note: say(remedy[2])};
                 recommendations.push({id: sample.nextId(), plotId, areaHa: Number(areaHa.toFixed(2)), ...advice});
             }
         }
-        const notes = recommendations.length
-            ? 'Walked the fields with the grower. Treat as advised; we will check the result next time.'
-            : 'The crop is doing well. Nothing to apply for now; keep scouting weekly.';
+        const notes = recommendations.length ? say('treat') : say('doingWell');
         return {observations, recommendations, notes};
     };
 }

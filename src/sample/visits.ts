@@ -12,26 +12,20 @@ import {offsetByKm} from '../rules/geo';
 import {groupBy} from '../rules/lists';
 import {deviceZone} from '../services/clock';
 import type {Sample} from './sample';
-import {addPhotos, fieldRecorder, scrawl} from './visitRecords';
+import {addPhotos, fieldRecorder, type Phrase, say, scrawl} from './visitRecords';
 
 const PAST_VISITS = 10;
 const RECORDED_DAYS = 75;
 const CUSTOMERS_WITH_PHOTOS = 100;
 
-const PURPOSES = ['Crop scouting', 'Check the last spraying', 'Plan the second crop', 'Input order', 'Soil sampling'];
-const NEEDS = [
-    'Send a quote for second-crop maize seed',
-    'Bring the soil analysis results',
-    'Check the sprayer’s calibration',
-    'Confirm the fungicide delivery date',
-    'Collect papers for the credit renewal',
-];
-const TODAY: Partial<DraftOf<typeof Visit>>[] = [
-    {purpose: 'Check the last spraying', durationMin: 45},
-    {purpose: 'Plan the second crop', timing: 'fixed', startMinute: 14 * 60},
-    {purpose: 'Crop scouting', durationMin: 45},
-    {purpose: 'Input order', timing: 'window', startMinute: 8 * 60, windowEndMinute: 11 * 60, durationMin: 30},
-    {purpose: 'Crop scouting', durationMin: 45},
+const PURPOSES: Phrase[] = ['scouting', 'spraying', 'secondCrop', 'order', 'soil'];
+const NEEDS: Phrase[] = ['quote', 'analysis', 'sprayer', 'delivery', 'papers'];
+const TODAY: (Partial<DraftOf<typeof Visit>> & {purpose: Phrase})[] = [
+    {purpose: 'spraying', durationMin: 45},
+    {purpose: 'secondCrop', timing: 'fixed', startMinute: 14 * 60},
+    {purpose: 'scouting', durationMin: 45},
+    {purpose: 'order', timing: 'window', startMinute: 8 * 60, windowEndMinute: 11 * 60, durationMin: 30},
+    {purpose: 'scouting', durationMin: 45},
 ];
 
 type Standing = 'today' | 'booked' | 'missed' | 'overdue';
@@ -56,7 +50,7 @@ function visitMaker(sample: Sample) {
         const common = {customerId: customer.id, propertyId: property?.id ?? null, agentId: customer.ownerId, zone};
         const add = (day: number, details: Partial<DraftOf<typeof Visit>> = {}) => {
             const date = addDays(sample.today, day && workday(day));
-            return sample.add(Visit, {...common, date, purpose: random.pick(PURPOSES), ...details});
+            return sample.add(Visit, {...common, date, purpose: say(random.pick(PURPOSES)), ...details});
         };
         const addDone = (day: number, isSigned: boolean) => {
             const time = midnight + (workday(day) * 1440 + random.pick([485, 560, 630, 810, 900, 965])) * MINUTE_MS;
@@ -75,7 +69,7 @@ function visitMaker(sample: Sample) {
                 checkOut: {time: left, position},
                 ...(day >= -RECORDED_DAYS &&
                     record(customer.id, common.propertyId, addDays(sample.today, workday(day)))),
-                internalNotes: random.chance(0.2) ? 'A competitor has quoted 4% less on fertiliser.' : '',
+                internalNotes: random.chance(0.2) ? say('competitor') : '',
                 signature: isSigned ? {name: customer.name, time: left, strokes: scrawl(sample)} : null,
             });
         };
@@ -96,7 +90,7 @@ export function addVisits(sample: Sample): void {
         const about = {customerId: visit.customerId, visitId: visit.id};
         if (random.chance(isLatest ? 0.45 : 0.1)) {
             const dueDate = isLatest ? addDays(sample.today, random.int(-3, 12)) : addDays(visit.date, 3);
-            sample.add(Task, {...about, text: random.pick(NEEDS), dueDate, done: !isLatest});
+            sample.add(Task, {...about, text: say(random.pick(NEEDS)), dueDate, done: !isLatest});
         }
         if (visit.date >= addDays(sample.today, -RECORDED_DAYS) && random.chance(isLatest ? 0.3 : 0.8)) {
             const isDoubted = visit.checkInFlag === 'far';
@@ -104,9 +98,7 @@ export function addVisits(sample: Sample): void {
                 ...about,
                 reviewerId: supervisor.id,
                 outcome: isDoubted ? 'followUp' : 'approved',
-                comment: isDoubted
-                    ? 'Was this at the farm? If so, please correct the gate point.'
-                    : 'Clear record, thanks.',
+                comment: isDoubted ? say('doubted') : say('praised'),
                 createdAt: visit.checkOut?.time,
             });
         }
@@ -132,16 +124,16 @@ export function addVisits(sample: Sample): void {
         }
 
         if (standing === 'today') {
-            add(0, TODAY[rank]);
+            add(0, {...TODAY[rank], purpose: say(TODAY[rank].purpose)});
             add(7 + rank * 2);
         } else if (standing === 'booked') {
             add(rank < 20 ? 1 + (rank % 3) : random.int(1, 20));
         } else if (standing === 'missed') {
             add(-random.int(1, 4));
         } else if (rank % 4 === 0) {
-            add(-random.int(2, 9), {status: 'cancelled', cancelReason: 'Rain: the road was closed'});
+            add(-random.int(2, 9), {status: 'cancelled', cancelReason: say('rain')});
         } else if (rank % 4 === 1) {
-            add(-random.int(1, 9), {kind: 'call', status: 'done', durationMin: 10, purpose: 'Grain prices'});
+            add(-random.int(1, 9), {kind: 'call', status: 'done', durationMin: 10, purpose: say('prices')});
         }
     });
 }

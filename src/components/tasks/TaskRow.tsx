@@ -1,8 +1,10 @@
+import {View} from 'react-native';
 import {mayWrite} from '../../entities/core/permissions';
 import {Task} from '../../entities/Task';
 import {t} from '../../locales';
 import {today} from '../../services/clock';
 import {updateRecord} from '../../services/database';
+import {layout} from '../../styles/layout';
 import {type Actions, notifyWithUndo} from '../feedback';
 import {Row} from '../Row';
 import {Status} from '../Status';
@@ -35,7 +37,11 @@ export function TaskRow({task: {id, text, dueDate, done, syncState}, subtitle, a
             syncState={syncState}
             actions={[...actions, tick]}
             onPress={mayEdit ? onEdit : undefined}>
-            {!done && dueDate < today() && <Status label={t('tasks.overdue')} tone="bad" />}
+            {!done && dueDate < today() && (
+                <View style={layout.wrap}>
+                    <Status label={t('tasks.overdue')} tone="bad" />
+                </View>
+            )}
         </Row>
     );
 }

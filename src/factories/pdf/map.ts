@@ -4,7 +4,7 @@ import {type Ring, toMultiPolygon} from '../../rules/geo/shapes';
 import type {MapBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Sheet, STYLES, WIDTH} from './sheet';
 
-const PADDING = 28;
+const PADDING = 18;
 const LABEL = {size: 8, bold: true};
 const PAINTS = {
     outline: {borderColor: COLORS.ink, borderWidth: 0.8, borderDashArray: [4, 2.5]},
@@ -39,21 +39,33 @@ function drawScaleAndNorth(sheet: Sheet, height: number, {metres, pixels}: Retur
     );
 }
 
-/** Gives a function that writes a label centred on a spot, unless it would cover one already written. */
+/** Gives a function that writes a label on a spot or beside it, wherever it covers none already written. */
 function labeller(sheet: Sheet) {
     const taken: {x: number; top: number; width: number}[] = [];
     const height = leadingOf(LABEL);
-    return (text: string | undefined, [centre, y]: number[]) => {
+    return (text: string | undefined, [spotX, spotY]: number[], isBeside = false) => {
         const lines = sheet.wrap(text ?? '', LABEL, 110, 1);
         const width = sheet.widthOf(lines[0], LABEL) + 4;
-        const x = Math.max(PAGE.left + width / 2, Math.min(PAGE.left + WIDTH - width / 2, centre));
-        const top = y - height / 2;
-        const isCovered = taken.some(
-            other => Math.abs(other.top - top) < height && Math.abs(other.x - x) < (other.width + width) / 2,
-        );
-        if (text && !isCovered) {
-            taken.push({x, top, width});
-            sheet.write(lines, x, top, LABEL, 'center');
+        const aside = width / 2 + 4;
+        const offsets = isBeside
+            ? [
+                  [aside, 0],
+                  [0, 11],
+                  [0, -11],
+                  [-aside, 0],
+              ]
+            : [[0, 0]];
+        const free = offsets
+            .map(([dx, dy]) => ({x: spotX + dx, top: spotY + dy - height / 2, width}))
+            .filter(({x}) => Math.abs(x - PAGE.width / 2) < (WIDTH - width) / 2)
+            .find(({x, top}) =>
+                taken.every(
+                    other => Math.abs(other.top - top) >= height || Math.abs(other.x - x) >= (other.width + width) / 2,
+                ),
+            );
+        if (text && free) {
+            taken.push(free);
+            sheet.write(lines, free.x, free.top, LABEL, 'center');
         }
     };
 }
@@ -77,13 +89,13 @@ export function drawMap(sheet: Sheet, {shapes, points = [], height = 240}: MapBl
         sheet.trace(toMultiPolygon(boundary).coordinates.flat().map(placeRing), PAINTS[style], true);
     }
     const label = labeller(sheet);
+    shapes.forEach(shape => shape.label && label(shape.label, place(innerPoint(shape.boundary))));
     for (const point of points) {
         const [x, y] = place(point);
         const paint = {color: COLORS.alert, borderColor: COLORS.paper, borderWidth: 1};
         sheet.page.drawCircle({x, y: PAGE.height - y, size: 3.5, ...paint});
-        label(point.label, [x, y - 10]);
+        label(point.label, [x, y], true);
     }
-    shapes.forEach(shape => shape.label && label(shape.label, place(innerPoint(shape.boundary))));
     drawScaleAndNorth(sheet, height, scaleBar(camera, 90));
     sheet.y += height;
 }

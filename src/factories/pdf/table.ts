@@ -3,6 +3,7 @@ import {COLORS, leadingOf, PAGE, type Sheet, STYLES, type TextStyle, WIDTH} from
 
 const PAD = {x: 5, y: 3.5};
 const WHOLE_ROW_LINES = 12;
+const ROWS_KEPT_WITH_HEAD = 3;
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const most = (values: number[]) => values.reduce((max, value) => Math.max(max, value), 0);
 
@@ -57,8 +58,8 @@ export function drawTable(sheet: Sheet, table: TableBlock): void {
         bold,
     );
     const body = [...rows.map(row => [row, style] as const), ...(total ? [[total, bold] as const] : [])];
-    const firstLines = Math.min(WHOLE_ROW_LINES, linesIn(set(rows[0] ?? [], style)));
-    sheet.reserve(heightOf(linesIn(head)) + heightOf(firstLines));
+    const opening = rows.slice(0, ROWS_KEPT_WITH_HEAD).map(row => Math.min(WHOLE_ROW_LINES, linesIn(set(row, style))));
+    sheet.reserve(sum([linesIn(head), ...opening].map(heightOf)));
     drawRow(head, bold);
     for (const [at, [row, rowStyle]] of body.entries()) {
         // The last row takes the total with it.

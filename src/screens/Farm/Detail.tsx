@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
+import {Buttons} from '../../components/Buttons';
 import {Chips} from '../../components/Chips';
 import {EmptyState} from '../../components/EmptyState';
 import {NotLoaded} from '../../components/Loaded';
@@ -18,10 +19,10 @@ import {Record} from './parts/Record';
 import {Reviews} from './parts/Reviews';
 import {SaveState} from './parts/SaveState';
 import {shareKeptReport, useVisitActions} from './parts/useVisitActions';
-import {Buttons} from '../../components/Buttons';
 
-function useRecorder(visitId: string) {
-    const [recorder] = useState(() => createRecorder(visitId));
+function useRecorder({id, updatedAt}: VisitFile['visit']) {
+    const [recorder] = useState(() => createRecorder(id));
+    useEffect(() => void recorder.follow(updatedAt), [recorder, updatedAt]);
     useEffect(() => {
         const leaving = AppState.addEventListener('change', recorder.save);
         return () => {
@@ -35,7 +36,7 @@ function useRecorder(visitId: string) {
 function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
     const {visit} = file;
     const {setParams} = useNavigator();
-    const recorder = useRecorder(visit.id);
+    const recorder = useRecorder(visit);
     const {main, menu, isEditable, askWhenLeft, overlay} = useVisitActions(file, recorder);
     const isUnderWay = visit.status === 'in_progress';
     const view = chosenView ?? (isUnderWay || visit.status === 'done' ? 'record' : 'briefing');

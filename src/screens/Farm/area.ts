@@ -3,12 +3,13 @@ import {defineArea} from '../../navigation/area';
 declare module '../../navigation/routes' {
     interface Routes {
         'Visits/Detail': {id: string; view?: string};
+        'Visits/Sign': {id: string};
     }
 }
 
 export const farmArea = defineArea({
     tab: 'Visits',
-    screens: {'Visits/Detail': () => import('./Detail')},
+    screens: {'Visits/Detail': () => import('./Detail'), 'Visits/Sign': () => import('./Sign')},
     parts: {
         home: [{order: 8, load: () => import('./HomeCard')}],
         briefing: [

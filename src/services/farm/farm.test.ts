@@ -116,6 +116,20 @@ describe('the record', () => {
             .toMatchObject({notes: 'Typed', internalNotes: 'From another device'});
     });
 
+    test('a screen left open gives way to later edits, but keeps what it has not saved yet', async () => {
+        const recorder = createRecorder(farm.visit.id);
+        recorder.change({notes: 'First '});
+        await recorder.save();
+        await recorder.follow((await stored()).updatedAt);
+        expect(recorder.state.getState().typed).toEqual({notes: 'First '});
+
+        const {updatedAt} = await updateRecord(Visit, farm.visit.id, {notes: 'From another screen'});
+        recorder.change({internalNotes: 'Still typing'});
+        await recorder.follow(updatedAt);
+        expect(recorder.state.getState().typed).toEqual({internalNotes: 'Still typing'});
+        await recorder.save();
+    });
+
     test('a signed record refuses changes, and what was refused is saved once the signature is removed', async () => {
         await updateRecord(Visit, farm.visit.id, {signature});
         await updateRecord(Visit, farm.visit.id, {internalNotes: 'Not part of what was signed'});

@@ -1,15 +1,15 @@
 import {Mutex} from 'async-mutex';
+import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 import {parse} from '../../entities/core/parse';
 import {Visit} from '../../entities/Visit';
 import {type Problem, Refusal} from '../../rules/refusal';
-import {z} from 'zod';
 import {updateRecord} from '../database';
 
-export type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes' | 'internalNotes'>;
+type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes' | 'internalNotes'>;
 
-export interface RecorderState {
-    /** What the user has typed since the screen opened, unreadable values included. */
+interface RecorderState {
+    /** What the user has typed, unreadable values included. It is shown over the stored record. */
     typed: Partial<FieldRecord>;
     problems: Problem[];
     isSaving: boolean;
@@ -48,6 +48,7 @@ export function createRecorder(visitId: string) {
     const state = createStore<RecorderState>(() => ({typed: {}, problems: [], isSaving: false, error: null}));
     const saving = new Mutex();
     let unsaved: Partial<FieldRecord> = {};
+    let savedAt = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     /** Never rejects: a failure shows in the state. */
@@ -59,7 +60,8 @@ export function createRecorder(visitId: string) {
             unsaved = {};
             try {
                 if (Object.keys(changes).length > 0) {
-                    await updateRecord(Visit, visitId, savable(changes, '', problemsIn(changes)) as FieldRecord);
+                    const valid = savable(changes, '', problemsIn(changes)) as FieldRecord;
+                    savedAt = (await updateRecord(Visit, visitId, valid)).updatedAt;
                 }
                 state.setState({error: null, isSaving: timer !== undefined});
             } catch (error) {
@@ -77,6 +79,18 @@ export function createRecorder(visitId: string) {
             timer ??= setTimeout(save, SAVE_EVERY_MS);
             state.setState({typed, problems: problemsIn(typed), isSaving: true});
         },
+        /** Once another screen or device has changed the visit, what was typed and saved here gives way to it. */
+        follow: (updatedAt: number) =>
+            saving.runExclusive(() => {
+                const {typed, problems} = state.getState();
+                const isPending = (field: string) =>
+                    field in unsaved || problems.some(({path}) => path.startsWith(field));
+                if (updatedAt > savedAt) {
+                    state.setState({
+                        typed: Object.fromEntries(Object.entries(typed).filter(([field]) => isPending(field))),
+                    });
+                }
+            }),
         /** For the steps that must see the whole record: check-out, signing and the report. */
         async settle(): Promise<void> {
             await save();

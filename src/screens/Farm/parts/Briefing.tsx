@@ -1,15 +1,15 @@
 import {useMemo} from 'react';
 import {Text} from 'react-native-paper';
-import {Buttons} from '../../../components/Buttons';
-import {Hint} from '../../../components/Hint';
 import {MapView} from '../../../components/map/MapView';
 import {Parts} from '../../../components/Parts';
+import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {callPhone, messagePhone, openInMaps} from '../../../device/links';
-import {placeOf} from '../../../rules/farm/checkIn';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
+import {useNavigator} from '../../../navigation/context';
+import {placeOf} from '../../../rules/farm/checkIn';
 import type {VisitFile} from '../../../services/farm/visitFile';
 
 export function SiteMap({file: {visit, property, plots}}: {file: VisitFile}) {
@@ -39,38 +39,37 @@ export function SiteMap({file: {visit, property, plots}}: {file: VisitFile}) {
 export function Briefing({file}: {file: VisitFile}) {
     const {visit, customer, property, municipality} = file;
     const place = placeOf(property);
+    const {go} = useNavigator();
     const {phone} = customer;
 
     return (
         <>
-            <Section title={t('farm.gettingIn')}>
-                <Hint>
-                    {joinDetails(
-                        property?.name ?? t('farm.noProperty'),
-                        municipality?.name,
-                        !!property?.areaHa && formatArea(property.areaHa),
-                        phone,
-                    )}
-                </Hint>
-                {[property?.access, customer.notes].map(
-                    (note, at) =>
-                        !!note && (
-                            <Text key={at} variant="bodyLarge">
-                                {note}
-                            </Text>
-                        ),
-                )}
-                <Buttons
-                    quiet
+            <Section rows title={t('farm.gettingIn')}>
+                <Row
+                    title={property?.name ?? t('farm.noProperty')}
+                    subtitle={joinDetails(municipality?.name, !!property?.areaHa && formatArea(property.areaHa))}
                     actions={[
                         place && {
                             label: t('farm.navigate'),
                             icon: 'navigation-variant',
                             onPress: () => openInMaps(place, customer.name),
                         },
-                        !!phone && {label: t('farm.call'), icon: 'phone', onPress: () => callPhone(phone)},
-                        !!phone && {label: t('farm.message'), icon: 'message-text', onPress: () => messagePhone(phone)},
                     ]}
+                    onPress={property ? () => go('Properties/Detail', {id: property.id}) : undefined}>
+                    {!!property?.access && <Text variant="bodyMedium">{property.access}</Text>}
+                </Row>
+                <Row
+                    title={phone || customer.name}
+                    subtitle={customer.notes}
+                    actions={[
+                        !!phone && {
+                            label: t('farm.message'),
+                            icon: 'message-text-outline',
+                            onPress: () => messagePhone(phone),
+                        },
+                        !!phone && {label: t('farm.call'), icon: 'phone', onPress: () => callPhone(phone)},
+                    ]}
+                    onPress={() => go('Customers/Detail', {id: customer.id})}
                 />
             </Section>
             <Parts slot="briefing" props={{customerId: customer.id, visitId: visit.id}} />

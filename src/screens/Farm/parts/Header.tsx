@@ -1,6 +1,7 @@
 import {Banner} from '../../../components/Banner';
 import type {Actions} from '../../../components/feedback';
 import {Summary} from '../../../components/Summary';
+import {useSession} from '../../../components/useSession';
 import {visitStatus} from '../../../components/visits/visitStatus';
 import {distanceText, sourceText, timeText} from '../../../factories/visitWording';
 import {t} from '../../../locales';
@@ -29,8 +30,11 @@ function figuresOf({visit}: VisitFile) {
             value: timeText(checkIn, zone),
             note: joinDetails(sourceText(checkIn), distance),
         },
-        checkOut && {label: t('farm.checkOutNoun'), value: timeText(checkOut, zone), note: sourceText(checkOut)},
-        checkOut && {label: t('farm.duration'), value: formatDuration((checkOut.time - checkIn.time) / MINUTE_MS)},
+        checkOut && {
+            label: t('farm.checkOutNoun'),
+            value: timeText(checkOut, zone),
+            note: joinDetails(formatDuration((checkOut.time - checkIn.time) / MINUTE_MS), sourceText(checkOut)),
+        },
     ];
 }
 
@@ -43,6 +47,7 @@ interface Props {
 
 export function Header({file, actions, onAskWhenLeft}: Props) {
     const {visit, customer, property, agent} = file;
+    const {user} = useSession();
     const {checkIn} = visit;
     const status = shownStatus(visit, Date.now());
     const isForgotten = status === 'in_progress' && Date.now() > forgottenAt(checkIn?.time ?? 0, visit.durationMin);
@@ -51,7 +56,7 @@ export function Header({file, actions, onAskWhenLeft}: Props) {
         <>
             <Summary
                 title={customer.name}
-                subtitle={joinDetails(visit.purpose, property?.name, agent.name)}
+                subtitle={joinDetails(visit.purpose, property?.name, agent.id !== user.id && agent.name)}
                 statuses={[
                     visitStatus(visit),
                     flagOf(visit),

@@ -6,7 +6,7 @@ import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {useRead} from '../../../components/useRead';
 import {t} from '../../../locales';
-import {formatDate} from '../../../locales/format';
+import {formatDate, joinDetails} from '../../../locales/format';
 import type {Slots} from '../../../navigation/area';
 import {useNavigator} from '../../../navigation/context';
 import {daysBetween} from '../../../rules/dates';
@@ -31,7 +31,12 @@ export default function LastVisitCard({visitId}: Slots['briefing']) {
                     <Row
                         date={visit.date}
                         title={visit.purpose || t('farm.kinds.visit')}
-                        subtitle={t('farm.daysAgo', {count: daysBetween(visit.date, today()), agent: last.agent.name})}
+                        subtitle={joinDetails(
+                            visit.date === today()
+                                ? t('common.today')
+                                : t('farm.daysAgo', {count: daysBetween(visit.date, today())}),
+                            last.agent.name,
+                        )}
                         onPress={() => go('Visits/Detail', {id: visit.id})}
                     />
                     {!!(visit.notes || visit.internalNotes) && (

@@ -140,6 +140,7 @@ export function Record(props: Props) {
             {isEditable && !!visit.signature && <Banner>{t('farm.errors.signed')}</Banner>}
             <Findings {...signedParts} />
             <Notes {...signedParts} field="notes" />
+            <Notes {...props} field="internalNotes" />
             {(isEditable || attachments.some(photo => !photo.partId)) && (
                 <Section title={t('farm.photos')}>
                     <AttachmentList
@@ -157,7 +158,6 @@ export function Record(props: Props) {
                 tasks={tasks}
                 about={{customerId: visit.customerId, visitId: visit.id}}
             />
-            <Notes {...props} field="internalNotes" />
             {(isEditable || !!nextVisit) && (
                 <Section
                     rows

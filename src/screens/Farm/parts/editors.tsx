@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {AttachmentList} from '../../../components/attachments';
 import {Chips} from '../../../components/Chips';
 import {Facts} from '../../../components/Figures';
@@ -10,7 +11,6 @@ import {formatArea, areaUnit} from '../../../locales/measures';
 import {fold} from '../../../rules/text';
 import {activeProducts, recentProblems} from '../../../services/farm/suggestions';
 import type {VisitFile} from '../../../services/farm/visitFile';
-import {View} from 'react-native';
 import type {EditorProps} from './PartList';
 
 const SUGGESTIONS = 5;

@@ -10,12 +10,13 @@ import {formatDate} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {dateAt} from '../../../rules/dates';
 import {forgottenAt} from '../../../rules/farm/checkIn';
+import {forbid} from '../../../rules/refusal';
 import {actsAs, FIELD_STAFF} from '../../../rules/roles';
 import {db, removeRecord, updateRecord} from '../../../services/database';
 import {checkIn, checkOut, markDone, undoCheckIn, visitsUnderWay} from '../../../services/farm/checkIn';
 import type {KeptReport} from '../../../services/farm/keptReportTable';
 import type {Recorder} from '../../../services/farm/recorder';
-import {makeReport} from '../../../services/farm/reports';
+import {isVisitor, makeReport} from '../../../services/farm/reports';
 import {fileOf, type VisitFile} from '../../../services/farm/visitFile';
 import {readFile} from '../../../services/files';
 import {AssignSheet, WhenLeftSheet} from './sheets';
@@ -40,7 +41,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     const isSupervisor = actsAs(actor.role, ['supervisor']);
     const mayPlan = actsAs(actor.role, FIELD_STAFF) && status === 'planned';
     const mayRecord = isHers || isSupervisor;
-    const daysToday = dateAt(Date.now(), visit.zone);
+    const today = dateAt(Date.now(), visit.zone);
     const settle = () => (isDemo ? undefined : recorder.settle());
 
     async function mayStart(): Promise<boolean> {
@@ -53,7 +54,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             return false;
         }
         const doubts = [
-            visit.date !== daysToday && t('farm.confirm.otherDay', {date: formatDate(visit.date)}),
+            visit.date !== today && t('farm.confirm.otherDay', {date: formatDate(visit.date)}),
             !isHers && t('farm.confirm.takeOver', {agent: file.agent.name}),
         ].filter(Boolean);
         return (
@@ -63,6 +64,10 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     }
 
     async function arrive() {
+        // The write would be refused anyway, but only after asking for the visitor's location.
+        if (isDemo) {
+            forbid('errors.demo');
+        }
         const whereabouts = (await mayStart()) && (await askWhereabouts(t('farm.checkIn')));
         if (whereabouts) {
             await checkIn(id, whereabouts);
@@ -120,7 +125,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     }
 
     const isCall = visit.kind === 'call';
-    const mayFinish = mayRecord && status === 'planned' && visit.date <= daysToday;
+    const mayFinish = mayRecord && status === 'planned' && visit.date <= today;
     const report = {label: t('farm.shareReport'), icon: 'share-variant', onPress: shareReport};
     const stopCorrecting = async () => {
         await settle();
@@ -152,6 +157,12 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     ];
     const menu: Actions = [
         {label: t('farm.openCustomer'), icon: 'account', onPress: () => go('Customers/Detail', {id: customer.id})},
+        actsAs(actor.role, FIELD_STAFF) &&
+            !isVisitor(file) && {
+                label: t('farm.newOrder'),
+                icon: 'cart-plus',
+                onPress: () => go('Orders/Form', {customerId: customer.id, visitId: id}),
+            },
         status === 'in_progress' && report,
         mayFinish && !isCall && {label: t('farm.enterLate'), icon: 'clock-edit-outline', onPress: finishWithoutCheckIn},
         isSupervisor &&

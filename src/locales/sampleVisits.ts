@@ -1,0 +1,46 @@
+import type {Texts} from './keys';
+
+export const sampleVisits = {
+    scouting: ['Crop scouting', 'Monitoramento da lavoura'],
+    spraying: ['Check the last spraying', 'Conferir a última aplicação'],
+    secondCrop: ['Plan the second crop', 'Planejar a safrinha'],
+    order: ['Input order', 'Pedido de insumos'],
+    soil: ['Soil sampling', 'Amostragem de solo'],
+    quote: ['Send a quote for second-crop maize seed', 'Enviar cotação de semente de milho safrinha'],
+    analysis: ['Bring the soil analysis results', 'Levar o resultado da análise de solo'],
+    sprayer: ['Check the sprayer’s calibration', 'Conferir a regulagem do pulverizador'],
+    delivery: ['Confirm the fungicide delivery date', 'Confirmar a data de entrega do fungicida'],
+    papers: ['Collect papers for the credit renewal', 'Recolher documentos para renovar o crédito'],
+    competitor: ['A competitor has quoted 4% less on fertiliser.', 'Um concorrente cotou o adubo 4% mais barato.'],
+    doubted: [
+        'Was this at the farm? If so, please correct the gate point.',
+        'Foi na propriedade? Se foi, corrija o ponto da porteira.',
+    ],
+    praised: ['Clear record, thanks.', 'Registro claro, obrigado.'],
+    rain: ['Rain: the road was closed', 'Chuva: estrada interditada'],
+    prices: ['Grain prices', 'Preço dos grãos'],
+    evenStand: ['Even stand, good colour.', 'Estande uniforme, boa cor.'],
+    weed: ['Horseweed', 'Buva'],
+    patches: ['Patches along the road.', 'Reboleiras na beira da estrada.'],
+    earlyMorning: ['Early morning, wind under 10 km/h.', 'De manhã cedo, com vento abaixo de 10 km/h.'],
+    worm: ['Armyworm', 'Lagarta Spodoptera'],
+    belowLevel: ['Below the action level.', 'Abaixo do nível de controle.'],
+    rust: ['Rust', 'Ferrugem'],
+    pustules: ['First pustules on the lower leaves.', 'Primeiras pústulas no baixeiro.'],
+    repeat: ['Within three days; repeat after 14.', 'Em até três dias; repetir após 14.'],
+    bug: ['Brown stink bug', 'Percevejo-marrom'],
+    forestEdge: ['Worst on the forest edge.', 'Pior na borda da mata.'],
+    borders: ['Start with the borders.', 'Começar pelas bordaduras.'],
+    offSeason: [
+        'Went over the plan for the coming crop and its inputs.',
+        'Revisamos o plano da próxima safra e os insumos.',
+    ],
+    treat: [
+        'Walked the fields with the grower. Treat as advised; we will check the result next time.',
+        'Percorremos a lavoura com o produtor. Aplicar conforme recomendado; o resultado será visto na próxima visita.',
+    ],
+    doingWell: [
+        'The crop is doing well. Nothing to apply for now; keep scouting weekly.',
+        'A lavoura vai bem. Nada a aplicar por ora; manter o monitoramento semanal.',
+    ],
+} satisfies Texts;

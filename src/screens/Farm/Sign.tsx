@@ -1,0 +1,50 @@
+import {Text} from 'react-native-paper';
+import {Form, TextField} from '../../components/form';
+import {Loaded} from '../../components/Loaded';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {Visit} from '../../entities/Visit';
+import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
+import {updateRecord} from '../../services/database';
+import {loadVisitFile} from '../../services/farm/visitFile';
+import {ObservationRow, RecommendationRow} from './parts/rows';
+import {SignaturePad} from './parts/SignaturePad';
+
+/** The grower holds the device here, so it is a screen of its own that shows what is signed and no internal notes. */
+export default function Sign({id}: {id: string}) {
+    return (
+        <Loaded reading={useRead(loadVisitFile, id)} screenTitle={t('farm.signature.title')}>
+            {file => {
+                const {date, observations, recommendations, notes} = file.visit;
+                return (
+                    <Form
+                        title={t('farm.signature.title')}
+                        subtitle={formatDate(date, 'long')}
+                        load={() => ({signature: {name: file.customer.name, strokes: [] as number[][]}})}
+                        save={({signature}) => updateRecord(Visit, id, {signature: {...signature, time: Date.now()}})}>
+                        {observations.length > 0 && (
+                            <Section rows title={t('farm.observations')}>
+                                {observations.map(seen => (
+                                    <ObservationRow key={seen.id} seen={seen} file={file} />
+                                ))}
+                            </Section>
+                        )}
+                        {recommendations.length > 0 && (
+                            <Section rows title={t('farm.recommendations')}>
+                                {recommendations.map(advice => (
+                                    <RecommendationRow key={advice.id} advice={advice} file={file} />
+                                ))}
+                            </Section>
+                        )}
+                        <Section>
+                            {notes !== '' && <Text variant="bodyLarge">{notes}</Text>}
+                            <TextField name="signature.name" label={t('farm.signature.name')} />
+                            <SignaturePad name="signature.strokes" />
+                        </Section>
+                    </Form>
+                );
+            }}
+        </Loaded>
+    );
+}
