@@ -76,7 +76,7 @@ describe.each(WIDTHS)('at %s width', width => {
 
         await drag(app, await middleOf(app.page.getByTestId('map-between').first()), [0, -40]);
         await expect.poll(() => readout(app)).toMatch(/5 points$/);
-        await app.tap('Remove the point');
+        await app.tap('Remove point');
         await expect.poll(() => readout(app)).toMatch(/ ha · 4 points$/);
         const [area] = (await readout(app)).split(' · ');
         await app.tap('Save');
@@ -169,7 +169,7 @@ describe.each(WIDTHS)('at %s width', width => {
         expect(exported).toEqual(['East', 'North', 'Walked']);
     });
 
-    it('pans and zooms a preview, and picks a field on it', async () => {
+    it('pans a preview and picks a field on it', async () => {
         const app = await openProperty(width);
         await app.tap('Import');
         await app.upload(

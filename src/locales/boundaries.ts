@@ -48,6 +48,7 @@ export const boundaries = {
         'This is not a boundary file. Use KML, KMZ, GeoJSON, GPX or a shapefile zipped with its .dbf and .prj.',
         'Este não é um arquivo de limites. Use KML, KMZ, GeoJSON, GPX ou um shapefile em zip com o .dbf e o .prj.',
     ],
+    emptyFile: ['This file is empty.', 'Este arquivo está vazio.'],
     noneFound: ['No boundary was found in this file.', 'Nenhum limite foi encontrado neste arquivo.'],
     noneUsable: [
         'No boundary that can be used was found in this file. {{where}} — {{message}}',

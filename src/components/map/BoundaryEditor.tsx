@@ -22,11 +22,12 @@ import {faultOf} from '../../rules/geo/validity';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 import {ActionSheet} from '../ActionSheet';
-import {ActionIcon, Buttons} from '../Buttons';
+import {Buttons} from '../Buttons';
 import {useField} from '../form';
 import {Sheet} from '../Sheet';
 import {type MapShape, MapView} from './MapView';
 import {PositionEntry} from './PositionEntry';
+import {Toolbar} from './Toolbar';
 import {useSketch, type Walk} from './useSketch';
 
 function measure(drawn: Boundary | null) {
@@ -156,31 +157,29 @@ export function BoundaryEditor({name, around, near}: Props) {
                 onSelect={id => edit(pressHandle(sketch, id))}
                 onDrag={drag}
             />
-            <View style={styles.tools}>
-                <ActionIcon label={t('common.undo')} icon="undo" disabled={!canUndo} onPress={undo} />
-                <ActionIcon
-                    label={t('map.editor.removePoint')}
-                    icon="map-marker-remove-outline"
-                    disabled={!sketch.selected}
-                    onPress={() => edit(removeSelected(sketch))}
-                />
-                <ActionIcon
-                    label={t('map.editor.typePoint')}
-                    icon="keyboard-outline"
-                    onPress={() => setOpen('point')}
-                />
-                <ActionIcon
-                    label={t(isWalking ? 'map.editor.stopWalking' : 'map.editor.walk')}
-                    icon={isWalking ? 'stop-circle' : 'walk'}
-                    onPress={toggleWalk}
-                />
-                <ActionIcon
-                    label={t('map.editor.tools')}
-                    icon="dots-horizontal"
-                    disabled={!value}
-                    onPress={() => setOpen('tools')}
-                />
-            </View>
+            <Toolbar
+                tools={[
+                    {label: t('common.undo'), icon: 'undo', disabled: !canUndo, onPress: undo},
+                    {
+                        label: t('map.editor.removePoint'),
+                        icon: 'map-marker-remove-outline',
+                        disabled: !sketch.selected,
+                        onPress: () => edit(removeSelected(sketch)),
+                    },
+                    {label: t('map.editor.typePoint'), icon: 'keyboard-outline', onPress: () => setOpen('point')},
+                    {
+                        label: t(isWalking ? 'map.editor.stopWalking' : 'map.editor.walk'),
+                        icon: isWalking ? 'stop-circle' : 'walk',
+                        onPress: toggleWalk,
+                    },
+                    {
+                        label: t('map.editor.tools'),
+                        icon: 'dots-horizontal',
+                        disabled: !value,
+                        onPress: () => setOpen('tools'),
+                    },
+                ]}
+            />
             {open === 'point' && (
                 <PointSheet sketch={sketch} near={near} onEdit={editAndFit} onClose={() => setOpen(null)} />
             )}
@@ -216,5 +215,4 @@ const styles = StyleSheet.create({
     readout: {paddingHorizontal: 16, paddingTop: 8, paddingBottom: 4},
     // Two lines are kept for it, so that the map does not jump under the finger when it changes.
     guidance: {minHeight: 32},
-    tools: {flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: 2},
 });

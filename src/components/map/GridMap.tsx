@@ -6,6 +6,7 @@ import {type CanvasProps, FIT_PADDING} from '../../device/map/scene';
 import {type Steering, useWheelAndKeys} from '../../device/map/wheelAndKeys';
 import {formatKm, formatNumber} from '../../locales/format';
 import {type Camera, fitCamera, panCamera, scaleBar, type Size, zoomCamera} from '../../rules/geo/projection';
+import type {Bounds} from '../../rules/geo/shapes';
 import {Drawing} from './Drawing';
 import {SCALE_BAR_PIXELS} from './layout';
 import {useMapGestures} from './useMapGestures';
@@ -13,6 +14,9 @@ import {useMapGestures} from './useMapGestures';
 /** How far the drawing reaches past each edge, so that a pan has something to uncover. */
 const MARGIN = 200;
 const REDRAW_AFTER_MS = 120;
+
+const fit = (bounds: Bounds, {width, height}: Size) =>
+    fitCamera(bounds, {width: width - 2 * FIT_PADDING.x, height: height - 2 * FIT_PADDING.y}, 0);
 
 /** The map that needs no tiles. While it moves, the last drawing is only slid and scaled, whatever is in it. */
 export function GridMap({
@@ -25,7 +29,7 @@ export function GridMap({
     label,
 }: CanvasProps & {size: Size; label: string}) {
     const [view, setView] = useState(() => {
-        const camera = fitCamera(initialBounds, size, FIT_PADDING);
+        const camera = fit(initialBounds, size);
         return {camera, drawn: camera};
     });
     const [hasImagery, setHasImagery] = useState(false);
@@ -49,7 +53,7 @@ export function GridMap({
     }, [camera]);
     useImperativeHandle(controls, () => ({
         zoomBy: steering.zoom,
-        show: bounds => jumpTo(fitCamera(bounds, size, FIT_PADDING)),
+        show: bounds => jumpTo(fit(bounds, size)),
     }));
 
     const surface = useRef<View>(null);

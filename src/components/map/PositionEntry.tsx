@@ -52,13 +52,16 @@ export function PositionEntry({
     hint,
     ...given
 }: PositionEntryProps) {
-    const [typed, setTyped] = useState<string | null>(null);
+    const [lastTyped, setTyped] = useState<string | null>(null);
     const [isTyping, setTyping] = useState(false);
     const [failure, setFailure] = useState(given.failure);
     const [isLocating, setLocating] = useState(false);
     const [isMapOpen, setMapOpen] = useState(false);
     const [jumps, setJumps] = useState(0);
-    const reading = typed === null ? null : read(typed, near);
+    const lastReading = read(lastTyped ?? '', near);
+    // Something else may set the value, as when a form's draft is discarded.
+    const isCurrent = lastReading?.point?.lat === value?.lat && lastReading?.point?.lng === value?.lng;
+    const [typed, reading] = isCurrent ? [lastTyped, lastReading] : [null, null];
     const manual = (point: LatLng): Position => ({...point, accuracyM: null, manual: true});
 
     function take(position: Position) {

@@ -21,10 +21,10 @@ void Mapbox.setAccessToken(mapboxToken).then(() => Mapbox.setTelemetryEnabled(fa
 
 const LONE_POINT_ZOOM = 13.5;
 const padding = {
-    paddingTop: FIT_PADDING,
-    paddingBottom: FIT_PADDING,
-    paddingLeft: FIT_PADDING,
-    paddingRight: FIT_PADDING,
+    paddingTop: FIT_PADDING.y,
+    paddingBottom: FIT_PADDING.y,
+    paddingLeft: FIT_PADDING.x,
+    paddingRight: FIT_PADDING.x,
 };
 
 function viewOf([west, south, east, north]: Bounds) {

@@ -71,5 +71,6 @@ export interface CanvasProps {
     embedded: boolean;
 }
 
-export const FIT_PADDING = 44;
+/** The sides also clear the map's buttons. */
+export const FIT_PADDING = {x: 70, y: 36};
 export const MAP_STYLE = 'mapbox://styles/mapbox/satellite-streets-v12';

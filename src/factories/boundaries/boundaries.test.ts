@@ -41,6 +41,7 @@ describe('the same field, as people save it', () => {
         ['GeoJSON', geoJsonOf(polygon(box, hole))],
         ['a bare geometry with open rings', JSON.stringify(polygon(box.slice(1), hole.slice(1)))],
         ['GeoJSON with figures as text', geoJsonOf(polygon(box, hole)).replace(/-\d+\.\d+/g, '"$&"')],
+        ['GeoJSON from Python, with NaN', geoJsonOf(polygon(box, hole)).replace('null', '{"yield": NaN}')],
         ['closed lines', geoJsonOf({type: 'MultiLineString', coordinates: [hole, box]})],
         [
             'a shapefile with both rings wound alike',
@@ -116,6 +117,7 @@ describe('refusals', () => {
         ['half a KML', kmlOf(placemark('A', box), placemark('B', box)).slice(0, -120), 'cutShort'],
         ['half a shapefile', shapefileOf([box], [hole]).slice(0, -20), 'cutShort'],
         ['half a zip', nested(1).slice(0, -30), 'damagedZip'],
+        ['an empty file', '', 'emptyFile'],
         ['a spreadsheet', 'name;area\nSede;12', 'unknownFormat'],
         ['zips four deep', nested(4), 'zipTooDeep'],
         ['a zip that would unpack to a gigabyte', bomb, 'zipTooLarge'],

@@ -21,11 +21,15 @@ const UTM_CODES = [
 ];
 
 function parseJson(text: string): unknown {
+    // Python writes a missing figure as NaN, which JSON does not have.
+    const json = /NaN|Infinity/.test(text)
+        ? text.replace(/("[^"\\]*(?:\\.[^"\\]*)*")|NaN|-?Infinity/g, (_, quoted = 'null') => quoted)
+        : text;
     try {
         // One feature to a line is a form of GeoJSON too.
-        return JSON.parse(`[${text.replace(/}[ \r]*\n\s*{/g, '},{')}]`);
+        return JSON.parse(`[${json.replace(/}[ \r]*\n\s*{/g, '},{')}]`);
     } catch (error) {
-        return refuse('boundaries.badJson', '', {detail: (error as Error).message.slice(0, 120)});
+        return refuse('boundaries.badJson', '', {detail: (error as Error).message.replace(/\s+/g, ' ').slice(0, 120)});
     }
 }
 

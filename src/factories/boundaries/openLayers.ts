@@ -70,6 +70,9 @@ function textLayer(name: string, load: () => Promise<Uint8Array>): Layer {
         name,
         async read(pause) {
             const text = decodeText(await load()).trim();
+            if (text === '') {
+                refuse('boundaries.emptyFile');
+            }
             if (text[0] === '<') {
                 return (await import('./xml')).readXml(text, pause);
             }
@@ -86,7 +89,13 @@ function shapefileLayer(path: string, entries: Entries): Layer {
     return {
         name: layerName(path),
         async read(pause) {
-            const [shp, dbf, prj, cpg] = await Promise.all(['shp', 'dbf', 'prj', 'cpg'].map(part));
+            const inflate = (extension: string) => pause(0).then(() => part(extension));
+            const [shp, dbf, prj, cpg] = [
+                await inflate('shp'),
+                await inflate('dbf'),
+                await inflate('prj'),
+                await inflate('cpg'),
+            ];
             return (await import('./shapefile')).readShapefile({shp: shp as Uint8Array, dbf, prj, cpg}, pause);
         },
     };

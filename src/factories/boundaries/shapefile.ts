@@ -12,7 +12,7 @@ interface Parts {
 
 const SHP = {header: 100, lengthAt: 24, typeAt: 32, recordHeader: 8};
 const DBF = {countAt: 4, headerLengthAt: 8, recordLengthAt: 10, deleted: 0x2a, endOfFields: 0x0d, field: 32};
-const RECORDS_PER_TURN = 50;
+const RECORDS_PER_TURN = 25;
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 

@@ -1,5 +1,5 @@
 import {KM_PER_DEGREE, RADIANS} from './distance';
-import {type Boundary, type Bounds, boundsMeet, boundsOf, cutsAt, verticesOf} from './shapes';
+import {type Boundary, type Bounds, boundsMeet, boundsOf, verticesOf} from './shapes';
 
 export interface Measured {
     boundary: Boundary;
@@ -10,18 +10,40 @@ const SLICES = 32;
 /** Neighbours traced one at a time always share a sliver along the fence. */
 const NEGLIGIBLE = {ha: 0.5, share: 0.01};
 
-/** Summed over thin east-west slices: within a few percent, which is enough for a warning. */
-function sharedHa(a: Boundary, b: Boundary, south: number, north: number): number {
-    const step = (north - south) / SLICES;
-    const spansOf = (boundary: Boundary, lat: number) => cutsAt(boundary.flat(), lat).sort((x, y) => x - y);
-    let degrees = 0;
-    for (let slice = 0.5; slice < SLICES; slice++) {
-        const [first, second] = [spansOf(a, south + slice * step), spansOf(b, south + slice * step)];
-        for (let i = 0, j = 0; i < first.length && j < second.length; ) {
-            degrees += Math.max(0, Math.min(first[i + 1], second[j + 1]) - Math.max(first[i], second[j]));
-            [i, j] = first[i + 1] < second[j + 1] ? [i + 2, j] : [i, j + 2];
+/** For the middle of each slice, the longitudes at which the boundary is entered and left. One pass serves them all. */
+function cutsBySlice(boundary: Boundary, south: number, step: number): number[][] {
+    const cuts: number[][] = Array.from({length: SLICES}, () => []);
+    for (const ring of boundary.flat()) {
+        let from = ring[ring.length - 1];
+        for (const to of ring) {
+            const start = (from[1] - south) / step - 0.5;
+            const end = (to[1] - south) / step - 0.5;
+            const last = Math.min(SLICES, Math.max(start, end));
+            for (let slice = Math.max(0, Math.ceil(Math.min(start, end))); slice < last; slice++) {
+                cuts[slice].push(from[0] + ((slice - start) / (end - start)) * (to[0] - from[0]));
+            }
+            from = to;
         }
     }
+    return cuts.map(row => row.sort((x, y) => x - y));
+}
+
+/** Summed over thin east-west slices of the box that both reach into: an estimate, which is enough for a warning. */
+function sharedHa(a: Boundary, b: Boundary, south: number, north: number): number {
+    const step = (north - south) / SLICES;
+    const cutsOfB = cutsBySlice(b, south, step);
+    let degrees = 0;
+    cutsBySlice(a, south, step).forEach((first, slice) => {
+        const second = cutsOfB[slice];
+        for (let i = 0, j = 0; i < first.length && j < second.length; ) {
+            degrees += Math.max(0, Math.min(first[i + 1], second[j + 1]) - Math.max(first[i], second[j]));
+            if (first[i + 1] < second[j + 1]) {
+                i += 2;
+            } else {
+                j += 2;
+            }
+        }
+    });
     return degrees * step * Math.cos(((south + north) / 2) * RADIANS) * KM_PER_DEGREE ** 2 * 100;
 }
 
@@ -42,7 +64,8 @@ export async function findOverlaps<Shape extends Measured>(
                 continue;
             }
             const [south, north] = [Math.max(bounds[1], otherBounds[1]), Math.min(bounds[3], otherBounds[3])];
-            const ha = sharedHa(shape.boundary, other.boundary, south, north);
+            await pause?.(index / placed.length);
+            const ha = north > south ? sharedHa(shape.boundary, other.boundary, south, north) : 0;
             if (ha > Math.min(NEGLIGIBLE.ha, NEGLIGIBLE.share * Math.min(shape.areaHa, other.areaHa))) {
                 overlaps.set(shape, overlaps.get(shape) ?? {other, ha});
                 overlaps.set(other, overlaps.get(other) ?? {other: shape, ha});

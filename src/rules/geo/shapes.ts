@@ -57,7 +57,7 @@ export function isWithin({lat, lng}: LatLng, [west, south, east, north]: Bounds)
 }
 
 /** The longitudes at which a parallel crosses the rings. */
-export function cutsAt(rings: Ring[], lat: number): number[] {
+function cutsAt(rings: Ring[], lat: number): number[] {
     const cuts: number[] = [];
     for (const ring of rings) {
         ring.forEach(([x1, y1], index) => {

@@ -20,7 +20,11 @@ export default function CustomerProperties({customerId}: {customerId: string}) {
     const scene = useMemo(
         () => ({
             shapes: farms?.flatMap(farm =>
-                [...outlineShapes(farm), ...plotShapes(farm.plots)].map(shape => ({...shape, id: farm.id})),
+                [...outlineShapes(farm), ...plotShapes(farm.plots)].map(shape => ({
+                    ...shape,
+                    id: farm.id,
+                    label: undefined,
+                })),
             ),
             markers: farms?.flatMap(farm => {
                 const place = placeOf(farm);

@@ -61,6 +61,11 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
             title={t('common.property')}
             actions={[mayEdit && {label: t('land.editProperty'), icon: 'pencil-outline', onPress: edit}]}
             menu={[
+                {
+                    label: farm.customer.name,
+                    icon: 'account-outline',
+                    onPress: () => go('Customers/Detail', {id: customerId}),
+                },
                 ...(plots.some(isDrawn) ? exportActions(farm, 'plots') : []),
                 ...(boundary ? exportActions(farm, 'boundary') : []),
                 mayEdit && {

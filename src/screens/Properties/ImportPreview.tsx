@@ -24,6 +24,7 @@ import {
 import {type Farm, placeOf} from '../../services/land/properties';
 import {layout, useIsWide} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
+import {plotShapes} from './farmShapes';
 import {FoundFields, NotTaken} from './FoundFields';
 
 const FAR_KM = 30;
@@ -56,23 +57,35 @@ export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
     const [asPlots, setAsPlots] = useState(!!farm.boundary || (fields.length > 1 && !isRegional));
 
     const picked = useMemo(() => fields.filter(field => chosen.has(field.id)), [fields, chosen]);
-    const shapes = useMemo(
+    const stored = useMemo(
         () =>
-            fields.map(({id, name, boundary, overlap}) => ({
-                id,
-                boundary,
-                label: name,
-                color: !chosen.has(id) ? colors.outline : overlap && asPlots ? colors.error : colors.primary,
+            (doubtAbout(fields, farm) ? [] : plotShapes(farm.plots)).map(plot => ({
+                ...plot,
+                outline: true,
+                color: colors.tertiary,
             })),
-        [fields, chosen, asPlots, colors],
+        [fields, farm, colors],
     );
+    const shapes = useMemo(() => {
+        const colorOf = ({id, overlap}: PreviewField) =>
+            !chosen.has(id) ? colors.outline : overlap && asPlots ? colors.error : colors.primary;
+        return [
+            ...fields.map(field => ({
+                id: field.id,
+                boundary: field.boundary,
+                label: field.name,
+                color: colorOf(field),
+            })),
+            ...stored,
+        ];
+    }, [fields, stored, chosen, asPlots, colors]);
     const doubt = doubtAbout(picked, farm);
     const area = formatArea(picked.reduce((sum, field) => sum + field.areaHa, 0));
 
     function toggle(id: string) {
         const next = new Set(chosen);
         setChosen(next.delete(id) ? next : next.add(id));
-        setLastTapped(id);
+        setLastTapped(next.has(id) ? id : undefined);
     }
 
     async function save() {
@@ -91,7 +104,7 @@ export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
             height={isWide ? undefined : 240}
             shapes={shapes}
             selectedId={lastTapped}
-            onSelect={toggle}
+            onSelect={id => fields.some(field => field.id === id) && toggle(id)}
         />
     );
     const header = (

@@ -1,0 +1,63 @@
+import {describe, it} from 'vitest';
+import {hasOutsideData, outsidePath} from '../testing/outsideData';
+import {openOrganization, WIDTHS} from './support/app';
+
+/** Leaves a soybean plan's form open on a property in Cascavel. */
+async function startPlan(app, plantDate) {
+    await app.open('Customers/List');
+    await app.tap('Add customer');
+    await app.fill('Name', 'Inês Müller');
+    await app.tap('Save');
+    await app.tap('Inês Müller');
+    await app.control('New property');
+    const customerId = /(?:id|selected)=([\w-]+)/.exec(app.page.url())[1];
+    await app.tap('New property');
+    await app.fill('Property name', 'Boa Vista');
+    await app.choose('Municipality', 'Cascavel - PR');
+    await app.tap('Save');
+    await app.see('Inês Müller · Cascavel - PR');
+    await app.open('Harvest/Form', {customerId});
+    await app.choose('Crop', 'Soybean');
+    await app.fill('Planting date', plantDate);
+}
+
+describe.each(WIDTHS)('at %s width', width => {
+    it('a typed window judges a plan’s date, and another crop reads "not checked"', async () => {
+        const app = await openOrganization(width);
+        await app.open('Windows/List');
+        await app.see('No planting windows yet');
+        await app.tap('New window');
+        await app.choose('Crop', 'Soybean');
+        await app.choose('Municipality', 'Cascavel - PR');
+        await app.tap('Save');
+        await app.see('Mark at least one period.');
+        await app.tap(/^1 Oct – 10 Oct/);
+        await app.tap('30% risk');
+        await app.tap(/^11 Oct – 20 Oct/);
+        await app.shot('window-form');
+        await app.tap('Save');
+        await app.see('Soybean · 1 Oct – 20 Oct');
+
+        await startPlan(app, '15/10/2027');
+        await app.see('Inside the planting window: 30% risk.');
+        await app.page.getByRole('img', {name: '1 Oct – 20 Oct'}).scrollIntoViewIfNeeded();
+        await app.shot('window-check');
+        await app.fill('Planting date', '21/10/2027');
+        await app.see('Outside the planting window (1 Oct – 20 Oct).');
+        await app.choose('Crop', 'Rice');
+        await app.see('Planting window not checked');
+    });
+
+    it.skipIf(!hasOutsideData)('imports a ZARC table', async () => {
+        const app = await openOrganization(width);
+        await app.open('Windows/List');
+        await app.tap('Import ZARC table');
+        await app.upload('Choose a file', outsidePath('crops/zarc-extract.csv'));
+        await app.control('Import 330 rows');
+        await app.shot('window-import');
+        await app.tap('Import 330 rows');
+        await app.fill('Search by municipality', 'maringa');
+        await app.see('Maringá - PR');
+        await app.shot('windows');
+    });
+});
