@@ -11,12 +11,12 @@ export const planning = {
     reasons: {
         never: ['Never visited', 'Nunca visitado'],
         cadence_one: [
-            'Last seen {{count}} day ago; class {{class}} is every {{cadence}}',
-            'Última visita há {{count}} dia; classe {{class}} é a cada {{cadence}}',
+            'Last seen {{count}} day ago; due every {{cadence}} days',
+            'Última visita há {{count}} dia; prevista a cada {{cadence}} dias',
         ],
         cadence_other: [
-            'Last seen {{count}} days ago; class {{class}} is every {{cadence}}',
-            'Última visita há {{count}} dias; classe {{class}} é a cada {{cadence}}',
+            'Last seen {{count}} days ago; due every {{cadence}} days',
+            'Última visita há {{count}} dias; prevista a cada {{cadence}} dias',
         ],
         missed: ['Visit missed on {{date}}', 'Visita não realizada em {{date}}'],
         task: ['Task due {{date}}: {{text}}', 'Tarefa para {{date}}: {{text}}'],

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chips} from '../../components/Chips';
 import {notifyWithUndo} from '../../components/feedback';
@@ -15,9 +16,11 @@ import {formatDate, formatKm} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {daysBetween} from '../../rules/dates';
+import {loadDay} from '../../services/agenda/agenda';
 import {today} from '../../services/clock';
 import {type DueCustomer, listDue, listDueNear, scheduleDue} from '../../services/due';
 import {layout} from '../../styles/layout';
+import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
 import {linkedDate, useAgendaOwner} from './useAgendaOwner';
 import {daysFrom} from './weekdays';
 
@@ -36,6 +39,20 @@ function lateness({reasons}: DueCustomer): StatusProps {
 
 function readDue(agentId: string, nearDate: string | null): Promise<(DueCustomer & {addedKm?: number})[]> {
     return nearDate ? listDueNear(agentId, nearDate) : listDue(agentId);
+}
+
+/** The day's route, with the customers who are due around it. */
+function DueMap({agentId, date, customers}: {agentId: string; date: string; customers?: DueCustomer[]}) {
+    const {go} = useNavigator();
+    const plan = useRead(loadDay, agentId, date).data?.plan;
+    const routes = useMemo(() => (plan ? [drawnRouteOf(plan)] : []), [plan]);
+    const others = useMemo(
+        () => customers?.map(({id, name, property}) => ({id, customerName: name, place: property?.place ?? null})),
+        [customers],
+    );
+    const open = (id: string) =>
+        go(others?.some(customer => customer.id === id) ? 'Customers/Detail' : 'Visits/Detail', {id});
+    return plan && <RouteMap routes={routes} working={plan.working} others={others} onSelect={open} />;
 }
 
 export default function Due(params: Routes['Visits/Due']) {
@@ -90,51 +107,61 @@ export default function Due(params: Routes['Visits/Due']) {
                     {picker}
                 </View>
             </FilterBar>
-            <PagedList
-                pages={customers}
-                empty={
-                    isNear
-                        ? {
-                              icon: 'map-marker-path',
-                              title: t('routing.due.emptyNear'),
-                              message: t('routing.due.emptyNearHint'),
-                          }
-                        : {icon: 'check-all', title: t('routing.due.empty'), message: t('routing.due.emptyHint')}
-                }
-                row={customer => (
-                    <Row
-                        title={customer.name}
-                        onPress={() => go('Customers/Detail', {id: customer.id})}
-                        actions={[
-                            mayPlan && {
-                                label: t('routing.due.schedule', {name: customer.name, date: when}),
-                                icon: 'calendar-plus',
-                                onPress: () => schedule(customer),
-                            },
-                        ]}>
-                        {customer.reasons.slice(0, MOST_REASONS).map((reason, rank) => (
-                            <View key={rank} style={styles.reason}>
-                                <Hint aria-hidden>•</Hint>
-                                <Hint style={layout.fill}>{t(reason.key, reason.params)}</Hint>
-                            </View>
-                        ))}
-                        {customer.reasons.length > MOST_REASONS && (
-                            <Hint small>{t('routing.due.more', {count: customer.reasons.length - MOST_REASONS})}</Hint>
+            <BesideMap map={<DueMap agentId={agentId} date={date} customers={customers.data} />}>
+                {() => (
+                    <PagedList
+                        pages={customers}
+                        empty={
+                            isNear
+                                ? {
+                                      icon: 'map-marker-path',
+                                      title: t('routing.due.emptyNear'),
+                                      message: t('routing.due.emptyNearHint'),
+                                  }
+                                : {
+                                      icon: 'check-all',
+                                      title: t('routing.due.empty'),
+                                      message: t('routing.due.emptyHint'),
+                                  }
+                        }
+                        row={customer => (
+                            <Row
+                                title={customer.name}
+                                onPress={() => go('Customers/Detail', {id: customer.id})}
+                                actions={[
+                                    mayPlan && {
+                                        label: t('routing.due.schedule', {name: customer.name, date: when}),
+                                        icon: 'calendar-plus',
+                                        onPress: () => schedule(customer),
+                                    },
+                                ]}>
+                                {customer.reasons.slice(0, MOST_REASONS).map((reason, rank) => (
+                                    <View key={rank} style={styles.reason}>
+                                        <Hint aria-hidden>•</Hint>
+                                        <Hint style={layout.fill}>{t(reason.key, reason.params)}</Hint>
+                                    </View>
+                                ))}
+                                {customer.reasons.length > MOST_REASONS && (
+                                    <Hint small>
+                                        {t('routing.due.more', {count: customer.reasons.length - MOST_REASONS})}
+                                    </Hint>
+                                )}
+                                <Tags
+                                    tags={[
+                                        customer.addedKm !== undefined && {
+                                            label: `+${formatKm(customer.addedKm)}`,
+                                            tone: 'good',
+                                        },
+                                        lateness(customer),
+                                        {label: t('agenda.rules.class', {class: customer.class})},
+                                        !customer.property?.place && {label: t('agenda.noLocation')},
+                                    ]}
+                                />
+                            </Row>
                         )}
-                        <Tags
-                            tags={[
-                                customer.addedKm !== undefined && {
-                                    label: `+${formatKm(customer.addedKm)}`,
-                                    tone: 'good',
-                                },
-                                lateness(customer),
-                                {label: t('agenda.rules.class', {class: customer.class})},
-                                !customer.property?.place && {label: t('agenda.noLocation')},
-                            ]}
-                        />
-                    </Row>
+                    />
                 )}
-            />
+            </BesideMap>
         </Screen>
     );
 }

@@ -33,11 +33,13 @@ export function drawnRouteOf({start, stops, made}: DayPlan<AgendaVisit>): DrawnR
 interface Props {
     routes: DrawnRoute[];
     working: Working;
+    /** Places off the routes, such as customers who are due. */
+    others?: Marked[];
     onSelect?(id: string): void;
 }
 
 /** On wide screens it fills its pane; on narrow ones it is a card in the page. */
-export function RouteMap({routes, working, onSelect}: Props) {
+export function RouteMap({routes, working, others, onSelect}: Props) {
     const {series, colors} = useAppTheme();
     const isWide = useIsWide();
     const scene = useMemo(() => {
@@ -68,8 +70,11 @@ export function RouteMap({routes, working, onSelect}: Props) {
                 });
             }
         });
+        others?.forEach(
+            ({id, place, customerName: title}) => place && markers.push({...place, id, title, color: series[1]}),
+        );
         return {markers, lines};
-    }, [routes, working, series, colors]);
+    }, [routes, working, others, series, colors]);
     const map = (
         <MapView
             {...scene}

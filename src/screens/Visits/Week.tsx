@@ -20,6 +20,7 @@ export default function Week(params: Routes['Visits/Week']) {
     const choices = useWeekChoices(agentId, params);
     const [proposal, setProposal] = useState<WeekProposal | null>(null);
     const [runLongWork, progress] = useLongWork();
+    const isLoaded = !!choices.candidates && !!choices.working;
 
     async function preview() {
         const request = choices.request();
@@ -56,7 +57,9 @@ export default function Week(params: Routes['Visits/Week']) {
             footer={
                 <Buttons
                     centred
-                    actions={[{label: t('routing.week.plan'), icon: 'map-marker-path', onPress: preview}]}
+                    actions={[
+                        {label: t('routing.week.plan'), icon: 'map-marker-path', disabled: !isLoaded, onPress: preview},
+                    ]}
                 />
             }>
             <Loaded reading={{data: choices.candidates && choices.working, error: choices.error}}>

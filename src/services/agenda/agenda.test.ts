@@ -135,7 +135,7 @@ describe('who is due', () => {
         expect(await dueLines()).toEqual([
             'Missed: Visit missed on 5 Jan',
             'Owed: Task due 8 Jan: Bring the quote',
-            'Called: Last seen 37 days ago; class B is every 30',
+            'Called: Last seen 37 days ago; due every 30 days',
             'New: Never visited',
         ]);
     });

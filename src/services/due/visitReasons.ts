@@ -25,7 +25,7 @@ export const dueByCadence = defineDueSource(async ({customerIds, today}) => {
             return {customerId, dueDate: added < today ? added : today, weight: 12, key: 'planning.reasons.never'};
         }
         const cadence = organization[`cadenceDays${customerClass}`];
-        const params = {count: daysBetween(lastVisit, today), cadence, class: customerClass};
+        const params = {count: daysBetween(lastVisit, today), cadence};
         return {
             customerId,
             dueDate: cadenceDueDate(lastVisit, cadence),
