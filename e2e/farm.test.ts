@@ -6,20 +6,14 @@ import {checkIn} from '../src/services/farm/checkIn';
 import {backupBytes} from '../testing/backups';
 import {ON_THE_FARM, openFarm} from '../testing/farm';
 import {pdfText} from '../testing/pdfText';
-import {CASCAVEL, openApp, openDemo, WIDTHS} from './support/app';
+import {CASCAVEL, openDemo, WIDTHS} from './support/app';
 import {PASSWORD} from './support/driver';
+import {restoreOnNewProfile} from './support/restore';
 
 /** Restores the farm's organisation in a browser, and signs in as one of its users. */
 async function enter(farm, width, who, options = {}) {
     await farm.actAs('admin');
-    const buffer = Buffer.from(await backupBytes());
-    const app = await openApp(width, options);
-    await app.tap('Restore a backup');
-    await app.upload('Choose backup file', {name: 'farm.zip', mimeType: 'application/zip', buffer});
-    await app.fill('New password', PASSWORD);
-    await app.tap('Restore');
-    await app.tap('I have written it down');
-    await app.see('Hello, ');
+    const app = await restoreOnNewProfile(width, await backupBytes(), options);
     if (who !== 'admin') {
         await app.open('Users/Form', {id: farm.users[who].id});
         await app.fill('New password', PASSWORD);

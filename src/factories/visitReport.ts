@@ -10,11 +10,11 @@ import type {Visit} from '../entities/Visit';
 import {t} from '../locales';
 import {formatDate, formatInstant, joinDetails} from '../locales/format';
 import {formatArea} from '../locales/measures';
-import {placeOf} from '../rules/farm/checkIn';
+import {placeOf} from '../rules/geo';
 import {isPicture} from '../rules/files';
 import {formatCoordinates} from '../rules/input/coordinates';
 import type {Block, PdfContent} from './pdf';
-import {cropAndStage, countText, doseText, plotName, sourceText, timeText, totalText} from './visitWording';
+import {cropAndStage, countText, doseText, plotName, sourceText, timesOf, totalText} from './visitWording';
 
 /** A visit with the records around it. */
 export interface VisitFile {
@@ -42,8 +42,7 @@ export function reportPhotos({visit, attachments}: VisitFile): Attachment[] {
 }
 
 function factsOf({visit, customer, property, municipality, agent}: VisitFile): Block {
-    const {checkIn, checkOut, zone} = visit;
-    const times = [checkIn, checkOut].flatMap(mark => (mark ? [timeText(mark, zone)] : [])).join('–');
+    const {checkIn} = visit;
     return {
         kind: 'facts',
         facts: [
@@ -57,7 +56,10 @@ function factsOf({visit, customer, property, municipality, agent}: VisitFile): B
                     ),
             ],
             [t('report.adviser'), lines(agent.name, agent.registration)],
-            [t('common.date'), lines(formatDate(visit.date), visit.lateEntry && t('farm.flags.late'), times)],
+            [
+                t('common.date'),
+                lines(formatDate(visit.date), visit.lateEntry && t('farm.flags.late'), !!checkIn && timesOf(visit)),
+            ],
             [
                 t('farm.checkInNoun'),
                 checkIn?.position && lines(formatCoordinates(checkIn.position), sourceText(checkIn)),

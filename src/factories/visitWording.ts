@@ -1,5 +1,6 @@
 import type {Crop} from '../entities/Crop';
 import type {Plot} from '../entities/Plot';
+import type {Visit} from '../entities/Visit';
 import type {Mark, Observation, Recommendation} from '../entities/visitRecord';
 import {t} from '../locales';
 import {formatKm, formatNumber, formatTime, joinDetails} from '../locales/format';
@@ -37,6 +38,14 @@ export function totalText(recommendation: Recommendation): string {
 export const distanceText = (metres: number) => (metres < 1000 ? `${metres} m` : formatKm(metres / 1000));
 
 export const timeText = ({time}: Mark, zone: string) => formatTime(minuteOfDayAt(time, zone));
+
+/** When it began and ended, else when it is planned to start; empty for a visit at any time. */
+export function timesOf({checkIn, checkOut, zone, startMinute, windowEndMinute}: Visit): string {
+    const minutes = checkIn
+        ? [checkIn, checkOut].map(mark => mark && minuteOfDayAt(mark.time, zone))
+        : [startMinute, windowEndMinute];
+    return minutes.flatMap(minute => (minute === null ? [] : [formatTime(minute)])).join('–');
+}
 
 export function sourceText({position}: Mark): string {
     if (!position) {

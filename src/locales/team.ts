@@ -4,6 +4,7 @@ export const team = {
     title: ['Team', 'Equipe'],
     views: {Agenda: ['Agenda', 'Agenda'], Results: ['Results', 'Resultados'], Reviews: ['Reviews', 'Revisões']},
     map: ['Map of the team’s visits', 'Mapa das visitas da equipe'],
+    agentsWeek: ['Open this agent’s week', 'Abrir a semana deste consultor'],
     dayBefore: ['Previous day', 'Dia anterior'],
     dayAfter: ['Next day', 'Dia seguinte'],
     doneOf: ['{{done}} of {{all}} done', '{{done}} de {{all}} realizadas'],

@@ -1,5 +1,5 @@
 import {type Instant} from '../dates';
-import {type Boundary, distanceKm, distanceToBoundaryKm, type LatLng} from '../geo';
+import {type Boundary, distanceKm, distanceToBoundaryKm, type LatLng, placeOf} from '../geo';
 
 export const FAR_FROM_PROPERTY_M = 500;
 export const MINUTE_MS = 60_000;
@@ -51,8 +51,4 @@ export function metresFromProperty(point: LatLng, property: Site, plots: Pick<Si
 /** When a visit that is still in progress probably lacks its check-out. */
 export function forgottenAt(checkInTime: Instant, durationMin: number): Instant {
     return checkInTime + (durationMin + FORGOTTEN_AFTER_MIN) * MINUTE_MS;
-}
-
-export function placeOf(site: Pick<Site, 'lat' | 'lng'> | null | undefined): LatLng | null {
-    return site && site.lat !== null && site.lng !== null ? {lat: site.lat, lng: site.lng} : null;
 }

@@ -107,3 +107,8 @@ export function toMultiPolygon(boundary: Boundary): {type: 'MultiPolygon'; coord
         windingOf(ring) > 0 === (index === 0) ? closeRing(ring) : closeRing(ring).reverse();
     return {type: 'MultiPolygon', coordinates: boundary.map(part => part.map(orient))};
 }
+
+/** Where a property is, or null while it has no place. */
+export function placeOf(site: {lat: number | null; lng: number | null} | null | undefined): LatLng | null {
+    return site && site.lat !== null && site.lng !== null ? {lat: site.lat, lng: site.lng} : null;
+}

@@ -6,7 +6,8 @@ import {useRead} from '../../components/useRead';
 import {Property} from '../../entities/Property';
 import {t} from '../../locales';
 import {updateRecord} from '../../services/database';
-import {type Farm, getFarm, placeNear, placeOf} from '../../services/land/properties';
+import {placeOf} from '../../rules/geo';
+import {type Farm, getFarm, placeNear} from '../../services/land/properties';
 import {plotShapes} from './farmShapes';
 
 function Drawing({farm}: {farm: Farm}) {

@@ -9,7 +9,8 @@ import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
-import {farmsOfCustomer, placeOf} from '../../services/land/properties';
+import {placeOf} from '../../rules/geo';
+import {farmsOfCustomer} from '../../services/land/properties';
 import {outlineShapes, plotShapes} from './farmShapes';
 import {useMayEditLand} from './useMayEditLand';
 

@@ -18,7 +18,8 @@ import {useNavigator} from '../../navigation/context';
 import {formatCoordinates} from '../../rules/input/coordinates';
 import {exportBoundaries} from '../../services/land/boundaryFiles';
 import {isDrawn, plotOverlaps} from '../../services/land/plots';
-import {type Farm, getFarm, placeOf, removeProperty} from '../../services/land/properties';
+import {placeOf} from '../../rules/geo';
+import {type Farm, getFarm, removeProperty} from '../../services/land/properties';
 import {FarmMap, PlotList} from './Plots';
 import {useMayEditLand} from './useMayEditLand';
 

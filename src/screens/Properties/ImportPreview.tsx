@@ -13,7 +13,7 @@ import {explain, t} from '../../locales';
 import {currentRegion, formatKm} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
-import {distanceKm, toLatLng} from '../../rules/geo';
+import {distanceKm, toLatLng, placeOf} from '../../rules/geo';
 import {isOutsideCountry} from '../../rules/input/coordinates';
 import {
     type BoundaryPreview,
@@ -21,7 +21,7 @@ import {
     importPropertyBoundary,
     type PreviewField,
 } from '../../services/land/boundaryFiles';
-import {type Farm, placeOf} from '../../services/land/properties';
+import {type Farm} from '../../services/land/properties';
 import {layout, useIsWide} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 import {plotShapes} from './farmShapes';

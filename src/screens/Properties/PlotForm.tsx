@@ -9,7 +9,8 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {removeRecord} from '../../services/database';
 import {savePlot} from '../../services/land/plots';
-import {type Farm, getFarm, placeNear, placeOf} from '../../services/land/properties';
+import {placeOf} from '../../rules/geo';
+import {type Farm, getFarm, placeNear} from '../../services/land/properties';
 import {BoundarySection} from './BoundarySection';
 import {outlineShapes, plotShapes} from './farmShapes';
 

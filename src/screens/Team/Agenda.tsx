@@ -8,24 +8,19 @@ import {PagedList} from '../../components/PagedList';
 import {Row} from '../../components/Row';
 import {useRead} from '../../components/useRead';
 import {visitStatus} from '../../components/visits/visitStatus';
-import {timeText} from '../../factories/visitWording';
+import {timesOf} from '../../factories/visitWording';
 import {t} from '../../locales';
-import {formatDate, formatTime, joinDetails} from '../../locales/format';
+import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {addDays} from '../../rules/dates';
-import {placeOf} from '../../rules/farm/checkIn';
+import {placeOf} from '../../rules/geo';
 import {today} from '../../services/clock';
-import {teamDay, type TeamVisit} from '../../services/farm/team';
+import {teamDay} from '../../services/farm/team';
 import {layout, useIsWide} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 import {flagOf} from '../Farm/parts/flags';
 import {AgentFilter, TeamScreen} from './TeamScreen';
-
-function whenOf({checkIn, checkOut, zone, startMinute}: TeamVisit): string {
-    const marks = [checkIn, checkOut].flatMap(mark => (mark ? [timeText(mark, zone)] : []));
-    return marks.join('–') || (startMinute === null ? '' : formatTime(startMinute));
-}
 
 export default function Agenda({date = today(), agentId}: Routes['Team/Agenda']) {
     const {go, setParams} = useNavigator();
@@ -59,7 +54,14 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
 
     return (
         <TeamScreen
-            actions={[assign]}
+            actions={[
+                !!agentId && {
+                    label: t('team.agentsWeek'),
+                    icon: 'calendar-week',
+                    onPress: () => go('Visits/Agenda', {date, agentId, view: 'week'}),
+                },
+                assign,
+            ]}
             filters={
                 <>
                     <View style={styles.day}>
@@ -104,7 +106,7 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
                                     />
                                 }
                                 title={visit.customerName}
-                                subtitle={joinDetails(whenOf(visit), visit.purpose, flagOf(visit)?.label)}
+                                subtitle={joinDetails(timesOf(visit), visit.purpose, flagOf(visit)?.label)}
                                 status={visitStatus(visit)}
                                 onPress={() => open(visit.id)}
                             />

@@ -65,6 +65,7 @@ function PlannedAndDone({period}: {period: string}) {
                                     ...(['manual', 'far', 'late'] as const).map(flag => ({
                                         label: t(`team.filters.${flag}`),
                                         value: formatNumber(total[flag]),
+                                        tone: total[flag] > 0 ? ('warning' as const) : undefined,
                                         onPress: () => review(flag),
                                     })),
                                 ]}

@@ -5,13 +5,12 @@ import {Property} from '../../entities/Property';
 import {Visit} from '../../entities/Visit';
 import {WorkProfile, workProfileId} from '../../entities/WorkProfile';
 import type {CalendarDate} from '../../rules/dates';
-import type {LatLng} from '../../rules/geo';
+import {type LatLng, placeOf} from '../../rules/geo';
 import {clashesWith} from '../../rules/visits/clashes';
 import {type DayOrder, type DayPlan, planDay} from '../../rules/visits/dayPlan';
 import type {Appointment, Working} from '../../rules/visits/workingDay';
 import {today} from '../clock';
 import {db, type Page, paged, rawSql, type Reader, type Sql, sql} from '../database';
-import {placeOf} from '../land/properties';
 import {currentSession} from '../session';
 
 const COLUMNS = [

@@ -4,7 +4,7 @@ import {DayRoute} from '../../entities/DayRoute';
 import {Property} from '../../entities/Property';
 import {Visit} from '../../entities/Visit';
 import {addDays, type CalendarDate} from '../../rules/dates';
-import type {LatLng} from '../../rules/geo';
+import {type LatLng, placeOf} from '../../rules/geo';
 import {groupBy} from '../../rules/lists';
 import {detourTo, orderOf} from '../../rules/visits/dayPlan';
 import {type DueReason, weighReasons} from '../../rules/visits/due';
@@ -13,7 +13,6 @@ import {assertNotPast, routeDraft} from '../agenda/scheduling';
 import {type Undo, writeWithUndo} from '../agenda/undo';
 import {deviceZone, today} from '../clock';
 import {db, type Reader, type Sql, sql} from '../database';
-import {placeOf} from '../land/properties';
 import * as sources from './sources';
 
 const LOOK_AHEAD_DAYS = 7;

@@ -5,13 +5,13 @@ import type {FoundField, LayerReading} from '../../factories/boundaries/readBoun
 import type {BoundaryFormat} from '../../factories/boundaries/writeBoundaries';
 import {inChunks} from '../../rules/chunks';
 import type {NamedBytes} from '../../rules/files';
-import {type Boundary, innerPoint, isInside} from '../../rules/geo';
+import {type Boundary, innerPoint, isInside, placeOf} from '../../rules/geo';
 import {findOverlaps} from '../../rules/geo/overlaps';
 import {fold} from '../../rules/text';
 import {write} from '../database';
 import {groupBy} from '../../rules/lists';
 import {isDrawn, type Overlap, placeProperty} from './plots';
-import {type Farm, placeOf} from './properties';
+import {type Farm} from './properties';
 
 /** A layer with more than this is a region's, not one farm's. */
 const MOST_FIELDS_OF_A_FARM = 500;

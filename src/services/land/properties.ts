@@ -41,10 +41,6 @@ export async function getFarm(propertyId: string): Promise<(Farm & {customer: Cu
     return property && {...(await withLand([property]))[0], customer: await db.require(Customer, property.customerId)};
 }
 
-export function placeOf({lat, lng}: Pick<Property, 'lat' | 'lng'>): LatLng | null {
-    return lat === null || lng === null ? null : {lat, lng};
-}
-
 /** Somewhere to open a map for land that has no place yet: in its town, else at its owner's, else at any customer's. */
 export async function placeNear(customerId: string, municipalityId: string | null): Promise<LatLng | null> {
     for (const condition of [sql`municipalityId = ${municipalityId}`, sql`customerId = ${customerId}`, sql`1`]) {

@@ -9,7 +9,7 @@ import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {useNavigator} from '../../../navigation/context';
-import {placeOf} from '../../../rules/farm/checkIn';
+import {placeOf} from '../../../rules/geo';
 import type {VisitFile} from '../../../services/farm/visitFile';
 
 export function SiteMap({file: {visit, property, plots}}: {file: VisitFile}) {

@@ -3,9 +3,9 @@ import type {Actions} from '../../../components/feedback';
 import {Summary} from '../../../components/Summary';
 import {useSession} from '../../../components/useSession';
 import {visitStatus} from '../../../components/visits/visitStatus';
-import {distanceText, sourceText, timeText} from '../../../factories/visitWording';
+import {distanceText, sourceText, timesOf, timeText} from '../../../factories/visitWording';
 import {t} from '../../../locales';
-import {formatDuration, formatTime, joinDetails} from '../../../locales/format';
+import {formatDuration, joinDetails} from '../../../locales/format';
 import {forgottenAt, isFar, MINUTE_MS} from '../../../rules/farm/checkIn';
 import {shownStatus} from '../../../rules/visits/status';
 import {isVisitor} from '../../../services/farm/reports';
@@ -13,11 +13,10 @@ import type {VisitFile} from '../../../services/farm/visitFile';
 import {flagOf} from './flags';
 
 function figuresOf({visit}: VisitFile) {
-    const {checkIn, checkOut, zone, startMinute, windowEndMinute, durationMin} = visit;
+    const {checkIn, checkOut, zone, durationMin} = visit;
     if (!checkIn) {
-        const times = [startMinute, windowEndMinute].flatMap(minute => (minute === null ? [] : [formatTime(minute)]));
         return [
-            {label: t('farm.time'), value: times.join('–') || t('farm.anyTime')},
+            {label: t('farm.time'), value: timesOf(visit) || t('farm.anyTime')},
             {label: t('farm.duration'), value: formatDuration(durationMin)},
         ];
     }

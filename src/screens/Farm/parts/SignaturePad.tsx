@@ -1,11 +1,11 @@
 import {useRef, useState} from 'react';
-import {PanResponder, Platform, StyleSheet, View, type ViewStyle} from 'react-native';
+import {PanResponder, StyleSheet, View} from 'react-native';
 import Svg, {Line, Polyline} from 'react-native-svg';
 import {Buttons} from '../../../components/Buttons';
 import {FieldNote, useField} from '../../../components/form';
 import {SIGNATURE_BOX} from '../../../entities/visitRecord';
 import {t} from '../../../locales';
-import {layout} from '../../../styles/layout';
+import {holdsTouch, layout} from '../../../styles/layout';
 import {RADIUS, useAppTheme} from '../../../styles/theme';
 
 const {width: WIDTH, height: HEIGHT} = SIGNATURE_BOX;
@@ -80,7 +80,7 @@ export function SignaturePad({name}: {name: string}) {
                 role="img"
                 aria-label={t('farm.signature.pad')}
                 onLayout={({nativeEvent}) => (pen.scale = WIDTH / nativeEvent.layout.width)}
-                style={[styles.pad, NO_SCROLLING, {borderColor: field.error ? colors.error : colors.outline}]}
+                style={[styles.pad, holdsTouch, {borderColor: field.error ? colors.error : colors.outline}]}
                 {...responder.panHandlers}>
                 <Ink strokes={drawing.length > 0 ? [...field.value, drawing] : field.value} />
             </View>
@@ -89,9 +89,6 @@ export function SignaturePad({name}: {name: string}) {
         </View>
     );
 }
-
-// A browser would otherwise take a finger's stroke as a scroll, and a mouse's as a selection.
-const NO_SCROLLING = Platform.select({web: {touchAction: 'none', userSelect: 'none'}}) as ViewStyle | undefined;
 
 const styles = StyleSheet.create({
     pad: {borderWidth: 1, borderRadius: RADIUS},

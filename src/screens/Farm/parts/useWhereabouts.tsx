@@ -9,7 +9,7 @@ import {locate, type LocationFailure} from '../../../device/location';
 import type {Position} from '../../../entities/core/fields';
 import type {Property} from '../../../entities/Property';
 import {t} from '../../../locales';
-import {placeOf} from '../../../rules/farm/checkIn';
+import {placeOf} from '../../../rules/geo';
 import type {Whereabouts} from '../../../services/farm/checkIn';
 import {layout} from '../../../styles/layout';
 
