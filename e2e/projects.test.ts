@@ -146,6 +146,7 @@ describe.each(WIDTHS)('projects on a %s', width => {
         const app = await openWithPlan(width);
         await prepare(app);
         await decide(app, 'Submit');
+        await app.see('Version 1 is frozen and waits for a credit analyst.');
         expect([await app.hasControl('Approve'), await app.hasControl('Edit')]).toEqual([false, false]);
         await app.tap('Dossier');
         expect(await pdfText((await app.download('Dossier (PDF)')).bytes)).toMatch(
@@ -248,4 +249,18 @@ test('a supervisor edits a template, and returns and approves a technical projec
     await app.see('Approved · 1');
     await app.choose('Type', 'Financing');
     await app.see('Approved · 0');
+});
+
+test('the demo makes a dossier in Portuguese', async () => {
+    const app = await openDemo('phone', {locale: 'pt-BR', colorScheme: 'dark', viewport: {width: 360, height: 2000}});
+    await app.tap('Projetos');
+    await app.tap('Grain silo and dryer');
+    for (const tab of ['Resumo', 'Financiamento', 'Execução']) {
+        await app.tap(tab);
+        await app.shot(`projeto-${tab}`);
+    }
+    await app.tap('Dossiê');
+    expect(await pdfText((await app.download('Dossiê (PDF)')).bytes)).toMatch(
+        /Proponente.*Cronograma de reembolso.*TIR/,
+    );
 });

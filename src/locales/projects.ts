@@ -11,7 +11,6 @@ export const projects = {
         'Comece por um plano de safra ou salve uma ideia em um minuto.',
     ],
     emptyStage: ['None at this stage', 'Nenhum nesta etapa'],
-    showMore: ['Show more', 'Mostrar mais'],
     chooseKind: ['What is the project for?', 'Qual é a finalidade do projeto?'],
     projectTitle: ['Title', 'Título'],
     kind: ['Kind', 'Finalidade'],
@@ -155,10 +154,6 @@ export const projects = {
         price: ['Price per sack', 'Preço por saca'],
         costs: ['Yearly cash costs', 'Custos anuais'],
         harvest: ['Harvest', 'Colheita'],
-        hasLines: [
-            'Move or remove this crop’s budget lines first.',
-            'Mova ou remova antes os itens de orçamento desta cultura.',
-        ],
     },
     budget: {
         title: ['Budget', 'Orçamento'],
@@ -247,9 +242,7 @@ export const projects = {
         ofTotal: ['{{part}} of {{total}}', '{{part}} de {{total}}'],
         over: ['{{amount}} over', '{{amount}} acima'],
         instalment: ['Instalment {{number}}', 'Parcela {{number}}'],
-        paid: ['Paid', 'Paga'],
         open: ['To pay', 'A pagar'],
-        left: ['{{amount}} left', 'Restam {{amount}}'],
         receipts_one: ['{{count}} receipt', '{{count}} comprovante'],
         receipts_other: ['{{count}} receipts', '{{count}} comprovantes'],
     },
@@ -368,10 +361,6 @@ export const projects = {
         ],
         aboveContract: ['The contract has {{limit}} left to disburse.', 'Restam {{limit}} a liberar neste contrato.'],
         visitNotMade: ['Make the inspection visit before its report.', 'Faça a visita de vistoria antes do laudo.'],
-        tooManyFiles: [
-            '{{name}} was left out: {{limit}} files at most.',
-            '{{name}} ficou de fora: no máximo {{limit}} arquivos.',
-        ],
     },
     gaps: {
         budget: ['The budget is empty.', 'O orçamento está vazio.'],

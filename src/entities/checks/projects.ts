@@ -89,10 +89,12 @@ export const financedWorkNeedsAContract = defineCheck(Project, async ({before, a
 const projectOf = async ({projectId}: {projectId: string}, lookup: Lookup) =>
     (await lookup.get(Project, projectId)) ?? refuse('errors.missingParent', 'projectId');
 
-/** The server takes what was recorded offline on a project that someone else has since closed. */
+/** A loan outlives a cancelled project. The server also takes what was recorded offline before someone closed it. */
 async function approvedProjectOf(record: {projectId: string}, side: string, lookup: Lookup): Promise<Project> {
     const project = await projectOf(record, lookup);
-    const isApproved = hasBeenApproved(project) || (side === 'server' && project.stage === 'closed');
+    const isStillOwed = async () =>
+        side === 'server' || !!(await lookup.get(ProjectContract, contractIdOf(project.id)));
+    const isApproved = hasBeenApproved(project) || (project.stage === 'closed' && (await isStillOwed()));
     return isApproved ? project : refuse('projects.errors.notApproved');
 }
 

@@ -94,7 +94,6 @@ export function mayArrive(from: Stage, {type, stage, outcome}: Standing, role: R
     return made.some(move => move.to === stage && (move.outcome ?? null) === outcome);
 }
 
-/** Rejected and cancelled projects finance nothing and owe nothing. */
 export function isAbandoned({outcome}: Pick<Standing, 'outcome'>): boolean {
     return outcome === 'rejected' || outcome === 'cancelled';
 }

@@ -37,10 +37,9 @@ export function listAlerts(page: Page): Promise<ProjectAlert[]> {
                 i.paymentCents - (SELECT total(amountCents) FROM projectEntry
                     WHERE projectId = p.id AND instalment = i.number AND deleted = 0) AS amountCents
             FROM ${Instalment} i JOIN ${Project} p ON p.id = i.projectId
-            WHERE i.dueDate <= ${addDays(
-                day,
-                INSTALMENT_WARNING_DAYS,
-            )} AND (p.outcome IS NULL OR p.outcome = 'completed')
+            WHERE i.dueDate <= ${addDays(day, INSTALMENT_WARNING_DAYS)}
+                AND (p.outcome IS NULL OR p.outcome = 'completed' OR EXISTS (SELECT 1 FROM projectEntry
+                    WHERE projectId = p.id AND kind = 'disbursement' AND deleted = 0))
             UNION ALL
             SELECT 'paper', d.id, p.id, p.customerId, p.title, d.expiresOn, d.name, NULL
             FROM ${ProjectDocument} d JOIN ${ChecklistName} c ON c.customerId = d.customerId AND c.nameKey = d.nameKey

@@ -194,6 +194,7 @@ describe('follow-through', () => {
         await expect(saveRecord(ProjectEntry, {...entry, kind: 'disbursement', amountCents: 400_01})).rejects.toThrow(
             'aboveContract',
         );
+        await moveProject(project, 'cancel', 'The loan is owed all the same');
         await saveRecord(ProjectEntry, {...entry, kind: 'repayment', instalment: 1, amountCents: 250_00});
         expect(await alertsOf(project)).toMatchObject([{kind: 'instalment', amountCents: 750_00}]);
         await saveRecord(ProjectEntry, {...entry, kind: 'repayment', instalment: 1, amountCents: 750_00});
