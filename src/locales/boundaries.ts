@@ -35,6 +35,10 @@ export const boundaries = {
         'What you chose lies outside your country. The file may have latitude and longitude swapped.',
         'O que você escolheu fica fora do seu país. O arquivo pode ter latitude e longitude invertidas.',
     ],
+    tooManyToMerge: [
+        'Fields with over {{limit}} points in all cannot be merged into one boundary. Choose fewer, or import them as plots.',
+        'Áreas com mais de {{limit}} pontos no total não podem ser unidas em um só limite. Escolha menos ou importe como talhões.',
+    ],
     notTaken_one: ['{{count}} item could not be taken.', '{{count}} item não pôde ser aproveitado.'],
     notTaken_other: ['{{count}} items could not be taken.', '{{count}} itens não puderam ser aproveitados.'],
     seeWhy: ['See why', 'Ver motivo'],

@@ -31,7 +31,7 @@ export function openSpans(risks: readonly number[]): [first: number, last: numbe
 }
 
 /** What tells apart the windows of one crop in one town. Null is "any" in a window, and "not known" in a plan. */
-export const WINDOW_KEYS = ['state', 'cultivarGroup', 'soil', 'water', 'variant'] as const;
+const WINDOW_KEYS = ['state', 'cultivarGroup', 'soil', 'water', 'variant'] as const;
 export type WindowKey = (typeof WINDOW_KEYS)[number];
 export type WindowKeys = Record<WindowKey, string | null>;
 

@@ -10,8 +10,15 @@ import {Hint} from '../Hint';
 /** A season's periods, from July to June. */
 export const SEASON_PERIODS = Array.from({length: PERIODS}, (_, index) => (index + PERIODS / 2) % PERIODS);
 
-export function riskColor({series, colors}: Theme, risk: number): string {
+function riskColor({series, colors}: Theme, risk: number): string {
     return risk === 0 ? colors.surfaceVariant : series[risk <= 20 ? 0 : risk <= 30 ? 1 : 3];
+}
+
+export const ZARC_RISKS = [20, 30, 40];
+
+export function RiskLegend({levels = ZARC_RISKS}: {levels?: number[]}) {
+    const theme = useAppTheme();
+    return <Legend items={levels.map(risk => ({label: t('windows.risk', {risk}), color: riskColor(theme, risk)}))} />;
 }
 
 /** The year as ten-day periods coloured by risk. With `marked`, that period is framed and the colours are named. */
@@ -41,11 +48,7 @@ export function RiskStrip({risks, marked}: {risks: number[]; marked?: number}) {
                     ))}
                 </View>
             </View>
-            {marked !== undefined && (
-                <Legend
-                    items={levels.map(risk => ({label: t('windows.risk', {risk}), color: riskColor(theme, risk)}))}
-                />
-            )}
+            {marked !== undefined && <RiskLegend levels={levels} />}
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import {type Boundary, isInside, type LatLng, type Vertex} from './shapes';
 
-export const EARTH_RADIUS_KM = 6371.0088;
+const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS;
 

@@ -42,7 +42,7 @@ export function fromScreen({x, y}: XY, camera: Camera, {width, height}: Size): L
     return fromWorld({x: camera.x + (x - width / 2) / camera.scale, y: camera.y + (y - height / 2) / camera.scale});
 }
 
-export function metresPerPixel(camera: Camera): number {
+function metresPerPixel(camera: Camera): number {
     return (360_000 * KM_PER_DEGREE * Math.cos(fromWorld(camera).lat * RADIANS)) / camera.scale;
 }
 

@@ -16,7 +16,7 @@ export const toVertex = ({lat, lng}: LatLng): Vertex => [lng, lat];
 export const toLatLng = ([lng, lat]: Vertex): LatLng => ({lat, lng});
 export const isSameVertex = (a: Vertex, b: Vertex) => a[0] === b[0] && a[1] === b[1];
 export const verticesOf = (boundary: Boundary): Vertex[] => boundary.flat(2) as Vertex[];
-export const closeRing = (ring: Ring): Vertex[] => [...ring, ring[0]];
+const closeRing = (ring: Ring): Vertex[] => [...ring, ring[0]];
 
 /** A tenth of a millimetre: finer than any survey, and it bounds the size of a stored boundary. */
 const roundDegrees = (degrees: number) => Math.round(degrees * 1e9) / 1e9;

@@ -11,7 +11,7 @@ const FLAT_WINDING = 1 / (KM_PER_DEGREE * 1000) ** 2;
 
 export type BoundaryFault = Omit<Problem, 'path'>;
 
-export const isOnEarth = ([lng, lat]: Vertex) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
+const isOnEarth = ([lng, lat]: Vertex) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
 
 function liesOnAnother(parts: Part[]): boolean {
     if (parts.length < 2) {

@@ -41,7 +41,9 @@ function PlotOfFarm({id, farm}: {id?: string; farm: Farm}) {
                 name: t('boundaries.unnamed', {number: farm.plots.length + 1}),
                 areaHa: undefined,
             })}
-            save={(values, changes) => savePlot(values.id, {...(id ? changes : values), areaHa: values.areaHa ?? 0})}>
+            save={(values, changes) =>
+                savePlot(values.id, {...(id ? changes : values), areaHa: values.boundary ? 0 : values.areaHa ?? 0})
+            }>
             {values => (
                 <>
                     <Section>

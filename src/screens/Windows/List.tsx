@@ -5,7 +5,7 @@ import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {usePages} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
-import {RiskStrip} from '../../components/windows/RiskStrip';
+import {RiskLegend, RiskStrip} from '../../components/windows/RiskStrip';
 import {mayWrite} from '../../entities/core/permissions';
 import {PlantingWindow} from '../../entities/PlantingWindow';
 import {t} from '../../locales';
@@ -28,6 +28,7 @@ export default function WindowList() {
         <Screen title={t('windows.title')} actions={actions} body="fill">
             <FilterBar>
                 <SearchBox label={t('windows.searchTowns')} value={search} onChange={setSearch} />
+                <RiskLegend />
             </FilterBar>
             <PagedList
                 pages={usePages(listWindows, search)}

@@ -4,21 +4,20 @@ import {Text} from 'react-native-paper';
 import {Chips} from '../../components/Chips';
 import {FieldNote, useField} from '../../components/form';
 import {Hint} from '../../components/Hint';
-import {SEASON_PERIODS} from '../../components/windows/RiskStrip';
+import {SEASON_PERIODS, ZARC_RISKS} from '../../components/windows/RiskStrip';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {inChunks} from '../../rules/chunks';
 import {describeSpan, periodStart} from '../../services/land/windowWords';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 
-const RISKS = [20, 30, 40];
 const DAYS = ['1–10', '11–20', '21–31'];
 
 /** A month to a line. A tap gives a period the chosen risk, and a second tap clears it. */
 export function PeriodGrid({name}: {name: string}) {
     const {tones} = useAppTheme();
     const {value: risks, onChange, error} = useField<number[]>(name);
-    const [brush, setBrush] = useState(RISKS[0]);
+    const [brush, setBrush] = useState(ZARC_RISKS[0]);
     const mark = (period: number) =>
         onChange(risks.map((risk, at) => (at !== period ? risk : risk === brush ? 0 : brush)));
 
@@ -47,7 +46,7 @@ export function PeriodGrid({name}: {name: string}) {
                 label={t('windows.riskToMark')}
                 value={brush}
                 onPress={setBrush}
-                options={RISKS.map(risk => ({value: risk, label: t('windows.risk', {risk})}))}
+                options={ZARC_RISKS.map(risk => ({value: risk, label: t('windows.risk', {risk})}))}
             />
             <FieldNote error={error} hint={t('windows.periodsHint')} />
             <View style={styles.months}>

@@ -5,8 +5,9 @@ import type {FoundField, LayerReading} from '../../factories/boundaries/readBoun
 import type {BoundaryFormat} from '../../factories/boundaries/writeBoundaries';
 import {inChunks} from '../../rules/chunks';
 import type {NamedBytes} from '../../rules/files';
-import {type Boundary, innerPoint, isInside, placeOf} from '../../rules/geo';
+import {type Boundary, innerPoint, isInside, placeOf, verticesOf} from '../../rules/geo';
 import {findOverlaps} from '../../rules/geo/overlaps';
+import {refuse} from '../../rules/refusal';
 import {fold} from '../../rules/text';
 import {write} from '../database';
 import {groupBy} from '../../rules/lists';
@@ -15,6 +16,8 @@ import {type Farm} from './properties';
 
 /** A layer with more than this is a region's, not one farm's. */
 const MOST_FIELDS_OF_A_FARM = 500;
+/** Merging is exact arithmetic, and cannot pause for the screen. */
+const MOST_VERTICES_MERGED = 3000;
 const PLOTS_PER_TURN = 50;
 
 export interface PreviewField extends FoundField {
@@ -110,6 +113,9 @@ export function importPlots(
 /** Several fields are merged into one outline, so that land that they share counts once. */
 export async function importPropertyBoundary(propertyId: string, fields: PreviewField[]): Promise<Property> {
     const [first, ...others] = fields.map(field => field.boundary);
+    if (others.length > 0 && verticesOf(first.concat(...others)).length > MOST_VERTICES_MERGED) {
+        refuse('boundaries.tooManyToMerge', '', {limit: MOST_VERTICES_MERGED});
+    }
     const boundary = others.length > 0 ? ((await import('polyclip-ts')).union(first, ...others) as Boundary) : first;
     return write(tx => tx.update(Property, propertyId, {boundary}));
 }

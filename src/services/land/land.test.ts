@@ -95,6 +95,7 @@ it('flags overlaps with stored plots, and merges overlapping fields into one out
     const {fields} = await preview(placemark('A', box), placemark('B', boxAt(-53.452, -24.96)));
     expect(fields.map(field => field.overlap.name)).toEqual(['B', 'A']);
     expect((await importPropertyBoundary(propertyId, fields)).areaHa).toBeCloseTo(111.87 * 1.8, 1);
+    await expect(importPropertyBoundary(propertyId, Array(751).fill(fields[0]))).rejects.toThrow('tooManyToMerge');
     await importPlots(await getFarm(propertyId), [fields[1]], noPause);
     expect((await plotOverlaps(customerId))[stored.id]).toMatchObject({name: 'B'});
 });
