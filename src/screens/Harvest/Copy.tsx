@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {ActionButton} from '../../components/Buttons';
 import {Meter} from '../../components/charts/Meter';
 import {CustomerInput} from '../../components/customers/CustomerField';
 import {notifyWithUndo} from '../../components/feedback';
 import {FilterBar} from '../../components/FilterBar';
 import {SeasonInput} from '../../components/harvest/CropField';
+import {FormFigure} from '../../components/harvest/FormFigure';
 import {Hint} from '../../components/Hint';
 import {useLongWork} from '../../components/LongWork';
 import {PagedList} from '../../components/PagedList';
@@ -94,10 +94,10 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
     const footer = (
         <View style={layout.row}>
             <View style={layout.fill}>
-                <Hint small>{t('harvest.plans', {count: plans.length})}</Hint>
-                <Text variant="titleLarge" style={layout.strong}>
-                    {formatArea(plans.reduce((sum, plan) => sum + plan.areaHa, 0))}
-                </Text>
+                <FormFigure
+                    label={t('harvest.plans', {count: plans.length})}
+                    value={formatArea(plans.reduce((sum, plan) => sum + plan.areaHa, 0))}
+                />
             </View>
             <ActionButton
                 mode="contained"

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {Text} from 'react-native-paper';
 import {DateField, FieldRow, NumberField, RecordForm, SelectField, TextField} from '../../components/form';
-import {Hint} from '../../components/Hint';
+import {FormFigure} from '../../components/harvest/FormFigure';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
 import {useRead} from '../../components/useRead';
@@ -13,7 +12,6 @@ import {planMeasures} from '../../locales/planMeasures';
 import {today} from '../../services/clock';
 import {getRecord, saveRecord} from '../../services/database';
 import {getPlan, type PlanSummary} from '../../services/harvest/plans';
-import {layout} from '../../styles/layout';
 import {confirmYield} from './confirmYield';
 import {CountsCalculator} from './form/CountsCalculator';
 
@@ -37,12 +35,10 @@ function EstimateForm({plan, visitId}: {plan: PlanSummary; visitId?: string}) {
                 (await confirmYield(estimate.yieldKgHa, plan.crop, show)) && saveRecord(YieldEstimate, estimate)
             }
             figure={({yieldKgHa}) => (
-                <>
-                    <Hint small>{t('harvest.expected')}</Hint>
-                    <Text variant="titleLarge" style={layout.strong}>
-                        {show.mass((yieldKgHa ?? plan.currentYieldKgHa) * plan.areaHa)}
-                    </Text>
-                </>
+                <FormFigure
+                    label={t('harvest.expected')}
+                    value={show.mass((yieldKgHa ?? plan.currentYieldKgHa) * plan.areaHa)}
+                />
             )}>
             {(_, form) => (
                 <>

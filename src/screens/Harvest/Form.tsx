@@ -1,7 +1,6 @@
-import {Text} from 'react-native-paper';
 import {RecordForm} from '../../components/form';
 import {useCrop, useCrops} from '../../components/harvest/CropField';
-import {Hint} from '../../components/Hint';
+import {FormFigure} from '../../components/harvest/FormFigure';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
@@ -11,7 +10,6 @@ import type {Routes} from '../../navigation/routes';
 import {areaOf, expectedKgOf} from '../../rules/harvest/plan';
 import {addPlan, changePlan} from '../../services/harvest/editing';
 import {newPlan} from '../../services/harvest/newPlan';
-import {layout} from '../../styles/layout';
 import {confirmYield} from './confirmYield';
 import {seasonParam} from './filterParams';
 import {PlanFields} from './form/PlanFields';
@@ -20,12 +18,10 @@ function ExpectedProduction({plan}: {plan: HarvestPlan}) {
     const show = planMeasures(plan, useCrop(plan.cropId));
     const kg = expectedKgOf({...plan, areaHa: areaOf(plan)});
     return (
-        <>
-            <Hint small>{joinDetails(t('harvest.expected'), kg > 0 && show.inKg(kg))}</Hint>
-            <Text variant="titleLarge" style={layout.strong}>
-                {kg > 0 ? show.mass(kg) : '–'}
-            </Text>
-        </>
+        <FormFigure
+            label={joinDetails(t('harvest.expected'), kg > 0 && show.inKg(kg))}
+            value={kg > 0 ? show.mass(kg) : '–'}
+        />
     );
 }
 

@@ -1,6 +1,6 @@
-import {Text} from 'react-native-paper';
 import {RecordForm} from '../../components/form';
 import {InputLines} from '../../components/harvest/InputLines';
+import {FormFigure} from '../../components/harvest/FormFigure';
 import {Hint} from '../../components/Hint';
 import {Section} from '../../components/Section';
 import {HarvestPlan} from '../../entities/HarvestPlan';
@@ -8,19 +8,11 @@ import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {inputsCostCents} from '../../rules/harvest/inputs';
-import {layout} from '../../styles/layout';
 
 function Cost({plan}: {plan: HarvestPlan}) {
     const inputs = plan.inputs.filter(line => line.doseHa * line.applications * line.packPriceCents > 0);
     const cents = inputsCostCents({...plan, inputs, lostDate: null});
-    return (
-        <>
-            <Hint small>{planMeasures(plan).moneyPerArea(cents / plan.areaHa)}</Hint>
-            <Text variant="titleLarge" style={layout.strong}>
-                {formatMoney(cents)}
-            </Text>
-        </>
-    );
+    return <FormFigure label={planMeasures(plan).moneyPerArea(cents / plan.areaHa)} value={formatMoney(cents)} />;
 }
 
 export default function PlanInputs({id}: {id: string}) {

@@ -50,6 +50,15 @@ test('each total leads to exactly its plans', async () => {
     }
 });
 
+test('pages follow one another without a gap or a repeat', async () => {
+    const all = await listPlans({season}, everything);
+    const paged = [];
+    for (let offset = 0; offset < all.length; offset += 7) {
+        paged.push(...(await listPlans({season}, {limit: 7, offset})));
+    }
+    expect(paged.map(plan => plan.id)).toEqual(all.map(plan => plan.id));
+});
+
 test('growers with no plan are those who are not inactive and have none', async () => {
     const planned = new Set((await listPlans({season}, everything)).map(plan => plan.customerId));
     const expected = workspace.sample.all(Customer).filter(({id, status}) => status !== 'inactive' && !planned.has(id));

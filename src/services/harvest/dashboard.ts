@@ -1,12 +1,13 @@
 import {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {Municipality} from '../../entities/Municipality';
-import {type DoseUnit, Product} from '../../entities/Product';
+import type {DoseUnit} from '../../entities/Product';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {User} from '../../entities/User';
 import {byId, groupBy} from '../../rules/lists';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {productsOf} from './catalogue';
 import {matching, municipalityOfPlan, type PlanFilter, plansWithCustomers} from './filter';
 import {PlanApplication} from './projections';
 
@@ -38,12 +39,13 @@ export interface ProductDemand {
 const SUMS = sql`COUNT(*) AS plans, TOTAL(p.areaHa) AS areaHa, TOTAL(p.currentKg) AS kg,
     TOTAL(p.expectedKg) AS firstKg, TOTAL(p.inputsCents) AS inputsCents`;
 
-const NOTHING: Totals = {plans: 0, areaHa: 0, kg: 0, firstKg: 0, inputsCents: 0};
-
-function added(rows: Totals[]): Totals {
-    const sumOf = (field: string) => rows.reduce((sum, row) => sum + row[field as keyof Totals], 0);
-    return Object.fromEntries(Object.keys(NOTHING).map(field => [field, sumOf(field)])) as unknown as Totals;
+function added<Field extends string>(rows: Record<NoInfer<Field>, number>[], fields: readonly Field[]) {
+    const sums = fields.map(field => [field, rows.reduce((sum, row) => sum + row[field], 0)]);
+    return Object.fromEntries(sums) as Record<Field, number>;
 }
+
+const TOTALLED = ['plans', 'areaHa', 'kg', 'firstKg', 'inputsCents'] as const;
+const DEMANDED = ['quantity', 'packs', 'valueCents'] as const;
 
 /** One pass over the plans gives a row for each crop, municipality, agent and month that occur together. */
 async function breakdownsOf(filter: PlanFilter) {
@@ -57,10 +59,10 @@ async function breakdownsOf(filter: PlanFilter) {
     );
     const by = (dimension: Exclude<keyof Cell, keyof Totals>): Group[] =>
         [...groupBy(cells, cell => cell[dimension])]
-            .map(([key, rows]) => ({key, name: names.get(key)?.name ?? null, ...added(rows)}))
+            .map(([key, rows]) => ({key, name: names.get(key)?.name ?? null, ...added(rows, TOTALLED)}))
             .sort((a, b) => a.key.localeCompare(b.key));
     return {
-        totals: added(cells),
+        totals: added(cells, TOTALLED),
         byCrop: by('crop'),
         byMunicipality: by('municipality'),
         byAgent: by('agent'),
@@ -83,11 +85,34 @@ function applications(filter: PlanFilter): Sql {
           )}`;
 }
 
-export function demandByProduct(filter: PlanFilter): Promise<ProductDemand[]> {
-    return db.rows(sql`SELECT d.*, product.name, product.unit, product.doseUnit FROM (
-            SELECT a.productId, TOTAL(a.quantity) AS quantity, TOTAL(a.packs) AS packs, TOTAL(a.valueCents) AS valueCents
-            FROM ${applications(filter)} GROUP BY 1
-        ) d JOIN ${Product} product ON product.id = d.productId ORDER BY valueCents DESC`);
+export async function demandOf(filter: PlanFilter) {
+    type Cell = Pick<ProductDemand, 'productId' | (typeof DEMANDED)[number]> & {month: string};
+    const cells = await db.rows<Cell>(sql`SELECT a.month, a.productId, TOTAL(a.quantity) AS quantity,
+        TOTAL(a.packs) AS packs, TOTAL(a.valueCents) AS valueCents FROM ${applications(filter)} GROUP BY 1, 2`);
+    const products = await productsOf(cells);
+    const demandByProduct = [...groupBy(cells, cell => cell.productId)].flatMap(
+        ([productId, rows]): ProductDemand[] => {
+            const product = products.get(productId);
+            return product
+                ? [
+                      {
+                          productId,
+                          name: product.name,
+                          unit: product.unit,
+                          doseUnit: product.doseUnit,
+                          ...added(rows, DEMANDED),
+                      },
+                  ]
+                : [];
+        },
+    );
+    return {
+        demandByProduct: demandByProduct.sort((a, b) => b.valueCents - a.valueCents),
+        demandByMonth: [...groupBy(cells, cell => cell.month)].map(([key, rows]) => ({
+            key,
+            inputsCents: added(rows, DEMANDED).valueCents,
+        })),
+    };
 }
 
 const unplanned = (season: Season) => sql`${Customer} c WHERE c.status <> 'inactive'
@@ -107,11 +132,7 @@ export function listUnplannedGrowers(season: Season, page: Page): Promise<Unplan
 export async function seasonDashboard(filter: {season: Season; cropId?: string}) {
     return {
         ...(await breakdownsOf(filter)),
-        demandByMonth: await db.rows<{key: string; inputsCents: number}>(sql`
-            SELECT substr(a.date, 1, 7) AS key, TOTAL(a.valueCents) AS inputsCents FROM ${applications(
-                filter,
-            )} GROUP BY 1`),
-        demandByProduct: await demandByProduct(filter),
+        ...(await demandOf(filter)),
         deliveredKg: await db.total(sql`SELECT TOTAL(netKg) FROM ${ProductionReceipt}
             WHERE ${allOf(sql`season = ${filter.season}`, filter.cropId && sql`cropId = ${filter.cropId}`)}`),
         unplannedGrowers: await db.total(sql`SELECT COUNT(*) FROM ${unplanned(filter.season)}`),

@@ -34,10 +34,7 @@ export const plansWithCustomers = sql`${PlanOutlook} p JOIN ${Customer} c ON c.i
 /** The condition on `p` and `c`. */
 export function matching(filter: PlanFilter): Sql {
     const {season, customerId, cropId, status, municipalityId, agentId, harvestMonth, inputMonth, productId} = filter;
-    const application = allOf(
-        inputMonth && sql`substr(date, 1, 7) = ${inputMonth}`,
-        productId && sql`productId = ${productId}`,
-    );
+    const application = allOf(inputMonth && sql`month = ${inputMonth}`, productId && sql`productId = ${productId}`);
     return allOf(
         season && sql`p.season = ${season}`,
         customerId && sql`p.customerId = ${customerId}`,

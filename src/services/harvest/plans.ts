@@ -5,7 +5,7 @@ import {byId} from '../../rules/lists';
 import {type DatedStage, type StageCalendar, stageCalendar, stageOn} from '../../rules/harvest/stages';
 import {type Season, seasonOf, shiftSeason} from '../../rules/seasons';
 import {today} from '../clock';
-import {db, type Page, paged, type Sql, sql} from '../database';
+import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {listCrops} from './catalogue';
 import {matching, type PlanFilter} from './filter';
 import {type Outlook, PlanOutlook} from './outlook';
@@ -21,13 +21,15 @@ export interface PlanSummary extends Joined {
     stage: DatedStage | null;
 }
 
+/** CROSS JOIN makes SQLite start from the customers. */
+const byCustomer = sql`${Customer} c CROSS JOIN ${PlanOutlook} p ON p.customerId = c.id`;
+
 /** `condition` is on the plan `p` and its customer `c`, and may end in ORDER BY and LIMIT. */
 export async function findPlans(condition: Sql, day = today()): Promise<PlanSummary[]> {
-    // CROSS JOIN makes SQLite walk the customers in name order, so a page reads little more than its own rows.
     const plans = await db.decoded<Joined>(
         HarvestPlan,
         sql`SELECT p.*, c.name AS customerName, (SELECT name FROM property WHERE id = p.propertyId) AS propertyName
-            FROM ${Customer} c CROSS JOIN ${PlanOutlook} p ON p.customerId = c.id WHERE ${condition}`,
+            FROM ${byCustomer} WHERE ${condition}`,
     );
     const crops = byId(await listCrops());
     const sightingsOf = await loadSightings(db, plans);
@@ -41,13 +43,12 @@ export async function findPlans(condition: Sql, day = today()): Promise<PlanSumm
     });
 }
 
-export function listPlans(filter: PlanFilter, page: Page): Promise<PlanSummary[]> {
-    // The condition on the name is always true; it is what makes SQLite choose that index.
-    return findPlans(
-        sql`c.sortName >= '' AND ${matching(filter)} ORDER BY c.sortName, p.customerId, p.startDate, p.id ${paged(
-            page,
-        )}`,
-    );
+/** Walks the names' index to the last name that the page reaches, so that only the plans up to there are sorted. */
+export async function listPlans(filter: PlanFilter, page: Page): Promise<PlanSummary[]> {
+    const [last] = await db.rows<{sortName: string}>(sql`SELECT c.sortName FROM ${byCustomer} WHERE ${matching(filter)}
+        ORDER BY c.sortName LIMIT 1 OFFSET ${page.offset + page.limit - 1}`);
+    const reached = allOf(matching(filter), last && sql`c.sortName BETWEEN '' AND ${last.sortName}`);
+    return findPlans(sql`${reached} ORDER BY c.sortName, p.customerId, p.startDate, p.id ${paged(page)}`);
 }
 
 /** Newest season first. */

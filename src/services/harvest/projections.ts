@@ -12,6 +12,7 @@ export const PlanApplication = defineProjection({
         cropId: z.string(),
         productId: z.string(),
         date: z.string(),
+        month: z.string(),
         /** In the product's dose unit. */
         quantity: z.number(),
         /** In the unit that the product is sold in, not rounded. */
@@ -20,7 +21,8 @@ export const PlanApplication = defineProjection({
     },
     indexes: [
         ['customerId', 'date'],
-        ['season', 'productId'],
+        // It holds all that the dashboard sums, already in its groups.
+        ['season', 'month', 'productId', 'cropId', 'quantity', 'packs', 'valueCents'],
     ],
     rows: plan =>
         scheduleOf(plan).map(({line: {productId}, date, quantity, packs, valueCents}) => ({
@@ -28,6 +30,7 @@ export const PlanApplication = defineProjection({
             cropId: plan.cropId,
             productId,
             date,
+            month: date.slice(0, 7),
             quantity,
             packs,
             valueCents,

@@ -1,0 +1,15 @@
+import {Text} from 'react-native-paper';
+import {layout} from '../../styles/layout';
+import {Hint} from '../Hint';
+
+/** The computed figure beside a form's main button. */
+export function FormFigure({label, value}: {label: string; value: string}) {
+    return (
+        <>
+            <Hint small>{label}</Hint>
+            <Text variant="titleLarge" style={layout.strong}>
+                {value}
+            </Text>
+        </>
+    );
+}
