@@ -209,3 +209,29 @@ describe.each(WIDTHS)('planning at %s width', width => {
         await app.see('The demo is read-only');
     });
 });
+
+test('a late entry shows on the customer’s page, and replanning without GPS asks for the place', async () => {
+    const app = await openWithGrowers('phone', {Alceu: 10, Berta: -15});
+    await addVisit(app, 'Berta');
+    await fromMenu(app, 'Enter a visit late');
+    await app.choose('Customer', 'Alceu');
+    await app.fillAll({Purpose: 'Soil sampling', Date: '09/01/2027'});
+    await app.tap('Save');
+    await app.see('Not saved. Check the marked fields.');
+    await app.fill('Date', '05/01/2027');
+    await app.tap('Save');
+    await app.notSee('Late entry', {exact: true});
+    await app.open('Customers/List');
+    await app.tap('Alceu');
+    await app.see('Soil sampling');
+    await app.see('Entered late');
+
+    await app.page.evaluate(() => (navigator.geolocation.getCurrentPosition = (_, fail) => fail({code: 1})));
+    await app.open('Visits/Route');
+    await app.tap('Replan from here');
+    await app.see('Location off — enter manually');
+    const {lat, lng} = offsetByKm(base, -5, 0);
+    await app.fill('Where you are', `${lat.toFixed(6)}, ${lng.toFixed(6)}`);
+    await app.tap('Continue');
+    await app.see('13 km, arrive 06:4');
+});
