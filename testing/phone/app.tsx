@@ -3,7 +3,9 @@ import {Dimensions} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {queryClient} from '../../src/components/useRead';
+import {endSession} from '../../src/services/session';
 
+afterEach(endSession);
 configure({asyncUtilTimeout: Number(process.env.STEP_TIMEOUT ?? 60_000)});
 // Unused answers would be dropped by timers that keep Jest from ending.
 queryClient.setDefaultOptions({queries: {...queryClient.getDefaultOptions().queries, gcTime: Infinity}});

@@ -1,0 +1,67 @@
+import {describe, expect, test} from 'vitest';
+import {Attachment, Project} from '../src/entities';
+import {backupBytes} from '../testing/backups';
+import {openSampleWorkspace} from '../testing/workspace';
+import {WIDTHS} from './support/app';
+import {restoreOnNewProfile} from './support/restore';
+
+const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
+
+/** A picture as large as a phone's camera takes. */
+async function largePhoto({page}) {
+    const base64 = await page.evaluate(() => {
+        const canvas = Object.assign(document.createElement('canvas'), {width: 4000, height: 3000});
+        Object.assign(canvas.getContext('2d'), {fillStyle: 'olivedrab'}).fillRect(0, 1000, 4000, 2000);
+        return canvas.toDataURL().split(',')[1];
+    });
+    return file('IMG 01.png', Buffer.from(base64, 'base64'));
+}
+
+describe.each(WIDTHS)('attachments at %s width', width => {
+    test('a photo is scaled, captioned, removed and brought back, and a bad file is refused by name', async () => {
+        const {sample, actAs} = await openSampleWorkspace();
+        await actAs('admin');
+        const app = await restoreOnNewProfile(width, await backupBytes());
+        const {id} = sample.all(Project).find(({stage}) => stage === 'idea');
+        await app.open('Projects/Detail', {id, tab: 'documents'});
+
+        await app.upload('Choose photo', [file('broken.jpg', 'not a picture'), await largePhoto(app)]);
+        await app.see('broken.jpg could not be read as a picture');
+        await app.upload('Attach file', file('scan.pdf', '<html>'));
+        await app.see('scan.pdf is empty or damaged');
+        await app.upload('Attach file', file('Análise de solo.txt', 'pH 5.4'));
+        const saved = await app.download('Análise de solo.txt');
+        expect([saved.name, Buffer.from(saved.bytes).toString()]).toEqual(['Análise de solo.txt', 'pH 5.4']);
+
+        await app.page.reload();
+        await app.tap(/^Open Photo \d/);
+        const picture = app.page.getByRole('dialog').locator('img');
+        await expect
+            .poll(() => picture.evaluate(image => [image.naturalWidth, image.naturalHeight]))
+            .toEqual([1600, 1200]);
+        await app.fill('Caption', 'Shed roof');
+        await app.shot('attachment');
+        await app.tap('Save');
+        await app.page.getByRole('dialog').waitFor({state: 'detached'});
+        await app.tap('Open Shed roof');
+        await app.page.getByRole('dialog').getByRole('button', {name: 'Remove'}).click();
+        await app.notSee('Shed roof');
+        await app.tap('Undo');
+        await (await app.control('Open Shed roof')).scrollIntoViewIfNeeded();
+        await app.shot('attachments');
+    });
+});
+
+test('a refusal inside a sheet shows in front of it', async () => {
+    const {sample, actAs} = await openSampleWorkspace();
+    await actAs('admin');
+    // The workspace has the sample's records and none of its files.
+    const app = await restoreOnNewProfile('phone', await backupBytes());
+    const photo = sample.all(Attachment).find(({recordId}) => sample.all(Project).some(({id}) => id === recordId));
+    await app.open('Projects/Detail', {id: photo.recordId, tab: 'documents'});
+    await app.see('Not downloaded');
+    await app.tap(`Open ${photo.caption}`);
+    await app.tap('Share');
+    await app.page.getByRole('dialog').getByText('This file is not on this device yet').waitFor();
+    await app.shot('attachment-missing');
+});
