@@ -14,7 +14,7 @@ export const Task = defineEntity({
         dueDate: calendarDate(),
         done: flag(),
     },
-    indexes: [['customerId', 'done', 'dueDate'], ['done', 'dueDate'], ['visitId']],
+    indexes: [['customerId', 'done', 'dueDate'], ['done', 'dueDate', 'id'], ['visitId']],
     writers: FIELD_STAFF,
     openToVisitors: true,
 });

@@ -62,7 +62,7 @@ export const Visit = defineEntity({
         ['customerId', 'status', 'date'],
         ['agentId', 'date'],
         ['agentId', 'status', 'customerId'],
-        ['date'],
+        ['date', 'id'],
         ['projectId'],
     ],
     writers: FIELD_STAFF,

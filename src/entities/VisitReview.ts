@@ -15,7 +15,7 @@ export const VisitReview = defineEntity({
         outcome: z.enum(REVIEW_OUTCOMES).default('approved'),
         comment: text(2000),
     },
-    indexes: [['visitId'], ['customerId'], ['outcome', 'createdAt']],
+    indexes: [['visitId'], ['customerId', 'createdAt']],
     writers: ['supervisor'],
     frozen: () => ['visitId', 'reviewerId'],
     validate: ({outcome, comment}) => [outcome === 'followUp' && !comment && {path: 'comment', key: 'errors.required'}],

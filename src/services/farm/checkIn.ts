@@ -21,7 +21,7 @@ export function visitsUnderWay(reader: Reader = db): Promise<VisitUnderWay[]> {
     return reader.decoded(
         Visit,
         sql`SELECT v.*, c.name AS customerName FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId
-            WHERE v.agentId = ${currentSession().actor.userId} AND v.status = 'in_progress' ORDER BY v.date`,
+            WHERE v.agentId = ${currentSession().actor.userId} AND v.status = 'in_progress'`,
     );
 }
 

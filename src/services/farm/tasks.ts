@@ -2,6 +2,7 @@ import {Customer} from '../../entities/Customer';
 import {Task} from '../../entities/Task';
 import type {CalendarDate} from '../../rules/dates';
 import {allOf, db, type Page, paged, sql} from '../database';
+import {currentSession} from '../session';
 
 export type TaskItem = Task & {customerName: string};
 
@@ -13,18 +14,21 @@ export interface TaskFilter {
     dueBy?: CalendarDate;
 }
 
-const matching = ({done, ownerId, customerId, dueBy}: TaskFilter) => sql`
-    FROM ${Task} t JOIN ${Customer} c ON c.id = t.customerId
-    WHERE ${allOf(
-        sql`t.done = ${done}`,
-        ownerId && sql`t.customerId IN (SELECT id FROM ${Customer} WHERE ownerId = ${ownerId})`,
-        customerId && sql`t.customerId = ${customerId}`,
+function matching({done, ownerId, customerId, dueBy}: TaskFilter) {
+    // CROSS JOIN fixes the order: one agent's tasks are found from her customers, and the team's by their date.
+    const isNarrow = ownerId || customerId || currentSession().actor.role === 'agent';
+    const tables = isNarrow ? sql`${Customer} c CROSS JOIN ${Task} t` : sql`${Task} t CROSS JOIN ${Customer} c`;
+    return sql`FROM ${tables} WHERE ${allOf(
+        sql`c.id = t.customerId AND t.done = ${done}`,
+        ownerId && sql`c.ownerId = ${ownerId}`,
+        customerId && sql`c.id = ${customerId}`,
         dueBy && sql`t.dueDate <= ${dueBy}`,
     )}`;
+}
 
 /** Open tasks come most overdue first, and done ones latest first. */
 export function listTasks(filter: TaskFilter, page: Page = {limit: 100, offset: 0}): Promise<TaskItem[]> {
-    const order = filter.done ? sql`t.dueDate DESC, t.id` : sql`t.dueDate, t.id`;
+    const order = filter.done ? sql`t.dueDate DESC, t.id DESC` : sql`t.dueDate, t.id`;
     return db.decoded(
         Task,
         sql`SELECT t.*, c.name AS customerName ${matching(filter)} ORDER BY ${order} ${paged(page)}`,

@@ -56,7 +56,10 @@ function toReview({from, to, filter, agentId}: ReviewQuery) {
 }
 
 export function visitsToReview(query: ReviewQuery, page: Page): Promise<TeamVisit[]> {
-    return db.decoded(Visit, sql`${teamVisits} WHERE ${toReview(query)} ORDER BY v.date DESC, v.id ${paged(page)}`);
+    return db.decoded(
+        Visit,
+        sql`${teamVisits} WHERE ${toReview(query)} ORDER BY v.date DESC, v.id DESC ${paged(page)}`,
+    );
 }
 
 export function countToReview(query: ReviewQuery): Promise<number> {
@@ -75,13 +78,13 @@ export function reviewsOf(customerId: string, id: string): Promise<(VisitReview 
 
 const FOLLOW_UP_SHOWN_MS = 7 * 86_400_000;
 
-/** The user's own visits whose latest review, made in the past week, asks for a follow-up. */
+/** The user's visits to her own customers whose latest review, made in the past week, asks for a follow-up. */
 export function followUpsAsked(): Promise<(Pick<Visit, 'id' | 'date'> & {customerName: string; comment: string})[]> {
     return db.rows(sql`
         SELECT v.id, v.date, c.name AS customerName, r.comment
-        FROM ${VisitReview} r CROSS JOIN ${Visit} v ON v.id = r.visitId JOIN ${Customer} c ON c.id = v.customerId
+        FROM ${Customer} c CROSS JOIN ${VisitReview} r ON r.customerId = c.id CROSS JOIN ${Visit} v ON v.id = r.visitId
         WHERE r.outcome = 'followUp' AND r.createdAt > ${Date.now() - FOLLOW_UP_SHOWN_MS}
-            AND v.agentId = ${currentSession().actor.userId}
+            AND c.ownerId = ${currentSession().actor.userId} AND v.agentId = c.ownerId
             AND NOT EXISTS (SELECT 1 FROM visitReview later
                 WHERE later.visitId = v.id AND later.createdAt > r.createdAt AND later.deleted = 0)
         ORDER BY r.createdAt DESC`);
