@@ -7,10 +7,16 @@ import {rmSync} from 'node:fs';
 const [entry, ...args] = process.argv.slice(2);
 const outfile = `.cache/run/${process.pid}.mjs`;
 
-await build({
+const {metafile} = await build({
     entryPoints: [entry],
-    outfile,
+    outdir: '.cache/run',
+    entryNames: String(process.pid),
+    chunkNames: `${process.pid}-[hash]`,
+    outExtension: {'.js': '.mjs'},
+    metafile: true,
     bundle: true,
+    // In one file, every benchmark's packages would load at the start, and some cannot without a JIT.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     packages: 'external',
@@ -18,5 +24,5 @@ await build({
     logLevel: 'error',
 });
 const {status} = spawnSync(process.execPath, [outfile, ...args], {stdio: 'inherit'});
-rmSync(outfile);
+Object.keys(metafile.outputs).forEach(path => rmSync(path));
 process.exit(status ?? 1);
