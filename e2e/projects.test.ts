@@ -254,7 +254,7 @@ test('a supervisor edits a template, and returns and approves a technical projec
 test('the demo makes a dossier in Portuguese', async () => {
     const app = await openDemo('phone', {locale: 'pt-BR', colorScheme: 'dark', viewport: {width: 360, height: 2000}});
     await app.tap('Projetos');
-    await app.tap('Grain silo and dryer');
+    await app.tap('Silo e secador de grãos');
     for (const tab of ['Resumo', 'Financiamento', 'Execução']) {
         await app.tap(tab);
         await app.shot(`projeto-${tab}`);

@@ -28,6 +28,7 @@ export {receipts} from './receipts';
 export {recordNames} from './recordNames';
 export {report} from './report';
 export {routing} from './routing';
+export {sampleProjects} from './sampleProjects';
 export {sampleVisits} from './sampleVisits';
 export {settings} from './settings';
 export {sheets} from './sheets';

@@ -42,7 +42,7 @@ export const finance = {
     insurance: ['Insurance', 'Seguro'],
     charges: ['Insurance and fees', 'Seguro e tarifas'],
     chargesTakeAll: ['The charges take the whole loan', 'Os encargos consomem todo o crédito'],
-    firstInstalment: ['First instalment', 'Primeira parcela'],
+    firstInstalment: ['First instalment with principal', 'Primeira parcela com principal'],
     totalPaid: ['Total paid', 'Total pago'],
     effectiveCost: ['Total effective cost a year', 'Custo efetivo total ao ano'],
     schedule: ['Schedule', 'Cronograma de reembolso'],

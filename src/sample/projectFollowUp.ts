@@ -7,6 +7,7 @@ import {ProjectEntry} from '../entities/ProjectEntry';
 import type {ProjectTemplate} from '../entities/ProjectTemplate';
 import {Visit} from '../entities/Visit';
 import {milestonesFrom} from '../factories/projects/drafts';
+import {t} from '../locales';
 import {addDays, dateAt} from '../rules/dates';
 import {spentByCategory} from '../rules/projects/budget';
 import {hasBeenApproved} from '../rules/projects/stages';
@@ -36,13 +37,13 @@ function addInspection(sample: Sample, project: Project, milestone: Milestone): 
             return {
                 cropKey: crop.key,
                 foundHa: crop.areaHa,
-                stage: isSown ? 'Vegetative' : 'Not yet planted',
+                stage: isSown ? t('sampleProjects.vegetative') : t('sampleProjects.notPlanted'),
                 revisedYieldKgHa: crop.yieldKgHa,
             };
         }),
         useOfFunds: 'asPlanned',
-        remarks: 'Even stand, and the invoices match the budget.',
-        advice: 'Keep scouting weekly.',
+        remarks: t('sampleProjects.remarks'),
+        advice: t('sampleProjects.advice'),
     });
     sample.add(Attachment, {customerId, recordId: visit.id, file: addSamplePhoto(sample, 1), caption: milestone.title});
 }
@@ -71,7 +72,7 @@ function addMoney(sample: Sample, project: Project): void {
                 kind: 'spending',
                 date: addDays(loan.releaseDate, 3 + at * 9),
                 amountCents: Math.ceil(budgetCents * ([0.98, 1.04, 0.55][at] ?? 0.4)),
-                note: `Invoice ${sample.random.int(1000, 9999)}`,
+                note: t('sampleProjects.invoice', {number: String(sample.random.int(1000, 9999))}),
             }),
         );
     }

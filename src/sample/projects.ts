@@ -14,7 +14,9 @@ import {User} from '../entities/User';
 import {YieldEstimate} from '../entities/YieldEstimate';
 import {contentFrom, suggestedFinancing} from '../factories/projects/drafts';
 import {copyPlan} from '../factories/projects/fromPlans';
-import {addDays, dateAt} from '../rules/dates';
+import {t} from '../locales';
+import type {sampleProjects} from '../locales/sampleProjects';
+import {addDays, dateAt, instantAt} from '../rules/dates';
 import {sumCents} from '../rules/finance/sum';
 import {byId, groupBy} from '../rules/lists';
 import {cropRevenueCents} from '../rules/projects/budget';
@@ -29,25 +31,28 @@ import type {Sample} from './sample';
 const DAY_MS = 86_400_000;
 const CUSTOMERS_PER_PROJECT = 4;
 
+type Phrase = keyof typeof sampleProjects;
+const say = (phrase?: Phrase) => (phrase ? t(`sampleProjects.${phrase}`) : '');
+
 interface Story {
     template: StarterName;
-    title: string;
+    title: Phrase;
     /** Each step, how many days ago it was made, and why. */
-    moves: [MoveName, number, string?][];
+    moves: [MoveName, number, Phrase?][];
 }
 
 // prettier-ignore
 const STORIES: Story[] = [
-    {template: 'cropCosts', title: 'Crop costs for the year', moves: [['submit', 104], ['approve', 100, 'Good cover and a clean record.'], ['start', 92]]},
-    {template: 'cropCosts', title: 'Season’s crop costs', moves: [['submit', 9], ['return', 7, 'The lease on file had expired.'], ['submit', 4]]},
-    {template: 'storage', title: 'Grain silo and dryer', moves: [['submit', 362], ['approve', 356], ['start', 348]]},
-    {template: 'cropCosts', title: 'Crop costs, all plots', moves: []},
-    {template: 'machine', title: 'Planter with 13 rows', moves: [['submit', 16], ['approve', 11, 'The planter itself is the guarantee.']]},
-    {template: 'soil', title: 'Liming after the harvest', moves: [['submit', 6]]},
-    {template: 'advisory', title: 'Advice for the wheat crop', moves: [['submit', 290], ['approve', 287], ['start', 280], ['complete', 30]]},
-    {template: 'irrigation', title: 'Centre pivot', moves: []},
-    {template: 'machine', title: 'Self-propelled sprayer', moves: [['submit', 60], ['reject', 52, 'Too little room for a bad year.']]},
-    {template: 'machine', title: 'Tractor, 145 hp', moves: [['submit', 13]]},
+    {template: 'cropCosts', title: 'yearCosts', moves: [['submit', 104], ['approve', 100, 'goodCover'], ['start', 92]]},
+    {template: 'cropCosts', title: 'seasonCosts', moves: [['submit', 9], ['return', 7, 'leaseExpired'], ['submit', 4]]},
+    {template: 'storage', title: 'silo', moves: [['submit', 362], ['approve', 356], ['start', 348]]},
+    {template: 'cropCosts', title: 'allPlots', moves: []},
+    {template: 'machine', title: 'planter', moves: [['submit', 16], ['approve', 11, 'ownGuarantee']]},
+    {template: 'soil', title: 'liming', moves: [['submit', 6]]},
+    {template: 'advisory', title: 'wheatAdvice', moves: [['submit', 290], ['approve', 287], ['start', 280], ['complete', 30]]},
+    {template: 'irrigation', title: 'pivot', moves: []},
+    {template: 'machine', title: 'sprayer', moves: [['submit', 60], ['reject', 52, 'noRoom']]},
+    {template: 'machine', title: 'tractor', moves: [['submit', 13]]},
 ];
 /** What each line of a template costs, against a year's revenue. */
 const LINE_SHARES = {cropCosts: [], investment: [0.3, 0.04, 0.02], technical: [0.03, 0.008, 0.002]};
@@ -83,8 +88,8 @@ function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan
             template.kind === 'technical'
                 ? ''
                 : template.kind === 'cropCosts'
-                ? 'Pledge of the financed crop.'
-                : 'Lien on the financed goods, and a guarantor.',
+                ? t('sampleProjects.pledge')
+                : t('sampleProjects.lien'),
         household: {drawingsCents: share(0.09), otherDebtsCents: share(0.04)},
         investment: {
             phases:
@@ -96,7 +101,8 @@ function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan
 
 /** Templates, credit lines, and a project at each stage for every forty customers. */
 export function addProjects(sample: Sample): void {
-    const {today, now} = sample;
+    const {today} = sample;
+    const morning = instantAt(today, 9 * 60);
     const templates = new Map(STARTER_NAMES.map(name => [name, sample.add(ProjectTemplate, starterTemplate(name))]));
     const lines = [addDays(today, -366), today].flatMap(exampleCreditLines).map(line => sample.add(CreditLine, line));
     const [crops, products, users] = [byId(sample.all(Crop)), sample.all(Product), sample.all(User)];
@@ -117,7 +123,7 @@ export function addProjects(sample: Sample): void {
         .forEach(({id: customerId, ownerId}, index) => {
             const {title, moves, template: name} = STORIES[index % STORIES.length];
             const template = templates.get(name) as ProjectTemplate;
-            const ago = (days: number) => now - days * DAY_MS;
+            const ago = (days: number) => morning - days * DAY_MS + ((days * 47) % 420) * 60_000;
             const createdAt = ago((moves[0]?.[1] ?? index % 10) + 2);
             const copies = (plansOf.get(customerId) ?? []).map(plan => {
                 const yieldKgHa = plan.harvestedKg
@@ -128,7 +134,7 @@ export function addProjects(sample: Sample): void {
             const idea = parseFields(Project, {
                 ...contentOf(template, copies),
                 customerId,
-                title,
+                title: say(title),
                 agentId: ownerId,
                 season: seasonOf(today),
             });
@@ -164,7 +170,7 @@ export function addProjects(sample: Sample): void {
                 stage: lastMove && MOVES[lastMove].to,
                 outcome: lastMove && MOVES[lastMove].outcome,
                 stageSince: lastMove ? ago(daysAgo) : createdAt,
-                stageReason: reason,
+                stageReason: say(reason),
                 version: moves.filter(([move]) => move === 'submit').length,
             });
 
@@ -181,7 +187,7 @@ export function addProjects(sample: Sample): void {
                     userId,
                     version,
                     at: ago(days),
-                    reason: why,
+                    reason: say(why),
                 });
             }
             if (isDemo && name === 'cropCosts') {

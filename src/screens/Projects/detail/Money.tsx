@@ -87,13 +87,10 @@ function Progress({title, partCents, totalCents}: {title: string; partCents: num
     return (
         <Row
             title={title}
-            subtitle={t('projects.entries.ofTotal', {part: formatMoney(partCents), total: formatMoney(totalCents)})}
-            status={
-                isOver && {
-                    label: t('projects.entries.over', {amount: formatMoney(partCents - totalCents)}),
-                    tone: 'bad',
-                }
-            }>
+            subtitle={joinDetails(
+                t('projects.entries.ofTotal', {part: formatMoney(partCents), total: formatMoney(totalCents)}),
+                isOver && t('projects.entries.over', {amount: formatMoney(partCents - totalCents)}),
+            )}>
             <Meter label={title} fraction={partCents / totalCents} color={isOver ? tones.bad.ink : undefined} />
         </Row>
     );
