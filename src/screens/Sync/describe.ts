@@ -20,19 +20,20 @@ function nameOf(group: keyof typeof recordNames, key: string): string | null {
 export const typeLabel = (type: string) => nameOf('types', type) ?? type;
 
 /** Null for the app's own bookkeeping, such as sort keys, which is not worth a line. */
-export const fieldLabel = (field: string) => nameOf('fields', field.replace(/(Ids?|Cents)$/, ''));
+export const fieldLabel = (field: string) => nameOf('fields', field) ?? nameOf('fields', field.replace(/(Ids?|Cents)$/, ''));
 
-/** The screens already word each choice, in a group of texts that has a key for every option. */
+/** The screens already word each choice, in the group of texts that has keys for most of its options. */
 function choiceLabel(options: unknown[], choice: string): string {
-    const pending: [string, Texts][] = Object.entries(areas);
-    for (const [path, texts] of pending) {
-        if (options.every(option => Array.isArray(texts[option as string]))) {
-            return t(`${path}.${choice}` as TextKey);
-        }
-        const groups = Object.entries(texts).filter(([, node]) => !Array.isArray(node));
-        pending.push(...groups.map(([key, node]): [string, Texts] => [`${path}.${key}`, node as Texts]));
+    const groups: [string, Texts][] = Object.entries(areas);
+    let best = {matches: 1, path: ''};
+    for (const [path, texts] of groups) {
+        const isWorded = (key: unknown) => Array.isArray(texts[key as string]);
+        const matches = isWorded(choice) ? options.filter(isWorded).length : 0;
+        best = matches > best.matches ? {matches, path} : best;
+        const inner = Object.keys(texts).filter(key => !isWorded(key));
+        groups.push(...inner.map((key): [string, Texts] => [`${path}.${key}`, texts[key] as Texts]));
     }
-    return choice;
+    return best.path ? t(`${best.path}.${choice}` as TextKey, {value: ''}).trim() : choice;
 }
 
 function describeNumber(field: string, value: number): string {
@@ -74,7 +75,7 @@ export function describeValue(field: string, schema: z.core.$ZodType, value: unk
     if (Array.isArray(value)) {
         return Array.isArray(value[0]) || !(bare instanceof z.ZodArray)
             ? t('sync.copies.points', {count: value.flat(3).length / 2})
-            : value.map(item => describeValue(field, bare.element, item, names)).join('\n');
+            : value.map(item => describeValue(field, bare.element, item, names)).join(typeof value[0] === 'object' ? '\n' : ', ');
     }
     if (bare instanceof z.ZodObject) {
         return describeObject(bare.shape, value as Fields, names);

@@ -2,18 +2,23 @@ import type {AnyRecord, Entity} from '../../entities/core/entity';
 import type {Params, RouteName} from '../../navigation/routes';
 
 const OWN_SCREENS: Record<string, RouteName | undefined> = {
+    creditLine: 'Projects/CreditLine',
     creditProposal: 'Credit/Detail',
     crop: 'Crops/Detail',
     customer: 'Customers/Detail',
     harvestPlan: 'Harvest/Detail',
     inputPackage: 'Crops/Package',
+    load: 'Logistics/LoadForm',
+    plantingWindow: 'Windows/Form',
     product: 'Products/Form',
     productionReceipt: 'Receipts/Detail',
     project: 'Projects/Detail',
+    projectTemplate: 'Projects/Template',
     property: 'Properties/Detail',
     salesOrder: 'Orders/Detail',
     trip: 'Trips/Detail',
     visit: 'Visits/Detail',
+    organization: 'Settings/Organization',
     user: 'Users/Form',
 };
 
