@@ -63,7 +63,7 @@ async function editCustomer(app, id, values) {
     await app.page.waitForURL(url => !url.hash.includes('Form'));
 }
 
-const idInLink = app => new URLSearchParams(app.page.url().split('?')[1]).get('id');
+const idInLink = app => /[\da-f-]{36}/.exec(app.page.url())[0];
 
 describe.each(WIDTHS)('sync at %s width', width => {
     test('acceptance 10: an order made in airplane mode counts as 1 unsynced, and 0 after reconnecting', async () => {
@@ -192,7 +192,11 @@ test('a new device signs in at the page’s own server, and a password set elsew
     await notebook.see('Vânia');
     await notebook.signOut();
     await notebook.open('Accounts/Reset');
-    await notebook.fillAll({'E-mail': 'agent@example.com', Code: await codeFor('Field agent One'), 'New password': 'a new secret'});
+    await notebook.fillAll({
+        'E-mail': 'agent@example.com',
+        Code: await codeFor('Field agent One'),
+        'New password': 'a new secret',
+    });
     await notebook.tap('Save');
     await notebook.see('Hello, ');
 

@@ -2,6 +2,9 @@ export async function addCustomer(app, name) {
     await app.open('Customers/Form');
     await app.fill('Name', name);
     await app.tap('Save');
+    await app.page.waitForURL(url => !url.hash.includes('Form'));
+    await app.open('Customers/List');
+    await app.tap(name);
     await app.control('Plan visit');
 }
 

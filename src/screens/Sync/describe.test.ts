@@ -22,7 +22,9 @@ test('no field of the sample shows as code', () => {
         sample
             .all(entity)
             .slice(0, 10)
-            .flatMap(record => Object.keys(entity.fields).map(field => describeValue(field, entity.fields[field], record[field], {}))),
+            .flatMap(record =>
+                Object.keys(entity.fields).map(field => describeValue(field, entity.fields[field], record[field], {})),
+            ),
     );
     expect(texts.length).toBeGreaterThan(1000);
     expect(texts.filter(text => /\[object|undefined|NaN|\{\{/.test(text))).toEqual([]);

@@ -20,7 +20,8 @@ function nameOf(group: keyof typeof recordNames, key: string): string | null {
 export const typeLabel = (type: string) => nameOf('types', type) ?? type;
 
 /** Null for the app's own bookkeeping, such as sort keys, which is not worth a line. */
-export const fieldLabel = (field: string) => nameOf('fields', field) ?? nameOf('fields', field.replace(/(Ids?|Cents)$/, ''));
+export const fieldLabel = (field: string) =>
+    nameOf('fields', field) ?? nameOf('fields', field.replace(/(Ids?|Cents)$/, ''));
 
 /** The screens already word each choice, in the group of texts that has keys for most of its options. */
 function choiceLabel(options: unknown[], choice: string): string {
@@ -75,7 +76,9 @@ export function describeValue(field: string, schema: z.core.$ZodType, value: unk
     if (Array.isArray(value)) {
         return Array.isArray(value[0]) || !(bare instanceof z.ZodArray)
             ? t('sync.copies.points', {count: value.flat(3).length / 2})
-            : value.map(item => describeValue(field, bare.element, item, names)).join(typeof value[0] === 'object' ? '\n' : ', ');
+            : value
+                  .map(item => describeValue(field, bare.element, item, names))
+                  .join(typeof value[0] === 'object' ? '\n' : ', ');
     }
     if (bare instanceof z.ZodObject) {
         return describeObject(bare.shape, value as Fields, names);

@@ -98,7 +98,9 @@ test('two people on one device get a database each, and sign in again offline to
     await switchOn();
     const code = await issueCode(ana.id);
     await signOut();
-    await expect(signIn({address, email: ana.email, password: 'her local password'})).rejects.toThrow('wrongCredentials');
+    await expect(signIn({address, email: ana.email, password: 'her local password'})).rejects.toThrow(
+        'wrongCredentials',
+    );
 
     await enterAs((await resetPassword({address, email: ana.email, code, password})).account);
     standIn.switches.isOffline = true;
