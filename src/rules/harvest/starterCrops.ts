@@ -19,7 +19,7 @@ export function starterCropId(key: StarterCropKey): string {
 }
 
 /** The starter crop that a word names, in either language. */
-export function starterKeyOf(text: string): StarterCropKey | null {
+function starterKeyOf(text: string): StarterCropKey | null {
     const name = fold(text);
     return STARTER_CROP_KEYS.find(key => key === name || OTHER_NAMES[key].includes(name)) ?? null;
 }

@@ -23,7 +23,7 @@ export interface PlanFilter {
     ids?: string[];
 }
 
-export const NO_MUNICIPALITY = 'none';
+const NO_MUNICIPALITY = 'none';
 
 export const municipalityOfPlan = sql`COALESCE((SELECT municipalityId FROM property WHERE id = p.propertyId),
     ${NO_MUNICIPALITY})`;
