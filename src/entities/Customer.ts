@@ -23,9 +23,11 @@ export const Customer = defineEntity({
         notes: notes(),
         ownerId: ref('user'),
         activeSince: optional(calendarDate()),
+        /** When a prospect became active. */
+        convertedOn: optional(calendarDate()),
         creditLimitCents: optional(cents()),
     },
-    indexes: [['sortName'], ['ownerId', 'sortName'], ['status', 'sortName'], ['taxId']],
+    indexes: [['sortName'], ['ownerId', 'sortName'], ['status', 'sortName'], ['taxId'], ['convertedOn']],
     writers: FIELD_STAFF,
     guarded: {creditLimitCents: ['analyst', 'admin'], activeSince: [...FIELD_STAFF, 'analyst']},
     derive: customer => ({sortName: fold(customer.name)}),

@@ -59,6 +59,7 @@ export const Visit = defineEntity({
         signature: optional(signature),
     },
     indexes: [
+        ['actionId'],
         ['customerId', 'status', 'date'],
         ['agentId', 'date'],
         ['agentId', 'status', 'customerId'],

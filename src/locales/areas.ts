@@ -1,5 +1,6 @@
 // Every area's texts.
 export {accounts} from './accounts';
+export {actions} from './actions';
 export {agenda} from './agenda';
 export {backup} from './backup';
 export {boundaries} from './boundaries';
@@ -8,6 +9,7 @@ export {credit} from './credit';
 export {crops} from './crops';
 export {customers} from './customers';
 export {errors} from './errors';
+export {evaluation} from './evaluation';
 export {farm} from './farm';
 export {files} from './files';
 export {finance} from './finance';
@@ -16,6 +18,7 @@ export {home} from './home';
 export {land} from './land';
 export {logistics} from './logistics';
 export {map} from './map';
+export {opportunities} from './opportunities';
 export {orders} from './orders';
 export {pdf} from './pdf';
 export {planImport} from './planImport';

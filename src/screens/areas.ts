@@ -1,5 +1,6 @@
 // Every area of the app.
 export {accountsArea} from './Accounts/area';
+export {actionsArea} from './Actions/area';
 export {backupArea} from './Backup/area';
 export {creditArea} from './Credit/area';
 export {cropsArea} from './Crops/area';
@@ -7,6 +8,7 @@ export {customersArea} from './Customers/area';
 export {farmArea} from './Farm/area';
 export {harvestArea} from './Harvest/area';
 export {homeArea} from './Home/area';
+export {insightsArea} from './Insights/area';
 export {logisticsArea} from './Logistics/area';
 export {moreArea} from './More/area';
 export {ordersArea} from './Orders/area';

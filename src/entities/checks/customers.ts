@@ -30,6 +30,12 @@ export const activeCustomerHasStartDate = defineCheck(Customer, async ({after, n
     side === 'device' && after.status === 'active' && !after.activeSince ? {activeSince: dateAt(now)} : undefined,
 );
 
+export const conversionIsDated = defineCheck(Customer, async ({before, after, now, side}) =>
+    side === 'device' && before?.status === 'prospect' && after.status === 'active'
+        ? {convertedOn: dateAt(now)}
+        : undefined,
+);
+
 export const customerWithBusinessStays = defineCheck(Customer, async ({after}, lookup) => {
     for (const [entity, key] of after.deleted ? KEPT_FOR : []) {
         if ((await lookup.ofCustomer(entity, after.id)).length > 0) {

@@ -1,6 +1,6 @@
 // Every rule that needs more than the record itself.
 export {emailIsUnique, anAdministratorRemains, organizationIsTheActors} from './accounts';
-export {taxIdIsValid, activeCustomerHasStartDate, customerWithBusinessStays} from './customers';
+export {taxIdIsValid, activeCustomerHasStartDate, conversionIsDated, customerWithBusinessStays} from './customers';
 export {
     onlySupervisorsAssignVisits,
     visitsGoToFieldStaff,

@@ -1,3 +1,4 @@
+import {ActionField} from '../../components/actions/ActionField';
 import {CustomerField} from '../../components/customers/CustomerField';
 import {Figures} from '../../components/Figures';
 import {DateField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
@@ -17,17 +18,15 @@ import {headroomOf} from '../../rules/trade/credit';
 import {orderTotalCents} from '../../rules/trade/orders';
 import {today} from '../../services/clock';
 import {readCreditPosition} from '../../services/trade/credit';
-import {proposeSeason, SUBMITTED} from '../../services/trade/orders';
+import {proposeSeason, SUBMITTED, USUAL_DELIVERY_DAYS} from '../../services/trade/orders';
 import {blankLine, isPriced, LineFields} from './LineFields';
-
-const USUAL_DELIVERY_DAYS = 7;
 
 function Headroom({customerId}: {customerId: string}) {
     const {data} = useRead(readCreditPosition, customerId);
     return data && <Hint>{t('orders.headroom', {amount: formatMoney(Math.max(0, headroomOf(data)))})}</Hint>;
 }
 
-export default function OrderForm({id, customerId, visitId}: Routes['Orders/Form']) {
+export default function OrderForm({id, customerId, actionId}: Routes['Orders/Form']) {
     const {user} = useSession();
     const position = usePositionIfAny(!id);
     const {saveWith, onSaved} = useDocumentForm(SalesOrder, id, 'Orders/Detail');
@@ -40,7 +39,7 @@ export default function OrderForm({id, customerId, visitId}: Routes['Orders/Form
             title={t(id ? 'orders.edit' : 'orders.add')}
             initial={async () => ({
                 customerId,
-                visitId,
+                actionId,
                 agentId: user.id,
                 date: today(),
                 deliveryDate: addDays(today(), USUAL_DELIVERY_DAYS),
@@ -79,6 +78,7 @@ export default function OrderForm({id, customerId, visitId}: Routes['Orders/Form
                             <SeasonField />
                         </FieldRow>
                         <DateField name="deliveryDate" label={t('orders.deliveryDate')} />
+                        <ActionField />
                         <TextField name="notes" label={t('common.notes')} multiline />
                     </Section>
                 </>

@@ -5,7 +5,7 @@ declare module '../../navigation/routes' {
     interface Routes {
         'Orders/List': {customerId?: string; status?: OrderView};
         'Orders/Detail': {id: string};
-        'Orders/Form': {id?: string; customerId?: string; visitId?: string};
+        'Orders/Form': {id?: string; customerId?: string; actionId?: string};
     }
 }
 

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {CropInput} from '../../components/harvest/CropField';
+import {CropInput, SeasonInput} from '../../components/harvest/CropField';
 import {DocumentList} from '../../components/trade/DocumentList';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
@@ -9,7 +9,7 @@ import {listReceipts} from '../../services/trade/receipts';
 import {layout} from '../../styles/layout';
 import {receiptRow} from './receiptRow';
 
-export default function List({customerId, planId, cropId}: Routes['Receipts/List']) {
+export default function List({customerId, planId, cropId, season}: Routes['Receipts/List']) {
     const {go, setParams} = useNavigator();
     return (
         <DocumentList
@@ -19,8 +19,8 @@ export default function List({customerId, planId, cropId}: Routes['Receipts/List
             add={{label: t('receipts.add'), onPress: () => go('Receipts/Form', {customerId, planId})}}
             empty={{icon: 'scale', title: t('receipts.empty'), message: t('receipts.emptyHint')}}
             list={listReceipts}
-            filter={{customerId, planId, cropId}}
-            isFiltered={!!cropId}
+            filter={{customerId, planId, cropId, season}}
+            isFiltered={!!cropId || !!season}
             rowOf={receiptRow}
             columns={[
                 {title: t('common.customer'), value: receipt => receipt.customerName},
@@ -40,6 +40,12 @@ export default function List({customerId, planId, cropId}: Routes['Receipts/List
                     noneLabel={t('common.all')}
                     value={cropId ?? null}
                     onChange={chosen => setParams({cropId: chosen ?? undefined})}
+                />
+                <SeasonInput
+                    compact
+                    noneLabel={t('common.all')}
+                    value={season ?? null}
+                    onChange={chosen => setParams({season: chosen ?? undefined})}
                 />
             </View>
         </DocumentList>

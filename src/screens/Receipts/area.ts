@@ -2,7 +2,7 @@ import {defineArea} from '../../navigation/area';
 
 declare module '../../navigation/routes' {
     interface Routes {
-        'Receipts/List': {customerId?: string; planId?: string; cropId?: string};
+        'Receipts/List': {customerId?: string; planId?: string; cropId?: string; season?: string};
         'Receipts/Detail': {id: string};
         'Receipts/Form': {id?: string; customerId?: string; planId?: string};
     }

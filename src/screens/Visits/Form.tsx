@@ -1,4 +1,5 @@
 import type {UseFormReturn} from 'react-hook-form';
+import {ActionField} from '../../components/actions/ActionField';
 import {Chips} from '../../components/Chips';
 import {CustomerField} from '../../components/customers/CustomerField';
 import {attempt, notify, notifyWithUndo} from '../../components/feedback';
@@ -58,6 +59,7 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
                 )}
                 {mayAssign && <AgentField name="agentId" label={t('common.agent')} />}
                 <TextField name="purpose" label={t('agenda.form.purpose')} />
+                <ActionField />
             </Section>
             {mode === 'plan' && (
                 <Section>

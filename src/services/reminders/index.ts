@@ -3,12 +3,13 @@ import {areRemindersAllowed, replaceReminders} from '../../device/reminders';
 import {languageState} from '../../locales/language';
 import {addDays, dateAt} from '../../rules/dates';
 import {forbid} from '../../rules/refusal';
+import {overdueActions} from '../actions/reminders';
 import {preference} from '../preferences';
 import {currentSession, type Session, sessionState} from '../session';
 import type {Reminder, ReminderSource} from './source';
 import {dueTasks, forgottenCheckOuts, plannedVisits} from './visitReminders';
 
-const SOURCES: ReminderSource[] = [plannedVisits, forgottenCheckOuts, dueTasks];
+const SOURCES: ReminderSource[] = [plannedVisits, forgottenCheckOuts, dueTasks, overdueActions];
 
 const DAYS_AHEAD = 21;
 const SETTLE_MS = 1500;

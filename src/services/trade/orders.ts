@@ -45,13 +45,15 @@ export async function readOrder(id: string) {
     };
 }
 
-/** The season of the customer's next planting, else the current one. */
-export async function proposeSeason(customerId?: string | null): Promise<Season> {
-    const [next] = await db.rows<{season: Season}>(sql`SELECT season FROM ${HarvestPlan}
-        WHERE customerId = ${
-            customerId ?? ''
-        } AND status = 'planned' AND plantDate >= ${today()} ORDER BY plantDate LIMIT 1`);
-    return next?.season ?? seasonOf(today());
+export const USUAL_DELIVERY_DAYS = 7;
+
+/** The season of the customer's next planting, or of the next harvest for advice on a growing crop; else this one. */
+export async function proposeSeason(customerId?: string | null, crop: 'next' | 'growing' = 'next'): Promise<Season> {
+    const day = crop === 'next' ? sql`plantDate` : sql`endDate`;
+    const [plan] = await db.rows<{season: Season}>(sql`SELECT season FROM ${HarvestPlan}
+        WHERE customerId = ${customerId ?? ''} AND +status IN ${crop === 'next' ? ['planned'] : ['planned', 'planted']}
+            AND ${day} >= ${today()} ORDER BY ${day} LIMIT 1`);
+    return plan?.season ?? seasonOf(today());
 }
 
 function changeAndRecheck(id: string, changes: Partial<DraftOf<typeof SalesOrder>>): Promise<SalesOrder> {

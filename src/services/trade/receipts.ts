@@ -15,10 +15,18 @@ export type ReceiptRow = WithCustomer<typeof ProductionReceipt> & {cropName: str
 export interface ReceiptFilter extends DocumentFilter {
     cropId?: string | null;
     planId?: string;
+    season?: Season;
 }
 
-export async function listReceipts({cropId, planId, ...filter}: ReceiptFilter, page?: Page): Promise<ReceiptRow[]> {
-    const condition = allOf(cropId && sql`d.cropId = ${cropId}`, planId && sql`d.planId = ${planId}`);
+export async function listReceipts(
+    {cropId, planId, season, ...filter}: ReceiptFilter,
+    page?: Page,
+): Promise<ReceiptRow[]> {
+    const condition = allOf(
+        cropId && sql`d.cropId = ${cropId}`,
+        planId && sql`d.planId = ${planId}`,
+        season && sql`d.season = ${season}`,
+    );
     const named = await db.rows<{id: string; name: string}>(
         sql`SELECT id, name FROM ${Crop} UNION ALL SELECT id, name FROM ${Warehouse}`,
     );

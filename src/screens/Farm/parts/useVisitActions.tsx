@@ -19,6 +19,7 @@ import type {Recorder} from '../../../services/farm/recorder';
 import {isVisitor, makeReport} from '../../../services/farm/reports';
 import {fileOf, type VisitFile} from '../../../services/farm/visitFile';
 import {readFile} from '../../../services/files';
+import {draftOrderForVisit} from '../../../services/insights/followUp';
 import {AssignSheet, WhenLeftSheet} from './sheets';
 import {useWhereabouts} from './useWhereabouts';
 
@@ -124,6 +125,12 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         notifyWithUndo(t('common.deleted'), undo);
     }
 
+    async function orderAdvice() {
+        await settle();
+        go('Orders/Detail', {id: (await draftOrderForVisit(id)).id});
+    }
+
+    const maySell = actsAs(actor.role, FIELD_STAFF) && !isVisitor(file);
     const isCall = visit.kind === 'call';
     const mayFinish = mayRecord && status === 'planned' && visit.date <= today;
     const report = {label: t('farm.shareReport'), icon: 'share-variant', onPress: shareReport};
@@ -157,11 +164,16 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     ];
     const menu: Actions = [
         {label: t('farm.openCustomer'), icon: 'account', onPress: () => go('Customers/Detail', {id: customer.id})},
-        actsAs(actor.role, FIELD_STAFF) &&
-            !isVisitor(file) && {
-                label: t('farm.newOrder'),
-                icon: 'cart-plus',
-                onPress: () => go('Orders/Form', {customerId: customer.id, visitId: id}),
+        maySell && {
+            label: t('farm.newOrder'),
+            icon: 'cart-plus',
+            onPress: () => go('Orders/Form', {customerId: customer.id, actionId: visit.actionId ?? undefined}),
+        },
+        maySell &&
+            visit.recommendations.length > 0 && {
+                label: t('opportunities.orderAdvice'),
+                icon: 'cart-arrow-down',
+                onPress: orderAdvice,
             },
         status === 'in_progress' && report,
         mayFinish && !isCall && {label: t('farm.enterLate'), icon: 'clock-edit-outline', onPress: finishWithoutCheckIn},

@@ -1,0 +1,22 @@
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {listOverdueActions} from '../../services/actions/actions';
+import {today} from '../../services/clock';
+import {actionRow} from './actionRow';
+
+export default function OverdueCard() {
+    const {go} = useNavigator();
+    const {data: overdue = []} = useRead(listOverdueActions, today());
+    return (
+        overdue.length > 0 && (
+            <Section title={t('actions.overdue')} rows>
+                {overdue.map(action => (
+                    <Row key={action.id} {...actionRow(action)} onPress={() => go('Actions/Detail', {id: action.id})} />
+                ))}
+            </Section>
+        )
+    );
+}

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Buttons} from '../../components/Buttons';
+import {Chips} from '../../components/Chips';
+import {notifyWithUndo} from '../../components/feedback';
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {useRead} from '../../components/useRead';
+import {type Customer, CUSTOMER_CLASSES} from '../../entities/Customer';
+import {t} from '../../locales';
+import {formatMoney} from '../../locales/format';
+import {seasonOf} from '../../rules/seasons';
+import {today} from '../../services/clock';
+import {listClassProposals, setClasses} from '../../services/insights/classes';
+import {layout} from '../../styles/layout';
+import {useAppTheme} from '../../styles/theme';
+
+const OPTIONS = CUSTOMER_CLASSES.map(value => ({value, label: value}));
+
+export default function Classes() {
+    const {colors} = useAppTheme();
+    const season = seasonOf(today());
+    const proposals = useRead(listClassProposals, season);
+    const [overrides, setOverrides] = useState<Record<string, Customer['class']>>({});
+    const changes = (proposals.data ?? []).flatMap(({id, proposed, class: current}) => {
+        const chosen = overrides[id] ?? proposed;
+        return chosen === current ? [] : [{id, class: chosen}];
+    });
+
+    async function accept() {
+        const replaced = await setClasses(changes);
+        notifyWithUndo(t('common.saved'), () => setClasses(replaced));
+    }
+
+    return (
+        <Screen
+            title={t('evaluation.classes.title')}
+            subtitle={season}
+            body="fill"
+            footer={
+                changes.length > 0 && (
+                    <Buttons
+                        centred
+                        actions={[{label: t('evaluation.classes.accept', {count: changes.length}), onPress: accept}]}
+                    />
+                )
+            }>
+            <PagedList
+                pages={proposals}
+                empty={{
+                    icon: 'podium',
+                    title: t('evaluation.classes.empty'),
+                    message: t('evaluation.classes.emptyHint'),
+                }}
+                header={
+                    <View style={layout.padded}>
+                        <Banner>{t('evaluation.classes.hint')}</Banner>
+                    </View>
+                }
+                row={({id, name, potentialCents, proposed, class: current}) => (
+                    <View style={[styles.row, {backgroundColor: colors.surface}]}>
+                        <View style={layout.fill}>
+                            <Row
+                                title={name}
+                                subtitle={t('evaluation.classes.change', {
+                                    potential: formatMoney(potentialCents, 0),
+                                    class: current,
+                                })}
+                            />
+                        </View>
+                        <Chips
+                            label={name}
+                            options={OPTIONS}
+                            value={overrides[id] ?? proposed}
+                            onPress={chosen => setOverrides({...overrides, [id]: chosen})}
+                        />
+                    </View>
+                )}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({row: {flexDirection: 'row', alignItems: 'center', paddingRight: 12}});

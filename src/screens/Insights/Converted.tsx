@@ -1,0 +1,22 @@
+import {PagedList} from '../../components/PagedList';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {usePages} from '../../components/useRead';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {listConverted} from '../../services/insights/glance';
+
+export default function Converted({season}: {season: string}) {
+    const {go} = useNavigator();
+    return (
+        <Screen title={t('evaluation.glance.converted')} subtitle={season} body="fill">
+            <PagedList
+                pages={usePages(listConverted, season)}
+                empty={{icon: 'account-check-outline', title: t('evaluation.glance.noneConverted')}}
+                row={({id, name, convertedOn}) => (
+                    <Row date={convertedOn} title={name} onPress={() => go('Customers/Detail', {id})} />
+                )}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,132 @@
+import {View} from 'react-native';
+import {Chips} from '../../components/Chips';
+import {useExport} from '../../components/exporting';
+import {Figures} from '../../components/Figures';
+import {FilterBar} from '../../components/FilterBar';
+import {SelectInput, useAgentOptions} from '../../components/form';
+import {SeasonInput} from '../../components/harvest/CropField';
+import {PagedList} from '../../components/PagedList';
+import {ProductInput} from '../../components/products/ProductField';
+import {Screen} from '../../components/Screen';
+import {usePages, useRead} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
+import {mayWrite} from '../../entities/core/permissions';
+import {TacticalAction} from '../../entities/TacticalAction';
+import {t} from '../../locales';
+import {formatMoney} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {tidy} from '../../rules/units';
+import {today} from '../../services/clock';
+import {listNeeds, type Need, totalNeeds} from '../../services/insights/needs';
+import {currentSeasons} from '../../services/insights/signals';
+import {layout} from '../../styles/layout';
+import {useAppTheme} from '../../styles/theme';
+import {NeedRow} from './NeedRow';
+
+const VIEWS = ['open', 'gaps', 'all'] as const;
+
+export default function Opportunities({
+    season,
+    shown = 'open',
+    agentId,
+    productId,
+    customerId,
+}: Routes['Insights/Opportunities']) {
+    const {go, setParams} = useNavigator();
+    const {role} = useSession().user;
+    const {colors} = useAppTheme();
+    const agents = useAgentOptions();
+    const query = {
+        seasons: season ? [season] : currentSeasons(today()),
+        today: today(),
+        shown,
+        agentId,
+        productId,
+        customerId,
+    };
+    const pages = usePages(listNeeds, query);
+    const {data: totals} = useRead(totalNeeds, query);
+    const filterBy = (name: string, value?: string) => ({
+        compact: true,
+        noneLabel: t('common.all'),
+        value: value ?? null,
+        onChange: (chosen: string | null) => setParams({[name]: chosen ?? undefined}),
+    });
+    const [exportAction, exportDialog] = useExport<Need>(async () => ({
+        name: t('opportunities.title'),
+        rows: await listNeeds(query),
+        columns: [
+            {title: t('common.customer'), value: need => need.customerName},
+            {title: t('orders.product'), value: need => need.productName},
+            {title: t('common.season'), value: need => need.season},
+            {title: t('opportunities.needed'), value: need => tidy(need.needed)},
+            {title: t('opportunities.ordered'), value: need => tidy(need.ordered)},
+            {title: t('opportunities.missing'), value: need => tidy(need.gap)},
+            {title: t('orders.unit'), value: need => need.doseUnit},
+            {title: t('opportunities.gap'), value: need => need.gapCents, kind: 'money'},
+            {title: t('opportunities.neededBy'), value: need => need.neededBy, kind: 'date'},
+        ],
+    }));
+    const campaign = mayWrite(TacticalAction, role) && {
+        label: t('actions.add'),
+        icon: 'bullseye-arrow',
+        onPress: () => go('Actions/Form', {productId, season}),
+    };
+
+    return (
+        <Screen title={t('opportunities.title')} actions={[campaign, exportAction]} body="fill">
+            <FilterBar>
+                <Chips
+                    scrolls
+                    label={t('opportunities.show')}
+                    options={VIEWS.map(value => ({value, label: t(`opportunities.shown.${value}`)}))}
+                    value={shown}
+                    onPress={view => setParams({shown: view})}
+                />
+                <View style={layout.wrap}>
+                    <ProductInput {...filterBy('productId', productId)} />
+                    <SeasonInput {...filterBy('season', season)} noneLabel={currentSeasons(today()).join(', ')} />
+                    {role !== 'agent' && (
+                        <SelectInput {...filterBy('agentId', agentId)} label={t('common.agent')} options={agents} />
+                    )}
+                </View>
+            </FilterBar>
+            <PagedList
+                pages={pages}
+                isFiltered={!!(productId || agentId)}
+                empty={{
+                    icon: 'lightbulb-on-outline',
+                    title: t('opportunities.empty'),
+                    message: t('opportunities.emptyHint'),
+                    actions: [{label: t('opportunities.toPlans'), onPress: () => go('Harvest/List')}],
+                }}
+                header={
+                    totals && pages.data?.length ? (
+                        <View style={layout.padded}>
+                            <Figures
+                                figures={[
+                                    shown === 'all' && {
+                                        label: t('opportunities.potential'),
+                                        value: formatMoney(totals.potentialCents),
+                                    },
+                                    shown === 'all' && {
+                                        label: t('opportunities.sold'),
+                                        value: formatMoney(totals.soldCents),
+                                    },
+                                    {label: t('opportunities.gap'), value: formatMoney(totals.gapCents)},
+                                ]}
+                            />
+                        </View>
+                    ) : undefined
+                }
+                row={need => (
+                    <View style={{backgroundColor: colors.surface}}>
+                        <NeedRow need={need} inFull={shown === 'all'} />
+                    </View>
+                )}
+            />
+            {exportDialog}
+        </Screen>
+    );
+}

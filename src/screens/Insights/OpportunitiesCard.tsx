@@ -1,0 +1,38 @@
+import {Section} from '../../components/Section';
+import {useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {today} from '../../services/clock';
+import {listNeeds} from '../../services/insights/needs';
+import {currentSeasons} from '../../services/insights/signals';
+import {NeedRow} from './NeedRow';
+
+const SHOWN = 4;
+
+/** On the customer's page and in the briefing before a visit. */
+export default function OpportunitiesCard({customerId}: {customerId: string}) {
+    const {go} = useNavigator();
+    const {data: needs = []} = useRead(listNeeds, {
+        customerId,
+        seasons: currentSeasons(today()),
+        today: today(),
+        shown: 'open',
+    });
+    return (
+        needs.length > 0 && (
+            <Section
+                title={t('opportunities.title')}
+                rows
+                actions={[
+                    needs.length > SHOWN && {
+                        label: t('common.seeAll'),
+                        onPress: () => go('Insights/Opportunities', {customerId}),
+                    },
+                ]}>
+                {needs.slice(0, SHOWN).map(need => (
+                    <NeedRow key={need.id} need={need} ofCustomer />
+                ))}
+            </Section>
+        )
+    );
+}

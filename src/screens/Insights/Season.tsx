@@ -1,0 +1,115 @@
+import {View} from 'react-native';
+import {Meter} from '../../components/charts/Meter';
+import {Figures} from '../../components/Figures';
+import {SeasonInput, useCropColor} from '../../components/harvest/CropField';
+import {Loaded} from '../../components/Loaded';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Table} from '../../components/Table';
+import {useRead} from '../../components/useRead';
+import {t} from '../../locales';
+import {formatMoney, formatNumber, formatPercent} from '../../locales/format';
+import {formatMass} from '../../locales/measures';
+import {useNavigator} from '../../navigation/context';
+import {seasonOf} from '../../rules/seasons';
+import {today} from '../../services/clock';
+import {type NamedTotals, readGlance} from '../../services/insights/glance';
+import {layout} from '../../styles/layout';
+
+const MEASURES = ['potential', 'sold', 'gap'] as const;
+
+function Glance({season, glance}: {season: string; glance: Awaited<ReturnType<typeof readGlance>>}) {
+    const {totals, converted, prospects, covered, customers} = glance;
+    const {go} = useNavigator();
+    const colorOf = useCropColor();
+    const crops = glance.crops.filter(crop => crop.expectedKg + crop.deliveredKg > 0);
+    const openNeeds = (narrowing = {}) => go('Insights/Opportunities', {season, shown: 'all', ...narrowing});
+
+    const totalsTable = (title: string, first: string, items: NamedTotals[], param: string) => (
+        <Section title={title} rows emptyText={items.length === 0 && t('opportunities.emptyHint')}>
+            <Table
+                label={title}
+                items={items}
+                onPress={({id}) => openNeeds({[param]: id})}
+                columns={[
+                    {title: first, isText: true, width: 150, cell: item => item.name},
+                    ...MEASURES.map(measure => ({
+                        title: t(`opportunities.${measure}`),
+                        width: 124,
+                        cell: (item: NamedTotals) => formatMoney(item[`${measure}Cents`], 0),
+                    })),
+                ]}
+            />
+        </Section>
+    );
+
+    return (
+        <>
+            <Section>
+                <Figures
+                    figures={[
+                        ...MEASURES.map(measure => ({
+                            label: t(`opportunities.${measure}`),
+                            value: formatMoney(totals[`${measure}Cents`], 0),
+                            onPress: () => openNeeds(),
+                        })),
+                        {
+                            label: t('evaluation.glance.converted'),
+                            value: formatNumber(converted),
+                            note: t('evaluation.glance.prospectsLeft', {count: prospects}),
+                            onPress: () => go('Insights/Converted', {season}),
+                        },
+                        customers > 0 && {
+                            label: t('evaluation.glance.coverage'),
+                            value: formatPercent(covered / customers),
+                            note: t('evaluation.glance.covered', {covered, customers}),
+                            onPress: () => go('Team/Results'),
+                        },
+                    ]}
+                />
+                <Meter label={t('opportunities.sold')} fraction={totals.soldCents / totals.potentialCents} />
+            </Section>
+            <Section title={t('evaluation.glance.grain')} rows emptyText={crops.length === 0 && t('receipts.empty')}>
+                {crops.map(({id: cropId, name, sackKg, expectedKg, deliveredKg}) => (
+                    <Row
+                        key={cropId}
+                        title={name}
+                        subtitle={t('evaluation.glance.deliveredOf', {
+                            delivered: formatMass(deliveredKg, sackKg),
+                            expected: formatMass(expectedKg, sackKg),
+                        })}
+                        onPress={() => go('Receipts/List', {cropId, season})}
+                        actions={[
+                            {
+                                label: t('evaluation.glance.openPlans', {crop: name}),
+                                icon: 'sprout-outline',
+                                onPress: () => go('Harvest/Plans', {season, cropId}),
+                            },
+                        ]}>
+                        <Meter label={name} fraction={deliveredKg / expectedKg} color={colorOf(cropId)} />
+                    </Row>
+                ))}
+            </Section>
+            {totalsTable(t('evaluation.glance.byAgent'), t('common.agent'), glance.byAgent, 'agentId')}
+            {totalsTable(t('evaluation.glance.byProduct'), t('orders.product'), glance.byProduct, 'productId')}
+        </>
+    );
+}
+
+export default function Season({season = seasonOf(today())}: {season?: string}) {
+    const {go, setParams} = useNavigator();
+    return (
+        <Screen
+            title={t('evaluation.glance.title')}
+            body="wide"
+            actions={[{label: t('evaluation.classes.title'), icon: 'podium', onPress: () => go('Insights/Classes')}]}>
+            <View style={layout.wrap}>
+                <SeasonInput compact value={season} onChange={chosen => setParams({season: chosen ?? undefined})} />
+            </View>
+            <Loaded reading={useRead(readGlance, season, today())}>
+                {glance => <Glance season={season} glance={glance} />}
+            </Loaded>
+        </Screen>
+    );
+}

@@ -1,0 +1,106 @@
+import {Customer} from '../../entities/Customer';
+import {SalesOrder} from '../../entities/SalesOrder';
+import {TacticalAction} from '../../entities/TacticalAction';
+import {User} from '../../entities/User';
+import {Visit} from '../../entities/Visit';
+import {formatDate} from '../../locales/format';
+import {addDays, type CalendarDate} from '../../rules/dates';
+import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {defineDueSource, type DueReason} from '../due/source';
+import {currentSession} from '../session';
+import {firstMembers, inSegment} from './segment';
+
+/** An action starts to make its customers due this long before its deadline. */
+const DUE_AHEAD_DAYS = 30;
+
+export type ActionRow = TacticalAction & {progress: number};
+export type ActionState = 'running' | 'overdue' | 'reached' | 'closed';
+
+export function stateOf({closed, progress, goalCount, deadline}: ActionRow, today: CalendarDate): ActionState {
+    return closed ? 'closed' : progress >= goalCount ? 'reached' : deadline < today ? 'overdue' : 'running';
+}
+
+/** The done visits or submitted orders that count toward a goal. An agent counts her own. */
+function achieved(goal: TacticalAction['goal'], actionId: Sql | string): Sql {
+    const {role, userId} = currentSession().actor;
+    const linked = allOf(sql`actionId = ${actionId}`, role === 'agent' && sql`+agentId = ${userId}`);
+    return goal === 'visits'
+        ? sql`${Visit} WHERE ${linked} AND +status = 'done'`
+        : sql`${SalesOrder} WHERE ${linked} AND +status IN ('pending_credit', 'confirmed')`;
+}
+
+function findActions(condition: Sql, page?: Page): Promise<ActionRow[]> {
+    const count = (goal: TacticalAction['goal']) => sql`(SELECT count(*) FROM ${achieved(goal, sql`a.id`)})`;
+    return db.decoded(
+        TacticalAction,
+        sql`SELECT a.*, CASE a.goal WHEN 'visits' THEN ${count('visits')} ELSE ${count('orders')} END AS progress
+            FROM ${TacticalAction} a WHERE ${condition} ORDER BY a.closed, a.deadline, a.id ${page && paged(page)}`,
+    );
+}
+
+export function listActions({status}: {status?: 'open' | 'closed'}, page?: Page): Promise<ActionRow[]> {
+    return findActions(allOf(status && sql`a.closed = ${status === 'closed'}`), page);
+}
+
+export function listOpenActions(): Promise<TacticalAction[]> {
+    return db.find(TacticalAction, sql`closed = 0 ORDER BY deadline`);
+}
+
+/** Open actions whose deadline is before the day and whose goal is not reached, as far as this user is concerned. */
+export async function listOverdueActions(day: CalendarDate): Promise<ActionRow[]> {
+    const {role, userId} = currentSession().actor;
+    const isMine = ({segment}: ActionRow) => role !== 'agent' || (segment.agentId ?? userId) === userId;
+    return (await findActions(sql`a.closed = 0 AND a.deadline < ${day}`)).filter(
+        action => isMine(action) && stateOf(action, day) === 'overdue',
+    );
+}
+
+function stillToReach({id, goal, segment}: TacticalAction, customerIds?: Sql): Sql {
+    return sql`${inSegment(segment, customerIds)} AND c.id NOT IN (SELECT customerId FROM ${achieved(goal, id)})`;
+}
+
+export async function readAction(id: string, shown: number) {
+    const [action] = await findActions(sql`a.id = ${id}`);
+    if (!action) {
+        return null;
+    }
+    const {role, userId} = currentSession().actor;
+    const mine = sql`(SELECT id FROM ${Customer} WHERE ownerId = ${userId})`;
+    const myCustomers = await db.rows<{id: string}>(
+        sql`SELECT c.id FROM ${Customer} c WHERE ${stillToReach(action, mine)}`,
+    );
+    return {
+        action,
+        byAgent: await db.rows<{name: string; count: number}>(sql`
+            SELECT (SELECT name FROM ${User} WHERE id = agentId) AS name, count(*) AS count
+            FROM ${achieved(action.goal, id)} GROUP BY agentId ORDER BY count DESC`),
+        toReach: await firstMembers(stillToReach(action, role === 'agent' ? mine : undefined), shown),
+        myCustomerIds: myCustomers.map(customer => customer.id),
+    };
+}
+
+export const dueByAction = defineDueSource(async ({customerIds, today}) => {
+    const reasons: DueReason[] = [];
+    for (const action of await findActions(sql`a.closed = 0`)) {
+        const {id: actionId, title, deadline} = action;
+        const members =
+            stateOf(action, today) === 'reached'
+                ? []
+                : await db.rows<{id: string}>(
+                      sql`SELECT c.id FROM ${Customer} c WHERE ${stillToReach(action, customerIds)}`,
+                  );
+        const dueDate = [addDays(deadline, -DUE_AHEAD_DAYS), today].sort()[1];
+        const params = {title, date: formatDate(deadline, 'dayMonth')};
+        members.forEach(({id}) =>
+            reasons.push({
+                customerId: id,
+                dueDate,
+                weight: 14,
+                key: 'actions.dueReason',
+                params,
+                visit: {actionId, purpose: title},
+            }),
+        );
+    }
+    return reasons;
+});

@@ -1,0 +1,106 @@
+import {Customer} from '../../entities/Customer';
+import {type DoseUnit, Product} from '../../entities/Product';
+import type {CalendarDate} from '../../rules/dates';
+import type {Cents} from '../../rules/money';
+import type {Season} from '../../rules/seasons';
+import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {PlanApplication} from '../harvest/projections';
+import {OrderedLine} from '../trade/orderLines';
+
+/** Below this a gap is what binary fractions leave behind, not a need. */
+const NOTHING = 1e-6;
+/** An opportunity this many days away ranks at half its value. */
+const HALF_VALUE_DAYS = 30;
+
+export interface NeedFilter {
+    seasons: Season[];
+    customerId?: string;
+    /** A subquery of customer ids. */
+    customerIds?: Sql;
+    agentId?: string | null;
+    productId?: string | null;
+}
+
+export interface NeedTotals {
+    potentialCents: Cents;
+    soldCents: Cents;
+    gapCents: Cents;
+}
+
+/** What one customer's plans need of one product in one season, against what was ordered. In the dose unit. */
+export interface Need extends NeedTotals {
+    id: string;
+    customerId: string;
+    customerName: string;
+    agentId: string;
+    productId: string;
+    productName: string;
+    doseUnit: DoseUnit;
+    packSize: number;
+    season: Season;
+    needed: number;
+    ordered: number;
+    gap: number;
+    /** The first application that the orders do not cover. */
+    neededBy: CalendarDate | null;
+    lastDate: CalendarDate | null;
+}
+
+/** Every need as a row. Submitted orders count, pending or confirmed; only confirmed ones are sold. */
+export function needRows({seasons, customerId, customerIds, agentId, productId}: NeedFilter): Sql {
+    const isNarrow = !!(customerId || customerIds || agentId);
+    const wanted = allOf(
+        // The plus keeps SQLite off the season's index when there is a far better one.
+        isNarrow ? sql`+season IN ${seasons}` : sql`season IN ${seasons}`,
+        customerId && sql`customerId = ${customerId}`,
+        customerIds && sql`customerId IN ${customerIds}`,
+        agentId && sql`customerId IN (SELECT id FROM ${Customer} WHERE ownerId = ${agentId})`,
+        productId && sql`productId = ${productId}`,
+    );
+    const gap = sql`CASE WHEN n.needed - n.packs * p.packSize > ${NOTHING} THEN n.needed - n.packs * p.packSize ELSE 0 END`;
+    return sql`(SELECT n.*, c.name AS customerName, c.ownerId AS agentId, p.name AS productName, p.doseUnit, p.packSize,
+            n.packs * p.packSize AS ordered, ${gap} AS gap,
+            round(n.needed * p.listPriceCents / p.packSize) AS potentialCents,
+            round(${gap} * p.listPriceCents / p.packSize) AS gapCents
+        FROM (SELECT customerId, season, productId, sum(quantity) AS needed, sum(packs) AS packs,
+                sum(soldCents) AS soldCents, min(date) AS firstDate, max(date) AS lastDate
+            FROM (SELECT customerId, season, productId, date, quantity, 0 AS packs, 0 AS soldCents
+                    FROM ${PlanApplication} WHERE ${wanted}
+                UNION ALL SELECT customerId, season, productId, NULL, 0, packs, valueCents * (status = 'confirmed')
+                    FROM ${OrderedLine} WHERE ${wanted})
+            GROUP BY customerId, season, productId) n
+        CROSS JOIN ${Customer} c ON c.id = n.customerId CROSS JOIN ${Product} p ON p.id = n.productId)`;
+}
+
+// The need is already in the reader's scope, so its applications are read by their index without a second scope test.
+const sameNeed = (alias: Sql) =>
+    sql`${alias}.customerId = n.customerId AND +${alias}.season = n.season AND ${alias}.productId = n.productId`;
+const neededBy = sql`CASE WHEN n.gap = 0 THEN NULL WHEN n.ordered = 0 THEN n.firstDate
+    ELSE (SELECT min(a.date) FROM planApplication a WHERE ${sameNeed(sql`a`)} AND n.ordered + ${NOTHING} <
+        (SELECT sum(b.quantity) FROM planApplication b WHERE ${sameNeed(sql`b`)} AND b.date <= a.date)) END`;
+
+export interface NeedQuery extends NeedFilter {
+    today: CalendarDate;
+    /** `open` is a gap with an application still to come; `gaps` includes those whose time has passed. */
+    shown: 'open' | 'gaps' | 'all';
+}
+
+export function shownNeeds({shown, today, ...filter}: NeedQuery): Sql {
+    const condition = allOf(shown !== 'all' && sql`n.gap > 0`, shown === 'open' && sql`n.lastDate >= ${today}`);
+    return sql`${needRows(filter)} n WHERE ${condition}`;
+}
+
+/** Ranked by value, which counts for less the further off it is needed. */
+export function listNeeds(query: NeedQuery, page?: Page): Promise<Need[]> {
+    return db.rows(sql`SELECT n.*, n.customerId || n.season || n.productId AS id, ${neededBy} AS neededBy
+        FROM ${shownNeeds(query)}
+        ORDER BY n.gap = 0, n.lastDate < ${query.today},
+            n.gapCents / (1 + max(0, julianday(neededBy) - julianday(${query.today})) / ${HALF_VALUE_DAYS}) DESC, id
+        ${page && paged(page)}`);
+}
+
+export const NEED_SUMS = sql`total(n.potentialCents) AS potentialCents, total(n.soldCents) AS soldCents, total(n.gapCents) AS gapCents`;
+
+export async function totalNeeds(query: NeedQuery): Promise<NeedTotals> {
+    return (await db.rows<NeedTotals>(sql`SELECT ${NEED_SUMS} FROM ${shownNeeds(query)}`))[0];
+}
