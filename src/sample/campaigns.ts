@@ -46,7 +46,7 @@ export function addCampaigns(sample: Sample): void {
         .all(Customer)
         .filter(({status, activeSince}) => status === 'active' && (activeSince ?? '') > addDays(today, -500))
         .forEach(customer => {
-customer.activeSince = addDays(today, -random.int(1, 120));
-customer.convertedOn = customer.activeSince;
-});
+            customer.activeSince = addDays(today, -random.int(1, 120));
+            customer.convertedOn = customer.activeSince;
+        });
 }
