@@ -127,6 +127,8 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.tap('Walk with GPS');
         for (const [passed, corner] of corners.entries()) {
             await expect.poll(() => readout(app)).toContain(`${passed + 1} point`);
+            await app.context.setGeolocation(null);
+            await app.see('Waiting for a good GPS signal');
             await app.context.setGeolocation(corner);
         }
         await app.control('Walk with GPS');

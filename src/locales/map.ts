@@ -57,8 +57,8 @@ export const map = {
             'Caminhe ou dirija pela divisa com a tela ligada. O limite fecha quando você voltar ao início.',
         ],
         weakSignal: [
-            'The GPS signal is weak. Waiting for a better one.',
-            'Sinal de GPS fraco. Aguardando um sinal melhor.',
+            'Waiting for a good GPS signal. Check that location is on.',
+            'Aguardando um bom sinal de GPS. Confira se a localização está ligada.',
         ],
         tools: ['Parts and holes', 'Partes e recortes'],
         addPart: ['Add a separate part', 'Incluir uma parte separada'],

@@ -37,16 +37,9 @@ export function useSketch(value: Boundary | null, onChange: (boundary: Boundary 
     }
 
     const onFix = useEffectEvent(({position, failure}: Fix) => {
+        // Signal comes and goes under trees, so only a refused permission ends the walk.
         const verdict = position ? judgeFix(sketch, position) : 'weak';
-        setWalk(
-            failure && failure !== 'timeout'
-                ? 'failed'
-                : verdict === 'closed'
-                ? 'off'
-                : verdict === 'weak'
-                ? 'weak'
-                : 'on',
-        );
+        setWalk(failure === 'denied' ? 'failed' : verdict === 'closed' ? 'off' : verdict === 'weak' ? 'weak' : 'on');
         if (position && verdict === 'add') {
             editAndFit(addPoint(sketch, position));
         }
