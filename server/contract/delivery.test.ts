@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {Attachment, Customer, Task, Visit} from '../../src/entities';
 import {newId} from '../../src/rules/ids';
 import {putRecords} from '../../src/services/database/put';
@@ -88,6 +88,16 @@ describeContract('delivery', scene => {
         await ana.update(Task, tasks[2].id, {dueDate: '2027-02-01'});
         await ana.sync();
         expect(await ana.unsynced()).toBe(0);
+    });
+
+    test('a record that makes a rule throw holds up no other', async () => {
+        const {ana, customer} = scene;
+        await ana.update(Customer, customer.id, {notes: 'Trips the rule'});
+        await ana.save(Task, taskFor(customer));
+        const broken = vi.spyOn(Customer, 'derive').mockImplementation(() => null.name);
+        await ana.sync().finally(() => broken.mockRestore());
+        expect(await ana.conflicts()).toMatchObject([{problems: [{key: 'sync.errors.serverFailed'}]}]);
+        expect(await ana.unsynced()).toBe(1);
     });
 
     test('records that are not records are refused one by one', async () => {
@@ -206,6 +216,22 @@ describeContract('delivery', scene => {
         await savePosition(tablet.run.link, cursor, null);
         await tablet.sync();
         expect((await tablet.all(Visit)).map(visit => visit.status)).toEqual(Array(6).fill('done'));
+    });
+
+    test('a record stored before a field was added gets its default, on the server and on devices', async () => {
+        const {server, ana, customer} = scene;
+        const older = {...(await ana.get(Customer, customer.id)), outlets: undefined, creditLimitCents: undefined};
+        await server.db
+            .updateTable('documents')
+            .set({body: JSON.stringify(older)})
+            .where('id', '=', customer.id)
+            .execute();
+        const tablet = await addDevice(server, ana.actor);
+        await tablet.sync();
+        expect(await tablet.get(Customer, customer.id)).toMatchObject({outlets: [], creditLimitCents: null});
+        await tablet.update(Customer, customer.id, {notes: 'Edited'});
+        await tablet.sync();
+        expect(await tablet.unsynced()).toBe(0);
     });
 
     test('the server computes derived figures and the author itself', async () => {

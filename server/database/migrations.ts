@@ -81,7 +81,7 @@ const initial: Migration = {
         await createIndex(db, 'documents', ['orgId', 'sequence']);
         await createIndex(db, 'documents', ['orgId', 'customerId', 'type']);
         await createIndex(db, 'grants', ['orgId', 'userId', 'access', 'sequence']);
-        await createIndex(db, 'fileUses', ['orgId', 'hash']);
+        await createIndex(db, 'fileUses', ['orgId', 'hash', 'type', 'id']);
     },
 };
 

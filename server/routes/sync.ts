@@ -30,6 +30,6 @@ export const syncRoutes: Routes = async (app, {context}) => {
                 response: {200: pushReply, ...FAILURES},
             },
         },
-        ({caller, body}) => push(context, caller, body),
+        ({caller, body, log}) => push(context, caller, body, log),
     );
 };

@@ -2,7 +2,7 @@ import {type BatchLookup, createBatchLookup, type Loader} from '../../src/entiti
 import type {AnyRecord, Entity} from '../../src/entities/core/entity';
 import {ReviewEntry} from '../../src/entities/ReviewEntry';
 import type {Gap} from '../../src/entities/sync/protocol';
-import {filesNamedBy} from '../../src/entities/sync/records';
+import {filesNamedBy, fillNewFields} from '../../src/entities/sync/records';
 import {User} from '../../src/entities/User';
 import {derivedId} from '../../src/rules/ids';
 import type {Actor} from '../../src/rules/roles';
@@ -25,11 +25,12 @@ export const keyOf = (type: string, id: string) => `${type} ${id}`;
 function loaderOf(tx: Database, orgId: string): Loader {
     const ofType = (entity: Entity) =>
         tx.selectFrom('documents').select('body').where('orgId', '=', orgId).where('type', '=', entity.name);
-    const parsed = (rows: {body: string}[]) => rows.map(({body}) => JSON.parse(body) as AnyRecord);
+    const parsed = (entity: Entity, rows: {body: string}[]) =>
+        rows.map(({body}) => fillNewFields(entity, JSON.parse(body)));
     return {
         where: async (entity, column, values) =>
-            parsed(await forAll(values, chunk => ofType(entity).where(column, 'in', chunk).execute())),
-        all: async entity => parsed(await ofType(entity).execute()),
+            parsed(entity, await forAll(values, chunk => ofType(entity).where(column, 'in', chunk).execute())),
+        all: async entity => parsed(entity, await ofType(entity).execute()),
     };
 }
 
@@ -45,7 +46,7 @@ export class Batch {
         readonly organization: OrganizationRow,
         readonly actor: Actor,
         readonly now: number,
-        customerIds: string[],
+        readonly customerIds: string[],
     ) {
         this.lookup = createBatchLookup(loaderOf(tx, organization.id), customerIds);
         this.gaps = JSON.parse(organization.gaps);

@@ -57,7 +57,13 @@ export async function judge(batch: Batch, edit: Edit): Promise<number> {
     const access = accessAt(grant, lead > 0 ? 0 : copy.updatedAt, now);
 
     // Between a visit with a check-in and one without, the question is only whether she may write such a visit.
-    const before = lead === 0 ? stored : {...copy, customerId: stored?.customerId, checkIn: null, status: 'planned'};
+    const asPlanned = {
+        customerId: stored?.customerId,
+        propertyId: stored?.propertyId,
+        checkIn: null,
+        status: 'planned',
+    };
+    const before = lead === 0 ? stored : {...copy, ...asPlanned};
     const vetted = await vet(batch, {...edit, copy}, before, access);
 
     if (rival && (lead < 0 || (lead === 0 && copy.updatedAt < rival.updatedAt))) {

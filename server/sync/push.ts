@@ -1,3 +1,4 @@
+import type {FastifyBaseLogger} from 'fastify';
 import {type AnyRecord, customerIdOf, type Entity} from '../../src/entities/core/entity';
 import {parse, parseFields} from '../../src/entities/core/parse';
 import {referencesOf} from '../../src/entities/core/references';
@@ -19,14 +20,21 @@ import {senderOf} from './pull';
 import {recheckOrders} from './rechecks';
 import {type Change, resultsOf} from './results';
 
-function asRefusal(error: unknown): Refusal {
+type Log = Pick<FastifyBaseLogger, 'error'>;
+
+/** A record that trips a bug in a rule is refused too, or it would block its device for good. */
+function asRefusal(error: unknown, log: Log): Refusal {
+    if (error instanceof TypeError || error instanceof RangeError) {
+        log.error({error: error.stack}, 'a record could not be checked');
+        return new Refusal([{path: '', key: 'sync.errors.serverFailed'}]);
+    }
     if (error instanceof Refusal) {
         return error;
     }
     throw error;
 }
 
-function read({type, record}: PushRequest['changes'][number], orgId: string): Change {
+function read({type, record}: PushRequest['changes'][number], orgId: string, log: Log): Change {
     try {
         const entity = entityNamed(type) ?? refuse('errors.invalid');
         const stamp = parse(pushedStamp, record);
@@ -35,7 +43,7 @@ function read({type, record}: PushRequest['changes'][number], orgId: string): Ch
         }
         return {type, id: stamp.id, sent: {entity, copy: Object.assign(parseFields(entity, record) as object, stamp)}};
     } catch (error) {
-        return {type, id: pushedStamp.shape.id.safeParse(record?.id).data, refusal: asRefusal(error)};
+        return {type, id: pushedStamp.shape.id.safeParse(record?.id).data, refusal: asRefusal(error, log)};
     }
 }
 
@@ -72,11 +80,11 @@ async function loadReceipts({tx, actor}: Batch, sender: string, changes: Change[
 const isRepeat = (copy: AnyRecord, last: ReceiptRow) =>
     (copy.baseVersion - last.baseVersion || copy.updatedAt - last.updatedAt) <= 0;
 
-async function takeAll(batch: Batch, changes: Change[], request: PushRequest, sender: string, customerIds: string[]) {
+async function takeAll(batch: Batch, changes: Change[], request: PushRequest, sender: string, log: Log) {
     const {actor, now, organization} = batch;
     const receipts = await loadReceipts(batch, sender, changes);
     const issued = new Map<string, ReceiptRow>();
-    const ownGrants = (await grantsOn(batch, customerIds)).filter(grant => grant.userId === actor.userId);
+    const ownGrants = (await grantsOn(batch, batch.customerIds)).filter(grant => grant.userId === actor.userId);
     const grants = new Map(ownGrants.map(grant => [grant.customerId, grant]));
 
     async function take(entity: Entity, sent: AnyRecord): Promise<void> {
@@ -108,7 +116,10 @@ async function takeAll(batch: Batch, changes: Change[], request: PushRequest, se
     for (let turn = 0; turn < 2; turn++) {
         for (const change of pending) {
             const {entity, copy} = change.sent as Required<Change>['sent'];
-            change.refusal = await take(entity, copy).then(() => undefined, asRefusal);
+            change.refusal = await take(entity, copy).then(
+                () => undefined,
+                error => asRefusal(error, log),
+            );
         }
         pending = pending.filter(change => change.refusal);
     }
@@ -116,11 +127,16 @@ async function takeAll(batch: Batch, changes: Change[], request: PushRequest, se
 }
 
 /** Takes a device's changes in one transaction. Nothing is acknowledged before it has committed. */
-export function push({db, files, now: clock}: Context, caller: Caller, request: PushRequest): Promise<PushReply> {
+export function push(
+    {db, files, now: clock}: Context,
+    caller: Caller,
+    request: PushRequest,
+    log: Log,
+): Promise<PushReply> {
     const {orgId, userId, role} = caller;
     const now = clock();
     const sender = senderOf(caller, request.deviceId);
-    const changes = request.changes.map(change => read(change, orgId));
+    const changes = request.changes.map(change => read(change, orgId, log));
     const sent = changes.flatMap(change => change.sent ?? []);
     const ofCustomers = sent.filter(({entity}) => entity.scope === 'customer');
     const customerIds = [...new Set(ofCustomers.map(({entity, copy}) => customerIdOf(entity, copy)))];
@@ -139,7 +155,7 @@ export function push({db, files, now: clock}: Context, caller: Caller, request: 
 
         const batch = new Batch(tx, organization, {orgId, userId, role}, now, customerIds);
         await preload(batch, sent);
-        await takeAll(batch, changes, request, sender, customerIds);
+        await takeAll(batch, changes, request, sender, log);
         if (!organization.uploaderId) {
             await undoBlindDeletions(batch, request.seen);
             await recheckOrders(batch);

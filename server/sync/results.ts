@@ -1,6 +1,7 @@
 import type {AnyRecord, Entity} from '../../src/entities/core/entity';
+import {entityNamed} from '../../src/entities/registry';
 import type {PushResult} from '../../src/entities/sync/protocol';
-import {differingFields} from '../../src/entities/sync/records';
+import {differingFields, fillNewFields} from '../../src/entities/sync/records';
 import type {Refusal} from '../../src/rules/refusal';
 import {forAll} from '../database';
 import {statusOf} from '../failure';
@@ -27,7 +28,8 @@ export async function resultsOf({tx, actor}: Batch, changes: Change[]): Promise<
     const bodies = new Map(rows.map(({type, id, body}) => [keyOf(type, id), body]));
 
     return changes.map(({type, id = '', sent, refusal}) => {
-        const current: AnyRecord | null = JSON.parse(bodies.get(keyOf(type, id)) ?? 'null');
+        const body = bodies.get(keyOf(type, id));
+        const current = body ? fillNewFields(entityNamed(type) as Entity, JSON.parse(body)) : null;
         if (refusal) {
             return {status: 'refused', code: statusOf(refusal), problems: refusal.problems, current};
         }

@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import type {AnyRecord, Entity} from '../core/entity';
 import type {StoredFile} from '../core/fields';
 import {referencesOf} from '../core/references';
@@ -21,6 +22,16 @@ function orderByReferences(): Entity[] {
 
 /** Every entity, each after those that it refers to. */
 export const PARENTS_FIRST = orderByReferences();
+
+/** A copy that the server stored before a field was added gets that field's default, in place. */
+export function fillNewFields(entity: Entity, record: AnyRecord): AnyRecord {
+    for (const field in entity.fields) {
+        if (record[field] === undefined) {
+            record[field] = z.safeParse(entity.fields[field], undefined).data ?? null;
+        }
+    }
+    return record;
+}
 
 /** The fields, `deleted` among them, in which two copies of a record differ. */
 export function differingFields(entity: Entity, one: AnyRecord, other: AnyRecord): string[] {

@@ -1,6 +1,7 @@
 import type {Entity} from '../../entities/core/entity';
 import {ENTITIES, entityNamed} from '../../entities/registry';
 import type {Cursor, PullReply} from '../../entities/sync/protocol';
+import {fillNewFields} from '../../entities/sync/records';
 import {purgeRecords, putRecords} from '../database/put';
 import {createReader} from '../database/reader';
 import {rawSql, scopeCondition, type Sql, sql} from '../database/sql';
@@ -40,6 +41,7 @@ async function applyPage(connection: Connection, userId: string, {customerIds, r
         if (!entity) {
             throw callFailure('sync.errors.updateApp', 426);
         }
+        pulled.forEach(record => fillNewFields(entity, record));
         // A pull never overwrites unsent work. The reply to its push brings the server's copy instead.
         const unsent = new Set(await idsWhere(connection, entity, NOT_SYNCED));
         const skipped = pulled.filter(({id}) => unsent.has(id)).map(({id}) => id);

@@ -95,7 +95,7 @@ function keepInSync(store: Store, firstLink: Link) {
         const hasChanged = online !== isOnline;
         isOnline = online;
         if (hasChanged && syncStatus.getState().phase !== 'signInNeeded') {
-            show({phase: online ? 'idle' : 'offline'});
+            show({phase: online ? 'syncing' : 'offline'});
             schedule(0);
         }
     });
@@ -130,7 +130,7 @@ export async function restartSync(): Promise<void> {
     const link = session && !session.isDemo ? await readLink(session.store) : null;
     const position = link && (await readPosition(link));
     if (session && link?.userId === session.user.id && mine === generation) {
-        syncStatus.setState({phase: 'idle', link, syncedAt: position?.syncedAt ?? null});
+        syncStatus.setState({phase: 'syncing', link, syncedAt: position?.syncedAt ?? null});
         active = keepInSync(session.store, link);
     }
 }
