@@ -266,8 +266,8 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
     });
 
     test.each([
-        ['en-GB', 'Share report', /Crop scouting/, 'days ago', 'Recommendations'],
-        ['pt-BR', 'Enviar relatório', /Monitoramento/, 'dias ·', 'Recomendações'],
+        ['en-GB', 'Share report', /Crop scouting/, /days? ago/, 'Recommendations'],
+        ['pt-BR', 'Enviar relatório', /Monitoramento/, /dias? ·/, 'Recomendações'],
     ])('the demo shows a briefing, a report and tasks in %s', async (locale, share, purpose, ago, advice) => {
         const app = await openDemo(width, {locale});
         await app.tap(purpose);

@@ -18,7 +18,7 @@ export const farm = {
     markDone: ['Mark as done', 'Marcar como realizada'],
     enterLate: ['Enter as done, without check-in', 'Lançar como realizada, sem check-in'],
     editRecord: ['Edit record', 'Editar registro'],
-    move: ['Move or edit', 'Remarcar ou editar'],
+    move: ['Move or edit', 'Remarcar'],
     cancelVisit: ['Cancel visit', 'Cancelar visita'],
     restore: ['Plan it again', 'Agendar de novo'],
     newOrder: ['Take an order', 'Tirar um pedido'],

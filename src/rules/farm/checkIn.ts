@@ -1,7 +1,7 @@
 import {type Instant} from '../dates';
 import {type Boundary, distanceKm, distanceToBoundaryKm, type LatLng, placeOf} from '../geo';
 
-export const FAR_FROM_PROPERTY_M = 500;
+const FAR_FROM_PROPERTY_M = 500;
 export const MINUTE_MS = 60_000;
 const FORGOTTEN_AFTER_MIN = 120;
 

@@ -11,7 +11,7 @@ import {today} from '../../../services/clock';
 import {checkOutAt} from '../../../services/farm/checkIn';
 import {bookNextVisit, type VisitFile} from '../../../services/farm/visitFile';
 
-export interface SheetProps {
+interface SheetProps {
     file: VisitFile;
     onClose(): void;
 }
