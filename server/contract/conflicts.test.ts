@@ -111,7 +111,7 @@ describeContract('conflicts', scene => {
         await syncInTurn(ana, supervisor);
         await supervisor.remove(Property, property.id);
         await supervisor.remove(Customer, customer.id);
-        await ana.save(Visit, {...visitTo(customer, ana), propertyId: property.id});
+        await ana.save(Visit, {...visitTo(customer, ana), ...VISITED, propertyId: property.id});
         await syncInTurn(...(arrival === 'first' ? [ana, supervisor] : [supervisor, ana]), ana, supervisor);
         for (const device of [ana, supervisor]) {
             expect(await device.get(Customer, customer.id)).toMatchObject({deleted: false});

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {CreditProposal, SalesOrder} from '../../src/entities';
+import {allowedChanges} from '../../src/services/sync/conflicts';
 import {describeContract, pushUnchecked} from '../../testing/sync/contract';
 import {syncInTurn} from '../../testing/sync/devices';
 import {approvalBy, orderFor, proposalFor} from '../../testing/sync/drafts';
@@ -46,6 +47,18 @@ describeContract('credit', scene => {
         await ana.update(CreditProposal, proposal.id, {amountCents: 9000_00});
         await ana.sync();
         expect(await ana.conflicts()).toMatchObject([{serverCopy: {status: 'approved', amountCents: 1000_00}}]);
+    });
+
+    test('an approval does not carry over to an amount that the analyst never saw', async () => {
+        const {ana, analyst, customer} = scene;
+        const proposal = await ana.save(CreditProposal, proposalFor(customer, ana, 1000_00));
+        await syncInTurn(ana, analyst);
+        await ana.update(CreditProposal, proposal.id, {amountCents: 9000_00});
+        await analyst.update(CreditProposal, proposal.id, approvalBy(analyst));
+        await syncInTurn(ana, analyst);
+        const [conflict] = await analyst.conflicts();
+        expect(conflict.serverCopy).toMatchObject({status: 'submitted', amountCents: 9000_00});
+        expect(allowedChanges(conflict, 'analyst')).toEqual([]);
     });
 
     test('a modified app can set neither a total, a confirmation nor an approval', async () => {

@@ -2,7 +2,7 @@ import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {parseFields} from '../../entities/core/parse';
 import {mayChange} from '../../entities/core/permissions';
 import {differingFields} from '../../entities/sync/records';
-import type {Problem} from '../../rules/refusal';
+import {type Problem, Refusal} from '../../rules/refusal';
 import type {Role} from '../../rules/roles';
 import {purgeRecords, putRecords} from '../database/put';
 import {createReader, type Page, paged, type Reader} from '../database/reader';
@@ -85,26 +85,40 @@ export async function discard(store: Store, conflict: Conflict): Promise<() => P
     return () => store.transact(connection => putRecords(connection, conflict.entity, [unsent]), 'user');
 }
 
+/** The server's copy with those fields from the refused one, or null if together they make no valid record. */
+function merge({entity, record, serverCopy}: Conflict, fields: string[]): AnyRecord | null {
+    try {
+        const merged = {...serverCopy, ...Object.fromEntries(fields.map(field => [field, record[field]]))};
+        return {...merged, ...(parseFields(entity, merged) as object)} as AnyRecord;
+    } catch (error) {
+        if (error instanceof Refusal) {
+            return null;
+        }
+        throw error;
+    }
+}
+
 /** The fields in which the refused copy differs and the role may still have its way. Empty if that is all or none. */
-export function allowedChanges({entity, record, serverCopy}: Conflict, role: Role): string[] {
+export function allowedChanges(conflict: Conflict, role: Role): string[] {
+    const {entity, record, problems, serverCopy} = conflict;
     if (!serverCopy) {
         return [];
     }
-    const locked = [entity.steps?.field, 'deleted', ...(entity.frozen?.(serverCopy) ?? [])];
+    const refused = problems.map(({path}) => path.split('.')[0]);
+    const locked = [entity.steps?.field, 'deleted', ...refused, ...(entity.frozen?.(serverCopy) ?? [])];
     const differing = differingFields(entity, record, serverCopy);
     const allowed = differing.filter(field => !locked.includes(field) && mayChange(entity, role, field));
-    return allowed.length < differing.length ? allowed : [];
+    return allowed.length < differing.length && merge(conflict, allowed) ? allowed : [];
 }
 
 /** Takes the server's copy, such as one that has been approved meanwhile, and makes the allowed changes on it. */
 export function keepAllowedChanges(store: Store, conflict: Conflict, role: Role, now = Date.now()): Promise<void> {
     return resolve(store, conflict, async (connection, current) => {
-        const {entity, record, serverCopy} = current;
-        const changes = Object.fromEntries(allowedChanges(current, role).map(field => [field, record[field]]));
-        if (serverCopy) {
-            const fields = parseFields(entity, {...serverCopy, ...changes}) as object;
-            const stamp = {updatedAt: now, updatedBy: record.updatedBy, seal: '', syncState: 'local' as const};
-            await putRecords(connection, entity, [{...serverCopy, ...fields, ...stamp}]);
+        const allowed = allowedChanges(current, role);
+        const merged = allowed.length > 0 && merge(current, allowed);
+        if (merged) {
+            const stamp = {updatedAt: now, updatedBy: current.record.updatedBy, seal: '', syncState: 'local' as const};
+            await putRecords(connection, current.entity, [{...merged, ...stamp}]);
         }
     });
 }
