@@ -1,17 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {pdfText} from '../testing/pdfText';
 import {openApp, openDemo, WIDTHS} from './support/app';
+import {csv, importSheet} from './support/records';
 
 const NOW = new Date('2027-01-06T12:00:00-03:00');
-const csv = (name, ...lines) => ({name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n'))});
-
-async function importSheet(app, route, file) {
-    await app.open(route);
-    await app.upload('Choose a file', file);
-    await app.tap(/^Import \d+ row/);
-    await app.see(/\d rows? imported/);
-    await app.notSee(/Import \d row/);
-}
 
 /** A new organisation on a fixed day, with one grower who has 100 ha. */
 async function openWithGrower(width) {

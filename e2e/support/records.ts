@@ -23,3 +23,13 @@ export async function fillOrder(app, customer, product, quantity) {
     await app.choose('Product', product);
     await app.fill('Quantity', quantity);
 }
+
+export const csv = (name, ...lines) => ({name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n'))});
+
+export async function importSheet(app, route, file) {
+    await app.open(route);
+    await app.upload('Choose a file', file);
+    await app.tap(/^Import \d+ row/);
+    await app.see(/\d rows? imported/);
+    await app.notSee(/Import \d row/);
+}

@@ -9,6 +9,7 @@ import {currentSession} from '../services/session';
 
 /** The table that a screen's `id` is from, by the screen or by its area. */
 const TABLES = {
+    Actions: 'tacticalAction',
     Credit: 'creditProposal',
     Crops: 'crop',
     'Crops/Package': 'inputPackage',

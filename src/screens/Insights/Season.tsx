@@ -68,7 +68,6 @@ function Glance({season, glance}: {season: string; glance: Awaited<ReturnType<ty
                         },
                     ]}
                 />
-                <Meter label={t('opportunities.sold')} fraction={totals.soldCents / totals.potentialCents} />
             </Section>
             <Section title={t('evaluation.glance.grain')} rows emptyText={crops.length === 0 && t('receipts.empty')}>
                 {crops.map(({id: cropId, name, sackKg, expectedKg, deliveredKg}) => (
