@@ -8,7 +8,7 @@ import {cadenceDueDate, weighReasons} from './due';
 import {repeatDates} from './repeats';
 import {shownStatus} from './status';
 import {planWeek} from './weekPlan';
-import {takesLunch} from './workingDay';
+import {firstDayToPlan, takesLunch} from './workingDay';
 
 const base = {lat: 0, lng: 0};
 const zone = 'America/Cuiaba';
@@ -18,7 +18,7 @@ const working = {
 };
 const visitAt = (id, eastKm, more = {}) => ({
     ...{id, kind: 'visit', status: 'planned', zone, checkIn: null, checkOut: null, durationMin: 60},
-    ...{timing: 'free', startMinute: null, windowEndMinute: null},
+    ...{timing: 'free', startMinute: null, windowEndMinute: null, score: 10},
     place: eastKm === null ? null : offsetByKm(base, eastKm, 0),
     ...more,
 });
@@ -173,9 +173,31 @@ describe('a week', () => {
     });
 
     test.each([1, 2])('keeps the most urgent when %i days cannot take them all, even if they are farther', count => {
-        const wanted = [30, 25, 20, 15, 10, 5].map(km => visitAt(`at${km}`, km, {durationMin: 200}));
+        const wanted = [30, 25, 20, 15, 10, 5].map(km => visitAt(`at${km}`, km, {durationMin: 200, score: km}));
         const days = ['Mon', 'Tue'].slice(0, count).map(date => ({date, booked: []}));
         expect(runToEnd(planWeek(days, wanted, working)).noRoom).toEqual(wanted.slice(count * 2));
+    });
+
+    test('among equally urgent customers the near ones are kept, not the first in the list', () => {
+        const wanted = [90, -90, 5, 6].map(km => visitAt(`at${km}`, km, {durationMin: 200}));
+        const plan = runToEnd(planWeek([{date: 'Mon', booked: []}], wanted, working));
+        expect(plan.days.map(idsOf)).toEqual([['at5', 'at6']]);
+    });
+
+    test('the most urgent go on the earliest days, and the free days come last', () => {
+        const wanted = [-150, 150, 151].map((km, rank) => visitAt(`at${km}`, km, {score: 30 - rank}));
+        const days = ['Mon', 'Tue', 'Wed', 'Thu'].map(date => ({date, booked: []}));
+        expect(runToEnd(planWeek(days, wanted, working)).days.map(idsOf)).toEqual([
+            ['at-150'],
+            ['at150', 'at151'],
+            [],
+            [],
+        ]);
+    });
+
+    test('starts today until half of the working day has gone', () => {
+        const from = minute => firstDayToPlan('2027-01-11', minute, working);
+        expect([400, 510, 780].map(from)).toEqual(['2027-01-11', '2027-01-11', '2027-01-12']);
     });
 
     test('adds nothing to a day that is already overfull, nor beyond the daily limit', () => {

@@ -2,12 +2,15 @@ import type {CalendarDate} from '../dates';
 import {nearestNext} from '../routes/nearestNext';
 import {routeKm, type RoutingProblem, type Shift, type Steps} from '../routes/problem';
 import {solve} from '../routes/solve';
-import {timetableOf} from '../routes/timetable';
+import {fits, timetableOf} from '../routes/timetable';
 import {type Appointment, isLocated, type Located, routingProblem, shiftOf, type Working} from './workingDay';
 
 /** More than this cannot fit any week, and would only slow the search. */
 const MOST_CANDIDATES = 120;
 const URGENCY_LEVELS = 16;
+
+/** A visit to be placed. The higher its score, the more urgent it is. */
+export type Candidate = Appointment & {score: number};
 
 export interface OpenDay<Booked> {
     date: CalendarDate;
@@ -21,7 +24,6 @@ export interface PlannedDay<Item extends Appointment> {
     date: CalendarDate;
     stops: {item: Located<Item>; begin: number}[];
     km: number;
-    depart: number;
     finish: number;
 }
 
@@ -54,8 +56,35 @@ function shiftFor({booked, depart}: OpenDay<Appointment>, working: Working, most
     return {...shift, end: shift.end - setAside, maxStops: Math.max(mostPerDay, booked.length) - unlocated.length};
 }
 
+/** Equal scores weigh the same, so that among them geography decides and not the alphabet. */
+function weightsOf(candidates: Candidate[]): number[] {
+    const scores = [...new Set(candidates.map(candidate => candidate.score))];
+    const step = URGENCY_LEVELS / scores.length;
+    return candidates.map(({score}) => 2 ** (step * (scores.length - scores.indexOf(score))));
+}
+
+/** Days with nothing booked can trade their routes at no cost, so the most urgent route takes the first that it fits. */
+function urgentFirst(problem: RoutingProblem, found: number[][]): number[][] {
+    const {stops, shifts} = problem;
+    const routes = [...found];
+    const urgency = (day: number) => Math.max(0, ...routes[day].map(stop => stops[stop].weight ?? 1));
+    const takes = (day: number, route: number[]) =>
+        route.length <= (shifts[day].maxStops ?? Infinity) &&
+        route.every(stop => stops[stop].shift === undefined) &&
+        fits(problem, shifts[day], route);
+    for (let early = 0; early < routes.length; early++) {
+        for (let late = early + 1; late < routes.length; late++) {
+            const gain = urgency(late) - urgency(early) || routes[late].length - routes[early].length;
+            if (gain > 0 && takes(early, routes[late]) && takes(late, routes[early])) {
+                [routes[early], routes[late]] = [routes[late], routes[early]];
+            }
+        }
+    }
+    return routes;
+}
+
 /** Spreads the wanted visits, which come most urgent first, over the days for the least driving. */
-export function* planWeek<Booked extends Appointment, Wanted extends Appointment>(
+export function* planWeek<Booked extends Appointment, Wanted extends Candidate>(
     days: OpenDay<Booked>[],
     wanted: Wanted[],
     working: Working,
@@ -77,9 +106,7 @@ export function* planWeek<Booked extends Appointment, Wanted extends Appointment
     const items: Located<Booked | Wanted>[] = [...candidates, ...open.flatMap(day => day.booked)];
     const shifts = open.map(day => day.shift);
     const problem = routingProblem(working, items, shifts);
-    candidates.forEach((_, rank) => {
-        problem.stops[rank].weight = 2 ** (URGENCY_LEVELS * (1 - rank / candidates.length));
-    });
+    weightsOf(candidates).forEach((weight, stop) => (problem.stops[stop].weight = weight));
     problem.initial = open.map((day, shift) =>
         day.booked.map(visit => {
             const stop = items.indexOf(visit);
@@ -88,14 +115,13 @@ export function* planWeek<Booked extends Appointment, Wanted extends Appointment
         }),
     );
 
-    const {routes} = yield* solve(problem);
+    const routes = urgentFirst(problem, (yield* solve(problem)).routes);
     const planned = routes.map((route, day) => {
         const {legs, km, finish} = timetableOf(problem, shifts[day], route);
         return {
             date: open[day].date,
             stops: legs.map(({stop, begin}) => ({item: items[stop], begin})),
             km,
-            depart: shifts[day].depart,
             finish,
         };
     });

@@ -80,3 +80,8 @@ export function workingDaysFrom(date: CalendarDate, weekdays: number[], count: n
     const days = Array.from({length: count * 7}, (_, offset) => addDays(date, offset));
     return days.filter(day => weekdays.includes(weekdayOf(day))).slice(0, count);
 }
+
+/** Today, while most of its hours are still ahead, and otherwise tomorrow. */
+export function firstDayToPlan(today: CalendarDate, minute: number, {startMinute, endMinute}: Working): CalendarDate {
+    return addDays(today, minute < (startMinute + endMinute) / 2 ? 0 : 1);
+}

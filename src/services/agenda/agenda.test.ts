@@ -9,6 +9,7 @@ import {offsetByKm} from '../../rules/geo';
 import {orderOf} from '../../rules/visits/dayPlan';
 import {db, saveRecord, sql, updateRecord} from '../database';
 import {listDue, listDueNear, scheduleDue} from '../due';
+import {checkIn, checkOut} from '../farm/checkIn';
 import {loadDay} from './agenda';
 import {agendaAsCalendar} from './calendarFile';
 import {addVisit, cancelVisit, changeVisit, moveDay, saveDayOrder} from './scheduling';
@@ -197,6 +198,19 @@ describe('planning a week', () => {
         await expect(acceptWeek(proposal)).rejects.toThrow('agendaChanged');
         await undo();
         expect([await visits(), await db.find(DayRoute)]).toEqual([[], []]);
+    });
+
+    test('planned after a visit, the rest of today runs from that farm and still fits', async () => {
+        const [made] = await addVisit({...(await grower('Seen', 60)), date: FRIDAY});
+        vi.setSystemTime('2027-01-08T13:00:00Z');
+        await checkIn(made.id, {time: Date.now(), position: null});
+        await checkOut(made.id, {time: Date.now(), position: null});
+        await grower('Next door', 61);
+        vi.setSystemTime('2027-01-08T13:30:00Z');
+        const request = {agentId, dates: [FRIDAY], customers: await listDue(agentId), durationMin: 60};
+        await acceptWeek(await proposeWeek(request, () => {}));
+        const {plan} = await loadDay(agentId, FRIDAY);
+        expect([plan.start, plan.depart, plan.atFault]).toEqual([offsetByKm(base, 60, 0), 570, null]);
     });
 
     test('can be cancelled', async () => {

@@ -7,7 +7,7 @@ import {describeProblem} from '../../../locales';
 import type {Routes} from '../../../navigation/routes';
 import {addDays, type CalendarDate, minuteOfDayAt, mondayOf, weekdayOf} from '../../../rules/dates';
 import {Refusal, refuse} from '../../../rules/refusal';
-import {workingDaysFrom} from '../../../rules/visits/workingDay';
+import {firstDayToPlan, workingDaysFrom} from '../../../rules/visits/workingDay';
 import {workingOf} from '../../../services/agenda/agenda';
 import type {WeekRequest} from '../../../services/agenda/week';
 import {today} from '../../../services/clock';
@@ -35,8 +35,7 @@ export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
     const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
     const {data: working} = useRead(workingOf, agentId);
     const weekdays = working?.weekdays ?? [1];
-    // A day that has begun can still be chosen, but is not offered.
-    const firstFree = addDays(today(), minuteOfDayAt(Date.now()) > (working?.startMinute ?? 0) ? 1 : 0);
+    const firstFree = working ? firstDayToPlan(today(), minuteOfDayAt(Date.now()), working) : today();
     const from = [linkedDate(params.date), firstFree].sort()[1];
     const monday = state.monday ?? mondayOf(workingDaysFrom(from, weekdays, 1)[0]);
     const openDates = weekOf(monday).filter(date => date >= today());
