@@ -86,11 +86,7 @@ export async function buildApp(context: Context, {webFolder, ...options}: AppOpt
     if (webFolder) {
         await app.register(staticFiles, {root: webFolder, logLevel: 'warn'});
     }
-    app.setNotFoundHandler((request, reply) => {
-        const isScreen = request.method === 'GET' && !/^\/(api|assets)\//.test(request.url);
-        if (webFolder && isScreen && request.headers.accept?.includes('text/html')) {
-            return reply.sendFile('index.html');
-        }
+    app.setNotFoundHandler(() => {
         throw new Failure(404, 'errors.notFound');
     });
     return app;

@@ -4,6 +4,21 @@ import {push} from '../sync/push';
 import {FAILURES, type Routes, SIGNED_IN} from './shared';
 
 export const syncRoutes: Routes = async (app, {context}) => {
+    const lastPush = new Map<string, Promise<unknown>>();
+
+    /** Pushes that would wait for their organisation's lock wait here instead, where they hold no connection. */
+    function inTurn<Result>(orgId: string, work: () => Promise<Result>): Promise<Result> {
+        const result = Promise.resolve(lastPush.get(orgId)).then(work);
+        lastPush.set(
+            orgId,
+            result.then(
+                () => {},
+                () => {},
+            ),
+        );
+        return result;
+    }
+
     app.post(
         '/pull',
         {
@@ -30,6 +45,6 @@ export const syncRoutes: Routes = async (app, {context}) => {
                 response: {200: pushReply, ...FAILURES},
             },
         },
-        ({caller, body, log}) => push(context, caller, body, log),
+        ({caller, body, log}) => inTurn(caller.orgId, () => push(context, caller, body, log)),
     );
 };

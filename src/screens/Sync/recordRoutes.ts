@@ -16,6 +16,7 @@ const OWN_SCREENS: Record<string, RouteName | undefined> = {
     projectTemplate: 'Projects/Template',
     property: 'Properties/Detail',
     salesOrder: 'Orders/Detail',
+    tacticalAction: 'Actions/Detail',
     trip: 'Trips/Detail',
     visit: 'Visits/Detail',
     organization: 'Settings/Organization',
