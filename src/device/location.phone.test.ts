@@ -3,6 +3,7 @@ import {locate, watchLocation} from './location';
 
 const reading = accuracy => ({coords: {latitude: -24.9, longitude: -53.4, accuracy}, timestamp: 1000.4});
 
+beforeEach(() => jest.useFakeTimers({now: 5000}));
 afterEach(() => jest.useRealTimers());
 
 test('never asks iOS for background updates', () => {
@@ -17,6 +18,12 @@ test.each([
     expect(await locate()).toEqual({position: {lat: -24.9, lng: -53.4, accuracyM, manual: false}, time: 1000});
 });
 
+test('a fix dated years from the device’s clock takes the device’s time', async () => {
+    jest.setSystemTime(1_800_000_000_000);
+    Geolocation.getCurrentPosition.mockImplementationOnce(found => found(reading(5)));
+    expect((await locate()).time).toBe(1_800_000_000_000);
+});
+
 test.each([
     [1, 'denied'],
     [2, 'off'],
@@ -28,7 +35,6 @@ test.each([
 });
 
 test('gives up when the library never answers', async () => {
-    jest.useFakeTimers();
     Geolocation.getCurrentPosition.mockImplementationOnce(() => {});
     const fix = locate();
     jest.advanceTimersByTime(60_000);

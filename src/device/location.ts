@@ -9,6 +9,7 @@ export type Fix = {position: Position; time: number; failure?: undefined} | {pos
 const FAILURES: Record<number, LocationFailure> = {1: 'denied', 2: 'off', 3: 'timeout'};
 const FIX_TIMEOUT_MS = 20_000;
 const MAX_FIX_AGE_MS = 10_000;
+const MAX_CLOCK_GAP_MS = 24 * 3_600_000;
 const WATCH_STEP_M = 10;
 
 if (Platform.OS !== 'web') {
@@ -25,7 +26,9 @@ function found({coords, timestamp}: GeolocationResponse): Fix {
     // iOS gives a negative accuracy when it has none.
     const accuracyM = coords.accuracy >= 0 ? Math.round(coords.accuracy) : null;
     const position = {lat: coords.latitude, lng: coords.longitude, accuracyM, manual: false};
-    return {position, time: Math.round(timestamp)};
+    // An old receiver whose week counter has rolled over is 19 years out, and would date the visit so.
+    const isCredible = Math.abs(timestamp - Date.now()) < MAX_CLOCK_GAP_MS;
+    return {position, time: isCredible ? Math.round(timestamp) : Date.now()};
 }
 
 const failed = ({code}: GeolocationError): Fix => ({position: null, failure: FAILURES[code] ?? 'off'});

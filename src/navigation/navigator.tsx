@@ -38,6 +38,8 @@ function appearance(): Options {
     return {
         // Each screen draws its own top bar, the same as on notebooks.
         topBar: {visible: false},
+        // Android's Back would otherwise leave the app from any tab.
+        hardwareBackButton: {bottomTabsOnPress: 'first'},
         statusBar: {style: isDark ? 'light' : 'dark', backgroundColor: colors.surface},
         layout: {backgroundColor: colors.background, componentBackgroundColor: colors.background},
         bottomTabs: {

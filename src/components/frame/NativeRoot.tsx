@@ -6,7 +6,10 @@ import {layout} from '../../styles/layout';
 export function NativeRoot({children}: {children: ReactNode}) {
     return (
         <GestureHandlerRootView style={layout.fill}>
-            <KeyboardProvider>{children}</KeyboardProvider>
+            {/* The navigator keeps clear of Android's bars already; without these the provider would add both again. */}
+            <KeyboardProvider statusBarTranslucent navigationBarTranslucent>
+                {children}
+            </KeyboardProvider>
         </GestureHandlerRootView>
     );
 }
