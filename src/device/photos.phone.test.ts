@@ -1,6 +1,6 @@
 import {PermissionsAndroid, Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {choosePhotos, takePhoto} from './photos';
+import {asPhoto, choosePhotos, takePhoto} from './photos';
 
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
@@ -17,6 +17,14 @@ test('asks for a scaled photo, and names it by its bytes', async () => {
 test('an unreadable picture is named, and the others are kept', async () => {
     launchImageLibrary.mockResolvedValueOnce({assets: [{fileName: 'a.gif', base64: 'R0lG'}, {base64: 'iVBORw=='}]});
     expect(await choosePhotos(2)).toMatchObject([{problems: [{params: {name: 'a.gif'}}]}, {name: 'photo.png'}]);
+});
+
+test('a large picture that is attached as a file is sent to the photo picker', async () => {
+    const small = {name: 'a.jpg', bytes: new Uint8Array(2 * 1024 * 1024)};
+    expect((await asPhoto(small)) === small).toBe(true);
+    await expect(asPhoto({name: 'b.jpg', bytes: new Uint8Array(small.bytes.length + 1)})).rejects.toThrow(
+        'chooseAsPhoto',
+    );
 });
 
 test('a denied camera is told apart on both platforms', async () => {

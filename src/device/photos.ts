@@ -1,7 +1,13 @@
 import {PermissionsAndroid, Platform} from 'react-native';
 import {type Asset, type ImagePickerResponse, launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {toByteArray} from 'react-native-quick-base64';
-import {MAX_PHOTO_SIDE, type NamedBytes, PHOTO_QUALITY, pictureExtensionOf} from '../rules/files';
+import {
+    MAX_PHOTO_SIDE,
+    MAX_UNSCALED_PHOTO_BYTES,
+    type NamedBytes,
+    PHOTO_QUALITY,
+    pictureExtensionOf,
+} from '../rules/files';
 import {Refusal, refuse} from '../rules/refusal';
 
 /** No photos when the user cancels. One that cannot be read does not spoil the others. */
@@ -51,6 +57,11 @@ export async function takePhoto(): Promise<PhotoResult> {
 
 export async function choosePhotos(limit: number): Promise<PhotoResult> {
     return resultOf(await launchImageLibrary({...OPTIONS, selectionLimit: limit}));
+}
+
+/** A picture that was picked as a file. On phones only the photo picker can scale one. */
+export async function asPhoto(file: NamedBytes): Promise<NamedBytes> {
+    return file.bytes.length > MAX_UNSCALED_PHOTO_BYTES ? refuse('files.chooseAsPhoto', '', {name: file.name}) : file;
 }
 
 /** Phones tell of a denied camera only when it is asked for. */

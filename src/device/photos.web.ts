@@ -23,6 +23,8 @@ async function scaledDown(file: File): Promise<NamedBytes> {
     return {name: `${file.name.replace(/\.\w+$/, '')}.jpg`, bytes: new Uint8Array(await jpeg.arrayBuffer())};
 }
 
+export const asPhoto = ({name, bytes}: NamedBytes) => scaledDown(new File([bytes as BufferSource], name));
+
 const photoOf = (file: File) =>
     scaledDown(file).catch(error => (error instanceof Refusal ? error : Promise.reject(error)));
 

@@ -39,6 +39,9 @@ const content = {
     household: household.prefault({}),
     investment: investment.prefault({}),
     checklist: list(z.object({...checklistFields, documentId: optional(id())}), MAX_CHECKLIST_ITEMS),
+    /** The customer and the SubmittedLand records, as they were when it was last submitted. */
+    applicant: optional(z.object({name: name(), taxId: text(), phone: text()})),
+    landIds: list(id(), 20_000),
 };
 export const PROJECT_CONTENT = Object.keys(content) as (keyof typeof content)[];
 

@@ -15,6 +15,7 @@ export const ESTIMATE_CAUSES = [
     'disease',
     'weeds',
     'poorStand',
+    'inspection',
     'other',
 ] as const;
 

@@ -27,6 +27,7 @@ export {Property} from './Property';
 export {ReviewEntry} from './ReviewEntry';
 export {SalesOrder} from './SalesOrder';
 export {StageSighting} from './StageSighting';
+export {SubmittedLand} from './SubmittedLand';
 export {TacticalAction} from './TacticalAction';
 export {Task} from './Task';
 export {Trip} from './Trip';

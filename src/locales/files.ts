@@ -7,6 +7,10 @@ export const files = {
         'Não foi possível ler {{name}}. Se o arquivo estiver na nuvem, baixe-o primeiro.',
     ],
     broken: ['{{name}} is empty or damaged.', '{{name}} está vazio ou danificado.'],
+    chooseAsPhoto: [
+        '{{name}} is a large picture. Add it with “Choose photo”, which scales it down.',
+        '{{name}} é uma imagem grande. Inclua com “Escolher foto”, que reduz o tamanho.',
+    ],
     notAPhoto: [
         '{{name}} could not be read as a picture. Use a JPEG or PNG.',
         'Não foi possível ler {{name}} como imagem. Use JPEG ou PNG.',

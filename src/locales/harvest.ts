@@ -318,6 +318,7 @@ export const harvest = {
         disease: ['Disease', 'Doenças'],
         weeds: ['Weeds', 'Plantas daninhas'],
         poorStand: ['Poor stand', 'Falha de estande'],
+        inspection: ['Project inspection', 'Vistoria do projeto'],
         other: ['Other', 'Outra'],
     },
     stageDue: ['{{crop}} at {{stage}} on {{property}}', '{{crop}} em {{stage}} · {{property}}'],
@@ -365,6 +366,10 @@ export const harvest = {
         perennialTwice: [
             'A perennial has one plan a season, and this land already has one.',
             'Uma cultura perene tem um plano por safra, e esta área já tem um.',
+        ],
+        hasReceipts: [
+            'Grain has been received for this plan. Move or delete its receipts first.',
+            'Há romaneios neste plano. Mova ou exclua os romaneios antes.',
         ],
         hasPlans: [
             'It has harvest plans. Move or delete them first.',

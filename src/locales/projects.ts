@@ -107,6 +107,11 @@ export const projects = {
             'A versão {{version}} está congelada e aguarda um supervisor.',
         ],
     },
+    unsigned: ['It is being executed with no signed contract.', 'Está em execução sem contrato assinado.'],
+    changedSinceSubmitted: [
+        'Changed since version {{version}} was submitted: {{names}}.',
+        'Alterado desde o envio da versão {{version}}: {{names}}.',
+    ],
     financedTwice: [
         '{{crop}}: this land and season are also financed in “{{title}}” ({{otherCrop}}).',
         '{{crop}}: esta área e safra também são financiadas em “{{title}}” ({{otherCrop}}).',
@@ -346,6 +351,14 @@ export const projects = {
         notApproved: [
             'This can only be recorded on an approved project.',
             'Isto só pode ser registrado em um projeto aprovado.',
+        ],
+        beingDecided: [
+            '“{{title}}” has been submitted. Withdraw it to change this.',
+            '“{{title}}” foi enviado para análise. Retire-o para alterar isto.',
+        ],
+        contractInUse: [
+            'The project is being executed under this contract, so it must stay signed.',
+            'O projeto está em execução com este contrato, que precisa continuar assinado.',
         ],
         paperSubmitted: [
             'This document was submitted with “{{title}}”, so it stays as it is. Add a new one instead.',

@@ -25,6 +25,7 @@ export const recordNames = {
         projectContract: ['Project contract', 'Contrato do projeto'],
         projectDocument: ['Project document', 'Documento do projeto'],
         projectEntry: ['Project entry', 'Lançamento do projeto'],
+        submittedLand: ['Land of a submitted project', 'Área de um projeto enviado'],
         projectEvent: ['Project step', 'Etapa do projeto'],
         projectTemplate: ['Project template', 'Modelo de projeto'],
         property: ['Property', 'Propriedade'],

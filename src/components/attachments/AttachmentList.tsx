@@ -2,10 +2,11 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {pickFile} from '../../device/files';
 import {locate} from '../../device/location';
+import {asPhoto} from '../../device/photos';
 import {Attachment} from '../../entities/Attachment';
 import {mayWrite} from '../../entities/core/permissions';
 import {t} from '../../locales';
-import {isPicture, MAX_ATTACHMENT_BYTES, type NamedBytes} from '../../rules/files';
+import {isPicture, MAX_ATTACHMENT_BYTES, mimeOf, type NamedBytes} from '../../rules/files';
 import {addAttachments, type AttachmentOwner, attachmentsOf} from '../../services/attachments';
 import {updateRecord} from '../../services/database';
 import {layout} from '../../styles/layout';
@@ -55,7 +56,7 @@ export function AttachmentList({
     }
     async function addDocument() {
         const file = await pickFile(MAX_ATTACHMENT_BYTES);
-        return file && addAttachments(owner, [file]);
+        return file && addAttachments(owner, [isPicture(mimeOf(file.name)) ? await asPhoto(file) : file]);
     }
 
     return (

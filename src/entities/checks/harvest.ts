@@ -7,6 +7,7 @@ import {defineCheck, type Lookup} from '../core/check';
 import {Crop} from '../Crop';
 import {HarvestPlan} from '../HarvestPlan';
 import {Plot} from '../Plot';
+import {ProductionReceipt} from '../ProductionReceipt';
 import {Property, propertyAreaHa} from '../Property';
 import {StageSighting} from '../StageSighting';
 import {YieldEstimate} from '../YieldEstimate';
@@ -122,5 +123,14 @@ export const plannedPropertyStays = defineCheck(Property, async ({after}, lookup
     const plans = after.deleted ? await lookup.ofCustomer(HarvestPlan, after.customerId) : [];
     if (plans.some(plan => plan.propertyId === after.id)) {
         refuse('harvest.errors.hasPlans');
+    }
+});
+
+export const deliveredPlanStays = defineCheck(HarvestPlan, async ({before, after}, lookup) => {
+    if (before && (after.deleted || after.cropId !== before.cropId)) {
+        const receipts = await lookup.ofCustomer(ProductionReceipt, after.customerId);
+        if (receipts.some(({planId, cropId}) => planId === after.id && (after.deleted || cropId !== after.cropId))) {
+            refuse('harvest.errors.hasReceipts', after.deleted ? '' : 'cropId');
+        }
     }
 });

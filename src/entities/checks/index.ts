@@ -17,6 +17,7 @@ export {
     sightingIsOfTheGrowingCrop,
     cropNameIsUnique,
     plannedPropertyStays,
+    deliveredPlanStays,
 } from './harvest';
 export {propertyToVisitStays, plannedPlotStays} from './land';
 export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './planning';
@@ -27,6 +28,8 @@ export {
     submissionIsComplete,
     financedWorkNeedsAContract,
     historyTellsWhatHappened,
+    submittedMilestonesStay,
+    submittedAttachmentsStay,
     submittedPapersStay,
     contractFitsTheProject,
     entryFitsTheContract,

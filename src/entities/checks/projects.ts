@@ -4,8 +4,10 @@ import {fromCents} from '../../rules/money';
 import {hasBeenApproved, hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
 import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
 import {defineCheck, type Lookup} from '../core/check';
+import {Attachment} from '../Attachment';
 import {CreditLine} from '../CreditLine';
 import {Inspection} from '../Inspection';
+import {Milestone} from '../Milestone';
 import {Project, PROJECT_CONTENT} from '../Project';
 import {contractIdOf, ProjectContract} from '../ProjectContract';
 import {ProjectDocument} from '../ProjectDocument';
@@ -66,17 +68,28 @@ export const financingFits = defineCheck(Project, async ({before, after, side}, 
     }
 });
 
+/** A project may reach the server before its documents, so one that it names and the server has not seen is trusted. */
+async function unsubmittedPapers({checklist}: Project, lookup: Lookup): Promise<Problem[]> {
+    const problems: Problem[] = [];
+    for (const {name, required, documentId} of checklist) {
+        if (required && (!documentId || (await lookup.get(ProjectDocument, documentId))?.deleted)) {
+            problems.push({path: 'checklist', key: 'projects.gaps.document', params: {name}});
+        }
+    }
+    return problems;
+}
+
 export const submissionIsComplete = defineCheck(Project, async ({before, after, side, now}, lookup) => {
     if (isNewSubmission(before, after) && after.outcome !== 'cancelled') {
-        // A project reaches the server before its documents.
         const papers =
             side === 'device'
                 ? documentGaps(after, await lookup.ofCustomer(ProjectDocument, after.customerId), dateAt(now))
-                : [];
+                : await unsubmittedPapers(after, lookup);
         refuseAll([...contentGaps(after, await lookup.all(CreditLine)), ...papers]);
     }
 });
 
+/** A project may reach the server before its contract. If that turns out to be unsigned, the project is flagged. */
 export const financedWorkNeedsAContract = defineCheck(Project, async ({before, after, side}, lookup) => {
     const isStarting = before?.stage === 'approved' && after.stage === 'executing';
     if (side === 'device' && isStarting && after.type === 'financing') {
@@ -112,6 +125,33 @@ export const historyTellsWhatHappened = defineCheck(ProjectEvent, async ({actor,
     }
 });
 
+/** The server gets a project before the edits that led up to its last step, so there their times decide. */
+const isAfterLastStep = (project: Project, {updatedAt}: {updatedAt: number}, side: string) =>
+    side === 'device' || updatedAt > project.updatedAt;
+
+function assertNotBeingDecided(project: Project | null | undefined, record: {updatedAt: number}, side: string): void {
+    if (project?.stage === 'submitted' && isAfterLastStep(project, record, side)) {
+        refuse('projects.errors.beingDecided', '', {title: project.title});
+    }
+}
+
+export const submittedMilestonesStay = defineCheck(Milestone, async ({after, side}, lookup) =>
+    assertNotBeingDecided(await lookup.get(Project, after.projectId), after, side),
+);
+
+export const submittedAttachmentsStay = defineCheck(Attachment, async ({before, after, side}, lookup) => {
+    // A photo's position may come in after the photo, and is not printed.
+    const parts = ({file, caption, deleted}: Attachment) => [file, caption, deleted];
+    if (!before || differ(parts(before), parts(after))) {
+        const projects = await lookup.ofCustomer(Project, after.customerId);
+        assertNotBeingDecided(
+            projects.find(({id}) => id === after.recordId),
+            after,
+            side,
+        );
+    }
+});
+
 export const submittedPapersStay = defineCheck(ProjectDocument, async ({before, after, side}, lookup) => {
     const parts = (paper: ProjectDocument) => [
         paper.name,
@@ -125,8 +165,7 @@ export const submittedPapersStay = defineCheck(ProjectDocument, async ({before, 
         const holder = projects.find(
             project => project.stage !== 'idea' && project.checklist.some(item => item.documentId === after.id),
         );
-        // On the server, the last edit of a paper may arrive just after the submission that followed it.
-        if (holder && (side === 'device' || after.updatedAt > Number(holder.stageSince))) {
+        if (holder && isAfterLastStep(holder, after, side)) {
             refuse('projects.errors.paperSubmitted', '', {title: holder.title});
         }
     }
@@ -139,7 +178,7 @@ async function disbursedCents(record: {customerId: string; projectId: string; id
     );
 }
 
-export const contractFitsTheProject = defineCheck(ProjectContract, async ({after, side}, lookup) => {
+export const contractFitsTheProject = defineCheck(ProjectContract, async ({before, after, side}, lookup) => {
     const project = await approvedProjectOf(after, side, lookup);
     if (project.type !== 'financing' || after.id !== contractIdOf(project.id)) {
         refuse('errors.invalid', 'projectId');
@@ -147,7 +186,10 @@ export const contractFitsTheProject = defineCheck(ProjectContract, async ({after
     if (after.amountCents > project.financedCents) {
         refuse('projects.errors.aboveApproved', 'amountCents', {limit: fromCents(project.financedCents)});
     }
-    const disbursed = side === 'device' ? await disbursedCents(after, lookup) : 0;
+    if (before?.signedOn && !after.signedOn && project.stage === 'executing') {
+        refuse('projects.errors.contractInUse', after.answer === 'granted' ? 'signedOn' : 'answer');
+    }
+    const disbursed = await disbursedCents(after, lookup);
     if (disbursed > (after.signedOn ? after.amountCents : 0)) {
         refuse('projects.errors.belowDisbursed', 'amountCents', {amount: fromCents(disbursed)});
     }
@@ -155,8 +197,7 @@ export const contractFitsTheProject = defineCheck(ProjectContract, async ({after
 
 export const entryFitsTheContract = defineCheck(ProjectEntry, async ({after, side}, lookup) => {
     await approvedProjectOf(after, side, lookup);
-    // Money that really moved is never turned away by the server; the project shows any excess.
-    if (after.kind === 'spending' || after.deleted || side === 'server') {
+    if (after.kind === 'spending' || after.deleted) {
         return;
     }
     const contract = await lookup.get(ProjectContract, contractIdOf(after.projectId));

@@ -54,12 +54,16 @@ describe('the same field, as people save it', () => {
         expect(await areasIn(gpxOf(box.slice(0, 2), [...box.slice(2, 4), [-53.46, -24.9599]]))).toEqual([111.87]);
     });
 
-    it('converts GeoJSON that names a UTM zone', async () => {
-        const crs = {type: 'name', properties: {name: 'urn:ogc:def:crs:EPSG::31982'}};
+    it.each([
+        [31982, -51],
+        [25832, 9],
+        [26915, -93],
+    ])('converts GeoJSON that names the UTM zone %i', async (code, meridian) => {
+        const crs = {type: 'name', properties: {name: `urn:ogc:def:crs:EPSG::${code}`}};
         const [field] = (await read(JSON.stringify({...polygon(boxAt(500_000, 7_240_000, 1000)), crs}))).fields;
         // On its central meridian, UTM shrinks lengths by 0.9996.
         expect(field.areaHa).toBeCloseTo(100 / 0.9996 ** 2, 3);
-        expect(field.boundary[0][0][0][0]).toBeCloseTo(-51, 6);
+        expect(field.boundary[0][0][0][0]).toBeCloseTo(meridian, 6);
     });
 });
 
@@ -86,6 +90,13 @@ it('lists what it cannot take, with the reason, and keeps the rest', async () =>
         {where: 'Feature 4', message: 'It is a line that does not end where it starts.'},
         {where: 'Feature 5', message: 'Its coordinates cannot be read.'},
     ]);
+});
+
+it('lists a KML feature with an unreadable coordinate, and keeps the others', async () => {
+    const broken = placemark('B', box).replace('-53.46', 'undefined');
+    const {fields, problems} = await read(kmlOf(placemark('A', box), broken, placemark('C', hole)));
+    expect(fields.map(field => field.name)).toEqual(['A', 'C']);
+    expect(problems).toMatchObject([{where: 'Feature 2: B', message: expect.stringContaining('undefined')}]);
 });
 
 it('flags fields that overlap, but not neighbours or one in a hole', async () => {

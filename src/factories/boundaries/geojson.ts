@@ -12,12 +12,14 @@ interface Node {
 }
 
 const WEB_MERCATOR = [3857, 900913];
-/** The EPSG codes of each run of UTM zones: WGS 84, then SIRGAS 2000, which is within a metre of it. */
+/** The EPSG codes of each run of UTM zones: WGS 84, then SIRGAS 2000, ETRS89 and NAD83, all within 2 m of it. */
 const UTM_CODES = [
     {first: 32601, last: 32660, firstZone: 1, side: ''},
     {first: 32701, last: 32760, firstZone: 1, side: '+south'},
     {first: 31965, last: 31976, firstZone: 11, side: ''},
     {first: 31977, last: 31985, firstZone: 17, side: '+south'},
+    {first: 25828, last: 25838, firstZone: 28, side: ''},
+    {first: 26901, last: 26923, firstZone: 1, side: ''},
 ];
 
 function parseJson(text: string): unknown {

@@ -1,5 +1,5 @@
 import {MEGABYTE} from '../../rules/files';
-import {refuse} from '../../rules/refusal';
+import {type Problem, refuse} from '../../rules/refusal';
 
 export const BOUNDARY_LIMITS = {
     /** For the file itself and for each file in a zip. */
@@ -23,6 +23,8 @@ export type Pause = (fraction: number) => Promise<void>;
 export interface RawFeature {
     geometry: unknown;
     properties: Record<string, unknown>;
+    /** Why its geometry could not be read. */
+    problem?: Problem;
 }
 
 export interface LayerContent {

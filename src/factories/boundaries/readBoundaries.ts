@@ -51,7 +51,7 @@ async function measure({features, unknownProjection}: LayerContent, pause: Pause
         await pause(index / features.length);
         const number = String(index + 1);
         const boundary = boundaryOf(feature.geometry);
-        const fault = typeof boundary === 'string' ? {key: boundary} : faultOf(boundary);
+        const fault = feature.problem ?? (typeof boundary === 'string' ? {key: boundary} : faultOf(boundary));
         if (fault) {
             isInMetres ||= fault.key === 'land.faults.notDegrees';
             const where = [t('boundaries.feature', {number}), names[index]].filter(Boolean).join(': ');

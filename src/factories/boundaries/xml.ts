@@ -1,17 +1,17 @@
 import {gpx, kml} from '@tmcw/togeojson';
 import {DOMParser} from '@xmldom/xmldom';
 import {inChunks} from '../../rules/chunks';
-import {refuse} from '../../rules/refusal';
+import {Refusal, refuse} from '../../rules/refusal';
 import {assertFeatureCount, type LayerContent, type Pause, type RawFeature} from './layer';
 
 const FEATURES_PER_TURN = 10;
 
 const isFigure = (text: string | null) => !!text?.trim() && Number.isFinite(Number(text));
-const elementsNamed = (xml: Document, name: string) => Array.from(xml.getElementsByTagName(name));
+const elementsNamed = (xml: Element, name: string) => Array.from(xml.getElementsByTagName(name));
 const badCoordinate = (value: string) => refuse('boundaries.badCoordinate', '', {value: value.slice(0, 60)});
 
 /** The converter drops a vertex that it cannot read, which would quietly change the area. */
-function tidyKmlCoordinates(xml: Document): void {
+function tidyKmlCoordinates(xml: Element): void {
     for (const element of elementsNamed(xml, 'coordinates')) {
         // Google Earth accepts spaces around the commas, and hand-made files have them.
         const tuples = (element.textContent ?? '')
@@ -29,13 +29,31 @@ function tidyKmlCoordinates(xml: Document): void {
     }
 }
 
-function assertGpxCoordinates(xml: Document): void {
+function assertGpxCoordinates(xml: Element): void {
     for (const point of [...elementsNamed(xml, 'trkpt'), ...elementsNamed(xml, 'rtept')]) {
         const figures = [point.getAttribute('lat'), point.getAttribute('lon')];
         if (!figures.every(isFigure)) {
             badCoordinate(figures.join(' '));
         }
     }
+}
+
+/** Takes out the features that have a coordinate that cannot be read, so that the others can still be imported. */
+function takeOutUnreadable(batch: Element, check: (feature: Element) => void): Map<number, RawFeature> {
+    const unreadable = new Map<number, RawFeature>();
+    (Array.from(batch.childNodes) as Element[]).forEach((element, at) => {
+        try {
+            check(element);
+        } catch (error) {
+            if (!(error instanceof Refusal)) {
+                throw error;
+            }
+            const name = elementsNamed(element, 'name')[0]?.textContent;
+            unreadable.set(at, {geometry: null, properties: {name}, problem: error.problems[0]});
+            batch.removeChild(element);
+        }
+    });
+    return unreadable;
 }
 
 /** The text of each feature's element. Comments and CDATA, which may hold anything, are stepped over. */
@@ -77,10 +95,18 @@ export async function readXml(text: string, pause: Pause): Promise<LayerContent>
     for (const batch of inChunks(texts, FEATURES_PER_TURN)) {
         await pause(features.length / texts.length);
         const xml = new DOMParser({errorHandler}).parseFromString(`<batch>${batch.join('')}</batch>`, 'text/xml');
-        (root === 'gpx' ? assertGpxCoordinates : tidyKmlCoordinates)(xml);
-        for (const {geometry, properties} of (root === 'gpx' ? gpx(xml) : kml(xml)).features) {
-            features.push({geometry, properties: properties ?? {}});
-        }
+        const unreadable = takeOutUnreadable(
+            xml.documentElement,
+            root === 'gpx' ? assertGpxCoordinates : tidyKmlCoordinates,
+        );
+        const read = (root === 'gpx' ? gpx(xml) : kml(xml)).features.map(
+            ({geometry, properties}): RawFeature => ({geometry, properties: properties ?? {}}),
+        );
+        unreadable.forEach((feature, at) => read.splice(at, 0, feature));
+        features.push(...read);
+    }
+    if (features.length > 0 && features.every(feature => feature.problem)) {
+        throw new Refusal(features.slice(0, 1).flatMap(feature => feature.problem ?? []));
     }
     return {features};
 }

@@ -63,6 +63,14 @@ describe('the PDF kit', () => {
         }
     });
 
+    test('a short table moves to the next page whole', async () => {
+        for (let lines = 42; lines < 47; lines++) {
+            const table = {kind: 'table', columns: [{title: 'Item'}], rows: [['entry']], total: ['Sum']};
+            const pages = await pdfPages(await render({kind: 'text', text: 'line\n'.repeat(lines)}, table));
+            expect(pages.find(page => page.includes('Item'))).toMatch(/entry\s+Sum/);
+        }
+    });
+
     test('a heading stays on the page of what follows it', async () => {
         for (let lines = 42; lines < 48; lines++) {
             const filler = {kind: 'text', text: 'line\n'.repeat(lines)};

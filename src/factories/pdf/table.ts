@@ -58,7 +58,9 @@ export function drawTable(sheet: Sheet, table: TableBlock): void {
         bold,
     );
     const body = [...rows.map(row => [row, style] as const), ...(total ? [[total, bold] as const] : [])];
-    const opening = rows.slice(0, ROWS_KEPT_WITH_HEAD).map(row => Math.min(WHOLE_ROW_LINES, linesIn(set(row, style))));
+    const opening = body
+        .slice(0, rows.length > ROWS_KEPT_WITH_HEAD ? ROWS_KEPT_WITH_HEAD : undefined)
+        .map(([row, rowStyle]) => Math.min(WHOLE_ROW_LINES, linesIn(set(row, rowStyle))));
     sheet.reserve(sum([linesIn(head), ...opening].map(heightOf)));
     drawRow(head, bold);
     for (const [at, [row, rowStyle]] of body.entries()) {

@@ -3,13 +3,12 @@ import type {CreditLine} from '../../entities/CreditLine';
 import type {Customer} from '../../entities/Customer';
 import type {Inspection} from '../../entities/Inspection';
 import type {Milestone} from '../../entities/Milestone';
-import type {Plot} from '../../entities/Plot';
 import type {Project} from '../../entities/Project';
 import type {ProjectContract} from '../../entities/ProjectContract';
 import type {ProjectDocument} from '../../entities/ProjectDocument';
 import type {ProjectEntry} from '../../entities/ProjectEntry';
 import type {ProjectEvent} from '../../entities/ProjectEvent';
-import type {Property} from '../../entities/Property';
+import type {ProjectPlot, ProjectProperty} from '../../entities/SubmittedLand';
 import type {User} from '../../entities/User';
 import type {Visit} from '../../entities/Visit';
 import type {CalendarDate} from '../../rules/dates';
@@ -30,9 +29,9 @@ export interface ProjectFile extends Analysis {
     customer: Customer;
     users: User[];
     creditLines: CreditLine[];
-    properties: (Property & {municipality: string | null})[];
+    properties: ProjectProperty[];
     /** The crops' plots, and every plot of a property that is used as a whole. */
-    plots: Plot[];
+    plots: ProjectPlot[];
     checklist: ChecklistRow[];
     attachments: Attachment[];
     events: ProjectEvent[];

@@ -1,3 +1,4 @@
+import type {CalendarDate} from '../dates';
 import {sumCents} from '../finance/sum';
 import {valueCents} from '../harvest/value';
 import {type Cents, multiplyCents} from '../money';
@@ -55,18 +56,28 @@ export function spentByCategory(lines: Line[], spending: {category: BudgetCatego
     })).filter(row => row.budgetCents > 0 || row.spentCents > 0);
 }
 
-interface Land {
+interface Planting {
+    key: string;
     propertyId: string | null;
     /** Empty for the property as a whole. */
     plotIds: string[];
     season: string;
+    plantDate: CalendarDate | null;
+    harvestDate: CalendarDate | null;
 }
 
-export function sharesLandAndSeason(a: Land, b: Land): boolean {
+const follows = (later: Planting, earlier: Planting) =>
+    later.plantDate !== null && earlier.harvestDate !== null && later.plantDate >= earlier.harvestDate;
+
+/** The same plan, or the same land in the same season. A crop planted once the other is off is a second crop. */
+export function isFinancedTwice(a: Planting, b: Planting): boolean {
     return (
-        a.propertyId !== null &&
-        a.propertyId === b.propertyId &&
-        a.season === b.season &&
-        (a.plotIds.length === 0 || b.plotIds.length === 0 || a.plotIds.some(id => b.plotIds.includes(id)))
+        a.key === b.key ||
+        (!follows(a, b) &&
+            !follows(b, a) &&
+            a.propertyId !== null &&
+            a.propertyId === b.propertyId &&
+            a.season === b.season &&
+            (a.plotIds.length === 0 || b.plotIds.length === 0 || a.plotIds.some(id => b.plotIds.includes(id))))
     );
 }

@@ -7,8 +7,8 @@ import {isUnusualYield} from '../../rules/harvest/yields';
 /** Asks about a yield far from the crop's usual one. A missing or zero yield is left for the record's own rules. */
 export async function confirmYield(
     yieldKgHa: number | null | undefined,
-    crop: Crop | undefined,
-    show: PlanMeasures,
+    crop: Pick<Crop, 'name' | 'usualYieldKgHa'> | undefined,
+    show: Pick<PlanMeasures, 'yield'>,
 ): Promise<boolean> {
     if (!crop?.usualYieldKgHa || !yieldKgHa || yieldKgHa < 0 || !isUnusualYield(yieldKgHa, crop.usualYieldKgHa)) {
         return true;

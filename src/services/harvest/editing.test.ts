@@ -1,6 +1,15 @@
 import {afterAll, beforeEach, describe, expect, test, vi} from 'vitest';
 import {openFarm} from '../../../testing/harvest';
-import {Crop, HarvestPlan, Plot, Property, StageSighting, Visit, YieldEstimate} from '../../entities';
+import {
+    Crop,
+    HarvestPlan,
+    Plot,
+    ProductionReceipt,
+    Property,
+    StageSighting,
+    Visit,
+    YieldEstimate,
+} from '../../entities';
 import {explain} from '../../locales';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {newId} from '../../rules/ids';
@@ -28,6 +37,21 @@ describe('on 100 ha', () => {
             refusedAt('areaHa', 'harvest.errors.overArea'),
         );
         expect((await farm.plant('soybean', 100, OCT_JAN)).expectedKg).toBe(350_000);
+    });
+
+    test('a plan with a receipt keeps its crop and cannot be deleted', async () => {
+        const {id, customerId, cropId, season} = await farm.plant('soybean', 100, OCT_JAN);
+        const receipt = await saveRecord(ProductionReceipt, {
+            ...{customerId, cropId, season, planId: id, date: '2027-02-01', grossKg: 40_000, tareKg: 15_000},
+            ...{moisturePct: 14, impurityPct: 1, moistureBase: 14, moistureFactor: 1.2, impurityBase: 1},
+        });
+        await expect(removeRecord(HarvestPlan, id)).rejects.toThrow('hasReceipts');
+        await expect(changePlan(id, {cropId: (await db.find(Crop, sql`starterKey = 'maize'`))[0].id})).rejects.toThrow(
+            'cropId harvest.errors.hasReceipts',
+        );
+        await removeRecord(ProductionReceipt, receipt.id);
+        await removeRecord(HarvestPlan, id);
+        expect(await db.find(HarvestPlan)).toEqual([]);
     });
 
     test('60 + 60 ha at once are refused, naming the plan in the way', async () => {

@@ -3,12 +3,16 @@ import {Inspection, inspectionIdOf} from '../../entities/Inspection';
 import {Milestone} from '../../entities/Milestone';
 import {Project} from '../../entities/Project';
 import {Visit} from '../../entities/Visit';
+import {YieldEstimate} from '../../entities/YieldEstimate';
 import {formatDate} from '../../locales/format';
 import {dateAt} from '../../rules/dates';
+import {derivedId} from '../../rules/ids';
 import {RUNNING_STAGES} from '../../rules/projects/stages';
 import {refuse} from '../../rules/refusal';
-import {db, sql, write} from '../database';
+import {tidy} from '../../rules/units';
+import {db, sql, type Transaction, write} from '../database';
 import {defineDueSource} from '../due/source';
+import {type Outlook, PlanOutlook} from '../harvest/outlook';
 import {plansOfCustomer} from '../harvest/plans';
 import {loadProject} from './projectFile';
 
@@ -73,27 +77,58 @@ export async function reportToEdit(visitId: string): Promise<Report> {
     return {findings, progressPct, useOfFunds, remarks, advice};
 }
 
-/** The first save completes the project's next inspection milestone. */
+/** A yield that the report revises is the plan's estimate on the day of the visit, and follows later corrections. */
+async function revisePlans(transaction: Transaction, {visitId, customerId, findings}: Inspection): Promise<void> {
+    const visit = await transaction.require(Visit, visitId);
+    const [date] = [visit.date, dateAt(transaction.now)].sort();
+    for (const {cropKey: planId, revisedYieldKgHa: yieldKgHa} of findings) {
+        const id = derivedId('yieldEstimate', visitId, planId);
+        const [plan] = await transaction.rows<Outlook>(
+            sql`SELECT currentYieldKgHa FROM ${PlanOutlook} p WHERE id = ${planId}`,
+        );
+        const known = (await transaction.get(YieldEstimate, id))?.yieldKgHa ?? plan?.currentYieldKgHa;
+        if (plan && tidy(yieldKgHa) !== tidy(known)) {
+            await transaction.save(YieldEstimate, {
+                id,
+                customerId,
+                planId,
+                visitId,
+                date,
+                yieldKgHa,
+                cause: 'inspection',
+            });
+        }
+    }
+}
+
+/** It completes the project's next inspection milestone. */
+async function addInspection(transaction: Transaction, visitId: string, report: Report): Promise<Inspection> {
+    const {customerId, projectId, agentId} = await transaction.require(Visit, visitId);
+    const [next] = await transaction.find(
+        Milestone,
+        sql`projectId = ${projectId} AND isInspection = 1 AND progressPct < 100 ORDER BY dueDate LIMIT 1`,
+    );
+    if (next) {
+        await transaction.update(Milestone, next.id, {progressPct: 100});
+    }
+    return transaction.save(Inspection, {
+        ...report,
+        ...{id: inspectionIdOf(visitId), customerId, visitId, agentId},
+        projectId: projectId ?? refuse('errors.notFound'),
+        milestoneId: next?.id ?? null,
+        date: dateAt(transaction.now),
+    });
+}
+
 export function saveInspection(visitId: string, report: Report): Promise<Inspection> {
     return write(async transaction => {
-        const id = inspectionIdOf(visitId);
-        if (await transaction.get(Inspection, id)) {
-            return transaction.update(Inspection, id, report);
-        }
-        const {customerId, projectId, agentId} = await transaction.require(Visit, visitId);
-        const [next] = await transaction.find(
-            Milestone,
-            sql`projectId = ${projectId} AND isInspection = 1 AND progressPct < 100 ORDER BY dueDate LIMIT 1`,
-        );
-        if (next) {
-            await transaction.update(Milestone, next.id, {progressPct: 100});
-        }
-        return transaction.save(Inspection, {
-            ...report,
-            ...{id, customerId, visitId, agentId},
-            projectId: projectId ?? refuse('errors.notFound'),
-            milestoneId: next?.id ?? null,
-            date: dateAt(transaction.now),
-        });
+        const before = await transaction.get(Inspection, inspectionIdOf(visitId));
+        const saved = await (before
+            ? transaction.update(Inspection, before.id, report)
+            : addInspection(transaction, visitId, report));
+        const isNew = ({cropKey, revisedYieldKgHa}: Inspection['findings'][number]) =>
+            !before?.findings.some(old => old.cropKey === cropKey && old.revisedYieldKgHa === revisedYieldKgHa);
+        await revisePlans(transaction, {...saved, findings: saved.findings.filter(isNew)});
+        return saved;
     });
 }

@@ -1,60 +1,41 @@
 import {Attachment} from '../../entities/Attachment';
 import {CreditLine} from '../../entities/CreditLine';
 import {CreditProposal} from '../../entities/CreditProposal';
-import {Customer} from '../../entities/Customer';
 import {Inspection} from '../../entities/Inspection';
 import {Milestone} from '../../entities/Milestone';
-import {Municipality} from '../../entities/Municipality';
-import {Plot} from '../../entities/Plot';
 import {Project} from '../../entities/Project';
 import {contractIdOf, ProjectContract} from '../../entities/ProjectContract';
 import {ProjectDocument} from '../../entities/ProjectDocument';
 import {ProjectEntry} from '../../entities/ProjectEntry';
 import {ProjectEvent} from '../../entities/ProjectEvent';
 import {contentGaps, documentGaps} from '../../entities/projectReadiness';
-import {Property} from '../../entities/Property';
 import {User} from '../../entities/User';
 import {Visit} from '../../entities/Visit';
 import {changesSince, type PlanChange} from '../../factories/projects/fromPlans';
 import {cropLabel, type ProjectFile} from '../../factories/projects/projectFile';
 import {analyse} from '../../rules/projects/analysis';
-import {sharesLandAndSeason} from '../../rules/projects/budget';
+import {isFinancedTwice} from '../../rules/projects/budget';
 import {matchChecklist} from '../../rules/projects/checklist';
 import {isAbandoned} from '../../rules/projects/stages';
 import type {Problem} from '../../rules/refusal';
 import {today} from '../clock';
 import {db, sql} from '../database';
 import {currentSession} from '../session';
+import {loadApplicant} from './applicant';
 import {copiesOfPlans} from './plans';
 
 export interface ProjectView extends ProjectFile {
     /** What stops it from being submitted. */
     gaps: Problem[];
     planChanges: PlanChange[];
+    /** The names of the customer and the land, where they differ from what was submitted. */
+    changedSinceSubmitted: string[];
     proposals: CreditProposal[];
     financedTwice: {projectId: string; title: string; crop: string; otherCrop: string}[];
 }
 
 export function listCreditLines(): Promise<CreditLine[]> {
     return db.find(CreditLine, sql`1 ORDER BY validTo DESC, isExample, name`);
-}
-
-async function landOf({propertyIds, crops, kind}: Project) {
-    const properties = await db.decoded<ProjectFile['properties'][number]>(
-        Property,
-        sql`SELECT p.*, (SELECT trim(name || ' ' || state) FROM ${Municipality} WHERE id = p.municipalityId) AS municipality
-            FROM ${Property} p WHERE id IN ${propertyIds} ORDER BY name`,
-    );
-    const partly =
-        kind === 'cropCosts' ? crops.filter(crop => crop.plotIds.length > 0).map(crop => crop.propertyId) : [];
-    const whole = propertyIds.filter(
-        id => !partly.includes(id) || crops.some(crop => crop.propertyId === id && crop.plotIds.length === 0),
-    );
-    const plots = await db.find(
-        Plot,
-        sql`id IN ${crops.flatMap(crop => crop.plotIds)} OR propertyId IN ${whole} ORDER BY name`,
-    );
-    return {properties, plots};
 }
 
 async function financedTwice(project: Project, land: Pick<ProjectFile, 'plots' | 'properties'>) {
@@ -64,7 +45,7 @@ async function financedTwice(project: Project, land: Pick<ProjectFile, 'plots' |
         : [];
     return others.filter(financesCrops).flatMap(other =>
         project.crops.flatMap(crop => {
-            const clash = other.crops.find(otherCrop => sharesLandAndSeason(crop, otherCrop));
+            const clash = other.crops.find(otherCrop => isFinancedTwice(crop, otherCrop));
             return clash
                 ? [{projectId: other.id, title: other.title, crop: cropLabel(land, crop), otherCrop: clash.name}]
                 : [];
@@ -80,18 +61,17 @@ export async function loadProject(id: string): Promise<ProjectView> {
     const events = await db.find(ProjectEvent, sql`${ofProject} ORDER BY at DESC, id DESC`);
     const inspections = await db.find(Inspection, ofProject);
     const userIds = [project.agentId, ...events.map(event => event.userId), ...inspections.map(({agentId}) => agentId)];
-    const land = await landOf(project);
+    const applicant = await loadApplicant(project);
     const plans = await copiesOfPlans(
         db,
         project.crops.map(crop => crop.key),
     );
     return {
         ...{project, creditLines, events, inspections},
-        ...land,
+        ...applicant,
         ...analyse(project),
         today: today(),
         organization: currentSession().organization.name,
-        customer: await db.require(Customer, project.customerId),
         users: await db.find(User, sql`id IN ${userIds}`),
         checklist: matchChecklist(project, papers, today()),
         attachments: await db.find(Attachment, sql`recordId = ${id} ORDER BY id`),
@@ -108,6 +88,6 @@ export async function loadProject(id: string): Promise<ProjectView> {
                 ? [...contentGaps(project, creditLines), ...documentGaps(project, papers, today())]
                 : [],
         planChanges: project.stage === 'closed' ? [] : changesSince(project.crops, plans),
-        financedTwice: await financedTwice(project, land),
+        financedTwice: await financedTwice(project, applicant),
     };
 }

@@ -1,14 +1,19 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 import {openProjectWorkspace} from '../../../testing/projects';
 import {
+    Attachment,
     CreditLine,
     Crop,
+    Customer,
     HarvestPlan,
     Milestone,
+    Plot,
     Project,
     ProjectDocument,
     ProjectEntry,
     ProjectEvent,
+    Property,
+    SubmittedLand,
     Visit,
     YieldEstimate,
 } from '../../entities';
@@ -18,8 +23,9 @@ import {cropRevenueCents} from '../../rules/projects/budget';
 import {STAGES} from '../../rules/projects/stages';
 import {today} from '../clock';
 import {db, removeRecord, saveRecord, sql, updateRecord} from '../database';
+import {getPlan} from '../harvest/plans';
 import {listAlerts} from './alerts';
-import {dueByInspection, saveInspection} from './inspections';
+import {dueByInspection, reportToEdit, saveInspection} from './inspections';
 import {awaitingMyDecision, listProjects, stageTotals} from './pipeline';
 import {fillFromPlans} from './plans';
 import {loadProject} from './projectFile';
@@ -73,6 +79,19 @@ describe('budget', () => {
         expect((await loadProject(first.id)).financedTwice).toMatchObject([{projectId: second.id}]);
         await moveProject(second, 'cancel', 'Twice');
         expect((await loadProject(first.id)).financedTwice).toEqual([]);
+    });
+
+    it('takes a crop planted on the harvest day as a second crop, and one a day earlier as financed twice', async () => {
+        const [first, second] = [await w.start(), await w.start()];
+        const [crop] = first.crops;
+        async function flagsWith(plantDate) {
+            const next = {...crop, key: second.id, plantDate, harvestDate: addDays(String(crop.harvestDate), 140)};
+            await updateRecord(Project, second.id, {crops: [next], lines: []});
+            return (await loadProject(first.id)).financedTwice.length;
+        }
+        expect(await flagsWith(crop.harvestDate)).toBe(0);
+        expect(await flagsWith(addDays(String(crop.harvestDate), -1))).toBe(1);
+        expect(await flagsWith(null)).toBe(1);
     });
 
     it('refuses sources that do not add up, and terms beyond the line', async () => {
@@ -139,6 +158,39 @@ describe('stages', () => {
         expect([file.project.crops, file.checklist[0].paper?.id]).toEqual([project.crops, paperId]);
     });
 
+    it('shows the approver the customer and the land as they were submitted', async () => {
+        const project = await moveProject(await w.complete(await w.start()), 'submit');
+        const {customer, properties, plots, changedSinceSubmitted} = await loadProject(project.id);
+        expect([changedSinceSubmitted, plots.length > 0]).toEqual([[], true]);
+        await updateRecord(Customer, customer.id, {name: 'Someone else'});
+        await updateRecord(Property, properties[0].id, {landRegistry: '99'});
+        await updateRecord(Plot, plots[0].id, {boundary: null, areaHa: 9000});
+        const changed = [customer.name, properties[0].name, plots[0].name];
+
+        await w.actAs('analyst');
+        expect(await loadProject(project.id)).toMatchObject({
+            ...{customer: {name: customer.name}, properties, plots},
+            changedSinceSubmitted: changed,
+        });
+        await moveProject(project, 'return', 'The land has changed');
+        await w.actAs('agent');
+        await moveProject(project, 'submit');
+        const second = await loadProject(project.id);
+        expect([second.properties[0].landRegistry, second.changedSinceSubmitted]).toEqual(['99', []]);
+        expect(await db.find(SubmittedLand)).toHaveLength(properties.length + plots.length + 2);
+    });
+
+    it('keeps milestones and attachments as they are until it is decided', async () => {
+        const project = await moveProject(await w.complete(await w.start()), 'submit');
+        const {milestones, checklist} = await loadProject(project.id);
+        const file = checklist[0].paper?.files[0];
+        const attach = () => saveRecord(Attachment, {customerId: w.customerId, recordId: project.id, file});
+        await expect(attach()).rejects.toThrow('beingDecided');
+        await expect(removeRecord(Milestone, milestones[0].id)).rejects.toThrow('beingDecided');
+        await moveProject(project, 'withdraw', 'One more paper');
+        expect(await attach()).toMatchObject({file});
+    });
+
     it.each([
         ['Crop costs', 'analyst', ['agent', 'supervisor', 'admin']],
         ['Advisory', 'supervisor', ['agent', 'analyst']],
@@ -199,6 +251,31 @@ describe('follow-through', () => {
         expect(await alertsOf(project)).toMatchObject([{kind: 'instalment', amountCents: 750_00}]);
         await saveRecord(ProjectEntry, {...entry, kind: 'repayment', instalment: 1, amountCents: 750_00});
         expect(await alertsOf(project)).toEqual([]);
+    });
+
+    it('keeps the contract signed while the project is executed', async () => {
+        const project = await w.approved();
+        await w.sign(project);
+        await moveProject(project, 'start');
+        await expect(w.sign(project, {answer: 'refused'})).rejects.toThrow('answer projects.errors.contractInUse');
+    });
+
+    it('makes an inspection’s revised yield one estimate of the plan, on the day of the visit', async () => {
+        const {id: projectId, customerId} = await w.approved();
+        await updateRecord(HarvestPlan, w.plan.id, {status: 'planned', harvestedKg: null, actualHarvestDate: null});
+        const fields = {customerId, projectId, agentId: w.users.agent.id, date: today(), zone: 'UTC'};
+        const {id: visitId} = await saveRecord(Visit, {...fields, status: 'done'});
+        const fresh = await reportToEdit(visitId);
+        const finding = {...fresh.findings[0], stage: 'Flowering'};
+        const report = {...fresh, findings: [finding]};
+        const estimates = () => db.find(YieldEstimate, sql`visitId = ${visitId}`);
+        await saveInspection(visitId, report);
+        expect(await estimates()).toEqual([]);
+        for (const revisedYieldKgHa of [2100, 2010]) {
+            await saveInspection(visitId, {...report, findings: [{...finding, revisedYieldKgHa}]});
+        }
+        expect(await estimates()).toMatchObject([{yieldKgHa: 2010, cause: 'inspection', date: today()}]);
+        expect((await getPlan(w.plan.id))?.currentYieldKgHa).toBe(2010);
     });
 
     it('makes an inspection due, then its report due 15 days after the visit', async () => {

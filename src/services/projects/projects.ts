@@ -15,6 +15,7 @@ import {forbid, refuse} from '../../rules/refusal';
 import {type Season, seasonOf} from '../../rules/seasons';
 import {today} from '../clock';
 import {db, sql, write} from '../database';
+import {freezeApplicant} from './applicant';
 import {copiesOfPlans} from './plans';
 
 export interface NewProject {
@@ -98,7 +99,7 @@ export function moveProject(
         const changes: Partial<Project> = {stage, outcome, stageSince: now, stageReason: reason};
         if (move === 'submit') {
             const papers = await transaction.find(ProjectDocument, sql`customerId = ${project.customerId}`);
-            changes.version = version + 1;
+            Object.assign(changes, await freezeApplicant(transaction, project), {version: version + 1});
             changes.checklist = matchChecklist(project, papers, dateAt(now)).map(({item, paper}) => ({
                 ...item,
                 documentId: paper?.id ?? null,

@@ -1,7 +1,16 @@
 import {afterAll, beforeAll, expect, it} from 'vitest';
 import {type Device, joinTeam, syncInTurn} from '../../../testing/sync/devices';
 import {startStandIn} from '../../../testing/sync/servers';
-import {Customer, Project, ProjectContract, ProjectDocument, ProjectEntry, ProjectEvent, Visit} from '../../entities';
+import {
+    Customer,
+    Milestone,
+    Project,
+    ProjectContract,
+    ProjectDocument,
+    ProjectEntry,
+    ProjectEvent,
+    Visit,
+} from '../../entities';
 import {contractIdOf} from '../../entities/ProjectContract';
 import type {MoveName} from '../../rules/projects/stages';
 import {today} from '../clock';
@@ -29,10 +38,16 @@ async function submittedProject() {
         ...{budgetCents: 1000_00, financedCents: 1000_00, checklist: [{name: 'Quote'}]},
         loan: {system: 'sac', yearlyRatePct: 10, releaseDate: today()},
     });
-    await ana.save(ProjectDocument, {customerId, projectId: id, name: 'Quote', files: [await ana.addFile('quote')]});
+    const milestone = await ana.save(Milestone, {customerId, projectId: id, title: 'Built', dueDate: today()});
+    const paper = await ana.save(ProjectDocument, {
+        customerId,
+        projectId: id,
+        name: 'Quote',
+        files: [await ana.addFile('quote')],
+    });
     await move(ana, id, 'submit');
     await syncInTurn(ana, analyst);
-    return {...team, id, customerId, loan};
+    return {...team, id, customerId, loan, paper, milestone};
 }
 
 it('takes a project that was approved, financed, inspected and closed offline', async () => {
@@ -79,4 +94,44 @@ it('does not let a late withdrawal undo an approval', async () => {
 
     expect(await supervisor.get(Project, id)).toMatchObject({stage: 'approved'});
     expect((await supervisor.all(ProjectEvent)).map(event => event.move).sort()).toEqual(['approve', 'submit']);
+});
+
+it('refuses a milestone that was moved offline after the submission', async () => {
+    const {ana, supervisor, id, milestone} = await submittedProject();
+    await move(ana, id, 'withdraw');
+    await syncInTurn(ana, supervisor);
+    await move(ana, id, 'submit');
+    await syncInTurn(ana);
+    await supervisor.update(Milestone, milestone.id, {title: 'Other'});
+    await syncInTurn(supervisor, ana);
+
+    expect(await supervisor.conflicts()).toHaveLength(1);
+    expect(await ana.get(Milestone, milestone.id)).toMatchObject({title: 'Built'});
+});
+
+it('refuses a submission whose required document was deleted meanwhile', async () => {
+    const {ana, supervisor, id, paper} = await submittedProject();
+    await move(ana, id, 'withdraw');
+    await syncInTurn(ana, supervisor);
+    await supervisor.update(ProjectDocument, paper.id, {deleted: true});
+    await move(ana, id, 'submit');
+    await syncInTurn(supervisor, ana, supervisor);
+
+    expect(await supervisor.get(Project, id)).toMatchObject({stage: 'idea', version: 1});
+});
+
+it('takes once a disbursement that two people entered offline', async () => {
+    const {ana, analyst, supervisor, id, customerId, loan} = await submittedProject();
+    await move(analyst, id, 'approve');
+    const ofProject = {customerId, projectId: id, date: today(), amountCents: 1000_00};
+    const signed = {lender: 'Bank', number: '1', answeredOn: today(), signedOn: today(), terms: loan};
+    await analyst.save(ProjectContract, {...ofProject, ...signed, id: contractIdOf(id), answer: 'granted'});
+    await syncInTurn(analyst, ana);
+    for (const device of [analyst, ana]) {
+        await device.save(ProjectEntry, {...ofProject, kind: 'disbursement'});
+    }
+    await syncInTurn(analyst, ana, supervisor);
+
+    expect(await supervisor.all(ProjectEntry)).toHaveLength(1);
+    expect(await ana.conflicts()).toHaveLength(1);
 });

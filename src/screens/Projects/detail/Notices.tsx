@@ -20,6 +20,17 @@ export function Notices({file, mayEdit}: TabProps) {
             {(lastEvent?.move === 'return' || lastEvent?.move === 'reject') && (
                 <Banner tone="warning">{`${t(`projects.moved.${lastEvent.move}`)}: ${lastEvent.reason}`}</Banner>
             )}
+            {project.stage === 'executing' && project.type === 'financing' && !file.contract?.signedOn && (
+                <Banner tone="warning">{t('projects.unsigned')}</Banner>
+            )}
+            {file.changedSinceSubmitted.length > 0 && (
+                <Banner tone="warning">
+                    {t('projects.changedSinceSubmitted', {
+                        version: project.version,
+                        names: file.changedSinceSubmitted.join(', '),
+                    })}
+                </Banner>
+            )}
             {file.planChanges.map(({name, aspects}, index) => (
                 <Banner key={index} tone="warning" action={update}>
                     {t('projects.plans.changed', {
