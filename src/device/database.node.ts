@@ -2,12 +2,12 @@ import Database from 'better-sqlite3';
 import {rmSync} from 'node:fs';
 import {assertRunsOnAndroid} from './oldSqlite.node';
 import {scratchPath} from './scratch.node';
-import {asSqliteStorage, type Row} from './sqliteEngine';
+import type {Engine, Row} from './sqliteEngine';
 
 /** Lets tests and benchmarks see each statement. */
 export const statementWatchers = new Set<(sql: string, params: unknown[]) => void>();
 
-export const sqliteDriver: unknown = asSqliteStorage(async name => {
+export async function openDatabase(name: string): Promise<Engine> {
     const database = new Database(scratchPath(name));
     database.pragma('synchronous = OFF');
     let last: Database.Statement | undefined;
@@ -24,9 +24,9 @@ export const sqliteDriver: unknown = asSqliteStorage(async name => {
             last.run(params);
             return [];
         },
-        close: () => database.close(),
+        close: () => void database.close(),
     };
-});
+}
 
 export async function deleteDatabase(name: string): Promise<void> {
     rmSync(scratchPath(name), {force: true});

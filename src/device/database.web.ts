@@ -1,13 +1,13 @@
 import {wrap} from 'comlink';
 import type {SqliteWorker} from './sqlite.worker';
-import {asSqliteStorage} from './sqliteEngine';
+import type {Engine} from './sqliteEngine';
 
 const worker = wrap<SqliteWorker>(new Worker(new URL('./sqlite.worker.ts', import.meta.url), {type: 'module'}));
 
-export const sqliteDriver: unknown = asSqliteStorage(async name => {
+export async function openDatabase(name: string): Promise<Engine> {
     await worker.open(name);
     return {run: (sql, params) => worker.run(name, sql, params), close: () => worker.close(name)};
-});
+}
 
 export function deleteDatabase(name: string): Promise<void> {
     return worker.remove(name);

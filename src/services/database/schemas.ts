@@ -1,9 +1,10 @@
 import {EntitySchema, type EntitySchemaColumnOptions} from 'typeorm';
+import {openDatabase} from '../../device/database';
 import type {Table} from '../../entities/core/entity';
 import {ENTITIES} from '../../entities/registry';
 import {type ColumnKind, columnsOf} from './columns';
+import {migrate} from './migrate';
 import {LOCAL_TABLES} from './put';
-import {openDataSource} from './store';
 
 const SQL_TYPES = {text: 'text', json: 'text', integer: 'integer', boolean: 'integer', real: 'real'} as const;
 
@@ -39,8 +40,9 @@ function tableSchemas(): EntitySchema[] {
 
 /** The statements that a fully migrated database still needs to match the entities. */
 export async function pendingSchemaChanges(): Promise<string[]> {
-    const source = await openDataSource('schema-check', tableSchemas());
+    const engine = await openDatabase('schema-check');
+    const source = await migrate(engine, tableSchemas());
     const {upQueries} = await source.driver.createSchemaBuilder().log();
-    await source.destroy();
+    await engine.close();
     return upQueries.map(({query}) => query.trim());
 }

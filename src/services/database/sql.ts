@@ -45,7 +45,10 @@ function literal(value: string | number): string {
     return Number.isFinite(value) ? (value < 0 ? `(${value})` : String(value)) : 'NULL';
 }
 
-const listOf = (values: readonly (string | number)[]) => `(${values.map(literal).join(', ')})`;
+/** Beside an OR, SQLite's own empty list makes it give up its indexes. */
+const EMPTY_LIST = 'SELECT NULL WHERE 0';
+
+const listOf = (values: readonly (string | number)[]) => `(${values.map(literal).join(', ') || EMPTY_LIST})`;
 
 function agentCondition({name, scope, columns}: Source, agentId: string): string {
     const me = literal(agentId);

@@ -1,7 +1,6 @@
 import {Mutex} from 'async-mutex';
-import {DataSource, type EntitySchema} from 'typeorm';
-import {sqliteDriver} from '../../device/database';
-import type {Row, SqlValue} from '../../device/sqliteEngine';
+import {openDatabase} from '../../device/database';
+import type {Engine, Row, SqlValue} from '../../device/sqliteEngine';
 import type {Table} from '../../entities/core/entity';
 import * as migrations from '../../migrations';
 import {forbid} from '../../rules/refusal';
@@ -30,25 +29,21 @@ export interface Store {
     close(): Promise<void>;
 }
 
-export async function openDataSource(name: string, entities: EntitySchema[] = []): Promise<DataSource> {
-    const source = new DataSource({
-        type: 'react-native',
-        database: name,
-        location: 'default',
-        driver: sqliteDriver,
-        entities,
-        migrations: Object.values(migrations),
-    });
-    await source.initialize();
-    await source.runMigrations({transaction: 'all'});
-    return source;
+async function isUpToDate(engine: Engine): Promise<boolean> {
+    const [hasLog] = await engine.run("SELECT 1 FROM sqlite_master WHERE name = 'migrations'", []);
+    const applied = hasLog ? await engine.run('SELECT name FROM migrations', []) : [];
+    return Object.keys(migrations).every(name => applied.some(row => row.name === name));
 }
 
 export async function openStore(name: string): Promise<Store> {
-    const source = await openDataSource(name);
+    const engine = await openDatabase(name);
+    if (!(await isUpToDate(engine))) {
+        // TypeORM is a third of the app's start-up code, and most starts have nothing to migrate.
+        await (await import('./migrate')).migrate(engine);
+    }
     const lock = new Mutex();
     const listeners = new Set<ChangeListener>();
-    const run: Run = async (sql, params) => (await source.createQueryRunner().query(sql, params, true)).records;
+    const run: Run = async (sql, params = []) => engine.run(sql, params);
     let sealed = false;
 
     async function transact<Result>(work: (connection: Connection) => Promise<Result>, origin: Origin = 'system') {
@@ -83,6 +78,6 @@ export async function openStore(name: string): Promise<Store> {
             listeners.add(listener);
             return () => void listeners.delete(listener);
         },
-        close: () => lock.runExclusive(() => source.destroy()),
+        close: () => lock.runExclusive(() => engine.close()),
     };
 }

@@ -1,0 +1,112 @@
+export interface Statement {
+    sql: string;
+    params: unknown[];
+    /** From being sent to the worker until its answer, without the wait behind other statements. */
+    ms: number;
+}
+
+/** What the app did in answer to one action. */
+export interface Step {
+    /** Until the frame after which nothing in view changed. */
+    ms: number;
+    /** Until the first frame in which something in view changed. */
+    answerMs: number;
+    statements: Statement[];
+}
+
+export interface Probe {
+    /** Does something and waits until the app is still. With no action, it counts from the start of the page. */
+    step(action?: () => void): Promise<Step>;
+    /** Elements of the screen in front. */
+    find(selector: string): HTMLElement[];
+}
+
+declare global {
+    const probe: Probe;
+}
+
+/** Runs in the page before the app does, and watches it from outside: its worker's messages, its chunks, its DOM. */
+export function installProbe(): void {
+    const STILL_FRAMES = 8;
+    const PATIENCE_MS = 120_000;
+    const asked = new Map<string, Statement>();
+    let statements: Statement[] = [];
+    let [loadingChunks, stillFrames, workerFreeAt] = [0, 0, 0];
+    let changed: Node[] = [];
+
+    window.Worker = class extends Worker {
+        constructor(url: string | URL, options?: WorkerOptions) {
+            super(url, options);
+            this.addEventListener('message', ({data}) => {
+                const statement = asked.get(data.id);
+                if (statement) {
+                    statement.ms = performance.now() - Math.max(statement.ms, workerFreeAt);
+                    workerFreeAt = performance.now();
+                    asked.delete(data.id);
+                }
+            });
+        }
+
+        postMessage(message: {id: string; path: string[]; argumentList: {value: never}[]}) {
+            const [, sql, params] = message.argumentList.map(argument => argument.value);
+            const statement = {sql, params, ms: performance.now()};
+            asked.set(message.id, statement);
+            if (message.path[0] === 'run') {
+                statements.push(statement);
+            }
+            stillFrames = 0;
+            super.postMessage(message);
+        }
+    };
+
+    new MutationObserver(mutations => {
+        stillFrames = 0;
+        for (const mutation of mutations) {
+            changed.push(...(mutation.addedNodes.length > 0 ? mutation.addedNodes : [mutation.target]));
+            for (const node of mutation.addedNodes) {
+                if (node instanceof HTMLLinkElement && node.rel === 'modulepreload') {
+                    loadingChunks++;
+                    node.onload = node.onerror = () => loadingChunks--;
+                }
+            }
+        }
+    }).observe(document, {childList: true, characterData: true, subtree: true});
+
+    const find = (selector: string) =>
+        [...document.querySelectorAll<HTMLElement>(selector)].filter(found => !found.closest('[aria-hidden=true]'));
+
+    function isInView(node: Node): boolean {
+        const box = (node instanceof Element ? node : node.parentElement)?.getBoundingClientRect();
+        return !!box && box.height > 0 && box.top < innerHeight && box.bottom > 0;
+    }
+
+    const isWorking = () =>
+        asked.size > 0 ||
+        loadingChunks > 0 ||
+        find('[aria-label=Loading]').length > 0 ||
+        find('[role=main] [role=heading]').length === 0;
+
+    async function step(action?: () => void): Promise<Step> {
+        const start = action ? performance.now() : 0;
+        const drawnAt: number[] = [];
+        [statements, changed, stillFrames] = [[], [], 0];
+        action?.();
+        while (stillFrames < STILL_FRAMES) {
+            await new Promise(requestAnimationFrame);
+            const showsChange = changed.some(isInView);
+            changed = [];
+            // A task queued from an animation frame runs once that frame has been laid out and painted.
+            await new Promise(resume => setTimeout(resume));
+            if (showsChange) {
+                drawnAt.push(performance.now() - start);
+            }
+            stillFrames = isWorking() ? 0 : stillFrames + 1;
+            if (performance.now() - start > PATIENCE_MS) {
+                throw new Error(`${location.hash} never came to rest: ${document.body.innerText.slice(0, 300)}`);
+            }
+        }
+        return {ms: drawnAt[drawnAt.length - 1] ?? 0, answerMs: drawnAt[0] ?? 0, statements};
+    }
+
+    Object.assign(window, {probe: {step, find}, startedUp: location.hash ? step() : null});
+}
