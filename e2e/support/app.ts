@@ -2,6 +2,7 @@ import {chromium} from 'playwright-core';
 import {expect, inject, onTestFinished} from 'vitest';
 import {findChromium, QUIET_FLAGS} from '../../scripts/chromium.mjs';
 import {driverFor} from './driver';
+import {watchActivity} from './settle';
 
 export const VIEWPORTS = {
     phone: {width: 390, height: 844},
@@ -33,6 +34,8 @@ export async function openApp(
     // Without a profile Playwright makes a temporary one. A private window's storage is several times slower.
     const context = await chromium.launchPersistentContext(profile, {...launch, ...settings});
     context.setDefaultTimeout(Number(process.env.STEP_TIMEOUT ?? 30_000));
+
+    await context.addInitScript(watchActivity);
 
     const faults = [];
     context.on('weberror', failure => faults.push(failure.error().stack));

@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {settlerFor} from './settle';
 
 export const PASSWORD = 'long enough';
 export const ADMIN_EMAIL = 'admin@example.com';
@@ -9,6 +10,7 @@ const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 /** Uses the app as a person does: by the words on screen. While a sheet is open, only the sheet can be touched. */
 export function driverFor(page, width) {
+    const settle = settlerFor(page);
     const shown = locator => locator.filter({visible: true});
     const front = async () => ((await page.getByRole('dialog').count()) > 0 ? page.getByRole('dialog').last() : page);
     const controls = (scope, name, exact) =>
@@ -18,6 +20,7 @@ export function driverFor(page, width) {
 
     /** Waits for `find` to match something in front, as a sheet may open or close meanwhile. */
     async function reach(find) {
+        await settle();
         await find(page).first().waitFor();
         const inFront = find(await front());
         return (await inFront.count()) > 0 ? inFront : find(page);
@@ -25,6 +28,7 @@ export function driverFor(page, width) {
 
     const app = {
         page,
+        settle,
         /** A control with exactly this name, else the first whose name contains it. */
         async control(name) {
             const loose = await reach(scope => controls(scope, name, false));
@@ -32,7 +36,10 @@ export function driverFor(page, width) {
             return ((await exact.count()) > 0 ? exact : loose).first();
         },
         tap: async name => (await app.control(name)).click(),
-        hasControl: async name => (await controls(await front(), name, true).count()) > 0,
+        async hasControl(name) {
+            await settle();
+            return (await controls(await front(), name, true).count()) > 0;
+        },
         field: async (label, index = 0) =>
             (
                 await reach(scope =>
@@ -54,14 +61,17 @@ export function driverFor(page, width) {
             if ((await sheet.getByRole('searchbox').count()) > 0) {
                 await sheet.getByRole('searchbox').fill(option);
             }
+            await settle();
             await sheet.getByRole('button', {name: option}).first().click();
             await sheet.waitFor({state: 'detached'});
         },
         see: (text, options?) => shown(page.getByText(text, options)).first().waitFor(),
         notSee: (text, options?) => shown(page.getByText(text, options)).first().waitFor({state: 'detached'}),
         /** Follows a link to a screen. */
-        open: (route, params = {}) =>
-            page.evaluate(hash => (location.hash = hash), `#/${route}?${new URLSearchParams(params)}`),
+        async open(route, params = {}) {
+            await settle();
+            await page.evaluate(hash => (location.hash = hash), `#/${route}?${new URLSearchParams(params)}`);
+        },
         async upload(name, file) {
             const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(name)]);
             await chooser.setFiles(file);
