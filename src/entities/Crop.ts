@@ -16,7 +16,6 @@ const stage = z.object({
     /** A key stage is worth a visit. */
     key: flag(),
 });
-export type Stage = z.output<typeof stage>;
 
 export const Crop = defineEntity({
     name: 'crop',

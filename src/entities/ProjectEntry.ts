@@ -5,7 +5,6 @@ import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, list, optional, ref, storedFile, text} from './core/fields';
 
 export const ENTRY_KINDS = ['disbursement', 'spending', 'repayment'] as const;
-export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** Money that moved: from the lender, on the budget, or back to the lender. */
 export const ProjectEntry = defineEntity({

@@ -65,4 +65,3 @@ export const signature = z.object({
         'farm.signature.empty',
     ),
 });
-export type Signature = z.output<typeof signature>;

@@ -28,7 +28,6 @@ export const actions = {
     members_one: ['{{count}} customer matches', '{{count}} cliente atende aos filtros'],
     members_other: ['{{count}} customers match', '{{count}} clientes atendem aos filtros'],
     showMore: ['Show more', 'Mostrar mais'],
-    goal: ['Goal', 'Meta'],
     counts: ['What counts', 'O que conta'],
     goals: {visits: ['Visits made', 'Visitas feitas'], orders: ['Orders submitted', 'Pedidos enviados']},
     target: ['Target', 'Quantidade'],

@@ -2,7 +2,6 @@ import type {Texts} from './keys';
 
 export const common = {
     appName: ['Field CRM', 'Field CRM'],
-    add: ['Add', 'Adicionar'],
     all: ['All', 'Todos'],
     back: ['Back', 'Voltar'],
     cancel: ['Cancel', 'Cancelar'],

@@ -12,7 +12,6 @@ export const land = {
     propertyName: ['Property name', 'Nome da propriedade'],
     municipality: ['Municipality', 'Município'],
     municipalityHint: ['For a new one, add its state: Toledo - PR.', 'Para um novo, inclua a UF: Toledo - PR.'],
-    location: ['Location', 'Localização'],
     point: ['Point', 'Ponto'],
     gate: ['Gate', 'Porteira'],
     gateHint: ['Where visits and routes go, if not to the point.', 'Destino de visitas e rotas, se não for o ponto.'],

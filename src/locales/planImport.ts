@@ -2,7 +2,6 @@ import type {Texts} from './keys';
 
 export const planImport = {
     title: ['Harvest plans', 'Planos de safra'],
-    action: ['Import plans', 'Importar planos'],
     hint: [
         'One row for each crop on a property. Customers, properties and plots that are missing are created, and plans that are already here are updated.',
         'Uma linha por cultura em cada propriedade. Clientes, propriedades e talhões que faltam são criados, e os planos que já existem são atualizados.',
