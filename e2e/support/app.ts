@@ -19,7 +19,7 @@ export const CASCAVEL = {latitude: -24.9573, longitude: -53.459, accuracy: 8};
  */
 export async function openApp(
     width = 'phone',
-    {url = inject('appUrl'), profile = '', allowErrors = null, ...options} = {},
+    {url = inject('appUrl'), profile = '', allowErrors = null, consoleFaults = ['error'], ...options} = {},
 ) {
     const launch = {executablePath: findChromium(), args: QUIET_FLAGS};
     const settings = {
@@ -39,7 +39,7 @@ export async function openApp(
 
     const faults = [];
     context.on('weberror', failure => faults.push(failure.error().stack));
-    context.on('console', message => message.type() === 'error' && faults.push(message.text()));
+    context.on('console', message => consoleFaults.includes(message.type()) && faults.push(message.text()));
     context.on('request', request => {
         if (/^http/.test(request.url()) && new URL(request.url()).origin !== new URL(url).origin) {
             faults.push(`A request left the page's origin: ${request.url()}`);

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button, IconButton} from 'react-native-paper';
 import {t} from '../locales';
-import {layout} from '../styles/layout';
+import {layout, useHasRail} from '../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../styles/theme';
 import {type Action, type Actions, attempt, givenActions} from './feedback';
 
@@ -26,7 +26,13 @@ function usePress(action: Action): [boolean, () => Promise<void>] {
     return [isBusy, press];
 }
 
-export function ActionButton({mode = 'outlined', ...action}: Action & {mode?: 'contained' | 'outlined' | 'text'}) {
+interface ButtonProps extends Action {
+    mode?: 'contained' | 'outlined' | 'text';
+    /** Takes its share of what is left of the line. */
+    grows?: boolean;
+}
+
+export function ActionButton({mode = 'outlined', grows, ...action}: ButtonProps) {
     const {colors} = useAppTheme();
     const [isBusy, press] = usePress(action);
     return (
@@ -36,7 +42,7 @@ export function ActionButton({mode = 'outlined', ...action}: Action & {mode?: 'c
             disabled={action.disabled}
             textColor={action.destructive && mode !== 'contained' ? colors.error : undefined}
             contentStyle={styles.tall}
-            style={styles.button}
+            style={[styles.button, grows && styles.grows]}
             onPress={press}>
             {action.label}
         </Button>
@@ -59,10 +65,17 @@ export function ActionIcon(action: Action) {
 /** A row of buttons that wraps. The first is the main one, unless `quiet`. */
 export function Buttons({actions, quiet, centred}: {actions?: Actions; quiet?: boolean; centred?: boolean}) {
     const given = givenActions(actions);
+    // On a phone, buttons that wrap would leave ragged lines.
+    const grows = !useHasRail() && !centred && given.length > 1;
     return given.length === 0 ? null : (
         <View style={[layout.wrap, centred && styles.centred]}>
             {given.map((action, index) => (
-                <ActionButton key={action.label} {...action} mode={index === 0 && !quiet ? 'contained' : 'outlined'} />
+                <ActionButton
+                    key={action.label}
+                    {...action}
+                    grows={grows}
+                    mode={index === 0 && !quiet ? 'contained' : 'outlined'}
+                />
             ))}
         </View>
     );
@@ -70,6 +83,7 @@ export function Buttons({actions, quiet, centred}: {actions?: Actions; quiet?: b
 
 const styles = StyleSheet.create({
     button: {maxWidth: '100%'},
+    grows: {flexGrow: 1},
     tall: {minHeight: TOUCH_TARGET - 2},
     icon: {width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0},
     centred: {justifyContent: 'center'},

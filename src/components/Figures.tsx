@@ -50,22 +50,25 @@ export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: 
     );
 }
 
-/** Labelled lines of a record. One with no value is left out. */
+const [SHORT_VALUE, LONG_VALUE] = [14, 70];
+
+/** Labelled lines of a record. One with no value is left out, and a long one goes under its label. */
 export function Facts({facts}: {facts: Listed<[label: string, value: string | false | null | undefined]>}) {
+    const given = facts.filter((fact): fact is [string, string] => !!fact && !!fact[1]);
+    const areShort = given.every(([, value]) => value.length <= SHORT_VALUE);
     return (
         <View style={styles.facts}>
-            {facts.map(
-                fact =>
-                    !!fact &&
-                    !!fact[1] && (
-                        <View key={fact[0]} style={styles.fact}>
-                            <Hint style={layout.fill}>{fact[0]}</Hint>
-                            <Text variant="bodyMedium" selectable style={styles.factValue}>
-                                {fact[1]}
-                            </Text>
-                        </View>
-                    ),
-            )}
+            {given.map(([label, value]) => {
+                const isLong = value.length > LONG_VALUE;
+                return (
+                    <View key={label} style={!isLong && styles.fact}>
+                        <Hint style={!isLong && layout.fill}>{label}</Hint>
+                        <Text variant="bodyMedium" selectable style={!isLong && {flex: areShort ? 0.7 : 1.3}}>
+                            {value}
+                        </Text>
+                    </View>
+                );
+            })}
         </View>
     );
 }
@@ -78,5 +81,4 @@ const styles = StyleSheet.create({
     value: {fontSize: 19, lineHeight: 26, fontWeight: '700'},
     facts: {gap: 8},
     fact: {flexDirection: 'row', gap: 12},
-    factValue: {flex: 1.3},
 });

@@ -1,6 +1,6 @@
 import {t} from '../locales';
 import {currentLanguage, LANGUAGE_NAMES, LANGUAGES} from '../locales/language';
-import {chooseLanguage} from '../services/language';
+import {switchLanguage} from '../services/accounts/startUp';
 import {Chips} from './Chips';
 import {attempt} from './feedback';
 
@@ -10,7 +10,7 @@ export function LanguageChips() {
             label={t('accounts.language')}
             options={LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}))}
             value={currentLanguage()}
-            onPress={language => attempt(() => chooseLanguage(language))}
+            onPress={language => attempt(() => switchLanguage(language))}
         />
     );
 }

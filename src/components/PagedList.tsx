@@ -36,6 +36,8 @@ export function PagedList<Item extends {id: string}>({pages, row, empty, isFilte
 
     return (
         <FlatList
+            // Rows that cannot be pressed would otherwise leave a keyboard no way to scroll.
+            tabIndex={0}
             data={items}
             keyExtractor={item => item.id}
             renderItem={({item, index}) => {

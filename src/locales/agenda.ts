@@ -24,7 +24,7 @@ export const agenda = {
     fixed: ['fixed', 'marcado'],
     estimated: ['approx.', 'previsto'],
     call: ['Call', 'Ligação'],
-    unplanned: ['Unplanned', 'Não agendada'],
+    unplanned: ['Unplanned', 'Avulsa'],
     lateEntry: ['Entered late', 'Lançada depois'],
     repeats: ['Repeats', 'Recorrente'],
     window: ['Arrive {{from}}–{{to}}', 'Chegar {{from}}–{{to}}'],
@@ -34,7 +34,7 @@ export const agenda = {
     noLocation: ['No location', 'Sem localização'],
     actionsFor: ['Actions for {{name}}', 'Ações para {{name}}'],
     move: ['Move or edit', 'Remarcar ou editar'],
-    cancel: ['Cancel the visit', 'Cancelar a visita'],
+    cancel: ['Cancel the visit', 'Cancelar visita'],
     cancelled: ['Visit cancelled', 'Visita cancelada'],
     commonReasons: ['Common reasons', 'Motivos comuns'],
     reasons: {
@@ -68,12 +68,12 @@ export const agenda = {
         mode: ['Kind', 'Tipo'],
         modes: {
             plan: ['Planned visit', 'Visita agendada'],
-            unplanned: ['Unplanned, now', 'Não agendada, agora'],
+            unplanned: ['Unplanned, now', 'Avulsa, agora'],
             call: ['Call', 'Ligação'],
             late: ['Late entry', 'Visita já feita'],
         },
         log: {
-            unplanned: ['Log an unplanned visit', 'Registrar visita não agendada'],
+            unplanned: ['Log an unplanned visit', 'Registrar visita avulsa'],
             call: ['Log a call', 'Registrar ligação'],
             late: ['Enter a visit late', 'Lançar visita já feita'],
         },

@@ -31,6 +31,7 @@ export {receipts} from './receipts';
 export {recordNames} from './recordNames';
 export {report} from './report';
 export {routing} from './routing';
+export {sampleCatalogue} from './sampleCatalogue';
 export {sampleProjects} from './sampleProjects';
 export {sampleVisits} from './sampleVisits';
 export {settings} from './settings';

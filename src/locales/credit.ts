@@ -24,7 +24,7 @@ export const credit = {
     unpaid: ['Unpaid confirmed orders', 'Pedidos confirmados em aberto'],
     openCredit: ['Approved credit still open', 'Crédito aprovado vigente'],
     limit: ['Credit limit', 'Limite de crédito'],
-    setLimit: ['Limit and seniority', 'Limite e tempo de casa'],
+    setLimit: ['Limit and seniority', 'Limite e antiguidade'],
     limitHint: [
         'Leave it empty to use the organisation’s default.',
         'Deixe em branco para usar o padrão da organização.',

@@ -24,7 +24,7 @@ export const crops = {
     cycleDays: ['Cycle (days)', 'Ciclo (dias)'],
     sack: ['Sack weight', 'Peso da saca'],
     price: ['Price', 'Preço'],
-    pricePerSack: ['Price per sack', 'Preço da saca'],
+    pricePerSack: ['Price per sack', 'Preço por saca'],
     usualYield: ['Usual yield', 'Produtividade usual'],
     thousandGrain: ['Weight of 1,000 grains', 'Peso de mil grãos'],
     discounts: ['Discounts on receipts', 'Descontos no recebimento'],

@@ -45,15 +45,15 @@ export const customers = {
     makeInactive: ['Make inactive', 'Tornar inativo'],
     madeInactive: ['The customer is now inactive', 'O cliente agora está inativo'],
     statuses: {
-        prospect: ['Prospect', 'Prospecto'],
+        prospect: ['Prospect', 'Potencial'],
         active: ['Active', 'Ativo'],
         inactive: ['Inactive', 'Inativo'],
     },
     kept: {
-        orders: ['They have orders.', 'Ele tem pedidos.'],
-        receipts: ['They have production receipts.', 'Ele tem romaneios.'],
-        projects: ['They have projects.', 'Ele tem projetos.'],
-        proposals: ['They have credit proposals.', 'Ele tem propostas de crédito.'],
+        orders: ['They have orders.', 'Há pedidos em seu nome.'],
+        receipts: ['They have production receipts.', 'Há romaneios em seu nome.'],
+        projects: ['They have projects.', 'Há projetos em seu nome.'],
+        proposals: ['They have credit proposals.', 'Há propostas de crédito em seu nome.'],
     },
     errors: {
         taxId: [

@@ -21,7 +21,7 @@ export const farm = {
     move: ['Move or edit', 'Remarcar'],
     cancelVisit: ['Cancel visit', 'Cancelar visita'],
     restore: ['Plan it again', 'Agendar de novo'],
-    newOrder: ['Take an order', 'Tirar um pedido'],
+    newOrder: ['Take an order', 'Novo pedido'],
     openCustomer: ['Open the customer', 'Abrir o cliente'],
     shareReport: ['Share report', 'Enviar relatório'],
     makingReport: ['Making the report', 'Gerando o relatório'],

@@ -138,7 +138,7 @@ export const finance = {
         maxTerm: ['Longest term', 'Prazo máximo'],
         maxGrace: ['Longest grace', 'Carência máxima'],
         ceiling: ['Ceiling', 'Teto'],
-        maxShare: ['Share financed', 'Parcela financiável'],
+        maxShare: ['Share financed', 'Percentual financiável'],
         isExample: ['These are example values', 'Estes valores são exemplos'],
         ended: ['Ended', 'Encerrada'],
         limits: [

@@ -276,7 +276,7 @@ export const harvest = {
         empty: ['Nothing to draw on this day', 'Nada para mostrar neste dia'],
         emptyHint: [
             'Choose another date, or give the properties a point or a boundary.',
-            'Escolha outra data ou marque o ponto ou o contorno das propriedades.',
+            'Escolha outra data ou marque o ponto ou o limite das propriedades.',
         ],
     },
     unplanned: {

@@ -51,5 +51,5 @@ export const logistics = {
     editWarehouse: ['Edit warehouse', 'Editar armazém'],
     noWarehouses: ['No warehouses yet', 'Nenhum armazém ainda'],
     inUse: ['In use', 'Em uso'],
-    outOfUse: ['Out of use', 'Fora de uso'],
+    outOfUse: ['Out of use', 'Desativado'],
 } satisfies Texts;

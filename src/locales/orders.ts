@@ -21,7 +21,7 @@ export const orders = {
     product: ['Product', 'Produto'],
     lineCount_one: ['{{count}} product', '{{count}} produto'],
     lineCount_other: ['{{count}} products', '{{count}} produtos'],
-    addLine: ['Add a product', 'Incluir produto'],
+    addLine: ['Add a product', 'Adicionar produto'],
     removeLine: ['Remove product {{number}}', 'Remover produto {{number}}'],
     quantity: ['Quantity', 'Quantidade'],
     unit: ['Unit', 'Unidade'],

@@ -200,7 +200,7 @@ export const projects = {
         required: ['Needed to submit', 'Obrigatório para enviar'],
         reusable: ['Serves the customer’s next projects', 'Vale para os próximos projetos do cliente'],
         fromCustomer: ['On the customer’s file', 'No cadastro do cliente'],
-        renew: ['Add a newer one', 'Incluir um mais novo'],
+        renew: ['Add a newer one', 'Adicionar um mais novo'],
         files: ['Photos and PDFs', 'Fotos e PDFs'],
         other: ['Photos and other attachments', 'Fotos e outros anexos'],
         otherHint: ['These photos are printed in the dossier.', 'Estas fotos saem no dossiê.'],

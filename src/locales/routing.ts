@@ -88,10 +88,10 @@ export const routing = {
         showMore: ['Show more', 'Mostrar mais'],
         days: ['Days', 'Dias'],
         duration: ['Each visit takes', 'Duração de cada visita'],
-        mostPerDay: ['Most visits a day', 'Máximo de visitas por dia'],
+        mostPerDay: ['Most visits a day', 'Máximo por dia'],
         noLimit: ['Empty for no limit', 'Vazio para sem limite'],
         customers: ['Customers ({{chosen}} of {{total}})', 'Clientes ({{chosen}} de {{total}})'],
-        addCustomer: ['Add another customer', 'Incluir outro cliente'],
+        addCustomer: ['Add another customer', 'Adicionar outro cliente'],
         nobody: [
             'Nobody is due. Add the customers that you want to see.',
             'Ninguém a visitar. Inclua os clientes que quer ver.',

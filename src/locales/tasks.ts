@@ -43,7 +43,7 @@ export const tasks = {
         lead: ['Before a visit with a time', 'Antes de uma visita com horário'],
         onlyWhileOpen: [
             'A browser reminds only while the app is open.',
-            'O navegador só lembra enquanto o app está aberto.',
+            'O navegador só lembra enquanto o aplicativo está aberto.',
         ],
         next: ['Coming up', 'Próximos lembretes'],
         none: ['Nothing to remind you of in the next three weeks.', 'Nada a lembrar nas próximas três semanas.'],
@@ -56,7 +56,7 @@ export const tasks = {
         blocked: ['Notifications are blocked', 'As notificações estão bloqueadas'],
         blockedHint: [
             'Allow them for this app in the settings of your device or browser, or go without reminders.',
-            'Libere-as para este app nos ajustes do aparelho ou do navegador, ou fique sem lembretes.',
+            'Libere-as para este aplicativo nas configurações do aparelho ou do navegador, ou fique sem lembretes.',
         ],
         turnOff: ['Turn reminders off', 'Desligar os lembretes'],
         visitAt: ['{{time}} with {{customer}}', '{{time}} com {{customer}}'],

@@ -45,7 +45,7 @@ export const team = {
     coverageByAgent: ['Coverage by agent and class', 'Cobertura por consultor e classe'],
     coverageHint: [
         'Customers and prospects whose last visit is within the cadence of their class.',
-        'Clientes e prospects cuja última visita está dentro da frequência da sua classe.',
+        'Clientes ativos e potenciais cuja última visita está dentro da frequência da sua classe.',
     ],
     classEvery: ['Class {{class}}, every {{days}} days', 'Classe {{class}}, a cada {{days}} dias'],
     noCustomers: ['There are no customers to cover yet.', 'Ainda não há clientes a cobrir.'],

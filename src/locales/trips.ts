@@ -15,7 +15,7 @@ export const trips = {
     ],
     status: {
         open: ['Under way', 'Em andamento'],
-        closed: ['Awaiting approval', 'Aguardando aprovação'],
+        closed: ['Awaiting approval', 'A aprovar'],
         approved: ['Approved', 'Aprovada'],
         rejected: ['Rejected', 'Recusada'],
     },
@@ -42,7 +42,7 @@ export const trips = {
     ],
     expenses: ['Expenses', 'Despesas'],
     expense: ['Expense', 'Despesa'],
-    addExpense: ['Add an expense', 'Incluir despesa'],
+    addExpense: ['Add an expense', 'Adicionar despesa'],
     removeExpense: ['Remove {{name}}', 'Remover {{name}}'],
     noExpenses: ['No expenses.', 'Sem despesas.'],
     type: ['Type', 'Tipo'],

@@ -1,7 +1,7 @@
 import type {Texts} from './keys';
 
 export const waiting = {
-    forYou: ['Waiting for your decision', 'Aguardando sua decisão'],
+    forYou: ['Waiting for you', 'Aguardando você'],
     forOthers: ['Waiting for others', 'Aguardando outras pessoas'],
     proposals: ['Pending credit proposals', 'Propostas de crédito pendentes'],
     pendingOrders: ['Orders pending credit', 'Pedidos aguardando crédito'],

@@ -24,7 +24,7 @@ export interface MenuEntry extends Listed {
     route: RouteName;
     title: TextKey;
     icon: string;
-    /** `work` entries are also Home's tiles. */
+    /** `work` entries are the tiles of Home and More. */
     group: 'work' | 'catalogues' | 'organization' | 'device';
 }
 
@@ -34,6 +34,8 @@ export interface Area {
     screens: {[Name in RouteName]?: Loader<Routes[Name]>};
     /** Its screens that open without signing in. */
     open?: RouteName[];
+    /** Its screens that only some roles may use. The others are told so, and are not offered them in menus. */
+    only?: {[Name in RouteName]?: readonly Role[]};
     menu?: MenuEntry[];
     parts?: {[Slot in keyof Slots]?: (Listed & {load: Loader<Slots[Slot]>})[]};
     /** Runs when someone signs in, and returns what to do when they leave. */
@@ -58,12 +60,17 @@ export function areaOf(route: string): Area | undefined {
     return areas.find(area => Object.keys(area.screens).includes(route));
 }
 
+export function mayOpen(route: string, role: Role): boolean {
+    const roles = areaOf(route)?.only?.[route as RouteName];
+    return !roles || actsAs(role, roles);
+}
+
 function listedFor<Item extends Listed>(role: Role, items: Item[]): Item[] {
     return items.filter(item => !item.roles || actsAs(role, item.roles)).sort((a, b) => a.order - b.order);
 }
 
 export function menuFor(role: Role): MenuEntry[] {
-    const entries = areas.flatMap(area => area.menu ?? []);
+    const entries = areas.flatMap(area => area.menu ?? []).filter(entry => mayOpen(entry.route, role));
     return listedFor(role, entries);
 }
 

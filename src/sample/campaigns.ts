@@ -3,6 +3,7 @@ import {Product} from '../entities/Product';
 import {SalesOrder} from '../entities/SalesOrder';
 import {TacticalAction} from '../entities/TacticalAction';
 import {Visit} from '../entities/Visit';
+import {t} from '../locales';
 import {addDays} from '../rules/dates';
 import {starterCropId} from '../rules/harvest/starterCrops';
 import {seasonOf} from '../rules/seasons';
@@ -16,21 +17,21 @@ export function addCampaigns(sample: Sample): void {
     const fungicide = sample.all(Product).find(product => product.category === 'fungicide') as Product;
 
     const scouting = sample.add(TacticalAction, {
-        title: 'Monitoramento de ferrugem na soja',
-        brief: 'Avaliar o baixeiro, registrar a severidade e combinar a próxima aplicação.',
+        title: t('sampleCatalogue.campaigns.rust'),
+        brief: t('sampleCatalogue.campaigns.rustBrief'),
         segment: {season, statuses: ['active'], classes: ['A', 'B'], cropId: starterCropId('soybean')},
         goalCount: shareOf(0.5),
         deadline: addDays(today, 18),
     });
     const selling = sample.add(TacticalAction, {
-        title: 'Fungicida: fechar a safra',
+        title: t('sampleCatalogue.campaigns.fungicide'),
         segment: {season, statuses: ['active'], productId: fungicide.id},
         goal: 'orders',
         goalCount: shareOf(0.3),
         deadline: addDays(today, 40),
     });
     sample.add(TacticalAction, {
-        title: 'Apresentar a cooperativa a novos produtores',
+        title: t('sampleCatalogue.campaigns.prospects'),
         segment: {season, statuses: ['prospect']},
         goalCount: shareOf(0.1),
         deadline: addDays(today, -5),

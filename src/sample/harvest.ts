@@ -8,6 +8,7 @@ import {Product} from '../entities/Product';
 import {Property} from '../entities/Property';
 import {StageSighting} from '../entities/StageSighting';
 import {YieldEstimate} from '../entities/YieldEstimate';
+import {t} from '../locales';
 import {addDays, type CalendarDate, daysBetween} from '../rules/dates';
 import {byId, groupBy} from '../rules/lists';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
@@ -88,8 +89,8 @@ function createPlanter(sample: Sample) {
             ? {
                   inputs: atCataloguePrices(random.pick(packages.get(crop.id) ?? []).lines, products),
                   otherCosts: [
-                      {name: 'Máquinas e diesel', centsPerHa: random.int(55, 80) * 10_00},
-                      {name: 'Mão de obra, frete e seguro', centsPerHa: random.int(35, 55) * 10_00},
+                      {name: t('sampleCatalogue.costs.machines'), centsPerHa: random.int(55, 80) * 10_00},
+                      {name: t('sampleCatalogue.costs.labour'), centsPerHa: random.int(35, 55) * 10_00},
                   ],
                   rentKgHa: !previous && plots.length > 0 && plots.every(plot => plot.tenure === 'rented') ? 840 : null,
               }

@@ -2,6 +2,7 @@ import {Customer} from '../entities/Customer';
 import {Municipality, municipalityId} from '../entities/Municipality';
 import {Plot} from '../entities/Plot';
 import {Property} from '../entities/Property';
+import {t} from '../locales';
 import {distanceKm, type LatLng, offsetByKm, toLatLng, toVertex, type Vertex} from '../rules/geo';
 import type {Random} from '../rules/random';
 import type {Sample} from './sample';
@@ -30,12 +31,8 @@ const FARM_NAMES = `Água Limpa,Alvorada,Bela Vista,Boa Esperança,Bom Retiro,Ca
     Recanto,Rio das Antas,Santa Clara,Santa Luzia,Santo Antônio,São Jorge,São Roque,Sete Quedas,Terra Roxa,Três Irmãos,
     Vista Alegre`.split(/,\s*/);
 const PLOT_NAMES = ['Sede', 'Baixada', 'Estrada', 'Fundos', 'Açude', 'Pinheiro', 'Chapada'];
-const ACCESS_NOTES = [
-    'Second gate after the chapel. Dogs loose: sound the horn.',
-    '3 km of dirt road from the highway; slippery after rain.',
-    'Enter by the grain dryer. The gate key is with the caretaker.',
-    '',
-];
+const ACCESS_NOTES = ['chapel', 'dirtRoad', 'dryer', null] as const;
+const accessNote = (key: (typeof ACCESS_NOTES)[number]) => (key ? t(`sampleCatalogue.access.${key}`) : '');
 
 /** Fields side by side between a road and a winding creek, with a strip of forest along the water. */
 function layOutFarm(random: Random, corner: LatLng, hectares: number, plotCount: number) {
@@ -70,7 +67,7 @@ function addFarm(sample: Sample, customer: Customer, town: Town, place: LatLng):
         customerId: customer.id,
         name: `${hectares > 120 ? 'Fazenda' : 'Sítio'} ${name}`,
         municipalityId: municipalityId(town.name, 'PR'),
-        access: random.pick(ACCESS_NOTES),
+        access: accessNote(random.pick(ACCESS_NOTES)),
     };
     if (customer.status === 'prospect') {
         sample.add(Property, {...details, point: {...place, manual: true}, areaHa: hectares});

@@ -1,7 +1,7 @@
 import {explain, t} from '../../locales';
-import {areaOf, type Loader} from '../../navigation/area';
+import {areaOf, type Loader, mayOpen} from '../../navigation/area';
 import {usePlace} from '../../navigation/context';
-import type {Params, RouteName} from '../../navigation/routes';
+import {type Params, type RouteName, TABS} from '../../navigation/routes';
 import {EmptyState} from '../EmptyState';
 import {Screen} from '../Screen';
 import {useOptionalSession} from '../useSession';
@@ -10,13 +10,25 @@ import {Lazy} from './Lazy';
 
 /** The screen that the current place names. If it crashes, the top bar and tabs still offer a way back. */
 export function RoutedScreen() {
-    const {route, params, tab} = usePlace();
+    const {route, params, tab, replace} = usePlace();
     const session = useOptionalSession();
     const load = areaOf(route)?.screens[route as RouteName] as Loader<Params> | undefined;
 
     // Between signing out and the new root there is a moment with screens but no user.
     if (!load || (tab && !session)) {
         return null;
+    }
+    if (session && !mayOpen(route, session.user.role)) {
+        return (
+            <Screen title={t('common.notForRole')}>
+                <EmptyState
+                    icon="lock-outline"
+                    title={t('common.notForRoleNamed', {role: t(`common.roles.${session.user.role}`)})}
+                    message={t('common.notForRoleHint')}
+                    actions={[{label: t('common.goHome'), onPress: () => replace(TABS[0].root)}]}
+                />
+            </Screen>
+        );
     }
     return (
         <CrashBoundary

@@ -23,6 +23,7 @@ export const accountsArea = defineArea({
         'Users/List': () => import('./UserList'),
         'Users/Form': () => import('./UserForm'),
     },
+    only: {'Users/List': ['admin'], 'Users/Form': ['admin']},
     open: ['Accounts/Welcome', 'Accounts/SignIn', 'Accounts/Register', 'Accounts/Reset'],
     menu: [
         {
@@ -31,7 +32,6 @@ export const accountsArea = defineArea({
             icon: 'account-multiple-outline',
             group: 'organization',
             order: 20,
-            roles: ['admin'],
         },
     ],
 });

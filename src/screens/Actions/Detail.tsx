@@ -86,7 +86,7 @@ function ActionPage({action, byAgent, toReach, myCustomerIds, onMore}: Props) {
                     actionsOf={({id: customerId, name}) => [
                         mayWork && {
                             label: t('actions.visit', {name}),
-                            icon: 'calendar-plus',
+                            icon: 'calendar-plus-outline',
                             onPress: () => go('Visits/Form', {customerId, actionId: id, purpose: title}),
                         },
                         mayWork &&

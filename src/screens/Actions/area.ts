@@ -16,6 +16,7 @@ export const actionsArea = defineArea({
         'Actions/Detail': () => import('./Detail'),
         'Actions/Form': () => import('./Form'),
     },
-    menu: [{route: 'Actions/List', title: 'actions.title', icon: 'bullseye-arrow', group: 'work', order: 32}],
-    parts: {home: [{order: 30, roles: FIELD_STAFF, load: () => import('./OverdueCard')}]},
+    only: {'Actions/Form': ['supervisor']},
+    menu: [{route: 'Actions/List', title: 'actions.title', icon: 'bullseye-arrow', group: 'work', order: 40}],
+    parts: {home: [{order: 35, roles: FIELD_STAFF, load: () => import('./OverdueCard')}]},
 });

@@ -1,5 +1,6 @@
 import type {CreditProposal} from '../../entities/CreditProposal';
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -16,6 +17,7 @@ export const creditArea = defineArea({
         'Credit/Detail': () => import('./Detail'),
         'Credit/Form': () => import('./Form'),
     },
-    menu: [{route: 'Credit/List', title: 'credit.title', icon: 'bank-outline', group: 'work', order: 42}],
+    only: {'Credit/Form': FIELD_STAFF},
+    menu: [{route: 'Credit/List', title: 'credit.title', icon: 'bank-outline', group: 'work', order: 32}],
     parts: {customer: [{order: 80, load: () => import('./CustomerCredit')}]},
 });

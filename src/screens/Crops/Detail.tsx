@@ -57,7 +57,7 @@ function CropPage({crop}: {crop: Crop}) {
     const show = planMeasures({}, crop);
     const edit = mayWrite(Crop, useSession().user.role) && {
         label: t('common.edit'),
-        icon: 'pencil',
+        icon: 'pencil-outline',
         onPress: () => go('Crops/Form', {id: crop.id}),
     };
     return (

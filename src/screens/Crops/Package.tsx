@@ -23,7 +23,14 @@ export default function PackageForm({id, cropId}: {id?: string; cropId?: string}
             id={id}
             initial={() => ({cropId, lines: []})}
             title={t(id ? 'crops.package' : 'crops.newPackage')}
-            menu={[!!id && {label: t('common.delete'), icon: 'delete', destructive: true, onPress: () => remove(id)}]}>
+            menu={[
+                !!id && {
+                    label: t('common.delete'),
+                    icon: 'delete-outline',
+                    destructive: true,
+                    onPress: () => remove(id),
+                },
+            ]}>
             <Section>
                 <TextField name="name" label={t('common.name')} />
                 <CropField />

@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -17,5 +18,6 @@ export const cropsArea = defineArea({
         'Crops/Form': () => import('./Form'),
         'Crops/Package': () => import('./Package'),
     },
+    only: {'Crops/Form': ['supervisor'], 'Crops/Package': FIELD_STAFF},
     menu: [{route: 'Crops/List', title: 'crops.title', icon: 'barley', group: 'catalogues', order: 20}],
 });

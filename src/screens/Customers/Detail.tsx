@@ -75,7 +75,7 @@ function Page({customer}: {customer: Customer}) {
                 actions={[
                     mayManage && {
                         label: t('customers.planVisit'),
-                        icon: 'calendar-plus',
+                        icon: 'calendar-plus-outline',
                         onPress: () => go('Visits/Form', {customerId: id}),
                     },
                     !!phone && {label: t('customers.call'), icon: 'phone-outline', onPress: () => callPhone(phone)},

@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -17,6 +18,7 @@ export const customersArea = defineArea({
         'Customers/Form': () => import('./Form'),
         'Customers/Import': () => import('./Import'),
     },
+    only: {'Customers/Import': FIELD_STAFF},
     parts: {home: [{order: 5, load: () => import('./HomeSearch')}]},
     menu: [{route: 'Customers/List', title: 'customers.title', icon: 'account-group-outline', group: 'work', order: 1}],
 });

@@ -90,7 +90,11 @@ export default function Detail({id, view}: {id: string; view?: string}) {
                     title={t('farm.kept.title')}
                     message={t('farm.kept.message', {customer: kept.customerName})}
                     actions={[
-                        {label: t('farm.shareReport'), icon: 'share-variant', onPress: () => shareKeptReport(kept)},
+                        {
+                            label: t('farm.shareReport'),
+                            icon: 'share-variant-outline',
+                            onPress: () => shareKeptReport(kept),
+                        },
                     ]}
                 />
             ) : (

@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -10,6 +11,7 @@ declare module '../../navigation/routes' {
 export const farmArea = defineArea({
     tab: 'Visits',
     screens: {'Visits/Detail': () => import('./Detail'), 'Visits/Sign': () => import('./Sign')},
+    only: {'Visits/Sign': FIELD_STAFF},
     parts: {
         home: [{order: 8, load: () => import('./HomeCard')}],
         briefing: [

@@ -34,7 +34,7 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
         <Screen
             title={t('harvest.dashboard.title')}
             body="wide"
-            actions={[{label: t('harvest.map.title'), icon: 'map', onPress: () => go('Harvest/Map', filter)}]}
+            actions={[{label: t('harvest.map.title'), icon: 'map-outline', onPress: () => go('Harvest/Map', filter)}]}
             menu={exportActions}>
             <View style={layout.wrap}>
                 <SeasonInput compact value={season} onChange={value => setParams({season: value ?? undefined})} />
@@ -93,7 +93,7 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
                             </Section>
                             {totals.plans === 0 ? (
                                 <EmptyState
-                                    icon="chart-box"
+                                    icon="chart-box-outline"
                                     title={t('harvest.empty', {season})}
                                     message={t('harvest.emptyHint')}
                                     actions={[{label: t('harvest.title'), onPress: () => openPlans()}]}

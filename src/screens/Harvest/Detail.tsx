@@ -47,7 +47,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
         back();
     }
 
-    const edit = mayPlan && {label: t('common.edit'), icon: 'pencil', onPress: () => go('Harvest/Form', {id})};
+    const edit = mayPlan && {label: t('common.edit'), icon: 'pencil-outline', onPress: () => go('Harvest/Form', {id})};
     const harvest = {label: t('harvest.steps.harvest'), icon: 'tractor', onPress: () => setStep('harvest')};
     const addNext = {
         label: t('harvest.addNext'),
@@ -69,7 +69,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                 },
                 {
                     label: t('harvest.openCustomer'),
-                    icon: 'account',
+                    icon: 'account-outline',
                     onPress: () => go('Customers/Detail', {id: customerId}),
                 },
                 mayPlan && {
@@ -90,7 +90,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                         icon: 'undo',
                         onPress: () => stepBack(plan),
                     },
-                mayPlan && {label: t('common.delete'), icon: 'delete', destructive: true, onPress: remove},
+                mayPlan && {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
             ]}>
             {flags.map((flag, index) => (
                 <Banner key={index} tone="warning" action={edit}>
@@ -129,7 +129,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                     mayPlan &&
                         status === 'planned' && {
                             label: t('harvest.steps.planting'),
-                            icon: 'seed',
+                            icon: 'seed-outline',
                             onPress: () => setStep('planting'),
                         },
                     mayPlan && status === 'planted' && harvest,

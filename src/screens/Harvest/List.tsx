@@ -47,7 +47,11 @@ export default function PlanList(params: FilterParams) {
         icon: 'content-copy',
         onPress: () => go('Harvest/Copy', {season}),
     };
-    const load = mayPlan && {label: t('harvest.import'), icon: 'file-import', onPress: () => go('Harvest/Import')};
+    const load = mayPlan && {
+        label: t('harvest.import'),
+        icon: 'file-import-outline',
+        onPress: () => go('Harvest/Import'),
+    };
 
     const header = (
         <View>
@@ -69,7 +73,7 @@ export default function PlanList(params: FilterParams) {
             )}
             {!!totals?.plans && (
                 <Row
-                    icon="chart-box"
+                    icon="chart-box-outline"
                     tone="good"
                     title={joinDetails(formatArea(totals.areaHa), formatProduction(totals.kg, crop))}
                     subtitle={joinDetails(t('harvest.plans', {count: totals.plans}), t('harvest.dashboard.open'))}
@@ -87,21 +91,21 @@ export default function PlanList(params: FilterParams) {
                     body="fill"
                     actions={[add]}
                     menu={[
-                        {label: t('harvest.dashboard.title'), icon: 'chart-box', onPress: openDashboard},
+                        {label: t('harvest.dashboard.title'), icon: 'chart-box-outline', onPress: openDashboard},
                         {
                             label: t('harvest.map.title'),
-                            icon: 'map',
+                            icon: 'map-outline',
                             onPress: () => go('Harvest/Map', {season, cropId}),
                         },
                         {
                             label: t('harvest.unplanned.title'),
-                            icon: 'account-question',
+                            icon: 'account-question-outline',
                             onPress: () => go('Harvest/Unplanned', {season}),
                         },
                         copy,
                         load,
                         ...exportActions,
-                        {label: t('windows.title'), icon: 'calendar-range', onPress: () => go('Windows/List')},
+                        {label: t('windows.title'), icon: 'calendar-range-outline', onPress: () => go('Windows/List')},
                         {label: t('crops.title'), icon: 'barley', onPress: () => go('Crops/List')},
                     ]}>
                     <FilterBar>
@@ -133,7 +137,7 @@ export default function PlanList(params: FilterParams) {
                         isFiltered={!!(search || cropId || status) || isNarrowed}
                         sectionOf={plan => plan.customerName}
                         empty={{
-                            icon: 'sprout',
+                            icon: 'sprout-outline',
                             title: t('harvest.empty', {season}),
                             message: t('harvest.emptyHint'),
                             actions: [add, copy, load],

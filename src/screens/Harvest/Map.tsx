@@ -151,7 +151,7 @@ export default function SeasonMap(params: Routes['Harvest/Map']) {
                         </View>
                     ) : (
                         <EmptyState
-                            icon="map-search"
+                            icon="map-search-outline"
                             title={t('harvest.map.empty')}
                             message={t('harvest.map.emptyHint')}
                         />

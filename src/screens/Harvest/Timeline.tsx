@@ -22,7 +22,7 @@ export default function Timeline({propertyId}: {propertyId: string}) {
             <Loaded reading={reading}>
                 {here =>
                     here.plans.length === 0 ? (
-                        <EmptyState icon="sprout" title={t('harvest.noneYet')} actions={[add]} />
+                        <EmptyState icon="sprout-outline" title={t('harvest.noneYet')} actions={[add]} />
                     ) : (
                         seasonsOf(here.plans).map(season => (
                             <Section key={season} title={season}>

@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 import type {FilterParams} from './filterParams';
 
 declare module '../../navigation/routes' {
@@ -41,7 +42,22 @@ export const harvestArea = defineArea({
         'Harvest/Unplanned': () => import('./Unplanned'),
         'Harvest/Copy': () => import('./Copy'),
     },
-    menu: [{route: 'Harvest/Dashboard', title: 'harvest.dashboard.title', icon: 'chart-box', group: 'work', order: 31}],
+    only: {
+        'Harvest/Form': FIELD_STAFF,
+        'Harvest/Inputs': FIELD_STAFF,
+        'Harvest/Costs': FIELD_STAFF,
+        'Harvest/Estimate': FIELD_STAFF,
+        'Harvest/Copy': FIELD_STAFF,
+    },
+    menu: [
+        {
+            route: 'Harvest/Dashboard',
+            title: 'harvest.dashboard.title',
+            icon: 'chart-box-outline',
+            group: 'work',
+            order: 41,
+        },
+    ],
     parts: {
         customer: [{order: 60, load: () => import('./CustomerPlans')}],
         property: [{order: 20, load: () => import('./PropertyCrops')}],

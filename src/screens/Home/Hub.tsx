@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {ModuleTiles} from '../../components/ModuleTiles';
 import {Parts} from '../../components/Parts';
 import {Screen} from '../../components/Screen';
 import {useSession} from '../../components/useSession';
@@ -6,7 +7,6 @@ import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {today} from '../../services/clock';
 import {layout, useIsWide} from '../../styles/layout';
-import {Tiles} from './Tiles';
 
 export default function Hub() {
     const {user, organization} = useSession();
@@ -21,9 +21,11 @@ export default function Hub() {
                 <View style={[layout.stack, isWide && layout.fill]}>
                     <Parts slot="home" props={{}} />
                 </View>
-                <View style={isWide && styles.side}>
-                    <Tiles />
-                </View>
+                {isWide && (
+                    <View style={styles.side}>
+                        <ModuleTiles withTabs />
+                    </View>
+                )}
             </View>
         </Screen>
     );

@@ -11,6 +11,7 @@ import {useRead} from '../../components/useRead';
 import {type Customer, CUSTOMER_CLASSES} from '../../entities/Customer';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
 import {seasonOf} from '../../rules/seasons';
 import {today} from '../../services/clock';
 import {listClassProposals, setClasses} from '../../services/insights/classes';
@@ -20,6 +21,7 @@ import {useAppTheme} from '../../styles/theme';
 const OPTIONS = CUSTOMER_CLASSES.map(value => ({value, label: value}));
 
 export default function Classes() {
+    const {go} = useNavigator();
     const {colors} = useAppTheme();
     const season = seasonOf(today());
     const proposals = useRead(listClassProposals, season);
@@ -53,6 +55,7 @@ export default function Classes() {
                     icon: 'podium',
                     title: t('evaluation.classes.empty'),
                     message: t('evaluation.classes.emptyHint'),
+                    actions: [{label: t('opportunities.toPlans'), onPress: () => go('Harvest/List')}],
                 }}
                 header={
                     <View style={layout.padded}>

@@ -12,7 +12,11 @@ export default function Converted({season}: {season: string}) {
         <Screen title={t('evaluation.glance.converted')} subtitle={season} body="fill">
             <PagedList
                 pages={usePages(listConverted, season)}
-                empty={{icon: 'account-check-outline', title: t('evaluation.glance.noneConverted')}}
+                empty={{
+                    icon: 'account-check-outline',
+                    title: t('evaluation.glance.noneConverted'),
+                    actions: [{label: t('customers.title'), onPress: () => go('Customers/List')}],
+                }}
                 row={({id, name, convertedOn}) => (
                     <Row date={convertedOn} title={name} onPress={() => go('Customers/Detail', {id})} />
                 )}

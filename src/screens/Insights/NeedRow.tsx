@@ -74,7 +74,7 @@ export function NeedRow({need, ofCustomer, inFull}: Props) {
                     <ActionButton
                         mode="text"
                         label={t('opportunities.bookVisit')}
-                        icon="calendar-plus"
+                        icon="calendar-plus-outline"
                         onPress={() => book(need)}
                     />
                 </View>

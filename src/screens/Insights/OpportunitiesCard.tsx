@@ -7,7 +7,7 @@ import {listNeeds} from '../../services/insights/needs';
 import {currentSeasons} from '../../services/insights/signals';
 import {NeedRow} from './NeedRow';
 
-const SHOWN = 4;
+const SHOWN = 3;
 
 /** On the customer's page and in the briefing before a visit. */
 export default function OpportunitiesCard({customerId}: {customerId: string}) {

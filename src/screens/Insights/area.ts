@@ -24,6 +24,7 @@ export const insightsArea = defineArea({
         'Insights/Converted': () => import('./Converted'),
         'Insights/Classes': () => import('./Classes'),
     },
+    only: {'Insights/Season': ['supervisor'], 'Insights/Converted': ['supervisor'], 'Insights/Classes': ['supervisor']},
     menu: [
         {
             route: 'Insights/Opportunities',
@@ -32,21 +33,13 @@ export const insightsArea = defineArea({
             group: 'work',
             order: 30,
         },
-        {
-            route: 'Insights/Season',
-            title: 'evaluation.glance.title',
-            icon: 'chart-box-outline',
-            group: 'work',
-            order: 34,
-            roles: ['supervisor'],
-        },
+        {route: 'Insights/Season', title: 'evaluation.glance.title', icon: 'finance', group: 'work', order: 42},
         {
             route: 'Insights/Classes',
             title: 'evaluation.classes.title',
             icon: 'podium',
             group: 'organization',
             order: 26,
-            roles: ['supervisor'],
         },
     ],
     parts: {

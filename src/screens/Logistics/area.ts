@@ -18,22 +18,20 @@ export const logisticsArea = defineArea({
         'Logistics/LoadForm': () => import('./LoadForm'),
         'Logistics/Warehouses': () => import('./Warehouses'),
     },
+    only: {
+        'Logistics/Board': ['supervisor', 'analyst'],
+        'Logistics/Loads': ['supervisor', 'analyst'],
+        'Logistics/LoadForm': ['supervisor'],
+        'Logistics/Warehouses': ['admin'],
+    },
     menu: [
-        {
-            route: 'Logistics/Board',
-            title: 'logistics.title',
-            icon: 'truck-outline',
-            group: 'work',
-            order: 44,
-            roles: ['supervisor', 'analyst'],
-        },
+        {route: 'Logistics/Board', title: 'logistics.title', icon: 'truck-outline', group: 'work', order: 44},
         {
             route: 'Logistics/Warehouses',
             title: 'logistics.warehouses',
             icon: 'silo-outline',
             group: 'catalogues',
             order: 60,
-            roles: ['admin'],
         },
     ],
 });

@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 import type {OrderView} from '../../services/trade/orders';
 
 declare module '../../navigation/routes' {
@@ -16,6 +17,7 @@ export const ordersArea = defineArea({
         'Orders/Detail': () => import('./Detail'),
         'Orders/Form': () => import('./Form'),
     },
-    menu: [{route: 'Orders/List', title: 'orders.title', icon: 'cart-outline', group: 'work', order: 40}],
+    only: {'Orders/Form': FIELD_STAFF},
+    menu: [{route: 'Orders/List', title: 'orders.title', icon: 'cart-outline', group: 'work', order: 31}],
     parts: {customer: [{order: 40, load: () => import('./CustomerOrders')}]},
 });

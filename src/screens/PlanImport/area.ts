@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -6,4 +7,8 @@ declare module '../../navigation/routes' {
     }
 }
 
-export const planImportArea = defineArea({tab: 'Harvest', screens: {'Harvest/Import': () => import('./Import')}});
+export const planImportArea = defineArea({
+    tab: 'Harvest',
+    screens: {'Harvest/Import': () => import('./Import')},
+    only: {'Harvest/Import': FIELD_STAFF},
+});

@@ -15,6 +15,7 @@ export const productsArea = defineArea({
         'Products/Form': () => import('./Form'),
         'Products/Import': () => import('./Import'),
     },
+    only: {'Products/Form': ['admin'], 'Products/Import': ['admin']},
     menu: [
         {
             route: 'Products/List',

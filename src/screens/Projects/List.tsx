@@ -73,7 +73,7 @@ export default function List({agentId, season, ...params}: Routes['Projects/List
         onChange: (value: string | null) => setParams({[name]: value ?? undefined}),
     });
     const menu = [
-        {label: t('projects.alerts.title'), icon: 'calendar-alert', onPress: () => go('Projects/Deadlines')},
+        {label: t('projects.alerts.title'), icon: 'calendar-alert-outline', onPress: () => go('Projects/Deadlines')},
         {label: t('finance.lines.title'), icon: 'bank-outline', onPress: () => go('Projects/CreditLines')},
         mayWrite(ProjectTemplate, role) && {
             label: t('projects.templates.title'),

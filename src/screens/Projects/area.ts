@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -37,6 +38,17 @@ export const projectsArea = defineArea({
         'Projects/CreditLines': () => import('./CreditLines'),
         'Projects/CreditLine': () => import('./CreditLineForm'),
     },
+    only: {
+        'Projects/New': FIELD_STAFF,
+        'Projects/Start': FIELD_STAFF,
+        'Projects/Form': FIELD_STAFF,
+        'Projects/Financing': FIELD_STAFF,
+        'Projects/Capacity': FIELD_STAFF,
+        'Projects/Inspection': FIELD_STAFF,
+        'Projects/Templates': ['supervisor'],
+        'Projects/Template': ['supervisor'],
+        'Projects/CreditLine': ['admin'],
+    },
     menu: [
         {
             route: 'Projects/CreditLines',
@@ -51,7 +63,6 @@ export const projectsArea = defineArea({
             icon: 'clipboard-list-outline',
             group: 'catalogues',
             order: 51,
-            roles: ['supervisor'],
         },
     ],
     parts: {

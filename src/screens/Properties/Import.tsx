@@ -6,9 +6,11 @@ import {Loaded} from '../../components/Loaded';
 import {type OnProgress, useLongWork} from '../../components/LongWork';
 import {Screen} from '../../components/Screen';
 import {useRead} from '../../components/useRead';
-import {pickFile} from '../../device/files';
+import {pickFile, shareFile} from '../../device/files';
 import {BOUNDARY_LIMITS} from '../../factories/boundaries/layer';
+import {boundaryTemplate} from '../../factories/boundaries/template';
 import {explain, t} from '../../locales';
+import {placeOf} from '../../rules/geo';
 import {type BoundaryPreview, previewBoundaries, previewLayer} from '../../services/land/boundaryFiles';
 import {type Farm, getFarm} from '../../services/land/properties';
 import {ImportPreview} from './ImportPreview';
@@ -54,7 +56,14 @@ function ImportIntoFarm({farm}: {farm: Farm}) {
                         icon="file-import-outline"
                         title={t('boundaries.intro')}
                         message={t('boundaries.formats')}
-                        actions={[{label: t('boundaries.choose'), onPress: pick}]}
+                        actions={[
+                            {label: t('boundaries.choose'), icon: 'folder-open-outline', onPress: pick},
+                            {
+                                label: t('sheets.template'),
+                                icon: 'download-outline',
+                                onPress: () => shareFile(boundaryTemplate(placeOf(farm))),
+                            },
+                        ]}
                     />
                 </Screen>
             )}

@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -18,6 +19,12 @@ export const propertiesArea = defineArea({
         'Properties/Boundary': () => import('./BoundaryForm'),
         'Properties/Import': () => import('./Import'),
         'Plots/Form': () => import('./PlotForm'),
+    },
+    only: {
+        'Properties/Form': FIELD_STAFF,
+        'Properties/Boundary': FIELD_STAFF,
+        'Properties/Import': FIELD_STAFF,
+        'Plots/Form': FIELD_STAFF,
     },
     parts: {customer: [{order: 20, load: () => import('./CustomerProperties')}]},
 });

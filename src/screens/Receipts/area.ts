@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -15,6 +16,7 @@ export const receiptsArea = defineArea({
         'Receipts/Detail': () => import('./Detail'),
         'Receipts/Form': () => import('./Form'),
     },
-    menu: [{route: 'Receipts/List', title: 'receipts.title', icon: 'scale', group: 'work', order: 41}],
+    only: {'Receipts/Form': FIELD_STAFF},
+    menu: [{route: 'Receipts/List', title: 'receipts.title', icon: 'scale', group: 'work', order: 33}],
     parts: {customer: [{order: 50, load: () => import('./CustomerReceipts')}]},
 });

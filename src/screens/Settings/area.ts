@@ -9,6 +9,7 @@ declare module '../../navigation/routes' {
 export const settingsArea = defineArea({
     tab: 'More',
     screens: {'Settings/Organization': () => import('./OrganizationForm')},
+    only: {'Settings/Organization': ['admin']},
     menu: [
         {
             route: 'Settings/Organization',
@@ -16,7 +17,6 @@ export const settingsArea = defineArea({
             icon: 'cog-outline',
             group: 'organization',
             order: 10,
-            roles: ['admin'],
         },
     ],
 });

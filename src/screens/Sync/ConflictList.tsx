@@ -21,7 +21,7 @@ export default function ConflictList() {
                 }}
                 row={({id, entity, record, problems, names}) => (
                     <Row
-                        icon="cloud-alert"
+                        icon="cloud-alert-outline"
                         tone="bad"
                         title={recordTitle(entity.name, record, names)}
                         subtitle={explain(new Refusal(problems))}

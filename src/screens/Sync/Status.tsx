@@ -60,7 +60,7 @@ export default function SyncStatus() {
             </Summary>
             <Section rows>
                 <Row
-                    icon="cloud-alert"
+                    icon="cloud-alert-outline"
                     title={t('sync.conflicts.title')}
                     subtitle={t('sync.conflicts.hint')}
                     status={conflicts > 0 && {label: formatNumber(conflicts), tone: 'bad'}}

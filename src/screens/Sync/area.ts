@@ -24,6 +24,7 @@ export const syncArea = defineArea({
         'Sync/Reviews': () => import('./ReviewList'),
         'Sync/Review': () => import('./ReviewDetail'),
     },
+    only: {'Sync/SwitchOn': ['admin']},
     menu: [{route: 'Sync/Status', title: 'sync.title', icon: 'cloud-sync-outline', group: 'device', order: 10}],
     parts: {home: [{order: 80, load: () => import('./HomeCard')}]},
     async onSession() {

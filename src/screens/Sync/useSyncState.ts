@@ -10,10 +10,10 @@ const LOOKS = {
     off: {icon: 'cloud-off-outline', tone: 'neutral'},
     idle: {icon: 'cloud-check-outline', tone: 'good'},
     waiting: {icon: 'cloud-upload-outline', tone: 'info'},
-    attention: {icon: 'cloud-alert', tone: 'bad'},
+    attention: {icon: 'cloud-alert-outline', tone: 'bad'},
     syncing: {icon: 'cloud-sync-outline', tone: 'info'},
     offline: {icon: 'cloud-off-outline', tone: 'warning'},
-    failed: {icon: 'cloud-alert', tone: 'warning'},
+    failed: {icon: 'cloud-alert-outline', tone: 'warning'},
     signInNeeded: {icon: 'cloud-lock-outline', tone: 'bad'},
 } satisfies Record<string, {icon: string; tone: Tone}>;
 

@@ -13,6 +13,7 @@ const customerTasks = () => import('./CustomerTasks');
 export const tasksArea = defineArea({
     tab: 'Visits',
     screens: {'Tasks/List': () => import('./List'), 'Tasks/Reminders': () => import('./Reminders')},
+    only: {'Tasks/Reminders': FIELD_STAFF},
     menu: [
         {
             route: 'Tasks/List',
@@ -22,14 +23,7 @@ export const tasksArea = defineArea({
             order: 13,
             roles: FIELD_STAFF,
         },
-        {
-            route: 'Tasks/Reminders',
-            title: 'tasks.reminders.title',
-            icon: 'bell-outline',
-            group: 'device',
-            order: 16,
-            roles: FIELD_STAFF,
-        },
+        {route: 'Tasks/Reminders', title: 'tasks.reminders.title', icon: 'bell-outline', group: 'device', order: 16},
     ],
     parts: {
         home: [{order: 30, roles: FIELD_STAFF, load: () => import('./HomeCard')}],

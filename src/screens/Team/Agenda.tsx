@@ -57,7 +57,7 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
             actions={[
                 !!agentId && {
                     label: t('team.agentsWeek'),
-                    icon: 'calendar-week',
+                    icon: 'calendar-week-outline',
                     onPress: () => go('Visits/Agenda', {date, agentId, view: 'week'}),
                 },
                 assign,

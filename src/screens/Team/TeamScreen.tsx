@@ -1,11 +1,9 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Chips} from '../../components/Chips';
-import {EmptyState} from '../../components/EmptyState';
 import {FilterBar} from '../../components/FilterBar';
 import {SelectInput, useAgentOptions} from '../../components/form';
 import {Screen, type ScreenProps} from '../../components/Screen';
-import {useSession} from '../../components/useSession';
 import {t} from '../../locales';
 import {useNavigator, usePlace} from '../../navigation/context';
 import {PERIODS} from '../../rules/farm/tally';
@@ -21,20 +19,14 @@ export function TeamScreen({
 }: Pick<ScreenProps, 'actions' | 'children'> & {filters: ReactNode}) {
     const {go, replace} = useNavigator();
     const {route} = usePlace();
-    const {role} = useSession().actor;
-    if (role === 'agent' || role === 'analyst') {
-        return (
-            <Screen title={t('team.title')}>
-                <EmptyState icon="lock-outline" title={t('errors.notAllowed')} />
-            </Screen>
-        );
-    }
     return (
         <Screen
             title={t('team.title')}
             body="fill"
             actions={actions}
-            menu={[{label: t('team.handover.title'), icon: 'account-switch', onPress: () => go('Team/Handover')}]}>
+            menu={[
+                {label: t('team.handover.title'), icon: 'account-switch-outline', onPress: () => go('Team/Handover')},
+            ]}>
             <FilterBar>
                 <Chips
                     scrolls

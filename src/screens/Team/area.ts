@@ -19,6 +19,7 @@ export const teamArea = defineArea({
         'Team/Reviews': () => import('./Reviews'),
         'Team/Handover': () => import('./Handover'),
     },
-    menu: [{route: 'Team/Agenda', title: 'team.title', icon: 'account-group', group: 'work', order: 14, roles}],
+    only: {'Team/Agenda': roles, 'Team/Results': roles, 'Team/Reviews': roles, 'Team/Handover': roles},
+    menu: [{route: 'Team/Agenda', title: 'team.title', icon: 'account-tie-outline', group: 'work', order: 14}],
     parts: {home: [{order: 18, roles, load: () => import('./HomeCard')}]},
 });

@@ -1,5 +1,6 @@
 import type {Trip} from '../../entities/Trip';
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -16,7 +17,8 @@ export const tripsArea = defineArea({
         'Trips/Detail': () => import('./Detail'),
         'Trips/Form': () => import('./Form'),
     },
-    menu: [{route: 'Trips/List', title: 'trips.title', icon: 'car-pickup', group: 'work', order: 43}],
+    only: {'Trips/Form': FIELD_STAFF},
+    menu: [{route: 'Trips/List', title: 'trips.title', icon: 'car-pickup', group: 'work', order: 34}],
     parts: {home: [{order: 22, load: () => import('./OpenTripCard')}]},
     onSession: async session => (await import('./trackRecorder')).recordOpenTrip(session),
 });

@@ -61,7 +61,7 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
             actions={[
                 date !== today() && {
                     label: t('common.today'),
-                    icon: 'calendar-today',
+                    icon: 'calendar-today-outline',
                     onPress: () => setParams({date: undefined}),
                 },
                 mayPlan && {
@@ -71,10 +71,10 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                 },
             ]}
             menu={[
-                {label: t('routing.due.title'), icon: 'account-clock', onPress: () => go('Visits/Due', link)},
+                {label: t('routing.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due', link)},
                 mayPlan && {
                     label: t('routing.week.title'),
-                    icon: 'calendar-star',
+                    icon: 'calendar-star-outline',
                     onPress: () => go('Visits/Week', {...link, date}),
                 },
                 ...(['unplanned', 'call', 'late'] as const).map(
@@ -97,11 +97,11 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                     icon: 'checkbox-marked-circle-outline',
                     onPress: () => go('Tasks/List'),
                 },
-                leadsTeam && {label: t('team.title'), icon: 'account-group', onPress: () => go('Team/Agenda')},
-                {label: t('agenda.exportCalendar'), icon: 'calendar-export', onPress: () => setSheet('export')},
+                leadsTeam && {label: t('team.title'), icon: 'account-tie-outline', onPress: () => go('Team/Agenda')},
+                {label: t('agenda.exportCalendar'), icon: 'calendar-export-outline', onPress: () => setSheet('export')},
                 mayPlan && {
                     label: t('agenda.profile.title'),
-                    icon: 'home-clock',
+                    icon: 'home-clock-outline',
                     onPress: () => go('Visits/Hours', link),
                 },
             ]}>

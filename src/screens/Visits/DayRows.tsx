@@ -35,10 +35,14 @@ export function useVisitMenu() {
     const [cancelling, setCancelling] = useState<AgendaVisit | null>(null);
     const actionsOf = (visit: AgendaVisit): Actions => [
         navigateAction(visit),
-        mayPlan && {label: t('agenda.move'), icon: 'calendar-edit', onPress: () => go('Visits/Form', {id: visit.id})},
+        mayPlan && {
+            label: t('agenda.move'),
+            icon: 'calendar-edit-outline',
+            onPress: () => go('Visits/Form', {id: visit.id}),
+        },
         mayPlan && {
             label: t('agenda.cancel'),
-            icon: 'calendar-remove',
+            icon: 'calendar-remove-outline',
             destructive: true,
             onPress: () => setCancelling(visit),
         },

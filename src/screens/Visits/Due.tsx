@@ -77,7 +77,7 @@ export default function Due(params: Routes['Visits/Due']) {
             actions={[
                 mayPlan && {
                     label: t('routing.week.title'),
-                    icon: 'calendar-star',
+                    icon: 'calendar-star-outline',
                     onPress: () => go('Visits/Week', link),
                 },
                 leadsTeam && {label: t('agenda.rules.title'), icon: 'tune', onPress: () => go('Visits/Rules')},
@@ -117,11 +117,18 @@ export default function Due(params: Routes['Visits/Due']) {
                                       icon: 'map-marker-path',
                                       title: t('routing.due.emptyNear'),
                                       message: t('routing.due.emptyNearHint'),
+                                      actions: [
+                                          mayPlan && {
+                                              label: t('routing.setBase'),
+                                              onPress: () => go('Visits/Hours', link),
+                                          },
+                                      ],
                                   }
                                 : {
                                       icon: 'check-all',
                                       title: t('routing.due.empty'),
                                       message: t('routing.due.emptyHint'),
+                                      actions: [{label: t('customers.title'), onPress: () => go('Customers/List')}],
                                   }
                         }
                         row={customer => (
@@ -131,7 +138,7 @@ export default function Due(params: Routes['Visits/Due']) {
                                 actions={[
                                     mayPlan && {
                                         label: t('routing.due.schedule', {name: customer.name, date: when}),
-                                        icon: 'calendar-plus',
+                                        icon: 'calendar-plus-outline',
                                         onPress: () => schedule(customer),
                                     },
                                 ]}>

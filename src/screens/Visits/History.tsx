@@ -1,9 +1,13 @@
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {usePages, useRecord} from '../../components/useRead';
+import {useSession} from '../../components/useSession';
 import {VisitRow} from '../../components/visits/VisitRow';
+import {mayWrite} from '../../entities/core/permissions';
 import {Customer} from '../../entities/Customer';
+import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {type AgendaVisit, visitsOfCustomer} from '../../services/agenda/agenda';
 
@@ -18,13 +22,23 @@ export function CustomerVisitRow({visit}: {visit: AgendaVisit}) {
 }
 
 export default function History({customerId}: Routes['Visits/History']) {
+    const {go} = useNavigator();
+    const add = mayWrite(Visit, useSession().user.role) && {
+        label: t('agenda.newVisit'),
+        icon: 'plus',
+        onPress: () => go('Visits/Form', {customerId}),
+    };
     return (
-        <Screen title={t('agenda.visits')} subtitle={useRecord(Customer, customerId).data?.name} body="fill">
+        <Screen
+            title={t('agenda.visits')}
+            subtitle={useRecord(Customer, customerId).data?.name}
+            actions={[add]}
+            body="fill">
             <PagedList
                 pages={usePages(visitsOfCustomer, customerId)}
                 row={visit => <CustomerVisitRow visit={visit} />}
                 sectionOf={visit => visit.date.slice(0, 4)}
-                empty={{icon: 'calendar-blank', title: t('agenda.noneYet')}}
+                empty={{icon: 'calendar-blank-outline', title: t('agenda.noneYet'), actions: [add]}}
             />
         </Screen>
     );

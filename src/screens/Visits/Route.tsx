@@ -48,7 +48,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
             menu={[
                 {
                     label: t('routing.due.near'),
-                    icon: 'map-marker-radius',
+                    icon: 'map-marker-radius-outline',
                     onPress: () => go('Visits/Due', {...link, date: day.date, near: 'yes'}),
                 },
                 mayPlan &&
@@ -59,7 +59,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                     },
                 mayPlan && {
                     label: t('agenda.profile.title'),
-                    icon: 'home-clock',
+                    icon: 'home-clock-outline',
                     onPress: () => go('Visits/Hours', link),
                 },
                 leadsTeam && {
@@ -86,7 +86,18 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                                     {map}
                                 </>
                             ) : (
-                                <EmptyState icon="map-marker-path" title={t('routing.empty')} />
+                                <EmptyState
+                                    icon="map-marker-path"
+                                    title={t('routing.empty')}
+                                    actions={[
+                                        mayPlan &&
+                                            day.date >= today() && {
+                                                label: t('routing.due.title'),
+                                                icon: 'account-clock-outline',
+                                                onPress: () => go('Visits/Due', {...link, date: day.date}),
+                                            },
+                                    ]}
+                                />
                             )
                         }
                     />

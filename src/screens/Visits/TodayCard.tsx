@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Buttons} from '../../components/Buttons';
 import {Hint} from '../../components/Hint';
 import {Loaded} from '../../components/Loaded';
@@ -18,20 +18,25 @@ export default function TodayCard() {
     const reading = useRead(loadDay, useSession().user.id, today());
     const add = {label: t('agenda.newVisit'), icon: 'plus', onPress: () => go('Visits/Form')};
     const route = {label: t('routing.open'), icon: 'map-marker-path', onPress: () => go('Visits/Route')};
-    const due = {label: t('routing.due.title'), icon: 'account-clock', onPress: () => go('Visits/Due')};
+    const due = {label: t('routing.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due')};
     return (
         <Section title={t('agenda.todaysVisits')} rows actions={[add]}>
             <Loaded reading={reading}>
                 {day => (
                     <>
-                        <DayRows day={{...day, visits: keptVisits(day)}} />
-                        <View style={layout.padded}>
+                        <View style={[layout.padded, styles.lead]}>
                             <Hint>{keptVisits(day).length > 0 ? dayHeadline(day) : t('agenda.noneToday')}</Hint>
-                            <Buttons quiet actions={[day.plan.stops.length > 0 && route, due]} />
+                            <Buttons
+                                quiet={day.plan.stops.length === 0}
+                                actions={[day.plan.stops.length > 0 && route, due]}
+                            />
                         </View>
+                        <DayRows day={{...day, visits: keptVisits(day)}} />
                     </>
                 )}
             </Loaded>
         </Section>
     );
 }
+
+const styles = StyleSheet.create({lead: {paddingTop: 0, paddingBottom: 12}});

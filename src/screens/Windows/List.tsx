@@ -33,7 +33,12 @@ export default function WindowList() {
             <PagedList
                 pages={usePages(listWindows, search)}
                 isFiltered={search !== ''}
-                empty={{icon: 'calendar-range', title: t('windows.none'), message: t('windows.noneHint'), actions}}
+                empty={{
+                    icon: 'calendar-range-outline',
+                    title: t('windows.none'),
+                    message: t('windows.noneHint'),
+                    actions,
+                }}
                 sectionOf={({town, state}) => townLabel({name: town, state})}
                 row={row => (
                     <Row

@@ -1,4 +1,5 @@
 import {defineArea} from '../../navigation/area';
+import {FIELD_STAFF} from '../../rules/roles';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -15,5 +16,8 @@ export const windowsArea = defineArea({
         'Windows/Form': () => import('./WindowForm'),
         'Windows/Import': () => import('./Import'),
     },
-    menu: [{route: 'Windows/List', title: 'windows.title', icon: 'calendar-range', group: 'catalogues', order: 15}],
+    only: {'Windows/Form': FIELD_STAFF, 'Windows/Import': FIELD_STAFF},
+    menu: [
+        {route: 'Windows/List', title: 'windows.title', icon: 'calendar-range-outline', group: 'catalogues', order: 15},
+    ],
 });

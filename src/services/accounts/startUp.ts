@@ -1,8 +1,10 @@
 import {createStore} from 'zustand/vanilla';
 import {claimDatabases} from '../../device/database';
 import {canStoreData} from '../../device/runMemory';
+import {currentLanguage, type Language} from '../../locales/language';
 import {Refusal, refuse} from '../../rules/refusal';
-import {restoreLanguage} from '../language';
+import {chooseLanguage, restoreLanguage} from '../language';
+import {endSession, sessionState} from '../session';
 import {clearDemo, interruptedDemoRole, openDemo} from './demo';
 import {lastSignedIn} from './directory';
 import {enterAs} from './signIn';
@@ -45,4 +47,15 @@ export async function startUp(): Promise<void> {
     } catch (error) {
         startUpState.setState({phase: 'failed', error});
     }
+}
+
+/** The demo's crops, notes and projects are written in the language that it was built in, so a new one builds it again. */
+export async function switchLanguage(language: Language): Promise<void> {
+    if (!sessionState.getState().session?.isDemo || language === currentLanguage()) {
+        return chooseLanguage(language);
+    }
+    startUpState.setState({phase: 'opening'});
+    await chooseLanguage(language);
+    await endSession();
+    await startUp();
 }

@@ -51,7 +51,7 @@ export function Briefing({file}: {file: VisitFile}) {
                     actions={[
                         place && {
                             label: t('farm.navigate'),
-                            icon: 'navigation-variant',
+                            icon: 'navigation-variant-outline',
                             onPress: () => openInMaps(place, customer.name),
                         },
                     ]}
@@ -67,7 +67,7 @@ export function Briefing({file}: {file: VisitFile}) {
                             icon: 'message-text-outline',
                             onPress: () => messagePhone(phone),
                         },
-                        !!phone && {label: t('farm.call'), icon: 'phone', onPress: () => callPhone(phone)},
+                        !!phone && {label: t('farm.call'), icon: 'phone-outline', onPress: () => callPhone(phone)},
                     ]}
                     onPress={() => go('Customers/Detail', {id: customer.id})}
                 />

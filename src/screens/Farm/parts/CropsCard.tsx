@@ -17,7 +17,7 @@ export default function CropsCard({visitId}: Slots['briefing']) {
                 {plans.map(({id, crop, cultivar, areaHa, stage, currentHarvestDate}) => (
                     <Row
                         key={id}
-                        icon="sprout"
+                        icon="sprout-outline"
                         title={joinDetails(crop.name, cultivar, formatArea(areaHa))}
                         subtitle={joinDetails(
                             stage && t('farm.expectedStage', {stage: `${stage.code} ${stage.name}`}),

@@ -166,7 +166,7 @@ export function Record(props: Props) {
                     actions={[
                         isEditable && {
                             label: t('farm.add.nextVisit'),
-                            icon: 'calendar-plus',
+                            icon: 'calendar-plus-outline',
                             onPress: () => setBooking(true),
                         },
                     ]}>

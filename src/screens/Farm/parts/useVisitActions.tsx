@@ -133,7 +133,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     const maySell = actsAs(actor.role, FIELD_STAFF) && !isVisitor(file);
     const isCall = visit.kind === 'call';
     const mayFinish = mayRecord && status === 'planned' && visit.date <= today;
-    const report = {label: t('farm.shareReport'), icon: 'share-variant', onPress: shareReport};
+    const report = {label: t('farm.shareReport'), icon: 'share-variant-outline', onPress: shareReport};
     const stopCorrecting = async () => {
         await settle();
         setCorrecting(false);
@@ -141,7 +141,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     const main: Actions = [
         mayRecord &&
             status === 'planned' &&
-            !isCall && {label: t('farm.checkIn'), icon: 'map-marker-check', onPress: arrive},
+            !isCall && {label: t('farm.checkIn'), icon: 'map-marker-check-outline', onPress: arrive},
         mayFinish && isCall && {label: t('farm.markDone'), icon: 'check', onPress: finishWithoutCheckIn},
         mayRecord && status === 'in_progress' && {label: t('farm.checkOut'), icon: 'flag-checkered', onPress: leave},
         isCorrecting && {label: t('common.done'), icon: 'check', onPress: stopCorrecting},
@@ -149,13 +149,13 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         status === 'done' &&
             isHers && {
                 label: t('farm.editRecord'),
-                icon: 'pencil',
+                icon: 'pencil-outline',
                 onPress: () => {
                     setCorrecting(true);
                     setParams({view: undefined});
                 },
             },
-        mayPlan && {label: t('farm.move'), icon: 'calendar-edit', onPress: () => go('Visits/Form', {id})},
+        mayPlan && {label: t('farm.move'), icon: 'calendar-edit-outline', onPress: () => go('Visits/Form', {id})},
         mayRecord &&
             status === 'cancelled' && {
                 label: t('farm.restore'),
@@ -163,7 +163,11 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             },
     ];
     const menu: Actions = [
-        {label: t('farm.openCustomer'), icon: 'account', onPress: () => go('Customers/Detail', {id: customer.id})},
+        {
+            label: t('farm.openCustomer'),
+            icon: 'account-outline',
+            onPress: () => go('Customers/Detail', {id: customer.id}),
+        },
         maySell && {
             label: t('farm.newOrder'),
             icon: 'cart-plus',
@@ -180,14 +184,14 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         isSupervisor &&
             status === 'planned' && {
                 label: t('team.assign'),
-                icon: 'account-switch',
+                icon: 'account-switch-outline',
                 onPress: () => setSheet('assign'),
             },
         mayRecord &&
             status === 'in_progress' && {label: t('farm.undoCheckIn'), icon: 'undo', onPress: () => undoCheckIn(id)},
         mayPlan && {
             label: t('farm.cancelVisit'),
-            icon: 'calendar-remove',
+            icon: 'calendar-remove-outline',
             destructive: true,
             onPress: () => setSheet('cancel'),
         },

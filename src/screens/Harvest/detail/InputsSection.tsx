@@ -40,7 +40,7 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
                     mayPlan && {label: t('harvest.inputs.usePackage'), onPress: () => setIsChoosing(true)},
                     mayPlan && {
                         label: t('harvest.inputs.edit'),
-                        icon: 'pencil',
+                        icon: 'pencil-outline',
                         onPress: () => go('Harvest/Inputs', {id: plan.id}),
                     },
                 ]}>

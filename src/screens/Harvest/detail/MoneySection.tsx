@@ -70,7 +70,7 @@ export function MoneySection({detail, mayPlan}: {detail: PlanDetail; mayPlan: bo
                 actions={[
                     mayPlan && {
                         label: t('harvest.money.edit'),
-                        icon: 'pencil',
+                        icon: 'pencil-outline',
                         onPress: () => go('Harvest/Costs', {id: plan.id}),
                     },
                 ]}>

@@ -79,7 +79,7 @@ export function Inspections({file: {project, visits, inspections, today}}: {file
                     mayReport &&
                         RUNNING_STAGES.includes(project.stage) && {
                             label: t('projects.inspections.plan'),
-                            icon: 'calendar-plus',
+                            icon: 'calendar-plus-outline',
                             onPress: plan,
                         },
                 ]}

@@ -5,7 +5,7 @@ import {useNavigator} from '../../../navigation/context';
 import {listAlerts} from '../../../services/projects/alerts';
 import {DeadlineRow} from './DeadlineRow';
 
-const SHOWN = 5;
+const SHOWN = 3;
 
 export default function DeadlinesCard() {
     const {go} = useNavigator();

@@ -41,7 +41,7 @@ export function DayView({week, day, owner: {mayPlan, link}, onOpenDay, onMoveDay
     };
     const due = {
         label: t('routing.due.title'),
-        icon: 'account-clock',
+        icon: 'account-clock-outline',
         onPress: () => go('Visits/Due', {...link, date}),
     };
     const add = mayPlan && {label: t('agenda.newVisitHere'), onPress: () => go('Visits/Form', {...link, date})};
@@ -64,7 +64,7 @@ export function DayView({week, day, owner: {mayPlan, link}, onOpenDay, onMoveDay
                     <ScrollView contentContainerStyle={pageStyles.content}>
                         {visits.length === 0 ? (
                             <EmptyState
-                                icon="calendar-blank"
+                                icon="calendar-blank-outline"
                                 title={t('agenda.emptyDay')}
                                 message={isPast ? undefined : t('agenda.emptyDayHint')}
                                 actions={isPast ? [] : [add, due]}

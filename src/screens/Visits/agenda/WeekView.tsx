@@ -27,10 +27,10 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
     const shown = days.filter(day => day.visits.length > 0 || working.weekdays.includes(weekdayOf(day.date)));
     const plan = {
         label: t('routing.week.title'),
-        icon: 'calendar-star',
+        icon: 'calendar-star-outline',
         onPress: () => go('Visits/Week', {...link, date: days[0].date}),
     };
-    const due = {label: t('routing.due.title'), icon: 'account-clock', onPress: () => go('Visits/Due', link)};
+    const due = {label: t('routing.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due', link)};
 
     return (
         <BesideMap map={<RouteMap routes={routes} working={working} onSelect={id => go('Visits/Detail', {id})} />}>
