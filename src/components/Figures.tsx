@@ -63,7 +63,10 @@ export function Facts({facts}: {facts: Listed<[label: string, value: string | fa
                 return (
                     <View key={label} style={!isLong && styles.fact}>
                         <Hint style={!isLong && layout.fill}>{label}</Hint>
-                        <Text variant="bodyMedium" selectable style={!isLong && {flex: areShort ? 0.7 : 1.3}}>
+                        <Text
+                            variant="bodyMedium"
+                            selectable
+                            style={!isLong && (areShort ? styles.shortValue : styles.factValue)}>
                             {value}
                         </Text>
                     </View>
@@ -80,5 +83,7 @@ const styles = StyleSheet.create({
     pressed: {opacity: 0.6},
     value: {fontSize: 19, lineHeight: 26, fontWeight: '700'},
     facts: {gap: 8},
+    shortValue: {flex: 0.7},
+    factValue: {flex: 1.3},
     fact: {flexDirection: 'row', gap: 12},
 });

@@ -17,6 +17,8 @@ export const common = {
     loading: ['Loading', 'Carregando'],
     moreActions: ['More actions', 'Mais ações'],
     none: ['None', 'Nenhum'],
+    /** For a choice among things that are feminine in Portuguese. */
+    noneFeminine: ['None', 'Nenhuma'],
     remove: ['Remove', 'Remover'],
     retry: ['Try again', 'Tentar de novo'],
     save: ['Save', 'Salvar'],

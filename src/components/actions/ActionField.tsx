@@ -16,7 +16,7 @@ export function ActionField() {
             <SelectInput
                 {...field}
                 label={t('actions.one')}
-                noneLabel={t('common.none')}
+                noneLabel={t('common.noneFeminine')}
                 options={options}
                 chosenLabel={chosen?.title}
             />

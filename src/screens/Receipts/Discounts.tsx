@@ -7,7 +7,8 @@ import {formatKg} from './receiptRow';
 /** How the net weight comes about. */
 export function Discounts({weighing}: {weighing: Weighing}) {
     const {loadKg, moistureDiscount, impurityDiscount} = weigh(weighing);
-    const less = (fraction: number) => `−${formatKg(loadKg * fraction)} (${formatPercent(fraction, 2)})`;
+    const less = (fraction: number) =>
+        `${fraction > 0 ? '−' : ''}${formatKg(loadKg * fraction)} (${formatPercent(fraction, 2)})`;
     return (
         <Facts
             facts={[

@@ -22,7 +22,7 @@ function ReferenceCrop({id}: {id: string | null}) {
             <CropField
                 name="referenceCropId"
                 label={t('settings.referenceCrop')}
-                noneLabel={t('common.none')}
+                noneLabel={t('common.noneFeminine')}
                 hint={price ?? t('settings.referenceCropHint')}
             />
             {crop && <ActionButton label={t('settings.editCrop')} onPress={() => go('Crops/Form', {id: crop.id})} />}

@@ -54,7 +54,7 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
                         name="propertyId"
                         label={t('common.property')}
                         customerId={customerId}
-                        noneLabel={customerId ? t('common.none') : undefined}
+                        noneLabel={customerId ? t('common.noneFeminine') : undefined}
                     />
                 )}
                 {mayAssign && <AgentField name="agentId" label={t('common.agent')} />}
