@@ -46,6 +46,24 @@ export const sampleCatalogue = {
         fungicide: ['Fungicide: close the season', 'Fungicida: fechar a safra'],
         prospects: ['Introduce the co-op to new growers', 'Apresentar a cooperativa a novos produtores'],
     },
+    guarantees: {
+        pledge: ['Pledge of the soybean crop', 'Penhor da safra de soja'],
+        note: ['Crop delivery note, guaranteed by the spouse', 'CPR física e aval do cônjuge'],
+        mortgage: ['Second mortgage and a crop pledge', 'Hipoteca de 2º grau e penhor da safra'],
+    },
+    remarks: {
+        goodPayer: [
+            'I know the farm. Well kept, and always paid on time.',
+            'Conheço a área. Lavoura bem conduzida e sempre pagou em dia.',
+        ],
+        weakGuarantees: ['The guarantees do not cover the amount.', 'Garantias insuficientes para o valor pedido.'],
+        noReceipt: ['The photo of the lunch receipt is missing.', 'Falta a foto do comprovante do almoço.'],
+    },
+    trips: {
+        visits: ['Technical visits', 'Visitas técnicas'],
+        scouting: ['Pest scouting', 'Monitoramento de pragas'],
+        proposals: ['Delivering proposals', 'Entrega de propostas'],
+    },
     access: {
         chapel: [
             'Second gate after the chapel. Dogs loose: sound the horn.',

@@ -24,7 +24,13 @@ export function FeedbackHost({sheetId}: {sheetId?: string}) {
                 <Snackbar
                     key={notice.shownAt}
                     visible
-                    duration={action || notice.message.length > 60 ? WITH_ACTION_MS : BRIEF_MS}
+                    // Each screen shows it anew, for what is left of its time.
+                    duration={Math.max(
+                        1,
+                        notice.shownAt +
+                            (action || notice.message.length > 60 ? WITH_ACTION_MS : BRIEF_MS) -
+                            Date.now(),
+                    )}
                     onDismiss={() => feedbackState.setState(now => (now.notice === notice ? {notice: null} : now))}
                     wrapperStyle={sheetId ? styles.overSheet : styles.notice}
                     style={styles.bar}

@@ -3,12 +3,13 @@ import {CreditProposal} from '../../entities/CreditProposal';
 import {Customer} from '../../entities/Customer';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {User} from '../../entities/User';
+import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
 import {groupBy} from '../../rules/lists';
 import {creditPositionOf, scoreOf, scorePointsOf} from '../../rules/trade/credit';
 import type {Sample} from '../sample';
 
-const GUARANTEES = ['Penhor da safra de soja', 'CPR física e aval do cônjuge', 'Hipoteca de 2º grau e penhor da safra'];
+const GUARANTEES = ['pledge', 'note', 'mortgage'] as const;
 
 const roundedUp = (cents: number) => Math.ceil(cents / 10_000_00) * 10_000_00;
 
@@ -30,7 +31,7 @@ export function addCredit(sample: Sample): void {
             amountCents,
             termDays,
             date: addDays(today, -daysAgo),
-            guarantees: random.pick(GUARANTEES),
+            guarantees: t(`sampleCatalogue.guarantees.${random.pick(GUARANTEES)}`),
         });
         const decided = (draft: ReturnType<typeof request>) => {
             const position = {unpaidCents: 0, openCreditCents: 0};
@@ -66,14 +67,14 @@ export function addCredit(sample: Sample): void {
             sample.add(CreditComment, {
                 customerId,
                 proposalId,
-                text: 'Conheço a área. Lavoura bem conduzida e sempre pagou em dia.',
+                text: t('sampleCatalogue.remarks.goodPayer'),
                 updatedBy: supervisor.id,
             });
         } else if (index % 16 === 6) {
             sample.add(CreditProposal, {
                 ...decided(request(900_000_00, random.int(20, 60), 360)),
                 status: 'rejected',
-                reason: 'Garantias insuficientes para o valor pedido.',
+                reason: t('sampleCatalogue.remarks.weakGuarantees'),
             });
         }
     });

@@ -3,6 +3,7 @@ import {Organization} from '../../entities/Organization';
 import {Property} from '../../entities/Property';
 import {Trip} from '../../entities/Trip';
 import {User} from '../../entities/User';
+import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
 import {distanceKm, type LatLng} from '../../rules/geo';
 import type {TrackPoint} from '../../rules/trade/trips';
@@ -47,14 +48,14 @@ export function addTrips(sample: Sample): void {
             sample.add(Trip, {
                 ...{agentId, date, status, startOdo, kmRateCents},
                 endOdo: (startOdo += km),
-                purpose: random.pick(['Visitas técnicas', 'Monitoramento de pragas', 'Entrega de propostas']),
+                purpose: t(`sampleCatalogue.trips.${random.pick(['visits', 'scouting', 'proposals'] as const)}`),
                 recordsTrack: back <= 3,
                 track: back <= 3 ? trackThrough(sample, stops, Date.parse(`${date}T11:00Z`)) : [],
                 expenses: [
                     {id: sample.nextId(), type: 'meal', amountCents: random.int(32, 55) * 100},
                     ...(random.chance(0.5) ? [{id: sample.nextId(), type: 'toll' as const, amountCents: 18_40}] : []),
                 ],
-                reason: status === 'rejected' ? 'Falta a foto do comprovante do almoço.' : '',
+                reason: status === 'rejected' ? t('sampleCatalogue.remarks.noReceipt') : '',
                 decidedBy: status === 'closed' ? null : supervisor.id,
             });
         }
