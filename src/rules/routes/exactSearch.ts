@@ -21,10 +21,9 @@ interface State {
     serviceMin: number;
     /** Leaving any later than this, some deadline among them is bound to be missed. */
     lastLeave: number;
-    boundFrom(stop: number): number;
+    /** For the lower bounds. It is worked out only once a way here has kept its times. */
+    span: number | undefined;
     /** By last stop. */
-    bounds: number[];
-    lastLeaves: number[];
     labels: Label[][];
 }
 
@@ -56,7 +55,7 @@ function addUnlessBeaten(rivals: Label[], label: Label): void {
 export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps<number[] | null> {
     const {km, stops, minutesPerKm} = problem;
     const [{depart, end, lunch}] = problem.shifts;
-    const boundFor = createLowerBound(problem);
+    const bounds = createLowerBound(problem);
     const shortestDrives = stops.map(
         (_, stop) =>
             minutesPerKm * Math.min(...km[stop].filter((__, from) => from !== stop && from !== finishOf(problem))),
@@ -66,20 +65,13 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
         let serviceMin = 0;
         let driveMin = 0;
         let lastLeave = Infinity;
-        for (const stop of remaining) {
+        for (let at = 0; at < remaining.length; at++) {
+            const stop = remaining[at];
             serviceMin += stops[stop].serviceMin;
             driveMin += shortestDrives[stop];
             lastLeave = Math.min(lastLeave, stops[stop].latest + stops[stop].serviceMin - serviceMin - driveMin);
         }
-        return {
-            remaining,
-            serviceMin,
-            lastLeave,
-            boundFrom: boundFor(remaining),
-            bounds: [],
-            lastLeaves: [],
-            labels: [],
-        };
+        return {remaining, serviceMin, lastLeave, span: undefined, labels: []};
     }
 
     /** No way round to a stop is quicker than going straight there. */
@@ -91,36 +83,60 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
         return last;
     }
 
-    function extend(label: Label, next: number, state: State): void {
-        const stop = stops[next];
-        const leg = km[label.stop][next];
-        const bound = (state.bounds[next] ??= state.boundFrom(next));
-        if (label.km + leg + bound >= kmToBeat - EPSILON) {
-            return;
+    const spanOf = (state: State) => (state.span ??= bounds.spanOf(state.remaining));
+
+    function stateWithout({remaining}: State, at: number, made: number, layer: Map<number, State>): State {
+        let state = layer.get(made);
+        if (!state) {
+            const others = remaining.slice();
+            others.splice(at, 1);
+            state = stateFor(others);
+            layer.set(made, state);
         }
-        const begin = beginningAt(arrivalAfter(label.leave, leg * minutesPerKm, lunch), stop, lunch);
-        const leave = begin + stop.serviceMin;
-        if (
-            begin <= stop.latest + EPSILON &&
-            leave <= (state.lastLeaves[next] ??= lastLeaveFrom(next, state)) + EPSILON &&
-            arrivalAfter(leave, state.serviceMin + bound * minutesPerKm, lunch) <= end + EPSILON
-        ) {
-            addUnlessBeaten((state.labels[next] ??= []), {stop: next, km: label.km + leg, leave, previous: label});
+        return state;
+    }
+
+    /** Takes each way on to one more stop. The cheapest tests come first, as most ways fail them. */
+    function extend(ways: Label[], before: State, at: number, made: number, layer: Map<number, State>): void {
+        const next = before.remaining[at];
+        const stop = stops[next];
+        const legs = km[next];
+        let bound = bounds.fromAmong(next, spanOf(before));
+        let isBoundFinal = false;
+        let state: State | undefined;
+        let lastLeave: number | undefined;
+        for (let way = 0; way < ways.length; way++) {
+            const label = ways[way];
+            const leg = legs[label.stop];
+            if (label.km + leg + bound >= kmToBeat - EPSILON) {
+                continue;
+            }
+            const begin = beginningAt(arrivalAfter(label.leave, leg * minutesPerKm, lunch), stop, lunch);
+            if (begin > stop.latest + EPSILON) {
+                continue;
+            }
+            const leave = begin + stop.serviceMin;
+            state ??= stateWithout(before, at, made | (1 << next), layer);
+            if (leave > (lastLeave ??= lastLeaveFrom(next, state)) + EPSILON) {
+                continue;
+            }
+            if (!isBoundFinal) {
+                bound = Math.max(bound, bounds.fromOutside(next, state.remaining, spanOf(state)));
+                isBoundFinal = true;
+            }
+            if (
+                label.km + leg + bound < kmToBeat - EPSILON &&
+                arrivalAfter(leave, state.serviceMin + bound * minutesPerKm, lunch) <= end + EPSILON
+            ) {
+                addUnlessBeaten((state.labels[next] ??= []), {stop: next, km: label.km + leg, leave, previous: label});
+            }
         }
     }
 
-    function expand(made: number, {remaining, labels}: State, into: Map<number, State>): number {
-        const ways = labels.flat();
-        for (let at = 0; at < remaining.length && ways.length > 0; at++) {
-            const next = remaining[at];
-            let state = into.get(made | (1 << next));
-            if (!state) {
-                state = stateFor(remaining.filter(stop => stop !== next));
-                into.set(made | (1 << next), state);
-            }
-            for (let way = 0; way < ways.length; way++) {
-                extend(ways[way], next, state);
-            }
+    function expand(made: number, state: State, into: Map<number, State>): number {
+        const ways = state.labels.flat();
+        for (let at = 0; at < state.remaining.length && ways.length > 0; at++) {
+            extend(ways, state, at, made, into);
         }
         return ways.length;
     }

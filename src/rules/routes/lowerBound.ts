@@ -5,23 +5,28 @@ const ASCENT_ROUNDS = 40;
 /** Prim's algorithm. Each edge chosen is counted in `degrees`, when given. */
 function spanningTree(cost: number[][], nodes: number[], degrees?: number[]): number {
     const outside = nodes.slice(1);
-    const reach = outside.map(() => Infinity);
+    const reach = new Array<number>(outside.length).fill(Infinity);
     const via = outside.slice();
     let newest = nodes[0];
     let total = 0;
     for (let left = outside.length; left > 0; left--) {
         const row = cost[newest];
         let closest = 0;
+        let least = Infinity;
         for (let at = 0; at < left; at++) {
-            if (row[outside[at]] < reach[at]) {
-                reach[at] = row[outside[at]];
+            let edge = row[outside[at]];
+            if (edge < reach[at]) {
+                reach[at] = edge;
                 via[at] = newest;
+            } else {
+                edge = reach[at];
             }
-            if (reach[at] < reach[closest]) {
+            if (edge < least) {
+                least = edge;
                 closest = at;
             }
         }
-        total += reach[closest];
+        total += least;
         newest = outside[closest];
         if (degrees) {
             degrees[newest]++;
@@ -57,23 +62,31 @@ function tollsFor(problem: RoutingProblem): {tolls: number[]; cost: number[][]} 
     return best;
 }
 
-/** Gives, for stops still to be made, a distance that no route from a given node through them to the finish beats. */
-export function createLowerBound(problem: RoutingProblem): (remaining: number[]) => (from: number) => number {
+/** Distances that no route through the stops still to be made, and on to the finish, can beat. */
+export function createLowerBound(problem: RoutingProblem) {
     const {tolls, cost} = tollsFor(problem);
     const finish = finishOf(problem);
-    return remaining => {
-        if (remaining.length === 0) {
-            return from => problem.km[from][finish];
+    const toFinish = cost[finish];
+
+    /** The costly part, which the two bounds below take as `span`. */
+    function spanOf(remaining: number[]): number {
+        let last = Infinity;
+        let paid = 0;
+        for (let at = 0; at < remaining.length; at++) {
+            last = toFinish[remaining[at]] < last ? toFinish[remaining[at]] : last;
+            paid += tolls[remaining[at]];
         }
-        let shared = spanningTree(cost, remaining) + cost[finish][cheapestOf(cost[finish], remaining)];
-        remaining.forEach(stop => (shared -= 2 * tolls[stop]));
-        return from => {
-            const row = cost[from];
-            let first = Infinity;
-            for (let at = 0; at < remaining.length; at++) {
-                first = row[remaining[at]] < first ? row[remaining[at]] : first;
-            }
-            return shared + first - tolls[from];
-        };
-    };
+        return remaining.length === 0 ? 0 : spanningTree(cost, remaining) + last - 2 * paid;
+    }
+
+    function fromOutside(from: number, remaining: number[], span: number): number {
+        const row = cost[from];
+        let first = remaining.length === 0 ? row[finish] : Infinity;
+        for (let at = 0; at < remaining.length; at++) {
+            first = row[remaining[at]] < first ? row[remaining[at]] : first;
+        }
+        return span + first - tolls[from];
+    }
+
+    return {spanOf, fromOutside, fromAmong: (first: number, span: number) => span + tolls[first]};
 }
