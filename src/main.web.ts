@@ -1,12 +1,19 @@
 import {registerSW} from 'virtual:pwa-register';
 import {notify} from './components/feedback';
 import {t} from './locales';
+import {workIsSaved} from './services/unsavedWork';
 import {startApp} from './startApp';
 import './styles/page.css';
 
 startApp();
 
-// A new version waits for the user's word, or for the next start, so it never reloads the page under their work.
+// A new version waits for the user's word or the next start. The word may come from another tab, so the reload waits too.
 const update = registerSW({
-    onNeedRefresh: () => notify(t('common.updateReady'), {label: t('common.updateNow'), onPress: () => update()}),
+    async onNeedRefresh() {
+        navigator.serviceWorker.oncontrollerchange = () => workIsSaved().then(() => window.location.reload());
+        await workIsSaved();
+        notify(t('common.updateReady'), {label: t('common.updateNow'), onPress: () => update()});
+    },
+    // The plugin's own reload does not wait, and never comes in the tab that first installed the app.
+    onNeedReload() {},
 });

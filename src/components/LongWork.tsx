@@ -1,6 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import {t} from '../locales';
+import {beginWork} from '../services/unsavedWork';
 import {layout} from '../styles/layout';
 import {Buttons} from './Buttons';
 import {Meter} from './charts/Meter';
@@ -35,6 +36,7 @@ export function useLongWork(): [run: RunLongWork, progress: ReactNode] {
                 throw CANCELLED;
             }
         };
+        const endWork = beginWork();
         try {
             await onProgress(0);
             return await work(onProgress);
@@ -44,6 +46,7 @@ export function useLongWork(): [run: RunLongWork, progress: ReactNode] {
             }
         } finally {
             setState(null);
+            endWork();
         }
     };
 

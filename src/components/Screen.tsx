@@ -1,4 +1,4 @@
-import {createContext, type ReactNode, useContext, useState} from 'react';
+import {type ComponentRef, createContext, type ReactNode, useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import {ActionIcon} from './Buttons';
 import {type Actions, givenActions} from './feedback';
 import {DemoBanner} from './frame/DemoBanner';
 import {KeyboardAwareScrollView} from './frame/keyboard';
+import {RevealContext, useScrollArea} from './useScrollArea';
 import {useOptionalSession} from './useSession';
 
 export interface ScreenProps {
@@ -43,6 +44,7 @@ export function Screen({title, subtitle, actions, menu, body = 'column', footer,
     const {colors} = useAppTheme();
     const {bottom} = useSafeAreaInsets();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const {scroller, content, reveal} = useScrollArea<ComponentRef<typeof KeyboardAwareScrollView>>();
     const chrome = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
 
     return (
@@ -70,9 +72,15 @@ export function Screen({title, subtitle, actions, menu, body = 'column', footer,
             {body === 'fill' ? (
                 <View style={layout.fill}>{children}</View>
             ) : (
-                <KeyboardAwareScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={layout.fill}>
-                    <View style={[styles.column, body === 'wide' && styles.wide, {paddingBottom: bottom + 24}]}>
-                        {children}
+                <KeyboardAwareScrollView
+                    ref={scroller}
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    style={layout.fill}>
+                    <View
+                        ref={content}
+                        style={[styles.column, body === 'wide' && styles.wide, {paddingBottom: bottom + 24}]}>
+                        <RevealContext value={reveal}>{children}</RevealContext>
                     </View>
                 </KeyboardAwareScrollView>
             )}

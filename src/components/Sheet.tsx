@@ -8,6 +8,7 @@ import {layout, useHasRail} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
 import {ActionIcon} from './Buttons';
 import {feedbackState, SheetFeedbackContext} from './feedback';
+import {RevealContext, useScrollArea} from './useScrollArea';
 
 interface Props {
     title: string;
@@ -37,6 +38,7 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
     const {colors} = useAppTheme();
     const insets = useSafeAreaInsets();
     const isCentred = useHasRail();
+    const {scroller, content, reveal} = useScrollArea();
     const feedbackHost = useContext(SheetFeedbackContext);
 
     return (
@@ -63,7 +65,11 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
                         <ActionIcon label={t('common.close')} icon="close" onPress={onClose} />
                     </View>
                     {header}
-                    <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+                    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+                        <View ref={content}>
+                            <RevealContext value={reveal}>{children}</RevealContext>
+                        </View>
+                    </ScrollView>
                     {footer}
                 </View>
                 {feedbackHost && <SheetFeedback Host={feedbackHost} />}

@@ -1,14 +1,35 @@
-import {type ReactNode, Children} from 'react';
+import {type ReactNode, Children, useContext, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../styles/theme';
 import {Hint} from '../Hint';
+import {FormStateContext} from './useField';
+
+function ErrorNote({children}: {children: string}) {
+    const {colors} = useAppTheme();
+    const {errorNotes} = useContext(FormStateContext);
+    const note = useRef<View>(null);
+    useEffect(() => {
+        const view = note.current as View;
+        errorNotes.add(view);
+        return () => void errorNotes.delete(view);
+    }, [errorNotes]);
+    return (
+        <View ref={note}>
+            <Hint small role="alert" style={[styles.note, {color: colors.error}]}>
+                {children}
+            </Hint>
+        </View>
+    );
+}
 
 /** A field's error, or else its hint. */
 export function FieldNote({error, hint}: {error?: string; hint?: string}) {
-    const {colors} = useAppTheme();
-    return error || hint ? (
-        <Hint small role={error ? 'alert' : undefined} style={[styles.note, !!error && {color: colors.error}]}>
-            {error ?? hint}
+    if (error) {
+        return <ErrorNote>{error}</ErrorNote>;
+    }
+    return hint ? (
+        <Hint small style={styles.note}>
+            {hint}
         </Hint>
     ) : null;
 }

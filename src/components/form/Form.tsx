@@ -61,8 +61,8 @@ export function Form<Values extends FieldValues, Result>(props: FormProps<Values
 type ValuesOf<E extends Entity> = RecordOf<E> & FieldValues;
 
 interface RecordFormProps<E extends Entity>
-    extends Omit<FormProps<ValuesOf<E>, RecordOf<E>>, 'load' | 'save'>,
-        Partial<Pick<FormProps<ValuesOf<E>, RecordOf<E>>, 'save'>> {
+    extends Omit<FormProps<ValuesOf<E>, RecordOf<E>>, 'load' | 'save' | 'draftKey'>,
+        Partial<Pick<FormProps<ValuesOf<E>, RecordOf<E>>, 'save' | 'draftKey'>> {
     entity: E;
     /** The record to edit; without it the form makes one. */
     id?: string;
@@ -79,11 +79,11 @@ export function blankOf(entity: Entity): FieldValues {
 
 /** The form of one record. An edit saves only what was changed, so it cannot undo what sync brought in meanwhile. */
 export function RecordForm<E extends Entity>({entity, id, initial, ...props}: RecordFormProps<E>) {
-    const {params} = usePlace();
+    const {route, params} = usePlace();
     const [ownId] = useState(newId);
     return (
         <Form<ValuesOf<E>, RecordOf<E>>
-            draftKey={`${entity.name}/${id ?? JSON.stringify(params)}`}
+            draftKey={`${route}/${entity.name}/${id ?? JSON.stringify(params)}`}
             load={async () =>
                 (id
                     ? await db.require(entity, id)

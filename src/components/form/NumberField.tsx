@@ -1,9 +1,11 @@
+import {View} from 'react-native';
 import {t} from '../../locales';
 import {currencySymbol, decimalMark, formatNumber} from '../../locales/format';
 import type {Unit} from '../../locales/measures';
 import {parseNumber} from '../../rules/input/number';
 import {toCents} from '../../rules/money';
 import {fromStored, toStored} from '../../rules/units';
+import {FieldNote} from './FieldNote';
 import {TextBox} from './TextField';
 import {type FieldProps, type InputProps, useField} from './useField';
 import {useTypedText} from './useTypedText';
@@ -18,6 +20,10 @@ interface Extras {
     isMoney?: boolean;
 }
 
+/** With spaces between thousands, since `30.000` shown back as `30.000` would not say how it was read. */
+const unmistakable = (number: number) =>
+    formatNumber(number, 6).replace(decimalMark() === ',' ? /\./g : /,/g, '\u00a0');
+
 /** The one number input. Empty is null; what cannot be read is NaN, which every schema refuses. */
 export function NumberInput({
     value,
@@ -29,7 +35,7 @@ export function NumberInput({
     ...props
 }: InputProps<number | null> & Extras) {
     const factor = isMoney ? 100 : unit?.factor ?? 1;
-    const [text, setText] = useTypedText(value, onChange, {
+    const [text, setText, isTyped] = useTypedText(value, onChange, {
         read(typed) {
             const number = parseNumber(typed, decimalMark());
             return Number.isNaN(number) ? NaN : isMoney ? toCents(number) : toStored(number, factor);
@@ -37,24 +43,20 @@ export function NumberInput({
         print: stored => (Number.isNaN(stored) ? '' : formatNumber(fromStored(stored, factor), 6)),
     });
     const isUnreadable = Number.isNaN(value);
-    const shownBack = value === null || isUnreadable ? '' : formatNumber(fromStored(value, factor), 6);
-    const withoutZeros = text
-        .trim()
-        .replace(new RegExp(`(\\${decimalMark()}\\d*?)0*$`), '$1')
-        .replace(/[.,]$/, '');
-    // Where a separator could be taken two ways, say which way it was.
-    const needsReadBack = /[.,]/.test(text) && shownBack !== '' && withoutZeros !== shownBack;
+    const needsReadBack = isTyped && /[.,]/.test(text) && value !== null && !isUnreadable;
 
     return (
-        <TextBox
-            {...props}
-            inputMode={signed ? 'text' : 'decimal'}
-            value={text}
-            onChange={typed => setText(typed ?? '')}
-            suffix={suffix ?? (isMoney ? currencySymbol() : unit?.label)}
-            hint={needsReadBack ? t('common.readAs', {value: shownBack}) : props.hint}
-            error={isUnreadable && /\d$/.test(text) ? t('errors.number') : props.error}
-        />
+        <View>
+            <TextBox
+                {...props}
+                inputMode={signed ? 'text' : 'decimal'}
+                value={text}
+                onChange={typed => setText(typed ?? '')}
+                suffix={suffix ?? (isMoney ? currencySymbol() : unit?.label)}
+                error={isUnreadable && /\d$/.test(text) ? t('errors.number') : props.error}
+            />
+            {needsReadBack && <FieldNote hint={t('common.readAs', {value: unmistakable(fromStored(value, factor))})} />}
+        </View>
     );
 }
 

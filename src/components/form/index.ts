@@ -7,4 +7,4 @@ export {MoneyField, NumberField, NumberInput} from './NumberField';
 export {ReasonSheet} from './ReasonSheet';
 export {type SelectExtras, SelectField, SelectInput} from './SelectField';
 export {FieldLabel, TextBox, TextField} from './TextField';
-export {type FieldProps, type InputProps, useField} from './useField';
+export {type FieldProps, type InputProps, useField, usePropose} from './useField';

@@ -1,5 +1,6 @@
-import {createContext, useContext, useEffect} from 'react';
-import {useController} from 'react-hook-form';
+import {createContext, useCallback, useContext, useEffect} from 'react';
+import {useController, useFormContext} from 'react-hook-form';
+import type {View} from 'react-native';
 
 export interface FieldProps {
     /** The path in the form's values, such as `lines.0.quantity`. */
@@ -16,12 +17,32 @@ export interface InputProps<Value> extends Omit<FieldProps, 'name'> {
     error?: string;
 }
 
-/** The fields on screen. A problem with any other is shown above the Save button, so that none goes unseen. */
-export const ShownFieldsContext = createContext(new Set<string>());
+export const newFormState = () => ({
+    /** The fields on screen. A problem with any other is shown above the Save button, so that none goes unseen. */
+    shownFields: new Set<string>(),
+    errorNotes: new Set<View>(),
+    isProposing: false,
+});
+
+export const FormStateContext = createContext(newFormState());
+
+/** Sets a field on the app's own account. That alone is nothing typed, so it leaves no draft. */
+export function usePropose(): (name: string, value: unknown) => void {
+    const {setValue} = useFormContext();
+    const state = useContext(FormStateContext);
+    return useCallback(
+        (name, value) => {
+            state.isProposing = true;
+            setValue(name, value);
+            state.isProposing = false;
+        },
+        [state, setValue],
+    );
+}
 
 export function useField<Value>(name: string): {value: Value; onChange(value: Value): void; error?: string} {
     const {field, fieldState} = useController({name});
-    const shown = useContext(ShownFieldsContext);
+    const shown = useContext(FormStateContext).shownFields;
     useEffect(() => {
         shown.add(name);
         return () => void shown.delete(name);

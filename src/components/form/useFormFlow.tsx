@@ -1,20 +1,12 @@
-import {type ReactNode, useEffect, useRef, useState} from 'react';
-import {
-    type DefaultValues,
-    type FieldValues,
-    FormProvider,
-    type Path,
-    useForm,
-    type UseFormReturn,
-    useWatch,
-} from 'react-hook-form';
+import {type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {type FieldValues, FormProvider, type Path, useForm, type UseFormReturn, useWatch} from 'react-hook-form';
 import {describeProblem, explain, t} from '../../locales';
 import {Refusal} from '../../rules/refusal';
-import {draftOf} from '../../services/drafts';
 import {Banner} from '../Banner';
-import {report} from '../feedback';
 import {NotLoaded} from '../Loaded';
-import {ShownFieldsContext} from './useField';
+import {RevealContext} from '../useScrollArea';
+import {changesBetween, useDraft} from './useDraft';
+import {FormStateContext, newFormState} from './useField';
 
 export type Render<Values extends FieldValues> =
     | ReactNode
@@ -26,8 +18,8 @@ export interface FormFlowProps<Values extends FieldValues, Result> {
     /** Gets all the values, and those that the user changed. A Refusal is shown by its fields; `false` keeps the form open. */
     save(values: Values, changes: Partial<Values>): Promise<Result | false>;
     onSaved?(result: Result): void;
-    /** Keeps what is typed under this key until it is saved. A field named `password` is never kept. */
-    draftKey?: string;
+    /** Keeps what is typed, secrets aside, until it is saved. It names the form and its subject; null keeps nothing. */
+    draftKey: string | null;
     saveLabel?: string;
     /** As a function it is drawn again on each keystroke, for figures that follow the typing. */
     children: Render<Values>;
@@ -35,12 +27,15 @@ export interface FormFlowProps<Values extends FieldValues, Result> {
     figure?: Render<Values>;
 }
 
-function changesBetween<Values extends FieldValues>(initial: Values, values: Values): Partial<Values> {
-    // JSON alone cannot tell an unreadable number from an empty one.
-    const print = (value: unknown) => JSON.stringify(value ?? null, (_, part) => (Number.isNaN(part) ? 'NaN' : part));
-    return Object.fromEntries(
-        Object.entries(values).filter(([key, value]) => print(value) !== print(initial[key])),
-    ) as Partial<Values>;
+/** Mounted by a refusal, inside the part that scrolls. */
+function RevealFirstError() {
+    const reveal = useContext(RevealContext);
+    const {errorNotes} = useContext(FormStateContext);
+    useEffect(() => {
+        const frame = requestAnimationFrame(() => reveal([...errorNotes]));
+        return () => cancelAnimationFrame(frame);
+    }, [reveal, errorNotes]);
+    return null;
 }
 
 function Live<Values extends FieldValues>({
@@ -57,36 +52,24 @@ function Live<Values extends FieldValues>({
 /** Loading, the draft, saving once however often it is tapped, and each problem by its field. */
 export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowProps<Values, Result>) {
     const form = useForm<Values>();
-    const [{draft, load, shownFields}] = useState(() => ({
-        draft: draftOf<Values>(props.draftKey),
-        load: props.load,
-        shownFields: new Set<string>(),
-    }));
-    const [initial, setInitial] = useState<Values>();
-    const [loadError, setLoadError] = useState<unknown>();
-    const [hasDraft, setHasDraft] = useState(false);
+    const draft = useDraft(form, props);
+    const {initial} = draft;
+    const [state] = useState(newFormState);
+    const {shownFields} = state;
     const [failure, setFailure] = useState('');
-    const isSaving = useRef(false);
+    const [refusals, setRefusals] = useState(0);
+    const phase = useRef<'open' | 'saving' | 'leaving'>('open');
 
-    useEffect(() => {
-        Promise.all([(async () => load())(), draft?.read()]).then(([loaded, kept]) => {
-            form.reset({...loaded, ...kept} as DefaultValues<Values>);
-            setHasDraft(!!kept);
-            setInitial(loaded);
-        }, setLoadError);
-    }, [form, draft, load]);
-
-    useEffect(() => {
-        const watching = form.watch((_, {name}) => {
-            if (initial && name) {
-                form.clearErrors(name);
-                setFailure('');
-                const changes = changesBetween(initial, {...form.getValues(), password: null});
-                (Object.keys(changes).length > 0 ? draft?.write(changes) : draft?.clear())?.catch(report);
+    const onFieldChange = useEffectEvent((name: Path<Values> | undefined) => {
+        if (initial && name) {
+            form.clearErrors(name);
+            setFailure('');
+            if (!state.isProposing && phase.current !== 'leaving') {
+                draft.keep();
             }
-        });
-        return watching.unsubscribe;
-    }, [form, draft, initial]);
+        }
+    });
+    useEffect(() => form.watch((_, {name}) => onFieldChange(name)).unsubscribe, [form]);
 
     function showFailure(error: unknown) {
         const problems = error instanceof Refusal ? error.problems : [];
@@ -95,6 +78,7 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
             .filter(problem => shownFields.has(problem.path))
             .reverse()
             .forEach(problem => form.setError(problem.path as Path<Values>, {message: describeProblem(problem)}));
+        setRefusals(count => count + 1);
         setFailure(
             problems.length === 0
                 ? explain(error)
@@ -105,39 +89,35 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
     }
 
     async function submit(save = props.save) {
-        if (!initial || isSaving.current) {
+        if (!initial || phase.current !== 'open') {
             return;
         }
-        isSaving.current = true;
+        phase.current = 'saving';
         form.clearErrors();
         setFailure('');
         try {
-            const result = await save(form.getValues(), changesBetween(initial, form.getValues()));
+            const values = form.getValues();
+            const result = await save(values, changesBetween(initial, values));
             if (result !== false) {
-                await draft?.clear();
+                phase.current = 'leaving';
+                await draft.settle(JSON.parse(JSON.stringify(values)));
                 props.onSaved?.(result);
                 // The form is on its way out; a second tap must not save it again.
-                setTimeout(() => (isSaving.current = false), 1000);
+                setTimeout(() => (phase.current = 'open'), 1000);
                 return;
             }
         } catch (error) {
             showFailure(error);
         }
-        isSaving.current = false;
-    }
-
-    async function discardDraft() {
-        form.reset(initial);
-        setHasDraft(false);
-        await draft?.clear();
+        phase.current = 'open';
     }
 
     const provide = (render: Render<Values>) =>
         initial && (
             <FormProvider {...form}>
-                <ShownFieldsContext value={shownFields}>
+                <FormStateContext value={state}>
                     {typeof render === 'function' ? <Live form={form} render={render} /> : render}
-                </ShownFieldsContext>
+                </FormStateContext>
             </FormProvider>
         );
 
@@ -148,15 +128,16 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
         failure: failure !== '' && <Banner tone="bad">{failure}</Banner>,
         fields: initial ? (
             <>
-                {hasDraft && (
-                    <Banner action={{label: t('common.discardDraft'), onPress: discardDraft}}>
+                {draft.isRestored && (
+                    <Banner action={{label: t('common.discardDraft'), onPress: draft.discard}}>
                         {t('common.draftRestored')}
                     </Banner>
                 )}
                 {provide(props.children)}
+                {refusals > 0 && provide(<RevealFirstError key={refusals} />)}
             </>
         ) : (
-            <NotLoaded data={undefined} error={loadError} />
+            <NotLoaded data={undefined} error={draft.loadError} />
         ),
     };
 }

@@ -5,11 +5,12 @@ export function useTypedText<Value>(
     value: Value | null,
     onChange: (value: Value | null) => void,
     {read, print}: {read(text: string): Value; print(value: Value): string},
-): [text: string, setText: (text: string) => void] {
+): [text: string, setText: (text: string) => void, isTyped: boolean] {
     const [typed, setTyped] = useState<string | null>(null);
     const valueOf = (text: string) => (text.trim() === '' ? null : read(text));
     const current = value ?? null;
-    const text = typed !== null && Object.is(valueOf(typed), current) ? typed : current === null ? '' : print(current);
+    const isTyped = typed !== null && Object.is(valueOf(typed), current);
+    const text = isTyped ? typed : current === null ? '' : print(current);
 
     return [
         text,
@@ -17,5 +18,6 @@ export function useTypedText<Value>(
             setTyped(next);
             onChange(valueOf(next));
         },
+        isTyped,
     ];
 }

@@ -11,7 +11,7 @@ import {formatCoordinates, parseCoordinates} from '../../rules/input/coordinates
 import {Banner} from '../Banner';
 import {Buttons} from '../Buttons';
 import {type FieldProps, TextBox, useField} from '../form';
-import {ShownFieldsContext} from '../form/useField';
+import {FormStateContext} from '../form/useField';
 import {Hint} from '../Hint';
 import {type MapShape, MapView} from './MapView';
 
@@ -160,7 +160,7 @@ const UNREADABLE = {lat: NaN, lng: NaN};
 export function PositionField({name, ...props}: FieldProps & Pick<PositionEntryProps, 'near' | 'shapes'>) {
     const {value, onChange} = useField<(LatLng & Partial<Position>) | null>(name);
     const {errors} = useFormState({name});
-    const shown = useContext(ShownFieldsContext);
+    const shown = useContext(FormStateContext).shownFields;
     useEffect(() => void shown.add(`${name}.lat`).add(`${name}.lng`), [shown, name]);
     return (
         <PositionEntry

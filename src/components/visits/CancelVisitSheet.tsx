@@ -20,6 +20,7 @@ export function CancelVisitSheet({visit, onClose}: {visit: Pick<Visit, 'id' | 's
             title={t('agenda.cancel')}
             saveLabel={t('agenda.cancel')}
             onClose={onClose}
+            draftKey={`cancelVisit/${visit.id}`}
             load={() => ({cancelReason: '', reach: 'one' as Reach})}
             save={({cancelReason, reach}) => cancelVisit(visit.id, cancelReason, reach)}
             onSaved={undo => notifyWithUndo(t('agenda.cancelled'), undo)}>

@@ -1,5 +1,7 @@
 export type DecimalMark = ',' | '.';
 
+const LONGEST_NUMBER = 40;
+
 const GROUPED_BY = {
     '.': /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/,
     ',': /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/,
@@ -10,6 +12,9 @@ const GROUPED_BY = {
  * ways: `30.000` is thirty thousand where the mark is a comma.
  */
 export function parseNumber(text: string, decimalMark: DecimalMark): number {
+    if (text.trim().length > LONGEST_NUMBER) {
+        return NaN;
+    }
     const compact = text.trim().replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, '$1');
     const digits = compact.replace(/^[-−+]\s*/, '');
     const sign = /^[-−]/.test(compact) ? -1 : 1;

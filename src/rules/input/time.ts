@@ -1,6 +1,8 @@
+import {fold} from '../text';
+
 /** Reads `14:30`, `14h30`, `1430`, `9` or `2:30 pm` as minutes after midnight, or gives NaN. */
 export function parseTime(text: string): number {
-    const parts = /^(\d{1,2})\s*[:h.]?\s*([0-5]\d)?\s*(am|pm)?$/.exec(text.trim().toLowerCase());
+    const parts = /^(\d{1,2}) ?[:h.]? ?([0-5]\d)? ?(am|pm)?$/.exec(fold(text));
     if (!parts || Number(parts[1]) > (parts[3] ? 12 : 23)) {
         return NaN;
     }

@@ -17,6 +17,7 @@ export default function Register() {
             title={t('accounts.createOrganization')}
             saveLabel={t('accounts.create')}
             submitOnEnter
+            draftKey="register"
             load={() => ({organization: '', name: '', email: '', password: ''})}
             save={createOrganization}
             onSaved={setAdmission}>

@@ -19,6 +19,7 @@ export default function Reset() {
         <Form
             title={t('accounts.resetTitle')}
             submitOnEnter
+            draftKey={null}
             load={async () => ({email: '', code: '', password: '', address: await suggestedAddress()})}
             save={resetPassword}
             onSaved={reset => (reset.recoveryCode ? setAdmission(reset) : attempt(() => enterAs(reset.account)))}>

@@ -15,6 +15,7 @@ export default function SignIn() {
             title={t('accounts.signIn')}
             saveLabel={t('accounts.signIn')}
             submitOnEnter
+            draftKey={null}
             load={async () => ({email: '', password: '', address: await suggestedAddress()})}
             save={signIn}
             onSaved={() => {}}>

@@ -25,6 +25,7 @@ export function SetUpForm({backup, administrator}: {backup: Backup; administrato
                 title={t('backup.restoreTitle')}
                 saveLabel={t('backup.restore')}
                 submitOnEnter
+                draftKey={null}
                 load={() => ({email: administrator.email, password: ''})}
                 save={async values =>
                     (await run(t('backup.restoring'), onProgress => setUpFromBackup(backup, values, onProgress))) ??

@@ -21,6 +21,8 @@ export default function Sign({id}: {id: string}) {
                     <Form
                         title={t('farm.signature.title')}
                         subtitle={formatDate(date, 'long')}
+                        // A signature that was left unsaved must not come back under a record that has changed since.
+                        draftKey={`signature/${id}/${file.visit.updatedAt}`}
                         load={() => ({signature: {name: file.customer.name, strokes: [] as number[][]}})}
                         save={({signature}) => updateRecord(Visit, id, {signature: {...signature, time: Date.now()}})}>
                         {observations.length > 0 && (

@@ -90,6 +90,7 @@ export function useOrderActions(order: SalesOrder) {
         pay: (
             <Form
                 title={t('orders.markPaid')}
+                draftKey={`orderPaid/${id}`}
                 load={() => ({paidDate: today()})}
                 save={async values => markPaid(id, values.paidDate ?? refuse('errors.required', 'paidDate'))}
                 onClose={onClose}>

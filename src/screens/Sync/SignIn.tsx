@@ -13,6 +13,7 @@ export default function SignIn() {
             title={t('accounts.signIn')}
             saveLabel={t('accounts.signIn')}
             submitOnEnter
+            draftKey={null}
             load={() => ({email, password: ''})}
             save={signInAgain}>
             <Banner>{t('sync.signInAgainHint')}</Banner>

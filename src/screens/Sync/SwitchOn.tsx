@@ -13,6 +13,7 @@ export default function SwitchOn() {
             title={t('sync.switchOn')}
             saveLabel={t('sync.switchOn')}
             submitOnEnter
+            draftKey="switchSyncOn"
             load={() => ({address: ownAddress, contractCode: '', password: ''})}
             save={switchSyncOn}>
             <Banner>{t('sync.switchOnHint')}</Banner>

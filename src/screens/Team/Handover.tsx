@@ -73,6 +73,7 @@ export default function Handover({fromId}: Routes['Team/Handover']) {
         <Form<Values, void>
             title={t('team.handover.title')}
             saveLabel={t('team.handover.save')}
+            draftKey={`handover/${fromId}`}
             load={() => ({fromId: fromId ?? null, toId: null, customerIds: null})}
             save={save}
             figure={values => {

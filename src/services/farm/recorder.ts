@@ -5,6 +5,8 @@ import {parse} from '../../entities/core/parse';
 import {Visit} from '../../entities/Visit';
 import {type Problem, Refusal} from '../../rules/refusal';
 import {updateRecord} from '../database';
+import {draftOf} from '../drafts';
+import {beginWork} from '../unsavedWork';
 
 type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes' | 'internalNotes'>;
 
@@ -43,41 +45,72 @@ function savable(value: unknown, path: string, problems: Problem[]): unknown {
         : Object.fromEntries(Object.entries(value).map(([key, part]) => [key, inside(part, key)]));
 }
 
-/** Saves a visit's record as it is typed. Only the parts that were touched are written. */
+/**
+ * Saves a visit's record as it is typed. Only the parts that were touched are written. Between a keystroke and its save,
+ * a draft holds them, so that a kill or a failed write loses nothing.
+ */
 export function createRecorder(visitId: string) {
     const state = createStore<RecorderState>(() => ({typed: {}, problems: [], isSaving: false, error: null}));
     const saving = new Mutex();
     let unsaved: Partial<FieldRecord> = {};
+    const draft = draftOf<FieldRecord>(`visitRecord/${visitId}`);
+    let beingSaved: Partial<FieldRecord> = {};
+    let endWork: (() => void) | undefined;
     let savedAt = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
+
+    // The save that follows reports a full disk.
+    const keepDraft = (kept: Partial<FieldRecord>) =>
+        (Object.keys(kept).length > 0 ? draft?.write(kept) : draft?.clear())?.catch(() => {});
 
     /** Never rejects: a failure shows in the state. */
     const save = () =>
         saving.runExclusive(async () => {
             clearTimeout(timer);
             timer = undefined;
-            const changes = unsaved;
+            const changes = (beingSaved = unsaved);
             unsaved = {};
             try {
                 if (Object.keys(changes).length > 0) {
                     const valid = savable(changes, '', problemsIn(changes)) as FieldRecord;
                     savedAt = (await updateRecord(Visit, visitId, valid)).updatedAt;
+                    await keepDraft(unsaved);
                 }
                 state.setState({error: null, isSaving: timer !== undefined});
             } catch (error) {
                 unsaved = {...changes, ...unsaved};
+                if (error instanceof Refusal) {
+                    // It would be refused again at every opening.
+                    await keepDraft({});
+                }
                 state.setState({error, isSaving: false});
             }
+            beingSaved = {};
+            if (timer === undefined) {
+                endWork?.();
+                endWork = undefined;
+            }
         });
+
+    function change(changes: Partial<FieldRecord>): void {
+        const typed = {...state.getState().typed, ...changes};
+        unsaved = {...unsaved, ...changes};
+        timer ??= setTimeout(save, SAVE_EVERY_MS);
+        endWork ??= beginWork();
+        void keepDraft({...beingSaved, ...unsaved});
+        state.setState({typed, problems: problemsIn(typed), isSaving: true});
+    }
 
     return {
         state,
         save,
-        change(changes: Partial<FieldRecord>): void {
-            const typed = {...state.getState().typed, ...changes};
-            unsaved = {...unsaved, ...changes};
-            timer ??= setTimeout(save, SAVE_EVERY_MS);
-            state.setState({typed, problems: problemsIn(typed), isSaving: true});
+        change,
+        /** Takes up what was typed here and never reached the database. */
+        async resume(): Promise<void> {
+            const kept = await draft?.read();
+            if (kept) {
+                change({...kept, ...state.getState().typed});
+            }
         },
         /** Once another screen or device has changed the visit, what was typed and saved here gives way to it. */
         follow: (updatedAt: number) =>

@@ -24,6 +24,7 @@ export function WhenLeftSheet({file: {visit}, onClose}: SheetProps) {
             title={t('farm.forgotten.question')}
             saveLabel={t('farm.checkOut')}
             onClose={onClose}
+            draftKey={`leftAt/${visit.id}`}
             load={() => ({date: dateAt(likely, visit.zone), checkOut: minuteOfDayAt(likely, visit.zone)})}
             save={async ({date, checkOut}) => {
                 if (!date || !Number.isFinite(checkOut)) {
@@ -42,7 +43,7 @@ export function WhenLeftSheet({file: {visit}, onClose}: SheetProps) {
 
 export function AssignSheet({file: {visit}, onClose}: SheetProps) {
     return (
-        <RecordForm entity={Visit} id={visit.id} title={t('team.assign')} draftKey={undefined} onClose={onClose}>
+        <RecordForm entity={Visit} id={visit.id} title={t('team.assign')} onClose={onClose}>
             <AgentField name="agentId" label={t('common.agent')} hint={t('team.assignHint')} />
         </RecordForm>
     );
@@ -56,6 +57,7 @@ export function NextVisitSheet({file, onClose}: SheetProps) {
         <Form
             title={t('farm.nextVisit')}
             onClose={onClose}
+            draftKey={`nextVisit/${file.visit.id}`}
             load={() => ({date: cadence > 2 ? friday : due, purpose: ''})}
             save={values => bookNextVisit(file, values)}>
             <DateField

@@ -95,7 +95,7 @@ export function StageSection({detail: {plan}}: {detail: PlanDetail}) {
                 <RecordForm
                     entity={StageSighting}
                     title={t('harvest.stages.note')}
-                    draftKey={undefined}
+                    draftKey={`sighting/${planId}`}
                     initial={() => ({customerId, planId, date: today(), stageCode: stage?.code})}
                     onClose={() => setIsNoting(false)}
                     onSaved={({id}) => notifyWithUndo(t('common.saved'), () => removeRecord(StageSighting, id))}>

@@ -27,6 +27,7 @@ export function PlantingSheet({detail: {plan, here}, onClose}: Props) {
         <Form
             title={t('harvest.steps.planting')}
             onClose={onClose}
+            draftKey={`plan/${plan.id}/planting`}
             load={() => ({actualPlantDate: day, harvestDate: harvestAfter(day)})}
             save={dates =>
                 dates.actualPlantDate === null
@@ -51,6 +52,7 @@ export function HarvestSheet({detail: {plan, here}, onClose}: Props) {
         <Form
             title={t('harvest.steps.harvest')}
             onClose={onClose}
+            draftKey={`plan/${plan.id}/harvest`}
             load={() => ({actualHarvestDate: likelyDay(plan.harvestDate), harvestedKg: null as number | null})}
             save={async harvest =>
                 (await confirmYield((harvest.harvestedKg ?? 0) / plan.areaHa, plan.crop, show)) &&
@@ -81,6 +83,7 @@ export function LossSheet({detail: {plan}, onClose}: Props) {
         <Form
             title={t('harvest.steps.loss')}
             onClose={onClose}
+            draftKey={`plan/${plan.id}/loss`}
             load={() => ({lostDate: today(), lostReason: ''})}
             save={loss => recordLoss(plan.id, loss)}>
             <DateField name="lostDate" label={t('common.date')} hint={t('harvest.steps.lossHint')} />

@@ -1,18 +1,20 @@
 import {useEffect, useRef} from 'react';
 import {useFormContext} from 'react-hook-form';
+import {usePropose} from '../../../components/form';
 
 /** Fills a field with a proposed value, and follows new proposals until the user types something else there. */
 export function Proposal({name, value}: {name: string; value: string | number | null | undefined}) {
-    const {getValues, setValue} = useFormContext();
+    const {getValues} = useFormContext();
+    const propose = usePropose();
     const last = useRef(value);
     useEffect(() => {
         if (value) {
             const current = getValues(name) ?? null;
             if (current !== value && (current === null || current === last.current)) {
-                setValue(name, value);
+                propose(name, value);
             }
             last.current = value;
         }
-    }, [name, value, getValues, setValue]);
+    }, [name, value, getValues, propose]);
     return null;
 }

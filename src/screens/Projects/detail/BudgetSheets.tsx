@@ -48,7 +48,7 @@ export function LineSheet({file, line, onClose}: Props & {line: BudgetLine | nul
     return (
         <Form
             title={t('projects.budget.line')}
-            draftKey={line ? undefined : `project/${id}/line`}
+            draftKey={`project/${id}/line/${JSON.stringify(line)}`}
             load={() => (line ? {...line, unitPriceCents: line.unitPriceCents || null} : blank) as BudgetLine}
             save={typed => replaceLine(id, line, typed)}
             figure={typed => <LineTotal typed={typed} />}
@@ -89,6 +89,7 @@ export function CropSheet({file, crop, onClose}: Props & {crop: ProjectCrop | nu
     return (
         <Form
             title={t('common.crop')}
+            draftKey={`project/${id}/crop/${crop?.key}`}
             load={() => (crop ?? blank()) as ProjectCrop}
             save={typed => replaceCrop(id, crop, typed)}
             onClose={onClose}>
@@ -118,6 +119,7 @@ export function PlansSheet({file: {project}, onClose}: Props) {
     return (
         <Form
             title={t('projects.plans.title')}
+            draftKey={`project/${project.id}/plans`}
             load={() => ({planIds: keptIds})}
             save={({planIds}) => fillFromPlans(project.id, planIds)}
             onClose={onClose}>

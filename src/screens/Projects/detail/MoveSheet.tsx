@@ -26,6 +26,7 @@ export function MoveSheet({file, move, onClose}: {file: ProjectView; move: MoveN
         <Form
             title={label}
             saveLabel={label}
+            draftKey={`project/${seen.id}/move/${move}`}
             load={() => ({reason: ''})}
             save={({reason}) => moveProject(seen, move, reason)}
             onSaved={() => notify(t(`projects.moved.${move}`))}

@@ -20,6 +20,7 @@ export function ExportSheet({agentId, from, onClose}: {agentId: string; from: Ca
             title={t('agenda.exportCalendar')}
             saveLabel={t('common.export')}
             onClose={onClose}
+            draftKey={null}
             load={() => ({from, to: addMonths(from, 3)})}
             save={save}>
             <DateField name="from" label={t('agenda.exportFrom')} />

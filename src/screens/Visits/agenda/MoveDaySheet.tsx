@@ -27,6 +27,7 @@ export function MoveDaySheet({agentId, day, onClose}: {agentId: string; day: Age
             title={t('agenda.moveDay')}
             saveLabel={t('agenda.moveDaySave')}
             onClose={onClose}
+            draftKey={`moveDay/${agentId}/${day.date}`}
             load={() => ({date: workingDaysFrom(earliest, day.plan.working.weekdays, 1)[0]})}
             save={save}>
             <Hint>{t('agenda.moveDayHint', {count})}</Hint>

@@ -1,0 +1,66 @@
+import {useEffect, useState} from 'react';
+import type {DefaultValues, FieldValues, UseFormReturn} from 'react-hook-form';
+import {draftOf} from '../../services/drafts';
+import {beginWork} from '../../services/unsavedWork';
+import {report} from '../feedback';
+
+const SECRETS = ['password', 'contractCode'];
+
+export function changesBetween<Values extends FieldValues>(initial: Values, values: Partial<Values>): Partial<Values> {
+    // JSON alone cannot tell an unreadable number from an empty one.
+    const print = (value: unknown) => JSON.stringify(value ?? null, (_, part) => (Number.isNaN(part) ? 'NaN' : part));
+    return Object.fromEntries(
+        Object.entries(values).filter(([key, value]) => print(value) !== print(initial[key])),
+    ) as Partial<Values>;
+}
+
+/** Fills a form with its loaded values under whatever was typed and not saved before, and keeps what is typed next. */
+export function useDraft<Values extends FieldValues>(
+    form: UseFormReturn<Values>,
+    props: {draftKey: string | null; load(): Values | Promise<Values>},
+) {
+    const [{draft, load}] = useState(() => ({draft: draftOf<Values>(props.draftKey), load: props.load}));
+    const [initial, setInitial] = useState<Values>();
+    const [loadError, setLoadError] = useState<unknown>();
+    const [isRestored, setIsRestored] = useState(false);
+    const [isTouched, setIsTouched] = useState(false);
+
+    useEffect(() => (isTouched ? beginWork() : undefined), [isTouched]);
+
+    useEffect(() => {
+        // A draft that cannot be read must not lock its form.
+        Promise.all([(async () => load())(), draft?.read().catch(report)]).then(([loaded, kept]) => {
+            const unsaved = changesBetween(loaded, kept ?? {});
+            form.reset({...loaded, ...unsaved} as DefaultValues<Values>);
+            setIsRestored(Object.keys(unsaved).length > 0);
+            setInitial(loaded);
+        }, setLoadError);
+    }, [form, draft, load]);
+
+    async function forget() {
+        await draft?.clear().catch(report);
+        setIsRestored(false);
+        setIsTouched(false);
+    }
+
+    return {
+        initial,
+        loadError,
+        isRestored,
+        keep() {
+            const changes = Object.entries(changesBetween(initial as Values, form.getValues()));
+            const kept = changes.filter(([name]) => !SECRETS.includes(name));
+            setIsTouched(changes.length > 0);
+            (kept.length > 0 ? draft?.write(Object.fromEntries(kept) as Values) : draft?.clear())?.catch(report);
+        },
+        discard() {
+            form.reset(initial);
+            return forget();
+        },
+        /** A form that stays open counts its next changes from what was saved. */
+        settle(saved: Values) {
+            setInitial(saved);
+            return forget();
+        },
+    };
+}

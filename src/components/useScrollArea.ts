@@ -1,0 +1,22 @@
+import {createContext, useCallback, useRef} from 'react';
+import type {ScrollView, View} from 'react-native';
+
+/** Scrolls the screen or sheet around the caller to the topmost of these views. */
+export const RevealContext = createContext<(views: View[]) => void>(() => {});
+
+/** Room for the label and box above a field's error. */
+const MARGIN = 160;
+
+export function useScrollArea<Scroller extends Pick<ScrollView, 'scrollTo'> = ScrollView>() {
+    const scroller = useRef<Scroller>(null);
+    const content = useRef<View>(null);
+    const reveal = useCallback(async (views: View[]) => {
+        const topOf = (view: View) =>
+            new Promise<number>(found => content.current && view.measureLayout(content.current, (_, y) => found(y)));
+        if (views.length > 0) {
+            const top = Math.min(...(await Promise.all(views.map(topOf))));
+            scroller.current?.scrollTo({y: Math.max(0, top - MARGIN)});
+        }
+    }, []);
+    return {scroller, content, reveal};
+}
