@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import {Buttons} from '../../components/Buttons';
 import {Chips} from '../../components/Chips';
 import {EmptyState} from '../../components/EmptyState';
-import {report} from '../../components/feedback';
+import {attempt} from '../../components/feedback';
 import {NotLoaded} from '../../components/Loaded';
 import {InspectionBanner} from '../../components/projects/InspectionBanner';
 import {Screen} from '../../components/Screen';
@@ -25,7 +25,7 @@ function useRecorder({id, updatedAt}: VisitFile['visit']) {
     const [recorder] = useState(() => createRecorder(id));
     useEffect(() => void recorder.follow(updatedAt), [recorder, updatedAt]);
     useEffect(() => {
-        recorder.resume().catch(report);
+        void attempt(recorder.resume);
         const leaving = AppState.addEventListener('change', recorder.save);
         return () => {
             leaving.remove();
