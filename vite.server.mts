@@ -1,9 +1,11 @@
 import {defineConfig} from 'vite';
+import manifest from './package.json';
 
-/** The server and its command as one file. What it imports from packages stays outside, in `dependencies`. */
+/** The server and its command as one file. Only `dependencies` stay outside it, since an install brings no others. */
 export default defineConfig({
     publicDir: false,
     cacheDir: '.cache/vite-server',
+    ssr: {noExternal: true, external: Object.keys(manifest.dependencies)},
     build: {
         ssr: 'server/main.ts',
         outDir: 'dist/server',
