@@ -235,3 +235,37 @@ test('a late entry shows on the customer’s page, and replanning without GPS as
     await app.tap('Continue');
     await app.see('13 km, arrive 06:4');
 });
+
+test('Navigate hands the next stop to the map app, and new road settings change the estimates', async () => {
+    const app = await openWithGrowers('phone', {Alceu: 10});
+    await addVisit(app, 'Alceu');
+    await app.tap('Build route');
+    await app.see('13 km, arrive 07:46');
+    await app.page.evaluate(() => (window.open = url => void (window.opened = url)));
+    await app.tap('Navigate');
+    const {lat, lng} = offsetByKm(base, 10, 0);
+    await expect.poll(() => app.page.evaluate(() => window.opened)).toContain(`${lat.toFixed(6)},${lng.toFixed(6)}`);
+
+    await fromMenu(app, 'Visit cadence and roads');
+    await app.fillAll({'Road factor': '0.5', 'Average speed': '40'});
+    await app.tap('Save');
+    await app.see('Must be at least 1.');
+    await app.fill('Road factor', '2');
+    await app.tap('Save');
+    await app.see('20 km, arrive 08:00');
+
+    await app.open('Customers/List');
+    await app.tap('Alceu');
+    await app.tap('See all');
+    await app.see('2027', {exact: true});
+    await app.see('Planned', {exact: true});
+});
+
+test('an Undo does not outlive its user’s session', async () => {
+    const app = await openWithGrowers('phone', {Alceu: 10});
+    await app.tap('Who is due');
+    await app.tap('Schedule Alceu');
+    await app.control('Undo');
+    await app.signOut();
+    expect(await app.hasControl('Undo')).toBe(false);
+});

@@ -1,4 +1,4 @@
-import {report} from './components/feedback';
+import {feedbackState, report} from './components/feedback';
 import {followStore} from './components/useRead';
 import {currentLanguage, languageState} from './locales/language';
 import {allAreas, registerAreas} from './navigation/area';
@@ -38,6 +38,8 @@ export function startApp(): void {
     sessionState.subscribe(({session}, previous) => {
         if (identityOf(session) !== identityOf(previous.session)) {
             leaveSession?.();
+            // The next user must not be offered the last one's Undo.
+            feedbackState.setState(({notice}) => ({notice: notice?.action ? null : notice}));
             leaveSession = session ? enterSession(session) : undefined;
             showCurrentRoot();
         }

@@ -26,6 +26,7 @@ export const agenda = {
     call: ['Call', 'Ligação'],
     unplanned: ['Unplanned', 'Avulsa'],
     lateEntry: ['Entered late', 'Lançada depois'],
+    inZone: ['Times in {{offset}}', 'Horários em {{offset}}'],
     repeats: ['Repeats', 'Recorrente'],
     window: ['Arrive {{from}}–{{to}}', 'Chegar {{from}}–{{to}}'],
     clash: ['Clashes with {{name}}', 'Conflita com {{name}}'],

@@ -74,6 +74,11 @@ export const routing = {
             'Every customer was seen in time or has a visit planned.',
             'Todos os clientes estão em dia ou já têm visita agendada.',
         ],
+        noCustomers: ['Add or import customers first.', 'Cadastre ou importe clientes primeiro.'],
+        chooseAgent: [
+            'No customer belongs to this user. Choose an agent above.',
+            'Nenhum cliente pertence a este usuário. Escolha um consultor acima.',
+        ],
         emptyNear: ['Nobody due is near a route', 'Ninguém a visitar perto da rota'],
         emptyNearHint: [
             'This needs a base or a visit on that day, and customers whose properties have a location.',

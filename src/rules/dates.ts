@@ -23,6 +23,12 @@ export function instantAt(date: CalendarDate, minuteOfDay = 0, zone?: string): I
         .toMillis();
 }
 
+/** Such as `UTC-4`, when a zone's clocks differ from the device's on that day. */
+export function foreignOffset(date: CalendarDate, zone: string): string | null {
+    const noon = DateTime.fromISO(date, {zone}).set({hour: 12});
+    return noon.offset === noon.toLocal().offset ? null : noon.toFormat("'UTC'Z", {locale: 'en'});
+}
+
 // Day arithmetic runs in hot loops, where luxon is some thirty times slower than counting days.
 export function addDays(date: CalendarDate, days: number): CalendarDate {
     return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);

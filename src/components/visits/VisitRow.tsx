@@ -11,7 +11,7 @@ import {Glyph} from '../Glyph';
 import {Hint} from '../Hint';
 import {Row} from '../Row';
 import {Status, type StatusProps} from '../Status';
-import {visitStatus} from './visitStatus';
+import {visitStatus, zoneNote} from './visitStatus';
 
 interface Props {
     visit: AgendaVisit;
@@ -95,6 +95,7 @@ export function VisitRow({visit, dated, title = visit.customerName, estimate, wa
                 tags={[
                     visitStatus(visit),
                     ...warnings,
+                    zoneNote(visit),
                     ...[
                         kind,
                         visit.status === 'planned' && windowOf(visit),

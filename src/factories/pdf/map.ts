@@ -1,10 +1,12 @@
 import {formatKm} from '../../locales/format';
-import {fitProjection, innerPoint, scaleBar, toLatLng, verticesOf} from '../../rules/geo';
+import {fitProjection, innerPoint, offsetByKm, scaleBar, toLatLng, verticesOf} from '../../rules/geo';
 import {type Ring, toMultiPolygon} from '../../rules/geo/shapes';
 import type {MapBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Sheet, STYLES, WIDTH} from './sheet';
 
 const PADDING = 18;
+/** With no boundary to frame, points a few steps apart would otherwise fill the map. */
+const AROUND_POINT_KM = 0.2;
 const LABEL = {size: 8, bold: true};
 const PAINTS = {
     outline: {borderColor: COLORS.ink, borderWidth: 0.8, borderDashArray: [4, 2.5]},
@@ -71,7 +73,11 @@ function labeller(sheet: Sheet) {
 }
 
 export function drawMap(sheet: Sheet, {shapes, points = [], height = 240}: MapBlock): void {
-    const extent = [...shapes.flatMap(shape => verticesOf(shape.boundary).map(toLatLng)), ...points];
+    const reach = shapes.length === 0 ? AROUND_POINT_KM : 0;
+    const extent = [
+        ...shapes.flatMap(shape => verticesOf(shape.boundary).map(toLatLng)),
+        ...points.flatMap(point => [offsetByKm(point, reach, reach), offsetByKm(point, -reach, -reach)]),
+    ];
     if (extent.length === 0) {
         return;
     }

@@ -18,7 +18,7 @@ import type {Routes} from '../../navigation/routes';
 import {daysBetween} from '../../rules/dates';
 import {loadDay} from '../../services/agenda/agenda';
 import {today} from '../../services/clock';
-import {type DueCustomer, listDue, listDueNear, scheduleDue} from '../../services/due';
+import {type DueCustomer, listDue, listDueNear, ownsCustomers, scheduleDue} from '../../services/due';
 import {layout} from '../../styles/layout';
 import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
 import {linkedDate, useAgendaOwner} from './useAgendaOwner';
@@ -61,6 +61,7 @@ export default function Due(params: Routes['Visits/Due']) {
     const date = [linkedDate(params.date), today()].sort()[1];
     const isNear = !!params.near;
     const customers = useRead(readDue, agentId, isNear ? date : null);
+    const hasPortfolio = useRead(ownsCustomers, agentId).data ?? true;
     const dayName = (day: string) => (day === today() ? t('common.today') : formatDate(day, 'weekdayDayMonth'));
     const when = formatDate(date, 'weekdayDayMonth');
 
@@ -127,7 +128,13 @@ export default function Due(params: Routes['Visits/Due']) {
                                 : {
                                       icon: 'check-all',
                                       title: t('routing.due.empty'),
-                                      message: t('routing.due.emptyHint'),
+                                      message: t(
+                                          hasPortfolio
+                                              ? 'routing.due.emptyHint'
+                                              : picker
+                                              ? 'routing.due.chooseAgent'
+                                              : 'routing.due.noCustomers',
+                                      ),
                                       actions: [{label: t('customers.title'), onPress: () => go('Customers/List')}],
                                   }
                         }

@@ -5,6 +5,7 @@ import {openEmptyWorkspace} from '../../../testing/workspace';
 import {Customer, DayRoute, Organization, Property, Task, Visit, WorkProfile} from '../../entities';
 import {workProfileId} from '../../entities/WorkProfile';
 import {t} from '../../locales';
+import {foreignOffset} from '../../rules/dates';
 import {offsetByKm} from '../../rules/geo';
 import {orderOf} from '../../rules/visits/dayPlan';
 import {db, saveRecord, sql, updateRecord} from '../database';
@@ -216,6 +217,11 @@ describe('planning a week', () => {
     test('can be cancelled', async () => {
         await expect(propose(() => Promise.reject(new Error('Cancelled')))).rejects.toThrow('Cancelled');
     });
+});
+
+test('only a time zone whose clocks differ from the device’s is named', () => {
+    const zones = ['America/Manaus', 'America/Sao_Paulo', 'Asia/Kolkata'];
+    expect(zones.map(zone => foreignOffset(FRIDAY, zone))).toEqual([null, 'UTC-3', 'UTC+5:30']);
 });
 
 test('the calendar file has each visit at its own time, with text kept as text and no notes', async () => {

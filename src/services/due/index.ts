@@ -68,6 +68,10 @@ export async function listDue(agentId: string, until = addDays(today(), LOOK_AHE
     return (await rank(agentId, condition, until)).filter(customer => customer.reasons.length > 0);
 }
 
+export async function ownsCustomers(agentId: string): Promise<boolean> {
+    return (await db.rows(sql`SELECT 1 FROM ${Customer} WHERE ownerId = ${agentId} LIMIT 1`)).length > 0;
+}
+
 /** Any customers, due or not, ranked in the same way. */
 function rankCustomers(agentId: string, customerIds: string[]): Promise<DueCustomer[]> {
     return rank(agentId, sql`id IN ${customerIds}`, addDays(today(), LOOK_AHEAD_DAYS));

@@ -3,6 +3,7 @@ import {ON_THE_FARM, openFarm} from '../../../testing/farm';
 import {Customer, Task, Visit, VisitReview} from '../../entities';
 import {instantAt} from '../../rules/dates';
 import {plannedIn, shareDone} from '../../rules/farm/tally';
+import {saveDayOrder} from '../agenda/scheduling';
 import {db, saveRecord} from '../database';
 import {checkIn, checkOut} from './checkIn';
 import {handOver} from './handover';
@@ -50,6 +51,17 @@ test('planned against done counts each visit once, and keeps calls and unplanned
         {id: farm.visit.id},
     ]);
     expect(await teamDay(farm.day(0))).toHaveLength(3);
+});
+
+test('the team’s day follows each agent’s own order', async () => {
+    const [first, second] = [await farm.addVisit({}), await farm.addVisit({})];
+    await saveDayOrder(farm.users.agent.id, farm.day(0), {
+        visitIds: [second.id, farm.visit.id, first.id],
+        restart: null,
+    });
+    await checkIn(first.id, here());
+    await farm.actAs('supervisor');
+    expect((await teamDay(farm.day(0))).map(visit => visit.id)).toEqual([first.id, second.id, farm.visit.id]);
 });
 
 test('at 22:30 in Cuiabá that day’s visit is not yet missed, wherever the supervisor is', async () => {

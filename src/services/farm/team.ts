@@ -1,4 +1,5 @@
 import {Customer} from '../../entities/Customer';
+import {DayRoute, dayRouteId} from '../../entities/DayRoute';
 import {User} from '../../entities/User';
 import {Visit} from '../../entities/Visit';
 import {VisitReview} from '../../entities/VisitReview';
@@ -21,11 +22,23 @@ const teamVisits = sql`
     FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId JOIN ${User} u ON u.id = v.agentId
     LEFT JOIN property p ON p.id = v.propertyId AND p.deleted = 0`;
 
-export function teamDay(date: CalendarDate, agentId?: string): Promise<TeamVisit[]> {
+/** Each agent's visits as she makes them: those begun, then those in her saved route, then the rest. */
+export async function teamDay(date: CalendarDate, agentId?: string): Promise<TeamVisit[]> {
     const wanted = allOf(sql`v.date = ${date} AND v.status != 'cancelled'`, agentId && sql`v.agentId = ${agentId}`);
-    return db.decoded(
+    const visits = await db.decoded<TeamVisit>(
         Visit,
         sql`${teamVisits} WHERE ${wanted} ORDER BY u.name, u.id, v.startMinute IS NULL, v.startMinute, c.sortName`,
+    );
+    const agentIds = [...new Set(visits.map(visit => visit.agentId))];
+    const routes = await db.find(DayRoute, sql`id IN ${agentIds.map(id => dayRouteId(id, date))}`);
+    const positions = new Map(routes.flatMap(route => route.visitIds.map((id, at) => [id, at] as const)));
+    const begun = (visit: TeamVisit) => visit.checkIn?.time ?? Number.MAX_VALUE;
+    const position = (visit: TeamVisit) => positions.get(visit.id) ?? Number.MAX_VALUE;
+    return visits.sort(
+        (a, b) =>
+            agentIds.indexOf(a.agentId) - agentIds.indexOf(b.agentId) ||
+            begun(a) - begun(b) ||
+            position(a) - position(b),
     );
 }
 

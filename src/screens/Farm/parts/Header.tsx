@@ -2,7 +2,7 @@ import {Banner} from '../../../components/Banner';
 import type {Actions} from '../../../components/feedback';
 import {Summary} from '../../../components/Summary';
 import {useSession} from '../../../components/useSession';
-import {visitStatus} from '../../../components/visits/visitStatus';
+import {visitStatus, zoneNote} from '../../../components/visits/visitStatus';
 import {distanceText, sourceText, timesOf, timeText} from '../../../factories/visitWording';
 import {t} from '../../../locales';
 import {formatDuration, joinDetails} from '../../../locales/format';
@@ -59,6 +59,7 @@ export function Header({file, actions, onAskWhenLeft}: Props) {
                 statuses={[
                     visitStatus(visit),
                     flagOf(visit),
+                    zoneNote(visit),
                     !!visit.signature && {label: t('farm.signature.signed'), tone: 'info'},
                 ]}
                 syncState={visit.syncState}

@@ -3,7 +3,9 @@ import {View} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {Chips} from '../../../components/Chips';
 import {ChoiceField, DateField, FieldLabel, FieldRow, NumberField, TimeField} from '../../../components/form';
+import {Hint} from '../../../components/Hint';
 import {useRead} from '../../../components/useRead';
+import {zoneNote} from '../../../components/visits/visitStatus';
 import {VISIT_TIMINGS} from '../../../entities/Visit';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
@@ -29,6 +31,7 @@ function ClashWarning({values}: {values: VisitValues}) {
 export function WhenFields({values}: {values: VisitValues}) {
     const {timing, startMinute, durationMin, date} = values;
     const isComplete = timing !== 'free' && Number.isFinite(startMinute) && Number.isFinite(durationMin) && !!date;
+    const zone = !!values.id && isComplete && zoneNote(values);
     return (
         <>
             <DateAndDuration />
@@ -44,6 +47,7 @@ export function WhenFields({values}: {values: VisitValues}) {
                     <TimeField name="windowEndMinute" label={t('agenda.form.to')} />
                 </FieldRow>
             )}
+            {zone && <Hint>{zone.label}</Hint>}
             {isComplete && <ClashWarning values={values} />}
         </>
     );
