@@ -21,11 +21,38 @@ const worklets: Plugin = {
     },
 };
 
+/** Large libraries that few screens need. */
+const ON_DEMAND =
+    /node_modules\/(typeorm|pdf-lib|@pdf-lib|hucre|papaparse|chardet|fflate|shpjs|proj4|@xmldom|@tmcw|polyclip-ts|ical\.js|mapbox-gl|@noble|react-native-(reanimated|gesture-handler|reorderable-list))\//;
+
+type Modules = {getModuleInfo(id: string): {importedIds: readonly string[]} | null};
+
+/**
+ * Each screen is a file of its own. What screens share would be some two hundred more, and a request costs more than
+ * their few lines do, so they become one, except those that would bring a large library with them.
+ */
+function sharedChunk(id: string, modules: Modules): string | null {
+    const reached = new Set([id]);
+    reached.forEach(module => modules.getModuleInfo(module)?.importedIds.forEach(next => reached.add(next)));
+    return [...reached].some(module => ON_DEMAND.test(module)) ? null : 'shared';
+}
+
 export default defineConfig(({mode}) => ({
     base: './',
     cacheDir: '.cache/vite',
     envPrefix: 'MAPBOX_TOKEN',
-    build: {outDir: 'dist/web', chunkSizeWarningLimit: 2000, reportCompressedSize: false},
+    build: {
+        outDir: 'dist/web',
+        chunkSizeWarningLimit: 2000,
+        reportCompressedSize: false,
+        rolldownOptions: {
+            output: {
+                codeSplitting: {
+                    groups: [{name: sharedChunk, test: id => !id.includes('node_modules'), minShareCount: 2}],
+                },
+            },
+        },
+    },
     plugins: [
         react(),
         worklets,

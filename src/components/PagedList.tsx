@@ -60,6 +60,7 @@ export function PagedList<Item extends {id: string}>({pages, row, empty, isFilte
             initialNumToRender={14}
             windowSize={7}
             onEndReached={pages.loadMore}
+            onEndReachedThreshold={0.75}
             refreshing={false}
             onRefresh={refreshReads}
         />

@@ -64,9 +64,19 @@ export function useRead<Args extends unknown[], Data>(
     read: (...args: Args) => Promise<Data>,
     ...args: Args
 ): Reading<Data> {
+    return useReadWhen(true, read, ...args);
+}
+
+/** There is one connection, so a total over the whole organisation waits its turn behind the list that it sits on. */
+export function useReadWhen<Args extends unknown[], Data>(
+    isDue: boolean,
+    read: (...args: Args) => Promise<Data>,
+    ...args: Args
+): Reading<Data> {
     const {data, error} = useQuery({
         queryKey: [idOf(read), args],
         queryFn: () => read(...args),
+        enabled: isDue,
         subscribed: usePlace().isFocused,
     });
     return {data, error};
@@ -82,6 +92,8 @@ export function useRecord<E extends Entity>(entity: E, id: string | null | undef
 }
 
 export interface Pages<Item> extends Reading<Item[]> {
+    /** The rows are the answer to the filter as it is now. */
+    isCurrent: boolean;
     loadMore(): void;
 }
 
@@ -98,5 +110,10 @@ export function usePages<Filter, Item>(
         subscribed: usePlace().isFocused,
     });
     const items = useMemo(() => data?.pages.flat(), [data]);
-    return {data: items, error, loadMore: () => void (hasNextPage && !isFetching && fetchNextPage())};
+    return {
+        data: items,
+        error,
+        isCurrent: !isFetching,
+        loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    };
 }

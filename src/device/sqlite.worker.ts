@@ -58,8 +58,14 @@ const worker = {
                 statement.bind(params);
             }
             const rows: Row[] = [];
+            // Given an object to fill, the library decodes every column's name again for each row.
+            let names: string[] | undefined;
             while (statement.step()) {
-                rows.push(statement.get({}) as Row);
+                const row: Row = {};
+                (names ??= statement.getColumnNames()).forEach((column, index) => {
+                    row[column] = statement.get(index) as SqlValue;
+                });
+                rows.push(row);
             }
             return rows;
         } finally {

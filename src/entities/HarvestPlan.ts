@@ -67,7 +67,12 @@ export const HarvestPlan = defineEntity({
         startDate: text(10),
         endDate: text(10),
     },
-    indexes: [['customerId', 'season'], ['propertyId'], ['season', 'cropId'], ['status', 'endDate']],
+    indexes: [
+        ['customerId', 'season'],
+        ['propertyId', 'startDate', 'endDate', 'areaHa', 'status', 'deleted'],
+        ['season', 'cropId'],
+        ['status', 'endDate'],
+    ],
     writers: FIELD_STAFF,
     derive: plan => {
         const area = areaOf(plan);

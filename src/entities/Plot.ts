@@ -20,7 +20,7 @@ export const Plot = defineEntity({
         notes: notes(),
         boundary: optional(boundary()),
     },
-    indexes: [['propertyId'], ['customerId']],
+    indexes: [['propertyId', 'areaHa', 'deleted'], ['customerId']],
     writers: FIELD_STAFF,
     frozen: () => ['propertyId'],
     derive: plot => (plot.boundary ? {areaHa: areaHaOf(plot.boundary)} : {}),

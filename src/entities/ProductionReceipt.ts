@@ -28,7 +28,13 @@ export const ProductionReceipt = defineEntity({
         ticketPhoto: optional(storedFile()),
         position: optional(position()),
     },
-    indexes: [['customerId', 'date'], ['date'], ['cropId', 'date'], ['planId'], ['season', 'cropId']],
+    indexes: [
+        ['customerId', 'date'],
+        ['date', 'createdAt', 'netKg', 'deleted'],
+        ['cropId', 'date'],
+        ['planId', 'netKg', 'deleted'],
+        ['season', 'cropId', 'netKg', 'deleted'],
+    ],
     writers: FIELD_STAFF,
     derive: receipt => ({netKg: weigh(receipt).netKg}),
     validate: ({grossKg, tareKg, netKg}) => [

@@ -61,7 +61,13 @@ export const Project = defineEntity({
         /** How many times it has been submitted. */
         version: z.int().min(0).default(0),
     },
-    indexes: [['customerId'], ['stage', 'stageSince'], ['agentId', 'stage']],
+    indexes: [
+        ['customerId'],
+        ['stage', 'stageSince', 'budgetCents', 'deleted'],
+        ['stageSince'],
+        ['season', 'deleted'],
+        ['agentId', 'stage'],
+    ],
     writers: FIELD_STAFF,
     guarded: {stage: PROJECT_STAFF, outcome: PROJECT_STAFF, stageSince: PROJECT_STAFF, stageReason: PROJECT_STAFF},
     frozen: ({stage}) => {

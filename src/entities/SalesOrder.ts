@@ -51,7 +51,13 @@ export const SalesOrder = defineEntity({
         release: optional(z.object({userId: id(), reason: name(1000)})),
         paidDate: optional(calendarDate()),
     },
-    indexes: [['customerId', 'date'], ['date'], ['status', 'date'], ['awaitsPriceApproval', 'date'], ['actionId']],
+    indexes: [
+        ['customerId', 'date'],
+        ['date', 'createdAt'],
+        ['status', 'date'],
+        ['awaitsPriceApproval', 'date'],
+        ['actionId'],
+    ],
     writers: FIELD_STAFF,
     guarded: {
         priceApproval: ['supervisor'],

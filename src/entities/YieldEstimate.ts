@@ -32,7 +32,7 @@ export const YieldEstimate = defineEntity({
         note: text(500),
         visitId: optional(id()),
     },
-    indexes: [['planId', 'date', 'createdAt'], ['customerId'], ['visitId']],
+    indexes: [['planId', 'date', 'createdAt', 'yieldKgHa', 'deleted'], ['customerId'], ['visitId']],
     writers: FIELD_STAFF,
     openToVisitors: true,
 });

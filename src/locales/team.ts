@@ -57,6 +57,7 @@ export const team = {
         late: ['Entered late', 'Lançadas depois'],
         all: ['All done', 'Todas as realizadas'],
     },
+    manyWaiting: ['{{least}} or more visits to review', '{{least}} ou mais visitas para revisar'],
     waiting_one: ['{{count}} visit to review', '{{count}} visita para revisar'],
     waiting_other: ['{{count}} visits to review', '{{count}} visitas para revisar'],
     nothingToReview: ['No visits here', 'Nenhuma visita aqui'],

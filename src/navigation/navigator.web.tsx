@@ -1,6 +1,7 @@
 import {memo, useMemo} from 'react';
 import {createRoot} from 'react-dom/client';
 import {StyleSheet, View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {createStore} from 'zustand/vanilla';
 import {ScreenFrame} from '../components/frame/ScreenFrame';
@@ -57,7 +58,12 @@ function Stack() {
 
 export function startNavigation(onLaunch: () => void): void {
     history.startHistory();
-    createRoot(document.getElementById('root') as HTMLElement).render(<Stack />);
+    // Without this one, Paper gives each screen its own, which forces a layout as the screen opens.
+    createRoot(document.getElementById('root') as HTMLElement).render(
+        <SafeAreaProvider>
+            <Stack />
+        </SafeAreaProvider>,
+    );
     onLaunch();
 }
 

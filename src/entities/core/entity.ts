@@ -35,7 +35,7 @@ export interface Step {
 export interface Table {
     name: string;
     columns: z.ZodRawShape;
-    /** Each index is a list of columns. */
+    /** Each index is a list of columns. One that ends in `deleted` holds all that some total reads, so no row is fetched. */
     indexes: string[][];
 }
 

@@ -8,7 +8,7 @@ import {PagedList} from '../../components/PagedList';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {SplitView} from '../../components/SplitView';
-import {usePages, useRead} from '../../components/useRead';
+import {usePages, useReadWhen} from '../../components/useRead';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
@@ -28,10 +28,11 @@ export default function PlanList(params: FilterParams) {
     const [search, setSearch] = useState('');
     const chosen = filterOf(params);
     const {season, cropId, status} = chosen;
-    const {data: flagged = []} = useRead(flaggedPlanIds, season);
-    const filter = {...chosen, search, ids: params.flagged ? flagged : undefined};
+    const {data: ids = []} = useReadWhen(!!params.flagged, flaggedPlanIds, season);
+    const filter = {...chosen, search, ids: params.flagged ? ids : undefined};
     const pages = usePages(listPlans, filter);
-    const {data: totals} = useRead(totalsOf, filter);
+    const {data: totals} = useReadWhen(pages.isCurrent, totalsOf, filter);
+    const {data: flagged = []} = useReadWhen(pages.isCurrent, flaggedPlanIds, season);
     const [exportActions, exportDialog] = usePlanExport(filter);
     const crop = useCrop(cropId);
     const colorOf = useCropColor();
@@ -71,12 +72,15 @@ export default function PlanList(params: FilterParams) {
                     </Banner>
                 </View>
             )}
-            {!!totals?.plans && (
+            {!!pages.data?.length && (
                 <Row
                     icon="chart-box-outline"
                     tone="good"
-                    title={joinDetails(formatArea(totals.areaHa), formatProduction(totals.kg, crop))}
-                    subtitle={joinDetails(t('harvest.plans', {count: totals.plans}), t('harvest.dashboard.open'))}
+                    title={totals ? joinDetails(formatArea(totals.areaHa), formatProduction(totals.kg, crop)) : season}
+                    subtitle={joinDetails(
+                        totals && t('harvest.plans', {count: totals.plans}),
+                        t('harvest.dashboard.open'),
+                    )}
                     onPress={openDashboard}
                 />
             )}

@@ -5,7 +5,8 @@ import {useSession} from '../../components/useSession';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {actsAs} from '../../rules/roles';
-import {COUNT_LIMIT, countWaiting} from '../../services/trade/waiting';
+import {COUNT_LIMIT} from '../../services/database';
+import {countWaiting} from '../../services/trade/waiting';
 
 /** The queues that this user decides, or the ones that wait on someone else. */
 function Waiting({isForMe}: {isForMe: boolean}) {

@@ -8,7 +8,7 @@ import {SeasonInput} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/PagedList';
 import {ProductInput} from '../../components/products/ProductField';
 import {Screen} from '../../components/Screen';
-import {usePages, useRead} from '../../components/useRead';
+import {usePages, useReadWhen} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {TacticalAction} from '../../entities/TacticalAction';
@@ -46,7 +46,7 @@ export default function Opportunities({
         customerId,
     };
     const pages = usePages(listNeeds, query);
-    const {data: totals} = useRead(totalNeeds, query);
+    const {data: totals} = useReadWhen(pages.isCurrent, totalNeeds, query);
     const filterBy = (name: string, value?: string) => ({
         compact: true,
         noneLabel: t('common.all'),

@@ -5,6 +5,7 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {datesOf} from '../../rules/farm/tally';
 import {today} from '../../services/clock';
+import {COUNT_LIMIT} from '../../services/database';
 import {countToReview} from '../../services/farm/team';
 
 export default function HomeCard() {
@@ -16,7 +17,9 @@ export default function HomeCard() {
                 <Row
                     icon="clipboard-check-outline"
                     tone="info"
-                    title={t('team.waiting', {count})}
+                    title={
+                        count < COUNT_LIMIT ? t('team.waiting', {count}) : t('team.manyWaiting', {least: COUNT_LIMIT})
+                    }
                     subtitle={t('team.periods.last7')}
                     onPress={() => go('Team/Reviews', {period: 'last7'})}
                 />

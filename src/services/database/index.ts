@@ -1,6 +1,7 @@
 import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
 import {currentSession} from '../session';
 import {createReader, type Reader} from './reader';
+import {type Sql, sql} from './sql';
 import {type Transaction, writeAs} from './writer';
 
 export {type Page, paged, type Reader} from './reader';
@@ -12,6 +13,14 @@ export const db: Reader = createReader(
     (text, params) => currentSession().store.run(text, params),
     () => currentSession().actor,
 );
+
+/** Counting a queue stops here, so that Home costs the same however long the queues are. */
+export const COUNT_LIMIT = 100;
+
+/** `source` is what follows FROM. */
+export function countQueue(source: Sql): Promise<number> {
+    return db.total(sql`SELECT count(*) FROM (SELECT 1 FROM ${source} LIMIT ${COUNT_LIMIT})`);
+}
 
 /** Writes as the signed-in user. */
 export async function write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {

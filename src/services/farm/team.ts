@@ -5,7 +5,7 @@ import {Visit} from '../../entities/Visit';
 import {VisitReview} from '../../entities/VisitReview';
 import {addDays, type CalendarDate, dateAt} from '../../rules/dates';
 import {type Period, tallyByAgent, type VisitCount} from '../../rules/farm/tally';
-import {allOf, db, type Page, paged, sql} from '../database';
+import {allOf, countQueue, db, type Page, paged, sql} from '../database';
 import {currentSession} from '../session';
 
 export type TeamVisit = Visit & {
@@ -76,9 +76,7 @@ export function visitsToReview(query: ReviewQuery, page: Page): Promise<TeamVisi
 }
 
 export function countToReview(query: ReviewQuery): Promise<number> {
-    return db.total(
-        sql`SELECT count(*) FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId WHERE ${toReview(query)}`,
-    );
+    return countQueue(sql`${Visit} v JOIN ${Customer} c ON c.id = v.customerId WHERE ${toReview(query)}`);
 }
 
 export function reviewsOf(customerId: string, id: string): Promise<(VisitReview & {reviewerName: string})[]> {

@@ -19,9 +19,10 @@ export const PlanApplication = defineProjection({
         packs: z.number(),
         valueCents: z.int(),
     },
+    // Each holds all that is summed from it, already in its groups: by the needs, and by the dashboard.
     indexes: [
-        ['customerId', 'date'],
-        // It holds all that the dashboard sums, already in its groups.
+        ['season', 'customerId', 'productId', 'date', 'quantity'],
+
         ['season', 'month', 'productId', 'cropId', 'quantity', 'packs', 'valueCents'],
     ],
     rows: plan =>
@@ -42,7 +43,7 @@ export const PlanPlot = defineProjection({
     name: 'planPlot',
     source: HarvestPlan,
     columns: {plotId: z.string(), areaHa: z.number(), startDate: z.string(), endDate: z.string()},
-    indexes: [['plotId']],
+    indexes: [['plotId', 'startDate', 'endDate', 'areaHa']],
     rows: ({plots, status, startDate, endDate}) =>
         status === 'lost' ? [] : plots.map(use => ({...use, startDate, endDate})),
 });

@@ -46,35 +46,47 @@ export interface Need extends NeedTotals {
     lastDate: CalendarDate | null;
 }
 
-/** Every need as a row. Submitted orders count, pending or confirmed; only confirmed ones are sold. */
-export function needRows({seasons, customerId, customerIds, agentId, productId}: NeedFilter): Sql {
-    const isNarrow = !!(customerId || customerIds || agentId);
-    const wanted = allOf(
-        // The plus keeps SQLite off the season's index when there is a far better one.
-        isNarrow ? sql`+season IN ${seasons}` : sql`season IN ${seasons}`,
+// A need is already in the reader's scope, so what belongs to it is read by index without a second scope test.
+const sameNeed = (alias: Sql) =>
+    sql`${alias}.season = n.season AND ${alias}.customerId = n.customerId AND ${alias}.productId = n.productId`;
+
+/** Both tables are summed in the order of their indexes, so that nothing has to be sorted. */
+function summedNeeds({seasons, customerId, customerIds, agentId, productId}: NeedFilter, onlyPlanned?: Sql): Sql {
+    const grouped = sql`n WHERE ${allOf(
+        sql`season IN ${seasons}`,
         customerId && sql`customerId = ${customerId}`,
         customerIds && sql`customerId IN ${customerIds}`,
         agentId && sql`customerId IN (SELECT id FROM ${Customer} WHERE ownerId = ${agentId})`,
-        productId && sql`productId = ${productId}`,
-    );
+        productId && sql`+productId = ${productId}`,
+    )} GROUP BY season, customerId, productId`;
+    const soldCents = sql`total(valueCents * (status = 'confirmed'))`;
+    const ofOrders = (sum: Sql) => sql`(SELECT ${sum} FROM orderedLine o WHERE ${sameNeed(sql`o`)})`;
+    const planned = sql`SELECT customerId, season, productId, sum(quantity) AS needed, min(date) AS firstDate,
+            max(date) AS lastDate, ${ofOrders(sql`total(o.packs)`)} AS packs,
+            ${ofOrders(soldCents)} AS soldCents
+        FROM ${PlanApplication} ${grouped}`;
+    return onlyPlanned
+        ? sql`${planned} HAVING ${onlyPlanned}`
+        : sql`${planned} UNION ALL SELECT customerId, season, productId, 0, NULL, NULL, sum(packs), ${soldCents}
+            FROM ${OrderedLine} ${grouped} HAVING NOT EXISTS (SELECT 1 FROM planApplication a WHERE ${sameNeed(
+              sql`a`,
+          )})`;
+}
+
+/**
+ * Every need as a row. Submitted orders count, pending or confirmed; only confirmed ones are sold. `onlyPlanned` leaves
+ * out what was ordered with no plan, and is a condition on the rest that is tested before their orders are read.
+ */
+export function needRows(filter: NeedFilter, onlyPlanned?: Sql): Sql {
     const gap = sql`CASE WHEN n.needed - n.packs * p.packSize > ${NOTHING} THEN n.needed - n.packs * p.packSize ELSE 0 END`;
     return sql`(SELECT n.*, c.name AS customerName, c.ownerId AS agentId, p.name AS productName, p.doseUnit, p.packSize,
             n.packs * p.packSize AS ordered, ${gap} AS gap,
             round(n.needed * p.listPriceCents / p.packSize) AS potentialCents,
             round(${gap} * p.listPriceCents / p.packSize) AS gapCents
-        FROM (SELECT customerId, season, productId, sum(quantity) AS needed, sum(packs) AS packs,
-                sum(soldCents) AS soldCents, min(date) AS firstDate, max(date) AS lastDate
-            FROM (SELECT customerId, season, productId, date, quantity, 0 AS packs, 0 AS soldCents
-                    FROM ${PlanApplication} WHERE ${wanted}
-                UNION ALL SELECT customerId, season, productId, NULL, 0, packs, valueCents * (status = 'confirmed')
-                    FROM ${OrderedLine} WHERE ${wanted})
-            GROUP BY customerId, season, productId) n
+        FROM (${summedNeeds(filter, onlyPlanned)}) n
         CROSS JOIN ${Customer} c ON c.id = n.customerId CROSS JOIN ${Product} p ON p.id = n.productId)`;
 }
 
-// The need is already in the reader's scope, so its applications are read by their index without a second scope test.
-const sameNeed = (alias: Sql) =>
-    sql`${alias}.customerId = n.customerId AND +${alias}.season = n.season AND ${alias}.productId = n.productId`;
 const neededBy = sql`CASE WHEN n.gap = 0 THEN NULL WHEN n.ordered = 0 THEN n.firstDate
     ELSE (SELECT min(a.date) FROM planApplication a WHERE ${sameNeed(sql`a`)} AND n.ordered + ${NOTHING} <
         (SELECT sum(b.quantity) FROM planApplication b WHERE ${sameNeed(sql`b`)} AND b.date <= a.date)) END`;
@@ -86,8 +98,9 @@ export interface NeedQuery extends NeedFilter {
 }
 
 export function shownNeeds({shown, today, ...filter}: NeedQuery): Sql {
-    const condition = allOf(shown !== 'all' && sql`n.gap > 0`, shown === 'open' && sql`n.lastDate >= ${today}`);
-    return sql`${needRows(filter)} n WHERE ${condition}`;
+    return shown === 'all'
+        ? sql`${needRows(filter)} n WHERE 1`
+        : sql`${needRows(filter, allOf(shown === 'open' && sql`max(date) >= ${today}`))} n WHERE n.gap > 0`;
 }
 
 /** Ranked by value, which counts for less the further off it is needed. */

@@ -50,7 +50,7 @@ export function listAlerts(page: Page): Promise<ProjectAlert[]> {
             )} AND NOT EXISTS (SELECT 1 FROM projectDocument later
                 WHERE later.customerId = d.customerId AND later.nameKey = d.nameKey AND later.deleted = 0
                     AND p.id = coalesce(later.projectId, p.id) AND coalesce(later.expiresOn, '9999') > d.expiresOn)
-            GROUP BY d.id
+            GROUP BY +d.id
             UNION ALL
             SELECT 'milestone', m.id, p.id, p.customerId, p.title, m.dueDate, m.title, NULL
             FROM ${Project} p JOIN ${Milestone} m ON m.projectId = p.id

@@ -8,7 +8,7 @@ export const OrderedLine = defineProjection({
     name: 'orderedLine',
     source: SalesOrder,
     columns: {season: z.string(), status: z.string(), productId: z.string(), packs: z.number(), valueCents: z.int()},
-    indexes: [['customerId', 'season', 'productId'], ['season']],
+    indexes: [['season', 'customerId', 'productId', 'status', 'packs', 'valueCents']],
     rows: ({status, season, lines}) =>
         status === 'draft' || status === 'cancelled'
             ? []
