@@ -6,6 +6,7 @@ export const errors = {
     number: ['Type a number, such as 1,234.5.', 'Digite um número, como 1.234,5.'],
     wholeNumber: ['Type a whole number.', 'Digite um número inteiro.'],
     date: ['Type a date as day/month/year.', 'Digite a data como dia/mês/ano.'],
+    future: ['This day has not come yet.', 'Este dia ainda não chegou.'],
     time: ['Type a time, such as 14:30.', 'Digite um horário, como 14:30.'],
     email: ['Type an e-mail address, such as ana@example.com.', 'Digite um e-mail, como ana@exemplo.com.br.'],
     season: ['Write the season as 2026/27.', 'Escreva a safra como 2026/27.'],

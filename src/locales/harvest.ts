@@ -356,7 +356,6 @@ export const harvest = {
             '{{land}} has {{limit}} ha, and only {{free}} ha are free on these dates. In the way: {{plans}}.',
             '{{land}} tem {{limit}} ha, e só {{free}} ha estão livres nessas datas. Já ocupam a área: {{plans}}.',
         ],
-        future: ['This day has not come yet.', 'Este dia ainda não chegou.'],
         beforePlanting: ['This is before the planting.', 'Esta data é anterior ao plantio.'],
         nextCropStuck: [
             'The next crop cannot be put off. {{reason}}',

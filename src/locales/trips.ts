@@ -24,6 +24,7 @@ export const trips = {
     endOdo: ['Odometer at end', 'Hodômetro final'],
     distance: ['Distance', 'Distância'],
     kmRate: ['Rate per km', 'Valor por km'],
+    rateToday: ['Rate per km today', 'Valor por km hoje'],
     reimbursement: ['Reimbursement', 'Reembolso'],
     recordTrack: ['Record the GPS track', 'Gravar o trajeto por GPS'],
     recordTrackHint: ['It records while the app is open.', 'Grava enquanto o aplicativo está aberto.'],

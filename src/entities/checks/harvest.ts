@@ -89,14 +89,14 @@ export const actualDatesArePast = defineCheck(HarvestPlan, async ({before, after
     for (const field of ['actualPlantDate', 'actualHarvestDate', 'lostDate'] as const) {
         const date = after[field];
         if (side === 'device' && date && date !== before?.[field] && date > dateAt(now)) {
-            refuse('harvest.errors.future', field);
+            refuse('errors.future', field);
         }
     }
 });
 
 export const estimateIsOfThePast = defineCheck(YieldEstimate, async ({after, side, now}) => {
     if (side === 'device' && !after.deleted && after.date > dateAt(now)) {
-        refuse('harvest.errors.future', 'date');
+        refuse('errors.future', 'date');
     }
 });
 
@@ -105,7 +105,7 @@ export const sightingIsOfTheGrowingCrop = defineCheck(StageSighting, async ({aft
         return;
     }
     if (after.date > dateAt(now)) {
-        refuse('harvest.errors.future', 'date');
+        refuse('errors.future', 'date');
     }
     if (after.date < ((await lookup.get(HarvestPlan, after.planId))?.startDate ?? '')) {
         refuse('harvest.errors.beforePlanting', 'date');

@@ -37,8 +37,10 @@ export {
 } from './projects';
 export {
     orderPassesPriceAndCredit,
+    paymentIsOfThePast,
     proposalIsAssessed,
     receiptKeepsItsDiscounts,
+    receiptIsOfThePast,
     receiptMatchesItsPlan,
     tripKeepsItsRate,
 } from './trade';

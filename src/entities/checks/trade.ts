@@ -1,10 +1,10 @@
+import {dateAt} from '../../rules/dates';
 import {forbid, refuse} from '../../rules/refusal';
 import {headroomOf} from '../../rules/trade/credit';
 import {isLowPrice} from '../../rules/trade/orders';
 import {tripTotals} from '../../rules/trade/trips';
 import {discountTableFor, weigh} from '../../rules/trade/weighing';
-import {type Change, defineCheck, type Lookup} from '../core/check';
-import type {Stamp} from '../core/entity';
+import {defineCheck, type Lookup} from '../core/check';
 import {assessCredit, creditPosition} from '../credit';
 import {CreditProposal} from '../CreditProposal';
 import {Crop} from '../Crop';
@@ -48,6 +48,12 @@ export const orderPassesPriceAndCredit = defineCheck(SalesOrder, async ({before,
         : {status: 'pending_credit' as const, paidDate: null};
 });
 
+export const paymentIsOfThePast = defineCheck(SalesOrder, async ({before, after: {paidDate}, side, now}) => {
+    if (side === 'device' && paidDate && paidDate !== before?.paidDate && paidDate > dateAt(now)) {
+        refuse('errors.future', 'paidDate');
+    }
+});
+
 export const proposalIsAssessed = defineCheck(CreditProposal, async ({actor, before, after, now}, lookup) => {
     if (before?.decidedAt) {
         return;
@@ -58,22 +64,24 @@ export const proposalIsAssessed = defineCheck(CreditProposal, async ({actor, bef
     return {assessment: await assessCredit(after.customerId, after.amountCents, lookup, now)};
 });
 
-/** A record made offline rightly used the old table if the table changed after the record was made. */
-const predatesChangeOf = ({side, after}: Change<Stamp>, ...tables: (Stamp | null)[]) =>
-    side === 'server' && tables.some(table => table && table.updatedAt > after.createdAt);
-
-export const receiptKeepsItsDiscounts = defineCheck(ProductionReceipt, async (change, lookup) => {
-    const {before, after} = change;
+/** A device may not have heard of a new table yet, so the server takes the one that the grower was shown. */
+export const receiptKeepsItsDiscounts = defineCheck(ProductionReceipt, async ({before, after, side}, lookup) => {
     const [organization] = await lookup.all(Organization);
     const crop = await lookup.get(Crop, after.cropId);
     const table =
         before?.cropId === after.cropId
             ? discountTableFor(before)
-            : predatesChangeOf(change, organization, crop)
+            : side === 'server'
             ? discountTableFor(after)
             : discountTableFor(organization, crop);
     const {netKg} = weigh({...after, ...table});
     return netKg > 0 ? {...table, netKg} : refuse('receipts.nothingLeft', 'moisturePct');
+});
+
+export const receiptIsOfThePast = defineCheck(ProductionReceipt, async ({before, after: {date}, side, now}) => {
+    if (side === 'device' && date !== before?.date && date > dateAt(now)) {
+        refuse('errors.future', 'date');
+    }
 });
 
 export const receiptMatchesItsPlan = defineCheck(ProductionReceipt, async ({after, side}, lookup) => {
@@ -83,10 +91,9 @@ export const receiptMatchesItsPlan = defineCheck(ProductionReceipt, async ({afte
     }
 });
 
-export const tripKeepsItsRate = defineCheck(Trip, async (change, lookup) => {
-    const {before, after} = change;
+export const tripKeepsItsRate = defineCheck(Trip, async ({before, after, side}, lookup) => {
     const [organization] = await lookup.all(Organization);
     const wasStopped = before !== null && before.status !== 'open';
-    const {kmRateCents} = wasStopped ? before : predatesChangeOf(change, organization) ? after : organization;
+    const {kmRateCents} = wasStopped ? before : side === 'server' ? after : organization;
     return {kmRateCents, ...tripTotals({...after, kmRateCents})};
 });

@@ -1,6 +1,7 @@
 import {Text} from 'react-native-paper';
 import {BarList} from '../../components/charts/BarList';
 import {Meter} from '../../components/charts/Meter';
+import {Facts} from '../../components/Figures';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
@@ -12,7 +13,7 @@ import {mayWrite} from '../../entities/core/permissions';
 import {TacticalAction} from '../../entities/TacticalAction';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
-import {formatDate, formatNumber, formatPercent} from '../../locales/format';
+import {formatDate, formatNumber, formatPercent, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {readAction} from '../../services/actions/actions';
 import {updateRecord} from '../../services/database';
@@ -21,8 +22,8 @@ import {Members, useShownCount} from './Members';
 
 type Props = NonNullable<Awaited<ReturnType<typeof readAction>>> & {onMore(): void};
 
-function ActionPage({action, byAgent, toReach, myCustomerIds, onMore}: Props) {
-    const {id, title, progress, goalCount, closed} = action;
+function ActionPage({action, segmentNames: names, byAgent, toReach, myCustomerIds, onMore}: Props) {
+    const {id, title, progress, goalCount, closed, segment} = action;
     const {go} = useNavigator();
     const {role} = useSession().user;
     const remove = useDeleteAction(TacticalAction, id);
@@ -64,6 +65,22 @@ function ActionPage({action, byAgent, toReach, myCustomerIds, onMore}: Props) {
                 <Meter label={progressLabel} fraction={progress / goalCount} />
                 {action.brief !== '' && <Text variant="bodyMedium">{action.brief}</Text>}
             </Summary>
+            <Section title={t('actions.segment')}>
+                <Facts
+                    facts={[
+                        [
+                            t('common.status'),
+                            segment.statuses.map(status => t(`customers.statuses.${status}`)).join(', ') ||
+                                t('actions.any'),
+                        ],
+                        [t('actions.class'), segment.classes.join(', ') || t('actions.any')],
+                        [t('actions.municipality'), names.municipality],
+                        [t('common.agent'), names.agent],
+                        [t('actions.grows'), names.crop && joinDetails(names.crop, segment.season)],
+                        [t('actions.needs'), names.product && joinDetails(names.product, segment.season)],
+                    ]}
+                />
+            </Section>
             {role !== 'agent' && byAgent.length > 0 && (
                 <Section title={t('actions.byAgent')} rows>
                     <BarList

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {confirm} from '../../components/feedback';
 import {DateField, Form, ReasonSheet} from '../../components/form';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
+import {usePositionIfAny} from '../../components/trade/usePositionIfAny';
 import {useSession} from '../../components/useSession';
 import {mayChange, mayStep, mayWrite} from '../../entities/core/permissions';
 import {SalesOrder} from '../../entities/SalesOrder';
@@ -34,10 +35,12 @@ async function confirmCancel(id: string): Promise<void> {
 /** What this user can do with the order as it stands, and the sheet that one of those may open. */
 export function useOrderActions(order: SalesOrder) {
     const {id, status, customerId, paidDate, awaitsPriceApproval} = order;
-    const {role} = useSession().user;
+    const {role, id: userId} = useSession().user;
     const {go} = useNavigator();
     const [open, setOpen] = useState<'refuse' | 'release' | 'pay' | null>(null);
     const remove = useDeleteAction(SalesOrder, id);
+    // A draft made from an opportunity or a recommendation has no position yet.
+    const here = usePositionIfAny(status === 'draft' && !order.position && order.agentId === userId);
     const onClose = () => setOpen(null);
     const isEditable = mayWrite(SalesOrder, role) && (status === 'draft' || status === 'pending_credit');
     const decidesPrices = awaitsPriceApproval && mayChange(SalesOrder, role, 'priceApproval');
@@ -48,7 +51,7 @@ export function useOrderActions(order: SalesOrder) {
         decidesPrices && {label: t('orders.refusePrices'), onPress: () => setOpen('refuse')},
         isEditable &&
             status === 'draft' &&
-            !awaitsPriceApproval && {label: t('orders.submit'), onPress: () => submitOrder(id)},
+            !awaitsPriceApproval && {label: t('orders.submit'), onPress: () => submitOrder(id, order.position ?? here)},
         status === 'pending_credit' &&
             mayChange(SalesOrder, role, 'release') && {label: t('orders.release'), onPress: () => setOpen('release')},
         takesPayment && !paidDate && {label: t('orders.markPaid'), onPress: () => setOpen('pay')},

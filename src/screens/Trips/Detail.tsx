@@ -51,7 +51,10 @@ function StopSheet({id, onClose}: {id: string; onClose(): void}) {
 function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof readTrip>>>) {
     const {id, status, endOdo} = trip;
     const {go} = useNavigator();
-    const {role} = useSession().user;
+    const {
+        user: {role},
+        organization,
+    } = useSession();
     const [open, setOpen] = useState<'stop' | 'reject' | null>(null);
     const remove = useDeleteAction(Trip, id);
     const mayEdit = isTripEditable(trip) && mayStep(Trip, role, status, 'closed');
@@ -84,6 +87,10 @@ function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof 
                         [t('trips.startOdo'), formatNumber(trip.startOdo)],
                         [t('trips.endOdo'), endOdo !== null && formatNumber(endOdo)],
                         [t('trips.kmRate'), formatMoney(trip.kmRateCents)],
+                        [
+                            t('trips.rateToday'),
+                            trip.kmRateCents !== organization.kmRateCents && formatMoney(organization.kmRateCents),
+                        ],
                         [t('credit.decidedBy'), status !== 'closed' && decider?.name],
                     ]}
                 />

@@ -8,7 +8,7 @@ import {addDays, type CalendarDate} from '../../rules/dates';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {defineDueSource, type DueReason} from '../due/source';
 import {currentSession} from '../session';
-import {firstMembers, inSegment} from './segment';
+import {firstMembers, inSegment, namesIn} from './segment';
 
 /** An action starts to make its customers due this long before its deadline. */
 const DUE_AHEAD_DAYS = 30;
@@ -46,13 +46,21 @@ export function listOpenActions(): Promise<TacticalAction[]> {
     return db.find(TacticalAction, sql`closed = 0 ORDER BY deadline`);
 }
 
-/** Open actions whose deadline is before the day and whose goal is not reached, as far as this user is concerned. */
+const myCustomers = () => sql`(SELECT id FROM ${Customer} WHERE ownerId = ${currentSession().actor.userId})`;
+
+/** Open actions past their deadline and short of their goal. For an agent, only those where she has someone left to reach. */
 export async function listOverdueActions(day: CalendarDate): Promise<ActionRow[]> {
-    const {role, userId} = currentSession().actor;
-    const isMine = ({segment}: ActionRow) => role !== 'agent' || (segment.agentId ?? userId) === userId;
-    return (await findActions(sql`a.closed = 0 AND a.deadline < ${day}`)).filter(
-        action => isMine(action) && stateOf(action, day) === 'overdue',
-    );
+    const isAgent = currentSession().actor.role === 'agent';
+    const hasSomeoneLeft = async (action: TacticalAction) =>
+        (await db.rows(sql`SELECT 1 FROM ${Customer} c WHERE ${stillToReach(action, myCustomers())} LIMIT 1`)).length >
+        0;
+    const overdue: ActionRow[] = [];
+    for (const action of await findActions(sql`a.closed = 0 AND a.deadline < ${day}`)) {
+        if (stateOf(action, day) === 'overdue' && (!isAgent || (await hasSomeoneLeft(action)))) {
+            overdue.push(action);
+        }
+    }
+    return overdue;
 }
 
 function stillToReach({id, goal, segment}: TacticalAction, customerIds?: Sql): Sql {
@@ -64,18 +72,19 @@ export async function readAction(id: string, shown: number) {
     if (!action) {
         return null;
     }
-    const {role, userId} = currentSession().actor;
-    const mine = sql`(SELECT id FROM ${Customer} WHERE ownerId = ${userId})`;
-    const myCustomers = await db.rows<{id: string}>(
+    const {role} = currentSession().actor;
+    const mine = myCustomers();
+    const leftToMe = await db.rows<{id: string}>(
         sql`SELECT c.id FROM ${Customer} c WHERE ${stillToReach(action, mine)}`,
     );
     return {
         action,
+        segmentNames: await namesIn(action.segment),
         byAgent: await db.rows<{name: string; count: number}>(sql`
             SELECT (SELECT name FROM ${User} WHERE id = agentId) AS name, count(*) AS count
             FROM ${achieved(action.goal, id)} GROUP BY agentId ORDER BY count DESC`),
         toReach: await firstMembers(stillToReach(action, role === 'agent' ? mine : undefined), shown),
-        myCustomerIds: myCustomers.map(customer => customer.id),
+        myCustomerIds: leftToMe.map(customer => customer.id),
     };
 }
 

@@ -1,3 +1,6 @@
+import {Crop} from '../../entities/Crop';
+import {Municipality} from '../../entities/Municipality';
+import {Product} from '../../entities/Product';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Property} from '../../entities/Property';
@@ -37,6 +40,16 @@ export async function firstMembers(condition: Sql, limit: number): Promise<{coun
     return {
         count: await db.total(sql`SELECT count(*) FROM ${Customer} c WHERE ${condition}`),
         first: await listMembers(condition, {limit, offset: 0}),
+    };
+}
+
+/** The names of what the segment filters by. */
+export async function namesIn({municipalityId, agentId, cropId, productId}: Segment) {
+    return {
+        municipality: (await db.get(Municipality, municipalityId))?.name,
+        agent: (await db.get(User, agentId))?.name,
+        crop: (await db.get(Crop, cropId))?.name,
+        product: (await db.get(Product, productId))?.name,
     };
 }
 

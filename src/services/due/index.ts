@@ -18,7 +18,7 @@ import * as sources from './sources';
 const LOOK_AHEAD_DAYS = 7;
 /** A visit planned this soon takes a customer off the list. */
 const COVERED_DAYS = 14;
-const PURPOSE_LENGTH = 200;
+export const PURPOSE_LENGTH = 200;
 
 export interface DueCustomer extends Pick<Customer, 'id' | 'name' | 'class'> {
     /** The most urgent first; none for a customer that is not due. */

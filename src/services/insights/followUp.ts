@@ -5,10 +5,10 @@ import {addDays, type CalendarDate, weekdayOf} from '../../rules/dates';
 import {packsToBuy} from '../../rules/harvest/inputs';
 import {refuse} from '../../rules/refusal';
 import type {Season} from '../../rules/seasons';
-import type {Undo} from '../agenda/undo';
+import {type Undo, writeWithUndo} from '../agenda/undo';
 import {today} from '../clock';
 import {db, sql, write} from '../database';
-import {scheduleDue, weekCandidates} from '../due';
+import {PURPOSE_LENGTH, scheduleDue, weekCandidates} from '../due';
 import {proposeSeason, USUAL_DELIVERY_DAYS} from '../trade/orders';
 import type {Need} from './needs';
 
@@ -66,13 +66,22 @@ export async function draftOrderForVisit(visitId: string): Promise<SalesOrder> {
     return draftOrder({customerId, visitId, actionId, quantities, season: await proposeSeason(customerId, 'growing')});
 }
 
-/** Books the customer's own agent for the next weekday. */
+/** Books the customer's own agent for the next weekday. A visit that is already there takes the purpose too. */
 export async function bookVisitForNeed(
     {customerId, agentId}: Need,
     purpose: string,
 ): Promise<{date: CalendarDate; undo: Undo}> {
     const weekday = weekdayOf(today());
     const date = addDays(today(), weekday >= 5 ? 8 - weekday : 1);
+    const [booked] = await db.find(
+        Visit,
+        sql`customerId = ${customerId} AND date = ${date} AND +status = 'planned' AND kind != 'call'`,
+    );
+    if (booked) {
+        const purposes = booked.purpose.includes(purpose) ? [booked.purpose] : [booked.purpose, purpose];
+        const visit = {...booked, purpose: purposes.filter(Boolean).join(', ').slice(0, PURPOSE_LENGTH)};
+        return {date, undo: await writeWithUndo(async (_, saveAll) => void (await saveAll(Visit, [visit])))};
+    }
     const [customer] = await weekCandidates(agentId, date, [customerId], []);
     const reason = {customerId, dueDate: date, weight: 0, key: 'opportunities.title' as const, visit: {purpose}};
     return {date, undo: await scheduleDue({...customer, reasons: [reason, ...customer.reasons]}, {agentId, date})};

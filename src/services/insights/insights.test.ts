@@ -121,6 +121,26 @@ describe('opportunities', () => {
         expect(await needs()).toEqual([]);
     });
 
+    test('a second opportunity joins the visit that the first booked', async () => {
+        await plan();
+        const [need] = await needs();
+        await bookVisitForNeed(need, 'Fungicide');
+        await bookVisitForNeed(need, 'Fungicide');
+        const {undo} = await bookVisitForNeed(need, 'Urea');
+        expect(await db.find(Visit)).toMatchObject([{purpose: 'Fungicide, Urea'}]);
+        await undo();
+        expect(await db.find(Visit)).toMatchObject([{purpose: 'Fungicide'}]);
+    });
+
+    test('inputs make a customer due only while the next application is not covered', async () => {
+        await plan({plantDate: day(5)});
+        const isDue = async () =>
+            (await listDue(agentId)).some(({reasons}) => reasons.some(({key}) => key === 'opportunities.dueReason'));
+        expect(await isDue()).toBe(true);
+        await order(13);
+        expect(await isDue()).toBe(false);
+    });
+
     test('one tap books a visit, whose recommendations draft an order', async () => {
         await plan();
         const {date} = await bookVisitForNeed((await needs())[0], 'Fungicide');
@@ -225,6 +245,16 @@ test('an action counts linked orders, lists who is left, and is overdue until it
     await order(1, {actionId: id});
     expect(await readAction(id, 10)).toMatchObject({action: {progress: 1}, toReach: {count: 0}, byAgent: [{count: 1}]});
     expect(await listOverdueActions(today())).toEqual([]);
+});
+
+test('an overdue action troubles an agent only while she has someone to reach', async () => {
+    const {id} = await as('supervisor', () =>
+        saveRecord(TacticalAction, {title: 'Sell', goal: 'orders', goalCount: 9, deadline: day(-1), segment: {season}}),
+    );
+    const overdueFor = async who => (await as(who, () => listOverdueActions(today()))).length;
+    expect([await overdueFor('agent'), await overdueFor('otherAgent')]).toEqual([1, 0]);
+    await order(1, {actionId: id});
+    expect([await overdueFor('agent'), await overdueFor('supervisor')]).toEqual([0, 1]);
 });
 
 test('only a prospect who becomes active is converted', async () => {

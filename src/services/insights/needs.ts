@@ -87,7 +87,7 @@ export function needRows(filter: NeedFilter, onlyPlanned?: Sql): Sql {
         CROSS JOIN ${Customer} c ON c.id = n.customerId CROSS JOIN ${Product} p ON p.id = n.productId)`;
 }
 
-const neededBy = sql`CASE WHEN n.gap = 0 THEN NULL WHEN n.ordered = 0 THEN n.firstDate
+export const neededBy = sql`CASE WHEN n.gap = 0 THEN NULL WHEN n.ordered = 0 THEN n.firstDate
     ELSE (SELECT min(a.date) FROM planApplication a WHERE ${sameNeed(sql`a`)} AND n.ordered + ${NOTHING} <
         (SELECT sum(b.quantity) FROM planApplication b WHERE ${sameNeed(sql`b`)} AND b.date <= a.date)) END`;
 

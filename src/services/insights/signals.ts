@@ -13,7 +13,7 @@ import {seasonOf, shiftSeason} from '../../rules/seasons';
 import {db, type Sql, sql} from '../database';
 import {defineDueSource, type DueReason} from '../due/source';
 import {PlanOutlook} from '../harvest/outlook';
-import {shownNeeds} from './needs';
+import {neededBy, shownNeeds} from './needs';
 
 const FALLEN_TO = 0.7;
 const LITTLE_DELIVERED = 0.5;
@@ -114,7 +114,7 @@ const inputsNotOrdered: SignalRule = async (customerIds, today) => {
             seasons: currentSeasons(today),
             shown: 'open',
         })}
-            AND n.firstDate <= ${addDays(today, NEED_AHEAD_DAYS)} GROUP BY customerId`);
+            AND ${neededBy} <= ${addDays(today, NEED_AHEAD_DAYS)} GROUP BY customerId`);
     return rows.map(({customerId, gapCents}) => ({
         customerId,
         key: 'opportunities.dueReason',

@@ -67,7 +67,8 @@ function changeAndRecheck(id: string, changes: Partial<DraftOf<typeof SalesOrder
 /** The order's check then confirms it, leaves it pending, or keeps it in draft for a supervisor. */
 export const SUBMITTED = {status: 'pending_credit'} as const;
 
-export const submitOrder = (id: string) => updateRecord(SalesOrder, id, SUBMITTED);
+export const submitOrder = (id: string, position: SalesOrder['position']) =>
+    updateRecord(SalesOrder, id, {...SUBMITTED, position});
 
 export const cancelOrder = (id: string) => changeAndRecheck(id, {status: 'cancelled'});
 

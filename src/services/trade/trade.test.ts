@@ -103,6 +103,14 @@ describe('the credit check', () => {
         await expect(cancelOrder(first.id)).rejects.toThrow('onlyConfirmedIsPaid');
     });
 
+    test('an order cannot be paid on a day that has not come', async () => {
+        await approve(100_00);
+        const {id} = await order(60_00);
+        await expect(as('analyst', () => markPaid(id, '2072-01-06'))).rejects.toMatchObject({
+            problems: [{path: 'paidDate'}],
+        });
+    });
+
     test('credit closes when its term ends', async () => {
         const {decidedAt} = await approve(100_00);
         const openAfter = async days =>
@@ -149,6 +157,7 @@ describe('receipts', () => {
         [{grossKg: 10_000}, 'grossKg'],
         [{moisturePct: 40.1}, 'moisturePct'],
         [{impurityPct: -1}, 'impurityPct'],
+        [{date: '2072-01-06'}, 'date'],
     ])('refuse %j by its field', async (changes, path) => {
         await expect(receive(changes)).rejects.toMatchObject({problems: [{path}]});
     });

@@ -1,0 +1,116 @@
+import {expect, test} from 'vitest';
+import {CreditProposal, Crop, Organization, ProductionReceipt, SalesOrder, Trip} from '../../src/entities';
+import {newId} from '../../src/rules/ids';
+import {keepAllowedChanges} from '../../src/services/sync/conflicts';
+import {describeContract} from '../../testing/sync/contract';
+import {PRODUCT_ID, syncInTurn} from '../../testing/sync/devices';
+import {approvalBy, orderFor, proposalFor} from '../../testing/sync/drafts';
+
+const date = '2027-01-04';
+const bagsAt = (quantity, unitPriceCents) => [{productId: PRODUCT_ID, quantity, unitPriceCents}];
+
+describeContract('trade documents', scene => {
+    async function changeTables(changes) {
+        await scene.admin.update(Organization, scene.admin.actor.orgId, changes);
+        await scene.admin.sync();
+    }
+
+    /** Ana's order of 10 bags at 70% of list, which the supervisor approved a minute ago without syncing. */
+    async function approveLowPrice() {
+        const {ana, supervisor, customer} = scene;
+        const {id, lines} = await ana.save(SalesOrder, {...orderFor(customer, ana, 1), lines: bagsAt(10, 70_00)});
+        await syncInTurn(ana, supervisor);
+        supervisor.conditions.clockErrorMs = -60_000;
+        await supervisor.update(SalesOrder, id, {
+            status: 'pending_credit',
+            priceApproval: {userId: supervisor.id, lines},
+        });
+        supervisor.conditions.clockErrorMs = 0;
+        return id;
+    }
+
+    test('an order drafted and submitted offline is confirmed by credit that its device had not heard of', async () => {
+        const {ana, analyst, customer} = scene;
+        const proposal = await ana.save(CreditProposal, proposalFor(customer, ana, 1000_00));
+        await syncInTurn(ana, analyst);
+        await analyst.update(CreditProposal, proposal.id, approvalBy(analyst));
+        await analyst.sync();
+        const {id} = await ana.save(SalesOrder, {...orderFor(customer, ana, 10), status: 'draft'});
+        expect((await ana.update(SalesOrder, id, {status: 'pending_credit'})).status).toBe('pending_credit');
+        expect(await ana.unsynced()).toBe(1);
+        await ana.sync();
+        expect(await ana.get(SalesOrder, id)).toMatchObject({status: 'confirmed', syncState: 'synced'});
+        expect(await ana.reviews()).toMatchObject([{reason: 'decided', recordId: id}]);
+    });
+
+    test('a price approval does not cover a lower price that the agent typed meanwhile', async () => {
+        const {ana, supervisor} = scene;
+        const id = await approveLowPrice();
+        await ana.update(SalesOrder, id, {lines: bagsAt(10, 50_00), status: 'pending_credit'});
+        await syncInTurn(supervisor, ana);
+        const [conflict] = await ana.conflicts();
+        expect(conflict.serverCopy).toMatchObject({status: 'pending_credit', totalCents: 700_00});
+
+        await keepAllowedChanges(ana.store, conflict, 'agent');
+        await syncInTurn(ana, supervisor);
+        expect(await supervisor.get(SalesOrder, id)).toMatchObject({
+            status: 'draft',
+            awaitsPriceApproval: true,
+            totalCents: 500_00,
+        });
+    });
+
+    test('a supervisor whose approval lost to the agent’s later edit is asked again', async () => {
+        const {ana, supervisor} = scene;
+        const id = await approveLowPrice();
+        await ana.update(SalesOrder, id, {lines: bagsAt(10, 50_00), status: 'pending_credit'});
+        await syncInTurn(ana, supervisor);
+        expect(await supervisor.get(SalesOrder, id)).toMatchObject({
+            awaitsPriceApproval: true,
+            totalCents: 500_00,
+            syncState: 'synced',
+        });
+        expect(await supervisor.reviews()).toMatchObject([{reason: 'earlier', recordId: id}]);
+    });
+
+    test('a rejected trip is corrected offline at the rate that it was stopped with', async () => {
+        const {ana, supervisor} = scene;
+        await changeTables({kmRateCents: 120});
+        await ana.sync();
+        await changeTables({kmRateCents: 150});
+        const {id} = await ana.save(Trip, {agentId: ana.id, date, startOdo: 1000});
+        await ana.update(Trip, id, {status: 'closed', endOdo: 1210});
+        await syncInTurn(ana, supervisor);
+        await supervisor.update(Trip, id, {status: 'rejected', reason: 'Too far', decidedBy: supervisor.id});
+        await syncInTurn(supervisor, ana);
+
+        await ana.update(Trip, id, {endOdo: 1120, expenses: [{id: newId(), type: 'toll', amountCents: 30_00}]});
+        await ana.update(Trip, id, {status: 'closed'});
+        await syncInTurn(ana, supervisor);
+        await supervisor.update(Trip, id, {status: 'approved', reason: ''});
+        await syncInTurn(supervisor, ana);
+        expect(await ana.get(Trip, id)).toMatchObject({
+            status: 'approved',
+            reimbursementCents: 174_00,
+            syncState: 'synced',
+        });
+    });
+
+    test.each(['before', 'after'])('a receipt made offline %s the discounts changed keeps its weight', async when => {
+        const {ana, admin, customer} = scene;
+        const crop = await admin.save(Crop, {name: 'Soy', cycleDays: 120});
+        await syncInTurn(admin, ana);
+        const receive = () =>
+            ana.save(ProductionReceipt, {
+                ...{customerId: customer.id, cropId: crop.id, date, season: '2026/27'},
+                ...{grossKg: 30_000, tareKg: 10_000, moisturePct: 16, impurityPct: 2},
+                ...{moistureBase: 14, moistureFactor: 1.5, impurityBase: 1},
+            });
+        const early = when === 'before' && (await receive());
+        await changeTables({moistureBase: 13});
+        const {id} = early || (await receive());
+        await syncInTurn(ana, admin);
+        expect(await admin.get(ProductionReceipt, id)).toMatchObject({netKg: 19_200, moistureBase: 14});
+        expect((await receive()).netKg).toBe(18_900);
+    });
+});
