@@ -46,6 +46,7 @@ export const evaluation = {
         ],
     },
     classes: {
+        proposed: ['Proposed class', 'Classe proposta'],
         title: ['Classes by potential', 'Classes por potencial'],
         hint: [
             'Potential is the value of the inputs in this season’s plans. The first 80% of it is A, the next 15% B and the rest C. Tap a letter to override.',

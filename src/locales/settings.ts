@@ -2,6 +2,7 @@ import type {Texts} from './keys';
 
 export const settings = {
     title: ['Settings', 'Configurações'],
+    tables: ['Units, discounts and rates', 'Unidades, descontos e valores'],
     organization: ['Organisation', 'Organização'],
     country: ['Country code', 'Código do país'],
     countryHint: [

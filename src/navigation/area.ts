@@ -9,6 +9,7 @@ export type Loader<Props> = () => Promise<{default: ComponentType<Props>}>;
 /** The places where one area's screen shows parts that other areas supply, and the props that each part gets. */
 export interface Slots {
     home: object;
+    settings: object;
     customer: {customerId: string};
     property: {customerId: string; propertyId: string};
     briefing: {customerId: string; visitId: string};

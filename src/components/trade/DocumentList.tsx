@@ -62,6 +62,7 @@ export function DocumentList<Filter extends object, Item extends {id: string}>(
                         pages={pages}
                         isFiltered={props.isFiltered || search !== ''}
                         empty={{...props.empty, actions: [add]}}
+                        sectionOf={item => props.rowOf(item).date?.slice(0, 4) ?? ''}
                         row={item => (
                             <Row
                                 {...props.rowOf(item)}

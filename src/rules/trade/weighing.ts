@@ -27,15 +27,20 @@ export function discountTableFor(
 
 const excess = (measured: number, base: number) => (measured > base ? Big(measured).minus(base) : Big(0));
 
-/** The load, each discount as a fraction of it, and the net weight rounded to 1 kg. */
+/** The load, each discount as a fraction of it and in whole kg that add up, and the net weight rounded to 1 kg. */
 export function weigh(weighing: Weighing) {
     const load = Big(weighing.grossKg).minus(weighing.tareKg);
     const moisture = excess(weighing.moisturePct, weighing.moistureBase).times(weighing.moistureFactor).div(100);
     const impurity = excess(weighing.impurityPct, weighing.impurityBase).div(100);
+    const netKg = load.times(Big(1).minus(moisture).minus(impurity)).round(0, Big.roundHalfUp).toNumber();
+    const lostKg = load.round(0).toNumber() - netKg;
+    const moistureKg = impurity.eq(0) ? lostKg : Math.min(lostKg, load.times(moisture).round(0).toNumber());
     return {
         loadKg: load.toNumber(),
         moistureDiscount: moisture.toNumber(),
         impurityDiscount: impurity.toNumber(),
-        netKg: load.times(Big(1).minus(moisture).minus(impurity)).round(0, Big.roundHalfUp).toNumber(),
+        moistureKg,
+        impurityKg: lostKg - moistureKg,
+        netKg,
     };
 }

@@ -1,3 +1,4 @@
+import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {CodeText} from '../../components/accounts/RecoveryCode';
@@ -8,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
-import {CODE_LIFETIME_HOURS} from '../../entities/User';
+import {CODE_LIFETIME_HOURS, type User} from '../../entities/User';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -20,10 +21,20 @@ export default function UserList() {
     const me = useSession().user;
     const users = useRead(listUsers);
     const [issued, setIssued] = useState<{name: string; code: string} | null>(null);
+    const [exportAction, exportDialog] = useExport<User>(async () => ({
+        name: t('accounts.users'),
+        rows: await listUsers(),
+        columns: [
+            {title: t('common.name'), value: user => user.name},
+            {title: t('accounts.email'), value: user => user.email},
+            {title: t('accounts.role'), value: user => t(`common.roles.${user.role}`)},
+            {title: t('common.status'), value: user => (user.active ? '' : t('accounts.inactive'))},
+        ],
+    }));
     const add = {label: t('accounts.newUser'), icon: 'plus', onPress: () => go('Users/Form')};
 
     return (
-        <Screen title={t('accounts.users')} actions={[add]} body="fill">
+        <Screen title={t('accounts.users')} actions={[exportAction, add]} body="fill">
             <PagedList
                 pages={users}
                 empty={{icon: 'account-multiple-outline', title: t('accounts.users'), actions: [add]}}
@@ -54,6 +65,7 @@ export default function UserList() {
                     </View>
                 </Sheet>
             )}
+            {exportDialog}
         </Screen>
     );
 }

@@ -1,3 +1,4 @@
+import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Figures} from '../../components/Figures';
@@ -5,7 +6,7 @@ import {DateField, MoneyField, RecordForm} from '../../components/form';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
 import {useRead, useRecord} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
-import {mayChange, mayWrite} from '../../entities/core/permissions';
+import {mayChange} from '../../entities/core/permissions';
 import {CreditProposal} from '../../entities/CreditProposal';
 import {Customer} from '../../entities/Customer';
 import {t} from '../../locales';
@@ -22,6 +23,7 @@ export default function CustomerCredit({customerId}: {customerId: string}) {
     const {user, organization} = useSession();
     const {data: position} = useRead(readCreditPosition, customerId);
     const limitCents = useRecord(Customer, customerId).data?.creditLimitCents ?? organization.defaultCreditLimitCents;
+    const mayAdd = useMayAddFor(CreditProposal, customerId);
     const [isSettingLimit, setIsSettingLimit] = useState(false);
 
     return (
@@ -40,7 +42,7 @@ export default function CustomerCredit({customerId}: {customerId: string}) {
                     icon: 'tune',
                     onPress: () => setIsSettingLimit(true),
                 },
-                mayWrite(CreditProposal, user.role) && {
+                mayAdd && {
                     label: t('credit.add'),
                     icon: 'plus',
                     onPress: () => go('Credit/Form', {customerId}),

@@ -1,3 +1,4 @@
+import {useNavigator} from '../../navigation/context';
 import {StyleSheet, View} from 'react-native';
 import {ModuleTiles} from '../../components/ModuleTiles';
 import {Parts} from '../../components/Parts';
@@ -10,12 +11,14 @@ import {layout, useIsWide} from '../../styles/layout';
 
 export default function Hub() {
     const {user, organization} = useSession();
+    const {go} = useNavigator();
     const isWide = useIsWide();
 
     return (
         <Screen
             title={t('home.hello', {name: user.name.split(' ')[0]})}
             subtitle={joinDetails(formatDate(today(), 'weekdayDayMonth'), organization.name)}
+            actions={[{label: t('settings.title'), icon: 'cog-outline', onPress: () => go('Settings/Menu')}]}
             body={isWide ? 'wide' : 'column'}>
             <View style={[layout.stack, isWide && styles.columns]}>
                 <View style={[layout.stack, isWide && layout.fill]}>

@@ -1,3 +1,4 @@
+import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -14,7 +15,7 @@ import {formatMoney} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {seasonOf} from '../../rules/seasons';
 import {today} from '../../services/clock';
-import {listClassProposals, setClasses} from '../../services/insights/classes';
+import {type ClassProposal, listClassProposals, setClasses} from '../../services/insights/classes';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 
@@ -26,6 +27,16 @@ export default function Classes() {
     const season = seasonOf(today());
     const proposals = useRead(listClassProposals, season);
     const [overrides, setOverrides] = useState<Record<string, Customer['class']>>({});
+    const [exportAction, exportDialog] = useExport<ClassProposal>(async () => ({
+        name: t('evaluation.classes.title'),
+        rows: await listClassProposals(season),
+        columns: [
+            {title: t('common.customer'), value: customer => customer.name},
+            {title: t('opportunities.potential'), value: customer => customer.potentialCents, kind: 'money'},
+            {title: t('actions.class'), value: customer => customer.class},
+            {title: t('evaluation.classes.proposed'), value: customer => customer.proposed},
+        ],
+    }));
     const changes = (proposals.data ?? []).flatMap(({id, proposed, class: current}) => {
         const chosen = overrides[id] ?? proposed;
         return chosen === current ? [] : [{id, class: chosen}];
@@ -40,6 +51,7 @@ export default function Classes() {
         <Screen
             title={t('evaluation.classes.title')}
             subtitle={season}
+            actions={[exportAction]}
             body="fill"
             footer={
                 changes.length > 0 && (
@@ -82,6 +94,7 @@ export default function Classes() {
                     </View>
                 )}
             />
+            {exportDialog}
         </Screen>
     );
 }

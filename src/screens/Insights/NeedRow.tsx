@@ -39,7 +39,8 @@ interface Props {
 
 export function NeedRow({need, ofCustomer, inFull}: Props) {
     const {go} = useNavigator();
-    const mayAct = mayWrite(SalesOrder, useSession().user.role) && need.gap > 0;
+    const {id: userId, role} = useSession().user;
+    const mayAct = mayWrite(SalesOrder, role) && (role !== 'agent' || need.agentId === userId) && need.gap > 0;
     const [gap, needed, ordered] = [need.gap, need.needed, need.ordered].map(quantity =>
         formatQuantity(quantity, need.doseUnit),
     );

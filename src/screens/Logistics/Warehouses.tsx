@@ -1,3 +1,4 @@
+import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {CheckField, NumberField, RecordForm, TextField} from '../../components/form';
 import {PagedList} from '../../components/PagedList';
@@ -12,9 +13,18 @@ import {tonnes} from './LoadLine';
 
 export default function Warehouses() {
     const [editing, setEditing] = useState<{id?: string} | null>(null);
+    const [exportAction, exportDialog] = useExport<Warehouse>(async () => ({
+        name: t('logistics.warehouses'),
+        rows: await listWarehouses(),
+        columns: [
+            {title: t('common.name'), value: warehouse => warehouse.name},
+            {title: `${t('logistics.capacity')} (kg)`, value: warehouse => warehouse.capacityKg},
+            {title: t('common.status'), value: ({active}) => t(active ? 'logistics.inUse' : 'logistics.outOfUse')},
+        ],
+    }));
     const add = {label: t('logistics.addWarehouse'), icon: 'plus', onPress: () => setEditing({})};
     return (
-        <Screen title={t('logistics.warehouses')} actions={[add]} body="fill">
+        <Screen title={t('logistics.warehouses')} actions={[exportAction, add]} body="fill">
             <PagedList
                 pages={useRead(listWarehouses)}
                 empty={{icon: 'silo-outline', title: t('logistics.noWarehouses'), actions: [add]}}
@@ -40,6 +50,7 @@ export default function Warehouses() {
                     {!!editing.id && <CheckField name="active" label={t('logistics.inUse')} />}
                 </RecordForm>
             )}
+            {exportDialog}
         </Screen>
     );
 }

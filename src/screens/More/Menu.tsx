@@ -1,3 +1,4 @@
+import {MenuGroups} from '../../components/MenuGroups';
 import {Avatar} from 'react-native-paper';
 import {Banner} from '../../components/Banner';
 import {confirm} from '../../components/feedback';
@@ -10,13 +11,10 @@ import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
 import {t} from '../../locales';
 import {currentLanguage} from '../../locales/language';
-import {menuFor} from '../../navigation/area';
 import {usePlace} from '../../navigation/context';
 import {leaveDemo} from '../../services/accounts/demo';
 import {signOut} from '../../services/accounts/signIn';
 import {mayTranslateStarters, translateStarters} from '../../services/starterWords';
-
-const GROUPS = ['catalogues', 'organization', 'device'] as const;
 
 async function confirmSignOut(): Promise<void> {
     if (
@@ -33,12 +31,13 @@ async function confirmSignOut(): Promise<void> {
 export default function Menu() {
     const {go} = usePlace();
     const {user, isDemo} = useSession();
-    const entries = menuFor(user.role);
     const language = currentLanguage();
     const {data: mayTranslate} = useRead(mayTranslateStarters, language);
 
     return (
-        <Screen title={t('common.tabs.More')}>
+        <Screen
+            title={t('common.tabs.More')}
+            actions={[{label: t('settings.title'), icon: 'cog-outline', onPress: () => go('Settings/Menu')}]}>
             <Section rows>
                 <Row
                     leading={<Avatar.Text size={48} label={[...user.name][0].toUpperCase()} />}
@@ -47,15 +46,7 @@ export default function Menu() {
                 />
             </Section>
             <ModuleTiles />
-            {GROUPS.filter(group => entries.some(entry => entry.group === group)).map(group => (
-                <Section key={group} title={t(`home.groups.${group}`)} rows>
-                    {entries
-                        .filter(entry => entry.group === group)
-                        .map(({route, icon, title}) => (
-                            <Row key={route} icon={icon} title={t(title)} onPress={() => go(route)} />
-                        ))}
-                </Section>
-            ))}
+            <MenuGroups groups={['catalogues', 'organization', 'device']} />
             <Section title={t('accounts.language')}>
                 <LanguageChips />
                 {mayTranslate && (

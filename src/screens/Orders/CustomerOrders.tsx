@@ -1,7 +1,6 @@
+import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
 import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
-import {mayWrite} from '../../entities/core/permissions';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
@@ -10,7 +9,7 @@ import {orderRow} from './orderRow';
 
 export default function CustomerOrders({customerId}: {customerId: string}) {
     const {go} = useNavigator();
-    const mayAdd = mayWrite(SalesOrder, useSession().user.role);
+    const mayAdd = useMayAddFor(SalesOrder, customerId);
     return (
         <DocumentSection
             title={t('orders.title')}

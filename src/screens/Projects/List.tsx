@@ -1,3 +1,5 @@
+import {EVERY_ROW} from '../../services/database';
+import {useExport} from '../../components/exporting';
 import {View} from 'react-native';
 import {Chips} from '../../components/Chips';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
@@ -21,12 +23,13 @@ import {
     listProjects,
     pipelineChoices,
     type PipelineFilter,
+    type ProjectCard,
     type StageTotal,
     stageTotals,
 } from '../../services/projects/pipeline';
 import {layout, useIsWide} from '../../styles/layout';
 import {Board, describeTotal} from './parts/Board';
-import {ProjectRow} from './parts/ProjectRow';
+import {ProjectRow, stageStatus} from './parts/ProjectRow';
 
 function StageList({totals, filter, empty}: {totals: StageTotal[]; filter: PipelineFilter; empty: EmptyStateProps}) {
     const chosen = totals.find(total => total.stage === filter.stage);
@@ -72,7 +75,19 @@ export default function List({agentId, season, ...params}: Routes['Projects/List
         value: filter[name] ?? null,
         onChange: (value: string | null) => setParams({[name]: value ?? undefined}),
     });
+    const [exportAction, exportDialog] = useExport<ProjectCard>(async () => ({
+        name: t('projects.title'),
+        rows: await listProjects(filter, EVERY_ROW),
+        columns: [
+            {title: t('common.customer'), value: card => card.customerName},
+            {title: t('actions.name'), value: card => card.title},
+            {title: t('common.season'), value: card => card.season},
+            {title: t('projects.stage'), value: card => stageStatus(card).label},
+            {title: t('projects.tabs.budget'), value: card => card.budgetCents, kind: 'money'},
+        ],
+    }));
     const menu = [
+        exportAction,
         {label: t('projects.alerts.title'), icon: 'calendar-alert-outline', onPress: () => go('Projects/Deadlines')},
         {label: t('finance.lines.title'), icon: 'bank-outline', onPress: () => go('Projects/CreditLines')},
         mayWrite(ProjectTemplate, role) && {
@@ -138,6 +153,7 @@ export default function List({agentId, season, ...params}: Routes['Projects/List
                     )}
                 </Loaded>
             )}
+            {exportDialog}
         </Screen>
     );
 }

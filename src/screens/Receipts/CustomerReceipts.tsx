@@ -1,7 +1,6 @@
+import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
 import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
-import {mayWrite} from '../../entities/core/permissions';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
@@ -10,7 +9,7 @@ import {receiptRow} from './receiptRow';
 
 export default function CustomerReceipts({customerId}: {customerId: string}) {
     const {go} = useNavigator();
-    const mayAdd = mayWrite(ProductionReceipt, useSession().user.role);
+    const mayAdd = useMayAddFor(ProductionReceipt, customerId);
     return (
         <DocumentSection
             title={t('receipts.deliveries')}

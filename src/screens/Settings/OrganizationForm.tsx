@@ -40,7 +40,7 @@ export default function OrganizationForm() {
     };
 
     return (
-        <RecordForm entity={Organization} id={organization.id} title={t('settings.title')} onSaved={onSaved}>
+        <RecordForm entity={Organization} id={organization.id} title={t('settings.tables')} onSaved={onSaved}>
             {({referenceCropId}) => (
                 <>
                     <Section title={t('settings.organization')}>

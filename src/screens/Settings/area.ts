@@ -2,19 +2,20 @@ import {defineArea} from '../../navigation/area';
 
 declare module '../../navigation/routes' {
     interface Routes {
+        'Settings/Menu': NoParams;
         'Settings/Organization': NoParams;
     }
 }
 
 export const settingsArea = defineArea({
     tab: 'More',
-    screens: {'Settings/Organization': () => import('./OrganizationForm')},
+    screens: {'Settings/Menu': () => import('./Menu'), 'Settings/Organization': () => import('./OrganizationForm')},
     only: {'Settings/Organization': ['admin']},
     menu: [
         {
             route: 'Settings/Organization',
-            title: 'settings.title',
-            icon: 'cog-outline',
+            title: 'settings.tables',
+            icon: 'tune',
             group: 'organization',
             order: 10,
         },

@@ -26,7 +26,10 @@ export const syncArea = defineArea({
     },
     only: {'Sync/SwitchOn': ['admin']},
     menu: [{route: 'Sync/Status', title: 'sync.title', icon: 'cloud-sync-outline', group: 'device', order: 10}],
-    parts: {home: [{order: 80, load: () => import('./HomeCard')}]},
+    parts: {
+        home: [{order: 80, load: () => import('./HomeCard')}],
+        settings: [{order: 10, load: () => import('./HomeCard')}],
+    },
     async onSession() {
         await restartSync();
         return restartSync;

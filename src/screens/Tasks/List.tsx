@@ -1,3 +1,5 @@
+import {EVERY_ROW} from '../../services/database';
+import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Chips} from '../../components/Chips';
@@ -29,7 +31,17 @@ export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List
     const [form, setForm] = useState<{id?: string} | null>(null);
     const isAgent = user.role === 'agent';
     const done = show === 'done';
-    const pages = usePages(listTasks, {done, ownerId: !isAgent && whose === 'mine' ? user.id : undefined});
+    const filter = {done, ownerId: !isAgent && whose === 'mine' ? user.id : undefined};
+    const pages = usePages(listTasks, filter);
+    const [exportAction, exportDialog] = useExport<TaskItem>(async () => ({
+        name: t('tasks.title'),
+        rows: await listTasks(filter, EVERY_ROW),
+        columns: [
+            {title: t('common.customer'), value: task => task.customerName},
+            {title: t('tasks.text'), value: task => task.text},
+            {title: t('tasks.dueDate'), value: task => task.dueDate, kind: 'date'},
+        ],
+    }));
     const add = {label: t('tasks.new'), icon: 'plus', onPress: () => setForm({})};
     const options = (...values: ('open' | 'done' | 'mine' | 'team')[]) =>
         values.map(value => ({value: value as string, label: t(`tasks.filters.${value}`)}));
@@ -40,6 +52,7 @@ export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List
             body="fill"
             actions={[
                 {label: t('tasks.reminders.title'), icon: 'bell-outline', onPress: () => go('Tasks/Reminders')},
+                exportAction,
                 add,
             ]}>
             <FilterBar>
@@ -85,6 +98,7 @@ export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List
                 )}
             />
             {form && <TaskForm id={form.id} onClose={() => setForm(null)} />}
+            {exportDialog}
         </Screen>
     );
 }

@@ -4,7 +4,7 @@ import {createReader, type Reader} from './reader';
 import {type Sql, sql} from './sql';
 import {type Transaction, writeAs} from './writer';
 
-export {type Page, paged, type Reader} from './reader';
+export {EVERY_ROW, type Page, paged, type Reader} from './reader';
 export {allOf, contains, joinSql, rawSql, type Sql, sql} from './sql';
 export type {Transaction} from './writer';
 

@@ -10,6 +10,9 @@ export interface Page {
     offset: number;
 }
 
+/** For an export. */
+export const EVERY_ROW: Page = {limit: -1, offset: 0};
+
 export const paged = ({limit, offset}: Page): Sql => sql`LIMIT ${limit} OFFSET ${offset}`;
 
 /** The one way to read. Every query carries the actor's scope. */

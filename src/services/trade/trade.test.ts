@@ -1,3 +1,4 @@
+import {weigh} from '../../rules/trade/weighing';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {openEmptyWorkspace, openSampleWorkspace} from '../../../testing/workspace';
 import {
@@ -160,6 +161,11 @@ describe('receipts', () => {
         [{date: '2072-01-06'}, 'date'],
     ])('refuse %j by its field', async (changes, path) => {
         await expect(receive(changes)).rejects.toMatchObject({problems: [{path}]});
+    });
+
+    test('show discounts that add up to the net weight', async () => {
+        const receipt = await receive({grossKg: 27_080, tareKg: 17_740, moisturePct: 16.9, impurityPct: 1.4});
+        expect(weigh(receipt)).toMatchObject({loadKg: 9340, moistureKg: 406, impurityKg: 38, netKg: 8896});
     });
 
     test('refuse discounts that leave nothing', async () => {
