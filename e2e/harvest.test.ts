@@ -96,6 +96,12 @@ describe.each(WIDTHS)('on a %s', width => {
         await valueOf(app, 'Planting date').toBe('04/01/2027');
         await app.tap('Save');
         await app.see('Maize, 2nd crop · Boa Vista');
+        await app.tap('Add the next crop');
+        await app.choose('Crop', 'Soybean');
+        await app.fill('Planting date', '01/10/2027');
+        await app.control('Season: 2027/28');
+        await expect.poll(async () => (await app.control('Second crop of the season')).isChecked()).toBe(false);
+        await app.tap('Back');
         await app.tap(/^Soybean · 100 ha · Planned/);
 
         await app.tap('Record the planting');

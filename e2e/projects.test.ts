@@ -2,6 +2,7 @@ import {unzipSync} from 'fflate';
 import {describe, expect, test} from 'vitest';
 import {formatDate} from '../src/locales/format';
 import {addDays, dateAt} from '../src/rules/dates';
+import {seasonOf} from '../src/rules/seasons';
 import {pdfText} from '../testing/pdfText';
 import {openDemo, openOrganization, WIDTHS} from './support/app';
 
@@ -96,7 +97,12 @@ async function prepare(app) {
 
     await app.tap('Raise a credit proposal');
     expect(await (await app.field('Requested amount')).inputValue()).toBe('400,000');
-    await app.tap('Back');
+    await app.tap('Submit');
+    await app.see('Comments');
+    await app.page.getByRole('button', {name: 'More actions'}).last().click();
+    await app.tap('Open the project');
+    await app.tap('Financing');
+    await app.control(/R\$400,000\.00.*Submitted/);
 
     await app.tap('Documents');
     for (const paper of ['Identity and tax ID', 'Land title or lease', 'Rural registry receipt']) {
@@ -139,6 +145,8 @@ async function inspect(app) {
     expect(await pdfText((await app.download('Report (PDF)')).bytes)).toMatch(
         /Flowering 100 ha 92 ha -8% 3,600 kg\/ha 3,300 kg\/ha/,
     );
+    await app.open('Harvest/List', {season: seasonOf(addDays(dateAt(Date.now(), 'America/Sao_Paulo'), -57))});
+    await app.see('330,000 kg');
 }
 
 describe.each(WIDTHS)('projects on a %s', width => {

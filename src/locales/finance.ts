@@ -90,6 +90,10 @@ export const finance = {
         ],
         short: ['The cash flow does not cover the instalments.', 'O fluxo de caixa não cobre as parcelas.'],
     },
+    uncosted: [
+        'No costs are given for {{crops}}. Unless other costs include them, the cover is too high.',
+        'Não há custos informados para {{crops}}. Se não estiverem em outros custos, a cobertura está superestimada.',
+    ],
     cropCostsNote: [
         'Years count from the release. Year 1’s costs leave out what the loan pays for, since the instalments repay it, and include insurance and fees.',
         'Os anos contam da liberação. Os custos do ano 1 excluem o que o crédito paga, pois as parcelas o devolvem, e incluem seguro e tarifas.',

@@ -156,6 +156,7 @@ export const projects = {
         ],
         area: ['Area', 'Área'],
         yield: ['Yield', 'Produtividade'],
+        sack: ['Sack', 'Saca'],
         price: ['Price per sack', 'Preço por saca'],
         costs: ['Yearly cash costs', 'Custos anuais'],
         harvest: ['Harvest', 'Colheita'],

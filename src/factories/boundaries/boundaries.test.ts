@@ -67,6 +67,16 @@ describe('the same field, as people save it', () => {
     });
 });
 
+// The places are those that PROJ gives for 53° W, 25° S on each datum.
+it.each([
+    ['D_South_American_1969', '6378160,298.25', [-53.00051, -25.000475]],
+    ['D_Corrego_Alegre', '6378388,297', [-53.000627, -25.000387]],
+])('moves a shapefile on %s to WGS 84', async (datum, spheroid, [lng, lat]) => {
+    const prj = `GEOGCS["Old",DATUM["${datum}",SPHEROID["Old",${spheroid}]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]`;
+    const [{boundary}] = (await read(zipSync({'a.shp': shapefileOf([boxAt(-53, -25)]), 'a.prj': strToU8(prj)}))).fields;
+    expect(boundary[0][0]).toContainEqual([expect.closeTo(lng, 5), expect.closeTo(lat, 5)]);
+});
+
 it('gives 27 plots for a KML of 27 fields, each in its place', async () => {
     const wests = Array.from({length: 27}, (_, at) => -53.46 + at / 50);
     const {fields} = await read(kmlOf(...wests.map((west, at) => placemark(`F${at}`, boxAt(west, -24.96)))));

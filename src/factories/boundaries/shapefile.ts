@@ -14,6 +14,21 @@ const SHP = {header: 100, lengthAt: 24, typeAt: 32, recordHeader: 8};
 const DBF = {countAt: 4, headerLengthAt: 8, recordLengthAt: 10, deleted: 0x2a, endOfFields: 0x0d, field: 32};
 const RECORDS_PER_TURN = 25;
 
+/** A .prj names Brazil's older datums without their shift to WGS 84, about 70 m. These are EPSG 15485 and 6193. */
+const DATUM_SHIFTS: [RegExp, string][] = [
+    [
+        /DATUM\["[^"]*(South.American(.Datum)?.1969|SAD.?(19)?69)[^"]*",\s*SPHEROID\[[^[\]]*(\[[^\]]*\])?\]/i,
+        '-67.35,3.88,-38.22',
+    ],
+    [/DATUM\["[^"]*Corrego.Alegre[^"]*",\s*SPHEROID\[[^[\]]*(\[[^\]]*\])?\]/i, '-206.05,168.28,-3.82'],
+];
+
+function withDatumShift(prj: string): string {
+    return prj.includes('TOWGS84')
+        ? prj
+        : DATUM_SHIFTS.reduce((text, [datum, shift]) => text.replace(datum, `$&,TOWGS84[${shift},0,0,0,0]`), prj);
+}
+
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 function joined(head: Uint8Array, body: Uint8Array): Uint8Array {
@@ -64,7 +79,7 @@ export async function readShapefile({shp, dbf, prj, cpg}: Parts, pause: Pause): 
     // as polygons, holes are placed by winding and bounding box alone, and rings that fit nowhere are dropped.
     const isPolygon = header[SHP.typeAt] % 10 === 5;
     header[SHP.typeAt] -= isPolygon ? 2 : 0;
-    const projection = prj && decodeText(prj).trim();
+    const projection = prj && withDatumShift(decodeText(prj).trim());
     const readRows = dbf && dbf.length > DBF.field ? rowReader(dbf, cpg) : null;
 
     const features: RawFeature[] = [];

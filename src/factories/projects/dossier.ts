@@ -3,7 +3,7 @@ import {formatDate, formatMoney, joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {verticesOf} from '../../rules/geo';
 import type {Block, PdfContent} from '../pdf';
-import {appraisalFacts, capacityFacts, loanFacts, sourceFacts, standingOf, verdictOf} from './facts';
+import {appraisalFacts, capacityFacts, loanFacts, sourceFacts, standingOf, uncostedWarning, verdictOf} from './facts';
 import {type ProjectFile, userIn} from './projectFile';
 import {
     areasOf,
@@ -134,7 +134,8 @@ function repayment({project, capacity}: ProjectFile): Blocks {
     if (!capacity) {
         return [];
     }
-    const bars = capacity.years.slice(0, 10).flatMap(year =>
+    const uncosted = uncostedWarning(project);
+    const bars = capacity.years.flatMap(year =>
         (['available', 'instalments'] as const).map(part => ({
             label: `${t('finance.year')} ${year.year}: ${t(`finance.${part}`)}`,
             value: year[`${part}Cents`],
@@ -143,6 +144,7 @@ function repayment({project, capacity}: ProjectFile): Blocks {
     );
     return [
         {kind: 'text', style: 'strong', text: t(`finance.verdicts.${verdictOf(capacity)}`)},
+        uncosted && {kind: 'notice', text: uncosted},
         {kind: 'facts', columns: 3, facts: capacityFacts(capacity, project.household)},
         tableBlock(cashFlowTable(capacity)),
         note(t(project.kind === 'cropCosts' ? 'finance.cropCostsNote' : 'finance.investmentNote')),

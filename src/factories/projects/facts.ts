@@ -7,6 +7,7 @@ import type {Capacity, CashYear} from '../../rules/finance/cashFlow';
 import type {LineLimits} from '../../rules/finance/creditLine';
 import {dueDateOf, type Simulation} from '../../rules/finance/loan';
 import type {Appraisal} from '../../rules/projects/analysis';
+import {uncostedCrops} from '../../rules/projects/budget';
 import {shownCover} from './tables';
 
 /** A label and its value, worded the same on the screen and on paper. */
@@ -67,6 +68,12 @@ export function capacityFacts({worst, worstInBadYear, breakEvenFall}: Capacity, 
 
 export function verdictOf({worst, worstInBadYear}: Capacity): 'short' | 'tight' | 'covered' {
     return Number(worst?.surplusCents) < 0 ? 'short' : Number(worstInBadYear?.surplusCents) < 0 ? 'tight' : 'covered';
+}
+
+/** A crop that brings revenue and no costs makes the cover look better than it is. */
+export function uncostedWarning(project: Pick<Project, 'kind' | 'crops' | 'lines'>): string | false {
+    const names = uncostedCrops(project).map(crop => crop.name);
+    return names.length > 0 && t('finance.uncosted', {crops: [...new Set(names)].join(', ')});
 }
 
 export function appraisalFacts({npvCents, rates, paybackYears}: Appraisal, discountRatePct: number): Fact[] {

@@ -81,6 +81,7 @@ export function cropsTable(file: ProjectFile): FigureTable {
             column('projects.crops.harvest', 'date'),
             column('projects.crops.area', 'number', areaUnit().label),
             column('projects.crops.yield', 'number', yieldUnit().label),
+            column('projects.crops.sack', 'number', 'kg'),
             column('projects.crops.price'),
             column('finance.revenue'),
         ],
@@ -89,10 +90,11 @@ export function cropsTable(file: ProjectFile): FigureTable {
             crop.harvestDate,
             fromStored(crop.areaHa, areaUnit().factor),
             yieldOf(crop),
+            crop.sackKg,
             crop.priceCents,
             cropRevenueCents(crop),
         ]),
-        total: [t('common.total'), null, null, null, null, sumCents(crops, cropRevenueCents)],
+        total: [t('common.total'), null, null, null, null, null, sumCents(crops, cropRevenueCents)],
     };
 }
 

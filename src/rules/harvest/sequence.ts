@@ -1,8 +1,19 @@
 import {addDays, type CalendarDate, daysBetween} from '../dates';
+import {seasonOf} from '../seasons';
 import {type Land, type LandUser, overusesOf} from './landUse';
 import {type PlanDates, spanOf} from './plan';
 
 type Sequenced = LandUser & PlanDates & {previousPlanId: string | null};
+
+/** Planted from December to June after a crop of the same season. One that replaces a lost crop is not a second. */
+export function isSecondCrop(plantDate: CalendarDate, previous: Pick<LandUser, 'startDate' | 'status'>): boolean {
+    const month = Number(plantDate.slice(5, 7));
+    return (
+        previous.status !== 'lost' &&
+        seasonOf(previous.startDate) === seasonOf(plantDate) &&
+        (month === 12 || month <= 6)
+    );
+}
 
 export interface Postponement<Plan> {
     /** With its new dates. */

@@ -2,6 +2,7 @@ import type {CalendarDate} from '../dates';
 import {sumCents} from '../finance/sum';
 import {valueCents} from '../harvest/value';
 import {type Cents, multiplyCents} from '../money';
+import type {ProjectKind} from './stages';
 
 export const BUDGET_CATEGORIES = [
     'seed',
@@ -46,6 +47,19 @@ export function linesByCrop<Row extends Line, Crop extends {key: string}>({
             return {crop, lines: own, totalCents: sumCents(own, lineCents)};
         })
         .filter(group => group.lines.length > 0);
+}
+
+/** In a crop-cost project, a typed estimate or a line of no one crop is taken to cover them all. */
+export function uncostedCrops<Crop extends {key: string; costsCents: Cents}>(project: {
+    kind: ProjectKind;
+    crops: Crop[];
+    lines: Line[];
+}): Crop[] {
+    if (project.kind !== 'cropCosts') {
+        return project.crops.filter(crop => crop.costsCents === 0);
+    }
+    const costed = new Set(project.lines.filter(line => line.unitPriceCents > 0).map(line => line.cropKey));
+    return costed.size === 0 || costed.has(null) ? [] : project.crops.filter(crop => !costed.has(crop.key));
 }
 
 export function spentByCategory(lines: Line[], spending: {category: BudgetCategory | null; amountCents: Cents}[]) {

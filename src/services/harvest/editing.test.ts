@@ -18,6 +18,7 @@ import {db, removeRecord, saveRecord, sql, updateRecord} from '../database';
 import {keyStagesDue} from './dueStages';
 import {changePlan, recordHarvest, recordLoss, recordPlanting, stepBack} from './editing';
 import {flaggedPlanIds} from './land';
+import {newPlan} from './newPlan';
 import {getPlan} from './plans';
 
 const OCT_JAN = ['2026-10-01', '2027-01-29'];
@@ -52,6 +53,15 @@ describe('on 100 ha', () => {
         await removeRecord(ProductionReceipt, receipt.id);
         await removeRecord(HarvestPlan, id);
         expect(await db.find(HarvestPlan)).toEqual([]);
+    });
+
+    test.each([
+        ['soybean', OCT_JAN, '2026/27', true],
+        ['maize', ['2027-02-20', '2027-07-10'], '2027/28', false],
+        ['wheat', ['2026-07-05', '2026-11-05'], '2026/27', false],
+    ])('the crop after %s of %j starts in %s, as a second crop: %s', async (crop, dates, season, secondCrop) => {
+        const {id: previousPlanId} = await farm.plant(crop, 100, dates);
+        expect(await newPlan({season: '2026/27', previousPlanId})).toMatchObject({season, secondCrop});
     });
 
     test('60 + 60 ha at once are refused, naming the plan in the way', async () => {

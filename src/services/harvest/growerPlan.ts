@@ -2,7 +2,7 @@ import {Customer} from '../../entities/Customer';
 import {User} from '../../entities/User';
 import {type PdfContent, renderPdf} from '../../factories/pdf';
 import {t} from '../../locales';
-import {formatDate, formatMoney, joinDetails} from '../../locales/format';
+import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import type {NamedBytes} from '../../rules/files';
 import {marginGrid} from '../../rules/harvest/economics';
@@ -60,14 +60,19 @@ function moneyBlocks(detail: PlanDetail): Blocks {
     const show = planMeasures(plan, plan.crop);
     const {titles, rows} = moneyTable(detail);
     const grid = marginGrid(plan, market);
+    const perArea = show.units.moneyPerArea;
     return [
         {kind: 'heading', level: 2, text: t('harvest.money.title')},
         {kind: 'table', columns: titles.map((title, index) => (index === 0 ? left : right)(title)), rows},
         {kind: 'facts', facts: [priceFact(detail), ...breakEvenFacts(detail)]},
+        plan.status !== 'lost' && {kind: 'heading', level: 2, text: t('harvest.money.gridIn', {unit: perArea.label})},
         plan.status !== 'lost' && {
             kind: 'table',
-            columns: [left(t('harvest.money.grid')), ...grid.pricesCents.map(price => right(formatMoney(price)))],
-            rows: grid.rows.map(row => [show.yield(row.yieldKgHa), ...row.centsPerHa.map(show.moneyPerArea)]),
+            columns: [left(show.units.yield.label), ...grid.pricesCents.map(price => right(formatMoney(price)))],
+            rows: grid.rows.map(row => [
+                formatNumber(row.yieldKgHa / show.units.yield.factor, 1),
+                ...row.centsPerHa.map(cents => formatNumber(cents / perArea.factor, 0)),
+            ]),
         },
     ];
 }

@@ -2,9 +2,10 @@ import {Crop} from '../../entities/Crop';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Property} from '../../entities/Property';
 import {addDays} from '../../rules/dates';
+import {isSecondCrop} from '../../rules/harvest/sequence';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {proposeYield} from '../../rules/harvest/yields';
-import type {Season} from '../../rules/seasons';
+import {type Season, seasonOf} from '../../rules/seasons';
 import {db, sql} from '../database';
 import type {PlanDraft} from './editing';
 import {loadLand} from './land';
@@ -20,9 +21,14 @@ export const roundedArea = (ha: number) => Math.round(ha * 100) / 100;
 
 /** The same land from the day it is free. Maize is offered after soybean. */
 async function planAfter(previous: HarvestPlan): Promise<Partial<PlanDraft>> {
-    const {customerId, propertyId, plots, areaHa, season, endDate, soil, water, areaUnit, massUnit} = previous;
-    const land = {customerId, propertyId, plots, areaHa, season, soil, water, areaUnit, massUnit};
-    const draft = {...land, previousPlanId: previous.id, plantDate: endDate, secondCrop: previous.status !== 'lost'};
+    const {customerId, propertyId, plots, areaHa, endDate, soil, water, areaUnit, massUnit} = previous;
+    const land = {customerId, propertyId, plots, areaHa, season: seasonOf(endDate), soil, water, areaUnit, massUnit};
+    const draft = {
+        ...land,
+        previousPlanId: previous.id,
+        plantDate: endDate,
+        secondCrop: isSecondCrop(endDate, previous),
+    };
     const followsSoybean = draft.secondCrop && previous.cropId === starterCropId('soybean');
     const maize = followsSoybean ? await db.get(Crop, starterCropId('maize')) : null;
     if (!maize?.active) {

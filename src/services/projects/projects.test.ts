@@ -19,7 +19,7 @@ import {
 } from '../../entities';
 import {addDays} from '../../rules/dates';
 import {planEconomics} from '../../rules/harvest/economics';
-import {cropRevenueCents} from '../../rules/projects/budget';
+import {cropRevenueCents, uncostedCrops} from '../../rules/projects/budget';
 import {STAGES} from '../../rules/projects/stages';
 import {today} from '../clock';
 import {db, removeRecord, saveRecord, sql, updateRecord} from '../database';
@@ -105,6 +105,12 @@ describe('budget', () => {
         await expect(updateRecord(CreditLine, String(loan?.creditLineId), {maxTermMonths: 99})).rejects.toThrow(
             'notAllowed',
         );
+    });
+
+    it.each(['Crop costs', 'Machine'])('names a crop that brings revenue and no costs to “%s”', async template => {
+        const project = await w.start(template);
+        const rice = {...project.crops[0], key: project.id, name: 'Rice', costsCents: 0};
+        expect(uncostedCrops({...project, crops: [...project.crops, rice]})).toEqual([rice]);
     });
 
     it('does not count the costs that the loan pays for twice', async () => {

@@ -13,6 +13,7 @@ import type {HarvestPlan} from '../../../entities/HarvestPlan';
 import {t} from '../../../locales';
 import {addDays, daysBetween} from '../../../rules/dates';
 import {seasonSpan} from '../../../rules/harvest/plan';
+import {isSecondCrop} from '../../../rules/harvest/sequence';
 import {type Season, seasonOf} from '../../../rules/seasons';
 import {loadLand} from '../../../services/harvest/land';
 import {soleProperty} from '../../../services/harvest/newPlan';
@@ -32,6 +33,7 @@ export function PlanFields({plan, isNew, openedIn}: {plan: HarvestPlan; isNew: b
     const crop = useCrop(plan.cropId);
     const here = useRead(loadLand, plan.propertyId).data ?? null;
     const saved = here?.plans.find(other => other.id === plan.id);
+    const previous = here?.plans.find(other => other.id === plan.previousPlanId);
     const isAnnual = !crop?.perennial;
     const start = plan.actualPlantDate ?? plan.plantDate;
     const cycleDays = isAnnual && start && plan.harvestDate ? daysBetween(start, plan.harvestDate) : 0;
@@ -74,8 +76,9 @@ export function PlanFields({plan, isNew, openedIn}: {plan: HarvestPlan; isNew: b
                     />
                 </FieldRow>
                 {(isNew || !!saved) && <Proposal name="harvestDate" value={proposedHarvest(plan, crop, saved)} />}
-                {isNew && !plan.previousPlanId && (
-                    <Proposal name="season" value={plan.plantDate ? seasonOf(plan.plantDate) : openedIn} />
+                {isNew && <Proposal name="season" value={plan.plantDate ? seasonOf(plan.plantDate) : openedIn} />}
+                {isNew && !!previous && (
+                    <Proposal name="secondCrop" value={plan.plantDate && isSecondCrop(plan.plantDate, previous)} />
                 )}
                 {!!here && !!saved && <NextCropEffect plan={plan} here={here} />}
                 {isAnnual && <CheckField name="secondCrop" label={t('harvest.secondCrop')} />}

@@ -16,6 +16,7 @@ import {
     type Fact,
     formatCover,
     loanFacts,
+    uncostedWarning,
     verdictOf,
 } from '../../../factories/projects/facts';
 import {cashFlowTable, scheduleTable} from '../../../factories/projects/tables';
@@ -108,10 +109,11 @@ export function CapacityResults({
     actions,
 }: {
     capacity: Capacity;
-    project: Pick<Project, 'kind' | 'household'>;
+    project: Pick<Project, 'kind' | 'household' | 'crops' | 'lines'>;
     actions?: Actions;
 }) {
     const verdict = verdictOf(capacity);
+    const uncosted = uncostedWarning(project);
     const series = (['available', 'instalments'] as const).map(part => ({
         label: t(`finance.${part}`),
         values: capacity.years.map(year => fromCents(year[`${part}Cents`])),
@@ -120,6 +122,7 @@ export function CapacityResults({
         <Section rows title={t('finance.capacity')} actions={actions}>
             <View style={[layout.padded, styles.underTitle]}>
                 <Banner tone={VERDICT_TONES[verdict]}>{t(`finance.verdicts.${verdict}`)}</Banner>
+                {uncosted && <Banner tone="warning">{uncosted}</Banner>}
                 <Figures figures={asFigures(capacityFacts(capacity, project.household))} />
                 <Chart
                     label={t('finance.cashFlow')}
