@@ -2,7 +2,7 @@ import {defineConfig} from 'vitest/config';
 
 const resolve = {extensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json']};
 
-export default defineConfig({
+export default defineConfig(({mode}) => ({
     cacheDir: '.cache/vitest',
     test: {
         projects: [
@@ -20,7 +20,7 @@ export default defineConfig({
                 resolve,
                 test: {
                     name: 'browser',
-                    include: ['e2e/**/*.test.ts'],
+                    include: [mode === 'pictures' ? 'e2e/*.pictures.ts' : 'e2e/**/*.test.ts'],
                     globalSetup: 'e2e/support/build.ts',
                     testTimeout: 300_000,
                     hookTimeout: 120_000,
@@ -29,4 +29,4 @@ export default defineConfig({
             },
         ],
     },
-});
+}));

@@ -59,3 +59,13 @@ describe.each(WIDTHS)('customers on a %s', width => {
         await app.shot('products-list');
     });
 });
+
+test('the links under the top bar of a customer’s page jump to its sections', async () => {
+    const app = await openDemo('phone');
+    await app.tap('Customers');
+    await app.tap(/Cascavel/);
+    const top = async () => (await app.page.getByRole('heading', {name: 'Visits', exact: true}).boundingBox()).y;
+    await expect.poll(top).toBeGreaterThan(500);
+    await app.tap('Jump to Visits');
+    await expect.poll(top).toBeLessThan(250);
+});

@@ -2,10 +2,12 @@ import {expect, test} from 'vitest';
 import {WITHOUT_RECORD} from '../testing/demoScreens';
 import {t} from '../src/locales';
 import {languageState} from '../src/locales/language';
+import {mayOpen, registerAreas} from '../src/navigation/area';
 import * as areas from '../src/screens/areas';
 import {faultsOf, strain} from './support/pageChecks';
 import {openSampleDay, settle} from './support/sampleDay';
 
+registerAreas(Object.values(areas));
 const BEFORE_SIGN_IN = Object.values(areas).flatMap(area => area.open ?? []);
 
 /** Between them they cover each width, theme, language and role. */
@@ -21,6 +23,14 @@ async function failuresShown(page, route) {
     return [t('common.screenFailed'), t('errors.failed', {detail: ''}), !WITHOUT_RECORD[route] && t('errors.notFound')]
         .filter(failure => failure && text.includes(failure.trim()))
         .map(failure => `says "${failure}"`);
+}
+
+/** Leaves no screen behind for axe to walk through. */
+function showInstead(page, route, params) {
+    return page.evaluate(hash => {
+        history.replaceState(history.state, '', hash);
+        dispatchEvent(new PopStateEvent('popstate'));
+    }, `#/${route}?${new URLSearchParams(params)}`);
 }
 
 /** Shows the whole of a long screen in one picture. */
@@ -46,10 +56,8 @@ test.each(PASSES)(
 
         async function tour(stops) {
             for (const {name, route, params} of stops.filter(stop => stop.name.match(process.env.SCREENS ?? ''))) {
-                // A tab's root drops the screens behind it, which axe would otherwise walk through.
-                await app.open('More/Menu');
-                await app.open(route, params);
-                await settle(app.page);
+                await showInstead(app.page, route, params);
+                await settle(app);
                 await (isStrained && strain(app.page, names));
                 const found = [...(await failuresShown(app.page, route)), ...(await faultsOf(app.page))];
                 faults.push(...found.map(fault => `${name} ${fault}`));
@@ -59,7 +67,10 @@ test.each(PASSES)(
 
         await tour(screens.filter(({route}) => BEFORE_SIGN_IN.includes(route)));
         await enterDemo();
-        await tour(screens.filter(({route}) => !BEFORE_SIGN_IN.includes(route)));
+        const inside = screens.filter(({route}) => !BEFORE_SIGN_IN.includes(route));
+        // Every screen that the role may not use says the same, so one of them is enough.
+        const refused = inside.find(({route}) => !mayOpen(route, role));
+        await tour(inside.filter(screen => screen === refused || mayOpen(screen.route, role)));
         expect(screens.length).toBeGreaterThan(90);
         expect(faults.join('\n')).toBe('');
     },

@@ -33,7 +33,9 @@ function inspectFront() {
 /** What is wrong with the screen in front, a line each. */
 export async function faultsOf(page) {
     const {words, unnamed, pastTheEdge} = await page.evaluate(inspectFront);
-    const {violations} = await new AxeBuilder({page})
+    // Sending axe to the page takes longer than running it, so it is sent once.
+    const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+    const {violations} = await new AxeBuilder({page, axeSource})
         .options({resultTypes: ['violations'], iframes: false})
         .setLegacyMode()
         .analyze();

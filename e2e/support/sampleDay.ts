@@ -44,24 +44,17 @@ export async function openSampleDay(width, role, options = {}) {
             .nth(1 + ROLES.indexOf(role))
             .click();
         await app.page.getByRole('dialog').waitFor({state: 'detached'});
-        await settle(app.page);
+        await settle(app);
     }
     return {app, enterDemo, ...demo};
 }
 
-/** Waits for a screen that has a heading, no spinner, and has stopped changing. */
-export async function settle(page) {
-    await page.waitForFunction(
-        () => {
-            const front = [...document.querySelectorAll('[role=main], main')].at(-1);
-            const text = front?.textContent;
-            const isReady =
-                front?.querySelector('h1') && !front.querySelector('[role=progressbar]:not([aria-valuenow])');
-            window.quietPolls = isReady && text === window.lastText ? window.quietPolls + 1 : 0;
-            window.lastText = text;
-            return window.quietPolls >= 3 && delete window.lastText;
-        },
-        null,
-        {polling: 50},
-    );
+/** Waits for a screen that has its heading and no spinner, and has stopped changing. */
+export async function settle(app) {
+    await app.settle();
+    await app.page.waitForFunction(() => {
+        const front = [...document.querySelectorAll('main')].at(-1);
+        return front?.querySelector('h1') && !front.querySelector('[role=progressbar]:not([aria-valuenow])');
+    });
+    await app.settle();
 }

@@ -1,5 +1,6 @@
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
+import {useHasRail} from '../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../styles/theme';
 import {Glyph} from './Glyph';
 
@@ -16,12 +17,14 @@ interface Props<Value> {
     /** With a list, several can be on at once. */
     value: Value | Value[] | null | undefined;
     onPress(value: Value): void;
-    /** One line that scrolls sideways, for filters. */
+    /** On a phone, one line that scrolls sideways; for filters. */
     scrolls?: boolean;
 }
 
 /** A few choices, all in view. */
-export function Chips<Value>({label, options, value, onPress, scrolls}: Props<Value>) {
+export function Chips<Value>({label, options, value, onPress, ...props}: Props<Value>) {
+    // A mouse cannot drag a line sideways.
+    const scrolls = !useHasRail() && props.scrolls;
     const {colors} = useAppTheme();
     const isMultiple = Array.isArray(value);
     const chips = (

@@ -4,7 +4,7 @@ import {t} from '../locales';
 import {menuFor} from '../navigation/area';
 import {usePlace} from '../navigation/context';
 import {TABS} from '../navigation/routes';
-import {layout} from '../styles/layout';
+import {layout, useHasRail} from '../styles/layout';
 import {RADIUS, useAppTheme} from '../styles/theme';
 import {Glyph} from './Glyph';
 import {useSession} from './useSession';
@@ -16,6 +16,7 @@ export function ModuleTiles({scrolls, withTabs}: {scrolls?: boolean; withTabs?: 
     const {go} = usePlace();
     const {colors} = useAppTheme();
     const {fontScale} = useWindowDimensions();
+    const hasRail = useHasRail();
     const modules = menuFor(useSession().user.role).filter(entry => entry.group === 'work');
     const tabs = (withTabs ? TABS.slice(1, -1) : []).map(({name, root, icon}) => ({
         route: root,
@@ -47,7 +48,7 @@ export function ModuleTiles({scrolls, withTabs}: {scrolls?: boolean; withTabs?: 
     return scrolls ? (
         <ScrollView
             horizontal
-            showsHorizontalScrollIndicator={false}
+            showsHorizontalScrollIndicator={hasRail}
             style={styles.line}
             contentContainerStyle={styles.ends}>
             {tiles}
@@ -69,12 +70,12 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         minHeight: 80,
         alignItems: 'center',
-        justifyContent: 'center',
+        paddingTop: 14,
         gap: 4,
         padding: 4,
         borderWidth: 1,
         borderRadius: RADIUS,
     },
-    inLine: {minHeight: 68, minWidth: 88, paddingHorizontal: 12},
+    inLine: {minHeight: 68, paddingTop: 10, minWidth: 88, paddingHorizontal: 12},
     label: {maxWidth: '100%', letterSpacing: 0},
 });

@@ -4,6 +4,7 @@ import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {t} from '../locales';
 import {usePlace} from '../navigation/context';
+import {usePageTitle} from '../navigation/pageTitle';
 import {layout} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
 import {ActionSheet} from './ActionSheet';
@@ -11,6 +12,7 @@ import {ActionIcon} from './Buttons';
 import {type Actions, givenActions} from './feedback';
 import {DemoBanner} from './frame/DemoBanner';
 import {KeyboardAwareScrollView} from './frame/keyboard';
+import {ListSectionContext, SectionLinks, useSectionList} from './SectionLinks';
 import {RevealContext, useScrollArea} from './useScrollArea';
 import {useOptionalSession} from './useSession';
 
@@ -23,6 +25,8 @@ export interface ScreenProps {
     menu?: Actions;
     /** `column` scrolls cards in a readable column, `wide` in a wider one; `fill` is for lists, maps and boards. */
     body?: 'column' | 'wide' | 'fill';
+    /** For a long page: a line of links to its sections. */
+    hasSectionLinks?: boolean;
     /** Stays at the foot of the screen. */
     footer?: ReactNode;
     children?: ReactNode;
@@ -39,12 +43,23 @@ export function ScreenTop() {
     return <View style={{paddingTop: top, backgroundColor: colors.surface}}>{isDemo && <DemoBanner />}</View>;
 }
 
-export function Screen({title, subtitle, actions, menu, body = 'column', footer, children}: ScreenProps) {
+export function Screen({
+    title,
+    subtitle,
+    actions,
+    menu,
+    body = 'column',
+    hasSectionLinks,
+    footer,
+    children,
+}: ScreenProps) {
     const {canGoBack, back} = usePlace();
     const {colors} = useAppTheme();
     const {bottom} = useSafeAreaInsets();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const {scroller, content, reveal} = useScrollArea<ComponentRef<typeof KeyboardAwareScrollView>>();
+    const {sections, list} = useSectionList(content);
+    usePageTitle(title);
     const chrome = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
 
     return (
@@ -69,6 +84,7 @@ export function Screen({title, subtitle, actions, menu, body = 'column', footer,
                     <ActionIcon label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />
                 )}
             </View>
+            {hasSectionLinks && <SectionLinks sections={sections} onPress={view => reveal([view], 12)} />}
             {body === 'fill' ? (
                 <View style={layout.fill}>{children}</View>
             ) : (
@@ -80,7 +96,9 @@ export function Screen({title, subtitle, actions, menu, body = 'column', footer,
                     <View
                         ref={content}
                         style={[styles.column, body === 'wide' && styles.wide, {paddingBottom: bottom + 24}]}>
-                        <RevealContext value={reveal}>{children}</RevealContext>
+                        <RevealContext value={reveal}>
+                            <ListSectionContext value={hasSectionLinks ? list : null}>{children}</ListSectionContext>
+                        </RevealContext>
                     </View>
                 </KeyboardAwareScrollView>
             )}

@@ -6,6 +6,7 @@ import {RADIUS, TOUCH_TARGET, useAppTheme} from '../styles/theme';
 import {ActionButton, ActionIcon} from './Buttons';
 import {type Actions, givenActions} from './feedback';
 import {Hint} from './Hint';
+import {useListedSection} from './SectionLinks';
 
 interface Props {
     title?: string;
@@ -21,8 +22,9 @@ interface Props {
 /** One titled card of a detail page or form. */
 export function Section({title, actions, rows, emptyText, children}: Props) {
     const {colors} = useAppTheme();
+    const view = useListedSection(title);
     return (
-        <View style={[styles.card, {backgroundColor: colors.surface, borderColor: colors.outlineVariant}]}>
+        <View ref={view} style={[styles.card, {backgroundColor: colors.surface, borderColor: colors.outlineVariant}]}>
             {!!title && (
                 <View style={styles.top}>
                     <Text variant="titleMedium" role="heading" aria-level={2} style={[layout.fill, layout.strong]}>

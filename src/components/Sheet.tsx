@@ -8,6 +8,7 @@ import {layout, useHasRail} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
 import {ActionIcon} from './Buttons';
 import {feedbackState, SheetFeedbackContext} from './feedback';
+import {ListSectionContext} from './SectionLinks';
 import {RevealContext, useScrollArea} from './useScrollArea';
 
 interface Props {
@@ -67,7 +68,9 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
                     {header}
                     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
                         <View ref={content}>
-                            <RevealContext value={reveal}>{children}</RevealContext>
+                            <RevealContext value={reveal}>
+                                <ListSectionContext value={null}>{children}</ListSectionContext>
+                            </RevealContext>
                         </View>
                     </ScrollView>
                     {footer}

@@ -1,4 +1,4 @@
-import {createContext, useCallback, useRef} from 'react';
+import {createContext, type RefObject, useCallback, useRef} from 'react';
 import type {ScrollView, View} from 'react-native';
 
 /** Scrolls the screen or sheet around the caller to the topmost of these views. */
@@ -7,15 +7,17 @@ export const RevealContext = createContext<(views: View[]) => void>(() => {});
 /** Room for the label and box above a field's error. */
 const MARGIN = 160;
 
+export function topWithin(content: RefObject<View | null>, view: View): Promise<number> {
+    return new Promise(found => content.current && view.measureLayout(content.current, (_, y) => found(y)));
+}
+
 export function useScrollArea<Scroller extends Pick<ScrollView, 'scrollTo'> = ScrollView>() {
     const scroller = useRef<Scroller>(null);
     const content = useRef<View>(null);
-    const reveal = useCallback(async (views: View[]) => {
-        const topOf = (view: View) =>
-            new Promise<number>(found => content.current && view.measureLayout(content.current, (_, y) => found(y)));
+    const reveal = useCallback(async (views: View[], margin = MARGIN) => {
         if (views.length > 0) {
-            const top = Math.min(...(await Promise.all(views.map(topOf))));
-            scroller.current?.scrollTo({y: Math.max(0, top - MARGIN)});
+            const top = Math.min(...(await Promise.all(views.map(view => topWithin(content, view)))));
+            scroller.current?.scrollTo({y: Math.max(0, top - margin)});
         }
     }, []);
     return {scroller, content, reveal};

@@ -13,7 +13,7 @@ export const actions = {
     filters: {open: ['Open', 'Abertas'], closed: ['Closed', 'Encerradas']},
     states: {
         running: ['Running', 'Em andamento'],
-        overdue: ['Overdue', 'Atrasada'],
+        overdue: ['Overdue', 'Em atraso'],
         reached: ['Goal reached', 'Meta atingida'],
         closed: ['Closed', 'Encerrada'],
     },
@@ -44,7 +44,7 @@ export const actions = {
     order: ['New order for {{name}}', 'Novo pedido para {{name}}'],
     close: ['Close the action', 'Encerrar a ação'],
     reopen: ['Reopen the action', 'Reabrir a ação'],
-    overdue: ['Overdue tactical actions', 'Ações táticas atrasadas'],
-    overdueOne: ['A tactical action is overdue', 'Há uma ação tática atrasada'],
+    overdue: ['Overdue tactical actions', 'Ações táticas em atraso'],
+    overdueOne: ['A tactical action is overdue', 'Há uma ação tática em atraso'],
     dueReason: ['{{title}}, by {{date}}', '{{title}}, até {{date}}'],
 } satisfies Texts;

@@ -14,6 +14,7 @@ export const common = {
     edit: ['Edit', 'Editar'],
     export: ['Export', 'Exportar'],
     import: ['Import', 'Importar'],
+    jumpTo: ['Jump to {{title}}', 'Ir para {{title}}'],
     loading: ['Loading', 'Carregando'],
     moreActions: ['More actions', 'Mais ações'],
     none: ['None', 'Nenhum'],

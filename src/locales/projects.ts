@@ -260,7 +260,7 @@ export const projects = {
         isInspection: ['It is an inspection visit', 'É uma visita de vistoria'],
         afterDays: ['Days after the start', 'Dias após o início'],
         none: ['No milestones yet.', 'Nenhum marco ainda.'],
-        late: ['Late', 'Em atraso'],
+        late: ['Overdue', 'Em atraso'],
         done: ['Done', 'Concluído'],
     },
     inspections: {

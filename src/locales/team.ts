@@ -58,6 +58,7 @@ export const team = {
         all: ['All done', 'Todas as realizadas'],
     },
     manyWaiting: ['{{least}} or more visits to review', '{{least}} ou mais visitas para revisar'],
+    inTheFieldToday: ['In the field today', 'Em campo hoje'],
     waiting_one: ['{{count}} visit to review', '{{count}} visita para revisar'],
     waiting_other: ['{{count}} visits to review', '{{count}} visitas para revisar'],
     nothingToReview: ['No visits here', 'Nenhuma visita aqui'],

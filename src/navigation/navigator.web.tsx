@@ -10,6 +10,7 @@ import {layout} from '../styles/layout';
 import {areaOf} from './area';
 import type {Place} from './context';
 import * as history from './history.web';
+import {pressWithKeys, useFocusOnArrival} from './keyboard.web';
 import type {Root} from './navigator';
 import {type RouteName, STARTING_SCREEN, tabRootedAt, TABS, WELCOME_SCREEN} from './routes';
 
@@ -36,8 +37,10 @@ const WebScreen = memo(({entry, root, isFocused}: {entry: history.Entry; root: R
         };
     }, [entry, root, isFocused]);
 
+    const screen = useFocusOnArrival(isFocused);
+
     return (
-        <View style={isFocused ? layout.fill : styles.behind} aria-hidden={!isFocused}>
+        <View ref={screen} style={isFocused ? layout.fill : styles.behind} aria-hidden={!isFocused}>
             <ScreenFrame place={place} hasTabBar />
         </View>
     );
@@ -58,6 +61,7 @@ function Stack() {
 
 export function startNavigation(onLaunch: () => void): void {
     history.startHistory();
+    pressWithKeys();
     // Without this one, Paper gives each screen its own, which forces a layout as the screen opens.
     createRoot(document.getElementById('root') as HTMLElement).render(
         <SafeAreaProvider>

@@ -17,7 +17,8 @@ body,
     position: relative;
 }
 
-:focus-visible:not(input, textarea) {
-    outline: 2px solid light-dark(#1e6434, #8fd79b);
+/* Paper switches the outline off. */
+:focus-visible:not(input, textarea, main) {
+    outline: 2px solid light-dark(#1e6434, #8fd79b) !important;
     outline-offset: -2px;
 }

@@ -58,6 +58,7 @@ function Page({customer}: {customer: Customer}) {
     return (
         <Screen
             title={t('common.customer')}
+            hasSectionLinks
             actions={[
                 isHers && {
                     label: t('customers.edit'),

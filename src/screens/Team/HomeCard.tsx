@@ -6,23 +6,31 @@ import {useNavigator} from '../../navigation/context';
 import {datesOf} from '../../rules/farm/tally';
 import {today} from '../../services/clock';
 import {COUNT_LIMIT} from '../../services/database';
-import {countToReview} from '../../services/farm/team';
+import {countTeamDay, countToReview} from '../../services/farm/team';
 
 export default function HomeCard() {
     const {go} = useNavigator();
     const count = useRead(countToReview, {...datesOf('last7', today()), filter: 'waiting'}).data;
+    const day = useRead(countTeamDay, today()).data;
     return (
-        !!count && (
-            <Section rows>
-                <Row
-                    icon="clipboard-check-outline"
-                    tone="info"
-                    title={
-                        count < COUNT_LIMIT ? t('team.waiting', {count}) : t('team.manyWaiting', {least: COUNT_LIMIT})
-                    }
-                    subtitle={t('team.periods.last7')}
-                    onPress={() => go('Team/Reviews', {period: 'last7'})}
-                />
+        !!(count || day?.total) && (
+            <Section title={t('team.title')} rows>
+                {!!day?.total && (
+                    <Row
+                        icon="map-marker-multiple-outline"
+                        title={t('team.inTheFieldToday')}
+                        subtitle={t('agenda.doneOf', day)}
+                        onPress={() => go('Team/Agenda')}
+                    />
+                )}
+                {!!count && (
+                    <Row
+                        icon="clipboard-check-outline"
+                        title={count < COUNT_LIMIT ? t('team.waiting', {count}) : t('team.manyWaiting', {least: COUNT_LIMIT})}
+                        subtitle={t('team.periods.last7')}
+                        onPress={() => go('Team/Reviews', {period: 'last7'})}
+                    />
+                )}
             </Section>
         )
     );

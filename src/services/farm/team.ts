@@ -129,3 +129,11 @@ export function coverage(today: CalendarDate): Promise<Coverage[]> {
                 AND v.date >= CASE c.class WHEN 'A' THEN ${a} WHEN 'B' THEN ${b} ELSE ${c} END)) AS covered
         FROM ${Customer} c WHERE status != 'inactive' GROUP BY ownerId, class ORDER BY class`);
 }
+
+/** The other people's visits on a day, and how many of them are done. */
+export async function countTeamDay(date: CalendarDate): Promise<{total: number; done: number}> {
+    const [counts] = await db.rows<{total: number; done: number}>(sql`
+        SELECT count(*) AS total, total(status = 'done') AS done FROM ${Visit}
+        WHERE date = ${date} AND status != 'cancelled' AND agentId != ${currentSession().user.id}`);
+    return counts;
+}

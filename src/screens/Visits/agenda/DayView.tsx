@@ -25,7 +25,7 @@ interface Props {
     onMoveDay(): void;
 }
 
-export function DayView({week, day, owner: {mayPlan, link}, onOpenDay, onMoveDay}: Props) {
+export function DayView({week, day, owner: {mayPlan, leadsTeam, link}, onOpenDay, onMoveDay}: Props) {
     const {go} = useNavigator();
     const {colors} = useAppTheme();
     const {date, plan, visits} = day;
@@ -38,6 +38,11 @@ export function DayView({week, day, owner: {mayPlan, link}, onOpenDay, onMoveDay
         label: t(isBuilt ? 'routing.open' : 'routing.build'),
         icon: 'map-marker-path',
         onPress: () => go('Visits/Route', {...link, date, build: isBuilt ? undefined : 'yes'}),
+    };
+    const team = leadsTeam && {
+        label: t('team.title'),
+        icon: 'account-tie-outline',
+        onPress: () => go('Team/Agenda', {date}),
     };
     const due = {
         label: t('routing.due.title'),
@@ -67,7 +72,7 @@ export function DayView({week, day, owner: {mayPlan, link}, onOpenDay, onMoveDay
                                 icon="calendar-blank-outline"
                                 title={t('agenda.emptyDay')}
                                 message={isPast ? undefined : t('agenda.emptyDayHint')}
-                                actions={isPast ? [] : [add, due]}
+                                actions={isPast ? [team] : [add, due, team]}
                             />
                         ) : (
                             <>
