@@ -26,7 +26,11 @@ export default function HomeCard() {
                 {!!count && (
                     <Row
                         icon="clipboard-check-outline"
-                        title={count < COUNT_LIMIT ? t('team.waiting', {count}) : t('team.manyWaiting', {least: COUNT_LIMIT})}
+                        title={
+                            count < COUNT_LIMIT
+                                ? t('team.waiting', {count})
+                                : t('team.manyWaiting', {least: COUNT_LIMIT})
+                        }
                         subtitle={t('team.periods.last7')}
                         onPress={() => go('Team/Reviews', {period: 'last7'})}
                     />
