@@ -1,4 +1,4 @@
-import {describe, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {openApp, openDemo, openOrganization, WIDTHS} from './support/app';
 import {ADMIN_EMAIL} from './support/driver';
 
@@ -80,4 +80,17 @@ test('the demo can be viewed as each role and in Portuguese', async () => {
     await app.tap('Português (Brasil)');
     await app.see('Sair da demo');
     await app.shot('more');
+});
+
+test('Settings shows everyone the language and sync state, and an administrator the users and tables too', async () => {
+    const app = await openDemo();
+    await app.tap('Settings');
+    await app.control('Português (Brasil)');
+    await app.see('Server sync not contracted');
+    expect(await app.hasControl('Users and roles')).toBe(false);
+    await app.viewAs('admin');
+    await app.shot('settings-admin');
+    await app.tap('Users and roles');
+    await app.tap('Export');
+    expect(new TextDecoder().decode((await app.download('CSV')).bytes)).toContain('Credit analyst');
 });

@@ -201,3 +201,47 @@ test('a load is assigned and moved through its states', async () => {
     await app.tap('Mark ABC1D23 delivered');
     await app.see('No load is planned or on the road.');
 });
+
+test('a rejected trip goes back to its author, whose distance multiplies out to the reimbursement', async () => {
+    const app = await openOrganization();
+    await app.addUser('supervisor');
+    await app.open('Settings/Organization');
+    await app.fill('Rate per km', '1.37');
+    await app.tap('Save');
+    await app.see('Saved');
+    await app.open('Trips/Form');
+    await app.fill('Odometer at start', '310.5');
+    await app.tap('Start');
+    await app.tap('Stop the trip');
+    await app.fill('Odometer at end', '444');
+    await app.tap('Stop the trip');
+    await app.see('133.5 km');
+    await app.see('R$182.90');
+
+    await app.switchTo('supervisor');
+    await app.tap('Trips to approve');
+    await app.tap('133.5 km');
+    await app.tap('Reject');
+    await app.fill('Reason', 'Too far');
+    await app.tap('Reject');
+    await app.see('Returned for correction: Too far');
+    expect(await app.hasControl('Send again')).toBe(false);
+
+    await app.switchTo('admin');
+    await app.tap('Trips to correct');
+    await app.tap('133.5 km');
+    await app.tap('Send again');
+    await app.see('Awaiting approval');
+});
+
+test('a double tap on the button that opens a sheet leaves it open', async () => {
+    const app = await openDemo();
+    await app.viewAs('analyst');
+    await app.tap('Pending credit proposals');
+    await app.tap('R$');
+    const approve = await app.control('Approve');
+    // The clock stands still, so a slow machine cannot stretch the two taps apart.
+    await app.page.clock.setFixedTime(Date.now());
+    await approve.dblclick();
+    await app.fill('Reason', 'Still open');
+});

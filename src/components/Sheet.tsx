@@ -1,4 +1,4 @@
-import {type ComponentType, type ReactNode, useContext, useEffect, useId} from 'react';
+import {type ComponentType, type ReactNode, useContext, useEffect, useId, useState} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import {ActionIcon} from './Buttons';
 import {feedbackState, SheetFeedbackContext} from './feedback';
 import {ListSectionContext} from './SectionLinks';
 import {RevealContext, useScrollArea} from './useScrollArea';
+
+const DOUBLE_TAP_MS = 400;
 
 interface Props {
     title: string;
@@ -41,6 +43,9 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
     const isCentred = useHasRail();
     const {scroller, content, reveal} = useScrollArea();
     const feedbackHost = useContext(SheetFeedbackContext);
+    const [openedAt] = useState(Date.now);
+    // The second half of a double tap on the button that opened the sheet lands on its backdrop.
+    const closeByBackdrop = () => Math.abs(Date.now() - openedAt) > DOUBLE_TAP_MS && onClose();
 
     return (
         <Modal
@@ -52,7 +57,7 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
             <KeyboardAvoidingView
                 behavior="padding"
                 style={[styles.backdrop, isCentred && styles.centred, {backgroundColor: colors.backdrop}]}>
-                <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+                <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={closeByBackdrop} />
                 <View
                     style={[
                         styles.sheet,

@@ -65,6 +65,7 @@ export const trips = {
         'Correct it and send it again. The supervisor said: {{reason}}',
         'Corrija e reenvie. O supervisor disse: {{reason}}',
     ],
+    returned: ['Returned for correction: {{reason}}', 'Devolvida para correção: {{reason}}'],
     endBelowStart: ['Cannot be below the start ({{start}}).', 'Não pode ser menor que o inicial ({{start}}).'],
     alreadyOpen: ['You have a trip under way. Stop it first.', 'Você tem uma viagem em andamento. Encerre-a primeiro.'],
 } satisfies Texts;

@@ -13,7 +13,7 @@ export const homeArea = defineArea({
     parts: {
         home: [
             {order: 6, load: () => import('./NarrowTiles')},
-            {order: 7, roles: FIELD_STAFF, load: () => import('./FirstRoute')},
+            {order: 19, roles: FIELD_STAFF, load: () => import('./FirstRoute')},
             {order: 10, load: async () => ({default: (await import('./Waiting')).WaitingForMe})},
             {order: 58, load: async () => ({default: (await import('./Waiting')).WaitingForOthers})},
         ],

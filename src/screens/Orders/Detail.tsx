@@ -19,7 +19,7 @@ import {readOrder} from '../../services/trade/orders';
 import {orderStatus} from './orderRow';
 import {useOrderActions} from './useOrderActions';
 
-function Order({order, customer, products, users, credit}: NonNullable<Awaited<ReturnType<typeof readOrder>>>) {
+function Order({order, customer, products, users, action, credit}: NonNullable<Awaited<ReturnType<typeof readOrder>>>) {
     const {go} = useNavigator();
     const {role} = useSession().user;
     const {main, menu, sheet} = useOrderActions(order);
@@ -85,6 +85,7 @@ function Order({order, customer, products, users, credit}: NonNullable<Awaited<R
                         [t('orders.deliveryDate'), formatDate(order.deliveryDate)],
                         [t('orders.paidOn'), order.paidDate && formatDate(order.paidDate)],
                         [t('common.agent'), nameOf(order.agentId)],
+                        [t('actions.one'), action?.title],
                         [t('orders.pricesApprovedBy'), order.status !== 'draft' && nameOf(order.priceApproval?.userId)],
                         [t('orders.releasedBy'), joinDetails(nameOf(order.release?.userId), order.release?.reason)],
                         [t('orders.place'), formatPosition(order.position)],

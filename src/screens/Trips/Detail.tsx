@@ -11,14 +11,14 @@ import {useSession} from '../../components/useSession';
 import {mayStep} from '../../entities/core/permissions';
 import {isTripEditable, Trip} from '../../entities/Trip';
 import {t} from '../../locales';
-import {formatDate, formatKm, formatMoney, formatNumber, joinDetails} from '../../locales/format';
+import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {tripTotals} from '../../rules/trade/trips';
 import {updateRecord} from '../../services/database';
 import {decideTrip, readTrip} from '../../services/trade/trips';
 import {Expenses} from './Expenses';
 import {Track} from './Track';
-import {tripStatus} from './tripRow';
+import {formatDistance, tripStatus} from './tripRow';
 
 function StopSheet({id, onClose}: {id: string; onClose(): void}) {
     const {kmRateCents} = useSession().organization;
@@ -52,12 +52,14 @@ function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof 
     const {id, status, endOdo} = trip;
     const {go} = useNavigator();
     const {
-        user: {role},
+        user: {role, id: userId},
         organization,
     } = useSession();
     const [open, setOpen] = useState<'stop' | 'reject' | null>(null);
     const remove = useDeleteAction(Trip, id);
-    const mayEdit = isTripEditable(trip) && mayStep(Trip, role, status, 'closed');
+    // A supervisor can stop a trip that was left running, but a rejected one is its author's to correct.
+    const mayEdit =
+        isTripEditable(trip) && mayStep(Trip, role, status, 'closed') && (status === 'open' || trip.agentId === userId);
     const mayDecide = mayStep(Trip, role, status, 'approved');
 
     return (
@@ -68,7 +70,7 @@ function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof 
                 statuses={[tripStatus(trip)]}
                 syncState={trip.syncState}
                 figures={[
-                    {label: t('trips.distance'), value: endOdo === null ? '—' : formatKm(trip.km)},
+                    {label: t('trips.distance'), value: endOdo === null ? '—' : formatDistance(trip.km)},
                     {label: t('trips.reimbursement'), value: formatMoney(trip.reimbursementCents)},
                 ]}
                 actions={[
@@ -96,7 +98,11 @@ function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof 
                 />
             </Summary>
             {status === 'closed' && !mayDecide && <Banner>{t('trips.locked')}</Banner>}
-            {status === 'rejected' && <Banner tone="warning">{t('trips.rejectedHint', {reason: trip.reason})}</Banner>}
+            {status === 'rejected' && (
+                <Banner tone="warning">
+                    {t(mayEdit ? 'trips.rejectedHint' : 'trips.returned', {reason: trip.reason})}
+                </Banner>
+            )}
             <Expenses trip={trip} mayEdit={mayEdit} />
             {(trip.track.length > 0 || (trip.recordsTrack && status === 'open')) && <Track track={trip.track} />}
             {open === 'stop' && <StopSheet id={id} onClose={() => setOpen(null)} />}

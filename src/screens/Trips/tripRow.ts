@@ -2,7 +2,7 @@ import type {RowProps} from '../../components/Row';
 import type {StatusProps} from '../../components/Status';
 import type {Trip} from '../../entities/Trip';
 import {t} from '../../locales';
-import {formatKm, formatMoney, joinDetails} from '../../locales/format';
+import {formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import type {TripRow} from '../../services/trade/trips';
 
 const TONES = {open: 'info', closed: 'warning', approved: 'good', rejected: 'bad'} as const;
@@ -11,11 +11,14 @@ export function tripStatus({status}: Pick<Trip, 'status'>): StatusProps {
     return {label: t(`trips.status.${status}`), tone: TONES[status]};
 }
 
+/** To the tenth that an odometer shows, so that it multiplies out to the reimbursement. */
+export const formatDistance = (km: number) => `${formatNumber(km, 1)} km`;
+
 export function tripRow(trip: TripRow): RowProps {
     return {
         date: trip.date,
         title: trip.purpose || t('trips.one'),
-        subtitle: joinDetails(trip.agentName, trip.endOdo !== null && formatKm(trip.km)),
+        subtitle: joinDetails(trip.agentName, trip.endOdo !== null && formatDistance(trip.km)),
         value: formatMoney(trip.reimbursementCents),
         status: tripStatus(trip),
         syncState: trip.syncState,

@@ -1,3 +1,4 @@
+import {TacticalAction} from '../../entities/TacticalAction';
 import type {DraftOf} from '../../entities/core/entity';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
@@ -41,6 +42,7 @@ export async function readOrder(id: string) {
             User,
             sql`id IN ${[order.agentId, order.priceApproval?.userId ?? '', order.release?.userId ?? '']}`,
         ),
+        action: await db.get(TacticalAction, order.actionId),
         credit: await readCreditPosition(order.customerId),
     };
 }
