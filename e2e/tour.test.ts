@@ -12,7 +12,7 @@ const BEFORE_SIGN_IN = Object.values(areas).flatMap(area => area.open ?? []);
 
 /** Between them they cover each width, theme, language and role. */
 const PASSES = [
-    {width: 'phone', role: 'agent', locale: 'pt-BR', colorScheme: 'light'},
+    {width: 'phone', role: 'agent', locale: 'pt-BR', colorScheme: 'light', viewport: {width: 360, height: 720}},
     {width: 'phone', role: 'admin', locale: 'pt-BR', colorScheme: 'dark', isStrained: true},
     {width: 'tablet', role: 'analyst', locale: 'en-GB', colorScheme: 'dark'},
     {width: 'notebook', role: 'supervisor', locale: 'en-GB', colorScheme: 'light'},

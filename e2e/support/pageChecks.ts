@@ -61,9 +61,11 @@ export function strain(page, names) {
         const walker = document.createTreeWalker(front, NodeFilter.SHOW_TEXT);
         const holders = new Set(front.querySelectorAll('input, textarea'));
         for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-            const name = known.find(each => node.data.includes(each));
-            node.data = name ? node.data.replace(name, `${name} de Albuquerque Schwarzenberger e Filhos`) : node.data;
             if (!node.parentElement.closest('svg, [aria-hidden=true]')) {
+                const name = known.find(each => node.data.includes(each));
+                node.data = name
+                    ? node.data.replace(name, `${name} de Albuquerque Schwarzenberger e Filhos`)
+                    : node.data;
                 holders.add(node.parentElement);
             }
         }

@@ -1,4 +1,4 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
 import {TOUCH_TARGET, type Tone, useAppTheme} from '../styles/theme';
@@ -15,9 +15,11 @@ export interface Figure {
 
 type Listed<Item> = (Item | false | null | undefined | '')[];
 
+const DIGIT_WIDTH = 10.5;
+
 /** The few large numbers of a page, side by side. `compact` fits three short ones across a phone. */
 export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: boolean}) {
-    const size = [styles.figure, compact && styles.compact];
+    const {fontScale} = useWindowDimensions();
     const {colors, tones} = useAppTheme();
     return (
         <View style={styles.grid}>
@@ -25,6 +27,10 @@ export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: 
                 .filter((figure): figure is Figure => !!figure)
                 .map(({label, value, note, tone, onPress}) => {
                     const color = tone ? tones[tone].ink : onPress ? colors.primary : colors.onSurface;
+                    // A figure takes a wider place rather than break in the middle.
+                    const flexBasis =
+                        Math.max(compact ? 84 : 140, /\d/.test(value) ? value.length * DIGIT_WIDTH : 0) * fontScale;
+                    const size = [styles.figure, {flexBasis}];
                     const content = (
                         <>
                             <Hint small>{label}</Hint>
@@ -78,8 +84,7 @@ export function Facts({facts}: {facts: Listed<[label: string, value: string | fa
 
 const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-    figure: {flexGrow: 1, flexBasis: 140, minHeight: TOUCH_TARGET},
-    compact: {flexBasis: 84},
+    figure: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET},
     pressed: {opacity: 0.6},
     value: {fontSize: 19, lineHeight: 26, fontWeight: '700'},
     facts: {gap: 8},

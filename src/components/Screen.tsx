@@ -67,8 +67,8 @@ export function Screen({
             {!useContext(InPaneContext) && <ScreenTop />}
             <View style={[styles.bar, chrome]}>
                 {canGoBack && <ActionIcon label={t('common.back')} icon="arrow-left" onPress={back} />}
-                <View style={[layout.fill, !canGoBack && styles.inset]}>
-                    <Text variant="titleLarge" role="heading" numberOfLines={1} style={styles.title}>
+                <View style={[layout.fill, styles.titles, !canGoBack && styles.inset]}>
+                    <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
                         {title}
                     </Text>
                     {!!subtitle && (
@@ -114,6 +114,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
     bar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4, borderBottomWidth: 1},
+    titles: {paddingVertical: 4},
     inset: {paddingLeft: 12},
     title: {fontSize: 20, lineHeight: 26, fontWeight: '600'},
     column: {width: '100%', maxWidth: 760, alignSelf: 'center', padding: 12, gap: 12},

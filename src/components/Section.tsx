@@ -27,7 +27,11 @@ export function Section({title, actions, rows, emptyText, children}: Props) {
         <View ref={view} style={[styles.card, {backgroundColor: colors.surface, borderColor: colors.outlineVariant}]}>
             {!!title && (
                 <View style={styles.top}>
-                    <Text variant="titleMedium" role="heading" aria-level={2} style={[layout.fill, layout.strong]}>
+                    <Text
+                        variant="titleMedium"
+                        role="heading"
+                        aria-level={2}
+                        style={[layout.fill, layout.strong, styles.title]}>
                         {title}
                     </Text>
                     {givenActions(actions).map(action =>
@@ -49,5 +53,6 @@ export function Section({title, actions, rows, emptyText, children}: Props) {
 const styles = StyleSheet.create({
     card: {borderRadius: RADIUS, borderWidth: 1, overflow: 'hidden'},
     top: {flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, paddingLeft: 16, paddingRight: 4},
+    title: {paddingVertical: 8},
     underTitle: {paddingTop: 0},
 });

@@ -1,4 +1,4 @@
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
 import {TOUCH_TARGET, type Tone, useAppTheme} from '../styles/theme';
@@ -26,7 +26,8 @@ const DEFAULT_WIDTH = 110;
 /** Figures in columns. It scrolls sideways where it does not fit. */
 export function Table<Item>({label, columns, items, onPress}: Props<Item>) {
     const {colors, tones} = useAppTheme();
-    const minWidth = columns.reduce((sum, column) => sum + (column.width ?? DEFAULT_WIDTH), 16);
+    const {fontScale} = useWindowDimensions();
+    const minWidth = columns.reduce((sum, column) => sum + (column.width ?? DEFAULT_WIDTH), 16) * fontScale;
     const line = [styles.line, {borderColor: colors.outlineVariant}];
 
     const cells = (textOf: (column: Column<Item>) => string | undefined, item?: Item) =>

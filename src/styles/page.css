@@ -17,8 +17,12 @@ body,
     position: relative;
 }
 
-/* Paper switches the outline off. */
+/* The build rewrites light-dark() into variables, which it defines only where it sees this. */
+:root {
+    color-scheme: light dark;
+}
+
 :focus-visible:not(input, textarea, main) {
-    outline: 2px solid light-dark(#1e6434, #8fd79b) !important;
+    outline: 2px solid light-dark(#1e6434, #8fd79b);
     outline-offset: -2px;
 }

@@ -1,5 +1,5 @@
 import {type ReactNode, Children, useContext, useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppTheme} from '../../styles/theme';
 import {Hint} from '../Hint';
 import {FormStateContext} from './useField';
@@ -36,9 +36,10 @@ export function FieldNote({error, hint}: {error?: string; hint?: string}) {
 
 /** Short fields side by side, as far as they fit. */
 export function FieldRow({children, basis = 150}: {children: ReactNode; basis?: number}) {
+    const flexBasis = basis * useWindowDimensions().fontScale;
     return (
         <View style={styles.row}>
-            {Children.map(children, child => !!child && <View style={[styles.cell, {flexBasis: basis}]}>{child}</View>)}
+            {Children.map(children, child => !!child && <View style={[styles.cell, {flexBasis}]}>{child}</View>)}
         </View>
     );
 }

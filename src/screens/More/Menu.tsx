@@ -15,6 +15,7 @@ import {usePlace} from '../../navigation/context';
 import {leaveDemo} from '../../services/accounts/demo';
 import {signOut} from '../../services/accounts/signIn';
 import {mayTranslateStarters, translateStarters} from '../../services/starterWords';
+import {useAppTheme} from '../../styles/theme';
 
 async function confirmSignOut(): Promise<void> {
     if (
@@ -31,6 +32,7 @@ async function confirmSignOut(): Promise<void> {
 export default function Menu() {
     const {go} = usePlace();
     const {user, isDemo} = useSession();
+    const {colors} = useAppTheme();
     const language = currentLanguage();
     const {data: mayTranslate} = useRead(mayTranslateStarters, language);
 
@@ -40,7 +42,7 @@ export default function Menu() {
             actions={[{label: t('settings.title'), icon: 'cog-outline', onPress: () => go('Settings/Menu')}]}>
             <Section rows>
                 <Row
-                    leading={<Avatar.Text size={48} label={[...user.name][0].toUpperCase()} />}
+                    leading={<Avatar.Text size={48} color={colors.onPrimary} label={[...user.name][0].toUpperCase()} />}
                     title={user.name}
                     subtitle={`${t(`common.roles.${user.role}`)}\n${user.email}`}
                 />
