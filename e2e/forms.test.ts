@@ -55,15 +55,15 @@ test('a draft holds no password, comes back in a sheet, and ends when it is save
     await app.register();
 
     await app.open('Logistics/Warehouses');
-    await app.tap('Add warehouse');
+    await app.tap('New warehouse');
     await app.fillAll({Name: 'Silo 1', Capacity: '5,000'});
     await app.tap('Close');
     await app.page.reload();
-    await app.tap('Add warehouse');
+    await app.tap('New warehouse');
     await app.see(KEPT);
     await app.tap('Save');
     await app.see('Silo 1');
-    await app.tap('Add warehouse');
+    await app.tap('New warehouse');
     await valueOf(app, 'Name').toBe('');
     expect(await app.page.getByText(KEPT).count()).toBe(0);
 });

@@ -17,7 +17,9 @@ async function killAndReopen(app, profile) {
     const browser = await app.context.browser().newBrowserCDPSession();
     const {processInfo} = await browser.send('SystemInfo.getProcessInfo');
     const closed = new Promise(resolve => app.context.once('close', resolve));
-    processInfo.filter(({type}) => type === 'browser').forEach(({id}) => process.kill(-id, 'SIGKILL'));
+    // The main process goes last: with it gone the others would end by themselves, in good order.
+    processInfo.sort((a, b) => (a.type === 'browser') - (b.type === 'browser'));
+    processInfo.forEach(({id}) => process.kill(id, 'SIGKILL'));
     await closed;
     return openApp('phone', {profile, url});
 }
@@ -76,20 +78,32 @@ test('a kill in the middle of an import leaves none of it, and all that was ther
     await app.see('Earlier');
 });
 
-test('a full disk says so and keeps the form, which saves once there is room', async () => {
-    const app = await openOrganization('phone', {allowErrors: /quota|SQLITE_(IOERR|FULL)/i});
+test('a full disk says so, at the start and in a form, and all goes on once there is room', async () => {
+    const app = await openOrganization('phone', {allowErrors: /quota|SQLITE_IOERR|field-crm:/i});
     const origin = new URL(app.page.url()).origin;
     const devtools = await app.context.newCDPSession(app.page);
-    await devtools.send('Storage.overrideQuotaForOrigin', {origin, quotaSize: 1});
+    const setRoom = quotaSize => devtools.send('Storage.overrideQuotaForOrigin', {origin, quotaSize});
     await app.open('Customers/Form');
-    // Open files keep the room that they had been given.
+    await setRoom(1);
     await app.page.reload();
+    await app.see('This device is out of space');
+    await setRoom(undefined);
+    await app.tap('Try again');
+
+    // An open file has room set aside for it, so here its writes fail as they do once that is used up.
+    const [database] = app.page.workers();
     await app.fill('Name', 'Vânia');
+    const write = await database.evaluateHandle(() => FileSystemSyncAccessHandle.prototype.write);
+    await database.evaluate(() => {
+        FileSystemSyncAccessHandle.prototype.write = () => {
+            throw new DOMException('No space available for this operation', 'QuotaExceededError');
+        };
+    });
     await app.tap('Save');
-    await app.page.getByRole('alert').filter({hasText: 'This device is out of space'}).first().waitFor();
+    await app.page.getByRole('alert').filter({hasText: 'Free some space and try again.'}).first().waitFor();
     await valueOf(app, 'Name').toBe('Vânia');
 
-    await devtools.send('Storage.overrideQuotaForOrigin', {origin});
+    await write.evaluate(whole => void (FileSystemSyncAccessHandle.prototype.write = whole));
     await app.tap('Save');
     await app.page.waitForURL(url => !url.hash.includes('Form'));
     await app.open('Customers/List');

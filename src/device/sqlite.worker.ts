@@ -17,6 +17,8 @@ async function installPool(retriesLeft = HANDLE_RETRIES): Promise<SAHPoolUtil> {
     } catch (error) {
         // A closed tab gives up its lock a moment before its worker gives up the files.
         if (retriesLeft === 0 || (error as Error).name !== 'NoModificationAllowedError') {
+            // "Try again" must really try again, as after space has been freed.
+            pool = undefined;
             throw error;
         }
         await new Promise(resume => setTimeout(resume, 250));
@@ -44,8 +46,8 @@ function prepare(name: string, sql: string): PreparedStatement {
 const worker = {
     async open(name: string): Promise<void> {
         const files = await (pool ??= installPool());
-        // The database, its journal and temporary files each take a slot.
-        await files.reserveMinimumCapacity(files.getFileCount() + 4);
+        // The database, its journal and temporary files each take a slot. On a full disk, the slots that there are must do.
+        await files.reserveMinimumCapacity(files.getFileCount() + 4).catch(() => {});
         const database = new files.OpfsSAHPoolDb(`/${name}`);
         database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
         connections.set(name, {database, statements: new Map()});

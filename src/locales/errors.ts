@@ -33,5 +33,9 @@ export const errors = {
         'This device is out of space, so nothing was saved. Free some space and try again.',
         'O aparelho está sem espaço; nada foi salvo. Libere espaço e tente de novo.',
     ],
+    writeFailed: [
+        'Nothing was saved: this device’s storage failed, and is probably full. Free some space and try again.',
+        'Nada foi salvo: o armazenamento do aparelho falhou e deve estar cheio. Libere espaço e tente de novo.',
+    ],
     failed: ['That did not work: {{detail}}', 'Não deu certo: {{detail}}'],
 } satisfies Texts;

@@ -44,5 +44,9 @@ export function explain(error: unknown): string {
         return [...new Set(error.problems.map(describeProblem))].join(' ');
     }
     const detail = (error as Error | undefined)?.message ?? String(error);
-    return /SQLITE_FULL|disk is full|ENOSPC|quota/i.test(detail) ? t('errors.diskFull') : t('errors.failed', {detail});
+    // Browsers name a full disk only in the error's name, and their SQLite reports it as an I/O error.
+    if (/SQLITE_FULL|disk is full|ENOSPC|quota/i.test(`${(error as Error | undefined)?.name} ${detail}`)) {
+        return t('errors.diskFull');
+    }
+    return /SQLITE_IOERR|disk I\/O error/.test(detail) ? t('errors.writeFailed') : t('errors.failed', {detail});
 }

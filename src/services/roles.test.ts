@@ -195,7 +195,8 @@ const LISTS = new Map([
 ]);
 
 test('the table of scopes leaves no record out', () => {
-    expect(new Set(Object.values(SCOPES).flat())).toEqual(new Set(ENTITIES));
+    const namesOf = entities => entities.map(({name}) => name).sort();
+    expect(namesOf(Object.values(SCOPES).flat())).toEqual(namesOf(ENTITIES));
 });
 
 describe.each(Object.entries(SCOPES))('an agent reads %s, and other roles everything', (scope, entities) => {

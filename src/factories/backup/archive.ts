@@ -5,7 +5,7 @@ import {refuse} from '../../rules/refusal';
 
 // A zip without its 64-bit extension counts entries in 16 bits, and Android reads at 31-bit offsets.
 export const MAX_ARCHIVE_BYTES = 2000 * MEGABYTE;
-const MAX_ENTRIES = 65_000;
+export const MAX_ENTRIES = 65_000;
 const MAX_ENTRY_BYTES = 32 * MEGABYTE;
 
 const END = {signature: 0x06054b50, length: 22, maxComment: 0xffff};

@@ -23,7 +23,8 @@ export async function enterAs({userId, storeName}: Pick<Account, 'userId' | 'sto
         await Promise.all([store.close(), lastSignedIn.clear()]);
         refuse('accounts.deactivated');
     }
-    await lastSignedIn.write({userId, storeName});
+    // A full disk must not lock anyone out of their data, least of all out of backing it up.
+    await lastSignedIn.write({userId, storeName}).catch(() => {});
     await restoreLanguage(userId);
     await beginSession(store, userId);
 }

@@ -17,7 +17,7 @@ import {type Farm} from './properties';
 /** A layer with more than this is a region's, not one farm's. */
 const MOST_FIELDS_OF_A_FARM = 500;
 /** Merging is exact arithmetic, and cannot pause for the screen. */
-const MOST_VERTICES_MERGED = 3000;
+export const MOST_VERTICES_MERGED = 3000;
 const PLOTS_PER_TURN = 50;
 
 export interface PreviewField extends FoundField {
