@@ -79,7 +79,7 @@ test('a kill in the middle of an import leaves none of it, and all that was ther
 });
 
 test('a full disk says so, at the start and in a form, and all goes on once there is room', async () => {
-    const app = await openOrganization('phone', {allowErrors: /quota|SQLITE_IOERR|field-crm:/i});
+    const app = await openOrganization('phone', {allowErrors: /quota|SQLITE_(IOERR|CANTOPEN)|field-crm:/i});
     const origin = new URL(app.page.url()).origin;
     const devtools = await app.context.newCDPSession(app.page);
     const setRoom = quotaSize => devtools.send('Storage.overrideQuotaForOrigin', {origin, quotaSize});

@@ -44,9 +44,11 @@ export function explain(error: unknown): string {
         return [...new Set(error.problems.map(describeProblem))].join(' ');
     }
     const detail = (error as Error | undefined)?.message ?? String(error);
-    // Browsers name a full disk only in the error's name, and their SQLite reports it as an I/O error.
+    // Browsers name a full disk only in the error's name, and their SQLite reports it as a failure to open or write.
     if (/SQLITE_FULL|disk is full|ENOSPC|quota/i.test(`${(error as Error | undefined)?.name} ${detail}`)) {
         return t('errors.diskFull');
     }
-    return /SQLITE_IOERR|disk I\/O error/.test(detail) ? t('errors.writeFailed') : t('errors.failed', {detail});
+    return /SQLITE_(IOERR|CANTOPEN)|disk I\/O error/.test(detail)
+        ? t('errors.writeFailed')
+        : t('errors.failed', {detail});
 }
