@@ -2,7 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {openDemo, openOrganization, WIDTHS} from './support/app';
 
 describe.each(WIDTHS)('customers on a %s', width => {
-    test('check 1: an empty list, then a customer who is added, found, edited, deleted and brought back', async () => {
+    test('acceptance 1: an empty list, then a customer who is added, found, edited, deleted and brought back', async () => {
         const app = await openOrganization(width);
         await app.tap('Customers');
         await app.see('No customers yet');
