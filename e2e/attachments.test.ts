@@ -25,7 +25,13 @@ describe.each(WIDTHS)('attachments at %s width', width => {
         const {id} = sample.all(Project).find(({stage}) => stage === 'idea');
         await app.open('Projects/Detail', {id, tab: 'documents'});
 
-        await app.upload('Choose photo', [file('broken.jpg', 'not a picture'), await largePhoto(app)]);
+        // A picture is scaled whichever button it comes through.
+        const [broken, large] = [file('broken.jpg', 'not a picture'), await largePhoto(app)];
+        if (width === 'notebook') {
+            await app.upload('Attach file', large);
+            await app.control(/^Open Photo \d/);
+        }
+        await app.upload('Choose photo', width === 'notebook' ? broken : [broken, large]);
         await app.see('broken.jpg could not be read as a picture');
         await app.upload('Attach file', file('scan.pdf', '<html>'));
         await app.see('scan.pdf is empty or damaged');

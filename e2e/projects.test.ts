@@ -137,6 +137,10 @@ async function inspect(app) {
     await app.see('Renew: Land title or lease');
     await app.tap('Inspection report to write');
     await app.see(`Report due ${inDays(15, 'medium')}`);
+    await app.fill('Revised yield', 55);
+    await app.tap('Save');
+    await app.see('Were sacks and kg mixed up?');
+    await app.tap('Correct it');
     await app.fillAll({'Area found': 92, 'Revised yield': 3300, 'Crop stage': 'Flowering'});
     await app.shot('project-inspection');
     await save(app);

@@ -60,6 +60,8 @@ export interface BarsBlock {
 
 export interface SignaturesBlock {
     kind: 'signatures';
+    /** What is being signed. It stays on the page of the lines. */
+    statement?: string;
     /** A drawn signature's strokes are each x, y, x, y… with y running down. */
     signers: {name: string; detail?: string; strokes?: number[][]}[];
 }

@@ -71,6 +71,12 @@ describe('the PDF kit', () => {
         }
     });
 
+    test('a statement stays on the page of its signatures', async () => {
+        const signing = {kind: 'signatures', statement: 'It is true', signers: [{name: 'Vânia'}]};
+        const pages = await pdfPages(await render({kind: 'text', text: 'line\n'.repeat(44)}, signing));
+        expect(pages[1]).toMatch(/It is true\s+Vânia/);
+    });
+
     test('a heading stays on the page of what follows it', async () => {
         for (let lines = 42; lines < 48; lines++) {
             const filler = {kind: 'text', text: 'line\n'.repeat(lines)};

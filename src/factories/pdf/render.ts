@@ -8,12 +8,11 @@ import type {Block, PdfContent} from './content';
 import {drawBars, drawSignatures} from './figures';
 import {drawMap} from './map';
 import {drawPhotos} from './photos';
-import {BLOCK_GAP, COLORS, leadingOf, PAGE, Sheet, STYLES, WIDTH} from './sheet';
+import {BLOCK_GAP, COLORS, leadingOf, PAGE, Sheet, STYLES, type TextStyle, WIDTH} from './sheet';
 import {drawFacts, drawTable} from './table';
 import {embedTypeface} from './typeface';
 
-function holdHeading(sheet: Sheet, text: string, level = 1): void {
-    const [style, above] = level === 1 ? [STYLES.heading, 8] : [STYLES.subheading, 2];
+function holdText(sheet: Sheet, text: string, style: TextStyle, above: number): void {
     const lines = sheet.wrap(text, style);
     sheet.holdForNextBlock(above + lines.length * leadingOf(style) + 4, () => {
         sheet.y += above + sheet.write(lines, PAGE.left, sheet.y + above, style) + 4;
@@ -33,7 +32,9 @@ function drawNotice(sheet: Sheet, text: string): void {
 function drawBlock(sheet: Sheet, block: Block): void | Promise<void> {
     switch (block.kind) {
         case 'heading':
-            return holdHeading(sheet, block.text, block.level);
+            return block.level === 2
+                ? holdText(sheet, block.text, STYLES.subheading, 2)
+                : holdText(sheet, block.text, STYLES.heading, 8);
         case 'text':
             return sheet.flow(block.text, STYLES[block.style ?? 'body']);
         case 'notice':
@@ -49,6 +50,9 @@ function drawBlock(sheet: Sheet, block: Block): void | Promise<void> {
         case 'bars':
             return drawBars(sheet, block);
         case 'signatures':
+            if (block.statement) {
+                holdText(sheet, block.statement, STYLES.body, 0);
+            }
             return drawSignatures(sheet, block);
         case 'pageBreak':
             return sheet.y > PAGE.top ? sheet.newPage() : undefined;

@@ -49,10 +49,11 @@ export function sections(...parts: [title: string, blocks: Blocks][]): Blocks {
         .flatMap(([title, blocks], index): Blocks => [{kind: 'heading', text: `${index + 1}. ${title}`}, ...blocks]);
 }
 
-export function signatures(file: ProjectFile, adviserId: string): Block {
+export function signatures(file: ProjectFile, adviserId: string, statement?: string): Block {
     const adviser = userIn(file, adviserId);
     return {
         kind: 'signatures',
+        statement,
         signers: [
             {name: file.customer.name, detail: joinDetails(t('projectPapers.applicant'), file.customer.taxId)},
             {name: adviser?.name ?? '', detail: joinDetails(t('projects.adviser'), adviser?.registration)},
@@ -237,10 +238,7 @@ export function dossierContent(file: ProjectFile, photos: Photos): PdfContent {
                 [t('projects.guarantees'), [project.guarantees && {kind: 'text', text: project.guarantees}]],
                 [t('projects.documents.title'), [tableBlock(checklistTable(file))]],
                 [t('projectPapers.photos'), [photos.length > 0 && {kind: 'photos', photos}]],
-                [
-                    t('projectPapers.signatures'),
-                    [{kind: 'text', text: t('projectPapers.declaration')}, signatures(file, project.agentId)],
-                ],
+                [t('projectPapers.signatures'), [signatures(file, project.agentId, t('projectPapers.declaration'))]],
             ),
         ],
     };
