@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Divider, Text} from 'react-native-paper';
 import {t} from '../locales';
@@ -34,7 +34,8 @@ export function PagedList<Item extends {id: string}>({pages, row, empty, isFilte
     const items = pages.data ?? [];
     const noMatches = {icon: 'magnify', title: t('common.noMatches'), message: t('common.noMatchesHint')};
 
-    return (
+    // The key or chip that changes a list is drawn first, and its rows after. So a header must hold no text input.
+    return useDeferredValue(
         <FlatList
             // Rows that cannot be pressed would otherwise leave a keyboard no way to scroll.
             tabIndex={0}
@@ -63,7 +64,7 @@ export function PagedList<Item extends {id: string}>({pages, row, empty, isFilte
             onEndReachedThreshold={0.75}
             refreshing={false}
             onRefresh={refreshReads}
-        />
+        />,
     );
 }
 

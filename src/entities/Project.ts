@@ -63,8 +63,8 @@ export const Project = defineEntity({
     },
     indexes: [
         ['customerId'],
-        ['stage', 'stageSince', 'budgetCents', 'deleted'],
-        ['stageSince'],
+        ['stage', 'stageSince', 'id', 'budgetCents', 'deleted'],
+        ['stageSince', 'id'],
         ['season', 'deleted'],
         ['agentId', 'stage'],
     ],

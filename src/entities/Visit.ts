@@ -59,7 +59,7 @@ export const Visit = defineEntity({
         signature: optional(signature),
     },
     indexes: [
-        ['actionId', 'status', 'deleted'],
+        ['actionId', 'status', 'agentId', 'customerId', 'deleted'],
         ['customerId', 'status', 'date', 'kind', 'deleted'],
         ['agentId', 'date'],
         ['agentId', 'status', 'customerId'],

@@ -11,6 +11,8 @@ export interface Step {
     ms: number;
     /** Until the first frame in which something in view changed. */
     answerMs: number;
+    /** Until the first frame with a list that reaches past the foot of the screen, if there is one. */
+    listMs: number | null;
     statements: Statement[];
 }
 
@@ -80,6 +82,9 @@ export function installProbe(): void {
         return !!box && box.height > 0 && box.top < innerHeight && box.bottom > 0;
     }
 
+    const hasFullList = () =>
+        find('[role=main] div[tabindex="0"]:not([role])').some(box => box.scrollHeight > box.clientHeight + 1);
+
     const isWorking = () =>
         asked.size > 0 ||
         loadingChunks > 0 ||
@@ -89,6 +94,7 @@ export function installProbe(): void {
     async function step(action?: () => void): Promise<Step> {
         const start = action ? performance.now() : 0;
         const drawnAt: number[] = [];
+        let listMs: number | null = null;
         [statements, changed, stillFrames] = [[], [], 0];
         action?.();
         while (stillFrames < STILL_FRAMES) {
@@ -99,13 +105,14 @@ export function installProbe(): void {
             await new Promise(resume => setTimeout(resume));
             if (showsChange) {
                 drawnAt.push(performance.now() - start);
+                listMs ??= hasFullList() ? performance.now() - start : null;
             }
             stillFrames = isWorking() ? 0 : stillFrames + 1;
             if (performance.now() - start > PATIENCE_MS) {
                 throw new Error(`${location.hash} never came to rest: ${document.body.innerText.slice(0, 300)}`);
             }
         }
-        return {ms: drawnAt[drawnAt.length - 1] ?? 0, answerMs: drawnAt[0] ?? 0, statements};
+        return {ms: drawnAt[drawnAt.length - 1] ?? 0, answerMs: drawnAt[0] ?? 0, listMs, statements};
     }
 
     Object.assign(window, {probe: {step, find}, startedUp: location.hash ? step() : null});

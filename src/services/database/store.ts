@@ -1,4 +1,4 @@
-import {Mutex} from 'async-mutex';
+import {Semaphore} from 'async-mutex';
 import {openDatabase} from '../../device/database';
 import type {Engine, Row, SqlValue} from '../../device/sqliteEngine';
 import type {Table} from '../../entities/core/entity';
@@ -17,7 +17,7 @@ export interface Connection {
 export type Origin = 'user' | 'system';
 export type ChangeListener = (tables: ReadonlySet<string>, origin: Origin) => void;
 
-/** One SQLite database. It has one connection, so every statement waits behind one lock. */
+/** One SQLite database. It has one connection, so a transaction keeps every other statement waiting. */
 export interface Store {
     name: string;
     run: Run;
@@ -28,6 +28,9 @@ export interface Store {
     onChange(listener: ChangeListener): () => void;
     close(): Promise<void>;
 }
+
+/** Reads share the lock, so that SQLite works through a screen's queries while the screen is being drawn. */
+const READS_AT_ONCE = 16;
 
 async function isUpToDate(engine: Engine): Promise<boolean> {
     const [hasLog] = await engine.run("SELECT 1 FROM sqlite_master WHERE name = 'migrations'", []);
@@ -41,7 +44,7 @@ export async function openStore(name: string): Promise<Store> {
         // TypeORM is a third of the app's start-up code, and most starts have nothing to migrate.
         await (await import('./migrate')).migrate(engine);
     }
-    const lock = new Mutex();
+    const lock = new Semaphore(READS_AT_ONCE);
     const listeners = new Set<ChangeListener>();
     const run: Run = async (sql, params = []) => engine.run(sql, params);
     let sealed = false;
@@ -62,7 +65,7 @@ export async function openStore(name: string): Promise<Store> {
                 await run('ROLLBACK').catch(() => {});
                 throw error;
             }
-        });
+        }, READS_AT_ONCE);
         if (touched.size > 0) {
             listeners.forEach(listener => listener(touched, origin));
         }
@@ -78,6 +81,6 @@ export async function openStore(name: string): Promise<Store> {
             listeners.add(listener);
             return () => void listeners.delete(listener);
         },
-        close: () => lock.runExclusive(() => engine.close()),
+        close: () => lock.runExclusive(() => engine.close(), READS_AT_ONCE),
     };
 }

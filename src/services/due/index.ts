@@ -28,10 +28,17 @@ export interface DueCustomer extends Pick<Customer, 'id' | 'name' | 'class'> {
     property: {id: string; name: string; place: LatLng | null} | null;
 }
 
+/** Each source is given the ids, so that none has to find them again. More than these could outgrow a statement. */
+const MOST_LISTED = 1000;
+
 const byCustomer = <Row extends {customerId: string}>(rows: Row[]) => groupBy(rows, row => row.customerId);
 
 async function rank(agentId: string, condition: Sql, until: CalendarDate): Promise<DueCustomer[]> {
-    const customerIds = sql`(SELECT id FROM ${Customer} WHERE ${condition})`;
+    const customers = await db.rows<Pick<Customer, 'id' | 'name' | 'class'>>(
+        sql`SELECT id, name, class FROM ${Customer} WHERE ${condition} ORDER BY sortName, id`,
+    );
+    const ids = customers.map(customer => customer.id);
+    const customerIds = ids.length <= MOST_LISTED ? sql`${ids}` : sql`(SELECT id FROM ${Customer} WHERE ${condition})`;
     const query = {agentId, today: today(), until, customerIds};
     const found = await Promise.all(Object.values(sources).map(source => source(query)));
     const reasons = byCustomer(found.flat().filter(reason => reason.dueDate <= until));
@@ -39,9 +46,6 @@ async function rank(agentId: string, condition: Sql, until: CalendarDate): Promi
         await db.rows<Pick<Property, 'id' | 'customerId' | 'name' | 'lat' | 'lng'>>(sql`
             SELECT id, customerId, name, lat, lng FROM ${Property} WHERE customerId IN ${customerIds}
             ORDER BY ${MAIN_PROPERTY_FIRST}`),
-    );
-    const customers = await db.rows<Pick<Customer, 'id' | 'name' | 'class'>>(
-        sql`SELECT id, name, class FROM ${Customer} WHERE ${condition} ORDER BY sortName, id`,
     );
     const ranked = customers.map(customer => {
         const weighed = weighReasons(reasons.get(customer.id) ?? [], customer.class, query.today);

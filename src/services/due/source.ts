@@ -9,7 +9,7 @@ export interface DueQuery {
     today: CalendarDate;
     /** Reasons that fall due after this day are not wanted yet. */
     until: CalendarDate;
-    /** The agent's customers as a subquery, for `customerId IN ${customerIds}`. */
+    /** The agent's customers as a list or a subquery, for `customerId IN ${customerIds}`. */
     customerIds: Sql;
 }
 

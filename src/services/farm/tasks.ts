@@ -19,7 +19,9 @@ function matching({done, ownerId, customerId, dueBy}: TaskFilter) {
     const isNarrow = ownerId || customerId || currentSession().actor.role === 'agent';
     const tables = isNarrow ? sql`${Customer} c CROSS JOIN ${Task} t` : sql`${Task} t CROSS JOIN ${Customer} c`;
     return sql`FROM ${tables} WHERE ${allOf(
-        sql`c.id = t.customerId AND t.done = ${done}`,
+        sql`c.id = t.customerId`,
+        // Without the plus, SQLite walks all the team's open tasks to save itself a sort.
+        isNarrow ? sql`+t.done = ${done}` : sql`t.done = ${done}`,
         ownerId && sql`c.ownerId = ${ownerId}`,
         customerId && sql`c.id = ${customerId}`,
         dueBy && sql`t.dueDate <= ${dueBy}`,

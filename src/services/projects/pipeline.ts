@@ -47,19 +47,21 @@ const matching = ({agentId, type, season, stage, customerId}: PipelineFilter) =>
         customerId && sql`customerId = ${customerId}`,
     );
 
+const OLDEST_FIRST = sql`stageSince, id`;
+
 const daysSince = (instant: number) => Math.max(0, daysBetween(dateAt(instant), today()));
 
 async function cardsWhere(condition: Sql, order: Sql, page: Page): Promise<ProjectCard[]> {
     const rows = await db.rows<ProjectCard & {stageSince: number}>(sql`
         SELECT id, title, kind, season, stage, outcome, budgetCents, syncState, stageSince,
             (SELECT name FROM ${Customer} WHERE id = p.customerId) AS customerName
-        FROM ${Project} p WHERE ${condition} ORDER BY ${order}, id ${paged(page)}`);
+        FROM ${Project} p WHERE ${condition} ORDER BY ${order} ${paged(page)}`);
     return rows.map(row => ({...row, daysInStage: daysSince(row.stageSince)}));
 }
 
 /** Within an open stage, those that have waited longest come first; otherwise the latest to move. */
 export function listProjects(filter: PipelineFilter, page: Page): Promise<ProjectCard[]> {
-    const order = filter.stage && filter.stage !== 'closed' ? sql`stageSince` : sql`stageSince DESC`;
+    const order = filter.stage && filter.stage !== 'closed' ? OLDEST_FIRST : sql`stageSince DESC, id DESC`;
     return cardsWhere(matching(filter), order, page);
 }
 
@@ -90,6 +92,6 @@ export async function awaitingMyDecision(limit: number): Promise<{count: number;
     const condition = sql`stage = 'submitted' AND type IN ${types}`;
     return {
         count: await db.total(sql`SELECT count(*) FROM ${Project} WHERE ${condition}`),
-        projects: await cardsWhere(condition, sql`stageSince`, {limit, offset: 0}),
+        projects: await cardsWhere(condition, OLDEST_FIRST, {limit, offset: 0}),
     };
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import {useRead} from '../../../components/useRead';
+import {useRead, useReadWhen} from '../../../components/useRead';
 import {parse} from '../../../entities/core/parse';
 import {Visit} from '../../../entities/Visit';
 import {describeProblem} from '../../../locales';
@@ -41,7 +41,14 @@ export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
     const openDates = weekOf(monday).filter(date => date >= today());
     const dates = state.dates ?? openDates.filter(date => date >= firstFree && weekdays.includes(weekdayOf(date)));
     const chosenIds = params.customerIds?.split(',') ?? null;
-    const {data: candidates, error} = useRead(weekCandidates, agentId, addDays(monday, 6), chosenIds, state.addedIds);
+    const {data: candidates, error} = useReadWhen(
+        !!working,
+        weekCandidates,
+        agentId,
+        addDays(monday, 6),
+        chosenIds,
+        state.addedIds,
+    );
     const chosen = candidates?.filter(customer => !state.skippedIds.includes(customer.id)) ?? [];
 
     function request(): WeekRequest {
