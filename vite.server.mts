@@ -1,5 +1,7 @@
+import {readFileSync} from 'node:fs';
 import {defineConfig} from 'vite';
-import manifest from './package.json';
+
+const manifest = JSON.parse(readFileSync('package.json', 'utf8'));
 
 /** The server and its command as one file. Only `dependencies` stay outside it, since an install brings no others. */
 export default defineConfig({

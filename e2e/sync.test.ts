@@ -98,7 +98,7 @@ describe.each(WIDTHS)('sync at %s width', width => {
         await sync(agent);
         await sync(admin);
 
-        await agent.context.route(/api/, route => route.abort());
+        await agent.context.route('**/api/*', route => route.abort());
         await editCustomer(agent, id, {Notes: 'Wants a quote for urea', Phone: '(45) 99999-0001'});
         await editCustomer(admin, id, {Notes: 'Call after the harvest'});
         await sync(admin);
@@ -119,7 +119,7 @@ describe.each(WIDTHS)('sync at %s width', width => {
         await sync(agent);
         await sync(admin);
 
-        await agent.context.route(/api/, route => route.abort());
+        await agent.context.route('**/api/*', route => route.abort());
         await editCustomer(admin, id, {'Credit limit': '50,000'});
         await sync(admin);
         await editCustomer(agent, id, {Notes: 'New silo'});

@@ -64,7 +64,7 @@ function editsBy({random, agents}: World, device: Device, tx: Transaction, mark:
     const creditWork = [
         async () => tx.update(Customer, (await any(Customer)).id, {creditLimitCents: random.int(1, 1e6)}),
         async () => tx.update(CreditProposal, (await any(CreditProposal)).id, approvalBy(device)),
-        async () => tx.update(SalesOrder, (await any(SalesOrder)).id, {paidDate: '2027-01-05'}),
+        async () => tx.update(SalesOrder, (await any(SalesOrder)).id, {paidDate: '2025-01-05'}),
     ];
     const byRole = {
         agent: fieldWork,

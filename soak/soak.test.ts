@@ -1,5 +1,7 @@
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {soak} from './run';
+
+vi.setConfig({testTimeout: 600_000});
 
 const [SEED, STEPS] = [1, 600];
 

@@ -36,7 +36,7 @@ describeContract('credit', scene => {
         expect(await ana.get(SalesOrder, second.id)).toMatchObject({status: 'pending_credit', syncState: 'synced'});
         expect(await ana.reviews()).toMatchObject([{reason: 'decided', recordId: second.id}]);
 
-        await analyst.update(SalesOrder, first.id, {paidDate: '2027-01-05'});
+        await analyst.update(SalesOrder, first.id, {paidDate: '2025-01-05'});
         await syncInTurn(analyst, ana);
         expect(await ana.get(SalesOrder, second.id)).toMatchObject({status: 'confirmed'});
     });

@@ -85,7 +85,7 @@ describeContract('delivery', scene => {
         expect((await supervisor.all(Task)).map(task => task.text).sort()).toEqual([...'abde']);
         expect(await ana.conflicts()).toMatchObject([{problems: [{path: 'dueDate', key: 'errors.date'}]}]);
 
-        await ana.update(Task, tasks[2].id, {dueDate: '2027-02-01'});
+        await ana.update(Task, tasks[2].id, {dueDate: '2025-02-01'});
         await ana.sync();
         expect(await ana.unsynced()).toBe(0);
     });

@@ -6,7 +6,7 @@ import {describeContract} from '../../testing/sync/contract';
 import {PRODUCT_ID, syncInTurn} from '../../testing/sync/devices';
 import {approvalBy, orderFor, proposalFor} from '../../testing/sync/drafts';
 
-const date = '2027-01-04';
+const date = '2025-01-04';
 const bagsAt = (quantity, unitPriceCents) => [{productId: PRODUCT_ID, quantity, unitPriceCents}];
 
 describeContract('trade documents', scene => {
@@ -102,7 +102,7 @@ describeContract('trade documents', scene => {
         await syncInTurn(admin, ana);
         const receive = () =>
             ana.save(ProductionReceipt, {
-                ...{customerId: customer.id, cropId: crop.id, date, season: '2026/27'},
+                ...{customerId: customer.id, cropId: crop.id, date, season: '2024/25'},
                 ...{grossKg: 30_000, tareKg: 10_000, moisturePct: 16, impurityPct: 2},
                 ...{moistureBase: 14, moistureFactor: 1.5, impurityBase: 1},
             });

@@ -45,6 +45,11 @@ export const syncRoutes: Routes = async (app, {context}) => {
                 response: {200: pushReply, ...FAILURES},
             },
         },
-        ({caller, body, log}) => inTurn(caller.orgId, () => push(context, caller, body, log)),
+        ({caller, body, log}, reply) =>
+            inTurn(caller.orgId, () => {
+                // The time that the body took to arrive, and its wait here, are no error of the device's clock.
+                const sentAt = body.sentAt + Math.floor(reply.elapsedTime);
+                return push(context, caller, {...body, sentAt}, log);
+            }),
     );
 };

@@ -58,10 +58,10 @@ function keepInSync(store: Store, firstLink: Link) {
     async function attempt(): Promise<void> {
         queued = null;
         clearTimeout(timer);
+        show({phase: 'syncing'});
         try {
             const api = await apiOf(link, stopped.signal);
             link = (await readLink(store)) ?? link;
-            show({phase: 'syncing'});
             const run = {store, api, link, now: Date.now, onProgress: (progress: Progress) => show({progress})};
             await syncOnce(run);
             failures = 0;
