@@ -269,3 +269,14 @@ test('an Undo does not outlive its user’s session', async () => {
     await app.signOut();
     expect(await app.hasControl('Undo')).toBe(false);
 });
+
+test('an app left open overnight shows the new day when the user comes back', async () => {
+    const app = await openWithGrowers('phone', {Alceu: 10});
+    await addVisit(app, 'Alceu');
+    await app.open('Home/Hub');
+    await app.see('Alceu farm');
+    await app.page.clock.setSystemTime('2027-01-09T07:00:00-03:00');
+    await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await app.see('Nothing planned for today.');
+    await app.see('Sat, 9 Jan');
+});

@@ -1,7 +1,7 @@
 import {type ComponentType, type ReactNode, useContext, useEffect, useId, useState} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {t} from '../locales';
 import {usePlace} from '../navigation/context';
 import {layout, useHasRail} from '../styles/layout';
@@ -9,6 +9,7 @@ import {useAppTheme} from '../styles/theme';
 import {ActionIcon} from './Buttons';
 import {feedbackState, SheetFeedbackContext} from './feedback';
 import {ListSectionContext} from './SectionLinks';
+import {KeyboardAvoidingView} from './frame/keyboard';
 import {RevealContext, useScrollArea} from './useScrollArea';
 
 const DOUBLE_TAP_MS = 400;
@@ -39,7 +40,6 @@ function SheetFeedback({Host}: {Host: ComponentType<{sheetId: string}>}) {
 /** A modal: it rises from the foot of a phone and sits in the middle of a wide screen. Mount it to open it. */
 export function Sheet({title, onClose, header, footer, children}: Props) {
     const {colors} = useAppTheme();
-    const insets = useSafeAreaInsets();
     const isCentred = useHasRail();
     const {scroller, content, reveal} = useScrollArea();
     const feedbackHost = useContext(SheetFeedbackContext);
@@ -53,35 +53,36 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
             visible={usePlace().isFocused}
             onRequestClose={onClose}
             aria-label={title}
-            statusBarTranslucent>
-            <KeyboardAvoidingView
-                behavior="padding"
-                style={[styles.backdrop, isCentred && styles.centred, {backgroundColor: colors.backdrop}]}>
-                <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={closeByBackdrop} />
-                <View
-                    style={[
-                        styles.sheet,
-                        isCentred && styles.dialog,
-                        {backgroundColor: colors.surface, paddingBottom: insets.bottom + 8},
-                    ]}>
-                    <View style={styles.top}>
-                        <Text variant="titleLarge" role="heading" style={layout.fill}>
-                            {title}
-                        </Text>
-                        <ActionIcon label={t('common.close')} icon="close" onPress={onClose} />
-                    </View>
-                    {header}
-                    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-                        <View ref={content}>
-                            <RevealContext value={reveal}>
-                                <ListSectionContext value={null}>{children}</ListSectionContext>
-                            </RevealContext>
+            statusBarTranslucent
+            navigationBarTranslucent>
+            {/* The screen's own insets end at the tab bar, but a sheet reaches the foot of the window. */}
+            <SafeAreaProvider>
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    style={[styles.backdrop, isCentred && styles.centred, {backgroundColor: colors.backdrop}]}>
+                    <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={closeByBackdrop} />
+                    <SafeAreaView
+                        edges={isCentred ? [] : ['bottom']}
+                        style={[styles.sheet, isCentred && styles.dialog, {backgroundColor: colors.surface}]}>
+                        <View style={styles.top}>
+                            <Text variant="titleLarge" role="heading" style={layout.fill}>
+                                {title}
+                            </Text>
+                            <ActionIcon label={t('common.close')} icon="close" onPress={onClose} />
                         </View>
-                    </ScrollView>
-                    {footer}
-                </View>
-                {feedbackHost && <SheetFeedback Host={feedbackHost} />}
-            </KeyboardAvoidingView>
+                        {header}
+                        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+                            <View ref={content}>
+                                <RevealContext value={reveal}>
+                                    <ListSectionContext value={null}>{children}</ListSectionContext>
+                                </RevealContext>
+                            </View>
+                        </ScrollView>
+                        {footer}
+                    </SafeAreaView>
+                    {feedbackHost && <SheetFeedback Host={feedbackHost} />}
+                </KeyboardAvoidingView>
+            </SafeAreaProvider>
         </Modal>
     );
 }
@@ -89,7 +90,14 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
 const styles = StyleSheet.create({
     backdrop: {flex: 1, justifyContent: 'flex-end', alignItems: 'center'},
     centred: {justifyContent: 'center'},
-    sheet: {width: '100%', maxHeight: '88%', borderTopLeftRadius: 20, borderTopRightRadius: 20, overflow: 'hidden'},
+    sheet: {
+        paddingBottom: 8,
+        width: '100%',
+        maxHeight: '88%',
+        borderTopLeftRadius: 20,
+        borderTopRightRadius: 20,
+        overflow: 'hidden',
+    },
     dialog: {maxWidth: 560, borderRadius: 20},
     top: {flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingTop: 8},
 });

@@ -19,6 +19,7 @@ interface Passed {
 }
 
 const TABS_ID = 'tabs';
+const LONGEST_MOVE_MS = 1000;
 const TAB_ICONS: Record<TabName, ImageSourcePropType> = {
     Home: require('../../assets/tabs/home.png'),
     Visits: require('../../assets/tabs/visits.png'),
@@ -31,6 +32,23 @@ const stackId = (tab: TabName | null) => `stack-${tab ?? 'welcome'}`;
 const screen = (name: string, passProps: Passed): Layout => ({component: {name, passProps}});
 
 const badgeOf = (tab: TabName) => String(tabBadges.getState()[tab] || '');
+
+/** A save can end after the user has gone back by herself. */
+const alreadyLeft = () => {};
+
+const underWay = new Set<string>();
+
+/** A screen still takes taps while it slides away, and a second would push or pop again. */
+async function once(key: string, move: () => Promise<unknown>): Promise<void> {
+    if (!underWay.has(key)) {
+        underWay.add(key);
+        // A move that is interrupted may never answer.
+        const timer = setTimeout(() => underWay.delete(key), LONGEST_MOVE_MS);
+        await move();
+        clearTimeout(timer);
+        underWay.delete(key);
+    }
+}
 
 function appearance(): Options {
     const isDark = Appearance.getColorScheme() === 'dark';
@@ -57,16 +75,24 @@ function appearance(): Options {
     };
 }
 
+/** On Android a screen also disappears behind the camera or a permission prompt, and its sheets must then stay open. */
 function useIsShown(componentId: string): boolean {
-    const [isShown, setIsShown] = useState(true);
+    const [isVisible, setIsVisible] = useState(true);
+    const [frontId, setFrontId] = useState(componentId);
     useEffect(() => {
-        const listener = {componentDidAppear: () => setIsShown(true), componentDidDisappear: () => setIsShown(false)};
-        const subscription = Navigation.events().registerComponentListener(listener, componentId);
+        const listener = {
+            componentDidAppear: () => setIsVisible(true),
+            componentDidDisappear: () => setIsVisible(false),
+        };
+        const subscriptions = [
+            Navigation.events().registerComponentListener(listener, componentId),
+            Navigation.events().registerComponentDidAppearListener(appeared => setFrontId(appeared.componentId)),
+        ];
         const restyle = () => Navigation.mergeOptions(componentId, appearance());
         const changes = [Appearance.addChangeListener(restyle), Dimensions.addEventListener('change', restyle)];
-        return () => [subscription, ...changes].forEach(each => each.remove());
+        return () => [...subscriptions, ...changes].forEach(each => each.remove());
     }, [componentId]);
-    return isShown;
+    return isVisible || frontId === componentId;
 }
 
 function NativeScreen({route, componentId, tab, isRoot, ...passed}: Passed & {route: string; componentId: string}) {
@@ -75,7 +101,9 @@ function NativeScreen({route, componentId, tab, isRoot, ...passed}: Passed & {ro
 
     const place = useMemo((): Place => {
         const push = (name: string, next: Params = {}) =>
-            Navigation.push(stackId(tab), screen(name, {params: next, tab, isRoot: false}));
+            once(`${componentId} ${name}`, () =>
+                Navigation.push(stackId(tab), screen(name, {params: next, tab, isRoot: false})),
+            );
         const go: Place['go'] = (name, next) => {
             const target = !next && tabRootedAt(name);
             if (target) {
@@ -85,7 +113,8 @@ function NativeScreen({route, componentId, tab, isRoot, ...passed}: Passed & {ro
                 void push(name, next);
             }
         };
-        const pop = (options?: Options) => (isRoot ? Promise.resolve() : Navigation.pop(componentId, options));
+        const pop = (options?: Options) =>
+            once(componentId, async () => !isRoot && Navigation.pop(componentId, options));
         return {
             route,
             params,
@@ -93,8 +122,9 @@ function NativeScreen({route, componentId, tab, isRoot, ...passed}: Passed & {ro
             isFocused,
             canGoBack: !isRoot,
             go,
-            replace: (name, next) => void pop({animations: {pop: {enabled: false}}}).then(() => go(name, next)),
-            back: () => void pop(),
+            replace: (name, next) =>
+                void pop({animations: {pop: {enabled: false}}}).then(() => go(name, next), alreadyLeft),
+            back: () => void pop().catch(alreadyLeft),
             setParams: changes => setParams(current => ({...current, ...changes})),
         };
     }, [route, params, tab, isFocused, isRoot, componentId]);

@@ -108,6 +108,7 @@ async function visitWithPermissionsDenied() {
     await app.tap('Check in');
     await app.see('Location off — enter manually');
     await app.fill({'Where you are': '-24.955, -53.605'});
+    await app.leaveAndReturn(() => expect(app.front().getByDisplayValue('-24.955, -53.605')).toBeTruthy());
     await app.tap('Check in');
     await app.see('Manual point');
 

@@ -2,6 +2,7 @@ import {act, configure, fireEvent, render, screen, waitFor, within} from '@testi
 import {Dimensions} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
+import {LayoutStore} from '../../node_modules/react-native-navigation/lib/module/Mock/Stores/LayoutStore';
 import {queryClient} from '../../src/components/useRead';
 import {endSession} from '../../src/services/session';
 
@@ -55,6 +56,13 @@ export const app = {
     async tab(name) {
         await act(async () => void fireEvent.press(front().getByTestId(`tab-${name}`)));
         await app.settle();
+    },
+    /** As Android reports a spell in another app, such as the camera. */
+    async leaveAndReturn(whileAway) {
+        const shown = LayoutStore.getVisibleLayout();
+        await act(async () => shown.componentDidDisappear());
+        whileAway();
+        await act(async () => shown.componentDidAppear());
     },
     /** Pushes a screen on Home's stack, and returns the way back. */
     async open(name, params = {}) {

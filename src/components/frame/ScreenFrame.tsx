@@ -12,6 +12,7 @@ import {FeedbackHost} from './FeedbackHost';
 import {NativeRoot} from './NativeRoot';
 import {RoutedScreen} from './RoutedScreen';
 import {TabLinks} from './TabLinks';
+import {useFreshPlace} from './useFreshPlace';
 
 const paperSettings = {icon: (props: ComponentProps<typeof Glyph>) => <Glyph {...props} />};
 
@@ -21,7 +22,7 @@ export function ScreenFrame({place, hasTabBar}: {place: Place; hasTabBar?: boole
     const hasRail = useHasRail();
 
     return (
-        <PlaceContext value={place}>
+        <PlaceContext value={useFreshPlace(place)}>
             <QueryClientProvider client={queryClient}>
                 <NativeRoot>
                     <PaperProvider theme={theme} settings={paperSettings}>
