@@ -48,7 +48,10 @@ export async function checkDevice(world: World, device: Device): Promise<void> {
             if (record.syncState === 'synced' && !expected.has(record.id)) {
                 fault('leak', entity, record.id);
             } else if (record.syncState !== 'conflict' && !isDeepStrictEqual({...record}, expected.get(record.id))) {
-                fault('divergence', entity, record.id);
+                const fields = Object.keys(record).filter(
+                    key => !isDeepStrictEqual(record[key], expected.get(record.id)?.[key]),
+                );
+                fault(`divergence (${record.syncState}, in ${fields})`, entity, record.id);
             }
             expected.delete(record.id);
         }

@@ -69,9 +69,9 @@ async function exchange(run: Run): Promise<void> {
     if (pulled > 0 || pushedAfter !== undefined) {
         await queueOrphans(run);
     }
-    const pushedLater = await pushChanges(run);
-    if (pushedLater !== undefined) {
-        await pullChanges(run, {pushedAfter: pushedLater});
+    // A pull queues a refused record again when the server's copy has changed.
+    for (let later = await pushChanges(run); later !== undefined; later = await pushChanges(run)) {
+        await pullChanges(run, {pushedAfter: later});
     }
     await uploadFiles(run);
 }
