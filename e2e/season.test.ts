@@ -154,7 +154,7 @@ test.each(WIDTHS)('the demo shows opportunities, actions, classes and the season
 
     await app.viewAs('supervisor');
     await app.open('Actions/List');
-    await app.tap('Monitoramento de ferrugem');
+    await app.tap('Scout soybean for rust');
     await app.see('By agent');
     await app.shot('action');
     await app.open('Insights/Classes');
@@ -163,6 +163,6 @@ test.each(WIDTHS)('the demo shows opportunities, actions, classes and the season
     await app.open('Insights/Season');
     await app.see('Prospects converted');
     await app.shot('season');
-    await app.tap(/^Glifosato/);
-    await app.control('Product: Glifosato 480');
+    await app.tap(/^Glyphosate/);
+    await app.control('Product: Glyphosate 480');
 });
