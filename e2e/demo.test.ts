@@ -47,3 +47,13 @@ test('a demo that the app was closed in is cleared away at the next start', asyn
     await second.see('Open the demo');
     expect(await storedTraces(second.page)).toEqual([]);
 });
+
+test('the demo is told again in a new language, to the same role', async () => {
+    const app = await openDemo();
+    await app.viewAs('supervisor');
+    await app.open('More/Menu');
+    await app.tap('Português (Brasil)');
+    await app.tap('Culturas e pacotes');
+    await app.see('Algodão');
+    await app.see('Supervisor');
+});

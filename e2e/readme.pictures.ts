@@ -23,7 +23,8 @@ test('on a phone', async () => {
     await app.tap(/^Soybean.*Planted/);
     await save('phone-harvest-plan');
     await app.open('Projects/List');
-    await app.tap('Centre pivot');
+    await app.tap('Planter with 13 rows');
+    await app.tap(/^Financing$/);
     await save('phone-project');
 });
 

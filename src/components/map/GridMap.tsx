@@ -93,12 +93,7 @@ export function GridMap({
                     />
                 </View>
             </View>
-            <View
-                style={[
-                    styles.scale,
-                    hasImagery && styles.aboveLogo,
-                    {width: pixels, borderColor: inks.text, backgroundColor: inks.ground},
-                ]}>
+            <View style={[styles.scale, {width: pixels, borderColor: inks.text, backgroundColor: inks.ground}]}>
                 <Text variant="labelSmall" numberOfLines={1}>
                     {metres < 1000 ? `${formatNumber(metres)} m` : formatKm(metres / 1000)}
                 </Text>
@@ -116,10 +111,10 @@ const styles = StyleSheet.create({
     scale: {
         position: 'absolute',
         left: 12,
-        bottom: 10,
+        // Captions hang under their markers, so at the foot it would cover the lowest one.
+        top: 2,
         borderBottomWidth: 2,
         alignItems: 'center',
         pointerEvents: 'none',
     },
-    aboveLogo: {bottom: 36},
 });

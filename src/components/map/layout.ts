@@ -152,9 +152,7 @@ export function captionsOn(
         }));
 
     const taken: Caption[] = isCrowded ? [] : markers.map(({x, y}) => ({x, y, text: '   '}));
-    // The foot of the map is the scale bar's.
-    const isInView = ({x, y}: Caption) => y < sheet.size.height - (x < SCALE_BAR_PIXELS + 60 ? 30 : 4);
-    return [...titles, ...names].filter(isInView).filter(caption => {
+    return [...titles, ...names].filter(caption => {
         const covers = (other: Caption) =>
             Math.abs(other.y - caption.y) < CAPTION_HEIGHT &&
             Math.abs(other.x - caption.x) < (widthOf(other.text) + widthOf(caption.text)) / 2;

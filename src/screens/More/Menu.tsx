@@ -1,20 +1,16 @@
 import {MenuGroups} from '../../components/MenuGroups';
 import {Avatar} from 'react-native-paper';
-import {Banner} from '../../components/Banner';
 import {confirm} from '../../components/feedback';
-import {LanguageChips} from '../../components/LanguageChips';
+import {LanguageSection} from '../../components/LanguageSection';
 import {ModuleTiles} from '../../components/ModuleTiles';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
 import {t} from '../../locales';
-import {currentLanguage} from '../../locales/language';
 import {usePlace} from '../../navigation/context';
 import {leaveDemo} from '../../services/accounts/demo';
 import {signOut} from '../../services/accounts/signIn';
-import {mayTranslateStarters, translateStarters} from '../../services/starterWords';
 import {useAppTheme} from '../../styles/theme';
 
 async function confirmSignOut(): Promise<void> {
@@ -33,8 +29,6 @@ export default function Menu() {
     const {go} = usePlace();
     const {user, isDemo} = useSession();
     const {colors} = useAppTheme();
-    const language = currentLanguage();
-    const {data: mayTranslate} = useRead(mayTranslateStarters, language);
 
     return (
         <Screen
@@ -49,14 +43,7 @@ export default function Menu() {
             </Section>
             <ModuleTiles />
             <MenuGroups groups={['catalogues', 'organization', 'device']} />
-            <Section title={t('accounts.language')}>
-                <LanguageChips />
-                {mayTranslate && (
-                    <Banner action={{label: t('home.translate'), onPress: () => translateStarters(language)}}>
-                        {t('home.startersInOtherLanguage')}
-                    </Banner>
-                )}
-            </Section>
+            <LanguageSection />
             <Section rows>
                 <Row
                     icon="logout"
