@@ -25,6 +25,8 @@ const worklets: Plugin = {
 const ON_DEMAND =
     /node_modules\/(typeorm|pdf-lib|@pdf-lib|hucre|papaparse|chardet|fflate|shpjs|proj4|@xmldom|@tmcw|polyclip-ts|ical\.js|mapbox-gl|@noble|react-native-(reanimated|gesture-handler|reorderable-list))\//;
 
+const knownImports = new Map<string, readonly string[]>();
+
 type Modules = {getModuleInfo(id: string): {importedIds: readonly string[]} | null};
 
 /**
@@ -33,7 +35,11 @@ type Modules = {getModuleInfo(id: string): {importedIds: readonly string[]} | nu
  */
 function sharedChunk(id: string, modules: Modules): string | null {
     const reached = new Set([id]);
-    reached.forEach(module => modules.getModuleInfo(module)?.importedIds.forEach(next => reached.add(next)));
+    for (const module of reached) {
+        const imports = knownImports.get(module) ?? modules.getModuleInfo(module)?.importedIds ?? [];
+        knownImports.set(module, imports);
+        imports.forEach(next => reached.add(next));
+    }
     return [...reached].some(module => ON_DEMAND.test(module)) ? null : 'shared';
 }
 
@@ -48,7 +54,14 @@ export default defineConfig(({mode}) => ({
         rolldownOptions: {
             output: {
                 codeSplitting: {
-                    groups: [{name: sharedChunk, test: id => !id.includes('node_modules'), minShareCount: 2}],
+                    groups: [
+                        {
+                            name: sharedChunk,
+                            debugName: 'shared',
+                            test: id => !id.includes('node_modules'),
+                            minShareCount: 2,
+                        },
+                    ],
                 },
             },
         },

@@ -40,7 +40,12 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
 
 /** Keeps the day of the month, or takes the month's last day when it is shorter. */
 export function addMonths(date: CalendarDate, months: number): CalendarDate {
-    return DateTime.fromISO(date, {zone: 'utc'}).plus({months}).toISODate() as CalendarDate;
+    const day = new Date(Date.parse(date));
+    const dayOfMonth = day.getUTCDate();
+    // Day 0 of a month is the last of the month before.
+    day.setUTCMonth(day.getUTCMonth() + months + 1, 0);
+    day.setUTCDate(Math.min(dayOfMonth, day.getUTCDate()));
+    return day.toJSON()?.slice(0, 10);
 }
 
 /** Monday is 1 and Sunday 7. */

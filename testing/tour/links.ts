@@ -1,6 +1,4 @@
 import type Database from 'better-sqlite3';
-import {dateAt} from '../../src/rules/dates';
-import {seasonOf} from '../../src/rules/seasons';
 
 /** Screens that need a record, with the param and the table that it names. */
 const RECORDS: Record<string, Record<string, string>> = {
@@ -61,7 +59,7 @@ export function linkTo(database: Database.Database, route: string): string {
         params.set(param, firstRecordId(database, table, name === 'Projects/Inspection' ? 'projectId NOTNULL' : '1'));
     }
     if (NEED_A_SEASON.includes(name)) {
-        params.set('season', seasonOf(dateAt(Date.now())));
+        params.set('season', database.prepare('SELECT max(season) FROM harvestPlan').pluck().get() as string);
     }
     return `#/${name}?${params}`;
 }

@@ -1,0 +1,131 @@
+import Database from 'better-sqlite3';
+import {readdirSync, readFileSync} from 'node:fs';
+import {basename} from 'node:path';
+import {beforeAll, expect, inject, test} from 'vitest';
+import {scratchPath} from '../src/device/scratch.node';
+import {ENTITIES} from '../src/entities/registry';
+import * as areas from '../src/screens/areas';
+import {LOCAL_TABLES} from '../src/services/database/put';
+import {endSession} from '../src/services/session';
+import {installDatabase, openLink, RESTING_LINK, startAs} from '../testing/tour/device';
+import {firstUserId, linkTo} from '../testing/tour/links';
+import {installProbe} from '../testing/tour/probe';
+import {openSampleWorkspace} from '../testing/workspace';
+import {openApp} from './support/app';
+
+/** Enough for every list to fill its first page, for the agent too. */
+const CUSTOMERS = 240;
+const NOW = Date.parse('2027-01-06T13:00Z');
+/** A screen may ask the same thing of a few records, such as the users on an order. One query a row asks far more. */
+const MOST_REPEATS = 5;
+
+/** Screens that show a total or a count over every row of a table. Home's is of the few edits that sync overruled. */
+const WHOLE_TABLE_READS = {
+    'Actions/Detail': ['customer'],
+    'Actions/Form': ['customer'],
+    'Harvest/Dashboard': ['customer'],
+    'Harvest/Map': ['customer'],
+    'Home/Hub': ['reviewEntry'],
+    'Insights/Season': ['customer'],
+    'Projects/List': ['project'],
+    'Team/Results': ['customer'],
+};
+
+/** A text that only each library's code holds. */
+const LOADED_ON_USE = {
+    PDF: 'pdf-lib (http',
+    spreadsheet: '[Content_Types].xml',
+    shapefile: '+proj=',
+    Mapbox: 'mapboxgl-canvas',
+};
+
+const ROUTES = Object.values(areas)
+    .flatMap(area => Object.keys(area.screens))
+    .filter(route => !/^(Accounts\/|Sync\/(Conflict|Review)$)/.test(route));
+
+const GROWING_TABLES = [...ENTITIES, ...LOCAL_TABLES]
+    .filter(table => ['customer', 'personal'].includes(table.scope))
+    .map(table => table.name);
+
+let database;
+
+beforeAll(async () => {
+    const {store} = await openSampleWorkspace({customers: CUSTOMERS, now: NOW});
+    await endSession();
+    database = new Database(scratchPath(store.name), {readonly: true});
+    return () => database.close();
+});
+
+const scriptAt = url => readFileSync(`dist/web/assets/${basename(url)}`, 'utf8');
+
+const shapeOf = sql => sql.replace(/'[^']*'|\b\d+\b/g, '?').replace(/\s+/g, ' ');
+
+/** Walking an index in its own order until a page is full is not a scan, nor is looking for any one row. */
+function scannedTables({sql, params}) {
+    const plan = database.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(params);
+    const sorts = parent =>
+        plan.some(step => step.parent === parent && /TEMP B-TREE FOR (ORDER|GROUP)/.test(step.detail));
+    return plan.flatMap(({detail, parent}) => {
+        const [, table, index] = detail.match(/^SCAN (\w+)(?: USING .*INDEX (\w+))?/) ?? [];
+        const limit = index ? /LIMIT \d/ : /LIMIT 1\b/;
+        const stopsEarly = index?.endsWith('_unsent') || (limit.test(sql) && !sorts(parent));
+        return GROWING_TABLES.includes(table) && !stopsEarly ? [table] : [];
+    });
+}
+
+function faultsOf(route, statements) {
+    const repeats = new Map();
+    statements.forEach(({sql}) => repeats.set(shapeOf(sql), (repeats.get(shapeOf(sql)) ?? 0) + 1));
+    return [
+        ...[...repeats]
+            .filter(([, count]) => count > MOST_REPEATS)
+            .map(([sql, count]) => `asks ${count} times: ${sql}`),
+        ...statements.flatMap(statement =>
+            scannedTables(statement)
+                .filter(table => !WHOLE_TABLE_READS[route]?.includes(table))
+                .map(table => `scans ${table}: ${shapeOf(statement.sql)}`),
+        ),
+    ].map(fault => `${route} ${fault}`);
+}
+
+test('a query per row and a scan are both noticed', () => {
+    const byId = {sql: 'SELECT * FROM customer WHERE id = ?', params: ['a']};
+    const page = order => ({sql: `SELECT * FROM customer ORDER BY ${order} LIMIT 30`, params: []});
+    expect(faultsOf('A', [byId, page('sortName')])).toEqual([]);
+    expect(faultsOf('A', Array(30).fill(byId))).toEqual([expect.stringContaining('asks 30 times')]);
+    expect(faultsOf('A', [page('phone')])).toEqual([expect.stringContaining('scans customer')]);
+});
+
+test.each(['agent', 'supervisor'])(
+    'no screen makes a query per row, scans a table or loads a file library, for the %s',
+    async role => {
+        const url = inject('appUrl');
+        // The page is given its database from a second port.
+        const {page} = await openApp('phone', {
+            url: `${url}manifest.webmanifest`,
+            allowErrors: /left the page's origin/,
+        });
+        await installDatabase(page, url, database.name);
+        await page.clock.setSystemTime(NOW);
+        await page.addInitScript(installProbe);
+        const scripts = new Set();
+        page.on('request', request => request.url().endsWith('.js') && scripts.add(request.url()));
+        const faults = faultsOf('Start-up', (await startAs(page, url, firstUserId(database, role))).statements);
+        let asked = 0;
+        for (const route of ROUTES) {
+            const {statements} = await openLink(page, linkTo(database, route));
+            faults.push(...faultsOf(route, statements));
+            asked += statements.length;
+            await openLink(page, RESTING_LINK);
+        }
+        expect([...new Set(faults)]).toEqual([]);
+        const built = readdirSync('dist/web/assets').filter(name => name.endsWith('.js'));
+        const librariesIn = urls =>
+            Object.keys(LOADED_ON_USE).filter(name =>
+                urls.some(script => scriptAt(script).includes(LOADED_ON_USE[name])),
+            );
+        expect(librariesIn(built)).toEqual(Object.keys(LOADED_ON_USE));
+        expect(librariesIn([...scripts])).toEqual([]);
+        expect(asked).toBeGreaterThan(ROUTES.length);
+    },
+);
