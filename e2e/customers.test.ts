@@ -48,7 +48,7 @@ describe.each(WIDTHS)('customers on a %s', width => {
             .first()
             .waitFor();
         await app.shot('customers-list');
-        await app.tap('Prospecto');
+        await app.tap('Potencial');
         await expect.poll(() => app.page.getByRole('button', {name: /Ativo$/}).count()).toBe(0);
         await app.tap('Ativo');
         await app.tap(/Última visita/);
