@@ -14,7 +14,3 @@ export async function readToken(link: Link, now: number): Promise<string | null>
 export function saveToken(link: Link, token: string): Promise<void> {
     return secrets.setItem(keyOf(link), token);
 }
-
-export function forgetToken(link: Link): Promise<void> {
-    return secrets.removeItem(keyOf(link));
-}
