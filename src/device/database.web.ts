@@ -17,10 +17,11 @@ export function deleteDatabase(name: string): Promise<void> {
 export function claimDatabases(onWait: () => void): Promise<void> {
     return new Promise((claimed, failed) => {
         // A reload waits a moment for the page that it replaces, which is not worth a message.
-        const notice = setTimeout(onWait, 700);
+        let isClaimed = false;
+        setTimeout(() => isClaimed || onWait(), 700);
         navigator.locks
             .request('field-crm-databases', () => {
-                clearTimeout(notice);
+                isClaimed = true;
                 claimed();
                 return new Promise(() => {});
             })

@@ -26,3 +26,8 @@ body,
     outline: 2px solid light-dark(#1e6434, #8fd79b);
     outline-offset: -2px;
 }
+
+/* A new screen takes the focus, but it is not a control. */
+main:focus {
+    outline: none;
+}
