@@ -9,7 +9,7 @@ function runCheck(script) {
 
 ensureChromium();
 const results = [
-    ...['lint', 'types', 'bundle:phones'].map(runCheck),
+    ...['lint', 'types'].map(runCheck),
     ...runTests('jest --json'),
     ...runTests('vitest run --project node --reporter=default --reporter=json'),
     ...runTests('vitest run --project browser --reporter=default --reporter=json'),

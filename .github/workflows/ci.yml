@@ -25,6 +25,7 @@ jobs:
             - uses: actions/setup-node@v4
               with: {node-version: 20, cache: npm}
             - run: npm test
+            - run: npm run bundle:phones
 
     android:
         runs-on: ubuntu-latest
