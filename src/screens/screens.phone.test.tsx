@@ -1,9 +1,20 @@
-import {act} from '@testing-library/react-native';
+import {act, waitFor} from '@testing-library/react-native';
 import {demoScreens, WITHOUT_RECORD} from '../../testing/demoScreens';
 import {app, launch} from '../../testing/phone/app';
 import {allAreas} from '../navigation/area';
 import {t} from '../locales';
 import {viewDemoAs} from '../services/accounts/demo';
+
+/** A form loads its values by itself, which `settle` does not see. */
+function hasLoaded() {
+    return waitFor(() => {
+        expect(app.front().queryAllByRole('heading').length).toBeGreaterThan(0);
+        expect(app.front().queryAllByLabelText(t('common.loading')).length).toBe(0);
+    }).then(
+        () => true,
+        () => false,
+    );
+}
 
 test('every screen shows the demo without an error', async () => {
     const faults = [];
@@ -26,14 +37,12 @@ test('every screen shows the demo without an error', async () => {
             t('errors.failed', {detail: ''}),
             ...(WITHOUT_RECORD[current] ? [] : [t('errors.notFound')]),
         ];
+        const isShown = await hasLoaded();
         await app.settle();
         const texts = app.texts();
         if (texts.some(text => failures.some(failure => text.startsWith(failure)))) {
             faults.push(`${current}: ${texts.join(' | ').slice(0, 400)}`);
-        } else if (
-            app.front().queryAllByRole('heading').length === 0 ||
-            app.front().queryAllByLabelText(t('common.loading')).length > 0
-        ) {
+        } else if (!isShown) {
             faults.push(`${current}: nothing was shown`);
         }
         await goBack();
