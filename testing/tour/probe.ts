@@ -18,7 +18,7 @@ export interface Step {
 
 export interface Probe {
     /** Does something and waits until the app is still. With no action, it counts from the start of the page. */
-    step(action?: () => void): Promise<Step>;
+    step(action?: () => void, countsOutOfView?: boolean): Promise<Step>;
     /** Elements of the screen in front. */
     find(selector: string): HTMLElement[];
 }
@@ -28,7 +28,7 @@ declare global {
 }
 
 /** Runs in the page before the app does, and watches it from outside: its worker's messages, its chunks, its DOM. */
-export function installProbe(): void {
+export function installProbe(waitsForSlices?: boolean): void {
     const STILL_FRAMES = 8;
     const PATIENCE_MS = 120_000;
     const asked = new Map<string, Statement>();
@@ -61,6 +61,14 @@ export function installProbe(): void {
         }
     };
 
+    // React draws a deferred list in slices, with frames between them and a message to itself for each. Only
+    // timings need to wait for those, and under a test's set clock the page never comes to rest if they count.
+    const post = MessagePort.prototype.postMessage;
+    MessagePort.prototype.postMessage = function (message: unknown) {
+        stillFrames = waitsForSlices ? 0 : stillFrames;
+        post.call(this, message);
+    };
+
     new MutationObserver(mutations => {
         stillFrames = 0;
         for (const mutation of mutations) {
@@ -91,7 +99,7 @@ export function installProbe(): void {
         find('[aria-label=Loading]').length > 0 ||
         find('[role=main] [role=heading]').length === 0;
 
-    async function step(action?: () => void): Promise<Step> {
+    async function step(action?: () => void, countsOutOfView = false): Promise<Step> {
         const start = action ? performance.now() : 0;
         const drawnAt: number[] = [];
         let listMs: number | null = null;
@@ -99,7 +107,7 @@ export function installProbe(): void {
         action?.();
         while (stillFrames < STILL_FRAMES) {
             await new Promise(requestAnimationFrame);
-            const showsChange = changed.some(isInView);
+            const showsChange = changed.some(node => countsOutOfView || isInView(node));
             changed = [];
             // A task queued from an animation frame runs once that frame has been laid out and painted.
             await new Promise(resume => setTimeout(resume));
