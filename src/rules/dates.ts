@@ -5,7 +5,7 @@ export type CalendarDate = string;
 /** Milliseconds since the epoch. */
 export type Instant = number;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** The calendar day at an instant, in the given time zone or else the device's. */
 export function dateAt(instant: Instant, zone?: string): CalendarDate {

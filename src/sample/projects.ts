@@ -16,7 +16,7 @@ import {contentFrom, suggestedFinancing} from '../factories/projects/drafts';
 import {copyPlan} from '../factories/projects/fromPlans';
 import {t} from '../locales';
 import type {sampleProjects} from '../locales/sampleProjects';
-import {addDays, dateAt, instantAt} from '../rules/dates';
+import {addDays, dateAt, instantAt, DAY_MS} from '../rules/dates';
 import {sumCents} from '../rules/finance/sum';
 import {byId, groupBy} from '../rules/lists';
 import {cropRevenueCents} from '../rules/projects/budget';
@@ -28,7 +28,6 @@ import {addSamplePhoto} from './photos';
 import {addFollowUp} from './projectFollowUp';
 import type {Sample} from './sample';
 
-const DAY_MS = 86_400_000;
 const CUSTOMERS_PER_PROJECT = 4;
 
 type Phrase = keyof typeof sampleProjects;

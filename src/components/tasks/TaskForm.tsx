@@ -2,12 +2,11 @@ import {Task} from '../../entities/Task';
 import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
 import {today} from '../../services/clock';
-import {removeRecord} from '../../services/database';
 import {Buttons} from '../Buttons';
 import {Chips} from '../Chips';
 import {CustomerField} from '../customers/CustomerField';
-import {notifyWithUndo} from '../feedback';
 import {DateField, RecordForm, TextField, useField} from '../form';
+import {removeWithUndo} from '../removeWithUndo';
 
 const QUICK_DATES = {today: 0, tomorrow: 1, inAWeek: 7, inTwoWeeks: 14};
 
@@ -23,11 +22,7 @@ function QuickDates() {
 }
 
 export function TaskForm({id, about = {}, onClose}: {id?: string; about?: TaskSubject; onClose(): void}) {
-    async function remove(taskId: string) {
-        const undo = await removeRecord(Task, taskId);
-        onClose();
-        notifyWithUndo(t('common.deleted'), undo);
-    }
+    const remove = (taskId: string) => removeWithUndo(Task, taskId, onClose);
     return (
         <RecordForm
             entity={Task}

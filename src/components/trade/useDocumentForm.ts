@@ -2,8 +2,9 @@ import type {DraftOf, Entity} from '../../entities/core/entity';
 import {t} from '../../locales';
 import {usePlace} from '../../navigation/context';
 import type {RouteName} from '../../navigation/routes';
-import {removeRecord, saveRecord, updateRecord} from '../../services/database';
-import {type Action, notifyWithUndo} from '../feedback';
+import {saveRecord, updateRecord} from '../../services/database';
+import {type Action} from '../feedback';
+import {removeWithUndo} from '../removeWithUndo';
 
 /** Saving for a form with more than one way to save: a new record gives way to its page, and an edit goes back. */
 export function useDocumentForm<E extends Entity>(entity: E, id: string | undefined, detail: RouteName) {
@@ -24,10 +25,6 @@ export function useDeleteAction(entity: Entity, id: string): Action {
         label: t('common.delete'),
         icon: 'delete-outline',
         destructive: true,
-        async onPress() {
-            const undo = await removeRecord(entity, id);
-            back();
-            notifyWithUndo(t('common.deleted'), undo);
-        },
+        onPress: () => removeWithUndo(entity, id, back),
     };
 }

@@ -1,7 +1,6 @@
-import {addMonths, type CalendarDate, type Instant} from '../dates';
+import {addMonths, type CalendarDate, type Instant, DAY_MS} from '../dates';
 import type {Cents} from '../money';
 
-const DAY_MS = 86_400_000;
 export const BASE_SCORE = 50;
 
 export const SCORE_POINTS = {deliveries: 20, seniority: 15, overLimit: -30};

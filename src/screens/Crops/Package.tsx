@@ -1,4 +1,3 @@
-import {notifyWithUndo} from '../../components/feedback';
 import {RecordForm, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
 import {InputLines} from '../../components/harvest/InputLines';
@@ -7,15 +6,12 @@ import {Section} from '../../components/Section';
 import {InputPackage} from '../../entities/InputPackage';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {removeRecord} from '../../services/database';
+import {removeWithUndo} from '../../components/removeWithUndo';
 
 export default function PackageForm({id, cropId}: {id?: string; cropId?: string}) {
     const {back} = useNavigator();
 
-    async function remove(packageId: string) {
-        notifyWithUndo(t('common.deleted'), await removeRecord(InputPackage, packageId));
-        back();
-    }
+    const remove = (packageId: string) => removeWithUndo(InputPackage, packageId, back);
 
     return (
         <RecordForm

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {Banner} from '../../components/Banner';
-import {notifyWithUndo} from '../../components/feedback';
 import {Facts} from '../../components/Figures';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
@@ -15,7 +14,6 @@ import {planMeasures} from '../../locales/planMeasures';
 import {useNavigator} from '../../navigation/context';
 import {isOpenPlan} from '../../rules/harvest/plan';
 import {today} from '../../services/clock';
-import {removeRecord} from '../../services/database';
 import {type PlanDetail, planDetail} from '../../services/harvest/detail';
 import {stepBack} from '../../services/harvest/editing';
 import {growerPlanPdf} from '../../services/harvest/growerPlan';
@@ -29,6 +27,7 @@ import {HarvestSheet, LossSheet, PlantingSheet} from './detail/StepSheets';
 import {YieldSection} from './detail/YieldSection';
 import {cropTitle, planStatus} from './PlanRow';
 import {useMayPlan} from './useMayPlan';
+import {removeWithUndo} from '../../components/removeWithUndo';
 
 const SHEETS = {planting: PlantingSheet, harvest: HarvestSheet, loss: LossSheet};
 
@@ -42,10 +41,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
     const StepSheet = step && SHEETS[step];
     const change = plan.currentYieldKgHa / plan.yieldKgHa - 1;
 
-    async function remove() {
-        notifyWithUndo(t('common.deleted'), await removeRecord(HarvestPlan, id));
-        back();
-    }
+    const remove = () => removeWithUndo(HarvestPlan, id, back);
 
     const edit = mayPlan && {label: t('common.edit'), icon: 'pencil-outline', onPress: () => go('Harvest/Form', {id})};
     const harvest = {label: t('harvest.steps.harvest'), icon: 'tractor', onPress: () => setStep('harvest')};

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {notifyWithUndo} from '../../components/feedback';
 import {ChoiceField, FieldRow, RecordForm, TextField} from '../../components/form';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
@@ -7,12 +6,12 @@ import {useRead} from '../../components/useRead';
 import {Plot, TENURES} from '../../entities/Plot';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {removeRecord} from '../../services/database';
 import {savePlot} from '../../services/land/plots';
 import {placeOf} from '../../rules/geo';
 import {type Farm, getFarm, placeNear} from '../../services/land/properties';
 import {BoundarySection} from './BoundarySection';
 import {outlineShapes, plotShapes} from './farmShapes';
+import {removeWithUndo} from '../../components/removeWithUndo';
 
 function PlotOfFarm({id, farm}: {id?: string; farm: Farm}) {
     const {back} = useNavigator();
@@ -22,11 +21,7 @@ function PlotOfFarm({id, farm}: {id?: string; farm: Farm}) {
         [farm, id],
     );
 
-    async function remove(plotId: string) {
-        const undo = await removeRecord(Plot, plotId);
-        back();
-        notifyWithUndo(t('common.deleted'), undo);
-    }
+    const remove = (plotId: string) => removeWithUndo(Plot, plotId, back);
 
     return (
         <RecordForm

@@ -1,4 +1,3 @@
-import {notifyWithUndo} from '../../components/feedback';
 import {CheckField, FieldRow, RecordForm, SelectInput, useField} from '../../components/form';
 import {CropField, SeasonField} from '../../components/harvest/CropField';
 import {useMunicipalityOptions} from '../../components/land/MunicipalityField';
@@ -8,11 +7,11 @@ import {PlantingWindow} from '../../entities/PlantingWindow';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {PERIODS} from '../../rules/plantingWindows';
-import {removeRecord} from '../../services/database';
 import {townOf} from '../../services/importing/farms';
 import {townLabel} from '../../services/land/municipalities';
 import {saveWindow} from '../../services/land/windows';
 import {PeriodGrid} from './PeriodGrid';
+import {removeWithUndo} from '../../components/removeWithUndo';
 
 /** A window names its town, which need not be one where the organisation has customers. */
 function TownField() {
@@ -40,11 +39,7 @@ function TownField() {
 export default function WindowForm({id}: {id?: string}) {
     const {back} = useNavigator();
 
-    async function remove(windowId: string) {
-        const undo = await removeRecord(PlantingWindow, windowId);
-        back();
-        notifyWithUndo(t('common.deleted'), undo);
-    }
+    const remove = (windowId: string) => removeWithUndo(PlantingWindow, windowId, back);
 
     return (
         <RecordForm

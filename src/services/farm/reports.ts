@@ -5,8 +5,9 @@ import {db, sql, type Transaction} from '../database';
 import {readFile, storeFile} from '../files';
 import {currentSession} from '../session';
 import {KeptReport} from './keptReportTable';
+import {DAY_MS} from '../../rules/dates';
 
-const KEPT_MS = 14 * 86_400_000;
+const KEPT_MS = 14 * DAY_MS;
 
 /** A photo that is still on another device does not hold the report back: its frame says so. */
 export async function makeReport(file: VisitFile, onProgress?: (fraction: number) => void): Promise<NamedBytes> {

@@ -3,7 +3,7 @@ import {DayRoute, dayRouteId} from '../../entities/DayRoute';
 import {User} from '../../entities/User';
 import {Visit} from '../../entities/Visit';
 import {VisitReview} from '../../entities/VisitReview';
-import {addDays, type CalendarDate, dateAt} from '../../rules/dates';
+import {addDays, type CalendarDate, dateAt, DAY_MS} from '../../rules/dates';
 import {type Period, tallyByAgent, type VisitCount} from '../../rules/farm/tally';
 import {allOf, countQueue, db, type Page, paged, sql} from '../database';
 import {currentSession} from '../session';
@@ -87,7 +87,7 @@ export function reviewsOf(customerId: string, id: string): Promise<(VisitReview 
     );
 }
 
-const FOLLOW_UP_SHOWN_MS = 7 * 86_400_000;
+const FOLLOW_UP_SHOWN_MS = 7 * DAY_MS;
 
 /** The user's visits to her own customers whose latest review, made in the past week, asks for a follow-up. */
 export function followUpsAsked(): Promise<(Pick<Visit, 'id' | 'date'> & {customerName: string; comment: string})[]> {

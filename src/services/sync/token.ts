@@ -1,6 +1,7 @@
 import {jwtDecode} from 'jwt-decode';
 import {secrets} from '../../device/secrets';
 import type {Link} from './link';
+import {DAY_MS} from '../../rules/dates';
 
 const keyOf = ({deviceId}: Link) => `sync.token.${deviceId}`;
 
@@ -8,7 +9,7 @@ const keyOf = ({deviceId}: Link) => `sync.token.${deviceId}`;
 export async function readToken(link: Link, now: number): Promise<string | null> {
     const token = await secrets.getItem(keyOf(link));
     // A day's slack, so that a wrong clock does not shut out a good token.
-    return token && (jwtDecode(token).exp ?? Infinity) * 1000 + 86_400_000 > now ? token : null;
+    return token && (jwtDecode(token).exp ?? Infinity) * 1000 + DAY_MS > now ? token : null;
 }
 
 export function saveToken(link: Link, token: string): Promise<void> {

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {type Actions, confirm, givenActions, notify, notifyWithUndo} from '../../../components/feedback';
+import {type Actions, confirm, givenActions, notify} from '../../../components/feedback';
 import {useLongWork} from '../../../components/LongWork';
 import {useSession} from '../../../components/useSession';
 import {CancelVisitSheet} from '../../../components/visits/CancelVisitSheet';
@@ -12,7 +12,7 @@ import {dateAt} from '../../../rules/dates';
 import {forgottenAt} from '../../../rules/farm/checkIn';
 import {forbid} from '../../../rules/refusal';
 import {actsAs, FIELD_STAFF} from '../../../rules/roles';
-import {db, removeRecord, updateRecord} from '../../../services/database';
+import {db, updateRecord} from '../../../services/database';
 import {checkIn, checkOut, markDone, undoCheckIn, visitsUnderWay} from '../../../services/farm/checkIn';
 import type {KeptReport} from '../../../services/farm/keptReportTable';
 import type {Recorder} from '../../../services/farm/recorder';
@@ -22,6 +22,7 @@ import {readFile} from '../../../services/files';
 import {draftOrderForVisit} from '../../../services/insights/followUp';
 import {AssignSheet, WhenLeftSheet} from './sheets';
 import {useWhereabouts} from './useWhereabouts';
+import {removeWithUndo} from '../../../components/removeWithUndo';
 
 export async function shareKeptReport({file}: KeptReport) {
     await shareFile(await readFile(file));
@@ -119,11 +120,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         await (report && shareFile(report));
     }
 
-    async function remove() {
-        const undo = await removeRecord(Visit, id);
-        back();
-        notifyWithUndo(t('common.deleted'), undo);
-    }
+    const remove = () => removeWithUndo(Visit, id, back);
 
     async function orderAdvice() {
         await settle();

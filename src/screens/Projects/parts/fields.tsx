@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {type Action, notifyWithUndo} from '../../../components/feedback';
+import {type Action} from '../../../components/feedback';
 import {CheckField, CheckInput, type FieldProps, SelectField, TextField, useField} from '../../../components/form';
 import {RepeatedFields} from '../../../components/harvest/RepeatedFields';
 import {Hint} from '../../../components/Hint';
@@ -9,14 +9,11 @@ import {t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {BUDGET_CATEGORIES} from '../../../rules/projects/budget';
-import {removeRecord} from '../../../services/database';
 import {plansToChooseFrom} from '../../../services/projects/plans';
+import {removeWithUndo} from '../../../components/removeWithUndo';
 
 export function removal(entity: Entity, id: string, onRemoved: () => void): Action {
-    const onPress = async () => {
-        notifyWithUndo(t('common.deleted'), await removeRecord(entity, id));
-        onRemoved();
-    };
+    const onPress = () => removeWithUndo(entity, id, onRemoved);
     return {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress};
 }
 
