@@ -4,12 +4,23 @@ import {mkdirSync, writeFileSync} from 'node:fs';
 import {fileStore} from '../src/device/fileStore';
 import {scratchPath} from '../src/device/scratch.node';
 import {DATA_VERSION} from '../src/factories/backup/backupFile';
+import {newId} from '../src/rules/ids';
+import {openStore} from '../src/services/database/store';
 import {backupBytes} from '../testing/backups';
-import {formatPath, packDatabase} from '../testing/formats';
+import {dumpPostgres, formatPath, packDatabase, unpackDatabase} from '../testing/formats';
 import {registerStore} from '../testing/sync/devices';
-import {startStandIn} from '../testing/sync/servers';
+import {
+    createPostgresDatabase,
+    POSTGRES_URL,
+    startServer,
+    startStandIn,
+    type TestServer,
+} from '../testing/sync/servers';
 import {openSampleWorkspace} from '../testing/workspace';
 
+if (!POSTGRES_URL) {
+    throw new Error('One fixture is a PostgreSQL dump: run scripts/withPostgres.sh npm run fixtures');
+}
 const pathOf = (file: string) => formatPath(DATA_VERSION, file);
 mkdirSync(pathOf(''), {recursive: true});
 
@@ -21,9 +32,22 @@ await actAs('admin');
 writeFileSync(pathOf('backup.zip'), await backupBytes());
 packDatabase(scratchPath(store.name), pathOf('device.sqlite.gz'));
 
+/** From a new copy each time, since uploading marks the records as sent. */
+async function uploadTo(to: TestServer): Promise<void> {
+    const name = newId();
+    unpackDatabase(pathOf('device.sqlite.gz'), scratchPath(name));
+    await (await registerStore(to, await openStore(name), users.admin)).sync();
+}
+
 const server = await startStandIn();
-await (await registerStore(server, store, users.admin)).sync();
+await uploadTo(server);
 await sql`VACUUM INTO ${scratchPath('server')}`.execute(server.db);
 packDatabase(scratchPath('server'), pathOf('server.sqlite.gz'));
 await server.close();
+
+const {url} = await createPostgresDatabase();
+const onPostgres = await startServer({DATABASE_URL: url});
+await uploadTo(onPostgres);
+await onPostgres.close();
+dumpPostgres(url, pathOf('server.postgres.sql.gz'));
 console.log(`Wrote ${pathOf('')}`);

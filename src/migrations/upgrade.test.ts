@@ -3,9 +3,9 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {openBackupBytes} from '../../testing/backups';
-import {formatPath, keptVersions, unpackDatabase} from '../../testing/formats';
+import {formatPath, keptVersions, loadPostgres, unpackDatabase} from '../../testing/formats';
 import {actorOf, addDevice, PASSWORD} from '../../testing/sync/devices';
-import {scratchFolder, startServer} from '../../testing/sync/servers';
+import {createPostgresDatabase, POSTGRES_URL, scratchFolder, startServer} from '../../testing/sync/servers';
 import {fileStore} from '../device/fileStore';
 import {scratchPath} from '../device/scratch.node';
 import {Customer} from '../entities';
@@ -68,15 +68,26 @@ describe.each(keptVersions())('data of version %d', version => {
         }
     });
 
-    test('the server database opens, knows the password and gives a new device everything', async () => {
-        const folder = scratchFolder();
-        unpackDatabase(formatPath(version, 'server.sqlite.gz'), join(folder, 'field-crm.sqlite'));
-        const server = await startServer({DATA_DIR: folder});
+    async function expectServed(variables) {
+        const server = await startServer(variables);
         onTestFinished(async () => void (await server.close()));
         await createApi(server).signIn({email: admin.email, password: PASSWORD});
         const device = await addDevice(server, actorOf(admin));
         await device.sync();
         await expectWhole(device.store);
+    }
+
+    test('the server database opens, knows the password and gives a new device everything', async () => {
+        const folder = scratchFolder();
+        unpackDatabase(formatPath(version, 'server.sqlite.gz'), join(folder, 'field-crm.sqlite'));
+        await expectServed({DATA_DIR: folder});
+    });
+
+    test.skipIf(!POSTGRES_URL)('so does the one on PostgreSQL', async () => {
+        const {url, drop} = await createPostgresDatabase();
+        onTestFinished(drop);
+        await loadPostgres(formatPath(version, 'server.postgres.sql.gz'), url);
+        await expectServed({DATABASE_URL: url});
     });
 });
 
