@@ -1,6 +1,13 @@
-import {defineConfig} from 'vitest/config';
+import {defineConfig, type Plugin} from 'vitest/config';
 
 const resolve = {extensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json']};
+
+/** In Node, an imported font is the path of its file. */
+const fontPaths: Plugin = {
+    name: 'font-paths',
+    enforce: 'pre',
+    load: id => (id.endsWith('.woff') ? `export default ${JSON.stringify(id)}` : null),
+};
 
 export default defineConfig(({mode}) => ({
     cacheDir: '.cache/vitest',
@@ -8,6 +15,7 @@ export default defineConfig(({mode}) => ({
         projects: [
             {
                 resolve,
+                plugins: [fontPaths],
                 test: {
                     name: 'node',
                     include: ['{src,server,scripts,soak}/**/*.test.ts'],

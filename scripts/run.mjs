@@ -3,9 +3,19 @@
 import {build} from 'esbuild';
 import {spawnSync} from 'node:child_process';
 import {rmSync} from 'node:fs';
+import {createRequire} from 'node:module';
 
 const [entry, ...args] = process.argv.slice(2);
 const outfile = `.cache/run/${process.pid}.mjs`;
+
+/** In Node, an imported font is the path of its file. */
+const fontPaths = {
+    name: 'font-paths',
+    setup({onResolve, onLoad}) {
+        onResolve({filter: /\.woff$/}, ({path}) => ({path: createRequire(import.meta.url).resolve(path)}));
+        onLoad({filter: /\.woff$/}, ({path}) => ({contents: path, loader: 'text'}));
+    },
+};
 
 const {metafile} = await build({
     entryPoints: [entry],
@@ -21,6 +31,7 @@ const {metafile} = await build({
     format: 'esm',
     packages: 'external',
     resolveExtensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json'],
+    plugins: [fontPaths],
     logLevel: 'error',
 });
 const {status} = spawnSync(process.execPath, [outfile, ...args], {stdio: 'inherit'});

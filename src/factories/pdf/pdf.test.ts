@@ -3,7 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {pdfPages, pdfText} from '../../../testing/pdfText';
 import {renderPdf} from './index';
 import {quarterTurnsOf} from './photos';
-import {wrap} from './typeface';
+import {wrap} from './wrap';
 
 const render = async (...blocks) => (await renderPdf({organization: 'Coop', title: 'Report', blocks})).bytes;
 
@@ -16,9 +16,9 @@ function jpegHeaders(orientation) {
 }
 
 describe('the PDF kit', () => {
-    test('prints what the standard fonts cannot, and a question mark for what it has no glyph for', async () => {
+    test('prints what the standard fonts cannot', async () => {
         const text = 'Łukasz ≥ 1\u202f000 Conceic\u0327a\u0303o Жуков → 👍🏽 田';
-        expect(await pdfText(await render({kind: 'text', text}))).toContain('Łukasz ≥ 1 000 Conceição Жуков -> ? ?');
+        expect(await pdfText(await render({kind: 'text', text}))).toContain('Łukasz ≥ 1 000 Conceição Жуков → 👍🏽 田');
     });
 
     test('never fails on a character', async () => {

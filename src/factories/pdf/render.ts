@@ -1,6 +1,4 @@
-import fontkit from '@pdf-lib/fontkit';
 import {PDFDocument} from 'pdf-lib';
-import fonts from 'pdfmake/build/vfs_fonts.js';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {currentLanguage} from '../../locales/language';
@@ -10,7 +8,9 @@ import {drawMap} from './map';
 import {drawPhotos} from './photos';
 import {BLOCK_GAP, COLORS, leadingOf, PAGE, Sheet, STYLES, type TextStyle, WIDTH} from './sheet';
 import {drawFacts, drawTable} from './table';
-import {embedTypeface} from './typeface';
+import {embedTypefaces} from './typeface';
+
+const NEVER_TEXT = ['bytes', 'boundary', 'strokes'];
 
 function holdText(sheet: Sheet, text: string, style: TextStyle, above: number): void {
     const lines = sheet.wrap(text, style);
@@ -87,16 +87,21 @@ function drawMargins(sheet: Sheet, {organization, title, subtitle, footer = ''}:
     });
 }
 
+function textsIn(value: unknown): string[] {
+    if (typeof value === 'string') {
+        return [value];
+    }
+    const parts = value && typeof value === 'object' ? Object.entries(value) : [];
+    return parts.flatMap(([key, part]) => (NEVER_TEXT.includes(key) ? [] : textsIn(part)));
+}
+
 export async function render(content: PdfContent, onProgress?: (fraction: number) => unknown): Promise<Uint8Array> {
     const document = await PDFDocument.create({updateMetadata: false});
-    document.registerFontkit(fontkit);
     document.setTitle(joinDetails(content.title, content.subtitle));
     document.setAuthor(content.organization);
     document.setLanguage(currentLanguage());
-    const sheet = new Sheet(document, {
-        regular: await embedTypeface(document, fonts['Roboto-Regular.ttf']),
-        bold: await embedTypeface(document, fonts['Roboto-Medium.ttf']),
-    });
+    const typefaces = await embedTypefaces(document, textsIn(content));
+    const sheet = new Sheet(document, typefaces);
 
     drawMasthead(sheet, content);
     for (const [at, block] of content.blocks.entries()) {
@@ -109,5 +114,6 @@ export async function render(content: PdfContent, onProgress?: (fraction: number
         }
     }
     drawMargins(sheet, content);
+    typefaces.finish?.();
     return document.save();
 }

@@ -1,17 +1,6 @@
-import {
-    beginText,
-    type Color,
-    endText,
-    moveText,
-    type PDFDocument,
-    PDFName,
-    type PDFPage,
-    rgb,
-    setFillingColor,
-    setFontAndSize,
-    showText,
-} from 'pdf-lib';
-import {type Typeface, wrap} from './typeface';
+import {type Color, type PDFDocument, type PDFPage, rgb} from 'pdf-lib';
+import type {Typefaces} from './typeface';
+import {wrap} from './wrap';
 
 export const PAGE = {width: 595.28, height: 841.89, left: 48, top: 62, bottom: 780};
 export const WIDTH = PAGE.width - 2 * PAGE.left;
@@ -55,16 +44,13 @@ export class Sheet {
     /** Headings wait for the block after them, so that none is left alone at the foot of a page. */
     private waiting: {height: number; draw(): void}[] = [];
 
-    constructor(readonly document: PDFDocument, private readonly faces: {regular: Typeface; bold: Typeface}) {
+    constructor(readonly document: PDFDocument, private readonly faces: Typefaces) {
         this.newPage();
     }
 
     newPage(): void {
         this.page = this.document.addPage([PAGE.width, PAGE.height]);
         this.y = PAGE.top;
-        Object.entries(this.faces).forEach(([key, {font}]) =>
-            this.page.node.setFontDictionary(PDFName.of(key), font.ref),
-        );
     }
 
     holdForNextBlock(height: number, draw: () => void): void {
@@ -94,17 +80,11 @@ export class Sheet {
 
     /** Draws lines down from `top`, and gives their height. */
     write(lines: string[], x: number, top: number, style: TextStyle, align: Align = 'left'): number {
-        const key = style.bold ? 'bold' : 'regular';
+        const {size, bold, color = COLORS.ink} = style;
         lines.forEach((line, index) => {
             const left = align === 'left' ? x : x - ANCHORS[align] * this.widthOf(line, style);
-            this.page.pushOperators(
-                beginText(),
-                setFillingColor(style.color ?? COLORS.ink),
-                setFontAndSize(key, style.size),
-                moveText(left, PAGE.height - top - index * leadingOf(style) - style.size * 1.04),
-                showText(this.faces[key].encode(line)),
-                endText(),
-            );
+            const y = PAGE.height - top - index * leadingOf(style) - size * 1.04;
+            this.faces[bold ? 'bold' : 'regular'].draw(line, {page: this.page, x: left, y, size, color});
         });
         return lines.length * leadingOf(style);
     }

@@ -1,36 +1,74 @@
-import {type PDFDocument, type PDFFont, PDFHexString} from 'pdf-lib';
+import fontkit from '@pdf-lib/fontkit';
+import {
+    beginText,
+    type Color,
+    endText,
+    moveText,
+    type PDFDocument,
+    PDFHexString,
+    PDFName,
+    type PDFPage,
+    setFillingColor,
+    setFontAndSize,
+    showText,
+} from 'pdf-lib';
+import fonts from 'pdfmake/build/vfs_fonts.js';
 
-const SUBSTITUTES: Record<string, string> = {'→': '->', '←': '<-', '✓': 'v', '✔': 'v', '‐': '-', '‑': '-'};
-const INVISIBLE =
-    /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]|[\ufe00-\ufe0f]|[\u0300-\u036f]|\ud83c[\udffb-\udfff]/g;
+const FILES = {regular: fonts['Roboto-Regular.ttf'], bold: fonts['Roboto-Medium.ttf']};
 
-/** A font that takes any text: what it has no glyph for is spelt in plain letters, or else shown as "?". */
-export interface Typeface {
-    font: PDFFont;
-    widthOf(text: string, size: number): number;
-    encode(text: string): PDFHexString;
+const PRINTABLE_ASCII = /^[ -~]*$/;
+/** Soft hyphens, and what only steers line breaks and direction. */
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g;
+
+/** Where the baseline of a text starts, and how it is written. */
+export interface Pen {
+    page: PDFPage;
+    x: number;
+    y: number;
+    size: number;
+    color: Color;
 }
 
-export async function embedTypeface(document: PDFDocument, base64: string): Promise<Typeface> {
-    const font = await document.embedFont(base64, {subset: true});
+export interface Typeface {
+    widthOf(text: string, size: number): number;
+    draw(text: string, pen: Pen): void;
+}
+
+export interface Typefaces {
+    regular: Typeface;
+    bold: Typeface;
+    /** To be called after the last text is drawn. */
+    finish?(): void;
+}
+
+/** Roboto, which sets Latin, Greek and Cyrillic one letter after another. */
+export interface PlainTypeface extends Typeface {
+    /** The font's file, in base 64. */
+    file: string;
+    canDraw(text: string): boolean;
+}
+
+/** Text as it is set: every kind of blank is a space, and an accent typed after its letter is one with it. */
+export function tidy(text: string): string {
+    return PRINTABLE_ASCII.test(text)
+        ? text
+        : text
+              .replace(INVISIBLE, '')
+              .replace(/[\s\p{Cc}]/gu, ' ')
+              .replace(/.[\u0300-\u036f]+/g, letter => letter.normalize('NFC'));
+}
+
+async function embedPlain(document: PDFDocument, weight: keyof typeof FILES): Promise<PlainTypeface> {
+    const font = await document.embedFont(FILES[weight], {subset: true});
     const drawable = new Set(font.getCharacterSet());
-    const canDraw = (text: string) => [...text].every(character => drawable.has(character.codePointAt(0) as number));
     // Shaping is slow without a JIT, and pdf-lib does not kern, so each character is shaped once.
     const glyphs = new Map<string, {hex: string; width: number}>();
 
-    function spellingOf(character: string): string {
-        const isBlank = character < ' ' || /\s/.test(character);
-        const plain = character.normalize('NFKD').replace(INVISIBLE, '');
-        const choices = [isBlank ? ' ' : character, SUBSTITUTES[character], plain];
-        return choices.find(choice => choice && canDraw(choice)) ?? '?';
-    }
-
     function glyphsOf(text: string) {
-        return [...text.normalize('NFC').replace(INVISIBLE, '')].map(character => {
+        return [...tidy(text)].map(character => {
             let glyph = glyphs.get(character);
             if (!glyph) {
-                const spelling = spellingOf(character);
-                glyph = {hex: font.encodeText(spelling).asString(), width: font.widthOfTextAtSize(spelling, 1)};
+                glyph = {hex: font.encodeText(character).asString(), width: font.widthOfTextAtSize(character, 1)};
                 glyphs.set(character, glyph);
             }
             return glyph;
@@ -38,36 +76,30 @@ export async function embedTypeface(document: PDFDocument, base64: string): Prom
     }
 
     return {
-        font,
+        file: FILES[weight],
+        canDraw: text =>
+            PRINTABLE_ASCII.test(text) ||
+            [...tidy(text)].every(character => drawable.has(character.codePointAt(0) as number)),
         widthOf: (text, size) => size * glyphsOf(text).reduce((sum, glyph) => sum + glyph.width, 0),
-        encode: text => PDFHexString.of(glyphsOf(text).reduce((hex, glyph) => hex + glyph.hex, '')),
+        draw(text, {page, x, y, size, color}) {
+            page.node.setFontDictionary(PDFName.of(weight), font.ref);
+            page.pushOperators(
+                beginText(),
+                setFillingColor(color),
+                setFontAndSize(weight, size),
+                moveText(x, y),
+                showText(PDFHexString.of(glyphsOf(text).reduce((hex, glyph) => hex + glyph.hex, ''))),
+                endText(),
+            );
+        },
     };
 }
 
-/** Breaks at spaces and line ends, and inside a word only when it is wider than a whole line. */
-export function wrap(text: string, width: number, widthOf: (piece: string) => number): string[] {
-    const space = widthOf(' ');
-    return text.split(/\r\n|[\r\n]/).flatMap(paragraph => {
-        const lines = [''];
-        let used = 0;
-        const put = (piece: string, pieceWidth: number, gap: string) => {
-            const needed = used > 0 && gap ? space + pieceWidth : pieceWidth;
-            if (used > 0 && used + needed > width + 0.01) {
-                lines.push(piece);
-                used = pieceWidth;
-            } else {
-                lines[lines.length - 1] += used > 0 ? gap + piece : piece;
-                used += needed;
-            }
-        };
-        for (const word of paragraph.split(/[ \t]+/).filter(Boolean)) {
-            const wordWidth = widthOf(word);
-            if (wordWidth <= width + 0.01) {
-                put(word, wordWidth, ' ');
-            } else {
-                [...word].forEach((character, index) => put(character, widthOf(character), index === 0 ? ' ' : ''));
-            }
-        }
-        return lines;
-    });
+/** Typefaces for these texts. The code and the fonts of other scripts load only if a text needs them. */
+export async function embedTypefaces(document: PDFDocument, texts: string[]): Promise<Typefaces> {
+    document.registerFontkit(fontkit);
+    const plain = {regular: await embedPlain(document, 'regular'), bold: await embedPlain(document, 'bold')};
+    const characters = new Set(texts.flatMap(text => (plain.regular.canDraw(text) ? [] : [...tidy(text)])));
+    const lacking = [...characters].filter(character => !plain.regular.canDraw(character));
+    return lacking.length === 0 ? plain : (await import('./scripts')).withOtherScripts(document, plain, lacking);
 }

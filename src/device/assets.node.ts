@@ -1,0 +1,1 @@
+export {readFile as readAsset} from 'node:fs/promises';

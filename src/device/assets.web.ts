@@ -1,0 +1,3 @@
+export async function readAsset(url: string): Promise<Uint8Array> {
+    return new Uint8Array(await (await fetch(url)).arrayBuffer());
+}

@@ -1,0 +1,55 @@
+import {decodeFromBase64, type PDFDocument} from 'pdf-lib';
+import {type PlainTypeface, tidy, type Typeface, type Typefaces} from '../typeface';
+import {fontsFor, openFont} from './fonts';
+import {outliner} from './outlines';
+import {setLine, type Span} from './shaping';
+import {textLayer} from './textLayer';
+
+/** Typefaces that also set the characters which the plain ones lack: shaped, in their direction, and still text. */
+export async function withOtherScripts(
+    document: PDFDocument,
+    {regular, bold}: {regular: PlainTypeface; bold: PlainTypeface},
+    lacking: string[],
+): Promise<Typefaces> {
+    const others = await fontsFor(lacking);
+    const [regularFont, boldFont] = [regular, bold].map(({file}) => openFont(decodeFromBase64(file)));
+    const layer = textLayer(document, regularFont);
+
+    function extend(plain: PlainTypeface): Typeface {
+        const font = plain === bold ? boldFont : regularFont;
+        const outline = outliner(document, other => plain === bold && other !== font);
+        const lines = new Map<string, Span[]>();
+
+        function spansOf(text: string): Span[] {
+            if (plain.canDraw(text)) {
+                return [{text}];
+            }
+            const spans = lines.get(text) ?? setLine(tidy(text), font, others);
+            lines.set(text, spans);
+            return spans;
+        }
+        const emsOf = (span: Span) =>
+            'text' in span ? plain.widthOf(span.text, 1) : span.runs.reduce((sum, run) => sum + run.width, 0);
+
+        return {
+            widthOf: (text, size) => size * spansOf(text).reduce((sum, span) => sum + emsOf(span), 0),
+            draw(text, start) {
+                const pen = {...start};
+                for (const span of spansOf(text)) {
+                    if ('text' in span) {
+                        plain.draw(span.text, pen);
+                        pen.x += emsOf(span) * pen.size;
+                    } else {
+                        layer.write(span.runs, pen);
+                        for (const run of span.runs) {
+                            outline(run, pen);
+                            pen.x += run.width * pen.size;
+                        }
+                    }
+                }
+            },
+        };
+    }
+
+    return {regular: extend(regular), bold: extend(bold), finish: layer.finish};
+}

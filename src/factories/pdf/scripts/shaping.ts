@@ -1,0 +1,77 @@
+import type {Font, Glyph} from 'fontkit';
+import {type Cluster, inVisualOrder, isRightToLeft, mirrored} from './direction';
+import {hasGlyph} from './fonts';
+
+/** Signs that no font here has, and what is drawn for them. */
+const LOOKALIKES: Record<string, string> = {'→': '->', '←': '<-', '✓': 'v', '‐': '-', '‑': '-'};
+/** Joiners, variation selectors and skin tones, which a font need not have. */
+const OPTIONAL = /\p{Default_Ignorable_Code_Point}|\p{Emoji_Modifier}/u;
+
+/** Letters of one font and direction, shaped together. Lengths are in ems. */
+export interface Run {
+    /** Its characters from left to right. */
+    characters: string[];
+    width: number;
+    font: Font;
+    glyphs: {glyph: Glyph; x: number; y: number}[];
+}
+
+/** A stretch of a line: text that the plain typeface can set, or shaped runs from left to right. */
+export type Span = {text: string} | {runs: Run[]};
+
+/** A cluster, with the font that draws it and its spelling in that font. */
+type Fitted = Cluster & {font: Font; spelling: string};
+
+function groups<T>(items: T[], belongTogether: (a: T, b: T) => boolean): T[][] {
+    const found: T[][] = [];
+    items.forEach((item, at) =>
+        at > 0 && belongTogether(items[at - 1], item) ? found[found.length - 1].push(item) : found.push([item]),
+    );
+    return found;
+}
+
+/** The first font that has the whole cluster, else a plainer spelling of it. Failing that, the first font draws a box. */
+function fit(cluster: Cluster, fonts: Font[]): Fitted {
+    const text = isRightToLeft(cluster) ? mirrored(cluster.text) : cluster.text;
+    const spellings = [text.normalize('NFC'), LOOKALIKES[text] ?? text.normalize('NFKD'), [...text][0]];
+    for (const characters of spellings.map(spelling => [...spelling])) {
+        const font = fonts.find(candidate => characters.every(one => hasGlyph(candidate, one) || OPTIONAL.test(one)));
+        if (font) {
+            return {...cluster, font, spelling: characters.filter(one => hasGlyph(font, one)).join('')};
+        }
+    }
+    return {...cluster, font: fonts[0], spelling: '\uffff'};
+}
+
+function shape(clusters: Fitted[]): Run {
+    const [{font}] = clusters;
+    const isReversed = isRightToLeft(clusters[0]);
+    const read = isReversed ? [...clusters].reverse() : clusters;
+    const spelling = read.map(cluster => cluster.spelling).join('');
+    const {glyphs, positions} = font.layout(spelling, [], null, null, isReversed ? 'rtl' : 'ltr');
+    const scale = 1 / font.unitsPerEm;
+    let pen = 0;
+    const placed = positions.map(({xAdvance, xOffset, yOffset}, at) => {
+        const x = pen + xOffset;
+        pen += xAdvance;
+        return {glyph: glyphs[at], x: x * scale, y: yOffset * scale};
+    });
+    const characters = read.flatMap(cluster => [...cluster.text]);
+    return {characters: isReversed ? characters.reverse() : characters, width: pen * scale, font, glyphs: placed};
+}
+
+/** Sets a line in the plain font where it can, and in the others where it must. */
+export function setLine(line: string, plain: Font, others: Font[]): Span[] {
+    // Han fonts overlap, and a name should keep to the one that has most of it.
+    const fonts = others
+        .map(font => ({font, count: [...line].filter(one => !hasGlyph(plain, one) && hasGlyph(font, one)).length}))
+        .sort((a, b) => b.count - a.count)
+        .map(({font}) => font);
+    const clusters = inVisualOrder(line).map(cluster => fit(cluster, [plain, ...fonts]));
+    const isPlain = ({font, level, text, spelling}: Fitted) => font === plain && level === 0 && spelling === text;
+    return groups(clusters, (a, b) => isPlain(a) === isPlain(b) && a.level > 0 === b.level > 0).map(span =>
+        isPlain(span[0])
+            ? {text: span.map(cluster => cluster.text).join('')}
+            : {runs: groups(span, (a, b) => a.font === b.font && a.level === b.level).map(shape)},
+    );
+}
