@@ -36,7 +36,7 @@ export const CreditProposal = defineEntity({
         /** When the approved credit stops being open. Null unless it is approved. */
         openUntil: optional(instant()),
     },
-    indexes: [['customerId', 'date'], ['date'], ['status', 'date'], ['projectId']],
+    indexes: [['customerId', 'date'], ['date', 'createdAt', 'customerId'], ['status', 'date'], ['projectId']],
     writers: FIELD_STAFF,
     guarded: {
         assessment: [...FIELD_STAFF, 'analyst'],

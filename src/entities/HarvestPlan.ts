@@ -13,6 +13,18 @@ const areaHa = () => z.number().positive().max(1_000_000);
 /** A rate, not an amount: it keeps its fraction, so that a cost typed per alqueire reads back as typed. */
 const centsPerHa = () => z.number().min(0).max(1_000_000_00);
 
+/** The columns that tell what a plan will give, and when. */
+const OUTLOOK = [
+    'id',
+    'cropId',
+    'areaHa',
+    'yieldKgHa',
+    'harvestedKg',
+    'harvestDate',
+    'actualHarvestDate',
+    'deleted',
+] as const;
+
 export const HarvestPlan = defineEntity({
     name: 'harvestPlan',
     scope: 'customer',
@@ -70,8 +82,19 @@ export const HarvestPlan = defineEntity({
     indexes: [
         ['customerId', 'season'],
         ['propertyId', 'startDate', 'endDate', 'areaHa', 'status', 'deleted'],
-        ['season', 'cropId'],
-        ['status', 'endDate'],
+        // A plan's row is a kilobyte long. The season's totals and the logistics board read only these.
+        [
+            'season',
+            'customerId',
+            'propertyId',
+            'status',
+            'startDate',
+            'endDate',
+            'expectedKg',
+            'inputsCents',
+            ...OUTLOOK,
+        ],
+        ['status', 'endDate', ...OUTLOOK],
     ],
     writers: FIELD_STAFF,
     derive: plan => {

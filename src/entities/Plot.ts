@@ -20,7 +20,7 @@ export const Plot = defineEntity({
         notes: notes(),
         boundary: optional(boundary()),
     },
-    indexes: [['propertyId', 'areaHa', 'deleted'], ['customerId']],
+    indexes: [['propertyId', 'id', 'areaHa', 'deleted'], ['customerId']],
     writers: FIELD_STAFF,
     frozen: () => ['propertyId'],
     derive: plot => (plot.boundary ? {areaHa: areaHaOf(plot.boundary)} : {}),

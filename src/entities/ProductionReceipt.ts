@@ -30,7 +30,7 @@ export const ProductionReceipt = defineEntity({
     },
     indexes: [
         ['customerId', 'date'],
-        ['date', 'createdAt', 'netKg', 'deleted'],
+        ['date', 'createdAt', 'customerId', 'netKg', 'deleted'],
         ['cropId', 'date'],
         ['planId', 'netKg', 'deleted'],
         ['season', 'cropId', 'netKg', 'deleted'],

@@ -25,7 +25,7 @@ export const Property = defineEntity({
         lng: optional(z.number()),
         boundary: optional(boundary()),
     },
-    indexes: [['customerId'], ['municipalityId']],
+    indexes: [['customerId', 'id', 'municipalityId', 'areaHa', 'deleted'], ['municipalityId']],
     writers: FIELD_STAFF,
     derive: property => {
         const place = property.gate ?? property.point ?? (property.boundary && innerPoint(property.boundary));

@@ -53,10 +53,10 @@ export const SalesOrder = defineEntity({
     },
     indexes: [
         ['customerId', 'date'],
-        ['date', 'createdAt'],
+        ['date', 'createdAt', 'customerId'],
         ['status', 'date'],
         ['awaitsPriceApproval', 'date'],
-        ['actionId'],
+        ['actionId', 'status', 'agentId', 'customerId', 'deleted'],
     ],
     writers: FIELD_STAFF,
     guarded: {

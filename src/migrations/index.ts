@@ -1,2 +1,3 @@
 // `npm run migration` adds a line here.
 export * from './1799216196881-Initial';
+export * from './1799227468004-CoveringIndexes';

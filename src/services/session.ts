@@ -35,6 +35,9 @@ function publish(session: Session): void {
     sessionState.setState({session});
 }
 
+/** An agent reads a few hundred customers, so her queries start from those however large the organisation is. */
+export const isAgent = () => currentSession().actor.role === 'agent';
+
 /** Makes a user of this store the current one, and keeps their role and the organisation's settings fresh. */
 export async function beginSession(store: Store, userId: string, isDemo = false): Promise<Session> {
     const session = await loadSession(store, userId, isDemo);

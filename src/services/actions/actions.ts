@@ -7,7 +7,7 @@ import {formatDate} from '../../locales/format';
 import {addDays, type CalendarDate} from '../../rules/dates';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {defineDueSource, type DueReason} from '../due/source';
-import {currentSession} from '../session';
+import {currentSession, isAgent} from '../session';
 import {firstMembers, inSegment, namesIn} from './segment';
 
 /** An action starts to make its customers due this long before its deadline. */
@@ -22,11 +22,9 @@ export function stateOf({closed, progress, goalCount, deadline}: ActionRow, toda
 
 /** The done visits or submitted orders that count toward a goal. An agent counts her own. */
 function achieved(goal: TacticalAction['goal'], actionId: Sql | string): Sql {
-    const {role, userId} = currentSession().actor;
-    const linked = allOf(sql`actionId = ${actionId}`, role === 'agent' && sql`+agentId = ${userId}`);
-    return goal === 'visits'
-        ? sql`${Visit} WHERE ${linked} AND +status = 'done'`
-        : sql`${SalesOrder} WHERE ${linked} AND +status IN ('pending_credit', 'confirmed')`;
+    const own = isAgent() && sql`agentId = ${currentSession().actor.userId}`;
+    const [documents, statuses] = goal === 'visits' ? [Visit, ['done']] : [SalesOrder, ['pending_credit', 'confirmed']];
+    return sql`${documents} WHERE ${allOf(sql`actionId = ${actionId} AND status IN ${statuses}`, own)}`;
 }
 
 function findActions(condition: Sql, page?: Page): Promise<ActionRow[]> {
@@ -50,13 +48,12 @@ const myCustomers = () => sql`(SELECT id FROM ${Customer} WHERE ownerId = ${curr
 
 /** Open actions past their deadline and short of their goal. For an agent, only those where she has someone left to reach. */
 export async function listOverdueActions(day: CalendarDate): Promise<ActionRow[]> {
-    const isAgent = currentSession().actor.role === 'agent';
     const hasSomeoneLeft = async (action: TacticalAction) =>
         (await db.rows(sql`SELECT 1 FROM ${Customer} c WHERE ${stillToReach(action, myCustomers())} LIMIT 1`)).length >
         0;
     const overdue: ActionRow[] = [];
     for (const action of await findActions(sql`a.closed = 0 AND a.deadline < ${day}`)) {
-        if (stateOf(action, day) === 'overdue' && (!isAgent || (await hasSomeoneLeft(action)))) {
+        if (stateOf(action, day) === 'overdue' && (!isAgent() || (await hasSomeoneLeft(action)))) {
             overdue.push(action);
         }
     }
@@ -72,7 +69,6 @@ export async function readAction(id: string, shown: number) {
     if (!action) {
         return null;
     }
-    const {role} = currentSession().actor;
     const mine = myCustomers();
     const leftToMe = await db.rows<{id: string}>(
         sql`SELECT c.id FROM ${Customer} c WHERE ${stillToReach(action, mine)}`,
@@ -83,7 +79,7 @@ export async function readAction(id: string, shown: number) {
         byAgent: await db.rows<{name: string; count: number}>(sql`
             SELECT (SELECT name FROM ${User} WHERE id = agentId) AS name, count(*) AS count
             FROM ${achieved(action.goal, id)} GROUP BY agentId ORDER BY count DESC`),
-        toReach: await firstMembers(stillToReach(action, role === 'agent' ? mine : undefined), shown),
+        toReach: await firstMembers(stillToReach(action, isAgent() ? mine : undefined), shown),
         myCustomerIds: leftToMe.map(customer => customer.id),
     };
 }

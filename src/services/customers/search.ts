@@ -4,7 +4,7 @@ import {nearWords, type Vocabulary, vocabularyOf} from '../../rules/nearWords';
 import {fold} from '../../rules/text';
 import {localPhone, plainWords} from '../../rules/words';
 import {allOf, db, joinSql, type Page, paged, rawSql, type Sql, sql} from '../database';
-import {currentSession, type Session} from '../session';
+import {currentSession, isAgent, type Session} from '../session';
 import {CustomerWord} from './words';
 
 const MAX_WORDS = 6;
@@ -24,17 +24,27 @@ interface Term {
     near: string[];
 }
 
+/** An agent's few words are found from her customers, so that she never walks the whole organisation's. */
+const readableWords = () =>
+    isAgent()
+        ? sql`(SELECT customerId, +word AS word, words FROM ${CustomerWord} WHERE sourceId IN (SELECT id FROM ${Customer}))`
+        : sql`${CustomerWord}`;
+
 const vocabularies = new WeakMap<Session, Vocabulary>();
 
 async function vocabulary(): Promise<Vocabulary> {
     const session = currentSession();
     let known = vocabularies.get(session);
     if (!known) {
-        const rows = await db.rows<{word: string}>(sql`SELECT DISTINCT word FROM ${CustomerWord} WHERE word >= 'a'`);
+        const rows = await db.rows<{word: string}>(
+            sql`SELECT DISTINCT word FROM ${readableWords()} WHERE word >= 'a' ORDER BY word`,
+        );
         known = vocabularyOf(rows.map(({word}) => word));
         vocabularies.set(session, known);
+        // A visit can bring another agent's customer into an agent's scope.
+        const followsVisits = isAgent();
         const stop = session.store.onChange(tables => {
-            if (tables.has(CustomerWord.name) || tables.has('visit')) {
+            if (tables.has(CustomerWord.name) || (followsVisits && tables.has('visit'))) {
                 vocabularies.delete(session);
                 stop();
             }
@@ -69,7 +79,8 @@ function matching(terms: Term[], condition: Sql, limit: number): Promise<Custome
     // Of two names with the same words, the one that has them in the typed order is the closer.
     const place = (term: Term) => sql`instr(words, ${` ${term.near[0] ?? term.typed}`})`;
     const inOrder = terms.slice(1).map((term, at) => sql`(${place(term)} < ${place(terms[at])})`);
-    const found = (word: Sql) => sql`SELECT customerId, words FROM ${CustomerWord} WHERE ${allOf(word, ...hasEvery)}`;
+    const found = (word: Sql) =>
+        sql`SELECT customerId, words FROM ${readableWords()} WHERE ${allOf(word, ...hasEvery)}`;
     const candidates = [startsWith('word', rarest.typed), ...(rarest.near.length ? [sql`word IN ${rarest.near}`] : [])];
     return db.decoded(
         Customer,
@@ -84,7 +95,7 @@ async function withNearWords(terms: Term[], onlyUnknown: boolean): Promise<Term[
     const widened: Term[] = [];
     for (const term of terms) {
         const isKnown = () =>
-            db.total(sql`SELECT 1 FROM ${CustomerWord} WHERE ${startsWith('word', term.typed)} LIMIT 1`);
+            db.total(sql`SELECT 1 FROM ${readableWords()} WHERE ${startsWith('word', term.typed)} LIMIT 1`);
         const keeps = term.typed.length < SHORTEST_TYPO || /\d/.test(term.typed) || (onlyUnknown && (await isKnown()));
         widened.push(keeps ? term : {...term, near: nearWords(term.typed, known)});
     }

@@ -65,7 +65,7 @@ async function rank(agentId: string, condition: Sql, until: CalendarDate): Promi
 export async function listDue(agentId: string, until = addDays(today(), LOOK_AHEAD_DAYS)): Promise<DueCustomer[]> {
     const coveredUntil = [until, addDays(today(), COVERED_DAYS)].sort()[1];
     const ownOrSentTo = sql`SELECT id FROM ${Customer} WHERE ownerId = ${agentId} UNION
-        SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND date < ${today()}`;
+        SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND +date < ${today()}`;
     const condition = sql`status != 'inactive' AND id IN (SELECT id FROM (${ownOrSentTo}) mine WHERE NOT EXISTS (
         SELECT 1 FROM ${Visit} v WHERE v.customerId = mine.id AND v.kind != 'call'
             AND v.status IN ('planned', 'in_progress') AND v.date BETWEEN ${today()} AND ${coveredUntil}))`;

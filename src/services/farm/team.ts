@@ -103,12 +103,14 @@ export function followUpsAsked(): Promise<(Pick<Visit, 'id' | 'date'> & {custome
 
 /** Planned against done, for each agent with a visit in the period. */
 export async function teamResults({from, to}: Period, now = Date.now()) {
-    // Only around today does a visit's own day and zone decide whether it was missed; the other days are summed.
+    // Only a planned visit can be missed, and only around today do its own day and zone decide. The rest are summed.
     const [before, after] = [addDays(dateAt(now), -3), addDays(dateAt(now), 3)];
+    const alike = sql`agentId, status, kind, checkInFlag, lateEntry`;
+    const visits = sql`${Visit} WHERE date BETWEEN ${from} AND ${to}`;
     const counts = await db.rows<VisitCount>(sql`
-        SELECT agentId, status, kind, checkInFlag, lateEntry, zone, max(date) AS date, count(*) AS count
-        FROM ${Visit} WHERE date BETWEEN ${from} AND ${to}
-        GROUP BY agentId, status, kind, checkInFlag, lateEntry, zone, min(max(date, ${before}), ${after})`);
+        SELECT ${alike}, zone, max(date) AS date, count(*) AS count FROM ${visits} AND +status = 'planned'
+        GROUP BY ${alike}, zone, min(max(date, ${before}), ${after})
+        UNION ALL SELECT ${alike}, '', '', count(*) FROM ${visits} AND status <> 'planned' GROUP BY ${alike}`);
     return tallyByAgent(counts, now);
 }
 

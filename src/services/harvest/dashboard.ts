@@ -7,6 +7,7 @@ import {User} from '../../entities/User';
 import {byId, groupBy} from '../../rules/lists';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {isAgent} from '../session';
 import {productsOf} from './catalogue';
 import {matching, municipalityOfPlan, type PlanFilter, plansWithCustomers} from './filter';
 import {PlanApplication} from './projections';
@@ -74,10 +75,10 @@ export async function totalsOf(filter: PlanFilter): Promise<Totals> {
     return (await db.rows<Totals>(sql`SELECT ${SUMS} FROM ${plansWithCustomers} WHERE ${matching(filter)}`))[0];
 }
 
-/** A season or a crop is read from the applications' own index; any other filter needs their plans. */
+/** A season or a crop is read from the applications' own index; any other filter, or an agent's scope, needs their plans. */
 function applications(filter: PlanFilter): Sql {
     const {season, cropId, ...others} = filter;
-    return Object.values(others).some(Boolean)
+    return Object.values(others).some(Boolean) || isAgent()
         ? sql`${plansWithCustomers} CROSS JOIN planApplication a ON a.sourceId = p.id WHERE ${matching(filter)}`
         : sql`${PlanApplication} a WHERE ${allOf(
               season && sql`season = ${season}`,

@@ -25,8 +25,10 @@ export interface PlanFilter {
 
 const NO_MUNICIPALITY = 'none';
 
-export const municipalityOfPlan = sql`COALESCE((SELECT municipalityId FROM property WHERE id = p.propertyId),
-    ${NO_MUNICIPALITY})`;
+/** The property of the plan `p`, found by the index that spares reading its row and boundary. */
+export const propertyOfPlan = sql`property WHERE customerId = p.customerId AND +id = p.propertyId`;
+
+export const municipalityOfPlan = sql`COALESCE((SELECT municipalityId FROM ${propertyOfPlan}), ${NO_MUNICIPALITY})`;
 
 /** Plans as `p`, each with its customer as `c`. */
 export const plansWithCustomers = sql`${PlanOutlook} p JOIN ${Customer} c ON c.id = p.customerId`;

@@ -6,7 +6,7 @@ import {groupBy} from '../../rules/lists';
 import {type Land, overusesOf} from '../../rules/harvest/landUse';
 import type {Season} from '../../rules/seasons';
 import {db, type Reader, type Sql, sql} from '../database';
-import {PlanPlot} from './projections';
+import {propertyOfPlan} from './filter';
 
 export interface PlannedLand {
     customerId: string;
@@ -62,15 +62,20 @@ export async function loadLand(
  * properties whose overlapping plans add up to too much, and the area rule judges only those.
  */
 export async function flaggedPlanIds(season: Season): Promise<string[]> {
+    const inSeason = sql`${HarvestPlan} p WHERE p.season = ${season} AND +p.status <> 'lost'`;
+    const [{first, last}] = await db.rows<Record<'first' | 'last', string | null>>(
+        sql`SELECT min(startDate) AS first, max(endDate) AS last FROM ${inSeason}`,
+    );
     const suspects = await db.rows<{propertyId: string}>(sql`
-        SELECT DISTINCT p.propertyId FROM ${HarvestPlan} p JOIN property r ON r.id = p.propertyId
-        WHERE p.season = ${season} AND p.status <> 'lost' AND (
-            (SELECT SUM(o.areaHa) FROM harvestPlan o WHERE o.propertyId = p.propertyId AND o.deleted = 0
+        SELECT p.propertyId FROM ${inSeason}
+            AND (SELECT SUM(o.areaHa) FROM harvestPlan o WHERE o.propertyId = p.propertyId AND o.deleted = 0
                 AND +o.status <> 'lost' AND o.startDate < p.endDate AND +o.endDate > p.startDate)
-            > COALESCE(r.areaHa, (SELECT SUM(areaHa) FROM plot WHERE propertyId = r.id AND deleted = 0))
-            OR EXISTS (SELECT 1 FROM ${PlanPlot} u JOIN plot t ON t.id = u.plotId
-                WHERE u.sourceId = p.id AND ROUND(t.areaHa, 2) < (SELECT SUM(v.areaHa) FROM planPlot v
-                    WHERE v.plotId = u.plotId AND v.startDate < u.endDate AND v.endDate > u.startDate)))`);
+            > COALESCE((SELECT areaHa FROM ${propertyOfPlan}),
+                (SELECT SUM(areaHa) FROM plot WHERE propertyId = p.propertyId AND deleted = 0))
+        UNION ALL SELECT t.propertyId FROM plot t CROSS JOIN planPlot u ON u.plotId = t.id
+        WHERE t.propertyId IN (SELECT p.propertyId FROM ${inSeason}) AND u.startDate < ${last} AND u.endDate > ${first}
+            AND ROUND(t.areaHa, 2) < (SELECT SUM(v.areaHa) FROM planPlot v
+                WHERE v.plotId = u.plotId AND v.startDate < u.endDate AND v.endDate > u.startDate)`);
     const lands = await loadLands(
         db,
         suspects.map(suspect => suspect.propertyId),

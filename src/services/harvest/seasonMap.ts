@@ -5,7 +5,7 @@ import {type Boundary, innerPoint, type LatLng} from '../../rules/geo';
 import {byId} from '../../rules/lists';
 import {stageOn} from '../../rules/harvest/stages';
 import {db, sql} from '../database';
-import {matching, type PlanFilter} from './filter';
+import {matching, type PlanFilter, plansWithCustomers} from './filter';
 import {findPlans, type PlanSummary} from './plans';
 
 export const MAX_MAPPED_PLANS = 400;
@@ -33,8 +33,14 @@ export async function placePlans(plans: PlanSummary[]): Promise<MappedPlan[]> {
 
 /** The crops in the ground on a day, each with that day's stage. Past the limit, the largest are the ones shown. */
 export async function seasonMap(filter: PlanFilter, day: CalendarDate) {
-    const found = await findPlans(sql`${matching(filter)} AND p.startDate <= ${day} AND p.endDate > ${day}
-        ORDER BY p.areaHa DESC LIMIT ${MAX_MAPPED_PLANS + 1}`);
+    const largest = await db.rows<{
+        id: string;
+        customerId: string;
+    }>(sql`SELECT p.id, p.customerId FROM ${plansWithCustomers}
+        WHERE ${matching(filter)} AND p.startDate <= ${day} AND p.endDate > ${day}
+        ORDER BY p.areaHa DESC, p.customerId, p.id LIMIT ${MAX_MAPPED_PLANS + 1}`);
+    const found = await findPlans(sql`c.id IN ${largest.map(plan => plan.customerId)}
+        AND +p.id IN ${largest.map(plan => plan.id)} ORDER BY p.areaHa DESC, p.customerId, p.id`);
     const plans = found
         .slice(0, MAX_MAPPED_PLANS)
         .map(plan => ({...plan, stage: stageOn(day, {status: 'planted'}, plan.calendar)}));

@@ -19,7 +19,7 @@ export async function listClassProposals(season: Season): Promise<ClassProposal[
         await db.rows<Omit<ClassProposal, 'proposed'>>(sql`
             SELECT c.id, c.name, c.class, sum(p.inputsCents) AS potentialCents
             FROM ${HarvestPlan} p CROSS JOIN ${Customer} c ON c.id = p.customerId
-            WHERE p.season = ${season} AND c.status != 'inactive' GROUP BY c.id HAVING potentialCents > 0`),
+            WHERE p.season = ${season} AND c.status != 'inactive' GROUP BY p.customerId HAVING potentialCents > 0`),
     );
 }
 

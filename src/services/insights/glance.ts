@@ -1,15 +1,16 @@
 import {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
+import {Product} from '../../entities/Product';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {User} from '../../entities/User';
 import type {CalendarDate} from '../../rules/dates';
 import {seasonSpan} from '../../rules/harvest/plan';
-import {groupBy} from '../../rules/lists';
+import {byId, groupBy} from '../../rules/lists';
 import type {Season} from '../../rules/seasons';
 import {db, type Page, paged, sql} from '../database';
 import {coverage} from '../farm/team';
 import {PlanOutlook} from '../harvest/outlook';
-import {NEED_SUMS, needRows, type NeedTotals} from './needs';
+import {needCells, type NeedTotals} from './needs';
 
 export type NamedTotals = NeedTotals & {id: string; name: string};
 
@@ -30,24 +31,27 @@ export function listConverted(season: Season, page: Page): Promise<Pick<Customer
 }
 
 export async function readGlance(season: Season, today: CalendarDate) {
-    const cells = await db.rows<NeedTotals & Record<'productId' | 'productName' | 'agentId' | 'agentName', string>>(sql`
-        SELECT n.productId, n.productName, n.agentId, (SELECT name FROM ${User} WHERE id = n.agentId) AS agentName, ${NEED_SUMS}
-        FROM ${needRows({seasons: [season]})} n GROUP BY n.productId, n.agentId`);
-    const by = (part: 'product' | 'agent'): NamedTotals[] =>
-        [...groupBy(cells, cell => cell[`${part}Id`])]
-            .map(([id, rows]) => ({id, name: rows[0][`${part}Name`], ...sumOf(rows)}))
-            .sort((a, b) => b.potentialCents - a.potentialCents);
+    const cells = await needCells({seasons: [season]});
+    const names = byId(
+        await db.rows<{id: string; name: string}>(sql`SELECT id, name FROM ${User}
+            UNION ALL SELECT id, name FROM ${Product} WHERE id IN ${[...new Set(cells.map(cell => cell.productId))]}`),
+    );
+    const by = (part: 'productId' | 'agentId'): NamedTotals[] =>
+        [...groupBy(cells, cell => cell[part])]
+            .map(([id, rows]) => ({id, name: names.get(id)?.name ?? '', ...sumOf(rows)}))
+            .sort((a, b) => b.potentialCents - a.potentialCents || (a.id < b.id ? -1 : 1));
     const covered = await coverage(today);
 
     return {
         totals: sumOf(cells),
-        byProduct: by('product'),
-        byAgent: by('agent'),
+        byProduct: by('productId'),
+        byAgent: by('agentId'),
         crops: await db.rows<Pick<Crop, 'id' | 'name' | 'sackKg'> & {expectedKg: number; deliveredKg: number}>(sql`
-            SELECT c.id, c.name, c.sackKg,
-                (SELECT total(currentKg) FROM ${PlanOutlook} WHERE season = ${season} AND cropId = c.id) AS expectedKg,
+            SELECT c.id, c.name, c.sackKg, COALESCE(planned.kg, 0) AS expectedKg,
                 (SELECT total(netKg) FROM ${ProductionReceipt} WHERE season = ${season} AND cropId = c.id) AS deliveredKg
-            FROM ${Crop} c ORDER BY expectedKg DESC`),
+            FROM ${Crop} c LEFT JOIN (SELECT cropId, total(currentKg) AS kg FROM ${PlanOutlook}
+                WHERE season = ${season} GROUP BY cropId) planned ON planned.cropId = c.id
+            ORDER BY expectedKg DESC`),
         converted: await db.total(sql`SELECT count(*) FROM ${convertedIn(season)}`),
         prospects: await db.total(sql`SELECT count(*) FROM ${Customer} WHERE status = 'prospect'`),
         covered: covered.reduce((sum, row) => sum + row.covered, 0),

@@ -50,41 +50,46 @@ export interface Need extends NeedTotals {
 const sameNeed = (alias: Sql) =>
     sql`${alias}.season = n.season AND ${alias}.customerId = n.customerId AND ${alias}.productId = n.productId`;
 
+const linesOfNeed = sql`orderedLine o WHERE ${sameNeed(sql`o`)}`;
+
+function within({seasons, customerId, customerIds, agentId, productId}: NeedFilter): Sql {
+    return allOf(
+        sql`n.season IN ${seasons}`,
+        customerId && sql`n.customerId = ${customerId}`,
+        customerIds && sql`n.customerId IN ${customerIds}`,
+        agentId && sql`n.customerId IN (SELECT id FROM ${Customer} WHERE ownerId = ${agentId})`,
+        productId && sql`+n.productId = ${productId}`,
+    );
+}
+
 /** Both tables are summed in the order of their indexes, so that nothing has to be sorted. */
-function summedNeeds({seasons, customerId, customerIds, agentId, productId}: NeedFilter, onlyPlanned?: Sql): Sql {
-    const grouped = sql`n WHERE ${allOf(
-        sql`season IN ${seasons}`,
-        customerId && sql`customerId = ${customerId}`,
-        customerIds && sql`customerId IN ${customerIds}`,
-        agentId && sql`customerId IN (SELECT id FROM ${Customer} WHERE ownerId = ${agentId})`,
-        productId && sql`+productId = ${productId}`,
-    )} GROUP BY season, customerId, productId`;
-    const soldCents = sql`total(valueCents * (status = 'confirmed'))`;
-    const ofOrders = (sum: Sql) => sql`(SELECT ${sum} FROM orderedLine o WHERE ${sameNeed(sql`o`)})`;
+function summedNeeds(filter: NeedFilter, onlyPlanned?: Sql): Sql {
+    const grouped = sql`n WHERE ${within(filter)} GROUP BY season, customerId, productId`;
     const planned = sql`SELECT customerId, season, productId, sum(quantity) AS needed, min(date) AS firstDate,
-            max(date) AS lastDate, ${ofOrders(sql`total(o.packs)`)} AS packs,
-            ${ofOrders(soldCents)} AS soldCents
+            max(date) AS lastDate, (SELECT total(o.packs) FROM ${linesOfNeed}) AS packs
         FROM ${PlanApplication} ${grouped}`;
     return onlyPlanned
         ? sql`${planned} HAVING ${onlyPlanned}`
-        : sql`${planned} UNION ALL SELECT customerId, season, productId, 0, NULL, NULL, sum(packs), ${soldCents}
-            FROM ${OrderedLine} ${grouped} HAVING NOT EXISTS (SELECT 1 FROM planApplication a WHERE ${sameNeed(
-              sql`a`,
-          )})`;
+        : sql`${planned} UNION ALL SELECT customerId, season, productId, 0, NULL, NULL, sum(packs)
+            FROM ${OrderedLine} ${grouped}
+            HAVING NOT EXISTS (SELECT 1 FROM planApplication a WHERE ${sameNeed(sql`a`)})`;
 }
+
+const ownedAndListed = sql`CROSS JOIN ${Customer} c ON c.id = n.customerId CROSS JOIN ${Product} p ON p.id = n.productId`;
+const sold = (line: Sql) => sql`total(${line}.valueCents * (${line}.status = 'confirmed'))`;
 
 /**
  * Every need as a row. Submitted orders count, pending or confirmed; only confirmed ones are sold. `onlyPlanned` leaves
  * out what was ordered with no plan, and is a condition on the rest that is tested before their orders are read.
  */
-export function needRows(filter: NeedFilter, onlyPlanned?: Sql): Sql {
+function needRows(filter: NeedFilter, onlyPlanned?: Sql): Sql {
     const gap = sql`CASE WHEN n.needed - n.packs * p.packSize > ${NOTHING} THEN n.needed - n.packs * p.packSize ELSE 0 END`;
     return sql`(SELECT n.*, c.name AS customerName, c.ownerId AS agentId, p.name AS productName, p.doseUnit, p.packSize,
             n.packs * p.packSize AS ordered, ${gap} AS gap,
             round(n.needed * p.listPriceCents / p.packSize) AS potentialCents,
-            round(${gap} * p.listPriceCents / p.packSize) AS gapCents
-        FROM (${summedNeeds(filter, onlyPlanned)}) n
-        CROSS JOIN ${Customer} c ON c.id = n.customerId CROSS JOIN ${Product} p ON p.id = n.productId)`;
+            round(${gap} * p.listPriceCents / p.packSize) AS gapCents,
+            CASE WHEN n.packs = 0 THEN 0 ELSE (SELECT ${sold(sql`o`)} FROM ${linesOfNeed}) END AS soldCents
+        FROM (${summedNeeds(filter, onlyPlanned)}) n ${ownedAndListed})`;
 }
 
 export const neededBy = sql`CASE WHEN n.gap = 0 THEN NULL WHEN n.ordered = 0 THEN n.firstDate
@@ -112,8 +117,22 @@ export function listNeeds(query: NeedQuery, page?: Page): Promise<Need[]> {
         ${page && paged(page)}`);
 }
 
-export const NEED_SUMS = sql`total(n.potentialCents) AS potentialCents, total(n.soldCents) AS soldCents, total(n.gapCents) AS gapCents`;
-
 export async function totalNeeds(query: NeedQuery): Promise<NeedTotals> {
-    return (await db.rows<NeedTotals>(sql`SELECT ${NEED_SUMS} FROM ${shownNeeds(query)}`))[0];
+    const [totals] = await db.rows<NeedTotals>(sql`SELECT total(n.potentialCents) AS potentialCents,
+        total(n.soldCents) AS soldCents, total(n.gapCents) AS gapCents FROM ${shownNeeds(query)}`);
+    return totals;
+}
+
+export type NeedCell = NeedTotals & Record<'productId' | 'agentId', string>;
+
+/**
+ * The needs' totals by product and agent, in rows to be added up. What was sold does not depend on any plan, so it is
+ * summed straight from the orders.
+ */
+export function needCells(filter: NeedFilter): Promise<NeedCell[]> {
+    return db.rows(sql`
+        SELECT productId, agentId, total(potentialCents) AS potentialCents, total(gapCents) AS gapCents, 0 AS soldCents
+        FROM ${needRows(filter, allOf())} GROUP BY agentId, productId
+        UNION ALL SELECT n.productId, c.ownerId, 0, 0, ${sold(sql`n`)}
+        FROM ${OrderedLine} n ${ownedAndListed} WHERE ${within(filter)} GROUP BY c.ownerId, n.productId`);
 }

@@ -28,7 +28,7 @@ export const dueByInspection = defineDueSource(async ({customerIds, until}) => {
     >(
         Project,
         sql`SELECT m.customerId, m.projectId, min(m.dueDate) AS dueDate, m.title AS purpose, p.title, p.propertyIds
-            FROM ${Milestone} m JOIN ${Project} p ON p.id = m.projectId
+            FROM ${Milestone} m CROSS JOIN ${Project} p ON p.id = m.projectId
             WHERE m.customerId IN ${customerIds} AND m.isInspection = 1 AND m.progressPct < 100 AND m.dueDate <= ${until}
                 AND p.stage IN ${RUNNING_STAGES} AND NOT EXISTS (SELECT 1 FROM ${Visit} v
                     WHERE v.customerId = m.customerId AND v.projectId = m.projectId AND ${awaitsReport})
