@@ -2,7 +2,8 @@
 const untranspiled = [
     '(jest-)?react-native[^/]*',
     '@react-native[^/]*',
-    '@(dr.pogodin|exodus|noble|notifee|rnmapbox|tmcw)',
+    '@(dr.pogodin|exodus|fontsource|noble|notifee|rnmapbox|tmcw)',
+    'brotli|dfa|fontkit|image-meta|restructure|unicode-(properties|trie)',
     'financial|hucre|parsedbf|polyclip-ts|shpjs|splaytree-ts|uuid',
 ];
 
@@ -22,7 +23,7 @@ module.exports = {
             'babel-jest',
             {configFile: `${__dirname}/babel.config.js`, plugins: ['@babel/plugin-transform-dynamic-import']},
         ],
-        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+        '\\.(ttf|woff)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
 };

@@ -1,6 +1,9 @@
 import {describe, expect, test} from 'vitest';
-import {Attachment, Project} from '../src/entities';
+import {Attachment, Customer, Project} from '../src/entities';
+import {updateRecord} from '../src/services/database';
 import {backupBytes} from '../testing/backups';
+import {pdfText} from '../testing/pdfText';
+import {blankPng} from '../testing/pictures';
 import {openSampleWorkspace} from '../testing/workspace';
 import {WIDTHS} from './support/app';
 import {restoreOnNewProfile} from './support/restore';
@@ -44,7 +47,7 @@ describe.each(WIDTHS)('attachments at %s width', width => {
         const picture = app.page.getByRole('dialog').locator('img');
         await expect
             .poll(() => picture.evaluate(image => [image.naturalWidth, image.naturalHeight]))
-            .toEqual([1600, 1200]);
+            .toEqual(width === 'notebook' ? [2400, 1800] : [1600, 1200]);
         await app.fill('Caption', 'Shed roof');
         await app.shot('attachment');
         await app.tap('Save');
@@ -70,4 +73,49 @@ test('a refusal inside a sheet shows in front of it', async () => {
     await app.tap('Share');
     await app.page.getByRole('dialog').getByText('This file is not on this device yet').waitFor();
     await app.shot('attachment-missing');
+});
+
+test("a checklist's scans are scaled by either button, and a picture of too many pixels is refused", async () => {
+    const {sample, actAs} = await openSampleWorkspace();
+    await actAs('admin');
+    const app = await restoreOnNewProfile('phone', await backupBytes());
+    const project = sample.all(Project).find(({stage}) => stage === 'idea');
+    await app.open('Projects/Detail', {id: project.id, tab: 'documents'});
+    await app.tap(project.checklist.at(-1).name);
+    const sheet = app.page.getByRole('dialog');
+    async function upload(button, picked) {
+        const chooser = app.page.waitForEvent('filechooser');
+        await sheet.getByRole('button', {name: button}).click();
+        await (await chooser).setFiles(picked);
+    }
+    const sizes = () => sheet.locator('img').evaluateAll(all => all.map(one => [one.naturalWidth, one.naturalHeight]));
+
+    await upload('Attach file', file('deed.png', blankPng(3000, 4000)));
+    await app.see('deed.jpg');
+    await upload('Choose photo', await largePhoto(app));
+    await expect.poll(sizes).toEqual([
+        [1800, 2400],
+        [2400, 1800],
+    ]);
+
+    await upload('Attach file', file('bomb.png', blankPng(25000, 25000)));
+    await sheet.getByText('bomb.png is 25,000 × 25,000 pixels. A picture can have up to 120 megapixels').waitFor();
+    await app.shot('attachment-bomb');
+});
+
+test('a dossier made offline has its Japanese and Arabic names', async () => {
+    const {sample, actAs} = await openSampleWorkspace();
+    await actAs('admin');
+    const {id, customerId} = sample.all(Project).find(({stage}) => stage === 'idea');
+    await updateRecord(Customer, customerId, {name: '田中 農園'});
+    await updateRecord(Project, id, {title: 'مزرعة النور'});
+    const app = await restoreOnNewProfile('notebook', await backupBytes(), {serviceWorkers: 'allow'});
+    await app.page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+    await app.context.setOffline(true);
+    await app.page.reload();
+
+    await app.open('Projects/Detail', {id});
+    await app.tap('Dossier');
+    const {bytes} = await app.download('Dossier (PDF)');
+    expect(await pdfText(bytes)).toMatch(/مزرعة النور.*田中 農園/);
 });

@@ -1,43 +1,82 @@
+import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
+import ImageEditor from '@react-native-community/image-editor';
 import {PermissionsAndroid, Platform} from 'react-native';
 import {type Asset, type ImagePickerResponse, launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {toByteArray} from 'react-native-quick-base64';
+import {type NamedBytes, pictureExtensionOf} from '../rules/files';
+import {newId} from '../rules/ids';
 import {
-    MAX_PHOTO_SIDE,
-    MAX_UNSCALED_PHOTO_BYTES,
-    type NamedBytes,
+    LONGER_SIDE,
+    measurePicture,
     PHOTO_QUALITY,
-    pictureExtensionOf,
-} from '../rules/files';
-import {Refusal, refuse} from '../rules/refusal';
+    type PictureUse,
+    renamed,
+    scaledSize,
+    takeEach,
+} from '../rules/pictures';
+import {type Refusal, refuse} from '../rules/refusal';
+import {appendBytes, createEmptyFile, readBytes, removePath, uriOfPath} from './disk';
 
 /** No photos when the user cancels. One that cannot be read does not spoil the others. */
 export type PhotoResult = (NamedBytes | Refusal)[] | 'denied';
 
-const OPTIONS = {
-    mediaType: 'photo',
-    maxWidth: MAX_PHOTO_SIDE,
-    maxHeight: MAX_PHOTO_SIDE,
-    quality: PHOTO_QUALITY,
-    includeBase64: true,
-    // Has iOS hand over a JPEG in place of a HEIC.
-    assetRepresentationMode: 'compatible',
-} as const;
+const optionsFor = (use: PictureUse) =>
+    ({
+        mediaType: 'photo',
+        maxWidth: LONGER_SIDE[use],
+        maxHeight: LONGER_SIDE[use],
+        quality: PHOTO_QUALITY,
+        includeBase64: true,
+        // Has iOS hand over a JPEG in place of a HEIC.
+        assetRepresentationMode: 'compatible',
+    } as const);
 
 export const hasCamera = true;
 
-function photoOf({base64 = '', fileName = 'photo'}: Asset): NamedBytes | Refusal {
-    const bytes = toByteArray(base64, true);
-    // Android scales a HEIC or WebP into a JPEG and still reports the first type, so the bytes decide.
-    const extension = pictureExtensionOf(bytes);
-    return extension
-        ? {name: `photo.${extension}`, bytes}
-        : new Refusal([{path: '', key: 'files.notAPhoto', params: {name: fileName}}]);
+/** A JPEG, PNG or WebP, scaled down for its use. */
+export async function scaledDown({name, bytes}: NamedBytes, use: PictureUse): Promise<NamedBytes> {
+    const notAPhoto = () => refuse('files.notAPhoto', '', {name});
+    const {type = '', width, height} = await measurePicture({name, bytes});
+    if (!['jpg', 'png', 'webp'].includes(type)) {
+        notAPhoto();
+    }
+    // JPEG would turn what is transparent black.
+    const [format, extension] = type === 'png' ? (['png', 'png'] as const) : (['jpeg', 'jpg'] as const);
+    const paths = [`${CachesDirectoryPath}/${newId()}.${type}`];
+    try {
+        await createEmptyFile(paths[0]);
+        await appendBytes(paths[0], bytes);
+        const {path, size} = await ImageEditor.cropImage(uriOfPath(paths[0]), {
+            offset: {x: 0, y: 0},
+            size: {width, height},
+            displaySize: scaledSize({width, height}, use),
+            quality: PHOTO_QUALITY,
+            format,
+        }).catch(notAPhoto);
+        paths.push(path);
+        return {name: renamed(name, extension), bytes: await readBytes(path, 0, size)};
+    } finally {
+        await Promise.all(paths.map(removePath));
+    }
 }
 
-function resultOf({errorCode, errorMessage, assets = []}: ImagePickerResponse): PhotoResult {
+async function photoOf({base64 = '', fileName: name = 'photo'}: Asset, use: PictureUse): Promise<NamedBytes> {
+    const picked = {name, bytes: toByteArray(base64, true)};
+    const {width, height} = await measurePicture(picked);
+    // Android scales a HEIC or WebP into a JPEG and still reports the first type, so the bytes decide. When its
+    // scaling fails, it hands over the original.
+    const isScaled = pictureExtensionOf(picked.bytes) && Math.max(width, height) <= LONGER_SIDE[use];
+    const {bytes} = isScaled ? picked : await scaledDown(picked, use);
+    return {name: `photo.${pictureExtensionOf(bytes)}`, bytes};
+}
+
+async function resultOf(
+    {errorCode, errorMessage, assets = []}: ImagePickerResponse,
+    use: PictureUse,
+): Promise<PhotoResult> {
     switch (errorCode) {
         case undefined:
-            return assets.map(photoOf);
+            return takeEach(assets, asset => photoOf(asset, use));
         case 'permission':
             return 'denied';
         case 'camera_unavailable':
@@ -47,21 +86,16 @@ function resultOf({errorCode, errorMessage, assets = []}: ImagePickerResponse): 
     }
 }
 
-export async function takePhoto(): Promise<PhotoResult> {
+export async function takePhoto(use: PictureUse): Promise<PhotoResult> {
     // With the permission in the manifest, the picker fails on Android unless the app has asked for it.
     if (Platform.OS === 'android' && (await PermissionsAndroid.request('android.permission.CAMERA')) !== 'granted') {
         return 'denied';
     }
-    return resultOf(await launchCamera(OPTIONS));
+    return resultOf(await launchCamera(optionsFor(use)), use);
 }
 
-export async function choosePhotos(limit: number): Promise<PhotoResult> {
-    return resultOf(await launchImageLibrary({...OPTIONS, selectionLimit: limit}));
-}
-
-/** A picture that was picked as a file. On phones only the photo picker can scale one. */
-export async function asPhoto(file: NamedBytes): Promise<NamedBytes> {
-    return file.bytes.length > MAX_UNSCALED_PHOTO_BYTES ? refuse('files.chooseAsPhoto', '', {name: file.name}) : file;
+export async function choosePhotos(limit: number, use: PictureUse): Promise<PhotoResult> {
+    return resultOf(await launchImageLibrary({...optionsFor(use), selectionLimit: limit}), use);
 }
 
 /** Phones tell of a denied camera only when it is asked for. */

@@ -1,16 +1,18 @@
-import {assertFileSize, MAX_PHOTO_SIDE, MAX_PICKED_BYTES, type NamedBytes, PHOTO_QUALITY} from '../rules/files';
-import {Refusal, refuse} from '../rules/refusal';
+import {assertFileSize, MAX_PICKED_BYTES, type NamedBytes} from '../rules/files';
+import {measurePicture, PHOTO_QUALITY, type PictureUse, renamed, scaledSize, takeEach} from '../rules/pictures';
+import {refuse} from '../rules/refusal';
 import {chooseFiles} from './fileInput.web';
 import type {PhotoResult} from './photos';
 
 /** Only the browsers of phones and tablets open the camera from a file input. */
 export const hasCamera = 'capture' in HTMLInputElement.prototype;
 
-async function scaledDown(file: File): Promise<NamedBytes> {
-    assertFileSize(file.size, MAX_PICKED_BYTES, file.name);
-    const image = await createImageBitmap(file).catch(() => refuse('files.notAPhoto', '', {name: file.name}));
-    const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(image.width, image.height));
-    const [width, height] = [image.width, image.height].map(side => Math.max(1, Math.round(side * scale)));
+export async function scaledDown({name, bytes}: NamedBytes, use: PictureUse): Promise<NamedBytes> {
+    await measurePicture({name, bytes});
+    const image = await createImageBitmap(new Blob([bytes as BufferSource])).catch(() =>
+        refuse('files.notAPhoto', '', {name}),
+    );
+    const {width, height} = scaledSize(image, use);
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
     // JPEG would turn what is transparent black.
@@ -20,13 +22,14 @@ async function scaledDown(file: File): Promise<NamedBytes> {
     context.drawImage(image, 0, 0, width, height);
     image.close();
     const jpeg = await canvas.convertToBlob({type: 'image/jpeg', quality: PHOTO_QUALITY});
-    return {name: `${file.name.replace(/\.\w+$/, '')}.jpg`, bytes: new Uint8Array(await jpeg.arrayBuffer())};
+    return {name: renamed(name, 'jpg'), bytes: new Uint8Array(await jpeg.arrayBuffer())};
 }
 
-export const asPhoto = ({name, bytes}: NamedBytes) => scaledDown(new File([bytes as BufferSource], name));
-
-const photoOf = (file: File) =>
-    scaledDown(file).catch(error => (error instanceof Refusal ? error : Promise.reject(error)));
+const photosOf = (files: File[], use: PictureUse) =>
+    takeEach(files, async file => {
+        assertFileSize(file.size, MAX_PICKED_BYTES, file.name);
+        return scaledDown({name: file.name, bytes: new Uint8Array(await file.arrayBuffer())}, use);
+    });
 
 export async function isCameraDenied(): Promise<boolean> {
     // Older browsers do not know this permission.
@@ -34,14 +37,14 @@ export async function isCameraDenied(): Promise<boolean> {
     return hasCamera && permission?.state === 'denied';
 }
 
-export async function takePhoto(): Promise<PhotoResult> {
-    return Promise.all((await chooseFiles({accept: 'image/*', capture: 'environment'})).map(photoOf));
+export async function takePhoto(use: PictureUse): Promise<PhotoResult> {
+    return photosOf(await chooseFiles({accept: 'image/*', capture: 'environment'}), use);
 }
 
-export async function choosePhotos(limit: number): Promise<PhotoResult> {
+export async function choosePhotos(limit: number, use: PictureUse): Promise<PhotoResult> {
     const files = await chooseFiles({accept: 'image/*', multiple: limit > 1});
     if (files.length > limit) {
         refuse('errors.tooMany', '', {limit});
     }
-    return Promise.all(files.map(photoOf));
+    return photosOf(files, use);
 }

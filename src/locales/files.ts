@@ -7,9 +7,9 @@ export const files = {
         'Não foi possível ler {{name}}. Se o arquivo estiver na nuvem, baixe-o primeiro.',
     ],
     broken: ['{{name}} is empty or damaged.', '{{name}} está vazio ou danificado.'],
-    chooseAsPhoto: [
-        '{{name}} is a large picture. Add it with “Choose photo”, which scales it down.',
-        '{{name}} é uma imagem grande. Inclua com “Escolher foto”, que reduz o tamanho.',
+    tooManyPixels: [
+        '{{name}} is {{width}} × {{height}} pixels. A picture can have up to {{megapixels}} megapixels, and {{side}} pixels on a side.',
+        '{{name}} tem {{width}} × {{height}} pixels. Uma imagem pode ter até {{megapixels}} megapixels, e {{side}} pixels de lado.',
     ],
     notAPhoto: [
         '{{name}} could not be read as a picture. Use a JPEG or PNG.',

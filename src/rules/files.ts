@@ -15,11 +15,6 @@ export interface FileSource {
 export const MEGABYTE = 1024 * 1024;
 export const MAX_ATTACHMENT_BYTES = 20 * MEGABYTE;
 export const MAX_PICKED_BYTES = 50 * MEGABYTE;
-/** Photos are scaled down to this many pixels on their longer side. */
-export const MAX_PHOTO_SIDE = 1600;
-/** A picture that cannot be scaled down is taken up to this size, so that a report of many fits in a phone's memory. */
-export const MAX_UNSCALED_PHOTO_BYTES = 2 * MEGABYTE;
-export const PHOTO_QUALITY = 0.8;
 
 // Sixty characters of any script fit in the 255 bytes that file systems allow.
 const MAX_STEM_LENGTH = 60;

@@ -5,9 +5,10 @@ import {bareField} from '../entities/core/fields';
 import {MAX_ARCHIVE_BYTES, MAX_ENTRIES} from '../factories/backup/archive';
 import {BOUNDARY_LIMITS} from '../factories/boundaries/layer';
 import {SHEET_LIMITS} from '../factories/sheets/sheet';
-import {MAX_ATTACHMENT_BYTES, MAX_PHOTO_SIDE, MAX_PICKED_BYTES, MEGABYTE} from '../rules/files';
+import {MAX_ATTACHMENT_BYTES, MAX_PICKED_BYTES, MEGABYTE} from '../rules/files';
 import {MAX_TERM_MONTHS} from '../rules/finance/loan';
 import {MAX_RINGS, MAX_VERTICES} from '../rules/geo/validity';
+import {LONGER_SIDE, MAX_SCAN_PIXELS, PICTURE_LIMITS} from '../rules/pictures';
 import {MAX_MAPPED_PLANS} from './harvest/seasonMap';
 import {MOST_VERTICES_MERGED} from './land/boundaryFiles';
 
@@ -33,7 +34,10 @@ test('docs/limits.md states the limits that the code applies', () => {
         'Features in a layer': BOUNDARY_LIMITS.features,
         'An attached file': MAX_ATTACHMENT_BYTES,
         'A photo chosen on a notebook': MAX_PICKED_BYTES,
-        "A photo's longer side, in pixels": MAX_PHOTO_SIDE,
+        "A photo's longer side, in pixels": LONGER_SIDE.photo,
+        'Pixels in a scan': MAX_SCAN_PIXELS,
+        'Megapixels in a picture, before scaling': PICTURE_LIMITS.megapixels,
+        "A picture's side in pixels, before scaling": PICTURE_LIMITS.side,
         'A backup': MAX_ARCHIVE_BYTES,
         'Files in a backup': MAX_ENTRIES,
         "Characters in a customer's name": longest(Customer, 'name'),

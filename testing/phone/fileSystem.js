@@ -29,6 +29,7 @@ module.exports = {
         contentOf(path)
             .subarray(position, position + length)
             .toString('base64'),
+    readFileRes: jest.fn(),
     writeFile: async (path, base64) => put(path, Buffer.from(base64, 'base64')),
     appendFile: jest.fn(async (path, base64) =>
         put(path, Buffer.concat([contentOf(path), Buffer.from(base64, 'base64')])),

@@ -43,6 +43,8 @@ jest.mock('@react-native-community/geolocation', () => ({
     clearWatch: jest.fn(),
 }));
 
+jest.mock('@react-native-community/image-editor', () => ({cropImage: jest.fn()}));
+
 jest.mock('react-native-image-picker', () => ({
     launchCamera: jest.fn(async () => ({didCancel: true})),
     launchImageLibrary: jest.fn(async () => ({didCancel: true})),

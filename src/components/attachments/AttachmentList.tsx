@@ -1,12 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {pickFile} from '../../device/files';
 import {locate} from '../../device/location';
-import {asPhoto} from '../../device/photos';
 import {Attachment} from '../../entities/Attachment';
 import {mayWrite} from '../../entities/core/permissions';
 import {t} from '../../locales';
-import {isPicture, MAX_ATTACHMENT_BYTES, mimeOf, type NamedBytes} from '../../rules/files';
+import {isPicture, type NamedBytes} from '../../rules/files';
 import {addAttachments, type AttachmentOwner, attachmentsOf} from '../../services/attachments';
 import {updateRecord} from '../../services/database';
 import {layout} from '../../styles/layout';
@@ -19,6 +17,7 @@ import {useSession} from '../useSession';
 import {AttachmentSheet, describeAttachment} from './AttachmentSheet';
 import {openStoredFile} from './openStoredFile';
 import {PhotoButtons} from './PhotoButtons';
+import {pickAttachment} from './pickAttachment';
 import {StoredImage} from './StoredImage';
 
 const PHOTOS_AT_ONCE = 10;
@@ -55,8 +54,8 @@ export function AttachmentList({
         }
     }
     async function addDocument() {
-        const file = await pickFile(MAX_ATTACHMENT_BYTES);
-        return file && addAttachments(owner, [isPicture(mimeOf(file.name)) ? await asPhoto(file) : file]);
+        const file = await pickAttachment();
+        return file && addAttachments(owner, [file]);
     }
 
     return (

@@ -6,6 +6,7 @@ import {openAppSettings} from '../../device/links';
 import {choosePhotos, hasCamera, isCameraDenied, type PhotoResult, takePhoto} from '../../device/photos';
 import {t} from '../../locales';
 import type {NamedBytes} from '../../rules/files';
+import type {PictureUse} from '../../rules/pictures';
 import {Refusal} from '../../rules/refusal';
 import {Banner} from '../Banner';
 import {Buttons} from '../Buttons';
@@ -14,6 +15,7 @@ import type {Action} from '../feedback';
 interface Props {
     /** How many can be chosen at once. */
     limit: number;
+    use?: PictureUse;
     onPhotos(photos: NamedBytes[], source: 'camera' | 'library'): Promise<unknown>;
     /** Another way to add, which does not need the camera. */
     extra?: Action | false;
@@ -34,7 +36,7 @@ async function openSettings(): Promise<void> {
 }
 
 /** Take or choose photos. Once the camera is denied, a hint takes their place on every screen. */
-export function PhotoButtons({limit, onPhotos, extra}: Props) {
+export function PhotoButtons({limit, use = 'photo', onPhotos, extra}: Props) {
     const {isDenied} = useStore(cameraState);
     useEffect(() => {
         if (!cameraState.getState().isDenied) {
@@ -58,12 +60,12 @@ export function PhotoButtons({limit, onPhotos, extra}: Props) {
     const take = {
         label: t('files.takePhoto'),
         icon: 'camera-outline',
-        onPress: async () => receive(await takePhoto(), 'camera'),
+        onPress: async () => receive(await takePhoto(use), 'camera'),
     };
     const choose = {
         label: t('files.choosePhoto'),
         icon: 'image-outline',
-        onPress: async () => receive(await choosePhotos(limit), 'library'),
+        onPress: async () => receive(await choosePhotos(limit, use), 'library'),
     };
 
     return (

@@ -1,19 +1,12 @@
 import fc from 'fast-check';
-import {describe, expect, test} from 'vitest';
+import {PDFPage} from 'pdf-lib';
+import {describe, expect, test, vi} from 'vitest';
 import {pdfPages, pdfText} from '../../../testing/pdfText';
+import {blankPng, jpegHeaders} from '../../../testing/pictures';
 import {renderPdf} from './index';
-import {quarterTurnsOf} from './photos';
 import {wrap} from './wrap';
 
 const render = async (...blocks) => (await renderPdf({organization: 'Coop', title: 'Report', blocks})).bytes;
-
-/** The headers of a 40 × 20 JPEG. */
-function jpegHeaders(orientation) {
-    const exif = [0x45, 0x78, 0x69, 0x66, 0, 0, 0x4d, 0x4d, 0, 42, 0, 0, 0, 8, 0, 1];
-    const entry = [1, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0, 0, 0, 0, 0];
-    const frame = [0xff, 0xc0, 0, 11, 8, 0, 20, 0, 40, 1, 1, 0x11, 0];
-    return new Uint8Array([0xff, 0xd8, 0xff, 0xe1, 0, 34, ...exif, ...entry, ...frame, 0xff, 0xd9]);
-}
 
 describe('the PDF kit', () => {
     test('prints what the standard fonts cannot', async () => {
@@ -92,8 +85,15 @@ describe('the PDF kit', () => {
         expect((await pdfText(await render({kind: 'photos', photos}))).match(/not available/g)).toHaveLength(3);
     });
 
-    test('a photo is turned as its camera asked', () => {
-        expect([1, 6, 3, 8].map(orientation => quarterTurnsOf(jpegHeaders(orientation)))).toEqual([0, 1, 2, 3]);
+    test('a PNG too large to decode is left out', async () => {
+        const photos = [blankPng(400, 300), blankPng(5000, 4000)].map(bytes => ({bytes}));
+        expect((await pdfText(await render({kind: 'photos', photos}))).match(/not available/g)).toHaveLength(1);
+    });
+
+    test('a photo is turned as its camera asked', async () => {
+        const drawImage = vi.spyOn(PDFPage.prototype, 'drawImage');
+        await render({kind: 'photos', photos: [1, 6, 3, 8].map(turn => ({bytes: jpegHeaders(40, 20, turn)}))});
+        expect(drawImage.mock.calls.map(([, {rotate}]) => rotate.angle)).toEqual([-0, -90, -180, -270]);
     });
 
     test('wrapping keeps every character and no line is too wide', () => {

@@ -1,37 +1,26 @@
 import {degrees, type PDFImage} from 'pdf-lib';
 import {t} from '../../locales';
+import {measurePicture} from '../../rules/pictures';
 import type {PhotosBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Sheet, STYLES, WIDTH} from './sheet';
 
 const GAP = 12;
 const FRAME = {width: (WIDTH - GAP) / 2, height: ((WIDTH - GAP) / 2) * 0.75};
 
-const EXIF = {segment: 0xffe1, name: 0x45786966, orientationTag: 0x0112};
+/** By EXIF orientation. Cameras store an upright photo on its side with a note to turn it, which PDF readers ignore. */
 const QUARTER_TURNS: Record<number, number> = {3: 2, 4: 2, 5: 3, 6: 1, 7: 1, 8: 3};
-
-/** Cameras store an upright photo on its side with a note to turn it, and PDF readers ignore that note. */
-export function quarterTurnsOf(jpeg: Uint8Array): number {
-    const view = new DataView(jpeg.buffer);
-    for (let at = 2; jpeg[at] === 0xff && jpeg[at + 1] >= 0xe0; at += 2 + view.getUint16(at + 2)) {
-        if (view.getUint16(at) === EXIF.segment && view.getUint32(at + 4) === EXIF.name) {
-            const isLittleEndian = jpeg[at + 10] === 0x49;
-            const short = (offset: number) => view.getUint16(offset, isLittleEndian);
-            const directory = at + 10 + view.getUint32(at + 14, isLittleEndian);
-            const entries = Array.from({length: short(directory)}, (_, index) => directory + 2 + index * 12);
-            const entry = entries.find(offset => short(offset) === EXIF.orientationTag);
-            return entry ? QUARTER_TURNS[short(entry + 8)] ?? 0 : 0;
-        }
-    }
-    return 0;
-}
+/** A PNG is decoded to be embedded, and one from a backup or another device may never have been scaled down. */
+const MAX_PNG_PIXELS = 16e6;
 
 async function embed(sheet: Sheet, bytes: Uint8Array | null): Promise<{image: PDFImage; turns: number} | null> {
     // pdf-lib reads a view's whole buffer, so it gets a copy that starts at the first byte.
     const copy = new Uint8Array(bytes ?? []);
     try {
-        return copy[0] === 0xff
-            ? {turns: quarterTurnsOf(copy), image: await sheet.document.embedJpg(copy)}
-            : {turns: 0, image: await sheet.document.embedPng(copy)};
+        const {type, width, height, orientation} = await measurePicture({name: '', bytes: copy});
+        if (type === 'jpg') {
+            return {turns: QUARTER_TURNS[orientation] ?? 0, image: await sheet.document.embedJpg(copy)};
+        }
+        return width * height > MAX_PNG_PIXELS ? null : {turns: 0, image: await sheet.document.embedPng(copy)};
     } catch {
         return null;
     }

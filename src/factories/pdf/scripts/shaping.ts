@@ -1,4 +1,4 @@
-import type {Font, Glyph} from 'fontkit';
+import type {Font, Glyph, GlyphRun} from 'fontkit';
 import {type Cluster, inVisualOrder, isRightToLeft, mirrored} from './direction';
 import {hasGlyph} from './fonts';
 
@@ -43,12 +43,22 @@ function fit(cluster: Cluster, fonts: Font[]): Fitted {
     return {...cluster, font: fonts[0], spelling: '\uffff'};
 }
 
+const layouts = new WeakMap<Font, Map<string, GlyphRun>>();
+
+/** Shaping is slow without a JIT, and a word is measured before it is drawn, so each is shaped once. */
+function layoutOf(font: Font, spelling: string, direction: 'ltr' | 'rtl'): GlyphRun {
+    const known = layouts.get(font) ?? new Map<string, GlyphRun>();
+    const layout = known.get(direction + spelling) ?? font.layout(spelling, [], null, null, direction);
+    layouts.set(font, known.set(direction + spelling, layout));
+    return layout;
+}
+
 function shape(clusters: Fitted[]): Run {
     const [{font}] = clusters;
     const isReversed = isRightToLeft(clusters[0]);
     const read = isReversed ? [...clusters].reverse() : clusters;
     const spelling = read.map(cluster => cluster.spelling).join('');
-    const {glyphs, positions} = font.layout(spelling, [], null, null, isReversed ? 'rtl' : 'ltr');
+    const {glyphs, positions} = layoutOf(font, spelling, isReversed ? 'rtl' : 'ltr');
     const scale = 1 / font.unitsPerEm;
     let pen = 0;
     const placed = positions.map(({xAdvance, xOffset, yOffset}, at) => {

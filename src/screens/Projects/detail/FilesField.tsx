@@ -1,13 +1,12 @@
+import {useState} from 'react';
 import {View} from 'react-native';
-import {openStoredFile, PhotoButtons, StoredImage} from '../../../components/attachments';
+import {openStoredFile, PhotoButtons, pickAttachment, StoredImage} from '../../../components/attachments';
 import {Banner} from '../../../components/Banner';
 import {FieldLabel, FieldNote, type FieldProps, useField} from '../../../components/form';
 import {Row} from '../../../components/Row';
-import {useState} from 'react';
-import {pickFile} from '../../../device/files';
 import type {StoredFile} from '../../../entities/core/fields';
 import {explain, t} from '../../../locales';
-import {isPicture, MAX_ATTACHMENT_BYTES, type NamedBytes} from '../../../rules/files';
+import {isPicture, type NamedBytes} from '../../../rules/files';
 import {storeFile} from '../../../services/files';
 import {layout} from '../../../styles/layout';
 
@@ -44,7 +43,7 @@ export function FilesField({name, label}: FieldProps) {
         onChange([...files, ...results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []))]);
     }
     const attach = () =>
-        pickFile(MAX_ATTACHMENT_BYTES).then(
+        pickAttachment().then(
             file => add(file ? [file] : []),
             refusal => setRefusals([explain(refusal)]),
         );
@@ -57,6 +56,7 @@ export function FilesField({name, label}: FieldProps) {
             </View>
             <PhotoButtons
                 limit={PHOTOS_AT_ONCE}
+                use="scan"
                 onPhotos={add}
                 extra={{label: t('files.attachFile'), icon: 'paperclip', onPress: attach}}
             />
