@@ -1,3 +1,4 @@
+import {groupBy} from '../rules/lists';
 import {forbid, refuse} from '../rules/refusal';
 import * as declaredChecks from './checks';
 import type {Change, Check, Lookup} from './core/check';
@@ -8,7 +9,7 @@ import {Customer} from './Customer';
 import {entityNamed} from './registry';
 import {isOpen, Visit} from './Visit';
 
-const checks: Check[] = Object.values(declaredChecks);
+const checksOf = groupBy<Entity, Check>(Object.values(declaredChecks), check => check.entity);
 
 async function assertInAgentScope(entity: Entity, record: AnyRecord, agentId: string, lookup: Lookup) {
     if (entity.scope === 'personal' && record.agentId !== agentId) {
@@ -53,8 +54,7 @@ async function assertParentsExist(entity: Entity, {before, after, side}: Change<
  * rules that need other records. `after` has been through `parseFields`. Returns the record to store.
  */
 export async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: Lookup): Promise<AnyRecord> {
-    const {actor, before} = change;
-    let {after} = change;
+    const {actor, before, after} = change;
     assertRoleMayMake(entity, change);
     if (before && entity.scope === 'customer' && customerIdOf(entity, before) !== customerIdOf(entity, after)) {
         forbid('errors.frozen', 'customerId');
@@ -69,11 +69,12 @@ export async function vetChange(entity: Entity, change: Change<AnyRecord>, looku
         }
     }
     await assertParentsExist(entity, change, lookup);
-    for (const check of checks) {
-        if (check.entity === entity) {
-            const decided = await check.run({...change, after}, lookup);
-            after = decided ? {...after, ...decided} : after;
+    let vetted = change;
+    for (const check of checksOf.get(entity) ?? []) {
+        const decided = await check.run(vetted, lookup);
+        if (decided) {
+            vetted = {...change, after: {...vetted.after, ...decided}};
         }
     }
-    return after;
+    return vetted.after;
 }

@@ -1,4 +1,5 @@
 import {DateTime} from 'luxon';
+import {remembered} from './lists';
 
 /** `2027-01-31`: a day on the calendar, the same in every time zone. */
 export type CalendarDate = string;
@@ -29,9 +30,11 @@ export function foreignOffset(date: CalendarDate, zone: string): string | null {
     return noon.offset === noon.toLocal().offset ? null : noon.toFormat("'UTC'Z", {locale: 'en'});
 }
 
+const utcDateAt = remembered((instant: Instant) => new Date(instant).toISOString().slice(0, 10));
+
 // Day arithmetic runs in hot loops, where luxon is some thirty times slower than counting days.
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-    return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+    return utcDateAt(Date.parse(date) + days * DAY_MS);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {

@@ -11,13 +11,13 @@ export function groupBy<Key, Item>(items: readonly Item[], keyOf: (item: Item) =
 }
 
 /** Works each answer out once. A sheet repeats the same few crops, towns and agents on every row. */
-export function remembered<Answer>(work: (text: string) => Answer): (text: string) => Answer {
-    const answers = new Map<string, Answer>();
-    return text => {
-        if (!answers.has(text)) {
-            answers.set(text, work(text));
+export function remembered<Answer, Key = string>(work: (key: Key) => Answer): (key: Key) => Answer {
+    const answers = new Map<Key, Answer>();
+    return key => {
+        if (!answers.has(key)) {
+            answers.set(key, work(key));
         }
-        return answers.get(text) as Answer;
+        return answers.get(key) as Answer;
     };
 }
 

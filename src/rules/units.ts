@@ -19,7 +19,10 @@ export function kgPer(unit: MassUnit, sackKg = DEFAULT_SACK_KG): number {
 
 /** Drops the noise that binary fractions leave in a product or quotient. */
 export function tidy(value: number): number {
-    return Number(value.toPrecision(12));
+    // Most figures are a short decimal but for that noise, and rounding finds it far sooner than printing does.
+    const short = Math.round(value * 1e6) / 1e6;
+    const size = Math.abs(value);
+    return size < 1e6 && Math.abs(short - value) < size * 1e-14 ? short : Number(value.toPrecision(12));
 }
 
 /** Keeps three more digits than `fromStored` shows, so a figure reads back as typed however often it is saved. */

@@ -23,7 +23,8 @@ export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after},
         return;
     }
     const organization = await lookup.get(Organization, actor.orgId);
-    return {taxId: parseTaxId(after.taxId, organization?.country ?? '') ?? refuse('customers.errors.taxId', 'taxId')};
+    const taxId = parseTaxId(after.taxId, organization?.country ?? '') ?? refuse('customers.errors.taxId', 'taxId');
+    return taxId === after.taxId ? undefined : {taxId};
 });
 
 export const activeCustomerHasStartDate = defineCheck(Customer, async ({after, now, side}) =>

@@ -13,6 +13,9 @@ import {StageSighting} from '../StageSighting';
 import {YieldEstimate} from '../YieldEstimate';
 
 const MAX_PLANS_NAMED = 5;
+/** What the land's rules read of a plan's neighbours, which spares their boundaries and inputs. */
+const PLOT_FIELDS = ['propertyId', 'name', 'areaHa'] as const;
+const PLAN_FIELDS = ['propertyId', 'plots', 'cropId', 'season', 'status', 'areaHa', 'startDate', 'endDate'] as const;
 
 export function landOf(property: Pick<Property, 'name' | 'areaHa'>, itsPlots: Land['plots']): Land {
     return {name: property.name, areaHa: propertyAreaHa(property, itsPlots), plots: itsPlots};
@@ -38,8 +41,8 @@ export function overuseProblem(overuse: Overuse<Named>, crops: Crop[], path = 'a
 async function assertFitsItsLand(before: HarvestPlan | null, plan: HarvestPlan, lookup: Lookup): Promise<void> {
     const isHere = (record: {propertyId: string}) => record.propertyId === plan.propertyId;
     const property = (await lookup.get(Property, plan.propertyId)) ?? refuse('errors.missingParent', 'propertyId');
-    const land = landOf(property, (await lookup.ofCustomer(Plot, plan.customerId)).filter(isHere));
-    const others = (await lookup.ofCustomer(HarvestPlan, plan.customerId)).filter(
+    const land = landOf(property, (await lookup.ofCustomer(Plot, plan.customerId, PLOT_FIELDS)).filter(isHere));
+    const others = (await lookup.ofCustomer(HarvestPlan, plan.customerId, PLAN_FIELDS)).filter(
         other => isHere(other) && other.id !== plan.id,
     );
     const former = before && !before.deleted && isHere(before) ? before : null;
@@ -57,12 +60,12 @@ async function assertFitsItsLand(before: HarvestPlan | null, plan: HarvestPlan, 
 
     // A plan that is already flagged can still be edited, so long as the edit does not make it worse.
     const flagged = former ? overusesOf(former, others, land) : [];
-    const isNew = (overuse: Overuse<HarvestPlan>) =>
+    const isNew = (overuse: Overuse<Named>) =>
         !flagged.some(old => old.plotId === overuse.plotId && excessOf(old) >= excessOf(overuse));
     const overuses = overusesOf(plan, others, land).filter(isNew);
     if (overuses.length > 0) {
         const crops = await lookup.all(Crop);
-        const pathOf = ({plotId}: Overuse<HarvestPlan>) =>
+        const pathOf = ({plotId}: Overuse<Named>) =>
             plotId ? `plots.${plan.plots.findIndex(use => use.plotId === plotId)}.areaHa` : 'areaHa';
         const named = overuses.filter(({plotId}) => plotId || overuses.length === 1);
         throw new Refusal(named.map(overuse => overuseProblem(overuse, crops, pathOf(overuse))));
@@ -80,8 +83,10 @@ export const planFitsItsCropAndLand = defineCheck(HarvestPlan, async ({before, a
         refuse('errors.required', 'plantDate');
     }
     const status = after.status === 'planned' ? 'planted' : after.status;
-    const decided = isPerennial ? {plantDate: null, actualPlantDate: null, status, ...seasonSpan(after.season)} : {};
-    await assertFitsItsLand(before, {...after, ...decided}, lookup);
+    const decided = isPerennial
+        ? {plantDate: null, actualPlantDate: null, status, ...seasonSpan(after.season)}
+        : undefined;
+    await assertFitsItsLand(before, decided ? {...after, ...decided} : after, lookup);
     return decided;
 });
 

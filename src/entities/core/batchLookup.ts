@@ -1,9 +1,13 @@
+import {remembered} from '../../rules/lists';
 import type {Lookup} from './check';
 import type {AnyRecord, Entity, RecordOf} from './entity';
 
+type Fields = readonly string[] | undefined;
+
 interface Cache {
     byId: Map<string, AnyRecord | null>;
-    byCustomer: Map<string, Map<string, AnyRecord>>;
+    /** Each customer's records by id, for each list of fields that was asked for. */
+    byCustomer: Map<Fields, Map<string, Map<string, AnyRecord>>>;
     all?: Map<string, AnyRecord>;
     staged: AnyRecord[];
 }
@@ -16,22 +20,17 @@ export interface BatchLookup extends Lookup {
 
 /** Where a lookup finds stored records, deleted ones included. */
 export interface Loader {
-    where(entity: Entity, column: 'id' | 'customerId', values: string[]): Promise<AnyRecord[]>;
+    /** It may leave out all but `fields`. */
+    where(entity: Entity, column: 'id' | 'customerId', values: string[], fields?: Fields): Promise<AnyRecord[]>;
     all(entity: Entity): Promise<AnyRecord[]>;
 }
 
 /** Answers the checks of one batch of saves with a query per table, however many records the batch has. */
 export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): BatchLookup {
-    const caches = new Map<Entity, Cache>();
-
-    function cacheOf(entity: Entity): Cache {
-        const cache = caches.get(entity) ?? {byId: new Map(), byCustomer: new Map(), staged: []};
-        caches.set(entity, cache);
-        return cache;
-    }
+    const cacheOf = remembered((_entity: Entity): Cache => ({byId: new Map(), byCustomer: new Map(), staged: []}));
 
     function place(cache: Cache, record: AnyRecord): void {
-        cache.byCustomer.get(record.customerId as string)?.set(record.id, record);
+        cache.byCustomer.forEach(owners => owners.get(record.customerId as string)?.set(record.id, record));
         cache.all?.set(record.id, record);
     }
 
@@ -60,16 +59,19 @@ export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): B
             }
             return byId.get(id) as RecordOf<E> | null;
         },
-        async ofCustomer<E extends Entity>(entity: E, customerId: string) {
-            const cache = cacheOf(entity);
-            if (!cache.byCustomer.has(customerId)) {
-                const missing = [...new Set([customerId, ...batchCustomerIds])].filter(id => !cache.byCustomer.has(id));
-                missing.forEach(id => cache.byCustomer.set(id, new Map()));
-                [...(await loader.where(entity, 'customerId', missing)), ...cache.staged].forEach(row =>
-                    place(cache, row),
-                );
+        async ofCustomer<E extends Entity>(entity: E, customerId: string, fields?: Fields) {
+            const {byCustomer, staged} = cacheOf(entity);
+            const owners = byCustomer.get(fields) ?? new Map<string, Map<string, AnyRecord>>();
+            if (!owners.has(customerId)) {
+                const missing = [...new Set([customerId, ...batchCustomerIds])].filter(id => !owners.has(id));
+                const read = fields && ['id', 'customerId', 'deleted', ...fields];
+                missing.forEach(id => owners.set(id, new Map()));
+                byCustomer.set(fields, owners);
+                for (const record of (await loader.where(entity, 'customerId', missing, read)).concat(staged)) {
+                    owners.get(record.customerId as string)?.set(record.id, record);
+                }
             }
-            return live<E>(cache.byCustomer.get(customerId));
+            return live<E>(owners.get(customerId));
         },
         async all<E extends Entity>(entity: E) {
             const cache = cacheOf(entity);

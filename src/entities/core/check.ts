@@ -6,7 +6,12 @@ import type {Entity, FieldsOf, RecordOf} from './entity';
 export interface Lookup {
     /** Deleted records are found too. */
     get<E extends Entity>(entity: E, id: string): Promise<RecordOf<E> | null>;
-    ofCustomer<E extends Entity>(entity: E, customerId: string): Promise<RecordOf<E>[]>;
+    /** With `fields`, a list that is the same object at every call, the others need not be read. */
+    ofCustomer<E extends Entity, Field extends keyof RecordOf<E> & string = keyof RecordOf<E> & string>(
+        entity: E,
+        customerId: string,
+        fields?: readonly Field[],
+    ): Promise<Pick<RecordOf<E>, Field | 'id'>[]>;
     /** For small tables, such as users and catalogues. */
     all<E extends Entity>(entity: E): Promise<RecordOf<E>[]>;
 }

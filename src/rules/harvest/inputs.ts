@@ -34,19 +34,6 @@ export function lineCostCents(line: InputLine, areaHa: number): Cents {
     return valueCents(quantityOf(line, areaHa), line.packPriceCents, line.packSize);
 }
 
-/** A line's applications, whose values add up to the line's cost to the cent. */
-function applicationsOf(line: InputLine, areaHa: number, startDate: CalendarDate): Application[] {
-    const cost = lineCostCents(line, areaHa);
-    const quantity = tidy(line.doseHa * areaHa);
-    const costOfFirst = (count: number) => Math.round((cost * count) / line.applications);
-    return Array.from({length: line.applications}, (_, index) => ({
-        date: addDays(startDate, line.day + index * line.intervalDays),
-        quantity,
-        packs: quantity / line.packSize,
-        valueCents: costOfFirst(index + 1) - costOfFirst(index),
-    }));
-}
-
 interface Supplied<Line> {
     inputs: Line[];
     areaHa: number;
@@ -54,13 +41,25 @@ interface Supplied<Line> {
     lostDate: CalendarDate | null;
 }
 
-/** Every application of a plan. A lost crop needs nothing after the day it was lost. */
+/**
+ * Every application of a plan. Those of a line add up to its cost to the cent. A lost crop needs nothing after the day
+ * it was lost.
+ */
 export function scheduleOf<Line extends InputLine>({inputs, areaHa, startDate, lostDate}: Supplied<Line>) {
-    return inputs.flatMap(line =>
-        applicationsOf(line, areaHa, startDate)
-            .filter(({date}) => lostDate === null || date <= lostDate)
-            .map(application => ({...application, line})),
-    );
+    const schedule: (Application & {line: Line})[] = [];
+    for (const line of inputs) {
+        const cost = lineCostCents(line, areaHa);
+        const quantity = tidy(line.doseHa * areaHa);
+        const costOfFirst = (count: number) => Math.round((cost * count) / line.applications);
+        for (let index = 0; index < line.applications; index++) {
+            const date = addDays(startDate, line.day + index * line.intervalDays);
+            if (lostDate === null || date <= lostDate) {
+                const cents = costOfFirst(index + 1) - costOfFirst(index);
+                schedule.push({line, date, quantity, packs: quantity / line.packSize, valueCents: cents});
+            }
+        }
+    }
+    return schedule;
 }
 
 export function inputsCostCents(plan: Supplied<InputLine>): Cents {

@@ -2,7 +2,7 @@ import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
 import {currentSession} from '../session';
 import {createReader, type Reader} from './reader';
 import {type Sql, sql} from './sql';
-import {type Transaction, writeAs} from './writer';
+import {rehearseAs, type Transaction, writeAs} from './writer';
 
 export {EVERY_ROW, type Page, paged, type Reader} from './reader';
 export {allOf, contains, joinSql, rawSql, type Sql, sql} from './sql';
@@ -26,6 +26,12 @@ export function countQueue(source: Sql): Promise<number> {
 export async function write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const {store, actor} = currentSession();
     return writeAs(store, actor, work);
+}
+
+/** Finds out what `write` would do, and keeps nothing. */
+export async function rehearse<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const {store, actor} = currentSession();
+    return rehearseAs(store, actor, work);
 }
 
 export function getRecord<E extends Entity>(entity: E, id: string | null | undefined): Promise<RecordOf<E> | null> {

@@ -1,6 +1,7 @@
 import type {SqlValue} from '../../device/sqliteEngine';
 import {type AnyRecord, customerIdOf, type Entity, type Stamp, type Table} from '../../entities/core/entity';
 import {inChunks} from '../../rules/chunks';
+import {remembered} from '../../rules/lists';
 import {columnsOf, encode} from './columns';
 import type {LocalTable, Projection} from './localTable';
 import {rawSql, render, sql} from './sql';
@@ -11,7 +12,7 @@ const MAX_VARIABLES = 999;
 
 export const LOCAL_TABLES: (LocalTable | Projection)[] = Object.values(declared);
 
-const projectionsOf = (entity: Entity) =>
+export const projectionsOf = (entity: Entity) =>
     LOCAL_TABLES.filter((table): table is Projection => 'source' in table && table.source === entity);
 
 /** Inserts or replaces rows, as many to a statement as Android allows. */
@@ -19,14 +20,16 @@ export async function putRows(connection: Connection, table: Table, rows: readon
     const columns = columnsOf(table);
     const head = `INSERT OR REPLACE INTO "${table.name}" (${columns.map(([name]) => `"${name}"`)}) VALUES `;
     const placeholders = `(${columns.map(() => '?')})`;
+    const statementFor = remembered((count: number) => head + Array(count).fill(placeholders));
+    const [names, kinds] = [columns.map(([name]) => name), columns.map(([, kind]) => kind)];
     for (const chunk of inChunks(rows, Math.floor(MAX_VARIABLES / columns.length))) {
         const params: SqlValue[] = [];
         for (const row of chunk as Record<string, unknown>[]) {
-            for (const [name, kind] of columns) {
-                params.push(encode(kind, row[name]));
+            for (let at = 0; at < names.length; at++) {
+                params.push(encode(kinds[at], row[names[at]]));
             }
         }
-        await connection.run(head + chunk.map(() => placeholders), params);
+        await connection.run(statementFor(chunk.length), params);
     }
     connection.touch(table);
 }
@@ -39,16 +42,28 @@ async function deleteRows(connection: Connection, table: Table, column: string, 
     connection.touch(table);
 }
 
-/** Stores records as they are and keeps their projections. Only the write path, sync, restore and samples call it. */
-export async function putRecords(connection: Connection, entity: Entity, records: readonly Stamp[]): Promise<void> {
+/**
+ * Stores records as they are and keeps their projections. Only the write path, sync, restore and samples call it.
+ * A caller that knows which of them are here already names those in `replacedIds`.
+ */
+export async function putRecords(
+    connection: Connection,
+    entity: Entity,
+    records: readonly Stamp[],
+    replacedIds = records.map(record => record.id),
+): Promise<void> {
     await putRows(connection, entity, records);
     for (const projection of projectionsOf(entity)) {
-        const ids = records.map(record => record.id);
-        await deleteRows(connection, projection, 'sourceId', ids);
-        const rows = (records as AnyRecord[]).flatMap(record => {
-            const owner = {sourceId: record.id, customerId: customerIdOf(entity, record), agentId: record.agentId};
-            return record.deleted ? [] : projection.rows(record).map(row => Object.assign(row, owner));
-        });
+        await deleteRows(connection, projection, 'sourceId', replacedIds);
+        const rows: Record<string, unknown>[] = [];
+        for (const record of records as AnyRecord[]) {
+            for (const row of (record.deleted ? [] : projection.rows(record)) as typeof rows) {
+                row.sourceId = record.id;
+                row.customerId = customerIdOf(entity, record);
+                row.agentId = record.agentId;
+                rows.push(row);
+            }
+        }
         await putRows(connection, projection, rows);
     }
 }

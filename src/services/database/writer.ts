@@ -8,10 +8,9 @@ import type {Instant} from '../../rules/dates';
 import {newId} from '../../rules/ids';
 import {Refusal} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
-import {createLoader} from './lookup';
-import {putRecords} from './put';
 import {createReader, type Reader} from './reader';
-import type {Connection, Store} from './store';
+import {createSaved, type Saved} from './saved';
+import type {Store} from './store';
 
 export interface Transaction extends Reader {
     actor: Actor;
@@ -50,19 +49,20 @@ function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Ac
     });
 }
 
-function createTransaction(connection: Connection, actor: Actor, now: Instant): Transaction {
-    const reader = createReader(connection.run, () => actor);
+function createTransaction(saved: Saved, actor: Actor, now: Instant): Transaction {
+    const reader = createReader(saved.run, () => actor);
 
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
         const drafts = given.map(draft => (draft.id ? draft : {...draft, id: newId()}) as Draft);
         const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
-        const lookup = createBatchLookup(createLoader(connection.run), customerIds);
+        const lookup = createBatchLookup(saved.loader, customerIds);
         await lookup.preload(entity, idsIn(drafts, 'id'));
         for (const {field, parent} of referencesOf(entity)) {
             await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));
         }
 
         const vetted = new Map<string, AnyRecord>();
+        const replacedIds: string[] = [];
         for (const [index, draft] of drafts.entries()) {
             try {
                 const before = (await lookup.get(entity, draft.id)) as AnyRecord | null;
@@ -70,6 +70,9 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
                 const record = await vetChange(entity, {actor, before, after, now, side: 'device'}, lookup);
                 lookup.stage(entity, record);
                 vetted.set(record.id, record);
+                if (before) {
+                    replacedIds.push(record.id);
+                }
             } catch (error) {
                 if (!onRefused || !(error instanceof Refusal)) {
                     throw error;
@@ -78,7 +81,7 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
             }
         }
         const records = [...vetted.values()];
-        await putRecords(connection, entity, records);
+        await saved.put(entity, records, replacedIds);
         return records as RecordOf<typeof entity>[];
     };
     const save: Transaction['save'] = async (entity, draft) => (await saveMany(entity, [draft]))[0];
@@ -103,5 +106,22 @@ export function writeAs<Result>(
     work: (transaction: Transaction) => Promise<Result>,
     now: Instant = Date.now(),
 ): Promise<Result> {
-    return store.transact(connection => work(createTransaction(connection, actor, now)), 'user');
+    return store.transact(connection => work(createTransaction(createSaved(connection, false), actor, now)), 'user');
+}
+
+class Rehearsed<Result> {
+    constructor(readonly result: Result) {}
+}
+
+/** Does all that `writeAs` would, with the same checks and the same result, and keeps nothing. */
+export function rehearseAs<Result>(
+    store: Store,
+    actor: Actor,
+    work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+    return store
+        .transact(async connection => {
+            throw new Rehearsed(await work(createTransaction(createSaved(connection, true), actor, Date.now())));
+        })
+        .catch(thrown => (thrown instanceof Rehearsed ? thrown.result : Promise.reject(thrown)));
 }

@@ -56,3 +56,13 @@ test('a whole sample season is saved exactly as previewed', async () => {
     expect([savedIds.length, refused]).toEqual([plans.length, []]);
     expect(await flaggedPlanIds('2027/28')).toEqual([]);
 });
+
+test('cancelling keeps the plans copied so far, and copying again makes the rest', async () => {
+    const {actAs} = await openSampleWorkspace({customers: 400, now: Date.parse('2027-01-06')});
+    await actAs('supervisor');
+    const plans = wanted(await previewCopy('2027/28'));
+    const cancelOnceBegun = async fraction => (fraction > 0 ? Promise.reject(new Error('cancelled')) : undefined);
+
+    await expect(copyPlans(plans, cancelOnceBegun)).rejects.toThrow('cancelled');
+    expect((await copyPlans(plans)).savedIds).toHaveLength(plans.length - 250);
+});

@@ -3,18 +3,20 @@ import type {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Product} from '../../entities/Product';
-import {byId} from '../../rules/lists';
+import {byId, groupBy} from '../../rules/lists';
 import {copiedToNextSeason} from '../../rules/harvest/copy';
 import {mayShareGround, overusesOf} from '../../rules/harvest/landUse';
 import type {Problem} from '../../rules/refusal';
 import {type Season, shiftSeason} from '../../rules/seasons';
-import {allOf, db, sql, write} from '../database';
+import {allOf, db, sql, type Transaction, write} from '../database';
 import {inChunks} from '../../rules/chunks';
 import {listCrops} from './catalogue';
 import {atCataloguePrices} from './costing';
 import {loadLands, type PlannedLand} from './land';
 
 const BATCH = 250;
+/** A commit writes every index page that it touched twice, and each batch touches much the same ones. */
+const PLANS_PER_COMMIT = 20 * BATCH;
 
 export interface Copy {
     id: string;
@@ -28,17 +30,6 @@ export interface Copy {
 
 /** It lets the screen draw, and throws to cancel. */
 type OnProgress = (fraction: number) => Promise<void>;
-
-async function inBatches<Item>(
-    items: Item[],
-    onProgress: OnProgress | undefined,
-    work: (batch: Item[]) => Promise<unknown>,
-) {
-    for (const [index, batch] of inChunks(items, BATCH).entries()) {
-        await onProgress?.((index * BATCH) / items.length);
-        await work(batch);
-    }
-}
 
 function obstacleTo(
     copy: HarvestPlan,
@@ -77,7 +68,8 @@ export async function previewCopy(season: Season, customerId?: string, onProgres
     const products = byId(await db.find(Product));
     const preview: Copy[] = [];
 
-    await inBatches(properties, onProgress, async batch => {
+    for (const [index, batch] of inChunks(properties, BATCH).entries()) {
+        await onProgress?.((index * BATCH) / properties.length);
         const lands = await loadLands(db, [...byId(batch).keys()], sql`+season >= ${former}`);
         for (const {id, customerName} of batch) {
             const here = lands.get(id);
@@ -101,34 +93,58 @@ export async function previewCopy(season: Season, customerId?: string, onProgres
                 preview.push({id: plan.id, plan, customerName, propertyName: here.land.name, cropName, problem});
             }
         }
-    });
+    }
     return preview;
 }
 
-/** Saves in batches. Ids are derived, so a copy that was cancelled can be run again and makes nothing twice. */
+/** Cancelling keeps the batches that are done. */
+async function writeInBatches<Item>(
+    items: Item[],
+    onProgress: OnProgress | undefined,
+    work: (transaction: Transaction, batch: Item[]) => Promise<unknown>,
+) {
+    let done = 0;
+    for (const part of inChunks(items, PLANS_PER_COMMIT)) {
+        const cancelled = await write(async transaction => {
+            for (const batch of inChunks(part, BATCH)) {
+                try {
+                    await onProgress?.(done / items.length);
+                } catch (reason) {
+                    return {reason};
+                }
+                await work(transaction, batch);
+                done += batch.length;
+            }
+        });
+        if (cancelled) {
+            throw cancelled.reason;
+        }
+    }
+}
+
+/** Ids are derived, so a copy that was cancelled can be run again and makes nothing twice. */
 export async function copyPlans(plans: HarvestPlan[], onProgress?: OnProgress) {
     const savedIds: string[] = [];
     const refused: Problem[] = [];
-    await inBatches(plans, onProgress, batch =>
-        write(async transaction => {
-            // Another device's copy may have arrived since the preview, and may have been edited.
-            const present = byId(await transaction.find(HarvestPlan, sql`id IN ${batch.map(plan => plan.id)}`));
-            const fresh = batch.filter(plan => !present.has(plan.id));
-            const saved = await transaction.saveMany(HarvestPlan, fresh, ({problems}) => refused.push(problems[0]));
-            savedIds.push(...saved.map(plan => plan.id));
-        }),
-    );
+    // In the order of the tables' indexes, a batch reads and writes neighbouring pages.
+    const plansOf = groupBy(plans, plan => plan.customerId);
+    const ordered = [...plansOf.keys()].sort().flatMap(id => plansOf.get(id) ?? []);
+    await writeInBatches(ordered, onProgress, async (transaction, batch) => {
+        // Another device's copy may have arrived since the preview, and may have been edited.
+        const present = byId(await transaction.find(HarvestPlan, sql`id IN ${batch.map(plan => plan.id)}`));
+        const fresh = batch.filter(plan => !present.has(plan.id));
+        const saved = await transaction.saveMany(HarvestPlan, fresh, ({problems}) => refused.push(problems[0]));
+        savedIds.push(...saved.map(plan => plan.id));
+    });
     return {savedIds, refused};
 }
 
 export function undoCopy(ids: string[]): Promise<void> {
-    return inBatches(ids, undefined, batch =>
-        write(async transaction => {
-            const plans = await transaction.find(HarvestPlan, sql`id IN ${batch}`);
-            await transaction.saveMany(
-                HarvestPlan,
-                plans.map(plan => ({...plan, deleted: true})),
-            );
-        }),
-    );
+    return writeInBatches(ids, undefined, async (transaction, batch) => {
+        const plans = await transaction.find(HarvestPlan, sql`id IN ${batch}`);
+        await transaction.saveMany(
+            HarvestPlan,
+            plans.map(plan => ({...plan, deleted: true})),
+        );
+    });
 }

@@ -35,7 +35,7 @@ export interface Importer<C extends Columns = Columns> {
     makesCustomers?: boolean;
     /** One row of the preview, showing the values as they were read. */
     describe(row: SheetRow<C>): {title: string; details: string};
-    /** Turns rows into records. It runs for the preview too, in a transaction that is rolled back. */
+    /** Turns rows into records. It runs for the preview too, as a rehearsal. */
     save(rows: SheetRow<C>[], job: ImportJob): Promise<void>;
 }
 

@@ -11,7 +11,7 @@ import type {Sheet} from '../../factories/sheets/sheet';
 import {describeProblem, t} from '../../locales';
 import type {TextKey} from '../../locales/keys';
 import {type Problem, refuse} from '../../rules/refusal';
-import {type Transaction, write} from '../database';
+import {rehearse, type Transaction, write} from '../database';
 import {inChunks} from '../../rules/chunks';
 import {currentSession} from '../session';
 import type {Change, Importer, ImportJob} from './importer';
@@ -121,24 +121,16 @@ async function run<C extends Columns>(
     return {...outcome, mentions: [...mentions]};
 }
 
-class Rehearsed extends Error {
-    constructor(readonly outcome: Outcome) {
-        super('rolled back');
-    }
-}
-
-/** Runs the real save and rolls it back, so that the preview cannot disagree with the import. */
-async function rehearse<C extends Columns>(
+/** Rehearses the real save, so that the preview cannot disagree with the import. */
+async function tryImport<C extends Columns>(
     importer: Importer<C>,
     rows: SheetRow<C>[],
     options: ImportChoices & Progress,
-) {
+): Promise<Outcome> {
     if (rows.length === 0 || currentSession().isDemo) {
         return {tallies: [], problems: [], mentions: [], queried: 0};
     }
-    return write<Outcome>(async tx => {
-        throw new Rehearsed(await run(importer, rows, tx, options));
-    }).catch(error => (error instanceof Rehearsed ? error.outcome : Promise.reject(error)));
+    return rehearse(tx => run(importer, rows, tx, options));
 }
 
 /** What importing would do, with every row's problems. Nothing is stored. */
@@ -149,14 +141,14 @@ export async function previewImport<C extends Columns>(
 ): Promise<ImportPreview<C>> {
     const table = await readTable(sheets, importer.columns, options, options.onProgress);
     let {rows, problems} = table;
-    let outcome = await rehearse(importer, rows, options);
+    let outcome = await tryImport(importer, rows, options);
     const {queried} = outcome;
     // A refused row must leave nothing behind, not even its customer, so the rest are tried again without it.
     while (outcome.problems.length > 0) {
         const refused = new Set(outcome.problems.map(({line}) => line));
         problems = problems.concat(outcome.problems);
         rows = rows.filter(({line}) => !refused.has(line));
-        outcome = await rehearse(importer, rows, options);
+        outcome = await tryImport(importer, rows, options);
     }
     const refusedRows = new Set(problems.map(({line}) => line)).size;
     return {...outcome, table, rows, refusedRows, queried, problems: problems.sort((a, b) => a.line - b.line)};
