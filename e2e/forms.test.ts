@@ -67,3 +67,27 @@ test('a draft holds no password, comes back in a sheet, and ends when it is save
     await valueOf(app, 'Name').toBe('');
     expect(await app.page.getByText(KEPT).count()).toBe(0);
 });
+
+test('half-typed numbers and dates come back as typed, also on a line that moved, and are still refused', async () => {
+    const app = await openOrganization('phone');
+    await app.open('Receipts/Form');
+    const typed = {'Gross weight': '1,2,3,', Tare: '12.', Date: '17/09/202'};
+    await app.fill('Gross weight', '1,2,3');
+    await app.fillAll(typed);
+    await app.page.reload();
+    await app.see(KEPT);
+    for (const [label, text] of Object.entries(typed)) {
+        await valueOf(app, label).toBe(text);
+    }
+    await app.tap('Save');
+    await app.see(/^Type a number/);
+    await app.tap('Discard');
+    await valueOf(app, 'Gross weight').toBe('');
+
+    await app.open('Orders/Form');
+    await app.tap('Add a product');
+    await app.page.getByLabel('Quantity').nth(1).fill('4x');
+    await app.tap('Remove product 1');
+    await app.page.reload();
+    await valueOf(app, 'Quantity').toBe('4x');
+});

@@ -6,15 +6,16 @@ import {parseTime} from '../../rules/input/time';
 import {today} from '../../services/clock';
 import {PickerButton} from './PickerButton';
 import {TextBox} from './TextField';
-import {type FieldProps, type InputProps, useField} from './useField';
+import {type FieldProps, type InputProps, type Named, useField} from './useField';
 import {useTypedText} from './useTypedText';
 
 /** The value of a date that is half typed or cannot be read. It is falsy, and every schema refuses it. */
 const UNREADABLE = '';
 
 /** The one date input: typed day first, or picked. The date as read is shown back in words. */
-export function DateInput({value, onChange, ...props}: InputProps<CalendarDate | null>) {
+export function DateInput({value, onChange, name, ...props}: InputProps<CalendarDate | null> & Named) {
     const [text, setText] = useTypedText(value, onChange, {
+        name,
         read: typed => parseDate(typed, today()) ?? UNREADABLE,
         print: date => date && formatDate(date, 'numeric'),
     });
@@ -36,9 +37,9 @@ export function DateInput({value, onChange, ...props}: InputProps<CalendarDate |
 }
 
 /** The value is minutes after midnight. */
-export function TimeInput({value, onChange, ...props}: InputProps<number | null>) {
+export function TimeInput({value, onChange, name, ...props}: InputProps<number | null> & Named) {
     const isUnreadable = Number.isNaN(value);
-    const [text, setText] = useTypedText(value, onChange, {read: parseTime, print: formatTime});
+    const [text, setText] = useTypedText(value, onChange, {name, read: parseTime, print: formatTime});
     const start = formatTime(value === null || isUnreadable ? 8 * 60 : value ?? 0);
     return (
         <TextBox
@@ -62,9 +63,9 @@ export function TimeInput({value, onChange, ...props}: InputProps<number | null>
 }
 
 export function DateField({name, ...props}: FieldProps) {
-    return <DateInput {...props} {...useField<CalendarDate | null>(name)} />;
+    return <DateInput {...props} name={name} {...useField<CalendarDate | null>(name)} />;
 }
 
 export function TimeField({name, ...props}: FieldProps) {
-    return <TimeInput {...props} {...useField<number | null>(name)} />;
+    return <TimeInput {...props} name={name} {...useField<number | null>(name)} />;
 }

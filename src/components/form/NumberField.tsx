@@ -7,7 +7,7 @@ import {toCents} from '../../rules/money';
 import {fromStored, toStored} from '../../rules/units';
 import {FieldNote} from './FieldNote';
 import {TextBox} from './TextField';
-import {type FieldProps, type InputProps, useField} from './useField';
+import {type FieldProps, type InputProps, type Named, useField} from './useField';
 import {useTypedText} from './useTypedText';
 
 interface Extras {
@@ -28,14 +28,16 @@ const unmistakable = (number: number) =>
 export function NumberInput({
     value,
     onChange,
+    name,
     unit,
     suffix,
     signed,
     isMoney,
     ...props
-}: InputProps<number | null> & Extras) {
+}: InputProps<number | null> & Extras & Named) {
     const factor = isMoney ? 100 : unit?.factor ?? 1;
     const [text, setText, isTyped] = useTypedText(value, onChange, {
+        name,
         read(typed) {
             const number = parseNumber(typed, decimalMark());
             return Number.isNaN(number) ? NaN : isMoney ? toCents(number) : toStored(number, factor);
@@ -61,7 +63,7 @@ export function NumberInput({
 }
 
 export function NumberField({name, ...props}: FieldProps & Extras) {
-    return <NumberInput {...props} {...useField<number | null>(name)} />;
+    return <NumberInput {...props} name={name} {...useField<number | null>(name)} />;
 }
 
 export function MoneyField(props: FieldProps & Pick<Extras, 'suffix' | 'signed'>) {

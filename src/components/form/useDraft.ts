@@ -1,10 +1,16 @@
 import {useEffect, useState} from 'react';
-import type {DefaultValues, FieldValues, UseFormReturn} from 'react-hook-form';
+import {type DefaultValues, type FieldValues, get, set, type UseFormReturn} from 'react-hook-form';
 import {draftOf} from '../../services/drafts';
 import {beginWork} from '../../services/unsavedWork';
 import {report} from '../feedback';
 
 const SECRETS = ['password', 'contractCode'];
+
+/** Kept beside the changed values. JSON writes an unreadable number as an empty one, so those are named. */
+interface Typing {
+    $texts?: [field: string, text: string][];
+    $unreadable?: string[];
+}
 
 export function changesBetween<Values extends FieldValues>(initial: Values, values: Partial<Values>): Partial<Values> {
     // JSON alone cannot tell an unreadable number from an empty one.
@@ -19,7 +25,11 @@ export function useDraft<Values extends FieldValues>(
     form: UseFormReturn<Values>,
     props: {draftKey: string | null; load(): Values | Promise<Values>},
 ) {
-    const [{draft, load}] = useState(() => ({draft: draftOf<Values>(props.draftKey), load: props.load}));
+    const [{draft, load, texts}] = useState(() => ({
+        draft: draftOf<Typing>(props.draftKey),
+        load: props.load,
+        texts: new Map<string, string>(),
+    }));
     const [initial, setInitial] = useState<Values>();
     const [loadError, setLoadError] = useState<unknown>();
     const [isRestored, setIsRestored] = useState(false);
@@ -30,12 +40,15 @@ export function useDraft<Values extends FieldValues>(
     useEffect(() => {
         // A draft that cannot be read must not lock its form.
         Promise.all([(async () => load())(), draft?.read().catch(report)]).then(([loaded, kept]) => {
-            const unsaved = changesBetween(loaded, kept ?? {});
+            const {$texts = [], $unreadable = [], ...values} = kept ?? {};
+            $texts.forEach(([field, text]) => texts.set(field, text));
+            $unreadable.forEach(field => set(values, field, NaN));
+            const unsaved = changesBetween(loaded, values as Partial<Values>);
             form.reset({...loaded, ...unsaved} as DefaultValues<Values>);
             setIsRestored(Object.keys(unsaved).length > 0);
             setInitial(loaded);
         }, setLoadError);
-    }, [form, draft, load]);
+    }, [form, draft, load, texts]);
 
     async function forget() {
         await draft?.clear().catch(report);
@@ -47,11 +60,17 @@ export function useDraft<Values extends FieldValues>(
         initial,
         loadError,
         isRestored,
+        texts,
         keep() {
-            const changes = Object.entries(changesBetween(initial as Values, form.getValues()));
+            const values = form.getValues();
+            const changes = Object.entries(changesBetween(initial as Values, values));
             const kept = changes.filter(([name]) => !SECRETS.includes(name));
             setIsTouched(changes.length > 0);
-            (kept.length > 0 ? draft?.write(Object.fromEntries(kept) as Values) : draft?.clear())?.catch(report);
+            const typing = {
+                $texts: [...texts],
+                $unreadable: [...texts.keys()].filter(field => Number.isNaN(get(values, field))),
+            };
+            (kept.length > 0 ? draft?.write({...Object.fromEntries(kept), ...typing}) : draft?.clear())?.catch(report);
         },
         discard() {
             form.reset(initial);

@@ -17,6 +17,9 @@ export interface InputProps<Value> extends Omit<FieldProps, 'name'> {
     error?: string;
 }
 
+/** An input that knows its field keeps what is typed, readable or not, in the form's draft. */
+export type Named = Partial<Pick<FieldProps, 'name'>>;
+
 export const newFormState = () => ({
     /** The fields on screen. A problem with any other is shown above the Save button, so that none goes unseen. */
     shownFields: new Set<string>(),

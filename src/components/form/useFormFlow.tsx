@@ -7,6 +7,7 @@ import {NotLoaded} from '../Loaded';
 import {RevealContext} from '../useScrollArea';
 import {changesBetween, useDraft} from './useDraft';
 import {FormStateContext, newFormState} from './useField';
+import {TypedTextsContext} from './useTypedText';
 
 export type Render<Values extends FieldValues> =
     | ReactNode
@@ -116,7 +117,9 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
         initial && (
             <FormProvider {...form}>
                 <FormStateContext value={state}>
-                    {typeof render === 'function' ? <Live form={form} render={render} /> : render}
+                    <TypedTextsContext value={draft}>
+                        {typeof render === 'function' ? <Live form={form} render={render} /> : render}
+                    </TypedTextsContext>
                 </FormStateContext>
             </FormProvider>
         );

@@ -40,7 +40,13 @@ function Sources({budgetCents}: {budgetCents: number}) {
         <Section title={t('finance.sources')}>
             <Hint>{`${t('projects.budget.total')}: ${formatMoney(budgetCents)}`}</Hint>
             <FieldRow>
-                <NumberInput {...financed} isMoney label={t('finance.financed')} onChange={finance} />
+                <NumberInput
+                    {...financed}
+                    name="financedCents"
+                    isMoney
+                    label={t('finance.financed')}
+                    onChange={finance}
+                />
                 <MoneyField name="ownCents" label={t('finance.own')} />
             </FieldRow>
         </Section>
