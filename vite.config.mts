@@ -23,7 +23,7 @@ const worklets: Plugin = {
 
 /** Large libraries that few screens need. */
 const ON_DEMAND =
-    /node_modules\/(typeorm|pdf-lib|@pdf-lib|hucre|papaparse|chardet|fflate|shpjs|proj4|@xmldom|@tmcw|polyclip-ts|ical\.js|mapbox-gl|@noble|react-native-(reanimated|gesture-handler|reorderable-list))\//;
+    /node_modules\/(typeorm|pdf-lib|@pdf-lib|hucre|papaparse|jschardet|fflate|shpjs|proj4|@xmldom|@tmcw|polyclip-ts|ical\.js|mapbox-gl|@noble|react-native-(reanimated|gesture-handler|reorderable-list))\//;
 
 const knownImports = new Map<string, readonly string[]>();
 

@@ -52,3 +52,18 @@ export function shapefileOf(...polygons: Ring[][]): Uint8Array {
     file.writeInt32LE(POLYGON, 32);
     return new Uint8Array(file);
 }
+
+/** A track for each ring. */
+export function gpxOf(...rings: Ring[]): string {
+    const points = (ring: Ring) => ring.map(([lng, lat]) => `<trkpt lat="${lat}" lon="${lng}"/>`).join('');
+    return `<gpx>${rings.map(ring => `<trk><trkseg>${points(ring)}</trkseg></trk>`).join('')}</gpx>`;
+}
+
+/** A closed square with so many points along its sides, as a GPS or a GIS leaves them. */
+export function denseBox(points: number): Ring {
+    const corners = boxAt(-53.5, -25, 0.1);
+    return Array.from({length: points + 1}, (_, at) => {
+        const [side, share] = [Math.floor((4 * at) / points) % 4, ((4 * at) / points) % 1];
+        return corners[side].map((from, axis) => Number((from + share * (corners[side + 1][axis] - from)).toFixed(9)));
+    });
+}

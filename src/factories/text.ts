@@ -1,22 +1,24 @@
-import {TextDecoder} from '@exodus/bytes/encoding.js';
-import chardet from 'chardet';
+import {legacyHookDecode} from '@exodus/bytes/encoding.js';
+import {chardet} from 'jschardet';
 
-/** Among 8-bit encodings chardet only guesses, and in a short file "Inês" becomes "Inęs". */
-const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
-const SURE = 20;
-const SAMPLE_BYTES = 16_384;
+/** The encodings that a file may be in: the detector's name for each, and the decoder's. */
+export type Encodings = Record<string, string>;
 
-/** chardet takes seconds a megabyte on a phone, so it is shown the part where the text stops being plain ASCII. */
-export function encodingOf(bytes: Uint8Array): string {
-    const start = Math.max(
-        0,
-        bytes.findIndex(byte => byte > 127),
-    );
-    const matches = chardet.analyse(bytes.subarray(start, start + SAMPLE_BYTES));
-    return matches.find(({name, confidence}) => UNICODE.includes(name) && confidence > SURE)?.name ?? 'windows-1252';
+export const USUAL_ENCODINGS: Encodings = {
+    ascii: 'utf-8',
+    'utf-8': 'utf-8',
+    'utf-16': 'utf-16le',
+    'utf-16-le': 'utf-16le',
+    'utf-16-be': 'utf-16be',
+    cp1252: 'windows-1252',
+};
+
+export function encodingOf(bytes: Uint8Array, among = USUAL_ENCODINGS): string | undefined {
+    const options = {includeEncodings: Object.keys(among), compatNames: false, maxBytes: Number.MAX_SAFE_INTEGER};
+    return among[String(chardet.detect(bytes, options).encoding)];
 }
 
 /** Not the platform's decoder: Node 20's reads the dashes and quotes of Windows-1252 as control codes. */
-export function decodeText(bytes: Uint8Array): string {
-    return new TextDecoder(encodingOf(bytes)).decode(bytes);
+export function decodeText(bytes: Uint8Array, encoding = encodingOf(bytes)): string {
+    return legacyHookDecode(bytes, encoding);
 }

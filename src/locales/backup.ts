@@ -111,7 +111,7 @@ export const backup = {
         'Conecte-se ao servidor primeiro, para restaurar só o que falta nele.',
     ],
     tooLarge: [
-        'A backup can hold up to {{megabytes}} MB and {{files}} files, and this one would hold more.',
-        'Um backup comporta até {{megabytes}} MB e {{files}} arquivos, e este passaria disso.',
+        'A backup can hold up to {{megabytes}} MB and {{files}} files, and this one is larger.',
+        'Um backup comporta até {{megabytes}} MB e {{files}} arquivos, e este passa disso.',
     ],
 } satisfies Texts;

@@ -95,6 +95,14 @@ export const boundaries = {
         'A layer can have at most {{limit}} features. Export only the ones that you need.',
         'Uma camada pode ter no máximo {{limit}} feições. Exporte só as de que você precisa.',
     ],
+    tooManyPoints: [
+        'A layer can have at most {{limit}} points. Export only the fields that you need.',
+        'Uma camada pode ter no máximo {{limit}} pontos. Exporte só os talhões de que você precisa.',
+    ],
+    ownEntities: [
+        'This file declares XML entities of its own, which are not read. Open it in Google Earth and save it again.',
+        'Este arquivo declara entidades XML próprias, que não são lidas. Abra-o no Google Earth e salve de novo.',
+    ],
     feature: ['Feature {{number}}', 'Feição {{number}}'],
     unnamed: ['Plot {{number}}', 'Talhão {{number}}'],
     skipped: {

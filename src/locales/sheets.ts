@@ -30,6 +30,10 @@ export const sheets = {
         'This file has over {{limit}} cells. Remove the columns that you do not need.',
         'Este arquivo passa de {{limit}} células. Remova as colunas desnecessárias.',
     ],
+    tooComplex: [
+        'This workbook holds too many different texts or formats. Save the sheet as CSV, or split it.',
+        'Esta pasta de trabalho tem textos ou formatos diferentes demais. Salve a aba como CSV ou divida-a.',
+    ],
     tooManyColumns: ['This sheet has over {{limit}} columns.', 'Esta planilha passa de {{limit}} colunas.'],
     openQuote: [
         'Row {{row}} has a quotation mark (") out of place. Remove it, or save the file as XLSX.',
@@ -116,7 +120,12 @@ export const sheets = {
     leaveOut_other: ['Leave out {{count}} rows?', 'Deixar {{count}} linhas de fora?'],
     imported_one: ['{{count}} row imported', '{{count}} linha importada'],
     imported_other: ['{{count}} rows imported', '{{count}} linhas importadas'],
+    letters: ['Letters', 'Letras'],
     why: {
+        encoding: [
+            'The file does not say how its letters are stored, and was read as “{{encoding}}”. If accents look wrong, save it as XLSX or CSV UTF-8.',
+            'O arquivo não informa a codificação das letras e foi lido como “{{encoding}}”. Se os acentos saírem errados, salve-o como XLSX ou CSV UTF-8.',
+        ],
         otherFigure: [
             '{{value}} was read to agree with {{example}} in the same file.',
             '{{value}} foi lido de acordo com {{example}}, do mesmo arquivo.',

@@ -7,3 +7,11 @@ export function fold(text: string): string {
         .replace(/\s{2,}|[^\S ]/g, ' ')
         .trim();
 }
+
+export function countOf(part: string, text: string): number {
+    let count = 0;
+    for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) {
+        count++;
+    }
+    return count;
+}

@@ -6,7 +6,8 @@ import * as migrations from '../../migrations';
 import {type FileSource, MEGABYTE} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
 import {ROLES} from '../../rules/roles';
-import {damaged, readArchive, writeArchive} from './archive';
+import {countOf} from '../../rules/text';
+import {type ArchiveEntry, damaged, MAX_ENTRIES, readArchive, tooLarge, writeArchive} from './archive';
 
 /** It rises with every migration, so that an older app never takes in fields that it would drop. */
 export const DATA_VERSION = Object.keys(migrations).length;
@@ -14,6 +15,8 @@ export const DATA_VERSION = Object.keys(migrations).length;
 const APP = 'field-crm';
 const MANIFEST = 'manifest.json';
 const PART_LENGTH = 2 * MEGABYTE;
+/** Above anything that this app writes, and below what would fill a phone's memory once parsed. */
+const JSON_LIMITS = {bytes: 12 * MEGABYTE, brackets: PART_LENGTH * 1.25};
 
 const headSchema = z.object({app: z.literal(APP), version: z.int()});
 const originSchema = z.object({
@@ -75,9 +78,12 @@ export function writeBackupFile(origin: Origin, append: (bytes: Uint8Array) => P
     };
 }
 
+const readJsonEntry = ({size, read}: ArchiveEntry) => (size > JSON_LIMITS.bytes ? damaged() : read());
+
 function parseJson(bytes: Uint8Array): unknown {
+    const text = new TextDecoder().decode(bytes);
     try {
-        return JSON.parse(new TextDecoder().decode(bytes));
+        return countOf('[', text) + countOf('{', text) > JSON_LIMITS.brackets ? damaged() : JSON.parse(text);
     } catch {
         return damaged();
     }
@@ -90,8 +96,11 @@ function upgradeRecords(entity: Entity, json: unknown): AnyRecord[] {
 
 /** Reads what the file says of itself. Each part is checked when it is read. */
 export async function openBackupFile(source: FileSource): Promise<Backup> {
-    const entries = await readArchive(source);
-    const json = parseJson(await (entries.get(MANIFEST) ?? refuse('backup.notABackup'))());
+    const entries = await readArchive(source, MAX_ENTRIES);
+    if (entries.size > MAX_ENTRIES) {
+        tooLarge();
+    }
+    const json = parseJson(await readJsonEntry(entries.get(MANIFEST) ?? refuse('backup.notABackup')));
     const {version} = headSchema.safeParse(json).data ?? refuse('backup.notABackup');
     if (version > DATA_VERSION) {
         refuse('backup.newerVersion');
@@ -99,17 +108,20 @@ export async function openBackupFile(source: FileSource): Promise<Backup> {
     const manifest = manifestSchema.safeParse(json).data ?? damaged();
     const parts = manifest.parts.map(({entity: name, path, count, hash}): RecordPart => {
         const entity = entityNamed(name) ?? refuse('backup.newerVersion');
-        const readEntry = entries.get(path) ?? damaged();
+        const entry = entries.get(path) ?? damaged();
         async function read() {
-            const bytes = await readEntry();
+            const bytes = await readJsonEntry(entry);
             const part = (await sha256(bytes)) === hash ? parseJson(bytes) : damaged();
             // Records that are just as this version wrote them were validated when they were saved.
             const records = version === DATA_VERSION ? (part as AnyRecord[]) : upgradeRecords(entity, part);
-            const isWhole = records.length === count && records.every(({orgId}) => orgId === manifest.organization.id);
+            const isWhole =
+                Array.isArray(records) &&
+                records.length === count &&
+                records.every(record => record?.orgId === manifest.organization.id);
             return isWhole ? records : damaged();
         }
         return {entity, count, read};
     });
-    const files = manifest.files.map(hash => ({hash, read: entries.get(`files/${hash}`) ?? damaged()}));
+    const files = manifest.files.map(hash => ({hash, read: entries.get(`files/${hash}`)?.read ?? damaged()}));
     return {...manifest, parts, files};
 }

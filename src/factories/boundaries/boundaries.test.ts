@@ -6,6 +6,7 @@ import {innerPoint} from '../../rules/geo';
 import {findOverlaps} from '../../rules/geo/overlaps';
 import {Refusal} from '../../rules/refusal';
 import {boxAt, geoJsonOf, kmlOf, placemark, shapefileOf} from '../../../testing/boundaryFiles';
+import {statingSize} from '../../../testing/zips';
 import {readBoundaries} from './readBoundaries';
 import {writeBoundaries} from './writeBoundaries';
 
@@ -36,12 +37,22 @@ describe('the same field, as people save it', () => {
             'KML with tags in a description',
             kml.replace('</name>', '$&<description><![CDATA[</Placemark>]]></description>'),
         ],
+        ['KML with commas between points', kml.replace(/(\d) -/g, '$1, -')],
+        ['KML with altitudes and only commas', kml.replace(/(\d) -/g, '$1,0,-').replace(/<\/coord/g, ',0$&')],
+        ['KML with only spaces', kml.replace(/,/g, ' ')],
         ['KML in UTF-16', new Uint8Array(Buffer.from(`\ufeff${kml}`, 'utf16le'))],
         ['KMZ with folders, styles, altitudes and an overlay', zipSync({'doc.kml': strToU8(kmlOf(styled))})],
         ['GeoJSON', geoJsonOf(polygon(box, hole))],
         ['a bare geometry with open rings', JSON.stringify(polygon(box.slice(1), hole.slice(1)))],
         ['GeoJSON with figures as text', geoJsonOf(polygon(box, hole)).replace(/-\d+\.\d+/g, '"$&"')],
         ['GeoJSON from Python, with NaN', geoJsonOf(polygon(box, hole)).replace('null', '{"yield": NaN}')],
+        [
+            'GeoJSON edited by hand',
+            `// Sede\n${geoJsonOf(polygon(box, hole))}`
+                .replace(/]]/g, '], /* end */ ]')
+                .replace('null', '{"at": "http://a,]",}'),
+        ],
+        ['a KML named .kmz in a zip', zipSync({'a.kmz': strToU8(kml)})],
         ['closed lines', geoJsonOf({type: 'MultiLineString', coordinates: [hole, box]})],
         [
             'a shapefile with both rings wound alike',
@@ -70,6 +81,7 @@ describe('the same field, as people save it', () => {
 // The places are those that PROJ gives for 53° W, 25° S on each datum.
 it.each([
     ['D_South_American_1969', '6378160,298.25', [-53.00051, -25.000475]],
+    ['D_NTF', '6378249.2,293.466021293627', [-53.001687, -24.995173]],
     ['D_Corrego_Alegre', '6378388,297', [-53.000627, -25.000387]],
 ])('moves a shapefile on %s to WGS 84', async (datum, spheroid, [lng, lat]) => {
     const prj = `GEOGCS["Old",DATUM["${datum}",SPHEROID["Old",${spheroid}]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]`;
@@ -121,8 +133,8 @@ it('flags fields that overlap, but not neighbours or one in a hole', async () =>
 describe('refusals', () => {
     const inMetres = boxAt(251_000, 7_238_000, 500);
     const nested = depth => zipSync(depth > 1 ? {'a.zip': nested(depth - 1)} : {'a.shp': shapefileOf([box])});
-    const bomb = zipSync({'a.kml': new Uint8Array(100)}, {level: 0});
-    new DataView(bomb.buffer).setUint32(Buffer.from(bomb).indexOf('PK\x01\x02') + 24, 2 ** 30, true);
+    const stating = size => statingSize(zipSync({'a.kml': new Uint8Array(5000)}), 'a.kml', size);
+    const names = Array.from({length: 5000}, (_, at) => `<a${at}>`).join('');
 
     it.each([
         ['a file with no boundary', kmlOf(), 'noneFound'],
@@ -141,7 +153,12 @@ describe('refusals', () => {
         ['an empty file', '', 'emptyFile'],
         ['a spreadsheet', 'name;area\nSede;12', 'unknownFormat'],
         ['zips four deep', nested(4), 'zipTooDeep'],
-        ['a zip that would unpack to a gigabyte', bomb, 'zipTooLarge'],
+        ['a zip that would unpack to a gigabyte', stating(2 ** 30), 'zipTooLarge'],
+        ['a zip that unpacks to more than it states', stating(10), 'damagedZip'],
+        ['XML entities', `<!DOCTYPE kml [<!ENTITY a "b">]><kml>${placemark('&a;', box)}</kml>`, 'ownEntities'],
+        ['thousands of kinds of tag', kmlOf(`<Placemark>${names}</Placemark>`), 'damaged'],
+        ['too many points in GeoJSON', '['.repeat(1_000_001), 'tooManyPoints'],
+        ['too many points in KML', kmlOf(placemark('A', ['1,1,0 '.repeat(1_000_001)])), 'tooManyPoints'],
         ['too many features', shapefileOf(...Array(20_001).fill([box])), 'tooManyFeatures'],
     ])('%s', (_, content, key) => expect(read(content)).rejects.toThrow(`boundaries.${key}`));
 

@@ -1,5 +1,6 @@
 import {refuse} from '../../rules/refusal';
-import type {LayerContent, RawFeature} from './layer';
+import {countOf} from '../../rules/text';
+import {assertFeatureCount, assertPointCount, type LayerContent, type RawFeature} from './layer';
 
 interface Node {
     type?: unknown;
@@ -22,11 +23,15 @@ const UTM_CODES = [
     {first: 26901, last: 26923, firstZone: 1, side: ''},
 ];
 
+/** A text, which stays; else Python's NaN and Infinity, or a comment that editing by hand left. */
+const NOT_JSON = /("[^"\\]*(?:\\.[^"\\]*)*"?)|(NaN|-?Infinity)|\/\/.*|\/\*[^]*?(?:\*\/|$)/g;
+const LAST_COMMA = /("[^"\\]*(?:\\.[^"\\]*)*"?)|,(?=\s*[\]}])/g;
+
 function parseJson(text: string): unknown {
-    // Python writes a missing figure as NaN, which JSON does not have.
-    const json = /NaN|Infinity/.test(text)
-        ? text.replace(/("[^"\\]*(?:\\.[^"\\]*)*")|NaN|-?Infinity/g, (_, quoted = 'null') => quoted)
+    let json = /NaN|Infinity|\/[/*]/.test(text)
+        ? text.replace(NOT_JSON, (_, kept, figure) => kept ?? (figure ? 'null' : ''))
         : text;
+    json = /,\s*[\]}]/.test(json) ? json.replace(LAST_COMMA, '$1') : json;
     try {
         // One feature to a line is a form of GeoJSON too.
         return JSON.parse(`[${json.replace(/}[ \r]*\n\s*{/g, '},{')}]`);
@@ -67,8 +72,11 @@ function convert(node: Node | null, toDegrees: (position: number[]) => number[])
 }
 
 export async function readGeoJson(text: string): Promise<LayerContent> {
+    // Each point is a list of up to four figures, and parsing makes them all at once.
+    assertPointCount(Math.max(countOf('[', text) + countOf('{', text), countOf(',', text) / 4));
     const nodes = parseJson(text) as (Node | null)[];
     const features = featuresIn(nodes);
+    assertFeatureCount(features.length);
     // The standard allows only degrees, but QGIS keeps a layer's own projection and names it here.
     const crs = nodes[0]?.crs?.properties;
     const stated = String(crs?.name ?? crs?.code ?? '').slice(0, 80);

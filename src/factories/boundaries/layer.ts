@@ -1,4 +1,5 @@
 import {MEGABYTE} from '../../rules/files';
+import {MAX_VERTICES} from '../../rules/geo/validity';
 import {type Problem, refuse} from '../../rules/refusal';
 
 export const BOUNDARY_LIMITS = {
@@ -8,6 +9,7 @@ export const BOUNDARY_LIMITS = {
     zipDepth: 3,
     filesInZip: 1000,
     features: 20_000,
+    points: 1_000_000,
 };
 
 export function assertFeatureCount(count: number): void {
@@ -15,6 +17,16 @@ export function assertFeatureCount(count: number): void {
         refuse('boundaries.tooManyFeatures', '', {limit: BOUNDARY_LIMITS.features});
     }
 }
+
+export function assertPointCount(count: number): void {
+    if (count > BOUNDARY_LIMITS.points) {
+        refuse('boundaries.tooManyPoints', '', {limit: BOUNDARY_LIMITS.points});
+    }
+}
+
+/** A feature with more points than this is not read at all. Below it, dropping repeated ones may bring it within the limit. */
+export const MOST_POINTS_READ = 2 * MAX_VERTICES;
+export const TOO_MANY_VERTICES: Problem = {path: '', key: 'land.faults.tooManyVertices', params: {limit: MAX_VERTICES}};
 
 /** Awaited between steps with the fraction done. It lets the screen draw, and may throw to cancel. */
 export type Pause = (fraction: number) => Promise<void>;

@@ -1,14 +1,16 @@
-import {unzipSync} from 'fflate';
 import {assertFileSize, MEGABYTE, type NamedBytes} from '../../rules/files';
-import {Refusal, refuse} from '../../rules/refusal';
+import {refuse} from '../../rules/refusal';
 import {fold} from '../../rules/text';
 import {readArchive} from '../backup/archive';
-import {decodeText} from '../text';
 import {BOUNDARY_LIMITS, type Layer} from './layer';
 
-type Entries = Map<string, () => Promise<Uint8Array>>;
+/** By their paths in lower case, since a shapefile's parts may differ in it. */
+type Entries = Map<string, {path: string; load(): Promise<Uint8Array>}>;
+/** By the zips opened so far. */
+type Spent = {bytes: number; files: number};
 
 const ZIP = [0x50, 0x4b];
+const EMPTY_ZIP = [...ZIP, 5, 6];
 const SHAPEFILE = [0, 0, 0x27, 0x0a];
 const USEFUL_FILE = /\.(zip|kmz|kml|gpx|geojson|geojsonl|json|shp|dbf|prj|cpg)$/i;
 const HIDDEN_FILE = /(^|[/\\])(\._|__MACOSX)/;
@@ -30,38 +32,35 @@ function unlikelihood({name}: Layer): number {
 }
 
 /** Checks the sizes that the zip declares. Its entries are then never inflated past them. */
-async function entriesOf({name, bytes}: NamedBytes, spent: {bytes: number; files: number}): Promise<Entries> {
+async function entriesOf({name, bytes}: NamedBytes, spent: Spent): Promise<Entries> {
     const damaged = () => refuse('boundaries.damagedZip', '', {name});
-    const sizes: number[] = [];
-    try {
-        unzipSync(bytes, {
-            filter(entry) {
-                sizes.push(entry.originalSize);
-                spent.bytes += USEFUL_FILE.test(entry.name) ? entry.originalSize : 0;
-                if (++spent.files > BOUNDARY_LIMITS.filesInZip || spent.bytes > BOUNDARY_LIMITS.unzippedBytes) {
-                    const limits = {files: BOUNDARY_LIMITS.filesInZip, size: BOUNDARY_LIMITS.unzippedBytes / MEGABYTE};
-                    refuse('boundaries.zipTooLarge', '', limits);
-                }
-                return false;
-            },
-        });
-    } catch (error) {
-        throw error instanceof Refusal ? error : damaged();
-    }
     const source = {
         name,
         size: bytes.length,
         read: async (at: number, length: number) => bytes.subarray(at, at + length),
     };
+    const listed = await readArchive(source, BOUNDARY_LIMITS.filesInZip);
+    if (listed.size === 0 && !startsWith(bytes, EMPTY_ZIP)) {
+        damaged();
+    }
     const entries: Entries = new Map();
-    [...(await readArchive(source).catch(damaged))].forEach(([path, read], index) => {
+    for (const [path, {size, read}] of listed) {
         if (USEFUL_FILE.test(path) && !HIDDEN_FILE.test(path)) {
-            entries.set(path, async () => {
-                assertFileSize(sizes[index], BOUNDARY_LIMITS.fileBytes, path);
-                return read().catch(damaged);
+            spent.bytes += size;
+            entries.set(path.toLowerCase(), {
+                path,
+                async load() {
+                    assertFileSize(size, BOUNDARY_LIMITS.fileBytes, path);
+                    return read().catch(damaged);
+                },
             });
         }
-    });
+    }
+    spent.files += listed.size;
+    if (spent.files > BOUNDARY_LIMITS.filesInZip || spent.bytes > BOUNDARY_LIMITS.unzippedBytes) {
+        const limits = {files: BOUNDARY_LIMITS.filesInZip, size: BOUNDARY_LIMITS.unzippedBytes / MEGABYTE};
+        refuse('boundaries.zipTooLarge', '', limits);
+    }
     return entries;
 }
 
@@ -69,14 +68,14 @@ function textLayer(name: string, load: () => Promise<Uint8Array>): Layer {
     return {
         name,
         async read(pause) {
-            const text = decodeText(await load()).trim();
+            const text = (await import('../text')).decodeText(await load()).trim();
             if (text === '') {
                 refuse('boundaries.emptyFile');
             }
             if (text[0] === '<') {
                 return (await import('./xml')).readXml(text, pause);
             }
-            return /^[{[]/.test(text)
+            return /^([{[]|\/[/*])/.test(text)
                 ? (await import('./geojson')).readGeoJson(text)
                 : refuse('boundaries.unknownFormat');
         },
@@ -84,8 +83,7 @@ function textLayer(name: string, load: () => Promise<Uint8Array>): Layer {
 }
 
 function shapefileLayer(path: string, entries: Entries): Layer {
-    const part = (extension: string) =>
-        [...entries].find(([other]) => other.toLowerCase() === `${stemOf(path)}.${extension}`.toLowerCase())?.[1]();
+    const part = (extension: string) => entries.get(`${stemOf(path)}.${extension}`.toLowerCase())?.load();
     return {
         name: layerName(path),
         async read(pause) {
@@ -101,35 +99,42 @@ function shapefileLayer(path: string, entries: Entries): Layer {
     };
 }
 
-async function layersInZip(zip: NamedBytes, depth: number, spent: {bytes: number; files: number}): Promise<Layer[]> {
+async function layersInZip(zip: NamedBytes, depth: number, spent: Spent): Promise<Layer[]> {
     if (depth > BOUNDARY_LIMITS.zipDepth) {
         refuse('boundaries.zipTooDeep', '', {limit: BOUNDARY_LIMITS.zipDepth});
     }
     const entries = await entriesOf(zip, spent);
     const layers: Layer[] = [];
-    for (const [path, load] of entries) {
+    for (const {path, load} of entries.values()) {
         if (/\.(zip|kmz)$/i.test(path)) {
-            layers.push(...(await layersInZip({name: path, bytes: await load()}, depth + 1, spent)));
+            layers.push(...(await layersIn({name: path, bytes: await load()}, depth + 1, spent)));
         } else if (/\.shp$/i.test(path)) {
             layers.push(shapefileLayer(path, entries));
         } else if (/(kml|gpx|jsonl?)$/i.test(path)) {
-            layers.push(textLayer(layerName(/^doc\.kml$/i.test(path) ? zip.name : path), load));
+            layers.push(textLayer(layerName(/(^|[/\\])doc\.kml$/i.test(path) ? zip.name : path), load));
         }
     }
     return layers;
 }
 
-/** A file's layers, the likeliest to hold fields first. Its content decides the format, not its name. */
-export async function openLayers(file: NamedBytes): Promise<Layer[]> {
+/** Its content decides the format, not its name. */
+async function layersIn(file: NamedBytes, depth: number, spent: Spent): Promise<Layer[]> {
     const {name, bytes} = file;
-    assertFileSize(bytes.length, BOUNDARY_LIMITS.fileBytes, name);
     if (startsWith(bytes, ZIP)) {
-        const layers = await layersInZip(file, 1, {bytes: 0, files: 0});
-        return layers.sort((a, b) => unlikelihood(a) - unlikelihood(b));
+        return layersInZip(file, depth, spent);
     }
     const path = `${stemOf(name)}.shp`;
     const load = async () => bytes;
     return [
-        startsWith(bytes, SHAPEFILE) ? shapefileLayer(path, new Map([[path, load]])) : textLayer(layerName(name), load),
+        startsWith(bytes, SHAPEFILE)
+            ? shapefileLayer(path, new Map([[path.toLowerCase(), {path, load}]]))
+            : textLayer(layerName(name), load),
     ];
+}
+
+/** A file's layers, the likeliest to hold fields first. */
+export async function openLayers(file: NamedBytes): Promise<Layer[]> {
+    assertFileSize(file.bytes.length, BOUNDARY_LIMITS.fileBytes, file.name);
+    const layers = await layersIn(file, 1, {bytes: 0, files: 0});
+    return layers.sort((a, b) => unlikelihood(a) - unlikelihood(b));
 }

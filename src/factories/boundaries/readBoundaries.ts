@@ -5,7 +5,7 @@ import {faultOf} from '../../rules/geo/validity';
 import {Refusal, refuse} from '../../rules/refusal';
 import {detailsOf, namesOf} from './attributes';
 import {boundaryOf} from './geometry';
-import {assertFeatureCount, type Layer, type LayerContent, type Pause} from './layer';
+import {type Layer, type LayerContent, type Pause} from './layer';
 import {openLayers} from './openLayers';
 
 export interface FoundField extends ReturnType<typeof detailsOf> {
@@ -43,7 +43,6 @@ async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
 }
 
 async function measure({features, unknownProjection}: LayerContent, pause: Pause): Promise<LayerReading> {
-    assertFeatureCount(features.length);
     const reading: LayerReading = {fields: [], problems: []};
     const names = namesOf(features);
     let isInMetres = false;

@@ -1,7 +1,16 @@
+import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
 import {parseDbf, parseShp} from 'shpjs';
 import {refuse} from '../../rules/refusal';
-import {decodeText, encodingOf} from '../text';
-import {assertFeatureCount, type LayerContent, type Pause, type RawFeature} from './layer';
+import {withDatumShift} from './datums';
+import {
+    assertFeatureCount,
+    assertPointCount,
+    MOST_POINTS_READ,
+    TOO_MANY_VERTICES,
+    type LayerContent,
+    type Pause,
+    type RawFeature,
+} from './layer';
 
 interface Parts {
     shp: Uint8Array;
@@ -10,24 +19,10 @@ interface Parts {
     cpg?: Uint8Array;
 }
 
-const SHP = {header: 100, lengthAt: 24, typeAt: 32, recordHeader: 8};
+const SHP = {header: 100, lengthAt: 24, typeAt: 32, recordHeader: 8, pointsAt: 48};
 const DBF = {countAt: 4, headerLengthAt: 8, recordLengthAt: 10, deleted: 0x2a, endOfFields: 0x0d, field: 32};
 const RECORDS_PER_TURN = 25;
-
-/** A .prj names Brazil's older datums without their shift to WGS 84, about 70 m. These are EPSG 15485 and 6193. */
-const DATUM_SHIFTS: [RegExp, string][] = [
-    [
-        /DATUM\["[^"]*(South.American(.Datum)?.1969|SAD.?(19)?69)[^"]*",\s*SPHEROID\[[^[\]]*(\[[^\]]*\])?\]/i,
-        '-67.35,3.88,-38.22',
-    ],
-    [/DATUM\["[^"]*Corrego.Alegre[^"]*",\s*SPHEROID\[[^[\]]*(\[[^\]]*\])?\]/i, '-206.05,168.28,-3.82'],
-];
-
-function withDatumShift(prj: string): string {
-    return prj.includes('TOWGS84')
-        ? prj
-        : DATUM_SHIFTS.reduce((text, [datum, shift]) => text.replace(datum, `$&,TOWGS84[${shift},0,0,0,0]`), prj);
-}
+const LONGEST_PRJ = 4096;
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -56,14 +51,36 @@ function recordOffsets(shp: Uint8Array): number[] {
     return offsets;
 }
 
+/** How many points each line or polygon says that it has. */
+function pointCounts(shp: Uint8Array, offsets: number[]): number[] {
+    const view = viewOf(shp);
+    const hasParts = [3, 5].includes(shp[SHP.typeAt] % 10);
+    return offsets
+        .slice(1)
+        .map((end, at) =>
+            hasParts && end - offsets[at] > SHP.pointsAt + 4 ? view.getUint32(offsets[at] + SHP.pointsAt, true) : 1,
+        );
+}
+
+/** A .cpg says `UTF-8`, `1252`, `ANSI 1252` or `88591`, or something that names no encoding, such as `System`. */
+function statedEncoding(cpg: Uint8Array): string | null {
+    const stated = legacyHookDecode(cpg.subarray(0, 40)).trim();
+    return normalizeEncoding(
+        stated.replace(/^(ISO ?)?8859-?/i, 'iso-8859-').replace(/^(ANSI ?)?(?=\d+$)/i, 'windows-'),
+    );
+}
+
 /** Reads a run of rows by handing the parser a table of just those. Deleted rows are null. */
-function rowReader(dbf: Uint8Array, cpg?: Uint8Array) {
+async function rowReader(dbf: Uint8Array, cpg?: Uint8Array) {
     const [start, width] = [DBF.headerLengthAt, DBF.recordLengthAt].map(at => viewOf(dbf).getUint16(at, true));
     let fieldsEnd = DBF.field;
     while (fieldsEnd < start - 1 && dbf[fieldsEnd] !== DBF.endOfFields) {
         fieldsEnd += DBF.field;
     }
-    const encoding = cpg ? decodeText(cpg).replace(/^8859-?/, 'iso-8859-') : encodingOf(dbf.subarray(start));
+    // Some programs pad their fields with zeros, which are no part of the text.
+    const encoding =
+        (cpg && statedEncoding(cpg)) ??
+        (await import('../text')).encodingOf(dbf.subarray(start).filter(byte => byte >= 0x20));
     return (from: number, to: number) => {
         const body = dbf.subarray(start + from * width, start + to * width);
         const table = joined(dbf.subarray(0, fieldsEnd + 1), body);
@@ -74,13 +91,15 @@ function rowReader(dbf: Uint8Array, cpg?: Uint8Array) {
 
 export async function readShapefile({shp, dbf, prj, cpg}: Parts, pause: Pause): Promise<LayerContent> {
     const offsets = recordOffsets(shp);
+    const points = pointCounts(shp, offsets);
+    assertPointCount(points.reduce((sum, more) => sum + more, 0));
     const header = shp.slice(0, SHP.header);
     // Polygons (5, 15, 25) are laid out like lines (3, 13, 23). Read as lines, their rings come back untouched; read
     // as polygons, holes are placed by winding and bounding box alone, and rings that fit nowhere are dropped.
     const isPolygon = header[SHP.typeAt] % 10 === 5;
     header[SHP.typeAt] -= isPolygon ? 2 : 0;
-    const projection = prj && withDatumShift(decodeText(prj).trim());
-    const readRows = dbf && dbf.length > DBF.field ? rowReader(dbf, cpg) : null;
+    const projection = prj && withDatumShift(legacyHookDecode(prj.subarray(0, LONGEST_PRJ)).trim());
+    const readRows = dbf && dbf.length > DBF.field ? await rowReader(dbf, cpg) : null;
 
     const features: RawFeature[] = [];
     const count = offsets.length - 1;
@@ -88,7 +107,14 @@ export async function readShapefile({shp, dbf, prj, cpg}: Parts, pause: Pause): 
         await pause(from / count);
         const to = Math.min(count, from + RECORDS_PER_TURN);
         const rows = readRows?.(from, to) ?? [];
-        parseShp(joined(header, shp.subarray(offsets[from], offsets[to])), projection).forEach((shape, at) => {
+        const batch = joined(header, shp.subarray(offsets[from], offsets[to]));
+        const isTooLarge = points.slice(from, to).map(some => some > MOST_POINTS_READ);
+        // The parser steps over a record of type 0.
+        isTooLarge.forEach(
+            (is, at) =>
+                is && viewOf(batch).setUint32(SHP.header + offsets[from + at] - offsets[from] + SHP.recordHeader, 0),
+        );
+        parseShp(batch, projection).forEach((shape, at) => {
             const rings =
                 shape?.type === 'LineString'
                     ? [shape.coordinates]
@@ -97,6 +123,7 @@ export async function readShapefile({shp, dbf, prj, cpg}: Parts, pause: Pause): 
                 features.push({
                     geometry: isPolygon && rings ? {type: 'Rings', coordinates: rings} : shape,
                     properties: rows[at] ?? {},
+                    problem: isTooLarge[at] ? TOO_MANY_VERTICES : undefined,
                 });
             }
         });

@@ -2,13 +2,43 @@ import {gpx, kml} from '@tmcw/togeojson';
 import {DOMParser} from '@xmldom/xmldom';
 import {inChunks} from '../../rules/chunks';
 import {Refusal, refuse} from '../../rules/refusal';
-import {assertFeatureCount, type LayerContent, type Pause, type RawFeature} from './layer';
+import {countOf} from '../../rules/text';
+import {
+    assertFeatureCount,
+    assertPointCount,
+    MOST_POINTS_READ,
+    TOO_MANY_VERTICES,
+    type LayerContent,
+    type Pause,
+    type RawFeature,
+} from './layer';
 
-const FEATURES_PER_TURN = 10;
+const CHARACTERS_PER_TURN = 8000;
+const MOST_TAG_NAMES = 500;
+/** A GPX point may bring its time, height and a device's own figures. */
+const MOST_TAGS = 8 * MOST_POINTS_READ;
 
 const isFigure = (text: string | null) => !!text?.trim() && Number.isFinite(Number(text));
 const elementsNamed = (xml: Element, name: string) => Array.from(xml.getElementsByTagName(name));
 const badCoordinate = (value: string) => refuse('boundaries.badCoordinate', '', {value: value.slice(0, 60)});
+
+const isTuple = (figures: string[]) => figures.length >= 2 && figures.length <= 3 && figures.every(isFigure);
+
+/**
+ * Some programs put commas between points too, or only spaces. The figures then go in twos or in threes, whichever
+ * alone keeps each point within a degree of the one before.
+ */
+function regrouped(tuples: string[]): string[] | null {
+    const figures = tuples.join(',').split(',').filter(Boolean);
+    const fits = (size: number) =>
+        figures.length % size === 0 &&
+        figures.every(
+            (figure, at) => at < size || at % size === 2 || Math.abs(Number(figure) - Number(figures[at - size])) < 1,
+        );
+    // With no decimal point anywhere, the commas may be decimal ones.
+    const sizes = figures.every(isFigure) && figures.some(figure => figure.includes('.')) ? [2, 3].filter(fits) : [];
+    return sizes.length === 1 ? inChunks(figures, sizes[0]).map(String) : null;
+}
 
 /** The converter drops a vertex that it cannot read, which would quietly change the area. */
 function tidyKmlCoordinates(xml: Element): void {
@@ -19,13 +49,8 @@ function tidyKmlCoordinates(xml: Element): void {
             .replace(/ ?, ?/g, ',')
             .split(' ')
             .filter(Boolean);
-        for (const tuple of tuples) {
-            const figures = tuple.replace(/,$/, '').split(',');
-            if (figures.length < 2 || figures.length > 3 || !figures.every(isFigure)) {
-                badCoordinate(tuple);
-            }
-        }
-        element.textContent = tuples.join(' ');
+        const odd = tuples.find(tuple => !isTuple(tuple.replace(/,$/, '').split(',')));
+        element.textContent = (odd === undefined ? tuples : regrouped(tuples) ?? badCoordinate(odd)).join(' ');
     }
 }
 
@@ -71,39 +96,63 @@ function featureTexts(text: string, names: string): string[] {
         marks.lastIndex = end;
         start = isTag && start < 0 ? mark.index : start;
         if (isTag && (mark[1] === '/' || text[end - 2] === '/')) {
-            texts.push(text.slice(start, end));
+            assertFeatureCount(texts.push(text.slice(start, end)));
             start = -1;
         }
     }
     return start < 0 ? texts : refuse('boundaries.damaged');
 }
 
+function parseFeatures(text: string, isGpx: boolean): RawFeature[] {
+    // The parser searches the whole text once for each new name.
+    if (text.length > 2 * CHARACTERS_PER_TURN && new Set(text.match(/<[^\s<>/]+/g)).size > MOST_TAG_NAMES) {
+        refuse('boundaries.damaged');
+    }
+    const errorHandler = (level: string) => level === 'fatalError' && refuse('boundaries.damaged');
+    const xml = new DOMParser({errorHandler}).parseFromString(`<batch>${text}</batch>`, 'text/xml');
+    const unreadable = takeOutUnreadable(xml.documentElement, isGpx ? assertGpxCoordinates : tidyKmlCoordinates);
+    const read = (isGpx ? gpx(xml) : kml(xml)).features.map(
+        ({geometry, properties}): RawFeature => ({geometry, properties: properties ?? {}}),
+    );
+    unreadable.forEach((feature, at) => read.splice(at, 0, feature));
+    return read;
+}
+
+/** Roughly, without parsing: a KML point has one comma or two, and a GPX point has a latitude. */
+const pointsIn = (feature: string) => countOf(',', feature) / 2 + countOf(' lat=', feature);
+
 /** KML or GPX, parsed a few features at a time: the whole of a large file would freeze the screen and fill the memory. */
 export async function readXml(text: string, pause: Pause): Promise<LayerContent> {
-    const [, prefix, root] =
-        /<(\w{1,20}:)?(kml|gpx|Document|Folder|Placemark)[\s>/]/.exec(text) ?? refuse('boundaries.unknownFormat');
+    const {
+        1: prefix,
+        2: root,
+        index,
+    } = /<(\w{1,20}:)?(kml|gpx|Document|Folder|Placemark)[\s>/]/.exec(text) ?? refuse('boundaries.unknownFormat');
+    if (/<!ENTITY\s/.test(text.slice(0, index))) {
+        refuse('boundaries.ownEntities');
+    }
     const plain = prefix ? text.replace(new RegExp(`(</?)${prefix}`, 'g'), '$1') : text;
     // A download cut short between two fields would otherwise lose the rest unnoticed.
     if (!new RegExp(`</${root}\\s*>|<${root}[^<>]*/>`).test(plain)) {
         refuse('boundaries.cutShort');
     }
     const texts = featureTexts(plain, root === 'gpx' ? 'trk|rte|wpt' : 'Placemark');
-    assertFeatureCount(texts.length);
+    const points = texts.map(pointsIn);
+    assertPointCount(points.reduce((sum, more) => sum + more, 0));
+    const isTooLarge = texts.map((feature, at) => points[at] > MOST_POINTS_READ || countOf('<', feature) > MOST_TAGS);
 
-    const errorHandler = (level: string) => level === 'fatalError' && refuse('boundaries.damaged');
     const features: RawFeature[] = [];
-    for (const batch of inChunks(texts, FEATURES_PER_TURN)) {
-        await pause(features.length / texts.length);
-        const xml = new DOMParser({errorHandler}).parseFromString(`<batch>${batch.join('')}</batch>`, 'text/xml');
-        const unreadable = takeOutUnreadable(
-            xml.documentElement,
-            root === 'gpx' ? assertGpxCoordinates : tidyKmlCoordinates,
-        );
-        const read = (root === 'gpx' ? gpx(xml) : kml(xml)).features.map(
-            ({geometry, properties}): RawFeature => ({geometry, properties: properties ?? {}}),
-        );
-        unreadable.forEach((feature, at) => read.splice(at, 0, feature));
-        features.push(...read);
+    for (let at = 0; at < texts.length; ) {
+        await pause(at / texts.length);
+        let batch = '';
+        while (at < texts.length && !isTooLarge[at] && batch.length < CHARACTERS_PER_TURN) {
+            batch += texts[at++];
+        }
+        features.push(...parseFeatures(batch, root === 'gpx'));
+        if (isTooLarge[at]) {
+            const name = /<name>([^<&]*)/.exec(texts[at++])?.[1];
+            features.push({geometry: null, properties: {name}, problem: TOO_MANY_VERTICES});
+        }
     }
     if (features.length > 0 && features.every(feature => feature.problem)) {
         throw new Refusal(features.slice(0, 1).flatMap(feature => feature.problem ?? []));

@@ -1,9 +1,13 @@
+import {createMultibyteEncoder} from '@exodus/bytes/multi-byte.js';
+import {createSinglebyteEncoder} from '@exodus/bytes/single-byte.js';
 import fc from 'fast-check';
 import {strFromU8, unzipSync, zipSync} from 'fflate';
 import {writeOds} from 'hucre/ods';
 import {writeXlsx} from 'hucre/xlsx';
 import {afterEach, expect, test} from 'vitest';
 import {csv, tableOf} from '../../../testing/sheets';
+import {odsCell, odsOf, odsRow, xlsxCell, xlsxOf} from '../../../testing/workbookFiles';
+import {statingSize} from '../../../testing/zips';
 import {languageState} from '../../locales/language';
 import {addDays} from '../../rules/dates';
 import {Refusal} from '../../rules/refusal';
@@ -31,9 +35,27 @@ test.each([
     ['UTF-8', Buffer.from('Nome\nInês D’Ávila – Gonçalves')],
     ['UTF-8 with loose accents', Buffer.from('\ufeffNome\nInês D’Ávila – Gonçalves'.normalize('NFD'))],
     ['UTF-16', Buffer.from('\ufeffNome\nInês D’Ávila – Gonçalves', 'utf16le')],
-    ['a late first accent', Buffer.from(`Nome${'\nAna'.repeat(9000)}\nInês D’Ávila – Gonçalves`)],
+    ['a late first accent', Buffer.from(`Nome${'\nAna Becker'.repeat(30_000)}\nInês D’Ávila – Gonçalves`)],
 ])('reads %s', async (_, bytes) => {
     expect((await tableOf(file(bytes), columns)).rows.at(-1).name).toBe('Inês D’Ávila – Gonçalves');
+});
+
+test.each([
+    ['macintosh', 'João Gonçalves,São José da Conceição,Inês Antônio,Sebastião Araújo'],
+    ['windows-1251', 'Иван Петров,Мария Соколова,Сергей Кузнецов'],
+    ['shift_jis', '山田太郎,佐藤はなこ,すずき農園'],
+])('reads %s, and says so', async (encoding, names) => {
+    const encode = encoding === 'shift_jis' ? createMultibyteEncoder : createSinglebyteEncoder;
+    const {rows, readings} = await tableOf(file(encode(encoding)(`Nome\n${names.replace(/,/g, '\n')}`)), columns);
+    expect(rows.map(row => row.name).join()).toBe(names);
+    expect(readings).toMatchObject([{id: 'encoding', why: expect.stringContaining(encoding)}]);
+});
+
+test('formatting to the edge of a sheet makes no cells', async () => {
+    const formatted = odsRow(odsCell('Name') + odsCell('', 16_383)) + odsRow(odsCell('', 16_384), 1_048_575);
+    const books = [odsOf(formatted), xlsxOf([`${xlsxCell('A', 1)}<row r="99999"><c r="SF99999" s="1"/></row>`])];
+    const sheets = await Promise.all(books.map(bytes => readSheets(file(bytes))));
+    expect(sheets).toMatchObject([[{rows: [['Name']]}], [{rows: [[1]]}]]);
 });
 
 test.each([writeXlsx, writeOds])('finds the table on a second sheet, with merged names', async write => {
@@ -105,13 +127,18 @@ test.each([
     ['sheets.unreadable', () => file(zipSync({'photo.jpg': new Uint8Array(9)}))],
     ['sheets.tooLarge', () => file(new Uint8Array(SHEET_LIMITS.fileMb * 2 ** 20 + 1))],
     ['sheets.tooManyRows', () => csv('a\n'.repeat(SHEET_LIMITS.rows + 1))],
-    ['sheets.tooManyCells', () => csv(','.repeat(SHEET_LIMITS.csvCells + 1))],
+    ['sheets.tooManyCells', () => csv(','.repeat(SHEET_LIMITS.cells + 1))],
     ['sheets.tooManyColumns', () => csv('a,'.repeat(SHEET_LIMITS.columns + 1))],
+    ['sheets.tooManyRows', () => csv(`a${'\n'.repeat(3 * SHEET_LIMITS.rows)}b`)],
+    ['sheets.tooManyRows', () => file(xlsxOf([xlsxCell('A', 1) + xlsxCell('A', 1_048_576)]))],
+    ['sheets.tooManyColumns', () => file(xlsxOf([xlsxCell('A', 1) + xlsxCell('XFD', 2)]))],
+    ['sheets.tooManyCells', () => file(odsOf(odsRow(odsCell('a', SHEET_LIMITS.columns), 1e6)))],
+    ['sheets.tooManyCells', () => file(xlsxOf(Array(500).fill(xlsxCell('A', SHEET_LIMITS.rows))))],
+    ['sheets.tooComplex', () => file(xlsxOf([''], '<si/>'.repeat(SHEET_LIMITS.xmlElements)))],
 ])('refuses with %s', (key, make) => expect(readSheets(make())).rejects.toMatchObject({problems: [{key}]}));
 
 test('refuses a workbook that unpacks past the limit, without unpacking it', async () => {
-    const bytes = Buffer.from(zipSync({'xl/workbook.xml': new Uint8Array(200_000)}, {level: 0}));
-    bytes.writeUInt32LE(2 ** 30, bytes.indexOf('PK\x01\x02') + 24);
+    const bytes = statingSize(zipSync({'a.xml': new Uint8Array(200_000)}, {level: 0}), 'a.xml', 2 ** 30);
     await expect(readSheets(file(bytes))).rejects.toMatchObject({problems: [{key: 'sheets.unzipsTooLarge'}]});
 });
 

@@ -75,7 +75,8 @@ function headersIn(rows: Cell[][], row: number): string[][] {
     const above = (rows[row - 1] ?? []).map(textOf);
     const hasGroups = above.filter(Boolean).length > 1;
     let group = '';
-    return rows[row].map((cell, index) => {
+    return Array.from({length: Math.max(rows[row].length, above.length)}, (_, index) => {
+        const cell = rows[row][index] ?? '';
         const own = textOf(cell);
         group = hasGroups ? above[index] || group : '';
         return own ? [group && `${group} ${own}`, own] : [hasGroups && cell === '' ? above[index] : ''];

@@ -1,10 +1,14 @@
 import Papa from 'papaparse';
 import {refuse} from '../../rules/refusal';
-import {decodeText} from '../text';
-import {cleanText, type Sheet, SHEET_LIMITS, unguardFormula} from './sheet';
+import {countOf} from '../../rules/text';
+import {decodeText, encodingOf, USUAL_ENCODINGS} from '../text';
+import {cleanText, refuseOver, type Sheet, SHEET_LIMITS, unguardFormula} from './sheet';
 
 /** In order of preference: a comma also turns up inside numbers and names. */
 const SEPARATORS = ['\t', ';', '|', ','];
+/** What Excel's plain "CSV" is on a Mac, and on Cyrillic and Japanese Windows. */
+const RARE_ENCODINGS = {'mac-roman': 'macintosh', cp1251: 'windows-1251', cp932: 'shift_jis'};
+const MOST_LINES = 2 ** 20 + 1;
 const SAMPLE = {characters: 50_000, rows: 100};
 
 /** The one that splits most rows. Papa's own guess wants even rows, and a title above the table defeats it. */
@@ -17,12 +21,12 @@ function separatorOf(text: string): string {
     return SEPARATORS[splitRows.indexOf(Math.max(...splitRows))];
 }
 
-function countOf(character: string, text: string): number {
-    let count = 0;
-    for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) {
-        count++;
+function withPlainLineEnds(text: string): string {
+    // Room for a sheet's million empty rows. Replacing many more would take a phone's memory.
+    if (Math.max(countOf('\n', text), countOf('\r', text)) > MOST_LINES) {
+        refuseOver('rows');
     }
-    return count;
+    return text.replace(/\r\n?/g, '\n');
 }
 
 function cellOf(field: string): string {
@@ -31,20 +35,25 @@ function cellOf(field: string): string {
 }
 
 export function readCsv(name: string, bytes: Uint8Array): Sheet {
-    const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+    const encoding = encodingOf(bytes, {...USUAL_ENCODINGS, ...RARE_ENCODINGS});
+    const text = withPlainLineEnds(decodeText(bytes, encoding));
     if (/^\s*(<[!?a-z]|%PDF|[{[]\s*["{])/i.test(text.slice(0, 1000))) {
         refuse('sheets.notASpreadsheet');
     }
     const separator = separatorOf(text);
-    if (countOf(separator, text) > SHEET_LIMITS.csvCells) {
-        refuse('sheets.tooManyCells', '', {limit: SHEET_LIMITS.csvCells});
+    if (countOf(separator, text) > SHEET_LIMITS.cells) {
+        refuseOver('cells');
     }
     const withoutPadding = text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
-    const options = {delimiter: separator, newline: '\n' as const, preview: 2 * SHEET_LIMITS.rows};
-    const {data, errors} = Papa.parse<string[]>(withoutPadding, options);
+    const options = {delimiter: separator, newline: '\n' as const, preview: SHEET_LIMITS.rows, fastMode: false};
+    const {data, errors, meta} = Papa.parse<string[]>(withoutPadding, options);
     if (errors.length > 0) {
         // An open quote swallows the rows after it, so nothing past it can be trusted.
         refuse('sheets.openQuote', '', {row: String((errors[0].row ?? 0) + 1)});
     }
-    return {name, separator, rows: data.map(row => row.map(cellOf))};
+    if (meta.truncated && new RegExp(`[^\\s"${separator}]`).test(withoutPadding.slice(meta.cursor))) {
+        refuseOver('rows');
+    }
+    const rareEncoding = Object.values(RARE_ENCODINGS).find(rare => rare === encoding);
+    return {name, separator, rareEncoding, rows: data.map(row => row.map(cellOf))};
 }

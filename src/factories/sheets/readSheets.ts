@@ -1,6 +1,6 @@
 import type {NamedBytes} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
-import {type Cell, type Sheet, SHEET_LIMITS} from './sheet';
+import {type Cell, refuseOver, type Sheet, SHEET_LIMITS} from './sheet';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
@@ -13,11 +13,11 @@ function withinLimits(sheet: Sheet): Sheet {
         rows.pop();
     }
     if (rows.length > SHEET_LIMITS.rows) {
-        refuse('sheets.tooManyRows', '', {limit: SHEET_LIMITS.rows});
+        refuseOver('rows');
     }
     for (const row of rows.filter(cells => cells.length > SHEET_LIMITS.columns)) {
         if (row.splice(SHEET_LIMITS.columns).some(isFilled)) {
-            refuse('sheets.tooManyColumns', '', {limit: SHEET_LIMITS.columns});
+            refuseOver('columns');
         }
     }
     return sheet;

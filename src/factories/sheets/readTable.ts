@@ -120,6 +120,9 @@ export async function readTable<C extends Columns>(
         const why = t('sheets.why.otherSheets', {sheet: source.name, others: rivals.map(({name}) => name).join(', ')});
         tell('sheet', t('sheets.sheet'), why);
     }
+    if (source.rareEncoding) {
+        tell('encoding', t('sheets.letters'), t('sheets.why.encoding', {encoding: source.rareEncoding}));
+    }
     if (table.missing.length > 0) {
         return table;
     }

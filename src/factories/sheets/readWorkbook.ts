@@ -1,9 +1,9 @@
 import {unzipSync} from 'fflate';
 import type {CellValue, Workbook} from 'hucre';
 import {readOds} from 'hucre/ods';
-import {colToLetter, readXls, readXlsx} from 'hucre/xlsx';
+import {readXls, readXlsx} from 'hucre/xlsx';
 import {Refusal, refuse} from '../../rules/refusal';
-import {type Cell, cleanText, type Sheet, SHEET_LIMITS} from './sheet';
+import {type Cell, cleanText, refuseOver, type Sheet, SHEET_LIMITS} from './sheet';
 
 /** Reads the zip's directory only. The workbook reader stops at the sizes that it declares, unless one is zero. */
 function entriesWithinLimit(bytes: Uint8Array): string[] {
@@ -21,15 +21,32 @@ function entriesWithinLimit(bytes: Uint8Array): string[] {
         : names;
 }
 
+/** Refuses at the first cell past a limit, before the rows and cells that lead up to it are made. */
+function cellCounter() {
+    let [count, lastRow, lastColumn] = [0, 0, -1];
+    return (row: number, column: number) => {
+        const isSameRow = row === lastRow && column > lastColumn;
+        // A row above the last one is on the next sheet.
+        count += isSameRow ? column - lastColumn : column + Math.max(1, row > lastRow ? row - lastRow : row);
+        [lastRow, lastColumn] = [row, column];
+        if (row >= SHEET_LIMITS.rows || column >= SHEET_LIMITS.columns || count > SHEET_LIMITS.cells) {
+            refuseOver(row >= SHEET_LIMITS.rows ? 'rows' : column >= SHEET_LIMITS.columns ? 'columns' : 'cells');
+        }
+    };
+}
+
+const isShown = ({hidden, veryHidden}: {hidden?: boolean; veryHidden?: boolean}) => !hidden && !veryHidden;
+
 async function open(bytes: Uint8Array, isZip: boolean): Promise<Workbook> {
-    // Past the limits there is often formatting and no data. Enough is read to tell which.
-    const maxRows = 2 * SHEET_LIMITS.rows;
-    const options = {maxRows, range: `A1:${colToLetter(SHEET_LIMITS.columns)}${maxRows}`};
     try {
         const read = !isZip ? readXls : entriesWithinLimit(bytes).includes('content.xml') ? readOds : readXlsx;
-        return await read(bytes, options);
+        return await read(bytes, {sheets: isShown, onCell: cellCounter()});
     } catch (error) {
-        throw error instanceof Refusal ? error : new Refusal([{path: '', key: 'sheets.unreadable'}]);
+        const {cause = error, message} = error as Error;
+        if (cause instanceof Refusal) {
+            throw cause;
+        }
+        return refuse(message === 'Too many elements' ? 'sheets.tooComplex' : 'sheets.unreadable');
     }
 }
 
@@ -43,24 +60,33 @@ function cellOf(value: CellValue | undefined): Cell {
 
 export async function readWorkbook(bytes: Uint8Array, isZip: boolean): Promise<Sheet[]> {
     const {sheets} = await open(bytes, isZip);
-    return sheets
-        .filter(sheet => !sheet.hidden && !sheet.veryHidden)
-        .map(sheet => {
-            const rows = Array.from(sheet.rows, row => Array.from(row ?? [], cellOf));
-            // Programs other than spreadsheets write formulas without their results.
-            sheet.cells?.forEach(({formula, value}, address) => {
-                const [row, column] = address.split(',').map(Number);
-                if (formula && value === null && rows[row]) {
-                    rows[row][column] = '#N/A';
+    let merged = 0;
+    return sheets.filter(isShown).map(sheet => {
+        const rows = Array.from(sheet.rows, row => Array.from(row ?? [], cellOf));
+        // Programs other than spreadsheets write formulas without their results.
+        sheet.cells?.forEach(({formula, value}, address) => {
+            const [row, column] = address.split(',').map(Number);
+            if (formula && value === null && rows[row]) {
+                rows[row][column] = '#N/A';
+            }
+        });
+        // A grower's name merged down over several rows belongs to each of them. A merged figure counts once.
+        for (const {startRow, endRow, startCol} of sheet.merges ?? []) {
+            const value = rows[startRow]?.[startCol];
+            if (typeof value === 'string') {
+                const spanned = rows.slice(startRow, endRow + 1);
+                merged += spanned.length * (startCol + 1);
+                if (merged > SHEET_LIMITS.cells) {
+                    refuseOver('cells');
                 }
-            });
-            // A grower's name merged down over several rows belongs to each of them. A merged figure counts once.
-            for (const {startRow, endRow, startCol} of sheet.merges ?? []) {
-                const value = rows[startRow]?.[startCol];
-                if (typeof value === 'string') {
-                    rows.slice(startRow, endRow + 1).forEach(row => (row[startCol] = value));
+                for (const row of spanned) {
+                    while (row.length < startCol) {
+                        row.push('');
+                    }
+                    row[startCol] = value;
                 }
             }
-            return {name: sheet.name, rows};
-        });
+        }
+        return {name: sheet.name, rows};
+    });
 }

@@ -1,3 +1,5 @@
+import {refuse} from '../../rules/refusal';
+
 /** What a cell holds. An empty one is '', and a spreadsheet's own date is ISO text. */
 export type Cell = string | number;
 
@@ -6,9 +8,25 @@ export interface Sheet {
     rows: Cell[][];
     /** Set when the sheet came from a text file. */
     separator?: string;
+    /** Set when that file's letters were read in an encoding that is easily mistaken. */
+    rareEncoding?: string;
 }
 
-export const SHEET_LIMITS = {fileMb: 20, unzippedMb: 150, rows: 100_000, columns: 500, csvCells: 5_000_000};
+export const SHEET_LIMITS = {
+    fileMb: 20,
+    unzippedMb: 100,
+    rows: 100_000,
+    columns: 500,
+    /** In a whole file, with the empty ones that come before a filled one. */
+    cells: 5_000_000,
+    /** Applied by patches/hucre. */
+    xmlElements: 700_000,
+};
+
+const OVER = {rows: 'sheets.tooManyRows', columns: 'sheets.tooManyColumns', cells: 'sheets.tooManyCells'} as const;
+
+export const refuseOver = (limit: 'rows' | 'columns' | 'cells'): never =>
+    refuse(OVER[limit], '', {limit: SHEET_LIMITS[limit]});
 
 const FORMULA = /^'*[=+\-@\t\r]/;
 

@@ -1,33 +1,33 @@
+import RBush, {type BBox} from 'rbush';
 import {type Boundary, isSameVertex, type Ring, type Vertex} from './shapes';
 
 /** About a millimetre. A vertex this close to an edge touches it, which is not a crossing. */
 const TOUCH = 1e-8;
 const ENOUGH_CROSSINGS = 20;
 
-interface Edge {
+interface Edge extends BBox {
     before: Vertex;
     from: Vertex;
     to: Vertex;
     length: number;
-    west: number;
-    east: number;
-    south: number;
-    north: number;
+    order: number;
 }
 
 function edgesOf(boundary: Boundary): Edge[] {
+    let order = 0;
     return boundary.flat().flatMap(ring =>
         ring.map((from, index) => {
             const to = ring[(index + 1) % ring.length];
             return {
                 before: ring[(index + ring.length - 1) % ring.length],
+                order: order++,
                 from,
                 to,
                 length: Math.hypot(to[0] - from[0], to[1] - from[1]),
-                west: Math.min(from[0], to[0]) - TOUCH,
-                east: Math.max(from[0], to[0]) + TOUCH,
-                south: Math.min(from[1], to[1]) - TOUCH,
-                north: Math.max(from[1], to[1]) + TOUCH,
+                minX: Math.min(from[0], to[0]) - TOUCH,
+                maxX: Math.max(from[0], to[0]) + TOUCH,
+                minY: Math.min(from[1], to[1]) - TOUCH,
+                maxY: Math.max(from[1], to[1]) + TOUCH,
             };
         }),
     );
@@ -45,7 +45,7 @@ const isNear = (a: Vertex, b: Vertex) => Math.abs(a[0] - b[0]) <= TOUCH && Math.
 function passesThrough(corner: Edge, other: Edge): boolean {
     const [x, y] = corner.from;
     const isOnOther =
-        x >= other.west && x <= other.east && y >= other.south && y <= other.north && sideOf(other, corner.from) === 0;
+        x >= other.minX && x <= other.maxX && y >= other.minY && y <= other.maxY && sideOf(other, corner.from) === 0;
     if (!isOnOther || [other.to, corner.before, corner.to].some(vertex => isNear(corner.from, vertex))) {
         return false;
     }
@@ -73,16 +73,15 @@ function revisitedVertices(ring: Ring): Vertex[] {
 
 /**
  * Where a boundary's lines cross, or a ring comes back to one of its own vertices; two rings may touch.
- * The sweep stops after a few, since a scribble has millions and the libraries for this list them all.
+ * The search stops after a few, since a scribble has millions and the libraries for this list them all.
  */
 export function crossingsOf(boundary: Boundary): Vertex[] {
-    const edges = edgesOf(boundary).sort((a, b) => a.west - b.west);
+    const edges = edgesOf(boundary);
+    const index = new RBush<Edge>().load(edges);
     const crossings = boundary.flat().flatMap(revisitedVertices);
-    for (let index = 0; index < edges.length && crossings.length < ENOUGH_CROSSINGS; index++) {
-        const edge = edges[index];
-        for (let next = index + 1; next < edges.length && edges[next].west <= edge.east; next++) {
-            const other = edges[next];
-            const crossing = other.south <= edge.north && other.north >= edge.south && crossingOf(edge, other);
+    for (let at = 0; at < edges.length && crossings.length < ENOUGH_CROSSINGS; at++) {
+        for (const other of index.search(edges[at])) {
+            const crossing = other.order > at && crossingOf(edges[at], other);
             if (crossing) {
                 crossings.push(crossing);
             }

@@ -1,5 +1,6 @@
+import RBush from 'rbush';
 import {KM_PER_DEGREE, RADIANS} from './distance';
-import {type Boundary, type Bounds, boundsMeet, boundsOf, verticesOf} from './shapes';
+import {type Boundary, boundsOf, verticesOf} from './shapes';
 
 export interface Measured {
     boundary: Boundary;
@@ -52,23 +53,28 @@ export async function findOverlaps<Shape extends Measured>(
     shapes: Shape[],
     pause?: (fraction: number) => Promise<void>,
 ) {
-    const placed = shapes
-        .map((shape): {shape: Shape; bounds: Bounds} => ({shape, bounds: boundsOf(verticesOf(shape.boundary))}))
-        .sort((a, b) => a.bounds[0] - b.bounds[0]);
+    const placed = shapes.map((shape, order) => {
+        const [minX, minY, maxX, maxY] = boundsOf(verticesOf(shape.boundary));
+        return {shape, order, minX, minY, maxX, maxY};
+    });
+    const index = new RBush<(typeof placed)[number]>().load(placed);
     const overlaps = new Map<Shape, {other: Shape; ha: number}>();
-    for (const [index, {shape, bounds}] of placed.entries()) {
-        await pause?.(index / placed.length);
-        for (let next = index + 1; next < placed.length && placed[next].bounds[0] < bounds[2]; next++) {
-            const {shape: other, bounds: otherBounds} = placed[next];
-            if (!boundsMeet(bounds, otherBounds) || (overlaps.has(shape) && overlaps.has(other))) {
+    for (const box of placed) {
+        const {shape, order} = box;
+        await pause?.(order / placed.length);
+        for (const near of overlaps.has(shape) ? [] : index.search(box)) {
+            const other = near.shape;
+            // An earlier shape with no overlap has been compared with this one.
+            if (near.order <= order && !overlaps.has(other)) {
                 continue;
             }
-            const [south, north] = [Math.max(bounds[1], otherBounds[1]), Math.min(bounds[3], otherBounds[3])];
-            await pause?.(index / placed.length);
+            const [south, north] = [Math.max(box.minY, near.minY), Math.min(box.maxY, near.maxY)];
+            await pause?.(order / placed.length);
             const ha = north > south ? sharedHa(shape.boundary, other.boundary, south, north) : 0;
             if (ha > Math.min(NEGLIGIBLE.ha, NEGLIGIBLE.share * Math.min(shape.areaHa, other.areaHa))) {
-                overlaps.set(shape, overlaps.get(shape) ?? {other, ha});
+                overlaps.set(shape, {other, ha});
                 overlaps.set(other, overlaps.get(other) ?? {other: shape, ha});
+                break;
             }
         }
     }
