@@ -59,9 +59,7 @@ test.each([
         expect((await readBoundaries(file)).reading.fields.map(field => field.name)).toContain(name);
     }
 
-    // The font has Latin, Greek and Cyrillic letters; any other is drawn as a question mark.
-    const printed = name.replace(/[\p{sc=Han}\p{sc=Arabic}\p{Extended_Pictographic}]/gu, '?');
-    expect(await pdfText((await makeReport(await fileOf(farm.visit))).bytes)).toContain(printed);
+    expect(await pdfText((await makeReport(await fileOf(farm.visit))).bytes)).toContain(name);
 
     const {parts} = await openBackupBytes(await backupBytes());
     expect(await parts.find(({entity}) => entity === Customer).read()).toMatchObject([{name}]);
