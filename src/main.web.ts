@@ -1,11 +1,13 @@
 import {registerSW} from 'virtual:pwa-register';
 import {notify} from './components/feedback';
 import {t} from './locales';
+import {warmUp} from './navigation/warmUp.web';
 import {workIsSaved} from './services/unsavedWork';
 import {startApp} from './startApp';
 import './styles/page.css';
 
 startApp();
+void warmUp();
 
 // A new version waits for the user's word or the next start. The word may come from another tab, so the reload waits too.
 const update = registerSW({

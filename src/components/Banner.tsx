@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Button, Text} from 'react-native-paper';
+import {Button} from 'react-native-paper';
 import {RADIUS, TOUCH_TARGET, type Tone, useAppTheme} from '../styles/theme';
 import {type Action, attempt} from './feedback';
 import {Glyph} from './Glyph';
+import {Text} from './Text';
 
 const ICONS: Record<Tone, string> = {
     neutral: 'information-outline',
@@ -24,7 +25,7 @@ export function Banner({tone = 'info', action, children}: Props) {
         <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.banner, {backgroundColor: ground}]}>
             <View style={styles.message}>
                 <Glyph name={ICONS[tone]} size={20} color={ink} />
-                <Text variant="bodyMedium" style={[styles.text, {color: ink}]}>
+                <Text variant="bodyMedium" color={ink} style={styles.text}>
                     {children}
                 </Text>
             </View>

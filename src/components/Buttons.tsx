@@ -1,19 +1,23 @@
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button, IconButton} from 'react-native-paper';
 import {t} from '../locales';
 import {layout, useHasRail} from '../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../styles/theme';
 import {type Action, type Actions, attempt, givenActions} from './feedback';
+import {useSteady} from './useSteady';
 
 // Paper's own spinner turns in JavaScript on notebooks, and so slows the work that it waits for.
 const spinner = ({color}: {color: string}) => <ActivityIndicator aria-label={t('common.loading')} color={color} />;
+
+// Paper's buttons are costly to draw, and screens give them a new handler each time.
+const [SteadyButton, SteadyIconButton] = [memo(Button), memo(IconButton)];
 
 /** Runs an action once however often it is tapped, and says whether it is still running. */
 function usePress(action: Action): [boolean, () => Promise<void>] {
     const [isBusy, setIsBusy] = useState(false);
     const isRunning = useRef(false);
-    const press = async () => {
+    const press = useSteady(async () => {
         if (!isRunning.current) {
             isRunning.current = true;
             const slow = setTimeout(() => setIsBusy(true), 150);
@@ -22,7 +26,7 @@ function usePress(action: Action): [boolean, () => Promise<void>] {
             isRunning.current = false;
             setIsBusy(false);
         }
-    };
+    });
     return [isBusy, press];
 }
 
@@ -36,23 +40,23 @@ export function ActionButton({mode = 'outlined', grows, ...action}: ButtonProps)
     const {colors} = useAppTheme();
     const [isBusy, press] = usePress(action);
     return (
-        <Button
+        <SteadyButton
             mode={mode}
             icon={isBusy ? spinner : action.icon}
             disabled={action.disabled}
             textColor={action.destructive && mode !== 'contained' ? colors.error : undefined}
             contentStyle={styles.tall}
-            style={[styles.button, grows && styles.grows]}
+            style={grows ? styles.growing : styles.button}
             onPress={press}>
             {action.label}
-        </Button>
+        </SteadyButton>
     );
 }
 
 export function ActionIcon(action: Action) {
     const [isBusy, press] = usePress(action);
     return (
-        <IconButton
+        <SteadyIconButton
             icon={isBusy ? spinner : action.icon ?? 'dots-vertical'}
             accessibilityLabel={action.label}
             disabled={action.disabled}
@@ -83,7 +87,7 @@ export function Buttons({actions, quiet, centred}: {actions?: Actions; quiet?: b
 
 const styles = StyleSheet.create({
     button: {maxWidth: '100%'},
-    grows: {flexGrow: 1},
+    growing: {maxWidth: '100%', flexGrow: 1},
     tall: {minHeight: TOUCH_TARGET - 2},
     icon: {width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0},
     centred: {justifyContent: 'center'},

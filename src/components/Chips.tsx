@@ -1,8 +1,11 @@
+import {memo} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useHasRail} from '../styles/layout';
+import {edgeOf, groundOf} from '../styles/paint';
 import {TOUCH_TARGET, useAppTheme} from '../styles/theme';
 import {Glyph} from './Glyph';
+import {Text} from './Text';
+import {useSteady} from './useSteady';
 
 export interface Option<Value = string> {
     value: Value;
@@ -21,39 +24,57 @@ interface Props<Value> {
     scrolls?: boolean;
 }
 
+interface ChipProps {
+    index: number;
+    label: string;
+    isOn: boolean;
+    isMultiple: boolean;
+    onPress(index: number): void;
+}
+
+const Chip = memo(({index, label, isOn, isMultiple, onPress}: ChipProps) => {
+    const {colors} = useAppTheme();
+    const ink = isOn ? colors.onPrimaryContainer : colors.onSurfaceVariant;
+    const look = isOn
+        ? [groundOf(colors.primaryContainer), edgeOf(colors.primary)]
+        : [groundOf(colors.surface), edgeOf(colors.outlineVariant)];
+    return (
+        <Pressable
+            role={isMultiple ? 'checkbox' : 'radio'}
+            aria-checked={isOn}
+            onPress={() => onPress(index)}
+            style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+            <View style={[styles.chip, look]}>
+                {isOn && isMultiple && <Glyph name="check" size={16} color={ink} />}
+                <Text variant="labelLarge" color={ink} style={styles.label}>
+                    {label}
+                </Text>
+            </View>
+        </Pressable>
+    );
+});
+
 /** A few choices, all in view. */
 export function Chips<Value>({label, options, value, onPress, ...props}: Props<Value>) {
     // A mouse cannot drag a line sideways.
     const scrolls = !useHasRail() && props.scrolls;
-    const {colors} = useAppTheme();
+    const press = useSteady((index: number) => onPress(options[index].value));
     const isMultiple = Array.isArray(value);
     const chips = (
         <View
             role={isMultiple ? 'group' : 'radiogroup'}
             aria-label={label}
             style={[styles.group, !scrolls && styles.wrap]}>
-            {options.map(option => {
-                const isOn = isMultiple ? value.includes(option.value) : value === option.value;
-                const ink = isOn ? colors.onPrimaryContainer : colors.onSurfaceVariant;
-                const look = isOn
-                    ? {backgroundColor: colors.primaryContainer, borderColor: colors.primary}
-                    : {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
-                return (
-                    <Pressable
-                        key={String(option.value)}
-                        role={isMultiple ? 'checkbox' : 'radio'}
-                        aria-checked={isOn}
-                        onPress={() => onPress(option.value)}
-                        style={({pressed}) => [styles.target, pressed && styles.pressed]}>
-                        <View style={[styles.chip, look]}>
-                            {isOn && isMultiple && <Glyph name="check" size={16} color={ink} />}
-                            <Text variant="labelLarge" style={[styles.label, {color: ink}]}>
-                                {option.label}
-                            </Text>
-                        </View>
-                    </Pressable>
-                );
-            })}
+            {options.map((option, index) => (
+                <Chip
+                    key={String(option.value)}
+                    index={index}
+                    label={option.label}
+                    isOn={isMultiple ? value.includes(option.value) : value === option.value}
+                    isMultiple={isMultiple}
+                    onPress={press}
+                />
+            ))}
         </View>
     );
     return scrolls ? (

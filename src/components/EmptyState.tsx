@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
 import {Buttons} from './Buttons';
 import type {Actions} from './feedback';
 import {Glyph} from './Glyph';
 import {Hint} from './Hint';
+import {Text} from './Text';
 
 export interface EmptyStateProps {
     icon: string;

@@ -1,8 +1,8 @@
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
 import {TOUCH_TARGET, type Tone, useAppTheme} from '../styles/theme';
 import {Hint} from './Hint';
+import {Text} from './Text';
 
 export interface Figure {
     label: string;
@@ -34,7 +34,9 @@ export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: 
                     const content = (
                         <>
                             <Hint small>{label}</Hint>
-                            <Text style={[styles.value, {color}]}>{value}</Text>
+                            <Text color={color} style={styles.value}>
+                                {value}
+                            </Text>
                             {!!note && <Hint small>{note}</Hint>}
                         </>
                     );

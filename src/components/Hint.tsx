@@ -1,13 +1,8 @@
-import type {TextProps} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useAppTheme} from '../styles/theme';
+import {Text, type TextProps} from './Text';
 
 /** Secondary text. */
-export function Hint({style, small, children, ...props}: TextProps & {small?: boolean}) {
+export function Hint({small, ...props}: TextProps & {small?: boolean}) {
     const {colors} = useAppTheme();
-    return (
-        <Text {...props} variant={small ? 'bodySmall' : 'bodyMedium'} style={[{color: colors.onSurfaceVariant}, style]}>
-            {children}
-        </Text>
-    );
+    return <Text variant={small ? 'bodySmall' : 'bodyMedium'} color={colors.onSurfaceVariant} {...props} />;
 }

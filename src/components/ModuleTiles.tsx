@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 import {t} from '../locales';
 import {menuFor} from '../navigation/area';
 import {usePlace} from '../navigation/context';
@@ -7,6 +7,7 @@ import {TABS} from '../navigation/routes';
 import {layout, useHasRail} from '../styles/layout';
 import {RADIUS, useAppTheme} from '../styles/theme';
 import {Glyph} from './Glyph';
+import {Text} from './Text';
 import {useSession} from './useSession';
 
 const LARGE_TEXT = 1.15;

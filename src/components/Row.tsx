@@ -1,16 +1,18 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 import type {Stamp} from '../entities/core/entity';
 import {formatDate} from '../locales/format';
 import type {CalendarDate} from '../rules/dates';
-import {layout} from '../styles/layout';
+import {groundOf} from '../styles/paint';
 import {type Tone, useAppTheme} from '../styles/theme';
 import {ActionIcon} from './Buttons';
 import {type Actions, attempt, givenActions} from './feedback';
 import {Glyph} from './Glyph';
 import {Hint} from './Hint';
 import {Status, type StatusProps, SyncMark} from './Status';
+import {Text} from './Text';
+import {useSteady} from './useSteady';
 
 export interface RowProps {
     title: string;
@@ -42,43 +44,63 @@ function DateBlock({date}: {date: CalendarDate}) {
     );
 }
 
-export function Row(props: RowProps) {
-    const {title, subtitle, date, icon, leading, tone, value, status, syncState, selected, onPress, children} = props;
-    const {colors, tones} = useAppTheme();
+type BodyProps = Omit<RowProps, 'status' | 'actions' | 'selected'> & {statusLabel?: string; statusTone?: Tone};
+
+/** Memoised, since a list draws all its rows again when it gains a page. */
+const RowBody = memo((props: BodyProps) => {
+    const {title, subtitle, date, icon, leading, tone, value, statusLabel, syncState, onPress, children} = props;
+    const {tones} = useAppTheme();
+    const heading = (
+        <Text variant="bodyLarge" numberOfLines={2} style={styles.title}>
+            {title}
+        </Text>
+    );
     const content = (
-        <View style={styles.content}>
+        <>
             {!!date && <DateBlock date={date} />}
             {!!icon && <Glyph name={icon} color={tone && tones[tone].ink} />}
             {leading}
             <View style={styles.text}>
-                <View style={styles.titleLine}>
-                    <Text variant="bodyLarge" numberOfLines={2} style={styles.title}>
-                        {title}
-                    </Text>
-                    <SyncMark state={syncState} />
-                </View>
+                {syncState && syncState !== 'synced' ? (
+                    <View style={styles.titleLine}>
+                        {heading}
+                        <SyncMark state={syncState} />
+                    </View>
+                ) : (
+                    heading
+                )}
                 {!!subtitle && <Hint>{subtitle}</Hint>}
                 {children}
             </View>
-            {!!(value || status) && (
+            {!!(value || statusLabel) && (
                 <View style={styles.end}>
                     {!!value && <Text variant="titleSmall">{value}</Text>}
-                    {!!status && <Status {...status} />}
+                    {!!statusLabel && <Status label={statusLabel} tone={props.statusTone} />}
                 </View>
             )}
-        </View>
+        </>
     );
+    return onPress ? (
+        <TouchableRipple role="button" style={styles.content} onPress={onPress}>
+            {content}
+        </TouchableRipple>
+    ) : (
+        <View style={styles.content}>{content}</View>
+    );
+});
 
+export function Row({status, actions, selected, onPress, ...props}: RowProps) {
+    const {colors} = useAppTheme();
+    const press = useSteady(() => onPress && attempt(onPress));
     return (
-        <View style={[styles.row, {backgroundColor: selected ? colors.secondaryContainer : colors.surface}]}>
-            {onPress ? (
-                <TouchableRipple role="button" style={layout.fill} onPress={() => attempt(onPress)}>
-                    {content}
-                </TouchableRipple>
-            ) : (
-                <View style={layout.fill}>{content}</View>
-            )}
-            {givenActions(props.actions).map(action => (
+        <View style={[styles.row, groundOf(selected ? colors.secondaryContainer : colors.surface)]}>
+            <RowBody
+                {...props}
+                statusLabel={status ? status.label : undefined}
+                statusTone={status ? status.tone : undefined}
+                onPress={onPress && press}
+            />
+            {givenActions(actions).map(action => (
                 <ActionIcon key={action.label} {...action} />
             ))}
         </View>
@@ -88,6 +110,8 @@ export function Row(props: RowProps) {
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center'},
     content: {
+        flex: 1,
+        minWidth: 0,
         flexDirection: 'row',
         alignItems: 'center',
         minHeight: 56,

@@ -1,10 +1,9 @@
 import {type ComponentRef, createContext, type ReactNode, useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {t} from '../locales';
 import {usePlace} from '../navigation/context';
-import {usePageTitle} from '../navigation/pageTitle';
+import {PageTitle} from '../navigation/pageTitle';
 import {layout} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
 import {ActionSheet} from './ActionSheet';
@@ -12,7 +11,8 @@ import {ActionIcon} from './Buttons';
 import {type Actions, givenActions} from './feedback';
 import {DemoBanner} from './frame/DemoBanner';
 import {KeyboardAwareScrollView} from './frame/keyboard';
-import {ListSectionContext, SectionLinks, useSectionList} from './SectionLinks';
+import {ListSectionContext, newSectionList, SectionLinks} from './SectionLinks';
+import {Text} from './Text';
 import {RevealContext, useScrollArea} from './useScrollArea';
 import {useOptionalSession} from './useSession';
 
@@ -58,12 +58,12 @@ export function Screen({
     const {bottom} = useSafeAreaInsets();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const {scroller, content, reveal} = useScrollArea<ComponentRef<typeof KeyboardAwareScrollView>>();
-    const {sections, list} = useSectionList(content);
-    usePageTitle(title);
+    const [sections] = useState(newSectionList);
     const chrome = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
 
     return (
         <View style={layout.fill}>
+            <PageTitle title={title} />
             {!useContext(InPaneContext) && <ScreenTop />}
             <View style={[styles.bar, chrome]}>
                 {canGoBack && <ActionIcon label={t('common.back')} icon="arrow-left" onPress={back} />}
@@ -72,7 +72,7 @@ export function Screen({
                         {title}
                     </Text>
                     {!!subtitle && (
-                        <Text variant="bodySmall" numberOfLines={1} style={{color: colors.onSurfaceVariant}}>
+                        <Text variant="bodySmall" numberOfLines={1} color={colors.onSurfaceVariant}>
                             {subtitle}
                         </Text>
                     )}
@@ -84,7 +84,7 @@ export function Screen({
                     <ActionIcon label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />
                 )}
             </View>
-            {hasSectionLinks && <SectionLinks sections={sections} onPress={view => reveal([view], 12)} />}
+            {hasSectionLinks && <SectionLinks list={sections} content={content} reveal={reveal} />}
             {body === 'fill' ? (
                 <View style={layout.fill}>{children}</View>
             ) : (
@@ -97,7 +97,9 @@ export function Screen({
                         ref={content}
                         style={[styles.column, body === 'wide' && styles.wide, {paddingBottom: bottom + 24}]}>
                         <RevealContext value={reveal}>
-                            <ListSectionContext value={hasSectionLinks ? list : null}>{children}</ListSectionContext>
+                            <ListSectionContext value={hasSectionLinks ? sections : null}>
+                                {children}
+                            </ListSectionContext>
                         </RevealContext>
                     </View>
                 </KeyboardAwareScrollView>

@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
+import {edgeOf, groundOf} from '../styles/paint';
 import {RADIUS, TOUCH_TARGET, useAppTheme} from '../styles/theme';
 import {ActionButton, ActionIcon} from './Buttons';
 import {type Actions, givenActions} from './feedback';
 import {Hint} from './Hint';
 import {useListedSection} from './SectionLinks';
+import {Text} from './Text';
 
 interface Props {
     title?: string;
@@ -24,7 +25,7 @@ export function Section({title, actions, rows, emptyText, children}: Props) {
     const {colors} = useAppTheme();
     const view = useListedSection(title);
     return (
-        <View ref={view} style={[styles.card, {backgroundColor: colors.surface, borderColor: colors.outlineVariant}]}>
+        <View ref={view} style={[styles.card, groundOf(colors.surface), edgeOf(colors.outlineVariant)]}>
             {!!title && (
                 <View style={styles.top}>
                     <Text

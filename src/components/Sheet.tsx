@@ -1,15 +1,15 @@
 import {type ComponentType, type ReactNode, useContext, useEffect, useId, useState} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {t} from '../locales';
-import {usePlace} from '../navigation/context';
+import {FocusContext} from '../navigation/context';
 import {layout, useHasRail} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
 import {ActionIcon} from './Buttons';
 import {feedbackState, SheetFeedbackContext} from './feedback';
 import {ListSectionContext} from './SectionLinks';
 import {KeyboardAvoidingView} from './frame/keyboard';
+import {Text} from './Text';
 import {RevealContext, useScrollArea} from './useScrollArea';
 
 const DOUBLE_TAP_MS = 400;
@@ -50,7 +50,7 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
     return (
         <Modal
             transparent
-            visible={usePlace().isFocused}
+            visible={useContext(FocusContext)}
             onRequestClose={onClose}
             aria-label={title}
             statusBarTranslucent

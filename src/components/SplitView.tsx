@@ -1,7 +1,7 @@
 import {type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../locales';
-import {type Place, PlaceContext, usePlace} from '../navigation/context';
+import {PlaceContext, type ShownPlace, usePlace} from '../navigation/context';
 import type {Params, RouteName} from '../navigation/routes';
 import {layout, useIsWide} from '../styles/layout';
 import {useAppTheme} from '../styles/theme';
@@ -26,7 +26,7 @@ export function SplitView({detail, children}: Props) {
     const {colors} = useAppTheme();
     const {selected} = place.params;
 
-    const pane = useMemo((): Place => {
+    const pane = useMemo((): ShownPlace => {
         const own = Object.fromEntries(Object.entries(place.params).filter(([key]) => key.startsWith(PANE_PREFIX)));
         return {
             ...place,

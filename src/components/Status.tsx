@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {Stamp} from '../entities/core/entity';
 import {t} from '../locales';
+import {groundOf} from '../styles/paint';
 import {type Tone, useAppTheme} from '../styles/theme';
 import {Glyph} from './Glyph';
+import {Text} from './Text';
 
 export interface StatusProps {
     label: string;
@@ -14,8 +15,8 @@ export interface StatusProps {
 export function Status({label, tone = 'neutral'}: StatusProps) {
     const {ground, ink} = useAppTheme().tones[tone];
     return (
-        <View style={[styles.tag, {backgroundColor: ground}]}>
-            <Text variant="labelMedium" style={{color: ink}}>
+        <View style={[styles.tag, groundOf(ground)]}>
+            <Text variant="labelMedium" color={ink}>
                 {label}
             </Text>
         </View>

@@ -1,6 +1,5 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {Stamp} from '../entities/core/entity';
 import {layout} from '../styles/layout';
 import {Buttons} from './Buttons';
@@ -9,6 +8,7 @@ import {Figures} from './Figures';
 import {Hint} from './Hint';
 import {Section} from './Section';
 import {Status, type StatusProps, SyncMark} from './Status';
+import {Text} from './Text';
 
 interface Props {
     title: string;

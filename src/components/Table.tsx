@@ -1,7 +1,8 @@
 import {Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
+import {edgeOf} from '../styles/paint';
 import {TOUCH_TARGET, type Tone, useAppTheme} from '../styles/theme';
+import {Text} from './Text';
 
 export interface Column<Item> {
     title: string;
@@ -28,7 +29,7 @@ export function Table<Item>({label, columns, items, onPress}: Props<Item>) {
     const {colors, tones} = useAppTheme();
     const {fontScale} = useWindowDimensions();
     const minWidth = columns.reduce((sum, column) => sum + (column.width ?? DEFAULT_WIDTH), 16) * fontScale;
-    const line = [styles.line, {borderColor: colors.outlineVariant}];
+    const line = [styles.line, edgeOf(colors.outlineVariant)];
 
     const cells = (textOf: (column: Column<Item>) => string | undefined, item?: Item) =>
         columns.map((column, index) => {
@@ -36,13 +37,13 @@ export function Table<Item>({label, columns, items, onPress}: Props<Item>) {
             return (
                 <Text
                     key={index}
+                    color={tone && tones[tone].ink}
                     variant={item === undefined ? 'labelMedium' : 'bodyMedium'}
                     style={[
                         styles.cell,
                         {flex: column.width ?? DEFAULT_WIDTH},
                         !column.isText && styles.figure,
                         (item === undefined || !!tone) && layout.strong,
-                        tone && {color: tones[tone].ink},
                     ]}>
                     {textOf(column)}
                 </Text>

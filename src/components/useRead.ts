@@ -7,18 +7,41 @@ import type {Store} from '../services/database/store';
 
 const PAGE_SIZE = 30;
 const BACKGROUND_REFRESH_MS = 400;
+const LOOK_EVERY_MS = 50;
+const FRESH_MS = 60_000;
 
 export const queryClient = new QueryClient({
     // The database is local, so being offline must not pause a read. A minute keeps "today" from going stale.
     defaultOptions: {
-        queries: {networkMode: 'always', retry: false, staleTime: 60_000, placeholderData: keepPreviousData},
+        queries: {networkMode: 'always', retry: false, staleTime: FRESH_MS, placeholderData: keepPreviousData},
     },
 });
 
+let generation = 0;
+
+/** Changes whenever what was read may have become outdated. */
+export const readsGeneration = () => generation;
+
 export function refreshReads(): Promise<void> {
+    generation++;
     // A screen that opens later must not act on an outdated answer. Lists keep their pages, and so their place.
     queryClient.removeQueries({type: 'inactive', predicate: ({queryKey}) => queryKey[1] !== 'pages'});
     return queryClient.invalidateQueries();
+}
+
+/** For a screen that is back in front: reads again what it kept and is outdated. */
+export function catchUpReads(): Promise<void> {
+    return queryClient.refetchQueries(
+        {type: 'active', predicate: query => query.isStaleByTime(FRESH_MS)},
+        {cancelRefetch: false},
+    );
+}
+
+/** Waits until no read is under way, or for a second while sync keeps them coming. */
+export async function readsAtRest(): Promise<void> {
+    for (let looks = 0; looks === 0 || (queryClient.isFetching() > 0 && looks < 1000 / LOOK_EVERY_MS); looks++) {
+        await new Promise(resume => setTimeout(resume, LOOK_EVERY_MS));
+    }
 }
 
 /** Any change refreshes the screen in view; screens behind it read again when they come back. */
@@ -73,11 +96,11 @@ export function useReadWhen<Args extends unknown[], Data>(
     read: (...args: Args) => Promise<Data>,
     ...args: Args
 ): Reading<Data> {
+    const {isInFront} = usePlace();
     const {data, error} = useQuery({
         queryKey: [idOf(read), args],
         queryFn: () => read(...args),
-        enabled: isDue,
-        subscribed: usePlace().isFocused,
+        enabled: isDue && isInFront,
     });
     return {data, error};
 }
@@ -86,7 +109,7 @@ export function useRecord<E extends Entity>(entity: E, id: string | null | undef
     const {data, error} = useQuery({
         queryKey: [entity.name, id],
         queryFn: () => getRecord(entity, id),
-        subscribed: usePlace().isFocused,
+        enabled: usePlace().isInFront,
     });
     return {data, error};
 }
@@ -94,6 +117,10 @@ export function useRecord<E extends Entity>(entity: E, id: string | null | undef
 export interface Pages<Item> extends Reading<Item[]> {
     /** The rows are the answer to the filter as it is now. */
     isCurrent: boolean;
+    /** Names the filter. */
+    key: string;
+    /** The rows are still those of the filter before. */
+    isOfOldFilter: boolean;
     loadMore(): void;
 }
 
@@ -102,18 +129,24 @@ export function usePages<Filter, Item>(
     read: (filter: Filter, page: Page) => Promise<Item[]>,
     filter: Filter,
 ): Pages<Item> {
-    const {data, error, hasNextPage, isFetching, fetchNextPage} = useInfiniteQuery({
+    const result = useInfiniteQuery({
         queryKey: [idOf(read), 'pages', filter],
         queryFn: ({pageParam}) => read(filter, {limit: PAGE_SIZE, offset: pageParam}),
         initialPageParam: 0,
         getNextPageParam: (last, pages) => (last.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
-        subscribed: usePlace().isFocused,
+        enabled: usePlace().isInFront,
     });
+    const {data, error, hasNextPage, fetchNextPage, isPlaceholderData} = result;
     const items = useMemo(() => data?.pages.flat(), [data]);
     return {
         data: items,
         error,
-        isCurrent: !isFetching,
-        loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+        // Only a screen that asks is drawn again as each page is being read.
+        get isCurrent() {
+            return !result.isFetching;
+        },
+        key: JSON.stringify(filter),
+        isOfOldFilter: isPlaceholderData,
+        loadMore: () => void (hasNextPage && fetchNextPage({cancelRefetch: false})),
     };
 }

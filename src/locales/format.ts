@@ -74,9 +74,15 @@ const PORTUGUESE_NAMES: Record<string, string> = {
     ...{Saturday: 'Sábado', Sunday: 'Domingo'},
 };
 
+// A list shows the same few days over and over.
+const englishDates = new Map<string, string>();
+
 /** Luxon has English names built in; for any other language it needs parts of Intl that Hermes does badly. */
 export function formatDate(date: CalendarDate, style: DateStyle = 'medium'): string {
-    const english = DateTime.fromISO(date, {zone: 'utc', locale: 'en-US'}).toFormat(DATE_PATTERNS[style]);
+    const id = `${style} ${date}`;
+    const english =
+        englishDates.get(id) ?? DateTime.fromISO(date, {zone: 'utc', locale: 'en-US'}).toFormat(DATE_PATTERNS[style]);
+    englishDates.set(id, english);
     return currentLanguage() === 'en' ? english : english.replace(/[A-Za-z]+/g, word => PORTUGUESE_NAMES[word] ?? word);
 }
 

@@ -21,17 +21,35 @@ const i18n = createInstance();
 void i18n.init({
     initAsync: false,
     lng: LANGUAGES[0],
-    resources: Object.fromEntries(LANGUAGES.map((code, index) => [code, {translation: textsIn({...areas}, index)}])),
+    resources: {},
     // Texts are shown by React Native or drawn in PDFs, never parsed as HTML.
     interpolation: {escapeValue: false},
 });
 
+/** Texts without params, which are most of them. A look-up in i18next costs as much as drawing the text. */
+const plainTexts = new Map<string, string>();
+
 /** A text in the user's language. Numbers among the params are written as that language writes them. */
-export function t(key: TextKey, params: TextParams = {}): string {
+export function t(key: TextKey, params?: TextParams): string {
+    if (params) {
+        return translate(key, params);
+    }
+    const id = `${currentLanguage()} ${key}`;
+    const text = plainTexts.get(id) ?? translate(key, {});
+    plainTexts.set(id, text);
+    return text;
+}
+
+function translate(key: TextKey, params: TextParams): string {
+    const lng = currentLanguage();
+    if (!i18n.hasResourceBundle(lng, 'translation')) {
+        const texts = textsIn({...areas}, LANGUAGES.indexOf(lng));
+        i18n.addResourceBundle(lng, 'translation', texts);
+    }
     const replace = Object.fromEntries(
         Object.entries(params).map(([name, value]) => [name, typeof value === 'number' ? formatNumber(value) : value]),
     );
-    return i18n.t(key, {lng: currentLanguage(), count: params.count as number | undefined, replace});
+    return i18n.t(key, {lng, count: params.count as number | undefined, replace});
 }
 
 export function describeProblem({key, params}: Pick<Problem, 'key' | 'params'>): string {

@@ -2,7 +2,7 @@ import type {ComponentType} from 'react';
 import type {TextKey} from '../locales';
 import {actsAs, type Role} from '../rules/roles';
 import type {Session} from '../services/session';
-import type {RouteName, Routes, TabName} from './routes';
+import type {Params, RouteName, Routes, TabName} from './routes';
 
 export type Loader<Props> = () => Promise<{default: ComponentType<Props>}>;
 
@@ -21,6 +21,13 @@ interface Listed {
     roles?: readonly Role[];
 }
 
+export interface Part<Props> extends Listed {
+    load: Loader<Props>;
+}
+
+/** Parts from this order on are taken to start below the foot of a phone's screen. */
+export const FIRST_OUT_OF_VIEW = 25;
+
 export interface MenuEntry extends Listed {
     route: RouteName;
     title: TextKey;
@@ -38,7 +45,7 @@ export interface Area {
     /** Its screens that only some roles may use. The others are told so, and are not offered them in menus. */
     only?: {[Name in RouteName]?: readonly Role[]};
     menu?: MenuEntry[];
-    parts?: {[Slot in keyof Slots]?: (Listed & {load: Loader<Slots[Slot]>})[]};
+    parts?: {[Slot in keyof Slots]?: Part<Slots[Slot]>[]};
     /** Runs when someone signs in, and returns what to do when they leave. */
     onSession?(session: Session): Promise<(() => void) | void>;
 }
@@ -61,6 +68,10 @@ export function areaOf(route: string): Area | undefined {
     return areas.find(area => Object.keys(area.screens).includes(route));
 }
 
+export function loaderOf(route: string): Loader<Params> | undefined {
+    return areaOf(route)?.screens[route as RouteName] as Loader<Params> | undefined;
+}
+
 export function mayOpen(route: string, role: Role): boolean {
     const roles = areaOf(route)?.only?.[route as RouteName];
     return !roles || actsAs(role, roles);
@@ -75,7 +86,10 @@ export function menuFor(role: Role): MenuEntry[] {
     return listedFor(role, entries);
 }
 
-export function partsFor<Slot extends keyof Slots>(slot: Slot, role: Role): Loader<Slots[Slot]>[] {
-    const parts = areas.flatMap(area => (area.parts?.[slot] ?? []) as (Listed & {load: Loader<Slots[Slot]>})[]);
-    return listedFor(role, parts).map(part => part.load);
+export function allParts<Slot extends keyof Slots>(slot: Slot): Part<Slots[Slot]>[] {
+    return areas.flatMap(area => (area.parts?.[slot] ?? []) as Part<Slots[Slot]>[]);
+}
+
+export function partsFor<Slot extends keyof Slots>(slot: Slot, role: Role): Part<Slots[Slot]>[] {
+    return listedFor(role, allParts(slot));
 }

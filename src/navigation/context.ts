@@ -7,7 +7,6 @@ export interface Place {
     params: Params;
     /** Null before sign-in. */
     tab: TabName | null;
-    isFocused: boolean;
     canGoBack: boolean;
     go(route: string, params?: Params): void;
     replace(route: string, params?: Params): void;
@@ -24,9 +23,17 @@ export interface Navigator {
     setParams(changes: Params): void;
 }
 
-export const PlaceContext = createContext<Place | null>(null);
+export interface ShownPlace extends Place {
+    /** To ask at the time. A part that must be drawn again when this changes takes `FocusContext`. */
+    isInFront(): boolean;
+}
 
-export function usePlace(): Place {
+export const PlaceContext = createContext<ShownPlace | null>(null);
+
+/** Apart from the place, so that a screen is not drawn again just for going behind another. */
+export const FocusContext = createContext(true);
+
+export function usePlace(): ShownPlace {
     const place = useContext(PlaceContext);
     if (!place) {
         throw new Error('A screen was rendered outside the navigator');

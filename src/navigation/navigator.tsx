@@ -119,7 +119,6 @@ function NativeScreen({route, componentId, tab, isRoot, ...passed}: Passed & {ro
             route,
             params,
             tab,
-            isFocused,
             canGoBack: !isRoot,
             go,
             replace: (name, next) =>
@@ -127,9 +126,9 @@ function NativeScreen({route, componentId, tab, isRoot, ...passed}: Passed & {ro
             back: () => void pop().catch(alreadyLeft),
             setParams: changes => setParams(current => ({...current, ...changes})),
         };
-    }, [route, params, tab, isFocused, isRoot, componentId]);
+    }, [route, params, tab, isRoot, componentId]);
 
-    return <ScreenFrame place={place} />;
+    return <ScreenFrame place={place} isFocused={isFocused} />;
 }
 
 export function startNavigation(onLaunch: () => void): void {

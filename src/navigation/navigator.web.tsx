@@ -28,20 +28,19 @@ const WebScreen = memo(({entry, root, isFocused}: {entry: history.Entry; root: R
             route,
             params: isAllowed ? entry.params : {},
             tab: root === 'tabs' ? entry.tab : null,
-            isFocused,
             canGoBack: isAllowed && !tabRootedAt(route) && route !== WELCOME_SCREEN,
             go: history.go,
             replace: history.replace,
             back: history.back,
             setParams: changes => history.setParams(entry.key, changes),
         };
-    }, [entry, root, isFocused]);
+    }, [entry, root]);
 
     const screen = useFocusOnArrival(isFocused);
 
     return (
         <View ref={screen} style={isFocused ? layout.fill : styles.behind} aria-hidden={!isFocused}>
-            <ScreenFrame place={place} hasTabBar />
+            <ScreenFrame place={place} isFocused={isFocused} hasTabBar />
         </View>
     );
 });

@@ -1,2 +1,2 @@
 /** Only a browser has a window title. */
-export const usePageTitle: (title: string) => void = () => {};
+export const PageTitle: (props: {title: string}) => null = () => null;

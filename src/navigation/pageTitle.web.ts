@@ -1,10 +1,11 @@
-import {useEffect} from 'react';
+import {useContext, useEffect} from 'react';
 import {t} from '../locales';
-import {usePlace} from './context';
+import {FocusContext, usePlace} from './context';
 
 /** Names the browser's tab and history entry after the screen in front. */
-export function usePageTitle(title: string): void {
-    const {isFocused, tab} = usePlace();
+export function PageTitle({title}: {title: string}): null {
+    const {tab} = usePlace();
+    const isFocused = useContext(FocusContext);
     useEffect(() => {
         if (!isFocused) {
             return undefined;
@@ -12,4 +13,5 @@ export function usePageTitle(title: string): void {
         document.title = tab ? `${title} · ${t('common.appName')}` : t('common.appName');
         return () => void (document.title = t('common.appName'));
     }, [title, isFocused, tab]);
+    return null;
 }

@@ -12,7 +12,8 @@ function currentUserId(): string | undefined {
 /** The user's own language, else the last one chosen on this device, else the system's. */
 export async function restoreLanguage(userId?: string): Promise<void> {
     const system = new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('pt') ? 'pt-BR' : 'en';
-    languageState.setState({language: (await chosenBy(userId).read()) ?? (await chosenBy().read()) ?? system});
+    const [own, last] = await Promise.all([chosenBy(userId).read(), chosenBy().read()]);
+    languageState.setState({language: own ?? last ?? system});
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {

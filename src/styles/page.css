@@ -31,3 +31,14 @@ body,
 main:focus {
     outline: none;
 }
+
+/* What BareText starts from. It has no weight of its own, so every style wins over it. */
+:where(.text) {
+    position: relative;
+    box-sizing: border-box;
+    margin: 0;
+    font-size: 14px;
+    text-align: left;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+}

@@ -87,7 +87,7 @@ export function installProbe(waitsForSlices?: boolean): void {
 
     function isInView(node: Node): boolean {
         const box = (node instanceof Element ? node : node.parentElement)?.getBoundingClientRect();
-        return !!box && box.height > 0 && box.top < innerHeight && box.bottom > 0;
+        return !!box && box.height > 0 && box.top < innerHeight && box.bottom > 0 && box.left < innerWidth;
     }
 
     const hasFullList = () =>

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {Text} from 'react-native-paper';
 import {t} from '../../locales';
 import {type Admission, enterAs} from '../../services/accounts/signIn';
 import {Banner} from '../Banner';
 import {Buttons} from '../Buttons';
 import {Screen} from '../Screen';
 import {Section} from '../Section';
+import {Text} from '../Text';
 
 export function CodeText({children}: {children: string}) {
     return (

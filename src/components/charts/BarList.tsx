@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 import {layout} from '../../styles/layout';
 import {TOUCH_TARGET} from '../../styles/theme';
 import {Hint} from '../Hint';
+import {Text} from '../Text';
 import {Meter} from './Meter';
 
 export interface Bar {

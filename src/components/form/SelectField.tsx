@@ -1,9 +1,9 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {t} from '../../locales';
 import {fold} from '../../rules/text';
 import {layout} from '../../styles/layout';
+import {edgeOf, groundOf} from '../../styles/paint';
 import {useAppTheme} from '../../styles/theme';
 import type {Option} from '../Chips';
 import {FilterBar, SearchBox} from '../FilterBar';
@@ -11,6 +11,7 @@ import {Glyph} from '../Glyph';
 import {Hint} from '../Hint';
 import {Row} from '../Row';
 import {Sheet} from '../Sheet';
+import {Text} from '../Text';
 import {FieldNote} from './FieldNote';
 import {FieldLabel, fieldStyles} from './TextField';
 import {type FieldProps, type InputProps, useField} from './useField';
@@ -96,28 +97,54 @@ function OptionSheet({
     );
 }
 
-/** One of many, chosen in a sheet. */
-export function SelectInput(props: Props) {
-    const {label, value, options, chosenLabel, noneLabel, error, hint, disabled, compact} = props;
+interface ButtonProps extends Pick<Props, 'label' | 'noneLabel' | 'error' | 'hint' | 'disabled' | 'compact'> {
+    chosen?: string;
+    isSet: boolean;
+    onOpen(isOpen: boolean): void;
+}
+
+const SelectButton = memo(({label, noneLabel, error, hint, disabled, compact, chosen, isSet, onOpen}: ButtonProps) => {
     const {colors} = useAppTheme();
-    const [isOpen, setIsOpen] = useState(false);
-    const chosen = value ? chosenLabel ?? options?.find(option => option.value === value)?.label : undefined;
-    const shown = chosen ?? (compact ? label : noneLabel);
     const look = compact
         ? [
               styles.chip,
-              {
-                  borderColor: value ? colors.primary : colors.outlineVariant,
-                  backgroundColor: value ? colors.primaryContainer : colors.surface,
-              },
+              edgeOf(isSet ? colors.primary : colors.outlineVariant),
+              groundOf(isSet ? colors.primaryContainer : colors.surface),
           ]
         : [
               fieldStyles.box,
-              {
-                  borderColor: error ? colors.error : colors.outline,
-                  backgroundColor: disabled ? colors.surfaceVariant : colors.surface,
-              },
+              edgeOf(error ? colors.error : colors.outline),
+              groundOf(disabled ? colors.surfaceVariant : colors.surface),
           ];
+    return (
+        <>
+            {!compact && <FieldLabel>{label}</FieldLabel>}
+            <Pressable
+                role="button"
+                aria-label={chosen ? `${label}: ${chosen}` : label}
+                disabled={disabled}
+                onPress={() => onOpen(true)}
+                style={({pressed}) => [compact && styles.chipTarget, pressed && styles.pressed]}>
+                <View style={[look, styles.roomAtEnd]}>
+                    <Text
+                        variant={compact ? 'labelLarge' : 'bodyLarge'}
+                        numberOfLines={compact ? 1 : 2}
+                        style={styles.chosen}>
+                        {chosen ?? (compact ? label : noneLabel)}
+                    </Text>
+                    {!disabled && <Glyph name="menu-down" />}
+                </View>
+            </Pressable>
+            <FieldNote error={error} hint={hint} />
+        </>
+    );
+});
+
+/** One of many, chosen in a sheet. */
+export function SelectInput(props: Props) {
+    const {label, value, options, chosenLabel, noneLabel, error, hint, disabled, compact} = props;
+    const [isOpen, setIsOpen] = useState(false);
+    const chosen = value ? chosenLabel ?? options?.find(option => option.value === value)?.label : undefined;
 
     function choose(next: string | null) {
         props.onChange(next);
@@ -126,25 +153,11 @@ export function SelectInput(props: Props) {
 
     return (
         <View>
-            {!compact && <FieldLabel>{label}</FieldLabel>}
-            <Pressable
-                role="button"
-                aria-label={chosen ? `${label}: ${chosen}` : label}
-                disabled={disabled}
-                onPress={() => setIsOpen(true)}
-                style={({pressed}) => [compact && styles.chipTarget, pressed && styles.pressed]}>
-                <View style={look}>
-                    <Text
-                        variant={compact ? 'labelLarge' : 'bodyLarge'}
-                        numberOfLines={compact ? 1 : 2}
-                        style={styles.chosen}>
-                        {shown}
-                    </Text>
-                    {!disabled && <Glyph name="menu-down" />}
-                    <View style={styles.end} />
-                </View>
-            </Pressable>
-            <FieldNote error={error} hint={hint} />
+            <SelectButton
+                {...{label, noneLabel, error, hint, disabled, compact, chosen}}
+                isSet={!!value}
+                onOpen={setIsOpen}
+            />
             {isOpen && <OptionSheet {...props} onChange={choose} onClose={() => setIsOpen(false)} />}
         </View>
     );
@@ -156,7 +169,7 @@ export function SelectField({name, ...props}: FieldProps & SelectExtras) {
 
 const styles = StyleSheet.create({
     chosen: {flexGrow: 1, flexShrink: 1, paddingLeft: 12},
-    end: {width: 6},
+    roomAtEnd: {paddingRight: 6},
     chip: {flexDirection: 'row', alignItems: 'center', minHeight: 38, maxWidth: 220, borderWidth: 1, borderRadius: 10},
     chipTarget: {paddingVertical: 5},
     pressed: {opacity: 0.6},

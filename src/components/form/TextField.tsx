@@ -1,9 +1,10 @@
-import {type ReactNode, useContext, createContext} from 'react';
+import {createContext, memo, type ReactNode, useContext, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
-import {useState} from 'react';
-import {Text} from 'react-native-paper';
+import {edgeOf, groundOf, inkOf} from '../../styles/paint';
 import {useAppTheme} from '../../styles/theme';
 import {Hint} from '../Hint';
+import {Text} from '../Text';
+import {useSteady} from '../useSteady';
 import {FieldNote} from './FieldNote';
 import {type FieldProps, type InputProps, useField} from './useField';
 
@@ -29,25 +30,16 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 export function FieldLabel({children}: {children: string}) {
     const {colors} = useAppTheme();
     return (
-        <Text variant="labelLarge" style={[fieldStyles.label, {color: colors.onSurfaceVariant}]}>
+        <Text variant="labelLarge" color={colors.onSurfaceVariant} style={fieldStyles.label}>
             {children}
         </Text>
     );
 }
 
-/** The label stands above the box, where a long one can wrap and sunlight cannot wash it out. */
-export function TextBox({
-    label,
-    value,
-    onChange,
-    error,
-    hint,
-    disabled,
-    suffix,
-    trailing,
-    onBlur,
-    ...input
-}: InputProps<string | null> & Extras) {
+type BoxProps = InputProps<string | null> & Extras;
+
+/** Memoised, since a form with live figures is drawn again on each keystroke. */
+const Box = memo(({label, value, onChange, error, hint, disabled, suffix, trailing, onBlur, ...input}: BoxProps) => {
     const {colors} = useAppTheme();
     const [hasFocus, setHasFocus] = useState(false);
     const submit = useContext(SubmitContext);
@@ -59,7 +51,8 @@ export function TextBox({
             <View
                 style={[
                     fieldStyles.box,
-                    {borderColor, backgroundColor: disabled ? colors.surfaceVariant : colors.surface},
+                    edgeOf(borderColor),
+                    groundOf(disabled ? colors.surfaceVariant : colors.surface),
                     hasFocus && {boxShadow: `0 0 0 1px ${borderColor}`},
                 ]}>
                 <TextInput
@@ -76,7 +69,7 @@ export function TextBox({
                         setHasFocus(false);
                         onBlur?.(event);
                     }}
-                    style={[fieldStyles.input, input.multiline && fieldStyles.lines, {color: colors.onSurface}]}
+                    style={[fieldStyles.input, input.multiline && fieldStyles.lines, inkOf(colors.onSurface)]}
                 />
                 {!!suffix && <Hint style={fieldStyles.suffix}>{suffix}</Hint>}
                 {trailing}
@@ -84,6 +77,12 @@ export function TextBox({
             <FieldNote error={error} hint={hint} />
         </View>
     );
+});
+
+/** The label stands above the box, where a long one can wrap and sunlight cannot wash it out. */
+export function TextBox({onChange, onBlur, ...props}: BoxProps) {
+    const blur = useSteady<Parameters<NonNullable<Extras['onBlur']>>, void>(event => onBlur?.(event));
+    return <Box {...props} onChange={useSteady(onChange)} onBlur={blur} />;
 }
 
 export function TextField({name, ...props}: FieldProps & Extras) {

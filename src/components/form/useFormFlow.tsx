@@ -1,4 +1,4 @@
-import {type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {memo, type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {type FieldValues, FormProvider, type Path, useForm, type UseFormReturn, useWatch} from 'react-hook-form';
 import {describeProblem, explain, t} from '../../locales';
 import {Refusal} from '../../rules/refusal';
@@ -39,7 +39,7 @@ function RevealFirstError() {
     return null;
 }
 
-function Live<Values extends FieldValues>({
+function Watching<Values extends FieldValues>({
     form,
     render,
 }: {
@@ -49,6 +49,8 @@ function Live<Values extends FieldValues>({
     useWatch({control: form.control});
     return render(form.getValues(), form);
 }
+
+const Live = memo(Watching) as typeof Watching;
 
 /** Loading, the draft, saving once however often it is tapped, and each problem by its field. */
 export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowProps<Values, Result>) {
@@ -94,7 +96,10 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
             return;
         }
         phase.current = 'saving';
-        form.clearErrors();
+        // Clearing draws every field again.
+        if (refusals > 0) {
+            form.clearErrors();
+        }
         setFailure('');
         try {
             const values = form.getValues();

@@ -1,11 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {Snackbar, Text} from 'react-native-paper';
+import {Snackbar} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {t} from '../../locales';
 import {layout} from '../../styles/layout';
 import {Buttons} from '../Buttons';
 import {attempt, feedbackState} from '../feedback';
 import {Sheet} from '../Sheet';
+import {Text} from '../Text';
 
 const [BRIEF_MS, WITH_ACTION_MS] = [4000, 10_000];
 

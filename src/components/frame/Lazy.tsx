@@ -3,6 +3,13 @@ import type {Loader} from '../../navigation/area';
 
 const loaded = new WeakMap<object, unknown>();
 
+/** Loads a screen or part, so that `Lazy` can draw it at once. */
+export async function preload(load: () => Promise<{default: unknown}>): Promise<void> {
+    if (!loaded.has(load)) {
+        loaded.set(load, (await load()).default);
+    }
+}
+
 /** Loads a screen or part on first use. React.lazy would hold each one back for its 300 ms fallback delay. */
 export function Lazy<Props extends object>({load, props}: {load: Loader<Props>; props: Props}) {
     const [, rerender] = useState<unknown>();
@@ -10,11 +17,8 @@ export function Lazy<Props extends object>({load, props}: {load: Loader<Props>; 
 
     useEffect(() => {
         if (!Component) {
-            load().then(
-                module => {
-                    loaded.set(load, module.default);
-                    rerender({});
-                },
+            preload(load).then(
+                () => rerender({}),
                 error =>
                     rerender(() => {
                         throw error;

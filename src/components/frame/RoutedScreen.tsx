@@ -1,7 +1,7 @@
 import {explain, t} from '../../locales';
-import {areaOf, type Loader, mayOpen} from '../../navigation/area';
+import {loaderOf, mayOpen} from '../../navigation/area';
 import {usePlace} from '../../navigation/context';
-import {type Params, type RouteName, TABS} from '../../navigation/routes';
+import {TABS} from '../../navigation/routes';
 import {EmptyState} from '../EmptyState';
 import {Screen} from '../Screen';
 import {useOptionalSession} from '../useSession';
@@ -12,7 +12,7 @@ import {Lazy} from './Lazy';
 export function RoutedScreen() {
     const {route, params, tab, replace} = usePlace();
     const session = useOptionalSession();
-    const load = areaOf(route)?.screens[route as RouteName] as Loader<Params> | undefined;
+    const load = loaderOf(route);
 
     // Between signing out and the new root there is a moment with screens but no user.
     if (!load || (tab && !session)) {

@@ -1,8 +1,8 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import type {ComponentProps} from 'react';
+import {type ComponentProps, memo, useContext} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
-import {type Place, PlaceContext} from '../../navigation/context';
+import {FocusContext, type Place, PlaceContext} from '../../navigation/context';
 import {layout, useHasRail} from '../../styles/layout';
 import {darkTheme, lightTheme} from '../../styles/theme';
 import {SheetFeedbackContext} from '../feedback';
@@ -16,29 +16,45 @@ import {useFreshPlace} from './useFreshPlace';
 
 const paperSettings = {icon: (props: ComponentProps<typeof Glyph>) => <Glyph {...props} />};
 
-/** Everything around one screen. On phones each screen is its own React root, so each gets the providers. */
-export function ScreenFrame({place, hasTabBar}: {place: Place; hasTabBar?: boolean}) {
+const FeedbackInFront = () => useContext(FocusContext) && <FeedbackHost />;
+
+const Frame = memo(({hasTabs, hasTabBar}: {hasTabs: boolean; hasTabBar?: boolean}) => {
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
     const hasRail = useHasRail();
 
     return (
-        <PlaceContext value={useFreshPlace(place)}>
-            <QueryClientProvider client={queryClient}>
-                <NativeRoot>
-                    <PaperProvider theme={theme} settings={paperSettings}>
-                        <View style={[layout.panes, {backgroundColor: theme.colors.background}]}>
-                            {place.tab && hasRail && <TabLinks direction="column" />}
-                            <View style={layout.fill} role="main">
-                                <SheetFeedbackContext value={FeedbackHost}>
-                                    <RoutedScreen />
-                                </SheetFeedbackContext>
-                                {place.isFocused && <FeedbackHost />}
-                            </View>
+        <QueryClientProvider client={queryClient}>
+            <NativeRoot>
+                <PaperProvider theme={theme} settings={paperSettings}>
+                    <View style={[layout.panes, {backgroundColor: theme.colors.background}]}>
+                        {hasTabs && hasRail && <TabLinks direction="column" />}
+                        <View style={layout.fill} role="main">
+                            <SheetFeedbackContext value={FeedbackHost}>
+                                <RoutedScreen />
+                            </SheetFeedbackContext>
+                            <FeedbackInFront />
                         </View>
-                        {place.tab && hasTabBar && !hasRail && <TabLinks direction="row" />}
-                    </PaperProvider>
-                </NativeRoot>
-            </QueryClientProvider>
+                    </View>
+                    {hasTabs && hasTabBar && !hasRail && <TabLinks direction="row" />}
+                </PaperProvider>
+            </NativeRoot>
+        </QueryClientProvider>
+    );
+});
+
+interface Props {
+    place: Place;
+    isFocused: boolean;
+    hasTabBar?: boolean;
+}
+
+/** Everything around one screen. On phones each screen is its own React root, so each gets the providers. */
+export function ScreenFrame({place, isFocused, hasTabBar}: Props) {
+    return (
+        <PlaceContext value={useFreshPlace(place, isFocused)}>
+            <FocusContext value={isFocused}>
+                <Frame hasTabs={!!place.tab} hasTabBar={hasTabBar} />
+            </FocusContext>
         </PlaceContext>
     );
 }

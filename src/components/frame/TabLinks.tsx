@@ -1,5 +1,5 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Badge, Text} from 'react-native-paper';
+import {Badge} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {t} from '../../locales';
@@ -9,6 +9,7 @@ import {TABS} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 import {Glyph} from '../Glyph';
+import {Text} from '../Text';
 
 /** The side rail on wide screens, and the notebook app's bottom bar on narrow ones. */
 export function TabLinks({direction}: {direction: 'row' | 'column'}) {
@@ -46,7 +47,7 @@ export function TabLinks({direction}: {direction: 'row' | 'column'}) {
                                 </Badge>
                             )}
                         </View>
-                        <Text variant="labelMedium" numberOfLines={1} style={[{color}, isCurrent && layout.strong]}>
+                        <Text variant="labelMedium" numberOfLines={1} color={color} style={isCurrent && layout.strong}>
                             {t(`common.tabs.${name}`)}
                         </Text>
                     </Pressable>

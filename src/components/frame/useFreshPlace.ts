@@ -1,18 +1,34 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {AppState} from 'react-native';
-import type {Place} from '../../navigation/context';
+import type {Place, ShownPlace} from '../../navigation/context';
 import {today} from '../../services/clock';
-import {refreshReads} from '../useRead';
+import {catchUpReads, readsGeneration, refreshReads} from '../useRead';
 
 const CHECK_DAY_EVERY_MS = 60_000;
 
-/** Draws and reads the screen again, keeping its state, when the user comes back to the app or a new day begins. */
-export function useFreshPlace(place: Place): Place {
+/**
+ * Draws and reads the screen again, keeping its state, when the user comes back to the app, a new day begins, or the
+ * screen returns to the front and something has changed meanwhile.
+ */
+export function useFreshPlace(place: Place, isFocused: boolean): ShownPlace {
     const [moment, setMoment] = useState({});
+    const inFront = useRef(isFocused);
+    const leftAt = useRef<string>(null);
+
+    useLayoutEffect(() => {
+        const now = `${today()} ${readsGeneration()}`;
+        inFront.current = isFocused;
+        if (isFocused && leftAt.current && leftAt.current !== now) {
+            setMoment({});
+        }
+        leftAt.current = isFocused ? null : now;
+    }, [isFocused]);
+
     useEffect(() => {
-        if (!place.isFocused) {
+        if (!isFocused) {
             return;
         }
+        void catchUpReads();
         const day = today();
         const renew = () => {
             setMoment({});
@@ -24,6 +40,7 @@ export function useFreshPlace(place: Place): Place {
             clearInterval(timer);
             returning.remove();
         };
-    }, [place.isFocused, moment]);
-    return useMemo(() => ({...place, moment}), [place, moment]);
+    }, [isFocused, moment]);
+
+    return useMemo(() => ({...place, moment, isInFront: () => inFront.current}), [place, moment]);
 }

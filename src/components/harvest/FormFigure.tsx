@@ -1,6 +1,6 @@
-import {Text} from 'react-native-paper';
 import {layout} from '../../styles/layout';
 import {Hint} from '../Hint';
+import {Text} from '../Text';
 
 /** The computed figure beside a form's main button. */
 export function FormFigure({label, value}: {label: string; value: string}) {

@@ -1,6 +1,5 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import type {Position} from '../../entities/core/fields';
 import {describeProblem, t, type TextKey} from '../../locales';
 import {joinDetails} from '../../locales/format';
@@ -25,6 +24,7 @@ import {ActionSheet} from '../ActionSheet';
 import {Buttons} from '../Buttons';
 import {useField} from '../form';
 import {Sheet} from '../Sheet';
+import {Text} from '../Text';
 import {type MapShape, MapView} from './MapView';
 import {PositionEntry} from './PositionEntry';
 import {Toolbar} from './Toolbar';

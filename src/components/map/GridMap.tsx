@@ -1,12 +1,12 @@
 import {Suspense, useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Backdrop} from '../../device/map';
 import {type CanvasProps, FIT_PADDING} from '../../device/map/scene';
 import {type Steering, useWheelAndKeys} from '../../device/map/wheelAndKeys';
 import {formatKm, formatNumber} from '../../locales/format';
 import {type Camera, fitCamera, panCamera, scaleBar, type Size, zoomCamera} from '../../rules/geo/projection';
 import type {Bounds} from '../../rules/geo/shapes';
+import {Text} from '../Text';
 import {Drawing} from './Drawing';
 import {SCALE_BAR_PIXELS} from './layout';
 import {useMapGestures} from './useMapGestures';

@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {t} from '../../locales';
 import {formatDuration, formatTime, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -11,6 +10,7 @@ import {Glyph} from '../Glyph';
 import {Hint} from '../Hint';
 import {Row} from '../Row';
 import {Status, type StatusProps} from '../Status';
+import {Text} from '../Text';
 import {visitStatus, zoneNote} from './visitStatus';
 
 interface Props {

@@ -1,4 +1,3 @@
-import {Text} from 'react-native-paper';
 import {BarList} from '../../components/charts/BarList';
 import {Meter} from '../../components/charts/Meter';
 import {Facts} from '../../components/Figures';
@@ -6,6 +5,7 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Summary} from '../../components/Summary';
+import {Text} from '../../components/Text';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';

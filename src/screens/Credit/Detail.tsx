@@ -15,7 +15,7 @@ import {CreditComment} from '../../entities/CreditComment';
 import {CreditProposal} from '../../entities/CreditProposal';
 import {t} from '../../locales';
 import {formatDate, formatInstant, formatMoney, joinDetails} from '../../locales/format';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import {dateAt} from '../../rules/dates';
 import {saveRecord, updateRecord} from '../../services/database';
 import {decideProposal, readProposal} from '../../services/trade/credit';
@@ -31,7 +31,7 @@ function Proposal({
     comments,
 }: NonNullable<Awaited<ReturnType<typeof readProposal>>>) {
     const {id, status, projectId, decidedAt, openUntil} = proposal;
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const {role} = useSession().user;
     const [open, setOpen] = useState<'approved' | 'rejected' | 'comment' | null>(null);
     const remove = useDeleteAction(CreditProposal, id);

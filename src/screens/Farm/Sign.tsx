@@ -1,7 +1,7 @@
-import {Text} from 'react-native-paper';
 import {Form, TextField} from '../../components/form';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
 import {useRead} from '../../components/useRead';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';

@@ -1,5 +1,5 @@
-import {Text} from 'react-native-paper';
 import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
 import {useRead} from '../../components/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';

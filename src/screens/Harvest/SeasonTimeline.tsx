@@ -1,7 +1,7 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useCropColor, useCrops} from '../../components/harvest/CropField';
 import {Hint} from '../../components/Hint';
+import {Text} from '../../components/Text';
 import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';

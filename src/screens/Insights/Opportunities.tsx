@@ -94,6 +94,7 @@ export default function Opportunities({
             </FilterBar>
             <PagedList
                 pages={pages}
+                rowHeight={role === 'agent' ? 140 : 90}
                 isFiltered={!!(productId || agentId)}
                 empty={{
                     icon: 'lightbulb-on-outline',

@@ -8,7 +8,7 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useSession} from '../../components/useSession';
 import {t} from '../../locales';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import {leaveDemo} from '../../services/accounts/demo';
 import {signOut} from '../../services/accounts/signIn';
 import {useAppTheme} from '../../styles/theme';
@@ -26,7 +26,7 @@ async function confirmSignOut(): Promise<void> {
 }
 
 export default function Menu() {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const {user, isDemo} = useSession();
     const {colors} = useAppTheme();
 

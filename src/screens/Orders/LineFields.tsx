@@ -1,10 +1,11 @@
 import {useFieldArray, useFormContext} from 'react-hook-form';
 import {View} from 'react-native';
-import {Divider, Text} from 'react-native-paper';
+import {Divider} from 'react-native-paper';
 import {ActionButton, ActionIcon} from '../../components/Buttons';
 import {FieldRow, MoneyField, NumberField} from '../../components/form';
 import {ProductField} from '../../components/products/ProductField';
 import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
 import {useRecord} from '../../components/useRead';
 import {Product} from '../../entities/Product';
 import type {SalesOrder} from '../../entities/SalesOrder';

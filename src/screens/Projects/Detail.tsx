@@ -18,7 +18,7 @@ import {loadProject, type ProjectView} from '../../services/projects/projectFile
 import {useIsWide} from '../../styles/layout';
 import {BudgetTab} from './detail/BudgetTab';
 import {DocumentsTab} from './detail/DocumentsTab';
-import {useExport} from './detail/useExport';
+import {usePapers} from './detail/usePapers';
 import {FinancingTab} from './detail/FinancingTab';
 import {FollowUpTab} from './detail/FollowUpTab';
 import {History} from './detail/History';
@@ -46,7 +46,7 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
     const {role} = useSession().actor;
     const isWide = useIsWide();
     const [move, setMove] = useState<MoveName>();
-    const [openExport, exporting] = useExport(file);
+    const [openExport, exporting] = usePapers(file);
     const {project, customer, capacity} = file;
     const mayEdit = project.stage === 'idea' && mayWrite(Project, role);
     const tabs = (Object.keys(TABS) as Tab[]).filter(name => name !== 'financing' || project.type === 'financing');

@@ -1,6 +1,5 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Banner} from '../../components/Banner';
 import {ActionButton, Buttons} from '../../components/Buttons';
 import {Chips} from '../../components/Chips';
@@ -9,6 +8,7 @@ import {FieldLabel, SelectInput} from '../../components/form';
 import {useLongWork} from '../../components/LongWork';
 import {MapView} from '../../components/map/MapView';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import {explain, t} from '../../locales';
 import {currentRegion, formatKm} from '../../locales/format';
 import {formatArea} from '../../locales/measures';

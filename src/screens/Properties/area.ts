@@ -26,5 +26,5 @@ export const propertiesArea = defineArea({
         'Properties/Import': FIELD_STAFF,
         'Plots/Form': FIELD_STAFF,
     },
-    parts: {customer: [{order: 20, load: () => import('./CustomerProperties')}]},
+    parts: {customer: [{order: 25, load: () => import('./CustomerProperties')}]},
 });

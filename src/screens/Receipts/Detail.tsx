@@ -13,14 +13,14 @@ import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
 import {formatDate, formatPercent, joinDetails} from '../../locales/format';
 import {formatIn, massUnit} from '../../locales/measures';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import {readReceipt} from '../../services/trade/receipts';
 import {Discounts} from './Discounts';
 import {formatKg} from './receiptRow';
 
 function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awaited<ReturnType<typeof readReceipt>>>) {
     const {id, netKg, ticketPhoto} = receipt;
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const mayEdit = mayWrite(ProductionReceipt, useSession().user.role);
     const remove = useDeleteAction(ProductionReceipt, id);
 

@@ -8,11 +8,11 @@ import {useSession} from '../../components/useSession';
 import {Organization} from '../../entities/Organization';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import {AREA_UNITS, MASS_UNITS} from '../../rules/units';
 
 function ReferenceCrop({id}: {id: string | null}) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const crop = useCrop(id);
     const price =
         crop &&
@@ -31,7 +31,7 @@ function ReferenceCrop({id}: {id: string | null}) {
 }
 
 export default function OrganizationForm() {
-    const {back} = usePlace();
+    const {back} = useNavigator();
     const {organization} = useSession();
     const unitOption = (value: Organization['areaUnit' | 'massUnit']) => ({value, label: t(`common.units.${value}`)});
     const onSaved = () => {

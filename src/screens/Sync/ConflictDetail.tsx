@@ -8,7 +8,7 @@ import {Summary} from '../../components/Summary';
 import {useRead} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
 import {describeProblem, t} from '../../locales';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import type {Problem} from '../../rules/refusal';
 import {allowedChanges, type Conflict, discard, keepAllowedChanges, sendAgain} from '../../services/sync/conflicts';
 import {readConflict} from '../../services/sync/overview';
@@ -21,7 +21,7 @@ const reasonOf = (problem: Problem) =>
     [fieldLabel(problem.path.split('.')[0]), describeProblem(problem)].filter(Boolean).join(': ');
 
 function Resolution({names, ...conflict}: Conflict & {names: Names}) {
-    const {go, back} = usePlace();
+    const {go, back} = useNavigator();
     const {store, user} = useSession();
     const {entity, record, problems, serverCopy} = conflict;
     const allowed = allowedChanges(conflict, user.role).flatMap(field => fieldLabel(field) ?? []);

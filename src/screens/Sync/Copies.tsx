@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {ActionButton} from '../../components/Buttons';
 import {Hint} from '../../components/Hint';
 import {Section} from '../../components/Section';
 import {Status} from '../../components/Status';
+import {Text} from '../../components/Text';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {differingFields} from '../../entities/sync/records';
 import {t} from '../../locales';

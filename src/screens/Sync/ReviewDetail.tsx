@@ -7,14 +7,14 @@ import {Summary} from '../../components/Summary';
 import {useRead} from '../../components/useRead';
 import type {AnyRecord} from '../../entities/core/entity';
 import {t} from '../../locales';
-import {usePlace} from '../../navigation/context';
+import {useNavigator} from '../../navigation/context';
 import {isRestorable, markSeen, readReview, restoreLosingCopy, type Review} from '../../services/sync/reviewLog';
 import {Copies} from './Copies';
 import {recordTitle} from './describe';
 import {screenOf} from './recordRoutes';
 
 function Comparison({review}: {review: Review}) {
-    const {go} = usePlace();
+    const {go} = useNavigator();
     const {entry, entity, current, names} = review;
     const screen = current && !current.deleted && screenOf(entity, current);
     useEffect(() => void markSeen(entry.id).catch(report), [entry.id]);

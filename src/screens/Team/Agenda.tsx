@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {ActionIcon} from '../../components/Buttons';
 import {Glyph} from '../../components/Glyph';
 import {MapView} from '../../components/map/MapView';
 import {PagedList} from '../../components/PagedList';
 import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
 import {useRead} from '../../components/useRead';
 import {visitStatus} from '../../components/visits/visitStatus';
 import {timesOf} from '../../factories/visitWording';

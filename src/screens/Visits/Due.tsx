@@ -112,6 +112,7 @@ export default function Due(params: Routes['Visits/Due']) {
                 {() => (
                     <PagedList
                         pages={customers}
+                        rowHeight={100}
                         empty={
                             isNear
                                 ? {

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Chips} from '../../components/Chips';
 import {FieldNote, useField} from '../../components/form';
 import {Hint} from '../../components/Hint';
+import {Text} from '../../components/Text';
 import {SEASON_PERIODS, ZARC_RISKS} from '../../components/windows/RiskStrip';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';

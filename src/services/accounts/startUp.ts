@@ -21,8 +21,7 @@ async function resume(): Promise<void> {
     if (demoRole) {
         return openDemo(demoRole);
     }
-    await clearDemo();
-    const account = await lastSignedIn.read();
+    const [account] = await Promise.all([lastSignedIn.read(), clearDemo()]);
     if (account) {
         await enterAs(account).catch(error => {
             // Someone who was deactivated meanwhile starts at Welcome.

@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
-import {Text} from 'react-native-paper';
 import {MapView} from '../../../components/map/MapView';
 import {Parts} from '../../../components/Parts';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
 import {callPhone, messagePhone, openInMaps} from '../../../device/links';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';

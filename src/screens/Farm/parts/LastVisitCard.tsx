@@ -1,9 +1,9 @@
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Hint} from '../../../components/Hint';
 import {ListHeading} from '../../../components/PagedList';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
 import {useRead} from '../../../components/useRead';
 import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {AttachmentList} from '../../../components/attachments';
 import {Banner} from '../../../components/Banner';
@@ -8,6 +7,7 @@ import {TextBox} from '../../../components/form';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {TaskSection} from '../../../components/tasks/TaskSection';
+import {Text} from '../../../components/Text';
 import {useRead} from '../../../components/useRead';
 import {propertyAreaHa} from '../../../entities/Property';
 import {observation, recommendation} from '../../../entities/visitRecord';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {Text} from 'react-native-paper';
 import {ChoiceField, RecordForm, TextField} from '../../../components/form';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
 import {useRead} from '../../../components/useRead';
 import {useSession} from '../../../components/useSession';
 import {mayWrite} from '../../../entities/core/permissions';

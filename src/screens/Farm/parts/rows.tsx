@@ -1,5 +1,5 @@
-import {Text} from 'react-native-paper';
 import {Row, type RowProps} from '../../../components/Row';
+import {Text} from '../../../components/Text';
 import type {Observation, Recommendation} from '../../../entities/visitRecord';
 import {countText, cropAndStage, doseText, plotName, totalText} from '../../../factories/visitWording';
 import {t} from '../../../locales';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {notifyWithUndo} from '../../../components/feedback';
 import {DateField, RecordForm, SelectField} from '../../../components/form';
 import {Hint} from '../../../components/Hint';
 import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
 import {useSession} from '../../../components/useSession';
 import {mayWrite} from '../../../entities/core/permissions';
 import {StageSighting} from '../../../entities/StageSighting';

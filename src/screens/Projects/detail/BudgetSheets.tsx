@@ -1,8 +1,8 @@
-import {Text} from 'react-native-paper';
 import {Buttons} from '../../../components/Buttons';
 import {notifyWithUndo} from '../../../components/feedback';
 import {DateField, FieldRow, Form, MoneyField, NumberField, SelectField, TextField} from '../../../components/form';
 import {Hint} from '../../../components/Hint';
+import {Text} from '../../../components/Text';
 import {type BudgetLine, budgetLine, type ProjectCrop} from '../../../entities/projectParts';
 import {cropLabel, type ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';

@@ -1,9 +1,9 @@
 import {FlatList, Pressable, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Glyph} from '../../../components/Glyph';
 import {Hint} from '../../../components/Hint';
 import {NotLoaded} from '../../../components/Loaded';
 import {Status, SyncMark} from '../../../components/Status';
+import {Text} from '../../../components/Text';
 import {usePages} from '../../../components/useRead';
 import {t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Banner} from '../../../components/Banner';
 import {ActionButton} from '../../../components/Buttons';
 import {Chart} from '../../../components/charts/Chart';
@@ -8,6 +7,7 @@ import type {Actions} from '../../../components/feedback';
 import {Facts, Figures} from '../../../components/Figures';
 import {Hint} from '../../../components/Hint';
 import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
 import type {Project} from '../../../entities/Project';
 import type {Loan} from '../../../entities/projectParts';
 import {

@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Hint} from '../../../components/Hint';
+import {Text} from '../../../components/Text';
 import {visitStatus} from '../../../components/visits/visitStatus';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';

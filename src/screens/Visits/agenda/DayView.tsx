@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 import {Banner} from '../../../components/Banner';
 import {Buttons} from '../../../components/Buttons';
 import {EmptyState} from '../../../components/EmptyState';
 import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
 import {t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
 import type {CalendarDate} from '../../../rules/dates';

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {ScrollView} from 'react-native';
 import {Buttons} from '../../../components/Buttons';
+import {Later} from '../../../components/Later';
 import {Section} from '../../../components/Section';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
@@ -14,6 +15,8 @@ import {dayHeadline} from '../dayTexts';
 import {BesideMap, drawnRouteOf, pageStyles, RouteMap} from '../RouteMap';
 import type {AgendaOwner} from '../useAgendaOwner';
 
+const VISITS_IN_VIEW = 8;
+
 interface Props {
     days: AgendaDay[];
     owner: AgendaOwner;
@@ -25,6 +28,7 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
     const {working} = days[0].plan;
     const routes = useMemo(() => days.map(({date, plan}) => ({...drawnRouteOf(plan), series: seriesOf(date)})), [days]);
     const shown = days.filter(day => day.visits.length > 0 || working.weekdays.includes(weekdayOf(day.date)));
+    const visitsBefore = (index: number) => shown.slice(0, index).reduce((sum, day) => sum + day.visits.length, 0);
     const plan = {
         label: t('routing.week.title'),
         icon: 'calendar-star-outline',
@@ -37,7 +41,7 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
             {() => (
                 <ScrollView contentContainerStyle={pageStyles.content}>
                     {days[6].date >= today() && <Buttons actions={[mayPlan && plan, due]} />}
-                    {shown.map(day => (
+                    {shown.map((day, index) => (
                         <Section key={day.date} rows>
                             <DayHeading
                                 date={day.date}
@@ -54,7 +58,13 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
                                         },
                                 ]}
                             />
-                            <DayRows day={day} />
+                            {visitsBefore(index) < VISITS_IN_VIEW ? (
+                                <DayRows day={day} />
+                            ) : (
+                                <Later>
+                                    <DayRows day={day} />
+                                </Later>
+                            )}
                         </Section>
                     ))}
                 </ScrollView>

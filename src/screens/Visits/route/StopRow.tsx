@@ -1,11 +1,12 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Divider, Text} from 'react-native-paper';
+import {Divider} from 'react-native-paper';
 import {useReorderableDrag} from 'react-native-reorderable-list';
 import type {Actions} from '../../../components/feedback';
 import {Glyph} from '../../../components/Glyph';
 import {Hint} from '../../../components/Hint';
 import {Row} from '../../../components/Row';
 import type {StatusProps} from '../../../components/Status';
+import {Text} from '../../../components/Text';
 import {Tags, windowOf} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatKm, formatTime, joinDetails} from '../../../locales/format';
@@ -33,7 +34,7 @@ export function StopRow({stop: {visit, km, arrival, begin}, number, warnings, ac
         visit.timing === 'fixed' ? t('routing.fixedAt', {time: formatTime(visit.startMinute ?? 0)}) : windowOf(visit);
     const badge = (
         <View style={[styles.badge, {backgroundColor: series[0]}]}>
-            <Text variant="labelLarge" style={{color: colors.onPrimary}}>
+            <Text variant="labelLarge" color={colors.onPrimary}>
                 {number}
             </Text>
         </View>

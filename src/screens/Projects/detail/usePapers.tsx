@@ -5,16 +5,16 @@ import {Sheet} from '../../../components/Sheet';
 import {shareFile, shareLargeFile} from '../../../device/files';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
-import {buildDossier, buildWorkbook, writePackage} from '../../../services/projects/papers';
 
 const ICONS = {pdf: 'file-pdf-box', zip: 'folder-zip-outline', xlsx: 'file-table-outline'};
 
-export function useExport(file: ProjectFile): [open: () => void, sheets: ReactNode] {
+export function usePapers(file: ProjectFile): [open: () => void, sheets: ReactNode] {
     const [isOpen, setIsOpen] = useState(false);
     const [run, progress] = useLongWork();
 
     async function make(format: keyof typeof ICONS) {
         setIsOpen(false);
+        const {buildDossier, buildWorkbook, writePackage} = await import('../../../services/projects/papers');
         const title = t(`projectPapers.formats.${format}`);
         if (format === 'zip') {
             return run(title, onProgress =>

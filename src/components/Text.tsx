@@ -1,0 +1,18 @@
+import {StyleSheet} from 'react-native';
+import {inkOf} from '../styles/paint';
+import {lightTheme, useAppTheme} from '../styles/theme';
+import {BareText, type BareTextProps} from './frame/BareText';
+
+const fonts = StyleSheet.create({...lightTheme.fonts});
+
+export interface TextProps extends BareTextProps {
+    variant?: `${keyof typeof fonts}`;
+    /** One of the theme's. */
+    color?: string;
+}
+
+/** Paper's type scale as registered styles. Paper's own Text sets it inline, at three times the cost. */
+export function Text({variant = 'default', color, style, ...props}: TextProps) {
+    const {colors} = useAppTheme();
+    return <BareText {...props} style={[fonts[variant], inkOf(color ?? colors.onSurface), style]} />;
+}
