@@ -3,6 +3,7 @@ import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {PERIODS} from '../../rules/plantingWindows';
 import {describeSpans, periodStart} from '../../services/land/windowWords';
+import {edgeOf, groundOf} from '../../styles/paint';
 import {type Theme, useAppTheme} from '../../styles/theme';
 import {Legend} from '../charts/Legend';
 import {Hint} from '../Hint';
@@ -34,8 +35,8 @@ export function RiskStrip({risks, marked}: {risks: number[]; marked?: number}) {
                             key={period}
                             style={[
                                 styles.period,
-                                {backgroundColor: riskColor(theme, risks[period]), borderColor: theme.colors.onSurface},
-                                period === marked && styles.marked,
+                                groundOf(riskColor(theme, risks[period])),
+                                period === marked && [styles.marked, edgeOf(theme.colors.onSurface)],
                             ]}
                         />
                     ))}

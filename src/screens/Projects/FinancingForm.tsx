@@ -170,7 +170,7 @@ export default function FinancingForm({id}: {id: string}) {
                     subtitle={file.project.title}
                     body="wide"
                     draftKey={`project/${id}/financing`}
-                    load={async () => openingValues(await loadProject(id))}
+                    load={() => openingValues(file)}
                     save={values => updateRecord(Project, id, {...values, ownCents: values.ownCents ?? 0})}
                     figure={values => <FirstInstalment project={{...file.project, ...values}} />}>
                     {values => <Fields file={file} values={values} />}

@@ -32,6 +32,7 @@ export default function WindowList() {
             </FilterBar>
             <PagedList
                 pages={usePages(listWindows, search)}
+                rowHeight={110}
                 isFiltered={search !== ''}
                 empty={{
                     icon: 'calendar-range-outline',

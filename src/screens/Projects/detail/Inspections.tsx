@@ -12,7 +12,6 @@ import {formatDate} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {reportDueDate} from '../../../rules/projects/checklist';
 import {RUNNING_STAGES} from '../../../rules/projects/stages';
-import {buildInspectionReport} from '../../../services/projects/papers';
 
 export function Inspections({file: {project, visits, inspections, today}}: {file: ProjectFile}) {
     const {go} = useNavigator();
@@ -27,8 +26,8 @@ export function Inspections({file: {project, visits, inspections, today}}: {file
         });
 
     async function share(visitId: string) {
-        const pdf = await run(t('projects.inspections.report'), onProgress =>
-            buildInspectionReport(visitId, onProgress),
+        const pdf = await run(t('projects.inspections.report'), async onProgress =>
+            (await import('../../../services/projects/papers')).buildInspectionReport(visitId, onProgress),
         );
         return pdf && shareFile(pdf);
     }

@@ -7,6 +7,7 @@ import {formatDate} from '../../../locales/format';
 import type {AgendaDay} from '../../../services/agenda/agenda';
 import {today} from '../../../services/clock';
 import {layout} from '../../../styles/layout';
+import {groundOf} from '../../../styles/paint';
 import {RADIUS, useAppTheme} from '../../../styles/theme';
 import {keptVisits} from '../dayTexts';
 
@@ -38,7 +39,7 @@ export function DayCell({day, isSelected, isOutside, showsWeekday, showsNames, o
             style={({pressed}) => [styles.cell, (isSelected || pressed) && {backgroundColor: colors.primaryContainer}]}>
             {showsWeekday && <Hint small>{formatDate(day.date, 'weekday')}</Hint>}
             <View style={[styles.number, isToday && {backgroundColor: colors.primary}]}>
-                <Text variant="bodyLarge" style={[!isOutside && layout.strong, {color: ink}]}>
+                <Text variant="bodyLarge" color={ink} style={!isOutside && layout.strong}>
                     {Number(day.date.slice(8))}
                 </Text>
             </View>
@@ -50,11 +51,12 @@ export function DayCell({day, isSelected, isOutside, showsWeekday, showsNames, o
                             key={visit.id}
                             variant="labelMedium"
                             numberOfLines={1}
-                            style={[styles.name, {backgroundColor: tone.ground, color: tone.ink}]}>
+                            color={tone.ink}
+                            style={[styles.name, groundOf(tone.ground)]}>
                             {visit.customerName}
                         </Text>
                     ) : (
-                        <View key={visit.id} style={[styles.dot, {backgroundColor: tone.ink}]} />
+                        <View key={visit.id} style={[styles.dot, groundOf(tone.ink)]} />
                     );
                 })}
                 {showsNames && visits.length > shown.length && <Hint small>+{visits.length - shown.length}</Hint>}
