@@ -4,12 +4,12 @@ import {basename} from 'node:path';
 import {beforeAll, expect, inject, test} from 'vitest';
 import {scratchPath} from '../src/device/scratch.node';
 import {ENTITIES} from '../src/entities/registry';
-import * as areas from '../src/screens/areas';
 import {LOCAL_TABLES} from '../src/services/database/put';
 import {endSession} from '../src/services/session';
 import {installDatabase, openLink, RESTING_LINK, startAs} from '../testing/tour/device';
 import {firstUserId, linkTo} from '../testing/tour/links';
 import {installProbe} from '../testing/tour/probe';
+import {TOURED_ROUTES} from '../testing/tour/routes';
 import {openSampleWorkspace} from '../testing/workspace';
 import {openApp} from './support/app';
 
@@ -38,10 +38,6 @@ const LOADED_ON_USE = {
     shapefile: '+proj=',
     Mapbox: 'mapboxgl-canvas',
 };
-
-const ROUTES = Object.values(areas)
-    .flatMap(area => Object.keys(area.screens))
-    .filter(route => !/^(Accounts\/|Sync\/(Conflict|Review)$)/.test(route));
 
 const GROWING_TABLES = [...ENTITIES, ...LOCAL_TABLES]
     .filter(table => ['customer', 'personal'].includes(table.scope))
@@ -112,7 +108,7 @@ test.each(['agent', 'supervisor'])(
         page.on('request', request => request.url().endsWith('.js') && scripts.add(request.url()));
         const faults = faultsOf('Start-up', (await startAs(page, url, firstUserId(database, role))).statements);
         let asked = 0;
-        for (const route of ROUTES) {
+        for (const route of TOURED_ROUTES) {
             const {statements} = await openLink(page, linkTo(database, route));
             faults.push(...faultsOf(route, statements));
             asked += statements.length;
@@ -126,6 +122,6 @@ test.each(['agent', 'supervisor'])(
             );
         expect(librariesIn(built)).toEqual(Object.keys(LOADED_ON_USE));
         expect(librariesIn([...scripts])).toEqual([]);
-        expect(asked).toBeGreaterThan(ROUTES.length);
+        expect(asked).toBeGreaterThan(TOURED_ROUTES.length);
     },
 );
