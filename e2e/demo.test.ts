@@ -4,10 +4,10 @@ import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
 import {openApp, openDemo, WIDTHS} from './support/app';
 
-/** Looks through every byte that the page keeps in its private file system. */
+/** Looks through the page's stored photos, and every byte of its private file system. */
 function storedTraces(page) {
     return page.evaluate(async () => {
-        const traces = [];
+        const traces = (await caches.keys()).filter(name => name.endsWith('/demo'));
         async function search(folder) {
             for await (const entry of folder.values()) {
                 if (entry.kind === 'directory') {
@@ -30,7 +30,8 @@ test.each(WIDTHS)('acceptance 11: the demo blocks an edit, and leaving it remove
     await app.fill('Name', 'Changed');
     await app.tap('Save');
     await app.see('The demo is read-only, so nothing was saved.');
-    expect((await storedTraces(app.page)).length).toBeGreaterThan(0);
+    // Its records are only in memory.
+    expect(await storedTraces(app.page)).toEqual(['field-crm-files/demo']);
 
     await app.tap('Leave the demo');
     await app.see('Open the demo');

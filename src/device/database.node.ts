@@ -7,7 +7,7 @@ import type {Engine, Row} from './sqliteEngine';
 /** Lets tests and benchmarks see each statement. */
 export const statementWatchers = new Set<(sql: string, params: unknown[]) => void>();
 
-export async function openDatabase(name: string): Promise<Engine> {
+export async function openDatabase(name: string, _isThrowaway = false): Promise<Engine> {
     const database = new Database(scratchPath(name));
     database.pragma('synchronous = OFF');
     let last: Database.Statement | undefined;

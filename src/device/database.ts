@@ -9,7 +9,7 @@ type Execute = (
     fail: (error: {message: string}) => void,
 ) => void;
 
-export async function openDatabase(name: string): Promise<Engine> {
+export async function openDatabase(name: string, _isThrowaway = false): Promise<Engine> {
     const database = await new Promise<SQLite.SQLiteDatabase>((opened, failed) => {
         const opening: SQLite.SQLiteDatabase = SQLite.openDatabase(
             {name, location: 'default'},

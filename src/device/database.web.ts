@@ -4,8 +4,9 @@ import type {Engine} from './sqliteEngine';
 
 const worker = wrap<SqliteWorker>(new Worker(new URL('./sqlite.worker.ts', import.meta.url), {type: 'module'}));
 
-export async function openDatabase(name: string): Promise<Engine> {
-    await worker.open(name);
+/** A throwaway database stays in memory, since the browser's file system is slow to write. */
+export async function openDatabase(name: string, isThrowaway = false): Promise<Engine> {
+    await worker.open(name, isThrowaway);
     return {run: (sql, params) => worker.run(name, sql, params), close: () => worker.close(name)};
 }
 

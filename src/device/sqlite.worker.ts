@@ -1,12 +1,24 @@
-import loadSqlite, {type Database, type PreparedStatement, type SAHPoolUtil} from '@sqlite.org/sqlite-wasm';
+import loadSqlite, {
+    type Database,
+    type PreparedStatement,
+    type SAHPoolUtil,
+    type Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import type {Row, SqlValue} from './sqliteEngine';
+import {runStatement} from './wasmStatement';
 
 const CACHED_STATEMENTS = 200;
 const HANDLE_RETRIES = 40;
 
+interface Connection {
+    library: Sqlite3Static;
+    database: Database;
+    statements: Map<string, PreparedStatement>;
+}
+
 const sqlite = loadSqlite();
-const connections = new Map<string, {database: Database; statements: Map<string, PreparedStatement>}>();
+const connections = new Map<string, Connection>();
 let pool: Promise<SAHPoolUtil> | undefined;
 
 async function installPool(retriesLeft = HANDLE_RETRIES): Promise<SAHPoolUtil> {
@@ -26,12 +38,14 @@ async function installPool(retriesLeft = HANDLE_RETRIES): Promise<SAHPoolUtil> {
     }
 }
 
-function prepare(name: string, sql: string): PreparedStatement {
-    const connection = connections.get(name);
-    if (!connection) {
-        throw new Error(`The database ${name} is closed`);
-    }
-    const {database, statements} = connection;
+async function openFile(name: string): Promise<Database> {
+    const files = await (pool ??= installPool());
+    // The database, its journal and temporary files each take a slot. On a full disk, the slots that there are must do.
+    await files.reserveMinimumCapacity(files.getFileCount() + 4).catch(() => {});
+    return new files.OpfsSAHPoolDb(`/${name}`);
+}
+
+function prepare({database, statements}: Connection, sql: string): PreparedStatement {
     const statement = statements.get(sql) ?? database.prepare(sql);
     statements.delete(sql);
     statements.set(sql, statement);
@@ -44,35 +58,19 @@ function prepare(name: string, sql: string): PreparedStatement {
 }
 
 const worker = {
-    async open(name: string): Promise<void> {
-        const files = await (pool ??= installPool());
-        // The database, its journal and temporary files each take a slot. On a full disk, the slots that there are must do.
-        await files.reserveMinimumCapacity(files.getFileCount() + 4).catch(() => {});
-        const database = new files.OpfsSAHPoolDb(`/${name}`);
+    async open(name: string, isThrowaway: boolean): Promise<void> {
+        const library = await sqlite;
+        const database = isThrowaway ? new library.oo1.DB(':memory:') : await openFile(name);
         database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
-        connections.set(name, {database, statements: new Map()});
+        connections.set(name, {library, database, statements: new Map()});
     },
 
     run(name: string, sql: string, params: SqlValue[]): Row[] {
-        const statement = prepare(name, sql);
-        try {
-            if (params.length > 0) {
-                statement.bind(params);
-            }
-            const rows: Row[] = [];
-            // Given an object to fill, the library decodes every column's name again for each row.
-            let names: string[] | undefined;
-            while (statement.step()) {
-                const row: Row = {};
-                (names ??= statement.getColumnNames()).forEach((column, index) => {
-                    row[column] = statement.get(index) as SqlValue;
-                });
-                rows.push(row);
-            }
-            return rows;
-        } finally {
-            statement.reset(true);
+        const connection = connections.get(name);
+        if (!connection) {
+            throw new Error(`The database ${name} is closed`);
         }
+        return runStatement(connection.library, connection.database, prepare(connection, sql), params);
     },
 
     close(name: string): void {

@@ -1,5 +1,6 @@
 /* eslint-disable no-bitwise */
 import {crc32} from '@exodus/bytes/crc.js';
+import {concatBytes} from '@noble/hashes/utils.js';
 import {strToU8, zlibSync} from 'fflate';
 import type {StoredFile} from '../entities/core/fields';
 import {addSampleFile} from './files';
@@ -22,11 +23,11 @@ const SCENES: {soil: Colour; leaf: Colour; cover: number}[] = [
     {soil: [124, 88, 48], leaf: [220, 182, 96], cover: 0.75},
 ];
 
-const uint32 = (value: number) => [value >>> 24, (value >>> 16) & 255, (value >>> 8) & 255, value & 255];
+const uint32 = (value: number) => Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 
-function pngChunk(type: string, data: Iterable<number>): number[] {
-    const body = [...strToU8(type), ...data];
-    return [...uint32(body.length - 4), ...body, ...uint32(crc32(Uint8Array.from(body)))];
+function pngChunk(type: string, data: ArrayLike<number>): Uint8Array {
+    const body = concatBytes(strToU8(type), new Uint8Array(data));
+    return concatBytes(uint32(data.length), body, uint32(crc32(body)));
 }
 
 const ramp = (from: Colour, to: Colour) =>
@@ -53,13 +54,14 @@ function drawField({soil, leaf, cover}: (typeof SCENES)[number]): Uint8Array {
             lines[y * (WIDTH + 1) + x + 1] = paletteIndexAt(x, y, cover);
         }
     }
-    return Uint8Array.from([
-        ...[137, 80, 78, 71, 13, 10, 26, 10],
-        ...pngChunk('IHDR', [...uint32(WIDTH), ...uint32(HEIGHT), 8, 3, 0, 0, 0]),
-        ...pngChunk('PLTE', [...ramp(...SKY), ...ramp(soil, leaf), ...TREES]),
-        ...pngChunk('IDAT', zlibSync(lines)),
-        ...pngChunk('IEND', []),
-    ]);
+    return concatBytes(
+        Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10),
+        pngChunk('IHDR', [...uint32(WIDTH), ...uint32(HEIGHT), 8, 3, 0, 0, 0]),
+        pngChunk('PLTE', [...ramp(...SKY), ...ramp(soil, leaf), ...TREES]),
+        // Compressing would take longer than drawing, while the user waits for the demo.
+        pngChunk('IDAT', zlibSync(lines, {level: 0})),
+        pngChunk('IEND', []),
+    );
 }
 
 const drawn = new WeakMap<Sample, StoredFile[]>();

@@ -1,4 +1,5 @@
 import {derivedId} from '../ids';
+import {remembered} from '../lists';
 import {fold} from '../text';
 
 export const STARTER_CROP_KEYS = ['soybean', 'maize', 'wheat', 'beans', 'cotton', 'rice', 'coffee'] as const;
@@ -14,9 +15,7 @@ const OTHER_NAMES: Record<StarterCropKey, string[]> = {
     coffee: ['cafe'],
 };
 
-export function starterCropId(key: StarterCropKey): string {
-    return derivedId('crop', key);
-}
+export const starterCropId = remembered((key: StarterCropKey) => derivedId('crop', key));
 
 /** The starter crop that a word names, in either language. */
 function starterKeyOf(text: string): StarterCropKey | null {
