@@ -1,10 +1,12 @@
 /* eslint-disable no-bitwise -- a set of stops is a bit mask */
+import {createLastLeave} from './lastLeave';
 import {createLowerBound} from './lowerBound';
 import {EPSILON, finishOf, type RoutingProblem, startOf, type Steps} from './problem';
 import {arrivalAfter, beginningAt} from './timetable';
 
 export const MOST_EXACT_STOPS = 16;
 const LABELS_PER_STEP = 120;
+const NARROW_WIDTH = 20;
 
 /** One way to have made a set of stops. */
 interface Label {
@@ -56,6 +58,7 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
     const {km, stops, minutesPerKm} = problem;
     const [{depart, end, lunch}] = problem.shifts;
     const bounds = createLowerBound(problem);
+    const lastLeaveForWindows = createLastLeave(problem);
     const shortestDrives = stops.map(
         (_, stop) =>
             minutesPerKm * Math.min(...km[stop].filter((__, from) => from !== stop && from !== finishOf(problem))),
@@ -104,6 +107,7 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
         let bound = bounds.fromAmong(next, spanOf(before));
         let isBoundFinal = false;
         let state: State | undefined;
+        let lastForWindows: number | undefined;
         let lastLeave: number | undefined;
         for (let way = 0; way < ways.length; way++) {
             const label = ways[way];
@@ -116,6 +120,9 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
                 continue;
             }
             const leave = begin + stop.serviceMin;
+            if (leave > (lastForWindows ??= lastLeaveForWindows(next, made | (1 << next))) + EPSILON) {
+                continue;
+            }
             state ??= stateWithout(before, at, made | (1 << next), layer);
             if (leave > (lastLeave ??= lastLeaveFrom(next, state)) + EPSILON) {
                 continue;
@@ -142,22 +149,50 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
     }
 
     const deadline = (stop: number) => Math.min(stops[stop].latest + stops[stop].serviceMin, Number.MAX_VALUE);
-    const root = stateFor(stops.map((_, stop) => stop).sort((a, b) => deadline(a) - deadline(b)));
-    root.labels = [[{stop: startOf(problem), km: 0, leave: depart, previous: null}]];
-    let layer = new Map([[0, root]]);
-    let expanded = 0;
-    for (let size = 0; size < stops.length; size++) {
-        const nextLayer = new Map<number, State>();
-        for (const [made, state] of layer) {
-            expanded += expand(made, state, nextLayer) * 2;
-            if (expanded > LABELS_PER_STEP) {
-                expanded = 0;
-                yield size / stops.length;
+    const byDeadline = stops.map((_, stop) => stop).sort((a, b) => deadline(a) - deadline(b));
+    const totalKm = (label: Label) => label.km + km[label.stop][finishOf(problem)];
+
+    function mostPromising(states: [number, State][], count: number): [number, State][] {
+        const rated = states.map(entry => {
+            const [, state] = entry;
+            const least = (way: Label) => way.km + bounds.fromOutside(way.stop, state.remaining, spanOf(state));
+            return {entry, km: Math.min(...state.labels.flat().map(least))};
+        });
+        return rated
+            .sort((a, b) => a.km - b.km)
+            .slice(0, count)
+            .map(({entry}) => entry);
+    }
+
+    /** Goes on from at most `width` sets of each size. */
+    function* sweep(width: number): Steps<{best: Label | undefined; isComplete: boolean}> {
+        const root = stateFor(byDeadline);
+        root.labels = [[{stop: startOf(problem), km: 0, leave: depart, previous: null}]];
+        let layer: [number, State][] = [[0, root]];
+        let isComplete = true;
+        let expanded = 0;
+        for (let size = 0; size < stops.length; size++) {
+            const nextLayer = new Map<number, State>();
+            for (const [made, state] of layer) {
+                expanded += expand(made, state, nextLayer) * 2;
+                if (expanded > LABELS_PER_STEP) {
+                    expanded = 0;
+                    yield width === Infinity ? size / stops.length : 0;
+                }
+            }
+            layer = [...nextLayer].filter(([, state]) => state.labels.length > 0);
+            if (layer.length > width) {
+                layer = mostPromising(layer, width);
+                isComplete = false;
             }
         }
-        layer = nextLayer;
+        const [best] = layer.flatMap(([, state]) => state.labels.flat()).sort((a, b) => totalKm(a) - totalKm(b));
+        return {best, isComplete};
     }
-    const totalKm = (label: Label) => label.km + km[label.stop][finishOf(problem)];
-    const [best] = [...layer.values()].flatMap(state => state.labels.flat()).sort((a, b) => totalKm(a) - totalKm(b));
+
+    // A narrow sweep settles an easy day. On a hard one it finds a shorter route to beat, which cuts the full one down.
+    const narrow = yield* sweep(NARROW_WIDTH);
+    kmToBeat = narrow.best ? totalKm(narrow.best) : kmToBeat;
+    const best = (narrow.isComplete ? undefined : (yield* sweep(Infinity)).best) ?? narrow.best;
     return best ? routeOf(best) : null;
 }

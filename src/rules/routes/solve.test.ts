@@ -80,6 +80,13 @@ describe('one day', () => {
         expect(outcomes.size).toBe(2);
     });
 
+    test.each([
+        ['that no order of its windows lets fit', 1114, 0.4],
+        ['whose first answer is far from the best', 1118, 0.4],
+    ])('a full day %s is proven in few steps', (_, seed, share) => {
+        expect([...solve(madeUpDay(seed, 16, share))].length).toBeLessThan(60);
+    });
+
     test('a long day gives the same order every time, and pauses often on the way', () => {
         const problem = madeUpDay(5, 40, 0.1);
         expect(runToEnd(solve(problem))).toEqual(runToEnd(solve(problem)));
