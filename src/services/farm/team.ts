@@ -125,11 +125,14 @@ export interface Coverage {
 export function coverage(today: CalendarDate): Promise<Coverage[]> {
     const {cadenceDaysA, cadenceDaysB, cadenceDaysC} = currentSession().organization;
     const [a, b, c] = [cadenceDaysA, cadenceDaysB, cadenceDaysC].map(days => addDays(today, -days));
+    // The LIMIT has the visits looked up before the customers are sorted, in an order close to that of their index.
     return db.rows(sql`
-        SELECT ownerId AS agentId, class, count(*) AS customers, sum(EXISTS (
-            SELECT 1 FROM ${Visit} v WHERE v.customerId = c.id AND v.status = 'done' AND v.kind != 'call'
-                AND v.date >= CASE c.class WHEN 'A' THEN ${a} WHEN 'B' THEN ${b} ELSE ${c} END)) AS covered
-        FROM ${Customer} c WHERE status != 'inactive' GROUP BY ownerId, class ORDER BY class`);
+        SELECT ownerId AS agentId, class, count(*) AS customers, sum(isCovered) AS covered FROM (
+            SELECT ownerId, class, EXISTS (
+                SELECT 1 FROM ${Visit} v WHERE v.customerId = c.id AND v.status = 'done' AND v.kind != 'call'
+                    AND v.date >= CASE c.class WHEN 'A' THEN ${a} WHEN 'B' THEN ${b} ELSE ${c} END) AS isCovered
+            FROM ${Customer} c WHERE status != 'inactive' LIMIT -1)
+        GROUP BY ownerId, class ORDER BY class`);
 }
 
 /** The other people's visits on a day, and how many of them are done. */

@@ -62,11 +62,21 @@ function within({seasons, customerId, customerIds, agentId, productId}: NeedFilt
     );
 }
 
+interface Reading {
+    /** Leaves out what was ordered with no plan. It is a condition on the rest, tested before their orders are read. */
+    onlyPlanned?: Sql;
+    /** SQLite would work the dates out even for a total that never reads them. */
+    hasDates?: boolean;
+}
+
 /** Both tables are summed in the order of their indexes, so that nothing has to be sorted. */
-function summedNeeds(filter: NeedFilter, onlyPlanned?: Sql): Sql {
+function summedNeeds(filter: NeedFilter, {onlyPlanned, hasDates = true}: Reading): Sql {
     const grouped = sql`n WHERE ${within(filter)} GROUP BY season, customerId, productId`;
-    const planned = sql`SELECT customerId, season, productId, sum(quantity) AS needed, min(date) AS firstDate,
-            max(date) AS lastDate, (SELECT total(o.packs) FROM ${linesOfNeed}) AS packs
+    const planned = sql`SELECT customerId, season, productId, sum(quantity) AS needed, ${
+        hasDates ? sql`min(date)` : null
+    } AS firstDate,
+            ${hasDates ? sql`max(date)` : null} AS lastDate,
+            (SELECT total(o.packs) FROM ${linesOfNeed}) AS packs
         FROM ${PlanApplication} ${grouped}`;
     return onlyPlanned
         ? sql`${planned} HAVING ${onlyPlanned}`
@@ -78,18 +88,15 @@ function summedNeeds(filter: NeedFilter, onlyPlanned?: Sql): Sql {
 const ownedAndListed = sql`CROSS JOIN ${Customer} c ON c.id = n.customerId CROSS JOIN ${Product} p ON p.id = n.productId`;
 const sold = (line: Sql) => sql`total(${line}.valueCents * (${line}.status = 'confirmed'))`;
 
-/**
- * Every need as a row. Submitted orders count, pending or confirmed; only confirmed ones are sold. `onlyPlanned` leaves
- * out what was ordered with no plan, and is a condition on the rest that is tested before their orders are read.
- */
-function needRows(filter: NeedFilter, onlyPlanned?: Sql): Sql {
+/** Every need as a row. Submitted orders count, pending or confirmed; only confirmed ones are sold. */
+function needRows(filter: NeedFilter, reading: Reading = {}): Sql {
     const gap = sql`CASE WHEN n.needed - n.packs * p.packSize > ${NOTHING} THEN n.needed - n.packs * p.packSize ELSE 0 END`;
     return sql`(SELECT n.*, c.name AS customerName, c.ownerId AS agentId, p.name AS productName, p.doseUnit, p.packSize,
             n.packs * p.packSize AS ordered, ${gap} AS gap,
             round(n.needed * p.listPriceCents / p.packSize) AS potentialCents,
             round(${gap} * p.listPriceCents / p.packSize) AS gapCents,
             CASE WHEN n.packs = 0 THEN 0 ELSE (SELECT ${sold(sql`o`)} FROM ${linesOfNeed}) END AS soldCents
-        FROM (${summedNeeds(filter, onlyPlanned)}) n ${ownedAndListed})`;
+        FROM (${summedNeeds(filter, reading)}) n ${ownedAndListed})`;
 }
 
 export const neededBy = sql`CASE WHEN n.gap = 0 THEN NULL WHEN n.ordered = 0 THEN n.firstDate
@@ -103,9 +110,10 @@ export interface NeedQuery extends NeedFilter {
 }
 
 export function shownNeeds({shown, today, ...filter}: NeedQuery): Sql {
+    const onlyPlanned = allOf(shown === 'open' && sql`max(date) >= ${today}`);
     return shown === 'all'
         ? sql`${needRows(filter)} n WHERE 1`
-        : sql`${needRows(filter, allOf(shown === 'open' && sql`max(date) >= ${today}`))} n WHERE n.gap > 0`;
+        : sql`${needRows(filter, {onlyPlanned})} n WHERE n.gap > 0`;
 }
 
 /** Ranked by value, which counts for less the further off it is needed. */
@@ -132,7 +140,7 @@ export type NeedCell = NeedTotals & Record<'productId' | 'agentId', string>;
 export function needCells(filter: NeedFilter): Promise<NeedCell[]> {
     return db.rows(sql`
         SELECT productId, agentId, total(potentialCents) AS potentialCents, total(gapCents) AS gapCents, 0 AS soldCents
-        FROM ${needRows(filter, allOf())} GROUP BY agentId, productId
+        FROM ${needRows(filter, {onlyPlanned: allOf(), hasDates: false})} GROUP BY agentId, productId
         UNION ALL SELECT n.productId, c.ownerId, 0, 0, ${sold(sql`n`)}
         FROM ${OrderedLine} n ${ownedAndListed} WHERE ${within(filter)} GROUP BY c.ownerId, n.productId`);
 }
