@@ -7,7 +7,7 @@ import {ENTITIES} from '../src/entities/registry';
 import {LOCAL_TABLES} from '../src/services/database/put';
 import {endSession} from '../src/services/session';
 import {installDatabase, openLink, RESTING_LINK, startAs} from '../testing/tour/device';
-import {firstUserId, linkTo} from '../testing/tour/links';
+import {firstRecordId, firstUserId, linkTo} from '../testing/tour/links';
 import {installProbe} from '../testing/tour/probe';
 import {TOURED_ROUTES} from '../testing/tour/routes';
 import {openSampleWorkspace} from '../testing/workspace';
@@ -84,6 +84,19 @@ function faultsOf(route, statements) {
     ].map(fault => `${route} ${fault}`);
 }
 
+async function openDevice() {
+    const url = inject('appUrl');
+    // The page is given its database from a second port.
+    const {page} = await openApp('phone', {
+        url: `${url}manifest.webmanifest`,
+        allowErrors: /left the page's origin/,
+    });
+    await installDatabase(page, url, database.name);
+    await page.clock.setSystemTime(NOW);
+    await page.addInitScript(installProbe);
+    return {page, url};
+}
+
 test('a query per row and a scan are both noticed', () => {
     const byId = {sql: 'SELECT * FROM customer WHERE id = ?', params: ['a']};
     const page = order => ({sql: `SELECT * FROM customer ORDER BY ${order} LIMIT 30`, params: []});
@@ -95,15 +108,7 @@ test('a query per row and a scan are both noticed', () => {
 test.each(['agent', 'supervisor'])(
     'no screen makes a query per row, scans a table or loads a file library, for the %s',
     async role => {
-        const url = inject('appUrl');
-        // The page is given its database from a second port.
-        const {page} = await openApp('phone', {
-            url: `${url}manifest.webmanifest`,
-            allowErrors: /left the page's origin/,
-        });
-        await installDatabase(page, url, database.name);
-        await page.clock.setSystemTime(NOW);
-        await page.addInitScript(installProbe);
+        const {page, url} = await openDevice();
         const scripts = new Set();
         page.on('request', request => request.url().endsWith('.js') && scripts.add(request.url()));
         const faults = faultsOf('Start-up', (await startAs(page, url, firstUserId(database, role))).statements);
@@ -125,3 +130,34 @@ test.each(['agent', 'supervisor'])(
         expect(asked).toBeGreaterThan(TOURED_ROUTES.length);
     },
 );
+
+test('a screen behind others reads nothing after a save, and catches up on its return', async () => {
+    const {page, url} = await openDevice();
+    await startAs(page, url, firstUserId(database, 'supervisor'));
+    const id = firstRecordId(database, 'customer');
+    const readsOrders = ({statements}) => statements.some(({sql}) => /"salesOrder".*LIMIT 30/s.test(sql));
+    const goBack = () => page.evaluate(() => probe.step(() => history.back()));
+
+    expect(readsOrders(await openLink(page, '#/Orders/List'))).toBe(true);
+    await openLink(page, '#/Tasks/Reminders');
+    expect(readsOrders(await goBack())).toBe(false);
+
+    await openLink(page, '#/Tasks/Reminders');
+    await openLink(page, `#/Customers/Form?id=${id}`);
+    const save = await page.getByRole('button', {name: 'Save'}).evaluate(button => probe.step(() => button.click()));
+    expect(save.statements.map(({sql}) => sql)).toContain('COMMIT');
+    expect(readsOrders(save)).toBe(false);
+    expect(readsOrders(await goBack())).toBe(true);
+});
+
+test('a search in a list that was scrolled shows its best match first', async () => {
+    const {page, url} = await openDevice();
+    await startAs(page, url, firstUserId(database, 'supervisor'), '#/Customers/List');
+    const list = page.locator('[role=main] div[tabindex="0"]:not([role])');
+    await list.evaluate(box => probe.step(() => (box.scrollTop = box.scrollHeight)));
+    expect(await list.evaluate(box => box.scrollTop)).toBeGreaterThan(500);
+
+    await page.getByRole('searchbox').fill('ma');
+    await expect.poll(() => list.evaluate(box => box.scrollTop)).toBe(0);
+    expect(await list.getByRole('button').first().innerText()).toMatch(/\bM[aá]/);
+});

@@ -123,8 +123,8 @@ export const sheets = {
     letters: ['Letters', 'Letras'],
     why: {
         encoding: [
-            'The file does not say how its letters are stored, and was read as “{{encoding}}”. If accents look wrong, save it as XLSX or CSV UTF-8.',
-            'O arquivo não informa a codificação das letras e foi lido como “{{encoding}}”. Se os acentos saírem errados, salve-o como XLSX ou CSV UTF-8.',
+            'The file does not say how its letters are stored, and was read as “{{encoding}}”. If accents look wrong, choose another reading, or save it as XLSX or CSV UTF-8.',
+            'O arquivo não informa a codificação das letras e foi lido como “{{encoding}}”. Se os acentos saírem errados, escolha outra leitura ou salve-o como XLSX ou CSV UTF-8.',
         ],
         otherFigure: [
             '{{value}} was read to agree with {{example}} in the same file.',

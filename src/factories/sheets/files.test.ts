@@ -51,6 +51,17 @@ test.each([
     expect(readings).toMatchObject([{id: 'encoding', why: expect.stringContaining(encoding)}]);
 });
 
+test('a file that is not Unicode says how it was read, and can be read another way', async () => {
+    const polish = file(createSinglebyteEncoder('windows-1250')('Nome\nPaweł Wójcik'));
+    const {readings} = await tableOf(polish, columns);
+    expect(readings).toMatchObject([
+        {id: 'encoding', options: expect.arrayContaining([{value: 'windows-1250', label: expect.any(String)}])},
+    ]);
+    const {rows} = await tableOf(polish, columns, {readings: {encoding: 'windows-1250'}});
+    expect(rows.map(row => row.name)).toEqual(['Paweł Wójcik']);
+    expect((await tableOf(file(new TextEncoder().encode('Nome\nPaweł')), columns)).readings).toEqual([]);
+});
+
 test('formatting to the edge of a sheet makes no cells', async () => {
     const formatted = odsRow(odsCell('Name') + odsCell('', 16_383)) + odsRow(odsCell('', 16_384), 1_048_575);
     const books = [odsOf(formatted), xlsxOf([`${xlsxCell('A', 1)}<row r="99999"><c r="SF99999" s="1"/></row>`])];

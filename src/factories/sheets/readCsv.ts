@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import {refuse} from '../../rules/refusal';
 import {countOf} from '../../rules/text';
 import {decodeText, encodingOf, USUAL_ENCODINGS} from '../text';
-import {cleanText, refuseOver, type Sheet, SHEET_LIMITS, unguardFormula} from './sheet';
+import {cleanText, LEGACY_ENCODINGS, refuseOver, type Sheet, SHEET_LIMITS, unguardFormula} from './sheet';
 
 /** In order of preference: a comma also turns up inside numbers and names. */
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -34,8 +34,11 @@ function cellOf(field: string): string {
     return cleanText(field[0] === '=' ? field.replace(/^="([\d./-]*)"$/, '$1') : unguardFormula(field));
 }
 
-export function readCsv(name: string, bytes: Uint8Array): Sheet {
-    const encoding = encodingOf(bytes, {...USUAL_ENCODINGS, ...RARE_ENCODINGS});
+export function readCsv(
+    name: string,
+    bytes: Uint8Array,
+    encoding = encodingOf(bytes, {...USUAL_ENCODINGS, ...RARE_ENCODINGS}),
+): Sheet {
     const text = withPlainLineEnds(decodeText(bytes, encoding));
     if (/^\s*(<[!?a-z]|%PDF|[{[]\s*["{])/i.test(text.slice(0, 1000))) {
         refuse('sheets.notASpreadsheet');
@@ -54,6 +57,7 @@ export function readCsv(name: string, bytes: Uint8Array): Sheet {
     if (meta.truncated && new RegExp(`[^\\s"${separator}]`).test(withoutPadding.slice(meta.cursor))) {
         refuseOver('rows');
     }
-    const rareEncoding = Object.values(RARE_ENCODINGS).find(rare => rare === encoding);
-    return {name, separator, rareEncoding, rows: data.map(row => row.map(cellOf))};
+    const readAs = (chosen: string) => readCsv(name, bytes, chosen);
+    const letters = encoding && encoding in LEGACY_ENCODINGS ? {encoding, readAs} : undefined;
+    return {name, separator, letters, rows: data.map(row => row.map(cellOf))};
 }

@@ -3,7 +3,7 @@ import {Refusal, refuse} from '../../rules/refusal';
 import {bodyOf, carryDown, cellAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
 import {findHeader, type Header, unitIn} from './header';
-import type {Cell, Sheet} from './sheet';
+import {type Cell, LEGACY_ENCODINGS, type Sheet, WESTERN_ENCODING} from './sheet';
 
 /** The user's corrections to what the importer worked out. */
 export interface TableChoices {
@@ -54,6 +54,17 @@ function locate(sheets: Sheet[], columns: Columns, choices: TableChoices) {
     return {sheet, header, titles, rivals};
 }
 
+function encodingReading(chosen: string): Reading {
+    return {
+        id: 'encoding',
+        title: t('sheets.letters'),
+        why: t('sheets.why.encoding', {encoding: chosen}),
+        options: Object.entries(LEGACY_ENCODINGS).map(([value, label]) => ({value, label})),
+        chosen,
+        guessed: chosen !== WESTERN_ENCODING,
+    };
+}
+
 function prepareReaders(
     table: Table<Columns>,
     used: [string, Column][],
@@ -95,11 +106,13 @@ function prepareReaders(
  * `pause` is awaited between batches of rows, and may throw to cancel.
  */
 export async function readTable<C extends Columns>(
-    sheets: Sheet[],
+    found: Sheet[],
     columns: C,
     choices: TableChoices = {},
     pause?: (done: number) => Promise<void>,
 ): Promise<Table<C>> {
+    const encoding = choices.readings?.encoding;
+    const sheets = found.map(each => (encoding && each.letters ? each.letters.readAs(encoding) : each));
     const {sheet, header, titles, rivals} = locate(sheets, columns, choices);
     const source = sheets[sheet];
     const width = source.rows.reduce((widest, row) => Math.max(widest, row.length), 0);
@@ -120,8 +133,8 @@ export async function readTable<C extends Columns>(
         const why = t('sheets.why.otherSheets', {sheet: source.name, others: rivals.map(({name}) => name).join(', ')});
         tell('sheet', t('sheets.sheet'), why);
     }
-    if (source.rareEncoding) {
-        tell('encoding', t('sheets.letters'), t('sheets.why.encoding', {encoding: source.rareEncoding}));
+    if (source.letters) {
+        table.readings.push(encodingReading(source.letters.encoding));
     }
     if (table.missing.length > 0) {
         return table;

@@ -8,9 +8,27 @@ export interface Sheet {
     rows: Cell[][];
     /** Set when the sheet came from a text file. */
     separator?: string;
-    /** Set when that file's letters were read in an encoding that is easily mistaken. */
-    rareEncoding?: string;
+    /** Set when that file is not Unicode, and so cannot say how its letters are stored. */
+    letters?: {encoding: string; readAs(encoding: string): Sheet};
 }
+
+export const WESTERN_ENCODING = 'windows-1252';
+
+/** What Excel's plain "CSV" may be, by the decoder's name for it. */
+export const LEGACY_ENCODINGS: Record<string, string> = {
+    [WESTERN_ENCODING]: 'Windows-1252 (ã é ç)',
+    macintosh: 'Mac Roman (Excel, Mac)',
+    'windows-1250': 'Windows-1250 (ł č ő)',
+    'windows-1251': 'Windows-1251 (ж я)',
+    'windows-1253': 'Windows-1253 (λ ω)',
+    'windows-1254': 'Windows-1254 (ğ ş ı)',
+    'windows-1255': 'Windows-1255 (ש)',
+    'windows-1256': 'Windows-1256 (ع)',
+    shift_jis: 'Shift-JIS (日本語)',
+    gbk: 'GBK (简体)',
+    big5: 'Big5 (繁體)',
+    'euc-kr': 'EUC-KR (한국어)',
+};
 
 export const SHEET_LIMITS = {
     fileMb: 20,

@@ -34,7 +34,7 @@ export default function InspectionForm({visitId}: {visitId: string}) {
                     title={title}
                     subtitle={file.project.title}
                     draftKey={`inspection/${visitId}`}
-                    load={() => reportToEdit(visitId)}
+                    load={() => reportToEdit({file, visit, inspection})}
                     save={async report =>
                         (await confirmYields(file.project, report.findings)) && saveInspection(visitId, report)
                     }>

@@ -55,8 +55,11 @@ type Report = Pick<DraftOf<typeof Inspection>, 'findings' | 'progressPct' | 'use
 export const inspectedCrops = ({kind, crops}: Project) => (kind === 'cropCosts' ? crops : []);
 
 /** The report so far, or a new one that starts from each plan's stage and latest estimate. */
-export async function reportToEdit(visitId: string): Promise<Report> {
-    const {file, visit, inspection} = await loadInspection(visitId);
+export async function reportToEdit({
+    file,
+    visit,
+    inspection,
+}: Awaited<ReturnType<typeof loadInspection>>): Promise<Report> {
     const plans = inspection ? [] : await plansOfCustomer(visit.customerId);
     const fresh = inspectedCrops(file.project).map(({key, areaHa, yieldKgHa}) => {
         const plan = plans.find(({id}) => id === key);

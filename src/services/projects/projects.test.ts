@@ -25,7 +25,7 @@ import {today} from '../clock';
 import {db, removeRecord, saveRecord, sql, updateRecord} from '../database';
 import {getPlan} from '../harvest/plans';
 import {listAlerts} from './alerts';
-import {dueByInspection, reportToEdit, saveInspection} from './inspections';
+import {dueByInspection, loadInspection, reportToEdit, saveInspection} from './inspections';
 import {awaitingMyDecision, listProjects, stageTotals} from './pipeline';
 import {fillFromPlans} from './plans';
 import {loadProject} from './projectFile';
@@ -271,7 +271,7 @@ describe('follow-through', () => {
         await updateRecord(HarvestPlan, w.plan.id, {status: 'planned', harvestedKg: null, actualHarvestDate: null});
         const fields = {customerId, projectId, agentId: w.users.agent.id, date: today(), zone: 'UTC'};
         const {id: visitId} = await saveRecord(Visit, {...fields, status: 'done'});
-        const fresh = await reportToEdit(visitId);
+        const fresh = await reportToEdit(await loadInspection(visitId));
         const finding = {...fresh.findings[0], stage: 'Flowering'};
         const report = {...fresh, findings: [finding]};
         const estimates = () => db.find(YieldEstimate, sql`visitId = ${visitId}`);
