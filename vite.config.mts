@@ -1,5 +1,6 @@
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
+import {resolve} from 'node:path';
 import {defineConfig, type Plugin} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 
@@ -89,7 +90,14 @@ export default defineConfig(({mode}) => ({
         }),
     ],
     define: {global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined', __DEV__: String(mode !== 'production')},
-    resolve: {extensions, alias: [{find: /^react-native$/, replacement: 'react-native-web'}]},
+    resolve: {
+        extensions,
+        alias: [
+            {find: /^react-native$/, replacement: 'react-native-web'},
+            // The patched build; the one that it names for browsers is minified.
+            {find: /^jschardet$/, replacement: resolve('node_modules/jschardet/dist/jschardet.esm.js')},
+        ],
+    },
     optimizeDeps: {
         entries: ['index.html'],
         exclude: ['@sqlite.org/sqlite-wasm'],
