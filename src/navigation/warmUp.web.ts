@@ -5,11 +5,11 @@ import {type RouteName, TABS} from './routes';
 
 const AFTER_START_MS = 1000;
 
-/** What a working day opens over and over. */
+/** What a working day opens over and over. Not the route, whose dragging library would hold up a tap as it loads. */
 const DAILY: RouteName[] = [
     ...TABS.map(tab => tab.root),
     ...(['Customers/List', 'Customers/Detail', 'Visits/Detail', 'Visits/Form', 'Visits/Due'] as const),
-    ...(['Properties/Detail', 'Harvest/Detail', 'Projects/Detail', 'Visits/Week', 'Visits/Route'] as const),
+    ...(['Properties/Detail', 'Harvest/Detail', 'Projects/Detail', 'Visits/Week'] as const),
 ];
 
 /**

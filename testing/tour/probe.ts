@@ -72,7 +72,11 @@ export function installProbe(waitsForSlices?: boolean): void {
     new MutationObserver(mutations => {
         stillFrames = 0;
         for (const mutation of mutations) {
-            changed.push(...(mutation.addedNodes.length > 0 ? mutation.addedNodes : [mutation.target]));
+            // A list that drops the blank spacer under its rows shows nothing new.
+            const isBlank =
+                mutation.type === 'childList' &&
+                ![...mutation.removedNodes].some(node => node.hasChildNodes() || node.textContent);
+            changed.push(...(mutation.addedNodes.length > 0 || isBlank ? mutation.addedNodes : [mutation.target]));
             for (const node of mutation.addedNodes) {
                 if (node instanceof HTMLLinkElement && node.rel === 'modulepreload') {
                     loadingChunks++;
