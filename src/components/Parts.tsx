@@ -19,16 +19,20 @@ function useInViewFirst<Props>(parts: Part<Props>[]): Part<Props>[] {
     return showsAll ? parts : first;
 }
 
-const Guarded = memo(({load, ...props}: {load: Loader<object>}) => (
-    <CrashBoundary
-        fallback={(error, retry) => (
-            <Banner tone="bad" action={{label: t('common.retry'), onPress: retry}}>
-                {explain(error)}
-            </Banner>
-        )}>
-        <Lazy load={load} props={props} />
-    </CrashBoundary>
-));
+const Guarded = memo(({load, ...props}: {load: Loader<object>}) => {
+    // Units and currency come with the session, and a part formats with them without asking for it.
+    useSession();
+    return (
+        <CrashBoundary
+            fallback={(error, retry) => (
+                <Banner tone="bad" action={{label: t('common.retry'), onPress: retry}}>
+                    {explain(error)}
+                </Banner>
+            )}>
+            <Lazy load={load} props={props} />
+        </CrashBoundary>
+    );
+});
 
 /** What the other areas add to this place. One that crashes takes only itself down. */
 export function Parts<Slot extends keyof Slots>({slot, props}: {slot: Slot; props: Slots[Slot]}) {

@@ -4,11 +4,12 @@ import type {Entity, RecordOf} from '../entities/core/entity';
 import {usePlace} from '../navigation/context';
 import {getRecord, type Page} from '../services/database';
 import type {Store} from '../services/database/store';
+import {useSteady} from './useSteady';
 
 const PAGE_SIZE = 30;
 const BACKGROUND_REFRESH_MS = 400;
 const LOOK_EVERY_MS = 50;
-const FRESH_MS = 60_000;
+export const FRESH_MS = 60_000;
 
 export const queryClient = new QueryClient({
     // The database is local, so being offline must not pause a read. A minute keeps "today" from going stale.
@@ -22,10 +23,22 @@ let generation = 0;
 /** Changes whenever what was read may have become outdated. */
 export const readsGeneration = () => generation;
 
+/** Invalidating restarts only a read that is in front and has an answer. Any other would end outdated and pass for fresh. */
+function outdateReadsUnderWay(): void {
+    for (const query of queryClient.getQueryCache().findAll({fetchStatus: 'fetching'})) {
+        if (!query.isActive() || query.state.data === undefined) {
+            const outdate = () =>
+                queryClient.invalidateQueries({queryKey: query.queryKey, exact: true}, {cancelRefetch: false});
+            query.promise?.then(outdate, () => {});
+        }
+    }
+}
+
 export function refreshReads(): Promise<void> {
     generation++;
     // A screen that opens later must not act on an outdated answer. Lists keep their pages, and so their place.
     queryClient.removeQueries({type: 'inactive', predicate: ({queryKey}) => queryKey[1] !== 'pages'});
+    outdateReadsUnderWay();
     return queryClient.invalidateQueries();
 }
 
@@ -138,6 +151,18 @@ export function usePages<Filter, Item>(
     });
     const {data, error, hasNextPage, fetchNextPage, isPlaceholderData} = result;
     const items = useMemo(() => data?.pages.flat(), [data]);
+    const key = JSON.stringify(filter);
+    const isStillOf = useSteady((askedKey: string) => askedKey === key);
+
+    // A list asks only once at its end, and a refresh that is under way or that follows takes the place of that read.
+    async function loadMore(): Promise<void> {
+        const shown = data?.pages.length ?? 0;
+        for (let isOwed = hasNextPage; isOwed && isStillOf(key); ) {
+            const next = await fetchNextPage({cancelRefetch: false});
+            isOwed = next.hasNextPage && !next.error && next.data?.pages.length === shown;
+        }
+    }
+
     return {
         data: items,
         error,
@@ -145,8 +170,8 @@ export function usePages<Filter, Item>(
         get isCurrent() {
             return !result.isFetching;
         },
-        key: JSON.stringify(filter),
+        key,
         isOfOldFilter: isPlaceholderData,
-        loadMore: () => void (hasNextPage && fetchNextPage({cancelRefetch: false})),
+        loadMore: () => void loadMore(),
     };
 }

@@ -1,27 +1,37 @@
-import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import type {Place, ShownPlace} from '../../navigation/context';
 import {today} from '../../services/clock';
-import {catchUpReads, readsGeneration, refreshReads} from '../useRead';
+import {catchUpReads, FRESH_MS, readsGeneration, refreshReads} from '../useRead';
 
 const CHECK_DAY_EVERY_MS = 60_000;
 
+const thisMoment = () => ({time: Date.now(), day: today()});
+
 /**
  * Draws and reads the screen again, keeping its state, when the user comes back to the app, a new day begins, or the
- * screen returns to the front and something has changed meanwhile.
+ * screen returns to the front after a change or a while. What is late or missed depends on the clock alone.
  */
 export function useFreshPlace(place: Place, isFocused: boolean): ShownPlace {
-    const [moment, setMoment] = useState({});
+    const [moment, setMoment] = useState(thisMoment);
     const inFront = useRef(isFocused);
-    const leftAt = useRef<string>(null);
+    const leftAt = useRef<number>(null);
+
+    const onReturn = useEffectEvent(() => {
+        if (moment.day !== today()) {
+            void refreshReads();
+        }
+        if (leftAt.current !== readsGeneration() || Date.now() - moment.time > FRESH_MS) {
+            setMoment(thisMoment());
+        }
+    });
 
     useLayoutEffect(() => {
-        const now = `${today()} ${readsGeneration()}`;
         inFront.current = isFocused;
-        if (isFocused && leftAt.current && leftAt.current !== now) {
-            setMoment({});
+        if (isFocused && leftAt.current !== null) {
+            onReturn();
         }
-        leftAt.current = isFocused ? null : now;
+        leftAt.current = isFocused ? null : readsGeneration();
     }, [isFocused]);
 
     useEffect(() => {
@@ -29,12 +39,11 @@ export function useFreshPlace(place: Place, isFocused: boolean): ShownPlace {
             return;
         }
         void catchUpReads();
-        const day = today();
         const renew = () => {
-            setMoment({});
+            setMoment(thisMoment());
             void refreshReads();
         };
-        const timer = setInterval(() => today() !== day && renew(), CHECK_DAY_EVERY_MS);
+        const timer = setInterval(() => today() !== moment.day && renew(), CHECK_DAY_EVERY_MS);
         const returning = AppState.addEventListener('change', state => state === 'active' && renew());
         return () => {
             clearInterval(timer);
