@@ -1,10 +1,11 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {chardet} from 'jschardet';
 
-/** The encodings that a file may be in: the detector's name for each, and the decoder's. */
-export type Encodings = Record<string, string>;
-
-export const USUAL_ENCODINGS: Encodings = {
+/**
+ * The detector's name for each encoding, and the decoder's. There is one 8-bit encoding, since among several it only
+ * guesses, and "JOSÉ" becomes "JOS…".
+ */
+const ENCODINGS: Record<string, string> = {
     ascii: 'utf-8',
     'utf-8': 'utf-8',
     'utf-16': 'utf-16le',
@@ -13,9 +14,10 @@ export const USUAL_ENCODINGS: Encodings = {
     cp1252: 'windows-1252',
 };
 
-export function encodingOf(bytes: Uint8Array, among = USUAL_ENCODINGS): string | undefined {
-    const options = {includeEncodings: Object.keys(among), compatNames: false, maxBytes: Number.MAX_SAFE_INTEGER};
-    return among[String(chardet.detect(bytes, options).encoding)];
+export function encodingOf(bytes: Uint8Array): string {
+    const options = {includeEncodings: Object.keys(ENCODINGS), compatNames: false, maxBytes: Number.MAX_SAFE_INTEGER};
+    // It names none for 8-bit text with control codes, such as the end mark of DOS.
+    return ENCODINGS[chardet.detect(bytes, options).encoding ?? 'cp1252'];
 }
 
 /** Not the platform's decoder: Node 20's reads the dashes and quotes of Windows-1252 as control codes. */

@@ -66,6 +66,14 @@ export const boundaries = {
         'The coordinates are not in degrees, and cannot be converted from the projection “{{name}}”. Export the file in latitude and longitude (WGS 84).',
         'As coordenadas não estão em graus e não podem ser convertidas da projeção “{{name}}”. Exporte o arquivo em latitude e longitude (WGS 84).',
     ],
+    unshifted: [
+        'The file is on an old datum and does not say how to shift it, so the fields may lie up to a few hundred metres from their place. Their areas are right. For exact places, export the file in SIRGAS 2000 or WGS 84.',
+        'O arquivo usa um datum antigo e não informa como convertê-lo, então os talhões podem ficar até algumas centenas de metros fora do lugar. As áreas estão certas. Para a posição exata, exporte o arquivo em SIRGAS 2000 ou WGS 84.',
+    ],
+    garbled: [
+        'Some names have broken letters, such as “{{name}}”. Export the file again as UTF-8, or rename them after the import. If a zipped shapefile has a .cpg file, taking it out may be enough.',
+        'Alguns nomes têm letras corrompidas, como “{{name}}”. Exporte o arquivo de novo em UTF-8, ou renomeie-os depois de importar. Se o zip do shapefile tiver um arquivo .cpg, pode bastar retirá-lo.',
+    ],
     badCoordinate: [
         'The coordinate “{{value}}” cannot be read. Coordinates need a decimal point, as in -53.45,-24.95.',
         'Não foi possível ler a coordenada “{{value}}”. As coordenadas usam ponto decimal, como em -53.45,-24.95.',

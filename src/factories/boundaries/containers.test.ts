@@ -50,3 +50,33 @@ it.each([
     expect(fields.map(field => field.name)).toEqual(['Plot 1', 'Plot 3']);
     expect(problems).toEqual([{where: 'Feature 2', message: expect.stringContaining('20,000')}]);
 });
+
+it.each([
+    ['a .cpg that wrongly says UTF-8', 'latin1', 'UTF-8'],
+    ['a .cpg that wrongly says Windows-1252', 'utf8', '1252'],
+])('warns of the broken names that come of %s', async (_, encoding, cpg) => {
+    const parts = {'a.shp': shapefileOf([box]), 'a.dbf': tableOf(Buffer.from('Talhão', encoding))};
+    expect((await read(zipSync({...parts, 'a.cpg': strToU8(cpg)}))).warnings).toEqual([
+        expect.stringContaining('.cpg'),
+    ]);
+    expect(await read(zipSync(parts))).toMatchObject({fields: [{name: 'Talhão'}], warnings: []});
+});
+
+it.each([
+    ['+proj=longlat +ellps=aust_SA +no_defs', 1],
+    ['GEOGCS["Tokyo",DATUM["D_Tokyo",SPHEROID["Bessel",6377397.155,299.15]],UNIT["Degree",0.0174532925199433]]', 1],
+    [
+        'GEOGCS["SAD69",DATUM["D_South_American_1969",SPHEROID["GRS",6378160,298.25]],UNIT["Degree",0.0174532925199433]]',
+        0,
+    ],
+    ['+proj=longlat +ellps=intl +towgs84=-206,168,-4', 0],
+    ['+proj=longlat +ellps=GRS80 +no_defs', 0],
+])('warns of an old datum only when it cannot be shifted: %s', async (prj, warnings) => {
+    const reading = await read(zipSync({'a.shp': shapefileOf([box]), 'a.prj': strToU8(prj)}));
+    expect([reading.fields.length, reading.warnings.length]).toEqual([1, warnings]);
+});
+
+it('reads a KMZ that is named .kml inside a zip', async () => {
+    const kmz = zipSync({'doc.kml': strToU8(kmlOf(placemark('Sede', box)))});
+    expect((await read(zipSync({'farm.kml': kmz}))).fields).toMatchObject([{name: 'Sede'}]);
+});

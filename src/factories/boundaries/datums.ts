@@ -1,3 +1,5 @@
+import proj4 from 'proj4';
+
 /** A .prj names Brazil's older datums without their shift to WGS 84, about 70 m. These are EPSG 15485 and 6193. */
 const DATUM_SHIFTS: [RegExp, string][] = [
     [
@@ -38,4 +40,18 @@ export function withDatumShift(prj: string): string {
         const [code] = DATUM_CODES.find(([, pattern]) => pattern.test(name)) ?? [];
         return code ? `DATUM["EPSG_${code}"` : datum;
     });
+}
+
+/** The equator's radius in WGS 84, and in every datum that lies within a few metres of it. */
+const MODERN_RADIUS = 6_378_137;
+
+/** Whether a projection is on an older ellipsoid with no shift, which proj4 would take for none being needed. */
+export function isUnshifted(projection: string): boolean {
+    try {
+        const {a, datum} = new proj4.Proj(projection) as unknown as {a: number; datum: {datum_params?: number[]}};
+        return Math.abs(a - MODERN_RADIUS) > 5 && !datum.datum_params;
+    } catch {
+        // The coordinates are then read as they stand.
+        return false;
+    }
 }

@@ -43,6 +43,8 @@ export interface LayerContent {
     features: RawFeature[];
     /** A projection that the file names and that could not be converted. */
     unknownProjection?: string;
+    /** Its datum is an old one, and its shift to WGS 84 is not known. */
+    isUnshifted?: boolean;
 }
 
 /** One shapefile, KML, GPX or GeoJSON. It is read only when it is chosen. */

@@ -111,7 +111,13 @@ async function layersInZip(zip: NamedBytes, depth: number, spent: Spent): Promis
         } else if (/\.shp$/i.test(path)) {
             layers.push(shapefileLayer(path, entries));
         } else if (/(kml|gpx|jsonl?)$/i.test(path)) {
-            layers.push(textLayer(layerName(/(^|[/\\])doc\.kml$/i.test(path) ? zip.name : path), load));
+            const name = /(^|[/\\])doc\.kml$/i.test(path) ? zip.name : path;
+            // A KMZ is often renamed to .kml, and only its content tells.
+            const bytes = name === path && /kml$/i.test(path) ? await load().catch(() => null) : null;
+            const isKmz = bytes && startsWith(bytes, ZIP);
+            layers.push(
+                ...(isKmz ? await layersInZip({name, bytes}, depth + 1, spent) : [textLayer(layerName(name), load)]),
+            );
         }
     }
     return layers;

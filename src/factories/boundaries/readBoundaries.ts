@@ -18,6 +18,8 @@ export interface LayerReading {
     fields: FoundField[];
     /** The features that could not be taken. */
     problems: {where: string; message: string}[];
+    /** What may be wrong with the fields that were taken. */
+    warnings: string[];
     /** Why the layer as a whole gave nothing. */
     refusal?: Refusal;
 }
@@ -28,6 +30,9 @@ export interface BoundaryFile {
     chosen: number;
     reading: LayerReading;
 }
+
+/** A letter that could not be decoded, or one of UTF-8 that was read as Windows-1252. */
+const GARBLED = /\ufffd|Ã[¡-º]/;
 
 const noPause: Pause = async () => {};
 
@@ -42,8 +47,8 @@ async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
     });
 }
 
-async function measure({features, unknownProjection}: LayerContent, pause: Pause): Promise<LayerReading> {
-    const reading: LayerReading = {fields: [], problems: []};
+async function measure({features, unknownProjection, isUnshifted}: LayerContent, pause: Pause): Promise<LayerReading> {
+    const reading: LayerReading = {fields: [], problems: [], warnings: []};
     const names = namesOf(features);
     let isInMetres = false;
     for (const [index, feature] of features.entries()) {
@@ -66,6 +71,13 @@ async function measure({features, unknownProjection}: LayerContent, pause: Pause
             name: unknownProjection ?? '',
         });
     }
+    if (isUnshifted) {
+        reading.warnings.push(t('boundaries.unshifted'));
+    }
+    const garbled = reading.fields.find(({name}) => GARBLED.test(name));
+    if (garbled) {
+        reading.warnings.push(t('boundaries.garbled', {name: garbled.name}));
+    }
     return reading;
 }
 
@@ -76,7 +88,7 @@ export async function readLayer(layer: Layer, pause = noPause): Promise<LayerRea
         return await measure(content, done => pause((1 + done) / 2));
     } catch (error) {
         if (error instanceof Refusal) {
-            return {fields: [], problems: [], refusal: error};
+            return {fields: [], problems: [], warnings: [], refusal: error};
         }
         throw error;
     }

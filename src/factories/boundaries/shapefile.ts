@@ -1,7 +1,7 @@
 import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
 import {parseDbf, parseShp} from 'shpjs';
 import {refuse} from '../../rules/refusal';
-import {withDatumShift} from './datums';
+import {isUnshifted, withDatumShift} from './datums';
 import {
     assertFeatureCount,
     assertPointCount,
@@ -128,5 +128,9 @@ export async function readShapefile({shp, dbf, prj, cpg}: Parts, pause: Pause): 
             }
         });
     }
-    return {features, unknownProjection: projection && (/^PROJCR?S\["([^"]{1,80})/.exec(projection)?.[1] ?? undefined)};
+    return {
+        features,
+        unknownProjection: projection && (/^PROJCR?S\["([^"]{1,80})/.exec(projection)?.[1] ?? undefined),
+        isUnshifted: !!projection && isUnshifted(projection),
+    };
 }

@@ -44,12 +44,25 @@ test.each([
     ['macintosh', 'João Gonçalves,São José da Conceição,Inês Antônio,Sebastião Araújo'],
     ['windows-1251', 'Иван Петров,Мария Соколова,Сергей Кузнецов'],
     ['shift_jis', '山田太郎,佐藤はなこ,すずき農園'],
-])('reads %s, and says so', async (encoding, names) => {
+])('warns of a file in %s, and reads it once that is chosen', async (encoding, names) => {
     const encode = encoding === 'shift_jis' ? createMultibyteEncoder : createSinglebyteEncoder;
-    const {rows, readings} = await tableOf(file(encode(encoding)(`Nome\n${names.replace(/,/g, '\n')}`)), columns);
+    const saved = file(encode(encoding)(`Nome\n${names.replace(/,/g, '\n')}`));
+    expect((await tableOf(saved, columns)).readings).toMatchObject([{id: 'encoding', guessed: true}]);
+    const {rows, readings} = await tableOf(saved, columns, {readings: {encoding}});
     expect(rows.map(row => row.name).join()).toBe(names);
-    expect(readings).toMatchObject([{id: 'encoding', why: expect.stringContaining(encoding)}]);
+    expect(readings).toMatchObject([{id: 'encoding', chosen: encoding}]);
 });
+
+test.each(['Guaraí', 'Galiléia', 'SÃO JOSÉ DA BELA VISTA', 'CAMPESTRE DE GOIÁS', 'Nº 5', 'CONCEIÇÃO'])(
+    'reads a short Windows-1252 file that holds only %s, with or without the end mark of DOS',
+    async name => {
+        for (const end of ['', '\x1a']) {
+            const bytes = Buffer.from(`NOME;NOTAS\r\n${name};PR\r\n${end}`, 'latin1');
+            const table = await tableOf(file(bytes), columns);
+            expect(table).toMatchObject({rows: [{name}], readings: [{id: 'encoding', guessed: false}]});
+        }
+    },
+);
 
 test('a file that is not Unicode says how it was read, and can be read another way', async () => {
     const polish = file(createSinglebyteEncoder('windows-1250')('Nome\nPaweł Wójcik'));

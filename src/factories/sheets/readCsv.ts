@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
 import {refuse} from '../../rules/refusal';
 import {countOf} from '../../rules/text';
-import {decodeText, encodingOf, USUAL_ENCODINGS} from '../text';
-import {cleanText, LEGACY_ENCODINGS, refuseOver, type Sheet, SHEET_LIMITS, unguardFormula} from './sheet';
+import {decodeText, encodingOf} from '../text';
+import {cleanText, refuseOver, type Sheet, SHEET_LIMITS, unguardFormula, WESTERN_ENCODING} from './sheet';
 
 /** In order of preference: a comma also turns up inside numbers and names. */
 const SEPARATORS = ['\t', ';', '|', ','];
-/** What Excel's plain "CSV" is on a Mac, and on Cyrillic and Japanese Windows. */
-const RARE_ENCODINGS = {'mac-roman': 'macintosh', cp1251: 'windows-1251', cp932: 'shift_jis'};
+/** What the letters of other encodings turn into in Windows-1252: rare signs, or a run of accents. */
+const GARBLED = /[\x80-\x9f‹›‡‰ƒŽ]|[À-ÿ]{4}|Ã[¡-º]/;
 const MOST_LINES = 2 ** 20 + 1;
 const SAMPLE = {characters: 50_000, rows: 100};
 
@@ -34,11 +34,7 @@ function cellOf(field: string): string {
     return cleanText(field[0] === '=' ? field.replace(/^="([\d./-]*)"$/, '$1') : unguardFormula(field));
 }
 
-export function readCsv(
-    name: string,
-    bytes: Uint8Array,
-    encoding = encodingOf(bytes, {...USUAL_ENCODINGS, ...RARE_ENCODINGS}),
-): Sheet {
+export function readCsv(name: string, bytes: Uint8Array, encoding = encodingOf(bytes)): Sheet {
     const text = withPlainLineEnds(decodeText(bytes, encoding));
     if (/^\s*(<[!?a-z]|%PDF|[{[]\s*["{])/i.test(text.slice(0, 1000))) {
         refuse('sheets.notASpreadsheet');
@@ -57,7 +53,7 @@ export function readCsv(
     if (meta.truncated && new RegExp(`[^\\s"${separator}]`).test(withoutPadding.slice(meta.cursor))) {
         refuseOver('rows');
     }
-    const readAs = (chosen: string) => readCsv(name, bytes, chosen);
-    const letters = encoding && encoding in LEGACY_ENCODINGS ? {encoding, readAs} : undefined;
+    const readAs = (chosen: string) => readCsv(name, bytes, chosen).rows;
+    const letters = encoding === WESTERN_ENCODING ? {looksWrong: GARBLED.test(text), readAs} : undefined;
     return {name, separator, letters, rows: data.map(row => row.map(cellOf))};
 }

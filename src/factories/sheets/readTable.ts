@@ -3,7 +3,7 @@ import {Refusal, refuse} from '../../rules/refusal';
 import {bodyOf, carryDown, cellAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
 import {findHeader, type Header, unitIn} from './header';
-import {type Cell, LEGACY_ENCODINGS, type Sheet, WESTERN_ENCODING} from './sheet';
+import {type Cell, OFFERED_ENCODINGS, type Sheet, WESTERN_ENCODING} from './sheet';
 
 /** The user's corrections to what the importer worked out. */
 export interface TableChoices {
@@ -54,14 +54,14 @@ function locate(sheets: Sheet[], columns: Columns, choices: TableChoices) {
     return {sheet, header, titles, rivals};
 }
 
-function encodingReading(chosen: string): Reading {
+function encodingReading(looksWrong: boolean, chosen = WESTERN_ENCODING): Reading {
     return {
         id: 'encoding',
         title: t('sheets.letters'),
         why: t('sheets.why.encoding', {encoding: chosen}),
-        options: Object.entries(LEGACY_ENCODINGS).map(([value, label]) => ({value, label})),
+        options: Object.entries(OFFERED_ENCODINGS).map(([value, label]) => ({value, label})),
         chosen,
-        guessed: chosen !== WESTERN_ENCODING,
+        guessed: looksWrong,
     };
 }
 
@@ -112,7 +112,9 @@ export async function readTable<C extends Columns>(
     pause?: (done: number) => Promise<void>,
 ): Promise<Table<C>> {
     const encoding = choices.readings?.encoding;
-    const sheets = found.map(each => (encoding && each.letters ? each.letters.readAs(encoding) : each));
+    const sheets = found.map(each =>
+        encoding && each.letters ? {...each, rows: each.letters.readAs(encoding)} : each,
+    );
     const {sheet, header, titles, rivals} = locate(sheets, columns, choices);
     const source = sheets[sheet];
     const width = source.rows.reduce((widest, row) => Math.max(widest, row.length), 0);
@@ -134,7 +136,7 @@ export async function readTable<C extends Columns>(
         tell('sheet', t('sheets.sheet'), why);
     }
     if (source.letters) {
-        table.readings.push(encodingReading(source.letters.encoding));
+        table.readings.push(encodingReading(source.letters.looksWrong, encoding));
     }
     if (table.missing.length > 0) {
         return table;

@@ -9,13 +9,13 @@ export interface Sheet {
     /** Set when the sheet came from a text file. */
     separator?: string;
     /** Set when that file is not Unicode, and so cannot say how its letters are stored. */
-    letters?: {encoding: string; readAs(encoding: string): Sheet};
+    letters?: {looksWrong: boolean; readAs(encoding: string): Cell[][]};
 }
 
 export const WESTERN_ENCODING = 'windows-1252';
 
-/** What Excel's plain "CSV" may be, by the decoder's name for it. */
-export const LEGACY_ENCODINGS: Record<string, string> = {
+/** What Excel's plain "CSV" may be, by the decoder's name for it. UTF-8 is for a file with a few broken letters. */
+export const OFFERED_ENCODINGS: Record<string, string> = {
     [WESTERN_ENCODING]: 'Windows-1252 (ã é ç)',
     macintosh: 'Mac Roman (Excel, Mac)',
     'windows-1250': 'Windows-1250 (ł č ő)',
@@ -28,6 +28,7 @@ export const LEGACY_ENCODINGS: Record<string, string> = {
     gbk: 'GBK (简体)',
     big5: 'Big5 (繁體)',
     'euc-kr': 'EUC-KR (한국어)',
+    'utf-8': 'UTF-8',
 };
 
 export const SHEET_LIMITS = {

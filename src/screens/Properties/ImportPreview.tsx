@@ -47,7 +47,7 @@ interface Props {
 }
 
 export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
-    const {fields, layers, problems, refusal, isRegional} = preview;
+    const {fields, layers, problems, warnings, refusal, isRegional} = preview;
     const {back} = useNavigator();
     const {colors} = useAppTheme();
     const isWide = useIsWide();
@@ -134,6 +134,11 @@ export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
                 <Banner tone="bad">{refusal ? explain(refusal) : t('boundaries.noneFound')}</Banner>
             )}
             {problems.length > 0 && <NotTaken problems={problems} />}
+            {warnings.map(warning => (
+                <Banner key={warning} tone="warning">
+                    {warning}
+                </Banner>
+            ))}
             {isRegional && picked.length === 0 && <Banner>{t('boundaries.pickYours')}</Banner>}
             {!asPlots && farm.boundary && <Banner>{t('boundaries.replacesBoundary')}</Banner>}
             {doubt && <Banner tone="warning">{doubt}</Banner>}
