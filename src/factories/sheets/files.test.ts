@@ -75,6 +75,19 @@ test('a file that is not Unicode says how it was read, and can be read another w
     expect((await tableOf(file(new TextEncoder().encode('Nome\nPaweł')), columns)).readings).toEqual([]);
 });
 
+test.each(['LE', 'BE'])('reads UTF-16%s that is mostly figures and has no byte-order mark', async order => {
+    const bytes = Buffer.from(`Nome;Preço${'\r\n1001;1234567,89'.repeat(9)}`, 'utf16le');
+    const {rows} = await tableOf(file(order === 'BE' ? bytes.swap16() : bytes), columns);
+    expect(rows[8]).toMatchObject({name: '1001', price: 1234567.89});
+});
+
+test('a blank text far from the table is no cell', async () => {
+    const blanks =
+        '<row r="2"><c r="XFD2" t="s"><v>0</v></c></row><row r="1048576"><c r="A1048576" t="s"><v>1</v></c></row>';
+    const bytes = xlsxOf([xlsxCell('A', 1) + blanks], '<si><t xml:space="preserve"> </t></si><si><t/></si>');
+    expect(await readSheets(file(bytes))).toMatchObject([{rows: [[1]]}]);
+});
+
 test('formatting to the edge of a sheet makes no cells', async () => {
     const formatted = odsRow(odsCell('Name') + odsCell('', 16_383)) + odsRow(odsCell('', 16_384), 1_048_575);
     const books = [odsOf(formatted), xlsxOf([`${xlsxCell('A', 1)}<row r="99999"><c r="SF99999" s="1"/></row>`])];
