@@ -8,7 +8,7 @@ import {listDue} from './due';
 import {seasonDashboard, totalsOf} from './harvest/dashboard';
 import {flaggedPlanIds} from './harvest/land';
 import {listClassProposals} from './insights/classes';
-import {readGlance} from './insights/glance';
+import {readGlance, readSeasonSales} from './insights/glance';
 import {listNeeds} from './insights/needs';
 import {readBoard} from './trade/logistics';
 import {listOrders} from './trade/orders';
@@ -34,6 +34,7 @@ async function stepsOf(work) {
 
 const TOTALS = {
     'season at a glance': () => readGlance(season, today),
+    'season’s sales': () => readSeasonSales(season),
     dashboard: () => seasonDashboard({season}),
     'harvest totals': () => totalsOf({season}),
     'plans over their area': () => flaggedPlanIds(season),

@@ -7,20 +7,23 @@ import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Table} from '../../components/Table';
-import {useRead} from '../../components/useRead';
+import {useRead, useReadWhen} from '../../components/useRead';
 import {t} from '../../locales';
 import {formatMoney, formatNumber, formatPercent} from '../../locales/format';
 import {formatMass} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import {seasonOf} from '../../rules/seasons';
 import {today} from '../../services/clock';
-import {type NamedTotals, readGlance} from '../../services/insights/glance';
+import {type NamedTotals, readGlance, readSeasonSales} from '../../services/insights/glance';
 import {layout} from '../../styles/layout';
 
 const MEASURES = ['potential', 'sold', 'gap'] as const;
 
 function Glance({season, glance}: {season: string; glance: Awaited<ReturnType<typeof readGlance>>}) {
-    const {totals, converted, prospects, covered, customers} = glance;
+    const {converted, prospects, covered, customers} = glance;
+    const {data, error} = useReadWhen(glance.season === season, readSeasonSales, season);
+    // They come later than the rest, and another season's must not stand beside it meanwhile.
+    const sales = data?.season === glance.season ? data : undefined;
     const {go} = useNavigator();
     const colorOf = useCropColor();
     const crops = glance.crops.filter(crop => crop.expectedKg + crop.deliveredKg > 0);
@@ -51,7 +54,7 @@ function Glance({season, glance}: {season: string; glance: Awaited<ReturnType<ty
                     figures={[
                         ...MEASURES.map(measure => ({
                             label: t(`opportunities.${measure}`),
-                            value: formatMoney(totals[`${measure}Cents`], 0),
+                            value: sales ? formatMoney(sales.totals[`${measure}Cents`], 0) : '…',
                             onPress: () => openNeeds(),
                         })),
                         {
@@ -90,8 +93,14 @@ function Glance({season, glance}: {season: string; glance: Awaited<ReturnType<ty
                     </Row>
                 ))}
             </Section>
-            {totalsTable(t('evaluation.glance.byAgent'), t('common.agent'), glance.byAgent, 'agentId')}
-            {totalsTable(t('evaluation.glance.byProduct'), t('orders.product'), glance.byProduct, 'productId')}
+            <Loaded reading={{data: sales, error}}>
+                {({byAgent, byProduct}) => (
+                    <>
+                        {totalsTable(t('evaluation.glance.byAgent'), t('common.agent'), byAgent, 'agentId')}
+                        {totalsTable(t('evaluation.glance.byProduct'), t('orders.product'), byProduct, 'productId')}
+                    </>
+                )}
+            </Loaded>
         </>
     );
 }

@@ -30,7 +30,8 @@ export function listConverted(season: Season, page: Page): Promise<Pick<Customer
     );
 }
 
-export async function readGlance(season: Season, today: CalendarDate) {
+/** The slow part of the glance, as it goes through every need of the season. */
+export async function readSeasonSales(season: Season) {
     const cells = await needCells({seasons: [season]});
     const names = byId(
         await db.rows<{id: string; name: string}>(sql`SELECT id, name FROM ${User}
@@ -40,12 +41,13 @@ export async function readGlance(season: Season, today: CalendarDate) {
         [...groupBy(cells, cell => cell[part])]
             .map(([id, rows]) => ({id, name: names.get(id)?.name ?? '', ...sumOf(rows)}))
             .sort((a, b) => b.potentialCents - a.potentialCents || (a.id < b.id ? -1 : 1));
-    const covered = await coverage(today);
+    return {season, totals: sumOf(cells), byProduct: by('productId'), byAgent: by('agentId')};
+}
 
+export async function readGlance(season: Season, today: CalendarDate) {
+    const covered = await coverage(today);
     return {
-        totals: sumOf(cells),
-        byProduct: by('productId'),
-        byAgent: by('agentId'),
+        season,
         crops: await db.rows<Pick<Crop, 'id' | 'name' | 'sackKg'> & {expectedKg: number; deliveredKg: number}>(sql`
             SELECT c.id, c.name, c.sackKg, COALESCE(planned.kg, 0) AS expectedKg,
                 (SELECT total(netKg) FROM ${ProductionReceipt} WHERE season = ${season} AND cropId = c.id) AS deliveredKg

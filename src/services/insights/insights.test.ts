@@ -25,7 +25,7 @@ import {upcomingReminders} from '../reminders';
 import {decideProposal} from '../trade/credit';
 import {readEvaluation, totalOf} from './evaluation';
 import {bookVisitForNeed, draftOrderForNeed, draftOrderForVisit} from './followUp';
-import {listConverted, readGlance} from './glance';
+import {listConverted, readGlance, readSeasonSales} from './glance';
 import {listNeeds, totalNeeds} from './needs';
 import {signalsOf} from './signals';
 
@@ -266,7 +266,7 @@ test('only a prospect who becomes active is converted', async () => {
 test('every total of the season equals the sum of the rows that it opens', async () => {
     await (await openSampleWorkspace()).actAs('supervisor');
     const query = {seasons: [seasonOf(today())], today: today(), shown: 'all'};
-    const glance = await readGlance(query.seasons[0], today());
+    const glance = {...(await readGlance(query.seasons[0], today())), ...(await readSeasonSales(query.seasons[0]))};
     const opened = [
         [glance.totals, {}],
         ...glance.byProduct.map(row => [row, {productId: row.id}]),
