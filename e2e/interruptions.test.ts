@@ -24,7 +24,7 @@ async function killAndReopen(app, profile) {
     return openApp('phone', {profile, url});
 }
 
-test('a kill in the middle of a visit keeps the check-in, the notes and a half-typed task', async () => {
+test('a kill in the middle of a visit keeps the check-in, the notes, a half-typed figure and a task', async () => {
     const [farm, profile] = [await openFarm(), scratchFolder()];
     await farm.actAs('admin');
     const visit = await farm.addVisit({agentId: farm.users.admin.id});
@@ -32,6 +32,9 @@ test('a kill in the middle of a visit keeps the check-in, the notes and a half-t
     await app.open('Visits/Detail', {id: visit.id});
     await app.tap('Check in');
     await app.see('In progress', {exact: true});
+    await app.tap('Add an observation');
+    await app.fill('Count', '3,5,');
+    await app.page.waitForTimeout(1500);
     // From here on the record's own save never comes round, as if the kill came just before it.
     await app.page.evaluate(() => {
         const schedule = window.setTimeout;
@@ -41,11 +44,12 @@ test('a kill in the middle of a visit keeps the check-in, the notes and a half-t
     await app.tap('Add a need');
     await app.fill('What needs doing', 'Send a seed');
     await app.page.waitForTimeout(1000);
-    await app.see('Saving');
 
     app = await killAndReopen(app, profile);
     await app.see('GPS ±8 m · on the property');
     await valueOf(app, 'Notes for the grower').toBe('Spray by Friday.');
+    await valueOf(app, 'Count').toBe('3,5,');
+    await app.fill('Count', '3.5');
     await app.see('All saved');
     await app.tap('Add a need');
     await valueOf(app, 'What needs doing').toBe('Send a seed');

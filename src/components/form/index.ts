@@ -8,3 +8,4 @@ export {ReasonSheet} from './ReasonSheet';
 export {type SelectExtras, SelectField, SelectInput} from './SelectField';
 export {FieldLabel, TextBox, TextField} from './TextField';
 export {type FieldProps, type InputProps, useField, usePropose} from './useField';
+export {TypedTextsContext} from './useTypedText';

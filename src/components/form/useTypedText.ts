@@ -1,7 +1,7 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 
 /** What was typed in each of a form's numbers, dates and times, by field, and a way to write its draft again. */
-export const TypedTextsContext = createContext<{texts: Map<string, string>; keep(): void} | null>(null);
+export const TypedTextsContext = createContext<{texts: Map<string, string>; keep?(): void} | null>(null);
 
 /**
  * Keeps the text as it was typed while it still means the value, and prints the value when something else sets it.
@@ -23,7 +23,7 @@ export function useTypedText<Value>(
     useEffect(() => {
         if (name && draft && isTyped && draft.texts.get(name) !== text) {
             draft.texts.set(name, text);
-            draft.keep();
+            draft.keep?.();
         }
     }, [draft, name, isTyped, text]);
 

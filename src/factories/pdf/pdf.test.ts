@@ -99,7 +99,7 @@ describe('the PDF kit', () => {
     test('wrapping keeps every character and no line is too wide', () => {
         fc.assert(
             fc.property(fc.string({maxLength: 200}), fc.integer({min: 1, max: 40}), (text, width) => {
-                const lines = wrap(text, width, piece => piece.length);
+                const lines = [...wrap(text, width, piece => piece.length)];
                 expect(lines.join('').replace(/ /g, '')).toBe(text.replace(/ /g, ''));
                 expect(Math.max(...lines.map(line => line.length))).toBeLessThanOrEqual(width);
             }),

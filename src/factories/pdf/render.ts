@@ -59,13 +59,13 @@ function drawBlock(sheet: Sheet, block: Block): void | Promise<void> {
     }
 }
 
-function drawMasthead(sheet: Sheet, {organization, title, subtitle}: PdfContent): void {
+async function drawMasthead(sheet: Sheet, {organization, title, subtitle}: PdfContent): Promise<void> {
     sheet.box(0, 0, PAGE.width, 10, COLORS.accent);
     sheet.y = 40;
-    sheet.flow(organization, {...STYLES.subheading, color: COLORS.accent});
-    sheet.flow(title, STYLES.title);
+    await sheet.flow(organization, {...STYLES.subheading, color: COLORS.accent});
+    await sheet.flow(title, STYLES.title);
     if (subtitle) {
-        sheet.flow(subtitle, {size: 12, color: COLORS.muted});
+        await sheet.flow(subtitle, {size: 12, color: COLORS.muted});
     }
     sheet.rule(sheet.y + 8);
     sheet.y += 18;
@@ -103,7 +103,7 @@ export async function render(content: PdfContent, onProgress?: (fraction: number
     const typefaces = await embedTypefaces(document, textsIn(content));
     const sheet = new Sheet(document, typefaces);
 
-    drawMasthead(sheet, content);
+    await drawMasthead(sheet, content);
     for (const [at, block] of content.blocks.entries()) {
         if (block) {
             await drawBlock(sheet, block);

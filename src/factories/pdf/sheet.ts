@@ -5,6 +5,7 @@ import {wrap} from './wrap';
 export const PAGE = {width: 595.28, height: 841.89, left: 48, top: 62, bottom: 780};
 export const WIDTH = PAGE.width - 2 * PAGE.left;
 export const BLOCK_GAP = 10;
+const TURN_MS = 40;
 
 export const COLORS = {
     ink: rgb(0.1, 0.11, 0.1),
@@ -43,6 +44,7 @@ export class Sheet {
     y = 0;
     /** Headings wait for the block after them, so that none is left alone at the foot of a page. */
     private waiting: {height: number; draw(): void}[] = [];
+    private restedAt = Date.now();
 
     constructor(readonly document: PDFDocument, private readonly faces: Typefaces) {
         this.newPage();
@@ -74,7 +76,7 @@ export class Sheet {
     }
 
     wrap(text: string, style: TextStyle, width = WIDTH, maxLines = Infinity): string[] {
-        const lines = wrap(text.trim(), width, piece => this.widthOf(piece, style));
+        const lines = [...wrap(text.trim(), width, piece => this.widthOf(piece, style))];
         return lines.length > maxLines ? [...lines.slice(0, maxLines - 1), `${lines[maxLines - 1]}…`] : lines;
     }
 
@@ -90,12 +92,25 @@ export class Sheet {
     }
 
     /** Running text, which may go on to the next pages. */
-    flow(text: string, style: TextStyle): void {
-        const lines = this.wrap(text, style);
+    async flow(text: string, style: TextStyle): Promise<void> {
+        const lines: string[] = [];
+        for (const line of wrap(text.trim(), WIDTH, piece => this.widthOf(piece, style))) {
+            lines.push(line);
+            await this.breathe();
+        }
         this.reserve(Math.min(2, lines.length) * leadingOf(style));
         for (const line of lines) {
             this.reserve(leadingOf(style));
             this.y += this.write([line], PAGE.left, this.y, style);
+            await this.breathe();
+        }
+    }
+
+    /** Lets the screen draw now and then, since other scripts are slow to shape. */
+    private async breathe(): Promise<void> {
+        if (Date.now() - this.restedAt > TURN_MS) {
+            await new Promise(resolve => setTimeout(resolve));
+            this.restedAt = Date.now();
         }
     }
 

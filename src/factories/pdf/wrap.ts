@@ -7,6 +7,8 @@ const JOINS = /\u094d|\u09cd|\u0a4d|\u0acd|\u0c4d|\u0ccd|\u0d4d|\u1039|\u17d2|\u
 const MARK = /\p{M}|\p{Emoji_Modifier}/u;
 /** Longer than any syllable or emoji, so that a row of punctuation still breaks. */
 const LONGEST_PIECE = 12;
+/** More than a line holds. A whole Chinese paragraph is one word, and shaping it only to measure it takes seconds. */
+const LONGEST_WORD = 400;
 
 /** The pieces of a word that a line may break between. */
 function piecesOf(word: string): string[] {
@@ -25,30 +27,27 @@ function piecesOf(word: string): string[] {
     return pieces;
 }
 
-/** Breaks at spaces and line ends, and inside a word only when it is wider than a whole line. */
-export function wrap(text: string, width: number, widthOf: (piece: string) => number): string[] {
+/** Breaks at spaces and line ends, and inside a word only when it is wider than a whole line. It measures as it goes. */
+export function* wrap(text: string, width: number, widthOf: (piece: string) => number): Generator<string> {
     const space = widthOf(' ');
-    return text.split(/\r\n|[\r\n]/).flatMap(paragraph => {
-        const lines = [''];
-        let used = 0;
-        const put = (piece: string, pieceWidth: number, gap: string) => {
-            const needed = used > 0 && gap ? space + pieceWidth : pieceWidth;
-            if (used > 0 && used + needed > width + 0.01) {
-                lines.push(piece);
-                used = pieceWidth;
-            } else {
-                lines[lines.length - 1] += used > 0 ? gap + piece : piece;
-                used += needed;
-            }
-        };
+    for (const paragraph of text.split(/\r\n|[\r\n]/)) {
+        let [line, used] = ['', 0];
         for (const word of paragraph.split(/[ \t]+/).filter(Boolean)) {
-            const wordWidth = widthOf(word);
-            if (wordWidth <= width + 0.01) {
-                put(word, wordWidth, ' ');
-            } else {
-                piecesOf(word).forEach((piece, index) => put(piece, widthOf(piece), index === 0 ? ' ' : ''));
+            const fits = word.length <= LONGEST_WORD && widthOf(word) <= width + 0.01;
+            let gap = ' ';
+            for (const piece of fits ? [word] : piecesOf(word)) {
+                const pieceWidth = widthOf(piece);
+                const needed = used > 0 && gap ? space + pieceWidth : pieceWidth;
+                if (used > 0 && used + needed > width + 0.01) {
+                    yield line;
+                    [line, used] = [piece, pieceWidth];
+                } else {
+                    line += used > 0 ? gap + piece : piece;
+                    used += needed;
+                }
+                gap = '';
             }
         }
-        return lines;
-    });
+        yield line;
+    }
 }

@@ -25,7 +25,6 @@ function useRecorder({id, updatedAt}: VisitFile['visit']) {
     const [recorder] = useState(() => createRecorder(id));
     useEffect(() => void recorder.follow(updatedAt), [recorder, updatedAt]);
     useEffect(() => {
-        void attempt(recorder.resume);
         const leaving = AppState.addEventListener('change', recorder.save);
         return () => {
             leaving.remove();
@@ -40,6 +39,8 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
     const {setParams} = useNavigator();
     const recorder = useRecorder(visit);
     const {main, menu, isEditable, askWhenLeft, overlay} = useVisitActions(file, recorder);
+    const canCorrect = isEditable && !visit.signature;
+    useEffect(() => void attempt(() => recorder.resume(canCorrect)), [recorder, canCorrect]);
     const isUnderWay = visit.status === 'in_progress';
     const view = chosenView ?? (isUnderWay || visit.status === 'done' ? 'record' : 'briefing');
     const views = (['briefing', 'record'] as const).map(value => ({value, label: t(`farm.views.${value}`)}));

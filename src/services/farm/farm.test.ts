@@ -108,6 +108,24 @@ describe('the record', () => {
         expect((await stored()).observations[0].count).toBe(3);
     });
 
+    test('a figure that could not be saved comes back, unless its field has been filled since', async () => {
+        const recorder = createRecorder(farm.visit.id);
+        const parts = [NaN, -3, NaN].map(count => ({...observation.parse({id: newId()}), count}));
+        ['3,5,', '-3', '?'].forEach((text, at) => recorder.texts.set(`${parts[at].id}.count`, text));
+        recorder.change({observations: parts});
+        await recorder.save();
+        const [first, second, third] = (await stored()).observations;
+        await updateRecord(Visit, farm.visit.id, {observations: [first, second, {...third, count: 7}]});
+
+        const reopened = createRecorder(farm.visit.id);
+        await reopened.resume(false);
+        expect(reopened.state.getState().problems).toEqual([]);
+        await reopened.resume(true);
+        await reopened.save();
+        expect(reopened.state.getState().typed.observations.map(seen => seen.count)).toEqual([NaN, -3, 7]);
+        expect(reopened.texts.get(`${first.id}.count`)).toBe('3,5,');
+    });
+
     test('saves by itself, and only what was touched', async () => {
         createRecorder(farm.visit.id).change({notes: 'Typed'});
         await updateRecord(Visit, farm.visit.id, {internalNotes: 'From another device'});

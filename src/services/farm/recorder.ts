@@ -4,7 +4,7 @@ import {createStore} from 'zustand/vanilla';
 import {parse} from '../../entities/core/parse';
 import {Visit} from '../../entities/Visit';
 import {type Problem, Refusal} from '../../rules/refusal';
-import {updateRecord} from '../database';
+import {db, updateRecord} from '../database';
 import {draftOf} from '../drafts';
 import {beginWork} from '../unsavedWork';
 
@@ -19,6 +19,11 @@ interface RecorderState {
     error: unknown;
 }
 
+/** A figure that could not be saved. Its name is its part's id and its field. JSON writes NaN as null. */
+type Figure = {name: string; text: string; value: number | null};
+type Draft = FieldRecord & {figures: Figure[]};
+
+const LISTS = ['observations', 'recommendations'] as const;
 const SAVE_EVERY_MS = 700;
 
 function problemsIn(typed: Partial<FieldRecord>): Problem[] {
@@ -45,6 +50,34 @@ function savable(value: unknown, path: string, problems: Problem[]): unknown {
         : Object.fromEntries(Object.entries(value).map(([key, part]) => [key, inside(part, key)]));
 }
 
+function figuresLeftOut({typed, problems}: RecorderState, texts: Map<string, string>): Figure[] {
+    return problems.flatMap(({path}) => {
+        const [list, index, field] = path.split('.') as [(typeof LISTS)[number], string, string];
+        const part: Record<string, unknown> | undefined = typed[list]?.[Number(index)];
+        const name = `${part?.id}.${field}`;
+        const text = texts.get(name);
+        return text === undefined ? [] : [{name, text, value: part?.[field] as number}];
+    });
+}
+
+/** The lists that hold these figures, with each put back unless its field has been filled since. */
+function withFigures(record: FieldRecord, figures: Figure[]): Partial<FieldRecord> {
+    const lists: Partial<FieldRecord> = {};
+    for (const {name, value} of figures) {
+        const [id, field] = name.split('.');
+        for (const list of LISTS) {
+            const parts: Record<string, unknown>[] = lists[list] ?? record[list];
+            const part = parts.find(one => one.id === id && [null, value].includes(one[field] as number));
+            if (part) {
+                Object.assign(lists, {
+                    [list]: parts.map(one => (one === part ? {...part, [field]: value ?? NaN} : one)),
+                });
+            }
+        }
+    }
+    return lists;
+}
+
 /**
  * Saves a visit's record as it is typed. Only the parts that were touched are written. Between a keystroke and its save,
  * a draft holds them, so that a kill or a failed write loses nothing.
@@ -53,15 +86,19 @@ export function createRecorder(visitId: string) {
     const state = createStore<RecorderState>(() => ({typed: {}, problems: [], isSaving: false, error: null}));
     const saving = new Mutex();
     let unsaved: Partial<FieldRecord> = {};
-    const draft = draftOf<FieldRecord>(`visitRecord/${visitId}`);
+    const draft = draftOf<Draft>(`visitRecord/${visitId}`);
+    const texts = new Map<string, string>();
     let beingSaved: Partial<FieldRecord> = {};
     let endWork: (() => void) | undefined;
     let savedAt = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     // The save that follows reports a full disk.
-    const keepDraft = (kept: Partial<FieldRecord>) =>
-        (Object.keys(kept).length > 0 ? draft?.write(kept) : draft?.clear())?.catch(() => {});
+    function keepDraft(kept: Partial<FieldRecord>) {
+        const figures = figuresLeftOut(state.getState(), texts);
+        const isEmpty = Object.keys(kept).length + figures.length === 0;
+        return (isEmpty ? draft?.clear() : draft?.write({...kept, figures}))?.catch(() => {});
+    }
 
     /** Never rejects: a failure shows in the state. */
     const save = () =>
@@ -97,19 +134,24 @@ export function createRecorder(visitId: string) {
         unsaved = {...unsaved, ...changes};
         timer ??= setTimeout(save, SAVE_EVERY_MS);
         endWork ??= beginWork();
-        void keepDraft({...beingSaved, ...unsaved});
         state.setState({typed, problems: problemsIn(typed), isSaving: true});
+        void keepDraft({...beingSaved, ...unsaved});
     }
 
     return {
         state,
         save,
         change,
-        /** Takes up what was typed here and never reached the database. */
-        async resume(): Promise<void> {
-            const kept = await draft?.read();
-            if (kept) {
-                change({...kept, ...state.getState().typed});
+        /** Each figure as it was typed, by its part's id and its field. */
+        texts,
+        /** Takes up what was typed here and never reached the database. Figures come back only where they can be corrected. */
+        async resume(canCorrect: boolean): Promise<void> {
+            const {figures = [], ...kept} = (await draft?.read()) ?? {};
+            const stored = canCorrect && figures.length > 0 && (await db.require(Visit, visitId));
+            const restored = {...kept, ...(stored && withFigures({...stored, ...kept}, figures))};
+            figures.forEach(({name, text}) => texts.set(name, texts.get(name) ?? text));
+            if (Object.keys(restored).length > 0) {
+                change({...restored, ...state.getState().typed});
             }
         },
         /** Once another screen or device has changed the visit, what was typed and saved here gives way to it. */

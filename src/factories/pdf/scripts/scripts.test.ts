@@ -131,5 +131,5 @@ test.each([
     ['กินเกลือ', 4, ['กิน', 'เกลื', 'อ']],
     ['कक्षा', 4, ['क', 'क्षा']],
 ])('%s breaks between its syllables, and keeps its punctuation', (text, width, lines) => {
-    expect(wrap(text, width, piece => piece.length)).toEqual(lines);
+    expect([...wrap(text, width, piece => piece.length)]).toEqual(lines);
 });

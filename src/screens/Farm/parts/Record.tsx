@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {AttachmentList} from '../../../components/attachments';
 import {Banner} from '../../../components/Banner';
-import {TextBox} from '../../../components/form';
+import {TextBox, TypedTextsContext} from '../../../components/form';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {TaskSection} from '../../../components/tasks/TaskSection';
@@ -54,7 +54,7 @@ function Findings({file, recorder, isEditable}: Props) {
     }
 
     return (
-        <>
+        <TypedTextsContext value={recorder}>
             <PartList
                 field="observations"
                 parts={observations}
@@ -96,7 +96,7 @@ function Findings({file, recorder, isEditable}: Props) {
                 editor={props => <RecommendationEditor {...props} {...context} />}
                 row={(advice, props) => <RecommendationRow {...props} advice={advice} file={file} />}
             />
-        </>
+        </TypedTextsContext>
     );
 }
 

@@ -101,6 +101,7 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn}: Ed
             <FieldRow>
                 <NumberInput
                     label={t('farm.count')}
+                    name={`${part.id}.count`}
                     value={part.count}
                     error={errorOf('count')}
                     onChange={count => onChange({count})}
@@ -162,6 +163,7 @@ export function RecommendationEditor({
                     <NumberInput
                         label={t('farm.dose')}
                         unit={{label: `${part.doseUnit}/${area.label}`, factor: 1 / area.factor}}
+                        name={`${part.id}.dosePerHa`}
                         value={part.dosePerHa}
                         error={errorOf('dosePerHa')}
                         onChange={dosePerHa => onChange({dosePerHa})}
@@ -170,6 +172,7 @@ export function RecommendationEditor({
                 <NumberInput
                     label={t('farm.area')}
                     unit={area}
+                    name={`${part.id}.areaHa`}
                     value={part.areaHa}
                     error={errorOf('areaHa')}
                     onChange={areaHa => onChange({areaHa})}
