@@ -217,6 +217,9 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.see('Crops by season');
         await (await app.control(/^Beans · 30 ha · Planned · 1 Dec 2026/)).scrollIntoViewIfNeeded();
         await app.shot('property-crops');
+        // Each month's name stands at a tick, which is the text's own border.
+        const month = app.page.getByRole('main').getByText('Dec', {exact: true}).first();
+        expect(await month.evaluate(name => getComputedStyle(name).borderLeftWidth)).toBe('1px');
     });
 
     test('a season is copied after a preview, and a plan can be deleted and brought back', async () => {

@@ -1,5 +1,6 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {act, render, screen} from '@testing-library/react-native';
+import {useState} from 'react';
 import {Text} from 'react-native';
 import {openEmptyWorkspace} from '../../testing/workspace';
 import {Organization} from '../entities';
@@ -11,7 +12,7 @@ import {updateRecord} from '../services/database';
 import {currentSession, endSession} from '../services/session';
 import {useFreshPlace} from './frame/useFreshPlace';
 import {Parts} from './Parts';
-import {queryClient, refreshReads, usePages, useRead} from './useRead';
+import {queryClient, refreshReads, usePages, useRead, useReadToEdit} from './useRead';
 
 const PLACE = {route: 'Home/Hub', params: {}};
 
@@ -103,6 +104,32 @@ describe('a change that lands in the middle of a read', () => {
         await table.answerAll();
         expect(screen.toJSON().children).toEqual(['60']);
     });
+});
+
+test.each(['new', 'old'])('a form opened right after a change waits for the %s value, then stays open', async value => {
+    const table = slowTable(['old']);
+    const Fields = ({rows}) => <Text>{`${useState(rows)[0]}`}</Text>;
+    function Form() {
+        const {data} = useReadToEdit(table.read, null);
+        return data ? <Fields rows={data} /> : <Text>loading</Text>;
+    }
+    const Detail = ({children}) => useRead(table.read, null) && children;
+    await show(<Detail />);
+    await table.answerAll();
+    await table.change([value]);
+    screen.rerender(
+        <Frame isFocused>
+            <Detail>
+                <Form />
+            </Detail>
+        </Frame>,
+    );
+    expect(screen.toJSON().children).toEqual(['loading']);
+    await table.answerAll();
+    expect(screen.toJSON().children).toEqual([value]);
+    await table.change(['newer']);
+    expect(screen.toJSON().children).toEqual([value]);
+    await table.answerAll();
 });
 
 describe('a screen that returns to the front with nothing saved', () => {

@@ -1,5 +1,5 @@
-import {keepPreviousData, QueryClient, useInfiniteQuery, useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {keepPreviousData, QueryClient, useInfiniteQuery, useIsFetching, useQuery} from '@tanstack/react-query';
+import {useMemo, useRef} from 'react';
 import type {Entity, RecordOf} from '../entities/core/entity';
 import {usePlace} from '../navigation/context';
 import {getRecord, type Page} from '../services/database';
@@ -116,6 +116,18 @@ export function useReadWhen<Args extends unknown[], Data>(
         enabled: isDue && isInFront,
     });
     return {data, error};
+}
+
+/** For a form that opens with what was read. It waits while the answer of the screen before is being read again. */
+export function useReadToEdit<Args extends unknown[], Data>(
+    read: (...args: Args) => Promise<Data>,
+    ...args: Args
+): Reading<Data> {
+    const {data, error} = useRead(read, ...args);
+    const isBeingRead = useIsFetching({queryKey: [idOf(read), args], exact: true}) > 0;
+    const hasOpened = useRef(false);
+    hasOpened.current ||= data !== undefined && !isBeingRead;
+    return {data: hasOpened.current ? data : undefined, error};
 }
 
 export function useRecord<E extends Entity>(entity: E, id: string | null | undefined): Reading<RecordOf<E> | null> {

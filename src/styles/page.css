@@ -37,6 +37,7 @@ main:focus {
     position: relative;
     box-sizing: border-box;
     margin: 0;
+    border: 0 solid;
     font-size: 14px;
     text-align: left;
     white-space: pre-wrap;

@@ -5,7 +5,7 @@ import {FieldRow, Form, MoneyField, NumberInput, SelectField, useField} from '..
 import {Hint} from '../../components/Hint';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {useReadToEdit} from '../../components/useRead';
 import {Project} from '../../entities/Project';
 import {loanProblems, loanTerms} from '../../entities/projectParts';
 import {financingProblems} from '../../entities/projectReadiness';
@@ -163,7 +163,7 @@ function FirstInstalment({project}: {project: Project}) {
 
 export default function FinancingForm({id}: {id: string}) {
     return (
-        <Loaded reading={useRead(loadProject, id)} screenTitle={t('finance.title')}>
+        <Loaded reading={useReadToEdit(loadProject, id)} screenTitle={t('finance.title')}>
             {file => (
                 <Form<Financing, Project>
                     title={t('finance.title')}

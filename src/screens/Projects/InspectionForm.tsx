@@ -3,7 +3,7 @@ import {Banner} from '../../components/Banner';
 import {ChoiceField, FieldRow, Form, NumberField, TextField} from '../../components/form';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {useReadToEdit} from '../../components/useRead';
 import {USES_OF_FUNDS} from '../../entities/Inspection';
 import {cropLabel} from '../../factories/projects/projectFile';
 import type {Inspection} from '../../entities/Inspection';
@@ -28,7 +28,7 @@ async function confirmYields(project: Project, findings: Inspection['findings'] 
 export default function InspectionForm({visitId}: {visitId: string}) {
     const title = t('projects.inspections.report');
     return (
-        <Loaded reading={useRead(loadInspection, visitId)} screenTitle={title}>
+        <Loaded reading={useReadToEdit(loadInspection, visitId)} screenTitle={title}>
             {({file, visit, inspection}) => (
                 <Form
                     title={title}

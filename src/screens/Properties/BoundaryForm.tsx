@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {Form} from '../../components/form';
 import {Loaded} from '../../components/Loaded';
 import {BoundaryEditor} from '../../components/map/BoundaryEditor';
-import {useRead} from '../../components/useRead';
+import {useRead, useReadToEdit} from '../../components/useRead';
 import {Property} from '../../entities/Property';
 import {t} from '../../locales';
 import {updateRecord} from '../../services/database';
@@ -31,7 +31,7 @@ function Drawing({farm}: {farm: Farm}) {
 
 export default function BoundaryForm({id}: {id: string}) {
     return (
-        <Loaded reading={useRead(getFarm, id)} screenTitle={t('land.boundary')}>
+        <Loaded reading={useReadToEdit(getFarm, id)} screenTitle={t('land.boundary')}>
             {farm => <Drawing farm={farm} />}
         </Loaded>
     );
