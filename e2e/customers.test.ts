@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {openDemo, openOrganization, WIDTHS} from './support/app';
+import {addCustomer} from './support/records';
 
 describe.each(WIDTHS)('customers on a %s', width => {
     test('acceptance 1: an empty list, then a customer who is added, found, edited, deleted and brought back', async () => {
@@ -68,4 +69,11 @@ test('the links under the top bar of a customer’s page jump to its sections', 
     await expect.poll(top).toBeGreaterThan(500);
     await app.tap('Jump to Visits');
     await expect.poll(top).toBeLessThan(250);
+});
+
+test('a name that begins in Arabic keeps its words in order', async () => {
+    const app = await openOrganization();
+    await addCustomer(app, 'مزرعة Haddad');
+    const name = app.page.getByRole('main').getByText('مزرعة Haddad').first();
+    expect(await name.evaluate(text => getComputedStyle(text).direction)).toBe('ltr');
 });

@@ -39,7 +39,6 @@ main:focus {
     margin: 0;
     border: 0 solid;
     font-size: 14px;
-    text-align: left;
     white-space: pre-wrap;
     overflow-wrap: break-word;
 }

@@ -15,7 +15,6 @@ export function BareText({style, numberOfLines, selectable, testID, role, childr
     const Element = role === 'heading' ? (`h${aria['aria-level'] ?? 1}` as const) : 'div';
     return (
         <Element
-            dir="auto"
             role={role}
             aria-hidden={aria['aria-hidden']}
             aria-level={aria['aria-level']}
