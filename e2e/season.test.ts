@@ -166,3 +166,19 @@ test.each(WIDTHS)('the demo shows opportunities, actions, classes and the season
     await app.tap(/^Glyphosate/);
     await app.control('Product: Glyphosate 480');
 });
+
+test('a total stays on one line, also when the browser enlarges the text', async () => {
+    const app = await openDemo('phone');
+    await app.viewAs('supervisor');
+    await app.open('Insights/Season');
+    const total = app.page
+        .getByRole('main')
+        .getByText(/^R\$\s?[\d,.]+$/)
+        .first();
+    const linesAt = fontSize =>
+        total.evaluate((text, size) => {
+            text.style.fontSize = size;
+            return text.offsetHeight / parseFloat(getComputedStyle(text).lineHeight);
+        }, fontSize);
+    expect([await linesAt(''), await linesAt('28px')]).toEqual([1, 1]);
+});

@@ -86,7 +86,8 @@ export function Facts({facts}: {facts: Listed<[label: string, value: string | fa
 
 const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-    figure: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET},
+    // A browser enlarges text without telling its scale, but there 'auto' is the width of the longest word.
+    figure: {flexGrow: 1, flexShrink: 1, minWidth: 'auto', maxWidth: '100%', minHeight: TOUCH_TARGET},
     pressed: {opacity: 0.6},
     value: {fontSize: 19, lineHeight: 26, fontWeight: '700'},
     facts: {gap: 8},

@@ -168,7 +168,7 @@ export function SelectField({name, ...props}: FieldProps & SelectExtras) {
 }
 
 const styles = StyleSheet.create({
-    chosen: {flexGrow: 1, flexShrink: 1, paddingLeft: 12},
+    chosen: {flexGrow: 1, flexShrink: 1, minWidth: 0, paddingLeft: 12},
     roomAtEnd: {paddingRight: 6},
     chip: {flexDirection: 'row', alignItems: 'center', minHeight: 38, maxWidth: 220, borderWidth: 1, borderRadius: 10},
     chipTarget: {paddingVertical: 5},
