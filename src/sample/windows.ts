@@ -1,4 +1,5 @@
-import {PlantingWindow} from '../entities/PlantingWindow';
+import {parseFields} from '../entities/core/parse';
+import {PlantingWindow, plantingWindowId} from '../entities/PlantingWindow';
 import {starterCropId} from '../rules/harvest/starterCrops';
 import {PERIODS} from '../rules/plantingWindows';
 import type {Sample} from './sample';
@@ -14,7 +15,7 @@ const EXAMPLES = [
 
 export function addWindows(sample: Sample, town: string): void {
     for (const {crop, from, risks, ...keys} of EXAMPLES) {
-        sample.add(PlantingWindow, {
+        const window = parseFields(PlantingWindow, {
             ...keys,
             cropId: starterCropId(crop),
             town,
@@ -23,5 +24,6 @@ export function addWindows(sample: Sample, town: string): void {
             isExample: true,
             risks: Array.from({length: PERIODS}, (_, period) => risks[period - from] ?? 0),
         });
+        sample.add(PlantingWindow, {...window, id: plantingWindowId(window)});
     }
 }
