@@ -13,7 +13,7 @@ export interface TextProps extends BareTextProps {
     color?: string;
 }
 
-/** Paper's type scale as registered styles. Paper's own Text sets it inline, at three times the cost. */
+/** Paper's type scale as registered styles. Paper's own Text sets it inline, on every element. */
 export function Text({variant = 'default', color, style, ...props}: TextProps) {
     const {colors} = useAppTheme();
     return <BareText {...props} style={[fonts[variant], leftToRight, inkOf(color ?? colors.onSurface), style]} />;

@@ -1,6 +1,7 @@
 import {DateTime} from 'luxon';
 import type {CalendarDate, Instant} from '../rules/dates';
 import type {DecimalMark} from '../rules/input/number';
+import {remembered} from '../rules/lists';
 import {type Cents, fromCents} from '../rules/money';
 import type {AreaUnit, MassUnit} from '../rules/units';
 import {currentLanguage} from './language';
@@ -75,14 +76,15 @@ const PORTUGUESE_NAMES: Record<string, string> = {
 };
 
 // A list shows the same few days over and over.
-const englishDates = new Map<string, string>();
+const englishDatesIn = remembered((style: DateStyle) =>
+    remembered((date: CalendarDate) =>
+        DateTime.fromISO(date, {zone: 'utc', locale: 'en-US'}).toFormat(DATE_PATTERNS[style]),
+    ),
+);
 
 /** Luxon has English names built in; for any other language it needs parts of Intl that Hermes does badly. */
 export function formatDate(date: CalendarDate, style: DateStyle = 'medium'): string {
-    const id = `${style} ${date}`;
-    const english =
-        englishDates.get(id) ?? DateTime.fromISO(date, {zone: 'utc', locale: 'en-US'}).toFormat(DATE_PATTERNS[style]);
-    englishDates.set(id, english);
+    const english = englishDatesIn(style)(date);
     return currentLanguage() === 'en' ? english : english.replace(/[A-Za-z]+/g, word => PORTUGUESE_NAMES[word] ?? word);
 }
 

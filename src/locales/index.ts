@@ -1,4 +1,5 @@
 import {createInstance, type ResourceKey} from 'i18next';
+import {remembered} from '../rules/lists';
 import {type Problem, Refusal} from '../rules/refusal';
 import * as areas from './areas';
 import {formatNumber} from './format';
@@ -26,18 +27,12 @@ void i18n.init({
     interpolation: {escapeValue: false},
 });
 
-/** Texts without params, which are most of them. A look-up in i18next costs as much as drawing the text. */
-const plainTexts = new Map<string, string>();
+/** Most texts have no params, and a look-up in i18next is slow. `translate` takes the language of the moment. */
+const plainTextsIn = remembered((_language: string) => remembered((key: TextKey) => translate(key, {})));
 
 /** A text in the user's language. Numbers among the params are written as that language writes them. */
 export function t(key: TextKey, params?: TextParams): string {
-    if (params) {
-        return translate(key, params);
-    }
-    const id = `${currentLanguage()} ${key}`;
-    const text = plainTexts.get(id) ?? translate(key, {});
-    plainTexts.set(id, text);
-    return text;
+    return params ? translate(key, params) : plainTextsIn(currentLanguage())(key);
 }
 
 function translate(key: TextKey, params: TextParams): string {

@@ -13,6 +13,7 @@ import {
     showText,
 } from 'pdf-lib';
 import fonts from 'pdfmake/build/vfs_fonts.js';
+import {remembered} from '../../rules/lists';
 
 const FILES = {regular: fonts['Roboto-Regular.ttf'], bold: fonts['Roboto-Medium.ttf']};
 
@@ -62,18 +63,11 @@ async function embedPlain(document: PDFDocument, weight: keyof typeof FILES): Pr
     const font = await document.embedFont(FILES[weight], {subset: true});
     const drawable = new Set(font.getCharacterSet());
     // Shaping is slow without a JIT, and pdf-lib does not kern, so each character is shaped once.
-    const glyphs = new Map<string, {hex: string; width: number}>();
-
-    function glyphsOf(text: string) {
-        return [...tidy(text)].map(character => {
-            let glyph = glyphs.get(character);
-            if (!glyph) {
-                glyph = {hex: font.encodeText(character).asString(), width: font.widthOfTextAtSize(character, 1)};
-                glyphs.set(character, glyph);
-            }
-            return glyph;
-        });
-    }
+    const glyphOf = remembered(character => ({
+        hex: font.encodeText(character).asString(),
+        width: font.widthOfTextAtSize(character, 1),
+    }));
+    const glyphsOf = (text: string) => [...tidy(text)].map(glyphOf);
 
     return {
         file: FILES[weight],

@@ -2,7 +2,7 @@ import {Customer} from '../../entities/Customer';
 import {Task} from '../../entities/Task';
 import type {CalendarDate} from '../../rules/dates';
 import {allOf, db, type Page, paged, sql} from '../database';
-import {currentSession} from '../session';
+import {isAgent} from '../session';
 
 export type TaskItem = Task & {customerName: string};
 
@@ -16,7 +16,7 @@ export interface TaskFilter {
 
 function matching({done, ownerId, customerId, dueBy}: TaskFilter) {
     // CROSS JOIN fixes the order: one agent's tasks are found from her customers, and the team's by their date.
-    const isNarrow = ownerId || customerId || currentSession().actor.role === 'agent';
+    const isNarrow = ownerId || customerId || isAgent();
     const tables = isNarrow ? sql`${Customer} c CROSS JOIN ${Task} t` : sql`${Task} t CROSS JOIN ${Customer} c`;
     return sql`FROM ${tables} WHERE ${allOf(
         sql`c.id = t.customerId`,

@@ -1,4 +1,5 @@
 import bidiFactory from 'bidi-js';
+import {countOf} from '../../../rules/text';
 
 const bidi = bidiFactory();
 
@@ -34,8 +35,7 @@ function kindOf(unit: string): string {
 
 /** The first letter alone cannot decide, since an English sentence may well begin with an Arabic name. */
 function runsRightToLeft(kinds: string): boolean {
-    const count = (kind: string) => kinds.split(kind).length - 1;
-    return count('R') > count('L') * (/^\.*R/.test(kinds) ? 2 : 6);
+    return countOf('R', kinds) > countOf('L', kinds) * (/^\.*R/.test(kinds) ? 2 : 6);
 }
 
 function orderDetail(detail: string): Cluster[] {

@@ -1,4 +1,5 @@
 import {decodeFromBase64, type PDFDocument} from 'pdf-lib';
+import {remembered} from '../../../rules/lists';
 import {type PlainTypeface, tidy, type Typeface, type Typefaces} from '../typeface';
 import {fontsFor, openFont} from './fonts';
 import {outliner} from './outlines';
@@ -18,16 +19,8 @@ export async function withOtherScripts(
     function extend(plain: PlainTypeface): Typeface {
         const font = plain === bold ? boldFont : regularFont;
         const outline = outliner(document, other => plain === bold && other !== font);
-        const lines = new Map<string, Span[]>();
-
-        function spansOf(text: string): Span[] {
-            if (plain.canDraw(text)) {
-                return [{text}];
-            }
-            const spans = lines.get(text) ?? setLine(tidy(text), font, others);
-            lines.set(text, spans);
-            return spans;
-        }
+        const shaped = remembered(text => setLine(tidy(text), font, others));
+        const spansOf = (text: string): Span[] => (plain.canDraw(text) ? [{text}] : shaped(text));
         const emsOf = (span: Span) =>
             'text' in span ? plain.widthOf(span.text, 1) : span.runs.reduce((sum, run) => sum + run.width, 0);
 

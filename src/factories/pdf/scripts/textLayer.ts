@@ -10,6 +10,7 @@ import {
     setFontAndSize,
     showText,
 } from 'pdf-lib';
+import {inChunks} from '../../../rules/chunks';
 import type {Pen} from '../typeface';
 import type {Run} from './shaping';
 
@@ -26,9 +27,7 @@ const hex = (code: number) => code.toString(16).padStart(4, '0');
 function characterMap(characters: string[]): string {
     const utf16 = (character: string) => character.replace(/[^]/g, unit => hex(unit.charCodeAt(0)));
     const pairs = characters.map((character, at) => `<${hex(at + 1)}> <${utf16(character)}>`);
-    const sections = Array.from({length: Math.ceil(pairs.length / SECTION)}, (_, at) =>
-        pairs.slice(at * SECTION, (at + 1) * SECTION),
-    );
+    const sections = inChunks(pairs, SECTION);
     return [
         '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
         '/CIDSystemInfo << /Registry (Adobe) /Ordering (UCS) /Supplement 0 >> def',
