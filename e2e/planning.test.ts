@@ -92,7 +92,7 @@ describe.each(WIDTHS)('planning at %s width', width => {
         await app.see('117 km', {exact: true});
 
         const {lat: latitude, lng: longitude} = offsetByKm(base, 45, 0);
-        await app.context.setGeolocation({latitude, longitude});
+        await app.travelTo({latitude, longitude});
         await app.page.clock.setSystemTime('2027-01-08T13:30:00-03:00');
         await app.tap('Replan from here');
         await app.see('Leave at 13:30');

@@ -72,6 +72,14 @@ export function driverFor(page, width) {
             await settle();
             await page.evaluate(hash => (location.hash = hash), `#/${route}?${new URLSearchParams(params)}`);
         },
+        /** Carries the device elsewhere. The browser would go on giving its last fix for some seconds. */
+        async travelTo(position) {
+            await page.context().setGeolocation(position);
+            await page.evaluate(
+                () =>
+                    new Promise((found, failed) => navigator.geolocation.getCurrentPosition(() => found(null), failed)),
+            );
+        },
         async upload(name, file) {
             const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(name)]);
             await chooser.setFiles(file);
