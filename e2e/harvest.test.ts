@@ -238,6 +238,35 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.see('Already planned for this season.');
     });
 
+    test('a long season is previewed by the page, and its exact figures are confirmed before the copy', async () => {
+        const app = await openWithGrower(width);
+        const plan = (grower, planted, areaHa = 10) => `Grower ${grower},Farm,Soybean,${areaHa},3500,${planted}`;
+        const growers = Array.from({length: 90}, (_, at) => at + 10);
+        const lines = [
+            ...growers.map(grower => plan(grower, '2026-10-01')),
+            plan(10, '2027-10-01'),
+            plan(99, '2027-10-01'),
+        ];
+        const header = 'customer,property,crop,area (ha),yield (kg/ha),planting date';
+        await importSheet(app, 'Harvest/Import', csv('plans.csv', header, ...lines));
+        await app.open('Harvest/Copy', {season: '2027/28'});
+        await app.see('Up to 89 plans');
+        await app.tap('1 Oct 2027');
+        await app.see('Up to 88 plans');
+        await app.see('880 ha');
+        await app.shot('copy-preview');
+
+        await app.tap('Copy the plans');
+        await app.see('Copy 87 plans, on 870 ha?');
+        await app.shot('copy-confirm');
+        await app.tap('Copy');
+        await app.see(/87 plans copied\s+2 left out: Already planned for this season.\s+1 left out: Your choice./);
+        await app.see('89 plans');
+        await app.shot('copy-done');
+        await app.tap('Undo');
+        await app.see('2 plans');
+    });
+
     test('a crop is added to the catalogue with a stage, and a starter price is replaced', async () => {
         const app = await openApp(width);
         await app.register();

@@ -1,9 +1,8 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {ActionButton} from '../../components/Buttons';
-import {Meter} from '../../components/charts/Meter';
 import {CustomerInput} from '../../components/customers/CustomerField';
-import {notifyWithUndo} from '../../components/feedback';
+import {confirm, notify, notifyWithUndo} from '../../components/feedback';
 import {FilterBar} from '../../components/FilterBar';
 import {SeasonInput} from '../../components/harvest/CropField';
 import {FormFigure} from '../../components/harvest/FormFigure';
@@ -12,36 +11,50 @@ import {useLongWork} from '../../components/LongWork';
 import {PagedList} from '../../components/PagedList';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
+import {type Pages, usePages, useReadWhen} from '../../components/useRead';
+import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {describeProblem, t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
+import type {TextKey} from '../../locales/keys';
 import {formatArea} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {type Season, shiftSeason} from '../../rules/seasons';
-import {type Copy, copyPlans, previewCopy, undoCopy} from '../../services/harvest/copySeason';
+import {groupBy} from '../../rules/lists';
+import type {Problem} from '../../rules/refusal';
+import {shiftSeason} from '../../rules/seasons';
+import {checkCopy, type Copy, type CopyChoice, previewCopy, totalToCopy} from '../../services/harvest/copyPreview';
+import {copyPlans, undoCopy} from '../../services/harvest/copySeason';
 import {layout} from '../../styles/layout';
 import {seasonParam} from './filterParams';
 
-/** It is worked out once for each choice, not after every write, and stops when the choice changes. */
-function usePreview(season: Season, customerId?: string) {
-    const [state, setState] = useState<{data?: Copy[]; error?: unknown; fraction?: number}>({});
-    useEffect(() => {
-        let isWanted = true;
-        const show = (next: typeof state) => isWanted && setState(next);
-        async function onProgress(fraction: number) {
-            show({fraction});
-            await new Promise<void>(resume => setTimeout(resume, 0));
-            if (!isWanted) {
-                throw new Error('No longer wanted');
-            }
-        }
-        previewCopy(season, customerId, onProgress).then(
-            data => show({data}),
-            error => show({error}),
-        );
-        return () => void (isWanted = false);
-    }, [season, customerId]);
-    return {data: state.data, error: state.error, fraction: state.fraction};
+/** These name one property and its plans, which would not be true of the others that are counted with it. */
+const LAND_PROBLEMS: TextKey[] = ['harvest.errors.overArea', 'harvest.errors.landTaken'];
+
+/** A line for each reason, with how many plans it leaves out. */
+function reasonsFor(leftOut: Problem[]): string[] {
+    const reasons = groupBy(leftOut, problem =>
+        LAND_PROBLEMS.includes(problem.key) ? 'harvest.copy.noRoom' : problem.key,
+    );
+    return [...reasons].map(([key, [first, ...others]]) =>
+        t('harvest.copy.leftOutFor', {count: others.length + 1, reason: describeProblem({...first, key})}),
+    );
+}
+
+const areaOfAll = (plans: {areaHa: number}[]) => plans.reduce((sum, plan) => sum + plan.areaHa, 0);
+
+/** The listed plans count as they were judged, and those below them as if all could be copied. */
+function useFigures(choice: CopyChoice, {data: listed, isCurrent, isOfOldFilter}: Pages<Copy>, chosen: Copy[]) {
+    const {data: total} = useReadWhen(isCurrent, totalToCopy, choice);
+    if (!listed || isOfOldFilter || total?.season !== choice.season || total.customerId !== choice.customerId) {
+        return null;
+    }
+    const unlisted = Math.max(0, total.plans - listed.length);
+    const unlistedHa = unlisted && listed.reduce((rest, copy) => rest - copy.formerAreaHa, total.areaHa);
+    return {
+        count: chosen.length + unlisted,
+        areaHa: areaOfAll(chosen.map(copy => copy.plan)) + unlistedHa,
+        isExact: unlisted === 0,
+    };
 }
 
 function CopyRow({
@@ -70,40 +83,62 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
     const {setParams, replace} = useNavigator();
     const season = seasonParam(params.season);
     const former = shiftSeason(season, -1);
-    const preview = usePreview(season, customerId);
-    const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
+    const choice = {season, customerId};
+    const preview = usePages(previewCopy, choice);
+    const [unwanted, setUnwanted] = useState<ReadonlySet<string>>(new Set());
     const [run, progress] = useLongWork();
-    const isChosen = ({id, problem}: Copy) => !problem && !leftOut.has(id);
-    const plans = preview.data?.filter(isChosen).map(copy => copy.plan) ?? [];
+    const isChosen = ({id, problem}: Copy) => !problem && !unwanted.has(id);
+    const figures = useFigures(choice, preview, preview.data?.filter(isChosen) ?? []);
     const toggle = (id: string) =>
-        setLeftOut(new Set(leftOut.has(id) ? [...leftOut].filter(other => other !== id) : [...leftOut, id]));
+        setUnwanted(new Set(unwanted.has(id) ? [...unwanted].filter(other => other !== id) : [...unwanted, id]));
 
-    async function save() {
+    async function save(plans: HarvestPlan[], leftOut: Problem[]) {
         const outcome = await run(t('harvest.copy.working'), onProgress => copyPlans(plans, onProgress));
         if (outcome) {
             const {savedIds, refused} = outcome;
-            const message = [
-                t('harvest.copy.done', {count: savedIds.length}),
-                refused.length > 0 && `${t('harvest.copy.leftOut')}: ${refused.length}. ${describeProblem(refused[0])}`,
-            ];
-            notifyWithUndo(joinDetails(...message), () => undoCopy(savedIds));
+            const lines = [t('harvest.copy.done', {count: savedIds.length}), ...reasonsFor(leftOut.concat(refused))];
+            notifyWithUndo(lines.join('\n'), () => undoCopy(savedIds));
         }
         replace('Harvest/Plans', {season});
+    }
+
+    async function checkAndSave() {
+        const checked = await run(t('harvest.copy.checking'), onProgress => checkCopy(choice, unwanted, onProgress));
+        if (!checked) {
+            return;
+        }
+        const {plans, leftOut} = checked;
+        if (plans.length === 0) {
+            return notify([t('harvest.copy.nothing'), ...reasonsFor(leftOut)].join('\n'));
+        }
+        const question = {
+            title: t('harvest.copy.confirm', {count: plans.length, area: formatArea(areaOfAll(plans))}),
+            message: reasonsFor(leftOut).join('\n'),
+            yes: t('harvest.copy.yes'),
+        };
+        const wasShown = figures?.isExact && figures.count === plans.length;
+        if (wasShown || (await confirm(question))) {
+            await save(plans, leftOut);
+        }
     }
 
     const footer = (
         <View style={layout.row}>
             <View style={layout.fill}>
                 <FormFigure
-                    label={t('harvest.plans', {count: plans.length})}
-                    value={formatArea(plans.reduce((sum, plan) => sum + plan.areaHa, 0))}
+                    label={
+                        figures
+                            ? t(figures.isExact ? 'harvest.plans' : 'harvest.copy.upTo', {count: figures.count})
+                            : t('common.loading')
+                    }
+                    value={figures ? formatArea(figures.areaHa) : '–'}
                 />
             </View>
             <ActionButton
                 mode="contained"
                 label={t('harvest.copy.action')}
-                disabled={plans.length === 0}
-                onPress={save}
+                disabled={!preview.data || figures?.count === 0}
+                onPress={checkAndSave}
             />
         </View>
     );
@@ -130,7 +165,6 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
                     />
                 </View>
                 <Hint small>{t('harvest.copy.hint')}</Hint>
-                {!!preview.fraction && <Meter label={t('common.loading')} fraction={preview.fraction} />}
             </FilterBar>
             <PagedList
                 pages={preview}

@@ -21,6 +21,8 @@ export interface PlanFilter {
     /** Words of the customer's name. */
     search?: string;
     ids?: string[];
+    /** Leaves out the plans of inactive customers. */
+    skipsInactive?: boolean;
 }
 
 const NO_MUNICIPALITY = 'none';
@@ -48,6 +50,7 @@ export function matching(filter: PlanFilter): Sql {
         harvestMonth && sql`substr(p.currentHarvestDate, 1, 7) = ${harvestMonth}`,
         (inputMonth || productId) &&
             sql`EXISTS (SELECT 1 FROM planApplication WHERE sourceId = p.id AND ${application})`,
+        filter.skipsInactive && sql`c.status <> 'inactive'`,
         filter.ids && sql`p.id IN ${filter.ids}`,
         ...fold(filter.search ?? '')
             .split(' ')

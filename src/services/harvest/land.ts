@@ -35,7 +35,7 @@ export async function loadLands(
     const plots = await reader.rows<Named & {areaHa: number; propertyId: string}>(
         sql`SELECT id, name, areaHa, propertyId FROM ${Plot} WHERE propertyId IN ${ids} ORDER BY name`,
     );
-    const plans = await reader.find(HarvestPlan, sql`propertyId IN ${ids} AND ${which} ORDER BY startDate`);
+    const plans = await reader.find(HarvestPlan, sql`propertyId IN ${ids} AND ${which} ORDER BY startDate, id`);
     const plotsOf = groupBy(plots, plot => plot.propertyId);
     const plansOf = groupBy(plans, plan => plan.propertyId);
     return new Map(

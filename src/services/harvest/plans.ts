@@ -8,7 +8,7 @@ import {today} from '../clock';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {listCrops} from './catalogue';
 import {matching, type PlanFilter} from './filter';
-import {type Outlook, PlanOutlook} from './outlook';
+import {type Outlook, withOutlook} from './outlook';
 import {loadSightings} from './sightings';
 
 type Joined = HarvestPlan & Outlook & {customerName: string; propertyName: string};
@@ -21,15 +21,18 @@ export interface PlanSummary extends Joined {
     stage: DatedStage | null;
 }
 
+// The customer is already in the reader's scope. With a second scope test, SQLite tries all of an agent's customers for each.
+const livePlans = sql`(SELECT * FROM harvestPlan WHERE deleted = 0)`;
+
 /** CROSS JOIN makes SQLite start from the customers. */
-const byCustomer = sql`${Customer} c CROSS JOIN ${PlanOutlook} p ON p.customerId = c.id`;
+export const plansByCustomer = sql`${Customer} c CROSS JOIN ${withOutlook(livePlans)} p ON p.customerId = c.id`;
 
 /** `condition` is on the plan `p` and its customer `c`, and may end in ORDER BY and LIMIT. */
 export async function findPlans(condition: Sql, day = today()): Promise<PlanSummary[]> {
     const plans = await db.decoded<Joined>(
         HarvestPlan,
         sql`SELECT p.*, c.name AS customerName, (SELECT name FROM property WHERE id = p.propertyId) AS propertyName
-            FROM ${byCustomer} WHERE ${condition}`,
+            FROM ${plansByCustomer} WHERE ${condition}`,
     );
     const crops = byId(await listCrops());
     const sightingsOf = await loadSightings(db, plans);
@@ -43,12 +46,19 @@ export async function findPlans(condition: Sql, day = today()): Promise<PlanSumm
     });
 }
 
-/** Walks the names' index to the last name that the page reaches, so that only the plans up to there are sorted. */
-export async function listPlans(filter: PlanFilter, page: Page): Promise<PlanSummary[]> {
-    const [last] = await db.rows<{sortName: string}>(sql`SELECT c.sortName FROM ${byCustomer} WHERE ${matching(filter)}
+/**
+ * The condition and order that give one page of `plansByCustomer`. It walks the names' index to the last name that the
+ * page reaches, so that only the plans up to there are sorted.
+ */
+export async function pageOfPlans(condition: Sql, page: Page): Promise<Sql> {
+    const [last] = await db.rows<{sortName: string}>(sql`SELECT c.sortName FROM ${plansByCustomer} WHERE ${condition}
         ORDER BY c.sortName LIMIT 1 OFFSET ${page.offset + page.limit - 1}`);
-    const reached = allOf(matching(filter), last && sql`c.sortName BETWEEN '' AND ${last.sortName}`);
-    return findPlans(sql`${reached} ORDER BY c.sortName, p.customerId, p.startDate, p.id ${paged(page)}`);
+    const reached = allOf(condition, last && sql`c.sortName BETWEEN '' AND ${last.sortName}`);
+    return sql`${reached} ORDER BY c.sortName, p.customerId, p.startDate, p.id ${paged(page)}`;
+}
+
+export async function listPlans(filter: PlanFilter, page: Page): Promise<PlanSummary[]> {
+    return findPlans(await pageOfPlans(matching(filter), page));
 }
 
 /** Newest season first. */
