@@ -11,15 +11,23 @@ export interface Step {
     ms: number;
     /** Until the first frame in which something in view changed. */
     answerMs: number;
+    /** Until the first frame after the action, whether or not it shows anything new. */
+    frameMs: number;
     /** Until the first frame with a list that reaches past the foot of the screen, if there is one. */
     listMs: number | null;
     statements: Statement[];
 }
 
+export interface StepOptions {
+    countsOutOfView?: boolean;
+    /** For a save that first waits for something out of the probe's sight, such as the GPS. */
+    awaitsCommit?: boolean;
+}
+
 export interface Probe {
     /** Does something and waits until the app is still. With no action, it counts from the start of the page. */
-    step(action?: () => void, countsOutOfView?: boolean): Promise<Step>;
-    /** Elements of the screen in front. */
+    step(action?: () => void, options?: StepOptions): Promise<Step>;
+    /** Elements of the screen or sheet in front. */
     find(selector: string): HTMLElement[];
 }
 
@@ -31,6 +39,7 @@ declare global {
 export function installProbe(waitsForSlices?: boolean): void {
     const STILL_FRAMES = 8;
     const PATIENCE_MS = 120_000;
+    const COMMIT_WAIT_MS = 10_000;
     const asked = new Map<string, Statement>();
     let statements: Statement[] = [];
     let [loadingChunks, stillFrames, workerFreeAt] = [0, 0, 0];
@@ -77,6 +86,12 @@ export function installProbe(waitsForSlices?: boolean): void {
                 mutation.type === 'childList' &&
                 ![...mutation.removedNodes].some(node => node.hasChildNodes() || node.textContent);
             changed.push(...(mutation.addedNodes.length > 0 || isBlank ? mutation.addedNodes : [mutation.target]));
+            // A sheet that closes leaves no element behind, and uncovers the screen.
+            if (
+                [...mutation.removedNodes].some(node => node instanceof Element && node.querySelector('[role=dialog]'))
+            ) {
+                changed.push(...shown('[role=main]'));
+            }
             for (const node of mutation.addedNodes) {
                 if (node instanceof HTMLLinkElement && node.rel === 'modulepreload') {
                     loadingChunks++;
@@ -86,8 +101,9 @@ export function installProbe(waitsForSlices?: boolean): void {
         }
     }).observe(document, {childList: true, characterData: true, subtree: true});
 
-    const find = (selector: string) =>
-        [...document.querySelectorAll<HTMLElement>(selector)].filter(found => !found.closest('[aria-hidden=true]'));
+    const shown = (selector: string, scope: ParentNode = document) =>
+        [...scope.querySelectorAll<HTMLElement>(selector)].filter(found => !found.closest('[aria-hidden=true]'));
+    const find = (selector: string) => shown(selector, shown('[role=dialog]').pop());
 
     function isInView(node: Node): boolean {
         const box = (node instanceof Element ? node : node.parentElement)?.getBoundingClientRect();
@@ -95,18 +111,20 @@ export function installProbe(waitsForSlices?: boolean): void {
     }
 
     const hasFullList = () =>
-        find('[role=main] div[tabindex="0"]:not([role])').some(box => box.scrollHeight > box.clientHeight + 1);
+        shown('[role=main] div[tabindex="0"]:not([role])').some(box => box.scrollHeight > box.clientHeight + 1);
 
     const isWorking = () =>
         asked.size > 0 ||
         loadingChunks > 0 ||
-        find('[aria-label=Loading]').length > 0 ||
-        find('[role=main] [role=heading]').length === 0;
+        shown('[aria-label=Loading]').length > 0 ||
+        shown('[role=main] [role=heading]').length === 0;
 
-    async function step(action?: () => void, countsOutOfView = false): Promise<Step> {
+    async function step(action?: () => void, {countsOutOfView, awaitsCommit}: StepOptions = {}): Promise<Step> {
         const start = action ? performance.now() : 0;
         const drawnAt: number[] = [];
-        let listMs: number | null = null;
+        let [frameMs, listMs]: (number | null)[] = [null, null];
+        const lacksCommit = () =>
+            awaitsCommit && performance.now() - start < COMMIT_WAIT_MS && !statements.some(({sql}) => sql === 'COMMIT');
         [statements, changed, stillFrames] = [[], [], 0];
         action?.();
         while (stillFrames < STILL_FRAMES) {
@@ -115,16 +133,23 @@ export function installProbe(waitsForSlices?: boolean): void {
             changed = [];
             // A task queued from an animation frame runs once that frame has been laid out and painted.
             await new Promise(resume => setTimeout(resume));
+            frameMs ??= performance.now() - start;
             if (showsChange) {
                 drawnAt.push(performance.now() - start);
                 listMs ??= hasFullList() ? performance.now() - start : null;
             }
-            stillFrames = isWorking() ? 0 : stillFrames + 1;
+            stillFrames = isWorking() || lacksCommit() ? 0 : stillFrames + 1;
             if (performance.now() - start > PATIENCE_MS) {
                 throw new Error(`${location.hash} never came to rest: ${document.body.innerText.slice(0, 300)}`);
             }
         }
-        return {ms: drawnAt[drawnAt.length - 1] ?? 0, answerMs: drawnAt[0] ?? 0, listMs, statements};
+        return {
+            ms: drawnAt[drawnAt.length - 1] ?? 0,
+            answerMs: drawnAt[0] ?? 0,
+            frameMs: frameMs ?? 0,
+            listMs,
+            statements,
+        };
     }
 
     Object.assign(window, {probe: {step, find}, startedUp: location.hash ? step() : null});
