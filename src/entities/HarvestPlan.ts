@@ -98,10 +98,21 @@ export const HarvestPlan = defineEntity({
     ],
     writers: FIELD_STAFF,
     derive: plan => {
-        const area = areaOf(plan);
-        const span = spanOf(plan);
-        const sized = {...plan, ...span, areaHa: area};
-        return {areaHa: area, expectedKg: expectedKgOf(sized), inputsCents: inputsCostCents(sized), ...span};
+        const {startDate, endDate} = spanOf(plan);
+        const sized = {
+            areaHa: areaOf(plan),
+            yieldKgHa: plan.yieldKgHa,
+            inputs: plan.inputs,
+            startDate,
+            lostDate: plan.lostDate,
+        };
+        return {
+            areaHa: sized.areaHa,
+            expectedKg: expectedKgOf(sized),
+            inputsCents: inputsCostCents(sized),
+            startDate,
+            endDate,
+        };
     },
     validate: plan => [
         ...dateProblems(plan),

@@ -1,6 +1,7 @@
 import {groupBy} from '../rules/lists';
 import {forbid, refuse} from '../rules/refusal';
 import * as declaredChecks from './checks';
+import type {BatchLookup} from './core/batchLookup';
 import type {Change, Check, Lookup} from './core/check';
 import {type AnyRecord, customerIdOf, type Entity} from './core/entity';
 import {assertRoleMayMake} from './core/permissions';
@@ -29,31 +30,20 @@ async function assertInAgentScope(entity: Entity, record: AnyRecord, agentId: st
     }
 }
 
-async function assertParentsExist(entity: Entity, {before, after, side}: Change<AnyRecord>, lookup: Lookup) {
-    for (const {field, parent: parentName} of referencesOf(entity)) {
-        const parentId = after[field] as string | null;
-        if (parentId === null || parentId === before?.[field]) {
-            continue;
-        }
-        const parentEntity = entityNamed(parentName) as Entity;
-        const parent = (await lookup.get(parentEntity, parentId)) as AnyRecord | null;
-        const isForeign =
-            parent &&
-            parentEntity.scope === 'customer' &&
-            entity.scope === 'customer' &&
-            customerIdOf(parentEntity, parent) !== customerIdOf(entity, after);
-        // The server restores a parent that was deleted while its child was being made offline.
-        if (!parent || isForeign || (parent.deleted && side === 'device')) {
-            refuse('errors.missingParent', field);
-        }
-    }
+function mayBeParent(entity: Entity, {after, side}: Change<AnyRecord>, parentEntity: Entity, parent: AnyRecord) {
+    const isForeign =
+        parentEntity.scope === 'customer' &&
+        entity.scope === 'customer' &&
+        customerIdOf(parentEntity, parent) !== customerIdOf(entity, after);
+    // The server restores a parent that was deleted while its child was being made offline.
+    return !isForeign && !(parent.deleted && side === 'device');
 }
 
 /**
  * The one gate for a change, on the device and again on the server: role, scope, status steps, references and the
  * rules that need other records. `after` has been through `parseFields`. Returns the record to store.
  */
-export async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: Lookup): Promise<AnyRecord> {
+export async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: BatchLookup): Promise<AnyRecord> {
     const {actor, before, after} = change;
     assertRoleMayMake(entity, change);
     if (before && entity.scope === 'customer' && customerIdOf(entity, before) !== customerIdOf(entity, after)) {
@@ -68,10 +58,20 @@ export async function vetChange(entity: Entity, change: Change<AnyRecord>, looku
             await assertInAgentScope(entity, record, actor.userId, lookup);
         }
     }
-    await assertParentsExist(entity, change, lookup);
+    for (const {field, parent: parentName} of referencesOf(entity)) {
+        const parentId = after[field] as string | null;
+        if (parentId !== null && parentId !== before?.[field]) {
+            const parentEntity = entityNamed(parentName) as Entity;
+            const parent = lookup.peek(parentEntity, parentId) ?? (await lookup.get(parentEntity, parentId));
+            if (!parent || !mayBeParent(entity, change, parentEntity, parent as AnyRecord)) {
+                refuse('errors.missingParent', field);
+            }
+        }
+    }
     let vetted = change;
     for (const check of checksOf.get(entity) ?? []) {
-        const decided = await check.run(vetted, lookup);
+        const answer = check.run(vetted, lookup);
+        const decided = answer instanceof Promise ? await answer : answer;
         if (decided) {
             vetted = {...change, after: {...vetted.after, ...decided}};
         }

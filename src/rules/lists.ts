@@ -14,10 +14,22 @@ export function groupBy<Key, Item>(items: readonly Item[], keyOf: (item: Item) =
 export function remembered<Answer, Key = string>(work: (key: Key) => Answer): (key: Key) => Answer {
     const answers = new Map<Key, Answer>();
     return key => {
-        if (!answers.has(key)) {
-            answers.set(key, work(key));
+        let answer = answers.get(key);
+        if (answer === undefined && !answers.has(key)) {
+            answers.set(key, (answer = work(key)));
         }
-        return answers.get(key) as Answer;
+        return answer as Answer;
+    };
+}
+
+/** Keeps only the last answer, for keys that come in runs and are too many to keep. */
+export function rememberedLast<Key, Answer>(work: (key: Key) => Answer): (key: Key) => Answer {
+    let last: {key: Key; answer: Answer} | undefined;
+    return key => {
+        if (!last || last.key !== key) {
+            last = {key, answer: work(key)};
+        }
+        return last.answer;
     };
 }
 

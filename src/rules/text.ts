@@ -1,7 +1,11 @@
 /** Lower case without accents or doubled spaces: the form in which names are compared and sorted. */
 export function fold(text: string): string {
-    const bare = /[^ -~]/.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : text;
-    return bare
+    if (!/[^ -~]| {2}/.test(text)) {
+        return text.toLowerCase().trim();
+    }
+    return text
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
         .toLowerCase()
         .replace(/ß/g, 'ss')
         .replace(/\s{2,}|[^\S ]/g, ' ')

@@ -16,5 +16,6 @@ export function localPhone(phone: string): string {
 /** The words that find a name: "D'Ávila" is found by `avila` and by `davila`. */
 export function searchWords(name: string): string[] {
     const joined = /['’]/.test(name) ? ` ${name.replace(/['’]/g, '')}` : '';
-    return [...new Set(plainWords(name + joined).split(' '))].filter(Boolean);
+    const words = plainWords(name + joined).split(' ');
+    return words.filter((word, at) => word !== '' && words.indexOf(word) === at);
 }

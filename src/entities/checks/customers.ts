@@ -1,8 +1,9 @@
 import type {TextKey} from '../../locales/keys';
 import {dateAt} from '../../rules/dates';
 import {parseTaxId} from '../../rules/input/taxId';
+import {rememberedLast} from '../../rules/lists';
 import {refuse} from '../../rules/refusal';
-import {defineCheck} from '../core/check';
+import {defineCheck, defineRemovalCheck} from '../core/check';
 import type {Entity} from '../core/entity';
 import {CreditProposal} from '../CreditProposal';
 import {Customer} from '../Customer';
@@ -18,6 +19,9 @@ const KEPT_FOR: [Entity, TextKey][] = [
     [CreditProposal, 'customers.kept.proposals'],
 ];
 
+/** Every record of a bulk save has the same instant. */
+const dayOf = rememberedLast(dateAt);
+
 export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after}, lookup) => {
     if (after.taxId === '' || after.taxId === before?.taxId) {
         return;
@@ -27,19 +31,19 @@ export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after},
     return taxId === after.taxId ? undefined : {taxId};
 });
 
-export const activeCustomerHasStartDate = defineCheck(Customer, async ({after, now, side}) =>
-    side === 'device' && after.status === 'active' && !after.activeSince ? {activeSince: dateAt(now)} : undefined,
+export const activeCustomerHasStartDate = defineCheck(Customer, ({after, now, side}) =>
+    side === 'device' && after.status === 'active' && !after.activeSince ? {activeSince: dayOf(now)} : undefined,
 );
 
-export const conversionIsDated = defineCheck(Customer, async ({before, after, now, side}) =>
+export const conversionIsDated = defineCheck(Customer, ({before, after, now, side}) =>
     side === 'device' && before?.status === 'prospect' && after.status === 'active'
         ? {convertedOn: dateAt(now)}
         : undefined,
 );
 
-export const customerWithBusinessStays = defineCheck(Customer, async ({after}, lookup) => {
-    for (const [entity, key] of after.deleted ? KEPT_FOR : []) {
-        if ((await lookup.ofCustomer(entity, after.id)).length > 0) {
+export const customerWithBusinessStays = defineRemovalCheck(Customer, async (customer, lookup) => {
+    for (const [entity, key] of KEPT_FOR) {
+        if ((await lookup.ofCustomer(entity, customer.id)).length > 0) {
             refuse(key, 'deleted');
         }
     }

@@ -3,7 +3,7 @@ import {excessOf, type Land, mayShareGround, type Overuse, overusesOf} from '../
 import {seasonSpan} from '../../rules/harvest/plan';
 import {type Problem, Refusal, refuse} from '../../rules/refusal';
 import {fold} from '../../rules/text';
-import {defineCheck, type Lookup} from '../core/check';
+import {defineCheck, defineRemovalCheck, type Lookup} from '../core/check';
 import {Crop} from '../Crop';
 import {HarvestPlan} from '../HarvestPlan';
 import {Plot} from '../Plot';
@@ -47,8 +47,9 @@ async function assertFitsItsLand(before: HarvestPlan | null, plan: HarvestPlan, 
     );
     const former = before && !before.deleted && isHere(before) ? before : null;
 
-    const knownPlots = new Set([...land.plots.map(plot => plot.id), ...(former?.plots.map(use => use.plotId) ?? [])]);
-    if (plan.plots.some(use => !knownPlots.has(use.plotId))) {
+    const isKnown = ({plotId}: {plotId: string}) =>
+        land.plots.some(plot => plot.id === plotId) || former?.plots.some(use => use.plotId === plotId);
+    if (!plan.plots.every(isKnown)) {
         refuse('harvest.errors.foreignPlot', 'plots');
     }
     const repeats = (own: HarvestPlan) =>
@@ -90,7 +91,7 @@ export const planFitsItsCropAndLand = defineCheck(HarvestPlan, async ({before, a
     return decided;
 });
 
-export const actualDatesArePast = defineCheck(HarvestPlan, async ({before, after, side, now}) => {
+export const actualDatesArePast = defineCheck(HarvestPlan, ({before, after, side, now}) => {
     for (const field of ['actualPlantDate', 'actualHarvestDate', 'lostDate'] as const) {
         const date = after[field];
         if (side === 'device' && date && date !== before?.[field] && date > dateAt(now)) {
@@ -124,9 +125,9 @@ export const cropNameIsUnique = defineCheck(Crop, async ({after, side}, lookup) 
     }
 });
 
-export const plannedPropertyStays = defineCheck(Property, async ({after}, lookup) => {
-    const plans = after.deleted ? await lookup.ofCustomer(HarvestPlan, after.customerId) : [];
-    if (plans.some(plan => plan.propertyId === after.id)) {
+export const plannedPropertyStays = defineRemovalCheck(Property, async (property, lookup) => {
+    const plans = await lookup.ofCustomer(HarvestPlan, property.customerId);
+    if (plans.some(plan => plan.propertyId === property.id)) {
         refuse('harvest.errors.hasPlans');
     }
 });

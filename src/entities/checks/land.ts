@@ -1,20 +1,20 @@
 import {refuse} from '../../rules/refusal';
-import {defineCheck} from '../core/check';
+import {defineRemovalCheck} from '../core/check';
 import {HarvestPlan} from '../HarvestPlan';
 import {Plot} from '../Plot';
 import {Property} from '../Property';
 import {isOpen, Visit} from '../Visit';
 
-export const propertyToVisitStays = defineCheck(Property, async ({after}, lookup) => {
-    const visits = after.deleted ? await lookup.ofCustomer(Visit, after.customerId) : [];
-    if (visits.some(visit => visit.propertyId === after.id && isOpen(visit))) {
+export const propertyToVisitStays = defineRemovalCheck(Property, async (property, lookup) => {
+    const visits = await lookup.ofCustomer(Visit, property.customerId);
+    if (visits.some(visit => visit.propertyId === property.id && isOpen(visit))) {
         refuse('land.hasOpenVisits');
     }
 });
 
-export const plannedPlotStays = defineCheck(Plot, async ({after}, lookup) => {
-    const plans = after.deleted ? await lookup.ofCustomer(HarvestPlan, after.customerId) : [];
-    if (plans.some(plan => plan.plots.some(({plotId}) => plotId === after.id))) {
+export const plannedPlotStays = defineRemovalCheck(Plot, async (plot, lookup) => {
+    const plans = await lookup.ofCustomer(HarvestPlan, plot.customerId);
+    if (plans.some(plan => plan.plots.some(({plotId}) => plotId === plot.id))) {
         refuse('land.plotIsPlanned');
     }
 });

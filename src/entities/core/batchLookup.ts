@@ -4,16 +4,21 @@ import type {AnyRecord, Entity, RecordOf} from './entity';
 
 type Fields = readonly string[] | undefined;
 
+/** Each customer's records by id, or null for one who has none. */
+type Owners = Map<string, Map<string, AnyRecord> | null>;
+
 interface Cache {
     byId: Map<string, AnyRecord | null>;
-    /** Each customer's records by id, for each list of fields that was asked for. */
-    byCustomer: Map<Fields, Map<string, Map<string, AnyRecord>>>;
+    /** For each list of fields that was asked for. */
+    byCustomer: Map<Fields, Owners>;
     all?: Map<string, AnyRecord>;
     staged: AnyRecord[];
 }
 
 export interface BatchLookup extends Lookup {
     preload(entity: Entity, ids: string[]): Promise<void>;
+    /** What `get` would give, with no wait, or undefined if that has to be read. */
+    peek(entity: Entity, id: string): AnyRecord | null | undefined;
     /** Shows a vetted record to the checks of the records after it, before any is stored. */
     stage(entity: Entity, record: AnyRecord): void;
 }
@@ -25,27 +30,39 @@ export interface Loader {
     all(entity: Entity): Promise<AnyRecord[]>;
 }
 
+/** Marks the ids that have not been looked for as having nothing, and gives each of them once. */
+const claim = (known: Map<string, unknown>, ids: string[]) => ids.filter(id => !known.has(id) && known.set(id, null));
+
+function file(owners: Owners, record: AnyRecord): void {
+    const owned = owners.get(record.customerId as string);
+    if (owned) {
+        owned.set(record.id, record);
+    } else if (owned === null) {
+        owners.set(record.customerId as string, new Map().set(record.id, record));
+    }
+}
+
 /** Answers the checks of one batch of saves with a query per table, however many records the batch has. */
 export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): BatchLookup {
     const cacheOf = remembered((_entity: Entity): Cache => ({byId: new Map(), byCustomer: new Map(), staged: []}));
 
     function place(cache: Cache, record: AnyRecord): void {
-        cache.byCustomer.forEach(owners => owners.get(record.customerId as string)?.set(record.id, record));
+        cache.byCustomer.forEach(owners => file(owners, record));
         cache.all?.set(record.id, record);
     }
 
     async function preload(entity: Entity, ids: string[]): Promise<void> {
         const {byId} = cacheOf(entity);
-        const missing = [...new Set(ids)].filter(id => !byId.has(id));
-        missing.forEach(id => byId.set(id, null));
+        const missing = claim(byId, ids);
         (await loader.where(entity, 'id', missing)).forEach(record => byId.set(record.id, record));
     }
 
-    const live = <E extends Entity>(records?: Map<string, AnyRecord>) =>
-        [...(records?.values() ?? [])].filter(record => !record.deleted) as RecordOf<E>[];
+    const live = <E extends Entity>(records?: Map<string, AnyRecord> | null) =>
+        (records ? [...records.values()].filter(record => !record.deleted) : []) as RecordOf<E>[];
 
     return {
         preload,
+        peek: (entity, id) => cacheOf(entity).byId.get(id),
         stage(entity, record) {
             const cache = cacheOf(entity);
             cache.staged.push(record);
@@ -61,14 +78,13 @@ export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): B
         },
         async ofCustomer<E extends Entity>(entity: E, customerId: string, fields?: Fields) {
             const {byCustomer, staged} = cacheOf(entity);
-            const owners = byCustomer.get(fields) ?? new Map<string, Map<string, AnyRecord>>();
+            const owners: Owners = byCustomer.get(fields) ?? new Map();
             if (!owners.has(customerId)) {
-                const missing = [...new Set([customerId, ...batchCustomerIds])].filter(id => !owners.has(id));
+                const missing = claim(owners, [customerId, ...batchCustomerIds]);
                 const read = fields && ['id', 'customerId', 'deleted', ...fields];
-                missing.forEach(id => owners.set(id, new Map()));
                 byCustomer.set(fields, owners);
                 for (const record of (await loader.where(entity, 'customerId', missing, read)).concat(staged)) {
-                    owners.get(record.customerId as string)?.set(record.id, record);
+                    file(owners, record);
                 }
             }
             return live<E>(owners.get(customerId));

@@ -29,12 +29,25 @@ export interface Change<Record> {
     access?: Access;
 }
 
-/** A rule that needs other records. It throws a Refusal, or returns the fields that it decides. */
+type Decided<E extends Entity> = Partial<FieldsOf<E>> | void;
+
+/**
+ * A rule that needs other records. It throws a Refusal, or returns the fields that it decides. It runs for every row of
+ * a bulk save, where it is cheaper to answer without a promise.
+ */
 export interface Check<E extends Entity = Entity> {
     entity: E;
-    run(change: Change<RecordOf<E>>, lookup: Lookup): Promise<Partial<FieldsOf<E>> | void>;
+    run(change: Change<RecordOf<E>>, lookup: Lookup): Promise<Decided<E>> | Decided<E>;
 }
 
 export function defineCheck<E extends Entity>(entity: E, run: Check<E>['run']): Check<E> {
     return {entity, run};
+}
+
+/** A rule on deleting a record. */
+export function defineRemovalCheck<E extends Entity>(
+    entity: E,
+    run: (removed: RecordOf<E>, lookup: Lookup) => Promise<void>,
+): Check<E> {
+    return defineCheck(entity, ({after}, lookup) => (after.deleted ? run(after, lookup) : undefined));
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {rememberedLast} from '../../rules/lists';
 import {parseSeason} from '../../rules/seasons';
 
 const MAX_CENTS = 100_000_000_000_00;
@@ -22,7 +23,8 @@ export const ref = (entityName: string) => z.uuid().meta({ref: entityName});
 export const calendarDate = () => z.iso.date();
 export const instant = () => z.int().min(0);
 export const minuteOfDay = () => z.int().min(0).max(1440);
-export const season = () => z.string().refine(value => parseSeason(value) === value, 'errors.season');
+const isSeason = rememberedLast((value: string) => parseSeason(value) === value);
+export const season = () => z.string().refine(isSeason, 'errors.season');
 export const cents = () => z.int().min(0).max(MAX_CENTS);
 export const percent = (max = 100) => z.number().min(0).max(max);
 

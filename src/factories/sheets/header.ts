@@ -4,6 +4,7 @@ import type {Cell, Sheet} from './sheet';
 
 const ROWS_SEARCHED = 40;
 const LONGEST_HEADER = 80;
+const NOT_ONLY_FIGURES = /[^\d ().,/-]/;
 /** Words that do not change which column a header means. */
 const SMALL_WORDS = new Set(
     `de da do das dos of the em in n no nº num numero number completo full principal main atual current titular rural
@@ -86,7 +87,7 @@ function headersIn(rows: Cell[][], row: number): string[][] {
 function matchRow(rows: Cell[][], row: number, columns: Columns, names: Map<string, [string, number][]>): Header {
     const matches = headersIn(rows, row).flatMap((headers, index) =>
         headers.flatMap((header, fallback) =>
-            (header ? splitsOf(header) : []).flatMap(({key, unit, bracketed}) =>
+            (header && NOT_ONLY_FIGURES.test(header) ? splitsOf(header) : []).flatMap(({key, unit, bracketed}) =>
                 (names.get(key) ?? [])
                     .filter(([name]) => !unit || bracketed || columns[name].isUnit?.(unit))
                     .map(([name, rank]) => ({name, index, unit: unit || unitIn(key, columns[name]), rank, fallback})),

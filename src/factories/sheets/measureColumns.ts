@@ -3,6 +3,7 @@ import {currentRegion} from '../../locales/format';
 import type {Wording} from '../../locales/keys';
 import {refuse} from '../../rules/refusal';
 import {AREA_UNITS, type AreaUnit, HA_PER, kgPer, MASS_UNITS, type MassUnit, toStored} from '../../rules/units';
+import {remembered} from '../../rules/lists';
 import {plainWords} from '../../rules/words';
 import {type ColumnContext, type ColumnOf, type ColumnOptions} from './column';
 import {figureReader} from './numberColumns';
@@ -31,7 +32,7 @@ function areaUnitOf(text: string): AreaUnit | undefined {
 
 /** The mass is a unit's name, or the kilos of a sack whose weight the header states. */
 type YieldUnit = `${MassUnit | number}/${AreaUnit}`;
-const partsOf = (unit: YieldUnit) => unit.split('/') as [MassUnit, AreaUnit];
+const partsOf = remembered((unit: YieldUnit) => unit.split('/') as [MassUnit, AreaUnit]);
 const ARROBA_KG = 15;
 
 function yieldUnitOf(text: string): YieldUnit | undefined {

@@ -8,6 +8,9 @@ import type {Cell} from './sheet';
 
 /** Degrees never run to thousands, so either mark is the decimal one. Minutes and seconds are passed on as typed. */
 function angleOf(cell: Cell): string {
+    if (typeof cell === 'string' && /^-?[1-9]\d{0,2}[.,]\d+$/.test(cell)) {
+        return cell.replace(',', '.');
+    }
     const {digits, unit} = splitFigure(String(cell));
     const degrees = unit === '' && !digits.includes(' ') ? figureOf(digits.replace(',', '.'), '.') : NaN;
     return Number.isNaN(degrees) ? String(cell) : String(degrees);

@@ -87,14 +87,15 @@ function prepareReaders(
             }
             return given ?? reading.chosen;
         };
-        const kindred = () => cellsOf.filter((_, other) => used[other][1].kind === column.kind).flat();
+        const kindred = () =>
+            ([] as Cell[]).concat(...cellsOf.filter((_, other) => used[other][1].kind === column.kind));
         const cells = cellsOf[at];
         const readFilled = column.reader({title, unit, cells, kindred, separator: source.separator, settle});
         const read = (cell: Cell) => {
             if (cell === '') {
                 return column.required ? refuse('errors.required') : null;
             }
-            const isError = typeof cell === 'string' && FORMULA_ERROR.test(cell);
+            const isError = typeof cell === 'string' && cell[0] === '#' && FORMULA_ERROR.test(cell);
             return isError ? refuse('sheets.formulaError', '', {value: cell}) : readFilled(cell);
         };
         return {name, title, cells, read};

@@ -1,7 +1,7 @@
 import {currentRegion} from '../../locales/format';
 import type {TextKey, Wording} from '../../locales/keys';
 import {parseBrazilianTaxId, restoreTaxId} from '../../rules/input/taxId';
-import {remembered} from '../../rules/lists';
+import {remembered, rememberedLast} from '../../rules/lists';
 import {refuse} from '../../rules/refusal';
 import {plainWords} from '../../rules/words';
 import {type ColumnOf, type ColumnOptions, inUserLanguage} from './column';
@@ -69,7 +69,8 @@ function readTaxId(cell: Cell): string | null {
     if (country !== 'BR') {
         return String(cell);
     }
-    const text = asTyped(String(cell).normalize('NFKC').replace(/^'/, ''));
+    const typed = String(cell);
+    const text = /^\d+$/.test(typed) ? typed : asTyped(typed.normalize('NFKC').replace(/^'/, ''));
     // Office systems fill the field with zeros for those who have none.
     if (/^[0./-]+$/.test(text)) {
         return null;
@@ -89,6 +90,6 @@ export function taxIdColumn(): ColumnOf<string, false> {
         example: '123.456.789-09',
         spread: true,
         kind: 'code',
-        reader: () => readTaxId,
+        reader: () => rememberedLast(readTaxId),
     };
 }

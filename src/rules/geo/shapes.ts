@@ -52,8 +52,8 @@ export function boundsMeet(a: Bounds, b: Bounds): boolean {
     return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 
-export function isWithin({lat, lng}: LatLng, [west, south, east, north]: Bounds): boolean {
-    return lng >= west && lng <= east && lat >= south && lat <= north;
+export function isWithin({lat, lng}: LatLng, bounds: Bounds): boolean {
+    return lng >= bounds[0] && lng <= bounds[2] && lat >= bounds[1] && lat <= bounds[3];
 }
 
 /** The longitudes at which a parallel crosses the rings. */

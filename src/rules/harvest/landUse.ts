@@ -38,6 +38,9 @@ export function overlapInTime(a: Span, b: Span): boolean {
 function fullestDay<Plan extends LandUser>(span: Span, others: Plan[], shareOf: (plan: Plan) => number) {
     const rivals = others.filter(other => other.status !== 'lost' && overlapInTime(span, other) && shareOf(other) > 0);
     let fullest = {takenHa: 0, inTheWay: [] as Plan[]};
+    if (rivals.length === 0) {
+        return fullest;
+    }
     for (const day of new Set(rivals.map(({startDate}) => (startDate > span.startDate ? startDate : span.startDate)))) {
         const inTheWay = rivals.filter(rival => rival.startDate <= day && day < rival.endDate);
         const takenHa = inTheWay.reduce((sum, rival) => sum + shareOf(rival), 0);
@@ -63,13 +66,10 @@ export function overusesOf<Plan extends LandUser>(plan: LandUser, plans: Plan[],
         return [];
     }
     const others = plans.filter(other => other.id !== plan.id);
-    const measure = (plotId: string | null, name: string, limitHa: number, shareOf: (plan: LandUser) => number) => ({
-        plotId,
-        name,
-        limitHa,
-        askedHa: shareOf(plan),
-        ...fullestDay(plan, others, shareOf),
-    });
+    function measure(plotId: string | null, name: string, limitHa: number, shareOf: (plan: LandUser) => number) {
+        const {takenHa, inTheWay} = fullestDay(plan, others, shareOf);
+        return {plotId, name, limitHa, askedHa: shareOf(plan), takenHa, inTheWay};
+    }
     const uses = land.plots
         .filter(plot => shareOfPlot(plot.id)(plan) > 0)
         .map(plot => measure(plot.id, plot.name, plot.areaHa, shareOfPlot(plot.id)));

@@ -55,7 +55,9 @@ export function isOpenPlan({status}: {status: PlanStatus}): boolean {
 
 function isFarFromSeason(date: CalendarDate, season: Season): boolean {
     const {startDate, endDate} = seasonSpan(season);
-    return Math.max(daysBetween(date, startDate), daysBetween(endDate, date)) > MAX_DAYS_OUTSIDE_SEASON;
+    const daysOutside =
+        date < startDate ? daysBetween(date, startDate) : date > endDate ? daysBetween(endDate, date) : 0;
+    return daysOutside > MAX_DAYS_OUTSIDE_SEASON;
 }
 
 export function dateProblems(plan: PlanDates): (Problem | false)[] {

@@ -13,6 +13,7 @@ const NEARBY_KM = 500;
 const COUNTRY_BOUNDS: Record<string, Bounds | undefined> = {BR: [-74.1, -33.8, -32.3, 5.3]};
 
 const DECIMAL = String.raw`([-+]?\d{1,3}(?:\.\d+)?)`;
+const ONLY_DECIMAL = new RegExp(`^${DECIMAL}$`);
 /** The pin of a link comes before the centre of its view. */
 const LINKS = [
     `!3d${DECIMAL}!4d${DECIMAL}`,
@@ -132,7 +133,9 @@ export function parseCoordinates(text: string, country = '', near?: LatLng | nul
 /** The same for a sheet's two columns. */
 export function readLatLng(latText: string, lngText: string, country = ''): CoordinateReading {
     const read = (text: string) =>
-        readAngle(normalise(text.slice(0, MAX_LENGTH))) ?? refuse('map.coordinates.unreadable');
+        ONLY_DECIMAL.test(text)
+            ? {degrees: Number(text), axis: null}
+            : readAngle(normalise(text.slice(0, MAX_LENGTH))) ?? refuse('map.coordinates.unreadable');
     return settle([read(latText), read(lngText)], country);
 }
 

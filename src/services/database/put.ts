@@ -23,10 +23,11 @@ export async function putRows(connection: Connection, table: Table, rows: readon
     const statementFor = remembered((count: number) => head + Array(count).fill(placeholders));
     const [names, kinds] = [columns.map(([name]) => name), columns.map(([, kind]) => kind)];
     for (const chunk of inChunks(rows, Math.floor(MAX_VARIABLES / columns.length))) {
-        const params: SqlValue[] = [];
+        const params = new Array<SqlValue>(chunk.length * names.length);
+        let filled = 0;
         for (const row of chunk as Record<string, unknown>[]) {
             for (let at = 0; at < names.length; at++) {
-                params.push(encode(kinds[at], row[names[at]]));
+                params[filled++] = encode(kinds[at], row[names[at]]);
             }
         }
         await connection.run(statementFor(chunk.length), params);

@@ -2,6 +2,7 @@ import {beforeEach, describe, expect, test} from 'vitest';
 import {statementsOf} from '../../../testing/statements';
 import {openEmptyWorkspace} from '../../../testing/workspace';
 import {Crop, Customer, HarvestPlan, Property} from '../../entities';
+import {newId} from '../../rules/ids';
 import {addStarterCatalogue} from '../harvest/starterCatalogue';
 import {CustomerWord} from '../customers/words';
 import {db, rehearse, sql, write} from '.';
@@ -31,6 +32,18 @@ async function addFarms(tx, count) {
 const planOn = (farm, areaHa) => ({
     ...{customerId: farm.customerId, propertyId: farm.id, cropId: crop.id, areaHa, yieldKgHa: 3000},
     ...{season: '2026/27', plantDate: '2026-10-01', harvestDate: '2027-02-01'},
+});
+
+test('of two drafts with one id in a batch, only the second is stored and can be searched for', async () => {
+    const id = newId();
+    const saved = await write(tx =>
+        tx.saveMany(Customer, [
+            {id, name: 'Ana', ownerId},
+            {id, name: 'Bia', ownerId},
+        ]),
+    );
+    expect(saved).toMatchObject([{name: 'Bia'}]);
+    expect(await db.rows(sql`SELECT word FROM ${CustomerWord}`)).toEqual([{word: 'bia'}]);
 });
 
 describe.each([

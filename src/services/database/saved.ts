@@ -46,8 +46,17 @@ export function createSaved(connection: Connection, isRehearsal: boolean): Saved
                     return stored.where(entity, column, values, fields);
                 }
                 if (column === 'id') {
-                    const others = values.filter(id => !known.has(id));
-                    return values.flatMap(id => known.get(id) ?? []).concat(await stored.where(entity, column, others));
+                    const found: AnyRecord[] = [];
+                    const others: string[] = [];
+                    for (const id of values) {
+                        const record = known.get(id);
+                        if (record) {
+                            found.push(record);
+                        } else {
+                            others.push(id);
+                        }
+                    }
+                    return found.concat(await stored.where(entity, column, others));
                 }
                 const wanted = new Set<unknown>(values);
                 const newer = savedOf(entity).filter(record => wanted.has(record[column]));

@@ -6,6 +6,7 @@ import {entityNamed} from '../../entities/registry';
 import {vetChange} from '../../entities/vet';
 import type {Instant} from '../../rules/dates';
 import {newId} from '../../rules/ids';
+import {byId} from '../../rules/lists';
 import {Refusal} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
 import {createReader, type Reader} from './reader';
@@ -61,15 +62,16 @@ function createTransaction(saved: Saved, actor: Actor, now: Instant): Transactio
             await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));
         }
 
-        const vetted = new Map<string, AnyRecord>();
+        const vetted: AnyRecord[] = [];
         const replacedIds: string[] = [];
-        for (const [index, draft] of drafts.entries()) {
+        for (let index = 0; index < drafts.length; index++) {
+            const draft = drafts[index];
             try {
-                const before = (await lookup.get(entity, draft.id)) as AnyRecord | null;
+                const before = lookup.peek(entity, draft.id) ?? null;
                 const after = stamp(entity, draft, before, actor, now);
                 const record = await vetChange(entity, {actor, before, after, now, side: 'device'}, lookup);
                 lookup.stage(entity, record);
-                vetted.set(record.id, record);
+                vetted.push(record);
                 if (before) {
                     replacedIds.push(record.id);
                 }
@@ -80,7 +82,8 @@ function createTransaction(saved: Saved, actor: Actor, now: Instant): Transactio
                 onRefused(error, index);
             }
         }
-        const records = [...vetted.values()];
+        // Of two drafts with one id, the second has replaced the first.
+        const records = replacedIds.length > 0 ? [...byId(vetted).values()] : vetted;
         await saved.put(entity, records, replacedIds);
         return records as RecordOf<typeof entity>[];
     };

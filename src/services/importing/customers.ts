@@ -117,16 +117,16 @@ export const customerImporter = defineImporter({
         };
     },
     async save(rows, job) {
-        const customerIds = await putGrowers(rows, job, fieldsOf);
+        const customers = await putGrowers(rows, job, fieldsOf);
         const farms: FarmRow[] = [];
         for (const row of rows) {
             const {line, property: name, municipality, state, areaHa} = row;
             const {point, problem, doubt} = positionOf(row);
-            const customerId = customerIds.get(line);
+            const customer = customers.get(line);
             if (problem) {
                 job.refuse(line, problem.key, problem.params);
-            } else if (customerId && (name || municipality || areaHa || point)) {
-                farms.push({line, customerId, name, municipality, state, areaHa, point});
+            } else if (customer && (name || municipality || areaHa || point)) {
+                farms.push({line, customer, name, municipality, state, areaHa, point});
             }
             if (doubt) {
                 job.mention(`customers.import.${doubt}`);

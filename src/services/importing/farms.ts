@@ -4,12 +4,12 @@ import {t} from '../../locales';
 import {newId} from '../../rules/ids';
 import {plainWords} from '../../rules/words';
 import {sql} from '../database';
-import type {Change, ImportJob} from './importer';
+import {type Change, type ImportJob, type Matched, storedIds} from './importer';
 import {addTo, groupBy, remembered} from '../../rules/lists';
 
 export interface FarmRow {
     line: number;
-    customerId: string;
+    customer: Matched;
     name: string | null;
     municipality: string | null;
     state: string | null;
@@ -17,12 +17,11 @@ export interface FarmRow {
     point?: {lat: number; lng: number} | null;
 }
 
-interface Known {
-    id: string;
+interface Known extends Matched {
     name: string;
     municipalityId: string | null;
     before: Property | null;
-    change?: Change<typeof Property>;
+    change: Change<typeof Property> | null;
 }
 
 /** Takes the state from `Toledo - PR`, `Toledo/PR` or `Toledo (PR)`. */
@@ -60,36 +59,41 @@ async function putTowns(rows: FarmRow[], job: ImportJob): Promise<Map<number, st
 }
 
 /**
- * Saves the property of each row once, and returns their ids by line. A customer's properties are told apart by name
+ * Saves the property of each row once, and returns them by line. A customer's properties are told apart by name
  * and municipality. Unless `replaces` is set, a stored one only gains what it lacks.
  */
-export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boolean): Promise<Map<number, string>> {
+export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boolean): Promise<Map<number, Matched>> {
     const rows = given.filter(row => !job.isRefused(row.line));
     const townIds = await putTowns(rows, job);
-    const stored = await job.tx.find(Property, sql`customerId IN ${[...new Set(rows.map(row => row.customerId))]}`);
+    const stored = await job.tx.find(Property, sql`customerId IN ${storedIds(rows.map(row => row.customer))}`);
     const byCustomer = new Map<string, Known[]>();
     for (const before of stored) {
         addTo(byCustomer, before.customerId, {
             id: before.id,
-            name: plainWords(before.name),
+            name: before.name,
             municipalityId: before.municipalityId,
             before,
+            change: null,
         });
     }
 
     const changes: Change<typeof Property>[] = [];
-    const ids = new Map<number, string>();
+    const matched = new Map<number, Matched>();
+    const words = remembered(plainWords);
     for (const row of rows) {
-        const {line, customerId, areaHa, point} = row;
+        const {line, areaHa, point} = row;
+        const customerId = row.customer.id;
         const townId = townIds.get(line) ?? null;
         const name = row.name ?? t('customers.import.unnamedFarm');
-        const key = plainWords(name);
         const owned = byCustomer.get(customerId) ?? [];
-        const namesakes = !row.name && owned.length === 1 ? owned : owned.filter(farm => farm.name === key);
+        const namesakes =
+            !row.name && owned.length === 1
+                ? owned
+                : owned.filter(farm => farm.name === name || words(farm.name) === words(name));
         const inTown = namesakes.filter(farm => !townId || !farm.municipalityId || farm.municipalityId === townId);
         let known = inTown.find(farm => farm.before?.areaHa === areaHa) ?? inTown[0];
         if (!known) {
-            known = {id: newId(), name: key, municipalityId: townId, before: null};
+            known = {id: newId(), name, municipalityId: townId, before: null, change: null};
             addTo(byCustomer, customerId, known);
         }
         const {id, before} = known;
@@ -110,8 +114,8 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
         }
         fields.municipalityId ??= townId ?? undefined;
         lines.push(line);
-        ids.set(line, id);
+        matched.set(line, known);
     }
     await job.put(Property, 'customers.import.farms', changes);
-    return ids;
+    return matched;
 }

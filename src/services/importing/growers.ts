@@ -5,8 +5,8 @@ import {User} from '../../entities/User';
 import {newId} from '../../rules/ids';
 import {localPhone, plainWords} from '../../rules/words';
 import {sql} from '../database';
-import type {Change, ImportJob} from './importer';
-import {addTo, groupBy, remembered} from '../../rules/lists';
+import type {Change, ImportJob, Matched} from './importer';
+import {addTo, groupBy, remembered, rememberedLast} from '../../rules/lists';
 
 type Fields = Partial<DraftOf<typeof Customer>>;
 
@@ -20,13 +20,14 @@ export interface GrowerRow {
 }
 
 /** A customer as the import knows them so far: stored, or made by an earlier row. */
-interface Known {
-    id: string;
+interface Known extends Matched {
     name: string;
     taxId: string;
     phone: string;
     before: Customer | null;
-    change?: Change<typeof Customer>;
+    change: Change<typeof Customer> | null;
+    /** As the first of their rows has it. */
+    nameInFile: string;
 }
 
 const agree = (a: string, b: string) => !a || !b || a === b;
@@ -52,7 +53,7 @@ async function ownerFinder(job: ImportJob) {
 }
 
 /**
- * Saves the customer of each row once, and returns their ids by line. A row means a stored customer if it has their
+ * Saves the customer of each row once, and returns them by line. A row means a stored customer if it has their
  * tax ID, or else their name with no tax ID or phone that says otherwise. Without `fieldsOf`, stored ones are left as
  * they are.
  */
@@ -60,28 +61,31 @@ export async function putGrowers<Row extends GrowerRow>(
     rows: Row[],
     job: ImportJob,
     fieldsOf?: (row: Row, before: Customer | null) => Fields,
-): Promise<Map<number, string>> {
+): Promise<Map<number, Matched>> {
     const stored: Known[] = (await job.tx.find(Customer)).map(before => {
         return {
             id: before.id,
             name: plainWords(before.name),
             taxId: before.taxId,
-            phone: localPhone(before.phone),
+            phone: before.phone,
             before,
+            change: null,
+            nameInFile: '',
         };
     });
     const byTaxId = groupBy(stored, known => known.taxId);
     const byName = groupBy(stored, known => known.name);
     const ownerOf = await ownerFinder(job);
+    const local = remembered(localPhone);
     let farms: Set<string> | undefined;
 
     async function namesakesOf(row: Row, name: string): Promise<Known[]> {
         const phone = localPhone(row.phone ?? '');
         let found = (byName.get(name) ?? []).filter(
-            known => agree(known.taxId, row.taxId ?? '') && agree(known.phone, phone),
+            known => agree(known.taxId, row.taxId ?? '') && agree(local(known.phone), phone),
         );
         const prefer = (test: (known: Known) => unknown) => (found = found.some(test) ? found.filter(test) : found);
-        prefer(known => phone && known.phone === phone);
+        prefer(known => phone && local(known.phone) === phone);
         if (found.length > 1) {
             const query = sql`SELECT customerId, name FROM ${Property}`;
             farms ??= new Set(
@@ -93,10 +97,10 @@ export async function putGrowers<Row extends GrowerRow>(
     }
 
     const changes: Change<typeof Customer>[] = [];
-    const ids = new Map<number, string>();
-    const namesInFile = new Map<Known, string>();
+    const matched = new Map<number, Matched>();
+    const words = rememberedLast(plainWords);
     for (const row of rows) {
-        const name = plainWords(row.name) || row.name;
+        const name = words(row.name) || row.name;
         if (/^[\d ]+$/.test(name)) {
             job.refuse(row.line, 'customers.import.numberForName', {name: row.name});
             continue;
@@ -107,8 +111,16 @@ export async function putGrowers<Row extends GrowerRow>(
             job.refuse(row.line, 'customers.import.namesakes', {name: row.name});
             continue;
         }
-        const known = candidates[0] ?? {id: newId(), name, taxId: '', phone: localPhone(row.phone ?? ''), before: null};
-        if (known.change && namesInFile.get(known) !== name) {
+        const known = candidates[0] ?? {
+            id: newId(),
+            name,
+            taxId: '',
+            phone: row.phone ?? '',
+            before: null,
+            change: null,
+            nameInFile: '',
+        };
+        if (known.change && known.nameInFile !== name) {
             job.refuse(row.line, 'customers.import.taxIdTwice', {row: String(known.change.lines[0])});
             continue;
         }
@@ -120,7 +132,7 @@ export async function putGrowers<Row extends GrowerRow>(
             const ownerId = ownerOf(fieldsOf || !before ? row.owner : null, before?.ownerId);
             const fields = before && !fieldsOf ? {} : {id, name: row.name, ownerId};
             known.change = {lines: [], before, fields};
-            namesInFile.set(known, name);
+            known.nameInFile = name;
             changes.push(known.change);
         }
         if (row.taxId && !known.taxId) {
@@ -131,12 +143,14 @@ export async function putGrowers<Row extends GrowerRow>(
         const fields = known.change.fields as Record<string, unknown>;
         const given: Record<string, unknown> = fieldsOf?.(row, known.before) ?? {};
         for (const field in given) {
-            fields[field] ??= given[field];
+            if (given[field] !== undefined) {
+                fields[field] ??= given[field];
+            }
         }
         known.change.lines.push(row.line);
-        ids.set(row.line, known.id);
+        matched.set(row.line, known);
     }
     changes.filter(({before}) => !before).forEach(({fields}) => (fields.status ??= 'active'));
     await job.put(Customer, 'customers.title', changes);
-    return ids;
+    return matched;
 }

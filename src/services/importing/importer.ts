@@ -12,6 +12,14 @@ export interface Change<E extends Entity> {
     before?: RecordOf<E> | null;
 }
 
+/** The record that a row stands for. Without `before` the import made it, so nothing stored can belong to it. */
+export interface Matched {
+    id: string;
+    before: object | null;
+}
+
+export const storedIds = (records: Matched[]) => [...new Set(records.filter(({before}) => before).map(({id}) => id))];
+
 export interface ImportJob {
     tx: Transaction;
     /** Who gets new customers when the sheet does not say. */

@@ -14,7 +14,7 @@ import {plainWords} from '../../rules/words';
 import {sql} from '../database';
 import {putFarms} from './farms';
 import {putGrowers} from './growers';
-import {type Change, defineImporter, type ImportJob} from './importer';
+import {type Change, defineImporter, type ImportJob, type Matched, storedIds} from './importer';
 import {groupBy, remembered} from '../../rules/lists';
 import {PLAN_COLUMNS, type PlanRow} from './planColumns';
 
@@ -41,28 +41,30 @@ export function planOf(row: PlanRow, crop: Crop) {
     return {cropId: crop.id, season, areaHa, yieldKgHa: row.yieldKgHa(crop.sackKg), plantDate, harvestDate};
 }
 
-interface Entry extends ReturnType<typeof planOf> {
+interface Entry {
     row: PlanRow;
+    plan: ReturnType<typeof planOf>;
     crop: Crop;
     secondCrop: boolean;
     id: string;
     customerId: string;
     propertyId: string;
-    plotId?: string;
-    before?: HarvestPlan;
+    plotId: string | null;
+    before: HarvestPlan | null;
 }
 
 async function entriesOf(rows: PlanRow[], job: ImportJob): Promise<Entry[]> {
     const crops = await job.tx.find(Crop);
     const findCrop = cropFinder(crops);
-    return rows.flatMap(row => {
+    const entries: Entry[] = [];
+    for (const row of rows) {
         const named = findCrop(row.crop);
         if (!named) {
             job.refuse(row.line, 'planImport.unknownCrop', {
                 name: row.crop,
                 crops: crops.map(({name}) => name).join(', '),
             });
-            return [];
+            continue;
         }
         const plan = planOf(row, named.crop);
         if (!plan.plantDate && !named.crop.perennial) {
@@ -71,10 +73,21 @@ async function entriesOf(rows: PlanRow[], job: ImportJob): Promise<Entry[]> {
             const usual = named.crop.usualYieldKgHa ?? 0;
             job.ask(row.line, 'planImport.unusualYield', {value: plan.yieldKgHa, crop: named.crop.name, usual});
         }
-        return job.isRefused(row.line)
-            ? []
-            : Object.assign(plan, named, {row, id: newId(), customerId: '', propertyId: ''});
-    });
+        if (!job.isRefused(row.line)) {
+            entries.push({
+                row,
+                plan,
+                crop: named.crop,
+                secondCrop: named.secondCrop,
+                id: newId(),
+                customerId: '',
+                propertyId: '',
+                plotId: null,
+                before: null,
+            });
+        }
+    }
+    return entries;
 }
 
 /** A plot that does not exist yet is made as large as its largest plan. */
@@ -91,7 +104,7 @@ async function putPlots(entries: Entry[], job: ImportJob): Promise<void> {
         const id = ids.get(key) ?? newId();
         group.forEach(entry => (entry.plotId = id));
         if (!ids.has(key)) {
-            const areaHa = group.reduce((largest, entry) => Math.max(largest, entry.areaHa), 0);
+            const areaHa = group.reduce((largest, entry) => Math.max(largest, entry.plan.areaHa), 0);
             const fields = {id, customerId, propertyId, name: row.plot ?? '', areaHa};
             changes.push({lines: group.map(entry => entry.row.line), fields});
         }
@@ -100,25 +113,27 @@ async function putPlots(entries: Entry[], job: ImportJob): Promise<void> {
 }
 
 const daysApart = (a: CalendarDate | null, b: CalendarDate | null) => (a && b ? Math.abs(daysBetween(a, b)) : 0);
-const sameArea = (entry: Entry, plan: HarvestPlan) => tidy(entry.areaHa) === tidy(plan.areaHa);
+const sameArea = (entry: Entry, plan: HarvestPlan) => tidy(entry.plan.areaHa) === tidy(plan.areaHa);
 
 /** Ever looser ways for a row to be a stored plan of the same property, crop and season. */
 const SAME_PLAN: ((entry: Entry, plan: HarvestPlan) => boolean)[] = [
-    (entry, plan) => sameArea(entry, plan) && !daysApart(entry.plantDate, plan.plantDate) && sameYield(entry, plan),
-    (entry, plan) => sameArea(entry, plan) && !daysApart(entry.plantDate, plan.plantDate),
-    (entry, plan) => !daysApart(entry.plantDate, plan.plantDate),
-    (entry, plan) => sameArea(entry, plan) && daysApart(entry.plantDate, plan.plantDate) <= MOVED_WITHIN_DAYS,
+    (entry, plan) =>
+        sameArea(entry, plan) && !daysApart(entry.plan.plantDate, plan.plantDate) && sameYield(entry, plan),
+    (entry, plan) => sameArea(entry, plan) && !daysApart(entry.plan.plantDate, plan.plantDate),
+    (entry, plan) => !daysApart(entry.plan.plantDate, plan.plantDate),
+    (entry, plan) => sameArea(entry, plan) && daysApart(entry.plan.plantDate, plan.plantDate) <= MOVED_WITHIN_DAYS,
 ];
-const sameYield = (entry: Entry, plan: HarvestPlan) => tidy(entry.yieldKgHa) === tidy(plan.yieldKgHa);
+const sameYield = (entry: Entry, plan: HarvestPlan) => tidy(entry.plan.yieldKgHa) === tidy(plan.yieldKgHa);
 
 function pairWithStored(entries: Entry[], stored: HarvestPlan[]): void {
-    const keyOf = (plan: Entry | HarvestPlan) => plan.propertyId + plan.cropId + plan.season;
-    const unpaired = groupBy(stored, keyOf);
+    const keyOf = (propertyId: string, plan: Pick<Entry['plan'], 'cropId' | 'season'>) =>
+        propertyId + plan.cropId + plan.season;
+    const unpaired = groupBy(stored, plan => keyOf(plan.propertyId, plan));
     const onSameLand = ({plotId}: Entry, {plots}: HarvestPlan) =>
         !plotId || plots.length === 0 || plots.some(use => use.plotId === plotId);
     for (const isSame of stored.length > 0 ? SAME_PLAN : []) {
         for (const entry of entries.filter(({before}) => !before)) {
-            const plans = unpaired.get(keyOf(entry)) ?? [];
+            const plans = unpaired.get(keyOf(entry.propertyId, entry.plan)) ?? [];
             const at = plans.findIndex(plan => onSameLand(entry, plan) && isSame(entry, plan));
             if (at >= 0) {
                 [entry.before] = plans.splice(at, 1);
@@ -130,10 +145,12 @@ function pairWithStored(entries: Entry[], stored: HarvestPlan[]): void {
 
 /** A crop planted from January to April, once another of its season has come off the same land, is a second crop. */
 function sequenceOf(entry: Entry, neighbours: Entry[]) {
-    const planted = entry.plantDate ?? '';
+    const planted = entry.plan.plantDate ?? '';
     const previous = neighbours.filter(
         other =>
-            other.season === entry.season && other.plotId === entry.plotId && (other.harvestDate ?? '~') <= planted,
+            other.plan.season === entry.plan.season &&
+            other.plotId === entry.plotId &&
+            (other.plan.harvestDate ?? '~') <= planted,
     );
     const follows = previous.length > 0 && (entry.secondCrop || planted.slice(5, 7) <= '04');
     return {
@@ -143,12 +160,14 @@ function sequenceOf(entry: Entry, neighbours: Entry[]) {
 }
 
 function changeOf(entry: Entry, neighbours: Entry[], job: ImportJob): Change<typeof HarvestPlan> {
-    const {row, before, id, customerId, propertyId, cropId, areaHa, yieldKgHa} = entry;
+    const {row, before, id, customerId, propertyId} = entry;
+    const {cropId, areaHa, yieldKgHa} = entry.plan;
     const plotId = entry.plotId ?? before?.plots[0]?.plotId;
     const keepsArea = before && sameArea(entry, before) && (!entry.plotId || before.plots.length > 0);
     if (before && !keepsArea && before.plots.length > 1) {
         job.refuse(row.line, 'planImport.severalPlots');
     }
+    const sequence = before ? null : sequenceOf(entry, neighbours);
     const fields: Change<typeof HarvestPlan>['fields'] = {
         id,
         customerId,
@@ -156,14 +175,16 @@ function changeOf(entry: Entry, neighbours: Entry[], job: ImportJob): Change<typ
         cropId,
         areaHa: keepsArea ? undefined : areaHa,
         plots: keepsArea ? undefined : plotId ? [{plotId, areaHa}] : [],
-        season: entry.season ?? undefined,
+        season: entry.plan.season ?? undefined,
         yieldKgHa: before && sameYield(entry, before) ? undefined : yieldKgHa,
-        plantDate: entry.crop.perennial ? null : entry.plantDate,
-        harvestDate: (before ? row.harvestDate : entry.harvestDate) ?? undefined,
+        plantDate: entry.crop.perennial ? null : entry.plan.plantDate,
+        harvestDate: (before ? row.harvestDate : entry.plan.harvestDate) ?? undefined,
         cultivar: row.cultivar ?? undefined,
         notes: row.notes ?? undefined,
+        secondCrop: sequence?.secondCrop,
+        previousPlanId: sequence?.previousPlanId,
     };
-    return {lines: [row.line], before, fields: before ? fields : Object.assign(fields, sequenceOf(entry, neighbours))};
+    return {lines: [row.line], before, fields};
 }
 
 export const planImporter = defineImporter({
@@ -185,25 +206,29 @@ export const planImporter = defineImporter({
     async save(rows, job) {
         const isLive = (entry: Entry) => !job.isRefused(entry.row.line);
         let entries = await entriesOf(rows, job);
-        const customerIds = await putGrowers(
+        const customers = await putGrowers(
             entries.map(entry => entry.row),
             job,
         );
+        entries = entries.filter(isLive);
         const farms = entries.map(({row: {line, property: name, municipality, state, propertyAreaHa: areaHa}}) => {
-            return {line, customerId: customerIds.get(line) ?? '', name, municipality, state, areaHa};
+            return {line, customer: customers.get(line) as Matched, name, municipality, state, areaHa};
         });
-        const propertyIds = await putFarms(farms, job, false);
+        const properties = await putFarms(farms, job, false);
         entries = entries.filter(isLive);
         for (const entry of entries) {
-            entry.customerId = customerIds.get(entry.row.line) as string;
-            entry.propertyId = propertyIds.get(entry.row.line) as string;
+            entry.customerId = (customers.get(entry.row.line) as Matched).id;
+            entry.propertyId = (properties.get(entry.row.line) as Matched).id;
         }
         await putPlots(
             entries.filter(entry => entry.row.plot),
             job,
         );
         const byProperty = groupBy(entries, entry => entry.propertyId);
-        pairWithStored(entries, await job.tx.find(HarvestPlan, sql`propertyId IN ${[...byProperty.keys()]}`));
+        pairWithStored(
+            entries,
+            await job.tx.find(HarvestPlan, sql`propertyId IN ${storedIds([...properties.values()])}`),
+        );
         const changes = entries.map(entry => changeOf(entry, byProperty.get(entry.propertyId) ?? [], job));
         await job.put(HarvestPlan, 'planImport.title', changes);
     },
