@@ -2,7 +2,7 @@ import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
 import type {Layer, Pause} from '../../factories/boundaries/layer';
 import type {FoundField, LayerReading} from '../../factories/boundaries/readBoundaries';
-import type {BoundaryFormat} from '../../factories/boundaries/writeBoundaries';
+import {type BoundaryFormat, writeBoundaries} from '../../factories/boundaries/writeBoundaries';
 import {inChunks} from '../../rules/chunks';
 import type {NamedBytes} from '../../rules/files';
 import {type Boundary, innerPoint, isInside, placeOf, verticesOf} from '../../rules/geo';
@@ -125,7 +125,6 @@ export async function exportBoundaries(
     what: 'plots' | 'boundary',
     format: BoundaryFormat,
 ): Promise<NamedBytes> {
-    const {writeBoundaries} = await import('../../factories/boundaries/writeBoundaries');
     const {name, boundary, areaHa} = farm;
     return writeBoundaries(
         name,
