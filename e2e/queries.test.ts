@@ -131,6 +131,28 @@ test.each(['agent', 'supervisor'])(
     },
 );
 
+test.each([
+    ['Orders/Form', 'salesOrder', 'lines', "status = 'pending_credit'", 'Submit'],
+    ['Harvest/Inputs', 'harvestPlan', 'inputs', "status = 'planted'", 'Save'],
+    ['Crops/Package', 'inputPackage', 'lines', '1', 'Save'],
+])(
+    '%s opens and saves a record with many lines without a query for each',
+    async (route, table, lines, filter, button) => {
+        const longest = `SELECT id, json_array_length(${lines}) AS count FROM ${table} WHERE ${filter} ORDER BY count DESC, id`;
+        const {id, count} = database.prepare(longest).get();
+        const {page, url} = await openDevice();
+        await startAs(page, url, firstUserId(database, 'admin'));
+        const opening = await openLink(page, `#/${route}?id=${id}`);
+        const saving = await page
+            .getByRole('button', {name: button, exact: true})
+            .evaluate(control => probe.step(() => control.click(), {awaitsCommit: true}));
+
+        expect(count).toBeGreaterThan(MOST_REPEATS);
+        expect(saving.statements.map(({sql}) => sql)).toContain('COMMIT');
+        expect([opening, saving].flatMap(({statements}) => faultsOf(route, statements))).toEqual([]);
+    },
+);
+
 test('a screen behind others reads nothing after a save, and catches up on its return', async () => {
     const {page, url} = await openDevice();
     await startAs(page, url, firstUserId(database, 'supervisor'));

@@ -3,7 +3,7 @@ import {sumCents} from '../../rules/finance/sum';
 import {fromCents} from '../../rules/money';
 import {hasBeenApproved, hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
 import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
-import {defineCheck, type Lookup} from '../core/check';
+import {type CheckLookup, defineCheck, type Lookup} from '../core/check';
 import {Attachment} from '../Attachment';
 import {CreditLine} from '../CreditLine';
 import {Inspection} from '../Inspection';
@@ -69,7 +69,11 @@ export const financingFits = defineCheck(Project, async ({before, after, side}, 
 });
 
 /** A project may reach the server before its documents, so one that it names and the server has not seen is trusted. */
-async function unsubmittedPapers({checklist}: Project, lookup: Lookup): Promise<Problem[]> {
+async function unsubmittedPapers({checklist}: Project, lookup: CheckLookup): Promise<Problem[]> {
+    await lookup.preload(
+        ProjectDocument,
+        checklist.flatMap(item => item.documentId ?? []),
+    );
     const problems: Problem[] = [];
     for (const {name, required, documentId} of checklist) {
         if (required && (!documentId || (await lookup.get(ProjectDocument, documentId))?.deleted)) {

@@ -4,7 +4,7 @@ import {headroomOf} from '../../rules/trade/credit';
 import {isLowPrice} from '../../rules/trade/orders';
 import {tripTotals} from '../../rules/trade/trips';
 import {discountTableFor, weigh} from '../../rules/trade/weighing';
-import {defineCheck, type Lookup} from '../core/check';
+import {type CheckLookup, defineCheck} from '../core/check';
 import {assessCredit, creditPosition} from '../credit';
 import {CreditProposal} from '../CreditProposal';
 import {Crop} from '../Crop';
@@ -17,7 +17,11 @@ import {Trip} from '../Trip';
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
-async function hasLowPrice({lines}: SalesOrder, lookup: Lookup): Promise<boolean> {
+async function hasLowPrice({lines}: SalesOrder, lookup: CheckLookup): Promise<boolean> {
+    await lookup.preload(
+        Product,
+        lines.map(line => line.productId),
+    );
     let isLow = false;
     for (const [index, line] of lines.entries()) {
         const product =

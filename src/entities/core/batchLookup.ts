@@ -1,5 +1,5 @@
 import {remembered} from '../../rules/lists';
-import type {Lookup} from './check';
+import type {CheckLookup} from './check';
 import type {AnyRecord, Entity, RecordOf} from './entity';
 
 type Fields = readonly string[] | undefined;
@@ -15,8 +15,7 @@ interface Cache {
     staged: AnyRecord[];
 }
 
-export interface BatchLookup extends Lookup {
-    preload(entity: Entity, ids: string[]): Promise<void>;
+export interface BatchLookup extends CheckLookup {
     /** What `get` would give, with no wait, or undefined if that has to be read. */
     peek(entity: Entity, id: string): AnyRecord | null | undefined;
     /** Shows a vetted record to the checks of the records after it, before any is stored. */

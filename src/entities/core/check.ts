@@ -16,6 +16,11 @@ export interface Lookup {
     all<E extends Entity>(entity: E): Promise<RecordOf<E>[]>;
 }
 
+export interface CheckLookup extends Lookup {
+    /** Reads in one query the records that `get` is about to be asked for. */
+    preload(entity: Entity, ids: string[]): Promise<void>;
+}
+
 export type Access = 'owner' | 'visitor';
 
 export interface Change<Record> {
@@ -37,7 +42,7 @@ type Decided<E extends Entity> = Partial<FieldsOf<E>> | void;
  */
 export interface Check<E extends Entity = Entity> {
     entity: E;
-    run(change: Change<RecordOf<E>>, lookup: Lookup): Promise<Decided<E>> | Decided<E>;
+    run(change: Change<RecordOf<E>>, lookup: CheckLookup): Promise<Decided<E>> | Decided<E>;
 }
 
 export function defineCheck<E extends Entity>(entity: E, run: Check<E>['run']): Check<E> {

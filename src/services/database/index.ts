@@ -1,4 +1,6 @@
+import DataLoader from 'dataloader';
 import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
+import {byId, remembered} from '../../rules/lists';
 import {currentSession} from '../session';
 import {createReader, type Reader} from './reader';
 import {type Sql, sql} from './sql';
@@ -34,8 +36,21 @@ export async function rehearse<Result>(work: (transaction: Transaction) => Promi
     return rehearseAs(store, actor, work);
 }
 
-export function getRecord<E extends Entity>(entity: E, id: string | null | undefined): Promise<RecordOf<E> | null> {
-    return db.get(entity, id);
+const loaderOf = remembered(
+    (entity: Entity) =>
+        new DataLoader(
+            async (ids: readonly string[]) => {
+                const found = byId(await db.find(entity, sql`id IN ${ids}`));
+                return ids.map(id => found.get(id) ?? null);
+            },
+            // In a browser it would wait for a timer.
+            {cache: false, batchScheduleFn: send => void Promise.resolve().then(send)},
+        ),
+);
+
+/** Records that are asked for together, such as the products of a form's lines, share one query. */
+export async function getRecord<E extends Entity>(entity: E, id: string | null | undefined) {
+    return (id ? await loaderOf(entity).load(id) : null) as RecordOf<E> | null;
 }
 
 export function saveRecord<E extends Entity>(entity: E, draft: DraftOf<E>): Promise<RecordOf<E>> {
