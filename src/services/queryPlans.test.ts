@@ -9,7 +9,7 @@ import {seasonDashboard, totalsOf} from './harvest/dashboard';
 import {flaggedPlanIds} from './harvest/land';
 import {listClassProposals} from './insights/classes';
 import {readGlance, readSeasonSales} from './insights/glance';
-import {listNeeds} from './insights/needs';
+import {listNeedsWithTotals} from './insights/needs';
 import {readBoard} from './trade/logistics';
 import {listOrders} from './trade/orders';
 
@@ -38,7 +38,7 @@ const TOTALS = {
     dashboard: () => seasonDashboard({season}),
     'harvest totals': () => totalsOf({season}),
     'plans over their area': () => flaggedPlanIds(season),
-    opportunities: () => listNeeds({seasons: [season], today, shown: 'open'}, page),
+    opportunities: () => listNeedsWithTotals({seasons: [season], today, shown: 'open'}, page),
 };
 
 test.each(

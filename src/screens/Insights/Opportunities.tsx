@@ -8,7 +8,7 @@ import {SeasonInput} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/PagedList';
 import {ProductInput} from '../../components/products/ProductField';
 import {Screen} from '../../components/Screen';
-import {usePages, useReadWhen} from '../../components/useRead';
+import {usePages} from '../../components/useRead';
 import {useSession} from '../../components/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {TacticalAction} from '../../entities/TacticalAction';
@@ -18,7 +18,7 @@ import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {tidy} from '../../rules/units';
 import {today} from '../../services/clock';
-import {listNeeds, type Need, totalNeeds} from '../../services/insights/needs';
+import {listNeeds, listNeedsWithTotals, type Need} from '../../services/insights/needs';
 import {currentSeasons} from '../../services/insights/signals';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
@@ -45,8 +45,8 @@ export default function Opportunities({
         productId,
         customerId,
     };
-    const pages = usePages(listNeeds, query);
-    const {data: totals} = useReadWhen(pages.isCurrent, totalNeeds, query);
+    const pages = usePages(listNeedsWithTotals, query);
+    const totals = pages.data?.[0]?.totals;
     const filterBy = (name: string, value?: string) => ({
         compact: true,
         noneLabel: t('common.all'),
@@ -103,7 +103,7 @@ export default function Opportunities({
                     actions: [{label: t('opportunities.toPlans'), onPress: () => go('Harvest/List')}],
                 }}
                 header={
-                    totals && pages.data?.length ? (
+                    totals ? (
                         <View style={layout.padded}>
                             <Figures
                                 figures={[

@@ -26,7 +26,7 @@ import {decideProposal} from '../trade/credit';
 import {readEvaluation, totalOf} from './evaluation';
 import {bookVisitForNeed, draftOrderForNeed, draftOrderForVisit} from './followUp';
 import {listConverted, readGlance, readSeasonSales} from './glance';
-import {listNeeds, totalNeeds} from './needs';
+import {listNeeds, listNeedsWithTotals} from './needs';
 import {signalsOf} from './signals';
 
 const day = offset => addDays(today(), offset);
@@ -280,6 +280,8 @@ test('every total of the season equals the sum of the rows that it opens', async
             ['potentialCents', 'soldCents', 'gapCents'].map(key => [key, rows.reduce((sum, row) => sum + row[key], 0)]),
         );
         expect(total).toMatchObject(sums);
-        expect(await totalNeeds({...query, ...narrowing})).toEqual(sums);
+        expect(await listNeedsWithTotals({...query, ...narrowing}, {limit: 5, offset: 0})).toEqual(
+            rows.slice(0, 5).map(row => ({...row, totals: sums})),
+        );
     }
 });

@@ -117,18 +117,32 @@ export function shownNeeds({shown, today, ...filter}: NeedQuery): Sql {
 }
 
 /** Ranked by value, which counts for less the further off it is needed. */
-export function listNeeds(query: NeedQuery, page?: Page): Promise<Need[]> {
-    return db.rows(sql`SELECT n.*, n.customerId || n.season || n.productId AS id, ${neededBy} AS neededBy
-        FROM ${shownNeeds(query)}
-        ORDER BY n.gap = 0, n.lastDate < ${query.today},
-            n.gapCents / (1 + max(0, julianday(neededBy) - julianday(${query.today})) / ${HALF_VALUE_DAYS}) DESC, id
-        ${page && paged(page)}`);
+function ranked(columns: Sql, needs: Sql, today: CalendarDate, page?: Page): Sql {
+    return sql`SELECT ${columns}, n.customerId || n.season || n.productId AS id, ${neededBy} AS neededBy FROM ${needs}
+        ORDER BY n.gap = 0, n.lastDate < ${today},
+            n.gapCents / (1 + max(0, julianday(neededBy) - julianday(${today})) / ${HALF_VALUE_DAYS}) DESC, id
+        ${page && paged(page)}`;
 }
 
-export async function totalNeeds(query: NeedQuery): Promise<NeedTotals> {
-    const [totals] = await db.rows<NeedTotals>(sql`SELECT total(n.potentialCents) AS potentialCents,
-        total(n.soldCents) AS soldCents, total(n.gapCents) AS gapCents FROM ${shownNeeds(query)}`);
-    return totals;
+export function listNeeds(query: NeedQuery, page?: Page): Promise<Need[]> {
+    return db.rows(ranked(sql`n.*`, shownNeeds(query), query.today, page));
+}
+
+/** The first page's rows carry the totals of all pages, since one pass over the needs gives both. */
+export async function listNeedsWithTotals(query: NeedQuery, page: Page): Promise<(Need & {totals?: NeedTotals})[]> {
+    if (page.offset > 0) {
+        return listNeeds(query, page);
+    }
+    const sums = sql`SELECT total(potentialCents) AS allPotential, total(soldCents) AS allSold, total(gapCents) AS allGap
+        FROM shown`;
+    // Without the LIMIT and OFFSET, SQLite works `shown` out for each use. Before 3.35 it does so anyway.
+    const rows = await db.rows<Need & Record<'allPotential' | 'allSold' | 'allGap', Cents>>(sql`
+        WITH shown AS (SELECT n.* FROM ${shownNeeds(query)} LIMIT -1 OFFSET 0)
+        ${ranked(sql`n.*, t.*`, sql`(${sums}) t CROSS JOIN shown n`, query.today, page)}`);
+    return rows.map(({allPotential, allSold, allGap, ...need}) => ({
+        ...need,
+        totals: {potentialCents: allPotential, soldCents: allSold, gapCents: allGap},
+    }));
 }
 
 export type NeedCell = NeedTotals & Record<'productId' | 'agentId', string>;
