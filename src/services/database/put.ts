@@ -58,10 +58,12 @@ export async function putRecords(
         await deleteRows(connection, projection, 'sourceId', replacedIds);
         const rows: Record<string, unknown>[] = [];
         for (const record of records as AnyRecord[]) {
+            const {id, agentId} = record;
+            const customerId = customerIdOf(entity, record);
             for (const row of (record.deleted ? [] : projection.rows(record)) as typeof rows) {
-                row.sourceId = record.id;
-                row.customerId = customerIdOf(entity, record);
-                row.agentId = record.agentId;
+                row.sourceId = id;
+                row.customerId = customerId;
+                row.agentId = agentId;
                 rows.push(row);
             }
         }

@@ -1,6 +1,6 @@
 import type {Loader} from '../../entities/core/batchLookup';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
-import {byId} from '../../rules/lists';
+import {byId, remembered} from '../../rules/lists';
 import {createLoader} from './lookup';
 import {projectionsOf, putRecords} from './put';
 import type {Connection, Run} from './store';
@@ -9,8 +9,8 @@ import type {Connection, Run} from './store';
 export interface Saved {
     /** `replacedIds` are those of the records that were there before. */
     put(entity: Entity, records: AnyRecord[], replacedIds: string[]): Promise<void>;
-    /** For the checks. What the transaction has saved comes from memory, so a bulk save never reads its parents back. */
-    loader: Loader;
+    /** For the checks on saving `subject`. Parents that the transaction has saved come from memory, not from their tables. */
+    loaderFor(subject: Entity): Loader;
     run: Run;
 }
 
@@ -22,11 +22,38 @@ function isReadBy(statement: string, entity: Entity): boolean {
 /** A rehearsal is going to be rolled back, so it stores a table's records only if a query asks for that table. */
 export function createSaved(connection: Connection, isRehearsal: boolean): Saved {
     const stored = createLoader(connection.run);
-    const saved = new Map<Entity, Map<string, AnyRecord>>();
+    const unindexedOf = remembered((_entity: Entity): AnyRecord[] => []);
+    const indexOf = remembered((_entity: Entity) => new Map<string, AnyRecord>());
     const unstored = new Set<Entity>();
-    const savedOf = (entity: Entity) => [...(saved.get(entity)?.values() ?? [])];
-    const overlaid = (older: AnyRecord[], newer: AnyRecord[]) =>
-        newer.length > 0 ? [...byId(older.concat(newer)).values()] : older;
+
+    /** Indexed only when asked for, which the last table of an import never is. */
+    function knownOf(entity: Entity): Map<string, AnyRecord> {
+        const known = indexOf(entity);
+        for (const record of unindexedOf(entity).splice(0)) {
+            known.set(record.id, record);
+        }
+        return known;
+    }
+
+    async function withIds(entity: Entity, ids: string[]): Promise<AnyRecord[]> {
+        const known = knownOf(entity);
+        const found: AnyRecord[] = [];
+        const others: string[] = [];
+        for (const id of ids) {
+            const record = known.get(id);
+            if (record) {
+                found.push(record);
+            } else {
+                others.push(id);
+            }
+        }
+        return found.concat(await stored.where(entity, 'id', others));
+    }
+
+    function withUnstored(entity: Entity, older: AnyRecord[], isWanted: (record: AnyRecord) => boolean): AnyRecord[] {
+        const newer = [...knownOf(entity).values()].filter(isWanted);
+        return [...byId(older.concat(newer)).values()];
+    }
 
     return {
         async put(entity, records, replacedIds) {
@@ -35,39 +62,27 @@ export function createSaved(connection: Connection, isRehearsal: boolean): Saved
             } else {
                 await putRecords(connection, entity, records, replacedIds);
             }
-            const known = saved.get(entity) ?? new Map();
-            saved.set(entity, known);
-            records.forEach(record => known.set(record.id, record));
+            const unindexed = unindexedOf(entity);
+            records.forEach(record => unindexed.push(record));
         },
-        loader: {
+        loaderFor: subject => ({
             async where(entity, column, values, fields) {
-                const known = saved.get(entity);
-                if (!known) {
-                    return stored.where(entity, column, values, fields);
+                if (column === 'id' && (entity !== subject || unstored.has(entity))) {
+                    return withIds(entity, values);
                 }
-                if (column === 'id') {
-                    const found: AnyRecord[] = [];
-                    const others: string[] = [];
-                    for (const id of values) {
-                        const record = known.get(id);
-                        if (record) {
-                            found.push(record);
-                        } else {
-                            others.push(id);
-                        }
-                    }
-                    return found.concat(await stored.where(entity, column, others));
-                }
-                const wanted = new Set<unknown>(values);
-                const newer = savedOf(entity).filter(record => wanted.has(record[column]));
-                return overlaid(await stored.where(entity, column, values, fields), newer);
+                const older = await stored.where(entity, column, values, fields);
+                const wanted = unstored.has(entity) && new Set<unknown>(values);
+                return wanted ? withUnstored(entity, older, record => wanted.has(record[column])) : older;
             },
-            all: async entity => overlaid(await stored.all(entity), savedOf(entity)),
-        },
+            async all(entity) {
+                const older = await stored.all(entity);
+                return unstored.has(entity) ? withUnstored(entity, older, () => true) : older;
+            },
+        }),
         async run(statement, params) {
             for (const entity of unstored) {
                 if (isReadBy(statement, entity)) {
-                    await putRecords(connection, entity, savedOf(entity));
+                    await putRecords(connection, entity, [...knownOf(entity).values()]);
                     unstored.delete(entity);
                 }
             }

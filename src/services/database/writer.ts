@@ -56,7 +56,7 @@ function createTransaction(saved: Saved, actor: Actor, now: Instant): Transactio
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
         const drafts = given.map(draft => (draft.id ? draft : {...draft, id: newId()}) as Draft);
         const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
-        const lookup = createBatchLookup(saved.loader, customerIds);
+        const lookup = createBatchLookup(saved.loaderFor(entity), customerIds);
         await lookup.preload(entity, idsIn(drafts, 'id'));
         for (const {field, parent} of referencesOf(entity)) {
             await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));

@@ -45,5 +45,5 @@ export const PlanPlot = defineProjection({
     columns: {plotId: z.string(), areaHa: z.number(), startDate: z.string(), endDate: z.string()},
     indexes: [['plotId', 'startDate', 'endDate', 'areaHa']],
     rows: ({plots, status, startDate, endDate}) =>
-        status === 'lost' ? [] : plots.map(use => ({...use, startDate, endDate})),
+        status === 'lost' ? [] : plots.map(({plotId, areaHa}) => ({plotId, areaHa, startDate, endDate})),
 });
