@@ -8,6 +8,8 @@ import './styles/page.css';
 
 startApp();
 void warmUp();
+// Left to the first icon, the font would arrive after Home is laid out, and have it laid out again.
+document.fonts.load('1em MaterialDesignIcons').catch(() => {});
 
 // A new version waits for the user's word or the next start. The word may come from another tab, so the reload waits too.
 const update = registerSW({

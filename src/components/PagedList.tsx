@@ -35,21 +35,25 @@ export function ListHeading({children}: {children: string}) {
     );
 }
 
-interface CellProps<Item> extends Pick<Props<Item>, 'row'> {
+interface CellProps<Item> extends Pick<Props<Item>, 'row' | 'sectionOf'> {
     item: Item;
-    heading?: string | false;
+    above?: Item;
 }
 
 const RowLine = memo(Divider);
 
 /** Memoised, since the list draws every cell again for each batch that it adds. */
-const Cell = memo(<Item,>({item, heading, row}: CellProps<Item>) => (
-    <>
-        {!!heading && <ListHeading>{heading}</ListHeading>}
-        {row(item)}
-        <RowLine />
-    </>
-)) as <Item>(props: CellProps<Item>) => ReactNode;
+const Cell = memo(<Item,>({item, above, row, sectionOf}: CellProps<Item>) => {
+    const section = sectionOf?.(item);
+    const startsSection = !!section && (!above || sectionOf?.(above) !== section);
+    return (
+        <>
+            {startsSection && <ListHeading>{section}</ListHeading>}
+            {row(item)}
+            <RowLine />
+        </>
+    );
+}) as <Item>(props: CellProps<Item>) => ReactNode;
 
 function Rows<Item extends {id: string}>(props: Props<Item>) {
     const {pages, row, empty, isFiltered, sectionOf, header, rowHeight = 60} = props;
@@ -65,11 +69,9 @@ function Rows<Item extends {id: string}>(props: Props<Item>) {
             tabIndex={0}
             data={items}
             keyExtractor={item => item.id}
-            renderItem={({item, index}) => {
-                const section = sectionOf?.(item);
-                const startsSection = index === 0 || sectionOf?.(items[index - 1]) !== section;
-                return <Cell item={item} heading={startsSection && section} row={row} />;
-            }}
+            renderItem={({item, index}) => (
+                <Cell item={item} above={items[index - 1]} row={row} sectionOf={sectionOf} />
+            )}
             ListHeaderComponent={header}
             ListEmptyComponent={
                 pages.data ? (
@@ -82,6 +84,8 @@ function Rows<Item extends {id: string}>(props: Props<Item>) {
             keyboardShouldPersistTaps="handled"
             initialNumToRender={Math.ceil((height - BARS_HEIGHT) / rowHeight)}
             windowSize={5}
+            // The default leaves three frames idle before each batch of rows.
+            updateCellsBatchingPeriod={10}
             onEndReached={pages.loadMore}
             onEndReachedThreshold={1.25}
             refreshing={false}

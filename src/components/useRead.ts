@@ -1,4 +1,12 @@
-import {keepPreviousData, QueryClient, useInfiniteQuery, useIsFetching, useQuery} from '@tanstack/react-query';
+import {
+    infiniteQueryOptions,
+    keepPreviousData,
+    QueryClient,
+    type QueryKey,
+    useInfiniteQuery,
+    useIsFetching,
+    useQuery,
+} from '@tanstack/react-query';
 import {useMemo, useRef} from 'react';
 import type {Entity, RecordOf} from '../entities/core/entity';
 import {usePlace} from '../navigation/context';
@@ -95,6 +103,22 @@ export interface Reading<Data> {
     error: unknown;
 }
 
+/** A query asks only once its screen is drawn. One that is new starts here, so that SQLite works meanwhile. */
+function useEnabled(isDue: boolean, queryKey: QueryKey, start: () => Promise<unknown>) {
+    const {isInFront} = usePlace();
+    if (isDue && isInFront() && !queryClient.getQueryState(queryKey)) {
+        // The query keeps its error, for the screen to show.
+        start().catch(() => {});
+    }
+    return isDue && isInFront;
+}
+
+function useAnswer<Data>(isDue: boolean, query: {queryKey: QueryKey; queryFn(): Promise<Data>}): Reading<Data> {
+    const enabled = useEnabled(isDue, query.queryKey, () => queryClient.query(query));
+    const {data, error} = useQuery({...query, enabled});
+    return {data, error};
+}
+
 /** Shows what a service reads, and keeps it fresh. `read` must be a module's own function, and its arguments plain. */
 export function useRead<Args extends unknown[], Data>(
     read: (...args: Args) => Promise<Data>,
@@ -109,13 +133,7 @@ export function useReadWhen<Args extends unknown[], Data>(
     read: (...args: Args) => Promise<Data>,
     ...args: Args
 ): Reading<Data> {
-    const {isInFront} = usePlace();
-    const {data, error} = useQuery({
-        queryKey: [idOf(read), args],
-        queryFn: () => read(...args),
-        enabled: isDue && isInFront,
-    });
-    return {data, error};
+    return useAnswer(isDue, {queryKey: [idOf(read), args], queryFn: () => read(...args)});
 }
 
 /** For a form that opens with what was read. It waits while the answer of the screen before is being read again. */
@@ -131,12 +149,7 @@ export function useReadToEdit<Args extends unknown[], Data>(
 }
 
 export function useRecord<E extends Entity>(entity: E, id: string | null | undefined): Reading<RecordOf<E> | null> {
-    const {data, error} = useQuery({
-        queryKey: [entity.name, id],
-        queryFn: () => getRecord(entity, id),
-        enabled: usePlace().isInFront,
-    });
-    return {data, error};
+    return useAnswer(true, {queryKey: [entity.name, id], queryFn: () => getRecord(entity, id)});
 }
 
 export interface Pages<Item> extends Reading<Item[]> {
@@ -154,13 +167,14 @@ export function usePages<Filter, Item>(
     read: (filter: Filter, page: Page) => Promise<Item[]>,
     filter: Filter,
 ): Pages<Item> {
-    const result = useInfiniteQuery({
+    const query = infiniteQueryOptions({
         queryKey: [idOf(read), 'pages', filter],
         queryFn: ({pageParam}) => read(filter, {limit: PAGE_SIZE, offset: pageParam}),
         initialPageParam: 0,
         getNextPageParam: (last, pages) => (last.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
-        enabled: usePlace().isInFront,
     });
+    const enabled = useEnabled(true, query.queryKey, () => queryClient.infiniteQuery(query));
+    const result = useInfiniteQuery({...query, enabled});
     const {data, error, hasNextPage, fetchNextPage, isPlaceholderData} = result;
     const items = useMemo(() => data?.pages.flat(), [data]);
     const key = JSON.stringify(filter);

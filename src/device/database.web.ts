@@ -4,6 +4,13 @@ import type {Engine} from './sqliteEngine';
 
 const worker = wrap<SqliteWorker>(new Worker(new URL('./sqlite.worker.ts', import.meta.url), {type: 'module'}));
 
+const claim = new Promise<void>((claimed, failed) => {
+    navigator.locks.request('field-crm-databases', () => new Promise(() => claimed())).catch(failed);
+});
+
+// The page runs this file ahead of the app's (see vite.config.mts). What fails here fails again, and is told, at start-up.
+claim.then(() => worker.reachFiles()).catch(() => {});
+
 /** A throwaway database stays in memory, since the browser's file system is slow to write. */
 export async function openDatabase(name: string, isThrowaway = false): Promise<Engine> {
     await worker.open(name, isThrowaway);
@@ -16,16 +23,7 @@ export function deleteDatabase(name: string): Promise<void> {
 
 /** Only one tab can hold the database files. Another waits here until the first is closed. */
 export function claimDatabases(onWait: () => void): Promise<void> {
-    return new Promise((claimed, failed) => {
-        // A reload waits a moment for the page that it replaces, which is not worth a message.
-        let isClaimed = false;
-        setTimeout(() => isClaimed || onWait(), 700);
-        navigator.locks
-            .request('field-crm-databases', () => {
-                isClaimed = true;
-                claimed();
-                return new Promise(() => {});
-            })
-            .catch(failed);
-    });
+    // A reload waits a moment for the page that it replaces, which is not worth a message.
+    const timer = setTimeout(onWait, 700);
+    return claim.finally(() => clearTimeout(timer));
 }

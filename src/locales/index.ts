@@ -37,9 +37,10 @@ export function t(key: TextKey, params?: TextParams): string {
 
 function translate(key: TextKey, params: TextParams): string {
     const lng = currentLanguage();
-    if (!i18n.hasResourceBundle(lng, 'translation')) {
-        const texts = textsIn({...areas}, LANGUAGES.indexOf(lng));
-        i18n.addResourceBundle(lng, 'translation', texts);
+    // i18next is given an area's texts when the first is asked for, as all of them would hold up the start.
+    const area = key.split('.')[0] as keyof typeof areas;
+    if (area in areas && !i18n.getResource(lng, 'translation', area)) {
+        i18n.addResourceBundle(lng, 'translation', {[area]: textsIn(areas[area], LANGUAGES.indexOf(lng))});
     }
     const replace = Object.fromEntries(
         Object.entries(params).map(([name, value]) => [name, typeof value === 'number' ? formatNumber(value) : value]),

@@ -13,19 +13,20 @@ const exists = async (entity: Entity, condition = sql`1`) =>
 /** How far this user is on the way to a first route. Null once there is one, or the guide was put away. */
 export async function firstRouteProgress(today: CalendarDate) {
     const {user, isDemo} = currentSession();
-    if (isDemo || (await exists(DayRoute)) || (await isHidden().read())) {
+    if (isDemo || (await Promise.all([exists(DayRoute), isHidden().read()])).some(Boolean)) {
         return null;
     }
-    const [customer] = await db.rows<{id: string}>(sql`SELECT id FROM ${Customer} LIMIT 1`);
-    const [property] = await db.rows<{id: string; customerId: string}>(
-        sql`SELECT id, customerId FROM ${Property} LIMIT 1`,
-    );
-    const [nextVisit] = await db.rows<{date: CalendarDate}>(sql`
-        SELECT date FROM ${Visit}
-        WHERE agentId = ${user.id} AND date >= ${today} AND status = 'planned' ORDER BY date LIMIT 1`);
+    const [[customer], [property], [nextVisit], hasPlaces] = await Promise.all([
+        db.rows<{id: string}>(sql`SELECT id FROM ${Customer} LIMIT 1`),
+        db.rows<{id: string; customerId: string}>(sql`SELECT id, customerId FROM ${Property} LIMIT 1`),
+        db.rows<{date: CalendarDate}>(sql`
+            SELECT date FROM ${Visit}
+            WHERE agentId = ${user.id} AND date >= ${today} AND status = 'planned' ORDER BY date LIMIT 1`),
+        exists(Property, sql`lat IS NOT NULL`),
+    ]);
     return {
         hasCustomers: !!customer,
-        hasPlaces: await exists(Property, sql`lat IS NOT NULL`),
+        hasPlaces,
         /** The property form that places a first customer. */
         toPlace: property ?? {customerId: customer?.id},
         plannedDate: nextVisit ? nextVisit.date : null,

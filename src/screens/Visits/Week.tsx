@@ -62,7 +62,7 @@ export default function Week(params: Routes['Visits/Week']) {
                     ]}
                 />
             }>
-            <Loaded reading={{data: choices.candidates && choices.working, error: choices.error}}>
+            <Loaded reading={{data: choices.working, error: choices.error}}>
                 {working => (
                     <>
                         {picker}
@@ -72,7 +72,9 @@ export default function Week(params: Routes['Visits/Week']) {
                             </Banner>
                         )}
                         <DayChoices choices={choices} />
-                        <CustomerChoices choices={choices} />
+                        <Loaded reading={{data: choices.candidates, error: null}}>
+                            {() => <CustomerChoices choices={choices} />}
+                        </Loaded>
                     </>
                 )}
             </Loaded>

@@ -24,8 +24,7 @@ export async function enterAs({userId, storeName}: Pick<Account, 'userId' | 'sto
         refuse('accounts.deactivated');
     }
     // A full disk must not lock anyone out of their data, least of all out of backing it up.
-    await lastSignedIn.write({userId, storeName}).catch(() => {});
-    await restoreLanguage(userId);
+    await Promise.all([restoreLanguage(userId), lastSignedIn.write({userId, storeName}).catch(() => {})]);
     await beginSession(store, userId);
 }
 

@@ -93,9 +93,11 @@ function dayOf(date: CalendarDate, visits: AgendaVisit[], saved: DayOrder | unde
 /** Each of the given days, which are in order, even one with nothing on it. */
 export async function loadAgenda(agentId: string, dates: CalendarDate[]): Promise<AgendaDay[]> {
     const [from, to] = [dates[0], dates[dates.length - 1]];
-    const visits = await visitsBetween(agentId, from, to);
-    const routes = await db.find(DayRoute, sql`agentId = ${agentId} AND date BETWEEN ${from} AND ${to}`);
-    const working = await workingOf(agentId);
+    const [visits, routes, working] = await Promise.all([
+        visitsBetween(agentId, from, to),
+        db.find(DayRoute, sql`agentId = ${agentId} AND date BETWEEN ${from} AND ${to}`),
+        workingOf(agentId),
+    ]);
     return dates.map(date => {
         const onDate = (record: {date: CalendarDate}) => record.date === date;
         return dayOf(date, visits.filter(onDate), routes.find(onDate), working);

@@ -45,6 +45,18 @@ describe('the write path', () => {
         expect((await db.find(Customer)).map(customer => customer.name)).toEqual(['Kept']);
     });
 
+    test('a read that is asked during a transaction waits for its end', async () => {
+        let seen;
+        const failing = write(async tx => {
+            await tx.save(Customer, {name: 'Vânia', ownerId: workspace.users.agent.id});
+            seen = db.find(Customer);
+            throw new Error('Taken back');
+        });
+
+        await expect(failing).rejects.toThrow('Taken back');
+        expect(await seen).toEqual([]);
+    });
+
     test('a sealed store refuses every write', async () => {
         workspace.store.seal();
         await expect(addCustomer()).rejects.toThrow('errors.demo');

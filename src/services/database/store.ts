@@ -67,13 +67,25 @@ function storeOn(engine: Engine, name: string): Store {
     const listeners = new Set<ChangeListener>();
     const run: Run = async (sql, params = []) => engine.run(sql, params);
     let sealed = false;
+    let turnsAlone = 0;
+
+    function alone<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+        turnsAlone++;
+        return lock.runExclusive(work, READS_AT_ONCE).finally(() => turnsAlone--);
+    }
+
+    /** Even a free lock is given only once the caller's task is done, and that may be the drawing of a whole screen. */
+    const read: Run = (sql, params) => {
+        const sent = turnsAlone === 0 && !lock.isLocked() ? run(sql, params) : undefined;
+        return lock.runExclusive(() => sent ?? run(sql, params));
+    };
 
     async function transact<Result>(work: (connection: Connection) => Promise<Result>, origin: Origin = 'system') {
         if (sealed) {
             forbid('errors.demo');
         }
         const touched = new Set<string>();
-        const result = await lock.runExclusive(async () => {
+        const result = await alone(async () => {
             await run('BEGIN');
             try {
                 const value = await work({run, touch: table => touched.add(table.name)});
@@ -84,7 +96,7 @@ function storeOn(engine: Engine, name: string): Store {
                 await run('ROLLBACK').catch(() => {});
                 throw error;
             }
-        }, READS_AT_ONCE);
+        });
         if (touched.size > 0) {
             listeners.forEach(listener => listener(touched, origin));
         }
@@ -93,13 +105,13 @@ function storeOn(engine: Engine, name: string): Store {
 
     return {
         name,
-        run: (sql, params) => lock.runExclusive(() => run(sql, params)),
+        run: read,
         transact,
         seal: () => void (sealed = true),
         onChange(listener) {
             listeners.add(listener);
             return () => void listeners.delete(listener);
         },
-        close: () => lock.runExclusive(() => engine.close(), READS_AT_ONCE),
+        close: () => alone(() => engine.close()),
     };
 }

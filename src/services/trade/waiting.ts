@@ -9,11 +9,12 @@ const count = (entity: Entity, condition: Sql) => countQueue(sql`${entity} WHERE
 
 /** How many documents wait for someone's decision, within this user's scope. */
 export async function countWaiting() {
-    return {
-        proposals: await count(CreditProposal, sql`status = 'submitted'`),
-        pendingOrders: await count(SalesOrder, sql`status = 'pending_credit'`),
-        prices: await count(SalesOrder, sql`awaitsPriceApproval = 1`),
-        trips: await count(Trip, sql`status = 'closed'`),
-        rejectedTrips: await count(Trip, sql`status = 'rejected' AND agentId = ${currentSession().user.id}`),
-    };
+    const [proposals, pendingOrders, prices, trips, rejectedTrips] = await Promise.all([
+        count(CreditProposal, sql`status = 'submitted'`),
+        count(SalesOrder, sql`status = 'pending_credit'`),
+        count(SalesOrder, sql`awaitsPriceApproval = 1`),
+        count(Trip, sql`status = 'closed'`),
+        count(Trip, sql`status = 'rejected' AND agentId = ${currentSession().user.id}`),
+    ]);
+    return {proposals, pendingOrders, prices, trips, rejectedTrips};
 }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import {Chips} from '../../../components/Chips';
 import {CustomerInput} from '../../../components/customers/CustomerField';
@@ -14,6 +14,7 @@ import type {DueCustomer} from '../../../services/due';
 import type {WeekChoices} from './useWeekChoices';
 
 const SHOWN_AT_FIRST = 40;
+const MOST_IN_VIEW = 8;
 
 export function firstReason({reasons: [reason]}: DueCustomer): string {
     return reason ? t(reason.key, reason.params) : '';
@@ -74,6 +75,7 @@ export function DayChoices({choices}: {choices: WeekChoices}) {
 export function CustomerChoices({choices}: {choices: WeekChoices}) {
     const {candidates = [], chosen, skippedIds, addedIds, change} = choices;
     const [shown, setShown] = useState(SHOWN_AT_FIRST);
+    const drawn = useDeferredValue(shown, MOST_IN_VIEW);
     const except = (id: string) => skippedIds.filter(other => other !== id);
     const hasAll = chosen.length === candidates.length;
     return (
@@ -92,7 +94,7 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
             />
             {candidates.length === 0 && <Hint>{t('routing.week.nobody')}</Hint>}
             <View>
-                {candidates.slice(0, shown).map(customer => (
+                {candidates.slice(0, drawn).map(customer => (
                     <CheckInput
                         key={customer.id}
                         label={customer.name}
