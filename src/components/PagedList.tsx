@@ -84,8 +84,6 @@ function Rows<Item extends {id: string}>(props: Props<Item>) {
             keyboardShouldPersistTaps="handled"
             initialNumToRender={Math.ceil((height - BARS_HEIGHT) / rowHeight)}
             windowSize={5}
-            // The default leaves three frames idle before each batch of rows.
-            updateCellsBatchingPeriod={10}
             onEndReached={pages.loadMore}
             onEndReachedThreshold={1.25}
             refreshing={false}

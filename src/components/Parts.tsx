@@ -7,22 +7,16 @@ import {Lazy, preload} from './frame/Lazy';
 import {readsAtRest} from './useRead';
 import {useSession} from './useSession';
 
-/** The parts in view get the database and the first frames to themselves, and the others follow one by one. */
+/** The parts in view get the database and the first frames to themselves, and the others follow. */
 function useInViewFirst<Props>(parts: Part<Props>[]): Part<Props>[] {
     const [first] = useState(() => parts.filter(part => part.order < FIRST_OUT_OF_VIEW));
-    const [shown, setShown] = useState(first.length);
-    const hasMore = shown < parts.length;
+    const [showsAll, setShowsAll] = useState(false);
     useEffect(() => {
-        const showNext = () => startTransition(() => setShown(shown + 1));
-        if (shown === first.length) {
-            void Promise.allSettled(first.map(part => preload(part.load)))
-                .then(readsAtRest)
-                .then(showNext);
-        } else if (hasMore) {
-            showNext();
-        }
-    }, [first, shown, hasMore]);
-    return parts.slice(0, shown);
+        void Promise.allSettled(first.map(part => preload(part.load)))
+            .then(readsAtRest)
+            .then(() => startTransition(() => setShowsAll(true)));
+    }, [first]);
+    return showsAll ? parts : first;
 }
 
 const Guarded = memo(({load, ...props}: {load: Loader<object>}) => {

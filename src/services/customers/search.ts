@@ -30,12 +30,6 @@ const readableWords = () =>
         ? sql`(SELECT customerId, +word AS word, words FROM ${CustomerWord} WHERE sourceId IN (SELECT id FROM ${Customer}))`
         : sql`${CustomerWord}`;
 
-/** Jumps through the index from each word to the next, where DISTINCT would step over every customer that has it. */
-const everyWord = sql`SELECT word FROM (WITH RECURSIVE found(word) AS (
-    SELECT min(word) FROM ${CustomerWord} WHERE word >= 'a'
-    UNION ALL SELECT (SELECT min(w.word) FROM ${CustomerWord} w WHERE w.word > found.word) FROM found WHERE word NOTNULL
-) SELECT word FROM found) WHERE word NOTNULL`;
-
 const vocabularies = new WeakMap<Session, Vocabulary>();
 
 async function vocabulary(): Promise<Vocabulary> {
@@ -43,7 +37,7 @@ async function vocabulary(): Promise<Vocabulary> {
     let known = vocabularies.get(session);
     if (!known) {
         const rows = await db.rows<{word: string}>(
-            isAgent() ? sql`SELECT DISTINCT word FROM ${readableWords()} WHERE word >= 'a' ORDER BY word` : everyWord,
+            sql`SELECT DISTINCT word FROM ${readableWords()} WHERE word >= 'a' ORDER BY word`,
         );
         known = vocabularyOf(rows.map(({word}) => word));
         vocabularies.set(session, known);
