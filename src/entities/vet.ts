@@ -71,7 +71,7 @@ export async function vetChange(entity: Entity, change: Change<AnyRecord>, looku
     let vetted = change;
     for (const check of checksOf.get(entity) ?? []) {
         const answer = check.run(vetted, lookup);
-        const decided = answer instanceof Promise ? await answer : answer;
+        const decided = answer && (await answer);
         if (decided) {
             vetted = {...change, after: {...vetted.after, ...decided}};
         }
