@@ -8,6 +8,7 @@ import type {Cell} from './sheet';
 
 /** Degrees never run to thousands, so either mark is the decimal one. Minutes and seconds are passed on as typed. */
 function angleOf(cell: Cell): string {
+    // Most cells are plain decimals, which need none of the work below.
     if (typeof cell === 'string' && /^-?[1-9]\d{0,2}[.,]\d+$/.test(cell)) {
         return cell.replace(',', '.');
     }
