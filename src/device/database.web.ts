@@ -8,8 +8,8 @@ const claim = new Promise<void>((claimed, failed) => {
     navigator.locks.request('field-crm-databases', () => new Promise(() => claimed())).catch(failed);
 });
 
-// The page runs this file ahead of the app's (see vite.config.mts). What fails here fails again, and is told, at start-up.
-claim.then(() => worker.reachFiles()).catch(() => {});
+// The page runs this file ahead of the app's (see vite.config.mts). A failed claim is told at start-up.
+claim.catch(() => {});
 
 /** A throwaway database stays in memory, since the browser's file system is slow to write. */
 export async function openDatabase(name: string, isThrowaway = false): Promise<Engine> {

@@ -58,11 +58,6 @@ function prepare({database, statements}: Connection, sql: string): PreparedState
 }
 
 const worker = {
-    /** Gets the first `open` off to a quick start. */
-    async reachFiles(): Promise<void> {
-        await (pool ??= installPool());
-    },
-
     async open(name: string, isThrowaway: boolean): Promise<void> {
         const library = await sqlite;
         const database = isThrowaway ? new library.oo1.DB(':memory:') : await openFile(name);
