@@ -29,7 +29,6 @@ const ON_DEMAND =
 /** What every start needs, as one file: the app's frame, what a session runs, Home and its cards in view. */
 const AT_START = [
     'startApp',
-    'services/reminders/index',
     'screens/Accounts/Starting',
     'screens/Customers/HomeSearch',
     'screens/Farm/HomeCard',

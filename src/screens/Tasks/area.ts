@@ -1,5 +1,6 @@
 import {defineArea} from '../../navigation/area';
 import {FIELD_STAFF} from '../../rules/roles';
+import {keepReminders} from '../../services/reminders';
 
 declare module '../../navigation/routes' {
     interface Routes {
@@ -30,5 +31,5 @@ export const tasksArea = defineArea({
         customer: [{order: 35, load: customerTasks}],
         briefing: [{order: 20, load: customerTasks}],
     },
-    onSession: async session => (await import('../../services/reminders')).keepReminders(session),
+    onSession: async session => keepReminders(session),
 });
