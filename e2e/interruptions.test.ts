@@ -82,6 +82,29 @@ test('a kill in the middle of an import leaves none of it, and all that was ther
     await app.see('Earlier');
 });
 
+test('a draft that outlives its save warns against saving it twice, and that of a refused save does not', async () => {
+    const app = await openOrganization();
+    await app.open('Customers/Form');
+    await app.fillAll({Name: 'Vânia', 'Tax ID': '111'});
+    await app.tap('Save');
+    await app.page.getByRole('alert').first().waitFor();
+    await app.page.reload();
+    await app.see('What you had typed was kept.');
+
+    await app.fill('Tax ID', '');
+    // As if the page went away once the record was stored.
+    await app.page.evaluate(() => void (IDBObjectStore.prototype.delete = IDBObjectStore.prototype.get));
+    await app.tap('Save');
+    await app.page.waitForURL(url => !url.hash.includes('Form'));
+    await app.page.reload();
+    await app.open('Customers/Form');
+    await app.see('The app closed while saving this.');
+    await valueOf(app, 'Name').toBe('Vânia');
+    await app.shot('interrupted-save');
+    await app.tap('Discard');
+    await valueOf(app, 'Name').toBe('');
+});
+
 test('a full disk says so, at the start and in a form, and all goes on once there is room', async () => {
     const app = await openOrganization('phone', {allowErrors: /quota|SQLITE_(IOERR|CANTOPEN)|field-crm:/i});
     const origin = new URL(app.page.url()).origin;

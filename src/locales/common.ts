@@ -49,6 +49,10 @@ export const common = {
     pickDate: ['Open the calendar', 'Abrir o calendário'],
     pickTime: ['Open the clock', 'Abrir o relógio'],
     datePattern: ['dd/mm/yyyy', 'dd/mm/aaaa'],
+    draftMayBeSaved: [
+        'The app closed while saving this. Check whether it was saved before you save it again.',
+        'O aplicativo fechou enquanto salvava. Confira se já foi salvo antes de salvar de novo.',
+    ],
     draftRestored: ['What you had typed was kept.', 'O que você tinha digitado foi guardado.'],
     discardDraft: ['Discard', 'Descartar'],
     screenFailed: ['This screen ran into a problem', 'Esta tela encontrou um problema'],

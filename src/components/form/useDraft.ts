@@ -10,6 +10,8 @@ const SECRETS = ['password', 'contractCode'];
 interface Typing {
     $texts?: [field: string, text: string][];
     $unreadable?: string[];
+    /** A save is stored before its draft is cleared, and the app may close between the two. */
+    $isSaving?: boolean;
 }
 
 export function changesBetween<Values extends FieldValues>(initial: Values, values: Partial<Values>): Partial<Values> {
@@ -33,6 +35,7 @@ export function useDraft<Values extends FieldValues>(
     const [initial, setInitial] = useState<Values>();
     const [loadError, setLoadError] = useState<unknown>();
     const [isRestored, setIsRestored] = useState(false);
+    const [mayBeSaved, setMayBeSaved] = useState(false);
     const [isTouched, setIsTouched] = useState(false);
 
     useEffect(() => (isTouched ? beginWork() : undefined), [isTouched]);
@@ -40,12 +43,13 @@ export function useDraft<Values extends FieldValues>(
     useEffect(() => {
         // A draft that cannot be read must not lock its form.
         Promise.all([(async () => load())(), draft?.read().catch(report)]).then(([loaded, kept]) => {
-            const {$texts = [], $unreadable = [], ...values} = kept ?? {};
+            const {$texts = [], $unreadable = [], $isSaving = false, ...values} = kept ?? {};
             $texts.forEach(([field, text]) => texts.set(field, text));
             $unreadable.forEach(field => set(values, field, NaN));
             const unsaved = changesBetween(loaded, values as Partial<Values>);
             form.reset({...loaded, ...unsaved} as DefaultValues<Values>);
             setIsRestored(Object.keys(unsaved).length > 0);
+            setMayBeSaved($isSaving);
             setInitial(loaded);
         }, setLoadError);
     }, [form, draft, load, texts]);
@@ -60,8 +64,10 @@ export function useDraft<Values extends FieldValues>(
         initial,
         loadError,
         isRestored,
+        mayBeSaved,
+        isKept: isTouched || isRestored,
         texts,
-        keep() {
+        keep($isSaving = false) {
             const values = form.getValues();
             const changes = Object.entries(changesBetween(initial as Values, values));
             const kept = changes.filter(([name]) => !SECRETS.includes(name));
@@ -69,6 +75,7 @@ export function useDraft<Values extends FieldValues>(
             const typing = {
                 $texts: [...texts],
                 $unreadable: [...texts.keys()].filter(field => Number.isNaN(get(values, field))),
+                $isSaving,
             };
             (kept.length > 0 ? draft?.write({...Object.fromEntries(kept), ...typing}) : draft?.clear())?.catch(report);
         },

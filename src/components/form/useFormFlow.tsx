@@ -68,7 +68,7 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
             form.clearErrors(name);
             setFailure('');
             if (!state.isProposing && phase.current !== 'leaving') {
-                draft.keep();
+                draft.keep(phase.current === 'saving');
             }
         }
     });
@@ -91,11 +91,18 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
         );
     }
 
+    function noteSaving(isSaving: boolean) {
+        if (draft.isKept && phase.current === 'saving') {
+            draft.keep(isSaving);
+        }
+    }
+
     async function submit(save = props.save) {
         if (!initial || phase.current !== 'open') {
             return;
         }
         phase.current = 'saving';
+        noteSaving(true);
         // Clearing draws every field again.
         if (refusals > 0) {
             form.clearErrors();
@@ -115,6 +122,7 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
         } catch (error) {
             showFailure(error);
         }
+        noteSaving(false);
         phase.current = 'open';
     }
 
@@ -138,7 +146,7 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
             <>
                 {draft.isRestored && (
                     <Banner action={{label: t('common.discardDraft'), onPress: draft.discard}}>
-                        {t('common.draftRestored')}
+                        {t(draft.mayBeSaved ? 'common.draftMayBeSaved' : 'common.draftRestored')}
                     </Banner>
                 )}
                 {provide(props.children)}
