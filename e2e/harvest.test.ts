@@ -265,6 +265,22 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.shot('copy-done');
         await app.tap('Undo');
         await app.see('2 plans');
+
+        await app.open('Harvest/Copy', {season: '2027/28'});
+        await app.tap('Copy the plans');
+        await app.see('Copy 88 plans, on 880 ha?');
+        await app.tap('Cancel');
+        await app.see('88 plans', {exact: true});
+        await app.tap('1 Oct 2027');
+        await app.see('Up to 88 plans');
+        await app.tap('1 Oct 2027');
+        await app.tap('Copy the plans');
+        await app.see(/88 plans copied/);
+
+        await app.open('Harvest/Copy', {season: '2027/28'});
+        await app.tap('Copy the plans');
+        await app.see('No plan can be copied');
+        await app.see('0 plans', {exact: true});
     });
 
     test('a crop is added to the catalogue with a stage, and a starter price is replaced', async () => {

@@ -11,7 +11,7 @@ import {useLongWork} from '../../components/LongWork';
 import {PagedList} from '../../components/PagedList';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
-import {type Pages, usePages, useReadWhen} from '../../components/useRead';
+import {type Pages, readsGeneration, usePages, useReadWhen} from '../../components/useRead';
 import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {describeProblem, t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
@@ -43,7 +43,7 @@ function reasonsFor(leftOut: Problem[]): string[] {
 const areaOfAll = (plans: {areaHa: number}[]) => plans.reduce((sum, plan) => sum + plan.areaHa, 0);
 
 /** The listed plans count as they were judged, and those below them as if all could be copied. */
-function useFigures(choice: CopyChoice, {data: listed, isCurrent, isOfOldFilter}: Pages<Copy>, chosen: Copy[]) {
+function useListedFigures(choice: CopyChoice, {data: listed, isCurrent, isOfOldFilter}: Pages<Copy>, chosen: Copy[]) {
     const {data: total} = useReadWhen(isCurrent, totalToCopy, choice);
     if (!listed || isOfOldFilter || total?.season !== choice.season || total.customerId !== choice.customerId) {
         return null;
@@ -88,7 +88,11 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
     const [unwanted, setUnwanted] = useState<ReadonlySet<string>>(new Set());
     const [run, progress] = useLongWork();
     const isChosen = ({id, problem}: Copy) => !problem && !unwanted.has(id);
-    const figures = useFigures(choice, preview, preview.data?.filter(isChosen) ?? []);
+    const listed = useListedFigures(choice, preview, preview.data?.filter(isChosen) ?? []);
+    // What a whole check found holds until the choice or the data changes.
+    const basis = JSON.stringify([choice, [...unwanted], readsGeneration()]);
+    const [found, setFound] = useState<{basis: string; count: number; areaHa: number}>();
+    const figures = found?.basis === basis ? {...found, isExact: true} : listed;
     const toggle = (id: string) =>
         setUnwanted(new Set(unwanted.has(id) ? [...unwanted].filter(other => other !== id) : [...unwanted, id]));
 
@@ -108,6 +112,7 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
             return;
         }
         const {plans, leftOut} = checked;
+        setFound({basis, count: plans.length, areaHa: areaOfAll(plans)});
         if (plans.length === 0) {
             return notify([t('harvest.copy.nothing'), ...reasonsFor(leftOut)].join('\n'));
         }
