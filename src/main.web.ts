@@ -1,3 +1,4 @@
+import {InteractionManager} from 'react-native';
 import {registerSW} from 'virtual:pwa-register';
 import {notify} from './components/feedback';
 import {t} from './locales';
@@ -5,6 +6,9 @@ import {warmUp} from './navigation/warmUp.web';
 import {workIsSaved} from './services/unsavedWork';
 import {startApp} from './startApp';
 import './styles/page.css';
+
+// With no deadline a list draws its next rows in an idle callback, which Chromium may hold back for seconds after a scroll.
+InteractionManager.setDeadline(8);
 
 startApp();
 void warmUp();
