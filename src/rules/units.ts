@@ -27,9 +27,7 @@ export function tidy(value: number): number {
 
 /** Keeps three more digits than `fromStored` shows, so a figure reads back as typed however often it is saved. */
 export function toStored(typed: number, factor: number): number {
-    const value = typed * factor;
-    const isShort = Math.abs(value) < 1e9 && Math.round(value * 1e6) / 1e6 === value;
-    return isShort ? value : Number(value.toPrecision(15));
+    return Number((typed * factor).toPrecision(15));
 }
 
 export function fromStored(stored: number, factor: number): number {

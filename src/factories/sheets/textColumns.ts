@@ -69,8 +69,7 @@ function readTaxId(cell: Cell): string | null {
     if (country !== 'BR') {
         return String(cell);
     }
-    const typed = String(cell);
-    const text = /^\d+$/.test(typed) ? typed : asTyped(typed.normalize('NFKC').replace(/^'/, ''));
+    const text = asTyped(String(cell).normalize('NFKC').replace(/^'/, ''));
     // Office systems fill the field with zeros for those who have none.
     if (/^[0./-]+$/.test(text)) {
         return null;
