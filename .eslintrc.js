@@ -3,11 +3,12 @@ const missingOnHermes = 'Hermes does not have this.';
 /** Each layer of src/ may import only from the layers after it. */
 const layers = [
     ['screens'],
-    ['components', 'navigation'],
+    ['components', 'hooks', 'navigation'],
     ['services', 'sample'],
     ['factories', 'device'],
     ['entities'],
     ['rules'],
+    ['lib'],
 ];
 const upwardImports = layers.slice(1).map((layer, index) => ({
     target: layer.map(folder => `./src/${folder}`),
@@ -35,7 +36,12 @@ module.exports = {
                 '@typescript-eslint/no-explicit-any': 'error',
                 'import/no-restricted-paths': [
                     'error',
-                    {zones: [...upwardImports, {target: './server', from: './src', except: ['entities', 'rules']}]},
+                    {
+                        zones: [
+                            ...upwardImports,
+                            {target: './server', from: './src', except: ['entities', 'rules', 'lib']},
+                        ],
+                    },
                 ],
             },
         },

@@ -1,4 +1,4 @@
-import './src/device/globals';
+import './src/device/runtime/globals';
 import {startApp} from './src/startApp';
 
 startApp();

@@ -31,7 +31,7 @@ const AT_START = [
     'startApp',
     'screens/Accounts/Starting',
     'screens/Customers/HomeSearch',
-    'screens/Farm/HomeCard',
+    'screens/Visits/InProgressCard',
     'screens/Home/',
     'screens/Projects/parts/DecisionsCard',
     'screens/Team/HomeCard',
@@ -81,11 +81,11 @@ export default defineConfig(({mode}) => ({
         chunkSizeWarningLimit: 2000,
         reportCompressedSize: false,
         rolldownOptions: {
-            input: {index: 'index.html', database: 'src/device/database.web.ts'},
+            input: {index: 'index.html', database: 'src/device/database/index.web.ts'},
             output: {
                 codeSplitting: {
                     groups: [
-                        {name: 'database', test: /device\/database\.web\.ts$/},
+                        {name: 'database', test: /device\/database\/index\.web\.ts$/},
                         {name: 'start', test: id => AT_START.some(path => id.includes(`/src/${path}`))},
                         {
                             name: sharedChunk,

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {preview} from 'vite';
 import {expect, onTestFinished, test} from 'vitest';
 import {backupBytes} from '../testing/backups';
-import {openFarm} from '../testing/farm';
+import {openFarm} from '../testing/visits';
 import {scratchFolder} from '../testing/sync/servers';
 import {openApp, openOrganization} from './support/app';
 import {addCustomer} from './support/records';

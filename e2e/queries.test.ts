@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import {readdirSync, readFileSync} from 'node:fs';
 import {basename} from 'node:path';
 import {beforeAll, expect, inject, test} from 'vitest';
-import {scratchPath} from '../src/device/scratch.node';
+import {scratchPath} from '../src/device/files/scratch.node';
 import {ENTITIES} from '../src/entities/registry';
 import {LOCAL_TABLES} from '../src/services/database/put';
 import {endSession} from '../src/services/session';

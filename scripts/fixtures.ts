@@ -1,10 +1,10 @@
 // Writes the upgrade fixtures of today's data version. Those of a released version are never written again.
 import {sql} from 'kysely';
 import {mkdirSync, writeFileSync} from 'node:fs';
-import {fileStore} from '../src/device/fileStore';
-import {scratchPath} from '../src/device/scratch.node';
+import {fileStore} from '../src/device/files/fileStore';
+import {scratchPath} from '../src/device/files/scratch.node';
 import {DATA_VERSION} from '../src/factories/backup/backupFile';
-import {newId} from '../src/rules/ids';
+import {newId} from '../src/lib/ids';
 import {openStore} from '../src/services/database/store';
 import {backupBytes} from '../testing/backups';
 import {dumpPostgres, formatPath, packDatabase, unpackDatabase} from '../testing/formats';

@@ -6,7 +6,7 @@ import {SMTPServer} from 'smtp-server';
 import {beforeAll, describe, expect, onTestFinished, test} from 'vitest';
 import {version} from '../package.json';
 import {Customer} from '../src/entities';
-import {newId} from '../src/rules/ids';
+import {newId} from '../src/lib/ids';
 import {createApi} from '../src/services/sync/api';
 import {pushUnchecked} from '../testing/sync/contract';
 import {addDevice, joinTeam, PASSWORD} from '../testing/sync/devices';

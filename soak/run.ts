@@ -1,4 +1,4 @@
-import {seededRandom} from '../src/rules/random';
+import {seededRandom} from '../src/lib/random';
 import {addDevice, joinTeam} from '../testing/sync/devices';
 import {buildCommand, startServerProcess} from '../testing/sync/serverProcess';
 import {EVENTS, syncCleanly} from './events';

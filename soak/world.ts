@@ -1,4 +1,4 @@
-import type {Random} from '../src/rules/random';
+import type {Random} from '../src/lib/random';
 import type {Device} from '../testing/sync/devices';
 import type {ServerProcess} from '../testing/sync/serverProcess';
 

@@ -1,9 +1,9 @@
 import {InteractionManager} from 'react-native';
 import {registerSW} from 'virtual:pwa-register';
-import {notify} from './components/feedback';
+import {notify} from './components/overlays/feedback';
 import {t} from './locales';
 import {warmUp} from './navigation/warmUp.web';
-import {workIsSaved} from './services/unsavedWork';
+import {workIsSaved} from './services/drafts/unsavedWork';
 import {startApp} from './startApp';
 import './styles/page.css';
 

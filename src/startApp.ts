@@ -1,5 +1,5 @@
-import {feedbackState, report} from './components/feedback';
-import {followStore} from './components/useRead';
+import {feedbackState, report} from './components/overlays/feedback';
+import {followStore} from './hooks/useRead';
 import {currentLanguage, languageState} from './locales/language';
 import {allAreas, registerAreas} from './navigation/area';
 import {showRoot, startNavigation} from './navigation/navigator';

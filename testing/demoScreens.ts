@@ -29,7 +29,7 @@ const RECORDS = {
 const REFERENCES = {
     'Harvest/Estimate': ['planId', entities.HarvestPlan],
     'Harvest/Timeline': ['propertyId', entities.Property],
-    'Plots/Form': ['propertyId', entities.Property],
+    'Properties/Plot': ['propertyId', entities.Property],
     'Projects/Inspection': ['visitId', entities.Visit],
     'Projects/Start': ['templateId', entities.ProjectTemplate],
     'Properties/Form': ['customerId', entities.Customer],

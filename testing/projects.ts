@@ -1,7 +1,7 @@
 import {Customer, HarvestPlan, Project, ProjectContract, ProjectDocument} from '../src/entities';
 import {contractIdOf} from '../src/entities/ProjectContract';
 import {suggestedFinancing} from '../src/factories/projects/drafts';
-import {today} from '../src/services/clock';
+import {today} from '../src/services/session/clock';
 import {saveRecord, updateRecord} from '../src/services/database';
 import {storeFile} from '../src/services/files';
 import {loadProject} from '../src/services/projects/projectFile';

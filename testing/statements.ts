@@ -1,5 +1,5 @@
-import {statementWatchers} from '../src/device/database.node';
-import type {SqlValue} from '../src/device/sqliteEngine';
+import {statementWatchers} from '../src/device/database/index.node';
+import type {SqlValue} from '../src/device/database/engine';
 
 export interface Statement {
     text: string;

@@ -1,5 +1,5 @@
 import {Organization, User} from '../src/entities';
-import {newId} from '../src/rules/ids';
+import {newId} from '../src/lib/ids';
 import type {Role} from '../src/rules/roles';
 import {buildSample, storeSample} from '../src/sample';
 import {emptySample, type Sample, type SampleOptions} from '../src/sample/sample';

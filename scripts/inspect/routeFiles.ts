@@ -25,8 +25,11 @@ function read<Content>(schema: z.ZodType<Content>, bytes: Uint8Array): Content {
     try {
         return parse(schema, JSON.parse(new TextDecoder().decode(bytes)));
     } catch (error) {
-        const [problem] = error instanceof Refusal ? error.problems : refuse('planning.errors.notJson');
-        return refuse('planning.errors.inFile', '', {path: problem.path || '/', problem: describeProblem(problem)});
+        const [problem] = error instanceof Refusal ? error.problems : refuse('visits.planning.errors.notJson');
+        return refuse('visits.planning.errors.inFile', '', {
+            path: problem.path || '/',
+            problem: describeProblem(problem),
+        });
     }
 }
 

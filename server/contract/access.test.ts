@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {Attachment, Customer, Organization, ReviewEntry, Task, User} from '../../src/entities';
-import {newId} from '../../src/rules/ids';
+import {newId} from '../../src/lib/ids';
 import {callRaw, describeContract, pushUnchecked} from '../../testing/sync/contract';
 import {taskFor} from '../../testing/sync/drafts';
 import {joinTeam} from '../../testing/sync/devices';

@@ -4,7 +4,7 @@ import {ENTITIES} from '../../src/entities/registry';
 import {buildSample, storeSample} from '../../src/sample';
 import {openStore} from '../../src/services/database/store';
 import {createApi} from '../../src/services/sync/api';
-import {newId} from '../../src/rules/ids';
+import {newId} from '../../src/lib/ids';
 import {describeContract} from '../../testing/sync/contract';
 import {actorOf, addDevice, localOrganization, PASSWORD, registerStore} from '../../testing/sync/devices';
 import {issueContractCode, issueResetCode} from '../accounts/codes';

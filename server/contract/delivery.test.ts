@@ -1,6 +1,6 @@
 import {expect, test, vi} from 'vitest';
 import {Attachment, Customer, Task, Visit} from '../../src/entities';
-import {newId} from '../../src/rules/ids';
+import {newId} from '../../src/lib/ids';
 import {putRecords} from '../../src/services/database/put';
 import {discard} from '../../src/services/sync/conflicts';
 import {readPosition, savePosition} from '../../src/services/sync/link';

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {CreditProposal, Crop, Organization, ProductionReceipt, SalesOrder, Trip} from '../../src/entities';
-import {newId} from '../../src/rules/ids';
+import {newId} from '../../src/lib/ids';
 import {keepAllowedChanges} from '../../src/services/sync/conflicts';
 import {describeContract} from '../../testing/sync/contract';
 import {PRODUCT_ID, syncInTurn} from '../../testing/sync/devices';

@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import {type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect} from 'kysely';
 import pg from 'pg';
-import {inChunks} from '../../src/rules/chunks';
+import {inChunks} from '../../src/lib/chunks';
 import {MIGRATIONS} from './migrations';
 import {type Database, PRIMARY_KEYS, type Schema} from './schema';
 

@@ -4,7 +4,7 @@ import {ReviewEntry} from '../../src/entities/ReviewEntry';
 import type {Gap} from '../../src/entities/sync/protocol';
 import {filesNamedBy, fillNewFields} from '../../src/entities/sync/records';
 import {User} from '../../src/entities/User';
-import {derivedId} from '../../src/rules/ids';
+import {derivedId} from '../../src/lib/ids';
 import type {Actor} from '../../src/rules/roles';
 import {type Database, forAll, upsert} from '../database';
 import type {OrganizationRow} from '../database/schema';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {STARTER_CROP_KEYS} from '../rules/harvest/starterCrops';
-import {fold} from '../rules/text';
+import {fold} from '../lib/text';
 import {DEFAULT_SACK_KG} from '../rules/units';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, flag, list, name, optional, percent} from './core/fields';

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
-import {fold} from '../rules/text';
+import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, list, name, notes, optional, ref, text} from './core/fields';
 

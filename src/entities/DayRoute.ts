@@ -1,5 +1,5 @@
 import type {CalendarDate} from '../rules/dates';
-import {derivedId} from '../rules/ids';
+import {derivedId} from '../lib/ids';
 import {FIELD_STAFF} from '../rules/roles';
 import {MOST_STOPS} from '../rules/routes/problem';
 import {defineEntity, type RecordOf} from './core/entity';

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {inputsCostCents} from '../rules/harvest/inputs';
 import {areaOf, dateProblems, expectedKgOf, PLAN_STATUSES, spanOf} from '../rules/harvest/plan';
-import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../rules/plantingWindows';
+import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../rules/harvest/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
 import {AREA_UNITS, MASS_UNITS} from '../rules/units';
 import {defineEntity, type RecordOf} from './core/entity';

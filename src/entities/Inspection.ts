@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {derivedId} from '../rules/ids';
+import {derivedId} from '../lib/ids';
 import {FIELD_STAFF} from '../rules/roles';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, id, list, name, notes, optional, percent, ref, text} from './core/fields';

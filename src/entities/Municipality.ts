@@ -1,6 +1,6 @@
-import {derivedId} from '../rules/ids';
+import {derivedId} from '../lib/ids';
 import {FIELD_STAFF} from '../rules/roles';
-import {fold} from '../rules/text';
+import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
 import {name, text} from './core/fields';
 

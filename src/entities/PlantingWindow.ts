@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {derivedId} from '../rules/ids';
-import {CULTIVAR_GROUPS, PERIODS, SOIL_CLASSES, WATER_REGIMES} from '../rules/plantingWindows';
+import {derivedId} from '../lib/ids';
+import {CULTIVAR_GROUPS, PERIODS, SOIL_CLASSES, WATER_REGIMES} from '../rules/harvest/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
-import {plainWords} from '../rules/words';
+import {plainWords} from '../rules/customers/words';
 import {defineEntity, type FieldsOf, type RecordOf} from './core/entity';
 import {flag, name, optional, ref, season, text} from './core/fields';
 

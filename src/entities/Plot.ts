@@ -24,6 +24,6 @@ export const Plot = defineEntity({
     writers: FIELD_STAFF,
     frozen: () => ['propertyId'],
     derive: plot => (plot.boundary ? {areaHa: areaHaOf(plot.boundary)} : {}),
-    validate: plot => [plot.areaHa <= 0 && {path: 'areaHa', key: 'land.plotNeedsArea'}],
+    validate: plot => [plot.areaHa <= 0 && {path: 'areaHa', key: 'properties.plotNeedsArea'}],
 });
 export type Plot = RecordOf<typeof Plot>;

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {fold} from '../rules/text';
+import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
 import {cents, flag, name, text} from './core/fields';
 

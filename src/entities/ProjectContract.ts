@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {derivedId} from '../rules/ids';
+import {derivedId} from '../lib/ids';
 import {PROJECT_STAFF} from '../rules/projects/stages';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, name, optional, ref, text} from './core/fields';

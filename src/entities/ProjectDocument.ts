@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
-import {fold} from '../rules/text';
+import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, name, optional, ref, storedFile, text} from './core/fields';
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
-import {checkInFlagOf} from '../rules/farm/checkIn';
+import {checkInFlagOf} from '../rules/visits/checkIn';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, flag, id, list, minuteOfDay, name, notes, optional, ref, text} from './core/fields';
 import {mark, observation, recommendation, signature} from './visitRecord';
@@ -81,13 +81,18 @@ export const Visit = defineEntity({
     validate: ({timing, startMinute, windowEndMinute, status, cancelReason, checkIn, checkOut}) => [
         timing !== 'free' && startMinute === null && {path: 'startMinute', key: 'errors.required'},
         timing === 'window' && windowEndMinute === null && {path: 'windowEndMinute', key: 'errors.required'},
-        (windowEndMinute ?? Infinity) <= (startMinute ?? -1) && {path: 'windowEndMinute', key: 'farm.errors.windowEnd'},
+        (windowEndMinute ?? Infinity) <= (startMinute ?? -1) && {
+            path: 'windowEndMinute',
+            key: 'visits.record.errors.windowEnd',
+        },
         status === 'cancelled' && !cancelReason && {path: 'cancelReason', key: 'errors.required'},
         (status === 'done' ? !checkIn !== !checkOut : !!checkOut || !!checkIn !== (status === 'in_progress')) && {
             path: 'status',
-            key: 'farm.errors.marks',
+            key: 'visits.record.errors.marks',
         },
-        !!checkIn && !!checkOut && checkOut.time < checkIn.time && {path: 'checkOut', key: 'farm.errors.outBeforeIn'},
+        !!checkIn &&
+            !!checkOut &&
+            checkOut.time < checkIn.time && {path: 'checkOut', key: 'visits.record.errors.outBeforeIn'},
     ],
 });
 export type Visit = RecordOf<typeof Visit>;

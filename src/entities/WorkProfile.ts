@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {derivedId} from '../rules/ids';
+import {derivedId} from '../lib/ids';
 import {FIELD_STAFF} from '../rules/roles';
 import {defineEntity, type RecordOf} from './core/entity';
 import {flag, minuteOfDay, optional, position, ref} from './core/fields';
@@ -27,11 +27,11 @@ export const WorkProfile = defineEntity({
     indexes: [['agentId']],
     writers: FIELD_STAFF,
     validate: ({startMinute, endMinute, lunchMinute, lunchDurationMin}) => [
-        endMinute <= startMinute && {path: 'endMinute', key: 'planning.errors.endBeforeStart'},
+        endMinute <= startMinute && {path: 'endMinute', key: 'visits.planning.errors.endBeforeStart'},
         lunchDurationMin > 0 &&
             (lunchMinute < startMinute || lunchMinute + lunchDurationMin > endMinute) && {
                 path: 'lunchMinute',
-                key: 'planning.errors.lunchOutside',
+                key: 'visits.planning.errors.lunchOutside',
             },
     ],
 });

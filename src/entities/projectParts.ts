@@ -3,7 +3,7 @@ import {GRACE_MODES} from '../rules/finance/amortise';
 import {FREQUENCIES, LOAN_SYSTEMS, type LoanTerms, MAX_TERM_MONTHS, termProblems} from '../rules/finance/loan';
 import {BUDGET_CATEGORIES} from '../rules/projects/budget';
 import type {Problem} from '../rules/refusal';
-import {fold} from '../rules/text';
+import {fold} from '../lib/text';
 import {DEFAULT_SACK_KG} from '../rules/units';
 import {calendarDate, cents, flag, id, list, name, optional, percent, season, text} from './core/fields';
 import {MAX_YIELD_KG_HA} from './Crop';

@@ -1,4 +1,4 @@
-import {groupBy} from '../rules/lists';
+import {groupBy} from '../lib/lists';
 import {forbid, refuse} from '../rules/refusal';
 import * as declaredChecks from './checks';
 import type {BatchLookup} from './core/batchLookup';

@@ -62,6 +62,6 @@ export const signature = z.object({
     /** Each stroke is x, y, x, y… inside the signature box. */
     strokes: list(z.array(z.int().min(0).max(SIGNATURE_BOX.width)).max(4000), 200).refine(
         strokes => strokes.length > 0,
-        'farm.signature.empty',
+        'visits.record.signature.empty',
     ),
 });

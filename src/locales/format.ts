@@ -1,7 +1,7 @@
 import {DateTime} from 'luxon';
 import type {CalendarDate, Instant} from '../rules/dates';
 import type {DecimalMark} from '../rules/input/number';
-import {remembered} from '../rules/lists';
+import {memoize} from '../lib/lists';
 import {type Cents, fromCents} from '../rules/money';
 import type {AreaUnit, MassUnit} from '../rules/units';
 import {currentLanguage} from './language';
@@ -76,8 +76,8 @@ const PORTUGUESE_NAMES: Record<string, string> = {
 };
 
 // A list shows the same few days over and over.
-const englishDatesIn = remembered((style: DateStyle) =>
-    remembered((date: CalendarDate) =>
+const englishDatesIn = memoize((style: DateStyle) =>
+    memoize((date: CalendarDate) =>
         DateTime.fromISO(date, {zone: 'utc', locale: 'en-US'}).toFormat(DATE_PATTERNS[style]),
     ),
 );

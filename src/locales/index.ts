@@ -1,5 +1,5 @@
 import {createInstance, type ResourceKey} from 'i18next';
-import {remembered} from '../rules/lists';
+import {memoize} from '../lib/lists';
 import {type Problem, Refusal} from '../rules/refusal';
 import * as areas from './areas';
 import {formatNumber} from './format';
@@ -28,7 +28,7 @@ void i18n.init({
 });
 
 /** Most texts have no params, and a look-up in i18next is slow. `translate` takes the language of the moment. */
-const plainTextsIn = remembered((_language: string) => remembered((key: TextKey) => translate(key, {})));
+const plainTextsIn = memoize((_language: string) => memoize((key: TextKey) => translate(key, {})));
 
 /** A text in the user's language. Numbers among the params are written as that language writes them. */
 export function t(key: TextKey, params?: TextParams): string {

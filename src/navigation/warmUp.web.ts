@@ -1,5 +1,5 @@
 import {preload} from '../components/frame/Lazy';
-import {readsAtRest} from '../components/useRead';
+import {readsAtRest} from '../hooks/useRead';
 import {allParts, FIRST_OUT_OF_VIEW, loaderOf} from './area';
 import {type RouteName, TABS} from './routes';
 

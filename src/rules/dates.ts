@@ -1,5 +1,5 @@
 import {DateTime} from 'luxon';
-import {remembered} from './lists';
+import {memoize} from '../lib/lists';
 
 /** `2027-01-31`: a day on the calendar, the same in every time zone. */
 export type CalendarDate = string;
@@ -30,7 +30,7 @@ export function foreignOffset(date: CalendarDate, zone: string): string | null {
     return noon.offset === noon.toLocal().offset ? null : noon.toFormat("'UTC'Z", {locale: 'en'});
 }
 
-const utcDateAt = remembered((instant: Instant) => new Date(instant).toISOString().slice(0, 10));
+const utcDateAt = memoize((instant: Instant) => new Date(instant).toISOString().slice(0, 10));
 
 // Day arithmetic runs in hot loops, where luxon is some thirty times slower than counting days.
 export function addDays(date: CalendarDate, days: number): CalendarDate {

@@ -10,7 +10,7 @@ import {StageSighting} from '../entities/StageSighting';
 import {YieldEstimate} from '../entities/YieldEstimate';
 import {t} from '../locales';
 import {addDays, type CalendarDate, daysBetween} from '../rules/dates';
-import {byId, groupBy} from '../rules/lists';
+import {byId, groupBy} from '../lib/lists';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
 import {starterCropId, type StarterCropKey} from '../rules/harvest/starterCrops';
 import {type Season, seasonOf, shiftSeason, startYearOf} from '../rules/seasons';

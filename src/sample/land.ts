@@ -4,7 +4,7 @@ import {Plot} from '../entities/Plot';
 import {Property} from '../entities/Property';
 import {t} from '../locales';
 import {distanceKm, type LatLng, offsetByKm, toLatLng, toVertex, type Vertex} from '../rules/geo';
-import type {Random} from '../rules/random';
+import type {Random} from '../lib/random';
 import type {Sample} from './sample';
 import {addWindows} from './windows';
 

@@ -4,7 +4,7 @@ import {User} from '../entities/User';
 import {addDays} from '../rules/dates';
 import {starterCropId} from '../rules/harvest/starterCrops';
 import type {Role} from '../rules/roles';
-import {fold} from '../rules/text';
+import {fold} from '../lib/text';
 import type {Sample} from './sample';
 
 const CUSTOMERS_PER_AGENT = 200;

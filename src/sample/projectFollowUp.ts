@@ -11,7 +11,7 @@ import {t} from '../locales';
 import {addDays, dateAt} from '../rules/dates';
 import {spentByCategory} from '../rules/projects/budget';
 import {hasBeenApproved} from '../rules/projects/stages';
-import {deviceZone} from '../services/clock';
+import {deviceZone} from '../services/session/clock';
 import {addSamplePhoto} from './photos';
 import type {Sample} from './sample';
 

@@ -18,7 +18,7 @@ import {t} from '../locales';
 import type {sampleProjects} from '../locales/sampleProjects';
 import {addDays, dateAt, instantAt, DAY_MS} from '../rules/dates';
 import {sumCents} from '../rules/finance/sum';
-import {byId, groupBy} from '../rules/lists';
+import {byId, groupBy} from '../lib/lists';
 import {cropRevenueCents} from '../rules/projects/budget';
 import {approverOf, MOVES, type MoveName} from '../rules/projects/stages';
 import {seasonOf} from '../rules/seasons';

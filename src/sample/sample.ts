@@ -2,7 +2,7 @@ import type {DraftOf, Entity, RecordOf, Stamp} from '../entities/core/entity';
 import {parseFields} from '../entities/core/parse';
 import type {NamedBytes} from '../rules/files';
 import {type CalendarDate, type Instant, dateAt} from '../rules/dates';
-import {type Random, seededRandom} from '../rules/random';
+import {type Random, seededRandom} from '../lib/random';
 
 export interface SampleOptions {
     seed: number;

@@ -8,7 +8,7 @@ import {currentLanguage, LANGUAGES} from '../locales/language';
 import {sampleVisits} from '../locales/sampleVisits';
 import {type CalendarDate, daysBetween} from '../rules/dates';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
-import {groupBy} from '../rules/lists';
+import {groupBy} from '../lib/lists';
 import {addSamplePhoto} from './photos';
 import type {Sample} from './sample';
 

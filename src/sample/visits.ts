@@ -7,10 +7,10 @@ import {User} from '../entities/User';
 import {Visit} from '../entities/Visit';
 import {VisitReview} from '../entities/VisitReview';
 import {addDays, instantAt, weekdayOf} from '../rules/dates';
-import {MINUTE_MS} from '../rules/farm/checkIn';
+import {MINUTE_MS} from '../rules/visits/checkIn';
 import {offsetByKm, placeOf} from '../rules/geo';
-import {groupBy} from '../rules/lists';
-import {deviceZone} from '../services/clock';
+import {groupBy} from '../lib/lists';
+import {deviceZone} from '../services/session/clock';
 import type {Sample} from './sample';
 import {addPhotos, fieldRecorder, type Phrase, say, scrawl} from './visitRecords';
 

@@ -1,7 +1,7 @@
 import {parseFields} from '../entities/core/parse';
 import {PlantingWindow, plantingWindowId} from '../entities/PlantingWindow';
 import {starterCropId} from '../rules/harvest/starterCrops';
-import {PERIODS} from '../rules/plantingWindows';
+import {PERIODS} from '../rules/harvest/plantingWindows';
 import type {Sample} from './sample';
 
 /** Made up, in the shape that western Paraná's windows have. `from` is the first period of `risks`. */

@@ -7,7 +7,7 @@ import Share from 'react-native-share';
 import {openBackupBytes} from '../../testing/backups';
 import {boxAt, kmlOf, placemark} from '../../testing/boundaryFiles';
 import {app, launch} from '../../testing/phone/app';
-import {pathOfUri} from '../device/disk';
+import {pathOfUri} from '../device/files/disk';
 import {Attachment, Property, Visit} from '../entities';
 import {addSamplePhoto} from '../sample/photos';
 import {startUp} from '../services/accounts/startUp';

@@ -1,7 +1,7 @@
 // The native half of react-native-sqlite-storage as it behaves on Android, so that the library's own JavaScript and
 // TypeORM's driver run for real.
 const Database = require('better-sqlite3');
-const {assertRunsOnAndroid} = require('../../src/device/oldSqlite.node');
+const {assertRunsOnAndroid} = require('../../src/device/database/oldSqlite.node');
 
 /** Each stays until it is deleted, like a file, so that a test can restart the app. */
 const databases = new Map();

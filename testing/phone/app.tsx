@@ -3,7 +3,7 @@ import {Dimensions} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {LayoutStore} from '../../node_modules/react-native-navigation/lib/module/Mock/Stores/LayoutStore';
-import {queryClient} from '../../src/components/useRead';
+import {queryClient} from '../../src/hooks/useRead';
 import {endSession} from '../../src/services/session';
 
 afterEach(endSession);

@@ -1,10 +1,10 @@
 import {activeAccounts} from '../../server/accounts';
 import {issueContractCode} from '../../server/accounts/codes';
 import {sha256} from '../../server/files';
-import {fileStore} from '../../src/device/fileStore';
+import {fileStore} from '../../src/device/files/fileStore';
 import {Organization, Product, ReviewEntry, User} from '../../src/entities';
 import type {DraftOf, Entity, RecordOf} from '../../src/entities/core/entity';
-import {newId} from '../../src/rules/ids';
+import {newId} from '../../src/lib/ids';
 import type {Actor, Role} from '../../src/rules/roles';
 import {createReader} from '../../src/services/database/reader';
 import {sql} from '../../src/services/database/sql';

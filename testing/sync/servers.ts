@@ -7,8 +7,8 @@ import {type Database, openDatabase} from '../../server/database';
 import {filesIn} from '../../server/files';
 import {serve} from '../../server/serve';
 import {readSettings} from '../../server/settings';
-import {scratchPath} from '../../src/device/scratch.node';
-import {newId} from '../../src/rules/ids';
+import {scratchPath} from '../../src/device/files/scratch.node';
+import {newId} from '../../src/lib/ids';
 import type {ApiOptions} from '../../src/services/sync/api';
 
 export type Fetch = NonNullable<ApiOptions['fetch']>;

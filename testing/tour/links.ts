@@ -15,7 +15,7 @@ const RECORDS: Record<string, Record<string, string>> = {
     'Harvest/Timeline': {propertyId: 'property'},
     'Orders/Detail': {id: 'salesOrder'},
     'Orders/Form': {customerId: 'customer'},
-    'Plots/Form': {propertyId: 'property'},
+    'Properties/Plot': {propertyId: 'property'},
     'Projects/Capacity': {id: 'project'},
     'Projects/Contract': {id: 'project'},
     'Projects/Detail': {id: 'project'},

@@ -1,7 +1,7 @@
 import {useFormContext, useWatch} from 'react-hook-form';
-import {ownAddress} from '../../device/ownAddress';
+import {ownAddress} from '../../device/network/ownAddress';
 import {t} from '../../locales';
-import {ActionButton} from '../Buttons';
+import {ActionButton} from '../controls/Buttons';
 import {TextField} from '../form';
 
 /** The form's `address`. While that is null, as for a local organisation, only a button to give one shows. */

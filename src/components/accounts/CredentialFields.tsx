@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {t} from '../../locales';
-import {ActionIcon} from '../Buttons';
+import {ActionIcon} from '../controls/Buttons';
 import {TextField} from '../form';
 
 export function EmailField() {

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 import {t} from '../../locales';
 import {type Admission, enterAs} from '../../services/accounts/signIn';
-import {Banner} from '../Banner';
-import {Buttons} from '../Buttons';
-import {Screen} from '../Screen';
-import {Section} from '../Section';
-import {Text} from '../Text';
+import {Banner} from '../detail/Banner';
+import {Buttons} from '../controls/Buttons';
+import {Screen} from '../page/Screen';
+import {Section} from '../detail/Section';
+import {Text} from '../text/Text';
 
 export function CodeText({children}: {children: string}) {
     return (

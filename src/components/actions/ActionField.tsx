@@ -3,7 +3,7 @@ import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {listOpenActions} from '../../services/actions/actions';
 import {SelectInput, useField} from '../form';
-import {useRead, useRecord} from '../useRead';
+import {useRead, useRecord} from '../../hooks/useRead';
 
 /** Links a visit or order to a tactical action. It stays out of the way while there is none to choose. */
 export function ActionField() {

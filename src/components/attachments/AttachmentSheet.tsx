@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {shareFile} from '../../device/files';
-import {openInMaps} from '../../device/links';
+import {shareFile} from '../../device/files/files';
+import {openInMaps} from '../../device/runtime/links';
 import {Attachment} from '../../entities/Attachment';
 import {t} from '../../locales';
 import {formatInstant, formatNumber, joinDetails} from '../../locales/format';
@@ -8,11 +8,11 @@ import {isPicture, MEGABYTE} from '../../rules/files';
 import {removeRecord} from '../../services/database';
 import {readFile} from '../../services/files';
 import {layout} from '../../styles/layout';
-import {Buttons} from '../Buttons';
-import {notifyWithUndo} from '../feedback';
+import {Buttons} from '../controls/Buttons';
+import {notifyWithUndo} from '../overlays/feedback';
 import {RecordForm, TextField} from '../form';
-import {Hint} from '../Hint';
-import {Sheet} from '../Sheet';
+import {Hint} from '../text/Hint';
+import {Sheet} from '../overlays/Sheet';
 import {openStoredFile} from './openStoredFile';
 import {StoredImage} from './StoredImage';
 

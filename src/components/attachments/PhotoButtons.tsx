@@ -2,15 +2,15 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useStore} from 'zustand';
 import {createStore} from 'zustand/vanilla';
-import {openAppSettings} from '../../device/links';
+import {openAppSettings} from '../../device/runtime/links';
 import {choosePhotos, hasCamera, isCameraDenied, type PhotoResult, takePhoto} from '../../device/photos';
 import {t} from '../../locales';
 import type {NamedBytes} from '../../rules/files';
-import type {PictureUse} from '../../rules/pictures';
+import type {PictureUse} from '../../rules/files/pictures';
 import {Refusal} from '../../rules/refusal';
-import {Banner} from '../Banner';
-import {Buttons} from '../Buttons';
-import type {Action} from '../feedback';
+import {Banner} from '../detail/Banner';
+import {Buttons} from '../controls/Buttons';
+import type {Action} from '../overlays/feedback';
 
 interface Props {
     /** How many can be chosen at once. */

@@ -5,9 +5,9 @@ import {t} from '../../locales';
 import {showFile} from '../../services/files';
 import {layout} from '../../styles/layout';
 import {RADIUS, useAppTheme} from '../../styles/theme';
-import {attempt} from '../feedback';
-import {Glyph} from '../Glyph';
-import {Hint} from '../Hint';
+import {attempt} from '../overlays/feedback';
+import {Glyph} from '../text/Glyph';
+import {Hint} from '../text/Hint';
 
 interface Props {
     file: StoredFile;

@@ -1,4 +1,4 @@
-import {viewFile} from '../../device/files';
+import {viewFile} from '../../device/files/files';
 import type {StoredFile} from '../../entities/core/fields';
 import {readFile} from '../../services/files';
 

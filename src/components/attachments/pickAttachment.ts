@@ -1,7 +1,7 @@
-import {pickFile} from '../../device/files';
+import {pickFile} from '../../device/files/files';
 import {scaledDown} from '../../device/photos';
 import {MAX_ATTACHMENT_BYTES, type NamedBytes} from '../../rules/files';
-import {isPictureFile} from '../../rules/pictures';
+import {isPictureFile} from '../../rules/files/pictures';
 
 /** Lets the user choose a file to attach. A picture that comes this way is taken to be a scan. */
 export async function pickAttachment(): Promise<NamedBytes | null> {

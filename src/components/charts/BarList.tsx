@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {layout} from '../../styles/layout';
 import {TOUCH_TARGET} from '../../styles/theme';
-import {Hint} from '../Hint';
-import {Text} from '../Text';
+import {Hint} from '../text/Hint';
+import {Text} from '../text/Text';
 import {Meter} from './Meter';
 
 export interface Bar {

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Hint} from '../Hint';
+import {Hint} from '../text/Hint';
 
 export function Legend({items}: {items: {label: string; color: string}[]}) {
     return (

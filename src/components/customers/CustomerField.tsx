@@ -4,7 +4,7 @@ import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {listCustomers} from '../../services/customers/customers';
 import {type FieldProps, type InputProps, type SelectExtras, SelectInput, useField} from '../form';
-import {useRead, useRecord} from '../useRead';
+import {useRead, useRecord} from '../../hooks/useRead';
 
 /** One more than the picker shows, so that it knows to ask for a narrower search. */
 const FIRST_PAGE = {limit: 51, offset: 0};

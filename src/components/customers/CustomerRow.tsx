@@ -2,8 +2,8 @@ import type {Customer} from '../../entities/Customer';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import type {ListedCustomer} from '../../services/customers/customers';
-import {Row, type RowProps} from '../Row';
-import type {StatusProps} from '../Status';
+import {Row, type RowProps} from '../lists/Row';
+import type {StatusProps} from '../detail/Status';
 
 const TONES = {prospect: 'info', active: 'good', inactive: 'neutral'} as const;
 

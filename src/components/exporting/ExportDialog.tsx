@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import {shareFile} from '../../device/files';
+import {shareFile} from '../../device/files/files';
 import {SHEET_FORMATS, type SheetExport, type SheetFormat, writeSheet} from '../../factories/sheets/writeSheet';
 import {t} from '../../locales';
 import {layout} from '../../styles/layout';
-import {ActionButton} from '../Buttons';
-import {Sheet} from '../Sheet';
+import {ActionButton} from '../controls/Buttons';
+import {Sheet} from '../overlays/Sheet';
 
 export interface ExportProps<Row> {
     /** Reads every row that the list's filters let through, not only the pages shown. */

@@ -1,6 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {t} from '../../locales';
-import type {Action} from '../feedback';
+import type {Action} from '../overlays/feedback';
 import {ExportDialog, type ExportProps} from './ExportDialog';
 
 /** The Export action of a list, and the dialog to render beside it. */

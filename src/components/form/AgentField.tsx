@@ -1,8 +1,8 @@
 import {t} from '../../locales';
 import {FIELD_STAFF} from '../../rules/roles';
 import {listActiveUsers} from '../../services/accounts/users';
-import type {Option} from '../Chips';
-import {useRead} from '../useRead';
+import type {Option} from '../controls/Chips';
+import {useRead} from '../../hooks/useRead';
 import {type SelectExtras, SelectField} from './SelectField';
 import type {FieldProps} from './useField';
 

@@ -1,10 +1,10 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
-import {Chips, type Option} from '../Chips';
-import {Glyph} from '../Glyph';
-import {Hint} from '../Hint';
-import {Text} from '../Text';
+import {Chips, type Option} from '../controls/Chips';
+import {Glyph} from '../text/Glyph';
+import {Hint} from '../text/Hint';
+import {Text} from '../text/Text';
 import {FieldNote} from './FieldNote';
 import {FieldLabel} from './TextField';
 import {type FieldProps, type InputProps, useField} from './useField';

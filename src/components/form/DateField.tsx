@@ -3,7 +3,7 @@ import {formatDate, formatTime} from '../../locales/format';
 import type {CalendarDate} from '../../rules/dates';
 import {parseDate} from '../../rules/input/date';
 import {parseTime} from '../../rules/input/time';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {PickerButton} from './PickerButton';
 import {TextBox} from './TextField';
 import {type FieldProps, type InputProps, type Named, useField} from './useField';

@@ -1,7 +1,7 @@
 import {type ReactNode, Children, useContext, useEffect, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppTheme} from '../../styles/theme';
-import {Hint} from '../Hint';
+import {Hint} from '../text/Hint';
 import {FormStateContext} from './useField';
 
 function ErrorNote({children}: {children: string}) {

@@ -5,12 +5,12 @@ import {z} from 'zod';
 import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
 import {t} from '../../locales';
 import {usePlace} from '../../navigation/context';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {db, saveRecord, updateRecord} from '../../services/database';
 import {layout} from '../../styles/layout';
-import {ActionButton} from '../Buttons';
-import {Screen, type ScreenProps} from '../Screen';
-import {Sheet} from '../Sheet';
+import {ActionButton} from '../controls/Buttons';
+import {Screen, type ScreenProps} from '../page/Screen';
+import {Sheet} from '../overlays/Sheet';
 import {SubmitContext} from './TextField';
 import {type FormFlowProps, useFormFlow} from './useFormFlow';
 

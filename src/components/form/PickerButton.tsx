@@ -5,8 +5,8 @@ import {Platform, View} from 'react-native';
 import {t} from '../../locales';
 import {currentLanguage} from '../../locales/language';
 import {layout} from '../../styles/layout';
-import {ActionIcon, Buttons} from '../Buttons';
-import {Sheet} from '../Sheet';
+import {ActionIcon, Buttons} from '../controls/Buttons';
+import {Sheet} from '../overlays/Sheet';
 
 export interface PickerButtonProps {
     mode: 'date' | 'time';

@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {View} from 'react-native';
-import {ActionIcon} from '../Buttons';
+import {ActionIcon} from '../controls/Buttons';
 import type {PickerButtonProps} from './PickerButton';
 
 const unseen = {position: 'absolute', inset: 0, width: '100%', visibility: 'hidden'} as const;

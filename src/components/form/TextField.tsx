@@ -2,9 +2,9 @@ import {createContext, memo, type ReactNode, useContext, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {edgeOf, groundOf, inkOf} from '../../styles/paint';
 import {useAppTheme} from '../../styles/theme';
-import {Hint} from '../Hint';
-import {Text} from '../Text';
-import {useSteady} from '../useSteady';
+import {Hint} from '../text/Hint';
+import {Text} from '../text/Text';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import {FieldNote} from './FieldNote';
 import {type FieldProps, type InputProps, useField} from './useField';
 
@@ -81,8 +81,8 @@ const Box = memo(({label, value, onChange, error, hint, disabled, suffix, traili
 
 /** The label stands above the box, where a long one can wrap and sunlight cannot wash it out. */
 export function TextBox({onChange, onBlur, ...props}: BoxProps) {
-    const blur = useSteady<Parameters<NonNullable<Extras['onBlur']>>, void>(event => onBlur?.(event));
-    return <Box {...props} onChange={useSteady(onChange)} onBlur={blur} />;
+    const blur = useStableCallback<Parameters<NonNullable<Extras['onBlur']>>, void>(event => onBlur?.(event));
+    return <Box {...props} onChange={useStableCallback(onChange)} onBlur={blur} />;
 }
 
 export function TextField({name, ...props}: FieldProps & Extras) {

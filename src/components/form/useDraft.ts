@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {type DefaultValues, type FieldValues, get, set, type UseFormReturn} from 'react-hook-form';
 import {draftOf} from '../../services/drafts';
-import {beginWork} from '../../services/unsavedWork';
-import {report} from '../feedback';
+import {beginWork} from '../../services/drafts/unsavedWork';
+import {report} from '../overlays/feedback';
 
 const SECRETS = ['password', 'contractCode'];
 

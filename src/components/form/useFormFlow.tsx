@@ -2,9 +2,9 @@ import {memo, type ReactNode, useContext, useEffect, useEffectEvent, useRef, use
 import {type FieldValues, FormProvider, type Path, useForm, type UseFormReturn, useWatch} from 'react-hook-form';
 import {describeProblem, explain, t} from '../../locales';
 import {Refusal} from '../../rules/refusal';
-import {Banner} from '../Banner';
-import {NotLoaded} from '../Loaded';
-import {RevealContext} from '../useScrollArea';
+import {Banner} from '../detail/Banner';
+import {NotLoaded} from '../page/Loaded';
+import {RevealContext} from '../../hooks/useScrollArea';
 import {changesBetween, useDraft} from './useDraft';
 import {FormStateContext, newFormState} from './useField';
 import {TypedTextsContext} from './useTypedText';

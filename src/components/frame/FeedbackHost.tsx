@@ -3,10 +3,10 @@ import {Snackbar} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {t} from '../../locales';
 import {layout} from '../../styles/layout';
-import {Buttons} from '../Buttons';
-import {attempt, feedbackState} from '../feedback';
-import {Sheet} from '../Sheet';
-import {Text} from '../Text';
+import {Buttons} from '../controls/Buttons';
+import {attempt, feedbackState} from '../overlays/feedback';
+import {Sheet} from '../overlays/Sheet';
+import {Text} from '../text/Text';
 
 const [BRIEF_MS, WITH_ACTION_MS] = [4000, 10_000];
 

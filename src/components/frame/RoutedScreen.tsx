@@ -2,9 +2,9 @@ import {explain, t} from '../../locales';
 import {loaderOf, mayOpen} from '../../navigation/area';
 import {usePlace} from '../../navigation/context';
 import {TABS} from '../../navigation/routes';
-import {EmptyState} from '../EmptyState';
-import {Screen} from '../Screen';
-import {useOptionalSession} from '../useSession';
+import {EmptyState} from '../lists/EmptyState';
+import {Screen} from '../page/Screen';
+import {useOptionalSession} from '../../hooks/useSession';
 import {CrashBoundary} from './CrashBoundary';
 import {Lazy} from './Lazy';
 

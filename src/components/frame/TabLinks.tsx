@@ -8,8 +8,8 @@ import {usePlace} from '../../navigation/context';
 import {TABS} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
-import {Glyph} from '../Glyph';
-import {Text} from '../Text';
+import {Glyph} from '../text/Glyph';
+import {Text} from '../text/Text';
 
 /** The side rail on wide screens, and the notebook app's bottom bar on narrow ones. */
 export function TabLinks({direction}: {direction: 'row' | 'column'}) {

@@ -1,8 +1,8 @@
 import {useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import type {Place, ShownPlace} from '../../navigation/context';
-import {today} from '../../services/clock';
-import {catchUpReads, FRESH_MS, readsGeneration, refreshReads} from '../useRead';
+import {today} from '../../services/session/clock';
+import {catchUpReads, FRESH_MS, readsGeneration, refreshReads} from '../../hooks/useRead';
 
 const CHECK_DAY_EVERY_MS = 60_000;
 

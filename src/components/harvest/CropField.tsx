@@ -6,7 +6,7 @@ import {listCrops} from '../../services/harvest/catalogue';
 import {listSeasons} from '../../services/harvest/plans';
 import {useAppTheme} from '../../styles/theme';
 import {type InputProps, type SelectExtras, SelectInput, useField} from '../form';
-import {useRead} from '../useRead';
+import {useRead} from '../../hooks/useRead';
 
 type Props = Omit<InputProps<string | null>, 'label'> & Omit<SelectExtras, 'options'> & {label?: string};
 type FormProps = Omit<Props, 'value' | 'onChange'> & {name?: string};

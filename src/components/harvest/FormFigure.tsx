@@ -1,6 +1,6 @@
 import {layout} from '../../styles/layout';
-import {Hint} from '../Hint';
-import {Text} from '../Text';
+import {Hint} from '../text/Hint';
+import {Text} from '../text/Text';
 
 /** The computed figure beside a form's main button. */
 export function FormFigure({label, value}: {label: string; value: string}) {

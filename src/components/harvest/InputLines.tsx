@@ -3,7 +3,7 @@ import {Product} from '../../entities/Product';
 import {t} from '../../locales';
 import {FieldRow, MoneyField, NumberField} from '../form';
 import {ProductField} from '../products/ProductField';
-import {useRecord} from '../useRead';
+import {useRecord} from '../../hooks/useRead';
 import {RepeatedFields} from './RepeatedFields';
 
 const BLANK_LINE = {productId: null, doseHa: null, applications: 1, day: 0, intervalDays: 14};

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {t} from '../../locales';
 import {layout} from '../../styles/layout';
-import {ActionIcon, Buttons} from '../Buttons';
-import {notifyWithUndo} from '../feedback';
+import {ActionIcon, Buttons} from '../controls/Buttons';
+import {notifyWithUndo} from '../overlays/feedback';
 
 interface Props {
     name: string;

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {type Columns, titleOf} from '../../factories/sheets/column';
 import {t} from '../../locales';
-import {Facts} from '../Figures';
+import {Facts} from '../detail/Figures';
 import {FieldRow, SelectInput} from '../form';
-import {Section} from '../Section';
+import {Section} from '../detail/Section';
 import type {PreviewProps} from './Preview';
 
 const HEADER_ROWS_OFFERED = 40;

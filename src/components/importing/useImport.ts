@@ -1,17 +1,17 @@
 import {useState} from 'react';
-import {pickFile} from '../../device/files';
+import {pickFile} from '../../device/files/files';
 import type {Columns} from '../../factories/sheets/column';
 import {readSheets} from '../../factories/sheets/readSheets';
-import {type Sheet, SHEET_LIMITS} from '../../factories/sheets/sheet';
+import {type Worksheet, SHEET_LIMITS} from '../../factories/sheets/sheet';
 import {explain, t} from '../../locales';
 import {MEGABYTE} from '../../rules/files';
 import type {Importer} from '../../services/importing/importer';
 import {type ImportChoices, type ImportPreview, previewImport, saveImport} from '../../services/importing/runImport';
-import {type OnProgress, useLongWork} from '../LongWork';
+import {type OnProgress, useLongWork} from '../overlays/LongWork';
 
 export interface OpenFile<C extends Columns> {
     name: string;
-    sheets: Sheet[];
+    sheets: Worksheet[];
     choices: ImportChoices;
     preview: ImportPreview<C>;
 }
@@ -27,7 +27,7 @@ export function useImport<C extends Columns>(importer: Importer<C>) {
         return work().catch(error => void setFailure(explain(error)));
     }
 
-    async function show(name: string, sheets: Sheet[], choices: ImportChoices, onProgress: OnProgress) {
+    async function show(name: string, sheets: Worksheet[], choices: ImportChoices, onProgress: OnProgress) {
         setFile({name, sheets, choices, preview: await previewImport(importer, sheets, {...choices, onProgress})});
     }
 

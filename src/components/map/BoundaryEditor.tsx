@@ -20,11 +20,11 @@ import {
 import {faultOf} from '../../rules/geo/validity';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
-import {ActionSheet} from '../ActionSheet';
-import {Buttons} from '../Buttons';
+import {ActionSheet} from '../overlays/ActionSheet';
+import {Buttons} from '../controls/Buttons';
 import {useField} from '../form';
-import {Sheet} from '../Sheet';
-import {Text} from '../Text';
+import {Sheet} from '../overlays/Sheet';
+import {Text} from '../text/Text';
 import {type MapShape, MapView} from './MapView';
 import {PositionEntry} from './PositionEntry';
 import {Toolbar} from './Toolbar';
@@ -37,8 +37,8 @@ function measure(drawn: Boundary | null) {
         points: verticesOf(boundary).length,
         areaHa: fault ? null : areaHaOf(boundary),
         // Too few points is no fault yet while they are being placed.
-        fault: fault?.key === 'land.faults.tooFewVertices' ? null : fault,
-        crossings: fault?.key === 'land.faults.crosses' ? crossingsOf(boundary).map(toLatLng) : [],
+        fault: fault?.key === 'properties.faults.tooFewVertices' ? null : fault,
+        crossings: fault?.key === 'properties.faults.crosses' ? crossingsOf(boundary).map(toLatLng) : [],
     };
 }
 

@@ -13,25 +13,25 @@ import {
     projectShape,
     shapePath,
     shapesOn,
-    type Sheet,
+    type Viewport,
 } from './layout';
 
-type Props = Sheet &
+type Props = Viewport &
     Pick<MapScene, 'shapes' | 'markers' | 'lines' | 'handles' | 'selectedId'> & {inks: MapInks; hasGrid: boolean};
 
 /** The scene as one SVG picture. */
 export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}: Props) => {
     const {fontFamily} = useTheme().fonts.labelMedium;
-    const sheet = {camera, size};
-    const shapes = shapesOn(sheet, (scene.shapes ?? []).map(projectShape));
-    const markers = pointsOn(sheet, scene.markers);
+    const viewport = {camera, size};
+    const shapes = shapesOn(viewport, (scene.shapes ?? []).map(projectShape));
+    const markers = pointsOn(viewport, scene.markers);
     const chosenShape = shapes.find(shape => shape.id === selectedId);
     const chosenMarker = markers.find(marker => marker.id === selectedId);
     const shapePaths = (outline: boolean) =>
         mergeByColor(
             shapes.filter(shape => !!shape.outline === outline),
             inks.main,
-            shape => shapePath(sheet, shape),
+            shape => shapePath(viewport, shape),
         );
     const dots = mergeByColor(
         markers.filter(marker => marker.label === undefined),
@@ -44,7 +44,7 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
 
     return (
         <Svg width={size.width} height={size.height}>
-            {hasGrid && <Path d={gridPath(sheet)} stroke={inks.grid} strokeOpacity={0.6} fill="none" />}
+            {hasGrid && <Path d={gridPath(viewport)} stroke={inks.grid} strokeOpacity={0.6} fill="none" />}
             <G strokeLinejoin="round" strokeLinecap="round">
                 {shapePaths(true).map(([color, d]) => (
                     <Path
@@ -67,12 +67,12 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
                     />
                 ))}
                 {chosenShape && (
-                    <Path d={shapePath(sheet, chosenShape)} stroke={inks.selected} strokeWidth={3.5} fill="none" />
+                    <Path d={shapePath(viewport, chosenShape)} stroke={inks.selected} strokeWidth={3.5} fill="none" />
                 )}
                 {scene.lines?.map(line => (
                     <Path
                         key={line.id}
-                        d={linePath(sheet, line)}
+                        d={linePath(viewport, line)}
                         stroke={line.color ?? inks.main}
                         strokeWidth={3}
                         strokeDasharray={line.dashed ? [4, 7] : undefined}
@@ -99,7 +99,7 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
                     </Text>
                 </G>
             ))}
-            {captionsOn(sheet, shapes, markers, selectedId).map(({x, y, text}, index) => (
+            {captionsOn(viewport, shapes, markers, selectedId).map(({x, y, text}, index) => (
                 <G key={index}>
                     <Text {...lettering} x={x} y={y + 4} stroke={inks.paper} strokeWidth={3} strokeLinejoin="round">
                         {text}
@@ -109,7 +109,7 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
                     </Text>
                 </G>
             ))}
-            {handlesOn(sheet, scene.handles, selectedId).map(({id, kind, x, y}) => (
+            {handlesOn(viewport, scene.handles, selectedId).map(({id, kind, x, y}) => (
                 <Circle
                     key={id}
                     testID={`map-${kind}`}

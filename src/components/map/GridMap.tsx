@@ -6,7 +6,7 @@ import {type Steering, useWheelAndKeys} from '../../device/map/wheelAndKeys';
 import {formatKm, formatNumber} from '../../locales/format';
 import {type Camera, fitCamera, panCamera, scaleBar, type Size, zoomCamera} from '../../rules/geo/projection';
 import type {Bounds} from '../../rules/geo/shapes';
-import {Text} from '../Text';
+import {Text} from '../text/Text';
 import {Drawing} from './Drawing';
 import {SCALE_BAR_PIXELS} from './layout';
 import {useMapGestures} from './useMapGestures';
@@ -84,7 +84,7 @@ export function GridMap({
                 aria-label={label}
                 tabIndex={0}
                 {...gestures}>
-                <View style={[styles.sheet, OWN_LAYER, sheetSize, {transform}]}>
+                <View style={[styles.viewport, OWN_LAYER, sheetSize, {transform}]}>
                     <Drawing
                         {...{shapes, markers, lines, handles, selectedId, inks}}
                         camera={drawn}
@@ -107,7 +107,7 @@ const OWN_LAYER = Platform.OS === 'web' ? ({willChange: 'transform'} as ViewStyl
 
 const styles = StyleSheet.create({
     surface: {flex: 1, overflow: 'hidden'},
-    sheet: {position: 'absolute', left: -MARGIN, top: -MARGIN, pointerEvents: 'none'},
+    viewport: {position: 'absolute', left: -MARGIN, top: -MARGIN, pointerEvents: 'none'},
     scale: {
         position: 'absolute',
         left: 12,

@@ -1,18 +1,18 @@
 import {get, useFormState} from 'react-hook-form';
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {openAppSettings} from '../../device/links';
+import {openAppSettings} from '../../device/runtime/links';
 import {locate, type LocationFailure} from '../../device/location';
 import type {Position} from '../../entities/core/fields';
 import {explain, t} from '../../locales';
 import {currentRegion, joinDetails} from '../../locales/format';
 import type {LatLng} from '../../rules/geo';
 import {formatCoordinates, parseCoordinates} from '../../rules/input/coordinates';
-import {Banner} from '../Banner';
-import {Buttons} from '../Buttons';
+import {Banner} from '../detail/Banner';
+import {Buttons} from '../controls/Buttons';
 import {type FieldProps, TextBox, useField} from '../form';
 import {FormStateContext} from '../form/useField';
-import {Hint} from '../Hint';
+import {Hint} from '../text/Hint';
 import {type MapShape, MapView} from './MapView';
 
 export interface PositionEntryProps {

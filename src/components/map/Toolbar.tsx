@@ -1,8 +1,8 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
-import type {Action} from '../feedback';
-import {Glyph} from '../Glyph';
-import {Text} from '../Text';
+import type {Action} from '../overlays/feedback';
+import {Glyph} from '../text/Glyph';
+import {Text} from '../text/Text';
 
 /** The drawing tools, each with its name under its icon. */
 export function Toolbar({tools}: {tools: (Action & {icon: string})[]}) {

@@ -11,7 +11,7 @@ import {
 } from '../../rules/geo/shapes';
 
 /** A drawing's camera and its size in pixels. */
-export interface Sheet {
+export interface Viewport {
     camera: Camera;
     size: Size;
 }
@@ -53,7 +53,7 @@ export function projectShape(shape: MapShape): ProjectedShape {
     return {...shape, ...known};
 }
 
-function placeOn({camera, size}: Sheet) {
+function placeOn({camera, size}: Viewport) {
     const [left, top] = [size.width / 2 - camera.x * camera.scale, size.height / 2 - camera.y * camera.scale];
     return ({x, y}: XY): XY => ({x: x * camera.scale + left, y: y * camera.scale + top});
 }
@@ -71,7 +71,7 @@ function trace(points: XY[]): string {
     return path;
 }
 
-export function shapesOn({camera, size}: Sheet, shapes: ProjectedShape[]): ProjectedShape[] {
+export function shapesOn({camera, size}: Viewport, shapes: ProjectedShape[]): ProjectedShape[] {
     const [reachX, reachY] = [size.width / 2 / camera.scale, size.height / 2 / camera.scale];
     return shapes.filter(
         ({extent: [left, top, right, bottom]}) =>
@@ -82,16 +82,16 @@ export function shapesOn({camera, size}: Sheet, shapes: ProjectedShape[]): Proje
     );
 }
 
-export function shapePath(sheet: Sheet, {rings, extent: [left, top, right, bottom]}: ProjectedShape): string {
-    const place = placeOn(sheet);
-    if (Math.max(right - left, bottom - top) * sheet.camera.scale < SPECK) {
+export function shapePath(viewport: Viewport, {rings, extent: [left, top, right, bottom]}: ProjectedShape): string {
+    const place = placeOn(viewport);
+    if (Math.max(right - left, bottom - top) * viewport.camera.scale < SPECK) {
         const {x, y} = place({x: (left + right) / 2, y: (top + bottom) / 2});
         return `M${pair({x: x - SPECK / 2, y: y - SPECK / 2})}v${SPECK}h${SPECK}v-${SPECK}Z`;
     }
     return rings.map(ring => `${trace(ring.map(place))}Z`).join('');
 }
 
-export function linePath({camera, size}: Sheet, {segments}: MapLine): string {
+export function linePath({camera, size}: Viewport, {segments}: MapLine): string {
     const runs = segments.filter(segment => segment.length > 1);
     return runs.map(run => trace(run.map(point => toScreen(point, camera, size)))).join('');
 }
@@ -110,14 +110,14 @@ export function mergeByColor<Item extends {color?: string}>(
     return [...paths];
 }
 
-export function pointsOn<Point extends LatLng>({camera, size}: Sheet, points: Point[] = []): (Point & XY)[] {
+export function pointsOn<Point extends LatLng>({camera, size}: Viewport, points: Point[] = []): (Point & XY)[] {
     return points.map(point => ({...point, ...toScreen(point, camera, size)})).filter(point => isOnSheet(point, size));
 }
 
 /** Only as many as fingers can tell apart; zooming in shows the rest. */
-export function handlesOn(sheet: Sheet, handles: MapHandle[] | undefined, selectedId?: string | null) {
+export function handlesOn(viewport: Viewport, handles: MapHandle[] | undefined, selectedId?: string | null) {
     let last: XY = {x: -Infinity, y: -Infinity};
-    return pointsOn(sheet, handles).filter(handle => {
+    return pointsOn(viewport, handles).filter(handle => {
         const isShown = handle.id === selectedId || pixelsApart(handle, last) >= HANDLE_SPACING[handle.kind];
         last = isShown ? handle : last;
         return isShown;
@@ -126,7 +126,7 @@ export function handlesOn(sheet: Sheet, handles: MapHandle[] | undefined, select
 
 /** The names that fit in their shape and cover no marker or other name. */
 export function captionsOn(
-    sheet: Sheet,
+    viewport: Viewport,
     shapes: ProjectedShape[],
     markers: (MapMarker & XY)[],
     selectedId?: string | null,
@@ -143,11 +143,12 @@ export function captionsOn(
         .map(({x, y, title = '', label}) => ({x, y: y + (label === undefined ? 17 : 24), text: shorten(title)}));
     const names = shapes
         .filter(
-            ({label, extent}) => label && (extent[2] - extent[0]) * sheet.camera.scale > widthOf(shorten(label)) * 0.8,
+            ({label, extent}) =>
+                label && (extent[2] - extent[0]) * viewport.camera.scale > widthOf(shorten(label)) * 0.8,
         )
         .slice(0, MAX_CAPTIONS)
         .map(({boundary, label = ''}) => ({
-            ...toScreen(innerPoint(boundary), sheet.camera, sheet.size),
+            ...toScreen(innerPoint(boundary), viewport.camera, viewport.size),
             text: shorten(label),
         }));
 
@@ -163,7 +164,7 @@ export function captionsOn(
 export const SCALE_BAR_PIXELS = 110;
 
 /** Squares as wide as the scale bar. */
-export function gridPath({camera, size: {width, height}}: Sheet): string {
+export function gridPath({camera, size: {width, height}}: Viewport): string {
     const {pixels} = scaleBar(camera, SCALE_BAR_PIXELS);
     const linesAcross = (length: number, centre: number) => {
         // The step changes a little with latitude; rounding it keeps the lines still while the map is panned.

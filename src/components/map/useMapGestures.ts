@@ -4,7 +4,7 @@ import type {MapScene} from '../../device/map/scene';
 import type {Steering} from '../../device/map/wheelAndKeys';
 import {fromScreen, type XY} from '../../rules/geo/projection';
 import {isInside} from '../../rules/geo/shapes';
-import {handlesOn, pixelsApart, pointsOn, type Sheet} from './layout';
+import {handlesOn, pixelsApart, pointsOn, type Viewport} from './layout';
 
 const TAP_SLOP = 6;
 const REACH = {vertex: 24, between: 14, marker: 24};
@@ -27,9 +27,9 @@ function nearest<Point extends XY>(points: Point[], at: XY, reachOf: (point: Poi
 const middleOf = ([a, b = a]: XY[]): XY => ({x: (a.x + b.x) / 2, y: (a.y + b.y) / 2});
 
 /** Tap, drag a handle, pan and pinch, through the responder system that phones and browsers share. */
-export function useMapGestures(sheet: Sheet, scene: MapScene, steering: Steering, embedded: boolean): ViewProps {
+export function useMapGestures(viewport: Viewport, scene: MapScene, steering: Steering, embedded: boolean): ViewProps {
     const current = useRef<Gesture>(null);
-    const groundAt = (at: XY) => fromScreen(at, sheet.camera, sheet.size);
+    const groundAt = (at: XY) => fromScreen(at, viewport.camera, viewport.size);
 
     function tap(at: XY) {
         const ground = groundAt(at);
@@ -38,7 +38,7 @@ export function useMapGestures(sheet: Sheet, scene: MapScene, steering: Steering
         }
         const shapes = scene.shapes?.filter(shape => isInside(ground, shape.boundary)) ?? [];
         const hit =
-            nearest(pointsOn(sheet, scene.markers), at, () => REACH.marker) ??
+            nearest(pointsOn(viewport, scene.markers), at, () => REACH.marker) ??
             shapes.filter(shape => !shape.outline).pop() ??
             shapes.pop();
         return hit && scene.onSelect?.(hit.id);
@@ -72,7 +72,11 @@ export function useMapGestures(sheet: Sheet, scene: MapScene, steering: Steering
         onResponderTerminationRequest: () => embedded,
         onResponderGrant({nativeEvent: {pageX, pageY, locationX, locationY}}) {
             const start = {x: locationX, y: locationY};
-            const handle = nearest(handlesOn(sheet, scene.handles, scene.selectedId), start, ({kind}) => REACH[kind]);
+            const handle = nearest(
+                handlesOn(viewport, scene.handles, scene.selectedId),
+                start,
+                ({kind}) => REACH[kind],
+            );
             const origin = {x: pageX - locationX, y: pageY - locationY};
             current.current = {origin, start, handle, fingers: [start], hasMoved: false};
             // On Android, true keeps a scrolling parent from taking the gesture.

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {Product} from '../../entities/Product';
 import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
-import {listProducts} from '../../services/products';
+import {listProducts} from '../../services/products/products';
 import {type InputProps, SelectInput, useField} from '../form';
-import {useRead, useRecord} from '../useRead';
+import {useRead, useRecord} from '../../hooks/useRead';
 
 const FIRST_PAGE = {limit: 51, offset: 0};
 

@@ -3,8 +3,8 @@ import type {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {hasBeenApproved} from '../../rules/projects/stages';
-import {Banner} from '../Banner';
-import {useRecord} from '../useRead';
+import {Banner} from '../detail/Banner';
+import {useRecord} from '../../hooks/useRead';
 
 /** On a visit that is linked to a project: the way to the project and, once the visit has begun, to its report. */
 export function InspectionBanner({visit}: {visit: Visit}) {

@@ -1,12 +1,12 @@
 import {Task} from '../../entities/Task';
 import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
-import {today} from '../../services/clock';
-import {Buttons} from '../Buttons';
-import {Chips} from '../Chips';
+import {today} from '../../services/session/clock';
+import {Buttons} from '../controls/Buttons';
+import {Chips} from '../controls/Chips';
 import {CustomerField} from '../customers/CustomerField';
 import {DateField, RecordForm, TextField, useField} from '../form';
-import {removeWithUndo} from '../removeWithUndo';
+import {removeWithUndo} from '../overlays/removeWithUndo';
 
 const QUICK_DATES = {today: 0, tomorrow: 1, inAWeek: 7, inTwoWeeks: 14};
 

@@ -2,13 +2,13 @@ import {View} from 'react-native';
 import {mayWrite} from '../../entities/core/permissions';
 import {Task} from '../../entities/Task';
 import {t} from '../../locales';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {updateRecord} from '../../services/database';
 import {layout} from '../../styles/layout';
-import {type Actions, notifyWithUndo} from '../feedback';
-import {Row} from '../Row';
-import {Status} from '../Status';
-import {useSession} from '../useSession';
+import {type Actions, notifyWithUndo} from '../overlays/feedback';
+import {Row} from '../lists/Row';
+import {Status} from '../detail/Status';
+import {useSession} from '../../hooks/useSession';
 
 interface Props {
     task: Task;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {mayWrite} from '../../entities/core/permissions';
 import {Task} from '../../entities/Task';
-import {Section} from '../Section';
-import {useSession} from '../useSession';
+import {Section} from '../detail/Section';
+import {useSession} from '../../hooks/useSession';
 import {TaskForm, type TaskSubject} from './TaskForm';
 import {TaskRow} from './TaskRow';
 

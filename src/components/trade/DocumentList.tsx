@@ -7,16 +7,16 @@ import {t} from '../../locales';
 import type {RouteName} from '../../navigation/routes';
 import type {Page} from '../../services/database';
 import type {DocumentFilter} from '../../services/trade/documents';
-import type {EmptyStateProps} from '../EmptyState';
+import type {EmptyStateProps} from '../lists/EmptyState';
 import {useExport} from '../exporting';
-import type {Action} from '../feedback';
-import {FilterBar, SearchBox} from '../FilterBar';
-import {PagedList} from '../PagedList';
-import {Row, type RowProps} from '../Row';
-import {Screen} from '../Screen';
-import {SplitView} from '../SplitView';
-import {usePages, useRecord} from '../useRead';
-import {useSession} from '../useSession';
+import type {Action} from '../overlays/feedback';
+import {FilterBar, SearchBox} from '../lists/FilterBar';
+import {PagedList} from '../lists/PagedList';
+import {Row, type RowProps} from '../lists/Row';
+import {Screen} from '../page/Screen';
+import {SplitView} from '../page/SplitView';
+import {usePages, useRecord} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 
 interface Props<Filter, Item> {
     entity: Entity;

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {t} from '../../locales';
-import type {Actions} from '../feedback';
-import {Row, type RowProps} from '../Row';
-import {Section} from '../Section';
+import type {Actions} from '../overlays/feedback';
+import {Row, type RowProps} from '../lists/Row';
+import {Section} from '../detail/Section';
 
 const SHOWN = 3;
 /** One more than is shown tells whether there is more to see. */

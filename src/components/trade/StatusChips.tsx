@@ -1,6 +1,6 @@
 import {t} from '../../locales';
 import {usePlace} from '../../navigation/context';
-import {Chips} from '../Chips';
+import {Chips} from '../controls/Chips';
 
 interface Props<Status> {
     statuses: readonly Status[];

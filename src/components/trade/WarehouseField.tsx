@@ -1,6 +1,6 @@
-import {listWarehouses} from '../../services/trade/logistics';
+import {listWarehouses} from '../../services/logistics/logistics';
 import {type FieldProps, SelectInput, useField} from '../form';
-import {useRead} from '../useRead';
+import {useRead} from '../../hooks/useRead';
 
 export function WarehouseField({name, ...props}: FieldProps & {noneLabel: string}) {
     const field = useField<string | null>(name);

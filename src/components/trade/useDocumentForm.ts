@@ -3,8 +3,8 @@ import {t} from '../../locales';
 import {usePlace} from '../../navigation/context';
 import type {RouteName} from '../../navigation/routes';
 import {saveRecord, updateRecord} from '../../services/database';
-import {type Action} from '../feedback';
-import {removeWithUndo} from '../removeWithUndo';
+import {type Action} from '../overlays/feedback';
+import {removeWithUndo} from '../overlays/removeWithUndo';
 
 /** Saving for a form with more than one way to save: a new record gives way to its page, and an edit goes back. */
 export function useDocumentForm<E extends Entity>(entity: E, id: string | undefined, detail: RouteName) {

@@ -3,14 +3,14 @@ import {t} from '../../locales';
 import {formatDuration, formatTime, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {minuteOfDayAt} from '../../rules/dates';
-import type {AgendaVisit} from '../../services/agenda/agenda';
+import type {AgendaVisit} from '../../services/visits/agenda/agenda';
 import {layout} from '../../styles/layout';
-import type {Actions} from '../feedback';
-import {Glyph} from '../Glyph';
-import {Hint} from '../Hint';
-import {Row} from '../Row';
-import {Status, type StatusProps} from '../Status';
-import {Text} from '../Text';
+import type {Actions} from '../overlays/feedback';
+import {Glyph} from '../text/Glyph';
+import {Hint} from '../text/Hint';
+import {Row} from '../lists/Row';
+import {Status, type StatusProps} from '../detail/Status';
+import {Text} from '../text/Text';
 import {visitStatus, zoneNote} from './visitStatus';
 
 interface Props {
@@ -48,15 +48,15 @@ function startOf({checkIn, checkOut, zone, timing, startMinute}: AgendaVisit, es
         return {minute: minuteOfDayAt(checkIn.time, zone), note};
     }
     if (timing === 'fixed') {
-        return {minute: startMinute, note: t('agenda.fixed')};
+        return {minute: startMinute, note: t('visits.agenda.fixed')};
     }
-    return estimate === undefined ? {} : {minute: estimate, note: t('agenda.estimated')};
+    return estimate === undefined ? {} : {minute: estimate, note: t('visits.agenda.estimated')};
 }
 
 export function windowOf({startMinute, windowEndMinute}: Pick<AgendaVisit, 'startMinute' | 'windowEndMinute'>) {
     return (
         windowEndMinute !== null &&
-        t('agenda.window', {from: formatTime(startMinute ?? 0), to: formatTime(windowEndMinute)})
+        t('visits.agenda.window', {from: formatTime(startMinute ?? 0), to: formatTime(windowEndMinute)})
     );
 }
 
@@ -76,7 +76,8 @@ export function Tags({tags}: {tags: (StatusProps | false)[]}) {
 export function VisitRow({visit, dated, title = visit.customerName, estimate, warnings = [], actions}: Props) {
     const {go} = useNavigator();
     const start = startOf(visit, estimate);
-    const kind = visit.kind !== 'visit' ? t(`agenda.${visit.kind}`) : visit.lateEntry && t('agenda.lateEntry');
+    const kind =
+        visit.kind !== 'visit' ? t(`visits.agenda.${visit.kind}`) : visit.lateEntry && t('visits.agenda.lateEntry');
     return (
         <Row
             title={title}
@@ -99,7 +100,7 @@ export function VisitRow({visit, dated, title = visit.customerName, estimate, wa
                     ...[
                         kind,
                         visit.status === 'planned' && windowOf(visit),
-                        !!visit.seriesId && t('agenda.repeats'),
+                        !!visit.seriesId && t('visits.agenda.repeats'),
                     ].map(label => !!label && {label}),
                 ]}
             />

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
-import {PERIODS} from '../../rules/plantingWindows';
-import {describeSpans, periodStart} from '../../services/land/windowWords';
+import {PERIODS} from '../../rules/harvest/plantingWindows';
+import {describeSpans, periodStart} from '../../services/windows/windowWords';
 import {edgeOf, groundOf} from '../../styles/paint';
 import {type Theme, useAppTheme} from '../../styles/theme';
 import {Legend} from '../charts/Legend';
-import {Hint} from '../Hint';
+import {Hint} from '../text/Hint';
 
 /** A season's periods, from July to June. */
 export const SEASON_PERIODS = Array.from({length: PERIODS}, (_, index) => (index + PERIODS / 2) % PERIODS);

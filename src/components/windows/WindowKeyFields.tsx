@@ -1,6 +1,6 @@
 import {t} from '../../locales';
-import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../../rules/plantingWindows';
-import {soilName} from '../../services/land/windowWords';
+import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../../rules/harvest/plantingWindows';
+import {soilName} from '../../services/windows/windowWords';
 import {FieldRow, SelectField} from '../form';
 
 /** The form's `cultivarGroup`, `soil` and `water`. */

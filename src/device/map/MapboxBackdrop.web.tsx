@@ -2,7 +2,7 @@ import mapboxgl from 'mapbox-gl';
 import 'mapbox-gl/dist/mapbox-gl.css';
 import {useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {type Camera, fromWorld, zoomOf} from '../../rules/geo/projection';
-import {mapboxToken} from '../config';
+import {mapboxToken} from '../runtime/config';
 import {MAP_STYLE} from './scene';
 
 export interface BackdropProps {

@@ -2,7 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {PaperProvider} from 'react-native-paper';
 import {MapView} from '../../components/map/MapView';
 
-jest.mock('../config', () => ({mapboxToken: 'pk.test'}));
+jest.mock('../runtime/config', () => ({mapboxToken: 'pk.test'}));
 jest.mock('@rnmapbox/maps', () => ({
     __esModule: true,
     default: {setAccessToken: jest.fn(async () => {}), setTelemetryEnabled: jest.fn()},

@@ -13,7 +13,7 @@ import type {Feature, Point} from 'geojson';
 import {type ComponentRef, useImperativeHandle, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type Bounds, toLatLng, toVertex, type Vertex} from '../../rules/geo/shapes';
-import {mapboxToken} from '../config';
+import {mapboxToken} from '../runtime/config';
 import {handleFeatures, lineFeatures, markerFeatures, shapeFeatures} from './features';
 import {type CanvasProps, FIT_PADDING, MAP_STYLE} from './scene';
 

@@ -1,6 +1,6 @@
 import {type ComponentType, lazy} from 'react';
 import type {Camera} from '../../rules/geo/projection';
-import {mapboxToken} from '../config';
+import {mapboxToken} from '../runtime/config';
 import type {CanvasProps} from './scene';
 
 /** Phones: Mapbox draws the whole scene, when a token is set. */

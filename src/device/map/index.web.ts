@@ -1,5 +1,5 @@
 import {lazy} from 'react';
-import {mapboxToken} from '../config';
+import {mapboxToken} from '../runtime/config';
 
 export const TileMap = null;
 

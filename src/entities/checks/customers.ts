@@ -1,7 +1,7 @@
 import type {TextKey} from '../../locales/keys';
 import {dateAt} from '../../rules/dates';
 import {parseTaxId} from '../../rules/input/taxId';
-import {rememberedLast} from '../../rules/lists';
+import {memoizeLast} from '../../lib/lists';
 import {refuse} from '../../rules/refusal';
 import {defineCheck, defineRemovalCheck} from '../core/check';
 import type {Entity} from '../core/entity';
@@ -20,7 +20,7 @@ const KEPT_FOR: [Entity, TextKey][] = [
 ];
 
 /** Every record of a bulk save has the same instant. */
-const dayOf = rememberedLast(dateAt);
+const dayOf = memoizeLast(dateAt);
 
 export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after}, lookup) => {
     if (after.taxId === '' || after.taxId === before?.taxId) {

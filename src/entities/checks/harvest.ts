@@ -2,7 +2,7 @@ import {type CalendarDate, dateAt} from '../../rules/dates';
 import {excessOf, type Land, mayShareGround, type Overuse, overusesOf} from '../../rules/harvest/landUse';
 import {seasonSpan} from '../../rules/harvest/plan';
 import {type Problem, Refusal, refuse} from '../../rules/refusal';
-import {fold} from '../../rules/text';
+import {fold} from '../../lib/text';
 import {defineCheck, defineRemovalCheck, type Lookup} from '../core/check';
 import {Crop} from '../Crop';
 import {HarvestPlan} from '../HarvestPlan';

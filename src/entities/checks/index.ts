@@ -9,7 +9,7 @@ export {
     aVisitIsNotDoneAhead,
     aCheckInIsMeasured,
     aReviewIsOfADoneVisit,
-} from './farm';
+} from './visitRecord';
 export {
     planFitsItsCropAndLand,
     actualDatesArePast,
@@ -19,8 +19,8 @@ export {
     plannedPropertyStays,
     deliveredPlanStays,
 } from './harvest';
-export {propertyToVisitStays, plannedPlotStays} from './land';
-export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './planning';
+export {propertyToVisitStays, plannedPlotStays} from './properties';
+export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './visitPlanning';
 export {
     stageFollowsTheSteps,
     submittedContentIsFrozen,

@@ -1,4 +1,4 @@
-import {remembered} from '../../rules/lists';
+import {memoize} from '../../lib/lists';
 import type {CheckLookup} from './check';
 import type {AnyRecord, Entity, RecordOf} from './entity';
 
@@ -43,7 +43,7 @@ function file(owners: Owners, record: AnyRecord): void {
 
 /** Answers the checks of one batch of saves with a query per table, however many records the batch has. */
 export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): BatchLookup {
-    const cacheOf = remembered((_entity: Entity): Cache => ({byId: new Map(), byCustomer: new Map(), staged: []}));
+    const cacheOf = memoize((_entity: Entity): Cache => ({byId: new Map(), byCustomer: new Map(), staged: []}));
 
     function place(cache: Cache, record: AnyRecord): void {
         cache.byCustomer.forEach(owners => file(owners, record));

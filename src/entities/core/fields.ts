@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {rememberedLast} from '../../rules/lists';
+import {memoizeLast} from '../../lib/lists';
 import {parseSeason} from '../../rules/seasons';
 
 const MAX_CENTS = 100_000_000_000_00;
@@ -23,7 +23,7 @@ export const ref = (entityName: string) => z.uuid().meta({ref: entityName});
 export const calendarDate = () => z.iso.date();
 export const instant = () => z.int().min(0);
 export const minuteOfDay = () => z.int().min(0).max(1440);
-const isSeason = rememberedLast((value: string) => parseSeason(value) === value);
+const isSeason = memoizeLast((value: string) => parseSeason(value) === value);
 export const season = () => z.string().refine(isSeason, 'errors.season');
 export const cents = () => z.int().min(0).max(MAX_CENTS);
 export const percent = (max = 100) => z.number().min(0).max(max);

@@ -1,4 +1,4 @@
-import {plainWords} from '../../rules/words';
+import {plainWords} from '../../rules/customers/words';
 import {cleanText} from '../sheets/sheet';
 import type {RawFeature} from './layer';
 

@@ -1,5 +1,5 @@
 import {refuse} from '../../rules/refusal';
-import {countOf} from '../../rules/text';
+import {countOf} from '../../lib/text';
 import {assertFeatureCount, assertPointCount, type LayerContent, type RawFeature} from './layer';
 
 interface Node {

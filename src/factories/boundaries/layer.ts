@@ -26,7 +26,11 @@ export function assertPointCount(count: number): void {
 
 /** A feature with more points than this is not read at all. Below it, dropping repeated ones may bring it within the limit. */
 export const MOST_POINTS_READ = 2 * MAX_VERTICES;
-export const TOO_MANY_VERTICES: Problem = {path: '', key: 'land.faults.tooManyVertices', params: {limit: MAX_VERTICES}};
+export const TOO_MANY_VERTICES: Problem = {
+    path: '',
+    key: 'properties.faults.tooManyVertices',
+    params: {limit: MAX_VERTICES},
+};
 
 /** Awaited between steps with the fraction done. It lets the screen draw, and may throw to cancel. */
 export type Pause = (fraction: number) => Promise<void>;

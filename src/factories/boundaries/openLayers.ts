@@ -1,6 +1,6 @@
 import {assertFileSize, MEGABYTE, type NamedBytes} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
-import {fold} from '../../rules/text';
+import {fold} from '../../lib/text';
 import {readArchive} from '../backup/archive';
 import {BOUNDARY_LIMITS, type Layer} from './layer';
 

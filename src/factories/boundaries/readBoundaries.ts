@@ -57,7 +57,7 @@ async function measure({features, unknownProjection, isUnshifted}: LayerContent,
         const boundary = boundaryOf(feature.geometry);
         const fault = feature.problem ?? (typeof boundary === 'string' ? {key: boundary} : faultOf(boundary));
         if (fault) {
-            isInMetres ||= fault.key === 'land.faults.notDegrees';
+            isInMetres ||= fault.key === 'properties.faults.notDegrees';
             const where = [t('boundaries.feature', {number}), names[index]].filter(Boolean).join(': ');
             reading.problems.push({where, message: describeProblem(fault)});
         } else {

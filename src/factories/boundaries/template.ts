@@ -19,7 +19,7 @@ export function boundaryTemplate(place: LatLng | null): NamedBytes {
             const {lat, lng} = offsetByKm(place ?? SOMEWHERE_IN_BRAZIL, east + index * 0.6, north);
             return [lng, lat];
         });
-        return {name: `${t('land.plot')} ${index + 1}`, boundary: [[ring]], areaHa: null};
+        return {name: `${t('properties.plot')} ${index + 1}`, boundary: [[ring]], areaHa: null};
     });
-    return writeBoundaries(t('land.plots'), plots, 'kml');
+    return writeBoundaries(t('properties.plots'), plots, 'kml');
 }

@@ -1,8 +1,8 @@
 import {gpx, kml} from '@tmcw/togeojson';
 import {DOMParser} from '@xmldom/xmldom';
-import {inChunks} from '../../rules/chunks';
+import {inChunks} from '../../lib/chunks';
 import {Refusal, refuse} from '../../rules/refusal';
-import {countOf} from '../../rules/text';
+import {countOf} from '../../lib/text';
 import {
     assertFeatureCount,
     assertPointCount,

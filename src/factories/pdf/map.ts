@@ -2,7 +2,7 @@ import {formatKm} from '../../locales/format';
 import {fitProjection, innerPoint, offsetByKm, scaleBar, toLatLng, verticesOf} from '../../rules/geo';
 import {type Ring, toMultiPolygon} from '../../rules/geo/shapes';
 import type {MapBlock} from './content';
-import {COLORS, leadingOf, PAGE, type Sheet, STYLES, WIDTH} from './sheet';
+import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
 
 const PADDING = 18;
 /** With no boundary to frame, points a few steps apart would otherwise fill the map. */
@@ -14,20 +14,20 @@ const PAINTS = {
     strong: {color: COLORS.fill, borderColor: COLORS.accent, borderWidth: 1.1},
 };
 
-function drawScaleAndNorth(sheet: Sheet, height: number, {metres, pixels}: ReturnType<typeof scaleBar>): void {
-    const [left, y] = [PAGE.left + 10, sheet.y + height - 9];
+function drawScaleAndNorth(canvas: Canvas, height: number, {metres, pixels}: ReturnType<typeof scaleBar>): void {
+    const [left, y] = [PAGE.left + 10, canvas.y + height - 9];
     const bar = [
         [left, y - 4],
         [left, y],
         [left + pixels, y],
         [left + pixels, y - 4],
     ];
-    sheet.trace([bar], {borderColor: COLORS.ink, borderWidth: 0.8});
-    sheet.write([metres < 1000 ? `${metres} m` : formatKm(metres / 1000)], left + pixels + 5, y - 8, STYLES.small);
+    canvas.trace([bar], {borderColor: COLORS.ink, borderWidth: 0.8});
+    canvas.write([metres < 1000 ? `${metres} m` : formatKm(metres / 1000)], left + pixels + 5, y - 8, STYLES.small);
 
-    const [x, top] = [PAGE.left + WIDTH - 14, sheet.y + 18];
-    sheet.write(['N'], x, top - 12, LABEL, 'center');
-    sheet.trace(
+    const [x, top] = [PAGE.left + WIDTH - 14, canvas.y + 18];
+    canvas.write(['N'], x, top - 12, LABEL, 'center');
+    canvas.trace(
         [
             [
                 [x, top],
@@ -42,12 +42,12 @@ function drawScaleAndNorth(sheet: Sheet, height: number, {metres, pixels}: Retur
 }
 
 /** Gives a function that writes a label on a spot or beside it, wherever it covers none already written. */
-function labeller(sheet: Sheet) {
+function labeller(canvas: Canvas) {
     const taken: {x: number; top: number; width: number}[] = [];
     const height = leadingOf(LABEL);
     return (text: string | undefined, [spotX, spotY]: number[], isBeside = false) => {
-        const lines = sheet.wrap(text ?? '', LABEL, 110, 1);
-        const width = sheet.widthOf(lines[0], LABEL) + 4;
+        const lines = canvas.wrap(text ?? '', LABEL, 110, 1);
+        const width = canvas.widthOf(lines[0], LABEL) + 4;
         const aside = width / 2 + 4;
         const offsets = isBeside
             ? [
@@ -67,12 +67,12 @@ function labeller(sheet: Sheet) {
             );
         if (text && free) {
             taken.push(free);
-            sheet.write(lines, free.x, free.top, LABEL, 'center');
+            canvas.write(lines, free.x, free.top, LABEL, 'center');
         }
     };
 }
 
-export function drawMap(sheet: Sheet, {shapes, points = [], height = 240}: MapBlock): void {
+export function drawMap(canvas: Canvas, {shapes, points = [], height = 240}: MapBlock): void {
     const reach = shapes.length === 0 ? AROUND_POINT_KM : 0;
     const extent = [
         ...shapes.flatMap(shape => verticesOf(shape.boundary).map(toLatLng)),
@@ -82,26 +82,26 @@ export function drawMap(sheet: Sheet, {shapes, points = [], height = 240}: MapBl
         return;
     }
     const {camera, project} = fitProjection(extent, {width: WIDTH, height}, PADDING);
-    sheet.reserve(height);
+    canvas.reserve(height);
     const place = (point: {lat: number; lng: number}) => {
         const {x, y} = project(point);
-        return [PAGE.left + x, sheet.y + y];
+        return [PAGE.left + x, canvas.y + y];
     };
     const placeRing = (ring: Ring) => ring.map(vertex => place(toLatLng(vertex)));
 
-    sheet.box(PAGE.left, sheet.y, WIDTH, height, COLORS.tint);
+    canvas.box(PAGE.left, canvas.y, WIDTH, height, COLORS.tint);
     for (const {boundary, style = 'strong'} of shapes) {
         // Holes stay unfilled only when they run against their outline, as they do in GeoJSON.
-        sheet.trace(toMultiPolygon(boundary).coordinates.flat().map(placeRing), PAINTS[style], true);
+        canvas.trace(toMultiPolygon(boundary).coordinates.flat().map(placeRing), PAINTS[style], true);
     }
-    const label = labeller(sheet);
+    const label = labeller(canvas);
     shapes.forEach(shape => shape.label && label(shape.label, place(innerPoint(shape.boundary))));
     for (const point of points) {
         const [x, y] = place(point);
         const paint = {color: COLORS.alert, borderColor: COLORS.paper, borderWidth: 1};
-        sheet.page.drawCircle({x, y: PAGE.height - y, size: 3.5, ...paint});
+        canvas.page.drawCircle({x, y: PAGE.height - y, size: 3.5, ...paint});
         label(point.label, [x, y], true);
     }
-    drawScaleAndNorth(sheet, height, scaleBar(camera, 90));
-    sheet.y += height;
+    drawScaleAndNorth(canvas, height, scaleBar(camera, 90));
+    canvas.y += height;
 }

@@ -1,4 +1,4 @@
-import '../../device/globals';
+import '../../device/runtime/globals';
 import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import {readFileRes} from '@dr.pogodin/react-native-fs';

@@ -1,8 +1,8 @@
 import {degrees, type PDFImage} from 'pdf-lib';
 import {t} from '../../locales';
-import {measurePicture} from '../../rules/pictures';
+import {measurePicture} from '../../rules/files/pictures';
 import type {PhotosBlock} from './content';
-import {COLORS, leadingOf, PAGE, type Sheet, STYLES, WIDTH} from './sheet';
+import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
 
 const GAP = 12;
 const FRAME = {width: (WIDTH - GAP) / 2, height: ((WIDTH - GAP) / 2) * 0.75};
@@ -12,21 +12,21 @@ const QUARTER_TURNS: Record<number, number> = {3: 2, 4: 2, 5: 3, 6: 1, 7: 1, 8: 
 /** A PNG is decoded to be embedded, and one from a backup or another device may never have been scaled down. */
 const MAX_PNG_PIXELS = 16e6;
 
-async function embed(sheet: Sheet, bytes: Uint8Array | null): Promise<{image: PDFImage; turns: number} | null> {
+async function embed(canvas: Canvas, bytes: Uint8Array | null): Promise<{image: PDFImage; turns: number} | null> {
     // pdf-lib reads a view's whole buffer, so it gets a copy that starts at the first byte.
     const copy = new Uint8Array(bytes ?? []);
     try {
         const {type, width, height, orientation} = await measurePicture({name: '', bytes: copy});
         if (type === 'jpg') {
-            return {turns: QUARTER_TURNS[orientation] ?? 0, image: await sheet.document.embedJpg(copy)};
+            return {turns: QUARTER_TURNS[orientation] ?? 0, image: await canvas.document.embedJpg(copy)};
         }
-        return width * height > MAX_PNG_PIXELS ? null : {turns: 0, image: await sheet.document.embedPng(copy)};
+        return width * height > MAX_PNG_PIXELS ? null : {turns: 0, image: await canvas.document.embedPng(copy)};
     } catch {
         return null;
     }
 }
 
-function drawImage(sheet: Sheet, image: PDFImage, turns: number, left: number): void {
+function drawImage(canvas: Canvas, image: PDFImage, turns: number, left: number): void {
     const [boxWidth, boxHeight] = turns % 2 ? [FRAME.height, FRAME.width] : [FRAME.width, FRAME.height];
     const {width, height} = image.scaleToFit(boxWidth, boxHeight);
     // An image turns about its bottom left corner, which is found here from the frame's centre.
@@ -37,28 +37,28 @@ function drawImage(sheet: Sheet, image: PDFImage, turns: number, left: number): 
         [height, -width],
     ][turns];
     const x = left + (FRAME.width + dx) / 2;
-    const y = PAGE.height - sheet.y - (FRAME.height - dy) / 2;
-    sheet.page.drawImage(image, {x, y, width, height, rotate: degrees(-90 * turns)});
+    const y = PAGE.height - canvas.y - (FRAME.height - dy) / 2;
+    canvas.page.drawImage(image, {x, y, width, height, rotate: degrees(-90 * turns)});
 }
 
-export async function drawPhotos(sheet: Sheet, {photos}: PhotosBlock): Promise<void> {
+export async function drawPhotos(canvas: Canvas, {photos}: PhotosBlock): Promise<void> {
     for (let first = 0; first < photos.length; first += 2) {
         const pair = photos.slice(first, first + 2);
-        const captions = pair.map(({caption = ''}) => sheet.wrap(caption, STYLES.small, FRAME.width, 12));
+        const captions = pair.map(({caption = ''}) => canvas.wrap(caption, STYLES.small, FRAME.width, 12));
         const height = FRAME.height + 3 + Math.max(...captions.map(lines => lines.length)) * leadingOf(STYLES.small);
-        sheet.reserve(height);
+        canvas.reserve(height);
         for (const [at, {bytes}] of pair.entries()) {
             const left = PAGE.left + at * (FRAME.width + GAP);
-            const photo = await embed(sheet, bytes);
-            sheet.box(left, sheet.y, FRAME.width, FRAME.height, COLORS.tint);
+            const photo = await embed(canvas, bytes);
+            canvas.box(left, canvas.y, FRAME.width, FRAME.height, COLORS.tint);
             if (photo) {
-                drawImage(sheet, photo.image, photo.turns, left);
+                drawImage(canvas, photo.image, photo.turns, left);
             } else {
-                const middle = sheet.y + FRAME.height / 2 - 6;
-                sheet.write([t('pdf.photoMissing')], left + FRAME.width / 2, middle, STYLES.small, 'center');
+                const middle = canvas.y + FRAME.height / 2 - 6;
+                canvas.write([t('pdf.photoMissing')], left + FRAME.width / 2, middle, STYLES.small, 'center');
             }
-            sheet.write(captions[at], left, sheet.y + FRAME.height + 3, STYLES.small);
+            canvas.write(captions[at], left, canvas.y + FRAME.height + 3, STYLES.small);
         }
-        sheet.y += height + 6;
+        canvas.y += height + 6;
     }
 }

@@ -1,5 +1,5 @@
 import type {FactsBlock, TableBlock} from './content';
-import {COLORS, leadingOf, PAGE, type Sheet, STYLES, type TextStyle, WIDTH} from './sheet';
+import {COLORS, leadingOf, PAGE, type Canvas, STYLES, type TextStyle, WIDTH} from './canvas';
 
 const PAD = {x: 5, y: 3.5};
 const WHOLE_ROW_LINES = 12;
@@ -8,12 +8,12 @@ const sum = (values: number[]) => values.reduce((total, value) => total + value,
 const most = (values: number[]) => values.reduce((max, value) => Math.max(max, value), 0);
 
 /** Narrow columns get all that they need, so figures stay on one line; the wide ones share the rest. */
-function columnWidths(sheet: Sheet, {columns, rows, total = []}: TableBlock, style: TextStyle): number[] {
+function columnWidths(canvas: Canvas, {columns, rows, total = []}: TableBlock, style: TextStyle): number[] {
     const bold = {...style, bold: true};
     const wanted = columns.map(({title}, at) => {
-        const words = title.split(' ').map(word => sheet.widthOf(word, bold));
-        const cells = rows.map(row => sheet.widthOf(row[at] ?? '', style));
-        return most([...words, ...cells, sheet.widthOf(total[at] ?? '', bold)]) + 2 * PAD.x;
+        const words = title.split(' ').map(word => canvas.widthOf(word, bold));
+        const cells = rows.map(row => canvas.widthOf(row[at] ?? '', style));
+        return most([...words, ...cells, canvas.widthOf(total[at] ?? '', bold)]) + 2 * PAD.x;
     });
     const widths = [...wanted];
     let left = WIDTH;
@@ -27,30 +27,30 @@ function columnWidths(sheet: Sheet, {columns, rows, total = []}: TableBlock, sty
     return shares.map(share => (share * WIDTH) / sum(shares));
 }
 
-export function drawTable(sheet: Sheet, table: TableBlock): void {
+export function drawTable(canvas: Canvas, table: TableBlock): void {
     const {columns, rows, total} = table;
     const style = {size: columns.length > 7 ? 7.5 : 9};
     const bold = {...style, bold: true};
     const leading = leadingOf(style);
-    const widths = columnWidths(sheet, table, style);
+    const widths = columnWidths(canvas, table, style);
     const set = (cells: string[], cellStyle: TextStyle) =>
-        widths.map((width, at) => sheet.wrap(cells[at] ?? '', cellStyle, width - 2 * PAD.x));
+        widths.map((width, at) => canvas.wrap(cells[at] ?? '', cellStyle, width - 2 * PAD.x));
     const linesIn = (cells: string[][]) => most(cells.map(lines => lines.length));
     const heightOf = (lines: number) => lines * leading + 2 * PAD.y;
 
     function drawRow(cells: string[][], cellStyle: TextStyle): void {
         const height = heightOf(linesIn(cells));
         if (cellStyle.bold) {
-            sheet.box(PAGE.left, sheet.y + 0.25, WIDTH, height, COLORS.tint);
+            canvas.box(PAGE.left, canvas.y + 0.25, WIDTH, height, COLORS.tint);
         }
         let x = PAGE.left;
         cells.forEach((lines, at) => {
             const {align} = columns[at];
-            sheet.write(lines, align ? x + widths[at] - PAD.x : x + PAD.x, sheet.y + PAD.y, cellStyle, align);
+            canvas.write(lines, align ? x + widths[at] - PAD.x : x + PAD.x, canvas.y + PAD.y, cellStyle, align);
             x += widths[at];
         });
-        sheet.y += height;
-        sheet.rule(sheet.y);
+        canvas.y += height;
+        canvas.rule(canvas.y);
     }
 
     const head = set(
@@ -61,17 +61,17 @@ export function drawTable(sheet: Sheet, table: TableBlock): void {
     const opening = body
         .slice(0, rows.length > ROWS_KEPT_WITH_HEAD ? ROWS_KEPT_WITH_HEAD : undefined)
         .map(([row, rowStyle]) => Math.min(WHOLE_ROW_LINES, linesIn(set(row, rowStyle))));
-    sheet.reserve(sum([linesIn(head), ...opening].map(heightOf)));
+    canvas.reserve(sum([linesIn(head), ...opening].map(heightOf)));
     drawRow(head, bold);
     for (const [at, [row, rowStyle]] of body.entries()) {
         // The last row takes the total with it.
         const after = total && at === rows.length - 1 ? heightOf(linesIn(set(total, bold))) : 0;
         // A short row moves to the next page whole; a tall one is split.
         for (let cells = set(row, rowStyle); linesIn(cells) > 0; ) {
-            if (sheet.reserve(heightOf(Math.min(WHOLE_ROW_LINES, linesIn(cells))) + after)) {
+            if (canvas.reserve(heightOf(Math.min(WHOLE_ROW_LINES, linesIn(cells))) + after)) {
                 drawRow(head, bold);
             }
-            const fit = Math.max(1, Math.floor((PAGE.bottom - sheet.y - 2 * PAD.y + 0.01) / leading));
+            const fit = Math.max(1, Math.floor((PAGE.bottom - canvas.y - 2 * PAD.y + 0.01) / leading));
             drawRow(
                 cells.map(lines => lines.slice(0, fit)),
                 rowStyle,
@@ -81,10 +81,10 @@ export function drawTable(sheet: Sheet, table: TableBlock): void {
     }
 }
 
-export function drawFacts(sheet: Sheet, {facts, columns = 3}: FactsBlock): void {
+export function drawFacts(canvas: Canvas, {facts, columns = 3}: FactsBlock): void {
     const step = WIDTH / columns;
     const cells = facts.flatMap(([label, value]) =>
-        value ? [[sheet.wrap(label, STYLES.small, step - 12), sheet.wrap(value, STYLES.body, step - 12)]] : [],
+        value ? [[canvas.wrap(label, STYLES.small, step - 12), canvas.wrap(value, STYLES.body, step - 12)]] : [],
     );
     for (let first = 0; first < cells.length; first += columns) {
         const row = cells.slice(first, first + columns);
@@ -94,18 +94,18 @@ export function drawFacts(sheet: Sheet, {facts, columns = 3}: FactsBlock): void 
         for (let line = 0; line < lines; line += WHOLE_ROW_LINES) {
             const above = line === 0 ? labelHeight : 0;
             const height = above + Math.min(WHOLE_ROW_LINES, lines - line) * leadingOf(STYLES.body);
-            sheet.reserve(height);
+            canvas.reserve(height);
             row.forEach(([label, value], at) => {
-                sheet.write(line === 0 ? label : [], PAGE.left + at * step, sheet.y, STYLES.small);
-                sheet.write(
+                canvas.write(line === 0 ? label : [], PAGE.left + at * step, canvas.y, STYLES.small);
+                canvas.write(
                     value.slice(line, line + WHOLE_ROW_LINES),
                     PAGE.left + at * step,
-                    sheet.y + above,
+                    canvas.y + above,
                     STYLES.body,
                 );
             });
-            sheet.y += height;
+            canvas.y += height;
         }
-        sheet.y += 5;
+        canvas.y += 5;
     }
 }

@@ -13,7 +13,7 @@ import {
     showText,
 } from 'pdf-lib';
 import fonts from 'pdfmake/build/vfs_fonts.js';
-import {remembered} from '../../rules/lists';
+import {memoize} from '../../lib/lists';
 
 const FILES = {regular: fonts['Roboto-Regular.ttf'], bold: fonts['Roboto-Medium.ttf']};
 
@@ -63,7 +63,7 @@ async function embedPlain(document: PDFDocument, weight: keyof typeof FILES): Pr
     const font = await document.embedFont(FILES[weight], {subset: true});
     const drawable = new Set(font.getCharacterSet());
     // Shaping is slow without a JIT, and pdf-lib does not kern, so each character is shaped once.
-    const glyphOf = remembered(character => ({
+    const glyphOf = memoize(character => ({
         hex: font.encodeText(character).asString(),
         width: font.widthOfTextAtSize(character, 1),
     }));

@@ -6,7 +6,7 @@ import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
 import {sumCents} from '../../rules/finance/sum';
 import {quantityOf} from '../../rules/harvest/inputs';
-import {derivedId} from '../../rules/ids';
+import {derivedId} from '../../lib/ids';
 import {type BudgetCategory, lineCents} from '../../rules/projects/budget';
 import {tidy} from '../../rules/units';
 

@@ -1,7 +1,7 @@
-import {fold} from '../../rules/text';
+import {fold} from '../../lib/text';
 import type {Column} from './column';
 import type {Header, Place} from './header';
-import type {Cell, Sheet} from './sheet';
+import type {Cell, Worksheet} from './sheet';
 
 export interface Line {
     line: number;
@@ -46,7 +46,7 @@ export const cellAt = (cells: Cell[], places: Place[]) => {
 };
 
 /** Sorts the rows under the header into data and layout. A row of units gives its units to the columns. */
-export function bodyOf(sheet: Sheet, header: Header, used: [string, Column][]): {lines: Line[]; skipped: number[]} {
+export function bodyOf(sheet: Worksheet, header: Header, used: [string, Column][]): {lines: Line[]; skipped: number[]} {
     const filled = sheet.rows
         .map((cells, index) => ({line: index + 1, cells}))
         .filter(({line, cells}) => line > header.row + 1 && !cells.every(isBlank));

@@ -2,7 +2,7 @@ import {t} from '../../locales';
 import type {Wording} from '../../locales/keys';
 import {addDays, type CalendarDate} from '../../rules/dates';
 import {type DateOrder, parseDate} from '../../rules/input/date';
-import {remembered} from '../../rules/lists';
+import {memoize} from '../../lib/lists';
 import {refuse} from '../../rules/refusal';
 import type {ColumnContext, ColumnOf, ColumnOptions} from './column';
 import type {Cell} from './sheet';
@@ -58,7 +58,7 @@ export function dateColumn<Required extends boolean = false>(
 ): ColumnOf<CalendarDate, Required> {
     const reader = (context: ColumnContext) => {
         const order = orderOf(context);
-        const read = remembered(text => dateIn(text.normalize('NFKC'), order));
+        const read = memoize(text => dateIn(text.normalize('NFKC'), order));
         return (cell: Cell) =>
             read(String(cell)) ??
             refuse('sheets.notADate', '', {value: String(cell), order: t(`sheets.${order}`).toLowerCase()});

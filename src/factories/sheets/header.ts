@@ -1,6 +1,6 @@
-import {plainWords} from '../../rules/words';
+import {plainWords} from '../../rules/customers/words';
 import {type Column, type Columns} from './column';
-import type {Cell, Sheet} from './sheet';
+import type {Cell, Worksheet} from './sheet';
 
 const ROWS_SEARCHED = 40;
 const LONGEST_HEADER = 80;
@@ -117,7 +117,7 @@ function matchRow(rows: Cell[][], row: number, columns: Columns, names: Map<stri
 }
 
 /** The row near the top that names most of the columns, or the given row. With no names, the fullest row. */
-export function findHeader({rows}: Sheet, columns: Columns, givenRow?: number): Header {
+export function findHeader({rows}: Worksheet, columns: Columns, givenRow?: number): Header {
     const names = new Map<string, [string, number][]>();
     for (const [name, column] of Object.entries(columns)) {
         namesOf(column).forEach((key, rank) => names.set(key, [...(names.get(key) ?? []), [name, rank]]));

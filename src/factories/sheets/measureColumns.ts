@@ -3,8 +3,8 @@ import {currentRegion} from '../../locales/format';
 import type {Wording} from '../../locales/keys';
 import {refuse} from '../../rules/refusal';
 import {AREA_UNITS, type AreaUnit, HA_PER, kgPer, MASS_UNITS, type MassUnit, toStored} from '../../rules/units';
-import {remembered} from '../../rules/lists';
-import {plainWords} from '../../rules/words';
+import {memoize} from '../../lib/lists';
+import {plainWords} from '../../rules/customers/words';
 import {type ColumnContext, type ColumnOf, type ColumnOptions} from './column';
 import {figureReader} from './numberColumns';
 import type {Cell} from './sheet';
@@ -32,7 +32,7 @@ function areaUnitOf(text: string): AreaUnit | undefined {
 
 /** The mass is a unit's name, or the kilos of a sack whose weight the header states. */
 type YieldUnit = `${MassUnit | number}/${AreaUnit}`;
-const partsOf = remembered((unit: YieldUnit) => unit.split('/') as [MassUnit, AreaUnit]);
+const partsOf = memoize((unit: YieldUnit) => unit.split('/') as [MassUnit, AreaUnit]);
 const ARROBA_KG = 15;
 
 function yieldUnitOf(text: string): YieldUnit | undefined {

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import {refuse} from '../../rules/refusal';
-import {countOf} from '../../rules/text';
+import {countOf} from '../../lib/text';
 import {decodeText, encodingOf} from '../text';
-import {cleanText, refuseOver, type Sheet, SHEET_LIMITS, unguardFormula, WESTERN_ENCODING} from './sheet';
+import {cleanText, refuseOver, type Worksheet, SHEET_LIMITS, unguardFormula, WESTERN_ENCODING} from './sheet';
 
 /** In order of preference: a comma also turns up inside numbers and names. */
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -34,7 +34,7 @@ function cellOf(field: string): string {
     return cleanText(field[0] === '=' ? field.replace(/^="([\d./-]*)"$/, '$1') : unguardFormula(field));
 }
 
-export function readCsv(name: string, bytes: Uint8Array, encoding = encodingOf(bytes)): Sheet {
+export function readCsv(name: string, bytes: Uint8Array, encoding = encodingOf(bytes)): Worksheet {
     const text = withPlainLineEnds(decodeText(bytes, encoding));
     if (/^\s*(<[!?a-z]|%PDF|[{[]\s*["{])/i.test(text.slice(0, 1000))) {
         refuse('sheets.notASpreadsheet');

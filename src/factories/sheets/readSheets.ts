@@ -1,13 +1,13 @@
 import type {NamedBytes} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
-import {type Cell, refuseOver, type Sheet, SHEET_LIMITS} from './sheet';
+import {type Cell, refuseOver, type Worksheet, SHEET_LIMITS} from './sheet';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 
 const isFilled = (cell: Cell) => cell !== '';
 
-function withinLimits(sheet: Sheet): Sheet {
+function withinLimits(sheet: Worksheet): Worksheet {
     const {rows} = sheet;
     while (rows.length > 0 && !rows[rows.length - 1].some(isFilled)) {
         rows.pop();
@@ -24,7 +24,7 @@ function withinLimits(sheet: Sheet): Sheet {
 }
 
 /** The sheets of a CSV, XLSX, XLS or ODS file that hold anything. Its content decides the format, not its name. */
-export async function readSheets({name, bytes}: NamedBytes): Promise<Sheet[]> {
+export async function readSheets({name, bytes}: NamedBytes): Promise<Worksheet[]> {
     if (bytes.length > SHEET_LIMITS.fileMb * 2 ** 20) {
         refuse('sheets.tooLarge', '', {limit: SHEET_LIMITS.fileMb});
     }

@@ -3,7 +3,7 @@ import {Refusal, refuse} from '../../rules/refusal';
 import {bodyOf, carryDown, cellAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
 import {findHeader, type Header, unitIn} from './header';
-import {type Cell, OFFERED_ENCODINGS, type Sheet, WESTERN_ENCODING} from './sheet';
+import {type Cell, OFFERED_ENCODINGS, type Worksheet, WESTERN_ENCODING} from './sheet';
 
 /** The user's corrections to what the importer worked out. */
 export interface TableChoices {
@@ -40,7 +40,7 @@ export interface Table<C extends Columns> {
 const ROWS_PER_TURN = 2000;
 const FORMULA_ERROR = /^#(N\/[AD]|REF!|DIV\/0!|VAL(UE|OR)!|N[AO]ME\?|N[UÚ]M!|NUL[LO]!)$/;
 
-function locate(sheets: Sheet[], columns: Columns, choices: TableChoices) {
+function locate(sheets: Worksheet[], columns: Columns, choices: TableChoices) {
     const found = sheets.map(sheet => findHeader(sheet, columns));
     const scores = found.map(({row, score}, index) => (row < sheets[index].rows.length - 1 ? score : score / 100));
     const sheet = choices.sheet ?? scores.indexOf(Math.max(...scores));
@@ -69,7 +69,7 @@ function prepareReaders(
     table: Table<Columns>,
     used: [string, Column][],
     lines: Line[],
-    source: Sheet,
+    source: Worksheet,
     choices: TableChoices,
 ) {
     const cellsOf = used.map(([name]) => lines.map(({cells}) => cellAt(cells, table.places[name])));
@@ -107,7 +107,7 @@ function prepareReaders(
  * `pause` is awaited between batches of rows, and may throw to cancel.
  */
 export async function readTable<C extends Columns>(
-    found: Sheet[],
+    found: Worksheet[],
     columns: C,
     choices: TableChoices = {},
     pause?: (done: number) => Promise<void>,

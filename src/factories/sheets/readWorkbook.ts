@@ -3,7 +3,7 @@ import type {CellValue, Workbook} from 'hucre';
 import {readOds} from 'hucre/ods';
 import {readXls, readXlsx} from 'hucre/xlsx';
 import {Refusal, refuse} from '../../rules/refusal';
-import {type Cell, cleanText, refuseOver, type Sheet, SHEET_LIMITS} from './sheet';
+import {type Cell, cleanText, refuseOver, type Worksheet, SHEET_LIMITS} from './sheet';
 
 /** Reads the zip's directory only. The workbook reader stops at the sizes that it declares, unless one is zero. */
 function entriesWithinLimit(bytes: Uint8Array): string[] {
@@ -58,7 +58,7 @@ function cellOf(value: CellValue | undefined): Cell {
     return typeof value === 'number' ? value : cleanText(String(value ?? ''));
 }
 
-export async function readWorkbook(bytes: Uint8Array, isZip: boolean): Promise<Sheet[]> {
+export async function readWorkbook(bytes: Uint8Array, isZip: boolean): Promise<Worksheet[]> {
     const {sheets} = await open(bytes, isZip);
     let merged = 0;
     return sheets.filter(isShown).map(sheet => {

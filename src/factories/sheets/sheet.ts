@@ -3,7 +3,7 @@ import {refuse} from '../../rules/refusal';
 /** What a cell holds. An empty one is '', and a spreadsheet's own date is ISO text. */
 export type Cell = string | number;
 
-export interface Sheet {
+export interface Worksheet {
     name: string;
     rows: Cell[][];
     /** Set when the sheet came from a text file. */

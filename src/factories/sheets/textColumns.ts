@@ -1,9 +1,9 @@
 import {currentRegion} from '../../locales/format';
 import type {TextKey, Wording} from '../../locales/keys';
 import {parseBrazilianTaxId, restoreTaxId} from '../../rules/input/taxId';
-import {remembered, rememberedLast} from '../../rules/lists';
+import {memoize, memoizeLast} from '../../lib/lists';
 import {refuse} from '../../rules/refusal';
-import {plainWords} from '../../rules/words';
+import {plainWords} from '../../rules/customers/words';
 import {type ColumnOf, type ColumnOptions, inUserLanguage} from './column';
 import type {Cell} from './sheet';
 
@@ -21,7 +21,7 @@ export function parsedColumn<Value, Required extends boolean = false>(
     options: ColumnOptions<Required> & {parse(text: string): Value | null; problem: TextKey},
 ): ColumnOf<Value, Required> {
     const reader = () => {
-        const read = remembered(options.parse);
+        const read = memoize(options.parse);
         return (cell: Cell) => read(String(cell)) ?? refuse(options.problem, '', {value: String(cell)});
     };
     return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
@@ -44,7 +44,7 @@ export function choiceColumn<Value extends string, Required extends boolean = fa
             ),
         );
         const choices = entries.map(([, words]) => wordFor(words)).join(', ');
-        const read = remembered(text => byWord.get(plainWords(text)));
+        const read = memoize(text => byWord.get(plainWords(text)));
         return (cell: Cell) => read(String(cell)) ?? refuse('sheets.notAChoice', '', {value: String(cell), choices});
     };
     return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
@@ -89,6 +89,6 @@ export function taxIdColumn(): ColumnOf<string, false> {
         example: '123.456.789-09',
         spread: true,
         kind: 'code',
-        reader: () => rememberedLast(readTaxId),
+        reader: () => memoizeLast(readTaxId),
     };
 }

@@ -16,7 +16,7 @@ const outline = box(-53.46, -24.96, -53.45, -24.95);
 const hole = box(-53.457, -24.957, -53.453, -24.953);
 /** A ring from grid steps of about 100 m. */
 const ring = text => text.split(' ').map(pair => [-53 + pair[0] / 1000, -25 + pair[1] / 1000]);
-const faultKey = boundary => faultOf(tidyBoundary(boundary))?.key.replace('land.faults.', '');
+const faultKey = boundary => faultOf(tidyBoundary(boundary))?.key.replace('properties.faults.', '');
 
 const places = fc.record({
     lat: fc.double({min: -60, max: 60, noNaN: true}),

@@ -30,31 +30,34 @@ function hasStrayHole([outline, ...holes]: Part): boolean {
 export function faultOf(boundary: Boundary): BoundaryFault | null {
     const rings = boundary.flat();
     if (rings.length > MAX_RINGS) {
-        return {key: 'land.faults.tooManyRings', params: {limit: MAX_RINGS}};
+        return {key: 'properties.faults.tooManyRings', params: {limit: MAX_RINGS}};
     }
     if (rings.reduce((count, ring) => count + ring.length, 0) > MAX_VERTICES) {
-        return {key: 'land.faults.tooManyVertices', params: {limit: MAX_VERTICES}};
+        return {key: 'properties.faults.tooManyVertices', params: {limit: MAX_VERTICES}};
     }
     if (!rings.every(ring => ring.every(isOnEarth))) {
-        return {key: 'land.faults.notDegrees'};
+        return {key: 'properties.faults.notDegrees'};
     }
     if (rings.length === 0 || boundary.some(part => part.length === 0) || rings.some(ring => ring.length < 3)) {
-        return {key: 'land.faults.tooFewVertices'};
+        return {key: 'properties.faults.tooFewVertices'};
     }
     if (rings.map(boundsOf).some(([west, , east]) => east - west > 180)) {
-        return {key: 'land.faults.antimeridian'};
+        return {key: 'properties.faults.antimeridian'};
     }
     const [crossing] = crossingsOf(boundary);
     if (crossing) {
-        return {key: 'land.faults.crosses', params: {place: `${crossing[1].toFixed(5)}, ${crossing[0].toFixed(5)}`}};
+        return {
+            key: 'properties.faults.crosses',
+            params: {place: `${crossing[1].toFixed(5)}, ${crossing[0].toFixed(5)}`},
+        };
     }
     if (boundary.some(hasStrayHole)) {
-        return {key: 'land.faults.strayHole'};
+        return {key: 'properties.faults.strayHole'};
     }
     const netWinding = (part: Part) =>
         part.reduce((sum, ring, index) => sum + (index === 0 ? 1 : -1) * Math.abs(windingOf(ring)), 0);
     if (boundary.reduce((sum, part) => sum + netWinding(part), 0) < FLAT_WINDING) {
-        return {key: 'land.faults.flat'};
+        return {key: 'properties.faults.flat'};
     }
-    return liesOnAnother(boundary) ? {key: 'land.faults.partsOverlap'} : null;
+    return liesOnAnother(boundary) ? {key: 'properties.faults.partsOverlap'} : null;
 }

@@ -1,5 +1,5 @@
 import {addMonths} from '../dates';
-import {derivedId} from '../ids';
+import {derivedId} from '../../lib/ids';
 import {type Season, shiftSeason} from '../seasons';
 import type {Land, LandUser} from './landUse';
 import {areaOf, expectedKgOf, type PlanDates, spanOf} from './plan';

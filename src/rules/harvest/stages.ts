@@ -1,5 +1,5 @@
 import {addDays, type CalendarDate, daysBetween} from '../dates';
-import {fold} from '../text';
+import {fold} from '../../lib/text';
 import type {PlanDates, Span} from './plan';
 
 export interface StageTiming {

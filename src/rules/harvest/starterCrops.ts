@@ -1,6 +1,6 @@
-import {derivedId} from '../ids';
-import {remembered} from '../lists';
-import {fold} from '../text';
+import {derivedId} from '../../lib/ids';
+import {memoize} from '../../lib/lists';
+import {fold} from '../../lib/text';
 
 export const STARTER_CROP_KEYS = ['soybean', 'maize', 'wheat', 'beans', 'cotton', 'rice', 'coffee'] as const;
 export type StarterCropKey = (typeof STARTER_CROP_KEYS)[number];
@@ -15,7 +15,7 @@ const OTHER_NAMES: Record<StarterCropKey, string[]> = {
     coffee: ['cafe'],
 };
 
-export const starterCropId = remembered((key: StarterCropKey) => derivedId('crop', key));
+export const starterCropId = memoize((key: StarterCropKey) => derivedId('crop', key));
 
 /** The starter crop that a word names, in either language. */
 function starterKeyOf(text: string): StarterCropKey | null {

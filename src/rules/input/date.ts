@@ -1,5 +1,5 @@
 import type {CalendarDate} from '../dates';
-import {fold} from '../text';
+import {fold} from '../../lib/text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

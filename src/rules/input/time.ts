@@ -1,4 +1,4 @@
-import {fold} from '../text';
+import {fold} from '../../lib/text';
 
 /** Reads `14:30`, `14h30`, `1430`, `9` or `2:30 pm` as minutes after midnight, or gives NaN. */
 export function parseTime(text: string): number {

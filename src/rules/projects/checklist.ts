@@ -1,5 +1,5 @@
 import {addDays, type CalendarDate} from '../dates';
-import {fold} from '../text';
+import {fold} from '../../lib/text';
 
 export const EXPIRY_WARNING_DAYS = 30;
 export const REPORT_DAYS = 15;

@@ -1,4 +1,4 @@
-import {type Random, seededRandom} from '../random';
+import {type Random, seededRandom} from '../../lib/random';
 import {EPSILON, neighboursOf, routeKm, type RoutingProblem, startOf, type Steps} from './problem';
 import {fits} from './timetable';
 

@@ -1,4 +1,4 @@
-import {seededRandom} from '../random';
+import {seededRandom} from '../../lib/random';
 import {nearestNext} from './nearestNext';
 import {EPSILON, finishOf, neighboursOf, type RoutingProblem, startOf, type Steps} from './problem';
 

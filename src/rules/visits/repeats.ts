@@ -25,10 +25,10 @@ function sameWeekdayOfMonth(first: CalendarDate, months: number): CalendarDate {
 export function repeatDates(from: CalendarDate, {rhythm, weekday, until}: Repeat): CalendarDate[] {
     const first = onOrAfter(from, weekday);
     if (until < first) {
-        refuse('planning.errors.untilTooSoon', 'until');
+        refuse('visits.planning.errors.untilTooSoon', 'until');
     }
     if (until > addMonths(first, LONGEST_SERIES_MONTHS)) {
-        refuse('planning.errors.untilTooFar', 'until');
+        refuse('visits.planning.errors.untilTooFar', 'until');
     }
     const nth = (turn: number) =>
         rhythm === 'monthly' ? sameWeekdayOfMonth(first, turn) : addDays(first, turn * (rhythm === 'weekly' ? 7 : 14));

@@ -5,7 +5,7 @@ import {SalesOrder} from '../../entities/SalesOrder';
 import {User} from '../../entities/User';
 import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
-import {groupBy} from '../../rules/lists';
+import {groupBy} from '../../lib/lists';
 import {creditPositionOf, scoreOf, scorePointsOf} from '../../rules/trade/credit';
 import type {Sample} from '../sample';
 

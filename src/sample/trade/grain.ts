@@ -4,7 +4,7 @@ import {Organization} from '../../entities/Organization';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Warehouse} from '../../entities/Warehouse';
 import {addDays} from '../../rules/dates';
-import {groupBy} from '../../rules/lists';
+import {groupBy} from '../../lib/lists';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {discountTableFor} from '../../rules/trade/weighing';
 import type {Sample} from '../sample';

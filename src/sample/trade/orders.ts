@@ -4,7 +4,7 @@ import {InputPackage} from '../../entities/InputPackage';
 import {Product} from '../../entities/Product';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {addDays} from '../../rules/dates';
-import {byId, groupBy} from '../../rules/lists';
+import {byId, groupBy} from '../../lib/lists';
 import {packsToBuy} from '../../rules/harvest/inputs';
 import type {Sample} from '../sample';
 

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
 import {RecoveryCode} from '../../components/accounts/RecoveryCode';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/detail/Banner';
 import {Form, TextField} from '../../components/form';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {t} from '../../locales';
 import {createOrganization} from '../../services/accounts/register';
 import type {Admission} from '../../services/accounts/signIn';

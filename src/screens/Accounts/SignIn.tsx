@@ -1,8 +1,8 @@
 import {AddressField} from '../../components/accounts/AddressField';
 import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
-import {ActionButton} from '../../components/Buttons';
+import {ActionButton} from '../../components/controls/Buttons';
 import {Form} from '../../components/form';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {suggestedAddress} from '../../services/accounts/server';

@@ -1,6 +1,6 @@
 import {useStore} from 'zustand';
-import {EmptyState} from '../../components/EmptyState';
-import {NotLoaded} from '../../components/Loaded';
+import {EmptyState} from '../../components/lists/EmptyState';
+import {NotLoaded} from '../../components/page/Loaded';
 import {explain, t} from '../../locales';
 import {startUp, startUpState} from '../../services/accounts/startUp';
 

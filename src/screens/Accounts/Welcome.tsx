@@ -1,9 +1,9 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ActionButton} from '../../components/Buttons';
-import {Hint} from '../../components/Hint';
-import {LanguageChips} from '../../components/LanguageChips';
-import {Text} from '../../components/Text';
+import {ActionButton} from '../../components/controls/Buttons';
+import {Hint} from '../../components/text/Hint';
+import {LanguageChips} from '../../components/settings/LanguageChips';
+import {Text} from '../../components/text/Text';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {openDemo} from '../../services/accounts/demo';

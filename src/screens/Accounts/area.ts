@@ -7,8 +7,6 @@ declare module '../../navigation/routes' {
         'Accounts/SignIn': NoParams;
         'Accounts/Register': NoParams;
         'Accounts/Reset': NoParams;
-        'Users/List': NoParams;
-        'Users/Form': {id?: string};
     }
 }
 
@@ -20,18 +18,6 @@ export const accountsArea = defineArea({
         'Accounts/SignIn': () => import('./SignIn'),
         'Accounts/Register': () => import('./Register'),
         'Accounts/Reset': () => import('./Reset'),
-        'Users/List': () => import('./UserList'),
-        'Users/Form': () => import('./UserForm'),
     },
-    only: {'Users/List': ['admin'], 'Users/Form': ['admin']},
     open: ['Accounts/Welcome', 'Accounts/SignIn', 'Accounts/Register', 'Accounts/Reset'],
-    menu: [
-        {
-            route: 'Users/List',
-            title: 'accounts.users',
-            icon: 'account-multiple-outline',
-            group: 'organization',
-            order: 20,
-        },
-    ],
 });

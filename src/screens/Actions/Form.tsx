@@ -9,11 +9,11 @@ import {
     TextField,
 } from '../../components/form';
 import {CropField, SeasonField} from '../../components/harvest/CropField';
-import {useMunicipalityOptions} from '../../components/land/MunicipalityField';
+import {useMunicipalityOptions} from '../../components/properties/MunicipalityField';
 import {ProductField} from '../../components/products/ProductField';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {useDocumentForm} from '../../components/trade/useDocumentForm';
-import {useRead} from '../../components/useRead';
+import {useRead} from '../../hooks/useRead';
 import {CUSTOMER_CLASSES, CUSTOMER_STATUSES} from '../../entities/Customer';
 import {ACTION_GOALS, type Segment, TacticalAction} from '../../entities/TacticalAction';
 import {t} from '../../locales';
@@ -21,7 +21,7 @@ import type {Routes} from '../../navigation/routes';
 import {addDays} from '../../rules/dates';
 import {seasonOf} from '../../rules/seasons';
 import {previewSegment} from '../../services/actions/segment';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {Members, useShownCount} from './Members';
 
 const USUAL_DAYS = 30;

@@ -1,6 +1,6 @@
 import {DocumentList} from '../../components/trade/DocumentList';
 import {StatusChips} from '../../components/trade/StatusChips';
-import {useSession} from '../../components/useSession';
+import {useSession} from '../../hooks/useSession';
 import {TacticalAction} from '../../entities/TacticalAction';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {ActionButton} from '../../components/Buttons';
-import type {Actions} from '../../components/feedback';
-import {Row} from '../../components/Row';
+import {ActionButton} from '../../components/controls/Buttons';
+import type {Actions} from '../../components/overlays/feedback';
+import {Row} from '../../components/lists/Row';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';

@@ -1,10 +1,10 @@
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {listOverdueActions} from '../../services/actions/actions';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {actionRow} from './actionRow';
 
 export default function OverdueCard() {

@@ -1,9 +1,9 @@
 import {Meter} from '../../components/charts/Meter';
-import type {RowProps} from '../../components/Row';
-import type {StatusProps} from '../../components/Status';
+import type {RowProps} from '../../components/lists/Row';
+import type {StatusProps} from '../../components/detail/Status';
 import {t} from '../../locales';
 import {type ActionRow, stateOf} from '../../services/actions/actions';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {currentSession} from '../../services/session';
 
 const TONES = {running: 'info', overdue: 'bad', reached: 'good', closed: 'neutral'} as const;

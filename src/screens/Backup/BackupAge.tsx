@@ -1,9 +1,9 @@
-import {Row} from '../../components/Row';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {Row} from '../../components/lists/Row';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {formatInstant} from '../../locales/format';
-import {STALE_BACKUP_DAYS} from '../../rules/backups';
+import {STALE_BACKUP_DAYS} from '../../rules/files/backups';
 import {lastFullBackup} from '../../services/backup/lastBackup';
 
 /** How old the last full backup is. It warns only while there is no server. */

@@ -1,10 +1,10 @@
-import {Banner} from '../../components/Banner';
-import {Facts} from '../../components/Figures';
-import {Section} from '../../components/Section';
+import {Banner} from '../../components/detail/Banner';
+import {Facts} from '../../components/detail/Figures';
+import {Section} from '../../components/detail/Section';
 import {type Backup, countRecords} from '../../factories/backup/backupFile';
 import {t} from '../../locales';
 import {formatInstant} from '../../locales/format';
-import {makesFullBackup} from '../../rules/backups';
+import {makesFullBackup} from '../../rules/files/backups';
 import {describeContents} from './describeContents';
 
 export function BackupFacts({backup}: {backup: Backup}) {

@@ -1,5 +1,5 @@
-import {Section} from '../../components/Section';
-import {useSession} from '../../components/useSession';
+import {Section} from '../../components/detail/Section';
+import {useSession} from '../../hooks/useSession';
 import {useNavigator} from '../../navigation/context';
 import {BackupAge} from './BackupAge';
 

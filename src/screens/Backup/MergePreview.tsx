@@ -1,10 +1,10 @@
-import {Banner} from '../../components/Banner';
-import {Buttons} from '../../components/Buttons';
-import {notify} from '../../components/feedback';
-import {useLongWork} from '../../components/LongWork';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {Banner} from '../../components/detail/Banner';
+import {Buttons} from '../../components/controls/Buttons';
+import {notify} from '../../components/overlays/feedback';
+import {useLongWork} from '../../components/overlays/LongWork';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
 import type {Backup} from '../../factories/backup/backupFile';
 import {t} from '../../locales';
 import {formatNumber} from '../../locales/format';

@@ -1,10 +1,10 @@
 import {type ReactNode, useEffect, useState} from 'react';
-import {Banner} from '../../components/Banner';
-import {EmptyState} from '../../components/EmptyState';
-import {type OnProgress, useLongWork} from '../../components/LongWork';
-import {Screen} from '../../components/Screen';
-import {useOptionalSession} from '../../components/useSession';
-import {type PickedFile, pickLargeFile} from '../../device/files';
+import {Banner} from '../../components/detail/Banner';
+import {EmptyState} from '../../components/lists/EmptyState';
+import {type OnProgress, useLongWork} from '../../components/overlays/LongWork';
+import {Screen} from '../../components/page/Screen';
+import {useOptionalSession} from '../../hooks/useSession';
+import {type PickedFile, pickLargeFile} from '../../device/files/files';
 import {MAX_ARCHIVE_BYTES} from '../../factories/backup/archive';
 import {openBackupFile} from '../../factories/backup/backupFile';
 import {explain, t} from '../../locales';

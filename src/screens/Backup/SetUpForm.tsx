@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
 import {RecoveryCode} from '../../components/accounts/RecoveryCode';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/detail/Banner';
 import {Form} from '../../components/form';
-import {Hint} from '../../components/Hint';
-import {useLongWork} from '../../components/LongWork';
-import {Section} from '../../components/Section';
+import {Hint} from '../../components/text/Hint';
+import {useLongWork} from '../../components/overlays/LongWork';
+import {Section} from '../../components/detail/Section';
 import type {User} from '../../entities/User';
 import type {Backup} from '../../factories/backup/backupFile';
 import {t} from '../../locales';

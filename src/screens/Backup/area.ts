@@ -1,4 +1,4 @@
-import {keepStorage} from '../../device/persistence';
+import {keepStorage} from '../../device/database/persistence';
 import {defineArea} from '../../navigation/area';
 
 declare module '../../navigation/routes' {

@@ -1,6 +1,6 @@
 import {Meter} from '../../components/charts/Meter';
-import {Facts} from '../../components/Figures';
-import {Section} from '../../components/Section';
+import {Facts} from '../../components/detail/Figures';
+import {Section} from '../../components/detail/Section';
 import type {Assessment} from '../../entities/CreditProposal';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';

@@ -1,15 +1,15 @@
 import {useState} from 'react';
-import {Banner} from '../../components/Banner';
-import {Facts} from '../../components/Figures';
+import {Banner} from '../../components/detail/Banner';
+import {Facts} from '../../components/detail/Figures';
 import {ReasonSheet} from '../../components/form';
-import {Loaded} from '../../components/Loaded';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Summary} from '../../components/Summary';
+import {Loaded} from '../../components/page/Loaded';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
+import {Summary} from '../../components/detail/Summary';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayStep, mayWrite} from '../../entities/core/permissions';
 import {CreditComment} from '../../entities/CreditComment';
 import {CreditProposal} from '../../entities/CreditProposal';
@@ -18,7 +18,7 @@ import {formatDate, formatInstant, formatMoney, joinDetails} from '../../locales
 import {useNavigator} from '../../navigation/context';
 import {dateAt} from '../../rules/dates';
 import {saveRecord, updateRecord} from '../../services/database';
-import {decideProposal, readProposal} from '../../services/trade/credit';
+import {decideProposal, readProposal} from '../../services/credit/credit';
 import {AssessmentCard} from './AssessmentCard';
 import {proposalStatus} from './proposalRow';
 

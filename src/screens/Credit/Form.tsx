@@ -1,14 +1,14 @@
 import {CustomerField} from '../../components/customers/CustomerField';
 import {FieldRow, MoneyField, NumberField, RecordForm, TextField} from '../../components/form';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {useDocumentForm} from '../../components/trade/useDocumentForm';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {CreditProposal} from '../../entities/CreditProposal';
 import {t} from '../../locales';
 import type {Routes} from '../../navigation/routes';
-import {today} from '../../services/clock';
-import {previewAssessment} from '../../services/trade/credit';
+import {today} from '../../services/session/clock';
+import {previewAssessment} from '../../services/credit/credit';
 import {AssessmentCard} from './AssessmentCard';
 
 const USUAL_TERM_DAYS = 180;

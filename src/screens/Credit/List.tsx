@@ -6,7 +6,7 @@ import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {dateAt} from '../../rules/dates';
 import {exposureOf} from '../../rules/trade/credit';
-import {listProposals} from '../../services/trade/credit';
+import {listProposals} from '../../services/credit/credit';
 import {proposalRow, proposalStatus} from './proposalRow';
 
 export default function List({customerId, status}: Routes['Credit/List']) {

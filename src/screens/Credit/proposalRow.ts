@@ -1,9 +1,9 @@
-import type {RowProps} from '../../components/Row';
-import type {StatusProps} from '../../components/Status';
+import type {RowProps} from '../../components/lists/Row';
+import type {StatusProps} from '../../components/detail/Status';
 import type {CreditProposal} from '../../entities/CreditProposal';
 import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
-import type {ProposalRow} from '../../services/trade/credit';
+import type {ProposalRow} from '../../services/credit/credit';
 
 const TONES = {draft: 'neutral', submitted: 'warning', approved: 'good', expired: 'neutral', rejected: 'bad'} as const;
 

@@ -1,7 +1,7 @@
 import {CheckField, FieldRow, MoneyField, NumberField, RecordForm, TextField} from '../../components/form';
 import {RepeatedFields} from '../../components/harvest/RepeatedFields';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
 import {Crop} from '../../entities/Crop';
 import {t} from '../../locales';
 import {planMeasures} from '../../locales/planMeasures';

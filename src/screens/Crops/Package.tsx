@@ -1,12 +1,12 @@
 import {RecordForm, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
 import {InputLines} from '../../components/harvest/InputLines';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
 import {InputPackage} from '../../entities/InputPackage';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {removeWithUndo} from '../../components/removeWithUndo';
+import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 
 export default function PackageForm({id, cropId}: {id?: string; cropId?: string}) {
     const {back} = useNavigator();

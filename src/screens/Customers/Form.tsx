@@ -1,6 +1,6 @@
 import {useFieldArray} from 'react-hook-form';
 import {View} from 'react-native';
-import {ActionIcon, Buttons} from '../../components/Buttons';
+import {ActionIcon, Buttons} from '../../components/controls/Buttons';
 import {
     AgentField,
     ChoiceField,
@@ -11,9 +11,9 @@ import {
     RecordForm,
     TextField,
 } from '../../components/form';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
-import {useSession} from '../../components/useSession';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
+import {useSession} from '../../hooks/useSession';
 import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer, CUSTOMER_CLASSES, CUSTOMER_STATUSES} from '../../entities/Customer';
 import {t} from '../../locales';

@@ -1,8 +1,8 @@
 import {FieldRow, MoneyField, NumberField, RecordForm, TextField} from '../../components/form';
 import {useCrop} from '../../components/harvest/CropField';
 import {RepeatedFields} from '../../components/harvest/RepeatedFields';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {t} from '../../locales';
 import {planMeasures} from '../../locales/planMeasures';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chips} from '../../components/Chips';
+import {Chips} from '../../components/controls/Chips';
 import {useCropColor} from '../../components/harvest/CropField';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
-import {shareFile} from '../../device/files';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
+import {shareFile} from '../../device/files/files';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {shiftSeason} from '../../rules/seasons';

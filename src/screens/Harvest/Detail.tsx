@@ -1,19 +1,19 @@
 import {useState} from 'react';
-import {Banner} from '../../components/Banner';
-import {Facts} from '../../components/Figures';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {Summary} from '../../components/Summary';
-import {useRead} from '../../components/useRead';
+import {Banner} from '../../components/detail/Banner';
+import {Facts} from '../../components/detail/Figures';
+import {Loaded} from '../../components/page/Loaded';
+import {Screen} from '../../components/page/Screen';
+import {Summary} from '../../components/detail/Summary';
+import {useRead} from '../../hooks/useRead';
 import {WindowCheck} from '../../components/windows/WindowCheck';
-import {shareFile} from '../../device/files';
+import {shareFile} from '../../device/files/files';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {describeProblem, t} from '../../locales';
 import {formatPercent, joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {useNavigator} from '../../navigation/context';
 import {isOpenPlan} from '../../rules/harvest/plan';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {type PlanDetail, planDetail} from '../../services/harvest/detail';
 import {stepBack} from '../../services/harvest/editing';
 import {growerPlanPdf} from '../../services/harvest/growerPlan';
@@ -27,7 +27,7 @@ import {HarvestSheet, LossSheet, PlantingSheet} from './detail/StepSheets';
 import {YieldSection} from './detail/YieldSection';
 import {cropTitle, planStatus} from './PlanRow';
 import {useMayPlan} from './useMayPlan';
-import {removeWithUndo} from '../../components/removeWithUndo';
+import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 
 const SHEETS = {planting: PlantingSheet, harvest: HarvestSheet, loss: LossSheet};
 

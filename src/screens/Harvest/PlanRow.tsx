@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {Row} from '../../components/Row';
-import type {StatusProps} from '../../components/Status';
+import {Row} from '../../components/lists/Row';
+import type {StatusProps} from '../../components/detail/Status';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';

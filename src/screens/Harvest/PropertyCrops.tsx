@@ -1,6 +1,6 @@
-import {Section} from '../../components/Section';
-import {Text} from '../../components/Text';
-import {useRead} from '../../components/useRead';
+import {Section} from '../../components/detail/Section';
+import {Text} from '../../components/text/Text';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {loadLand, seasonsOf} from '../../services/harvest/land';

@@ -1,7 +1,7 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useCropColor, useCrops} from '../../components/harvest/CropField';
-import {Hint} from '../../components/Hint';
-import {Text} from '../../components/Text';
+import {Hint} from '../../components/text/Hint';
+import {Text} from '../../components/text/Text';
 import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
@@ -9,7 +9,7 @@ import {formatArea} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import {layOutSeason} from '../../rules/harvest/timeline';
 import type {Season} from '../../rules/seasons';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import type {PlannedLand} from '../../services/harvest/land';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 

@@ -1,8 +1,8 @@
-import {EmptyState} from '../../components/EmptyState';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {EmptyState} from '../../components/lists/EmptyState';
+import {Loaded} from '../../components/page/Loaded';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {loadLand, seasonsOf} from '../../services/harvest/land';

@@ -22,6 +22,7 @@ declare module '../../navigation/routes' {
         'Harvest/Dashboard': {season?: string; cropId?: string; measure?: string};
         'Harvest/Map': {season?: string; cropId?: string};
         'Harvest/Unplanned': {season: string};
+        'Harvest/Import': NoParams;
         'Harvest/Copy': {season?: string; customerId?: string};
     }
 }
@@ -40,6 +41,7 @@ export const harvestArea = defineArea({
         'Harvest/Dashboard': () => import('./Dashboard'),
         'Harvest/Map': () => import('./Map'),
         'Harvest/Unplanned': () => import('./Unplanned'),
+        'Harvest/Import': () => import('./Import'),
         'Harvest/Copy': () => import('./Copy'),
     },
     only: {
@@ -47,6 +49,7 @@ export const harvestArea = defineArea({
         'Harvest/Inputs': FIELD_STAFF,
         'Harvest/Costs': FIELD_STAFF,
         'Harvest/Estimate': FIELD_STAFF,
+        'Harvest/Import': FIELD_STAFF,
         'Harvest/Copy': FIELD_STAFF,
     },
     menu: [

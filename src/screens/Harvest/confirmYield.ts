@@ -1,4 +1,4 @@
-import {confirm} from '../../components/feedback';
+import {confirm} from '../../components/overlays/feedback';
 import type {Crop} from '../../entities/Crop';
 import {t} from '../../locales';
 import type {PlanMeasures} from '../../locales/planMeasures';

@@ -1,6 +1,6 @@
 import {PLAN_STATUSES} from '../../rules/harvest/plan';
 import {parseSeason, type Season, seasonOf} from '../../rules/seasons';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import type {PlanFilter} from '../../services/harvest/filter';
 
 /** What the dashboard's totals narrow the list by. Its own filter bar cannot set them. */

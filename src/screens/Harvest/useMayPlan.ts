@@ -1,5 +1,5 @@
-import {useRecord} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {useRecord} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';

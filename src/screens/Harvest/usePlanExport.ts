@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useExport} from '../../components/exporting';
-import type {Action} from '../../components/feedback';
+import type {Action} from '../../components/overlays/feedback';
 import {t} from '../../locales';
 import {demandExport, plansExport} from '../../services/harvest/exports';
 import type {PlanFilter} from '../../services/harvest/filter';

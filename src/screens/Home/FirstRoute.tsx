@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {Buttons} from '../../components/Buttons';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {refreshReads, useRead} from '../../components/useRead';
+import {Buttons} from '../../components/controls/Buttons';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
+import {refreshReads, useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {today} from '../../services/clock';
-import {firstRouteProgress, hideFirstRoute} from '../../services/firstRoute';
+import {today} from '../../services/session/clock';
+import {firstRouteProgress, hideFirstRoute} from '../../services/home/firstRoute';
 
 /** Leads a new organisation to its first route. Each step ticks itself off, and the next one offers its buttons. */
 export default function FirstRoute() {
@@ -42,7 +42,7 @@ export default function FirstRoute() {
             isDone: false,
             actions: [
                 {
-                    label: t('routing.build'),
+                    label: t('visits.route.build'),
                     onPress: () => go('Visits/Route', {date: plannedDate ?? undefined, build: 'yes'}),
                 },
             ],

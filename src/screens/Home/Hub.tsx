@@ -1,12 +1,12 @@
 import {useNavigator} from '../../navigation/context';
 import {StyleSheet, View} from 'react-native';
-import {ModuleTiles} from '../../components/ModuleTiles';
-import {Parts} from '../../components/Parts';
-import {Screen} from '../../components/Screen';
-import {useSession} from '../../components/useSession';
+import {ModuleTiles} from '../../components/menus/ModuleTiles';
+import {Parts} from '../../components/page/Parts';
+import {Screen} from '../../components/page/Screen';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {layout, useIsWide} from '../../styles/layout';
 
 export default function Hub() {

@@ -1,4 +1,4 @@
-import {ModuleTiles} from '../../components/ModuleTiles';
+import {ModuleTiles} from '../../components/menus/ModuleTiles';
 import {useIsWide} from '../../styles/layout';
 
 /** With no room beside the cards, the tiles take one line under the search box. */

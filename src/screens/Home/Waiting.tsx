@@ -1,12 +1,12 @@
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {actsAs} from '../../rules/roles';
 import {COUNT_LIMIT} from '../../services/database';
-import {countWaiting} from '../../services/trade/waiting';
+import {countWaiting} from '../../services/home/waiting';
 
 /** The queues that this user decides, or the ones that wait on someone else. */
 function Waiting({isForMe}: {isForMe: boolean}) {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {Banner} from '../../components/Banner';
-import {Figures} from '../../components/Figures';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {Banner} from '../../components/detail/Banner';
+import {Figures} from '../../components/detail/Figures';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {readEvaluation} from '../../services/insights/evaluation';
 import {signalsOf} from '../../services/insights/signals';
 import {FIGURE_NAMES, type FigureName, figuresOf} from './figures';

@@ -1,19 +1,19 @@
 import {View} from 'react-native';
 import {Meter} from '../../components/charts/Meter';
-import {Figures} from '../../components/Figures';
+import {Figures} from '../../components/detail/Figures';
 import {SeasonInput, useCropColor} from '../../components/harvest/CropField';
-import {Loaded} from '../../components/Loaded';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Table} from '../../components/Table';
-import {useRead, useReadWhen} from '../../components/useRead';
+import {Loaded} from '../../components/page/Loaded';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
+import {Table} from '../../components/lists/Table';
+import {useRead, useReadWhen} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {formatMoney, formatNumber, formatPercent} from '../../locales/format';
 import {formatMass} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import {seasonOf} from '../../rules/seasons';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {type NamedTotals, readGlance, readSeasonSales} from '../../services/insights/glance';
 import {layout} from '../../styles/layout';
 

@@ -1,12 +1,12 @@
 import {ChoiceField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {WarehouseField} from '../../components/trade/WarehouseField';
 import {Load, LOAD_STATUSES} from '../../entities/Load';
 import {t} from '../../locales';
-import {today} from '../../services/clock';
-import {usualWarehouseId} from '../../services/trade/receipts';
+import {today} from '../../services/session/clock';
+import {usualWarehouseId} from '../../services/receipts/receipts';
 import {tonnes} from './LoadLine';
 
 export default function LoadForm({id}: {id?: string}) {

@@ -1,6 +1,6 @@
-import {notifyWithUndo} from '../../components/feedback';
-import {Row} from '../../components/Row';
-import {useSession} from '../../components/useSession';
+import {notifyWithUndo} from '../../components/overlays/feedback';
+import {Row} from '../../components/lists/Row';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Load} from '../../entities/Load';
 import {t} from '../../locales';
@@ -8,7 +8,7 @@ import {joinDetails} from '../../locales/format';
 import {formatIn, massUnit} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import {updateRecord} from '../../services/database';
-import type {LoadRow} from '../../services/trade/logistics';
+import type {LoadRow} from '../../services/logistics/logistics';
 
 const TONES = {planned: 'neutral', loaded: 'info', delivered: 'good'} as const;
 

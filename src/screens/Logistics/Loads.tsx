@@ -1,17 +1,17 @@
 import {useExport} from '../../components/exporting';
-import {FilterBar} from '../../components/FilterBar';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {FilterBar} from '../../components/lists/FilterBar';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/page/Screen';
 import {StatusChips} from '../../components/trade/StatusChips';
-import {usePages} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {usePages} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Load, LOAD_STATUSES} from '../../entities/Load';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {listLoads, type LoadRow} from '../../services/trade/logistics';
+import {listLoads, type LoadRow} from '../../services/logistics/logistics';
 import {LoadLine} from './LoadLine';
 
 export default function Loads({status}: Routes['Logistics/Loads']) {

@@ -1,14 +1,14 @@
 import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {CheckField, NumberField, RecordForm, TextField} from '../../components/form';
-import {PagedList} from '../../components/PagedList';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {useRead} from '../../components/useRead';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {useRead} from '../../hooks/useRead';
 import {Warehouse} from '../../entities/Warehouse';
 import {t} from '../../locales';
 import {formatIn} from '../../locales/measures';
-import {listWarehouses} from '../../services/trade/logistics';
+import {listWarehouses} from '../../services/logistics/logistics';
 import {tonnes} from './LoadLine';
 
 export default function Warehouses() {

@@ -1,10 +1,10 @@
 import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
-import {useRead} from '../../components/useRead';
+import {useRead} from '../../hooks/useRead';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {listOrders} from '../../services/trade/orders';
+import {listOrders} from '../../services/orders/orders';
 import {orderRow} from './orderRow';
 
 export default function CustomerOrders({customerId}: {customerId: string}) {

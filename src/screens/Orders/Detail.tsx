@@ -1,13 +1,13 @@
-import {Banner} from '../../components/Banner';
-import {Facts} from '../../components/Figures';
-import {Loaded} from '../../components/Loaded';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Summary} from '../../components/Summary';
+import {Banner} from '../../components/detail/Banner';
+import {Facts} from '../../components/detail/Figures';
+import {Loaded} from '../../components/page/Loaded';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
+import {Summary} from '../../components/detail/Summary';
 import {formatPosition} from '../../components/trade/usePositionIfAny';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {CreditProposal} from '../../entities/CreditProposal';
 import {t} from '../../locales';
@@ -15,7 +15,7 @@ import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/
 import {useNavigator} from '../../navigation/context';
 import {headroomOf} from '../../rules/trade/credit';
 import {isLowPrice, lineTotalCents} from '../../rules/trade/orders';
-import {readOrder} from '../../services/trade/orders';
+import {readOrder} from '../../services/orders/orders';
 import {orderStatus} from './orderRow';
 import {useOrderActions} from './useOrderActions';
 

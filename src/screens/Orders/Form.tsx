@@ -1,14 +1,14 @@
 import {ActionField} from '../../components/actions/ActionField';
 import {CustomerField} from '../../components/customers/CustomerField';
-import {Figures} from '../../components/Figures';
+import {Figures} from '../../components/detail/Figures';
 import {DateField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
 import {SeasonField} from '../../components/harvest/CropField';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
 import {useDocumentForm} from '../../components/trade/useDocumentForm';
 import {usePositionIfAny} from '../../components/trade/usePositionIfAny';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';
@@ -16,9 +16,9 @@ import type {Routes} from '../../navigation/routes';
 import {addDays} from '../../rules/dates';
 import {headroomOf} from '../../rules/trade/credit';
 import {orderTotalCents} from '../../rules/trade/orders';
-import {today} from '../../services/clock';
-import {readCreditPosition} from '../../services/trade/credit';
-import {proposeSeason, SUBMITTED, USUAL_DELIVERY_DAYS} from '../../services/trade/orders';
+import {today} from '../../services/session/clock';
+import {readCreditPosition} from '../../services/credit/credit';
+import {proposeSeason, SUBMITTED, USUAL_DELIVERY_DAYS} from '../../services/orders/orders';
 import {blankLine, isPriced, LineFields} from './LineFields';
 
 function Headroom({customerId}: {customerId: string}) {

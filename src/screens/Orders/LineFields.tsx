@@ -1,12 +1,12 @@
 import {useFieldArray, useFormContext} from 'react-hook-form';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {ActionButton, ActionIcon} from '../../components/Buttons';
+import {ActionButton, ActionIcon} from '../../components/controls/Buttons';
 import {FieldRow, MoneyField, NumberField} from '../../components/form';
 import {ProductField} from '../../components/products/ProductField';
-import {Section} from '../../components/Section';
-import {Text} from '../../components/Text';
-import {useRecord} from '../../components/useRead';
+import {Section} from '../../components/detail/Section';
+import {Text} from '../../components/text/Text';
+import {useRecord} from '../../hooks/useRead';
 import {Product} from '../../entities/Product';
 import type {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';

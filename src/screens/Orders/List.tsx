@@ -4,7 +4,7 @@ import {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {listOrders} from '../../services/trade/orders';
+import {listOrders} from '../../services/orders/orders';
 import {orderRow, orderStatus} from './orderRow';
 
 const VIEWS = ['draft', 'awaitsPrice', 'pending_credit', 'confirmed', 'unpaid', 'cancelled'] as const;

@@ -1,6 +1,6 @@
 import {defineArea} from '../../navigation/area';
 import {FIELD_STAFF} from '../../rules/roles';
-import type {OrderView} from '../../services/trade/orders';
+import type {OrderView} from '../../services/orders/orders';
 
 declare module '../../navigation/routes' {
     interface Routes {

@@ -1,9 +1,9 @@
-import type {RowProps} from '../../components/Row';
-import type {StatusProps} from '../../components/Status';
+import type {RowProps} from '../../components/lists/Row';
+import type {StatusProps} from '../../components/detail/Status';
 import type {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
-import type {OrderRow} from '../../services/trade/orders';
+import type {OrderRow} from '../../services/orders/orders';
 
 const TONES = {
     draft: 'neutral',

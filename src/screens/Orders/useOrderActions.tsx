@@ -1,15 +1,15 @@
 import {useState} from 'react';
-import {confirm} from '../../components/feedback';
+import {confirm} from '../../components/overlays/feedback';
 import {DateField, Form, ReasonSheet} from '../../components/form';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {usePositionIfAny} from '../../components/trade/usePositionIfAny';
-import {useSession} from '../../components/useSession';
+import {useSession} from '../../hooks/useSession';
 import {mayChange, mayStep, mayWrite} from '../../entities/core/permissions';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {refuse} from '../../rules/refusal';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {
     approvePrices,
     cancelOrder,
@@ -17,7 +17,7 @@ import {
     refusePrices,
     releaseOrder,
     submitOrder,
-} from '../../services/trade/orders';
+} from '../../services/orders/orders';
 
 async function confirmCancel(id: string): Promise<void> {
     if (

@@ -1,4 +1,4 @@
-import {Figures} from '../../components/Figures';
+import {Figures} from '../../components/detail/Figures';
 import {
     CheckField,
     ChoiceField,
@@ -9,7 +9,7 @@ import {
     SelectField,
     TextField,
 } from '../../components/form';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {DOSE_UNITS, type DoseUnit, Product, PRODUCT_CATEGORIES} from '../../entities/Product';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';

@@ -1,19 +1,19 @@
 import {useState} from 'react';
-import {Chips} from '../../components/Chips';
+import {Chips} from '../../components/controls/Chips';
 import {useExport} from '../../components/exporting';
-import {FilterBar, SearchBox} from '../../components/FilterBar';
-import {PagedList} from '../../components/PagedList';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {usePages} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {usePages} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Product, PRODUCT_CATEGORIES, type ProductCategory} from '../../entities/Product';
 import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {productSheet} from '../../services/importing/products';
-import {listProducts} from '../../services/products';
+import {listProducts} from '../../services/products/products';
 
 export default function ProductList() {
     const {go} = useNavigator();

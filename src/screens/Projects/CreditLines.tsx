@@ -1,15 +1,15 @@
-import {PagedList} from '../../components/PagedList';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {CreditLine} from '../../entities/CreditLine';
 import {describeLimits} from '../../factories/projects/facts';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 import {listCreditLines} from '../../services/projects/projectFile';
 
 export default function CreditLines() {

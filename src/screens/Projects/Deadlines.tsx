@@ -1,6 +1,6 @@
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
-import {usePages} from '../../components/useRead';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/page/Screen';
+import {usePages} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import type {Page} from '../../services/database';

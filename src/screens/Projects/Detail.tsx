@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {Chips} from '../../components/Chips';
-import type {Action} from '../../components/feedback';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {Summary} from '../../components/Summary';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {Chips} from '../../components/controls/Chips';
+import type {Action} from '../../components/overlays/feedback';
+import {Loaded} from '../../components/page/Loaded';
+import {Screen} from '../../components/page/Screen';
+import {Summary} from '../../components/detail/Summary';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Project} from '../../entities/Project';
 import {formatCover, verdictOf} from '../../factories/projects/facts';

@@ -1,4 +1,4 @@
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../components/page/Screen';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';

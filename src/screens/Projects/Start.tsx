@@ -1,9 +1,9 @@
 import {CustomerField} from '../../components/customers/CustomerField';
 import {Form, MoneyField, TextField} from '../../components/form';
 import {SeasonField} from '../../components/harvest/CropField';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
-import {useRecord} from '../../components/useRead';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
+import {useRecord} from '../../hooks/useRead';
 import {ProjectTemplate} from '../../entities/ProjectTemplate';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';

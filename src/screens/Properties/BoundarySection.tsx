@@ -1,9 +1,9 @@
 import {type ComponentProps, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {Buttons} from '../../components/Buttons';
+import {Buttons} from '../../components/controls/Buttons';
 import {NumberField} from '../../components/form';
 import {BoundaryEditor} from '../../components/map/BoundaryEditor';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {t} from '../../locales';
 import {areaUnit} from '../../locales/measures';
 
@@ -18,7 +18,7 @@ export function BoundarySection({hasBoundary, startsOpen, ...editor}: Props) {
     // Some of the form stays in view, so that there is always somewhere to scroll it by.
     const height = Math.max(340, Math.min(560, useWindowDimensions().height * 0.56));
     const draw = {
-        label: t(hasBoundary ? 'land.editBoundary' : 'land.drawBoundary'),
+        label: t(hasBoundary ? 'properties.editBoundary' : 'properties.drawBoundary'),
         icon: 'vector-polyline-edit',
         onPress: () => setOpen(true),
     };
@@ -32,14 +32,14 @@ export function BoundarySection({hasBoundary, startsOpen, ...editor}: Props) {
                 </Section>
             )}
             {!(isOpen && hasBoundary) && (
-                <Section title={t('land.area')}>
+                <Section title={t('properties.area')}>
                     {!isOpen && <Buttons quiet actions={[draw]} />}
                     {!hasBoundary && (
                         <NumberField
                             name="areaHa"
-                            label={t('land.area')}
+                            label={t('properties.area')}
                             unit={areaUnit()}
-                            hint={t('land.typedAreaHint')}
+                            hint={t('properties.typedAreaHint')}
                         />
                     )}
                 </Section>

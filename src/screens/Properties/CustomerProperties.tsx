@@ -1,16 +1,16 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MapView} from '../../components/map/MapView';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {useRead, useRecord} from '../../components/useRead';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
+import {useRead, useRecord} from '../../hooks/useRead';
 import {Customer} from '../../entities/Customer';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import {placeOf} from '../../rules/geo';
-import {farmsOfCustomer} from '../../services/land/properties';
+import {farmsOfCustomer} from '../../services/properties/properties';
 import {outlineShapes, plotShapes} from './farmShapes';
 import {useMayEditLand} from './useMayEditLand';
 
@@ -39,18 +39,18 @@ export default function CustomerProperties({customerId}: {customerId: string}) {
     return (
         <Section
             rows
-            title={t('land.properties')}
+            title={t('properties.properties')}
             actions={[
                 mayEdit && {
-                    label: t('land.newProperty'),
+                    label: t('properties.newProperty'),
                     icon: 'plus',
                     onPress: () => go('Properties/Form', {customerId}),
                 },
             ]}
-            emptyText={farms?.length === 0 && t('land.noProperties')}>
+            emptyText={farms?.length === 0 && t('properties.noProperties')}>
             {!!scene.markers?.length && (
                 <View style={styles.map}>
-                    <MapView {...scene} label={t('land.propertiesMap')} height={200} onSelect={open} />
+                    <MapView {...scene} label={t('properties.propertiesMap')} height={200} onSelect={open} />
                 </View>
             )}
             {farms?.map(farm => (
@@ -60,10 +60,10 @@ export default function CustomerProperties({customerId}: {customerId: string}) {
                     title={farm.name}
                     subtitle={joinDetails(
                         farm.municipality,
-                        farm.plots.length > 0 && t('land.plotCount', {count: farm.plots.length}),
+                        farm.plots.length > 0 && t('properties.plotCount', {count: farm.plots.length}),
                     )}
                     value={farm.totalHa === null ? undefined : formatArea(farm.totalHa)}
-                    status={farm.lat === null && {label: t('land.noLocation'), tone: 'warning'}}
+                    status={farm.lat === null && {label: t('properties.noLocation'), tone: 'warning'}}
                     syncState={farm.syncState}
                     onPress={() => open(farm.id)}
                 />

@@ -1,14 +1,14 @@
-import {Banner} from '../../components/Banner';
-import {type Actions, notify, notifyWithUndo} from '../../components/feedback';
-import {Facts} from '../../components/Figures';
-import {Loaded} from '../../components/Loaded';
-import {Parts} from '../../components/Parts';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Summary} from '../../components/Summary';
-import {useRead} from '../../components/useRead';
-import {shareFile} from '../../device/files';
-import {openInMaps} from '../../device/links';
+import {Banner} from '../../components/detail/Banner';
+import {type Actions, notify, notifyWithUndo} from '../../components/overlays/feedback';
+import {Facts} from '../../components/detail/Figures';
+import {Loaded} from '../../components/page/Loaded';
+import {Parts} from '../../components/page/Parts';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
+import {Summary} from '../../components/detail/Summary';
+import {useRead} from '../../hooks/useRead';
+import {shareFile} from '../../device/files/files';
+import {openInMaps} from '../../device/runtime/links';
 import type {Customer} from '../../entities/Customer';
 import type {Plot} from '../../entities/Plot';
 import {t} from '../../locales';
@@ -16,10 +16,10 @@ import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import {formatCoordinates} from '../../rules/input/coordinates';
-import {exportBoundaries} from '../../services/land/boundaryFiles';
-import {isDrawn, plotOverlaps} from '../../services/land/plots';
+import {exportBoundaries} from '../../services/properties/boundaryFiles';
+import {isDrawn, plotOverlaps} from '../../services/properties/plots';
 import {placeOf} from '../../rules/geo';
-import {type Farm, getFarm, removeProperty} from '../../services/land/properties';
+import {type Farm, getFarm, removeProperty} from '../../services/properties/properties';
 import {FarmMap, PlotList} from './Plots';
 import {useMayEditLand} from './useMayEditLand';
 
@@ -32,11 +32,11 @@ const hectaresOf = (plots: Plot[]) => plots.reduce((sum, plot) => sum + plot.are
 function exportActions(farm: Farm, what: 'plots' | 'boundary'): Actions {
     const leftOut = what === 'plots' ? farm.plots.filter(plot => !plot.boundary).length : 0;
     return (Object.keys(FORMATS) as (keyof typeof FORMATS)[]).map(format => ({
-        label: t(what === 'plots' ? 'land.exportPlots' : 'land.exportBoundary', {format: FORMATS[format]}),
+        label: t(what === 'plots' ? 'properties.exportPlots' : 'properties.exportBoundary', {format: FORMATS[format]}),
         icon: 'export-variant',
         async onPress() {
             if ((await shareFile(await exportBoundaries(farm, what, format))) && leftOut > 0) {
-                notify(t('land.leftOutOfExport', {count: leftOut}));
+                notify(t('properties.leftOutOfExport', {count: leftOut}));
             }
         },
     }));
@@ -60,7 +60,7 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
     return (
         <Screen
             title={t('common.property')}
-            actions={[mayEdit && {label: t('land.editProperty'), icon: 'pencil-outline', onPress: edit}]}
+            actions={[mayEdit && {label: t('properties.editProperty'), icon: 'pencil-outline', onPress: edit}]}
             menu={[
                 {
                     label: farm.customer.name,
@@ -70,7 +70,7 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
                 ...(plots.some(isDrawn) ? exportActions(farm, 'plots') : []),
                 ...(boundary ? exportActions(farm, 'boundary') : []),
                 mayEdit && {
-                    label: t('land.deleteProperty'),
+                    label: t('properties.deleteProperty'),
                     icon: 'delete-outline',
                     destructive: true,
                     onPress: remove,
@@ -81,22 +81,22 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
                 subtitle={joinDetails(farm.customer.name, farm.municipality)}
                 figures={[
                     totalHa !== null && {
-                        label: t('land.area'),
+                        label: t('properties.area'),
                         value: formatArea(totalHa),
-                        note: t(`land.areaFrom.${boundary ? 'boundary' : areaHa ? 'typed' : 'plots'}`),
+                        note: t(`properties.areaFrom.${boundary ? 'boundary' : areaHa ? 'typed' : 'plots'}`),
                     },
                     plots.length > 0 && {
-                        label: t('land.inPlots'),
+                        label: t('properties.inPlots'),
                         value: formatArea(plotsHa),
                         note: joinDetails(
-                            t('land.plotCount', {count: plots.length}),
-                            rentedHa > 0 && t('land.ofWhichRented', {area: formatArea(rentedHa)}),
+                            t('properties.plotCount', {count: plots.length}),
+                            rentedHa > 0 && t('properties.ofWhichRented', {area: formatArea(rentedHa)}),
                         ),
                     },
                 ]}
                 actions={[
                     mayEdit && {
-                        label: t(boundary ? 'land.editBoundary' : 'land.drawBoundary'),
+                        label: t(boundary ? 'properties.editBoundary' : 'properties.drawBoundary'),
                         icon: 'vector-polyline-edit',
                         onPress: () => go('Properties/Boundary', {id}),
                     },
@@ -105,38 +105,42 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
                         icon: 'file-import-outline',
                         onPress: () => go('Properties/Import', {id}),
                     },
-                    place && {label: t('land.directions'), icon: 'directions', onPress: () => openInMaps(place, name)},
+                    place && {
+                        label: t('properties.directions'),
+                        icon: 'directions',
+                        onPress: () => openInMaps(place, name),
+                    },
                 ]}>
                 {(place || plots.some(isDrawn)) && <FarmMap farm={farm} overlaps={overlaps} mayEdit={mayEdit} />}
             </Summary>
             {!place && (
-                <Banner tone="warning" action={mayEdit && {label: t('land.setLocation'), onPress: edit}}>
-                    {t('land.noLocationHint')}
+                <Banner tone="warning" action={mayEdit && {label: t('properties.setLocation'), onPress: edit}}>
+                    {t('properties.noLocationHint')}
                 </Banner>
             )}
             {areaHa !== null && plotsHa > areaHa * TRACING_MARGIN && (
                 <Banner tone="warning">
-                    {t('land.plotsExceed', {plots: formatArea(plotsHa), property: formatArea(areaHa)})}
+                    {t('properties.plotsExceed', {plots: formatArea(plotsHa), property: formatArea(areaHa)})}
                 </Banner>
             )}
             <PlotList farm={farm} overlaps={overlaps} mayEdit={mayEdit} />
             <Parts slot="property" props={{customerId, propertyId: id}} />
             {!!(point || gate || farm.access || farm.landRegistry || farm.ruralRegistry) && (
-                <Section title={t('land.details')}>
+                <Section title={t('properties.details')}>
                     <Facts
                         facts={[
                             [
-                                t('land.point'),
+                                t('properties.point'),
                                 point &&
                                     joinDetails(
                                         formatCoordinates(point),
                                         t(point.manual ? 'map.position.manual' : 'map.position.fromGps'),
                                     ),
                             ],
-                            [t('land.gate'), gate && formatCoordinates(gate)],
-                            [t('land.access'), farm.access],
-                            [t('land.landRegistry'), farm.landRegistry],
-                            [t('land.ruralRegistry'), farm.ruralRegistry],
+                            [t('properties.gate'), gate && formatCoordinates(gate)],
+                            [t('properties.access'), farm.access],
+                            [t('properties.landRegistry'), farm.landRegistry],
+                            [t('properties.ruralRegistry'), farm.ruralRegistry],
                         ]}
                     />
                 </Section>

@@ -1,16 +1,16 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {FlatList, Pressable, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {Banner} from '../../components/Banner';
-import {SearchBox} from '../../components/FilterBar';
-import {Glyph} from '../../components/Glyph';
-import {Row} from '../../components/Row';
-import {Sheet} from '../../components/Sheet';
+import {Banner} from '../../components/detail/Banner';
+import {SearchBox} from '../../components/lists/FilterBar';
+import {Glyph} from '../../components/text/Glyph';
+import {Row} from '../../components/lists/Row';
+import {Sheet} from '../../components/overlays/Sheet';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
-import {fold} from '../../rules/text';
-import type {BoundaryPreview, PreviewField} from '../../services/land/boundaryFiles';
+import {fold} from '../../lib/text';
+import type {BoundaryPreview, PreviewField} from '../../services/properties/boundaryFiles';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 import {describeOverlap} from './Plots';
@@ -35,7 +35,7 @@ export function NotTaken({problems}: Pick<BoundaryPreview, 'problems'>) {
                     {problems.length > shown && (
                         <Row
                             icon="chevron-down"
-                            title={t('land.showMore')}
+                            title={t('properties.showMore')}
                             onPress={() => setShown(shown + PROBLEMS_AT_A_TIME)}
                         />
                     )}
@@ -83,7 +83,7 @@ export function FoundFields({fields, chosen, asPlots, onToggle, header}: Props) 
                         asPlots && overlap && describeOverlap(overlap),
                     )}
                     value={formatArea(areaHa)}
-                    status={asPlots && overlap && {label: t('land.overlap'), tone: 'warning'}}
+                    status={asPlots && overlap && {label: t('properties.overlap'), tone: 'warning'}}
                 />
             </Pressable>
         );

@@ -1,18 +1,18 @@
 import {useState} from 'react';
-import {Banner} from '../../components/Banner';
-import {EmptyState} from '../../components/EmptyState';
-import {attempt} from '../../components/feedback';
-import {Loaded} from '../../components/Loaded';
-import {type OnProgress, useLongWork} from '../../components/LongWork';
-import {Screen} from '../../components/Screen';
-import {useRead} from '../../components/useRead';
-import {pickFile, shareFile} from '../../device/files';
+import {Banner} from '../../components/detail/Banner';
+import {EmptyState} from '../../components/lists/EmptyState';
+import {attempt} from '../../components/overlays/feedback';
+import {Loaded} from '../../components/page/Loaded';
+import {type OnProgress, useLongWork} from '../../components/overlays/LongWork';
+import {Screen} from '../../components/page/Screen';
+import {useRead} from '../../hooks/useRead';
+import {pickFile, shareFile} from '../../device/files/files';
 import {BOUNDARY_LIMITS} from '../../factories/boundaries/layer';
 import {boundaryTemplate} from '../../factories/boundaries/template';
 import {explain, t} from '../../locales';
 import {placeOf} from '../../rules/geo';
-import {type BoundaryPreview, previewBoundaries, previewLayer} from '../../services/land/boundaryFiles';
-import {type Farm, getFarm} from '../../services/land/properties';
+import {type BoundaryPreview, previewBoundaries, previewLayer} from '../../services/properties/boundaryFiles';
+import {type Farm, getFarm} from '../../services/properties/properties';
 import {ImportPreview} from './ImportPreview';
 
 function ImportIntoFarm({farm}: {farm: Farm}) {

@@ -1,14 +1,14 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {ActionButton, Buttons} from '../../components/Buttons';
-import {Chips} from '../../components/Chips';
-import {notify} from '../../components/feedback';
+import {Banner} from '../../components/detail/Banner';
+import {ActionButton, Buttons} from '../../components/controls/Buttons';
+import {Chips} from '../../components/controls/Chips';
+import {notify} from '../../components/overlays/feedback';
 import {FieldLabel, SelectInput} from '../../components/form';
-import {useLongWork} from '../../components/LongWork';
+import {useLongWork} from '../../components/overlays/LongWork';
 import {MapView} from '../../components/map/MapView';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Screen} from '../../components/page/Screen';
+import {Text} from '../../components/text/Text';
 import {explain, t} from '../../locales';
 import {currentRegion, formatKm} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
@@ -20,8 +20,8 @@ import {
     importPlots,
     importPropertyBoundary,
     type PreviewField,
-} from '../../services/land/boundaryFiles';
-import {type Farm} from '../../services/land/properties';
+} from '../../services/properties/boundaryFiles';
+import {type Farm} from '../../services/properties/properties';
 import {layout, useIsWide} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 import {plotShapes} from './farmShapes';
@@ -125,7 +125,7 @@ export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
                     value={asPlots}
                     onPress={setAsPlots}
                     options={[
-                        {value: true, label: t('land.plots')},
+                        {value: true, label: t('properties.plots')},
                         {value: false, label: t('boundaries.asBoundary')},
                     ]}
                 />

@@ -7,7 +7,7 @@ declare module '../../navigation/routes' {
         'Properties/Form': {id?: string; customerId: string};
         'Properties/Boundary': {id: string};
         'Properties/Import': {id: string};
-        'Plots/Form': {id?: string; propertyId: string};
+        'Properties/Plot': {id?: string; propertyId: string};
     }
 }
 
@@ -15,16 +15,16 @@ export const propertiesArea = defineArea({
     tab: 'Home',
     screens: {
         'Properties/Detail': () => import('./Detail'),
-        'Properties/Form': () => import('./PropertyForm'),
-        'Properties/Boundary': () => import('./BoundaryForm'),
+        'Properties/Form': () => import('./Form'),
+        'Properties/Boundary': () => import('./Boundary'),
         'Properties/Import': () => import('./Import'),
-        'Plots/Form': () => import('./PlotForm'),
+        'Properties/Plot': () => import('./Plot'),
     },
     only: {
         'Properties/Form': FIELD_STAFF,
         'Properties/Boundary': FIELD_STAFF,
         'Properties/Import': FIELD_STAFF,
-        'Plots/Form': FIELD_STAFF,
+        'Properties/Plot': FIELD_STAFF,
     },
     parts: {customer: [{order: 25, load: () => import('./CustomerProperties')}]},
 });

@@ -1,6 +1,6 @@
 import type {MapShape} from '../../components/map/MapView';
-import {isDrawn} from '../../services/land/plots';
-import type {Farm} from '../../services/land/properties';
+import {isDrawn} from '../../services/properties/plots';
+import type {Farm} from '../../services/properties/properties';
 
 export function outlineShapes({id, boundary}: Pick<Farm, 'id' | 'boundary'>): MapShape[] {
     return boundary ? [{id, boundary, outline: true}] : [];

@@ -1,4 +1,4 @@
-import {useSession} from '../../components/useSession';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import type {Customer} from '../../entities/Customer';
 import {Property} from '../../entities/Property';

@@ -1,10 +1,10 @@
 import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
-import {useRead} from '../../components/useRead';
+import {useRead} from '../../hooks/useRead';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {listReceipts} from '../../services/trade/receipts';
+import {listReceipts} from '../../services/receipts/receipts';
 import {receiptRow} from './receiptRow';
 
 export default function CustomerReceipts({customerId}: {customerId: string}) {

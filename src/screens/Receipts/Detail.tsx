@@ -1,20 +1,20 @@
 import {openStoredFile, StoredImage} from '../../components/attachments';
-import {Facts} from '../../components/Figures';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Summary} from '../../components/Summary';
+import {Facts} from '../../components/detail/Figures';
+import {Loaded} from '../../components/page/Loaded';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
+import {Summary} from '../../components/detail/Summary';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {formatPosition} from '../../components/trade/usePositionIfAny';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
 import {formatDate, formatPercent, joinDetails} from '../../locales/format';
 import {formatIn, massUnit} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
-import {readReceipt} from '../../services/trade/receipts';
+import {readReceipt} from '../../services/receipts/receipts';
 import {Discounts} from './Discounts';
 import {formatKg} from './receiptRow';
 

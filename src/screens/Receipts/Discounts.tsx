@@ -1,4 +1,4 @@
-import {Facts} from '../../components/Figures';
+import {Facts} from '../../components/detail/Figures';
 import {t} from '../../locales';
 import {formatPercent} from '../../locales/format';
 import {weigh, type Weighing} from '../../rules/trade/weighing';

@@ -5,7 +5,7 @@ import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {listReceipts} from '../../services/trade/receipts';
+import {listReceipts} from '../../services/receipts/receipts';
 import {layout} from '../../styles/layout';
 import {receiptRow} from './receiptRow';
 

@@ -1,6 +1,6 @@
-import type {RowProps} from '../../components/Row';
+import type {RowProps} from '../../components/lists/Row';
 import {formatNumber, joinDetails} from '../../locales/format';
-import type {ReceiptRow} from '../../services/trade/receipts';
+import type {ReceiptRow} from '../../services/receipts/receipts';
 
 /** Scale tickets are in kg, whatever unit the organisation reads its totals in. */
 export const formatKg = (kg: number) => `${formatNumber(kg, 0)} kg`;

@@ -1,8 +1,8 @@
-import {LanguageSection} from '../../components/LanguageSection';
-import {MenuGroups} from '../../components/MenuGroups';
-import {Parts} from '../../components/Parts';
-import {Screen} from '../../components/Screen';
-import {useSession} from '../../components/useSession';
+import {LanguageSection} from '../../components/settings/LanguageSection';
+import {MenuGroups} from '../../components/menus/MenuGroups';
+import {Parts} from '../../components/page/Parts';
+import {Screen} from '../../components/page/Screen';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 
 export default function Menu() {

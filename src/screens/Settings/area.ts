@@ -9,7 +9,7 @@ declare module '../../navigation/routes' {
 
 export const settingsArea = defineArea({
     tab: 'More',
-    screens: {'Settings/Menu': () => import('./Menu'), 'Settings/Organization': () => import('./OrganizationForm')},
+    screens: {'Settings/Menu': () => import('./Menu'), 'Settings/Organization': () => import('./Organization')},
     only: {'Settings/Organization': ['admin']},
     menu: [
         {

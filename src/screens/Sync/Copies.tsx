@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton} from '../../components/Buttons';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
-import {Status} from '../../components/Status';
-import {Text} from '../../components/Text';
+import {ActionButton} from '../../components/controls/Buttons';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
+import {Status} from '../../components/detail/Status';
+import {Text} from '../../components/text/Text';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {differingFields} from '../../entities/sync/records';
 import {t} from '../../locales';

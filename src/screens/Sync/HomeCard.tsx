@@ -1,5 +1,5 @@
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {syncNow} from '../../services/sync/scheduler';

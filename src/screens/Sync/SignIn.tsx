@@ -1,8 +1,8 @@
 import {EmailField, PasswordField} from '../../components/accounts/CredentialFields';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/detail/Banner';
 import {Form} from '../../components/form';
-import {Section} from '../../components/Section';
-import {useSession} from '../../components/useSession';
+import {Section} from '../../components/detail/Section';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {signInAgain} from '../../services/accounts/server';
 

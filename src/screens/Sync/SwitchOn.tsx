@@ -1,9 +1,9 @@
 import {AddressField} from '../../components/accounts/AddressField';
 import {PasswordField} from '../../components/accounts/CredentialFields';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/detail/Banner';
 import {Form, TextField} from '../../components/form';
-import {Section} from '../../components/Section';
-import {ownAddress} from '../../device/ownAddress';
+import {Section} from '../../components/detail/Section';
+import {ownAddress} from '../../device/network/ownAddress';
 import {t} from '../../locales';
 import {switchSyncOn} from '../../services/accounts/server';
 

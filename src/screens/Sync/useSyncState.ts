@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import {useRead} from '../../components/useRead';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {formatInstant} from '../../locales/format';
 import {readSyncCounts} from '../../services/sync/overview';

@@ -1,7 +1,7 @@
 import {TaskSection} from '../../components/tasks/TaskSection';
-import {useRead} from '../../components/useRead';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
-import {listTasks} from '../../services/farm/tasks';
+import {listTasks} from '../../services/tasks/tasks';
 
 export default function CustomerTasks({customerId}: {customerId: string}) {
     const tasks = useRead(listTasks, {customerId, done: false}).data;

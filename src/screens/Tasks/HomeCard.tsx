@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {TaskForm} from '../../components/tasks/TaskForm';
 import {TaskRow} from '../../components/tasks/TaskRow';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {today} from '../../services/clock';
-import {countTasks, listTasks} from '../../services/farm/tasks';
+import {today} from '../../services/session/clock';
+import {countTasks, listTasks} from '../../services/tasks/tasks';
 import {PermissionBanner} from './Reminders';
 
 const SHOWN = {limit: 3, offset: 0};

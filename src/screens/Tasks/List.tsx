@@ -2,20 +2,20 @@ import {EVERY_ROW} from '../../services/database';
 import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Chips} from '../../components/Chips';
-import {FilterBar} from '../../components/FilterBar';
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
+import {Chips} from '../../components/controls/Chips';
+import {FilterBar} from '../../components/lists/FilterBar';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/page/Screen';
 import {TaskForm} from '../../components/tasks/TaskForm';
 import {TaskRow} from '../../components/tasks/TaskRow';
-import {usePages} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {usePages} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {daysBetween} from '../../rules/dates';
-import {today} from '../../services/clock';
-import {listTasks, type TaskItem} from '../../services/farm/tasks';
+import {today} from '../../services/session/clock';
+import {listTasks, type TaskItem} from '../../services/tasks/tasks';
 import {layout} from '../../styles/layout';
 
 function headingOf({dueDate}: TaskItem): string {

@@ -1,25 +1,25 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ActionIcon} from '../../components/Buttons';
-import {Glyph} from '../../components/Glyph';
+import {ActionIcon} from '../../components/controls/Buttons';
+import {Glyph} from '../../components/text/Glyph';
 import {MapView} from '../../components/map/MapView';
-import {PagedList} from '../../components/PagedList';
-import {Row} from '../../components/Row';
-import {Text} from '../../components/Text';
-import {useRead} from '../../components/useRead';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {Text} from '../../components/text/Text';
+import {useRead} from '../../hooks/useRead';
 import {visitStatus} from '../../components/visits/visitStatus';
-import {timesOf} from '../../factories/visitWording';
+import {timesOf} from '../../factories/visits/visitWording';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {addDays} from '../../rules/dates';
 import {placeOf} from '../../rules/geo';
-import {today} from '../../services/clock';
-import {teamDay} from '../../services/farm/team';
+import {today} from '../../services/session/clock';
+import {teamDay} from '../../services/team/team';
 import {layout, useIsWide} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
-import {flagOf} from '../Farm/parts/flags';
+import {flagOf} from '../Visits/record/flags';
 import {AgentFilter, TeamScreen} from './TeamScreen';
 
 export default function Agenda({date = today(), agentId}: Routes['Team/Agenda']) {

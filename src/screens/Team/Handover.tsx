@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Chips} from '../../components/Chips';
-import {notifyWithUndo} from '../../components/feedback';
-import {SearchBox} from '../../components/FilterBar';
+import {Chips} from '../../components/controls/Chips';
+import {notifyWithUndo} from '../../components/overlays/feedback';
+import {SearchBox} from '../../components/lists/FilterBar';
 import {AgentField, CheckInput, FieldNote, Form, SelectField, useField} from '../../components/form';
-import {Hint} from '../../components/Hint';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {Hint} from '../../components/text/Hint';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import type {Routes} from '../../navigation/routes';
-import {fold} from '../../rules/text';
-import {handOver, type Handover as Values, portfolioOf, portfolios} from '../../services/farm/handover';
+import {fold} from '../../lib/text';
+import {handOver, type Handover as Values, portfolioOf, portfolios} from '../../services/team/handover';
 
 const SHOWN = 30;
 

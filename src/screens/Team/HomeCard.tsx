@@ -1,12 +1,12 @@
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {datesOf} from '../../rules/farm/tally';
-import {today} from '../../services/clock';
+import {datesOf} from '../../rules/visits/tally';
+import {today} from '../../services/session/clock';
 import {COUNT_LIMIT} from '../../services/database';
-import {countTeamDay, countToReview} from '../../services/farm/team';
+import {countTeamDay, countToReview} from '../../services/team/team';
 
 export default function HomeCard() {
     const {go} = useNavigator();
@@ -19,7 +19,7 @@ export default function HomeCard() {
                     <Row
                         icon="map-marker-multiple-outline"
                         title={t('team.inTheFieldToday')}
-                        subtitle={t('agenda.doneOf', day)}
+                        subtitle={t('visits.agenda.doneOf', day)}
                         onPress={() => go('Team/Agenda')}
                     />
                 )}

@@ -1,19 +1,19 @@
 import {View} from 'react-native';
 import {SelectInput} from '../../components/form';
-import {PagedList} from '../../components/PagedList';
-import {Row} from '../../components/Row';
-import {SplitView} from '../../components/SplitView';
-import {Status} from '../../components/Status';
-import {usePages} from '../../components/useRead';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {SplitView} from '../../components/page/SplitView';
+import {Status} from '../../components/detail/Status';
+import {usePages} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {datesOf} from '../../rules/farm/tally';
-import {today} from '../../services/clock';
-import {REVIEW_FILTERS, visitsToReview} from '../../services/farm/team';
+import {datesOf} from '../../rules/visits/tally';
+import {today} from '../../services/session/clock';
+import {REVIEW_FILTERS, visitsToReview} from '../../services/team/team';
 import {layout} from '../../styles/layout';
-import {flagOf, outcomeStatus} from '../Farm/parts/flags';
+import {flagOf, outcomeStatus} from '../Visits/record/flags';
 import {AgentFilter, PeriodFilter, TeamScreen} from './TeamScreen';
 
 export default function Reviews({period = 'last30', agentId, ...params}: Routes['Team/Reviews']) {

@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {Chips} from '../../components/Chips';
-import {FilterBar} from '../../components/FilterBar';
+import {Chips} from '../../components/controls/Chips';
+import {FilterBar} from '../../components/lists/FilterBar';
 import {SelectInput, useAgentOptions} from '../../components/form';
-import {Screen, type ScreenProps} from '../../components/Screen';
+import {Screen, type ScreenProps} from '../../components/page/Screen';
 import {t} from '../../locales';
 import {useNavigator, usePlace} from '../../navigation/context';
-import {PERIODS} from '../../rules/farm/tally';
+import {PERIODS} from '../../rules/visits/tally';
 import {layout} from '../../styles/layout';
 
 const VIEWS = ['Agenda', 'Results', 'Reviews'] as const;

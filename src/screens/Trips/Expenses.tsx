@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {openStoredFile, PhotoField, StoredImage} from '../../components/attachments';
-import {notifyWithUndo} from '../../components/feedback';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {ChoiceField, Form, MoneyField} from '../../components/form';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
 import {type Expense, EXPENSE_TYPES, type Trip} from '../../entities/Trip';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';
-import {newId} from '../../rules/ids';
-import {removeExpense, saveExpense} from '../../services/trade/trips';
+import {newId} from '../../lib/ids';
+import {removeExpense, saveExpense} from '../../services/trips/trips';
 
 export function Expenses({trip, mayEdit}: {trip: Trip; mayEdit: boolean}) {
     const [editing, setEditing] = useState<Partial<Expense> | null>(null);

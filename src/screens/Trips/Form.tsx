@@ -1,11 +1,11 @@
 import {CheckField, DateField, NumberField, RecordForm, TextField} from '../../components/form';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {useDocumentForm} from '../../components/trade/useDocumentForm';
-import {useSession} from '../../components/useSession';
+import {useSession} from '../../hooks/useSession';
 import {Trip} from '../../entities/Trip';
 import {t} from '../../locales';
-import {today} from '../../services/clock';
-import {myLastOdometer, startTrip} from '../../services/trade/trips';
+import {today} from '../../services/session/clock';
+import {myLastOdometer, startTrip} from '../../services/trips/trips';
 
 export default function TripForm({id}: {id?: string}) {
     const {user} = useSession();

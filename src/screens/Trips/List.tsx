@@ -2,12 +2,12 @@ import {View} from 'react-native';
 import {SelectInput, useAgentOptions} from '../../components/form';
 import {DocumentList} from '../../components/trade/DocumentList';
 import {StatusChips} from '../../components/trade/StatusChips';
-import {useSession} from '../../components/useSession';
+import {useSession} from '../../hooks/useSession';
 import {Trip, TRIP_STATUSES} from '../../entities/Trip';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {listTrips} from '../../services/trade/trips';
+import {listTrips} from '../../services/trips/trips';
 import {layout} from '../../styles/layout';
 import {tripRow, tripStatus} from './tripRow';
 

@@ -1,9 +1,9 @@
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
+import {Row} from '../../components/lists/Row';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {myOpenTrip} from '../../services/trade/trips';
+import {myOpenTrip} from '../../services/trips/trips';
 import {tripStatus} from './tripRow';
 
 export default function OpenTripCard() {

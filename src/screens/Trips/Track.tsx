@@ -1,6 +1,6 @@
-import {Hint} from '../../components/Hint';
+import {Hint} from '../../components/text/Hint';
 import {MapView} from '../../components/map/MapView';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import type {Trip} from '../../entities/Trip';
 import {t} from '../../locales';
 import {splitTrack} from '../../rules/trade/trips';

@@ -1,8 +1,8 @@
-import {report} from '../../components/feedback';
+import {report} from '../../components/overlays/feedback';
 import {type Fix, watchLocation} from '../../device/location';
 import {Trip} from '../../entities/Trip';
 import type {Session} from '../../services/session';
-import {extendTrack, myOpenTrip} from '../../services/trade/trips';
+import {extendTrack, myOpenTrip} from '../../services/trips/trips';
 
 /** A fix from a distant mast would draw a road that was never taken. */
 const WORST_ACCURACY_M = 200;

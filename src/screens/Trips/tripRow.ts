@@ -1,9 +1,9 @@
-import type {RowProps} from '../../components/Row';
-import type {StatusProps} from '../../components/Status';
+import type {RowProps} from '../../components/lists/Row';
+import type {StatusProps} from '../../components/detail/Status';
 import type {Trip} from '../../entities/Trip';
 import {t} from '../../locales';
 import {formatMoney, formatNumber, joinDetails} from '../../locales/format';
-import type {TripRow} from '../../services/trade/trips';
+import type {TripRow} from '../../services/trips/trips';
 
 const TONES = {open: 'info', closed: 'warning', approved: 'good', rejected: 'bad'} as const;
 

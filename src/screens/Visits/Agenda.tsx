@@ -1,18 +1,18 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ActionIcon} from '../../components/Buttons';
-import {Chips} from '../../components/Chips';
-import {FilterBar} from '../../components/FilterBar';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {useRead} from '../../components/useRead';
+import {ActionIcon} from '../../components/controls/Buttons';
+import {Chips} from '../../components/controls/Chips';
+import {FilterBar} from '../../components/lists/FilterBar';
+import {Loaded} from '../../components/page/Loaded';
+import {Screen} from '../../components/page/Screen';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {addDays, addMonths, type CalendarDate, daysBetween, mondayOf} from '../../rules/dates';
-import {loadAgenda} from '../../services/agenda/agenda';
-import {today} from '../../services/clock';
+import {loadAgenda} from '../../services/visits/agenda/agenda';
+import {today} from '../../services/session/clock';
 import {layout} from '../../styles/layout';
 import {DayView} from './agenda/DayView';
 import {ExportSheet} from './agenda/ExportSheet';
@@ -55,7 +55,7 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
 
     return (
         <Screen
-            title={t('agenda.title')}
+            title={t('visits.agenda.title')}
             subtitle={joinDetails(titles[view], owner.name)}
             body="fill"
             actions={[
@@ -65,22 +65,26 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                     onPress: () => setParams({date: undefined}),
                 },
                 mayPlan && {
-                    label: t('agenda.newVisit'),
+                    label: t('visits.agenda.newVisit'),
                     icon: 'plus',
                     onPress: () => go('Visits/Form', {...link, date: date < today() ? today() : date}),
                 },
             ]}
             menu={[
-                {label: t('routing.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due', link)},
+                {
+                    label: t('visits.route.due.title'),
+                    icon: 'account-clock-outline',
+                    onPress: () => go('Visits/Due', link),
+                },
                 mayPlan && {
-                    label: t('routing.week.title'),
+                    label: t('visits.route.week.title'),
                     icon: 'calendar-star-outline',
                     onPress: () => go('Visits/Week', {...link, date}),
                 },
                 ...(['unplanned', 'call', 'late'] as const).map(
                     mode =>
                         mayPlan && {
-                            label: t(`agenda.form.log.${mode}`),
+                            label: t(`visits.agenda.form.log.${mode}`),
                             icon: LOG_ICONS[mode],
                             onPress: () => go('Visits/Form', {...link, mode}),
                         },
@@ -88,7 +92,7 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                 mayPlan &&
                     view === 'day' &&
                     day?.visits.some(visit => visit.status === 'planned') && {
-                        label: t('agenda.moveDay'),
+                        label: t('visits.agenda.moveDay'),
                         icon: 'weather-pouring',
                         onPress: () => setSheet('move'),
                     },
@@ -98,9 +102,13 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                     onPress: () => go('Tasks/List'),
                 },
                 leadsTeam && {label: t('team.title'), icon: 'account-tie-outline', onPress: () => go('Team/Agenda')},
-                {label: t('agenda.exportCalendar'), icon: 'calendar-export-outline', onPress: () => setSheet('export')},
+                {
+                    label: t('visits.agenda.exportCalendar'),
+                    icon: 'calendar-export-outline',
+                    onPress: () => setSheet('export'),
+                },
                 mayPlan && {
-                    label: t('agenda.profile.title'),
+                    label: t('visits.agenda.profile.title'),
                     icon: 'home-clock-outline',
                     onPress: () => go('Visits/Hours', link),
                 },
@@ -108,18 +116,22 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
             <FilterBar>
                 <View style={styles.controls}>
                     <Chips
-                        label={t('agenda.view')}
-                        options={VIEWS.map(value => ({value, label: t(`agenda.views.${value}`)}))}
+                        label={t('visits.agenda.view')}
+                        options={VIEWS.map(value => ({value, label: t(`visits.agenda.views.${value}`)}))}
                         value={view}
                         onPress={value => setParams({view: value})}
                     />
                     <View style={[layout.fill, styles.arrows]}>
                         <ActionIcon
-                            label={t(`agenda.previous.${period}`)}
+                            label={t(`visits.agenda.previous.${period}`)}
                             icon="chevron-left"
                             onPress={() => turn(-1)}
                         />
-                        <ActionIcon label={t(`agenda.next.${period}`)} icon="chevron-right" onPress={() => turn(1)} />
+                        <ActionIcon
+                            label={t(`visits.agenda.next.${period}`)}
+                            icon="chevron-right"
+                            onPress={() => turn(1)}
+                        />
                     </View>
                     {owner.picker}
                 </View>

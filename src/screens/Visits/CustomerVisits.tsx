@@ -1,12 +1,12 @@
-import {Loaded} from '../../components/Loaded';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {Loaded} from '../../components/page/Loaded';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {visitsAroundToday} from '../../services/agenda/agenda';
+import {visitsAroundToday} from '../../services/visits/agenda/agenda';
 import {CustomerVisitRow} from './History';
 
 export default function CustomerVisits({customerId}: {customerId: string}) {
@@ -16,12 +16,16 @@ export default function CustomerVisits({customerId}: {customerId: string}) {
     const mayPlan = mayWrite(Visit, useSession().user.role);
     return (
         <Section
-            title={t('agenda.visits')}
+            title={t('visits.agenda.visits')}
             rows
-            emptyText={isEmpty && t('agenda.noneYet')}
+            emptyText={isEmpty && t('visits.agenda.noneYet')}
             actions={[
                 !isEmpty && {label: t('common.seeAll'), onPress: () => go('Visits/History', {customerId})},
-                mayPlan && {label: t('agenda.newVisit'), icon: 'plus', onPress: () => go('Visits/Form', {customerId})},
+                mayPlan && {
+                    label: t('visits.agenda.newVisit'),
+                    icon: 'plus',
+                    onPress: () => go('Visits/Form', {customerId}),
+                },
             ]}>
             <Loaded reading={reading}>
                 {visits => visits.map(visit => <CustomerVisitRow key={visit.id} visit={visit} />)}

@@ -1,7 +1,7 @@
 import {formatDate} from '../../locales/format';
-import {Row, type RowProps} from '../../components/Row';
+import {Row, type RowProps} from '../../components/lists/Row';
 import {type CalendarDate, weekdayOf} from '../../rules/dates';
-import {Glyph} from '../../components/Glyph';
+import {Glyph} from '../../components/text/Glyph';
 import {useAppTheme} from '../../styles/theme';
 
 /** Each weekday keeps one colour, in lists and on the map. */

@@ -1,26 +1,26 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {ActionSheet} from '../../components/ActionSheet';
-import type {Actions} from '../../components/feedback';
-import type {StatusProps} from '../../components/Status';
-import {useSession} from '../../components/useSession';
+import {ActionSheet} from '../../components/overlays/ActionSheet';
+import type {Actions} from '../../components/overlays/feedback';
+import type {StatusProps} from '../../components/detail/Status';
+import {useSession} from '../../hooks/useSession';
 import {CancelVisitSheet} from '../../components/visits/CancelVisitSheet';
 import {VisitRow} from '../../components/visits/VisitRow';
-import {openInMaps} from '../../device/links';
+import {openInMaps} from '../../device/runtime/links';
 import {mayWrite} from '../../entities/core/permissions';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {formatDuration} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {takesLunch, type Working} from '../../rules/visits/workingDay';
-import type {AgendaDay, AgendaVisit} from '../../services/agenda/agenda';
-import {today} from '../../services/clock';
+import type {AgendaDay, AgendaVisit} from '../../services/visits/agenda/agenda';
+import {today} from '../../services/session/clock';
 
 export function navigateAction({place, propertyName, customerName}: AgendaVisit): Actions[number] {
     return (
         place && {
-            label: t('routing.navigate'),
+            label: t('visits.route.navigate'),
             icon: 'navigation-variant-outline',
             onPress: () => openInMaps(place, propertyName ?? customerName),
         }
@@ -36,12 +36,12 @@ export function useVisitMenu() {
     const actionsOf = (visit: AgendaVisit): Actions => [
         navigateAction(visit),
         mayPlan && {
-            label: t('agenda.move'),
+            label: t('visits.agenda.move'),
             icon: 'calendar-edit-outline',
             onPress: () => go('Visits/Form', {id: visit.id}),
         },
         mayPlan && {
-            label: t('agenda.cancel'),
+            label: t('visits.agenda.cancel'),
             icon: 'calendar-remove-outline',
             destructive: true,
             onPress: () => setCancelling(visit),
@@ -51,7 +51,7 @@ export function useVisitMenu() {
         button: (visit: AgendaVisit, first: Actions = []): Actions[number] =>
             visit.status === 'planned' &&
             (mayPlan || !!visit.place) && {
-                label: t('agenda.actionsFor', {name: visit.customerName}),
+                label: t('visits.agenda.actionsFor', {name: visit.customerName}),
                 onPress: () => setMenu({visit, first}),
             },
         node: (
@@ -72,10 +72,10 @@ export function useVisitMenu() {
 export function warningsFor(visit: AgendaVisit, working: Working, clashName?: string, lateMin = 0): StatusProps[] {
     const labels = [
         clashName
-            ? t('agenda.clash', {name: clashName})
-            : lateMin > 0 && t('agenda.late', {duration: formatDuration(Math.ceil(lateMin))}),
-        takesLunch(visit, working) && t('agenda.takesLunch'),
-        !visit.place && visit.kind !== 'call' && t('agenda.noLocation'),
+            ? t('visits.agenda.clash', {name: clashName})
+            : lateMin > 0 && t('visits.agenda.late', {duration: formatDuration(Math.ceil(lateMin))}),
+        takesLunch(visit, working) && t('visits.agenda.takesLunch'),
+        !visit.place && visit.kind !== 'call' && t('visits.agenda.noLocation'),
     ];
     return labels.flatMap(label => (label ? [{label, tone: 'warning'}] : []));
 }

@@ -1,24 +1,24 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chips} from '../../components/Chips';
-import {notifyWithUndo} from '../../components/feedback';
-import {FilterBar} from '../../components/FilterBar';
+import {Chips} from '../../components/controls/Chips';
+import {notifyWithUndo} from '../../components/overlays/feedback';
+import {FilterBar} from '../../components/lists/FilterBar';
 import {SelectInput} from '../../components/form';
-import {Hint} from '../../components/Hint';
-import {PagedList} from '../../components/PagedList';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import type {StatusProps} from '../../components/Status';
-import {useRead} from '../../components/useRead';
+import {Hint} from '../../components/text/Hint';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import type {StatusProps} from '../../components/detail/Status';
+import {useRead} from '../../hooks/useRead';
 import {Tags} from '../../components/visits/VisitRow';
 import {t} from '../../locales';
 import {formatDate, formatKm} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {daysBetween} from '../../rules/dates';
-import {loadDay} from '../../services/agenda/agenda';
-import {today} from '../../services/clock';
-import {type DueCustomer, listDue, listDueNear, ownsCustomers, scheduleDue} from '../../services/due';
+import {loadDay} from '../../services/visits/agenda/agenda';
+import {today} from '../../services/session/clock';
+import {type DueCustomer, listDue, listDueNear, ownsCustomers, scheduleDue} from '../../services/visits/due';
 import {layout} from '../../styles/layout';
 import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
 import {linkedDate, useAgendaOwner} from './useAgendaOwner';
@@ -33,8 +33,8 @@ function lateness({reasons}: DueCustomer): StatusProps {
         return {label: t('common.today'), tone: 'warning'};
     }
     return days > 0
-        ? {label: t('routing.due.late', {count: days}), tone: 'bad'}
-        : {label: t('routing.due.soon', {count: -days}), tone: 'info'};
+        ? {label: t('visits.route.due.late', {count: days}), tone: 'bad'}
+        : {label: t('visits.route.due.soon', {count: -days}), tone: 'info'};
 }
 
 function readDue(agentId: string, nearDate: string | null): Promise<(DueCustomer & {addedKm?: number})[]> {
@@ -67,37 +67,40 @@ export default function Due(params: Routes['Visits/Due']) {
 
     async function schedule(customer: DueCustomer) {
         const undo = await scheduleDue(customer, {agentId, date}, isNear);
-        notifyWithUndo(t('routing.due.scheduled', {name: customer.name, date: when}), undo);
+        notifyWithUndo(t('visits.route.due.scheduled', {name: customer.name, date: when}), undo);
     }
 
     return (
         <Screen
-            title={t('routing.due.title')}
+            title={t('visits.route.due.title')}
             subtitle={name}
             body="fill"
             actions={[
                 mayPlan && {
-                    label: t('routing.week.title'),
+                    label: t('visits.route.week.title'),
                     icon: 'calendar-star-outline',
                     onPress: () => go('Visits/Week', link),
                 },
-                leadsTeam && {label: t('agenda.rules.title'), icon: 'tune', onPress: () => go('Visits/Rules')},
+                leadsTeam && {label: t('visits.agenda.rules.title'), icon: 'tune', onPress: () => go('Visits/Rules')},
             ]}>
             <FilterBar>
                 <Chips
-                    label={t('routing.due.order')}
+                    label={t('visits.route.due.order')}
                     options={[
-                        {value: false, label: t('routing.due.urgent')},
-                        {value: true, label: t(date === today() ? 'routing.due.nearToday' : 'routing.due.near')},
+                        {value: false, label: t('visits.route.due.urgent')},
+                        {
+                            value: true,
+                            label: t(date === today() ? 'visits.route.due.nearToday' : 'visits.route.due.near'),
+                        },
                     ]}
                     value={isNear}
                     onPress={near => setParams({near: near ? 'yes' : undefined})}
                 />
                 <View style={layout.wrap}>
-                    <Hint>{t('routing.due.day')}</Hint>
+                    <Hint>{t('visits.route.due.day')}</Hint>
                     <SelectInput
                         compact
-                        label={t('routing.due.day')}
+                        label={t('visits.route.due.day')}
                         options={[...new Set([...daysFrom(today(), DAYS_OFFERED), date])].map(value => ({
                             value,
                             label: dayName(value),
@@ -117,24 +120,24 @@ export default function Due(params: Routes['Visits/Due']) {
                             isNear
                                 ? {
                                       icon: 'map-marker-path',
-                                      title: t('routing.due.emptyNear'),
-                                      message: t('routing.due.emptyNearHint'),
+                                      title: t('visits.route.due.emptyNear'),
+                                      message: t('visits.route.due.emptyNearHint'),
                                       actions: [
                                           mayPlan && {
-                                              label: t('routing.setBase'),
+                                              label: t('visits.route.setBase'),
                                               onPress: () => go('Visits/Hours', link),
                                           },
                                       ],
                                   }
                                 : {
                                       icon: 'check-all',
-                                      title: t('routing.due.empty'),
+                                      title: t('visits.route.due.empty'),
                                       message: t(
                                           hasPortfolio
-                                              ? 'routing.due.emptyHint'
+                                              ? 'visits.route.due.emptyHint'
                                               : picker
-                                              ? 'routing.due.chooseAgent'
-                                              : 'routing.due.noCustomers',
+                                              ? 'visits.route.due.chooseAgent'
+                                              : 'visits.route.due.noCustomers',
                                       ),
                                       actions: [{label: t('customers.title'), onPress: () => go('Customers/List')}],
                                   }
@@ -145,7 +148,7 @@ export default function Due(params: Routes['Visits/Due']) {
                                 onPress={() => go('Customers/Detail', {id: customer.id})}
                                 actions={[
                                     mayPlan && {
-                                        label: t('routing.due.schedule', {name: customer.name, date: when}),
+                                        label: t('visits.route.due.schedule', {name: customer.name, date: when}),
                                         icon: 'calendar-plus-outline',
                                         onPress: () => schedule(customer),
                                     },
@@ -158,7 +161,7 @@ export default function Due(params: Routes['Visits/Due']) {
                                 ))}
                                 {customer.reasons.length > MOST_REASONS && (
                                     <Hint small>
-                                        {t('routing.due.more', {count: customer.reasons.length - MOST_REASONS})}
+                                        {t('visits.route.due.more', {count: customer.reasons.length - MOST_REASONS})}
                                     </Hint>
                                 )}
                                 <Tags
@@ -168,8 +171,8 @@ export default function Due(params: Routes['Visits/Due']) {
                                             tone: 'good',
                                         },
                                         lateness(customer),
-                                        {label: t('agenda.rules.class', {class: customer.class})},
-                                        !customer.property?.place && {label: t('agenda.noLocation')},
+                                        {label: t('visits.agenda.rules.class', {class: customer.class})},
+                                        !customer.property?.place && {label: t('visits.agenda.noLocation')},
                                     ]}
                                 />
                             </Row>

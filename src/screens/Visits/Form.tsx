@@ -1,19 +1,19 @@
 import type {UseFormReturn} from 'react-hook-form';
 import {ActionField} from '../../components/actions/ActionField';
-import {Chips} from '../../components/Chips';
+import {Chips} from '../../components/controls/Chips';
 import {CustomerField} from '../../components/customers/CustomerField';
-import {attempt, notify, notifyWithUndo} from '../../components/feedback';
+import {attempt, notify, notifyWithUndo} from '../../components/overlays/feedback';
 import {AgentField, Form, TextField} from '../../components/form';
-import {Hint} from '../../components/Hint';
-import {PropertyField} from '../../components/land/PropertyField';
-import {Section} from '../../components/Section';
-import {useSession} from '../../components/useSession';
+import {Hint} from '../../components/text/Hint';
+import {PropertyField} from '../../components/properties/PropertyField';
+import {Section} from '../../components/detail/Section';
+import {useSession} from '../../hooks/useSession';
 import {ReachField} from '../../components/visits/CancelVisitSheet';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {changeVisit} from '../../services/agenda/scheduling';
+import {changeVisit} from '../../services/visits/agenda/scheduling';
 import {
     addFromValues,
     defaultsFor,
@@ -38,8 +38,8 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
         <>
             {isNew && (
                 <Chips
-                    label={t('agenda.form.mode')}
-                    options={MODES.map(value => ({value, label: t(`agenda.form.modes.${value}`)}))}
+                    label={t('visits.agenda.form.mode')}
+                    options={MODES.map(value => ({value, label: t(`visits.agenda.form.modes.${value}`)}))}
                     value={mode}
                     onPress={chosen => chosen !== mode && setAll({...defaultsFor(chosen), mode: chosen})}
                 />
@@ -58,7 +58,7 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
                     />
                 )}
                 {mayAssign && <AgentField name="agentId" label={t('common.agent')} />}
-                <TextField name="purpose" label={t('agenda.form.purpose')} />
+                <TextField name="purpose" label={t('visits.agenda.form.purpose')} />
                 <ActionField />
             </Section>
             {mode === 'plan' && (
@@ -92,14 +92,17 @@ export default function VisitForm(params: Params) {
         if (values.mode === 'unplanned' || values.mode === 'late') {
             return () => replace('Visits/Detail', {id});
         }
-        const planned = t('agenda.form.planned', {count: visits.length, date: formatDate(date, 'weekdayDayMonth')});
+        const planned = t('visits.agenda.form.planned', {
+            count: visits.length,
+            date: formatDate(date, 'weekdayDayMonth'),
+        });
         notify(values.mode === 'call' ? t('common.saved') : planned);
         return back;
     }
 
     return (
         <Form
-            title={t(params.id ? 'agenda.form.editTitle' : 'agenda.newVisit')}
+            title={t(params.id ? 'visits.agenda.form.editTitle' : 'visits.agenda.newVisit')}
             draftKey={`visitPlan/${JSON.stringify(params)}`}
             load={() => loadValues(params)}
             save={save}

@@ -1,7 +1,7 @@
-import {PagedList} from '../../components/PagedList';
-import {Screen} from '../../components/Screen';
-import {usePages, useRecord} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {PagedList} from '../../components/lists/PagedList';
+import {Screen} from '../../components/page/Screen';
+import {usePages, useRecord} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {VisitRow} from '../../components/visits/VisitRow';
 import {mayWrite} from '../../entities/core/permissions';
 import {Customer} from '../../entities/Customer';
@@ -9,14 +9,14 @@ import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {type AgendaVisit, visitsOfCustomer} from '../../services/agenda/agenda';
+import {type AgendaVisit, visitsOfCustomer} from '../../services/visits/agenda/agenda';
 
 export function CustomerVisitRow({visit}: {visit: AgendaVisit}) {
     return (
         <VisitRow
             dated
             visit={visit}
-            title={visit.purpose || t(visit.kind === 'call' ? 'agenda.call' : 'agenda.visit')}
+            title={visit.purpose || t(visit.kind === 'call' ? 'visits.agenda.call' : 'visits.agenda.visit')}
         />
     );
 }
@@ -24,13 +24,13 @@ export function CustomerVisitRow({visit}: {visit: AgendaVisit}) {
 export default function History({customerId}: Routes['Visits/History']) {
     const {go} = useNavigator();
     const add = mayWrite(Visit, useSession().user.role) && {
-        label: t('agenda.newVisit'),
+        label: t('visits.agenda.newVisit'),
         icon: 'plus',
         onPress: () => go('Visits/Form', {customerId}),
     };
     return (
         <Screen
-            title={t('agenda.visits')}
+            title={t('visits.agenda.visits')}
             subtitle={useRecord(Customer, customerId).data?.name}
             actions={[add]}
             body="fill">
@@ -38,7 +38,7 @@ export default function History({customerId}: Routes['Visits/History']) {
                 pages={usePages(visitsOfCustomer, customerId)}
                 row={visit => <CustomerVisitRow visit={visit} />}
                 sectionOf={visit => visit.date.slice(0, 4)}
-                empty={{icon: 'calendar-blank-outline', title: t('agenda.noneYet'), actions: [add]}}
+                empty={{icon: 'calendar-blank-outline', title: t('visits.agenda.noneYet'), actions: [add]}}
             />
         </Screen>
     );

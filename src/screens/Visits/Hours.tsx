@@ -1,11 +1,11 @@
 import {CheckField, ChoiceField, FieldRow, Form, NumberField, TimeField} from '../../components/form';
-import {Hint} from '../../components/Hint';
+import {Hint} from '../../components/text/Hint';
 import {PositionField} from '../../components/map/PositionEntry';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/detail/Section';
 import {WorkProfile, workProfileId} from '../../entities/WorkProfile';
 import {t} from '../../locales';
 import type {Routes} from '../../navigation/routes';
-import {workingOf} from '../../services/agenda/agenda';
+import {workingOf} from '../../services/visits/agenda/agenda';
 import {saveRecord} from '../../services/database';
 import {useAgendaOwner} from './useAgendaOwner';
 import {weekdayOptions} from './weekdays';
@@ -15,31 +15,31 @@ export default function Hours(params: Routes['Visits/Hours']) {
     const id = workProfileId(agentId);
     return (
         <Form
-            title={t('agenda.profile.title')}
+            title={t('visits.agenda.profile.title')}
             subtitle={name}
             draftKey={`${WorkProfile.name}/${id}`}
             load={() => workingOf(agentId)}
             save={values => saveRecord(WorkProfile, {...values, id, agentId})}>
-            <Section title={t('agenda.profile.hours')}>
-                <ChoiceField name="weekdays" label={t('agenda.profile.weekdays')} options={weekdayOptions()} />
+            <Section title={t('visits.agenda.profile.hours')}>
+                <ChoiceField name="weekdays" label={t('visits.agenda.profile.weekdays')} options={weekdayOptions()} />
                 <FieldRow>
-                    <TimeField name="startMinute" label={t('agenda.profile.start')} />
-                    <TimeField name="endMinute" label={t('agenda.profile.end')} />
+                    <TimeField name="startMinute" label={t('visits.agenda.profile.start')} />
+                    <TimeField name="endMinute" label={t('visits.agenda.profile.end')} />
                 </FieldRow>
                 <FieldRow>
-                    <TimeField name="lunchMinute" label={t('agenda.profile.lunch')} />
+                    <TimeField name="lunchMinute" label={t('visits.agenda.profile.lunch')} />
                     <NumberField
                         name="lunchDurationMin"
-                        label={t('agenda.profile.lunchLength')}
+                        label={t('visits.agenda.profile.lunchLength')}
                         suffix="min"
-                        hint={t('agenda.profile.lunchHint')}
+                        hint={t('visits.agenda.profile.lunchHint')}
                     />
                 </FieldRow>
             </Section>
             <Section>
-                <PositionField name="base" label={t('agenda.profile.base')} />
-                <Hint>{t('agenda.profile.baseHint')}</Hint>
-                <CheckField name="returnsToBase" label={t('agenda.profile.returns')} />
+                <PositionField name="base" label={t('visits.agenda.profile.base')} />
+                <Hint>{t('visits.agenda.profile.baseHint')}</Hint>
+                <CheckField name="returnsToBase" label={t('visits.agenda.profile.returns')} />
             </Section>
         </Form>
     );

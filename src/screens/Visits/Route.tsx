@@ -1,16 +1,16 @@
 import {useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {EmptyState} from '../../components/EmptyState';
-import {attempt} from '../../components/feedback';
-import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {useRead} from '../../components/useRead';
+import {EmptyState} from '../../components/lists/EmptyState';
+import {attempt} from '../../components/overlays/feedback';
+import {Loaded} from '../../components/page/Loaded';
+import {Screen} from '../../components/page/Screen';
+import {useRead} from '../../hooks/useRead';
 import {locate, type LocationFailure} from '../../device/location';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {type AgendaDay, loadDay} from '../../services/agenda/agenda';
-import {today} from '../../services/clock';
+import {type AgendaDay, loadDay} from '../../services/visits/agenda/agenda';
+import {today} from '../../services/session/clock';
 import {navigateAction} from './DayRows';
 import {PlaceSheet} from './route/PlaceSheet';
 import {RouteSummary} from './route/RouteSummary';
@@ -41,29 +41,29 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
 
     return (
         <Screen
-            title={t('routing.title')}
+            title={t('visits.route.title')}
             subtitle={joinDetails(formatDate(day.date, 'weekdayDayMonth'), owner.name)}
             body="fill"
             actions={[hasStops && navigateAction(plan.stops[0].visit)]}
             menu={[
                 {
-                    label: t('routing.due.near'),
+                    label: t('visits.route.due.near'),
                     icon: 'map-marker-radius-outline',
                     onPress: () => go('Visits/Due', {...link, date: day.date, near: 'yes'}),
                 },
                 mayPlan &&
                     !!editor.restart && {
-                        label: t('routing.forgetRestart'),
+                        label: t('visits.route.forgetRestart'),
                         icon: 'restore',
                         onPress: editor.forgetRestart,
                     },
                 mayPlan && {
-                    label: t('agenda.profile.title'),
+                    label: t('visits.agenda.profile.title'),
                     icon: 'home-clock-outline',
                     onPress: () => go('Visits/Hours', link),
                 },
                 leadsTeam && {
-                    label: t('agenda.rules.title'),
+                    label: t('visits.agenda.rules.title'),
                     icon: 'road-variant',
                     onPress: () => go('Visits/Rules'),
                 },
@@ -88,11 +88,11 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                             ) : (
                                 <EmptyState
                                     icon="map-marker-path"
-                                    title={t('routing.empty')}
+                                    title={t('visits.route.empty')}
                                     actions={[
                                         mayPlan &&
                                             day.date >= today() && {
-                                                label: t('routing.due.title'),
+                                                label: t('visits.route.due.title'),
                                                 icon: 'account-clock-outline',
                                                 onPress: () => go('Visits/Due', {...link, date: day.date}),
                                             },
@@ -120,7 +120,7 @@ export default function Route(params: Routes['Visits/Route']) {
     const owner = useAgendaOwner(params.agentId);
     const reading = useRead(loadDay, owner.agentId, linkedDate(params.date));
     return (
-        <Loaded reading={reading} screenTitle={t('routing.title')}>
+        <Loaded reading={reading} screenTitle={t('visits.route.title')}>
             {day => <DayRoute key={day.date} day={day} owner={owner} opensBuilt={!!params.build && owner.mayPlan} />}
         </Loaded>
     );

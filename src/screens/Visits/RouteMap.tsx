@@ -5,7 +5,7 @@ import {t} from '../../locales';
 import type {LatLng} from '../../rules/geo';
 import type {DayPlan} from '../../rules/visits/dayPlan';
 import {finishPlace, type Working} from '../../rules/visits/workingDay';
-import type {AgendaVisit} from '../../services/agenda/agenda';
+import type {AgendaVisit} from '../../services/visits/agenda/agenda';
 import {layout, useIsWide} from '../../styles/layout';
 import {RADIUS, useAppTheme} from '../../styles/theme';
 
@@ -46,7 +46,7 @@ export function RouteMap({routes, working, others, onSelect}: Props) {
         const base = working.base && {
             ...working.base,
             id: 'base',
-            title: t('agenda.profile.base'),
+            title: t('visits.agenda.profile.base'),
             color: colors.onSurface,
         };
         const markers: MapMarker[] = base ? [base] : [];
@@ -78,7 +78,7 @@ export function RouteMap({routes, working, others, onSelect}: Props) {
     const map = (
         <MapView
             {...scene}
-            label={t('agenda.map')}
+            label={t('visits.agenda.map')}
             height={isWide ? undefined : INLINE_HEIGHT}
             onSelect={id => id !== 'base' && onSelect?.(id)}
         />

@@ -1,6 +1,6 @@
 import {FieldRow, NumberField, RecordForm} from '../../components/form';
-import {Section} from '../../components/Section';
-import {useSession} from '../../components/useSession';
+import {Section} from '../../components/detail/Section';
+import {useSession} from '../../hooks/useSession';
 import {CUSTOMER_CLASSES} from '../../entities/Customer';
 import {Organization} from '../../entities/Organization';
 import {t} from '../../locales';
@@ -8,30 +8,30 @@ import {t} from '../../locales';
 export default function Rules() {
     return (
         <RecordForm
-            title={t('agenda.rules.title')}
+            title={t('visits.agenda.rules.title')}
             entity={Organization}
             id={useSession().organization.id}
             draftKey="visitRules">
-            <Section title={t('agenda.rules.cadence')}>
+            <Section title={t('visits.agenda.rules.cadence')}>
                 <FieldRow>
                     {CUSTOMER_CLASSES.map(letter => (
                         <NumberField
                             key={letter}
                             name={`cadenceDays${letter}`}
-                            label={t('agenda.rules.class', {class: letter})}
-                            suffix={t('agenda.rules.days')}
+                            label={t('visits.agenda.rules.class', {class: letter})}
+                            suffix={t('visits.agenda.rules.days')}
                         />
                     ))}
                 </FieldRow>
             </Section>
-            <Section title={t('agenda.rules.roads')}>
+            <Section title={t('visits.agenda.rules.roads')}>
                 <FieldRow>
                     <NumberField
                         name="roadFactor"
-                        label={t('agenda.rules.factor')}
-                        hint={t('agenda.rules.factorHint')}
+                        label={t('visits.agenda.rules.factor')}
+                        hint={t('visits.agenda.rules.factorHint')}
                     />
-                    <NumberField name="speedKmh" label={t('agenda.rules.speed')} suffix="km/h" />
+                    <NumberField name="speedKmh" label={t('visits.agenda.rules.speed')} suffix="km/h" />
                 </FieldRow>
             </Section>
         </RecordForm>

@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
-import {Buttons} from '../../components/Buttons';
-import {Hint} from '../../components/Hint';
-import {Loaded} from '../../components/Loaded';
-import {Section} from '../../components/Section';
-import {useRead} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {Buttons} from '../../components/controls/Buttons';
+import {Hint} from '../../components/text/Hint';
+import {Loaded} from '../../components/page/Loaded';
+import {Section} from '../../components/detail/Section';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import {loadDay} from '../../services/agenda/agenda';
-import {today} from '../../services/clock';
+import {loadDay} from '../../services/visits/agenda/agenda';
+import {today} from '../../services/session/clock';
 import {layout} from '../../styles/layout';
 import {DayRows} from './DayRows';
 import {dayHeadline, keptVisits} from './dayTexts';
@@ -16,16 +16,16 @@ import {dayHeadline, keptVisits} from './dayTexts';
 export default function TodayCard() {
     const {go} = useNavigator();
     const reading = useRead(loadDay, useSession().user.id, today());
-    const add = {label: t('agenda.newVisit'), icon: 'plus', onPress: () => go('Visits/Form')};
-    const route = {label: t('routing.open'), icon: 'map-marker-path', onPress: () => go('Visits/Route')};
-    const due = {label: t('routing.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due')};
+    const add = {label: t('visits.agenda.newVisit'), icon: 'plus', onPress: () => go('Visits/Form')};
+    const route = {label: t('visits.route.open'), icon: 'map-marker-path', onPress: () => go('Visits/Route')};
+    const due = {label: t('visits.route.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due')};
     return (
-        <Section title={t('agenda.todaysVisits')} rows actions={[add]}>
+        <Section title={t('visits.agenda.todaysVisits')} rows actions={[add]}>
             <Loaded reading={reading}>
                 {day => (
                     <>
                         <View style={[layout.padded, styles.lead]}>
-                            <Hint>{keptVisits(day).length > 0 ? dayHeadline(day) : t('agenda.noneToday')}</Hint>
+                            <Hint>{keptVisits(day).length > 0 ? dayHeadline(day) : t('visits.agenda.noneToday')}</Hint>
                             <Buttons
                                 quiet={day.plan.stops.length === 0}
                                 actions={[day.plan.stops.length > 0 && route, due]}

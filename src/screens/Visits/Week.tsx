@@ -1,14 +1,14 @@
 import {useState} from 'react';
-import {Banner} from '../../components/Banner';
-import {Buttons} from '../../components/Buttons';
-import {notifyWithUndo} from '../../components/feedback';
-import {Loaded} from '../../components/Loaded';
-import {useLongWork} from '../../components/LongWork';
-import {Screen} from '../../components/Screen';
+import {Banner} from '../../components/detail/Banner';
+import {Buttons} from '../../components/controls/Buttons';
+import {notifyWithUndo} from '../../components/overlays/feedback';
+import {Loaded} from '../../components/page/Loaded';
+import {useLongWork} from '../../components/overlays/LongWork';
+import {Screen} from '../../components/page/Screen';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {acceptWeek, newVisitCount, proposeWeek, type WeekProposal} from '../../services/agenda/week';
+import {acceptWeek, newVisitCount, proposeWeek, type WeekProposal} from '../../services/visits/agenda/week';
 import {useAgendaOwner} from './useAgendaOwner';
 import {CustomerChoices, DayChoices} from './week/Choices';
 import {Preview} from './week/Preview';
@@ -25,24 +25,25 @@ export default function Week(params: Routes['Visits/Week']) {
     async function preview() {
         const request = choices.request();
         setProposal(
-            (await runLongWork(t('routing.week.planning'), onProgress => proposeWeek(request, onProgress))) ?? null,
+            (await runLongWork(t('visits.route.week.planning'), onProgress => proposeWeek(request, onProgress))) ??
+                null,
         );
     }
 
     async function accept(accepted: WeekProposal) {
         const undo = await acceptWeek(accepted);
         replace('Visits/Agenda', {...link, view: 'week', date: accepted.request.dates[0]});
-        notifyWithUndo(t('routing.week.accepted', {count: newVisitCount(accepted)}), undo);
+        notifyWithUndo(t('visits.route.week.accepted', {count: newVisitCount(accepted)}), undo);
     }
 
     if (proposal) {
         const actions = [
-            {label: t('routing.week.accept'), icon: 'check', onPress: () => accept(proposal)},
-            {label: t('routing.week.change'), onPress: () => setProposal(null)},
+            {label: t('visits.route.week.accept'), icon: 'check', onPress: () => accept(proposal)},
+            {label: t('visits.route.week.change'), onPress: () => setProposal(null)},
         ];
         return (
             <Screen
-                title={t('routing.week.title')}
+                title={t('visits.route.week.title')}
                 subtitle={name}
                 body="fill"
                 footer={<Buttons centred actions={actions} />}>
@@ -52,13 +53,18 @@ export default function Week(params: Routes['Visits/Week']) {
     }
     return (
         <Screen
-            title={t('routing.week.title')}
+            title={t('visits.route.week.title')}
             subtitle={name}
             footer={
                 <Buttons
                     centred
                     actions={[
-                        {label: t('routing.week.plan'), icon: 'map-marker-path', disabled: !isLoaded, onPress: preview},
+                        {
+                            label: t('visits.route.week.plan'),
+                            icon: 'map-marker-path',
+                            disabled: !isLoaded,
+                            onPress: preview,
+                        },
                     ]}
                 />
             }>
@@ -67,8 +73,9 @@ export default function Week(params: Routes['Visits/Week']) {
                     <>
                         {picker}
                         {!working.base && (
-                            <Banner action={{label: t('routing.setBase'), onPress: () => go('Visits/Hours', link)}}>
-                                {t('routing.noBase')}
+                            <Banner
+                                action={{label: t('visits.route.setBase'), onPress: () => go('Visits/Hours', link)}}>
+                                {t('visits.route.noBase')}
                             </Banner>
                         )}
                         <DayChoices choices={choices} />

@@ -20,6 +20,8 @@ declare module '../../navigation/routes' {
         'Visits/Due': {date?: string; agentId?: string; near?: string};
         /** `customerIds` are parted by commas; without them it starts from who is due. */
         'Visits/Week': {date?: string; agentId?: string; customerIds?: string; actionId?: string};
+        'Visits/Detail': {id: string; view?: string};
+        'Visits/Sign': {id: string};
         'Visits/Hours': {agentId?: string};
         'Visits/Rules': NoParams;
         'Visits/History': {customerId: string};
@@ -31,6 +33,8 @@ export const visitsArea = defineArea({
     screens: {
         'Visits/Agenda': () => import('./Agenda'),
         'Visits/Form': () => import('./Form'),
+        'Visits/Detail': () => import('./Detail'),
+        'Visits/Sign': () => import('./Sign'),
         'Visits/Route': () => import('./Route'),
         'Visits/Due': () => import('./Due'),
         'Visits/Week': () => import('./Week'),
@@ -40,6 +44,7 @@ export const visitsArea = defineArea({
     },
     only: {
         'Visits/Form': FIELD_STAFF,
+        'Visits/Sign': FIELD_STAFF,
         'Visits/Week': FIELD_STAFF,
         'Visits/Hours': FIELD_STAFF,
         'Visits/Rules': ['supervisor'],
@@ -47,17 +52,36 @@ export const visitsArea = defineArea({
     menu: [
         {
             route: 'Visits/Due',
-            title: 'routing.due.title',
+            title: 'visits.route.due.title',
             icon: 'account-clock-outline',
             group: 'work',
             order: 12,
             roles: FIELD_STAFF,
         },
-        {route: 'Visits/Hours', title: 'agenda.profile.title', icon: 'home-clock-outline', group: 'device', order: 15},
-        {route: 'Visits/Rules', title: 'agenda.rules.title', icon: 'road-variant', group: 'organization', order: 25},
+        {
+            route: 'Visits/Hours',
+            title: 'visits.agenda.profile.title',
+            icon: 'home-clock-outline',
+            group: 'device',
+            order: 15,
+        },
+        {
+            route: 'Visits/Rules',
+            title: 'visits.agenda.rules.title',
+            icon: 'road-variant',
+            group: 'organization',
+            order: 25,
+        },
     ],
     parts: {
-        home: [{order: 20, roles: FIELD_STAFF, load: () => import('./TodayCard')}],
+        briefing: [
+            {order: 10, load: () => import('./record/LastVisitCard')},
+            {order: 30, load: () => import('./record/CropsCard')},
+        ],
+        home: [
+            {order: 8, load: () => import('./InProgressCard')},
+            {order: 20, roles: FIELD_STAFF, load: () => import('./TodayCard')},
+        ],
         customer: [{order: 30, load: () => import('./CustomerVisits')}],
     },
 });

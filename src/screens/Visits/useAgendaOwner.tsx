@@ -1,5 +1,5 @@
 import {SelectInput, useAgentOptions} from '../../components/form';
-import {useSession} from '../../components/useSession';
+import {useSession} from '../../hooks/useSession';
 import {calendarDate} from '../../entities/core/fields';
 import {mayWrite} from '../../entities/core/permissions';
 import {Visit} from '../../entities/Visit';
@@ -7,7 +7,7 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {CalendarDate} from '../../rules/dates';
 import {actsAs} from '../../rules/roles';
-import {today} from '../../services/clock';
+import {today} from '../../services/session/clock';
 
 /** A date from a link, which may have been typed wrong. */
 export function linkedDate(date?: string): CalendarDate {

@@ -1,19 +1,19 @@
 import {useState} from 'react';
-import {FilterBar, SearchBox} from '../../components/FilterBar';
-import {PagedList} from '../../components/PagedList';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {usePages} from '../../components/useRead';
-import {useSession} from '../../components/useSession';
+import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {usePages} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
 import {RiskLegend, RiskStrip} from '../../components/windows/RiskStrip';
 import {mayWrite} from '../../entities/core/permissions';
 import {PlantingWindow} from '../../entities/PlantingWindow';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
-import {townLabel} from '../../services/land/municipalities';
-import {listWindows} from '../../services/land/windows';
-import {cropCycleName, describeCase, describeSpans} from '../../services/land/windowWords';
+import {townLabel} from '../../services/properties/municipalities';
+import {listWindows} from '../../services/windows/windows';
+import {cropCycleName, describeCase, describeSpans} from '../../services/windows/windowWords';
 
 export default function WindowList() {
     const {go} = useNavigator();

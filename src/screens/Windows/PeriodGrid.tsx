@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Chips} from '../../components/Chips';
+import {Chips} from '../../components/controls/Chips';
 import {FieldNote, useField} from '../../components/form';
-import {Hint} from '../../components/Hint';
-import {Text} from '../../components/Text';
+import {Hint} from '../../components/text/Hint';
+import {Text} from '../../components/text/Text';
 import {SEASON_PERIODS, ZARC_RISKS} from '../../components/windows/RiskStrip';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
-import {inChunks} from '../../rules/chunks';
-import {describeSpan, periodStart} from '../../services/land/windowWords';
+import {inChunks} from '../../lib/chunks';
+import {describeSpan, periodStart} from '../../services/windows/windowWords';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 
 const DAYS = ['1–10', '11–20', '21–31'];

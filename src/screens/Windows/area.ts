@@ -13,7 +13,7 @@ export const windowsArea = defineArea({
     tab: 'More',
     screens: {
         'Windows/List': () => import('./List'),
-        'Windows/Form': () => import('./WindowForm'),
+        'Windows/Form': () => import('./Form'),
         'Windows/Import': () => import('./Import'),
     },
     only: {'Windows/Form': FIELD_STAFF, 'Windows/Import': FIELD_STAFF},

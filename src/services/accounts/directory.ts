@@ -1,5 +1,5 @@
 import type {Instant} from '../../rules/dates';
-import {preference} from '../preferences';
+import {preference} from '../settings/preferences';
 import type {SecretHash} from './secretHash';
 
 /** Someone who can sign in on this device. It is kept outside the database, so it is never synced or backed up. */

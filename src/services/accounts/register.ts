@@ -3,7 +3,7 @@ import {name} from '../../entities/core/fields';
 import {parse} from '../../entities/core/parse';
 import {Organization} from '../../entities/Organization';
 import {emailAddress, newPassword, User} from '../../entities/User';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {refuse} from '../../rules/refusal';
 import {openStore} from '../database/store';
 import {writeAs} from '../database/writer';

@@ -1,6 +1,6 @@
 import {toHex} from '@exodus/bytes/hex.js';
 import {v4} from 'uuid';
-import {stretchPassword} from '../../device/passwordHash';
+import {stretchPassword} from '../../device/crypto/passwordHash';
 
 const ROUNDS = 600_000;
 

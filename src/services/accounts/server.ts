@@ -1,11 +1,11 @@
 import {z} from 'zod';
-import {ownAddress} from '../../device/ownAddress';
+import {ownAddress} from '../../device/network/ownAddress';
 import {parse} from '../../entities/core/parse';
 import {Organization} from '../../entities/Organization';
 import {type AccessReply, registerRequest, resetCodeRequest} from '../../entities/sync/protocol';
-import {derivedId} from '../../rules/ids';
+import {derivedId} from '../../lib/ids';
 import {forbid, refuse} from '../../rules/refusal';
-import {parseServerAddress} from '../../rules/serverAddress';
+import {parseServerAddress} from '../../rules/input/serverAddress';
 import {updateRecord} from '../database';
 import {openStore} from '../database/store';
 import {currentSession} from '../session';

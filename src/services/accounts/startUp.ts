@@ -1,9 +1,9 @@
 import {createStore} from 'zustand/vanilla';
 import {claimDatabases} from '../../device/database';
-import {canStoreData} from '../../device/runMemory';
+import {canStoreData} from '../../device/storage/runMemory';
 import {currentLanguage, type Language} from '../../locales/language';
 import {Refusal, refuse} from '../../rules/refusal';
-import {chooseLanguage, restoreLanguage} from '../language';
+import {chooseLanguage, restoreLanguage} from '../settings/language';
 import {endSession, sessionState} from '../session';
 import {clearDemo, interruptedDemoRole, openDemo} from './demo';
 import {lastSignedIn} from './directory';

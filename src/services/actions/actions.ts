@@ -6,7 +6,7 @@ import {Visit} from '../../entities/Visit';
 import {formatDate} from '../../locales/format';
 import {addDays, type CalendarDate} from '../../rules/dates';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
-import {defineDueSource, type DueReason} from '../due/source';
+import {defineDueSource, type DueReason} from '../visits/due/source';
 import {currentSession, isAgent} from '../session';
 import {firstMembers, inSegment, namesIn} from './segment';
 

@@ -6,7 +6,7 @@ import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Property} from '../../entities/Property';
 import type {Segment} from '../../entities/TacticalAction';
 import {User} from '../../entities/User';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {shownNeeds} from '../insights/needs';
 

@@ -1,7 +1,7 @@
 import type {Origin} from '../../factories/backup/backupFile';
-import {makesFullBackup} from '../../rules/backups';
+import {makesFullBackup} from '../../rules/files/backups';
 import {dateAt, daysBetween, type Instant} from '../../rules/dates';
-import {preference} from '../preferences';
+import {preference} from '../settings/preferences';
 import {currentSession} from '../session';
 
 const lastBackupOf = (orgId: string) => preference<Instant>(`last-backup/${orgId}`);

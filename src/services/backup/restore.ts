@@ -1,10 +1,10 @@
-import {sha256} from '../../device/digest';
-import {fileStore} from '../../device/fileStore';
+import {sha256} from '../../device/crypto/digest';
+import {fileStore} from '../../device/files/fileStore';
 import {Organization, User} from '../../entities';
 import type {AnyRecord, Entity, Stamp} from '../../entities/core/entity';
 import {damaged} from '../../factories/backup/archive';
 import {type Backup, countRecords} from '../../factories/backup/backupFile';
-import {type Outcome, outcomeOnDevice, outcomeWithServer} from '../../rules/backups';
+import {type Outcome, outcomeOnDevice, outcomeWithServer} from '../../rules/files/backups';
 import {forbid, refuse} from '../../rules/refusal';
 import {putRecords} from '../database/put';
 import {rawSql, render, sql} from '../database/sql';

@@ -1,7 +1,7 @@
 import {beforeEach, expect, test} from 'vitest';
 import {backupBytes, openBackupBytes} from '../../../testing/backups';
 import {openEmptyWorkspace} from '../../../testing/workspace';
-import {keyValues} from '../../device/keyValues';
+import {keyValues} from '../../device/storage/keyValues';
 import {Organization} from '../../entities';
 import {createOrganization} from '../accounts/register';
 import {signIn} from '../accounts/signIn';

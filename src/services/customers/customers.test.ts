@@ -11,7 +11,7 @@ import {
     SalesOrder,
     Visit,
 } from '../../entities';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db, sql} from '../database';
 import {deleteCustomer, listCustomers, saveCustomer} from './customers';
 

@@ -1,8 +1,8 @@
 import {Customer} from '../../entities/Customer';
 import {bareTaxId} from '../../rules/input/taxId';
-import {nearWords, type Vocabulary, vocabularyOf} from '../../rules/nearWords';
-import {fold} from '../../rules/text';
-import {localPhone, plainWords} from '../../rules/words';
+import {nearWords, type Vocabulary, vocabularyOf} from '../../rules/customers/nearWords';
+import {fold} from '../../lib/text';
+import {localPhone, plainWords} from '../../rules/customers/words';
 import {allOf, db, joinSql, type Page, paged, rawSql, type Sql, sql} from '../database';
 import {currentSession, isAgent, type Session} from '../session';
 import {CustomerWord} from './words';

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {Customer} from '../../entities/Customer';
 import {bareTaxId} from '../../rules/input/taxId';
-import {localPhone, searchWords} from '../../rules/words';
+import {localPhone, searchWords} from '../../rules/customers/words';
 import {defineProjection} from '../database/localTable';
 
 /** Each word that finds a customer, beside all of them, so that a search of several words needs no join. */

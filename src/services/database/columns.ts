@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {Row, SqlValue} from '../../device/sqliteEngine';
+import type {Row, SqlValue} from '../../device/database/engine';
 import type {Table} from '../../entities/core/entity';
 import {bareField} from '../../entities/core/fields';
 

@@ -57,8 +57,8 @@ describe('the write path', () => {
         expect(await seen).toEqual([]);
     });
 
-    test('a sealed store refuses every write', async () => {
-        workspace.store.seal();
+    test('a read-only store refuses every write', async () => {
+        workspace.store.makeReadOnly();
         await expect(addCustomer()).rejects.toThrow('errors.demo');
     });
 

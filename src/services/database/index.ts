@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
-import {byId, remembered} from '../../rules/lists';
+import {byId, memoize} from '../../lib/lists';
 import {currentSession} from '../session';
 import {createReader, type Reader} from './reader';
 import {type Sql, sql} from './sql';
@@ -36,7 +36,7 @@ export async function rehearse<Result>(work: (transaction: Transaction) => Promi
     return rehearseAs(store, actor, work);
 }
 
-const loaderOf = remembered(
+const loaderOf = memoize(
     (entity: Entity) =>
         new DataLoader(
             async (ids: readonly string[]) => {

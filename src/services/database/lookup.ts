@@ -1,6 +1,6 @@
 import type {Loader} from '../../entities/core/batchLookup';
 import type {AnyRecord} from '../../entities/core/entity';
-import {inChunks} from '../../rules/chunks';
+import {inChunks} from '../../lib/chunks';
 import {createReader} from './reader';
 import {rawSql, sql} from './sql';
 import type {Run} from './store';

@@ -1,5 +1,5 @@
 import {DataSource, type EntitySchema} from 'typeorm';
-import type {Engine, SqlValue} from '../../device/sqliteEngine';
+import type {Engine, SqlValue} from '../../device/database/engine';
 import * as migrations from '../../migrations';
 
 type Done = (result: unknown) => void;

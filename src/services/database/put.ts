@@ -1,7 +1,7 @@
-import type {SqlValue} from '../../device/sqliteEngine';
+import type {SqlValue} from '../../device/database/engine';
 import {type AnyRecord, customerIdOf, type Entity, type Stamp, type Table} from '../../entities/core/entity';
-import {inChunks} from '../../rules/chunks';
-import {remembered} from '../../rules/lists';
+import {inChunks} from '../../lib/chunks';
+import {memoize} from '../../lib/lists';
 import {columnsOf, encode} from './columns';
 import type {LocalTable, Projection} from './localTable';
 import {rawSql, render, sql} from './sql';
@@ -20,7 +20,7 @@ export async function putRows(connection: Connection, table: Table, rows: readon
     const columns = columnsOf(table);
     const head = `INSERT OR REPLACE INTO "${table.name}" (${columns.map(([name]) => `"${name}"`)}) VALUES `;
     const placeholders = `(${columns.map(() => '?')})`;
-    const statementFor = remembered((count: number) => head + Array(count).fill(placeholders));
+    const statementFor = memoize((count: number) => head + Array(count).fill(placeholders));
     const [names, kinds] = [columns.map(([name]) => name), columns.map(([, kind]) => kind)];
     for (const chunk of inChunks(rows, Math.floor(MAX_VARIABLES / columns.length))) {
         const params = new Array<SqlValue>(chunk.length * names.length);

@@ -1,6 +1,6 @@
 import type {Loader} from '../../entities/core/batchLookup';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
-import {byId, remembered} from '../../rules/lists';
+import {byId, memoize} from '../../lib/lists';
 import {createLoader} from './lookup';
 import {projectionsOf, putRecords} from './put';
 import type {Connection, Run} from './store';
@@ -22,8 +22,8 @@ function isReadBy(statement: string, entity: Entity): boolean {
 /** A rehearsal is going to be rolled back, so it stores a table's records only if a query asks for that table. */
 export function createSaved(connection: Connection, isRehearsal: boolean): Saved {
     const stored = createLoader(connection.run);
-    const unindexedOf = remembered((_entity: Entity): AnyRecord[] => []);
-    const indexOf = remembered((_entity: Entity) => new Map<string, AnyRecord>());
+    const unindexedOf = memoize((_entity: Entity): AnyRecord[] => []);
+    const indexOf = memoize((_entity: Entity) => new Map<string, AnyRecord>());
     const unstored = new Set<Entity>();
 
     /** Indexed only when asked for, which the last table of an import never is. */

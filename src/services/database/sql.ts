@@ -1,4 +1,4 @@
-import type {SqlValue} from '../../device/sqliteEngine';
+import type {SqlValue} from '../../device/database/engine';
 import type {Scope, Table} from '../../entities/core/entity';
 import {OPEN_VISIT_STATUSES} from '../../entities/Visit';
 import type {Actor} from '../../rules/roles';

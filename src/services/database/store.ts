@@ -1,6 +1,6 @@
 import {Semaphore} from 'async-mutex';
 import {openDatabase} from '../../device/database';
-import type {Engine, Row, SqlValue} from '../../device/sqliteEngine';
+import type {Engine, Row, SqlValue} from '../../device/database/engine';
 import type {Table} from '../../entities/core/entity';
 import * as migrations from '../../migrations';
 import {forbid} from '../../rules/refusal';
@@ -24,7 +24,7 @@ export interface Store {
     /** Inside `work`, use only the connection that it is given: anything else would wait for the lock for ever. */
     transact<Result>(work: (connection: Connection) => Promise<Result>, origin?: Origin): Promise<Result>;
     /** From now on every transaction is refused. This is the demo's block. */
-    seal(): void;
+    makeReadOnly(): void;
     onChange(listener: ChangeListener): () => void;
     close(): Promise<void>;
 }
@@ -66,7 +66,7 @@ function storeOn(engine: Engine, name: string): Store {
     const lock = new Semaphore(READS_AT_ONCE);
     const listeners = new Set<ChangeListener>();
     const run: Run = async (sql, params = []) => engine.run(sql, params);
-    let sealed = false;
+    let isReadOnly = false;
     let turnsAlone = 0;
 
     function alone<Result>(work: () => Result | Promise<Result>): Promise<Result> {
@@ -81,7 +81,7 @@ function storeOn(engine: Engine, name: string): Store {
     };
 
     async function transact<Result>(work: (connection: Connection) => Promise<Result>, origin: Origin = 'system') {
-        if (sealed) {
+        if (isReadOnly) {
             forbid('errors.demo');
         }
         const touched = new Set<string>();
@@ -107,7 +107,7 @@ function storeOn(engine: Engine, name: string): Store {
         name,
         run: read,
         transact,
-        seal: () => void (sealed = true),
+        makeReadOnly: () => void (isReadOnly = true),
         onChange(listener) {
             listeners.add(listener);
             return () => void listeners.delete(listener);

@@ -1,9 +1,9 @@
 // Every projection and local table.
 export {CustomerWord} from '../customers/words';
-export {KeptReport} from '../farm/keptReportTable';
+export {KeptReport} from '../visits/record/keptReportTable';
 export {PlanApplication, PlanPlot} from '../harvest/projections';
 export {VisitStage} from '../harvest/sightings';
 export {ChecklistName} from '../projects/checklistNames';
 export {Instalment} from '../projects/instalments';
 export {SyncLink, SyncRefusal, SyncUpload, SeenReview} from '../sync/tables';
-export {OrderedLine} from '../trade/orderLines';
+export {OrderedLine} from '../orders/orderLines';

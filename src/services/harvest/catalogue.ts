@@ -3,10 +3,10 @@ import {Crop} from '../../entities/Crop';
 import type {PlanInput} from '../../entities/HarvestPlan';
 import {InputPackage} from '../../entities/InputPackage';
 import {Product} from '../../entities/Product';
-import {byId} from '../../rules/lists';
+import {byId} from '../../lib/lists';
 import {inputsCostCents} from '../../rules/harvest/inputs';
-import {fold} from '../../rules/text';
-import {today} from '../clock';
+import {fold} from '../../lib/text';
+import {today} from '../session/clock';
 import {db, sql, write} from '../database';
 import {atCataloguePrices} from './costing';
 

@@ -3,7 +3,7 @@ import {openFarm} from '../../../testing/harvest';
 import {statementsOf} from '../../../testing/statements';
 import {openSampleWorkspace} from '../../../testing/workspace';
 import {Customer, HarvestPlan} from '../../entities';
-import {byId} from '../../rules/lists';
+import {byId} from '../../lib/lists';
 import {db, sql, updateRecord} from '../database';
 import {checkCopy, previewCopy, totalToCopy} from './copyPreview';
 import {copyPlans, undoCopy} from './copySeason';

@@ -1,6 +1,6 @@
 import {HarvestPlan} from '../../entities/HarvestPlan';
-import {inChunks} from '../../rules/chunks';
-import {byId, groupBy} from '../../rules/lists';
+import {inChunks} from '../../lib/chunks';
+import {byId, groupBy} from '../../lib/lists';
 import type {Problem} from '../../rules/refusal';
 import {sql, type Transaction, write} from '../database';
 import {ALREADY_PLANNED, type OnProgress} from './copyPreview';

@@ -4,7 +4,7 @@ import {Municipality} from '../../entities/Municipality';
 import type {DoseUnit} from '../../entities/Product';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {User} from '../../entities/User';
-import {byId, groupBy} from '../../rules/lists';
+import {byId, groupBy} from '../../lib/lists';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {isAgent} from '../session';

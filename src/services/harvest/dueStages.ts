@@ -2,7 +2,7 @@ import {Visit} from '../../entities/Visit';
 import {addDays} from '../../rules/dates';
 import {keyStageDue} from '../../rules/harvest/stages';
 import {db, sql} from '../database';
-import {defineDueSource} from '../due/source';
+import {defineDueSource} from '../visits/due/source';
 import {findPlans} from './plans';
 
 const WEIGHT = 25;

@@ -12,7 +12,7 @@ import {
 } from '../../entities';
 import {explain} from '../../locales';
 import {starterCropId} from '../../rules/harvest/starterCrops';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {fromStored, HA_PER, toStored} from '../../rules/units';
 import {db, removeRecord, saveRecord, sql, updateRecord} from '../database';
 import {keyStagesDue} from './dueStages';

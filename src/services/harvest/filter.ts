@@ -1,7 +1,7 @@
 import {Customer} from '../../entities/Customer';
 import type {PlanStatus} from '../../rules/harvest/plan';
 import type {Season} from '../../rules/seasons';
-import {fold} from '../../rules/text';
+import {fold} from '../../lib/text';
 import {allOf, contains, type Sql, sql} from '../database';
 import {PlanOutlook} from './outlook';
 

@@ -8,7 +8,7 @@ import type {NamedBytes} from '../../rules/files';
 import {marginGrid} from '../../rules/harvest/economics';
 import {refuse} from '../../rules/refusal';
 import type {Season} from '../../rules/seasons';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db} from '../database';
 import {currentSession} from '../session';
 import {type PlanDetail, planDetail} from './detail';

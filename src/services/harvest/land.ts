@@ -2,7 +2,7 @@ import {landOf} from '../../entities/checks/harvest';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
-import {groupBy} from '../../rules/lists';
+import {groupBy} from '../../lib/lists';
 import {type Land, overusesOf} from '../../rules/harvest/landUse';
 import type {Season} from '../../rules/seasons';
 import {db, type Reader, type Sql, sql} from '../database';

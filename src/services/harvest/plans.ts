@@ -1,10 +1,10 @@
 import type {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
-import {byId} from '../../rules/lists';
+import {byId} from '../../lib/lists';
 import {type DatedStage, type StageCalendar, stageCalendar, stageOn} from '../../rules/harvest/stages';
 import {type Season, seasonOf, shiftSeason} from '../../rules/seasons';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {listCrops} from './catalogue';
 import {matching, type PlanFilter} from './filter';

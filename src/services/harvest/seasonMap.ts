@@ -2,7 +2,7 @@ import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
 import type {CalendarDate} from '../../rules/dates';
 import {type Boundary, innerPoint, type LatLng} from '../../rules/geo';
-import {byId} from '../../rules/lists';
+import {byId} from '../../lib/lists';
 import {stageOn} from '../../rules/harvest/stages';
 import {db, sql} from '../database';
 import {matching, type PlanFilter, plansWithCustomers} from './filter';

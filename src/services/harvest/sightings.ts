@@ -3,7 +3,7 @@ import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {StageSighting} from '../../entities/StageSighting';
 import {Visit} from '../../entities/Visit';
 import {addDays} from '../../rules/dates';
-import {groupBy} from '../../rules/lists';
+import {groupBy} from '../../lib/lists';
 import type {Sighting} from '../../rules/harvest/stages';
 import {defineProjection} from '../database/localTable';
 import type {Reader} from '../database/reader';

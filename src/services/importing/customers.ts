@@ -19,7 +19,7 @@ import {CUSTOMER_ALIASES, GROWER_COLUMNS, PROPERTY_ALIASES} from './customerColu
 import {type FarmRow, putFarms} from './farms';
 import {putGrowers} from './growers';
 import {defineImporter} from './importer';
-import {groupBy} from '../../rules/lists';
+import {groupBy} from '../../lib/lists';
 
 const STATUSES: Choices<Customer['status']> = {
     prospect: [

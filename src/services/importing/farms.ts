@@ -1,11 +1,11 @@
 import {Municipality, municipalityId} from '../../entities/Municipality';
 import {Property} from '../../entities/Property';
 import {t} from '../../locales';
-import {newId} from '../../rules/ids';
-import {plainWords} from '../../rules/words';
+import {newId} from '../../lib/ids';
+import {plainWords} from '../../rules/customers/words';
 import {sql} from '../database';
 import {type Change, type ImportJob, type Matched, storedIds} from './importer';
-import {addTo, groupBy, remembered} from '../../rules/lists';
+import {addTo, groupBy, memoize} from '../../lib/lists';
 
 export interface FarmRow {
     line: number;
@@ -35,7 +35,7 @@ async function putTowns(rows: FarmRow[], job: ImportJob): Promise<Map<number, st
     const byName = groupBy<string, {id: string; state: string}>(await job.tx.find(Municipality), town =>
         plainWords((town as Municipality).name),
     );
-    const words = remembered(plainWords);
+    const words = memoize(plainWords);
     const created = new Map<string, Change<typeof Municipality>>();
     const ids = new Map<number, string>();
     for (const row of rows) {
@@ -79,7 +79,7 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
 
     const changes: Change<typeof Property>[] = [];
     const matched = new Map<number, Matched>();
-    const words = remembered(plainWords);
+    const words = memoize(plainWords);
     for (const row of rows) {
         const {line, areaHa, point} = row;
         const customerId = row.customer.id;

@@ -2,11 +2,11 @@ import type {DraftOf} from '../../entities/core/entity';
 import {Customer} from '../../entities/Customer';
 import {Property} from '../../entities/Property';
 import {User} from '../../entities/User';
-import {newId} from '../../rules/ids';
-import {localPhone, plainWords} from '../../rules/words';
+import {newId} from '../../lib/ids';
+import {localPhone, plainWords} from '../../rules/customers/words';
 import {sql} from '../database';
 import type {Change, ImportJob, Matched} from './importer';
-import {addTo, groupBy, remembered, rememberedLast} from '../../rules/lists';
+import {addTo, groupBy, memoize, memoizeLast} from '../../lib/lists';
 
 type Fields = Partial<DraftOf<typeof Customer>>;
 
@@ -34,7 +34,7 @@ const agree = (a: string, b: string) => !a || !b || a === b;
 
 async function ownerFinder(job: ImportJob) {
     const users = await job.tx.find(User);
-    const named = remembered((text: string) => {
+    const named = memoize((text: string) => {
         const words = plainWords(text);
         const exact = users.filter(user => user.email === text.toLowerCase() || plainWords(user.name) === words);
         return exact.length > 0 ? exact : users.filter(user => plainWords(user.name).startsWith(`${words} `));
@@ -76,7 +76,7 @@ export async function putGrowers<Row extends GrowerRow>(
     const byTaxId = groupBy(stored, known => known.taxId);
     const byName = groupBy(stored, known => known.name);
     const ownerOf = await ownerFinder(job);
-    const local = remembered(localPhone);
+    const local = memoize(localPhone);
     let farms: Set<string> | undefined;
 
     async function namesakesOf(row: Row, name: string): Promise<Known[]> {
@@ -98,7 +98,7 @@ export async function putGrowers<Row extends GrowerRow>(
 
     const changes: Change<typeof Customer>[] = [];
     const matched = new Map<number, Matched>();
-    const words = rememberedLast(plainWords);
+    const words = memoizeLast(plainWords);
     for (const row of rows) {
         const name = words(row.name) || row.name;
         if (/^[\d ]+$/.test(name)) {

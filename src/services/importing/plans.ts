@@ -7,15 +7,15 @@ import {formatArea} from '../../locales/measures';
 import {addDays, type CalendarDate, daysBetween} from '../../rules/dates';
 import {cropNamed} from '../../rules/harvest/starterCrops';
 import {isUnusualYield} from '../../rules/harvest/yields';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {seasonOf} from '../../rules/seasons';
 import {tidy} from '../../rules/units';
-import {plainWords} from '../../rules/words';
+import {plainWords} from '../../rules/customers/words';
 import {sql} from '../database';
 import {putFarms} from './farms';
 import {putGrowers} from './growers';
 import {type Change, defineImporter, type ImportJob, type Matched, storedIds} from './importer';
-import {groupBy, remembered} from '../../rules/lists';
+import {groupBy, memoize} from '../../lib/lists';
 import {PLAN_COLUMNS, type PlanRow} from './planColumns';
 
 const CROP_CYCLE = / (safrinha|verao|inverno|[12][ao]? safra|(primeira|segunda) safra|(first|second|1st|2nd) crop)$/;
@@ -25,7 +25,7 @@ const MOVED_WITHIN_DAYS = 60;
 
 /** Finds the crop that a cell names: "Milho safrinha" is maize, as a second crop. */
 export function cropFinder(crops: Crop[]) {
-    return remembered(text => {
+    return memoize(text => {
         const words = plainWords(text);
         const crop =
             cropNamed(crops, text) ?? cropNamed(crops, words) ?? cropNamed(crops, words.replace(CROP_CYCLE, ''));

@@ -5,9 +5,9 @@ import {type Choices, choiceColumn, textColumn, wordFor} from '../../factories/s
 import {t} from '../../locales';
 import {formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {fromCents, toCents} from '../../rules/money';
-import {fold} from '../../rules/text';
+import {fold} from '../../lib/text';
 import {type Change, defineImporter} from './importer';
-import {groupBy} from '../../rules/lists';
+import {groupBy} from '../../lib/lists';
 
 const CATEGORIES: Choices<ProductCategory> = {
     seed: ['Seed, seeds', 'Semente, sementes'],

@@ -7,12 +7,12 @@ import {
     type Table,
     type TableChoices,
 } from '../../factories/sheets/readTable';
-import type {Sheet} from '../../factories/sheets/sheet';
+import type {Worksheet} from '../../factories/sheets/sheet';
 import {describeProblem, t} from '../../locales';
 import type {TextKey} from '../../locales/keys';
 import {type Problem, refuse} from '../../rules/refusal';
 import {rehearse, type Transaction, write} from '../database';
-import {inChunks} from '../../rules/chunks';
+import {inChunks} from '../../lib/chunks';
 import {currentSession} from '../session';
 import type {Change, Importer, ImportJob} from './importer';
 
@@ -136,7 +136,7 @@ async function tryImport<C extends Columns>(
 /** What importing would do, with every row's problems. Nothing is stored. */
 export async function previewImport<C extends Columns>(
     importer: Importer<C>,
-    sheets: Sheet[],
+    sheets: Worksheet[],
     options: ImportChoices & Progress = {},
 ): Promise<ImportPreview<C>> {
     const table = await readTable(sheets, importer.columns, options, options.onProgress);

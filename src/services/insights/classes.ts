@@ -1,6 +1,6 @@
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
-import {inChunks} from '../../rules/chunks';
+import {inChunks} from '../../lib/chunks';
 import {proposeClasses} from '../../rules/insights/classes';
 import type {Cents} from '../../rules/money';
 import {forbid} from '../../rules/refusal';

@@ -5,11 +5,11 @@ import {addDays, type CalendarDate, weekdayOf} from '../../rules/dates';
 import {packsToBuy} from '../../rules/harvest/inputs';
 import {refuse} from '../../rules/refusal';
 import type {Season} from '../../rules/seasons';
-import {type Undo, writeWithUndo} from '../agenda/undo';
-import {today} from '../clock';
+import {type Undo, writeWithUndo} from '../visits/agenda/undo';
+import {today} from '../session/clock';
 import {db, sql, write} from '../database';
-import {PURPOSE_LENGTH, scheduleDue, weekCandidates} from '../due';
-import {proposeSeason, USUAL_DELIVERY_DAYS} from '../trade/orders';
+import {PURPOSE_LENGTH, scheduleDue, weekCandidates} from '../visits/due';
+import {proposeSeason, USUAL_DELIVERY_DAYS} from '../orders/orders';
 import type {Need} from './needs';
 
 interface Wanted extends Partial<Pick<SalesOrder, 'visitId' | 'actionId'>> {

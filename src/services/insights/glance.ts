@@ -5,10 +5,10 @@ import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {User} from '../../entities/User';
 import type {CalendarDate} from '../../rules/dates';
 import {seasonSpan} from '../../rules/harvest/plan';
-import {byId, groupBy} from '../../rules/lists';
+import {byId, groupBy} from '../../lib/lists';
 import type {Season} from '../../rules/seasons';
 import {db, type Page, paged, sql} from '../database';
-import {coverage} from '../farm/team';
+import {coverage} from '../team/team';
 import {PlanOutlook} from '../harvest/outlook';
 import {needCells, type NeedTotals} from './needs';
 

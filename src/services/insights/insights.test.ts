@@ -13,16 +13,16 @@ import {
     Visit,
 } from '../../entities';
 import {addDays} from '../../rules/dates';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {proposeClasses} from '../../rules/insights/classes';
 import {deliveryShareOf} from '../../rules/insights/shares';
 import {seasonOf, shiftSeason} from '../../rules/seasons';
 import {listOverdueActions, readAction} from '../actions/actions';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db, saveRecord, updateRecord} from '../database';
-import {listDue} from '../due';
+import {listDue} from '../visits/due';
 import {upcomingReminders} from '../reminders';
-import {decideProposal} from '../trade/credit';
+import {decideProposal} from '../credit/credit';
 import {readEvaluation, totalOf} from './evaluation';
 import {bookVisitForNeed, draftOrderForNeed, draftOrderForVisit} from './followUp';
 import {listConverted, readGlance, readSeasonSales} from './glance';

@@ -5,7 +5,7 @@ import type {Cents} from '../../rules/money';
 import type {Season} from '../../rules/seasons';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {PlanApplication} from '../harvest/projections';
-import {OrderedLine} from '../trade/orderLines';
+import {OrderedLine} from '../orders/orderLines';
 
 /** Below this a gap is what binary fractions leave behind, not a need. */
 const NOTHING = 1e-6;

@@ -11,7 +11,7 @@ import {formatArea} from '../../locales/measures';
 import {addDays, addMonths, type CalendarDate, dateAt, type Instant, instantAt} from '../../rules/dates';
 import {seasonOf, shiftSeason} from '../../rules/seasons';
 import {db, type Sql, sql} from '../database';
-import {defineDueSource, type DueReason} from '../due/source';
+import {defineDueSource, type DueReason} from '../visits/due/source';
 import {PlanOutlook} from '../harvest/outlook';
 import {neededBy, shownNeeds} from './needs';
 

@@ -7,7 +7,7 @@ import {addDays, type CalendarDate} from '../../rules/dates';
 import type {Cents} from '../../rules/money';
 import {EXPIRY_WARNING_DAYS, REPORT_DAYS} from '../../rules/projects/checklist';
 import {RUNNING_STAGES} from '../../rules/projects/stages';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db, type Page, paged, sql} from '../database';
 import {awaitsReport} from './inspections';
 import {Instalment} from './instalments';

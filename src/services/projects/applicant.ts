@@ -5,8 +5,8 @@ import type {Project} from '../../entities/Project';
 import {Property} from '../../entities/Property';
 import {projectPlot, type ProjectProperty, projectProperty, SubmittedLand} from '../../entities/SubmittedLand';
 import type {ProjectFile} from '../../factories/projects/projectFile';
-import {derivedId} from '../../rules/ids';
-import {byId} from '../../rules/lists';
+import {derivedId} from '../../lib/ids';
+import {byId} from '../../lib/lists';
 import {db, type Reader, sql, type Transaction} from '../database';
 
 type Land = Pick<ProjectFile, 'properties' | 'plots'>;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {Project} from '../../entities/Project';
-import {fold} from '../../rules/text';
+import {fold} from '../../lib/text';
 import {defineProjection} from '../database/localTable';
 
 /** The papers that open projects ask for, so that only those are watched for expiry. */

@@ -1,6 +1,6 @@
 import {Project} from '../../entities/Project';
 import {contractIdOf, ProjectContract} from '../../entities/ProjectContract';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db} from '../database';
 
 /** The contract, with whatever it does not say yet taken from the approved simulation. */

@@ -12,7 +12,7 @@ import {
     STAGES,
 } from '../../rules/projects/stages';
 import type {Season} from '../../rules/seasons';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {currentSession} from '../session';
 

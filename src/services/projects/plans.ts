@@ -5,7 +5,7 @@ import {Project} from '../../entities/Project';
 import {Property} from '../../entities/Property';
 import {copyPlan, type PlanCopy, withPlans} from '../../factories/projects/fromPlans';
 import {seasonOf, shiftSeason} from '../../rules/seasons';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db, type Reader, type Sql, sql, write} from '../database';
 import {type Outlook, PlanOutlook} from '../harvest/outlook';
 

@@ -18,7 +18,7 @@ import {isFinancedTwice} from '../../rules/projects/budget';
 import {matchChecklist} from '../../rules/projects/checklist';
 import {isAbandoned} from '../../rules/projects/stages';
 import type {Problem} from '../../rules/refusal';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db, sql} from '../database';
 import {currentSession} from '../session';
 import {loadApplicant} from './applicant';

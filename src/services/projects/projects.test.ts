@@ -21,7 +21,7 @@ import {addDays} from '../../rules/dates';
 import {planEconomics} from '../../rules/harvest/economics';
 import {cropRevenueCents, uncostedCrops} from '../../rules/projects/budget';
 import {STAGES} from '../../rules/projects/stages';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db, removeRecord, saveRecord, sql, updateRecord} from '../database';
 import {getPlan} from '../harvest/plans';
 import {listAlerts} from './alerts';

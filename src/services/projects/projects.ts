@@ -13,7 +13,7 @@ import {matchChecklist} from '../../rules/projects/checklist';
 import {type MoveName, MOVES, movesFor} from '../../rules/projects/stages';
 import {forbid, refuse} from '../../rules/refusal';
 import {type Season, seasonOf} from '../../rules/seasons';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {db, sql, write} from '../database';
 import {freezeApplicant} from './applicant';
 import {copiesOfPlans} from './plans';

@@ -13,7 +13,7 @@ import {
 } from '../../entities';
 import {contractIdOf} from '../../entities/ProjectContract';
 import type {MoveName} from '../../rules/projects/stages';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {beginSession} from '../session';
 import {saveInspection} from './inspections';
 import {moveProject} from './projects';

@@ -4,7 +4,7 @@ import {languageState} from '../../locales/language';
 import {addDays, dateAt} from '../../rules/dates';
 import {forbid} from '../../rules/refusal';
 import {overdueActions} from '../actions/reminders';
-import {preference} from '../preferences';
+import {preference} from '../settings/preferences';
 import {currentSession, type Session, sessionState} from '../session';
 import type {Reminder, ReminderSource} from './source';
 import {dueTasks, forgottenCheckOuts, plannedVisits} from './visitReminders';

@@ -1,11 +1,11 @@
 import {beforeEach, expect, onTestFinished, test} from 'vitest';
-import {ON_THE_FARM, openFarm, ZONE} from '../../../testing/farm';
+import {ON_THE_FARM, openFarm, ZONE} from '../../../testing/visits';
 import {scheduledReminders} from '../../device/reminders';
 import {Task, Visit} from '../../entities';
 import {addDays, instantAt} from '../../rules/dates';
-import {today} from '../clock';
+import {today} from '../session/clock';
 import {saveRecord, updateRecord} from '../database';
-import {checkIn, checkOut} from '../farm/checkIn';
+import {checkIn, checkOut} from '../visits/record/checkIn';
 import {beginSession, currentSession, endSession} from '../session';
 import {changeReminderSettings, keepReminders, refreshReminders, upcomingReminders} from './index';
 

@@ -4,10 +4,10 @@ import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {formatTime, joinDetails} from '../../locales/format';
 import {instantAt} from '../../rules/dates';
-import {forgottenAt, MINUTE_MS} from '../../rules/farm/checkIn';
+import {forgottenAt, MINUTE_MS} from '../../rules/visits/checkIn';
 import {db, sql} from '../database';
-import {visitsUnderWay} from '../farm/checkIn';
-import {listTasks} from '../farm/tasks';
+import {visitsUnderWay} from '../visits/record/checkIn';
+import {listTasks} from '../tasks/tasks';
 import {MORNING_MINUTE, type ReminderSource} from './source';
 
 const NAMED_IN_A_DIGEST = 4;
@@ -52,8 +52,8 @@ export const forgottenCheckOuts: ReminderSource = {
         (await visitsUnderWay()).map(({id, checkIn, durationMin, customerName}) => ({
             id: `out-${id}`,
             at: forgottenAt(checkIn?.time ?? 0, durationMin),
-            title: t('farm.forgotten.title'),
-            body: t('farm.forgotten.stillAt', {customer: customerName}),
+            title: t('visits.record.forgotten.title'),
+            body: t('visits.record.forgotten.stillAt', {customer: customerName}),
         })),
 };
 

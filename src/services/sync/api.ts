@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 import * as protocol from '../../entities/sync/protocol';
 import {type Problem, Refusal} from '../../rules/refusal';
-import {parseServerAddress} from '../../rules/serverAddress';
+import {parseServerAddress} from '../../rules/input/serverAddress';
 
 const CALL_TIMEOUT_MS = 2 * 60_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;

@@ -1,10 +1,10 @@
 import type {Cursor} from '../../entities/sync/protocol';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {putRows} from '../database/put';
 import {createReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Store} from '../database/store';
-import {preference} from '../preferences';
+import {preference} from '../settings/preferences';
 import {SyncLink} from './tables';
 
 export type Link = NonNullable<typeof SyncLink.row>;

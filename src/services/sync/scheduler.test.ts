@@ -2,7 +2,7 @@ import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {issueContractCode} from '../../../server/accounts/codes';
 import {startStandIn} from '../../../testing/sync/servers';
 import {Customer} from '../../entities';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {leaveDemo, openDemo} from '../accounts/demo';
 import {createOrganization} from '../accounts/register';
 import {signInAgain, switchSyncOn} from '../accounts/server';

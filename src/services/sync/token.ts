@@ -1,5 +1,5 @@
 import {jwtDecode} from 'jwt-decode';
-import {secrets} from '../../device/secrets';
+import {secrets} from '../../device/storage/secrets';
 import type {Link} from './link';
 import {DAY_MS} from '../../rules/dates';
 

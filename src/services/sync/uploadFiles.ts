@@ -1,4 +1,4 @@
-import {fileStore} from '../../device/fileStore';
+import {fileStore} from '../../device/files/fileStore';
 import {createReader} from '../database/reader';
 import {sql} from '../database/sql';
 import {hasStatus} from './api';

@@ -1,6 +1,6 @@
 import type {Entity, RecordOf} from '../../entities/core/entity';
 import {Customer} from '../../entities/Customer';
-import {fold} from '../../rules/text';
+import {fold} from '../../lib/text';
 import {allOf, contains, db, type Page, paged, type Sql, sql} from '../database';
 
 export interface DocumentFilter {

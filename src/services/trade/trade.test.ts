@@ -17,14 +17,14 @@ import {
     YieldEstimate,
 } from '../../entities';
 import {creditPosition} from '../../entities/credit';
-import {newId} from '../../rules/ids';
+import {newId} from '../../lib/ids';
 import {db, saveRecord, updateRecord} from '../database';
-import {decideProposal} from './credit';
-import {readBoard} from './logistics';
+import {decideProposal} from '../credit/credit';
+import {readBoard} from '../logistics/logistics';
 import {lookupThrough} from './lookup';
-import {approvePrices, cancelOrder, listOrders, markPaid, releaseOrder} from './orders';
-import {decideTrip, saveExpense, startTrip} from './trips';
-import {countWaiting} from './waiting';
+import {approvePrices, cancelOrder, listOrders, markPaid, releaseOrder} from '../orders/orders';
+import {decideTrip, saveExpense, startTrip} from '../trips/trips';
+import {countWaiting} from '../home/waiting';
 
 const date = '2027-01-06';
 let workspace, customerId, agentId, productId, cropId;

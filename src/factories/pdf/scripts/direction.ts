@@ -1,5 +1,5 @@
 import bidiFactory from 'bidi-js';
-import {countOf} from '../../../rules/text';
+import {countOf} from '../../../lib/text';
 
 const bidi = bidiFactory();
 

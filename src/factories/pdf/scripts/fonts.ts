@@ -25,7 +25,7 @@ import traditional from '@fontsource/noto-sans-tc/files/noto-sans-tc-chinese-tra
 import telugu from '@fontsource/noto-sans-telugu/files/noto-sans-telugu-telugu-400-normal.woff';
 import thai from '@fontsource/noto-sans-thai/files/noto-sans-thai-thai-400-normal.woff';
 import {create, type Font} from 'fontkit';
-import {readAsset} from '../../../device/assets';
+import {readAsset} from '../../../device/files/assets';
 
 // Han characters, kana, and the punctuation and full-width forms that go with them.
 const EAST_ASIAN = /[\u2e80-\u9fff\uf900-\ufaff\ufe30-\ufe4f\uff00-\uffef\u{20000}-\u{3ffff}]/u;

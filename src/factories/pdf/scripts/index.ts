@@ -1,5 +1,5 @@
 import {decodeFromBase64, type PDFDocument} from 'pdf-lib';
-import {remembered} from '../../../rules/lists';
+import {memoize} from '../../../lib/lists';
 import {type PlainTypeface, tidy, type Typeface, type Typefaces} from '../typeface';
 import {fontsFor, openFont} from './fonts';
 import {outliner} from './outlines';
@@ -19,7 +19,7 @@ export async function withOtherScripts(
     function extend(plain: PlainTypeface): Typeface {
         const font = plain === bold ? boldFont : regularFont;
         const outline = outliner(document, other => plain === bold && other !== font);
-        const shaped = remembered(text => setLine(tidy(text), font, others));
+        const shaped = memoize(text => setLine(tidy(text), font, others));
         const spansOf = (text: string): Span[] => (plain.canDraw(text) ? [{text}] : shaped(text));
         const emsOf = (span: Span) =>
             'text' in span ? plain.widthOf(span.text, 1) : span.runs.reduce((sum, run) => sum + run.width, 0);

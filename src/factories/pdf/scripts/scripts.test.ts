@@ -2,14 +2,14 @@ import {basename} from 'node:path';
 import fc from 'fast-check';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {pdfPages, pdfText} from '../../../../testing/pdfText';
-import {readAsset} from '../../../device/assets';
+import {readAsset} from '../../../device/files/assets';
 import {renderPdf} from '../index';
 import {wrap} from '../wrap';
 import {inVisualOrder} from './direction';
 import {fontsFor} from './fonts';
 import {setLine} from './shaping';
 
-vi.mock('../../../device/assets', {spy: true});
+vi.mock('../../../device/files/assets', {spy: true});
 beforeEach(() => vi.clearAllMocks());
 
 const NAMES = [

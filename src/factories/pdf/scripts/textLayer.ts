@@ -10,7 +10,7 @@ import {
     setFontAndSize,
     showText,
 } from 'pdf-lib';
-import {inChunks} from '../../../rules/chunks';
+import {inChunks} from '../../../lib/chunks';
 import type {Pen} from '../typeface';
 import type {Run} from './shaping';
 

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type Bar, BarList} from '../../../components/charts/BarList';
 import {useCropColor, useCrops} from '../../../components/harvest/CropField';
-import {Section} from '../../../components/Section';
+import {Section} from '../../../components/detail/Section';
 import type {Crop} from '../../../entities/Crop';
 import {t} from '../../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../../locales/format';

@@ -1,5 +1,5 @@
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
 import {formatMoney, formatNumber, joinDetails} from '../../../locales/format';
 import {packsToBuy} from '../../../rules/harvest/inputs';

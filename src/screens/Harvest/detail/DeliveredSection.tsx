@@ -1,5 +1,5 @@
 import {BarList} from '../../../components/charts/BarList';
-import {Section} from '../../../components/Section';
+import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
 import {formatDate, formatPercent} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {ActionSheet} from '../../../components/ActionSheet';
-import {notifyWithUndo} from '../../../components/feedback';
-import {Hint} from '../../../components/Hint';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {useRead} from '../../../components/useRead';
+import {ActionSheet} from '../../../components/overlays/ActionSheet';
+import {notifyWithUndo} from '../../../components/overlays/feedback';
+import {Hint} from '../../../components/text/Hint';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
+import {useRead} from '../../../hooks/useRead';
 import type {PlanInput} from '../../../entities/HarvestPlan';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useCropColor} from '../../../components/harvest/CropField';
 import {MapView} from '../../../components/map/MapView';
-import {Section} from '../../../components/Section';
+import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
 import type {PlanDetail} from '../../../services/harvest/detail';

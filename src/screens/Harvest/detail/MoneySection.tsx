@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {Figures} from '../../../components/Figures';
-import {Hint} from '../../../components/Hint';
-import {Section} from '../../../components/Section';
-import {Table} from '../../../components/Table';
+import {Figures} from '../../../components/detail/Figures';
+import {Hint} from '../../../components/text/Hint';
+import {Section} from '../../../components/detail/Section';
+import {Table} from '../../../components/lists/Table';
 import {t} from '../../../locales';
 import {formatMoney, formatNumber} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';

@@ -3,7 +3,7 @@ import {t} from '../../../locales';
 import {planMeasures} from '../../../locales/planMeasures';
 import {addDays, type CalendarDate, daysBetween} from '../../../rules/dates';
 import {refuse} from '../../../rules/refusal';
-import {today} from '../../../services/clock';
+import {today} from '../../../services/session/clock';
 import type {PlanDetail} from '../../../services/harvest/detail';
 import {recordHarvest, recordLoss, recordPlanting} from '../../../services/harvest/editing';
 import {confirmYield} from '../confirmYield';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {Buttons} from '../../../components/Buttons';
-import {Figures} from '../../../components/Figures';
+import {Buttons} from '../../../components/controls/Buttons';
+import {Figures} from '../../../components/detail/Figures';
 import {FieldRow, NumberInput} from '../../../components/form';
 import {t} from '../../../locales';
 import {formatNumber} from '../../../locales/format';

@@ -1,5 +1,5 @@
 import {Fragment} from 'react';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/detail/Banner';
 import {useCrops} from '../../../components/harvest/CropField';
 import {WindowCheck} from '../../../components/windows/WindowCheck';
 import type {HarvestPlan} from '../../../entities/HarvestPlan';

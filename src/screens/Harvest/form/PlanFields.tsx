@@ -1,11 +1,11 @@
 import {useFormContext} from 'react-hook-form';
 import {CustomerField} from '../../../components/customers/CustomerField';
-import {attempt} from '../../../components/feedback';
+import {attempt} from '../../../components/overlays/feedback';
 import {CheckField, DateField, FieldRow, TextField} from '../../../components/form';
 import {CropField, SeasonField, useCrop} from '../../../components/harvest/CropField';
-import {PropertyField} from '../../../components/land/PropertyField';
-import {Section} from '../../../components/Section';
-import {useRead} from '../../../components/useRead';
+import {PropertyField} from '../../../components/properties/PropertyField';
+import {Section} from '../../../components/detail/Section';
+import {useRead} from '../../../hooks/useRead';
 import {WindowCheck} from '../../../components/windows/WindowCheck';
 import {WindowKeyFields} from '../../../components/windows/WindowKeyFields';
 import type {Crop} from '../../../entities/Crop';

@@ -1,8 +1,8 @@
 import {useFormContext} from 'react-hook-form';
 import {View} from 'react-native';
-import {Chips} from '../../../components/Chips';
+import {Chips} from '../../../components/controls/Chips';
 import {FieldLabel, FieldNote, FieldRow, NumberField, SelectInput} from '../../../components/form';
-import {Section} from '../../../components/Section';
+import {Section} from '../../../components/detail/Section';
 import type {Crop} from '../../../entities/Crop';
 import type {HarvestPlan} from '../../../entities/HarvestPlan';
 import {t} from '../../../locales';

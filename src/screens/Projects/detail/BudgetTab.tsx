@@ -1,7 +1,7 @@
 import {type ReactNode, useState} from 'react';
-import {Buttons} from '../../../components/Buttons';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {Buttons} from '../../../components/controls/Buttons';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
 import type {BudgetLine, ProjectCrop} from '../../../entities/projectParts';
 import {cropLabel} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';

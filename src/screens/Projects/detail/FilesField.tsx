@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {openStoredFile, PhotoButtons, pickAttachment, StoredImage} from '../../../components/attachments';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/detail/Banner';
 import {FieldLabel, FieldNote, type FieldProps, useField} from '../../../components/form';
-import {Row} from '../../../components/Row';
+import {Row} from '../../../components/lists/Row';
 import type {StoredFile} from '../../../entities/core/fields';
 import {explain, t} from '../../../locales';
 import {isPicture, type NamedBytes} from '../../../rules/files';

@@ -1,8 +1,8 @@
-import {Banner} from '../../../components/Banner';
-import {Buttons} from '../../../components/Buttons';
-import {Facts} from '../../../components/Figures';
-import {Hint} from '../../../components/Hint';
-import {Section} from '../../../components/Section';
+import {Banner} from '../../../components/detail/Banner';
+import {Buttons} from '../../../components/controls/Buttons';
+import {Facts} from '../../../components/detail/Figures';
+import {Hint} from '../../../components/text/Hint';
+import {Section} from '../../../components/detail/Section';
 import {sourceFacts} from '../../../factories/projects/facts';
 import {describeProblem, t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';

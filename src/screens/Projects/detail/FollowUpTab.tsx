@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/detail/Banner';
 import {t} from '../../../locales';
 import {hasBeenApproved} from '../../../rules/projects/stages';
 import {Inspections} from './Inspections';

@@ -1,4 +1,4 @@
-import {Row} from '../../../components/Row';
+import {Row} from '../../../components/lists/Row';
 import {describeProblem} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
 import type {Problem} from '../../../rules/refusal';

@@ -1,6 +1,6 @@
-import {Hint} from '../../../components/Hint';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {Hint} from '../../../components/text/Hint';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
 import {type ProjectFile, userIn} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 import {formatInstant, formatMoney, joinDetails} from '../../../locales/format';

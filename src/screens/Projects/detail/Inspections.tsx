@@ -1,8 +1,8 @@
-import {useLongWork} from '../../../components/LongWork';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {useSession} from '../../../components/useSession';
-import {shareFile} from '../../../device/files';
+import {useLongWork} from '../../../components/overlays/LongWork';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
+import {useSession} from '../../../hooks/useSession';
+import {shareFile} from '../../../device/files/files';
 import {mayWrite} from '../../../entities/core/permissions';
 import {Inspection} from '../../../entities/Inspection';
 import type {Visit} from '../../../entities/Visit';
@@ -47,7 +47,7 @@ export function Inspections({file: {project, visits, inspections, today}}: {file
                         ? t(`projects.inspections.uses.${report.useOfFunds}`)
                         : isMade
                         ? t('projects.inspections.reportBy', {date: formatDate(dueDate)})
-                        : t('planning.status.planned')
+                        : t('visits.planning.status.planned')
                 }
                 status={isMade && !report && dueDate < today && {label: t('projects.milestones.late'), tone: 'bad'}}
                 syncState={report?.syncState}

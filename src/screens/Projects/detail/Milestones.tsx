@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {Buttons} from '../../../components/Buttons';
+import {Buttons} from '../../../components/controls/Buttons';
 import {Meter} from '../../../components/charts/Meter';
 import {CheckField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../../components/form';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {useSession} from '../../../components/useSession';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
+import {useSession} from '../../../hooks/useSession';
 import {mayWrite} from '../../../entities/core/permissions';
 import {Milestone} from '../../../entities/Milestone';
 import type {ProjectFile} from '../../../factories/projects/projectFile';

@@ -1,11 +1,11 @@
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {ActionButton, Buttons} from '../../../components/Buttons';
+import {ActionButton, Buttons} from '../../../components/controls/Buttons';
 import {Meter} from '../../../components/charts/Meter';
-import {Facts} from '../../../components/Figures';
+import {Facts} from '../../../components/detail/Figures';
 import {DateField, FieldRow, MoneyField, RecordForm, TextField} from '../../../components/form';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
 import {ProjectEntry} from '../../../entities/ProjectEntry';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {Banner} from '../../../components/Banner';
-import {notify} from '../../../components/feedback';
+import {Banner} from '../../../components/detail/Banner';
+import {notify} from '../../../components/overlays/feedback';
 import {Form, TextField} from '../../../components/form';
-import {Sheet} from '../../../components/Sheet';
+import {Sheet} from '../../../components/overlays/Sheet';
 import {t} from '../../../locales';
 import {type MoveName, MOVES} from '../../../rules/projects/stages';
 import type {ProjectView} from '../../../services/projects/projectFile';

@@ -1,4 +1,4 @@
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/detail/Banner';
 import {t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
 import {fillFromPlans} from '../../../services/projects/plans';

@@ -1,8 +1,8 @@
 import {type ReactNode, useState} from 'react';
-import {useLongWork} from '../../../components/LongWork';
-import {Row} from '../../../components/Row';
-import {Sheet} from '../../../components/Sheet';
-import {shareFile, shareLargeFile} from '../../../device/files';
+import {useLongWork} from '../../../components/overlays/LongWork';
+import {Row} from '../../../components/lists/Row';
+import {Sheet} from '../../../components/overlays/Sheet';
+import {shareFile, shareLargeFile} from '../../../device/files/files';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 

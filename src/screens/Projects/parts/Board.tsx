@@ -1,10 +1,10 @@
 import {FlatList, Pressable, StyleSheet, View} from 'react-native';
-import {Glyph} from '../../../components/Glyph';
-import {Hint} from '../../../components/Hint';
-import {NotLoaded} from '../../../components/Loaded';
-import {Status, SyncMark} from '../../../components/Status';
-import {Text} from '../../../components/Text';
-import {usePages} from '../../../components/useRead';
+import {Glyph} from '../../../components/text/Glyph';
+import {Hint} from '../../../components/text/Hint';
+import {NotLoaded} from '../../../components/page/Loaded';
+import {Status, SyncMark} from '../../../components/detail/Status';
+import {Text} from '../../../components/text/Text';
+import {usePages} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';

@@ -1,8 +1,8 @@
-import {Row} from '../../../components/Row';
+import {Row} from '../../../components/lists/Row';
 import {t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
-import {today} from '../../../services/clock';
+import {today} from '../../../services/session/clock';
 import type {ProjectAlert} from '../../../services/projects/alerts';
 
 export function DeadlineRow({alert}: {alert: ProjectAlert}) {

@@ -1,5 +1,5 @@
-import {Section} from '../../../components/Section';
-import {useRead} from '../../../components/useRead';
+import {Section} from '../../../components/detail/Section';
+import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';

@@ -1,4 +1,4 @@
-import {Table} from '../../../components/Table';
+import {Table} from '../../../components/lists/Table';
 import {type Cell, type FigureTable, formatCell, isFigure} from '../../../factories/projects/tables';
 import {formatMoney} from '../../../locales/format';
 

@@ -1,5 +1,5 @@
-import {Row} from '../../../components/Row';
-import type {StatusProps} from '../../../components/Status';
+import {Row} from '../../../components/lists/Row';
+import type {StatusProps} from '../../../components/detail/Status';
 import type {Project} from '../../../entities/Project';
 import {standingOf} from '../../../factories/projects/facts';
 import {t} from '../../../locales';

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Banner} from '../../../components/Banner';
-import {ActionButton} from '../../../components/Buttons';
+import {Banner} from '../../../components/detail/Banner';
+import {ActionButton} from '../../../components/controls/Buttons';
 import {Chart} from '../../../components/charts/Chart';
-import type {Actions} from '../../../components/feedback';
-import {Facts, Figures} from '../../../components/Figures';
-import {Hint} from '../../../components/Hint';
-import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
+import type {Actions} from '../../../components/overlays/feedback';
+import {Facts, Figures} from '../../../components/detail/Figures';
+import {Hint} from '../../../components/text/Hint';
+import {Section} from '../../../components/detail/Section';
+import {Text} from '../../../components/text/Text';
 import type {Project} from '../../../entities/Project';
 import type {Loan} from '../../../entities/projectParts';
 import {

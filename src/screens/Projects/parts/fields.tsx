@@ -1,16 +1,16 @@
 import {View} from 'react-native';
-import {type Action} from '../../../components/feedback';
+import {type Action} from '../../../components/overlays/feedback';
 import {CheckField, CheckInput, type FieldProps, SelectField, TextField, useField} from '../../../components/form';
 import {RepeatedFields} from '../../../components/harvest/RepeatedFields';
-import {Hint} from '../../../components/Hint';
-import {useRead} from '../../../components/useRead';
+import {Hint} from '../../../components/text/Hint';
+import {useRead} from '../../../hooks/useRead';
 import type {Entity} from '../../../entities/core/entity';
 import {t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {BUDGET_CATEGORIES} from '../../../rules/projects/budget';
 import {plansToChooseFrom} from '../../../services/projects/plans';
-import {removeWithUndo} from '../../../components/removeWithUndo';
+import {removeWithUndo} from '../../../components/overlays/removeWithUndo';
 
 export function removal(entity: Entity, id: string, onRemoved: () => void): Action {
     const onPress = () => removeWithUndo(entity, id, onRemoved);

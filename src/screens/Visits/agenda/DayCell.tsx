@@ -1,11 +1,11 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Hint} from '../../../components/Hint';
-import {Text} from '../../../components/Text';
+import {Hint} from '../../../components/text/Hint';
+import {Text} from '../../../components/text/Text';
 import {visitStatus} from '../../../components/visits/visitStatus';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
-import type {AgendaDay} from '../../../services/agenda/agenda';
-import {today} from '../../../services/clock';
+import type {AgendaDay} from '../../../services/visits/agenda/agenda';
+import {today} from '../../../services/session/clock';
 import {layout} from '../../../styles/layout';
 import {groundOf} from '../../../styles/paint';
 import {RADIUS, useAppTheme} from '../../../styles/theme';
@@ -33,7 +33,7 @@ export function DayCell({day, isSelected, isOutside, showsWeekday, showsNames, o
     return (
         <Pressable
             role="button"
-            aria-label={`${formatDate(day.date, 'long')}, ${t('agenda.count', {count: visits.length})}`}
+            aria-label={`${formatDate(day.date, 'long')}, ${t('visits.agenda.count', {count: visits.length})}`}
             aria-current={isSelected ? 'date' : undefined}
             onPress={onPress}
             style={({pressed}) => [styles.cell, (isSelected || pressed) && {backgroundColor: colors.primaryContainer}]}>

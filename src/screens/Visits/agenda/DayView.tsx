@@ -1,15 +1,15 @@
 import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Banner} from '../../../components/Banner';
-import {Buttons} from '../../../components/Buttons';
-import {EmptyState} from '../../../components/EmptyState';
-import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
+import {Banner} from '../../../components/detail/Banner';
+import {Buttons} from '../../../components/controls/Buttons';
+import {EmptyState} from '../../../components/lists/EmptyState';
+import {Section} from '../../../components/detail/Section';
+import {Text} from '../../../components/text/Text';
 import {t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
 import type {CalendarDate} from '../../../rules/dates';
-import type {AgendaDay} from '../../../services/agenda/agenda';
-import {today} from '../../../services/clock';
+import type {AgendaDay} from '../../../services/visits/agenda/agenda';
+import {today} from '../../../services/session/clock';
 import {useAppTheme} from '../../../styles/theme';
 import {DayRows} from '../DayRows';
 import {dayHeadline, faultOf} from '../dayTexts';
@@ -35,7 +35,7 @@ export function DayView({week, day, owner: {mayPlan, leadsTeam, link}, onOpenDay
     const fault = !isPast && faultOf(plan);
     const isBuilt = !mayPlan || plan.stops.some(stop => day.order.visitIds.includes(stop.visit.id));
     const route = {
-        label: t(isBuilt ? 'routing.open' : 'routing.build'),
+        label: t(isBuilt ? 'visits.route.open' : 'visits.route.build'),
         icon: 'map-marker-path',
         onPress: () => go('Visits/Route', {...link, date, build: isBuilt ? undefined : 'yes'}),
     };
@@ -45,11 +45,11 @@ export function DayView({week, day, owner: {mayPlan, leadsTeam, link}, onOpenDay
         onPress: () => go('Team/Agenda', {date}),
     };
     const due = {
-        label: t('routing.due.title'),
+        label: t('visits.route.due.title'),
         icon: 'account-clock-outline',
         onPress: () => go('Visits/Due', {...link, date}),
     };
-    const add = mayPlan && {label: t('agenda.newVisitHere'), onPress: () => go('Visits/Form', {...link, date})};
+    const add = mayPlan && {label: t('visits.agenda.newVisitHere'), onPress: () => go('Visits/Form', {...link, date})};
 
     return (
         <BesideMap map={<RouteMap routes={routes} working={plan.working} onSelect={id => go('Visits/Detail', {id})} />}>
@@ -70,8 +70,8 @@ export function DayView({week, day, owner: {mayPlan, leadsTeam, link}, onOpenDay
                         {visits.length === 0 ? (
                             <EmptyState
                                 icon="calendar-blank-outline"
-                                title={t('agenda.emptyDay')}
-                                message={isPast ? undefined : t('agenda.emptyDayHint')}
+                                title={t('visits.agenda.emptyDay')}
+                                message={isPast ? undefined : t('visits.agenda.emptyDayHint')}
                                 actions={isPast ? [team] : [add, due, team]}
                             />
                         ) : (
@@ -82,8 +82,8 @@ export function DayView({week, day, owner: {mayPlan, leadsTeam, link}, onOpenDay
                                 {missed > 0 && (
                                     <Banner
                                         tone="warning"
-                                        action={mayPlan && {label: t('agenda.moveDaySave'), onPress: onMoveDay}}>
-                                        {t('agenda.missed', {count: missed})}
+                                        action={mayPlan && {label: t('visits.agenda.moveDaySave'), onPress: onMoveDay}}>
+                                        {t('visits.agenda.missed', {count: missed})}
                                     </Banner>
                                 )}
                                 <Section rows>

@@ -1,12 +1,12 @@
 import {z} from 'zod';
 import {DateField, Form} from '../../../components/form';
-import {Hint} from '../../../components/Hint';
-import {shareFile} from '../../../device/files';
+import {Hint} from '../../../components/text/Hint';
+import {shareFile} from '../../../device/files/files';
 import {calendarDate} from '../../../entities/core/fields';
 import {parse} from '../../../entities/core/parse';
 import {t} from '../../../locales';
 import {addMonths, type CalendarDate} from '../../../rules/dates';
-import {agendaAsCalendar} from '../../../services/agenda/calendarFile';
+import {agendaAsCalendar} from '../../../services/visits/agenda/calendarFile';
 
 const period = z.object({from: calendarDate(), to: calendarDate()});
 
@@ -17,15 +17,15 @@ export function ExportSheet({agentId, from, onClose}: {agentId: string; from: Ca
     }
     return (
         <Form
-            title={t('agenda.exportCalendar')}
+            title={t('visits.agenda.exportCalendar')}
             saveLabel={t('common.export')}
             onClose={onClose}
             draftKey={null}
             load={() => ({from, to: addMonths(from, 3)})}
             save={save}>
-            <DateField name="from" label={t('agenda.exportFrom')} />
-            <DateField name="to" label={t('agenda.exportTo')} />
-            <Hint>{t('agenda.exportHint')}</Hint>
+            <DateField name="from" label={t('visits.agenda.exportFrom')} />
+            <DateField name="to" label={t('visits.agenda.exportTo')} />
+            <Hint>{t('visits.agenda.exportHint')}</Hint>
         </Form>
     );
 }

@@ -1,9 +1,9 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Hint} from '../../../components/Hint';
+import {Hint} from '../../../components/text/Hint';
 import {Tags} from '../../../components/visits/VisitRow';
 import {visitStatus} from '../../../components/visits/visitStatus';
 import type {CalendarDate} from '../../../rules/dates';
-import type {AgendaDay} from '../../../services/agenda/agenda';
+import type {AgendaDay} from '../../../services/visits/agenda/agenda';
 import {layout, useHasRail} from '../../../styles/layout';
 import {useAppTheme} from '../../../styles/theme';
 import {keptVisits} from '../dayTexts';

@@ -1,16 +1,16 @@
 import {z} from 'zod';
-import {notifyWithUndo} from '../../../components/feedback';
+import {notifyWithUndo} from '../../../components/overlays/feedback';
 import {DateField, Form} from '../../../components/form';
-import {Hint} from '../../../components/Hint';
+import {Hint} from '../../../components/text/Hint';
 import {calendarDate} from '../../../entities/core/fields';
 import {parse} from '../../../entities/core/parse';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
 import {addDays} from '../../../rules/dates';
 import {workingDaysFrom} from '../../../rules/visits/workingDay';
-import type {AgendaDay} from '../../../services/agenda/agenda';
-import {moveDay} from '../../../services/agenda/scheduling';
-import {today} from '../../../services/clock';
+import type {AgendaDay} from '../../../services/visits/agenda/agenda';
+import {moveDay} from '../../../services/visits/agenda/scheduling';
+import {today} from '../../../services/session/clock';
 
 const target = z.object({date: calendarDate()});
 
@@ -20,18 +20,18 @@ export function MoveDaySheet({agentId, day, onClose}: {agentId: string; day: Age
     async function save(values: unknown) {
         const {date} = parse(target, values);
         const undo = await moveDay(agentId, day.date, date);
-        notifyWithUndo(t('agenda.dayMoved', {date: formatDate(date, 'weekdayDayMonth')}), undo);
+        notifyWithUndo(t('visits.agenda.dayMoved', {date: formatDate(date, 'weekdayDayMonth')}), undo);
     }
     return (
         <Form
-            title={t('agenda.moveDay')}
-            saveLabel={t('agenda.moveDaySave')}
+            title={t('visits.agenda.moveDay')}
+            saveLabel={t('visits.agenda.moveDaySave')}
             onClose={onClose}
             draftKey={`moveDay/${agentId}/${day.date}`}
             load={() => ({date: workingDaysFrom(earliest, day.plan.working.weekdays, 1)[0]})}
             save={save}>
-            <Hint>{t('agenda.moveDayHint', {count})}</Hint>
-            <DateField name="date" label={t('agenda.moveTo')} />
+            <Hint>{t('visits.agenda.moveDayHint', {count})}</Hint>
+            <DateField name="date" label={t('visits.agenda.moveTo')} />
         </Form>
     );
 }

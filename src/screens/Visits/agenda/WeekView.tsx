@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
 import {ScrollView} from 'react-native';
-import {Buttons} from '../../../components/Buttons';
-import {Later} from '../../../components/Later';
-import {Section} from '../../../components/Section';
+import {Buttons} from '../../../components/controls/Buttons';
+import {Later} from '../../../components/page/Later';
+import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {type CalendarDate, weekdayOf} from '../../../rules/dates';
-import type {AgendaDay} from '../../../services/agenda/agenda';
-import {today} from '../../../services/clock';
+import type {AgendaDay} from '../../../services/visits/agenda/agenda';
+import {today} from '../../../services/session/clock';
 import {DayHeading, seriesOf} from '../DayHeading';
 import {DayRows} from '../DayRows';
 import {dayHeadline} from '../dayTexts';
@@ -30,11 +30,15 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
     const shown = days.filter(day => day.visits.length > 0 || working.weekdays.includes(weekdayOf(day.date)));
     const visitsBefore = (index: number) => shown.slice(0, index).reduce((sum, day) => sum + day.visits.length, 0);
     const plan = {
-        label: t('routing.week.title'),
+        label: t('visits.route.week.title'),
         icon: 'calendar-star-outline',
         onPress: () => go('Visits/Week', {...link, date: days[0].date}),
     };
-    const due = {label: t('routing.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due', link)};
+    const due = {
+        label: t('visits.route.due.title'),
+        icon: 'account-clock-outline',
+        onPress: () => go('Visits/Due', link),
+    };
 
     return (
         <BesideMap map={<RouteMap routes={routes} working={working} onSelect={id => go('Visits/Detail', {id})} />}>
@@ -45,12 +49,12 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
                         <Section key={day.date} rows>
                             <DayHeading
                                 date={day.date}
-                                subtitle={day.visits.length > 0 ? dayHeadline(day) : t('agenda.freeDay')}
+                                subtitle={day.visits.length > 0 ? dayHeadline(day) : t('visits.agenda.freeDay')}
                                 onPress={() => onOpenDay(day.date)}
                                 actions={[
                                     mayPlan &&
                                         day.date >= today() && {
-                                            label: t('agenda.newVisitOn', {
+                                            label: t('visits.agenda.newVisitOn', {
                                                 date: formatDate(day.date, 'weekdayDayMonth'),
                                             }),
                                             icon: 'plus',

@@ -1,17 +1,17 @@
 import type {UseFormReturn} from 'react-hook-form';
 import {View} from 'react-native';
-import {Banner} from '../../../components/Banner';
-import {Chips} from '../../../components/Chips';
+import {Banner} from '../../../components/detail/Banner';
+import {Chips} from '../../../components/controls/Chips';
 import {ChoiceField, DateField, FieldLabel, FieldRow, NumberField, TimeField} from '../../../components/form';
-import {Hint} from '../../../components/Hint';
-import {useRead} from '../../../components/useRead';
+import {Hint} from '../../../components/text/Hint';
+import {useRead} from '../../../hooks/useRead';
 import {zoneNote} from '../../../components/visits/visitStatus';
 import {VISIT_TIMINGS} from '../../../entities/Visit';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
 import {Refusal} from '../../../rules/refusal';
 import {REPEAT_RHYTHMS, repeatDates} from '../../../rules/visits/repeats';
-import {clashingCustomers} from '../../../services/agenda/agenda';
+import {clashingCustomers} from '../../../services/visits/agenda/agenda';
 import {weekdayOptions} from '../weekdays';
 import {repeatOf, repeatSchema, timesOf, type VisitValues} from './visitForm';
 
@@ -25,7 +25,9 @@ function ClashWarning({values}: {values: VisitValues}) {
         durationMin,
         ...timesOf(values),
     });
-    return names.length > 0 && <Banner tone="warning">{t('agenda.form.clash', {names: names.join(', ')})}</Banner>;
+    return (
+        names.length > 0 && <Banner tone="warning">{t('visits.agenda.form.clash', {names: names.join(', ')})}</Banner>
+    );
 }
 
 export function WhenFields({values}: {values: VisitValues}) {
@@ -37,14 +39,14 @@ export function WhenFields({values}: {values: VisitValues}) {
             <DateAndDuration />
             <ChoiceField
                 name="timing"
-                label={t('agenda.form.timing')}
-                options={VISIT_TIMINGS.map(value => ({value, label: t(`agenda.form.timings.${value}`)}))}
+                label={t('visits.agenda.form.timing')}
+                options={VISIT_TIMINGS.map(value => ({value, label: t(`visits.agenda.form.timings.${value}`)}))}
             />
-            {timing === 'fixed' && <TimeField name="startMinute" label={t('agenda.form.at')} />}
+            {timing === 'fixed' && <TimeField name="startMinute" label={t('visits.agenda.form.at')} />}
             {timing === 'window' && (
                 <FieldRow>
-                    <TimeField name="startMinute" label={t('agenda.form.from')} />
-                    <TimeField name="windowEndMinute" label={t('agenda.form.to')} />
+                    <TimeField name="startMinute" label={t('visits.agenda.form.from')} />
+                    <TimeField name="windowEndMinute" label={t('visits.agenda.form.to')} />
                 </FieldRow>
             )}
             {zone && <Hint>{zone.label}</Hint>}
@@ -57,7 +59,7 @@ export function DateAndDuration() {
     return (
         <FieldRow>
             <DateField name="date" label={t('common.date')} />
-            <NumberField name="durationMin" label={t('agenda.form.duration')} suffix="min" />
+            <NumberField name="durationMin" label={t('visits.agenda.form.duration')} suffix="min" />
         </FieldRow>
     );
 }
@@ -67,7 +69,10 @@ export function seriesPreview(values: VisitValues): string | null {
     const repeat = repeatSchema.safeParse(repeatOf(values)).data;
     try {
         const dates = repeat && values.date && values.mode === 'plan' ? repeatDates(values.date, repeat) : null;
-        return dates && t('agenda.form.series', {count: dates.length, first: formatDate(dates[0], 'weekdayDayMonth')});
+        return (
+            dates &&
+            t('visits.agenda.form.series', {count: dates.length, first: formatDate(dates[0], 'weekdayDayMonth')})
+        );
     } catch (error) {
         if (error instanceof Refusal) {
             return null;
@@ -82,24 +87,24 @@ export function RepeatFields({values, form}: {values: VisitValues; form: UseForm
         <>
             <ChoiceField
                 name="rhythm"
-                label={t('agenda.form.repeat')}
+                label={t('visits.agenda.form.repeat')}
                 options={(['none', ...REPEAT_RHYTHMS] as const).map(value => ({
                     value,
-                    label: t(`agenda.form.rhythms.${value}`),
+                    label: t(`visits.agenda.form.rhythms.${value}`),
                 }))}
             />
             {isRepeating && (
                 <>
                     <View>
-                        <FieldLabel>{t('agenda.form.weekday')}</FieldLabel>
+                        <FieldLabel>{t('visits.agenda.form.weekday')}</FieldLabel>
                         <Chips
-                            label={t('agenda.form.weekday')}
+                            label={t('visits.agenda.form.weekday')}
                             options={weekdayOptions()}
                             value={repeatOf(values).weekday}
                             onPress={weekday => form.setValue('weekday', weekday)}
                         />
                     </View>
-                    <DateField name="until" label={t('agenda.form.until')} />
+                    <DateField name="until" label={t('visits.agenda.form.until')} />
                 </>
             )}
         </>

@@ -7,9 +7,9 @@ import {blankOf} from '../../../components/form';
 import type {Routes} from '../../../navigation/routes';
 import {addDays, addMonths, type CalendarDate, weekdayOf} from '../../../rules/dates';
 import {type Repeat, REPEAT_RHYTHMS} from '../../../rules/visits/repeats';
-import {mainPropertyOf} from '../../../services/agenda/agenda';
-import {addVisit, type Reach} from '../../../services/agenda/scheduling';
-import {today} from '../../../services/clock';
+import {mainPropertyOf} from '../../../services/visits/agenda/agenda';
+import {addVisit, type Reach} from '../../../services/visits/agenda/scheduling';
+import {today} from '../../../services/session/clock';
 import {db} from '../../../services/database';
 import {currentSession} from '../../../services/session';
 

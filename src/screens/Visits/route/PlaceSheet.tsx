@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Buttons} from '../../../components/Buttons';
+import {Buttons} from '../../../components/controls/Buttons';
 import {PositionEntry} from '../../../components/map/PositionEntry';
-import {Sheet} from '../../../components/Sheet';
+import {Sheet} from '../../../components/overlays/Sheet';
 import type {LocationFailure} from '../../../device/location';
 import type {Position} from '../../../entities/core/fields';
 import {t} from '../../../locales';
@@ -24,10 +24,10 @@ export function PlaceSheet({failure, near, onChosen, onClose}: Props) {
         return position && onChosen(position);
     };
     return (
-        <Sheet title={t('routing.replan')} onClose={onClose}>
+        <Sheet title={t('visits.route.replan')} onClose={onClose}>
             <View style={layout.padded}>
                 <PositionEntry
-                    label={t('routing.whereAreYou')}
+                    label={t('visits.route.whereAreYou')}
                     value={position}
                     onChange={setPosition}
                     failure={failure}

@@ -1,8 +1,8 @@
-import {Banner} from '../../../components/Banner';
-import {Buttons} from '../../../components/Buttons';
-import {Figures} from '../../../components/Figures';
-import {Hint} from '../../../components/Hint';
-import {Section} from '../../../components/Section';
+import {Banner} from '../../../components/detail/Banner';
+import {Buttons} from '../../../components/controls/Buttons';
+import {Figures} from '../../../components/detail/Figures';
+import {Hint} from '../../../components/text/Hint';
+import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
 import {formatKm, formatNumber, formatTime} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
@@ -22,14 +22,17 @@ export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) 
     const {plan, outcome} = editor;
     const fault = faultOf(plan);
     const figures = [
-        {label: t('routing.stops'), value: formatNumber(plan.stops.length)},
-        {label: t(plan.made.length > 0 ? 'routing.distanceLeft' : 'routing.distance'), value: formatKm(plan.km)},
+        {label: t('visits.route.stops'), value: formatNumber(plan.stops.length)},
+        {
+            label: t(plan.made.length > 0 ? 'visits.route.distanceLeft' : 'visits.route.distance'),
+            value: formatKm(plan.km),
+        },
         {label: finishLabel(plan.working), value: formatTime(plan.finish)},
     ];
     const actions = [
-        {label: t('routing.shorten'), onPress: editor.shorten},
-        {label: t('routing.build'), onPress: editor.build},
-        onReplan && {label: t('routing.replan'), icon: 'crosshairs-gps', onPress: onReplan},
+        {label: t('visits.route.shorten'), onPress: editor.shorten},
+        {label: t('visits.route.build'), onPress: editor.build},
+        onReplan && {label: t('visits.route.replan'), icon: 'crosshairs-gps', onPress: onReplan},
     ];
     return (
         <>
@@ -45,8 +48,8 @@ export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) 
             )}
             {!!fault && outcome?.tone !== 'bad' && <Banner tone="warning">{fault}</Banner>}
             {!plan.start && (
-                <Banner action={mayPlan && {label: t('routing.setBase'), onPress: () => go('Visits/Hours', link)}}>
-                    {t('routing.noBase')}
+                <Banner action={mayPlan && {label: t('visits.route.setBase'), onPress: () => go('Visits/Hours', link)}}>
+                    {t('visits.route.noBase')}
                 </Banner>
             )}
         </>

@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {Platform, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
-import {attempt} from '../../../components/feedback';
-import {Section} from '../../../components/Section';
+import {attempt} from '../../../components/overlays/feedback';
+import {Section} from '../../../components/detail/Section';
 import {VisitRow} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatKm, formatTime, joinDetails} from '../../../locales/format';
 import {finishPlace} from '../../../rules/visits/workingDay';
-import type {AgendaDay, AgendaVisit} from '../../../services/agenda/agenda';
+import type {AgendaDay, AgendaVisit} from '../../../services/visits/agenda/agenda';
 import {useVisitMenu, warningsFor} from '../DayRows';
 import {pageStyles} from '../RouteMap';
 import {RouteNote, StopRow} from './StopRow';
@@ -26,7 +26,9 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
     const {stops, working} = plan;
     const [{lunch}] = plan.problem.shifts;
     const lunchNote =
-        lunch && plan.depart < lunch.to && t('routing.lunch', {from: formatTime(lunch.from), to: formatTime(lunch.to)});
+        lunch &&
+        plan.depart < lunch.to &&
+        t('visits.route.lunch', {from: formatTime(lunch.from), to: formatTime(lunch.to)});
     const firstAfterLunch = lunch ? stops.findIndex(stop => stop.begin >= lunch.to) : -1;
     const isAtBase = plan.start === working.base;
     // A browser reports a row's place only when its size changes, so rows are made anew for dragging to find them.
@@ -52,7 +54,7 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
                         <View style={pageStyles.content}>{header}</View>
                         {stops.length > 0 && !!plan.start && (
                             <RouteNote icon={isAtBase ? 'home-outline' : 'crosshairs-gps'}>
-                                {t(isAtBase ? 'routing.leaveBase' : 'routing.leaveHere', {
+                                {t(isAtBase ? 'visits.route.leaveBase' : 'visits.route.leaveHere', {
                                     time: formatTime(plan.depart),
                                 })}
                             </RouteNote>
@@ -70,13 +72,13 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
                             menu.button(stop.visit, [
                                 mayPlan &&
                                     index > 0 && {
-                                        label: t('routing.up'),
+                                        label: t('visits.route.up'),
                                         icon: 'arrow-up',
                                         onPress: () => move(index, index - 1),
                                     },
                                 mayPlan &&
                                     index < stops.length - 1 && {
-                                        label: t('routing.down'),
+                                        label: t('visits.route.down'),
                                         icon: 'arrow-down',
                                         onPress: () => move(index, index + 1),
                                     },
@@ -89,14 +91,14 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
                         {stops.length > 0 && !!finishPlace(working) && (
                             <RouteNote icon="home-outline">
                                 {joinDetails(
-                                    t('routing.returnToBase', {time: formatTime(plan.finish)}),
+                                    t('visits.route.returnToBase', {time: formatTime(plan.finish)}),
                                     formatKm(plan.returnKm),
                                 )}
                             </RouteNote>
                         )}
                         <View style={pageStyles.content}>
-                            {aside(t('routing.unlocated'), plan.unlocated)}
-                            {aside(t('routing.made'), plan.made)}
+                            {aside(t('visits.route.unlocated'), plan.unlocated)}
+                            {aside(t('visits.route.made'), plan.made)}
                         </View>
                     </>
                 }

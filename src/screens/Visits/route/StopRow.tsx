@@ -1,18 +1,18 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {useReorderableDrag} from 'react-native-reorderable-list';
-import type {Actions} from '../../../components/feedback';
-import {Glyph} from '../../../components/Glyph';
-import {Hint} from '../../../components/Hint';
-import {Row} from '../../../components/Row';
-import type {StatusProps} from '../../../components/Status';
-import {Text} from '../../../components/Text';
+import type {Actions} from '../../../components/overlays/feedback';
+import {Glyph} from '../../../components/text/Glyph';
+import {Hint} from '../../../components/text/Hint';
+import {Row} from '../../../components/lists/Row';
+import type {StatusProps} from '../../../components/detail/Status';
+import {Text} from '../../../components/text/Text';
 import {Tags, windowOf} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatKm, formatTime, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import type {PlannedStop} from '../../../rules/visits/dayPlan';
-import type {AgendaVisit} from '../../../services/agenda/agenda';
+import type {AgendaVisit} from '../../../services/visits/agenda/agenda';
 import {holdsTouch, layout} from '../../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../../styles/theme';
 
@@ -31,7 +31,9 @@ export function StopRow({stop: {visit, km, arrival, begin}, number, warnings, ac
     const {colors, series} = useAppTheme();
     const drag = useReorderableDrag();
     const agreed =
-        visit.timing === 'fixed' ? t('routing.fixedAt', {time: formatTime(visit.startMinute ?? 0)}) : windowOf(visit);
+        visit.timing === 'fixed'
+            ? t('visits.route.fixedAt', {time: formatTime(visit.startMinute ?? 0)})
+            : windowOf(visit);
     const badge = (
         <View style={[styles.badge, {backgroundColor: series[0]}]}>
             <Text variant="labelLarge" color={colors.onPrimary}>
@@ -47,10 +49,10 @@ export function StopRow({stop: {visit, km, arrival, begin}, number, warnings, ac
                     <Row
                         title={visit.customerName}
                         subtitle={joinDetails(
-                            t('routing.leg', {km: formatKm(km), time: formatTime(arrival)}),
+                            t('visits.route.leg', {km: formatKm(km), time: formatTime(arrival)}),
                             begin - arrival >= 1 &&
                                 visit.timing !== 'fixed' &&
-                                t('routing.wait', {time: formatTime(begin)}),
+                                t('visits.route.wait', {time: formatTime(begin)}),
                         )}
                         leading={badge}
                         actions={actions}

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
-import {useLongWork} from '../../../components/LongWork';
-import {useSession} from '../../../components/useSession';
+import {useLongWork} from '../../../components/overlays/LongWork';
+import {useSession} from '../../../hooks/useSession';
 import {t} from '../../../locales';
 import {formatKm, formatPercent} from '../../../locales/format';
 import {minuteOfDayAt} from '../../../rules/dates';
@@ -14,8 +14,8 @@ import {
     planDay,
     shortenDay,
 } from '../../../rules/visits/dayPlan';
-import {type AgendaDay, type AgendaVisit, loadDay} from '../../../services/agenda/agenda';
-import {saveDayOrder} from '../../../services/agenda/scheduling';
+import {type AgendaDay, type AgendaVisit, loadDay} from '../../../services/visits/agenda/agenda';
+import {saveDayOrder} from '../../../services/visits/agenda/scheduling';
 import type {Tone} from '../../../styles/theme';
 
 const NOTICEABLE_KM = 0.05;
@@ -32,12 +32,14 @@ type Plan = DayPlan<AgendaVisit>;
 function savingOf(before: Plan, after: Plan, proven: boolean): string {
     const saved = before.km - after.km;
     if (saved > NOTICEABLE_KM) {
-        return t('routing.saved', {km: formatKm(saved), percent: formatPercent(saved / before.km)});
+        return t('visits.route.saved', {km: formatKm(saved), percent: formatPercent(saved / before.km)});
     }
     if (before.atFault) {
-        return saved < -NOTICEABLE_KM ? t('routing.longerToFit', {km: formatKm(-saved)}) : t('routing.nowFits');
+        return saved < -NOTICEABLE_KM
+            ? t('visits.route.longerToFit', {km: formatKm(-saved)})
+            : t('visits.route.nowFits');
     }
-    return t(proven ? 'routing.alreadyShortest' : 'routing.noShorterFound');
+    return t(proven ? 'visits.route.alreadyShortest' : 'visits.route.noShorterFound');
 }
 
 /** Every change shows at once and is then saved. In the demo it is only shown. */
@@ -65,7 +67,9 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
 
     async function shorten(restart = order.restart) {
         const before = planFor({...order, restart});
-        const found = await runLongWork(t('routing.shorten'), onProgress => runWatched(shortenDay(before), onProgress));
+        const found = await runLongWork(t('visits.route.shorten'), onProgress =>
+            runWatched(shortenDay(before), onProgress),
+        );
         if (!found) {
             return;
         }
@@ -76,11 +80,11 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
         const saving =
             restart === order.restart
                 ? savingOf(before, keepsOwn ? before : after, found.proven)
-                : t('routing.replanned');
+                : t('visits.route.replanned');
         await apply(
             {restart, visitIds: orderOf(keepsOwn ? before : after)},
             names && !keepsOwn
-                ? {tone: 'bad', message: t('routing.cannotFit', {names}), before: order}
+                ? {tone: 'bad', message: t('visits.route.cannotFit', {names}), before: order}
                 : {tone: 'good', message: saving, before: order},
         );
     }
@@ -100,7 +104,7 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
             const before = isDemo ? order : fresh.order;
             const built = {...before, visitIds: nearestNextOrder(planDay(fresh.visits, before, fresh.plan.working))};
             const km = formatKm(planDay(fresh.visits, built, fresh.plan.working).km);
-            return apply(built, {tone: 'info', message: t('routing.built', {km}), before});
+            return apply(built, {tone: 'info', message: t('visits.route.built', {km}), before});
         },
         move(from: number, to: number) {
             const visitIds = orderOf(plan);

@@ -1,16 +1,16 @@
 import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
-import {Chips} from '../../../components/Chips';
+import {Chips} from '../../../components/controls/Chips';
 import {CustomerInput} from '../../../components/customers/CustomerField';
 import {CheckInput, FieldLabel, FieldRow, NumberInput} from '../../../components/form';
-import {Hint} from '../../../components/Hint';
-import {Section} from '../../../components/Section';
-import {Buttons} from '../../../components/Buttons';
+import {Hint} from '../../../components/text/Hint';
+import {Section} from '../../../components/detail/Section';
+import {Buttons} from '../../../components/controls/Buttons';
 import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
 import {addDays, mondayOf} from '../../../rules/dates';
-import {today} from '../../../services/clock';
-import type {DueCustomer} from '../../../services/due';
+import {today} from '../../../services/session/clock';
+import type {DueCustomer} from '../../../services/visits/due';
 import type {WeekChoices} from './useWeekChoices';
 
 const SHOWN_AT_FIRST = 40;
@@ -27,21 +27,21 @@ export function DayChoices({choices}: {choices: WeekChoices}) {
     return (
         <Section>
             <View>
-                <FieldLabel>{t('routing.week.week')}</FieldLabel>
+                <FieldLabel>{t('visits.route.week.week')}</FieldLabel>
                 <Chips
-                    label={t('routing.week.week')}
+                    label={t('visits.route.week.week')}
                     options={mondays.map(value => ({
                         value,
-                        label: value === thisMonday ? t('routing.week.thisWeek') : formatDate(value, 'dayMonth'),
+                        label: value === thisMonday ? t('visits.route.week.thisWeek') : formatDate(value, 'dayMonth'),
                     }))}
                     value={monday}
                     onPress={chosen => change({monday: chosen, dates: undefined})}
                 />
             </View>
             <View>
-                <FieldLabel>{t('routing.week.days')}</FieldLabel>
+                <FieldLabel>{t('visits.route.week.days')}</FieldLabel>
                 <Chips
-                    label={t('routing.week.days')}
+                    label={t('visits.route.week.days')}
                     options={openDates.map(value => ({
                         value,
                         label: `${formatDate(value, 'weekday')} ${Number(value.slice(8))}`,
@@ -54,15 +54,15 @@ export function DayChoices({choices}: {choices: WeekChoices}) {
             </View>
             <FieldRow>
                 <NumberInput
-                    label={t('routing.week.duration')}
+                    label={t('visits.route.week.duration')}
                     suffix="min"
                     value={durationMin}
                     error={errors.durationMin}
                     onChange={minutes => change({durationMin: minutes})}
                 />
                 <NumberInput
-                    label={t('routing.week.mostPerDay')}
-                    hint={t('routing.week.noLimit')}
+                    label={t('visits.route.week.mostPerDay')}
+                    hint={t('visits.route.week.noLimit')}
                     value={mostPerDay}
                     error={errors.mostPerDay}
                     onChange={count => change({mostPerDay: count})}
@@ -80,7 +80,7 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
     const hasAll = chosen.length === candidates.length;
     return (
         <Section
-            title={t('routing.week.customers', {chosen: chosen.length, total: candidates.length})}
+            title={t('visits.route.week.customers', {chosen: chosen.length, total: candidates.length})}
             actions={[
                 candidates.length > 0 && {
                     label: t(hasAll ? 'common.none' : 'common.all'),
@@ -88,17 +88,20 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
                 },
             ]}>
             <CustomerInput
-                label={t('routing.week.addCustomer')}
+                label={t('visits.route.week.addCustomer')}
                 value={null}
                 onChange={id => id && change({addedIds: [...addedIds, id], skippedIds: except(id)})}
             />
-            {candidates.length === 0 && <Hint>{t('routing.week.nobody')}</Hint>}
+            {candidates.length === 0 && <Hint>{t('visits.route.week.nobody')}</Hint>}
             <View>
                 {candidates.slice(0, drawn).map(customer => (
                     <CheckInput
                         key={customer.id}
                         label={customer.name}
-                        detail={joinDetails(firstReason(customer), !customer.property?.place && t('agenda.noLocation'))}
+                        detail={joinDetails(
+                            firstReason(customer),
+                            !customer.property?.place && t('visits.agenda.noLocation'),
+                        )}
                         value={!skippedIds.includes(customer.id)}
                         onChange={isOn =>
                             change({skippedIds: isOn ? except(customer.id) : [...skippedIds, customer.id]})
@@ -109,7 +112,9 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
             {candidates.length > shown && (
                 <Buttons
                     quiet
-                    actions={[{label: t('routing.week.showMore'), onPress: () => setShown(shown + SHOWN_AT_FIRST)}]}
+                    actions={[
+                        {label: t('visits.route.week.showMore'), onPress: () => setShown(shown + SHOWN_AT_FIRST)},
+                    ]}
                 />
             )}
         </Section>

@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
 import {ScrollView} from 'react-native';
-import {Banner} from '../../../components/Banner';
-import {Figures} from '../../../components/Figures';
-import {Hint} from '../../../components/Hint';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {Banner} from '../../../components/detail/Banner';
+import {Figures} from '../../../components/detail/Figures';
+import {Hint} from '../../../components/text/Hint';
+import {Row} from '../../../components/lists/Row';
+import {Section} from '../../../components/detail/Section';
 import {TimeBlock} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatDate, formatKm, formatNumber, formatTime, joinDetails} from '../../../locales/format';
-import {isWanted, newVisitCount, type WantedVisit, type WeekProposal} from '../../../services/agenda/week';
+import {isWanted, newVisitCount, type WantedVisit, type WeekProposal} from '../../../services/visits/agenda/week';
 import {DayHeading, seriesOf} from '../DayHeading';
 import {estimatesNote, finishLabel} from '../dayTexts';
 import {BesideMap, pageStyles, RouteMap} from '../RouteMap';
@@ -49,12 +49,12 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                         <Figures
                             compact
                             figures={[
-                                {label: t('routing.week.newVisits'), value: formatNumber(newVisitCount(proposal))},
-                                {label: t('routing.distance'), value: formatKm(km)},
+                                {label: t('visits.route.week.newVisits'), value: formatNumber(newVisitCount(proposal))},
+                                {label: t('visits.route.distance'), value: formatKm(km)},
                                 listOrderKm - km >= 0.1 && {
-                                    label: t('routing.week.saved'),
+                                    label: t('visits.route.week.saved'),
                                     value: formatKm(listOrderKm - km),
-                                    note: t('routing.week.savedNote'),
+                                    note: t('visits.route.week.savedNote'),
                                     tone: 'good',
                                 },
                             ]}
@@ -62,10 +62,10 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                         <Hint small>{estimatesNote(working)}</Hint>
                     </Section>
                     {noRoom.length > 0 && (
-                        <Banner tone="warning">{t('routing.week.noRoomHint', {count: noRoom.length})}</Banner>
+                        <Banner tone="warning">{t('visits.route.week.noRoomHint', {count: noRoom.length})}</Banner>
                     )}
                     {overfull.length > 0 && (
-                        <Banner tone="warning">{t('routing.week.overfull', {dates: overfullDates})}</Banner>
+                        <Banner tone="warning">{t('visits.route.week.overfull', {dates: overfullDates})}</Banner>
                     )}
                     {map}
                     {days.map(day => (
@@ -74,9 +74,9 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                                 date={day.date}
                                 subtitle={
                                     day.stops.length === 0
-                                        ? t('agenda.freeDay')
+                                        ? t('visits.agenda.freeDay')
                                         : joinDetails(
-                                              t('agenda.count', {count: day.stops.length}),
+                                              t('visits.agenda.count', {count: day.stops.length}),
                                               `≈ ${formatKm(day.km)}`,
                                               `${finishLabel(working)} ${formatTime(day.finish)}`,
                                           )
@@ -88,18 +88,22 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                                     leading={
                                         <TimeBlock
                                             minute={begin}
-                                            note={t(item.timing === 'fixed' ? 'agenda.fixed' : 'agenda.estimated')}
+                                            note={t(
+                                                item.timing === 'fixed'
+                                                    ? 'visits.agenda.fixed'
+                                                    : 'visits.agenda.estimated',
+                                            )}
                                         />
                                     }
                                     title={item.customerName}
-                                    subtitle={isWanted(item) ? firstReason(item.due) : t('routing.week.booked')}
-                                    status={isWanted(item) && {label: t('routing.week.new'), tone: 'good'}}
+                                    subtitle={isWanted(item) ? firstReason(item.due) : t('visits.route.week.booked')}
+                                    status={isWanted(item) && {label: t('visits.route.week.new'), tone: 'good'}}
                                 />
                             ))}
                         </Section>
                     ))}
-                    <LeftOut title={t('routing.week.noRoom', {count: noRoom.length})} visits={noRoom} />
-                    <LeftOut title={t('routing.week.unlocated', {count: unlocated.length})} visits={unlocated} />
+                    <LeftOut title={t('visits.route.week.noRoom', {count: noRoom.length})} visits={noRoom} />
+                    <LeftOut title={t('visits.route.week.unlocated', {count: unlocated.length})} visits={unlocated} />
                 </ScrollView>
             )}
         </BesideMap>

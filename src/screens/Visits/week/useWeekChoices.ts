@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {z} from 'zod';
-import {useRead, useReadWhen} from '../../../components/useRead';
+import {useRead, useReadWhen} from '../../../hooks/useRead';
 import {parse} from '../../../entities/core/parse';
 import {Visit} from '../../../entities/Visit';
 import {describeProblem} from '../../../locales';
@@ -8,10 +8,10 @@ import type {Routes} from '../../../navigation/routes';
 import {addDays, type CalendarDate, minuteOfDayAt, mondayOf, weekdayOf} from '../../../rules/dates';
 import {Refusal, refuse} from '../../../rules/refusal';
 import {firstDayToPlan, workingDaysFrom} from '../../../rules/visits/workingDay';
-import {workingOf} from '../../../services/agenda/agenda';
-import type {WeekRequest} from '../../../services/agenda/week';
-import {today} from '../../../services/clock';
-import {weekCandidates} from '../../../services/due';
+import {workingOf} from '../../../services/visits/agenda/agenda';
+import type {WeekRequest} from '../../../services/visits/agenda/week';
+import {today} from '../../../services/session/clock';
+import {weekCandidates} from '../../../services/visits/due';
 import {linkedDate} from '../useAgendaOwner';
 import {weekOf} from '../weekdays';
 
@@ -56,8 +56,8 @@ export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
             const {durationMin, mostPerDay} = parse(limits, state);
             return {
                 agentId,
-                dates: dates.length > 0 ? dates : refuse('routing.week.chooseDay'),
-                customers: chosen.length > 0 ? chosen : refuse('routing.week.chooseSomeone'),
+                dates: dates.length > 0 ? dates : refuse('visits.route.week.chooseDay'),
+                customers: chosen.length > 0 ? chosen : refuse('visits.route.week.chooseSomeone'),
                 durationMin,
                 mostPerDay: mostPerDay ?? undefined,
                 actionId: params.actionId,

@@ -1,0 +1,128 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import type {Stamp} from '../../entities/core/entity';
+import {formatDate} from '../../locales/format';
+import type {CalendarDate} from '../../rules/dates';
+import {groundOf} from '../../styles/paint';
+import {type Tone, useAppTheme} from '../../styles/theme';
+import {ActionIcon} from '../controls/Buttons';
+import {type Actions, attempt, givenActions} from '../overlays/feedback';
+import {Glyph} from '../text/Glyph';
+import {Hint} from '../text/Hint';
+import {Status, type StatusProps, SyncMark} from '../detail/Status';
+import {Text} from '../text/Text';
+import {useStableCallback} from '../../hooks/useStableCallback';
+
+export interface RowProps {
+    title: string;
+    subtitle?: string;
+    /** One of these three starts the row. */
+    date?: CalendarDate | null;
+    icon?: string;
+    leading?: ReactNode;
+    /** Colours the icon. */
+    tone?: Tone;
+    /** A figure at the end of the row. */
+    value?: string;
+    status?: StatusProps | false | null;
+    syncState?: Stamp['syncState'];
+    /** Icons of their own, beside the part that can be pressed. */
+    actions?: Actions;
+    selected?: boolean;
+    onPress?(): unknown;
+    /** Goes under the subtitle. */
+    children?: ReactNode;
+}
+
+function DateBlock({date}: {date: CalendarDate}) {
+    return (
+        <View style={styles.date}>
+            <Text style={styles.day}>{Number(date.slice(8))}</Text>
+            <Hint small>{formatDate(date, 'month')}</Hint>
+        </View>
+    );
+}
+
+type BodyProps = Omit<RowProps, 'status' | 'actions' | 'selected'> & {statusLabel?: string; statusTone?: Tone};
+
+/** Memoised, since a list draws all its rows again when it gains a page. */
+const RowBody = memo((props: BodyProps) => {
+    const {title, subtitle, date, icon, leading, tone, value, statusLabel, syncState, onPress, children} = props;
+    const {tones} = useAppTheme();
+    const heading = (
+        <Text variant="bodyLarge" numberOfLines={2} style={styles.title}>
+            {title}
+        </Text>
+    );
+    const content = (
+        <>
+            {!!date && <DateBlock date={date} />}
+            {!!icon && <Glyph name={icon} color={tone && tones[tone].ink} />}
+            {leading}
+            <View style={styles.text}>
+                {syncState && syncState !== 'synced' ? (
+                    <View style={styles.titleLine}>
+                        {heading}
+                        <SyncMark state={syncState} />
+                    </View>
+                ) : (
+                    heading
+                )}
+                {!!subtitle && <Hint>{subtitle}</Hint>}
+                {children}
+            </View>
+            {!!(value || statusLabel) && (
+                <View style={styles.end}>
+                    {!!value && <Text variant="titleSmall">{value}</Text>}
+                    {!!statusLabel && <Status label={statusLabel} tone={props.statusTone} />}
+                </View>
+            )}
+        </>
+    );
+    return onPress ? (
+        <TouchableRipple role="button" style={styles.content} onPress={onPress}>
+            {content}
+        </TouchableRipple>
+    ) : (
+        <View style={styles.content}>{content}</View>
+    );
+});
+
+export function Row({status, actions, selected, onPress, ...props}: RowProps) {
+    const {colors} = useAppTheme();
+    const press = useStableCallback(() => onPress && attempt(onPress));
+    return (
+        <View style={[styles.row, groundOf(selected ? colors.secondaryContainer : colors.surface)]}>
+            <RowBody
+                {...props}
+                statusLabel={status ? status.label : undefined}
+                statusTone={status ? status.tone : undefined}
+                onPress={onPress && press}
+            />
+            {givenActions(actions).map(action => (
+                <ActionIcon key={action.label} {...action} />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center'},
+    content: {
+        flex: 1,
+        minWidth: 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: 56,
+        paddingHorizontal: 16,
+        paddingVertical: 8,
+        gap: 14,
+    },
+    date: {minWidth: 32, alignItems: 'center'},
+    day: {fontSize: 20, lineHeight: 24, fontWeight: '600'},
+    text: {flex: 1, minWidth: 0, gap: 1},
+    titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
+    title: {flexShrink: 1, lineHeight: 22, letterSpacing: 0},
+    end: {alignItems: 'flex-end', gap: 4, maxWidth: '42%'},
+});

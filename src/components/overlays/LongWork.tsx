@@ -1,0 +1,62 @@
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {t} from '../../locales';
+import {beginWork} from '../../services/drafts/unsavedWork';
+import {layout} from '../../styles/layout';
+import {Buttons} from '../controls/Buttons';
+import {Meter} from '../charts/Meter';
+import {Sheet} from './Sheet';
+
+/** Await it between steps with the fraction done. It lets the screen draw, and throws if the user cancelled. */
+export type OnProgress = (fraction: number) => Promise<void>;
+
+type RunLongWork = <Result>(
+    title: string,
+    work: (onProgress: OnProgress) => Promise<Result>,
+) => Promise<Result | undefined>;
+
+const DRAW_EVERY_MS = 50;
+const CANCELLED = new Error('Cancelled');
+
+/** Long work with a progress bar and a Cancel button. Render the node; `run` gives undefined when cancelled. */
+export function useLongWork(): [run: RunLongWork, progress: ReactNode] {
+    const [state, setState] = useState<{title: string; fraction: number; cancel(): void} | null>(null);
+
+    const run: RunLongWork = async (title, work) => {
+        let isCancelled = false;
+        let drawnAt = 0;
+        const cancel = () => void (isCancelled = true);
+        const onProgress: OnProgress = async fraction => {
+            if (Date.now() - drawnAt >= DRAW_EVERY_MS) {
+                setState({title, fraction, cancel});
+                await new Promise(resume => setTimeout(resume));
+                drawnAt = Date.now();
+            }
+            if (isCancelled) {
+                throw CANCELLED;
+            }
+        };
+        const endWork = beginWork();
+        try {
+            await onProgress(0);
+            return await work(onProgress);
+        } catch (error) {
+            if (error !== CANCELLED) {
+                throw error;
+            }
+        } finally {
+            setState(null);
+            endWork();
+        }
+    };
+
+    const progress = state && (
+        <Sheet title={state.title} onClose={state.cancel}>
+            <View style={layout.padded}>
+                <Meter label={state.title} fraction={state.fraction} />
+                <Buttons quiet actions={[{label: t('common.cancel'), onPress: state.cancel}]} />
+            </View>
+        </Sheet>
+    );
+    return [run, progress];
+}

@@ -1,0 +1,35 @@
+import Database from 'better-sqlite3';
+import {rmSync} from 'node:fs';
+import {assertRunsOnAndroid} from './oldSqlite.node';
+import {scratchPath} from '../files/scratch.node';
+import type {Engine, Row} from './engine';
+
+/** Lets tests and benchmarks see each statement. */
+export const statementWatchers = new Set<(sql: string, params: unknown[]) => void>();
+
+export async function openDatabase(name: string, _isThrowaway = false): Promise<Engine> {
+    const database = new Database(scratchPath(name));
+    database.pragma('synchronous = OFF');
+    let last: Database.Statement | undefined;
+    return {
+        run(sql, params) {
+            statementWatchers.forEach(watch => watch(sql, params));
+            if (last?.source !== sql) {
+                assertRunsOnAndroid(sql);
+                last = database.prepare(sql);
+            }
+            if (last.reader) {
+                return last.all(params) as Row[];
+            }
+            last.run(params);
+            return [];
+        },
+        close: () => void database.close(),
+    };
+}
+
+export async function deleteDatabase(name: string): Promise<void> {
+    rmSync(scratchPath(name), {force: true});
+}
+
+export async function claimDatabases(_onWait: () => void): Promise<void> {}

@@ -1,0 +1,89 @@
+import loadSqlite, {
+    type Database,
+    type PreparedStatement,
+    type SAHPoolUtil,
+    type Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
+import {expose} from 'comlink';
+import type {Row, SqlValue} from './engine';
+import {runStatement} from './wasmStatement';
+
+const CACHED_STATEMENTS = 200;
+const HANDLE_RETRIES = 40;
+
+interface Connection {
+    library: Sqlite3Static;
+    database: Database;
+    statements: Map<string, PreparedStatement>;
+}
+
+const sqlite = loadSqlite();
+const connections = new Map<string, Connection>();
+let pool: Promise<SAHPoolUtil> | undefined;
+
+async function installPool(retriesLeft = HANDLE_RETRIES): Promise<SAHPoolUtil> {
+    // Without preserveOnInitFailure, a failed start deletes the databases.
+    const options = {name: 'field-crm', preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true};
+    try {
+        return await (await sqlite).installOpfsSAHPoolVfs(options);
+    } catch (error) {
+        // A closed tab gives up its lock a moment before its worker gives up the files.
+        if (retriesLeft === 0 || (error as Error).name !== 'NoModificationAllowedError') {
+            // "Try again" must really try again, as after space has been freed.
+            pool = undefined;
+            throw error;
+        }
+        await new Promise(resume => setTimeout(resume, 250));
+        return installPool(retriesLeft - 1);
+    }
+}
+
+async function openFile(name: string): Promise<Database> {
+    const files = await (pool ??= installPool());
+    // The database, its journal and temporary files each take a slot. On a full disk, the slots that there are must do.
+    await files.reserveMinimumCapacity(files.getFileCount() + 4).catch(() => {});
+    return new files.OpfsSAHPoolDb(`/${name}`);
+}
+
+function prepare({database, statements}: Connection, sql: string): PreparedStatement {
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    statements.delete(sql);
+    statements.set(sql, statement);
+    if (statements.size > CACHED_STATEMENTS) {
+        const [[oldestSql, oldest]] = statements;
+        statements.delete(oldestSql);
+        oldest.finalize();
+    }
+    return statement;
+}
+
+const worker = {
+    async open(name: string, isThrowaway: boolean): Promise<void> {
+        const library = await sqlite;
+        const database = isThrowaway ? new library.oo1.DB(':memory:') : await openFile(name);
+        database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
+        connections.set(name, {library, database, statements: new Map()});
+    },
+
+    run(name: string, sql: string, params: SqlValue[]): Row[] {
+        const connection = connections.get(name);
+        if (!connection) {
+            throw new Error(`The database ${name} is closed`);
+        }
+        return runStatement(connection.library, connection.database, prepare(connection, sql), params);
+    },
+
+    close(name: string): void {
+        connections.get(name)?.database.close();
+        connections.delete(name);
+    },
+
+    async remove(name: string): Promise<void> {
+        const files = await (pool ??= installPool());
+        files.unlink(`/${name}`);
+        files.unlink(`/${name}-journal`);
+    },
+};
+
+export type SqliteWorker = typeof worker;
+expose(worker);

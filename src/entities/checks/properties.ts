@@ -1,0 +1,20 @@
+import {refuse} from '../../rules/refusal';
+import {defineRemovalCheck} from '../core/check';
+import {HarvestPlan} from '../HarvestPlan';
+import {Plot} from '../Plot';
+import {Property} from '../Property';
+import {isOpen, Visit} from '../Visit';
+
+export const propertyToVisitStays = defineRemovalCheck(Property, async (property, lookup) => {
+    const visits = await lookup.ofCustomer(Visit, property.customerId);
+    if (visits.some(visit => visit.propertyId === property.id && isOpen(visit))) {
+        refuse('properties.hasOpenVisits');
+    }
+});
+
+export const plannedPlotStays = defineRemovalCheck(Plot, async (plot, lookup) => {
+    const plans = await lookup.ofCustomer(HarvestPlan, plot.customerId);
+    if (plans.some(plan => plan.plots.some(({plotId}) => plotId === plot.id))) {
+        refuse('properties.plotIsPlanned');
+    }
+});

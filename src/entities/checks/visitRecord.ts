@@ -1,0 +1,94 @@
+import {dateAt} from '../../rules/dates';
+import {checkInFlagOf, metresFromProperty} from '../../rules/visits/checkIn';
+import {forbid, refuse} from '../../rules/refusal';
+import {actsAs, FIELD_STAFF} from '../../rules/roles';
+import {defineCheck} from '../core/check';
+import {Customer} from '../Customer';
+import {Plot} from '../Plot';
+import {Property} from '../Property';
+import {User} from '../User';
+import {isOpen, Visit} from '../Visit';
+import {VisitReview} from '../VisitReview';
+
+const SIGNED_PARTS = ['observations', 'recommendations', 'notes'] as const;
+const FIELD_WORK = ['checkIn', 'checkOut', 'observations', 'recommendations', 'signature'] as const;
+
+function changes(before: Visit, after: Visit, fields: readonly (keyof Visit)[]): boolean {
+    return fields.some(field => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+}
+
+/** Otherwise an agent sent to a colleague's customer could book herself in again, and keep her access for ever. */
+export const onlySupervisorsAssignVisits = defineCheck(Visit, async ({actor, before, after, access}, lookup) => {
+    const wasHersToPlan = access === 'owner' && !before && after.agentId === actor.userId;
+    if (actor.role !== 'agent' || before?.agentId === after.agentId || wasHersToPlan) {
+        return;
+    }
+    if ((await lookup.get(Customer, after.customerId))?.ownerId !== after.agentId) {
+        forbid('visits.record.errors.onlySupervisorAssigns', 'agentId');
+    }
+});
+
+export const visitsGoToFieldStaff = defineCheck(Visit, async ({before, after, side}, lookup) => {
+    if (side === 'device' && isOpen(after) && before?.agentId !== after.agentId) {
+        const agent = await lookup.get(User, after.agentId);
+        if (!agent?.active || !actsAs(agent.role, FIELD_STAFF)) {
+            refuse('visits.record.errors.notFieldStaff', 'agentId');
+        }
+    }
+});
+
+export const agentsRecordTheirOwnVisits = defineCheck(Visit, async ({actor, before, after}) => {
+    if (actor.role !== 'agent' || after.agentId === actor.userId) {
+        return;
+    }
+    const rewritesHistory = before?.status === 'done' || after.status === 'done';
+    if (rewritesHistory || (before ? changes(before, after, FIELD_WORK) : after.checkIn)) {
+        forbid('visits.record.errors.anotherAgentsVisit');
+    }
+});
+
+export const aSignedRecordStaysAsSigned = defineCheck(Visit, async ({before, after}) => {
+    if (before?.signature && before.signature.time === after.signature?.time && changes(before, after, SIGNED_PARTS)) {
+        refuse('visits.record.errors.signed');
+    }
+});
+
+export const aVisitIsNotDoneAhead = defineCheck(Visit, async ({before, after, now, side}) => {
+    const isNewClaim = before?.status !== 'done' || before.date !== after.date;
+    if (side === 'device' && after.status === 'done' && isNewClaim && after.date > dateAt(now, after.zone)) {
+        refuse('visits.record.errors.doneAhead', 'date');
+    }
+});
+
+/** Measured once, against the land as the agent's device had it: a boundary redrawn later changes no flag. */
+export const aCheckInIsMeasured = defineCheck(Visit, async ({before, after, side}, lookup) => {
+    if (side === 'server' || !after.checkIn || (before && !changes(before, after, ['checkIn', 'propertyId']))) {
+        return;
+    }
+    const {position} = after.checkIn;
+    const properties = await lookup.ofCustomer(Property, after.customerId);
+    const plots = await lookup.ofCustomer(Plot, after.customerId);
+    const distances = properties
+        .filter(property => property.id === (after.propertyId ?? property.id))
+        .map(
+            property =>
+                position &&
+                metresFromProperty(
+                    position,
+                    property,
+                    plots.filter(plot => plot.propertyId === property.id),
+                ),
+        )
+        .filter(distance => distance !== null);
+    const checkIn = {...after.checkIn, distanceM: distances.length > 0 ? Math.min(...distances) : null};
+    return {checkIn, checkInFlag: checkInFlagOf(checkIn)};
+});
+
+export const aReviewIsOfADoneVisit = defineCheck(VisitReview, async ({actor, after}, lookup) => {
+    if (after.reviewerId !== actor.userId) {
+        forbid();
+    }
+    if ((await lookup.get(Visit, after.visitId))?.status !== 'done') {
+        refuse('visits.record.errors.reviewTooSoon');
+    }
+});

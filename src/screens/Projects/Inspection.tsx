@@ -1,0 +1,89 @@
+import {AttachmentList} from '../../components/attachments';
+import {Banner} from '../../components/detail/Banner';
+import {ChoiceField, FieldRow, Form, NumberField, TextField} from '../../components/form';
+import {Loaded} from '../../components/page/Loaded';
+import {Section} from '../../components/detail/Section';
+import {useReadToEdit} from '../../hooks/useRead';
+import {USES_OF_FUNDS} from '../../entities/Inspection';
+import {cropLabel} from '../../factories/projects/projectFile';
+import type {Inspection} from '../../entities/Inspection';
+import type {Project} from '../../entities/Project';
+import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
+import {areaUnit, formatArea, formatYield, massUnit, yieldUnit} from '../../locales/measures';
+import {reportDueDate} from '../../rules/projects/checklist';
+import {inspectedCrops, loadInspection, reportToEdit, saveInspection} from '../../services/projects/inspections';
+import {confirmYield} from '../Harvest/confirmYield';
+
+async function confirmYields(project: Project, findings: Inspection['findings'] = []): Promise<boolean> {
+    for (const [at, {name, yieldKgHa, sackKg}] of inspectedCrops(project).entries()) {
+        const show = {yield: (kgHa: number) => formatYield(kgHa, sackKg)};
+        if (!(await confirmYield(findings[at]?.revisedYieldKgHa, {name, usualYieldKgHa: yieldKgHa}, show))) {
+            return false;
+        }
+    }
+    return true;
+}
+
+export default function InspectionForm({visitId}: {visitId: string}) {
+    const title = t('projects.inspections.report');
+    return (
+        <Loaded reading={useReadToEdit(loadInspection, visitId)} screenTitle={title}>
+            {({file, visit, inspection}) => (
+                <Form
+                    title={title}
+                    subtitle={file.project.title}
+                    draftKey={`inspection/${visitId}`}
+                    load={() => reportToEdit({file, visit, inspection})}
+                    save={async report =>
+                        (await confirmYields(file.project, report.findings)) && saveInspection(visitId, report)
+                    }>
+                    {!inspection && (
+                        <Banner>
+                            {t('projects.inspections.reportBy', {date: formatDate(reportDueDate(visit.date))})}
+                        </Banner>
+                    )}
+                    {inspectedCrops(file.project).map((crop, at) => (
+                        <Section key={crop.key} title={cropLabel(file, crop)}>
+                            <FieldRow>
+                                <NumberField
+                                    name={`findings.${at}.foundHa`}
+                                    label={t('projects.inspections.foundArea')}
+                                    unit={areaUnit()}
+                                    hint={t('projects.inspections.inProject', {value: formatArea(crop.areaHa)})}
+                                />
+                                <NumberField
+                                    name={`findings.${at}.revisedYieldKgHa`}
+                                    label={t('projects.inspections.revisedYield')}
+                                    unit={yieldUnit(massUnit(crop.sackKg))}
+                                    hint={t('projects.inspections.inProject', {
+                                        value: formatYield(crop.yieldKgHa, crop.sackKg),
+                                    })}
+                                />
+                            </FieldRow>
+                            <TextField name={`findings.${at}.stage`} label={t('projects.inspections.cropStage')} />
+                        </Section>
+                    ))}
+                    <Section>
+                        {file.project.kind !== 'cropCosts' && (
+                            <NumberField name="progressPct" label={t('projects.inspections.workDone')} suffix="%" />
+                        )}
+                        <ChoiceField
+                            name="useOfFunds"
+                            label={t('projects.inspections.useOfFunds')}
+                            options={USES_OF_FUNDS.map(value => ({
+                                value,
+                                label: t(`projects.inspections.uses.${value}`),
+                            }))}
+                        />
+                        <TextField name="remarks" label={t('projects.inspections.remarks')} multiline />
+                        <TextField name="advice" label={t('projects.inspections.advice')} multiline />
+                    </Section>
+                    <Section title={t('projectPapers.photos')}>
+                        <AttachmentList photosOnly customerId={visit.customerId} recordId={visitId} />
+                    </Section>
+                </Form>
+            )}
+        </Loaded>
+    );
+}

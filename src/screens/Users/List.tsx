@@ -1,0 +1,71 @@
+import {useExport} from '../../components/exporting';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {CodeText} from '../../components/accounts/RecoveryCode';
+import {Hint} from '../../components/text/Hint';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {Screen} from '../../components/page/Screen';
+import {Sheet} from '../../components/overlays/Sheet';
+import {useRead} from '../../hooks/useRead';
+import {useSession} from '../../hooks/useSession';
+import {CODE_LIFETIME_HOURS, type User} from '../../entities/User';
+import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import {issueCode, listUsers} from '../../services/accounts/users';
+import {layout} from '../../styles/layout';
+
+export default function UserList() {
+    const {go} = useNavigator();
+    const me = useSession().user;
+    const users = useRead(listUsers);
+    const [issued, setIssued] = useState<{name: string; code: string} | null>(null);
+    const [exportAction, exportDialog] = useExport<User>(async () => ({
+        name: t('accounts.users'),
+        rows: await listUsers(),
+        columns: [
+            {title: t('common.name'), value: user => user.name},
+            {title: t('accounts.email'), value: user => user.email},
+            {title: t('accounts.role'), value: user => t(`common.roles.${user.role}`)},
+            {title: t('common.status'), value: user => (user.active ? '' : t('accounts.inactive'))},
+        ],
+    }));
+    const add = {label: t('accounts.newUser'), icon: 'plus', onPress: () => go('Users/Form')};
+
+    return (
+        <Screen title={t('accounts.users')} actions={[exportAction, add]} body="fill">
+            <PagedList
+                pages={users}
+                empty={{icon: 'account-multiple-outline', title: t('accounts.users'), actions: [add]}}
+                row={({id, name, role, email, active, syncState}) => (
+                    <Row
+                        icon="account-outline"
+                        title={name}
+                        subtitle={joinDetails(t(`common.roles.${role}`), email)}
+                        status={!active && {label: t('accounts.inactive')}}
+                        syncState={syncState}
+                        onPress={() => go('Users/Form', {id})}
+                        actions={[
+                            active &&
+                                id !== me.id && {
+                                    label: t('accounts.issueCode', {name}),
+                                    icon: 'key-outline',
+                                    onPress: async () => setIssued({name, code: await issueCode(id)}),
+                                },
+                        ]}
+                    />
+                )}
+            />
+            {issued && (
+                <Sheet title={t('accounts.issueCode', {name: issued.name})} onClose={() => setIssued(null)}>
+                    <View style={layout.padded}>
+                        <CodeText>{issued.code}</CodeText>
+                        <Hint>{t('accounts.issuedCodeHint', {hours: CODE_LIFETIME_HOURS})}</Hint>
+                    </View>
+                </Sheet>
+            )}
+            {exportDialog}
+        </Screen>
+    );
+}

@@ -1,0 +1,26 @@
+import {defineArea} from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+    interface Routes {
+        'Users/List': NoParams;
+        'Users/Form': {id?: string};
+    }
+}
+
+export const usersArea = defineArea({
+    tab: 'More',
+    screens: {
+        'Users/List': () => import('./List'),
+        'Users/Form': () => import('./Form'),
+    },
+    only: {'Users/List': ['admin'], 'Users/Form': ['admin']},
+    menu: [
+        {
+            route: 'Users/List',
+            title: 'accounts.users',
+            icon: 'account-multiple-outline',
+            group: 'organization',
+            order: 20,
+        },
+    ],
+});

@@ -1,0 +1,240 @@
+import {useState} from 'react';
+import {type Actions, confirm, givenActions, notify} from '../../../components/overlays/feedback';
+import {useLongWork} from '../../../components/overlays/LongWork';
+import {useSession} from '../../../hooks/useSession';
+import {CancelVisitSheet} from '../../../components/visits/CancelVisitSheet';
+import {shareFile} from '../../../device/files/files';
+import {Visit} from '../../../entities/Visit';
+import {t} from '../../../locales';
+import {formatDate} from '../../../locales/format';
+import {useNavigator} from '../../../navigation/context';
+import {dateAt} from '../../../rules/dates';
+import {forgottenAt} from '../../../rules/visits/checkIn';
+import {forbid} from '../../../rules/refusal';
+import {actsAs, FIELD_STAFF} from '../../../rules/roles';
+import {db, updateRecord} from '../../../services/database';
+import {checkIn, checkOut, markDone, undoCheckIn, visitsUnderWay} from '../../../services/visits/record/checkIn';
+import type {KeptReport} from '../../../services/visits/record/keptReportTable';
+import type {Recorder} from '../../../services/visits/record/recorder';
+import {isVisitor, makeReport} from '../../../services/visits/record/reports';
+import {fileOf, type VisitFile} from '../../../services/visits/record/visitFile';
+import {readFile} from '../../../services/files';
+import {draftOrderForVisit} from '../../../services/insights/followUp';
+import {AssignSheet, WhenLeftSheet} from './sheets';
+import {useWhereabouts} from './useWhereabouts';
+import {removeWithUndo} from '../../../components/overlays/removeWithUndo';
+
+export async function shareKeptReport({file}: KeptReport) {
+    await shareFile(await readFile(file));
+}
+
+/** What this user can do with the visit as it now stands, and the sheets that doing it opens. */
+export function useVisitActions(file: VisitFile, recorder: Recorder) {
+    const {visit, customer} = file;
+    const {id, status} = visit;
+    const {actor, isDemo} = useSession();
+    const {go, back, setParams} = useNavigator();
+    const [askWhereabouts, whereaboutsSheet] = useWhereabouts(file.property);
+    const [runLong, progress] = useLongWork();
+    const [sheet, setSheet] = useState<'whenLeft' | 'assign' | 'cancel' | null>(null);
+    const [isCorrecting, setCorrecting] = useState(false);
+
+    const isHers = visit.agentId === actor.userId;
+    const isSupervisor = actsAs(actor.role, ['supervisor']);
+    const mayPlan = actsAs(actor.role, FIELD_STAFF) && status === 'planned';
+    const mayRecord = isHers || isSupervisor;
+    const today = dateAt(Date.now(), visit.zone);
+    const settle = () => (isDemo ? undefined : recorder.settle());
+
+    async function mayStart(): Promise<boolean> {
+        const [underWay] = await visitsUnderWay();
+        if (underWay) {
+            const message = t('visits.record.errors.stillCheckedIn', {customer: underWay.customerName});
+            if (
+                await confirm({
+                    title: t('visits.record.forgotten.title'),
+                    message,
+                    yes: t('visits.record.forgotten.open'),
+                })
+            ) {
+                go('Visits/Detail', {id: underWay.id});
+            }
+            return false;
+        }
+        const doubts = [
+            visit.date !== today && t('visits.record.confirm.otherDay', {date: formatDate(visit.date)}),
+            !isHers && t('visits.record.confirm.takeOver', {agent: file.agent.name}),
+        ].filter(Boolean);
+        return (
+            doubts.length === 0 ||
+            confirm({
+                title: t('visits.record.confirm.checkIn'),
+                message: doubts.join(' '),
+                yes: t('visits.record.checkIn'),
+            })
+        );
+    }
+
+    async function arrive() {
+        // The write would be refused anyway, but only after asking for the visitor's location.
+        if (isDemo) {
+            forbid('errors.demo');
+        }
+        const whereabouts = (await mayStart()) && (await askWhereabouts(t('visits.record.checkIn')));
+        if (whereabouts) {
+            await checkIn(id, whereabouts);
+            setParams({view: undefined});
+        }
+    }
+
+    async function askWhenLeft() {
+        await settle();
+        setSheet('whenLeft');
+    }
+
+    async function leave() {
+        await settle();
+        const isLate = Date.now() > forgottenAt(visit.checkIn?.time ?? 0, visit.durationMin);
+        if (!isHers || isLate) {
+            const question = {
+                title: t('visits.record.forgotten.stillThere'),
+                yes: t('visits.record.forgotten.leavingNow'),
+                no: t('visits.record.forgotten.leftEarlier'),
+            };
+            if (!isHers || !(await confirm(question))) {
+                return setSheet('whenLeft');
+            }
+        }
+        const whereabouts = await askWhereabouts(t('visits.record.checkOut'));
+        if (whereabouts) {
+            await checkOut(id, whereabouts);
+            notify(t('visits.record.checkedOut'));
+        }
+    }
+
+    async function finishWithoutCheckIn() {
+        await settle();
+        if (
+            visit.kind === 'call' ||
+            (await confirm({
+                title: t('visits.record.enterLate'),
+                message: t('visits.record.confirm.late'),
+                yes: t('visits.record.markDone'),
+            }))
+        ) {
+            await markDone(id);
+            setParams({view: undefined});
+        }
+    }
+
+    async function shareReport() {
+        await settle();
+        const saved = await fileOf(await db.require(Visit, id));
+        const report = await runLong(t('visits.record.makingReport'), onProgress => makeReport(saved, onProgress));
+        await (report && shareFile(report));
+    }
+
+    const remove = () => removeWithUndo(Visit, id, back);
+
+    async function orderAdvice() {
+        await settle();
+        go('Orders/Detail', {id: (await draftOrderForVisit(id)).id});
+    }
+
+    const maySell = actsAs(actor.role, FIELD_STAFF) && !isVisitor(file);
+    const isCall = visit.kind === 'call';
+    const mayFinish = mayRecord && status === 'planned' && visit.date <= today;
+    const report = {label: t('visits.record.shareReport'), icon: 'share-variant-outline', onPress: shareReport};
+    const stopCorrecting = async () => {
+        await settle();
+        setCorrecting(false);
+    };
+    const main: Actions = [
+        mayRecord &&
+            status === 'planned' &&
+            !isCall && {label: t('visits.record.checkIn'), icon: 'map-marker-check-outline', onPress: arrive},
+        mayFinish && isCall && {label: t('visits.record.markDone'), icon: 'check', onPress: finishWithoutCheckIn},
+        mayRecord &&
+            status === 'in_progress' && {label: t('visits.record.checkOut'), icon: 'flag-checkered', onPress: leave},
+        isCorrecting && {label: t('common.done'), icon: 'check', onPress: stopCorrecting},
+        status === 'done' && report,
+        status === 'done' &&
+            isHers && {
+                label: t('visits.record.editRecord'),
+                icon: 'pencil-outline',
+                onPress: () => {
+                    setCorrecting(true);
+                    setParams({view: undefined});
+                },
+            },
+        mayPlan && {
+            label: t('visits.record.move'),
+            icon: 'calendar-edit-outline',
+            onPress: () => go('Visits/Form', {id}),
+        },
+        mayRecord &&
+            status === 'cancelled' && {
+                label: t('visits.record.restore'),
+                onPress: () => updateRecord(Visit, id, {status: 'planned'}),
+            },
+    ];
+    const menu: Actions = [
+        {
+            label: t('visits.record.openCustomer'),
+            icon: 'account-outline',
+            onPress: () => go('Customers/Detail', {id: customer.id}),
+        },
+        maySell && {
+            label: t('visits.record.newOrder'),
+            icon: 'cart-plus',
+            onPress: () => go('Orders/Form', {customerId: customer.id, actionId: visit.actionId ?? undefined}),
+        },
+        maySell &&
+            visit.recommendations.length > 0 && {
+                label: t('opportunities.orderAdvice'),
+                icon: 'cart-arrow-down',
+                onPress: orderAdvice,
+            },
+        status === 'in_progress' && report,
+        mayFinish &&
+            !isCall && {label: t('visits.record.enterLate'), icon: 'clock-edit-outline', onPress: finishWithoutCheckIn},
+        isSupervisor &&
+            status === 'planned' && {
+                label: t('team.assign'),
+                icon: 'account-switch-outline',
+                onPress: () => setSheet('assign'),
+            },
+        mayRecord &&
+            status === 'in_progress' && {
+                label: t('visits.record.undoCheckIn'),
+                icon: 'undo',
+                onPress: () => undoCheckIn(id),
+            },
+        mayPlan && {
+            label: t('visits.record.cancelVisit'),
+            icon: 'calendar-remove-outline',
+            destructive: true,
+            onPress: () => setSheet('cancel'),
+        },
+        mayRecord &&
+            status === 'done' &&
+            !visit.checkIn && {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
+    ];
+    const onClose = () => setSheet(null);
+
+    return {
+        main: givenActions(main),
+        menu,
+        isEditable: isHers && status !== 'cancelled' && (status !== 'done' || isCorrecting),
+        askWhenLeft: mayRecord ? askWhenLeft : null,
+        overlay: (
+            <>
+                {whereaboutsSheet}
+                {progress}
+                {sheet === 'whenLeft' && <WhenLeftSheet file={file} onClose={onClose} />}
+                {sheet === 'assign' && <AssignSheet file={file} onClose={onClose} />}
+                {sheet === 'cancel' && <CancelVisitSheet visit={visit} onClose={onClose} />}
+            </>
+        ),
+    };
+}

@@ -1,0 +1,66 @@
+import {assessCredit, creditPosition, ordersToConfirm} from '../../entities/credit';
+import {CreditComment} from '../../entities/CreditComment';
+import {type Assessment, CreditProposal} from '../../entities/CreditProposal';
+import {Customer} from '../../entities/Customer';
+import {Organization} from '../../entities/Organization';
+import {SalesOrder} from '../../entities/SalesOrder';
+import {User} from '../../entities/User';
+import type {Cents} from '../../rules/money';
+import type {CreditPosition} from '../../rules/trade/credit';
+import {allOf, db, type Page, sql, type Transaction, write} from '../database';
+import {type DocumentFilter, listDocuments, type WithCustomer} from '../trade/documents';
+import {lookupThrough} from '../trade/lookup';
+
+export type ProposalRow = WithCustomer<typeof CreditProposal>;
+
+export interface ProposalFilter extends DocumentFilter {
+    status?: CreditProposal['status'];
+}
+
+/** Confirms the pending orders that the credit now covers. With sync on, the server does it instead. */
+export async function recheckOrders(transaction: Transaction, customerId: string): Promise<void> {
+    if (!(await transaction.require(Organization, transaction.actor.orgId)).syncEnabled) {
+        for (const {id} of await ordersToConfirm(customerId, lookupThrough(transaction), transaction.now)) {
+            await transaction.update(SalesOrder, id, {status: 'confirmed'});
+        }
+    }
+}
+
+export function listProposals({status, ...filter}: ProposalFilter, page?: Page): Promise<ProposalRow[]> {
+    return listDocuments(CreditProposal, filter, allOf(status && sql`d.status = ${status}`), page);
+}
+
+export function readCreditPosition(customerId: string): Promise<CreditPosition> {
+    return creditPosition(customerId, lookupThrough(db), Date.now());
+}
+
+export function previewAssessment(customerId: string, amountCents: Cents): Promise<Assessment> {
+    return assessCredit(customerId, amountCents, lookupThrough(db), Date.now());
+}
+
+export async function readProposal(id: string) {
+    const proposal = await db.get(CreditProposal, id);
+    if (!proposal) {
+        return null;
+    }
+    const {customerId, amountCents, decidedAt, assessment} = proposal;
+    return {
+        proposal,
+        customer: await db.require(Customer, customerId),
+        agent: await db.get(User, proposal.agentId),
+        decider: await db.get(User, proposal.decidedBy),
+        // The analyst decides on today's figures; afterwards they stay as they were.
+        assessment: decidedAt !== null && assessment ? assessment : await previewAssessment(customerId, amountCents),
+        comments: await db.rows<CreditComment & {author: string}>(sql`SELECT c.*, u.name AS author
+            FROM ${CreditComment} c JOIN ${User} u ON u.id = c.updatedBy WHERE c.proposalId = ${id} ORDER BY c.createdAt`),
+    };
+}
+
+export function decideProposal(id: string, status: 'approved' | 'rejected', reason = ''): Promise<CreditProposal> {
+    return write(async transaction => {
+        const decision = {status, reason, decidedBy: transaction.actor.userId, decidedAt: transaction.now};
+        const proposal = await transaction.update(CreditProposal, id, decision);
+        await recheckOrders(transaction, proposal.customerId);
+        return proposal;
+    });
+}

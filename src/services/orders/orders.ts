@@ -1,0 +1,103 @@
+import {TacticalAction} from '../../entities/TacticalAction';
+import type {DraftOf} from '../../entities/core/entity';
+import {Customer} from '../../entities/Customer';
+import {HarvestPlan} from '../../entities/HarvestPlan';
+import {Product} from '../../entities/Product';
+import {type OrderStatus, SalesOrder} from '../../entities/SalesOrder';
+import {User} from '../../entities/User';
+import type {CalendarDate} from '../../rules/dates';
+import {refuse} from '../../rules/refusal';
+import {type Season, seasonOf} from '../../rules/seasons';
+import {today} from '../session/clock';
+import {allOf, db, type Page, sql, updateRecord, write} from '../database';
+import {readCreditPosition, recheckOrders} from '../credit/credit';
+import {type DocumentFilter, listDocuments, type WithCustomer} from '../trade/documents';
+
+export type OrderRow = WithCustomer<typeof SalesOrder>;
+export type OrderView = OrderStatus | 'awaitsPrice' | 'unpaid';
+
+export interface OrderFilter extends DocumentFilter {
+    view?: OrderView;
+}
+
+export function listOrders({view, ...filter}: OrderFilter, page?: Page): Promise<OrderRow[]> {
+    const special = {
+        awaitsPrice: sql`d.awaitsPriceApproval = 1`,
+        unpaid: sql`d.status = 'confirmed' AND d.paidDate IS NULL`,
+    };
+    const condition = view && (view === 'awaitsPrice' || view === 'unpaid' ? special[view] : sql`d.status = ${view}`);
+    return listDocuments(SalesOrder, filter, allOf(condition), page);
+}
+
+export async function readOrder(id: string) {
+    const order = await db.get(SalesOrder, id);
+    if (!order) {
+        return null;
+    }
+    return {
+        order,
+        customer: await db.require(Customer, order.customerId),
+        products: await db.find(Product, sql`id IN ${order.lines.map(line => line.productId)}`),
+        users: await db.find(
+            User,
+            sql`id IN ${[order.agentId, order.priceApproval?.userId ?? '', order.release?.userId ?? '']}`,
+        ),
+        action: await db.get(TacticalAction, order.actionId),
+        credit: await readCreditPosition(order.customerId),
+    };
+}
+
+export const USUAL_DELIVERY_DAYS = 7;
+
+/** The season of the customer's next planting, or of the next harvest for advice on a growing crop; else this one. */
+export async function proposeSeason(customerId?: string | null, crop: 'next' | 'growing' = 'next'): Promise<Season> {
+    const day = crop === 'next' ? sql`plantDate` : sql`endDate`;
+    const [plan] = await db.rows<{season: Season}>(sql`SELECT season FROM ${HarvestPlan}
+        WHERE customerId = ${customerId ?? ''} AND +status IN ${crop === 'next' ? ['planned'] : ['planned', 'planted']}
+            AND ${day} >= ${today()} ORDER BY ${day} LIMIT 1`);
+    return plan?.season ?? seasonOf(today());
+}
+
+function changeAndRecheck(id: string, changes: Partial<DraftOf<typeof SalesOrder>>): Promise<SalesOrder> {
+    return write(async transaction => {
+        const order = await transaction.update(SalesOrder, id, changes);
+        await recheckOrders(transaction, order.customerId);
+        return order;
+    });
+}
+
+/** The order's check then confirms it, leaves it pending, or keeps it in draft for a supervisor. */
+export const SUBMITTED = {status: 'pending_credit'} as const;
+
+export const submitOrder = (id: string, position: SalesOrder['position']) =>
+    updateRecord(SalesOrder, id, {...SUBMITTED, position});
+
+export const cancelOrder = (id: string) => changeAndRecheck(id, {status: 'cancelled'});
+
+export const markPaid = (id: string, paidDate: CalendarDate | null) => changeAndRecheck(id, {paidDate});
+
+export function approvePrices({id, lines}: SalesOrder): Promise<SalesOrder> {
+    return write(transaction =>
+        transaction.update(SalesOrder, id, {
+            ...SUBMITTED,
+            priceApproval: {userId: transaction.actor.userId, lines},
+            priceRefusal: '',
+        }),
+    );
+}
+
+export function refusePrices(id: string, reason: string): Promise<SalesOrder> {
+    return updateRecord(SalesOrder, id, {awaitsPriceApproval: false, priceRefusal: reason});
+}
+
+export function releaseOrder(id: string, reason: string): Promise<SalesOrder> {
+    return write(async transaction => {
+        if ((await transaction.require(SalesOrder, id)).status !== 'pending_credit') {
+            refuse('errors.stepNotAllowed');
+        }
+        return transaction.update(SalesOrder, id, {
+            status: 'confirmed',
+            release: {userId: transaction.actor.userId, reason},
+        });
+    });
+}

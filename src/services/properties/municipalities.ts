@@ -1,0 +1,31 @@
+import {Municipality, municipalityId} from '../../entities/Municipality';
+import {fold} from '../../lib/text';
+import {plainWords} from '../../rules/customers/words';
+import {db, write} from '../database';
+import {townOf} from '../importing/farms';
+
+export function townLabel({name, state}: Pick<Municipality, 'name' | 'state'>): string {
+    return state ? `${name} - ${state}` : name;
+}
+
+export async function listMunicipalities(): Promise<Municipality[]> {
+    const towns = (await db.find(Municipality)).map(town => ({town, key: fold(town.name)}));
+    return towns.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({town}) => town);
+}
+
+/** Takes `Toledo` or `Toledo - PR`. A town that is already listed is reused, and gains its state if it had none. */
+export function addMunicipality(typed: string): Promise<Municipality> {
+    const {name, state} = townOf({municipality: typed, state: null}) as {name: string; state: string};
+    return write(async tx => {
+        const namesakes = (await tx.find(Municipality)).filter(town => plainWords(town.name) === plainWords(name));
+        const same = namesakes.find(town => town.state === state);
+        const only = namesakes.length === 1 ? namesakes[0] : null;
+        if (same || (only && !state)) {
+            return same ?? namesakes[0];
+        }
+        return tx.save(
+            Municipality,
+            only && !only.state ? {...only, state} : {id: municipalityId(name, state), name, state},
+        );
+    });
+}

@@ -1,0 +1,150 @@
+import type {DraftOf} from '../../../entities/core/entity';
+import {Customer} from '../../../entities/Customer';
+import {DayRoute} from '../../../entities/DayRoute';
+import {Property} from '../../../entities/Property';
+import {Visit} from '../../../entities/Visit';
+import {addDays, type CalendarDate} from '../../../rules/dates';
+import {type LatLng, placeOf} from '../../../rules/geo';
+import {groupBy} from '../../../lib/lists';
+import {detourTo, orderOf} from '../../../rules/visits/dayPlan';
+import {type DueReason, weighReasons} from '../../../rules/visits/due';
+import {loadDay, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
+import {assertNotPast, routeDraft} from '../agenda/scheduling';
+import {type Undo, writeWithUndo} from '../agenda/undo';
+import {deviceZone, today} from '../../session/clock';
+import {db, type Reader, type Sql, sql} from '../../database';
+import * as sources from './sources';
+
+const LOOK_AHEAD_DAYS = 7;
+/** A visit planned this soon takes a customer off the list. */
+const COVERED_DAYS = 14;
+export const PURPOSE_LENGTH = 200;
+
+export interface DueCustomer extends Pick<Customer, 'id' | 'name' | 'class'> {
+    /** The most urgent first; none for a customer that is not due. */
+    reasons: DueReason[];
+    score: number;
+    /** Where the visit would go. */
+    property: {id: string; name: string; place: LatLng | null} | null;
+}
+
+/** Each source is given the ids, so that none has to find them again. More than these could outgrow a statement. */
+const MOST_LISTED = 1000;
+
+const byCustomer = <Row extends {customerId: string}>(rows: Row[]) => groupBy(rows, row => row.customerId);
+
+async function rank(agentId: string, condition: Sql, until: CalendarDate): Promise<DueCustomer[]> {
+    const customers = await db.rows<Pick<Customer, 'id' | 'name' | 'class'>>(
+        sql`SELECT id, name, class FROM ${Customer} WHERE ${condition} ORDER BY sortName, id`,
+    );
+    const ids = customers.map(customer => customer.id);
+    const customerIds = ids.length <= MOST_LISTED ? sql`${ids}` : sql`(SELECT id FROM ${Customer} WHERE ${condition})`;
+    const query = {agentId, today: today(), until, customerIds};
+    const found = await Promise.all(Object.values(sources).map(source => source(query)));
+    const reasons = byCustomer(found.flat().filter(reason => reason.dueDate <= until));
+    const properties = byCustomer(
+        await db.rows<Pick<Property, 'id' | 'customerId' | 'name' | 'lat' | 'lng'>>(sql`
+            SELECT id, customerId, name, lat, lng FROM ${Property} WHERE customerId IN ${customerIds}
+            ORDER BY ${MAIN_PROPERTY_FIRST}`),
+    );
+    const ranked = customers.map(customer => {
+        const weighed = weighReasons(reasons.get(customer.id) ?? [], customer.class, query.today);
+        const owned = properties.get(customer.id) ?? [];
+        const wanted = weighed.reasons.find(reason => reason.visit?.propertyId)?.visit?.propertyId;
+        const chosen = owned.find(property => property.id === wanted) ?? owned[0];
+        return {
+            ...customer,
+            ...weighed,
+            property: chosen ? {id: chosen.id, name: chosen.name, place: placeOf(chosen)} : null,
+        };
+    });
+    return ranked.sort((a, b) => b.score - a.score);
+}
+
+/** The agent's customers that are due by a day and have no visit planned soon, the most urgent first. */
+export async function listDue(agentId: string, until = addDays(today(), LOOK_AHEAD_DAYS)): Promise<DueCustomer[]> {
+    const coveredUntil = [until, addDays(today(), COVERED_DAYS)].sort()[1];
+    const ownOrSentTo = sql`SELECT id FROM ${Customer} WHERE ownerId = ${agentId} UNION
+        SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND +date < ${today()}`;
+    const condition = sql`status != 'inactive' AND id IN (SELECT id FROM (${ownOrSentTo}) mine WHERE NOT EXISTS (
+        SELECT 1 FROM ${Visit} v WHERE v.customerId = mine.id AND v.kind != 'call'
+            AND v.status IN ('planned', 'in_progress') AND v.date BETWEEN ${today()} AND ${coveredUntil}))`;
+    return (await rank(agentId, condition, until)).filter(customer => customer.reasons.length > 0);
+}
+
+export async function ownsCustomers(agentId: string): Promise<boolean> {
+    return (await db.rows(sql`SELECT 1 FROM ${Customer} WHERE ownerId = ${agentId} LIMIT 1`)).length > 0;
+}
+
+/** Any customers, due or not, ranked in the same way. */
+function rankCustomers(agentId: string, customerIds: string[]): Promise<DueCustomer[]> {
+    return rank(agentId, sql`id IN ${customerIds}`, addDays(today(), LOOK_AHEAD_DAYS));
+}
+
+/** The due customers by the km that each would add to a day's route, the least first. */
+export async function listDueNear(agentId: string, date: CalendarDate): Promise<(DueCustomer & {addedKm: number})[]> {
+    const {plan} = await loadDay(agentId, date);
+    const near = (await listDue(agentId)).flatMap(customer => {
+        const detour = customer.property?.place && detourTo(plan, customer.property.place);
+        return detour ? [{...customer, addedKm: detour.km}] : [];
+    });
+    return near.sort((a, b) => a.addedKm - b.addedKm);
+}
+
+interface Booking {
+    agentId: string;
+    date: CalendarDate;
+    durationMin?: number;
+    actionId?: string;
+}
+
+/** A visit for each customer, carrying what its reasons ask for. A missed visit is moved, not made again. */
+export async function visitDraftsFor(reader: Reader, customers: DueCustomer[], booking: Booking) {
+    const missedIds = customers.flatMap(({reasons}) => reasons.flatMap(reason => reason.missedVisitId ?? []));
+    const missed = await reader.find(Visit, sql`id IN ${missedIds} AND status = 'planned'`);
+    return customers.map(({id: customerId, reasons, property}): DraftOf<typeof Visit> => {
+        const asked = <Field extends 'purpose' | 'actionId' | 'projectId'>(field: Field) =>
+            reasons.find(reason => reason.visit?.[field])?.visit?.[field];
+        const earlier = missed.find(visit => visit.customerId === customerId);
+        return {
+            ...earlier,
+            customerId,
+            agentId: booking.agentId,
+            date: booking.date,
+            zone: deviceZone(),
+            timing: 'free',
+            propertyId: property?.id,
+            durationMin: booking.durationMin ?? earlier?.durationMin,
+            purpose: earlier?.purpose || asked('purpose')?.slice(0, PURPOSE_LENGTH),
+            actionId: booking.actionId ?? earlier?.actionId ?? asked('actionId'),
+            projectId: earlier?.projectId ?? asked('projectId'),
+        };
+    });
+}
+
+/** Books one visit at a free time. With `onTheWay`, it goes into the day's route where it adds the least. */
+export async function scheduleDue(customer: DueCustomer, booking: Booking, onTheWay = false): Promise<Undo> {
+    const {plan, order} = await loadDay(booking.agentId, booking.date);
+    const detour = onTheWay && customer.property?.place && detourTo(plan, customer.property.place);
+    return writeWithUndo(async (transaction, saveAll) => {
+        assertNotPast(booking.date, transaction.now);
+        const [visit] = await saveAll(Visit, await visitDraftsFor(transaction, [customer], booking));
+        if (detour) {
+            const visitIds = orderOf(plan);
+            visitIds.splice(detour.at, 0, visit.id);
+            await saveAll(DayRoute, [routeDraft(booking.agentId, booking.date, {...order, visitIds})]);
+        }
+    });
+}
+
+/** What a week is planned from: the chosen customers, or else those due by its end, and any added by hand. */
+export async function weekCandidates(
+    agentId: string,
+    until: CalendarDate,
+    chosenIds: string[] | null,
+    addedIds: string[],
+) {
+    const listed = chosenIds ? await rankCustomers(agentId, chosenIds) : await listDue(agentId, until);
+    const extraIds = addedIds.filter(id => !listed.some(customer => customer.id === id));
+    return [...(extraIds.length > 0 ? await rankCustomers(agentId, extraIds) : []), ...listed];
+}

@@ -1,0 +1,81 @@
+import {Attachment} from '../../../entities/Attachment';
+import {Crop} from '../../../entities/Crop';
+import {Customer} from '../../../entities/Customer';
+import {Municipality} from '../../../entities/Municipality';
+import {Plot} from '../../../entities/Plot';
+import {Property} from '../../../entities/Property';
+import {Task} from '../../../entities/Task';
+import {User} from '../../../entities/User';
+import {Visit} from '../../../entities/Visit';
+import type {VisitFile} from '../../../factories/visits/visitReport';
+import {refuse} from '../../../rules/refusal';
+import {deviceZone, today} from '../../session/clock';
+import {db, saveRecord, sql} from '../../database';
+import {findPlans} from '../../harvest/plans';
+
+export type {VisitFile};
+
+export async function fileOf(visit: Visit): Promise<VisitFile> {
+    const {id, customerId, propertyId, date} = visit;
+    const property = await db.get(Property, propertyId);
+    const [nextVisit = null] = await db.find(
+        Visit,
+        sql`customerId = ${customerId} AND date > ${date} AND status != 'cancelled' AND kind = 'visit' ORDER BY date LIMIT 1`,
+    );
+    return {
+        visit,
+        property,
+        nextVisit,
+        customer: await db.require(Customer, customerId),
+        agent: await db.require(User, visit.agentId),
+        municipality: await db.get(Municipality, property?.municipalityId),
+        // All the customer's plots, so that an observation keeps its plot's name if the visit's property is corrected.
+        plots: await db.find(Plot, sql`customerId = ${customerId} ORDER BY name`),
+        crops: await db.find(Crop, sql`1 ORDER BY name`),
+        tasks: await db.find(Task, sql`customerId = ${customerId} AND visitId = ${id} ORDER BY dueDate, createdAt`),
+        attachments: await db.find(Attachment, sql`customerId = ${customerId} AND recordId = ${id} ORDER BY createdAt`),
+    };
+}
+
+/** Null when the visit was deleted or has left the user's scope. */
+export async function loadVisitFile(visitId: string): Promise<VisitFile | null> {
+    const visit = await db.get(Visit, visitId);
+    return visit && (await db.get(Customer, visit.customerId)) ? fileOf(visit) : null;
+}
+
+/** The customer's last visit before this one, and the last at which something was advised. */
+export async function loadHistory(id: string) {
+    const {customerId, date} = await db.require(Visit, id);
+    const earlier = sql`customerId = ${customerId} AND status = 'done' AND date <= ${date} AND id != ${id}`;
+    const latest = sql`ORDER BY date DESC, updatedAt DESC LIMIT 1`;
+    const [lastVisit = null] = await db.find(Visit, sql`${earlier} AND kind != 'call' ${latest}`);
+    const [lastAdvice = null] = await db.find(Visit, sql`${earlier} AND recommendations != '[]' ${latest}`);
+    return {last: lastVisit && (await fileOf(lastVisit)), lastAdvice};
+}
+
+/** The crops that are in the ground, or should be, on the visit's property and day. */
+export async function cropsInTheGround(visitId: string) {
+    const {customerId, propertyId, date} = await db.require(Visit, visitId);
+    const here = propertyId ? sql`AND p.propertyId = ${propertyId}` : undefined;
+    return findPlans(
+        sql`c.id = ${customerId} ${here} AND p.startDate <= ${date} AND (p.endDate >= ${date} OR p.status = 'planted')
+            ORDER BY p.startDate DESC`,
+        date,
+    );
+}
+
+/** The visit after this one. It goes to the customer's own agent. */
+export function bookNextVisit({visit, customer}: VisitFile, details: Pick<Visit, 'date' | 'purpose'>): Promise<Visit> {
+    if (details.date && (details.date <= visit.date || details.date < today())) {
+        refuse('visits.record.errors.nextTooSoon', 'date');
+    }
+    const {customerId, propertyId, durationMin} = visit;
+    return saveRecord(Visit, {
+        ...details,
+        customerId,
+        propertyId,
+        durationMin,
+        agentId: customer.ownerId,
+        zone: deviceZone(),
+    });
+}

@@ -1,0 +1,42 @@
+import {t, type TextKey} from '../../locales';
+import {formatDate, joinDetails} from '../../locales/format';
+import {addDays} from '../../rules/dates';
+import {openSpans, PERIODS, type WindowRow} from '../../rules/harvest/plantingWindows';
+
+/** A period's first day, in a year that is not a leap year. */
+export function periodStart(period: number): string {
+    return `2027-${String(Math.floor(period / 3) + 1).padStart(2, '0')}-${period % 3}1`;
+}
+
+export function describeSpan([first, last]: [number, number]): string {
+    const end = addDays(periodStart((last + 1) % PERIODS), -1);
+    return `${formatDate(periodStart(first), 'dayMonth')} – ${formatDate(end, 'dayMonth')}`;
+}
+
+export function describeSpans(risks: number[]): string {
+    return openSpans(risks).map(describeSpan).join(', ') || t('windows.neverOpen');
+}
+
+export function describeCase({
+    cultivarGroup,
+    soil,
+    water,
+    variant,
+    season,
+}: Omit<WindowRow, 'risks' | 'state'>): string {
+    return joinDetails(
+        cultivarGroup && t('windows.group', {group: cultivarGroup}),
+        soil && soilName(soil),
+        water && t(`windows.waters.${water}` as TextKey),
+        variant,
+        season,
+    );
+}
+
+export function soilName(soil: string): string {
+    return soil.startsWith('AD') ? soil : t(`windows.soils.${soil}` as TextKey);
+}
+
+export function cropCycleName(cropName: string, secondCrop: boolean): string {
+    return secondCrop ? t('windows.secondCropOf', {crop: cropName}) : cropName;
+}
