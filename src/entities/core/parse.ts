@@ -47,22 +47,9 @@ export function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output
     return result.data;
 }
 
-/** Compiling a schema costs what it saves over about this many records, so only bulk work gets that far. */
-const COMPILE_AFTER = 200;
-const parsers = new Map<Entity, {schema: z.ZodType; uses: number}>();
-
-function schemaOf(entity: Entity): z.ZodType {
-    const parser = parsers.get(entity) ?? {schema: entity.schema, uses: 0};
-    parsers.set(entity, parser);
-    if (++parser.uses === COMPILE_AFTER) {
-        parser.schema = z.compile(parser.schema);
-    }
-    return parser.schema;
-}
-
 /** A record's own fields: validated, with defaults and derived figures filled in. */
 export function parseFields<E extends Entity>(entity: E, draft: unknown): FieldsOf<E> {
-    const fields = parse(schemaOf(entity), draft) as object;
+    const fields = parse(entity.schema, draft) as object;
     Object.assign(fields, entity.derive?.(fields));
     const problems = (entity.validate?.(fields) ?? []).filter(problem => problem !== false);
     if (problems.length > 0) {

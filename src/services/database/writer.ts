@@ -9,9 +9,10 @@ import {newId} from '../../lib/ids';
 import {byId} from '../../lib/lists';
 import {Refusal} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
+import {createLoader} from './lookup';
+import {putRecords} from './put';
 import {createReader, type Reader} from './reader';
-import {createSaved, type Saved} from './saved';
-import type {Store} from './store';
+import type {Connection, Store} from './store';
 
 export interface Transaction extends Reader {
     actor: Actor;
@@ -50,13 +51,13 @@ function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Ac
     });
 }
 
-function createTransaction(saved: Saved, actor: Actor, now: Instant): Transaction {
-    const reader = createReader(saved.run, () => actor);
+function createTransaction(connection: Connection, actor: Actor, now: Instant): Transaction {
+    const reader = createReader(connection.run, () => actor);
 
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
         const drafts = given.map(draft => (draft.id ? draft : {...draft, id: newId()}) as Draft);
         const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
-        const lookup = createBatchLookup(saved.loaderFor(entity), customerIds);
+        const lookup = createBatchLookup(createLoader(connection.run), customerIds);
         await lookup.preload(entity, idsIn(drafts, 'id'));
         for (const {field, parent} of referencesOf(entity)) {
             await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));
@@ -84,7 +85,7 @@ function createTransaction(saved: Saved, actor: Actor, now: Instant): Transactio
         }
         // Of two drafts with one id, the second has replaced the first.
         const records = replacedIds.length > 0 ? [...byId(vetted).values()] : vetted;
-        await saved.put(entity, records, replacedIds);
+        await putRecords(connection, entity, records, replacedIds);
         return records as RecordOf<typeof entity>[];
     };
     const save: Transaction['save'] = async (entity, draft) => (await saveMany(entity, [draft]))[0];
@@ -109,22 +110,20 @@ export function writeAs<Result>(
     work: (transaction: Transaction) => Promise<Result>,
     now: Instant = Date.now(),
 ): Promise<Result> {
-    return store.transact(connection => work(createTransaction(createSaved(connection, false), actor, now)), 'user');
+    return store.transact(connection => work(createTransaction(connection, actor, now)), 'user');
 }
 
 class Rehearsed<Result> {
     constructor(readonly result: Result) {}
 }
 
-/** Does all that `writeAs` would, with the same checks and the same result, and keeps nothing. */
+/** Writes and rolls back, so that a preview cannot disagree with the real thing. */
 export function rehearseAs<Result>(
     store: Store,
     actor: Actor,
     work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-    return store
-        .transact(async connection => {
-            throw new Rehearsed(await work(createTransaction(createSaved(connection, true), actor, Date.now())));
-        })
-        .catch(thrown => (thrown instanceof Rehearsed ? thrown.result : Promise.reject(thrown)));
+    return writeAs(store, actor, async transaction => {
+        throw new Rehearsed(await work(transaction));
+    }).catch(thrown => (thrown instanceof Rehearsed ? thrown.result : Promise.reject(thrown)));
 }
