@@ -1,6 +1,6 @@
 // Writes the migration that takes the device database from its last migration to today's entities.
 import {appendFileSync, writeFileSync} from 'node:fs';
-import {pendingSchemaChanges} from '../src/services/database/schemas';
+import {pendingSchemaChanges} from '../src/services/database/schemaChanges';
 
 const [title] = process.argv.slice(2);
 if (!/^[A-Z][A-Za-z]+$/.test(title ?? '')) {

@@ -2,15 +2,14 @@ import {z} from 'zod';
 import {sha256} from '../../device/crypto/digest';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {entityNamed} from '../../entities/registry';
-import * as migrations from '../../migrations';
 import {type FileSource, MEGABYTE} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
 import {ROLES} from '../../rules/roles';
 import {countOf} from '../../lib/text';
 import {type ArchiveEntry, damaged, MAX_ENTRIES, readArchive, tooLarge, writeArchive} from './archive';
 
-/** It rises with every migration, so that an older app never takes in fields that it would drop. */
-export const DATA_VERSION = Object.keys(migrations).length;
+/** It rises with each release that stores something new, so that an older app never takes in fields that it would drop. */
+export const DATA_VERSION = 2;
 
 const APP = 'field-crm';
 const MANIFEST = 'manifest.json';

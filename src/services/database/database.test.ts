@@ -2,7 +2,7 @@ import {beforeEach, describe, expect, test} from 'vitest';
 import {openEmptyWorkspace} from '../../../testing/workspace';
 import {Customer, Property, User, Visit} from '../../entities';
 import {contains, db, removeRecord, saveRecord, sql, updateRecord, write} from '.';
-import {pendingSchemaChanges} from './schemas';
+import {pendingSchemaChanges} from './schemaChanges';
 
 let workspace;
 const addCustomer = (name = 'Vânia') => saveRecord(Customer, {name, ownerId: workspace.users.agent.id});

@@ -1,4 +1,4 @@
-import {DataSource, type EntitySchema} from 'typeorm';
+import {DataSource} from 'typeorm';
 import type {Engine, SqlValue} from '../../device/database/engine';
 import * as migrations from '../../migrations';
 
@@ -17,16 +17,14 @@ function asSqliteStorage(engine: Engine) {
 }
 
 /** Runs the migrations that the database lacks, all or none. The engine stays the caller's to close. */
-export async function migrate(engine: Engine, entities: EntitySchema[] = []): Promise<DataSource> {
+export async function migrate(engine: Engine): Promise<void> {
     const source = new DataSource({
         type: 'react-native',
         database: 'open',
         location: 'default',
         driver: asSqliteStorage(engine),
-        entities,
         migrations: Object.values(migrations),
     });
     await source.initialize();
     await source.runMigrations({transaction: 'all'});
-    return source;
 }

@@ -38,7 +38,7 @@ export function contains(column: string, text: string): Sql {
     return sql`${rawSql(column)} LIKE ${`%${text.replace(/[\\%_]/g, '\\$&')}%`} ESCAPE '\\'`;
 }
 
-function literal(value: string | number): string {
+export function literal(value: string | number): string {
     if (typeof value === 'string') {
         return `'${value.replace(/'/g, "''").replace(/\0/g, '')}'`;
     }

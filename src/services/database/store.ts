@@ -38,28 +38,14 @@ async function isUpToDate(engine: Engine): Promise<boolean> {
     return Object.keys(migrations).every(name => applied.some(row => row.name === name));
 }
 
-export async function openStore(name: string): Promise<Store> {
-    const engine = await openDatabase(name);
+/** A throwaway store may be kept in memory, and is still the caller's to delete. */
+export async function openStore(name: string, isThrowaway = false): Promise<Store> {
+    const engine = await openDatabase(name, isThrowaway);
     if (!(await isUpToDate(engine))) {
         // TypeORM is a third of the app's start-up code, and most starts have nothing to migrate.
         await (await import('./migrate')).migrate(engine);
     }
     return storeOn(engine, name);
-}
-
-/** An empty database for one use, which starts with `createTables`. It is still the caller's to delete. */
-export async function openThrowawayStore(name: string): Promise<Store> {
-    return storeOn(await openDatabase(name, true), name);
-}
-
-/**
- * Sends every migration's statements at once and keeps no log of them. One that fails does not stop the next, so this
- * is only for a throwaway store.
- */
-export function createTables(connection: Connection): Promise<unknown> {
-    const timestampOf = (name: string) => Number(name.slice(-13));
-    const inOrder = Object.entries(migrations).sort(([a], [b]) => timestampOf(a) - timestampOf(b));
-    return Promise.all(inOrder.flatMap(([, {statements}]) => statements.map(statement => connection.run(statement))));
 }
 
 function storeOn(engine: Engine, name: string): Store {
