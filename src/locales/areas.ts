@@ -7,6 +7,7 @@ export {common} from './common';
 export {credit} from './credit';
 export {crops} from './crops';
 export {customers} from './customers';
+export {doubts} from './doubts';
 export {errors} from './errors';
 export {evaluation} from './evaluation';
 export {files} from './files';

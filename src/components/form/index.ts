@@ -1,4 +1,5 @@
 export {AgentField, useAgentOptions} from './AgentField';
+export {askAboutDoubts} from './askAboutDoubts';
 export {CheckField, CheckInput, ChoiceField} from './ChoiceField';
 export {DateField, DateInput, TimeField, TimeInput} from './DateField';
 export {FieldNote, FieldRow} from './FieldNote';

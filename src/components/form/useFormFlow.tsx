@@ -2,9 +2,11 @@ import {memo, type ReactNode, useContext, useEffect, useEffectEvent, useRef, use
 import {type FieldValues, FormProvider, type Path, useForm, type UseFormReturn, useWatch} from 'react-hook-form';
 import {describeProblem, explain, t} from '../../locales';
 import {Refusal} from '../../rules/refusal';
+import {questioning} from '../../services/doubts';
 import {Banner} from '../detail/Banner';
 import {NotLoaded} from '../page/Loaded';
 import {RevealContext} from '../../hooks/useScrollArea';
+import {askAboutDoubts} from './askAboutDoubts';
 import {changesBetween, useDraft} from './useDraft';
 import {FormStateContext, newFormState} from './useField';
 import {TypedTextsContext} from './useTypedText';
@@ -110,7 +112,7 @@ export function useFormFlow<Values extends FieldValues, Result>(props: FormFlowP
         setFailure('');
         try {
             const values = form.getValues();
-            const result = await save(values, changesBetween(initial, values));
+            const result = await questioning(askAboutDoubts, () => save(values, changesBetween(initial, values)));
             if (result !== false) {
                 phase.current = 'leaving';
                 await draft.settle(JSON.parse(JSON.stringify(values)));

@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
 import {byId, memoize} from '../../lib/lists';
+import {transactOrAsk} from '../doubts';
 import {currentSession} from '../session';
 import {createReader, type Reader} from './reader';
 import {type Sql, sql} from './sql';
@@ -27,7 +28,7 @@ export function countQueue(source: Sql): Promise<number> {
 /** Writes as the signed-in user. */
 export async function write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const {store, actor} = currentSession();
-    return writeAs(store, actor, work);
+    return transactOrAsk(checked => writeAs(store, actor, checked), work);
 }
 
 /** Finds out what `write` would do, and keeps nothing. */

@@ -17,6 +17,8 @@ import type {Connection, Store} from './store';
 export interface Transaction extends Reader {
     actor: Actor;
     now: Instant;
+    /** What it has saved so far, in order. */
+    changes: {entity: Entity; before: AnyRecord | null; after: AnyRecord}[];
     /** Creates a record, or replaces the one with the draft's id. */
     save<E extends Entity>(entity: E, draft: DraftOf<E>): Promise<RecordOf<E>>;
     /** The bulk path. With `onRefused`, a refused draft is reported and left out instead of ending the transaction. */
@@ -53,6 +55,7 @@ function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Ac
 
 function createTransaction(connection: Connection, actor: Actor, now: Instant): Transaction {
     const reader = createReader(connection.run, () => actor);
+    const changes: Transaction['changes'] = [];
 
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
         const drafts = given.map(draft => (draft.id ? draft : {...draft, id: newId()}) as Draft);
@@ -73,6 +76,7 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
                 const record = await vetChange(entity, {actor, before, after, now, side: 'device'}, lookup);
                 lookup.stage(entity, record);
                 vetted.push(record);
+                changes.push({entity, before, after: record});
                 if (before) {
                     replacedIds.push(record.id);
                 }
@@ -89,13 +93,14 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
         return records as RecordOf<typeof entity>[];
     };
     const save: Transaction['save'] = async (entity, draft) => (await saveMany(entity, [draft]))[0];
-    const update: Transaction['update'] = async (entity, id, changes) =>
-        save(entity, {...(await reader.require(entity, id)), ...changes} as DraftOf<typeof entity>);
+    const update: Transaction['update'] = async (entity, id, fields) =>
+        save(entity, {...(await reader.require(entity, id)), ...fields} as DraftOf<typeof entity>);
 
     return {
         ...reader,
         actor,
         now,
+        changes,
         save,
         saveMany,
         update,

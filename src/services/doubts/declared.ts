@@ -1,0 +1,2 @@
+// Every doubt that a form raises before it saves.
+export {contractDoubts} from '../projects/doubts';
