@@ -26,6 +26,16 @@ export const errors = {
     notYourCustomer: ['This customer belongs to another agent.', 'Este cliente é de outro consultor.'],
     frozen: ['This is locked and can no longer be changed.', 'Isto está travado e não pode mais ser alterado.'],
     missingParent: ['The record chosen here no longer exists.', 'O registro escolhido aqui não existe mais.'],
+    undo: {
+        changed: [
+            'This can no longer be undone: the record has been changed since.',
+            'Não é mais possível desfazer: o registro foi alterado depois.',
+        ],
+        builtOn: [
+            'This can no longer be undone: something has been added to the record since.',
+            'Não é mais possível desfazer: algo foi acrescentado ao registro depois.',
+        ],
+    },
     notFound: ['This record was deleted or is not yours to see.', 'Este registro foi excluído ou você não tem acesso.'],
     demo: ['The demo is read-only, so nothing was saved.', 'A demonstração é somente leitura; nada foi salvo.'],
     signedOut: ['Sign in first.', 'Entre na sua conta primeiro.'],

@@ -5,10 +5,12 @@ import {transactOrAsk} from '../doubts';
 import {currentSession} from '../session';
 import {createReader, type Reader} from './reader';
 import {type Sql, sql} from './sql';
+import {journalled, revert, type Saved, type Undo} from './undo';
 import {rehearseAs, type Transaction, writeAs} from './writer';
 
 export {EVERY_ROW, type Page, paged, type Reader} from './reader';
 export {allOf, contains, joinSql, rawSql, type Sql, sql} from './sql';
+export type {Undo} from './undo';
 export type {Transaction} from './writer';
 
 /** Reads as the signed-in user. Inside `write`, read through the transaction instead. */
@@ -62,8 +64,22 @@ export function updateRecord<E extends Entity>(entity: E, id: string, changes: P
     return write(transaction => transaction.update(entity, id, changes));
 }
 
-/** Deletes a record and returns the way to undo it. */
-export async function removeRecord(entity: Entity, id: string): Promise<() => Promise<unknown>> {
-    const removed = await write(transaction => transaction.remove(entity, id));
-    return () => saveRecord(entity, {...removed, deleted: false});
+/** A write, and the way to put back exactly the fields that it changed: all of them, or none and a refusal that says why. */
+export async function undoable<Result>(work: (transaction: Transaction) => Promise<Result>) {
+    const journal: Saved[] = [];
+    const result = await write(transaction => work(journalled(transaction, journal)));
+    const undo: Undo = () => write(transaction => revert(transaction, journal));
+    return {result, undo};
+}
+
+export async function writeWithUndo(work: (transaction: Transaction) => Promise<unknown>): Promise<Undo> {
+    return (await undoable(work)).undo;
+}
+
+export function updateWithUndo<E extends Entity>(entity: E, id: string, changes: Partial<DraftOf<E>>): Promise<Undo> {
+    return writeWithUndo(transaction => transaction.update(entity, id, changes));
+}
+
+export function removeRecord(entity: Entity, id: string): Promise<Undo> {
+    return writeWithUndo(transaction => transaction.remove(entity, id));
 }

@@ -5,9 +5,8 @@ import {addDays, type CalendarDate, weekdayOf} from '../../rules/dates';
 import {packsToBuy} from '../../rules/harvest/inputs';
 import {refuse} from '../../rules/refusal';
 import type {Season} from '../../rules/seasons';
-import {type Undo, writeWithUndo} from '../visits/agenda/undo';
 import {today} from '../session/clock';
-import {db, sql, write} from '../database';
+import {db, sql, write, type Undo, writeWithUndo} from '../database';
 import {PURPOSE_LENGTH, scheduleDue, weekCandidates} from '../visits/due';
 import {proposeSeason, USUAL_DELIVERY_DAYS} from '../orders/orders';
 import type {Need} from './needs';
@@ -80,7 +79,7 @@ export async function bookVisitForNeed(
     if (booked) {
         const purposes = booked.purpose.includes(purpose) ? [booked.purpose] : [booked.purpose, purpose];
         const visit = {...booked, purpose: purposes.filter(Boolean).join(', ').slice(0, PURPOSE_LENGTH)};
-        return {date, undo: await writeWithUndo(async (_, saveAll) => void (await saveAll(Visit, [visit])))};
+        return {date, undo: await writeWithUndo(transaction => transaction.save(Visit, visit))};
     }
     const [customer] = await weekCandidates(agentId, date, [customerId], []);
     const reason = {customerId, dueDate: date, weight: 0, key: 'opportunities.title' as const, visit: {purpose}};

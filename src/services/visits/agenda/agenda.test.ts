@@ -58,7 +58,7 @@ describe('scheduling', () => {
         expect(await addVisit({...farm, date: '2026-10-20'})).toMatchObject([
             {date: '2026-10-20', zone: 'America/Cuiaba'},
         ]);
-        await expect(addVisit({...farm, date: '2026-10-19'})).rejects.toThrow('date planning.errors.past');
+        await expect(addVisit({...farm, date: '2026-10-19'})).rejects.toThrow('date visits.planning.errors.past');
         expect(await addVisit({...farm, date: '2026-10-19', status: 'done'})).toMatchObject([{lateEntry: true}]);
     });
 
@@ -96,7 +96,7 @@ describe('scheduling', () => {
         await expect(changeVisit(second.id, {purpose: 'x'})).rejects.toThrow('notPlanned');
     });
 
-    test('a rained-out day moves with its order, and undo spares a visit changed since', async () => {
+    test('a rained-out day moves with its order, and undo takes all of it back or none', async () => {
         const [[a], [b]] = [
             await addVisit({...(await grower('A')), date: FRIDAY}),
             await addVisit({...(await grower('B')), date: FRIDAY}),
@@ -106,8 +106,13 @@ describe('scheduling', () => {
         const undo = await moveDay(agentId, FRIDAY, '2027-01-11');
         expect(orderOf((await loadDay(agentId, '2027-01-11')).plan)).toEqual([b.id, a.id]);
         await updateRecord(Visit, b.id, {purpose: 'Agreed for Monday'});
+        const uncancel = await cancelVisit(a.id, 'Flood');
+        await expect(undo()).rejects.toThrow('undo.changed');
+        expect((await loadDay(agentId, FRIDAY)).visits).toHaveLength(1);
+        await uncancel();
         await undo();
-        expect((await loadDay(agentId, FRIDAY)).visits.map(visit => visit.customerName)).toEqual(['C', 'A']);
+        expect((await loadDay(agentId, FRIDAY)).visits.map(visit => visit.customerName)).toEqual(['C', 'B', 'A']);
+        expect(await db.get(Visit, b.id)).toMatchObject({purpose: 'Agreed for Monday'});
     });
 
     test('an agent can neither order a colleague’s day nor take its id', async () => {

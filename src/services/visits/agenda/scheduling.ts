@@ -8,8 +8,7 @@ import {refuse} from '../../../rules/refusal';
 import type {DayOrder} from '../../../rules/visits/dayPlan';
 import {type Repeat, repeatDates} from '../../../rules/visits/repeats';
 import {deviceZone} from '../../session/clock';
-import {sql, type Transaction, write} from '../../database';
-import {type Undo, writeWithUndo} from './undo';
+import {sql, type Transaction, write, type Undo, writeWithUndo} from '../../database';
 
 export type VisitDraft = Omit<DraftOf<typeof Visit>, 'zone'>;
 /** How much of a series a change applies to. */
@@ -76,7 +75,7 @@ async function plannedFrom(transaction: Transaction, id: string, reach: Reach): 
 
 /** Later visits of a series take only the fields that changed, and move by as many days as this one. */
 export function changeVisit(id: string, changes: VisitChanges, reach: Reach = 'one'): Promise<Undo> {
-    return writeWithUndo(async (transaction, saveAll) => {
+    return writeWithUndo(async transaction => {
         const visits = await plannedFrom(transaction, id, reach);
         const [first] = visits;
         const wanted = parseFields(Visit, {...first, ...changes});
@@ -88,7 +87,7 @@ export function changeVisit(id: string, changes: VisitChanges, reach: Reach = 'o
         const differs = (field: (typeof PLANNING_FIELDS)[number]) => wanted[field] !== first[field];
         const fields = [...PLANNING_FIELDS.filter(differs), ...(timeFields.some(differs) ? timeFields : [])];
         const changed = Object.fromEntries(fields.map(field => [field, wanted[field]]));
-        await saveAll(
+        await transaction.saveMany(
             Visit,
             visits.map(visit => ({...visit, ...changed, date: addDays(visit.date, daysMoved)})),
         );
@@ -96,9 +95,9 @@ export function changeVisit(id: string, changes: VisitChanges, reach: Reach = 'o
 }
 
 export function cancelVisit(id: string, cancelReason: string, reach: Reach = 'one'): Promise<Undo> {
-    return writeWithUndo(async (transaction, saveAll) => {
+    return writeWithUndo(async transaction => {
         const visits = await plannedFrom(transaction, id, reach);
-        await saveAll(
+        await transaction.saveMany(
             Visit,
             visits.map(visit => ({...visit, status: 'cancelled' as const, cancelReason})),
         );
@@ -107,7 +106,7 @@ export function cancelVisit(id: string, cancelReason: string, reach: Reach = 'on
 
 /** Moves every visit still planned on a day to another, with its time. An empty day takes over the order too. */
 export function moveDay(agentId: string, from: CalendarDate, to: CalendarDate): Promise<Undo> {
-    return writeWithUndo(async (transaction, saveAll) => {
+    return writeWithUndo(async transaction => {
         assertNotPast(to, transaction.now);
         if (from === to) {
             refuse('visits.planning.errors.sameDay', 'date');
@@ -115,13 +114,13 @@ export function moveDay(agentId: string, from: CalendarDate, to: CalendarDate): 
         const plannedOn = (date: CalendarDate) =>
             transaction.find(Visit, sql`agentId = ${agentId} AND date = ${date} AND status = 'planned'`);
         const [moving, waiting] = [await plannedOn(from), await plannedOn(to)];
-        await saveAll(
+        await transaction.saveMany(
             Visit,
             moving.map(visit => ({...visit, date: to})),
         );
         const route = await transaction.get(DayRoute, dayRouteId(agentId, from));
         if (route && waiting.length === 0) {
-            await saveAll(DayRoute, [routeDraft(agentId, to, {visitIds: route.visitIds})]);
+            await transaction.saveMany(DayRoute, [routeDraft(agentId, to, {visitIds: route.visitIds})]);
         }
     });
 }

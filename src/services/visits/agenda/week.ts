@@ -10,7 +10,7 @@ import {today} from '../../session/clock';
 import {type DueCustomer, visitDraftsFor} from '../due';
 import {type AgendaDay, type AgendaVisit, loadAgenda, visitsBetween} from './agenda';
 import {assertNotPast, routeDraft} from './scheduling';
-import {type Undo, writeWithUndo} from './undo';
+import {type Undo, writeWithUndo} from '../../database';
 
 export interface WeekRequest {
     agentId: string;
@@ -84,7 +84,7 @@ export async function proposeWeek(request: WeekRequest, onProgress: (share: numb
 /** Adds the proposal's visits and saves each day's order, all or nothing. */
 export function acceptWeek({request, days, restart, basis}: WeekProposal): Promise<Undo> {
     const {agentId, dates, durationMin, actionId} = request;
-    return writeWithUndo(async (transaction, saveAll) => {
+    return writeWithUndo(async transaction => {
         assertNotPast(dates[0], transaction.now);
         const current = await visitsBetween(agentId, dates[0], dates[dates.length - 1], transaction);
         if (basisOf(current.filter(visit => dates.includes(visit.date))) !== basis) {
@@ -95,9 +95,9 @@ export function acceptWeek({request, days, restart, basis}: WeekProposal): Promi
             const added = items.filter(isWanted);
             const customers = added.map(item => item.due);
             const drafts = await visitDraftsFor(transaction, customers, {agentId, date, durationMin, actionId});
-            const saved = await saveAll(Visit, drafts);
+            const saved = await transaction.saveMany(Visit, drafts);
             const visitIds = items.map(item => (isWanted(item) ? saved[added.indexOf(item)].id : item.id));
-            await saveAll(DayRoute, [
+            await transaction.saveMany(DayRoute, [
                 routeDraft(agentId, date, {visitIds, restart: date === dates[0] ? restart : null}),
             ]);
         }

@@ -10,9 +10,8 @@ import {detourTo, orderOf} from '../../../rules/visits/dayPlan';
 import {type DueReason, weighReasons} from '../../../rules/visits/due';
 import {loadDay, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
 import {assertNotPast, routeDraft} from '../agenda/scheduling';
-import {type Undo, writeWithUndo} from '../agenda/undo';
 import {deviceZone, today} from '../../session/clock';
-import {db, type Reader, type Sql, sql} from '../../database';
+import {db, type Reader, type Sql, sql, type Undo, writeWithUndo} from '../../database';
 import * as sources from './sources';
 
 const LOOK_AHEAD_DAYS = 7;
@@ -126,13 +125,13 @@ export async function visitDraftsFor(reader: Reader, customers: DueCustomer[], b
 export async function scheduleDue(customer: DueCustomer, booking: Booking, onTheWay = false): Promise<Undo> {
     const {plan, order} = await loadDay(booking.agentId, booking.date);
     const detour = onTheWay && customer.property?.place && detourTo(plan, customer.property.place);
-    return writeWithUndo(async (transaction, saveAll) => {
+    return writeWithUndo(async transaction => {
         assertNotPast(booking.date, transaction.now);
-        const [visit] = await saveAll(Visit, await visitDraftsFor(transaction, [customer], booking));
+        const [visit] = await transaction.saveMany(Visit, await visitDraftsFor(transaction, [customer], booking));
         if (detour) {
             const visitIds = orderOf(plan);
             visitIds.splice(detour.at, 0, visit.id);
-            await saveAll(DayRoute, [routeDraft(booking.agentId, booking.date, {...order, visitIds})]);
+            await transaction.saveMany(DayRoute, [routeDraft(booking.agentId, booking.date, {...order, visitIds})]);
         }
     });
 }
