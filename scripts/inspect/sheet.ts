@@ -1,16 +1,15 @@
 import {Organization, User} from '../../src/entities';
 import type {Columns} from '../../src/factories/sheets/column';
-import {readSheets} from '../../src/factories/sheets/readSheets';
-import {type SheetRow, whyUnusable} from '../../src/factories/sheets/readTable';
+import type {SheetRow} from '../../src/factories/sheets/readTable';
 import {t} from '../../src/locales';
-import type {NamedBytes} from '../../src/rules/files';
+import type {FileSource} from '../../src/rules/files';
 import {storeSample} from '../../src/sample';
 import {emptySample} from '../../src/sample/sample';
 import {write} from '../../src/services/database';
 import {openStore} from '../../src/services/database/store';
 import {addStarterCatalogue} from '../../src/services/harvest/starterCatalogue';
 import type {Importer} from '../../src/services/importing/importer';
-import {previewImport} from '../../src/services/importing/runImport';
+import {openSheets, previewImport} from '../../src/services/importing/runImport';
 import {beginSession} from '../../src/services/session';
 
 /** A new organisation in a scratch database, with its administrator signed in. */
@@ -27,20 +26,20 @@ export async function openScratchOrganization(): Promise<void> {
 /** The import preview as JSON. `notes` is there only when the importer had to guess or correct something. */
 export async function inspectSheet<C extends Columns>(
     importer: Importer<C>,
-    file: NamedBytes,
+    file: FileSource,
     show: (row: SheetRow<C>) => object,
 ) {
-    const {table, rows, problems, mentions} = await previewImport(importer, await readSheets(file));
-    const unusable = whyUnusable(table);
+    const opened = await openSheets(importer, file);
+    const {readings, rows, problems, mentions, unusable} = await previewImport(importer, opened.sheets);
     if (unusable) {
         throw unusable;
     }
-    const guesses = table.readings
+    const guesses = readings
         .filter(reading => reading.guessed)
         .map(({title, why, options, chosen}) =>
             [`${title}:`, why, options.find(({value}) => value === chosen)?.label].filter(Boolean).join(' '),
         );
-    const notes = [...guesses, ...mentions];
+    const notes = [...(opened.notes ?? []), ...guesses, ...mentions];
     return {
         rows: rows.map(show),
         problems: problems.map(({line, message}) => ({where: t('sheets.row', {row: String(line)}), message})),

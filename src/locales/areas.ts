@@ -27,6 +27,7 @@ export {projects} from './projects';
 export {properties} from './properties';
 export {receipts} from './receipts';
 export {recordNames} from './recordNames';
+export {replacements} from './replacements';
 export {sampleCatalogue} from './sampleCatalogue';
 export {sampleProjects} from './sampleProjects';
 export {sampleVisits} from './sampleVisits';

@@ -4,7 +4,7 @@ import {t} from '../../locales';
 import {Facts} from '../detail/Figures';
 import {FieldRow, SelectInput} from '../form';
 import {Section} from '../detail/Section';
-import type {PreviewProps} from './Preview';
+import type {PreviewProps} from './useImport';
 
 const HEADER_ROWS_OFFERED = 40;
 

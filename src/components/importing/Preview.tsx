@@ -1,14 +1,11 @@
-import {type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import type {Columns} from '../../factories/sheets/column';
-import {whyUnusable} from '../../factories/sheets/readTable';
 import {explain, t} from '../../locales';
 import {formatNumber, joinDetails} from '../../locales/format';
-import type {Importer} from '../../services/importing/importer';
-import type {ImportChoices, ImportPreview, Tally} from '../../services/importing/runImport';
+import type {ImportPreview, Tally} from '../../services/importing/runImport';
 import {layout} from '../../styles/layout';
 import {Banner} from '../detail/Banner';
-import {ActionButton, Buttons} from '../controls/Buttons';
+import {Buttons} from '../controls/Buttons';
 import {Facts} from '../detail/Figures';
 import {CheckInput, SelectInput, useAgentOptions} from '../form';
 import {Hint} from '../text/Hint';
@@ -17,16 +14,11 @@ import {Section} from '../detail/Section';
 import {Summary} from '../detail/Summary';
 import {useSession} from '../../hooks/useSession';
 import {ColumnChoices} from './ColumnChoices';
-import type {OpenFile} from './useImport';
+import {FirstFew} from './FirstFew';
+import {Replacements} from './Replacements';
+import type {PreviewProps} from './useImport';
 
-const FIRST_SHOWN = 5;
-const MORE_SHOWN = 50;
-
-export interface PreviewProps<C extends Columns> {
-    importer: Importer<C>;
-    file: OpenFile<C>;
-    onChoose(choices: ImportChoices): void;
-}
+const MOST_SKIPPED_NAMED = 50;
 
 export const hasNothingNew = ({tallies}: Pick<ImportPreview, 'tallies'>) =>
     tallies.length > 0 && tallies.every(tally => tally.created + tally.updated === 0);
@@ -38,26 +30,12 @@ const describeTally = (tally: Tally) =>
         ),
     );
 
-function FirstFew<Item>({items, row}: {items: Item[]; row(item: Item, index: number): ReactNode}) {
-    const [shown, setShown] = useState(FIRST_SHOWN);
-    const label = t('sheets.showMore', {left: items.length - shown});
-    return (
-        <>
-            {items.slice(0, shown).map(row)}
-            {items.length > shown && (
-                <ActionButton mode="text" label={label} onPress={() => setShown(shown + MORE_SHOWN)} />
-            )}
-        </>
-    );
-}
-
 export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> & {onPick(): unknown}) {
     const {importer, file, onChoose} = props;
-    const {choices, preview} = file;
-    const {table, rows, problems, refusedRows, tallies, mentions} = preview;
+    const {choices, preview, notes = []} = file;
+    const {table, rows, problems, refusedRows, tallies, mentions, readings, unusable} = preview;
     const {user} = useSession();
     const agents = useAgentOptions();
-    const unusable = whyUnusable(table);
     const rowNamed = (line: number) => t('sheets.row', {row: String(line)});
 
     return (
@@ -90,16 +68,16 @@ export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> &
             {unusable && <Banner tone="bad">{explain(unusable)}</Banner>}
             {hasNothingNew(preview) && refusedRows === 0 && <Banner tone="good">{t('sheets.nothingNew')}</Banner>}
             <FirstFew
-                items={mentions}
+                items={[...notes, ...mentions]}
                 row={mention => (
                     <Banner key={mention} tone="warning">
                         {mention}
                     </Banner>
                 )}
             />
-            {table.readings.length + table.skipped.length > 0 && (
+            {readings.length + table.skipped.length > 0 && (
                 <Section title={t('sheets.readings')}>
-                    {table.readings.map(({id, title, why, options, chosen, guessed}) => (
+                    {readings.map(({id, title, why, options, chosen, guessed}) => (
                         <View key={id} style={layout.stack}>
                             {options.length > 0 && (
                                 <SelectInput
@@ -117,8 +95,8 @@ export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> &
                     ))}
                     {table.skipped.length > 0 && (
                         <Hint>
-                            {t('sheets.skipped', {rows: table.skipped.slice(0, MORE_SHOWN).join(', ')})}
-                            {table.skipped.length > MORE_SHOWN && '..'}
+                            {t('sheets.skipped', {rows: table.skipped.slice(0, MOST_SKIPPED_NAMED).join(', ')})}
+                            {table.skipped.length > MOST_SKIPPED_NAMED && '..'}
                         </Hint>
                     )}
                 </Section>
@@ -148,6 +126,7 @@ export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> &
                     />
                 </Section>
             )}
+            {preview.replacements.length > 0 && <Replacements replacements={preview.replacements} />}
             <ColumnChoices {...props} />
             {rows.length > 0 && (
                 <Section title={t('sheets.preview')} rows>

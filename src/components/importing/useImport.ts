@@ -1,19 +1,29 @@
 import {useState} from 'react';
-import {pickFile} from '../../device/files/files';
+import {pickLargeFile} from '../../device/files/files';
 import type {Columns} from '../../factories/sheets/column';
-import {readSheets} from '../../factories/sheets/readSheets';
-import {type Worksheet, SHEET_LIMITS} from '../../factories/sheets/sheet';
+import {SHEET_LIMITS} from '../../factories/sheets/sheet';
 import {explain, t} from '../../locales';
 import {MEGABYTE} from '../../rules/files';
-import type {Importer} from '../../services/importing/importer';
-import {type ImportChoices, type ImportPreview, previewImport, saveImport} from '../../services/importing/runImport';
+import type {Importer, OpenedSheets} from '../../services/importing/importer';
+import {
+    type ImportChoices,
+    type ImportPreview,
+    openSheets,
+    previewImport,
+    saveImport,
+} from '../../services/importing/runImport';
 import {type OnProgress, useLongWork} from '../overlays/LongWork';
 
-export interface OpenFile<C extends Columns> {
+export interface OpenFile<C extends Columns> extends OpenedSheets {
     name: string;
-    sheets: Worksheet[];
     choices: ImportChoices;
     preview: ImportPreview<C>;
+}
+
+export interface PreviewProps<C extends Columns> {
+    importer: Importer<C>;
+    file: OpenFile<C>;
+    onChoose(choices: ImportChoices): void;
 }
 
 /** The steps of an import. A failure stays on screen, and the file and the choices made stay with it. */
@@ -27,24 +37,30 @@ export function useImport<C extends Columns>(importer: Importer<C>) {
         return work().catch(error => void setFailure(explain(error)));
     }
 
-    async function show(name: string, sheets: Worksheet[], choices: ImportChoices, onProgress: OnProgress) {
-        setFile({name, sheets, choices, preview: await previewImport(importer, sheets, {...choices, onProgress})});
+    async function show(name: string, {sheets, notes}: OpenedSheets, choices: ImportChoices, onProgress: OnProgress) {
+        setFile({
+            name,
+            sheets,
+            notes,
+            choices,
+            preview: await previewImport(importer, sheets, {...choices, onProgress}),
+        });
     }
 
     const pick = () =>
         step(async () => {
-            const picked = await pickFile(SHEET_LIMITS.fileMb * MEGABYTE);
+            const picked = await pickLargeFile((importer.opener ?? SHEET_LIMITS).fileMb * MEGABYTE);
             if (picked) {
                 const choices = {ownerId: file?.choices.ownerId};
                 setFile(undefined);
                 await run(t('sheets.reading'), async onProgress =>
-                    show(picked.name, await readSheets(picked), choices, onProgress),
-                );
+                    show(picked.name, await openSheets(importer, picked, {onProgress}), choices, onProgress),
+                ).finally(picked.release);
             }
         });
 
-    const choose = ({name, sheets}: OpenFile<C>, choices: ImportChoices) =>
-        step(() => run(t('sheets.reading'), onProgress => show(name, sheets, choices, onProgress)));
+    const choose = (open: OpenFile<C>, choices: ImportChoices) =>
+        step(() => run(t('sheets.reading'), onProgress => show(open.name, open, choices, onProgress)));
 
     const save = ({preview, choices}: OpenFile<C>) =>
         step(() => run(t('sheets.saving'), onProgress => saveImport(importer, preview.rows, {...choices, onProgress})));

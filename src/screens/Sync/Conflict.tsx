@@ -14,7 +14,7 @@ import {allowedChanges, type Conflict, discard, keepAllowedChanges, sendAgain} f
 import {readConflict} from '../../services/sync/overview';
 import type {Names} from '../../services/sync/recordNames';
 import {Copies} from './Copies';
-import {fieldLabel, recordTitle} from './describe';
+import {fieldLabel, recordTitle} from '../../services/sync/describe';
 import {screenOf} from './recordRoutes';
 
 const reasonOf = (problem: Problem) =>

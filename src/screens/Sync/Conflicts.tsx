@@ -6,7 +6,7 @@ import {explain, t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {Refusal} from '../../rules/refusal';
 import {listConflictRows} from '../../services/sync/overview';
-import {recordTitle} from './describe';
+import {recordTitle} from '../../services/sync/describe';
 
 export default function ConflictList() {
     const {go} = useNavigator();

@@ -12,7 +12,7 @@ import {formatInstant} from '../../locales/format';
 import type {Names} from '../../services/sync/recordNames';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
-import {describeValue, fieldLabel} from './describe';
+import {describeValue, fieldLabel} from '../../services/sync/describe';
 
 interface Props {
     entity: Entity;

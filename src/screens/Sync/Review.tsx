@@ -10,7 +10,7 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {isRestorable, markSeen, readReview, restoreLosingCopy, type Review} from '../../services/sync/reviewLog';
 import {Copies} from './Copies';
-import {recordTitle} from './describe';
+import {recordTitle} from '../../services/sync/describe';
 import {screenOf} from './recordRoutes';
 
 function Comparison({review}: {review: Review}) {

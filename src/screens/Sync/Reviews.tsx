@@ -7,7 +7,7 @@ import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {dateAt} from '../../rules/dates';
 import {listReviews} from '../../services/sync/reviewLog';
-import {recordTitle} from './describe';
+import {recordTitle} from '../../services/sync/describe';
 
 export default function ReviewList() {
     const {go} = useNavigator();

@@ -1,7 +1,10 @@
 import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
-import type {Columns} from '../../factories/sheets/column';
-import type {SheetRow} from '../../factories/sheets/readTable';
+import type {Columns, Reading} from '../../factories/sheets/column';
+import type {SheetRow, Table} from '../../factories/sheets/readTable';
+import type {Worksheet} from '../../factories/sheets/sheet';
 import type {TextKey, TextParams} from '../../locales/keys';
+import type {FileSource} from '../../rules/files';
+import type {Problem} from '../../rules/refusal';
 import type {Transaction} from '../database';
 
 /** A record to create, or with `before` to update. Fields that are undefined keep their stored value. */
@@ -32,6 +35,19 @@ export interface ImportJob {
     /** Tells the user something that does not stop a row. */
     mention(key: TextKey, params?: TextParams): void;
     isRefused(line: number): boolean;
+    /** Shows in the preview something that could be taken in several ways, and returns the way that is chosen. */
+    settle(reading: Reading): string;
+}
+
+export interface Progress {
+    /** Awaited between batches with the fraction done. Throwing from it cancels the work, and nothing is saved. */
+    onProgress?(fraction: number): Promise<void>;
+}
+
+export interface OpenedSheets {
+    sheets: Worksheet[];
+    /** What the preview should say of how the file was opened. */
+    notes?: string[];
 }
 
 export interface Importer<C extends Columns = Columns> {
@@ -41,6 +57,10 @@ export interface Importer<C extends Columns = Columns> {
     columns: C;
     /** It may create customers, so the screen asks who owns them. */
     makesCustomers?: boolean;
+    /** For a kind of file that is too large to read whole, or whose headers need work before they can be matched. */
+    opener?: {fileMb: number; open(file: FileSource, progress: Progress): Promise<OpenedSheets>};
+    /** Why no row of the table can be trusted, if that is so. */
+    objection?(table: Table<C>, sheet: Worksheet): Problem | undefined;
     /** One row of the preview, showing the values as they were read. */
     describe(row: SheetRow<C>): {title: string; details: string};
     /** Turns rows into records. It runs for the preview too, as a rehearsal. */

@@ -1,20 +1,23 @@
-import type {DraftOf, Entity} from '../../entities/core/entity';
-import {type Columns, titleOf} from '../../factories/sheets/column';
+import type {AnyRecord, DraftOf, Entity} from '../../entities/core/entity';
+import {type Columns, type Reading, titleOf} from '../../factories/sheets/column';
+import {readSheets} from '../../factories/sheets/readSheets';
 import {
     readTable,
     type RowProblem,
     type SheetRow,
     type Table,
     type TableChoices,
+    whyUnusable,
 } from '../../factories/sheets/readTable';
 import type {Worksheet} from '../../factories/sheets/sheet';
 import {describeProblem, t} from '../../locales';
 import type {TextKey} from '../../locales/keys';
-import {type Problem, refuse} from '../../rules/refusal';
+import type {FileSource} from '../../rules/files';
+import {type Problem, Refusal, refuse} from '../../rules/refusal';
 import {rehearse, type Transaction, write} from '../database';
 import {inChunks} from '../../lib/chunks';
 import {currentSession} from '../session';
-import type {Change, Importer, ImportJob} from './importer';
+import type {Change, Importer, ImportJob, OpenedSheets, Progress} from './importer';
 
 const RECORDS_PER_TURN = 2000;
 
@@ -24,9 +27,11 @@ export interface ImportChoices extends TableChoices {
     confirmed?: boolean;
 }
 
-export interface Progress {
-    /** Awaited between batches with the fraction done. Throwing from it cancels the work, and nothing is saved. */
-    onProgress?(fraction: number): Promise<void>;
+/** A stored record that the import changes or deletes. */
+export interface Replacement {
+    entity: Entity;
+    before: AnyRecord;
+    after: AnyRecord;
 }
 
 export interface Tally {
@@ -40,6 +45,8 @@ interface Outcome {
     tallies: Tally[];
     problems: RowProblem[];
     mentions: string[];
+    readings: Reading[];
+    replacements: Replacement[];
     /** How many rows hold a figure that needs confirming. */
     queried: number;
 }
@@ -49,6 +56,29 @@ export interface ImportPreview<C extends Columns = Columns> extends Outcome {
     /** The rows that will be saved. */
     rows: SheetRow<C>[];
     refusedRows: number;
+    /** Why the file as a whole cannot be imported. */
+    unusable: Refusal | null;
+}
+
+const noOutcome = (): Outcome => ({
+    tallies: [],
+    problems: [],
+    mentions: [],
+    readings: [],
+    replacements: [],
+    queried: 0,
+});
+
+export async function readWhole({name, size, read}: FileSource): Promise<Worksheet[]> {
+    return readSheets({name, bytes: await read(0, size)});
+}
+
+export async function openSheets(
+    {opener}: Pick<Importer, 'opener'>,
+    file: FileSource,
+    progress: Progress = {},
+): Promise<OpenedSheets> {
+    return opener ? opener.open(file, progress) : {sheets: await readWhole(file)};
 }
 
 function draftOf<E extends Entity>({fields, before}: Change<E>): DraftOf<E> | null {
@@ -68,7 +98,7 @@ async function run<C extends Columns>(
     tx: Transaction,
     options: ImportChoices & Progress,
 ): Promise<Outcome> {
-    const outcome: Outcome = {tallies: [], problems: [], mentions: [], queried: 0};
+    const outcome = noOutcome();
     const refused = new Set<number>();
     const mentions = new Set<string>();
     let saved = 0;
@@ -94,6 +124,11 @@ async function run<C extends Columns>(
         },
         mention: (key, params) => void mentions.add(t(key, params)),
         isRefused: line => refused.has(line),
+        settle(reading) {
+            const chosen = options.readings?.[reading.id] || reading.chosen;
+            outcome.readings.push({...reading, chosen});
+            return chosen;
+        },
         async put(entity, label, changes) {
             const tally = {label, created: 0, updated: 0, unchanged: 0};
             outcome.tallies.push(tally);
@@ -118,7 +153,8 @@ async function run<C extends Columns>(
         },
     };
     await importer.save(rows, job);
-    return {...outcome, mentions: [...mentions]};
+    const replacements = tx.changes.filter((change): change is Replacement => change.before?.deleted === false);
+    return {...outcome, mentions: [...mentions], replacements};
 }
 
 /** Rehearses the real save, so that the preview cannot disagree with the import. */
@@ -128,7 +164,7 @@ async function tryImport<C extends Columns>(
     options: ImportChoices & Progress,
 ): Promise<Outcome> {
     if (rows.length === 0 || currentSession().isDemo) {
-        return {tallies: [], problems: [], mentions: [], queried: 0};
+        return noOutcome();
     }
     return rehearse(tx => run(importer, rows, tx, options));
 }
@@ -140,7 +176,9 @@ export async function previewImport<C extends Columns>(
     options: ImportChoices & Progress = {},
 ): Promise<ImportPreview<C>> {
     const table = await readTable(sheets, importer.columns, options, options.onProgress);
-    let {rows, problems} = table;
+    const objection = table.missing.length === 0 && importer.objection?.(table, sheets[table.sheet]);
+    const unusable = objection ? new Refusal([objection]) : whyUnusable(table);
+    let {rows, problems} = objection ? {...table, rows: []} : table;
     let outcome = await tryImport(importer, rows, options);
     const {queried} = outcome;
     // A refused row must leave nothing behind, not even its customer, so the rest are tried again without it.
@@ -151,7 +189,9 @@ export async function previewImport<C extends Columns>(
         outcome = await tryImport(importer, rows, options);
     }
     const refusedRows = new Set(problems.map(({line}) => line)).size;
-    return {...outcome, table, rows, refusedRows, queried, problems: problems.sort((a, b) => a.line - b.line)};
+    problems.sort((a, b) => a.line - b.line);
+    const readings = [...table.readings, ...outcome.readings];
+    return {...outcome, table, rows, refusedRows, queried, problems, readings, unusable};
 }
 
 /** Saves all of the rows, or none of them. */

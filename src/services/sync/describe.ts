@@ -6,7 +6,7 @@ import * as areas from '../../locales/areas';
 import {formatDate, formatInstant, formatMoney, formatNumber, formatTime, joinDetails} from '../../locales/format';
 import type {Texts} from '../../locales/keys';
 import {recordNames} from '../../locales/recordNames';
-import {type Names, TITLE_FIELDS} from '../../services/sync/recordNames';
+import {type Names, TITLE_FIELDS} from './recordNames';
 
 type Fields = Record<string, unknown>;
 
@@ -90,6 +90,17 @@ export function describeValue(field: string, schema: z.core.$ZodType, value: unk
         return t(value ? 'sync.copies.yes' : 'sync.copies.no');
     }
     return typeof value === 'number' ? describeNumber(field, value) : describeText(String(value), names);
+}
+
+/** A line for each field that differs: "Area: 100 → 110". */
+export function describeChanges(entity: Entity, before: Fields, after: Fields, names: Names): string[] {
+    return Object.entries(entity.fields).flatMap(([field, schema]) => {
+        const [label, was, is] = [
+            fieldLabel(field),
+            ...[before, after].map(copy => describeValue(field, schema, copy[field], names) || t('replacements.empty')),
+        ];
+        return label && was !== is ? `${label}: ${was} → ${is}` : [];
+    });
 }
 
 /** "Visit · João Becker · 4 Jan 2027" */
