@@ -4,8 +4,8 @@ export const boundaries = {
     title: ['Import boundaries', 'Importar limites'],
     intro: ['Bring in fields from a file', 'Traga talhões de um arquivo'],
     formats: [
-        'KML or KMZ from Google Earth, GeoJSON, a GPX track, or a zipped shapefile such as the land registry’s (CAR).',
-        'KML ou KMZ do Google Earth, GeoJSON, trilha GPX ou shapefile em zip, como o do CAR.',
+        'KML or KMZ from Google Earth, GeoJSON, a GPX track, a terminal’s ISOXML, SIGEF’s CSV, or a zipped shapefile such as the land registry’s (CAR).',
+        'KML ou KMZ do Google Earth, GeoJSON, trilha GPX, ISOXML do monitor, CSV do SIGEF ou shapefile em zip, como o do CAR.',
     ],
     choose: ['Choose a file', 'Escolher arquivo'],
     chooseAnother: ['Choose another file', 'Escolher outro arquivo'],
@@ -70,9 +70,9 @@ export const boundaries = {
         'The file is on an old datum and does not say how to shift it, so the fields may lie up to a few hundred metres from their place. Their areas are right. For exact places, export the file in SIRGAS 2000 or WGS 84.',
         'O arquivo usa um datum antigo e não informa como convertê-lo, então os talhões podem ficar até algumas centenas de metros fora do lugar. As áreas estão certas. Para a posição exata, exporte o arquivo em SIRGAS 2000 ou WGS 84.',
     ],
-    garbled: [
-        'Some names have broken letters, such as “{{name}}”. Export the file again as UTF-8, or rename them after the import. If a zipped shapefile has a .cpg file, taking it out may be enough.',
-        'Alguns nomes têm letras corrompidas, como “{{name}}”. Exporte o arquivo de novo em UTF-8, ou renomeie-os depois de importar. Se o zip do shapefile tiver um arquivo .cpg, pode bastar retirá-lo.',
+    mended: [
+        'A sliver where the line crossed itself was mended in: {{names}}.',
+        'Uma lasca onde a linha se cruzava foi corrigida em: {{names}}.',
     ],
     badCoordinate: [
         'The coordinate “{{value}}” cannot be read. Coordinates need a decimal point, as in -53.45,-24.95.',

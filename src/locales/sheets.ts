@@ -97,6 +97,7 @@ export const sheets = {
     showMore: ['Show more ({{left}} left)', 'Mostrar mais (faltam {{left}})'],
     confirmFigures: ['The queried figures are right', 'Os valores questionados estão certos'],
     readings: ['How it was read', 'Como foi lido'],
+    zeros: {unset: ['Left unset', 'Deixar sem valor'], zero: ['Set to zero', 'Gravar zero']},
     skipped: [
         'Rows left out as totals, notes or repeated headers: {{rows}}.',
         'Linhas ignoradas por serem totais, notas ou cabeçalhos repetidos: {{rows}}.',
@@ -155,6 +156,15 @@ export const sheets = {
             'The header names no unit. It was chosen to fit a typical figure of {{value}}.',
             'O cabeçalho não diz a unidade. Ela foi escolhida pelo valor típico de {{value}}.',
         ],
+        hiddenRows_one: [
+            'A filter hides {{count}} row in the spreadsheet. It was read like the others.',
+            'Um filtro oculta {{count}} linha na planilha. Ela foi lida como as outras.',
+        ],
+        hiddenRows_other: [
+            'A filter hides {{count}} rows in the spreadsheet. They were read like the others.',
+            'Um filtro oculta {{count}} linhas na planilha. Elas foram lidas como as outras.',
+        ],
+        onlyZeros: ['The column holds only zeros.', 'A coluna só tem zeros.'],
         twinColumns: [
             'More than one column has the header “{{title}}”. The first was read.',
             'Mais de uma coluna tem o cabeçalho “{{title}}”. Foi lida a primeira.',

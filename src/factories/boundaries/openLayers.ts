@@ -12,7 +12,7 @@ type Spent = {bytes: number; files: number};
 const ZIP = [0x50, 0x4b];
 const EMPTY_ZIP = [...ZIP, 5, 6];
 const SHAPEFILE = [0, 0, 0x27, 0x0a];
-const USEFUL_FILE = /\.(zip|kmz|kml|gpx|geojson|geojsonl|json|shp|dbf|prj|cpg)$/i;
+const USEFUL_FILE = /\.(zip|kmz|kml|gpx|geojson|geojsonl|json|xml|csv|shp|dbf|prj|cpg)$/i;
 const HIDDEN_FILE = /(^|[/\\])(\._|__MACOSX)/;
 /** From the likeliest name of a layer of fields to the least likely. Any other name comes before the last. */
 const LAYER_NAMES = [
@@ -75,8 +75,11 @@ function textLayer(name: string, load: () => Promise<Uint8Array>): Layer {
             if (text[0] === '<') {
                 return (await import('./xml')).readXml(text, pause);
             }
-            return /^([{[]|\/[/*])/.test(text)
-                ? (await import('./geojson')).readGeoJson(text)
+            if (/^([{[]|\/[/*])/.test(text)) {
+                return (await import('./geojson')).readGeoJson(text);
+            }
+            return /POLYGON ?Z?M? ?\(/i.test(text)
+                ? (await import('./wkt')).readWktTable(text)
                 : refuse('boundaries.unknownFormat');
         },
     };
@@ -110,7 +113,7 @@ async function layersInZip(zip: NamedBytes, depth: number, spent: Spent): Promis
             layers.push(...(await layersIn({name: path, bytes: await load()}, depth + 1, spent)));
         } else if (/\.shp$/i.test(path)) {
             layers.push(shapefileLayer(path, entries));
-        } else if (/(kml|gpx|jsonl?)$/i.test(path)) {
+        } else if (/(kml|gpx|jsonl?|csv|(taskdata|pfd\d+)\.xml)$/i.test(path)) {
             const name = /(^|[/\\])doc\.kml$/i.test(path) ? zip.name : path;
             // A KMZ is often renamed to .kml, and only its content tells.
             const bytes = name === path && /kml$/i.test(path) ? await load().catch(() => null) : null;

@@ -31,9 +31,6 @@ export interface BoundaryFile {
     reading: LayerReading;
 }
 
-/** A letter that could not be decoded, or one of UTF-8 that was read as Windows-1252. */
-const GARBLED = /\ufffd|Ã[¡-º]/;
-
 const noPause: Pause = async () => {};
 
 async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
@@ -50,19 +47,26 @@ async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
 async function measure({features, unknownProjection, isUnshifted}: LayerContent, pause: Pause): Promise<LayerReading> {
     const reading: LayerReading = {fields: [], problems: [], warnings: []};
     const names = namesOf(features);
+    const mended: string[] = [];
     let isInMetres = false;
     for (const [index, feature] of features.entries()) {
         await pause(index / features.length);
         const number = String(index + 1);
         const boundary = boundaryOf(feature.geometry);
         const fault = feature.problem ?? (typeof boundary === 'string' ? {key: boundary} : faultOf(boundary));
-        if (fault) {
+        const whole =
+            fault?.key === 'properties.faults.crosses' &&
+            (await import('./slivers')).withoutSlivers(boundary as Boundary);
+        if (fault && !whole) {
             isInMetres ||= fault.key === 'properties.faults.notDegrees';
             const where = [t('boundaries.feature', {number}), names[index]].filter(Boolean).join(': ');
             reading.problems.push({where, message: describeProblem(fault)});
         } else {
             const name = names[index] || t('boundaries.unnamed', {number});
-            const sound = boundary as Boundary;
+            const sound = whole || (boundary as Boundary);
+            if (whole) {
+                mended.push(name);
+            }
             reading.fields.push({...detailsOf(feature), name, boundary: sound, areaHa: areaHaOf(sound)});
         }
     }
@@ -74,9 +78,8 @@ async function measure({features, unknownProjection, isUnshifted}: LayerContent,
     if (isUnshifted) {
         reading.warnings.push(t('boundaries.unshifted'));
     }
-    const garbled = reading.fields.find(({name}) => GARBLED.test(name));
-    if (garbled) {
-        reading.warnings.push(t('boundaries.garbled', {name: garbled.name}));
+    if (mended.length > 0) {
+        reading.warnings.push(t('boundaries.mended', {names: mended.join(', ')}));
     }
     return reading;
 }
@@ -94,7 +97,7 @@ export async function readLayer(layer: Layer, pause = noPause): Promise<LayerRea
     }
 }
 
-/** Opens KML, KMZ, GeoJSON, GPX or a zipped shapefile at its likeliest layer that has boundaries. */
+/** Opens KML, KMZ, GeoJSON, GPX, ISOXML, WKT or a zipped shapefile at its likeliest layer that has boundaries. */
 export async function readBoundaries(file: NamedBytes, pause = noPause): Promise<BoundaryFile> {
     const layers = await openLayers(file);
     const failures: LayerReading[] = [];

@@ -3,6 +3,7 @@ import {DOMParser} from '@xmldom/xmldom';
 import {inChunks} from '../../lib/chunks';
 import {Refusal, refuse} from '../../rules/refusal';
 import {countOf} from '../../lib/text';
+import {partfieldsIn} from './isoxml';
 import {
     assertFeatureCount,
     assertPointCount,
@@ -64,11 +65,11 @@ function assertGpxCoordinates(xml: Element): void {
 }
 
 /** Takes out the features that have a coordinate that cannot be read, so that the others can still be imported. */
-function takeOutUnreadable(batch: Element, check: (feature: Element) => void): Map<number, RawFeature> {
+function takeOutUnreadable(batch: Element, check: Format['check']): Map<number, RawFeature> {
     const unreadable = new Map<number, RawFeature>();
     (Array.from(batch.childNodes) as Element[]).forEach((element, at) => {
         try {
-            check(element);
+            check?.(element);
         } catch (error) {
             if (!(error instanceof Refusal)) {
                 throw error;
@@ -103,17 +104,37 @@ function featureTexts(text: string, names: string): string[] {
     return start < 0 ? texts : refuse('boundaries.damaged');
 }
 
-function parseFeatures(text: string, isGpx: boolean): RawFeature[] {
+interface Format {
+    featureTags: string;
+    check?(feature: Element): void;
+    read(xml: Document): {features: {geometry: unknown; properties: RawFeature['properties'] | null}[]};
+}
+
+const KML: Format = {featureTags: 'Placemark', check: tidyKmlCoordinates, read: kml};
+const GPX: Format = {featureTags: 'trk|rte|wpt', check: assertGpxCoordinates, read: gpx};
+const ISOXML: Format = {featureTags: 'PFD', read: xml => ({features: partfieldsIn(xml.documentElement)})};
+const FORMAT_BY_ROOT: Record<string, Format> = {
+    kml: KML,
+    Document: KML,
+    Folder: KML,
+    Placemark: KML,
+    gpx: GPX,
+    ISO11783_TaskData: ISOXML,
+    XFC: ISOXML,
+};
+const ROOT = new RegExp(`<(\\w{1,20}:)?(${Object.keys(FORMAT_BY_ROOT).join('|')})[\\s>/]`);
+
+function parseFeatures(text: string, format: Format): RawFeature[] {
     // The parser searches the whole text once for each new name.
     if (text.length > 2 * CHARACTERS_PER_TURN && new Set(text.match(/<[^\s<>/]+/g)).size > MOST_TAG_NAMES) {
         refuse('boundaries.damaged');
     }
     const errorHandler = (level: string) => level === 'fatalError' && refuse('boundaries.damaged');
     const xml = new DOMParser({errorHandler}).parseFromString(`<batch>${text}</batch>`, 'text/xml');
-    const unreadable = takeOutUnreadable(xml.documentElement, isGpx ? assertGpxCoordinates : tidyKmlCoordinates);
-    const read = (isGpx ? gpx(xml) : kml(xml)).features.map(
-        ({geometry, properties}): RawFeature => ({geometry, properties: properties ?? {}}),
-    );
+    const unreadable = takeOutUnreadable(xml.documentElement, format.check);
+    const read = format
+        .read(xml)
+        .features.map(({geometry, properties}): RawFeature => ({geometry, properties: properties ?? {}}));
     unreadable.forEach((feature, at) => read.splice(at, 0, feature));
     return read;
 }
@@ -121,13 +142,9 @@ function parseFeatures(text: string, isGpx: boolean): RawFeature[] {
 /** Roughly, without parsing: a KML point has one comma or two, and a GPX point has a latitude. */
 const pointsIn = (feature: string) => countOf(',', feature) / 2 + countOf(' lat=', feature);
 
-/** KML or GPX, parsed a few features at a time: the whole of a large file would freeze the screen and fill the memory. */
+/** KML, GPX or ISOXML, parsed a few features at a time: the whole of a large file would freeze the screen and fill the memory. */
 export async function readXml(text: string, pause: Pause): Promise<LayerContent> {
-    const {
-        1: prefix,
-        2: root,
-        index,
-    } = /<(\w{1,20}:)?(kml|gpx|Document|Folder|Placemark)[\s>/]/.exec(text) ?? refuse('boundaries.unknownFormat');
+    const {1: prefix, 2: root, index} = ROOT.exec(text) ?? refuse('boundaries.unknownFormat');
     if (/<!ENTITY\s/.test(text.slice(0, index))) {
         refuse('boundaries.ownEntities');
     }
@@ -136,7 +153,8 @@ export async function readXml(text: string, pause: Pause): Promise<LayerContent>
     if (!new RegExp(`</${root}\\s*>|<${root}[^<>]*/>`).test(plain)) {
         refuse('boundaries.cutShort');
     }
-    const texts = featureTexts(plain, root === 'gpx' ? 'trk|rte|wpt' : 'Placemark');
+    const format = FORMAT_BY_ROOT[root];
+    const texts = featureTexts(plain, format.featureTags);
     const points = texts.map(pointsIn);
     assertPointCount(points.reduce((sum, more) => sum + more, 0));
     const isTooLarge = texts.map((feature, at) => points[at] > MOST_POINTS_READ || countOf('<', feature) > MOST_TAGS);
@@ -148,7 +166,7 @@ export async function readXml(text: string, pause: Pause): Promise<LayerContent>
         while (at < texts.length && !isTooLarge[at] && batch.length < CHARACTERS_PER_TURN) {
             batch += texts[at++];
         }
-        features.push(...parseFeatures(batch, root === 'gpx'));
+        features.push(...parseFeatures(batch, format));
         if (isTooLarge[at]) {
             const name = /<name>([^<&]*)/.exec(texts[at++])?.[1];
             features.push({geometry: null, properties: {name}, problem: TOO_MANY_VERTICES});

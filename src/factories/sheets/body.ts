@@ -13,9 +13,9 @@ const TOTAL =
 const FOOTNOTE =
     /^((fonte|source|obs|observacao|notas?|notes?)\.? ?:|(relatorio |report |arquivo )?(gerado|atualizado|elaborado|updated|emitido|exportado|impresso|generated|exported|printed) |(pagina|page) \d|fim do |end of |[#*] )/;
 const COUNT = /^[\d.,]+ (clientes|produtores|registros|linhas|planos|customers|growers|records|rows|plans)\b/i;
-const BLANK = /^([-–—?`]+|n\/[ad]|null|none|nao informado)$/i;
+const BLANK = /^([-–—?`_=.()/ ]+|n\/[ad]|null|none|nao informado)$/i;
 
-/** What people type in a cell to say that there is nothing to put there. */
+/** What people type in a cell to say that there is nothing to put there, and the empty masks of office systems. */
 const isBlank = (cell: Cell | undefined) => cell === undefined || cell === '' || BLANK.test(cell as string);
 
 const hasWords = (cell: Cell) => typeof cell === 'string' && /^[^\d(]*[a-zà-ÿ]{2}/i.test(cell);
@@ -35,6 +35,9 @@ function isSummary(row: Cell[]): boolean {
 
 const repeatsHeader = (row: Cell[], header: Cell[]) =>
     header.length > 0 && header.every((cell, index) => cell === (row[index] ?? ''));
+
+/** The same on every page of a report, whose titles differ only in their page number and time. */
+const wordingOf = (row: Cell[]) => row.join('').replace(/[\d\s]/g, '');
 
 export const cellAt = (cells: Cell[], places: Place[]) => {
     for (const {index} of places) {
@@ -66,10 +69,28 @@ export function bodyOf(sheet: Worksheet, header: Header, used: [string, Column][
         }
         filled.shift();
     }
+    const titles = new Set(
+        sheet.rows
+            .slice(0, Math.max(0, header.row))
+            .filter(row => row.some(hasWords))
+            .map(wordingOf),
+    );
+    const isHeader = ({cells}: Line) => repeatsHeader(cells, sheet.rows[header.row] ?? []);
+    // A title may be a grower's name too, so it counts as one only above a header.
+    const pageTitles = new Set(
+        filled.flatMap((line, index) =>
+            isHeader(line)
+                ? filled
+                      .slice(Math.max(0, index - titles.size), index)
+                      .filter(({cells}) => titles.has(wordingOf(cells)))
+                : [],
+        ),
+    );
     const isLayout = (line: Line, index: number) =>
         holdsOnly(line, []) ||
         isSummary(line.cells) ||
-        repeatsHeader(line.cells, sheet.rows[header.row] ?? []) ||
+        isHeader(line) ||
+        pageTitles.has(line) ||
         (index > 0 && index === filled.length - 1 && hasText && holdsOnly(line, ['number']));
     const skipped = new Set(filled.filter(isLayout).map(({line}) => line));
     return {lines: filled.filter(({line}) => !skipped.has(line)), skipped: [...skipped]};

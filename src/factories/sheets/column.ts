@@ -41,6 +41,8 @@ export interface ColumnOptions<Required extends boolean = boolean> {
     spread?: boolean;
     /** Where a row leaves all such columns empty, it continues the row above, as under merged cells. */
     carried?: boolean;
+    /** Office systems write 0 in every row for a figure that they do not keep. */
+    mayBeUnkept?: boolean;
 }
 
 export interface Column<Value = unknown> extends ColumnOptions {

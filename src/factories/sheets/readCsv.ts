@@ -1,13 +1,10 @@
 import Papa from 'papaparse';
 import {refuse} from '../../rules/refusal';
 import {countOf} from '../../lib/text';
-import {decodeText, encodingOf} from '../text';
-import {cleanText, refuseOver, type Worksheet, SHEET_LIMITS, unguardFormula, WESTERN_ENCODING} from './sheet';
+import {cleanText, refuseOver, type Worksheet, SHEET_LIMITS, unguardFormula} from './sheet';
 
 /** In order of preference: a comma also turns up inside numbers and names. */
 const SEPARATORS = ['\t', ';', '|', ','];
-/** What the letters of other encodings turn into in Windows-1252: rare signs, or a run of accents. */
-const GARBLED = /[\x80-\x9f‹›‡‰ƒŽ]|[À-ÿ]{4}|Ã[¡-º]/;
 const MOST_LINES = 2 ** 20 + 1;
 const SAMPLE = {characters: 50_000, rows: 100};
 
@@ -26,7 +23,7 @@ function withPlainLineEnds(text: string): string {
     if (Math.max(countOf('\n', text), countOf('\r', text)) > MOST_LINES) {
         refuseOver('rows');
     }
-    return text.replace(/\r\n?/g, '\n');
+    return text.replace(/\0/g, '').replace(/\r\n?/g, '\n');
 }
 
 function cellOf(field: string): string {
@@ -34,8 +31,16 @@ function cellOf(field: string): string {
     return cleanText(field[0] === '=' ? field.replace(/^="([\d./-]*)"$/, '$1') : unguardFormula(field));
 }
 
-export function readCsv(name: string, bytes: Uint8Array, encoding = encodingOf(bytes)): Worksheet {
-    const text = withPlainLineEnds(decodeText(bytes, encoding));
+/** Quotes the fields that only begin with a quoted word, such as `"Zé" Prado`. */
+function withNicknamesQuoted(text: string, separator: string): string {
+    const field = new RegExp(`"[^"]*(?:""[^"]*)*" *(?![^${separator}\\n])|([^${separator}\\n]+)`, 'g');
+    return text.replace(field, (whole, bare = '') =>
+        bare[0] === '"' && countOf('"', bare) % 2 === 0 ? `"${bare.replace(/"/g, '""')}"` : whole,
+    );
+}
+
+export function readCsv(name: string, content: string): Worksheet {
+    const text = withPlainLineEnds(content);
     if (/^\s*(<[!?a-z]|%PDF|[{[]\s*["{])/i.test(text.slice(0, 1000))) {
         refuse('sheets.notASpreadsheet');
     }
@@ -45,7 +50,11 @@ export function readCsv(name: string, bytes: Uint8Array, encoding = encodingOf(b
     }
     const withoutPadding = text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
     const options = {delimiter: separator, newline: '\n' as const, preview: SHEET_LIMITS.rows, fastMode: false};
-    const {data, errors, meta} = Papa.parse<string[]>(withoutPadding, options);
+    const parsed = Papa.parse<string[]>(withoutPadding, options);
+    const {data, errors, meta} =
+        parsed.errors.length > 0 && !parsed.meta.truncated
+            ? Papa.parse<string[]>(withNicknamesQuoted(withoutPadding, separator), {...options, preview: 0})
+            : parsed;
     if (errors.length > 0) {
         // An open quote swallows the rows after it, so nothing past it can be trusted.
         refuse('sheets.openQuote', '', {row: String((errors[0].row ?? 0) + 1)});
@@ -53,7 +62,5 @@ export function readCsv(name: string, bytes: Uint8Array, encoding = encodingOf(b
     if (meta.truncated && new RegExp(`[^\\s"${separator}]`).test(withoutPadding.slice(meta.cursor))) {
         refuseOver('rows');
     }
-    const readAs = (chosen: string) => readCsv(name, bytes, chosen).rows;
-    const letters = encoding === WESTERN_ENCODING ? {looksWrong: GARBLED.test(text), readAs} : undefined;
-    return {name, separator, letters, rows: data.map(row => row.map(cellOf))};
+    return {name, separator, rows: data.map(row => row.map(cellOf))};
 }

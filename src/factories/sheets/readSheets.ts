@@ -1,9 +1,16 @@
 import type {NamedBytes} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
-import {type Cell, refuseOver, type Worksheet, SHEET_LIMITS} from './sheet';
+import {type Cell, refuseOver, type Worksheet, SHEET_LIMITS, WESTERN_ENCODING} from './sheet';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
-const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
+/** Excel 5 and later in their container, and the bare versions 2 to 4. */
+const OLD_EXCEL = [
+    [0xd0, 0xcf, 0x11, 0xe0],
+    [9, 0, 4, 0],
+    [9, 2, 6, 0],
+    [9, 4, 6, 0],
+    [9, 8],
+];
 
 const isFilled = (cell: Cell) => cell !== '';
 
@@ -23,16 +30,30 @@ function withinLimits(sheet: Worksheet): Worksheet {
     return sheet;
 }
 
+async function sheetsIn({name, bytes}: NamedBytes): Promise<Worksheet[]> {
+    const startsWith = (signature: number[]) => signature.every((byte, index) => bytes[index] === byte);
+    if (startsWith(ZIP)) {
+        return (await import('./readWorkbook')).readWorkbook(bytes);
+    }
+    if (OLD_EXCEL.some(startsWith)) {
+        return (await import('./readOldWorkbook')).readOldWorkbook(bytes);
+    }
+    const [{decodeText, encodingOf}, {readCsv}] = await Promise.all([import('../text'), import('./readCsv')]);
+    const encoding = encodingOf(bytes);
+    const text = decodeText(bytes, encoding);
+    if (/^\s*</.test(text) && /<(\w+:)?table[\s>]/i.test(text)) {
+        return (await import('./readOldWorkbook')).readOldWorkbook(text.trim());
+    }
+    const readAs = (chosen: string) => readCsv(name, decodeText(bytes, chosen)).rows;
+    return [{...readCsv(name, text), readAs: encoding?.toLowerCase() === WESTERN_ENCODING ? readAs : undefined}];
+}
+
 /** The sheets of a CSV, XLSX, XLS or ODS file that hold anything. Its content decides the format, not its name. */
 export async function readSheets({name, bytes}: NamedBytes): Promise<Worksheet[]> {
     if (bytes.length > SHEET_LIMITS.fileMb * 2 ** 20) {
         refuse('sheets.tooLarge', '', {limit: SHEET_LIMITS.fileMb});
     }
-    const startsWith = (signature: number[]) => signature.every((byte, index) => bytes[index] === byte);
-    const sheets =
-        startsWith(ZIP) || startsWith(OLD_EXCEL)
-            ? await (await import('./readWorkbook')).readWorkbook(bytes, startsWith(ZIP))
-            : [(await import('./readCsv')).readCsv(name, bytes)];
+    const sheets = await sheetsIn({name, bytes});
     const filled = sheets.map(withinLimits).filter(sheet => sheet.rows.length > 0);
     return filled.length > 0 ? filled : refuse('sheets.empty');
 }

@@ -3,6 +3,7 @@ import {Refusal, refuse} from '../../rules/refusal';
 import {bodyOf, carryDown, cellAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
 import {findHeader, type Header, unitIn} from './header';
+import {alignedUnderHeader} from './merges';
 import {type Cell, OFFERED_ENCODINGS, type Worksheet, WESTERN_ENCODING} from './sheet';
 
 /** The user's corrections to what the importer worked out. */
@@ -54,15 +55,25 @@ function locate(sheets: Worksheet[], columns: Columns, choices: TableChoices) {
     return {sheet, header, titles, rivals};
 }
 
-function encodingReading(looksWrong: boolean, chosen = WESTERN_ENCODING): Reading {
+function encodingReading(chosen = WESTERN_ENCODING): Reading {
     return {
         id: 'encoding',
         title: t('sheets.letters'),
         why: t('sheets.why.encoding', {encoding: chosen}),
         options: Object.entries(OFFERED_ENCODINGS).map(([value, label]) => ({value, label})),
         chosen,
-        guessed: looksWrong,
+        guessed: false,
     };
+}
+
+function withoutUnkeptZeros(cells: Cell[], settle: ColumnContext['settle']): Cell[] {
+    const text = cells.join('');
+    const options = (['unset', 'zero'] as const).map(value => ({value, label: t(`sheets.zeros.${value}`)}));
+    const isUnkept =
+        text.includes('0') &&
+        !/[1-9]/.test(text) &&
+        settle({id: 'zeros', why: t('sheets.why.onlyZeros'), options, chosen: 'unset', guessed: true}) === 'unset';
+    return isUnkept ? cells.map(() => '') : cells;
 }
 
 function prepareReaders(
@@ -89,7 +100,7 @@ function prepareReaders(
         };
         const kindred = () =>
             ([] as Cell[]).concat(...cellsOf.filter((_, other) => used[other][1].kind === column.kind));
-        const cells = cellsOf[at];
+        const cells = column.mayBeUnkept ? withoutUnkeptZeros(cellsOf[at], settle) : cellsOf[at];
         const readFilled = column.reader({title, unit, cells, kindred, separator: source.separator, settle});
         const read = (cell: Cell) => {
             if (cell === '') {
@@ -113,11 +124,9 @@ export async function readTable<C extends Columns>(
     pause?: (done: number) => Promise<void>,
 ): Promise<Table<C>> {
     const encoding = choices.readings?.encoding;
-    const sheets = found.map(each =>
-        encoding && each.letters ? {...each, rows: each.letters.readAs(encoding)} : each,
-    );
+    const sheets = found.map(each => (encoding && each.readAs ? {...each, rows: each.readAs(encoding)} : each));
     const {sheet, header, titles, rivals} = locate(sheets, columns, choices);
-    const source = sheets[sheet];
+    const source = alignedUnderHeader(sheets[sheet], header.row);
     const width = source.rows.reduce((widest, row) => Math.max(widest, row.length), 0);
     const used = Object.entries(columns).filter(([name]) => header.places[name]?.length > 0);
     const table: Table<C> = {
@@ -136,8 +145,11 @@ export async function readTable<C extends Columns>(
         const why = t('sheets.why.otherSheets', {sheet: source.name, others: rivals.map(({name}) => name).join(', ')});
         tell('sheet', t('sheets.sheet'), why);
     }
-    if (source.letters) {
-        table.readings.push(encodingReading(source.letters.looksWrong, encoding));
+    if (source.hiddenRows) {
+        tell('hidden', t('sheets.sheet'), t('sheets.why.hiddenRows', {count: source.hiddenRows}));
+    }
+    if (source.readAs) {
+        table.readings.push(encodingReading(encoding));
     }
     if (table.missing.length > 0) {
         return table;

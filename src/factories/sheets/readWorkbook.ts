@@ -1,8 +1,9 @@
 import {unzipSync} from 'fflate';
 import type {CellValue, Workbook} from 'hucre';
 import {readOds} from 'hucre/ods';
-import {readXls, readXlsx} from 'hucre/xlsx';
+import {readXlsx} from 'hucre/xlsx';
 import {Refusal, refuse} from '../../rules/refusal';
+import {withMerges} from './merges';
 import {type Cell, cleanText, refuseOver, type Worksheet, SHEET_LIMITS} from './sheet';
 
 /** Reads the zip's directory only. The workbook reader stops at the sizes that it declares, unless one is zero. */
@@ -37,9 +38,9 @@ function cellCounter() {
 
 const isShown = ({hidden, veryHidden}: {hidden?: boolean; veryHidden?: boolean}) => !hidden && !veryHidden;
 
-async function open(bytes: Uint8Array, isZip: boolean): Promise<Workbook> {
+async function open(bytes: Uint8Array): Promise<Workbook> {
     try {
-        const read = !isZip ? readXls : entriesWithinLimit(bytes).includes('content.xml') ? readOds : readXlsx;
+        const read = entriesWithinLimit(bytes).includes('content.xml') ? readOds : readXlsx;
         return await read(bytes, {sheets: isShown, onCell: cellCounter()});
     } catch (error) {
         const {cause = error, message} = error as Error;
@@ -58,9 +59,8 @@ function cellOf(value: CellValue | undefined): Cell {
     return typeof value === 'number' ? value : cleanText(String(value ?? ''));
 }
 
-export async function readWorkbook(bytes: Uint8Array, isZip: boolean): Promise<Worksheet[]> {
-    const {sheets} = await open(bytes, isZip);
-    let merged = 0;
+export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
+    const {sheets} = await open(bytes);
     return sheets.filter(isShown).map(sheet => {
         const rows = Array.from(sheet.rows, row => Array.from(row ?? [], cellOf));
         // Programs other than spreadsheets write formulas without their results.
@@ -70,23 +70,7 @@ export async function readWorkbook(bytes: Uint8Array, isZip: boolean): Promise<W
                 rows[row][column] = '#N/A';
             }
         });
-        // A grower's name merged down over several rows belongs to each of them. A merged figure counts once.
-        for (const {startRow, endRow, startCol} of sheet.merges ?? []) {
-            const value = rows[startRow]?.[startCol];
-            if (typeof value === 'string') {
-                const spanned = rows.slice(startRow, endRow + 1);
-                merged += spanned.length * (startCol + 1);
-                if (merged > SHEET_LIMITS.cells) {
-                    refuseOver('cells');
-                }
-                for (const row of spanned) {
-                    while (row.length < startCol) {
-                        row.push('');
-                    }
-                    row[startCol] = value;
-                }
-            }
-        }
-        return {name: sheet.name, rows};
+        const hiddenRows = [...(sheet.rowDefs ?? [])].filter(([row, {hidden}]) => hidden && rows[row]?.length).length;
+        return withMerges({name: sheet.name, rows, hiddenRows}, sheet.merges ?? []);
     });
 }

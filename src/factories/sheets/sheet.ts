@@ -3,13 +3,18 @@ import {refuse} from '../../rules/refusal';
 /** What a cell holds. An empty one is '', and a spreadsheet's own date is ISO text. */
 export type Cell = string | number;
 
+export type Merge = Record<'startRow' | 'endRow' | 'startCol' | 'endCol', number>;
+
 export interface Worksheet {
     name: string;
     rows: Cell[][];
     /** Set when the sheet came from a text file. */
     separator?: string;
     /** Set when that file is not Unicode, and so cannot say how its letters are stored. */
-    letters?: {looksWrong: boolean; readAs(encoding: string): Cell[][]};
+    readAs?(encoding: string): Cell[][];
+    merges?: Merge[];
+    /** How many rows a filter, or someone's hand, has hidden. */
+    hiddenRows?: number;
 }
 
 export const WESTERN_ENCODING = 'windows-1252';
