@@ -1,6 +1,5 @@
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
-import {resolve} from 'node:path';
 import {defineConfig, type Plugin} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 
@@ -24,7 +23,7 @@ const worklets: Plugin = {
 
 /** Large libraries that few screens need. */
 const ON_DEMAND =
-    /node_modules\/(typeorm|pdf-lib|@pdf-lib|hucre|papaparse|jschardet|fflate|shpjs|proj4|@xmldom|@tmcw|polyclip-ts|ical\.js|mapbox-gl|@noble|react-native-(reanimated|gesture-handler|reorderable-list))\//;
+    /node_modules\/(typeorm|pdf-lib|fontkit|@e965|betterknown|hucre|papaparse|jschardet|fflate|shpjs|proj4|@xmldom|@tmcw|polyclip-ts|ical\.js|mapbox-gl|@noble|react-native-(reanimated|gesture-handler|reorderable-list))\//;
 
 /** What every start needs, as one file: the app's frame, what a session runs, Home and its cards in view. */
 const AT_START = [
@@ -124,11 +123,7 @@ export default defineConfig(({mode}) => ({
     define: {global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined', __DEV__: String(mode !== 'production')},
     resolve: {
         extensions,
-        alias: [
-            {find: /^react-native$/, replacement: 'react-native-web'},
-            // The patched build; the one that it names for browsers is minified.
-            {find: /^jschardet$/, replacement: resolve('node_modules/jschardet/dist/jschardet.esm.js')},
-        ],
+        alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     },
     optimizeDeps: {
         entries: ['index.html'],

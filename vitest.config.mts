@@ -6,7 +6,7 @@ const resolve = {extensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json']
 const fontPaths: Plugin = {
     name: 'font-paths',
     enforce: 'pre',
-    load: id => (id.endsWith('.woff') ? `export default ${JSON.stringify(id)}` : null),
+    load: id => (/\.(ttf|woff)$/.test(id) ? `export default ${JSON.stringify(id)}` : null),
 };
 
 export default defineConfig(({mode}) => ({

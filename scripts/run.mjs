@@ -12,8 +12,8 @@ const outfile = `.cache/run/${process.pid}.mjs`;
 const fontPaths = {
     name: 'font-paths',
     setup({onResolve, onLoad}) {
-        onResolve({filter: /\.woff$/}, ({path}) => ({path: createRequire(import.meta.url).resolve(path)}));
-        onLoad({filter: /\.woff$/}, ({path}) => ({contents: path, loader: 'text'}));
+        onResolve({filter: /\.(ttf|woff)$/}, ({path}) => ({path: createRequire(import.meta.url).resolve(path)}));
+        onLoad({filter: /\.(ttf|woff)$/}, ({path}) => ({contents: path, loader: 'text'}));
     },
 };
 

@@ -9,15 +9,22 @@ import {renderPdf} from './index';
 jest.mock('@fontsource/noto-sans-jp/files/noto-sans-jp-japanese-400-normal.woff', () => 1);
 jest.mock('@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-400-normal.woff', () => 2);
 jest.mock('@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff', () => 3);
+jest.mock('@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf', () => 4);
+jest.mock('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf', () => 5);
 
-const FONTS = [null, ['jp', 'japanese'], ['arabic', 'arabic'], ['devanagari', 'devanagari']];
+const noto = (family, subset = family) =>
+    `@fontsource/noto-sans-${family}/files/noto-sans-${family}-${subset}-400-normal.woff`;
+const roboto = weight => `@expo-google-fonts/roboto/${weight}/Roboto_${weight}.ttf`;
+const FONTS = [
+    null,
+    noto('jp', 'japanese'),
+    noto('arabic'),
+    noto('devanagari'),
+    roboto('400Regular'),
+    roboto('500Medium'),
+];
 
-function fontAt(address) {
-    const [family, subset] = FONTS[/font(\d)\.woff$/.exec(address)[1]];
-    return readFileSync(
-        `node_modules/@fontsource/noto-sans-${family}/files/noto-sans-${family}-${subset}-400-normal.woff`,
-    );
-}
+const fontAt = address => readFileSync(`node_modules/${FONTS[/font(\d)\./.exec(address)[1]]}`);
 
 /** PDF.js does not run under Jest's module loader. */
 function textOf(bytes) {
@@ -28,7 +35,7 @@ function textOf(bytes) {
 }
 
 test.each([
-    ['an Android release', asset => `node_modules_font${asset}`, 3],
+    ['an Android release', asset => `node_modules_font${asset}`, 5],
     ['iOS', asset => `file:///FieldCRM.app/assets/font${asset}.woff`, 0],
 ])('a PDF in other scripts takes its fonts from the app on %s', async (_, uriOf, resources) => {
     jest.spyOn(Image, 'resolveAssetSource').mockImplementation(asset => ({uri: uriOf(asset)}));

@@ -8,7 +8,7 @@ import {drawMap} from './map';
 import {drawPhotos} from './photos';
 import {BLOCK_GAP, COLORS, leadingOf, PAGE, Canvas, STYLES, type TextStyle, WIDTH} from './canvas';
 import {drawFacts, drawTable} from './table';
-import {embedTypefaces} from './typeface';
+import {embedTypefaces} from './fonts';
 
 const NEVER_TEXT = ['bytes', 'boundary', 'strokes'];
 

@@ -1,4 +1,3 @@
-import fontkit from '@pdf-lib/fontkit';
 import {
     beginText,
     type Color,
@@ -12,10 +11,7 @@ import {
     setFontAndSize,
     showText,
 } from 'pdf-lib';
-import fonts from 'pdfmake/build/vfs_fonts.js';
 import {memoize} from '../../lib/lists';
-
-const FILES = {regular: fonts['Roboto-Regular.ttf'], bold: fonts['Roboto-Medium.ttf']};
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 /** Soft hyphens, and what only steers line breaks and direction. */
@@ -44,8 +40,7 @@ export interface Typefaces {
 
 /** Roboto, which sets Latin, Greek and Cyrillic one letter after another. */
 export interface PlainTypeface extends Typeface {
-    /** The font's file, in base 64. */
-    file: string;
+    file: Uint8Array;
     canDraw(text: string): boolean;
 }
 
@@ -59,8 +54,8 @@ export function tidy(text: string): string {
               .replace(/.[\u0300-\u036f]+/g, letter => letter.normalize('NFC'));
 }
 
-async function embedPlain(document: PDFDocument, weight: keyof typeof FILES): Promise<PlainTypeface> {
-    const font = await document.embedFont(FILES[weight], {subset: true});
+export async function embedPlain(document: PDFDocument, weight: string, file: Uint8Array): Promise<PlainTypeface> {
+    const font = await document.embedFont(file, {subset: true});
     const drawable = new Set(font.getCharacterSet());
     // Shaping is slow without a JIT, and pdf-lib does not kern, so each character is shaped once.
     const glyphOf = memoize(character => ({
@@ -70,7 +65,7 @@ async function embedPlain(document: PDFDocument, weight: keyof typeof FILES): Pr
     const glyphsOf = (text: string) => [...tidy(text)].map(glyphOf);
 
     return {
-        file: FILES[weight],
+        file,
         canDraw: text =>
             PRINTABLE_ASCII.test(text) ||
             [...tidy(text)].every(character => drawable.has(character.codePointAt(0) as number)),
@@ -87,13 +82,4 @@ async function embedPlain(document: PDFDocument, weight: keyof typeof FILES): Pr
             );
         },
     };
-}
-
-/** Typefaces for these texts. The code and the fonts of other scripts load only if a text needs them. */
-export async function embedTypefaces(document: PDFDocument, texts: string[]): Promise<Typefaces> {
-    document.registerFontkit(fontkit);
-    const plain = {regular: await embedPlain(document, 'regular'), bold: await embedPlain(document, 'bold')};
-    const characters = new Set(texts.flatMap(text => (plain.regular.canDraw(text) ? [] : [...tidy(text)])));
-    const lacking = [...characters].filter(character => !plain.regular.canDraw(character));
-    return lacking.length === 0 ? plain : (await import('./scripts')).withOtherScripts(document, plain, lacking);
 }

@@ -1,4 +1,4 @@
-import {decodeFromBase64, type PDFDocument} from 'pdf-lib';
+import type {PDFDocument} from 'pdf-lib';
 import {memoize} from '../../../lib/lists';
 import {type PlainTypeface, tidy, type Typeface, type Typefaces} from '../typeface';
 import {fontsFor, openFont} from './fonts';
@@ -13,7 +13,7 @@ export async function withOtherScripts(
     lacking: string[],
 ): Promise<Typefaces> {
     const others = await fontsFor(lacking);
-    const [regularFont, boldFont] = [regular, bold].map(({file}) => openFont(decodeFromBase64(file)));
+    const [regularFont, boldFont] = [regular, bold].map(({file}) => openFont(file));
     const layer = textLayer(document, regularFont);
 
     function extend(plain: PlainTypeface): Typeface {

@@ -21,7 +21,8 @@ const NAMES = [
 ];
 
 const render = async (...blocks) => (await renderPdf({organization: 'Coop', title: 'Report', blocks})).bytes;
-const opened = () => readAsset.mock.calls.map(([path]) => basename(path, '-400-normal.woff'));
+const opened = () =>
+    readAsset.mock.calls.map(([path]) => basename(path, '-400-normal.woff')).filter(name => name.startsWith('noto'));
 
 async function glyphsOf(word) {
     const [font, ...others] = await fontsFor([...word]);
