@@ -2,7 +2,7 @@ import type {Access} from '../../src/entities/core/check';
 import {type AnyRecord, customerIdOf, type Entity} from '../../src/entities/core/entity';
 import {Customer} from '../../src/entities/Customer';
 import {differingFields} from '../../src/entities/sync/records';
-import {vetChange} from '../../src/entities/vet';
+import {vetOnServer} from '../../src/entities/vet';
 import {Visit} from '../../src/entities/Visit';
 import {refuse} from '../../src/rules/refusal';
 import type {GrantRow} from '../database/schema';
@@ -17,6 +17,7 @@ export interface Edit {
     /** The latest version that the copy descends from. */
     base: number;
     sender: string;
+    cameWith: ReadonlySet<string>;
     /** The caller's grant on the record's customer, before this push. */
     grant: GrantRow | undefined;
 }
@@ -26,7 +27,12 @@ function checkInLead(entity: Entity, copy: AnyRecord, stored: AnyRecord): number
     return entity === Visit ? Number(!!copy.checkIn) - Number(!!stored.checkIn) : 0;
 }
 
-async function vet(batch: Batch, {entity, copy}: Edit, before: AnyRecord | null, hadAccess: Access | undefined) {
+async function vet(
+    batch: Batch,
+    {entity, copy, cameWith}: Edit,
+    before: AnyRecord | null,
+    hadAccess: Access | undefined,
+) {
     const {actor, now, lookup} = batch;
     let [after, access] = [copy, hadAccess];
     if (entity === Customer) {
@@ -36,7 +42,7 @@ async function vet(batch: Batch, {entity, copy}: Edit, before: AnyRecord | null,
     } else if (entity.scope === 'customer' && !(await batch.get(Customer, customerIdOf(entity, copy)))) {
         refuse('errors.missingParent', 'customerId');
     }
-    return vetChange(entity, {actor, before, after, now, side: 'server', access}, lookup);
+    return vetOnServer(entity, {actor, before, after, now, access, cameWith}, lookup);
 }
 
 /**

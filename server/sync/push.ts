@@ -87,6 +87,8 @@ async function takeAll(batch: Batch, changes: Change[], request: PushRequest, se
     const ownGrants = (await grantsOn(batch, batch.customerIds)).filter(grant => grant.userId === actor.userId);
     const grants = new Map(ownGrants.map(grant => [grant.customerId, grant]));
 
+    const cameWith = new Set(changes.flatMap(change => change.id ?? []));
+
     async function take(entity: Entity, sent: AnyRecord): Promise<void> {
         if (isLostCopy(batch, entity, sent)) {
             return takeBack(batch, entity, sent);
@@ -105,7 +107,14 @@ async function takeAll(batch: Batch, changes: Change[], request: PushRequest, se
             const updatedAt = Math.min(sent.updatedAt + now - request.sentAt, now);
             const copy = {...sent, updatedAt, updatedBy: actor.userId};
             const base = Math.max(sent.baseVersion, last?.version ?? 0);
-            version = await judge(batch, {entity, copy, base, sender, grant: grants.get(customerIdOf(entity, sent))});
+            version = await judge(batch, {
+                entity,
+                copy,
+                base,
+                sender,
+                cameWith,
+                grant: grants.get(customerIdOf(entity, sent)),
+            });
         }
         const {id, orgId, baseVersion, updatedAt} = sent;
         issued.set(key, {orgId, sender, type: entity.name, id, baseVersion, updatedAt, version});

@@ -10,7 +10,8 @@ import {Customer} from './Customer';
 import {entityNamed} from './registry';
 import {isOpen, Visit} from './Visit';
 
-const checksOf = groupBy<Entity, Check>(Object.values(declaredChecks), check => check.entity);
+const CHECKS: Check[] = Object.values(declaredChecks);
+const SHARED = CHECKS.filter(check => !check.isDeviceOnly);
 
 async function assertInAgentScope(entity: Entity, record: AnyRecord, agentId: string, lookup: Lookup) {
     if (entity.scope === 'personal' && record.agentId !== agentId) {
@@ -30,20 +31,24 @@ async function assertInAgentScope(entity: Entity, record: AnyRecord, agentId: st
     }
 }
 
-function mayBeParent(entity: Entity, {after, side}: Change<AnyRecord>, parentEntity: Entity, parent: AnyRecord) {
-    const isForeign =
+function isForeign(entity: Entity, record: AnyRecord, parentEntity: Entity, parent: AnyRecord): boolean {
+    return (
         parentEntity.scope === 'customer' &&
         entity.scope === 'customer' &&
-        customerIdOf(parentEntity, parent) !== customerIdOf(entity, after);
-    // The server restores a parent that was deleted while its child was being made offline.
-    return !isForeign && !(parent.deleted && side === 'device');
+        customerIdOf(parentEntity, parent) !== customerIdOf(entity, record)
+    );
+}
+
+interface Gate {
+    checks: Map<Entity, Check[]>;
+    revivesParents: boolean;
 }
 
 /**
  * The one gate for a change, on the device and again on the server: role, scope, status steps, references and the
  * rules that need other records. `after` has been through `parseFields`. Returns the record to store.
  */
-export async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: BatchLookup): Promise<AnyRecord> {
+async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: BatchLookup, gate: Gate) {
     const {actor, before, after} = change;
     assertRoleMayMake(entity, change);
     if (before && entity.scope === 'customer' && customerIdOf(entity, before) !== customerIdOf(entity, after)) {
@@ -63,13 +68,17 @@ export async function vetChange(entity: Entity, change: Change<AnyRecord>, looku
         if (parentId !== null && parentId !== before?.[field]) {
             const parentEntity = entityNamed(parentName) as Entity;
             const parent = lookup.peek(parentEntity, parentId) ?? (await lookup.get(parentEntity, parentId));
-            if (!parent || !mayBeParent(entity, change, parentEntity, parent as AnyRecord)) {
+            if (
+                !parent ||
+                (parent.deleted && !gate.revivesParents) ||
+                isForeign(entity, after, parentEntity, parent as AnyRecord)
+            ) {
                 refuse('errors.missingParent', field);
             }
         }
     }
     let vetted = change;
-    for (const check of checksOf.get(entity) ?? []) {
+    for (const check of gate.checks.get(entity) ?? []) {
         const answer = check.run(vetted, lookup);
         const decided = answer && (await answer);
         if (decided) {
@@ -78,3 +87,12 @@ export async function vetChange(entity: Entity, change: Change<AnyRecord>, looku
     }
     return vetted.after;
 }
+
+function gateOf(checks: Check[], revivesParents: boolean) {
+    const gate = {checks: groupBy(checks, check => check.entity), revivesParents};
+    return (entity: Entity, change: Change<AnyRecord>, lookup: BatchLookup) => vetChange(entity, change, lookup, gate);
+}
+
+export const vetOnDevice = gateOf([...CHECKS.filter(check => check.isDeviceOnly), ...SHARED], false);
+/** The server brings back a parent that was deleted while its child was being made offline. */
+export const vetOnServer = gateOf(SHARED, true);

@@ -3,7 +3,7 @@ import {dateAt} from '../../rules/dates';
 import {parseTaxId} from '../../rules/input/taxId';
 import {memoizeLast} from '../../lib/lists';
 import {refuse} from '../../rules/refusal';
-import {defineCheck, defineRemovalCheck} from '../core/check';
+import {defineCheck, defineDeviceCheck, defineRemovalCheck} from '../core/check';
 import type {Entity} from '../core/entity';
 import {CreditProposal} from '../CreditProposal';
 import {Customer} from '../Customer';
@@ -31,14 +31,12 @@ export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after},
     return taxId === after.taxId ? undefined : {taxId};
 });
 
-export const activeCustomerHasStartDate = defineCheck(Customer, ({after, now, side}) =>
-    side === 'device' && after.status === 'active' && !after.activeSince ? {activeSince: dayOf(now)} : undefined,
+export const activeCustomerHasStartDate = defineDeviceCheck(Customer, ({after, now}) =>
+    after.status === 'active' && !after.activeSince ? {activeSince: dayOf(now)} : undefined,
 );
 
-export const conversionIsDated = defineCheck(Customer, ({before, after, now, side}) =>
-    side === 'device' && before?.status === 'prospect' && after.status === 'active'
-        ? {convertedOn: dateAt(now)}
-        : undefined,
+export const conversionIsDated = defineDeviceCheck(Customer, ({before, after, now}) =>
+    before?.status === 'prospect' && after.status === 'active' ? {convertedOn: dateAt(now)} : undefined,
 );
 
 export const customerWithBusinessStays = defineRemovalCheck(Customer, async (customer, lookup) => {

@@ -3,7 +3,7 @@ import {excessOf, type Land, mayShareGround, type Overuse, overusesOf} from '../
 import {seasonSpan} from '../../rules/harvest/plan';
 import {type Problem, Refusal, refuse} from '../../rules/refusal';
 import {fold} from '../../lib/text';
-import {defineCheck, defineRemovalCheck, type Lookup} from '../core/check';
+import {defineCheck, defineDeviceCheck, defineRemovalCheck, type Lookup} from '../core/check';
 import {Crop} from '../Crop';
 import {HarvestPlan} from '../HarvestPlan';
 import {Plot} from '../Plot';
@@ -74,8 +74,8 @@ async function assertFitsItsLand(before: HarvestPlan | null, plan: HarvestPlan, 
 }
 
 /** The server takes plans that two devices made for the same land; the screens then flag them. */
-export const planFitsItsCropAndLand = defineCheck(HarvestPlan, async ({before, after, side}, lookup) => {
-    if (after.deleted || side === 'server') {
+export const planFitsItsCropAndLand = defineDeviceCheck(HarvestPlan, async ({before, after}, lookup) => {
+    if (after.deleted) {
         return;
     }
     const keepsItsKind = before?.cropId === after.cropId && !before.plantDate === !after.plantDate;
@@ -91,23 +91,23 @@ export const planFitsItsCropAndLand = defineCheck(HarvestPlan, async ({before, a
     return decided;
 });
 
-export const actualDatesArePast = defineCheck(HarvestPlan, ({before, after, side, now}) => {
+export const actualDatesArePast = defineDeviceCheck(HarvestPlan, ({before, after, now}) => {
     for (const field of ['actualPlantDate', 'actualHarvestDate', 'lostDate'] as const) {
         const date = after[field];
-        if (side === 'device' && date && date !== before?.[field] && date > dateAt(now)) {
+        if (date && date !== before?.[field] && date > dateAt(now)) {
             refuse('errors.future', field);
         }
     }
 });
 
-export const estimateIsOfThePast = defineCheck(YieldEstimate, async ({after, side, now}) => {
-    if (side === 'device' && !after.deleted && after.date > dateAt(now)) {
+export const estimateIsOfThePast = defineDeviceCheck(YieldEstimate, async ({after, now}) => {
+    if (!after.deleted && after.date > dateAt(now)) {
         refuse('errors.future', 'date');
     }
 });
 
-export const sightingIsOfTheGrowingCrop = defineCheck(StageSighting, async ({after, side, now}, lookup) => {
-    if (side === 'server' || after.deleted) {
+export const sightingIsOfTheGrowingCrop = defineDeviceCheck(StageSighting, async ({after, now}, lookup) => {
+    if (after.deleted) {
         return;
     }
     if (after.date > dateAt(now)) {
@@ -118,9 +118,9 @@ export const sightingIsOfTheGrowingCrop = defineCheck(StageSighting, async ({aft
     }
 });
 
-export const cropNameIsUnique = defineCheck(Crop, async ({after, side}, lookup) => {
+export const cropNameIsUnique = defineDeviceCheck(Crop, async ({after}, lookup) => {
     const isTwin = (crop: Crop) => crop.id !== after.id && fold(crop.name) === fold(after.name);
-    if (side === 'device' && (await lookup.all(Crop)).some(isTwin)) {
+    if ((await lookup.all(Crop)).some(isTwin)) {
         refuse('crops.errors.nameTaken', 'name');
     }
 });

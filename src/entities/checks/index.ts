@@ -25,6 +25,7 @@ export {
     stageFollowsTheSteps,
     submittedContentIsFrozen,
     financingFits,
+    submissionIsInDate,
     submissionIsComplete,
     financedWorkNeedsAContract,
     historyTellsWhatHappened,
@@ -39,8 +40,10 @@ export {
     orderPassesPriceAndCredit,
     paymentIsOfThePast,
     proposalIsAssessed,
+    receiptTakesTodaysDiscounts,
     receiptKeepsItsDiscounts,
     receiptIsOfThePast,
     receiptMatchesItsPlan,
+    tripTakesTodaysRate,
     tripKeepsItsRate,
 } from './trade';

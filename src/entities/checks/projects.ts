@@ -3,7 +3,7 @@ import {sumCents} from '../../rules/finance/sum';
 import {fromCents} from '../../rules/money';
 import {hasBeenApproved, hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
 import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
-import {type CheckLookup, defineCheck, type Lookup} from '../core/check';
+import {type Change, type CheckLookup, defineCheck, defineDeviceCheck, type Lookup} from '../core/check';
 import {Attachment} from '../Attachment';
 import {CreditLine} from '../CreditLine';
 import {Inspection} from '../Inspection';
@@ -44,13 +44,12 @@ export const stageFollowsTheSteps = defineCheck(Project, async ({actor, before, 
     return {stageSince: after.stageSince ?? now};
 });
 
-export const submittedContentIsFrozen = defineCheck(Project, async ({before, after, side}) => {
+export const submittedContentIsFrozen = defineCheck(Project, async ({before, after}) => {
     if (!before || before.stage === 'idea') {
         return;
     }
     // Offline, it may have been taken back, corrected and even submitted again before the server heard of any of it.
     const wasReopened =
-        side === 'server' &&
         before.stage === 'submitted' &&
         (after.stage === 'idea' || after.outcome === 'cancelled' || isNewSubmission(before, after));
     const changed = [...PROJECT_CONTENT, 'version' as const].find(field => differ(before[field], after[field]));
@@ -60,10 +59,10 @@ export const submittedContentIsFrozen = defineCheck(Project, async ({before, aft
 });
 
 /** A later change of budget only flags the sources. The server cannot tell which came first, and checks on submission. */
-export const financingFits = defineCheck(Project, async ({before, after, side}, lookup) => {
+export const financingFits = defineDeviceCheck(Project, async ({before, after}, lookup) => {
     const fields = ['ownCents', 'financedCents', 'loan', 'alternative'] as const;
     const isChanged = before ? fields.some(field => differ(before[field], after[field])) : after.loan !== null;
-    if (side === 'device' && isChanged) {
+    if (isChanged) {
         refuseAll(financingProblems(after, await lookup.all(CreditLine)));
     }
 });
@@ -83,20 +82,29 @@ async function unsubmittedPapers({checklist}: Project, lookup: CheckLookup): Pro
     return problems;
 }
 
-export const submissionIsComplete = defineCheck(Project, async ({before, after, side, now}, lookup) => {
-    if (isNewSubmission(before, after) && after.outcome !== 'cancelled') {
-        const papers =
-            side === 'device'
-                ? documentGaps(after, await lookup.ofCustomer(ProjectDocument, after.customerId), dateAt(now))
-                : await unsubmittedPapers(after, lookup);
+const isSubmitting = ({before, after}: Change<Project>) =>
+    isNewSubmission(before, after) && after.outcome !== 'cancelled';
+
+/** A paper may expire between the submission and its push. */
+export const submissionIsInDate = defineDeviceCheck(Project, async (change, lookup) => {
+    const {after, now} = change;
+    if (isSubmitting(change)) {
+        const papers = documentGaps(after, await lookup.ofCustomer(ProjectDocument, after.customerId), dateAt(now));
         refuseAll([...contentGaps(after, await lookup.all(CreditLine)), ...papers]);
     }
 });
 
-/** A project may reach the server before its contract. If that turns out to be unsigned, the project is flagged. */
-export const financedWorkNeedsAContract = defineCheck(Project, async ({before, after, side}, lookup) => {
+export const submissionIsComplete = defineCheck(Project, async (change, lookup) => {
+    const {after} = change;
+    if (isSubmitting(change)) {
+        refuseAll([...contentGaps(after, await lookup.all(CreditLine)), ...(await unsubmittedPapers(after, lookup))]);
+    }
+});
+
+/** If someone else has unsigned the contract meanwhile, the project is flagged. */
+export const financedWorkNeedsAContract = defineDeviceCheck(Project, async ({before, after}, lookup) => {
     const isStarting = before?.stage === 'approved' && after.stage === 'executing';
-    if (side === 'device' && isStarting && after.type === 'financing') {
+    if (isStarting && after.type === 'financing') {
         if (!(await lookup.get(ProjectContract, contractIdOf(after.id)))?.signedOn) {
             refuse('projects.errors.noContract');
         }
@@ -106,13 +114,11 @@ export const financedWorkNeedsAContract = defineCheck(Project, async ({before, a
 const projectOf = async ({projectId}: {projectId: string}, lookup: Lookup) =>
     (await lookup.get(Project, projectId)) ?? refuse('errors.missingParent', 'projectId');
 
-/** A loan outlives a cancelled project. The server also takes what was recorded offline before someone closed it. */
-async function approvedProjectOf(record: {projectId: string}, side: string, lookup: Lookup): Promise<Project> {
+/** A loan outlives a cancelled project. */
+async function approvedProjectOf(record: {projectId: string}, lookup: Lookup): Promise<Project> {
     const project = await projectOf(record, lookup);
-    const isStillOwed = async () =>
-        side === 'server' || !!(await lookup.get(ProjectContract, contractIdOf(project.id)));
-    const isApproved = hasBeenApproved(project) || (project.stage === 'closed' && (await isStillOwed()));
-    return isApproved ? project : refuse('projects.errors.notApproved');
+    const isStillOwed = project.stage === 'closed' && !!(await lookup.get(ProjectContract, contractIdOf(project.id)));
+    return hasBeenApproved(project) || isStillOwed ? project : refuse('projects.errors.notApproved');
 }
 
 /** A step that lost to someone else's while offline leaves no line in the history. */
@@ -129,34 +135,35 @@ export const historyTellsWhatHappened = defineCheck(ProjectEvent, async ({actor,
     }
 });
 
-/** The server gets a project before the edits that led up to its last step, so there their times decide. */
-const isAfterLastStep = (project: Project, {updatedAt}: {updatedAt: number}, side: string) =>
-    side === 'device' || updatedAt > project.updatedAt;
+/** Whole copies come in no order, so a submission may be ahead of the edits that led up to it. */
+const ledUpTo = (project: Project, {cameWith}: Change<unknown>) =>
+    project.stage === 'submitted' && !!cameWith?.has(project.id);
 
-function assertNotBeingDecided(project: Project | null | undefined, record: {updatedAt: number}, side: string): void {
-    if (project?.stage === 'submitted' && isAfterLastStep(project, record, side)) {
+function assertNotBeingDecided(project: Project | null | undefined, change: Change<unknown>): void {
+    if (project?.stage === 'submitted' && !ledUpTo(project, change)) {
         refuse('projects.errors.beingDecided', '', {title: project.title});
     }
 }
 
-export const submittedMilestonesStay = defineCheck(Milestone, async ({after, side}, lookup) =>
-    assertNotBeingDecided(await lookup.get(Project, after.projectId), after, side),
+export const submittedMilestonesStay = defineCheck(Milestone, async (change, lookup) =>
+    assertNotBeingDecided(await lookup.get(Project, change.after.projectId), change),
 );
 
-export const submittedAttachmentsStay = defineCheck(Attachment, async ({before, after, side}, lookup) => {
+export const submittedAttachmentsStay = defineCheck(Attachment, async (change, lookup) => {
+    const {before, after} = change;
     // A photo's position may come in after the photo, and is not printed.
     const parts = ({file, caption, deleted}: Attachment) => [file, caption, deleted];
     if (!before || differ(parts(before), parts(after))) {
         const projects = await lookup.ofCustomer(Project, after.customerId);
         assertNotBeingDecided(
             projects.find(({id}) => id === after.recordId),
-            after,
-            side,
+            change,
         );
     }
 });
 
-export const submittedPapersStay = defineCheck(ProjectDocument, async ({before, after, side}, lookup) => {
+export const submittedPapersStay = defineCheck(ProjectDocument, async (change, lookup) => {
+    const {before, after} = change;
     const parts = (paper: ProjectDocument) => [
         paper.name,
         paper.files,
@@ -169,7 +176,7 @@ export const submittedPapersStay = defineCheck(ProjectDocument, async ({before, 
         const holder = projects.find(
             project => project.stage !== 'idea' && project.checklist.some(item => item.documentId === after.id),
         );
-        if (holder && isAfterLastStep(holder, after, side)) {
+        if (holder && !ledUpTo(holder, change)) {
             refuse('projects.errors.paperSubmitted', '', {title: holder.title});
         }
     }
@@ -182,8 +189,8 @@ async function disbursedCents(record: {customerId: string; projectId: string; id
     );
 }
 
-export const contractFitsTheProject = defineCheck(ProjectContract, async ({before, after, side}, lookup) => {
-    const project = await approvedProjectOf(after, side, lookup);
+export const contractFitsTheProject = defineCheck(ProjectContract, async ({before, after}, lookup) => {
+    const project = await approvedProjectOf(after, lookup);
     if (project.type !== 'financing' || after.id !== contractIdOf(project.id)) {
         refuse('errors.invalid', 'projectId');
     }
@@ -199,8 +206,8 @@ export const contractFitsTheProject = defineCheck(ProjectContract, async ({befor
     }
 });
 
-export const entryFitsTheContract = defineCheck(ProjectEntry, async ({after, side}, lookup) => {
-    await approvedProjectOf(after, side, lookup);
+export const entryFitsTheContract = defineCheck(ProjectEntry, async ({after}, lookup) => {
+    await approvedProjectOf(after, lookup);
     if (after.kind === 'spending' || after.deleted) {
         return;
     }
@@ -214,8 +221,8 @@ export const entryFitsTheContract = defineCheck(ProjectEntry, async ({after, sid
     }
 });
 
-export const inspectionFollowsItsVisit = defineCheck(Inspection, async ({before, after, side}, lookup) => {
-    await approvedProjectOf(after, side, lookup);
+export const inspectionFollowsItsVisit = defineCheck(Inspection, async ({before, after}, lookup) => {
+    await approvedProjectOf(after, lookup);
     const visit = await lookup.get(Visit, after.visitId);
     const hasBegun = visit?.status === 'done' || visit?.status === 'in_progress';
     if (!before && (visit?.projectId !== after.projectId || !hasBegun)) {

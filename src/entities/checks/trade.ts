@@ -4,7 +4,7 @@ import {headroomOf} from '../../rules/trade/credit';
 import {isLowPrice} from '../../rules/trade/orders';
 import {tripTotals} from '../../rules/trade/trips';
 import {discountTableFor, weigh} from '../../rules/trade/weighing';
-import {type CheckLookup, defineCheck} from '../core/check';
+import {type CheckLookup, defineCheck, defineDeviceCheck} from '../core/check';
 import {assessCredit, creditPosition} from '../credit';
 import {CreditProposal} from '../CreditProposal';
 import {Crop} from '../Crop';
@@ -52,8 +52,8 @@ export const orderPassesPriceAndCredit = defineCheck(SalesOrder, async ({before,
         : {status: 'pending_credit' as const, paidDate: null};
 });
 
-export const paymentIsOfThePast = defineCheck(SalesOrder, async ({before, after: {paidDate}, side, now}) => {
-    if (side === 'device' && paidDate && paidDate !== before?.paidDate && paidDate > dateAt(now)) {
+export const paymentIsOfThePast = defineDeviceCheck(SalesOrder, async ({before, after: {paidDate}, now}) => {
+    if (paidDate && paidDate !== before?.paidDate && paidDate > dateAt(now)) {
         refuse('errors.future', 'paidDate');
     }
 });
@@ -68,36 +68,37 @@ export const proposalIsAssessed = defineCheck(CreditProposal, async ({actor, bef
     return {assessment: await assessCredit(after.customerId, after.amountCents, lookup, now)};
 });
 
-/** A device may not have heard of a new table yet, so the server takes the one that the grower was shown. */
-export const receiptKeepsItsDiscounts = defineCheck(ProductionReceipt, async ({before, after, side}, lookup) => {
+/** A device may not have heard of a new table yet, and the one that counts is the one that the grower was shown. */
+export const receiptTakesTodaysDiscounts = defineDeviceCheck(ProductionReceipt, async ({after}, lookup) => {
     const [organization] = await lookup.all(Organization);
-    const crop = await lookup.get(Crop, after.cropId);
-    const table =
-        before?.cropId === after.cropId
-            ? discountTableFor(before)
-            : side === 'server'
-            ? discountTableFor(after)
-            : discountTableFor(organization, crop);
+    return discountTableFor(organization, await lookup.get(Crop, after.cropId));
+});
+
+export const receiptKeepsItsDiscounts = defineCheck(ProductionReceipt, ({before, after}) => {
+    const table = discountTableFor(before?.cropId === after.cropId ? before : after);
     const {netKg} = weigh({...after, ...table});
     return netKg > 0 ? {...table, netKg} : refuse('receipts.nothingLeft', 'moisturePct');
 });
 
-export const receiptIsOfThePast = defineCheck(ProductionReceipt, async ({before, after: {date}, side, now}) => {
-    if (side === 'device' && date !== before?.date && date > dateAt(now)) {
+export const receiptIsOfThePast = defineDeviceCheck(ProductionReceipt, async ({before, after: {date}, now}) => {
+    if (date !== before?.date && date > dateAt(now)) {
         refuse('errors.future', 'date');
     }
 });
 
-export const receiptMatchesItsPlan = defineCheck(ProductionReceipt, async ({after, side}, lookup) => {
-    const plan = side === 'device' && after.planId ? await lookup.get(HarvestPlan, after.planId) : null;
+export const receiptMatchesItsPlan = defineDeviceCheck(ProductionReceipt, async ({after}, lookup) => {
+    const plan = after.planId ? await lookup.get(HarvestPlan, after.planId) : null;
     if (plan && (plan.cropId !== after.cropId || plan.season !== after.season)) {
         refuse('receipts.otherPlan', 'planId');
     }
 });
 
-export const tripKeepsItsRate = defineCheck(Trip, async ({before, after, side}, lookup) => {
-    const [organization] = await lookup.all(Organization);
-    const wasStopped = before !== null && before.status !== 'open';
-    const {kmRateCents} = wasStopped ? before : side === 'server' ? after : organization;
+export const tripTakesTodaysRate = defineDeviceCheck(Trip, async (_change, lookup) => {
+    const [{kmRateCents}] = await lookup.all(Organization);
+    return {kmRateCents};
+});
+
+export const tripKeepsItsRate = defineCheck(Trip, ({before, after}) => {
+    const {kmRateCents} = before && before.status !== 'open' ? before : after;
     return {kmRateCents, ...tripTotals({...after, kmRateCents})};
 });

@@ -2,7 +2,7 @@ import {dateAt} from '../../rules/dates';
 import {checkInFlagOf, metresFromProperty} from '../../rules/visits/checkIn';
 import {forbid, refuse} from '../../rules/refusal';
 import {actsAs, FIELD_STAFF} from '../../rules/roles';
-import {defineCheck} from '../core/check';
+import {defineCheck, defineDeviceCheck} from '../core/check';
 import {Customer} from '../Customer';
 import {Plot} from '../Plot';
 import {Property} from '../Property';
@@ -28,8 +28,8 @@ export const onlySupervisorsAssignVisits = defineCheck(Visit, async ({actor, bef
     }
 });
 
-export const visitsGoToFieldStaff = defineCheck(Visit, async ({before, after, side}, lookup) => {
-    if (side === 'device' && isOpen(after) && before?.agentId !== after.agentId) {
+export const visitsGoToFieldStaff = defineDeviceCheck(Visit, async ({before, after}, lookup) => {
+    if (isOpen(after) && before?.agentId !== after.agentId) {
         const agent = await lookup.get(User, after.agentId);
         if (!agent?.active || !actsAs(agent.role, FIELD_STAFF)) {
             refuse('visits.record.errors.notFieldStaff', 'agentId');
@@ -53,16 +53,16 @@ export const aSignedRecordStaysAsSigned = defineCheck(Visit, async ({before, aft
     }
 });
 
-export const aVisitIsNotDoneAhead = defineCheck(Visit, async ({before, after, now, side}) => {
+export const aVisitIsNotDoneAhead = defineDeviceCheck(Visit, async ({before, after, now}) => {
     const isNewClaim = before?.status !== 'done' || before.date !== after.date;
-    if (side === 'device' && after.status === 'done' && isNewClaim && after.date > dateAt(now, after.zone)) {
+    if (after.status === 'done' && isNewClaim && after.date > dateAt(now, after.zone)) {
         refuse('visits.record.errors.doneAhead', 'date');
     }
 });
 
 /** Measured once, against the land as the agent's device had it: a boundary redrawn later changes no flag. */
-export const aCheckInIsMeasured = defineCheck(Visit, async ({before, after, side}, lookup) => {
-    if (side === 'server' || !after.checkIn || (before && !changes(before, after, ['checkIn', 'propertyId']))) {
+export const aCheckInIsMeasured = defineDeviceCheck(Visit, async ({before, after}, lookup) => {
+    if (!after.checkIn || (before && !changes(before, after, ['checkIn', 'propertyId']))) {
         return;
     }
     const {position} = after.checkIn;

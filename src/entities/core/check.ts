@@ -28,8 +28,8 @@ export interface Change<Record> {
     before: Record | null;
     after: Record;
     now: Instant;
-    /** The server gets work done offline, so some rules that refuse on a device only flag there. */
-    side: 'device' | 'server';
+    /** For a whole copy, which has no place in the order of its device's changes: the others that came with it. */
+    cameWith?: ReadonlySet<string>;
     /** What an agent was to the customer when she made the change, which the server may get after a handover. */
     access?: Access;
 }
@@ -42,11 +42,20 @@ type Decided<E extends Entity> = Partial<FieldsOf<E>> | void;
  */
 export interface Check<E extends Entity = Entity> {
     entity: E;
+    isDeviceOnly?: boolean;
     run(change: Change<RecordOf<E>>, lookup: CheckLookup): Promise<Decided<E>> | Decided<E>;
 }
 
 export function defineCheck<E extends Entity>(entity: E, run: Check<E>['run']): Check<E> {
     return {entity, run};
+}
+
+/**
+ * A rule that the server does not run, because it rests on the author's clock or on what her device held at the time.
+ * These run before the others, which see what they decide.
+ */
+export function defineDeviceCheck<E extends Entity>(entity: E, run: Check<E>['run']): Check<E> {
+    return {entity, run, isDeviceOnly: true};
 }
 
 /** A rule on deleting a record. */

@@ -32,6 +32,32 @@ export interface Step {
     roles: readonly Role[];
 }
 
+/** An approval, rejection, release or signature. It holds only for the content that its author saw. */
+export interface Decision<Field = string, Fields = unknown> {
+    /** The decision is to give this field a new value: one of `to`, else any that is not empty. */
+    field: Field;
+    to?: readonly string[];
+    /** What it decides on. Without it, every field. */
+    on?: readonly Field[];
+    /** Whose name it bears, which must be its author's. */
+    by?(decided: Fields): string | null | undefined;
+}
+
+/** How the work of two people on one record is put together. See docs/sync.md. */
+interface Teamwork<Field, Fields> {
+    /** Fields that only make sense together, and so are taken from one copy. Any other field merges alone. */
+    together?: readonly (readonly Field[])[];
+    /** Without it, each of the `steps` that an agent may not make on a record that agents write. */
+    decisions?: readonly Decision<Field, Fields>[];
+    /**
+     * What makes two records, entered on devices that had not heard of each other's, one real thing. A customer's
+     * records are compared only with that customer's. Null when it cannot be told.
+     */
+    naturalKey?(fields: Fields): unknown[] | null;
+    /** Rates that other records copy. The server remembers their former values, for `lookup.formerValues`. */
+    keepsFormer?: readonly Field[];
+}
+
 export interface Table {
     name: string;
     columns: z.ZodRawShape;
@@ -39,7 +65,8 @@ export interface Table {
     indexes: string[][];
 }
 
-interface Declaration<Shape extends z.ZodRawShape, Fields = z.output<z.ZodObject<Shape>>> {
+interface Declaration<Shape extends z.ZodRawShape, Fields = z.output<z.ZodObject<Shape>>>
+    extends Teamwork<keyof Shape, Fields> {
     name: string;
     scope: Scope;
     fields: Shape;
@@ -60,7 +87,7 @@ interface Declaration<Shape extends z.ZodRawShape, Fields = z.output<z.ZodObject
     validate?(fields: Fields): (Problem | false)[];
 }
 
-export interface Entity<Fields = unknown, Input = unknown> extends Table {
+export interface Entity<Fields = unknown, Input = unknown> extends Table, Teamwork<string, Fields> {
     scope: Scope;
     fields: z.ZodRawShape;
     schema: z.ZodType<Fields, Input>;

@@ -3,7 +3,7 @@ import {type AnyRecord, customerIdOf, type DraftOf, type Entity, type RecordOf} 
 import {parseFields} from '../../entities/core/parse';
 import {referencesOf} from '../../entities/core/references';
 import {entityNamed} from '../../entities/registry';
-import {vetChange} from '../../entities/vet';
+import {vetOnDevice} from '../../entities/vet';
 import type {Instant} from '../../rules/dates';
 import {newId} from '../../lib/ids';
 import {byId} from '../../lib/lists';
@@ -73,7 +73,7 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
             try {
                 const before = lookup.peek(entity, draft.id) ?? null;
                 const after = stamp(entity, draft, before, actor, now);
-                const record = await vetChange(entity, {actor, before, after, now, side: 'device'}, lookup);
+                const record = await vetOnDevice(entity, {actor, before, after, now}, lookup);
                 lookup.stage(entity, record);
                 vetted.push(record);
                 changes.push({entity, before, after: record});
