@@ -1,5 +1,5 @@
 import {feedbackState, report} from './components/overlays/feedback';
-import {followStore} from './hooks/useRead';
+import {followStore, refreshReads} from './hooks/useRead';
 import {currentLanguage, languageState} from './locales/language';
 import {allAreas, registerAreas} from './navigation/area';
 import {showRoot, startNavigation} from './navigation/navigator';
@@ -42,6 +42,9 @@ export function startApp(): void {
             feedbackState.setState(({notice}) => ({notice: notice?.action ? null : notice}));
             leaveSession = session ? enterSession(session) : undefined;
             showCurrentRoot();
+        } else {
+            // The session takes up new settings a moment after they are stored, and reads depend on them.
+            void refreshReads();
         }
     });
     startUpState.subscribe(showCurrentRoot);
