@@ -1,7 +1,7 @@
 import {zipSync} from 'fflate';
 import {describe, expect, it} from 'vitest';
-import {boxAt, geoJsonOf, kmlOf, placemark, shapefileOf} from '../testing/boundaryFiles';
-import {hasOutsideData, outsidePath} from '../testing/outsideData';
+import {boxAt, geoJsonOf, kmlOf, placemark, shapefileOf, shapefileOf} from '../testing/boundaryFiles';
+import {upload} from './support/officeFiles';
 import {CASCAVEL, openDemo, openOrganization, WIDTHS} from './support/app';
 
 const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
@@ -190,21 +190,28 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.see('From the boundary');
     });
 
-    it.skipIf(!hasOutsideData)('previews real files: four stands, then a municipality’s registry', async () => {
+    it('previews a town’s registry, then a zip of two layers', async () => {
         const app = await openProperty(width);
         await app.tap('Import');
-        await app.upload('Choose a file', outsidePath('boundaries/car-acre-properties.zip'));
-        await app.see('0 of 2,841 chosen');
+        const farms = Array.from({length: 400}, (_, at) => [
+            boxAt(-53.6 + (at % 20) / 50, -25.1 + Math.floor(at / 20) / 50),
+        ]);
+        await app.upload('Choose a file', upload('registry.shp', shapefileOf(...farms)));
+        await app.see('0 of 400 chosen');
         await app.shot('import-registry');
-        await app.upload('Choose another file', outsidePath('boundaries/esalq-multilayer-utm23s.zip'));
-        await app.see('4 of 4 chosen · 129.61 ha');
-        await app.choose('Layer', 'fazmodelo');
+        const layers = {
+            'talhoes.shp': shapefileOf(...farms.slice(0, 4)),
+            'sede.shp': shapefileOf([boxAt(-48, -24.96)]),
+        };
+        await app.upload('Choose another file', upload('layers.zip', zipSync(layers)));
+        await app.see('4 of 4 chosen');
+        await app.choose('Layer', 'sede');
         await app.see('km from this property');
         await app.shot('import-layers');
         await app.tap('Property boundary');
         await app.tap('Use as boundary');
         await app.see('From the boundary');
-        await app.see('129.61 ha');
+        await app.see('111.87 ha');
     });
 
     it('shows the demo’s farms in Portuguese and in the dark', async () => {

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {hasOutsideData, outsidePath} from '../testing/outsideData';
 import {openOrganization, WIDTHS} from './support/app';
+import {CUSTOMER_SHEET, PLAN_SHEET} from './support/officeFiles';
 
 const asUpload = ({name, bytes}) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes)});
 const csv = (...lines) => asUpload({name: 'lista.csv', bytes: Buffer.from(lines.join('\r\n'), 'latin1')});
@@ -78,18 +78,18 @@ describe.each(WIDTHS)('spreadsheets on a %s', width => {
             .toSatisfy(tallies => tallies.length === 2 && tallies[0] === tallies[1]);
     });
 
-    test.skipIf(!hasOutsideData)('an office’s customer list and season sheet import whole', async () => {
+    test('an office’s customer list and season sheet import whole', async () => {
         const app = await openOrganization(width);
         await app.open('Customers/Import');
-        await app.upload('Choose a file', outsidePath('sheets/customers-excel-br.csv'));
-        await app.tap('Import 150 rows');
-        await app.see('150 rows imported');
+        await app.upload('Choose a file', CUSTOMER_SHEET);
+        await app.tap('Import 20 rows');
+        await app.see('20 rows imported');
         await app.open('Harvest/Import');
-        await app.upload('Choose a file', outsidePath('sheets/harvest-plans-excel-br.csv'));
-        await app.see('101 new');
-        await app.see('60 already here');
+        await app.upload('Choose a file', PLAN_SHEET);
+        await app.see('12 new');
+        await app.see('12 already here');
         await app.shot('import-plans');
-        await app.tap('Import 101 rows');
-        await app.see('101 rows imported');
+        await app.tap('Import 12 rows');
+        await app.see('12 rows imported');
     });
 });

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {WITHOUT_RECORD} from '../testing/demoScreens';
+import {firstUnlessThorough} from '../testing/thorough';
 import {t} from '../src/locales';
 import {languageState} from '../src/locales/language';
 import {mayOpen, registerAreas} from '../src/navigation/area';
@@ -46,7 +47,7 @@ async function shootWhole(app, name) {
     await app.page.setViewportSize(viewport);
 }
 
-test.each(PASSES)(
+test.each(process.env.SCREENS ? PASSES : firstUnlessThorough(PASSES))(
     'every screen is accessible, translated and within the page: $width $role $locale $colorScheme',
     {timeout: 900_000},
     async ({width, role, isStrained, ...options}) => {

@@ -4,8 +4,10 @@ import {finish, runTests} from './testReports.mjs';
 
 const CHECKS = 12;
 
+// Each check runs at both widths.
+process.env.THOROUGH = '1';
 ensureChromium();
-const tests = runTests('vitest run --project browser -t "acceptance [0-9]" --reporter=json', [
+const tests = await runTests('vitest run --project browser -t "acceptance [0-9]" --reporter=json', [
     'ignore',
     'ignore',
     'inherit',

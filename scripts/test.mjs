@@ -1,19 +1,23 @@
-import {spawnSync} from 'node:child_process';
+import {availableParallelism} from 'node:os';
 import {ensureChromium} from './chromium.mjs';
-import {finish, runTests} from './testReports.mjs';
+import {finish, runTests, succeeds} from './testReports.mjs';
 
-function runCheck(script) {
-    const {status} = spawnSync(`npm run ${script}`, {shell: true, stdio: 'inherit'});
-    return {title: script, status: status === 0 ? 'passed' : 'failed'};
+async function runCheck(script) {
+    return {title: script, status: (await succeeds(`npm run ${script}`)) ? 'passed' : 'failed'};
+}
+
+async function withoutBrowser() {
+    return [
+        await runTests('vitest run --project node --maxWorkers=50% --reporter=default --reporter=json'),
+        await runTests('jest --maxWorkers=50% --json'),
+        await Promise.all(['lint', 'types'].map(runCheck)),
+    ];
 }
 
 ensureChromium();
-const results = [
-    ...['lint', 'types'].map(runCheck),
-    ...runTests('jest --json'),
-    ...runTests('vitest run --project node --reporter=default --reporter=json'),
-    ...runTests('vitest run --project browser --reporter=default --reporter=json'),
-];
+const browsers = Math.ceil(availableParallelism() * 0.75);
+const inBrowser = runTests(`vitest run --project browser --maxWorkers=${browsers} --reporter=default --reporter=json`);
+const results = (await Promise.all([withoutBrowser(), inBrowser])).flat(2);
 
 results
     .filter(result => result.status === 'failed')

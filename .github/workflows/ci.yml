@@ -19,13 +19,12 @@ env:
 jobs:
     test:
         runs-on: ubuntu-latest
-        timeout-minutes: 45
+        container: node:20-bookworm
+        timeout-minutes: 60
         steps:
             - uses: actions/checkout@v4
-            - uses: actions/setup-node@v4
-              with: {node-version: 20, cache: npm}
-            - run: npm test
-            - run: npm run bundle:phones
+            - uses: mamba-org/setup-micromamba@v2
+            - run: .ci/run
 
     android:
         runs-on: ubuntu-latest

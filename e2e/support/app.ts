@@ -1,17 +1,14 @@
-import {chromium} from 'playwright-core';
+import {cpSync, mkdtempSync} from 'node:fs';
+import {join} from 'node:path';
 import {expect, inject, onTestFinished} from 'vitest';
-import {findChromium, QUIET_FLAGS} from '../../scripts/chromium.mjs';
+import {firstUnlessThorough} from '../../testing/thorough';
 import {driverFor} from './driver';
-import {watchActivity} from './settle';
+import {launch} from './browser';
 
-export const VIEWPORTS = {
-    phone: {width: 390, height: 844},
-    tablet: {width: 820, height: 1100},
-    notebook: {width: 1366, height: 820},
-};
-export const WIDTHS = ['phone', 'notebook'] as const;
+export {CASCAVEL, VIEWPORTS} from './browser';
 
-export const CASCAVEL = {latitude: -24.9573, longitude: -53.459, accuracy: 8};
+const BOTH_WIDTHS = ['phone', 'notebook'];
+export const WIDTHS = process.env.SCREENSHOTS ? BOTH_WIDTHS : firstUnlessThorough(BOTH_WIDTHS);
 
 /**
  * Opens the app in a real browser, at Welcome. When the test ends it must have logged no error and sent no request
@@ -21,21 +18,7 @@ export async function openApp(
     width = 'phone',
     {url = inject('appUrl'), profile = '', allowErrors = null, consoleFaults = ['error'], ...options} = {},
 ) {
-    const launch = {executablePath: findChromium(), args: QUIET_FLAGS};
-    const settings = {
-        viewport: VIEWPORTS[width],
-        locale: 'en-GB',
-        timezoneId: 'America/Sao_Paulo',
-        geolocation: CASCAVEL,
-        permissions: ['geolocation'],
-        serviceWorkers: 'block',
-        ...options,
-    };
-    // Without a profile Playwright makes a temporary one. A private window's storage is several times slower.
-    const context = await chromium.launchPersistentContext(profile, {...launch, ...settings});
-    context.setDefaultTimeout(Number(process.env.STEP_TIMEOUT ?? 30_000));
-
-    await context.addInitScript(watchActivity);
+    const context = await launch(width, profile, options);
 
     const faults = [];
     context.on('weberror', failure => faults.push(failure.error().stack));
@@ -68,7 +51,14 @@ export async function openDemo(width = 'phone', options = {}) {
 
 /** A new, empty organisation, with its administrator signed in. */
 export async function openOrganization(width = 'phone', options = {}) {
-    const app = await openApp(width, options);
-    await app.register();
+    if (Object.keys(options).length > 0) {
+        const app = await openApp(width, options);
+        await app.register();
+        return app;
+    }
+    const profile = mkdtempSync(join(inject('profiles'), 'copy-'));
+    cpSync(join(inject('profiles'), 'registered'), profile, {recursive: true});
+    const app = await openApp(width, {profile});
+    await app.see('Hello, Marta');
     return app;
 }

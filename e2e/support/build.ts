@@ -1,5 +1,21 @@
 import {execSync} from 'node:child_process';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {preview} from 'vite';
+import {launch} from './browser';
+import {driverFor} from './driver';
+
+/** Most stories start from a copy of this profile. */
+async function registerIn(profile, url) {
+    const context = await launch('phone', profile);
+    const [page] = context.pages();
+    await page.goto(url);
+    const app = driverFor(page, 'phone');
+    await app.register();
+    await app.settle();
+    await context.close();
+}
 
 /** Builds the notebook app as it ships and serves it on loopback. SKIP_BUILD=1 reuses the last build. */
 export default async function setup({provide}) {
@@ -8,5 +24,11 @@ export default async function setup({provide}) {
     }
     const server = await preview({logLevel: 'warn', preview: {host: '127.0.0.1', port: 0}});
     provide('appUrl', server.resolvedUrls.local[0]);
-    return () => server.close();
+    const profiles = mkdtempSync(join(tmpdir(), 'field-crm-profiles-'));
+    await registerIn(join(profiles, 'registered'), server.resolvedUrls.local[0]);
+    provide('profiles', profiles);
+    return async () => {
+        await server.close();
+        rmSync(profiles, {recursive: true});
+    };
 }

@@ -1,0 +1,29 @@
+import {chromium} from 'playwright-core';
+import {findChromium, QUIET_FLAGS} from '../../scripts/chromium.mjs';
+import {watchActivity} from './settle';
+
+export const VIEWPORTS = {
+    phone: {width: 390, height: 844},
+    tablet: {width: 820, height: 1100},
+    notebook: {width: 1366, height: 820},
+};
+
+export const CASCAVEL = {latitude: -24.9573, longitude: -53.459, accuracy: 8};
+
+/** Without a profile Playwright makes a temporary one. A private window's storage is several times slower. */
+export async function launch(width, profile, options = {}) {
+    const context = await chromium.launchPersistentContext(profile, {
+        executablePath: findChromium(),
+        args: QUIET_FLAGS,
+        viewport: VIEWPORTS[width],
+        locale: 'en-GB',
+        timezoneId: 'America/Sao_Paulo',
+        geolocation: CASCAVEL,
+        permissions: ['geolocation'],
+        serviceWorkers: 'block',
+        ...options,
+    });
+    context.setDefaultTimeout(Number(process.env.STEP_TIMEOUT ?? 30_000));
+    await context.addInitScript(watchActivity);
+    return context;
+}
