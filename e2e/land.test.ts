@@ -1,7 +1,6 @@
 import {zipSync} from 'fflate';
 import {describe, expect, it} from 'vitest';
-import {boxAt, geoJsonOf, kmlOf, placemark, shapefileOf, shapefileOf} from '../testing/boundaryFiles';
-import {upload} from './support/officeFiles';
+import {boxAt, geoJsonOf, kmlOf, placemark, shapefileOf} from '../testing/boundaryFiles';
 import {CASCAVEL, openDemo, openOrganization, WIDTHS} from './support/app';
 
 const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
@@ -196,14 +195,14 @@ describe.each(WIDTHS)('at %s width', width => {
         const farms = Array.from({length: 400}, (_, at) => [
             boxAt(-53.6 + (at % 20) / 50, -25.1 + Math.floor(at / 20) / 50),
         ]);
-        await app.upload('Choose a file', upload('registry.shp', shapefileOf(...farms)));
+        await app.upload('Choose a file', file('registry.shp', shapefileOf(...farms)));
         await app.see('0 of 400 chosen');
         await app.shot('import-registry');
         const layers = {
             'talhoes.shp': shapefileOf(...farms.slice(0, 4)),
             'sede.shp': shapefileOf([boxAt(-48, -24.96)]),
         };
-        await app.upload('Choose another file', upload('layers.zip', zipSync(layers)));
+        await app.upload('Choose another file', file('layers.zip', zipSync(layers)));
         await app.see('4 of 4 chosen');
         await app.choose('Layer', 'sede');
         await app.see('km from this property');

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {openOrganization, WIDTHS} from './support/app';
-import {CUSTOMER_SHEET, PLAN_SHEET} from './support/officeFiles';
+import {CUSTOMER_SHEET, GROWERS, PLAN_SHEET} from './support/officeFiles';
 
 const asUpload = ({name, bytes}) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes)});
 const csv = (...lines) => asUpload({name: 'lista.csv', bytes: Buffer.from(lines.join('\r\n'), 'latin1')});
@@ -91,5 +91,20 @@ describe.each(WIDTHS)('spreadsheets on a %s', width => {
         await app.shot('import-plans');
         await app.tap('Import 12 rows');
         await app.see('12 rows imported');
+
+        await app.open('Harvest/Import');
+        const {name, farm} = GROWERS[15];
+        await app.upload(
+            'Choose a file',
+            csv(
+                'Fazenda;Cultura;Área Líquida (ha);Produtividade_t_ha;Data Início do Plantio',
+                `${farm};Soja;9,6;3,6;05/10/2026`,
+            ),
+        );
+        await app.choose('Customer of every row', name);
+        await app.see('1 already here');
+        await app.shot('import-one-grower');
+        await app.tap('Import 1 row');
+        await app.see('1 row imported');
     });
 });

@@ -97,6 +97,7 @@ export const sheets = {
     showMore: ['Show more ({{left}} left)', 'Mostrar mais (faltam {{left}})'],
     confirmFigures: ['The queried figures are right', 'Os valores questionados estão certos'],
     readings: ['How it was read', 'Como foi lido'],
+    oneCustomer: ['Customer of every row', 'Cliente de todas as linhas'],
     zeros: {unset: ['Left unset', 'Deixar sem valor'], zero: ['Set to zero', 'Gravar zero']},
     skipped: [
         'Rows left out as totals, notes or repeated headers: {{rows}}.',

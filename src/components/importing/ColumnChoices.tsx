@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {type Columns, titleOf} from '../../factories/sheets/column';
+import {ROWS_SEARCHED} from '../../factories/sheets/header';
 import {t} from '../../locales';
 import {Facts} from '../detail/Figures';
 import {FieldRow, SelectInput} from '../form';
 import {Section} from '../detail/Section';
 import type {PreviewProps} from './useImport';
-
-const HEADER_ROWS_OFFERED = 40;
+import {OneCustomer} from './OneCustomer';
 
 /** Which sheet, header row and columns were taken, and the way to change them. */
 export function ColumnChoices<C extends Columns>({importer, file, onChoose}: PreviewProps<C>) {
@@ -24,7 +24,7 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
         label: headerOf(index),
         detail: String(rows[table.headerRow + 1]?.[index] ?? '').slice(0, 80),
     }));
-    const rowOptions = rows.slice(0, HEADER_ROWS_OFFERED).map((row, index) => ({
+    const rowOptions = rows.slice(0, ROWS_SEARCHED).map((row, index) => ({
         value: String(index),
         label: t('sheets.row', {row: String(index + 1)}),
         detail: row.filter(Boolean).join(', ').slice(0, 80),
@@ -54,6 +54,7 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
                     onChange={sheet => onChoose({ownerId: choices.ownerId, sheet: Number(sheet)})}
                 />
             )}
+            <OneCustomer importer={importer} file={file} onChoose={onChoose} />
             {isEditing ? (
                 <>
                     <SelectInput

@@ -5,6 +5,7 @@ import {SHEET_LIMITS} from '../../factories/sheets/sheet';
 import {explain, t} from '../../locales';
 import {MEGABYTE} from '../../rules/files';
 import type {Importer, OpenedSheets} from '../../services/importing/importer';
+import {keepMapping, keptMapping} from '../../services/importing/mappings';
 import {
     type ImportChoices,
     type ImportPreview,
@@ -51,11 +52,12 @@ export function useImport<C extends Columns>(importer: Importer<C>) {
         step(async () => {
             const picked = await pickLargeFile((importer.opener ?? SHEET_LIMITS).fileMb * MEGABYTE);
             if (picked) {
-                const choices = {ownerId: file?.choices.ownerId};
                 setFile(undefined);
-                await run(t('sheets.reading'), async onProgress =>
-                    show(picked.name, await openSheets(importer, picked, {onProgress}), choices, onProgress),
-                ).finally(picked.release);
+                await run(t('sheets.reading'), async onProgress => {
+                    const opened = await openSheets(importer, picked, {onProgress});
+                    const choices = {ownerId: file?.choices.ownerId, ...(await keptMapping(importer, opened.sheets))};
+                    await show(picked.name, opened, choices, onProgress);
+                }).finally(picked.release);
             }
         });
 
@@ -63,7 +65,12 @@ export function useImport<C extends Columns>(importer: Importer<C>) {
         step(() => run(t('sheets.reading'), onProgress => show(open.name, open, choices, onProgress)));
 
     const save = ({preview, choices}: OpenFile<C>) =>
-        step(() => run(t('sheets.saving'), onProgress => saveImport(importer, preview.rows, {...choices, onProgress})));
+        step(() =>
+            run(t('sheets.saving'), async onProgress => {
+                await keepMapping(importer, preview.table, choices);
+                return saveImport(importer, preview.rows, {...choices, onProgress});
+            }),
+        );
 
     return {file, failure, progress, pick, choose, save};
 }

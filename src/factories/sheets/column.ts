@@ -43,6 +43,8 @@ export interface ColumnOptions<Required extends boolean = boolean> {
     carried?: boolean;
     /** Office systems write 0 in every row for a figure that they do not keep. */
     mayBeUnkept?: boolean;
+    /** Without this column, the user may choose one customer for every row. */
+    namesCustomer?: boolean;
 }
 
 export interface Column<Value = unknown> extends ColumnOptions {

@@ -2,7 +2,7 @@ import {plainWords} from '../../rules/customers/words';
 import {type Column, type Columns} from './column';
 import type {Cell, Worksheet} from './sheet';
 
-const ROWS_SEARCHED = 40;
+export const ROWS_SEARCHED = 40;
 const LONGEST_HEADER = 80;
 const NOT_ONLY_FIGURES = /[^\d ().,/-]/;
 /** Words that do not change which column a header means. */

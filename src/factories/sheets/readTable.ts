@@ -13,6 +13,8 @@ export interface TableChoices {
     /** The sheet's column for each field, or null to leave the field out. */
     places?: Record<string, number | null>;
     readings?: Record<string, string>;
+    /** Every row's value for fields that the file has no column for. */
+    given?: Record<string, string | null>;
 }
 
 /** `line` is the row number that a spreadsheet shows. */
@@ -135,7 +137,7 @@ export async function readTable<C extends Columns>(
         headers: Array.from({length: width}, (_, index) => String(titles[index] ?? '')),
         places: header.places,
         missing: Object.entries(columns)
-            .filter(([name, column]) => column.required && !header.places[name]?.length)
+            .filter(([name, column]) => column.required && !header.places[name]?.length && !choices.given?.[name])
             .map(([, column]) => titleOf(column)),
         ...{rows: [], problems: [], readings: [], skipped: []},
     };
@@ -171,7 +173,7 @@ export async function readTable<C extends Columns>(
         tell('carried', t('sheets.columns'), t('sheets.why.carried', params));
     }
     const readers = prepareReaders(table, used, lines, source, choices);
-    const blank = {line: 0, ...Object.fromEntries(Object.keys(columns).map(name => [name, null]))};
+    const blank = {line: 0, ...Object.fromEntries(Object.keys(columns).map(name => [name, null])), ...choices.given};
     const lastColumn = source.separator && header.row >= 0 ? titles.length : width;
 
     for (const [at, {line, cells}] of lines.entries()) {

@@ -15,6 +15,7 @@ export const PLAN_COLUMNS = {
     name: textColumn(['Customer', 'Cliente'], {
         required: true,
         carried: true,
+        namesCustomer: true,
         aliases: CUSTOMER_ALIASES,
         example: 'Maria Souza',
     }),
@@ -49,7 +50,7 @@ export const PLAN_COLUMNS = {
     areaHa: areaColumn(['Area (ha)', 'Área (ha)'], {
         required: true,
         aliases:
-            'area plantada, planted area, area plantio, area cultivada, area cultura, crop area, area planejada, planned area, area semeada, hectares, alqueires, acres, ha',
+            'area plantada, planted area, area plantio, area cultivada, area cultura, crop area, area planejada, planned area, area semeada, area liquida, net area, area util, hectares, alqueires, acres, ha',
         example: 100,
     }),
     yieldKgHa: yieldColumn(['Yield (kg/ha)', 'Produtividade (kg/ha)'], {
@@ -60,7 +61,7 @@ export const PLAN_COLUMNS = {
     }),
     plantDate: dateColumn(['Planting date', 'Plantio'], {
         aliases: `data plantio, planting, plant date, planted, planted on, semeadura, data semeadura, sowing, sowing date,
-            dt plantio, previsao plantio, plantio previsto, inicio plantio, data prevista plantio`,
+            dt plantio, previsao plantio, plantio previsto, inicio plantio, data inicio plantio, data prevista plantio`,
         example: '2026-10-01',
     }),
     harvestDate: dateColumn(['Harvest date', 'Colheita'], {
