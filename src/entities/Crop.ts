@@ -34,6 +34,8 @@ export const Crop = defineEntity({
         priceIsExample: flag(),
         usualYieldKgHa: optional(yieldKgHa()),
         thousandGrainG: optional(z.number().positive().max(5000)),
+        /** The base saturation that liming aims at. */
+        targetSaturation: optional(percent()),
         /** These three replace the organisation's discount table for this crop. */
         moistureBase: optional(percent(40)),
         moistureFactor: optional(z.number().min(0).max(10)),

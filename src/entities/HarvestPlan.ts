@@ -1,12 +1,13 @@
 import {z} from 'zod';
 import {inputsCostCents} from '../rules/harvest/inputs';
 import {areaOf, dateProblems, expectedKgOf, PLAN_STATUSES, spanOf} from '../rules/harvest/plan';
-import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../rules/harvest/plantingWindows';
+import {CULTIVAR_GROUPS, MANAGEMENT_LEVELS, SOIL_CLASSES, WATER_REGIMES} from '../rules/harvest/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
 import {AREA_UNITS, MASS_UNITS} from '../rules/units';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, cents, flag, id, list, name, notes, optional, ref, season, text} from './core/fields';
+import {calendarDate, cents, flag, id, list, name, notes, optional, percent, ref, season, text} from './core/fields';
 import {yieldKgHa} from './Crop';
+import {plantsHa} from './Cultivar';
 import {inputFields, MAX_INPUT_LINES} from './InputPackage';
 
 const areaHa = () => z.number().positive().max(1_000_000);
@@ -46,22 +47,45 @@ export const HarvestPlan = defineEntity({
         actualPlantDate: optional(calendarDate()),
         actualHarvestDate: optional(calendarDate()),
         harvestedKg: optional(z.number().positive().max(1e11)),
+        /** The harvest's parts, where its plots were weighed apart. */
+        plotHarvests: list(z.object({plotId: id(), harvestedKg: z.number().min(0).max(1e11)})),
         lostDate: optional(calendarDate()),
         lostReason: text(),
         /** The crop that this one follows on the same land. */
         previousPlanId: optional(id()),
+        /** The dates that this plan and the crops after it had before one of its steps moved them by `days`. */
+        shifts: list(
+            z.object({
+                step: z.enum(PLAN_STATUSES),
+                planId: id(),
+                plantDate: calendarDate(),
+                harvestDate: calendarDate(),
+                days: z.int(),
+            }),
+        ),
 
-        /** These four choose the planting window. */
+        /** These five choose the planting window. */
         secondCrop: flag(),
         cultivarGroup: optional(z.enum(CULTIVAR_GROUPS)),
         soil: optional(z.enum(SOIL_CLASSES)),
         water: optional(z.enum(WATER_REGIMES)),
+        managementLevel: optional(z.enum(MANAGEMENT_LEVELS)),
+
+        /** These four give the seed to buy. */
+        plantsHa: optional(plantsHa()),
+        rowSpacingCm: optional(z.number().min(5).max(1000)),
+        emergencePct: optional(percent().min(10)),
+        seedMarginPct: optional(percent()),
 
         /** Each line keeps the pack and the price that it was costed with. */
         inputs: list(
             z.object({...inputFields, packSize: z.number().positive(), packPriceCents: cents()}),
             MAX_INPUT_LINES,
         ),
+        /** The package that the inputs began as. */
+        packageName: text(),
+        /** The inputs whose doses came from a soil analysis. */
+        soilProductIds: list(id(), MAX_INPUT_LINES),
         otherCosts: list(z.object({name: name(80), centsPerHa: centsPerHa()}), 30),
         rentCentsPerHa: optional(centsPerHa()),
         /** Rent paid in grain. */

@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {derivedId} from '../lib/ids';
-import {CULTIVAR_GROUPS, PERIODS, SOIL_CLASSES, WATER_REGIMES} from '../rules/harvest/plantingWindows';
+import {
+    CULTIVAR_GROUPS,
+    MANAGEMENT_LEVELS,
+    PERIODS,
+    SOIL_CLASSES,
+    WATER_REGIMES,
+} from '../rules/harvest/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
 import {plainWords} from '../rules/customers/words';
 import {defineEntity, type FieldsOf, type RecordOf} from './core/entity';
@@ -21,6 +27,7 @@ export const PlantingWindow = defineEntity({
         cultivarGroup: optional(z.enum(CULTIVAR_GROUPS)),
         soil: optional(z.enum(SOIL_CLASSES)),
         water: optional(z.enum(WATER_REGIMES)),
+        managementLevel: optional(z.enum(MANAGEMENT_LEVELS)),
         /** Anything else that the table tells rows apart by, such as a climate or frost control. */
         variant: text(),
         /** The % risk of loss in each ten-day period from 1 January; 0 where planting is not recommended. */
@@ -46,6 +53,7 @@ export function plantingWindowId(row: WindowIdentity): string {
         row.soil,
         row.water,
         row.variant,
+        ...(row.managementLevel ? [row.managementLevel] : []),
     ];
     return derivedId('plantingWindow', row.cropId, ...parts.map(part => plainWords(String(part ?? ''))));
 }

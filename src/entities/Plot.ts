@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {areaHaOf} from '../rules/geo';
+import {SOIL_CLASSES} from '../rules/harvest/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
 import {boundary, hectares} from './core/boundary';
 import {defineEntity, type RecordOf} from './core/entity';
@@ -17,6 +18,8 @@ export const Plot = defineEntity({
         tenure: z.enum(TENURES).default('owned'),
         /** The boundary's area, else the typed one. */
         areaHa: hectares().default(0),
+        /** For the planting windows of plans that state none. */
+        soil: optional(z.enum(SOIL_CLASSES)),
         notes: notes(),
         boundary: optional(boundary()),
     },

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {fold} from '../lib/text';
+import {formulaIn} from '../rules/soil/doses';
 import {defineEntity, type RecordOf} from './core/entity';
-import {cents, flag, name, text} from './core/fields';
+import {cents, flag, name, optional, text} from './core/fields';
 
 export const PRODUCT_CATEGORIES = [
     'seed',
@@ -33,6 +34,10 @@ export const Product = defineEntity({
         doseUnit: z.enum(DOSE_UNITS).default('unit'),
         /** How many dose units one sales unit holds: 20 for a 20 L drum dosed in litres. */
         packSize: z.number().positive().max(1e9).default(1),
+        /** A fertiliser's N, P₂O₅ and K₂O in %, as `02-20-20`. */
+        formula: text(20).refine(typed => typed === '' || formulaIn(typed) !== null, 'soil.badFormula'),
+        /** A lime's neutralising power. */
+        prntPct: optional(z.number().min(20).max(250)),
         active: flag(true),
     },
     indexes: [['sortName']],

@@ -33,6 +33,7 @@ export {sampleProjects} from './sampleProjects';
 export {sampleVisits} from './sampleVisits';
 export {settings} from './settings';
 export {sheets} from './sheets';
+export {soil} from './soil';
 export {sync} from './sync';
 export {tasks} from './tasks';
 export {team} from './team';

@@ -1,3 +1,4 @@
 // `npm run migration` adds a line here.
 export * from './1799216196881-Initial';
 export * from './1799227468004-CoveringIndexes';
+export * from './1799260760809-SoilAndCultivars';

@@ -5,6 +5,8 @@ import {type Season, startYearOf} from '../seasons';
 export const CULTIVAR_GROUPS = ['I', 'II', 'III', 'IV', 'V', 'VI'] as const;
 /** The older texture types, and the available-water classes that replace them crop by crop. */
 export const SOIL_CLASSES = ['sandy', 'medium', 'clay', 'AD1', 'AD2', 'AD3', 'AD4', 'AD5', 'AD6'] as const;
+/** How well the soil is managed, a further key of soybean's table. */
+export const MANAGEMENT_LEVELS = ['NM1', 'NM2', 'NM3', 'NM4'] as const;
 export const WATER_REGIMES = ['rainfed', 'irrigated'] as const;
 
 /** Three to a month: days 1–10, 11–20, and 21 to its end. */

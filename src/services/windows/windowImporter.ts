@@ -77,6 +77,7 @@ function readRow(row: Row) {
         season: row.season,
         cultivarGroup: row.cultivarGroup,
         soil: row.soil,
+        managementLevel: null,
         water: /sequeiro|rainfed/.test(watering)
             ? ('rainfed' as const)
             : /irriga/.test(watering)

@@ -1,0 +1,27 @@
+import {forwardMigration} from './forward';
+
+export const SoilAndCultivars1799260760809 = forwardMigration('SoilAndCultivars1799260760809', [
+    `ALTER TABLE "crop" ADD COLUMN "targetSaturation" real`,
+    `CREATE TABLE "cultivar" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "cropId" text, "name" text, "cycleDays" integer, "cultivarGroup" text, "thousandSeedG" real, "plantsHa" real, "productId" text, PRIMARY KEY ("id"))`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "plotHarvests" text DEFAULT '[]'`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "shifts" text DEFAULT '[]'`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "managementLevel" text`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "plantsHa" real`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "rowSpacingCm" real`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "emergencePct" real`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "seedMarginPct" real`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "packageName" text DEFAULT ''`,
+    `ALTER TABLE "harvestPlan" ADD COLUMN "soilProductIds" text DEFAULT '[]'`,
+    `CREATE TABLE "nutrientTable" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "cropId" text, "soilTest" text, "source" text, "date" text, "bands" text, "isExample" integer, PRIMARY KEY ("id"))`,
+    `ALTER TABLE "plantingWindow" ADD COLUMN "managementLevel" text`,
+    `ALTER TABLE "plot" ADD COLUMN "soil" text`,
+    `ALTER TABLE "product" ADD COLUMN "formula" text DEFAULT ''`,
+    `ALTER TABLE "product" ADD COLUMN "prntPct" real`,
+    `CREATE TABLE "soilAnalysis" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "customerId" text, "propertyId" text, "plotId" text, "sample" text, "laboratory" text, "date" text, "depthFromCm" real, "depthToCm" real, "ph" real, "calcium" real, "magnesium" real, "potassium" real, "sodium" real, "aluminium" real, "acidity" real, "pMehlich" real, "pResin" real, "clayPct" real, "organicMatterPct" real, "chargeUnit" text, "potassiumUnit" text, "statedCec" real, "statedBaseSaturation" real, "statedAlSaturation" real, "cec" real, "baseSaturation" real, "alSaturation" real, PRIMARY KEY ("id"))`,
+    `CREATE INDEX "soilAnalysis_customerId" ON "soilAnalysis" ("customerId")`,
+    `CREATE INDEX "soilAnalysis_propertyId_plotId_date" ON "soilAnalysis" ("propertyId", "plotId", "date")`,
+    `CREATE INDEX "soilAnalysis_date_id" ON "soilAnalysis" ("date", "id")`,
+    `CREATE INDEX "cultivar_unsent" ON "cultivar" ("syncState") WHERE syncState <> 'synced'`,
+    `CREATE INDEX "nutrientTable_unsent" ON "nutrientTable" ("syncState") WHERE syncState <> 'synced'`,
+    `CREATE INDEX "soilAnalysis_unsent" ON "soilAnalysis" ("syncState") WHERE syncState <> 'synced'`,
+]);
