@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
 import {creditEndsAt} from '../rules/trade/credit';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, cents, id, instant, notes, optional, ref, text} from './core/fields';
+import {calendarDate, cents, erpCode, id, instant, notes, optional, ref, text} from './core/fields';
 
 export const PROPOSAL_STATUSES = ['draft', 'submitted', 'approved', 'rejected'] as const;
 
@@ -35,6 +35,8 @@ export const CreditProposal = defineEntity({
         decidedAt: optional(instant()),
         /** When the approved credit stops being open. Null unless it is approved. */
         openUntil: optional(instant()),
+        erpCode: erpCode(),
+        importedAt: optional(instant()),
     },
     indexes: [['customerId', 'date'], ['date', 'createdAt', 'customerId'], ['status', 'date'], ['projectId']],
     writers: FIELD_STAFF,
@@ -44,6 +46,8 @@ export const CreditProposal = defineEntity({
         decidedBy: ['analyst'],
         decidedAt: ['analyst'],
         openUntil: ['analyst'],
+        erpCode: ['analyst', 'admin'],
+        importedAt: ['analyst', 'admin'],
     },
     steps: {
         field: 'status',

@@ -2,10 +2,15 @@ import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
 import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, cents, list, name, notes, optional, ref, text} from './core/fields';
+import {calendarDate, cents, erpCode, list, name, notes, optional, ref, text} from './core/fields';
+import {emailAddress} from './User';
 
 export const CUSTOMER_STATUSES = ['prospect', 'active', 'inactive'] as const;
 export const CUSTOMER_CLASSES = ['A', 'B', 'C'] as const;
+export const MAX_OTHER_PHONES = 9;
+
+const EMAIL = emailAddress();
+export const isEmail = (email: string) => EMAIL.safeParse(email).success;
 
 export const Customer = defineEntity({
     name: 'customer',
@@ -13,8 +18,18 @@ export const Customer = defineEntity({
     fields: {
         name: name(),
         sortName: text(400),
+        erpCode: erpCode(),
         taxId: text(40),
+        /** The one that Call and Message use. */
         phone: text(40),
+        otherPhones: list(z.object({phone: name(40)}), MAX_OTHER_PHONES),
+        email: z
+            .string()
+            .trim()
+            .toLowerCase()
+            .refine(email => email === '' || isEmail(email), 'errors.email')
+            .default(''),
+        address: text(400),
         status: z.enum(CUSTOMER_STATUSES).default('prospect'),
         /** Sets how often the customer should be visited. */
         class: z.enum(CUSTOMER_CLASSES).default('B'),
@@ -27,9 +42,13 @@ export const Customer = defineEntity({
         convertedOn: optional(calendarDate()),
         creditLimitCents: optional(cents()),
     },
-    indexes: [['sortName'], ['ownerId', 'sortName'], ['status', 'sortName'], ['taxId'], ['convertedOn']],
+    indexes: [['sortName'], ['ownerId', 'sortName'], ['status', 'sortName'], ['taxId'], ['erpCode'], ['convertedOn']],
     writers: FIELD_STAFF,
     guarded: {creditLimitCents: ['analyst', 'admin'], activeSince: [...FIELD_STAFF, 'analyst']},
     derive: customer => ({sortName: fold(customer.name)}),
 });
 export type Customer = RecordOf<typeof Customer>;
+
+export function phonesOf({phone, otherPhones}: Pick<Customer, 'phone' | 'otherPhones'>): string[] {
+    return [phone, ...otherPhones.map(other => other.phone)].filter(Boolean);
+}

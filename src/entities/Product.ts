@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {fold} from '../lib/text';
 import {formulaIn} from '../rules/soil/doses';
 import {defineEntity, type RecordOf} from './core/entity';
-import {cents, flag, name, optional, text} from './core/fields';
+import {cents, erpCode, flag, name, optional, text} from './core/fields';
 
 export const PRODUCT_CATEGORIES = [
     'seed',
@@ -26,6 +26,7 @@ export const Product = defineEntity({
     fields: {
         name: name(),
         sortName: text(400),
+        erpCode: erpCode(),
         category: z.enum(PRODUCT_CATEGORIES).default('other'),
         /** What one is sold as: a bag, a 20 L drum. */
         unit: name(40),

@@ -2,7 +2,18 @@ import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
 import {weigh} from '../rules/trade/weighing';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, optional, percent, position, ref, season, storedFile} from './core/fields';
+import {
+    calendarDate,
+    erpCode,
+    instant,
+    optional,
+    percent,
+    position,
+    ref,
+    season,
+    storedFile,
+    text,
+} from './core/fields';
 
 const weightKg = () => z.number().min(0).max(1e7);
 
@@ -25,18 +36,27 @@ export const ProductionReceipt = defineEntity({
         moistureFactor: z.number().min(0).max(10),
         impurityBase: percent(40),
         netKg: z.int().default(0),
+        /** The weighbridge's own net weight, which an import brings and which stands in place of ours. */
+        weighedKg: optional(z.int().positive().max(1e7)),
+        /** The number on the weighbridge's ticket. */
+        ticket: text(40),
         ticketPhoto: optional(storedFile()),
         position: optional(position()),
+        erpCode: erpCode(),
+        importedAt: optional(instant()),
     },
     indexes: [
         ['customerId', 'date'],
         ['date', 'createdAt', 'customerId', 'netKg', 'deleted'],
         ['cropId', 'date'],
+        ['ticket'],
+        ['erpCode'],
         ['planId', 'netKg', 'deleted'],
         ['season', 'cropId', 'netKg', 'deleted'],
     ],
     writers: FIELD_STAFF,
-    derive: receipt => ({netKg: weigh(receipt).netKg}),
+    guarded: {weighedKg: ['admin'], erpCode: ['admin'], importedAt: ['admin']},
+    derive: receipt => ({netKg: receipt.weighedKg ?? weigh(receipt).netKg}),
     validate: ({grossKg, tareKg, netKg}) => [
         grossKg <= tareKg && {path: 'grossKg', key: 'receipts.grossNotAboveTare'},
         grossKg > tareKg && netKg <= 0 && {path: 'moisturePct', key: 'receipts.nothingLeft'},

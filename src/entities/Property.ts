@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
 import {boundary, hectares} from './core/boundary';
 import {defineEntity, type RecordOf} from './core/entity';
-import {name, notes, optional, point, position, ref, text} from './core/fields';
+import {erpCode, name, notes, optional, point, position, ref, text} from './core/fields';
 
 export const Property = defineEntity({
     name: 'property',
@@ -11,6 +11,7 @@ export const Property = defineEntity({
     fields: {
         customerId: ref('customer'),
         name: name(),
+        erpCode: erpCode(),
         municipalityId: optional(ref('municipality')),
         point: optional(position()),
         gate: optional(point()),
@@ -25,7 +26,7 @@ export const Property = defineEntity({
         lng: optional(z.number()),
         boundary: optional(boundary()),
     },
-    indexes: [['customerId', 'id', 'municipalityId', 'areaHa', 'deleted'], ['municipalityId']],
+    indexes: [['customerId', 'id', 'municipalityId', 'areaHa', 'deleted'], ['municipalityId'], ['erpCode']],
     writers: FIELD_STAFF,
     derive: property => {
         const place = property.gate ?? property.point ?? (property.boundary && innerPoint(property.boundary));

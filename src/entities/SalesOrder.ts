@@ -1,21 +1,42 @@
 import {z} from 'zod';
+import {daysBetween} from '../rules/dates';
 import {FIELD_STAFF} from '../rules/roles';
 import {orderTotalCents} from '../rules/trade/orders';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, cents, flag, id, name, notes, optional, position, ref, season, text} from './core/fields';
+import {
+    calendarDate,
+    cents,
+    erpCode,
+    flag,
+    id,
+    instant,
+    list,
+    name,
+    notes,
+    optional,
+    position,
+    ref,
+    season,
+    text,
+} from './core/fields';
 
 export const ORDER_STATUSES = ['draft', 'pending_credit', 'confirmed', 'cancelled'] as const;
+const MAX_TERM_DAYS = 1095;
 
-/** The quantity is in the unit that the product is sold in. */
-const lines = () =>
-    z
-        .array(z.object({productId: id(), quantity: z.number().positive().max(1e7), unitPriceCents: cents().max(1e9)}))
-        .min(1)
-        .max(200);
+const line = z.object({
+    productId: id(),
+    /** In the unit that the product is sold in. */
+    quantity: z.number().positive().max(1e7),
+    unitPriceCents: cents().max(1e9),
+    /** An invoice's own figure, where a discount or a price in fractions of a cent makes it differ. */
+    totalCents: cents().optional(),
+});
+const lines = () => z.array(line).min(1).max(200);
 
 const AMOUNTS = [
     'lines',
     'paymentTermDays',
+    'dueDate',
     'date',
     'season',
     'agentId',
@@ -36,7 +57,9 @@ export const SalesOrder = defineEntity({
         status: z.enum(ORDER_STATUSES).default('draft'),
         lines: lines(),
         totalCents: z.int().default(0),
-        paymentTermDays: z.int().min(0).max(1095).default(30),
+        paymentTermDays: z.int().min(0).max(MAX_TERM_DAYS).default(30),
+        /** A term that runs to a day, such as the harvest's end. Its days then follow from the order's date. */
+        dueDate: optional(calendarDate()),
         deliveryDate: calendarDate(),
         notes: notes(),
         actionId: optional(id()),
@@ -49,12 +72,19 @@ export const SalesOrder = defineEntity({
         priceRefusal: text(1000),
         /** An analyst let it through without enough approved credit. */
         release: optional(z.object({userId: id(), reason: name(1000)})),
+        /** When it was paid in full. */
         paidDate: optional(calendarDate()),
+        /** What the ERP says was paid, day by day. */
+        payments: list(z.object({date: calendarDate(), amountCents: cents()})),
+        /** The invoice that it became, or came from. */
+        erpCode: erpCode(),
+        importedAt: optional(instant()),
     },
     indexes: [
         ['customerId', 'date'],
         ['date', 'createdAt', 'customerId'],
         ['status', 'date'],
+        ['erpCode'],
         ['awaitsPriceApproval', 'date'],
         ['actionId', 'status', 'agentId', 'customerId', 'deleted'],
     ],
@@ -64,6 +94,9 @@ export const SalesOrder = defineEntity({
         priceRefusal: ['supervisor'],
         release: ['analyst'],
         paidDate: ['analyst', 'admin'],
+        payments: ['analyst', 'admin'],
+        erpCode: ['admin'],
+        importedAt: ['admin'],
     },
     steps: {
         field: 'status',
@@ -80,9 +113,12 @@ export const SalesOrder = defineEntity({
     frozen: ({status}) => (status === 'confirmed' || status === 'cancelled' ? [...AMOUNTS] : []),
     derive: order => ({
         totalCents: orderTotalCents(order.lines),
+        paymentTermDays: order.dueDate ? daysBetween(order.date, order.dueDate) : order.paymentTermDays,
         awaitsPriceApproval: order.awaitsPriceApproval && order.status === 'draft',
     }),
-    validate: ({date, deliveryDate, paidDate, status, totalCents}) => [
+    validate: ({date, deliveryDate, paymentTermDays, paidDate, status, totalCents}) => [
+        paymentTermDays < 0 && {path: 'dueDate', key: 'orders.beforeOrderDate'},
+        paymentTermDays > MAX_TERM_DAYS && {path: 'dueDate', key: 'orders.termTooLong'},
         deliveryDate < date && {path: 'deliveryDate', key: 'orders.beforeOrderDate'},
         paidDate !== null && paidDate < date && {path: 'paidDate', key: 'orders.beforeOrderDate'},
         paidDate !== null && status !== 'confirmed' && {path: '', key: 'orders.onlyConfirmedIsPaid'},

@@ -16,6 +16,11 @@ export const customers = {
     profile: ['Profile', 'Cadastro'],
     taxId: ['Tax ID', 'CPF/CNPJ'],
     phone: ['Phone', 'Telefone'],
+    otherPhone: ['Other number {{number}}', 'Outro número {{number}}'],
+    addPhone: ['Add a number', 'Adicionar número'],
+    email: ['E-mail', 'E-mail'],
+    address: ['Address', 'Endereço'],
+    erpCode: ['ERP code', 'Código no ERP'],
     classNamed: ['Class {{name}}', 'Classe {{name}}'],
     cadence: ['Visits', 'Visitas'],
     everyDays: ['Every {{days}} days', 'A cada {{days}} dias'],
@@ -86,6 +91,22 @@ export const customers = {
         taxIdTwice: [
             'Row {{row}} has this tax ID under another name.',
             'A linha {{row}} tem este CPF/CNPJ com outro nome.',
+        ],
+        codeTwice: [
+            'Row {{row}} has this ERP code under another name.',
+            'A linha {{row}} tem este código com outro nome.',
+        ],
+        otherCode: [
+            'This tax ID belongs to the customer with ERP code {{code}}.',
+            'Este CPF/CNPJ é do cliente de código {{code}}.',
+        ],
+        zeroLimits: [
+            'Every credit limit in the file is zero, so none is set and the organisation’s default applies.',
+            'Todos os limites de crédito do arquivo são zero; nenhum é gravado e vale o padrão da organização.',
+        ],
+        oneEmail: [
+            'Some e-mail cells hold several addresses, or none that is valid. Only the first valid one is kept.',
+            'Algumas células de e-mail têm vários endereços, ou nenhum válido. Só o primeiro válido é gravado.',
         ],
         twoAreas: ['Row {{row}} gives {{name}} another area.', 'A linha {{row}} informa outra área para {{name}}.'],
         outside: [

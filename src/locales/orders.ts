@@ -78,4 +78,5 @@ export const orders = {
         'The total is too large. Check the quantities and prices.',
         'O total é alto demais. Confira quantidades e preços.',
     ],
+    termTooLong: ['A term is three years at most.', 'O prazo é de no máximo três anos.'],
 } satisfies Texts;

@@ -24,10 +24,26 @@ export const products = {
     active: ['On sale', 'À venda'],
     inactive: ['Inactive', 'Inativo'],
     importHint: [
-        'One row for each product, with its price. A product with the same name and sales unit is updated.',
-        'Uma linha por produto, com o preço. Um produto com o mesmo nome e unidade de venda é atualizado.',
+        'One row for each product, with its price. A product with the same ERP code, or name and sales unit, is updated.',
+        'Uma linha por produto, com o preço. Um produto com o mesmo código, ou nome e unidade de venda, é atualizado.',
     ],
     twice: ['This product is already on row {{row}}.', 'Este produto já está na linha {{row}}.'],
+    whichPack: [
+        'This product is sold in several packs ({{units}}). Give its sales unit or ERP code.',
+        'Este produto é vendido em várias embalagens ({{units}}). Informe a unidade de venda ou o código.',
+    ],
+    anotherPack: [
+        'This product is already sold as {{units}}. Is this another pack? To correct a unit, edit the product.',
+        'Este produto já é vendido como {{units}}. É outra embalagem? Para corrigir a unidade, edite o produto.',
+    ],
+    noPackSize: [
+        'Some new products do not say what a pack holds, and count as 1 unit. Set their pack size before dosing them per hectare.',
+        'Alguns produtos novos não dizem o conteúdo da embalagem e contam como 1 unidade. Informe-o antes de usá-los em doses por hectare.',
+    ],
+    unknownGroup: [
+        '“{{name}}” is none of our categories. Its new products go under Other.',
+        '“{{name}}” não é uma de nossas categorias. Seus produtos novos ficam em Outro.',
+    ],
     categories: {
         seed: ['Seed', 'Semente'],
         fertiliser: ['Fertiliser', 'Fertilizante'],

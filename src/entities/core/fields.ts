@@ -20,6 +20,9 @@ export const id = () => z.uuid();
 /** The id of another record, which must exist and, if it has a customer, have the same one. */
 export const ref = (entityName: string) => z.uuid().meta({ref: entityName});
 
+/** What the organisation's ERP calls the record. Imports match by it before anything else. */
+export const erpCode = () => text(60);
+
 export const calendarDate = () => z.iso.date();
 export const instant = () => z.int().min(0);
 export const minuteOfDay = () => z.int().min(0).max(1440);

@@ -48,6 +48,12 @@ export const cellAt = (cells: Cell[], places: Place[]) => {
     return '';
 };
 
+export const joinedAt = (cells: Cell[], places: Place[], joint: string) =>
+    places
+        .map(place => cellAt(cells, [place]))
+        .filter(Boolean)
+        .join(joint);
+
 /** Sorts the rows under the header into data and layout. A row of units gives its units to the columns. */
 export function bodyOf(sheet: Worksheet, header: Header, used: [string, Column][]): {lines: Line[]; skipped: number[]} {
     const filled = sheet.rows

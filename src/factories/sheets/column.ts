@@ -39,6 +39,8 @@ export interface ColumnOptions<Required extends boolean = boolean> {
     example?: Cell | Wording;
     /** Several columns may hold it, such as CPF and CNPJ: each row takes the first that is filled. */
     spread?: boolean;
+    /** With `spread`, a row takes all that are filled, joined by this. */
+    joinedBy?: string;
     /** Where a row leaves all such columns empty, it continues the row above, as under merged cells. */
     carried?: boolean;
     /** Office systems write 0 in every row for a figure that they do not keep. */

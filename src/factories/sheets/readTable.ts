@@ -1,6 +1,6 @@
 import {describeProblem, t} from '../../locales';
 import {Refusal, refuse} from '../../rules/refusal';
-import {bodyOf, carryDown, cellAt, type Line} from './body';
+import {bodyOf, carryDown, cellAt, joinedAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
 import {findHeader, type Header, unitIn} from './header';
 import {alignedUnderHeader} from './merges';
@@ -85,7 +85,11 @@ function prepareReaders(
     source: Worksheet,
     choices: TableChoices,
 ) {
-    const cellsOf = used.map(([name]) => lines.map(({cells}) => cellAt(cells, table.places[name])));
+    const cellsOf = used.map(([name, {joinedBy}]) =>
+        lines.map(({cells}) =>
+            joinedBy ? joinedAt(cells, table.places[name], joinedBy) : cellAt(cells, table.places[name]),
+        ),
+    );
     return used.map(([name, column], at) => {
         const [{index, unit}] = table.places[name];
         const title = table.headers[index] || titleOf(column);

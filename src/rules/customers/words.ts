@@ -9,7 +9,7 @@ export function plainWords(text: string): string {
 
 /** A phone number without its country and area codes, however it was typed. */
 export function localPhone(phone: string): string {
-    const digits = phone.replace(/\D/g, '').replace(/^0(?=\d{10})/, '');
+    const digits = phone.replace(/\D/g, '').replace(/^0+(?=\d{10})/, '');
     return digits.slice(digits.length % 2 === 1 ? -9 : -8);
 }
 

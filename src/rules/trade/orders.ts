@@ -3,10 +3,11 @@ import {type Cents, multiplyCents} from '../money';
 export interface PricedLine {
     quantity: number;
     unitPriceCents: Cents;
+    totalCents?: Cents;
 }
 
-export function lineTotalCents({quantity, unitPriceCents}: PricedLine): Cents {
-    return multiplyCents(unitPriceCents, quantity);
+export function lineTotalCents({quantity, unitPriceCents, totalCents}: PricedLine): Cents {
+    return totalCents ?? multiplyCents(unitPriceCents, quantity);
 }
 
 export function orderTotalCents(lines: readonly PricedLine[]): Cents {

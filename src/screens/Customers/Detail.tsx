@@ -10,7 +10,7 @@ import {useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {callPhone, messagePhone} from '../../device/runtime/links';
 import {mayWrite} from '../../entities/core/permissions';
-import {Customer} from '../../entities/Customer';
+import {Customer, phonesOf} from '../../entities/Customer';
 import {User} from '../../entities/User';
 import {explain, t} from '../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../locales/format';
@@ -67,6 +67,11 @@ function Page({customer}: {customer: Customer}) {
                 },
             ]}
             menu={[
+                ...customer.otherPhones.map(other => ({
+                    label: `${t('customers.call')} ${other.phone}`,
+                    icon: 'phone-outline',
+                    onPress: () => callPhone(other.phone),
+                })),
                 mayManage && {label: t('customers.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
             ]}>
             <Summary
@@ -91,7 +96,10 @@ function Page({customer}: {customer: Customer}) {
                 <Facts
                     facts={[
                         [t('customers.taxId'), customer.taxId],
-                        [t('customers.phone'), phone],
+                        [t('customers.erpCode'), customer.erpCode],
+                        [t('customers.phone'), phonesOf(customer).join('\n')],
+                        [t('customers.email'), customer.email],
+                        [t('customers.address'), customer.address],
                         [t('common.agent'), owner?.name],
                         [
                             t('customers.cadence'),

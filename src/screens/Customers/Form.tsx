@@ -11,6 +11,7 @@ import {
     RecordForm,
     TextField,
 } from '../../components/form';
+import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Hint} from '../../components/text/Hint';
 import {Section} from '../../components/detail/Section';
 import {useSession} from '../../hooks/useSession';
@@ -65,9 +66,23 @@ function Profile() {
                 <TextField name="taxId" label={t('customers.taxId')} autoCapitalize="characters" />
                 <TextField name="phone" label={t('customers.phone')} inputMode="tel" />
             </FieldRow>
+            <RepeatedFields name="otherPhones" addLabel={t('customers.addPhone')} blank={{phone: ''}}>
+                {(path, index) => (
+                    <TextField
+                        name={path('phone')}
+                        label={t('customers.otherPhone', {number: index + 1})}
+                        inputMode="tel"
+                    />
+                )}
+            </RepeatedFields>
             <ChoiceField name="status" label={t('common.status')} options={statuses} />
             <ChoiceField name="class" label={t('customers.classAndCadence')} options={classes} />
             {user.role !== 'agent' && <AgentField name="ownerId" label={t('common.agent')} />}
+            <FieldRow>
+                <TextField name="email" label={t('customers.email')} inputMode="email" autoCapitalize="none" />
+                <TextField name="erpCode" label={t('customers.erpCode')} autoCapitalize="characters" />
+            </FieldRow>
+            <TextField name="address" label={t('customers.address')} autoCapitalize="words" />
             <TextField name="notes" label={t('common.notes')} multiline />
         </Section>
     );

@@ -43,6 +43,7 @@ export default function ProductForm({id}: {id?: string}) {
                             <TextField name="unit" label={t('products.unit')} hint={t('products.unitHint')} />
                             <MoneyField name="listPriceCents" label={t('products.listPrice')} />
                         </FieldRow>
+                        <TextField name="erpCode" label={t('customers.erpCode')} autoCapitalize="characters" />
                         <CheckField name="active" label={t('products.active')} />
                     </Section>
                     <Section title={t('products.dosing')}>

@@ -58,7 +58,11 @@ export default function ProductList() {
                 row={product => (
                     <Row
                         title={product.name}
-                        subtitle={joinDetails(t(`products.categories.${product.category}`), product.unit)}
+                        subtitle={joinDetails(
+                            t(`products.categories.${product.category}`),
+                            product.unit,
+                            product.erpCode,
+                        )}
                         value={formatMoney(product.listPriceCents)}
                         status={!product.active && {label: t('products.inactive')}}
                         syncState={product.syncState}

@@ -125,7 +125,7 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
             )}
             <PlotList farm={farm} overlaps={overlaps} mayEdit={mayEdit} />
             <Parts slot="property" props={{customerId, propertyId: id}} />
-            {!!(point || gate || farm.access || farm.landRegistry || farm.ruralRegistry) && (
+            {!!(point || gate || farm.access || farm.landRegistry || farm.ruralRegistry || farm.erpCode) && (
                 <Section title={t('properties.details')}>
                     <Facts
                         facts={[
@@ -141,6 +141,7 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
                             [t('properties.access'), farm.access],
                             [t('properties.landRegistry'), farm.landRegistry],
                             [t('properties.ruralRegistry'), farm.ruralRegistry],
+                            [t('customers.erpCode'), farm.erpCode],
                         ]}
                     />
                 </Section>

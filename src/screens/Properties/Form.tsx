@@ -45,6 +45,7 @@ function Fields({values}: {values: Property}) {
                     <TextField name="landRegistry" label={t('properties.landRegistry')} />
                     <TextField name="ruralRegistry" label={t('properties.ruralRegistry')} autoCapitalize="characters" />
                 </FieldRow>
+                <TextField name="erpCode" label={t('customers.erpCode')} autoCapitalize="characters" />
             </Section>
         </>
     );

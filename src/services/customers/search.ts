@@ -1,4 +1,7 @@
 import {Customer} from '../../entities/Customer';
+import {Property} from '../../entities/Property';
+import {byId} from '../../lib/lists';
+import {codeSpellings} from '../../rules/input/code';
 import {bareTaxId} from '../../rules/input/taxId';
 import {nearWords, type Vocabulary, vocabularyOf} from '../../rules/customers/nearWords';
 import {fold} from '../../lib/text';
@@ -102,8 +105,15 @@ async function withNearWords(terms: Term[], onlyUnknown: boolean): Promise<Term[
     return widened;
 }
 
+/** Customers who have this ERP code, or whose property has. Every code has a digit. */
+async function withCode(search: string, condition: Sql): Promise<Customer[]> {
+    const hasCode = sql`erpCode IN ${codeSpellings(search)}`;
+    const ids = sql`SELECT id FROM ${Customer} WHERE ${hasCode} UNION SELECT customerId FROM ${Property} WHERE ${hasCode}`;
+    return /\d/.test(search) ? db.find(Customer, sql`id IN (${ids}) AND ${condition} ORDER BY ${hasCode} DESC`) : [];
+}
+
 /**
- * Customers by name, or the best matches first: names that start with the search, then names with its words in any
+ * Customers by name, or the best matches first: an ERP code, names that start with the search, then names with its words in any
  * order. Only when nothing has those words are they taken as misspelt.
  */
 export async function findCustomers({search = '', status, ownerId}: CustomerFilter, page: Page): Promise<Customer[]> {
@@ -121,11 +131,12 @@ export async function findCustomers({search = '', status, ownerId}: CustomerFilt
     if (found.length < wanted && terms.length > 0) {
         found = found.concat(await matching(terms, sql`${condition} AND NOT (${startsName})`, wanted - found.length));
     }
+    found = [...byId([...(await withCode(search, condition)), ...found]).values()];
     for (const onlyUnknown of terms.length > 0 ? [true, false] : []) {
         const widened = found.length === 0 ? await withNearWords(terms, onlyUnknown) : [];
         if (widened.some(term => term.near.length > 0)) {
             found = await matching(widened, condition, wanted);
         }
     }
-    return found.slice(page.offset);
+    return found.slice(page.offset, wanted);
 }

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {Customer} from '../../entities/Customer';
+import {Customer, phonesOf} from '../../entities/Customer';
 import {bareTaxId} from '../../rules/input/taxId';
 import {localPhone, searchWords} from '../../rules/customers/words';
 import {defineProjection} from '../database/localTable';
@@ -10,9 +10,11 @@ export const CustomerWord = defineProjection({
     source: Customer,
     columns: {word: z.string(), words: z.string()},
     indexes: [['word']],
-    rows: ({name, taxId, phone}) => {
-        const numbers = [bareTaxId(taxId).toLowerCase(), localPhone(phone)].filter(Boolean);
-        const all = [...searchWords(name), ...numbers];
+    rows: customer => {
+        const numbers = [bareTaxId(customer.taxId).toLowerCase(), ...phonesOf(customer).map(localPhone)].filter(
+            Boolean,
+        );
+        const all = [...searchWords(customer.name), ...numbers];
         const words = ` ${all.join(' ')} `;
         return all.map(word => ({word, words}));
     },

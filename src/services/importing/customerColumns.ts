@@ -9,6 +9,23 @@ export const CUSTOMER_ALIASES = `cliente, customer, produtor, cooperado, associa
 export const PROPERTY_ALIASES = `fazenda, farm, nome propriedade, nome fazenda, property name, farm name, imovel,
     nome imovel, imovel rural, propriedade rural, sitio, propriedade fazenda`;
 
+/** The ways to head a code's column: `Cód. cliente`, `Customer ID`. */
+export const codeAliases = (...subjects: string[]) =>
+    subjects
+        .flatMap(subject => ['codigo', 'cod', 'cd', 'code', 'id'].map(word => `${word} ${subject}, ${word}${subject}`))
+        .join();
+
+export const CUSTOMER_CODE_ALIASES = codeAliases(
+    'cliente',
+    'produtor',
+    'cooperado',
+    'associado',
+    'parceiro',
+    'customer',
+    'grower',
+    'member',
+);
+
 export const GROWER_COLUMNS = {
     taxId: taxIdColumn(),
     owner: textColumn(['Agent', 'Consultor'], {

@@ -1,4 +1,4 @@
-import {Customer} from '../../entities/Customer';
+import {Customer, isEmail, MAX_OTHER_PHONES, phonesOf} from '../../entities/Customer';
 import {Municipality} from '../../entities/Municipality';
 import {Property} from '../../entities/Property';
 import {User} from '../../entities/User';
@@ -12,13 +12,20 @@ import {type Choices, choiceColumn, textColumn, wordFor} from '../../factories/s
 import {t} from '../../locales';
 import {formatNumber, joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
+import {distinctPhones, splitPhones} from '../../rules/customers/phones';
 import {fromCents, toCents} from '../../rules/money';
 import {type CustomerFilter, findCustomers} from '../customers/search';
 import {db, sql} from '../database';
-import {CUSTOMER_ALIASES, GROWER_COLUMNS, PROPERTY_ALIASES} from './customerColumns';
+import {
+    codeAliases,
+    CUSTOMER_ALIASES,
+    CUSTOMER_CODE_ALIASES,
+    GROWER_COLUMNS,
+    PROPERTY_ALIASES,
+} from './customerColumns';
 import {type FarmRow, putFarms} from './farms';
 import {putGrowers} from './growers';
-import {defineImporter} from './importer';
+import {defineImporter, type ImportJob} from './importer';
 import {groupBy} from '../../lib/lists';
 
 const STATUSES: Choices<Customer['status']> = {
@@ -34,16 +41,24 @@ const STATUSES: Choices<Customer['status']> = {
 };
 
 const columns = {
-    name: textColumn(['Name', 'Nome'], {required: true, aliases: CUSTOMER_ALIASES, example: 'Maria Souza'}),
+    name: textColumn(['Name', 'Nome'], {
+        required: true,
+        aliases: `${CUSTOMER_ALIASES}, empresa, company`,
+        example: 'Maria Souza',
+    }),
     taxId: GROWER_COLUMNS.taxId,
     phone: textColumn(['Phone', 'Telefone'], {
-        aliases: 'celular, whatsapp, fone, tel, mobile, cell, telephone, phone number, telefone celular, telefone 1',
+        aliases: `celular, whatsapp, fone, tel, mobile, cell, telephone, phone number, telefone celular, telefones, fones,
+            phones, telefone 1, telefone 2, telefone 3, fone 1, fone 2, phone 1, phone 2, celular 1, celular 2, cel,
+            telefone1, telefone2, fone1, fone2, telefone fixo, telefone residencial, telefone comercial, mobile phone`,
         example: '(45) 90000-0000',
         spread: true,
+        joinedBy: ';',
+        multiline: true,
     }),
     status: choiceColumn(['Status', 'Situação'], {
         choices: STATUSES,
-        aliases: 'situacao cliente, status cliente, customer status, situacao cadastral, ativo, active',
+        aliases: 'situacao cliente, status cliente, customer status, situacao cadastral, sit, ativo, active',
         example: ['Active', 'Ativo'],
     }),
     property: textColumn(['Property', 'Propriedade'], {aliases: PROPERTY_ALIASES, example: 'Sítio Boa Vista'}),
@@ -69,6 +84,26 @@ const columns = {
     creditLimit: numberColumn(['Credit limit', 'Limite de crédito']),
     outlets: textColumn(['Other buyers', 'Outros compradores'], {aliases: 'outlets, compradores'}),
     notes: textColumn(['Notes', 'Observações'], {aliases: 'obs, observacao, notas, note, comments', multiline: true}),
+    erpCode: textColumn(['ERP code', 'Código no ERP'], {
+        aliases: `${CUSTOMER_CODE_ALIASES}, cod erp, codigo, cod, code, matricula cooperado, matricula associado`,
+        example: '1042',
+    }),
+    otherPhones: textColumn(['Other phones', 'Outros telefones'], {multiline: true}),
+    email: textColumn(['E-mail', 'E-mail'], {aliases: 'email, emails, email cliente, e mail cliente, email address'}),
+    address: textColumn(['Address', 'Endereço'], {
+        aliases: 'logradouro, rua, street, complemento, bairro, localidade, cep, postcode, zip',
+        spread: true,
+        joinedBy: ', ',
+    }),
+    propertyCode: textColumn(['Property code', 'Código da propriedade'], {
+        aliases: `${codeAliases('propriedade', 'fazenda', 'property', 'farm')}, property erp code`,
+    }),
+    landRegistry: textColumn(['Land registry number', 'Matrícula do imóvel'], {
+        aliases: 'matricula propriedade, matricula, matriculas, title number, land title',
+    }),
+    ruralRegistry: textColumn(['Rural registry (CAR)', 'CAR'], {
+        aliases: 'cadastro ambiental, recibo car, codigo car, registro car, inscricao car, sicar',
+    }),
 };
 type Row = SheetRow<typeof columns>;
 
@@ -84,14 +119,32 @@ const readOutlets = (text: string) =>
             return {name: name.trim(), yearlyKg: kg ? Number(kg) : null};
         });
 
-function fieldsOf(row: Row, before: Customer | null) {
+/** The file's numbers come first. Those noted in the field stay, unless the file lists the others too. */
+function phoneFields(row: Row, before: Customer | null) {
+    const given = splitPhones(`${row.phone ?? before?.phone ?? ''};${row.otherPhones ?? ''}`);
+    const kept = before && row.otherPhones === null ? distinctPhones(phonesOf(before)) : [];
+    const [phone, ...others] = distinctPhones([...given, ...kept]);
+    const hasNews = given.length > 0 && others.length + 1 > kept.length;
+    return hasNews && {phone, otherPhones: others.slice(0, MAX_OTHER_PHONES).map(other => ({phone: other}))};
+}
+
+function fieldsOf(row: Row, before: Customer | null, job: ImportJob, hasLimits: boolean) {
+    const email = row.email
+        ?.toLowerCase()
+        .split(/[\s;,/]+/)
+        .find(isEmail);
+    if (row.email && email !== row.email.toLowerCase()) {
+        job.mention('customers.import.oneEmail');
+    }
     const keepsOutlets = row.outlets === null || (before && writeOutlets(before.outlets) === row.outlets);
     return {
-        phone: row.phone ?? undefined,
+        ...phoneFields(row, before),
+        email,
+        address: row.address ?? undefined,
         status: row.status ?? undefined,
         class: row.class ?? undefined,
         activeSince: row.activeSince ?? undefined,
-        creditLimitCents: row.creditLimit === null ? undefined : toCents(row.creditLimit),
+        creditLimitCents: row.creditLimit === null || !hasLimits ? undefined : toCents(row.creditLimit),
         outlets: keepsOutlets ? undefined : readOutlets(row.outlets ?? ''),
         notes: row.notes ?? undefined,
     };
@@ -107,6 +160,7 @@ export const customerImporter = defineImporter({
         return {
             title: row.name,
             details: joinDetails(
+                row.erpCode,
                 row.taxId,
                 row.status && t(`customers.statuses.${row.status}`),
                 row.property,
@@ -117,16 +171,25 @@ export const customerImporter = defineImporter({
         };
     },
     async save(rows, job) {
-        const customers = await putGrowers(rows, job, fieldsOf);
+        // An ERP that keeps no limits writes zero for everyone.
+        const hasLimits = rows.some(row => row.creditLimit);
+        if (!hasLimits && rows.some(row => row.creditLimit === 0)) {
+            job.mention('customers.import.zeroLimits');
+        }
+        const customers = await putGrowers(rows, job, (row, before) => fieldsOf(row, before, job, hasLimits));
         const farms: FarmRow[] = [];
         for (const row of rows) {
-            const {line, property: name, municipality, state, areaHa} = row;
+            const {line, property: name, municipality, state, areaHa, propertyCode, landRegistry, ruralRegistry} = row;
             const {point, problem, doubt} = positionOf(row);
             const customer = customers.get(line);
             if (problem) {
                 job.refuse(line, problem.key, problem.params);
-            } else if (customer && (name || municipality || areaHa || point)) {
-                farms.push({line, customer, name, municipality, state, areaHa, point});
+            } else if (
+                customer &&
+                (name || municipality || areaHa || point || propertyCode || landRegistry || ruralRegistry)
+            ) {
+                const numbers = {erpCode: propertyCode, landRegistry, ruralRegistry};
+                farms.push({line, customer, name, municipality, state, areaHa, point, ...numbers});
             }
             if (doubt) {
                 job.mention(`customers.import.${doubt}`);
@@ -142,13 +205,16 @@ export async function customerSheet(filter: CustomerFilter) {
     const owners = new Map((await db.find(User)).map(user => [user.id, user.name]));
     const farms = await db.decoded<Property & {town: string | null; state: string | null}>(
         Property,
-        sql`SELECT p.customerId, p.name, p.areaHa, p.point, m.name AS town, m.state FROM ${Property} p
+        sql`SELECT p.customerId, p.name, p.areaHa, p.point, p.erpCode, p.landRegistry, p.ruralRegistry,
+                m.name AS town, m.state FROM ${Property} p
             LEFT JOIN ${Municipality} m ON m.id = p.municipalityId ORDER BY p.name`,
     );
     const farmsOf = groupBy(farms, farm => farm.customerId);
-    const rows = customers.flatMap(({name, taxId, phone, notes, activeSince, ...customer}) =>
+    const rows = customers.flatMap(({name, erpCode, taxId, phone, email, address, notes, activeSince, ...customer}) =>
         (farmsOf.get(customer.id) ?? [null]).map(farm => ({
-            ...{name, taxId, phone, notes, activeSince},
+            ...{name, erpCode, taxId, phone, email, address, notes, activeSince},
+            otherPhones: customer.otherPhones.map(other => other.phone).join(' / '),
+            ...{propertyCode: farm?.erpCode, landRegistry: farm?.landRegistry, ruralRegistry: farm?.ruralRegistry},
             status: wordFor(STATUSES[customer.status]),
             class: customer.class,
             owner: owners.get(customer.ownerId),

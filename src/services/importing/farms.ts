@@ -3,6 +3,7 @@ import {Property} from '../../entities/Property';
 import {t} from '../../locales';
 import {newId} from '../../lib/ids';
 import {plainWords} from '../../rules/customers/words';
+import {codeKey} from '../../rules/input/code';
 import {sql} from '../database';
 import {type Change, type ImportJob, type Matched, storedIds} from './importer';
 import {addTo, groupBy, memoize} from '../../lib/lists';
@@ -15,10 +16,14 @@ export interface FarmRow {
     state: string | null;
     areaHa: number | null;
     point?: {lat: number; lng: number} | null;
+    erpCode?: string | null;
+    landRegistry?: string | null;
+    ruralRegistry?: string | null;
 }
 
 interface Known extends Matched {
     name: string;
+    code: string;
     municipalityId: string | null;
     before: Property | null;
     change: Change<typeof Property> | null;
@@ -71,6 +76,7 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
         addTo(byCustomer, before.customerId, {
             id: before.id,
             name: before.name,
+            code: codeKey(before.erpCode),
             municipalityId: before.municipalityId,
             before,
             change: null,
@@ -85,15 +91,19 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
         const customerId = row.customer.id;
         const townId = townIds.get(line) ?? null;
         const name = row.name ?? t('customers.import.unnamedFarm');
-        const owned = byCustomer.get(customerId) ?? [];
+        const code = codeKey(row.erpCode ?? '');
+        const owned = (byCustomer.get(customerId) ?? []).filter(farm => !code || !farm.code || farm.code === code);
         const namesakes =
             !row.name && owned.length === 1
                 ? owned
                 : owned.filter(farm => farm.name === name || words(farm.name) === words(name));
         const inTown = namesakes.filter(farm => !townId || !farm.municipalityId || farm.municipalityId === townId);
-        let known = inTown.find(farm => farm.before?.areaHa === areaHa) ?? inTown[0];
+        let known =
+            owned.find(farm => code && farm.code === code) ??
+            inTown.find(farm => farm.before?.areaHa === areaHa) ??
+            inTown[0];
         if (!known) {
-            known = {id: newId(), name, municipalityId: townId, before: null, change: null};
+            known = {id: newId(), name, code: '', municipalityId: townId, before: null, change: null};
             addTo(byCustomer, customerId, known);
         }
         const {id, before} = known;
@@ -112,6 +122,12 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
         if (point && (point.lat !== before?.point?.lat || point.lng !== before.point.lng)) {
             fields.point ??= {lat: point.lat, lng: point.lng, accuracyM: null, manual: true};
         }
+        if (row.erpCode && !known.code) {
+            known.code = code;
+            fields.erpCode = row.erpCode;
+        }
+        fields.landRegistry ??= row.landRegistry ?? undefined;
+        fields.ruralRegistry ??= row.ruralRegistry ?? undefined;
         fields.municipalityId ??= townId ?? undefined;
         lines.push(line);
         matched.set(line, known);

@@ -3,34 +3,24 @@ import {Customer} from '../../entities/Customer';
 import {Property} from '../../entities/Property';
 import {User} from '../../entities/User';
 import {newId} from '../../lib/ids';
-import {localPhone, plainWords} from '../../rules/customers/words';
+import {sharePhone, splitPhones} from '../../rules/customers/phones';
+import {plainWords} from '../../rules/customers/words';
 import {sql} from '../database';
 import type {Change, ImportJob, Matched} from './importer';
-import {addTo, groupBy, memoize, memoizeLast} from '../../lib/lists';
+import {groupBy, memoize} from '../../lib/lists';
+import {type Identity, keysOf, type Known, knownCustomers} from './knownCustomers';
 
 type Fields = Partial<DraftOf<typeof Customer>>;
 
-export interface GrowerRow {
+export interface GrowerRow extends Identity {
     line: number;
     name: string;
-    taxId: string | null;
     phone?: string | null;
     owner: string | null;
     property: string | null;
 }
 
-/** A customer as the import knows them so far: stored, or made by an earlier row. */
-interface Known extends Matched {
-    name: string;
-    taxId: string;
-    phone: string;
-    before: Customer | null;
-    change: Change<typeof Customer> | null;
-    /** As the first of their rows has it. */
-    nameInFile: string;
-}
-
-const agree = (a: string, b: string) => !a || !b || a === b;
+const phonesIn = (row: GrowerRow) => splitPhones(row.phone ?? '');
 
 async function ownerFinder(job: ImportJob) {
     const users = await job.tx.find(User);
@@ -52,104 +42,99 @@ async function ownerFinder(job: ImportJob) {
     };
 }
 
-/**
- * Saves the customer of each row once, and returns them by line. A row means a stored customer if it has their
- * tax ID, or else their name with no tax ID or phone that says otherwise. Without `fieldsOf`, stored ones are left as
- * they are.
- */
+/** Tells customers of one name apart by their phones and farms. */
+function namesakeChooser(rows: GrowerRow[], job: ImportJob) {
+    let farms: Map<string, Property[]> | undefined;
+    let rowsNamed: Map<string, GrowerRow[]> | undefined;
+
+    return async (row: GrowerRow, namesakes: Known[]): Promise<Known[]> => {
+        farms ??= groupBy(
+            await job.tx.rows<Property>(sql`SELECT customerId, name FROM ${Property}`),
+            farm => farm.customerId,
+        );
+        rowsNamed ??= groupBy(rows, each => keysOf(each).name);
+        const phones = phonesIn(row);
+        const hasPhone = (known: Known) => sharePhone(known.phones, phones);
+        const hasFarm = ({id}: Known) =>
+            farms?.get(id)?.some(farm => plainWords(farm.name) === plainWords(row.property ?? ''));
+        // Phones get corrected, so another number means another person only if something else says so too.
+        const isAnother = (known: Known) =>
+            phones.length > 0 &&
+            known.phones.length > 0 &&
+            !hasPhone(known) &&
+            (rowsNamed?.get(known.name)?.some(other => sharePhone(known.phones, phonesIn(other))) ||
+                (row.property && farms?.has(known.id) && !hasFarm(known)));
+        return [hasPhone, hasFarm].reduce(
+            (found, test) => (found.some(test) ? found.filter(test) : found),
+            namesakes.filter(known => !isAnother(known)),
+        );
+    };
+}
+
+/** Saves the customer of each row once, and returns them by line. Without `fieldsOf`, stored ones are left as they are. */
 export async function putGrowers<Row extends GrowerRow>(
     rows: Row[],
     job: ImportJob,
     fieldsOf?: (row: Row, before: Customer | null) => Fields,
 ): Promise<Map<number, Matched>> {
-    const stored: Known[] = (await job.tx.find(Customer)).map(before => {
-        return {
-            id: before.id,
-            name: plainWords(before.name),
-            taxId: before.taxId,
-            phone: before.phone,
-            before,
-            change: null,
-            nameInFile: '',
-        };
-    });
-    const byTaxId = groupBy(stored, known => known.taxId);
-    const byName = groupBy(stored, known => known.name);
+    const customers = await knownCustomers(job.tx);
     const ownerOf = await ownerFinder(job);
-    const local = memoize(localPhone);
-    let farms: Set<string> | undefined;
-
-    async function namesakesOf(row: Row, name: string): Promise<Known[]> {
-        const phone = localPhone(row.phone ?? '');
-        let found = (byName.get(name) ?? []).filter(
-            known => agree(known.taxId, row.taxId ?? '') && agree(local(known.phone), phone),
-        );
-        const prefer = (test: (known: Known) => unknown) => (found = found.some(test) ? found.filter(test) : found);
-        prefer(known => phone && local(known.phone) === phone);
-        if (found.length > 1) {
-            const query = sql`SELECT customerId, name FROM ${Property}`;
-            farms ??= new Set(
-                (await job.tx.rows<Property>(query)).map(farm => farm.customerId + plainWords(farm.name)),
-            );
-            prefer(known => farms?.has(known.id + plainWords(row.property ?? '')));
-        }
-        return found;
-    }
-
-    const changes: Change<typeof Customer>[] = [];
+    const chooseAmong = namesakeChooser(rows, job);
+    const changeOf = new Map<Known, Change<typeof Customer> & {nameInFile: string}>();
     const matched = new Map<number, Matched>();
-    const words = memoizeLast(plainWords);
+
     for (const row of rows) {
-        const name = words(row.name) || row.name;
-        if (/^[\d ]+$/.test(name)) {
+        const keys = keysOf(row);
+        if (/^[\d ]+$/.test(keys.name)) {
             job.refuse(row.line, 'customers.import.numberForName', {name: row.name});
             continue;
         }
-        const found = (row.taxId && byTaxId.get(row.taxId)) || (byName.has(name) ? await namesakesOf(row, name) : []);
-        const candidates = found.length > 1 ? found.filter(known => known.name === name) : found;
-        if (found.length > 1 && candidates.length !== 1) {
+        const {found, isByName} = customers.find(keys);
+        const candidates = isByName && found.length > 0 ? await chooseAmong(row, found) : found;
+        if (candidates.length > 1) {
             job.refuse(row.line, 'customers.import.namesakes', {name: row.name});
             continue;
         }
-        const known = candidates[0] ?? {
-            id: newId(),
-            name,
-            taxId: '',
-            phone: row.phone ?? '',
-            before: null,
-            change: null,
-            nameInFile: '',
-        };
-        if (known.change && known.nameInFile !== name) {
-            job.refuse(row.line, 'customers.import.taxIdTwice', {row: String(known.change.lines[0])});
+        const known = candidates[0] ?? customers.add({id: newId(), phones: [], before: null}, keys);
+        const {id, before} = known;
+        let change = changeOf.get(known);
+        if (keys.code && known.code && keys.code !== known.code) {
+            const code = before?.erpCode || (change?.fields.erpCode ?? '');
+            job.refuse(row.line, 'customers.import.otherCode', {code});
             continue;
         }
-        if (candidates.length === 0) {
-            addTo(byName, name, known);
+        if (change && change.nameInFile !== keys.name) {
+            job.refuse(row.line, `customers.import.${keys.code ? 'codeTwice' : 'taxIdTwice'}`, {
+                row: String(change.lines[0]),
+            });
+            continue;
         }
-        if (!known.change) {
-            const {id, before} = known;
+        if (!change) {
             const ownerId = ownerOf(fieldsOf || !before ? row.owner : null, before?.ownerId);
-            const fields = before && !fieldsOf ? {} : {id, name: row.name, ownerId};
-            known.change = {lines: [], before, fields};
-            known.nameInFile = name;
-            changes.push(known.change);
+            change = {
+                lines: [],
+                before,
+                nameInFile: keys.name,
+                fields: before && !fieldsOf ? {} : {id, name: row.name, ownerId},
+            };
+            changeOf.set(known, change);
+            known.phones.push(...phonesIn(row));
         }
-        if (row.taxId && !known.taxId) {
-            known.taxId = known.change.fields.taxId = row.taxId;
-            addTo(byTaxId, row.taxId, known);
-        }
+        customers.learn(known, keys);
+        change.fields.taxId ??= row.taxId ?? undefined;
+        change.fields.erpCode ??= before?.erpCode || (row.erpCode ?? undefined);
         // Where a customer has several rows, each field comes from the first that fills it.
-        const fields = known.change.fields as Record<string, unknown>;
+        const fields = change.fields as Record<string, unknown>;
         const given: Record<string, unknown> = fieldsOf?.(row, known.before) ?? {};
         for (const field in given) {
             if (given[field] !== undefined) {
                 fields[field] ??= given[field];
             }
         }
-        known.change.lines.push(row.line);
+        change.lines.push(row.line);
         matched.set(row.line, known);
     }
+    const changes = [...changeOf.values()];
     changes.filter(({before}) => !before).forEach(({fields}) => (fields.status ??= 'active'));
     await job.put(Customer, 'customers.title', changes);
     return matched;

@@ -1,5 +1,6 @@
 import {Product, type ProductCategory} from '../../entities/Product';
 import {fold} from '../../lib/text';
+import {codeSpellings} from '../../rules/input/code';
 import {allOf, contains, db, type Page, paged, sql} from '../database';
 
 export interface ProductFilter {
@@ -13,7 +14,7 @@ export function listProducts({search = '', category, onlyActive}: ProductFilter,
     const condition = allOf(
         category && sql`category = ${category}`,
         onlyActive && sql`active = 1`,
-        ...words.map(word => contains('sortName', word)),
+        sql`((${allOf(...words.map(word => contains('sortName', word)))}) OR erpCode IN ${codeSpellings(search)})`,
     );
     return db.find(Product, sql`${condition} ORDER BY sortName, id ${page && paged(page)}`);
 }

@@ -1,0 +1,25 @@
+import {forwardMigration} from './forward';
+
+export const ErpExchange1799260605395 = forwardMigration('ErpExchange1799260605395', [
+    `ALTER TABLE "creditProposal" ADD COLUMN "erpCode" text DEFAULT ''`,
+    `ALTER TABLE "creditProposal" ADD COLUMN "importedAt" integer`,
+    `ALTER TABLE "customer" ADD COLUMN "erpCode" text DEFAULT ''`,
+    `ALTER TABLE "customer" ADD COLUMN "otherPhones" text DEFAULT '[]'`,
+    `ALTER TABLE "customer" ADD COLUMN "email" text DEFAULT ''`,
+    `ALTER TABLE "customer" ADD COLUMN "address" text DEFAULT ''`,
+    `ALTER TABLE "product" ADD COLUMN "erpCode" text DEFAULT ''`,
+    `ALTER TABLE "productionReceipt" ADD COLUMN "weighedKg" integer`,
+    `ALTER TABLE "productionReceipt" ADD COLUMN "ticket" text DEFAULT ''`,
+    `ALTER TABLE "productionReceipt" ADD COLUMN "erpCode" text DEFAULT ''`,
+    `ALTER TABLE "productionReceipt" ADD COLUMN "importedAt" integer`,
+    `ALTER TABLE "property" ADD COLUMN "erpCode" text DEFAULT ''`,
+    `ALTER TABLE "salesOrder" ADD COLUMN "dueDate" text`,
+    `ALTER TABLE "salesOrder" ADD COLUMN "payments" text DEFAULT '[]'`,
+    `ALTER TABLE "salesOrder" ADD COLUMN "erpCode" text DEFAULT ''`,
+    `ALTER TABLE "salesOrder" ADD COLUMN "importedAt" integer`,
+    `CREATE INDEX "customer_erpCode" ON "customer" ("erpCode")`,
+    `CREATE INDEX "productionReceipt_ticket" ON "productionReceipt" ("ticket")`,
+    `CREATE INDEX "productionReceipt_erpCode" ON "productionReceipt" ("erpCode")`,
+    `CREATE INDEX "property_erpCode" ON "property" ("erpCode")`,
+    `CREATE INDEX "salesOrder_erpCode" ON "salesOrder" ("erpCode")`,
+]);
