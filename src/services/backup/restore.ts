@@ -2,6 +2,7 @@ import {sha256} from '../../device/crypto/digest';
 import {fileStore} from '../../device/files/fileStore';
 import {Organization, User} from '../../entities';
 import type {AnyRecord, Entity, Stamp} from '../../entities/core/entity';
+import {fillNewFields} from '../../entities/sync/records';
 import {damaged} from '../../factories/backup/archive';
 import {type Backup, countRecords} from '../../factories/backup/backupFile';
 import {type Outcome, outcomeOnDevice, outcomeWithServer} from '../../rules/files/backups';
@@ -54,7 +55,7 @@ export function fillFromBackup(store: Store, backup: Backup, onProgress?: OnProg
     const step = stepperFor(backup, onProgress);
     return store.transact(async connection => {
         for (const {entity, count, read} of backup.parts) {
-            const records = (await read()).map(record => makeLocal(entity, record));
+            const records = (await read()).map(record => makeLocal(entity, fillNewFields(entity, record)));
             await putRecords(connection, entity, records);
             await step(count);
         }

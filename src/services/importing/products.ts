@@ -80,7 +80,7 @@ const columns = {
 type Row = SheetRow<typeof columns>;
 
 /** An ERP's groups are its own, such as `Defensivos > Herbicidas`: the narrowest that names a category counts. */
-const categoryIn = memoize((group: string): ProductCategory | undefined => {
+export const categoryIn = memoize((group: string): ProductCategory | undefined => {
     const names = (level: string, category: ProductCategory) =>
         CATEGORIES[category]
             .join()
