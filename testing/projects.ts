@@ -71,3 +71,18 @@ export async function openProjectWorkspace() {
 
     return {...workspace, plan, customerId, start, addPaper, complete, approved, sign};
 }
+
+/** What a document says, a line for each text, fact and table row. */
+export function printedLines({title, subtitle = '', footer = '', blocks}): string[] {
+    const linesOf = block => [
+        ...[block.text, block.statement].filter(Boolean),
+        ...(block.facts ?? []).filter(([, value]) => value).map(fact => fact.join(': ')),
+        ...(block.rows ? [block.columns.map(column => column.title), ...block.rows, block.total] : [])
+            .filter(Boolean)
+            .map(row => row.join(' | ').trim()),
+        ...(block.shapes ?? []).flatMap(shape => shape.label ?? []),
+        ...(block.bars ?? []).map(bar => `${bar.label}: ${bar.text}`),
+        ...(block.signers ?? []).map(signer => `${signer.name}: ${signer.detail}`),
+    ];
+    return [title, subtitle, footer, ...blocks.filter(Boolean).flatMap(linesOf)];
+}
