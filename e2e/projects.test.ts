@@ -85,7 +85,7 @@ async function prepare(app) {
     await app.fillAll({Financed: 400_001, 'Due date': inDays(365)});
     await app.tap('Save');
     await app.see('Not saved.');
-    await app.see('The credit line’s ceiling is 400,000.');
+    await app.see('The credit line’s ceiling is R$400,000.00.');
     await app.fill('Financed', 400_000);
     await app.see('440,000.00');
     await save(app);

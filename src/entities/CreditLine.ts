@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {MAX_TERM_MONTHS} from '../rules/finance/loan';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, cents, flag, name, percent} from './core/fields';
+import {calendarDate, cents, flag, name, optional, percent, text} from './core/fields';
 
 export const CREDIT_LINE_KINDS = ['cropCosts', 'investment'] as const;
 
@@ -19,6 +19,14 @@ export const CreditLine = defineEntity({
         maxGraceMonths: z.int().min(0).max(MAX_TERM_MONTHS).default(0),
         ceilingCents: cents().min(1),
         maxSharePct: z.number().positive().max(100).default(100),
+        /** Who may borrow on it. An empty one sets no condition. */
+        maxIncomeCents: optional(cents().min(1)),
+        minFarmSharePct: optional(percent()),
+        maxFiscalModules: optional(z.number().positive().max(100_000)),
+        needsFamilyRegister: flag(),
+        /** For one grower in one season, over all their projects. */
+        seasonCeilingCents: optional(cents().min(1)),
+        source: text(300),
         isExample: flag(),
     },
     writers: ['admin'],

@@ -5,6 +5,7 @@ import {OUTCOMES, PROJECT_KINDS, PROJECT_STAFF, PROJECT_TYPES, STAGES, typeOf} f
 import {FIELD_STAFF} from '../rules/roles';
 import {defineEntity, type RecordOf} from './core/entity';
 import {cents, id, instant, list, name, notes, optional, ref, season, text} from './core/fields';
+import {dossierCopy, guarantor, lenderWants, liability, pledge} from './lenderParts';
 import {
     budgetLine,
     checklistFields,
@@ -27,7 +28,12 @@ const content = {
     /** Typed for an idea; the sum of the lines once any has a price. */
     budgetCents: cents().default(0),
     technicalPlan: notes(),
+    ...lenderWants,
+    liability: liability.prefault({}),
+    /** In words, beside the listed guarantors and pledges. */
     guarantees: notes(),
+    guarantors: list(guarantor, 10),
+    pledges: list(pledge, 30),
     propertyIds: list(id(), 50),
     crops: list(projectCrop, 50),
     lines: list(budgetLine, 1000),
@@ -42,7 +48,11 @@ const content = {
     /** The customer and the SubmittedLand records, as they were when it was last submitted. */
     applicant: optional(z.object({name: name(), taxId: text(), phone: text()})),
     landIds: list(id(), 20_000),
+    /** Likewise the borrower and the crop sheets. A version submitted without them prints in the first layout. */
+    dossier: optional(dossierCopy),
 };
+export const projectContent = z.object({...content, agentId: id()});
+export type ProjectContent = z.output<typeof projectContent>;
 export const PROJECT_CONTENT = Object.keys(content) as (keyof typeof content)[];
 
 /** Who may move it between stages depends on its type, so that rule is in checks/projects.ts. */

@@ -3,9 +3,18 @@ import {derivedId} from '../lib/ids';
 import {PROJECT_STAFF} from '../rules/projects/stages';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, name, optional, ref, text} from './core/fields';
+import {corrections} from './lenderParts';
 import {loanProblems, loanTerms} from './projectParts';
 
 export const LENDER_ANSWERS = ['waiting', 'granted', 'refused'] as const;
+
+const signed = {
+    lender: name(),
+    amountCents: cents().default(0),
+    number: text(60),
+    signedOn: optional(calendarDate()),
+    terms: optional(loanTerms),
+};
 
 /** The lender's answer and, once signed, the terms that the instalments really follow. */
 export const ProjectContract = defineEntity({
@@ -14,14 +23,11 @@ export const ProjectContract = defineEntity({
     fields: {
         customerId: ref('customer'),
         projectId: ref('project'),
-        lender: name(),
         answer: z.enum(LENDER_ANSWERS).default('waiting'),
         answeredOn: optional(calendarDate()),
         note: text(1000),
-        amountCents: cents().default(0),
-        number: text(60),
-        signedOn: optional(calendarDate()),
-        terms: optional(loanTerms),
+        ...signed,
+        corrections: corrections(signed),
     },
     indexes: [['projectId'], ['customerId']],
     writers: PROJECT_STAFF,

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {MOVE_NAMES, MOVES, PROJECT_STAFF} from '../rules/projects/stages';
 import {defineEntity, type RecordOf} from './core/entity';
-import {cents, instant, ref, text} from './core/fields';
+import {cents, instant, optional, ref, text} from './core/fields';
+import {projectContent} from './Project';
 
 const fields = {
     customerId: ref('customer'),
@@ -14,6 +15,8 @@ const fields = {
     version: z.int().min(0),
     budgetCents: cents(),
     financedCents: cents(),
+    /** What a submission held, to compare the next one with. */
+    content: optional(projectContent),
 };
 
 /** One line of a project's history. It never changes. */

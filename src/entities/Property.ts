@@ -26,7 +26,12 @@ export const Property = defineEntity({
         lng: optional(z.number()),
         boundary: optional(boundary()),
     },
-    indexes: [['customerId', 'id', 'municipalityId', 'areaHa', 'deleted'], ['municipalityId'], ['erpCode']],
+    indexes: [
+        ['customerId', 'id', 'municipalityId', 'areaHa', 'deleted'],
+        ['municipalityId'],
+        ['lat', 'lng', 'customerId', 'deleted'],
+        ['erpCode'],
+    ],
     writers: FIELD_STAFF,
     derive: property => {
         const place = property.gate ?? property.point ?? (property.boundary && innerPoint(property.boundary));

@@ -1,5 +1,6 @@
 // Every record that is stored and synced.
 export {Attachment} from './Attachment';
+export {Borrower} from './Borrower';
 export {CreditComment} from './CreditComment';
 export {CreditLine} from './CreditLine';
 export {CreditProposal} from './CreditProposal';

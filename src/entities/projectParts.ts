@@ -7,6 +7,7 @@ import {fold} from '../lib/text';
 import {DEFAULT_SACK_KG} from '../rules/units';
 import {calendarDate, cents, flag, id, list, name, optional, percent, season, text} from './core/fields';
 import {MAX_YIELD_KG_HA} from './Crop';
+import {DOSE_UNITS} from './Product';
 
 /** A field that is left empty counts as zero. */
 const orZero = (field: z.ZodNumber) => field.nullish().transform(value => value ?? 0);
@@ -33,7 +34,15 @@ export function loanProblems(terms: LoanTerms | null, at: string): Problem[] {
 
 export const PLAN_ASPECTS = ['land', 'yield', 'price', 'costs', 'dates'] as const;
 
-/** A copy, so that what was submitted stays as it was when the plan changes. */
+export const INSURANCE_KINDS = ['uninsured', 'proagro', 'insurer'] as const;
+
+/** The fields of a copy that were typed over. Updating from the plan keeps them. */
+const typedOver = () => z.array(z.string().max(40)).max(20);
+
+/**
+ * A copy, so that what was submitted stays as it was when the plan changes. Here and in a budget line, a part that
+ * stored projects lack has no default: filling it in would change what was submitted.
+ */
 export const projectCrop = z.object({
     /** The id of the harvest plan that it came from, if it came from one. */
     key: id(),
@@ -52,6 +61,8 @@ export const projectCrop = z.object({
     harvestDate: optional(calendarDate()),
     /** What the plan said when it was copied. Null for a crop that was typed in. */
     planMarks: optional(z.record(z.enum(PLAN_ASPECTS), z.string().max(200))),
+    typed: typedOver().optional(),
+    insurance: z.object({kind: optional(z.enum(INSURANCE_KINDS)), policy: text()}).optional(),
 });
 export type ProjectCrop = z.output<typeof projectCrop>;
 
@@ -70,6 +81,18 @@ export const budgetLine = z.object({
     date: optional(calendarDate()),
     /** Updating from the plan replaces these lines and keeps the others. */
     fromPlan: flag(),
+    /** `of` is the description that it was copied with. */
+    typed: z.object({of: name(), fields: typedOver()}).optional(),
+    /** How an input goes on the land, from which its dose and the date of each outlay follow. */
+    use: z
+        .object({
+            packSize: z.number().positive(),
+            doseUnit: z.enum(DOSE_UNITS),
+            applications: z.int().min(1).max(1000),
+            intervalDays: z.int().min(0).max(3650),
+        })
+        .optional(),
+    equipment: z.object({make: text(80), model: text(80), supplier: text(), code: text(40)}).optional(),
 });
 export type BudgetLine = z.output<typeof budgetLine>;
 

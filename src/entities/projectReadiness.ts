@@ -1,5 +1,4 @@
 import {lineProblems} from '../rules/finance/creditLine';
-import {fromCents} from '../rules/money';
 import {isUsable, matchChecklist} from '../rules/projects/checklist';
 import type {Problem} from '../rules/refusal';
 import type {CalendarDate} from '../rules/dates';
@@ -30,7 +29,7 @@ export function financingProblems(project: Fields, lines: CreditLine[]): Problem
             ownCents + financedCents !== budgetCents && {
                 path: 'ownCents',
                 key: 'projects.errors.sourcesDiffer',
-                params: {sum: fromCents(ownCents + financedCents), budget: fromCents(budgetCents)},
+                params: {sumCents: ownCents + financedCents, budgetCents},
             },
         ...beyondLines,
     ]);

@@ -155,10 +155,10 @@ export const finance = {
         termTooLong: ['A loan can run for {{limit}} months at most.', 'O prazo máximo é de {{limit}} meses.'],
         graceTooLong: ['The grace must be shorter than the term.', 'A carência deve ser menor que o prazo.'],
         wholePeriods: ['Use a multiple of {{months}} months.', 'Use um múltiplo de {{months}} meses.'],
-        aboveCeiling: ['The credit line’s ceiling is {{limit}}.', 'O teto da linha de crédito é {{limit}}.'],
+        aboveCeiling: ['The credit line’s ceiling is {{limitCents}}.', 'O teto da linha de crédito é {{limitCents}}.'],
         aboveShare: [
-            'The credit line finances up to {{share}}% of the budget: {{limit}}.',
-            'A linha financia até {{share}}% do orçamento: {{limit}}.',
+            'The credit line finances up to {{share}}% of the budget: {{limitCents}}.',
+            'A linha financia até {{share}}% do orçamento: {{limitCents}}.',
         ],
         beyondLineTerm: [
             'The credit line allows a term of {{limit}} months at most.',

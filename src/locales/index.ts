@@ -2,7 +2,7 @@ import {createInstance, type ResourceKey} from 'i18next';
 import {memoize} from '../lib/lists';
 import {type Problem, Refusal} from '../rules/refusal';
 import * as areas from './areas';
-import {formatNumber} from './format';
+import {formatMoney, formatNumber} from './format';
 import type {TextKey, TextParams, Texts, Wording} from './keys';
 import {currentLanguage, LANGUAGES} from './language';
 
@@ -30,7 +30,7 @@ void i18n.init({
 /** Most texts have no params, and a look-up in i18next is slow. `translate` takes the language of the moment. */
 const plainTextsIn = memoize((_language: string) => memoize((key: TextKey) => translate(key, {})));
 
-/** A text in the user's language. Numbers among the params are written as that language writes them. */
+/** A text in the user's language, its numbers written as that language does. A param named `…Cents` is money. */
 export function t(key: TextKey, params?: TextParams): string {
     return params ? translate(key, params) : plainTextsIn(currentLanguage())(key);
 }
@@ -43,7 +43,10 @@ function translate(key: TextKey, params: TextParams): string {
         i18n.addResourceBundle(lng, 'translation', {[area]: textsIn(areas[area], LANGUAGES.indexOf(lng))});
     }
     const replace = Object.fromEntries(
-        Object.entries(params).map(([name, value]) => [name, typeof value === 'number' ? formatNumber(value) : value]),
+        Object.entries(params).map(([name, value]) => [
+            name,
+            typeof value !== 'number' ? value : name.endsWith('Cents') ? formatMoney(value) : formatNumber(value),
+        ]),
     );
     return i18n.t(key, {lng, count: params.count as number | undefined, replace});
 }

@@ -345,8 +345,13 @@ export const projects = {
         ],
         explainFunds: ['Say what was not as planned.', 'Diga o que não saiu como previsto.'],
         sourcesDiffer: [
-            'Own and financed funds add up to {{sum}}, but the budget is {{budget}}.',
-            'Os recursos próprios e financiados somam {{sum}}, mas o orçamento é de {{budget}}.',
+            'Own and financed funds add up to {{sumCents}}, but the budget is {{budgetCents}}.',
+            'Os recursos próprios e financiados somam {{sumCents}}, mas o orçamento é de {{budgetCents}}.',
+        ],
+        closed: ['The project is closed, so this stays as it is.', 'O projeto está encerrado, e isto fica como está.'],
+        signedNotRefused: [
+            'The lender has signed the contract, so it did not refuse. Cancel the project instead.',
+            'O financiador assinou o contrato, portanto não recusou. Cancele o projeto.',
         ],
         noContract: ['Record the signed contract first.', 'Registre primeiro o contrato assinado.'],
         notApproved: [
@@ -366,14 +371,17 @@ export const projects = {
             'Este documento foi enviado com “{{title}}” e fica como está. Inclua um novo.',
         ],
         aboveApproved: [
-            'The approved project asks for {{limit}} at most.',
-            'O projeto aprovado pede no máximo {{limit}}.',
+            'The approved project asks for {{limitCents}} at most.',
+            'O projeto aprovado pede no máximo {{limitCents}}.',
         ],
         belowDisbursed: [
-            '{{amount}} has already been disbursed under this contract.',
-            'Já foram liberados {{amount}} neste contrato.',
+            '{{amountCents}} has already been disbursed under this contract.',
+            'Já foram liberados {{amountCents}} neste contrato.',
         ],
-        aboveContract: ['The contract has {{limit}} left to disburse.', 'Restam {{limit}} a liberar neste contrato.'],
+        aboveContract: [
+            'The contract has {{limitCents}} left to disburse.',
+            'Restam {{limitCents}} a liberar neste contrato.',
+        ],
         visitNotMade: ['Make the inspection visit before its report.', 'Faça a visita de vistoria antes do laudo.'],
     },
     gaps: {

@@ -32,10 +32,20 @@ export {
     submittedMilestonesStay,
     submittedAttachmentsStay,
     submittedPapersStay,
+} from './projects';
+export {
+    closedContractStays,
+    closedInspectionStays,
+    closedMilestoneStays,
+    closedEntryStays,
+    closedProjectOnlyRepays,
     contractFitsTheProject,
     entryFitsTheContract,
     inspectionFollowsItsVisit,
-} from './projects';
+    aSignedLoanWasNotRefused,
+    signedContractKeepsItsPast,
+    entryKeepsItsPast,
+} from './projectFollowUp';
 export {
     orderPassesPriceAndCredit,
     paymentIsOfThePast,

@@ -1,22 +1,17 @@
 import {dateAt} from '../../rules/dates';
-import {sumCents} from '../../rules/finance/sum';
-import {fromCents} from '../../rules/money';
-import {hasBeenApproved, hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
+import {hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
 import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
 import {type Change, type CheckLookup, defineCheck, defineDeviceCheck, type Lookup} from '../core/check';
 import {Attachment} from '../Attachment';
 import {CreditLine} from '../CreditLine';
-import {Inspection} from '../Inspection';
 import {Milestone} from '../Milestone';
 import {Project, PROJECT_CONTENT} from '../Project';
 import {contractIdOf, ProjectContract} from '../ProjectContract';
 import {ProjectDocument} from '../ProjectDocument';
-import {ProjectEntry} from '../ProjectEntry';
 import {ProjectEvent} from '../ProjectEvent';
 import {contentGaps, documentGaps, financingProblems} from '../projectReadiness';
-import {Visit} from '../Visit';
 
-const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+export const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
 
 function refuseAll(problems: Problem[]): void {
     if (problems.length > 0) {
@@ -111,15 +106,8 @@ export const financedWorkNeedsAContract = defineDeviceCheck(Project, async ({bef
     }
 });
 
-const projectOf = async ({projectId}: {projectId: string}, lookup: Lookup) =>
+export const projectOf = async ({projectId}: {projectId: string}, lookup: Lookup) =>
     (await lookup.get(Project, projectId)) ?? refuse('errors.missingParent', 'projectId');
-
-/** A loan outlives a cancelled project. */
-async function approvedProjectOf(record: {projectId: string}, lookup: Lookup): Promise<Project> {
-    const project = await projectOf(record, lookup);
-    const isStillOwed = project.stage === 'closed' && !!(await lookup.get(ProjectContract, contractIdOf(project.id)));
-    return hasBeenApproved(project) || isStillOwed ? project : refuse('projects.errors.notApproved');
-}
 
 /** A step that lost to someone else's while offline leaves no line in the history. */
 export const historyTellsWhatHappened = defineCheck(ProjectEvent, async ({actor, before, after}, lookup) => {
@@ -179,53 +167,5 @@ export const submittedPapersStay = defineCheck(ProjectDocument, async (change, l
         if (holder && !ledUpTo(holder, change)) {
             refuse('projects.errors.paperSubmitted', '', {title: holder.title});
         }
-    }
-});
-
-async function disbursedCents(record: {customerId: string; projectId: string; id: string}, lookup: Lookup) {
-    const entries = await lookup.ofCustomer(ProjectEntry, record.customerId);
-    return sumCents(entries, ({id, kind, projectId, amountCents}) =>
-        kind === 'disbursement' && projectId === record.projectId && id !== record.id ? amountCents : 0,
-    );
-}
-
-export const contractFitsTheProject = defineCheck(ProjectContract, async ({before, after}, lookup) => {
-    const project = await approvedProjectOf(after, lookup);
-    if (project.type !== 'financing' || after.id !== contractIdOf(project.id)) {
-        refuse('errors.invalid', 'projectId');
-    }
-    if (after.amountCents > project.financedCents) {
-        refuse('projects.errors.aboveApproved', 'amountCents', {limit: fromCents(project.financedCents)});
-    }
-    if (before?.signedOn && !after.signedOn && project.stage === 'executing') {
-        refuse('projects.errors.contractInUse', after.answer === 'granted' ? 'signedOn' : 'answer');
-    }
-    const disbursed = await disbursedCents(after, lookup);
-    if (disbursed > (after.signedOn ? after.amountCents : 0)) {
-        refuse('projects.errors.belowDisbursed', 'amountCents', {amount: fromCents(disbursed)});
-    }
-});
-
-export const entryFitsTheContract = defineCheck(ProjectEntry, async ({after}, lookup) => {
-    await approvedProjectOf(after, lookup);
-    if (after.kind === 'spending' || after.deleted) {
-        return;
-    }
-    const contract = await lookup.get(ProjectContract, contractIdOf(after.projectId));
-    if (!contract?.signedOn) {
-        refuse('projects.errors.noContract');
-    }
-    const left = contract.amountCents - (await disbursedCents(after, lookup));
-    if (after.kind === 'disbursement' && after.amountCents > left) {
-        refuse('projects.errors.aboveContract', 'amountCents', {limit: fromCents(left)});
-    }
-});
-
-export const inspectionFollowsItsVisit = defineCheck(Inspection, async ({before, after}, lookup) => {
-    await approvedProjectOf(after, lookup);
-    const visit = await lookup.get(Visit, after.visitId);
-    const hasBegun = visit?.status === 'done' || visit?.status === 'in_progress';
-    if (!before && (visit?.projectId !== after.projectId || !hasBegun)) {
-        refuse('projects.errors.visitNotMade');
     }
 });

@@ -1,4 +1,4 @@
-import type {Boundary} from '../../rules/geo';
+import type {Boundary, Vertex} from '../../rules/geo';
 
 /** What a document says. The kit decides where on which page it goes. */
 export interface PdfContent {
@@ -48,6 +48,8 @@ export interface MapBlock {
     kind: 'map';
     /** Drawn in order. A shape is filled green unless it is `plain` (white) or an `outline` (dashed, unfilled). */
     shapes: {boundary: Boundary; label?: string; style?: 'plain' | 'strong' | 'outline'}[];
+    /** Rings whose vertices are marked and numbered from 1, wherever a number has room. */
+    numbered?: Vertex[][];
     points?: {lat: number; lng: number; label?: string}[];
     height?: number;
 }

@@ -2,6 +2,7 @@ import {formatKm} from '../../locales/format';
 import {fitProjection, innerPoint, offsetByKm, scaleBar, toLatLng, verticesOf} from '../../rules/geo';
 import {type Ring, toMultiPolygon} from '../../rules/geo/shapes';
 import type {MapBlock} from './content';
+import {numberVertices} from './vertices';
 import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
 
 const PADDING = 18;
@@ -72,7 +73,7 @@ function labeller(canvas: Canvas) {
     };
 }
 
-export function drawMap(canvas: Canvas, {shapes, points = [], height = 240}: MapBlock): void {
+export function drawMap(canvas: Canvas, {shapes, points = [], numbered = [], height = 240}: MapBlock): void {
     const reach = shapes.length === 0 ? AROUND_POINT_KM : 0;
     const extent = [
         ...shapes.flatMap(shape => verticesOf(shape.boundary).map(toLatLng)),
@@ -94,6 +95,7 @@ export function drawMap(canvas: Canvas, {shapes, points = [], height = 240}: Map
         // Holes stay unfilled only when they run against their outline, as they do in GeoJSON.
         canvas.trace(toMultiPolygon(boundary).coordinates.flat().map(placeRing), PAINTS[style], true);
     }
+    numberVertices(canvas, numbered.map(placeRing));
     const label = labeller(canvas);
     shapes.forEach(shape => shape.label && label(shape.label, place(innerPoint(shape.boundary))));
     for (const point of points) {

@@ -1,5 +1,5 @@
 import {addMonths, type CalendarDate} from '../dates';
-import {type Cents, fromCents, multiplyCents} from '../money';
+import {type Cents, multiplyCents} from '../money';
 import type {Problem} from '../refusal';
 import type {LoanTerms} from './loan';
 
@@ -33,7 +33,7 @@ export function lineProblems(
         financedCents > most && {
             path: 'financedCents',
             key: most === line.ceilingCents ? 'finance.errors.aboveCeiling' : 'finance.errors.aboveShare',
-            params: {limit: fromCents(most), share: line.maxSharePct},
+            params: {limitCents: most, share: line.maxSharePct},
         },
         isTooLong && {
             path: `${at}.${isSingle ? 'dueDate' : 'termMonths'}`,

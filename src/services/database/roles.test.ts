@@ -170,7 +170,7 @@ const SCOPES = {
         ...[E.HarvestPlan, E.YieldEstimate, E.StageSighting],
         ...[E.SalesOrder, E.ProductionReceipt, E.CreditProposal, E.CreditComment],
         ...[E.Project, E.ProjectContract, E.ProjectDocument, E.ProjectEntry, E.ProjectEvent, E.Milestone, E.Inspection],
-        E.SubmittedLand,
+        ...[E.SubmittedLand, E.Borrower],
     ],
     'her own': [E.Trip, E.WorkProfile, E.DayRoute, E.ReviewEntry],
     all: [

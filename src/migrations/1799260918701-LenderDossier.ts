@@ -1,0 +1,25 @@
+import {forwardMigration} from './forward';
+
+export const LenderDossier1799260918701 = forwardMigration('LenderDossier1799260918701', [
+    `CREATE TABLE "borrower" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "customerId" text, "civilStatus" text, "spouseName" text, "spouseTaxId" text, "bank" text, "branch" text, "account" text, "familyRegister" text, "familyRegisterUntil" text, "fiscalModules" real, "farmIncomeCents" integer, "otherIncomeCents" integer, "assets" text, "debts" text, PRIMARY KEY ("id"))`,
+    `ALTER TABLE "creditLine" ADD COLUMN "maxIncomeCents" integer`,
+    `ALTER TABLE "creditLine" ADD COLUMN "minFarmSharePct" real`,
+    `ALTER TABLE "creditLine" ADD COLUMN "maxFiscalModules" real`,
+    `ALTER TABLE "creditLine" ADD COLUMN "needsFamilyRegister" integer DEFAULT 0`,
+    `ALTER TABLE "creditLine" ADD COLUMN "seasonCeilingCents" integer`,
+    `ALTER TABLE "creditLine" ADD COLUMN "source" text DEFAULT ''`,
+    `ALTER TABLE "project" ADD COLUMN "asks" text DEFAULT '[]'`,
+    `ALTER TABLE "project" ADD COLUMN "maxPoints" integer DEFAULT 100`,
+    `ALTER TABLE "project" ADD COLUMN "liability" text DEFAULT '{"kind":"ART","number":""}'`,
+    `ALTER TABLE "project" ADD COLUMN "guarantors" text DEFAULT '[]'`,
+    `ALTER TABLE "project" ADD COLUMN "pledges" text DEFAULT '[]'`,
+    `ALTER TABLE "project" ADD COLUMN "dossier" text`,
+    `ALTER TABLE "projectContract" ADD COLUMN "corrections" text DEFAULT '[]'`,
+    `ALTER TABLE "projectEntry" ADD COLUMN "corrections" text DEFAULT '[]'`,
+    `ALTER TABLE "projectEvent" ADD COLUMN "content" text`,
+    `ALTER TABLE "projectTemplate" ADD COLUMN "asks" text DEFAULT '[]'`,
+    `ALTER TABLE "projectTemplate" ADD COLUMN "maxPoints" integer DEFAULT 100`,
+    `CREATE INDEX "borrower_customerId" ON "borrower" ("customerId")`,
+    `CREATE INDEX "property_lat_lng_customerId_deleted" ON "property" ("lat", "lng", "customerId", "deleted")`,
+    `CREATE INDEX "borrower_unsent" ON "borrower" ("syncState") WHERE syncState <> 'synced'`,
+]);
