@@ -9,13 +9,20 @@ const fontPaths: Plugin = {
     load: id => (/\.(ttf|woff)$/.test(id) ? `export default ${JSON.stringify(id)}` : null),
 };
 
+/** `--mode old-sqlite` gives devices the SQLite of the oldest supported Android. The server keeps its own. */
+const oldSqlite: Plugin = {
+    name: 'old-sqlite',
+    transform: (code, id) =>
+        id.endsWith('device/database/index.node.ts') ? code.replace('better-sqlite3', '/testing/phone/oldSqlite') : null,
+};
+
 export default defineConfig(({mode}) => ({
     cacheDir: '.cache/vitest',
     test: {
         projects: [
             {
                 resolve,
-                plugins: [fontPaths],
+                plugins: [fontPaths, mode === 'old-sqlite' && oldSqlite],
                 test: {
                     name: 'node',
                     include: ['{src,server,scripts,soak}/**/*.test.ts'],

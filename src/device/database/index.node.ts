@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 import {rmSync} from 'node:fs';
-import {assertRunsOnAndroid} from './oldSqlite.node';
 import {scratchPath} from '../files/scratch.node';
+import {withPlainNames} from './columnNames';
 import type {Engine, Row} from './engine';
 
 /** Lets tests and benchmarks see each statement. */
@@ -15,11 +15,10 @@ export async function openDatabase(name: string, _isThrowaway = false): Promise<
         run(sql, params) {
             statementWatchers.forEach(watch => watch(sql, params));
             if (last?.source !== sql) {
-                assertRunsOnAndroid(sql);
                 last = database.prepare(sql);
             }
             if (last.reader) {
-                return last.all(params) as Row[];
+                return withPlainNames(last.all(params) as Row[]);
             }
             last.run(params);
             return [];

@@ -1,4 +1,5 @@
 import SQLite from 'react-native-sqlite-storage';
+import {withPlainNames} from './columnNames';
 import type {Engine, Row, SqlValue} from './engine';
 
 /** Outside a transaction the library answers with the result alone, which its published types do not say. */
@@ -24,7 +25,7 @@ export async function openDatabase(name: string, _isThrowaway = false): Promise<
                 execute(
                     sql,
                     params,
-                    ({rows}) => done(rows.raw()),
+                    ({rows}) => done(withPlainNames(rows.raw())),
                     ({message}) => fail(new Error(message)),
                 ),
             ),
