@@ -74,7 +74,10 @@ module.exports = class OldDatabase {
             });
         const run = params => {
             all(params);
-            return {changes: sqlite.changes(this.connection), lastInsertRowid: sqlite.last_insert_rowid(this.connection)};
+            return {
+                changes: sqlite.changes(this.connection),
+                lastInsertRowid: sqlite.last_insert_rowid(this.connection),
+            };
         };
         return {source, reader: width > 0, all, run};
     }

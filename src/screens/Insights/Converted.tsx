@@ -4,9 +4,11 @@ import {Screen} from '../../components/page/Screen';
 import {usePages} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
+import {seasonOf} from '../../rules/seasons';
 import {listConverted} from '../../services/insights/glance';
+import {today} from '../../services/session/clock';
 
-export default function Converted({season}: {season: string}) {
+export default function Converted({season = seasonOf(today())}: {season?: string}) {
     const {go} = useNavigator();
     return (
         <Screen title={t('evaluation.glance.converted')} subtitle={season} body="fill">

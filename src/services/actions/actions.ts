@@ -32,7 +32,7 @@ function findActions(condition: Sql, page?: Page): Promise<ActionRow[]> {
     return db.decoded(
         TacticalAction,
         sql`SELECT a.*, CASE a.goal WHEN 'visits' THEN ${count('visits')} ELSE ${count('orders')} END AS progress
-            FROM ${TacticalAction} a WHERE ${condition} ORDER BY a.closed, a.deadline, a.id ${page && paged(page)}`,
+            FROM ${TacticalAction} a WHERE ${condition} ORDER BY a.closed, a.deadline, a.id ${paged(page)}`,
     );
 }
 

@@ -13,7 +13,7 @@ export interface Page {
 /** For an export. */
 export const EVERY_ROW: Page = {limit: -1, offset: 0};
 
-export const paged = ({limit, offset}: Page): Sql => sql`LIMIT ${limit} OFFSET ${offset}`;
+export const paged = ({limit, offset}: Page = EVERY_ROW): Sql => sql`LIMIT ${limit} OFFSET ${offset}`;
 
 /** The one way to read. Every query carries the actor's scope. */
 export interface Reader {

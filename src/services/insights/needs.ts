@@ -121,7 +121,7 @@ function ranked(columns: Sql, needs: Sql, today: CalendarDate, page?: Page): Sql
     return sql`SELECT ${columns}, n.customerId || n.season || n.productId AS id, ${neededBy} AS neededBy FROM ${needs}
         ORDER BY n.gap = 0, n.lastDate < ${today},
             n.gapCents / (1 + max(0, julianday(neededBy) - julianday(${today})) / ${HALF_VALUE_DAYS}) DESC, id
-        ${page && paged(page)}`;
+        ${paged(page)}`;
 }
 
 export function listNeeds(query: NeedQuery, page?: Page): Promise<Need[]> {

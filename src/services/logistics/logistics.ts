@@ -23,7 +23,7 @@ const namedLoads = sql`SELECT l.*, (SELECT name FROM ${Crop} WHERE id = l.cropId
 
 export function listLoads({status}: {status?: Load['status']}, page?: Page): Promise<LoadRow[]> {
     return db.rows(sql`${namedLoads} WHERE ${allOf(status && sql`l.status = ${status}`)}
-        ORDER BY l.date DESC, l.createdAt DESC ${page && paged(page)}`);
+        ORDER BY l.date DESC, l.createdAt DESC ${paged(page)}`);
 }
 
 export function listNextLoads(): Promise<LoadRow[]> {

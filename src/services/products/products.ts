@@ -16,5 +16,5 @@ export function listProducts({search = '', category, onlyActive}: ProductFilter,
         onlyActive && sql`active = 1`,
         sql`((${allOf(...words.map(word => contains('sortName', word)))}) OR erpCode IN ${codeSpellings(search)})`,
     );
-    return db.find(Product, sql`${condition} ORDER BY sortName, id ${page && paged(page)}`);
+    return db.find(Product, sql`${condition} ORDER BY sortName, id ${paged(page)}`);
 }

@@ -40,8 +40,6 @@ export async function listDocuments<E extends Entity>(
     return db.decoded(
         entity,
         sql`SELECT d.*, (SELECT name FROM ${Customer} WHERE id = d.customerId) AS customerName
-            FROM ${entity} d WHERE ${where} ORDER BY d.date DESC, d.createdAt DESC, d.customerId DESC ${
-            page && paged(page)
-        }`,
+            FROM ${entity} d WHERE ${where} ORDER BY d.date DESC, d.createdAt DESC, d.customerId DESC ${paged(page)}`,
     );
 }

@@ -18,7 +18,7 @@ export function listTrips({status, agentId}: TripFilter, page?: Page): Promise<T
     return db.rows(sql`SELECT t.id, t.date, t.purpose, t.status, t.startOdo, t.endOdo, t.km, t.kmRateCents,
             t.reimbursementCents, t.syncState, (SELECT name FROM ${User} WHERE id = t.agentId) AS agentName
         FROM ${Trip} t WHERE ${allOf(status && sql`t.status = ${status}`, agentId && sql`t.agentId = ${agentId}`)}
-        ORDER BY t.date DESC, t.createdAt DESC ${page && paged(page)}`);
+        ORDER BY t.date DESC, t.createdAt DESC ${paged(page)}`);
 }
 
 export async function readTrip(id: string) {
