@@ -5,14 +5,16 @@ import {id, name, ref} from './core/fields';
 
 export const MAX_INPUT_LINES = 60;
 
+export const ONE_APPLICATION = {applications: 1, day: 0, intervalDays: 14};
+
 export const inputFields = {
     productId: id(),
     /** In the product's dose unit, for one application. */
     doseHa: z.number().positive().max(1_000_000),
-    applications: z.int().min(1).max(20).default(1),
+    applications: z.int().min(1).max(20).default(ONE_APPLICATION.applications),
     /** The first application, in days after planting; negative before it. */
-    day: z.int().min(-180).max(1095).default(0),
-    intervalDays: z.int().min(1).max(365).default(14),
+    day: z.int().min(-180).max(1095).default(ONE_APPLICATION.day),
+    intervalDays: z.int().min(1).max(365).default(ONE_APPLICATION.intervalDays),
 };
 
 /** A crop's usual recipe of inputs. A plan takes a copy of it, so changing a package changes no plan. */

@@ -6,6 +6,7 @@ export {boundaries} from './boundaries';
 export {common} from './common';
 export {credit} from './credit';
 export {crops} from './crops';
+export {cultivars} from './cultivars';
 export {customers} from './customers';
 export {doubts} from './doubts';
 export {errors} from './errors';

@@ -85,15 +85,14 @@ export const harvest = {
             'Últimas {{count}} colheitas nestes talhões: {{yield}}',
         ],
     },
-    unusual: {
-        title: ['Is this yield right?', 'Esta produtividade está certa?'],
-        message: [
-            '{{typed}} is far from the usual {{usual}} for {{crop}}. Were sacks and kg mixed up?',
-            '{{typed}} está muito longe do usual para {{crop}}, que é {{usual}}. Sacas e kg foram trocados?',
-        ],
-        yes: ['It is right', 'Está certa'],
-        no: ['Correct it', 'Corrigir'],
-    },
+    unusualYield: [
+        '{{typed}} is far from the usual {{usual}} for {{crop}}. Were sacks and kg mixed up?',
+        '{{typed}} está muito longe do usual para {{crop}}, que é {{usual}}. Sacas e kg foram trocados?',
+    ],
+    anotherCrop: [
+        'The old crop’s price, inputs, seed, stages and yield revisions will be dropped. Check the yield.',
+        'Preço, insumos, semente, estádios e revisões de produtividade da cultura anterior serão descartados. Confira a produtividade.',
+    ],
     steps: {
         planting: ['Record the planting', 'Registrar o plantio'],
         harvest: ['Record the harvest', 'Registrar a colheita'],
@@ -101,6 +100,14 @@ export const harvest = {
         plantedOn: ['Planted on', 'Plantado em'],
         harvestedOn: ['Harvested on', 'Colhido em'],
         harvestedTotal: ['Total harvested', 'Total colhido'],
+        correctHarvest: ['Correct the harvest', 'Corrigir a colheita'],
+        byPlot: ['The plots were weighed apart', 'Os talhões foram pesados em separado'],
+        erasesTotal: [
+            'The harvested total, {{total}}, will be erased. To change it, use “Correct the harvest”.',
+            'O total colhido, {{total}}, será apagado. Para alterá-lo, use “Corrigir a colheita”.',
+        ],
+        takeBack: ['Take it back', 'Sim, desfazer'],
+        takenBack: ['Taken back', 'Registro desfeito'],
         lossHint: [
             'The land becomes free. For a partial loss, revise the yield instead.',
             'A área fica livre. Em perda parcial, revise a produtividade.',
@@ -230,6 +237,8 @@ export const harvest = {
         cost: ['Total cost', 'Custo total'],
         revenue: ['Revenue', 'Receita'],
         margin: ['Margin', 'Margem'],
+        inputsInSacks: ['Inputs, in grain', 'Insumos, em produto'],
+        sacksOf: ['{{cost}} of a yield of {{yield}}', '{{cost}} de uma produtividade de {{yield}}'],
         breakEvenYield: ['Break-even yield', 'Produtividade de equilíbrio'],
         breakEvenPrice: ['Break-even price', 'Preço de equilíbrio'],
         grid: ['Margin by yield and price', 'Margem por produtividade e preço'],
@@ -273,6 +282,14 @@ export const harvest = {
         by: {crop: ['By crop', 'Por cultura'], stage: ['By stage', 'Por estádio']},
         sown: ['sown', 'semeado'],
         cut: ['Only the {{count}} largest plans are drawn.', 'Só os {{count}} maiores planos aparecem.'],
+        unplaced_one: [
+            '{{count}} plan is not drawn: its property has no position.',
+            '{{count}} plano não aparece: a propriedade não tem localização.',
+        ],
+        unplaced_other: [
+            '{{count}} plans are not drawn: their properties have no position.',
+            '{{count}} planos não aparecem: as propriedades não têm localização.',
+        ],
         empty: ['Nothing to draw on this day', 'Nada para mostrar neste dia'],
         emptyHint: [
             'Choose another date, or give the properties a point or a boundary.',
@@ -289,8 +306,6 @@ export const harvest = {
         demand: ['Export the input demand', 'Exportar a demanda de insumos'],
         firstKg: ['First estimate (kg)', 'Primeira estimativa (kg)'],
         currentKg: ['Current total (kg)', 'Total atual (kg)'],
-        actualStart: ['Actual start', 'Início real'],
-        actualEnd: ['Actual end', 'Fim real'],
         salesUnit: ['Sold as', 'Unidade de venda'],
     },
     pdf: {
@@ -345,8 +360,8 @@ export const harvest = {
         confirm_other: ['Copy {{count}} plans, on {{area}}?', 'Copiar {{count}} planos, em {{area}}?'],
         yes: ['Copy', 'Copiar'],
         nothing: ['No plan can be copied', 'Nenhum plano pode ser copiado'],
-        leftOutFor_one: ['{{count}} left out: {{reason}}', '{{count}} não copiado: {{reason}}'],
-        leftOutFor_other: ['{{count}} left out: {{reason}}', '{{count}} não copiados: {{reason}}'],
+        leftOutFor_one: ['{{count}} left out: {{reason}}', '{{count}} de fora: {{reason}}'],
+        leftOutFor_other: ['{{count}} left out: {{reason}}', '{{count}} de fora: {{reason}}'],
         byChoice: ['Your choice.', 'Escolha sua.'],
         noRoom: ['Not enough free land.', 'Não há área livre suficiente.'],
         alreadyPlanned: ['Already planned for this season.', 'Já está planejado nesta safra.'],
@@ -371,6 +386,14 @@ export const harvest = {
         nextCropStuck: [
             'The next crop cannot be put off. {{reason}}',
             'Não é possível adiar a próxima cultura. {{reason}}',
+        ],
+        plotNameTaken: [
+            'This property already has a plot of that name.',
+            'Esta propriedade já tem um talhão com esse nome.',
+        ],
+        productIsDosed: [
+            'Plans or packages hold doses of this product, so its unit and pack cannot change. Add the new pack as another product.',
+            'Há planos ou pacotes com doses deste produto; a unidade e a embalagem não podem mudar. Cadastre a nova embalagem como outro produto.',
         ],
         foreignPlot: ['Choose plots of this property.', 'Escolha talhões desta propriedade.'],
         perennialTwice: [

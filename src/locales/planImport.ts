@@ -16,6 +16,32 @@ export const planImport = {
         'A yield of {{value}} kg/ha is far from the usual {{usual}} for {{crop}}. Is it in another unit?',
         'A produtividade de {{value}} kg/ha está longe da usual para {{crop}} ({{usual}}). Ela está em outra unidade?',
     ],
+    fewPlants: [
+        '{{value}} plants a hectare is very few. Is it in thousands, or per metre?',
+        '{{value}} plantas por hectare é muito pouco. Está em milhares, ou por metro?',
+    ],
+    unknownPackage: ['{{crop}} has no package named “{{name}}”.', '{{crop}} não tem pacote com o nome “{{name}}”.'],
+    twinPlots: [
+        'Two plots of this property are named “{{name}}”. Rename one of them.',
+        'Dois talhões desta propriedade se chamam “{{name}}”. Renomeie um deles.',
+    ],
+    keptDates: [
+        'Dates that a recorded planting or harvest has moved are kept, though the sheet gives others.',
+        'As datas alteradas por um plantio ou colheita já registrados são mantidas, embora a planilha traga outras.',
+    ],
+    lookalikes: {
+        title: ['Rows that resemble a stored plan', 'Linhas parecidas com um plano existente'],
+        why: [
+            'Row {{row}} may revise a plan that is here, or be another field. Check what will be replaced.',
+            'A linha {{row}} pode ser a revisão de um plano existente ou outra lavoura. Confira o que será substituído.',
+        ],
+        bySize: [
+            'Revise it if the areas are close, or do not both fit',
+            'Revisar se as áreas forem próximas ou não couberem juntas',
+        ],
+        revised: ['Always revise it', 'Sempre revisar'],
+        added: ['Add them as other fields', 'Incluir como outras lavouras'],
+    },
     severalPlots: [
         'This plan covers several plots. Change its area in the plan itself.',
         'Este plano cobre vários talhões. Altere a área no próprio plano.',

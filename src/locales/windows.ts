@@ -9,8 +9,8 @@ export const windows = {
     ],
     import: ['Import ZARC table', 'Importar tabela do ZARC'],
     importHint: [
-        'A ZARC risk table as CSV or XLSX: crop, state, municipality, group, soil, and the ten-day periods dec1 to dec36.',
-        'Uma tábua de risco do ZARC em CSV ou XLSX: cultura, UF, município, grupo, solo e os decêndios dec1 a dec36.',
+        'The ministry’s ZARC risk table as it is published (CSV), of which your municipalities and crops are kept; or a smaller table of your own, with the ten-day periods dec1 to dec36.',
+        'A tábua de risco do ZARC como o ministério publica (CSV), da qual ficam os seus municípios e culturas; ou uma tabela menor, sua, com os decêndios dec1 a dec36.',
     ],
     new: ['New window', 'Nova janela'],
     edit: ['Planting window', 'Janela de plantio'],
@@ -27,6 +27,7 @@ export const windows = {
     },
     water: ['Irrigation', 'Irrigação'],
     waters: {rainfed: ['Rainfed', 'Sequeiro'], irrigated: ['Irrigated', 'Irrigado']},
+    managementLevel: ['Management level', 'Nível de manejo'],
     any: ['Any', 'Qualquer'],
     notKnown: ['Not known', 'Não informado'],
     periods: ['Risk by ten-day period', 'Risco por decêndio'],
@@ -45,6 +46,7 @@ export const windows = {
         cultivarGroup: ['cultivar group', 'grupo da cultivar'],
         soil: ['soil class', 'classe de solo'],
         water: ['irrigation', 'irrigação'],
+        managementLevel: ['management level', 'nível de manejo'],
         variant: ['climate or management', 'clima ou manejo'],
     },
     inside: ['Inside the planting window: {{risk}}% risk.', 'Dentro da janela de plantio: risco de {{risk}}%.'],
@@ -62,6 +64,16 @@ export const windows = {
         'Planting window not checked: there is none for this crop in {{town}}.',
         'Janela de plantio não conferida: não há nenhuma para esta cultura em {{town}}.',
     ],
+    only: {
+        second: [
+            'Planting window not checked: {{town}} has windows for this only as a second crop. If it is one, tick “Second crop of the season”.',
+            'Janela de plantio não conferida: {{town}} só tem janelas de segunda safra para esta cultura. Se for o caso, marque “Segunda safra”.',
+        ],
+        first: [
+            'Planting window not checked: {{town}} has windows for this only as a first crop.',
+            'Janela de plantio não conferida: {{town}} só tem janelas de primeira safra para esta cultura.',
+        ],
+    },
     noRow: [
         'Planting window not checked: none for {{town}} matches the plan’s {{keys}}.',
         'Janela de plantio não conferida: nenhuma de {{town}} corresponde ao plano em {{keys}}.',
@@ -72,6 +84,30 @@ export const windows = {
         'Já existe uma janela para esta cultura, município e caso. Edite-a.',
     ],
     unknownCrop: ['“{{name}}” is not in the crop catalogue.', '“{{name}}” não está no catálogo de culturas.'],
+    unknownColumn: [
+        'The column “{{column}}” is not understood, and it may tell one window from another. Match it under Columns, or delete it from the file.',
+        'A coluna “{{column}}” não foi reconhecida e pode distinguir uma janela de outra. Associe-a em Colunas ou exclua-a do arquivo.',
+    ],
+    unknownKey: [
+        'Nothing can be imported, because a key in row {{row}} is not understood. {{message}}',
+        'Nada pode ser importado, pois um código da linha {{row}} não foi reconhecido. {{message}}',
+    ],
+    notATable: [
+        'This file has no columns for the crop and the municipality, so it is not a ZARC table.',
+        'Este arquivo não tem colunas de cultura e município; não é uma tabela do ZARC.',
+    ],
+    noTowns: [
+        'Give your properties their municipalities first: only those are kept from a table this large.',
+        'Informe antes o município das propriedades: de uma tabela deste tamanho, só eles são aproveitados.',
+    ],
+    otherTowns: [
+        'Rows left out, of municipalities where you have no property: {{count}}',
+        'Linhas ignoradas, de municípios onde você não tem propriedades: {{count}}',
+    ],
+    otherCrops: [
+        'Crops left out, as they are not in use here ({{count}}): {{names}}',
+        'Culturas ignoradas, por não estarem em uso aqui ({{count}}): {{names}}',
+    ],
     contradicts: [
         'Row {{row}} gives other risks for the same case.',
         'A linha {{row}} traz outros riscos para o mesmo caso.',

@@ -4,3 +4,4 @@ export * from './1799227468004-CoveringIndexes';
 export * from './1799260760809-SoilAndCultivars';
 export * from './1799260605395-ErpExchange';
 export * from './1799260918701-LenderDossier';
+export * from './1799261125928-PacksByGrower';

@@ -1,7 +1,8 @@
 import {Crop} from '../../../src/entities';
 import {expectedKgOf} from '../../../src/rules/harvest/plan';
 import {db} from '../../../src/services/database';
-import {cropFinder, planImporter, planOf} from '../../../src/services/importing/plans';
+import {cropFinder, planOf} from '../../../src/services/importing/planEntries';
+import {planImporter} from '../../../src/services/importing/plans';
 import type {Inspector} from '../main';
 import {inspectSheet, openScratchOrganization} from '../sheet';
 

@@ -1,4 +1,5 @@
 import {useFormContext, useWatch} from 'react-hook-form';
+import {ONE_APPLICATION} from '../../entities/InputPackage';
 import {Product} from '../../entities/Product';
 import {t} from '../../locales';
 import {FieldRow, MoneyField, NumberField} from '../form';
@@ -6,7 +7,7 @@ import {ProductField} from '../products/ProductField';
 import {useRecord} from '../../hooks/useRead';
 import {RepeatedFields} from './RepeatedFields';
 
-const BLANK_LINE = {productId: null, doseHa: null, applications: 1, day: 0, intervalDays: 14};
+const BLANK_LINE = {productId: null, doseHa: null, ...ONE_APPLICATION};
 
 function InputLine({path, isPriced}: {path(field: string): string; isPriced?: boolean}) {
     const {setValue} = useFormContext();

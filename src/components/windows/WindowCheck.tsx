@@ -52,7 +52,12 @@ function Verdict(planting: Planting) {
             <Banner tone="neutral" action={mayWrite(PlantingWindow, role) && seeWindows}>
                 {verdict.unmatched.length > 0
                     ? t('windows.noRow', {town, keys: keyNames(verdict.unmatched)})
-                    : t('windows.noTable', {town})}
+                    : t(
+                          verdict.isOfOtherCycle
+                              ? `windows.only.${planting.secondCrop ? 'first' : 'second'}`
+                              : 'windows.noTable',
+                          {town},
+                      )}
             </Banner>
         );
     }
@@ -84,11 +89,14 @@ export function WindowCheck({
     cultivarGroup,
     soil,
     water,
+    managementLevel,
+    plots,
 }: {[Key in keyof Planting]?: Planting[Key] | null}) {
     const date = calendarDate().safeParse(plantDate).data;
     return cropId && propertyId && date ? (
         <Verdict
-            {...{cropId, propertyId, season, cultivarGroup, soil, water}}
+            {...{cropId, propertyId, season, cultivarGroup, soil, water, managementLevel}}
+            plots={plots?.map(({plotId}) => ({plotId}))}
             plantDate={date}
             secondCrop={!!secondCrop}
         />

@@ -1,29 +1,39 @@
 import {t} from '../../locales';
-import {CULTIVAR_GROUPS, SOIL_CLASSES, WATER_REGIMES} from '../../rules/harvest/plantingWindows';
+import {CULTIVAR_GROUPS, MANAGEMENT_LEVELS, SOIL_CLASSES, WATER_REGIMES} from '../../rules/harvest/plantingWindows';
 import {soilName} from '../../services/windows/windowWords';
 import {FieldRow, SelectField} from '../form';
 
-/** The form's `cultivarGroup`, `soil` and `water`. */
-export function WindowKeyFields({noneLabel = t('windows.notKnown')}: {noneLabel?: string}) {
+interface Props {
+    noneLabel?: string;
+}
+
+export function CultivarGroupField({noneLabel = t('windows.notKnown')}: Props) {
+    const options = CULTIVAR_GROUPS.map(group => ({value: group, label: t('windows.group', {group})}));
+    return <SelectField name="cultivarGroup" label={t('windows.cultivarGroup')} {...{noneLabel, options}} />;
+}
+
+export function SoilClassField({noneLabel = t('windows.notKnown')}: Props) {
+    const options = SOIL_CLASSES.map(soil => ({value: soil, label: soilName(soil)}));
+    return <SelectField name="soil" label={t('windows.soil')} {...{noneLabel, options}} />;
+}
+
+/** The form's `cultivarGroup`, `soil`, `water` and `managementLevel`. */
+export function WindowKeyFields({noneLabel = t('windows.notKnown')}: Props) {
     return (
         <FieldRow>
-            <SelectField
-                name="cultivarGroup"
-                label={t('windows.cultivarGroup')}
-                noneLabel={noneLabel}
-                options={CULTIVAR_GROUPS.map(group => ({value: group, label: t('windows.group', {group})}))}
-            />
-            <SelectField
-                name="soil"
-                label={t('windows.soil')}
-                noneLabel={noneLabel}
-                options={SOIL_CLASSES.map(soil => ({value: soil, label: soilName(soil)}))}
-            />
+            <CultivarGroupField noneLabel={noneLabel} />
+            <SoilClassField noneLabel={noneLabel} />
             <SelectField
                 name="water"
                 label={t('windows.water')}
                 noneLabel={noneLabel}
                 options={WATER_REGIMES.map(water => ({value: water, label: t(`windows.waters.${water}`)}))}
+            />
+            <SelectField
+                name="managementLevel"
+                label={t('windows.managementLevel')}
+                noneLabel={noneLabel}
+                options={MANAGEMENT_LEVELS.map(level => ({value: level, label: level}))}
             />
         </FieldRow>
     );

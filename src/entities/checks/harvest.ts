@@ -6,7 +6,9 @@ import {fold} from '../../lib/text';
 import {defineCheck, defineDeviceCheck, defineRemovalCheck, type Lookup} from '../core/check';
 import {Crop} from '../Crop';
 import {HarvestPlan} from '../HarvestPlan';
+import {InputPackage} from '../InputPackage';
 import {Plot} from '../Plot';
+import {Product} from '../Product';
 import {ProductionReceipt} from '../ProductionReceipt';
 import {Property, propertyAreaHa} from '../Property';
 import {StageSighting} from '../StageSighting';
@@ -138,5 +140,18 @@ export const deliveredPlanStays = defineCheck(HarvestPlan, async ({before, after
         if (receipts.some(({planId, cropId}) => planId === after.id && (after.deleted || cropId !== after.cropId))) {
             refuse('harvest.errors.hasReceipts', after.deleted ? '' : 'cropId');
         }
+    }
+});
+
+/** Doses are stored in the product's unit, and what was ordered against them is counted in its packs. */
+export const dosedProductKeepsItsPack = defineCheck(Product, async ({before, after}, lookup) => {
+    const changed = before && (['doseUnit', 'packSize'] as const).find(field => before[field] !== after[field]);
+    const doses = (lines: {productId: string}[]) => lines.some(line => line.productId === after.id);
+    if (
+        changed &&
+        ((await lookup.all(InputPackage)).some(({lines}) => doses(lines)) ||
+            (await lookup.all(HarvestPlan)).some(({inputs}) => doses(inputs)))
+    ) {
+        refuse('harvest.errors.productIsDosed', changed);
     }
 });

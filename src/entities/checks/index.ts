@@ -18,7 +18,9 @@ export {
     cropNameIsUnique,
     plannedPropertyStays,
     deliveredPlanStays,
+    dosedProductKeepsItsPack,
 } from './harvest';
+export {analysisIsOfItsLand, analysedPlotStays, analysedPropertyStays} from './soil';
 export {propertyToVisitStays, plannedPlotStays} from './properties';
 export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './visitPlanning';
 export {

@@ -57,7 +57,7 @@ export const joinedAt = (cells: Cell[], places: Place[], joint: string) =>
 /** Sorts the rows under the header into data and layout. A row of units gives its units to the columns. */
 export function bodyOf(sheet: Worksheet, header: Header, used: [string, Column][]): {lines: Line[]; skipped: number[]} {
     const filled = sheet.rows
-        .map((cells, index) => ({line: index + 1, cells}))
+        .map((cells, index) => ({line: sheet.lines?.[index] ?? index + 1, cells}))
         .filter(({line, cells}) => line > header.row + 1 && !cells.every(isBlank));
     const holdsOnly = ({cells}: Line, kinds: Column['kind'][]) =>
         used.every(([name, {kind}]) => kinds.includes(kind) || !cellAt(cells, header.places[name]));

@@ -134,3 +134,12 @@ export const yieldColumn = measureColumn<YieldUnit, (sackKg: number) => number>(
         return sackKg => toStored(amount, (Number(mass) || kgPer(mass, sackKg)) / HA_PER[area]);
     },
 });
+
+/** A weight in any unit. It gives kg once it is told the weight of the crop's sack. */
+export const massColumn = measureColumn<MassUnit, (sackKg: number) => number>({
+    units: [...MASS_UNITS],
+    label: unit => t(`common.units.${unit}`),
+    parse: text => MASS_WORDS.find(([pattern]) => pattern.test(plainWords(text)))?.[1],
+    assume: () => ({unit: currentRegion().massUnit, why: t('sheets.why.organizationUnit'), guessed: true}),
+    value: (amount, unit) => sackKg => toStored(amount, kgPer(unit, sackKg)),
+});

@@ -23,6 +23,8 @@ export type SheetRow<C extends Columns> = ValuesOf<C> & {line: number};
 export interface RowProblem {
     line: number;
     message: string;
+    /** Set when one cell is at fault. */
+    column?: string;
 }
 
 export interface Table<C extends Columns> {
@@ -198,7 +200,11 @@ export async function readTable<C extends Columns>(
                 if (!(error instanceof Refusal)) {
                     throw error;
                 }
-                table.problems.push({line, message: `${reader.title}: ${describeProblem(error.problems[0])}`});
+                table.problems.push({
+                    line,
+                    column: reader.name,
+                    message: `${reader.title}: ${describeProblem(error.problems[0])}`,
+                });
             }
         }
         if (table.problems.length === problemsBefore) {

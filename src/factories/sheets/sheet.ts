@@ -8,6 +8,8 @@ export type Merge = Record<'startRow' | 'endRow' | 'startCol' | 'endCol', number
 export interface Worksheet {
     name: string;
     rows: Cell[][];
+    /** Each row's number in the file, where some were left out. */
+    lines?: number[];
     /** Set when the sheet came from a text file. */
     separator?: string;
     /** Set when that file is not Unicode, and so cannot say how its letters are stored. */

@@ -26,6 +26,9 @@ export interface Span {
 /** Winter crops are planted before their season's July, and second crops are harvested after its June. */
 const MAX_DAYS_OUTSIDE_SEASON = 365;
 
+/** Two areas may be one field, measured or planned again, while the smaller is this much of the larger. */
+export const SAME_FIELD_SHARE = 0.85;
+
 export function areaOf({plots, areaHa}: {plots: {areaHa: number}[]; areaHa: number}): number {
     return plots.length > 0 ? tidy(plots.reduce((sum, use) => sum + use.areaHa, 0)) : areaHa;
 }

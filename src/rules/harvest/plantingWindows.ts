@@ -5,6 +5,7 @@ import {type Season, startYearOf} from '../seasons';
 export const CULTIVAR_GROUPS = ['I', 'II', 'III', 'IV', 'V', 'VI'] as const;
 /** The older texture types, and the available-water classes that replace them crop by crop. */
 export const SOIL_CLASSES = ['sandy', 'medium', 'clay', 'AD1', 'AD2', 'AD3', 'AD4', 'AD5', 'AD6'] as const;
+export const isWaterClass = (soil: string) => soil.startsWith('AD');
 /** How well the soil is managed, a further key of soybean's table. */
 export const MANAGEMENT_LEVELS = ['NM1', 'NM2', 'NM3', 'NM4'] as const;
 export const WATER_REGIMES = ['rainfed', 'irrigated'] as const;
@@ -33,7 +34,7 @@ export function openSpans(risks: readonly number[]): [first: number, last: numbe
 }
 
 /** What tells apart the windows of one crop in one town. Null is "any" in a window, and "not known" in a plan. */
-const WINDOW_KEYS = ['state', 'cultivarGroup', 'soil', 'water', 'variant'] as const;
+const WINDOW_KEYS = ['state', 'cultivarGroup', 'soil', 'water', 'managementLevel', 'variant'] as const;
 export type WindowKey = (typeof WINDOW_KEYS)[number];
 export type WindowKeys = Record<WindowKey, string | null>;
 

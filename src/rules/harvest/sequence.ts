@@ -60,3 +60,33 @@ export function postponementsAfter<Plan extends Sequenced>(
     }
     return postponements;
 }
+
+/** The dates that a plan had before a step, its own or an earlier crop's, moved its harvest by `days`. */
+export interface Shift {
+    planId: string;
+    plantDate: CalendarDate;
+    harvestDate: CalendarDate;
+    days: number;
+}
+
+/** The plan on its former dates. Null if it was not moved, or has been given other dates since. */
+export function shiftedBack<Plan extends Sequenced>(plan: Plan, shifts: Shift[]): Plan | null {
+    const shift = shifts.find(
+        ({planId, plantDate, harvestDate, days}) =>
+            planId === plan.id &&
+            addDays(harvestDate, days) === plan.harvestDate &&
+            [plantDate, addDays(plantDate, days)].includes(plan.plantDate ?? ''),
+    );
+    return shift ? {...plan, plantDate: shift.plantDate, harvestDate: shift.harvestDate} : null;
+}
+
+/** The order in which plans that move together each find their new days free: those that move later go last first. */
+export function inMovingOrder<Move>(
+    moves: Move[],
+    endsOf: (move: Move) => [from: CalendarDate, to: CalendarDate],
+): Move[] {
+    const isLater = (move: Move) => endsOf(move)[1] > endsOf(move)[0];
+    const byEnd = (a: Move, b: Move) => Number(endsOf(a)[0] > endsOf(b)[0]) - Number(endsOf(a)[0] < endsOf(b)[0]);
+    const sorted = [...moves].sort(byEnd);
+    return [...sorted.filter(move => !isLater(move)), ...sorted.filter(isLater).reverse()];
+}

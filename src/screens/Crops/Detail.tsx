@@ -16,6 +16,7 @@ import {planMeasures} from '../../locales/planMeasures';
 import {useNavigator} from '../../navigation/context';
 import {inOrder} from '../../rules/harvest/stages';
 import {listPackages} from '../../services/harvest/catalogue';
+import {Cultivars} from './Cultivars';
 
 const shown = (value: number | null, unit: string) => value !== null && `${formatNumber(value)}${unit}`;
 
@@ -93,6 +94,7 @@ function CropPage({crop}: {crop: Crop}) {
             </Summary>
             {crop.priceIsExample && <Banner>{t('crops.exampleHint')}</Banner>}
             <Packages crop={crop} />
+            <Cultivars cropId={crop.id} />
             <Section rows title={t('crops.stages')} emptyText={crop.stages.length === 0 && t('crops.noStages')}>
                 {inOrder(crop.stages).map(stage => (
                     <Row

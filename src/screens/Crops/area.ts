@@ -6,6 +6,7 @@ declare module '../../navigation/routes' {
         'Crops/List': NoParams;
         'Crops/Detail': {id: string};
         'Crops/Form': {id?: string};
+        'Crops/Cultivar': {id?: string; cropId?: string; name?: string};
         'Crops/Package': {id?: string; cropId?: string};
     }
 }
@@ -16,8 +17,9 @@ export const cropsArea = defineArea({
         'Crops/List': () => import('./List'),
         'Crops/Detail': () => import('./Detail'),
         'Crops/Form': () => import('./Form'),
+        'Crops/Cultivar': () => import('./Cultivar'),
         'Crops/Package': () => import('./Package'),
     },
-    only: {'Crops/Form': ['supervisor'], 'Crops/Package': FIELD_STAFF},
+    only: {'Crops/Form': ['supervisor'], 'Crops/Cultivar': ['supervisor'], 'Crops/Package': FIELD_STAFF},
     menu: [{route: 'Crops/List', title: 'crops.title', icon: 'barley', group: 'catalogues', order: 20}],
 });

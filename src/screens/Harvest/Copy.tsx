@@ -15,30 +15,16 @@ import {type Pages, readsGeneration, usePages, useReadWhen} from '../../hooks/us
 import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {describeProblem, t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
-import type {TextKey} from '../../locales/keys';
 import {formatArea} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {groupBy} from '../../lib/lists';
 import type {Problem} from '../../rules/refusal';
 import {shiftSeason} from '../../rules/seasons';
 import {checkCopy, type Copy, type CopyChoice, previewCopy, totalToCopy} from '../../services/harvest/copyPreview';
-import {copyPlans, undoCopy} from '../../services/harvest/copySeason';
+import {copyPlans} from '../../services/harvest/copySeason';
 import {layout} from '../../styles/layout';
 import {seasonParam} from './filterParams';
-
-/** These name one property and its plans, which would not be true of the others that are counted with it. */
-const LAND_PROBLEMS: TextKey[] = ['harvest.errors.overArea', 'harvest.errors.landTaken'];
-
-/** A line for each reason, with how many plans it leaves out. */
-function reasonsFor(leftOut: Problem[]): string[] {
-    const reasons = groupBy(leftOut, problem =>
-        LAND_PROBLEMS.includes(problem.key) ? 'harvest.copy.noRoom' : problem.key,
-    );
-    return [...reasons].map(([key, [first, ...others]]) =>
-        t('harvest.copy.leftOutFor', {count: others.length + 1, reason: describeProblem({...first, key})}),
-    );
-}
+import {reasonsFor} from './leftOut';
 
 const areaOfAll = (plans: {areaHa: number}[]) => plans.reduce((sum, plan) => sum + plan.areaHa, 0);
 
@@ -99,9 +85,9 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
     async function save(plans: HarvestPlan[], leftOut: Problem[]) {
         const outcome = await run(t('harvest.copy.working'), onProgress => copyPlans(plans, onProgress));
         if (outcome) {
-            const {savedIds, refused} = outcome;
+            const {savedIds, refused, undo} = outcome;
             const lines = [t('harvest.copy.done', {count: savedIds.length}), ...reasonsFor(leftOut.concat(refused))];
-            notifyWithUndo(lines.join('\n'), () => undoCopy(savedIds));
+            notifyWithUndo(lines.join('\n'), undo);
         }
         replace('Harvest/Plans', {season});
     }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {Banner} from '../../components/detail/Banner';
 import {Facts} from '../../components/detail/Figures';
+import {confirm, notifyWithUndo} from '../../components/overlays/feedback';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Summary} from '../../components/detail/Summary';
@@ -15,13 +16,14 @@ import {useNavigator} from '../../navigation/context';
 import {isOpenPlan} from '../../rules/harvest/plan';
 import {today} from '../../services/session/clock';
 import {type PlanDetail, planDetail} from '../../services/harvest/detail';
-import {stepBack} from '../../services/harvest/editing';
+import {stepBack} from '../../services/harvest/steps';
 import {growerPlanPdf} from '../../services/harvest/growerPlan';
 import {planFacts} from '../../services/harvest/wording';
 import {DeliveredSection} from './detail/DeliveredSection';
 import {InputsSection} from './detail/InputsSection';
 import {LandSection} from './detail/LandSection';
 import {MoneySection} from './detail/MoneySection';
+import {SeedSection} from './detail/SeedSection';
 import {StageSection} from './detail/StageSection';
 import {HarvestSheet, LossSheet, PlantingSheet} from './detail/StepSheets';
 import {YieldSection} from './detail/YieldSection';
@@ -42,6 +44,18 @@ function PlanPage({detail}: {detail: PlanDetail}) {
     const change = plan.currentYieldKgHa / plan.yieldKgHa - 1;
 
     const remove = () => removeWithUndo(HarvestPlan, id, back);
+
+    async function takeBack() {
+        const title = t(`harvest.steps.undo.${status as 'planted'}`);
+        const question = {
+            title,
+            message: t('harvest.steps.erasesTotal', {total: show.mass(plan.currentKg)}),
+            yes: t('harvest.steps.takeBack'),
+        };
+        if (status !== 'harvested' || (await confirm(question))) {
+            notifyWithUndo(t('harvest.steps.takenBack'), await stepBack(id));
+        }
+    }
 
     const edit = mayPlan && {label: t('common.edit'), icon: 'pencil-outline', onPress: () => go('Harvest/Form', {id})};
     const harvest = {label: t('harvest.steps.harvest'), icon: 'tractor', onPress: () => setStep('harvest')};
@@ -74,6 +88,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                     onPress: () => go('Projects/New', {planId: plan.id}),
                 },
                 mayPlan && status === 'planned' && harvest,
+                mayPlan && status === 'harvested' && {...harvest, label: t('harvest.steps.correctHarvest')},
                 mayPlan &&
                     isOpenPlan(plan) && {
                         label: t('harvest.steps.loss'),
@@ -84,7 +99,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                     canStepBack && {
                         label: t(`harvest.steps.undo.${status as 'planted'}`),
                         icon: 'undo',
-                        onPress: () => stepBack(plan),
+                        onPress: takeBack,
                     },
                 mayPlan && {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
             ]}>
@@ -138,6 +153,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
             <YieldSection detail={detail} />
             <DeliveredSection detail={detail} />
             <InputsSection detail={detail} mayPlan={mayPlan} />
+            <SeedSection detail={detail} mayPlan={mayPlan} />
             <MoneySection detail={detail} mayPlan={mayPlan} />
             <LandSection detail={detail} />
             {StepSheet && <StepSheet detail={detail} onClose={() => setStep(null)} />}

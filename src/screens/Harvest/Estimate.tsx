@@ -10,9 +10,8 @@ import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {today} from '../../services/session/clock';
-import {getRecord, saveRecord} from '../../services/database';
+import {getRecord} from '../../services/database';
 import {getPlan, type PlanSummary} from '../../services/harvest/plans';
-import {confirmYield} from './confirmYield';
 import {CountsCalculator} from './form/CountsCalculator';
 
 function EstimateForm({plan, visitId}: {plan: PlanSummary; visitId?: string}) {
@@ -31,9 +30,6 @@ function EstimateForm({plan, visitId}: {plan: PlanSummary; visitId?: string}) {
             title={t('harvest.estimates.new')}
             subtitle={joinDetails(plan.crop.name, plan.propertyName)}
             initial={initial}
-            save={async estimate =>
-                (await confirmYield(estimate.yieldKgHa, plan.crop, show)) && saveRecord(YieldEstimate, estimate)
-            }
             figure={({yieldKgHa}) => (
                 <FormFigure
                     label={t('harvest.expected')}

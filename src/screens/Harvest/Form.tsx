@@ -1,7 +1,9 @@
 import {RecordForm} from '../../components/form';
 import {useCrop, useCrops} from '../../components/harvest/CropField';
 import {FormFigure} from '../../components/harvest/FormFigure';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {HarvestPlan} from '../../entities/HarvestPlan';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
@@ -10,16 +12,26 @@ import type {Routes} from '../../navigation/routes';
 import {areaOf, expectedKgOf} from '../../rules/harvest/plan';
 import {addPlan, changePlan} from '../../services/harvest/editing';
 import {newPlan} from '../../services/harvest/newPlan';
-import {confirmYield} from './confirmYield';
+import {getPlan} from '../../services/harvest/plans';
 import {seasonParam} from './filterParams';
 import {PlanFields} from './form/PlanFields';
 
 function ExpectedProduction({plan}: {plan: HarvestPlan}) {
     const show = planMeasures(plan, useCrop(plan.cropId));
+    const {data: saved} = useRead(getPlan, plan.id);
+    // A revision, or the harvest, outranks the first estimate that this form holds.
+    const revised = saved && saved.cropId === plan.cropId && saved.currentYieldKgHa !== saved.yieldKgHa;
     const kg = expectedKgOf({...plan, areaHa: areaOf(plan)});
     return (
         <FormFigure
-            label={joinDetails(t('harvest.expected'), kg > 0 && show.inKg(kg))}
+            label={
+                revised
+                    ? joinDetails(
+                          t('harvest.estimates.first'),
+                          t('harvest.estimates.sofar', {yield: show.yield(saved.currentYieldKgHa)}),
+                      )
+                    : joinDetails(t('harvest.expected'), kg > 0 && show.inKg(kg))
+            }
             value={kg > 0 ? show.mass(kg) : '–'}
         />
     );
@@ -32,12 +44,15 @@ export default function PlanForm({id, ...origin}: Routes['Harvest/Form']) {
 
     async function save(plan: HarvestPlan, changes: Partial<HarvestPlan>) {
         const crop = crops?.find(each => each.id === plan.cropId);
-        const isYieldNew = !id || 'yieldKgHa' in changes || 'cropId' in changes;
-        if (isYieldNew && !(await confirmYield(plan.yieldKgHa, crop, planMeasures(plan, crop)))) {
-            return false;
-        }
         const settled = {areaHa: areaOf(plan), ...(crop?.perennial && {plantDate: null})};
-        return id ? changePlan(id, {...changes, ...settled}) : addPlan({...plan, ...settled});
+        if (!id) {
+            return addPlan({...plan, ...settled});
+        }
+        const {result, undo} = await changePlan(id, {...changes, ...settled});
+        if (changes.cropId) {
+            notifyWithUndo(t('common.saved'), undo);
+        }
+        return result;
     }
 
     return (

@@ -143,17 +143,20 @@ export default function SeasonMap(params: Routes['Harvest/Map']) {
                 />
             </FilterBar>
             <Loaded reading={reading}>
-                {({placed, isCut}) =>
+                {({placed, isCut, unplaced}) =>
                     placed.some(({point}) => point) ? (
                         <View style={layout.fill}>
                             {isCut && <Banner>{t('harvest.map.cut', {count: MAX_MAPPED_PLANS})}</Banner>}
+                            {unplaced > 0 && <Banner>{t('harvest.map.unplaced', {count: unplaced})}</Banner>}
                             <CropMap placed={placed} colouring={colouring} />
                         </View>
                     ) : (
                         <EmptyState
                             icon="map-search-outline"
                             title={t('harvest.map.empty')}
-                            message={t('harvest.map.emptyHint')}
+                            message={t(unplaced > 0 ? 'harvest.map.unplaced' : 'harvest.map.emptyHint', {
+                                count: unplaced,
+                            })}
                         />
                     )
                 }

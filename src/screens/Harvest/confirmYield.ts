@@ -14,13 +14,13 @@ export async function confirmYield(
         return true;
     }
     return confirm({
-        title: t('harvest.unusual.title'),
-        message: t('harvest.unusual.message', {
+        title: t('doubts.title'),
+        message: t('harvest.unusualYield', {
             crop: crop.name,
             typed: show.yield(yieldKgHa),
             usual: show.yield(crop.usualYieldKgHa),
         }),
-        yes: t('harvest.unusual.yes'),
-        no: t('harvest.unusual.no'),
+        yes: t('doubts.yes'),
+        no: t('doubts.no'),
     });
 }

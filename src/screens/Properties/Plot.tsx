@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {ChoiceField, FieldRow, RecordForm, TextField} from '../../components/form';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
+import {SoilClassField} from '../../components/windows/WindowKeyFields';
 import {useRead} from '../../hooks/useRead';
 import {Plot, TENURES} from '../../entities/Plot';
 import {t} from '../../locales';
@@ -58,6 +59,7 @@ function PlotOfFarm({id, farm}: {id?: string; farm: Farm}) {
                         near={placeOf(farm) ?? nearby}
                     />
                     <Section>
+                        <SoilClassField />
                         <TextField name="notes" label={t('common.notes')} multiline />
                     </Section>
                 </>

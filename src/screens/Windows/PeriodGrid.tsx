@@ -8,10 +8,10 @@ import {SEASON_PERIODS, ZARC_RISKS} from '../../components/windows/RiskStrip';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {inChunks} from '../../lib/chunks';
-import {describeSpan, periodStart} from '../../services/windows/windowWords';
+import {describeSpan, periodEnd, periodStart} from '../../services/windows/windowWords';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 
-const DAYS = ['1–10', '11–20', '21–31'];
+const daysOf = (period: number) => [periodStart(period), periodEnd(period)].map(day => Number(day.slice(8))).join('–');
 
 /** A month to a line. A tap gives a period the chosen risk, and a second tap clears it. */
 export function PeriodGrid({name}: {name: string}) {
@@ -34,7 +34,7 @@ export function PeriodGrid({name}: {name: string}) {
                 onPress={() => mark(period)}
                 style={({pressed}) => [styles.period, {backgroundColor: ground}, pressed && styles.pressed]}>
                 <Text variant={risk > 0 ? 'titleSmall' : 'bodySmall'} style={{color: ink}}>
-                    {risk > 0 ? `${risk}%` : DAYS[period % 3]}
+                    {risk > 0 ? `${risk}%` : daysOf(period)}
                 </Text>
             </Pressable>
         );

@@ -1,2 +1,3 @@
 // Every doubt that a form raises before it saves.
 export {contractDoubts} from '../projects/doubts';
+export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';

@@ -1,13 +1,14 @@
 import type {DraftOf} from '../../entities/core/entity';
 import {Crop} from '../../entities/Crop';
+import {Cultivar, cultivarKey} from '../../entities/Cultivar';
 import type {PlanInput} from '../../entities/HarvestPlan';
 import {InputPackage} from '../../entities/InputPackage';
 import {Product} from '../../entities/Product';
-import {byId} from '../../lib/lists';
+import {byId, memoize} from '../../lib/lists';
 import {inputsCostCents} from '../../rules/harvest/inputs';
 import {fold} from '../../lib/text';
 import {today} from '../session/clock';
-import {db, sql, write} from '../database';
+import {db, type Reader, sql, write} from '../database';
 import {atCataloguePrices} from './costing';
 
 const byName = (a: {name: string}, b: {name: string}) => fold(a.name).localeCompare(fold(b.name));
@@ -48,3 +49,19 @@ export async function listPackages(cropId: string): Promise<PricedPackage[]> {
         };
     });
 }
+
+/** What it takes to give any number of plans a package, a cultivar or their seed. */
+export async function loadCatalogue(reader: Reader = db) {
+    const [cultivars, packages] = [await reader.find(Cultivar), await reader.find(InputPackage)];
+    const named = [...cultivars, ...packages.flatMap(recipe => recipe.lines)].flatMap(({productId}) => productId ?? []);
+    const products = await reader.find(Product, sql`category IN ('seed', 'fertiliser') OR id IN ${named}`);
+    const keyOf = memoize(cultivarKey);
+    const byKey = new Map(cultivars.map(cultivar => [cultivar.cropId + keyOf(cultivar.name), cultivar]));
+    return {
+        cultivars,
+        packages,
+        products: byId(products),
+        cultivarOf: (plan: {cropId: string; cultivar: string}) => byKey.get(plan.cropId + keyOf(plan.cultivar)),
+    };
+}
+export type Catalogue = Awaited<ReturnType<typeof loadCatalogue>>;

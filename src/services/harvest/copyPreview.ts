@@ -4,8 +4,8 @@ import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Product} from '../../entities/Product';
 import {inChunks} from '../../lib/chunks';
-import {copiedToNextSeason} from '../../rules/harvest/copy';
-import {mayShareGround, overusesOf} from '../../rules/harvest/landUse';
+import {alreadyPlanned, copiedToNextSeason} from '../../rules/harvest/copy';
+import {overusesOf} from '../../rules/harvest/landUse';
 import {byId} from '../../lib/lists';
 import type {Problem} from '../../rules/refusal';
 import {type Season, shiftSeason} from '../../rules/seasons';
@@ -54,21 +54,7 @@ const sourcesOf = ({season, customerId}: CopyChoice): PlanFilter => ({
 const everySource = (choice: CopyChoice) =>
     sql`${HarvestPlan} p JOIN ${Customer} c ON c.id = p.customerId WHERE ${matching(sourcesOf(choice))}`;
 
-function obstacleTo(
-    copy: HarvestPlan,
-    {land, plans}: PlannedLand,
-    copies: HarvestPlan[],
-    crops: Crop[],
-): Problem | null {
-    const isSamePlanting = (plan: HarvestPlan) =>
-        plan.season === copy.season &&
-        plan.cropId === copy.cropId &&
-        plan.secondCrop === copy.secondCrop &&
-        mayShareGround(plan, copy);
-    const copied = new Set(copies.map(plan => plan.id));
-    if (plans.some(plan => plan.id === copy.id || (isSamePlanting(plan) && !copied.has(plan.id)))) {
-        return ALREADY_PLANNED;
-    }
+function obstacleTo(copy: HarvestPlan, {land, plans}: PlannedLand, crops: Crop[]): Problem | null {
     if (!crops.some(crop => crop.id === copy.cropId && crop.active)) {
         return {path: '', key: 'harvest.copy.cropRetired'};
     }
@@ -82,16 +68,26 @@ async function openJudge(season: Season) {
     const crops = await listCrops();
     const products = byId(await db.find(Product));
 
+    // Lime and gypsum that an analysis called for are spread once.
+    const yearlyInputs = ({inputs, soilProductIds}: HarvestPlan) =>
+        inputs.filter(
+            ({productId}) =>
+                !soilProductIds.includes(productId) || products.get(productId)?.category !== 'soilAmendment',
+        );
+
     function verdictsOn(here: PlannedLand): Verdict[] {
         // Where a lost crop was replanted, the crop that took its place has the first claim on the land.
         const sources = here.plans
             .filter(plan => plan.season === former)
             .sort((a, b) => Number(a.status === 'lost') - Number(b.status === 'lost'));
         const copies = sources.map(source =>
-            Object.assign(copiedToNextSeason(source, here.land), {inputs: atCataloguePrices(source.inputs, products)}),
+            Object.assign(copiedToNextSeason(source, here.land), {
+                inputs: atCataloguePrices(yearlyInputs(source), products),
+            }),
         );
+        const planned = alreadyPlanned(copies, here.plans);
         return copies.map((plan, at) => {
-            const problem = obstacleTo(plan, here, copies, crops);
+            const problem = planned.has(plan) ? ALREADY_PLANNED : obstacleTo(plan, here, crops);
             if (!problem) {
                 here.plans.push(plan);
             }

@@ -6,7 +6,7 @@ import {Customer, HarvestPlan} from '../../entities';
 import {byId} from '../../lib/lists';
 import {db, sql, updateRecord} from '../database';
 import {checkCopy, previewCopy, totalToCopy} from './copyPreview';
-import {copyPlans, undoCopy} from './copySeason';
+import {copyPlans} from './copySeason';
 import {flaggedPlanIds} from './land';
 
 const NEXT = {season: '2027/28'};
@@ -35,11 +35,11 @@ test('copying twice makes nothing twice, and a copy can be undone and made again
     const farm = await openFarm();
     await farm.plant('soybean', 50, ['2026-10-01', '2027-01-29']);
     const plans = await wanted({...NEXT, customerId: farm.customer.id});
-    const {savedIds} = await copyPlans(plans);
+    const {savedIds, undo} = await copyPlans(plans);
 
     expect(await copyPlans(plans)).toMatchObject({savedIds: [], refused: [{key: 'harvest.copy.alreadyPlanned'}]});
     expect(await previewCopy(NEXT, FIRST_PAGE)).toMatchObject([{problem: {key: 'harvest.copy.alreadyPlanned'}}]);
-    await undoCopy(savedIds);
+    await undo();
     expect(await copied()).toEqual([]);
     expect((await copyPlans(await wanted())).savedIds).toEqual(savedIds);
 });

@@ -2,7 +2,7 @@ import {HarvestPlan} from '../../entities/HarvestPlan';
 import {inChunks} from '../../lib/chunks';
 import {byId, groupBy} from '../../lib/lists';
 import type {Problem} from '../../rules/refusal';
-import {sql, type Transaction, write} from '../database';
+import {sql, type Transaction, type Undo, undoable} from '../database';
 import {ALREADY_PLANNED, type OnProgress} from './copyPreview';
 
 const BATCH = 250;
@@ -14,10 +14,11 @@ async function writeInBatches<Item>(
     items: Item[],
     onProgress: OnProgress | undefined,
     work: (transaction: Transaction, batch: Item[]) => Promise<unknown>,
-) {
+): Promise<Undo> {
+    const undos: Undo[] = [];
     let done = 0;
     for (const part of inChunks(items, PLANS_PER_COMMIT)) {
-        const cancelled = await write(async transaction => {
+        const {result: cancelled, undo} = await undoable(async transaction => {
             for (const batch of inChunks(part, BATCH)) {
                 try {
                     await onProgress?.(done / items.length);
@@ -31,7 +32,13 @@ async function writeInBatches<Item>(
         if (cancelled) {
             throw cancelled.reason;
         }
+        undos.unshift(undo);
     }
+    return async () => {
+        for (const undo of undos) {
+            await undo();
+        }
+    };
 }
 
 /** Ids are derived, so a copy that was cancelled can be run again and makes nothing twice. */
@@ -41,7 +48,7 @@ export async function copyPlans(plans: HarvestPlan[], onProgress?: OnProgress) {
     // In the order of the tables' indexes, a batch reads and writes neighbouring pages.
     const plansOf = groupBy(plans, plan => plan.customerId);
     const ordered = [...plansOf.keys()].sort().flatMap(id => plansOf.get(id) ?? []);
-    await writeInBatches(ordered, onProgress, async (transaction, batch) => {
+    const undo = await writeInBatches(ordered, onProgress, async (transaction, batch) => {
         // Another device's copy may have arrived since the preview, and may have been edited.
         const present = byId(await transaction.find(HarvestPlan, sql`id IN ${batch.map(plan => plan.id)}`));
         present.forEach(() => refused.push(ALREADY_PLANNED));
@@ -49,15 +56,5 @@ export async function copyPlans(plans: HarvestPlan[], onProgress?: OnProgress) {
         const saved = await transaction.saveMany(HarvestPlan, fresh, ({problems}) => refused.push(problems[0]));
         savedIds.push(...saved.map(plan => plan.id));
     });
-    return {savedIds, refused};
-}
-
-export function undoCopy(ids: string[]): Promise<void> {
-    return writeInBatches(ids, undefined, async (transaction, batch) => {
-        const plans = await transaction.find(HarvestPlan, sql`id IN ${batch}`);
-        await transaction.saveMany(
-            HarvestPlan,
-            plans.map(plan => ({...plan, deleted: true})),
-        );
-    });
+    return {savedIds, refused, undo};
 }

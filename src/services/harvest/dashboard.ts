@@ -33,6 +33,7 @@ export interface ProductDemand {
     unit: string;
     doseUnit: DoseUnit;
     quantity: number;
+    /** Whole packs, rounded up for each grower, since two cannot share one. */
     packs: number;
     valueCents: number;
 }
@@ -46,7 +47,7 @@ function added<Field extends string>(rows: Record<NoInfer<Field>, number>[], fie
 }
 
 const TOTALLED = ['plans', 'areaHa', 'kg', 'firstKg', 'inputsCents'] as const;
-const DEMANDED = ['quantity', 'packs', 'valueCents'] as const;
+const DEMANDED = ['quantity', 'valueCents'] as const;
 
 /** One pass over the plans gives a row for each crop, municipality, agent and month that occur together. */
 async function breakdownsOf(filter: PlanFilter) {
@@ -89,7 +90,15 @@ function applications(filter: PlanFilter): Sql {
 export async function demandOf(filter: PlanFilter) {
     type Cell = Pick<ProductDemand, 'productId' | (typeof DEMANDED)[number]> & {month: string};
     const cells = await db.rows<Cell>(sql`SELECT a.month, a.productId, TOTAL(a.quantity) AS quantity,
-        TOTAL(a.packs) AS packs, TOTAL(a.valueCents) AS valueCents FROM ${applications(filter)} GROUP BY 1, 2`);
+        TOTAL(a.valueCents) AS valueCents FROM ${applications(filter)} GROUP BY 1, 2`);
+    const toBuy = byId(
+        await db.rows<{
+            id: string;
+            packs: number;
+        }>(sql`SELECT productId AS id, TOTAL(CAST(packs + 0.999999 AS INTEGER)) AS packs
+        FROM (SELECT a.productId AS productId, TOTAL(a.packs) AS packs FROM ${applications(filter)}
+            GROUP BY a.customerId, a.productId) GROUP BY 1`),
+    );
     const products = await productsOf(cells);
     const demandByProduct = [...groupBy(cells, cell => cell.productId)].flatMap(
         ([productId, rows]): ProductDemand[] => {
@@ -101,6 +110,7 @@ export async function demandOf(filter: PlanFilter) {
                           name: product.name,
                           unit: product.unit,
                           doseUnit: product.doseUnit,
+                          packs: toBuy.get(productId)?.packs ?? 0,
                           ...added(rows, DEMANDED),
                       },
                   ]

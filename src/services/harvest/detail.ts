@@ -4,9 +4,10 @@ import {YieldEstimate} from '../../entities/YieldEstimate';
 import {planEconomics} from '../../rules/harvest/economics';
 import {overusesOf} from '../../rules/harvest/landUse';
 import {db, sql} from '../database';
-import {listCrops, productsOf} from './catalogue';
+import {listCrops, loadCatalogue, productsOf} from './catalogue';
 import {loadLand} from './land';
 import {getPlan} from './plans';
+import {seedOf} from './revision';
 import {placePlans} from './seasonMap';
 
 /** Everything that a plan's page and its PDF show. */
@@ -16,7 +17,9 @@ export async function planDetail(id: string) {
     if (!plan || !here) {
         return null;
     }
-    const crops = await listCrops();
+    const [crops, catalogue] = await Promise.all([listCrops(), loadCatalogue()]);
+    const seed = seedOf(plan, catalogue);
+    const sold = catalogue.cultivars.filter(({productId}) => productId === seed.line?.productId);
     const priceCents = plan.priceCents ?? plan.crop.priceCents;
     const market = {yieldKgHa: plan.currentYieldKgHa, priceCents: priceCents ?? 0, sackKg: plan.crop.sackKg};
     const [place] = await placePlans([plan]);
@@ -24,6 +27,10 @@ export async function planDetail(id: string) {
         plan,
         here,
         place,
+        cultivar: seed.cultivar,
+        seedProduct: seed.product,
+        /** The cultivar whose seed the plan buys, where it plants another. */
+        otherSeed: plan.cultivar && !sold.some(each => each === seed.cultivar) ? sold[0]?.name : undefined,
         plotNames: here.land.plots
             .filter(plot => plan.plots.some(use => use.plotId === plot.id))
             .map(plot => plot.name),

@@ -16,10 +16,11 @@ import {newId} from '../../lib/ids';
 import {fromStored, HA_PER, toStored} from '../../rules/units';
 import {db, removeRecord, saveRecord, sql, updateRecord} from '../database';
 import {keyStagesDue} from './dueStages';
-import {changePlan, recordHarvest, recordLoss, recordPlanting, stepBack} from './editing';
+import {changePlan} from './editing';
 import {flaggedPlanIds} from './land';
 import {newPlan} from './newPlan';
 import {getPlan} from './plans';
+import {recordHarvest, recordLoss, recordPlanting, stepBack} from './steps';
 
 const OCT_JAN = ['2026-10-01', '2027-01-29'];
 const JAN_JUN = ['2027-01-29', '2027-06-18'];
@@ -91,7 +92,7 @@ describe('on 100 ha', () => {
         const beans = await farm.plant('beans', 100, ['2026-11-05', '2027-02-20']);
         await recordHarvest(beans.id, {actualHarvestDate: '2027-01-29', harvestedKg: 150_000});
         await farm.plant('maize', 100, JAN_JUN);
-        await expect(stepBack(await db.require(HarvestPlan, soybean.id))).rejects.toThrow('landTaken');
+        await expect(stepBack(soybean.id)).rejects.toThrow('landTaken');
     });
 
     test('each plot has its own limit, and only plots of the property count', async () => {

@@ -1,57 +1,81 @@
 import type {DraftOf} from '../../entities/core/entity';
 import {parseFields} from '../../entities/core/parse';
 import {HarvestPlan} from '../../entities/HarvestPlan';
+import {InputPackage} from '../../entities/InputPackage';
+import {Plot} from '../../entities/Plot';
+import {StageSighting} from '../../entities/StageSighting';
+import {YieldEstimate} from '../../entities/YieldEstimate';
 import {describeProblem} from '../../locales';
 import {postponementsAfter} from '../../rules/harvest/sequence';
 import {refuse} from '../../rules/refusal';
-import {type Transaction, write} from '../database';
+import {sql, type Transaction, type Undo, undoable, write, writeWithUndo} from '../database';
+import {loadCatalogue} from './catalogue';
 import {loadLand} from './land';
+import {type PlanFields, withConsequences, withPackage} from './revision';
 
 export type PlanDraft = DraftOf<typeof HarvestPlan>;
 
-async function saveWithNextCrops(transaction: Transaction, draft: PlanDraft): Promise<HarvestPlan> {
-    const here = draft.id ? await loadLand(draft.propertyId, transaction) : null;
-    if (draft.id && here) {
-        const changed = {...parseFields(HarvestPlan, draft), id: draft.id};
-        // The last crop moves first, so that each finds its new days free.
-        const moved = postponementsAfter(changed, here.plans, here.land).map(({plan}) => plan);
-        await transaction.saveMany(HarvestPlan, moved.reverse(), ({problems}) =>
-            refuse('harvest.errors.nextCropStuck', '', {reason: describeProblem(problems[0])}),
-        );
-    }
-    return transaction.save(HarvestPlan, draft);
+/** The crops that a later harvest puts off, with their new dates. The last comes first, so that each finds its days free. */
+export async function cropsPutOffBy(transaction: Transaction, plan: HarvestPlan) {
+    const here = await loadLand(plan.propertyId, transaction);
+    const changed = {...parseFields(HarvestPlan, plan), id: plan.id};
+    return here ? postponementsAfter(changed, here.plans, here.land).reverse() : [];
 }
 
-export function addPlan(draft: PlanDraft): Promise<HarvestPlan> {
-    return write(transaction => transaction.save(HarvestPlan, draft));
+export async function saveWithNextCrops(transaction: Transaction, plan: HarvestPlan): Promise<HarvestPlan> {
+    const moved = (await cropsPutOffBy(transaction, plan)).map(postponement => postponement.plan);
+    await transaction.saveMany(HarvestPlan, moved, ({problems}) =>
+        refuse('harvest.errors.nextCropStuck', '', {reason: describeProblem(problems[0])}),
+    );
+    return transaction.save(HarvestPlan, plan);
 }
 
-/** Changes some of a plan's fields. If its harvest is now later, the crops that wait for its land are put off with it. */
-export function changePlan(id: string, changes: Partial<PlanDraft>): Promise<HarvestPlan> {
-    return write(async transaction =>
-        saveWithNextCrops(transaction, {...(await transaction.require(HarvestPlan, id)), ...changes}),
+/** Plots with no soil class take the plan's, so that it is typed once. */
+async function rememberSoil(transaction: Transaction, {soil, plots}: PlanFields): Promise<void> {
+    const unclassed = soil
+        ? await transaction.find(Plot, sql`id IN ${plots.map(use => use.plotId)} AND soil IS NULL`)
+        : [];
+    await transaction.saveMany(
+        Plot,
+        unclassed.map(plot => ({...plot, soil})),
     );
 }
 
-const STILL_OPEN = {actualHarvestDate: null, harvestedKg: null, lostDate: null, lostReason: ''};
-
-export function recordPlanting(id: string, dates: Pick<PlanDraft, 'actualPlantDate' | 'harvestDate'>) {
-    return changePlan(id, {...STILL_OPEN, ...dates, status: 'planted'});
+export function addPlan(draft: PlanDraft): Promise<HarvestPlan> {
+    return write(async transaction => {
+        const plan = withConsequences(null, parseFields(HarvestPlan, draft), await loadCatalogue(transaction));
+        await rememberSoil(transaction, plan);
+        return transaction.save(HarvestPlan, {...plan, id: draft.id});
+    });
 }
 
-export function recordHarvest(id: string, harvest: Pick<PlanDraft, 'actualHarvestDate' | 'harvestedKg'>) {
-    return changePlan(id, {...STILL_OPEN, ...harvest, status: 'harvested'});
+/** Changes some of a plan's fields, and with them what depends on them: its seed, its revisions and the crops after it. */
+export function changePlan(id: string, changes: Partial<PlanDraft>) {
+    return undoable(async transaction => {
+        const before = await transaction.require(HarvestPlan, id);
+        const typed = {...before, ...parseFields(HarvestPlan, {...before, ...changes})};
+        const plan = await saveWithNextCrops(
+            transaction,
+            withConsequences(before, typed, await loadCatalogue(transaction)),
+        );
+        for (const entity of plan.cropId === before.cropId ? [] : [YieldEstimate, StageSighting]) {
+            const ofOldCrop = await transaction.find(entity, sql`planId = ${id}`);
+            await transaction.saveMany(
+                entity,
+                ofOldCrop.map(record => ({...record, deleted: true})),
+            );
+        }
+        await rememberSoil(transaction, plan);
+        return plan;
+    });
 }
 
-export function recordLoss(id: string, loss: Pick<PlanDraft, 'lostDate' | 'lostReason'>) {
-    return changePlan(id, {...STILL_OPEN, ...loss, status: 'lost'});
-}
-
-/** Takes back the last step: the harvest or loss if there is one, else the planting. */
-export function stepBack(plan: HarvestPlan): Promise<HarvestPlan> {
-    const staysPlanted = plan.plantDate === null || (plan.status !== 'planted' && plan.actualPlantDate !== null);
-    return changePlan(plan.id, {
-        ...STILL_OPEN,
-        ...(staysPlanted ? {status: 'planted'} : {status: 'planned', actualPlantDate: null}),
+export function applyPackage(id: string, packageId: string): Promise<Undo> {
+    return writeWithUndo(async transaction => {
+        const [plan, recipe] = [
+            await transaction.require(HarvestPlan, id),
+            await transaction.require(InputPackage, packageId),
+        ];
+        await transaction.save(HarvestPlan, withPackage(plan, recipe, await loadCatalogue(transaction)));
     });
 }

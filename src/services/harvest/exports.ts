@@ -13,14 +13,7 @@ export async function plansExport(filter: PlanFilter) {
         HarvestPlan,
         sql`SELECT p.* FROM ${plansWithCustomers} WHERE ${matching(filter)} ORDER BY c.sortName, p.startDate`,
     );
-    return planSheet(plans, [
-        {title: t('common.status'), value: plan => t(`harvest.statuses.${plan.status}`)},
-        {title: t('harvest.sheet.firstKg'), value: plan => plan.expectedKg},
-        {title: t('harvest.sheet.currentKg'), value: plan => tidy(plan.currentKg)},
-        {title: t('harvest.sheet.actualStart'), kind: 'date', value: plan => plan.actualPlantDate},
-        {title: t('harvest.sheet.actualEnd'), kind: 'date', value: plan => plan.actualHarvestDate ?? plan.lostDate},
-        {title: t('harvest.inputs.title'), kind: 'money', value: plan => plan.inputsCents},
-    ]);
+    return planSheet(plans);
 }
 
 export async function demandExport(filter: PlanFilter): Promise<SheetExport<ProductDemand>> {
@@ -31,7 +24,7 @@ export async function demandExport(filter: PlanFilter): Promise<SheetExport<Prod
             {title: t('harvest.inputs.product'), value: row => row.name},
             {title: t('harvest.inputs.quantity'), value: row => tidy(row.quantity)},
             {title: t('products.doseUnit'), value: row => t(`products.doseUnits.${row.doseUnit}`)},
-            {title: t('harvest.inputs.toBuy'), value: row => Math.ceil(tidy(row.packs))},
+            {title: t('harvest.inputs.toBuy'), value: row => row.packs},
             {title: t('harvest.sheet.salesUnit'), value: row => row.unit},
             {title: t('harvest.inputs.cost'), kind: 'money', value: row => row.valueCents},
         ],

@@ -13,7 +13,16 @@ import {db} from '../database';
 import {currentSession} from '../session';
 import {type PlanDetail, planDetail} from './detail';
 import {plansOfCustomer} from './plans';
-import {breakEvenFacts, describeInput, inputsInOrder, moneyTable, planFacts, priceFact} from './wording';
+import {
+    breakEvenFacts,
+    describeInput,
+    inputsInOrder,
+    inputsInSacksFact,
+    moneyTable,
+    planFacts,
+    priceFact,
+    seedFacts,
+} from './wording';
 
 type Blocks = PdfContent['blocks'];
 
@@ -88,9 +97,11 @@ function planBlocks(detail: PlanDetail): Blocks {
                 [t('common.status'), t(`harvest.statuses.${plan.status}`)],
                 [t('harvest.area'), show.area(plan.areaHa)],
                 [t('harvest.yield'), show.yield(plan.currentYieldKgHa)],
+                inputsInSacksFact(detail),
                 [t('harvest.production'), joinDetails(show.mass(plan.currentKg), show.inKg(plan.currentKg))],
                 [t('harvest.estimates.first'), plan.currentYieldKgHa !== plan.yieldKgHa && show.yield(plan.yieldKgHa)],
                 ...planFacts(detail),
+                ...seedFacts(detail),
             ],
         },
         place.boundaries.length > 0 && {

@@ -21,9 +21,8 @@ export const PlanApplication = defineProjection({
     },
     // Each holds all that is summed from it, already in its groups: by the needs, and by the dashboard.
     indexes: [
-        ['season', 'customerId', 'productId', 'date', 'quantity'],
-
-        ['season', 'month', 'productId', 'cropId', 'quantity', 'packs', 'valueCents'],
+        ['season', 'customerId', 'productId', 'date', 'quantity', 'cropId', 'packs'],
+        ['season', 'month', 'productId', 'cropId', 'quantity', 'valueCents'],
     ],
     rows: plan =>
         scheduleOf(plan).map(({line: {productId}, date, quantity, packs, valueCents}) => ({

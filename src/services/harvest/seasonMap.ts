@@ -44,5 +44,6 @@ export async function seasonMap(filter: PlanFilter, day: CalendarDate) {
     const plans = found
         .slice(0, MAX_MAPPED_PLANS)
         .map(plan => ({...plan, stage: stageOn(day, {status: 'planted'}, plan.calendar)}));
-    return {placed: await placePlans(plans), isCut: found.length > MAX_MAPPED_PLANS};
+    const placed = await placePlans(plans);
+    return {placed, unplaced: placed.filter(({point}) => !point).length, isCut: found.length > MAX_MAPPED_PLANS};
 }

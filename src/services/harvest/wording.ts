@@ -1,10 +1,13 @@
+import type {Cultivar} from '../../entities/Cultivar';
 import type {PlanInput} from '../../entities/HarvestPlan';
 import type {DoseUnit} from '../../entities/Product';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {lineCostCents, packsToBuy, quantityOf, scheduleOf} from '../../rules/harvest/inputs';
+import {seedRateOf} from '../../rules/harvest/seed';
 import type {PlanDetail} from './detail';
+import {seedDoseIn} from './revision';
 
 // What the plan's page and the grower's PDF both say.
 
@@ -77,5 +80,43 @@ export function breakEvenFacts({plan, economics: {breakEvenKgHa, breakEvenPriceC
     return [
         [t('harvest.money.breakEvenYield'), breakEvenKgHa !== null && show.sacksPerArea(breakEvenKgHa)],
         [t('harvest.money.breakEvenPrice'), breakEvenPriceCents !== null && show.perSack(breakEvenPriceCents)],
+    ];
+}
+
+/** What the inputs cost in the grower's own currency: grain, at the plan's price. */
+export function inputsInSacksFact({plan, market}: PlanDetail): Fact {
+    const show = planMeasures(plan, plan.crop);
+    const kgHa = market?.priceCents ? (plan.inputsCents / plan.areaHa / market.priceCents) * market.sackKg : 0;
+    const params = {cost: show.sacksPerArea(kgHa), yield: show.sacksPerArea(plan.currentYieldKgHa)};
+    return [t('harvest.money.inputsInSacks'), kgHa > 0 && t('harvest.money.sacksOf', params)];
+}
+
+export function describeCultivar({cycleDays, cultivarGroup: group, thousandSeedG: grams}: Cultivar): string {
+    return joinDetails(
+        !!cycleDays && t('harvest.days', {count: cycleDays}),
+        group && t('windows.group', {group}),
+        !!grams && t('cultivars.gramsAThousand', {grams}),
+    );
+}
+
+export function seedFacts({
+    plan,
+    cultivar,
+    seedProduct: product,
+}: Pick<PlanDetail, 'plan' | 'cultivar' | 'seedProduct'>): Fact[] {
+    const {plantsHa} = plan;
+    if (!plantsHa) {
+        return [];
+    }
+    const rate = seedRateOf({...plan, plantsHa}, cultivar?.thousandSeedG ?? null);
+    const doseHa = product && seedDoseIn(product, rate);
+    return [
+        [t('harvest.counts.plantsPerHa'), formatNumber(plantsHa, 0)],
+        [t('cultivars.seedsPerM'), !!rate.seedsPerM && formatNumber(rate.seedsPerM, 1)],
+        [t('cultivars.seedRate'), !!rate.kgHa && `${formatNumber(rate.kgHa, 1)} kg/ha`],
+        [
+            t('cultivars.seedToBuy'),
+            !!doseHa && `${formatNumber(packsToBuy(doseHa * plan.areaHa, product.packSize))} × ${product.unit}`,
+        ],
     ];
 }

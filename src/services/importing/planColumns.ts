@@ -1,5 +1,6 @@
 import {dateColumn} from '../../factories/sheets/dateColumn';
-import {areaColumn, yieldColumn} from '../../factories/sheets/measureColumns';
+import {areaColumn, massColumn, yieldColumn} from '../../factories/sheets/measureColumns';
+import {numberColumn} from '../../factories/sheets/numberColumns';
 import type {SheetRow} from '../../factories/sheets/readTable';
 import {parsedColumn, textColumn} from '../../factories/sheets/textColumns';
 import {parseSeason, type Season} from '../../rules/seasons';
@@ -71,5 +72,24 @@ export const PLAN_COLUMNS = {
     }),
     owner: GROWER_COLUMNS.owner,
     notes: textColumn(['Notes', 'Observações'], {aliases: 'obs, observacao, notas, note, comments', multiline: true}),
+    status: textColumn(['Status', 'Situação']),
+    actualPlantDate: dateColumn(['Actual start', 'Início real'], {
+        aliases: 'plantio real, plantio realizado, data real plantio, actual planting, actual planting date',
+    }),
+    actualEndDate: dateColumn(['Actual end', 'Fim real'], {
+        aliases: 'colheita real, colheita realizada, data real colheita, actual harvest, actual harvest date',
+    }),
+    harvestedKg: massColumn(['Harvested (kg)', 'Total colhido (kg)'], {
+        aliases:
+            'colhido, producao colhida, producao real, producao realizada, producao obtida, total harvested, actual production',
+    }),
+    actualYieldKgHa: yieldColumn(['Actual yield (kg/ha)', 'Produtividade real (kg/ha)'], {
+        aliases:
+            'produtividade realizada, produtividade obtida, produtividade colhida, rendimento real, harvested yield',
+    }),
+    packageName: textColumn(['Package', 'Pacote'], {aliases: 'pacote insumos, pacote tecnologico, input package'}),
+    plantsHa: numberColumn(['Population (plants/ha)', 'População (plantas/ha)'], {
+        aliases: 'plantas ha, plants ha, populacao plantas, plant population',
+    }),
 };
 export type PlanRow = SheetRow<typeof PLAN_COLUMNS>;

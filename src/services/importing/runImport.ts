@@ -9,10 +9,10 @@ import {
     type TableChoices,
     whyUnusable,
 } from '../../factories/sheets/readTable';
-import type {Worksheet} from '../../factories/sheets/sheet';
+import {SHEET_LIMITS, type Worksheet} from '../../factories/sheets/sheet';
 import {describeProblem, t} from '../../locales';
 import type {TextKey} from '../../locales/keys';
-import type {FileSource} from '../../rules/files';
+import {assertFileSize, type FileSource, MEGABYTE} from '../../rules/files';
 import {type Problem, Refusal, refuse} from '../../rules/refusal';
 import {rehearse, type Transaction, write} from '../database';
 import {inChunks} from '../../lib/chunks';
@@ -70,6 +70,7 @@ const noOutcome = (): Outcome => ({
 });
 
 export async function readWhole({name, size, read}: FileSource): Promise<Worksheet[]> {
+    assertFileSize(size, SHEET_LIMITS.fileMb * MEGABYTE, name);
     return readSheets({name, bytes: await read(0, size)});
 }
 

@@ -11,7 +11,7 @@ import {refuse} from '../../rules/refusal';
 import {fold} from '../../lib/text';
 import {write} from '../database';
 import {groupBy} from '../../lib/lists';
-import {isDrawn, type Overlap, placeProperty} from './plots';
+import {isDrawn, type Overlap, placeProperty, plotNamer} from './plots';
 import {type Farm} from './properties';
 
 /** A layer with more than this is a region's, not one farm's. */
@@ -96,10 +96,11 @@ export function importPlots(
     pause: Pause,
 ): Promise<number> {
     return write(async tx => {
+        const freeName = await plotNamer(tx, propertyId);
         for (const [turn, chunk] of inChunks(fields, PLOTS_PER_TURN).entries()) {
             await pause((turn * PLOTS_PER_TURN) / fields.length);
             const drafts = chunk.map(({name, boundary, tenure, notes, updates}) => ({
-                ...{customerId, propertyId, name, ...updates},
+                ...(updates ?? {customerId, propertyId, name: freeName(name)}),
                 boundary,
                 tenure: tenure ?? updates?.tenure,
                 notes: notes ?? updates?.notes,

@@ -3,6 +3,8 @@ import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
 import {type Boundary, innerPoint} from '../../rules/geo';
 import {findOverlaps} from '../../rules/geo/overlaps';
+import {plainWords} from '../../rules/customers/words';
+import {refuse} from '../../rules/refusal';
 import {db, sql, type Transaction, write} from '../database';
 
 export type DrawnPlot = Plot & {boundary: Boundary};
@@ -21,10 +23,27 @@ export async function placeProperty(tx: Transaction, plots: Plot[]): Promise<voi
     }
 }
 
+/** Sheets know a plot by its name, so a name that the property already has gets a number: "Sede (2)". */
+export async function plotNamer(tx: Transaction, propertyId: string, exceptId = ''): Promise<(name: string) => string> {
+    const others = await tx.rows<Pick<Plot, 'name'>>(
+        sql`SELECT name FROM ${Plot} WHERE propertyId = ${propertyId} AND id <> ${exceptId}`,
+    );
+    const lastNumbers = new Map(others.map(({name}) => [plainWords(name), 1]));
+    return function free(name: string): string {
+        const number = (lastNumbers.get(plainWords(name)) ?? 0) + 1;
+        lastNumbers.set(plainWords(name), number);
+        return number === 1 ? name : free(`${name} (${number})`);
+    };
+}
+
 /** Creates a plot, or changes the given fields of a stored one. */
 export function savePlot(id: string, changes: Partial<DraftOf<typeof Plot>>): Promise<Plot> {
     return write(async tx => {
-        const plot = await tx.save(Plot, {...(await tx.get(Plot, id)), ...changes, id} as DraftOf<typeof Plot>);
+        const stored = await tx.get(Plot, id);
+        const plot = await tx.save(Plot, {...stored, ...changes, id} as DraftOf<typeof Plot>);
+        if (plot.name !== stored?.name && (await plotNamer(tx, plot.propertyId, id))(plot.name) !== plot.name) {
+            refuse('harvest.errors.plotNameTaken', 'name');
+        }
         await placeProperty(tx, [plot]);
         return plot;
     });

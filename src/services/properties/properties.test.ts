@@ -75,8 +75,8 @@ it('imports plots once, updates a redrawn one, and keeps a namesake elsewhere ap
     const farm = await getFarm(propertyId);
     expect(farm.plots.map(plot => `${plot.name} ${Math.round(plot.areaHa)}`).sort()).toEqual([
         'T1 28',
+        'T2 (2) 4',
         'T2 112',
-        'T2 4',
     ]);
     expect(isInside(farm, [[box]])).toBe(true);
 });

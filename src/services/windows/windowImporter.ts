@@ -1,102 +1,57 @@
 import {Crop} from '../../entities/Crop';
 import {PlantingWindow, plantingWindowId} from '../../entities/PlantingWindow';
-import type {Column, ValuesOf} from '../../factories/sheets/column';
-import {numberColumn} from '../../factories/sheets/numberColumns';
-import {type Choices, choiceColumn, parsedColumn, textColumn} from '../../factories/sheets/textColumns';
+import type {Table} from '../../factories/sheets/readTable';
+import type {Worksheet} from '../../factories/sheets/sheet';
+import {byId, memoize} from '../../lib/lists';
 import {joinDetails} from '../../locales/format';
-import {cropNamed} from '../../rules/harvest/starterCrops';
-import {CULTIVAR_GROUPS, PERIODS, type SOIL_CLASSES} from '../../rules/harvest/plantingWindows';
-import {parseSeason} from '../../rules/seasons';
 import {plainWords} from '../../rules/customers/words';
+import type {Problem} from '../../rules/refusal';
 import {sql} from '../database';
-import {townOf} from '../importing/farms';
 import {type Change, defineImporter} from '../importing/importer';
 import {townLabel} from '../properties/municipalities';
+import {KEY_COLUMNS, variantOf, WINDOW_COLUMNS, windowIn, zarcCropIn} from './windowColumns';
 import {describeCase, describeSpans} from './windowWords';
+import {openZarc, ZARC_FILE_MB} from './zarcFile';
 
-type Period = `dec${number}`;
-type Group = (typeof CULTIVAR_GROUPS)[number];
+const TELLS_NO_WINDOWS_APART =
+    /^((cod|codigo) ?)?(ibge|geocodigo|cultura|munic(ipio)?|uf|(meso|micro)(r?regiao)?|regiao|(data |n )?portaria|id|obs|observac(ao|oes)|notes?|fonte|source|unnamed \d+)$/;
+/** Codes that say no more than the name beside them. */
+const NAMED_BY: Record<string, string | undefined> = {codclima: 'climate', codoutrosmanejos: 'management'};
 
-const PERIOD_KEYS = Array.from({length: PERIODS}, (_, index): Period => `dec${index + 1}`);
-const GROUPS = Object.fromEntries(
-    CULTIVAR_GROUPS.map((group, index) => [
-        group,
-        [`Group ${group}, ${index + 1}`, `Grupo ${group}, grupo ${index + 1}`] as const,
-    ]),
-) as Choices<Group>;
-const SOILS = {
-    sandy: ['Sandy, type 1', 'Arenoso, tipo 1'],
-    medium: ['Medium, loam, type 2', 'Textura média, medio, media, tipo 2'],
-    clay: ['Clay, type 3', 'Argiloso, tipo 3'],
-    ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`AD${level}`, [`AD${level}`, `AD ${level}`]])),
-} as unknown as Choices<(typeof SOIL_CLASSES)[number]>;
-
-const SECOND_CROP = /\b(2 ?[ao]? safra|segunda safra|safrinha|(second|2nd) crop)\b/;
-const NOT_THE_CROP =
-    /\b(1 ?[ao]? safra|primeira safra|(first|1st) crop|herbaceo|(de )?sequeiro|rainfed|irrigad[oa]|irrigated)\b/g;
-const SAYS_NOTHING = /^(nao se aplica|not applicable|sequeiro|rainfed|irrigad[oa]|irrigated)$/;
-
-const periodColumns = Object.fromEntries(
-    PERIOD_KEYS.map((key, index) => [
-        key,
-        numberColumn([key, key], {
-            required: true,
-            aliases: `dec ${index + 1}, decendio ${index + 1}, ${index + 1}`,
-            example: index > 25 && index < 33 ? 20 : 0,
-        }),
-    ]),
-) as Record<Period, Column<number>>;
-
-const columns = {
-    season: parsedColumn(['Season', 'Safra'], {parse: parseSeason, problem: 'errors.season', example: '2026/27'}),
-    crop: textColumn(['Crop', 'Cultura'], {required: true, aliases: 'nome cultura', example: ['Soybean', 'Soja']}),
-    state: textColumn(['State', 'UF'], {aliases: 'estado', example: 'PR'}),
-    town: textColumn(['Municipality', 'Município'], {required: true, aliases: 'cidade, town', example: 'Cascavel'}),
-    cultivarGroup: choiceColumn(['Group', 'Grupo'], {choices: GROUPS, aliases: 'ciclo, cultivar group', example: 'I'}),
-    soil: choiceColumn(['Soil', 'Solo'], {choices: SOILS, aliases: 'tipo solo, soil class', example: 'AD6'}),
-    management: textColumn(['Irrigation', 'Outros manejos'], {
-        aliases: 'manejo, irrigacao, nome outros manejos',
-        example: ['Rainfed', 'Sequeiro'],
-    }),
-    climate: textColumn(['Climate', 'Clima'], {aliases: 'nome clima'}),
-    ...periodColumns,
-};
-
-type Row = ValuesOf<typeof columns>;
-
-/** ZARC writes the cycle and the irrigation into the crop's name: "Milho 2ª Safra", "Trigo Sequeiro". */
-function readRow(row: Row) {
-    const crop = plainWords(row.crop);
-    const watering = `${crop} ${plainWords(row.management ?? '')}`;
-    const {name, state} = townOf({municipality: row.town, state: row.state});
-    return {
-        cropName: crop.replace(SECOND_CROP, '').replace(NOT_THE_CROP, '').trim(),
-        secondCrop: SECOND_CROP.test(crop),
-        town: name as string,
-        state,
-        season: row.season,
-        cultivarGroup: row.cultivarGroup,
-        soil: row.soil,
-        managementLevel: null,
-        water: /sequeiro|rainfed/.test(watering)
-            ? ('rainfed' as const)
-            : /irriga/.test(watering)
-            ? ('irrigated' as const)
-            : null,
-        variant: [row.management, row.climate].filter(text => text && !SAYS_NOTHING.test(plainWords(text))).join(', '),
-        // A spreadsheet holds a cell formatted as 20% as 0.2.
-        risks: PERIOD_KEYS.map(key => (row as Row & Record<Period, number>)[key]).map(risk =>
-            risk > 0 && risk < 1 ? Math.round(risk * 100) : risk,
-        ),
-    };
+/** A key that was passed over would make its window hold for every case, so one that is not understood stops the file. */
+function unreadKeyIn(
+    {headers, headerRow, places, problems}: Table<typeof WINDOW_COLUMNS>,
+    {rows}: Worksheet,
+): Problem | undefined {
+    const matched = new Set(Object.values(places).flatMap(some => some.map(place => place.index)));
+    const column = headers.find((header, index) => {
+        const words = plainWords(header);
+        const isHarmless =
+            words === '' ||
+            TELLS_NO_WINDOWS_APART.test(words) ||
+            places[NAMED_BY[words.replace(/ /g, '')] ?? '']?.length > 0;
+        return (
+            !matched.has(index) &&
+            !isHarmless &&
+            rows.some((cells, at) => at > headerRow && (cells[index] ?? '') !== '')
+        );
+    });
+    const unread = problems.find(problem => problem.column && problem.column in KEY_COLUMNS);
+    return column
+        ? {path: '', key: 'windows.unknownColumn', params: {column}}
+        : unread && {path: '', key: 'windows.unknownKey', params: {row: String(unread.line), message: unread.message}};
 }
+
+const NO_KEYS = {season: null, cultivarGroup: null, soil: null, managementLevel: null};
 
 export const windowImporter = defineImporter({
     title: 'windows.title',
     hint: 'windows.importHint',
-    columns,
+    columns: WINDOW_COLUMNS,
+    opener: {fileMb: ZARC_FILE_MB, open: openZarc},
+    objection: unreadKeyIn,
     describe(row) {
-        const read = readRow(row);
+        const read = windowIn(row);
         return {
             title: joinDetails(row.crop, townLabel({name: read.town, state: read.state})),
             details: joinDetails(describeSpans(read.risks), describeCase(read)),
@@ -104,28 +59,34 @@ export const windowImporter = defineImporter({
     },
     async save(rows, job) {
         const crops = await job.tx.find(Crop);
-        const towns = [...new Set(rows.map(row => plainWords(readRow(row).town)))];
-        const stored = new Map((await job.tx.find(PlantingWindow, sql`townKey IN ${towns}`)).map(row => [row.id, row]));
+        const cropOf = memoize(name => zarcCropIn(crops, name));
+        const windows = rows.map(windowIn);
+        const towns = [...new Set(windows.map(({town}) => town))].map(plainWords);
+        const stored = byId(await job.tx.find(PlantingWindow, sql`townKey IN ${towns}`));
         const changes = new Map<string, Change<typeof PlantingWindow>>();
-        for (const row of rows) {
-            const {cropName, ...read} = readRow(row);
-            const crop = cropNamed(crops, row.crop) ?? cropNamed(crops, cropName);
+        const misread = new Map<string, Change<typeof PlantingWindow>>();
+        for (const [at, row] of rows.entries()) {
+            const crop = cropOf(row.crop);
             if (!crop) {
                 job.refuse(row.line, 'windows.unknownCrop', {name: row.crop});
                 continue;
             }
-            const id = plantingWindowId({...read, cropId: crop.id});
+            const [lines, read] = [[row.line], {...windows[at], cropId: crop.id}];
+            const id = plantingWindowId(read);
             const earlier = changes.get(id);
             if (!earlier) {
-                changes.set(id, {
-                    lines: [row.line],
-                    before: stored.get(id),
-                    fields: {...read, id, cropId: crop.id, isExample: false},
-                });
+                changes.set(id, {lines, before: stored.get(id), fields: {...read, id, isExample: false}});
             } else if (String(earlier.fields.risks) !== String(read.risks)) {
                 job.refuse(row.line, 'windows.contradicts', {row: String(earlier.lines[0])});
             }
+            // The first release stored the ministry's rows without their keys, as one window for every case.
+            const before =
+                row.firstYear &&
+                stored.get(plantingWindowId({...read, ...NO_KEYS, variant: variantOf(row.management, row.climate)}));
+            if (before) {
+                misread.set(before.id, {lines, before, fields: {deleted: true}});
+            }
         }
-        await job.put(PlantingWindow, 'windows.title', [...changes.values()]);
+        await job.put(PlantingWindow, 'windows.title', [...new Map([...misread, ...changes]).values()]);
     },
 });

@@ -1,16 +1,17 @@
 import {t, type TextKey} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {addDays} from '../../rules/dates';
-import {openSpans, PERIODS, type WindowRow} from '../../rules/harvest/plantingWindows';
+import {isWaterClass, openSpans, PERIODS, type WindowRow} from '../../rules/harvest/plantingWindows';
 
 /** A period's first day, in a year that is not a leap year. */
 export function periodStart(period: number): string {
     return `2027-${String(Math.floor(period / 3) + 1).padStart(2, '0')}-${period % 3}1`;
 }
 
+export const periodEnd = (period: number) => addDays(periodStart((period + 1) % PERIODS), -1);
+
 export function describeSpan([first, last]: [number, number]): string {
-    const end = addDays(periodStart((last + 1) % PERIODS), -1);
-    return `${formatDate(periodStart(first), 'dayMonth')} – ${formatDate(end, 'dayMonth')}`;
+    return `${formatDate(periodStart(first), 'dayMonth')} – ${formatDate(periodEnd(last), 'dayMonth')}`;
 }
 
 export function describeSpans(risks: number[]): string {
@@ -21,6 +22,7 @@ export function describeCase({
     cultivarGroup,
     soil,
     water,
+    managementLevel,
     variant,
     season,
 }: Omit<WindowRow, 'risks' | 'state'>): string {
@@ -28,13 +30,14 @@ export function describeCase({
         cultivarGroup && t('windows.group', {group: cultivarGroup}),
         soil && soilName(soil),
         water && t(`windows.waters.${water}` as TextKey),
+        managementLevel,
         variant,
         season,
     );
 }
 
 export function soilName(soil: string): string {
-    return soil.startsWith('AD') ? soil : t(`windows.soils.${soil}` as TextKey);
+    return isWaterClass(soil) ? soil : t(`windows.soils.${soil}` as TextKey);
 }
 
 export function cropCycleName(cropName: string, secondCrop: boolean): string {

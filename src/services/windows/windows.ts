@@ -2,13 +2,14 @@ import {Crop} from '../../entities/Crop';
 import {parseFields} from '../../entities/core/parse';
 import {Municipality} from '../../entities/Municipality';
 import {PlantingWindow, plantingWindowId} from '../../entities/PlantingWindow';
+import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
 import type {CalendarDate} from '../../rules/dates';
-import {checkWindow, type WindowKeys, type WindowVerdict} from '../../rules/harvest/plantingWindows';
+import {checkWindow, isWaterClass, type WindowKeys, type WindowVerdict} from '../../rules/harvest/plantingWindows';
 import {refuse} from '../../rules/refusal';
 import {type Season, seasonOf} from '../../rules/seasons';
 import {plainWords} from '../../rules/customers/words';
-import {allOf, contains, db, type Page, paged, sql, write} from '../database';
+import {allOf, contains, db, type Page, paged, type Reader, sql, write} from '../database';
 
 export type ListedWindow = PlantingWindow & {cropName: string};
 
@@ -22,40 +23,68 @@ export function listWindows(search: string, page: Page): Promise<ListedWindow[]>
     );
 }
 
-export interface Planting extends Partial<Pick<WindowKeys, 'cultivarGroup' | 'soil' | 'water'>> {
+export interface Planting extends Partial<Omit<WindowKeys, 'state' | 'variant'>> {
     cropId: string;
     propertyId: string;
     plantDate: CalendarDate;
+    /** Their soil class stands in for the plan's. */
+    plots?: {plotId: string}[];
     season?: Season | null;
     secondCrop?: boolean;
 }
 
+export type PlantingVerdict = WindowVerdict & {
+    town: Municipality;
+    isExample: boolean;
+    /** The town has windows for this crop, but as a second crop where the plan is a first, or the other way round. */
+    isOfOtherCycle: boolean;
+};
+
 /** Null for a property with no municipality, which no window can be found for. */
-export async function checkPlanting(
-    planting: Planting,
-): Promise<(WindowVerdict & {town: Municipality; isExample: boolean}) | null> {
-    const {cropId, plantDate, secondCrop = false, cultivarGroup = null, soil = null, water = null} = planting;
-    const [town] = await db.find(
+export async function checkPlanting(planting: Planting, reader: Reader = db): Promise<PlantingVerdict | null> {
+    const {
+        cropId,
+        plantDate,
+        secondCrop = false,
+        cultivarGroup = null,
+        water = null,
+        managementLevel = null,
+    } = planting;
+    const [town] = await reader.find(
         Municipality,
         sql`id = (SELECT municipalityId FROM ${Property} WHERE id = ${planting.propertyId})`,
     );
     if (!town) {
         return null;
     }
-    const rows = await db.find(PlantingWindow, sql`townKey = ${plainWords(town.name)} AND cropId = ${cropId}`);
+    const [rows, [winterCrop], plots] = await Promise.all([
+        reader.find(PlantingWindow, sql`townKey = ${plainWords(town.name)} AND cropId = ${cropId}`),
+        // Wheat follows soybean on the land, yet ZARC has one table for it, not a first and a second.
+        reader.find(Crop, sql`id = ${cropId} AND starterKey = 'wheat'`),
+        reader.rows<Pick<Plot, 'soil'>>(
+            sql`SELECT DISTINCT soil FROM ${Plot} WHERE id IN ${(planting.plots ?? []).map(use => use.plotId)}`,
+        ),
+    ]);
     const ofCycle = rows.filter(row => row.secondCrop === secondCrop);
-    // Wheat follows soybean on the land, yet ZARC has one table for it, not a first and a second.
-    const [winterCrop] = await db.find(Crop, sql`id = ${cropId} AND starterKey = 'wheat'`);
     const candidates = winterCrop && ofCycle.length === 0 ? rows : ofCycle;
+    // A plot's class by available water says nothing in a table by texture, nor the other way round.
+    const [plotSoil] = plots.length === 1 ? plots.map(plot => plot.soil) : [];
+    const isOfTheTable = plotSoil && candidates.some(({soil}) => soil && isWaterClass(soil) === isWaterClass(plotSoil));
     const plan = {
         cultivarGroup,
-        soil,
+        soil: planting.soil ?? (isOfTheTable ? plotSoil : null),
         water,
+        managementLevel,
         state: town.state.toUpperCase(),
         variant: null,
         season: planting.season ?? seasonOf(plantDate),
     };
-    return {...checkWindow(candidates, plan, plantDate), town, isExample: candidates.some(row => row.isExample)};
+    return {
+        ...checkWindow(candidates, plan, plantDate),
+        town,
+        isExample: candidates.some(row => row.isExample),
+        isOfOtherCycle: candidates.length === 0 && rows.length > 0,
+    };
 }
 
 /** A window's id follows from its case, so changing the case moves the window to another id. */

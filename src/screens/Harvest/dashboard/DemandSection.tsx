@@ -2,7 +2,6 @@ import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
 import {formatMoney, formatNumber, joinDetails} from '../../../locales/format';
-import {packsToBuy} from '../../../rules/harvest/inputs';
 import type {ProductDemand} from '../../../services/harvest/dashboard';
 import {formatQuantity} from '../../../services/harvest/wording';
 import type {FilterParams} from '../filterParams';
@@ -25,10 +24,7 @@ export function DemandSection({
                 <Row
                     key={productId}
                     title={name}
-                    subtitle={joinDetails(
-                        formatQuantity(quantity, doseUnit),
-                        `${formatNumber(packsToBuy(packs, 1))} × ${unit}`,
-                    )}
+                    subtitle={joinDetails(formatQuantity(quantity, doseUnit), `${formatNumber(packs)} × ${unit}`)}
                     value={formatMoney(valueCents, 0)}
                     onPress={() => openPlans({productId, label: name})}
                 />

@@ -5,15 +5,15 @@ import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import {useRead} from '../../../hooks/useRead';
-import type {PlanInput} from '../../../entities/HarvestPlan';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';
 import {useNavigator} from '../../../navigation/context';
+import type {Undo} from '../../../services/database';
 import {listPackages} from '../../../services/harvest/catalogue';
 import {atCataloguePrices} from '../../../services/harvest/costing';
 import type {PlanDetail} from '../../../services/harvest/detail';
-import {changePlan} from '../../../services/harvest/editing';
+import {applyPackage, changePlan} from '../../../services/harvest/editing';
 import {describeInput, inputsInOrder} from '../../../services/harvest/wording';
 
 export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: boolean}) {
@@ -25,10 +25,7 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
     const repriced = atCataloguePrices(plan.inputs, products);
     const isStale = repriced.some((line, index) => line.packPriceCents !== plan.inputs[index].packPriceCents);
 
-    async function replaceInputs(inputs: PlanInput[]) {
-        await changePlan(plan.id, {inputs});
-        notifyWithUndo(t('harvest.inputs.replaced'), () => changePlan(plan.id, {inputs: plan.inputs}));
-    }
+    const tell = (undo: Undo) => notifyWithUndo(t('harvest.inputs.replaced'), undo);
 
     return (
         <>
@@ -57,7 +54,7 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
                         icon="update"
                         tone="info"
                         title={t('harvest.inputs.reprice')}
-                        onPress={() => replaceInputs(repriced)}
+                        onPress={async () => tell((await changePlan(plan.id, {inputs: repriced})).undo)}
                     />
                 )}
             </Section>
@@ -66,10 +63,10 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
                     title={t('crops.packages')}
                     onClose={() => setIsChoosing(false)}
                     actions={[
-                        ...packages.map(({name, centsPerHa, inputs}) => ({
+                        ...packages.map(({id, name, centsPerHa}) => ({
                             label: joinDetails(name, show.moneyPerArea(centsPerHa)),
                             icon: 'package-variant-closed',
-                            onPress: () => replaceInputs(inputs),
+                            onPress: async () => tell(await applyPackage(plan.id, id)),
                         })),
                         {
                             label: t('crops.newPackage'),

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Figures} from '../../../components/detail/Figures';
+import {Facts, Figures} from '../../../components/detail/Figures';
 import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
 import {Table} from '../../../components/lists/Table';
@@ -10,7 +10,7 @@ import {useNavigator} from '../../../navigation/context';
 import {marginGrid, type Market} from '../../../rules/harvest/economics';
 import {fromCents} from '../../../rules/money';
 import type {PlanDetail} from '../../../services/harvest/detail';
-import {breakEvenFacts, moneyTable, priceFact} from '../../../services/harvest/wording';
+import {breakEvenFacts, inputsInSacksFact, moneyTable, priceFact} from '../../../services/harvest/wording';
 import {layout} from '../../../styles/layout';
 
 const LINE_WIDTHS = [116, 80, 140];
@@ -88,6 +88,7 @@ export function MoneySection({detail, mayPlan}: {detail: PlanDetail; mayPlan: bo
                             ),
                         ]}
                     />
+                    <Facts facts={[inputsInSacksFact(detail)]} />
                     {!market && <Hint>{t('harvest.money.noPrice')}</Hint>}
                 </View>
                 <Table<string[]>

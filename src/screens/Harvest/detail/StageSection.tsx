@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {notifyWithUndo} from '../../../components/overlays/feedback';
-import {DateField, RecordForm, SelectField} from '../../../components/form';
+import {DateField, Form, SelectField} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
 import {Text} from '../../../components/text/Text';
@@ -12,9 +12,9 @@ import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
 import {isOpenPlan} from '../../../rules/harvest/plan';
 import {today} from '../../../services/session/clock';
-import {removeRecord} from '../../../services/database';
 import type {PlanDetail} from '../../../services/harvest/detail';
 import type {PlanSummary} from '../../../services/harvest/plans';
+import {noteStage} from '../../../services/harvest/steps';
 import {layout} from '../../../styles/layout';
 import {useAppTheme} from '../../../styles/theme';
 
@@ -92,20 +92,20 @@ export function StageSection({detail: {plan}}: {detail: PlanDetail}) {
             <StageTrack plan={plan} />
             <Hint small>{basisOf(plan)}</Hint>
             {isNoting && (
-                <RecordForm
-                    entity={StageSighting}
+                <Form
                     title={t('harvest.stages.note')}
                     draftKey={`sighting/${planId}`}
-                    initial={() => ({customerId, planId, date: today(), stageCode: stage?.code})}
+                    load={() => ({customerId, planId, date: today(), stageCode: stage?.code ?? ''})}
+                    save={noteStage}
                     onClose={() => setIsNoting(false)}
-                    onSaved={({id}) => notifyWithUndo(t('common.saved'), () => removeRecord(StageSighting, id))}>
+                    onSaved={undo => notifyWithUndo(t('common.saved'), undo)}>
                     <SelectField
                         name="stageCode"
                         label={t('harvest.stages.seen')}
                         options={calendar.stages.map(({code, name}) => ({value: code, label: `${code} ${name}`}))}
                     />
                     <DateField name="date" label={t('common.date')} />
-                </RecordForm>
+                </Form>
             )}
         </Section>
     );

@@ -1,12 +1,13 @@
-import {DateField, Form, NumberField, TextField} from '../../../components/form';
+import {CheckInput, DateField, Form, NumberField, TextField} from '../../../components/form';
+import {notifyWithUndo} from '../../../components/overlays/feedback';
 import {t} from '../../../locales';
 import {planMeasures} from '../../../locales/planMeasures';
 import {addDays, type CalendarDate, daysBetween} from '../../../rules/dates';
 import {refuse} from '../../../rules/refusal';
 import {today} from '../../../services/session/clock';
+import type {Undo} from '../../../services/database';
 import type {PlanDetail} from '../../../services/harvest/detail';
-import {recordHarvest, recordLoss, recordPlanting} from '../../../services/harvest/editing';
-import {confirmYield} from '../confirmYield';
+import {harvestedKgOf, recordHarvest, recordLoss, recordPlanting} from '../../../services/harvest/steps';
 import {NextCropEffect} from '../form/NextCropEffect';
 import {Proposal} from '../form/Proposal';
 
@@ -14,6 +15,8 @@ interface Props {
     detail: PlanDetail;
     onClose(): void;
 }
+
+const offerUndo = (undo: Undo) => notifyWithUndo(t('common.saved'), undo);
 
 /** A date that has long gone by is more likely to be right than today is. */
 function likelyDay(planned: CalendarDate): CalendarDate {
@@ -27,6 +30,7 @@ export function PlantingSheet({detail: {plan, here}, onClose}: Props) {
         <Form
             title={t('harvest.steps.planting')}
             onClose={onClose}
+            onSaved={offerUndo}
             draftKey={`plan/${plan.id}/planting`}
             load={() => ({actualPlantDate: day, harvestDate: harvestAfter(day)})}
             save={dates =>
@@ -48,32 +52,59 @@ export function PlantingSheet({detail: {plan, here}, onClose}: Props) {
 
 export function HarvestSheet({detail: {plan, here}, onClose}: Props) {
     const show = planMeasures(plan, plan.crop);
+    const {actualHarvestDate, harvestedKg, plotHarvests} = plan;
+    const unweighed = plan.plots.map(({plotId}) => ({plotId, harvestedKg: NaN}));
     return (
         <Form
-            title={t('harvest.steps.harvest')}
+            title={t(actualHarvestDate ? 'harvest.steps.correctHarvest' : 'harvest.steps.harvest')}
             onClose={onClose}
+            onSaved={offerUndo}
             draftKey={`plan/${plan.id}/harvest`}
-            load={() => ({actualHarvestDate: likelyDay(plan.harvestDate), harvestedKg: null as number | null})}
-            save={async harvest =>
-                (await confirmYield((harvest.harvestedKg ?? 0) / plan.areaHa, plan.crop, show)) &&
-                recordHarvest(plan.id, harvest)
-            }>
-            {harvest => (
-                <>
-                    <DateField name="actualHarvestDate" label={t('harvest.steps.harvestedOn')} />
-                    <NumberField
-                        name="harvestedKg"
-                        label={t('harvest.steps.harvestedTotal')}
-                        unit={show.units.mass}
-                        hint={
-                            harvest.harvestedKg
-                                ? show.yield(harvest.harvestedKg / plan.areaHa)
-                                : `${t('harvest.expected')}: ${show.mass(plan.currentKg)}`
-                        }
-                    />
-                    <NextCropEffect plan={{...plan, ...harvest, status: 'harvested'}} here={here} />
-                </>
-            )}
+            load={() => ({
+                actualHarvestDate: actualHarvestDate ?? likelyDay(plan.harvestDate),
+                harvestedKg,
+                plotHarvests,
+            })}
+            save={harvest => recordHarvest(plan.id, harvest)}>
+            {(harvest, form) => {
+                const kg = harvestedKgOf(harvest);
+                const hint = kg
+                    ? show.yield(kg / plan.areaHa)
+                    : `${t('harvest.expected')}: ${show.mass(plan.currentKg)}`;
+                const isByPlot = harvest.plotHarvests.length > 0;
+                return (
+                    <>
+                        <DateField name="actualHarvestDate" label={t('harvest.steps.harvestedOn')} />
+                        {!isByPlot && (
+                            <NumberField
+                                name="harvestedKg"
+                                label={t('harvest.steps.harvestedTotal')}
+                                unit={show.units.mass}
+                                hint={hint}
+                            />
+                        )}
+                        {harvest.plotHarvests.map(({plotId}, index) => (
+                            <NumberField
+                                key={plotId}
+                                name={`plotHarvests.${index}.harvestedKg`}
+                                label={
+                                    here.land.plots.find(plot => plot.id === plotId)?.name ?? t('harvest.deletedPlot')
+                                }
+                                unit={show.units.mass}
+                            />
+                        ))}
+                        {(plan.plots.length > 1 || isByPlot) && (
+                            <CheckInput
+                                label={t('harvest.steps.byPlot')}
+                                hint={isByPlot ? hint : undefined}
+                                value={isByPlot}
+                                onChange={isOn => form.setValue('plotHarvests', isOn ? unweighed : [])}
+                            />
+                        )}
+                        <NextCropEffect plan={{...plan, ...harvest, status: 'harvested'}} here={here} />
+                    </>
+                );
+            }}
         </Form>
     );
 }
@@ -83,6 +114,7 @@ export function LossSheet({detail: {plan}, onClose}: Props) {
         <Form
             title={t('harvest.steps.loss')}
             onClose={onClose}
+            onSaved={offerUndo}
             draftKey={`plan/${plan.id}/loss`}
             load={() => ({lostDate: today(), lostReason: ''})}
             save={loss => recordLoss(plan.id, loss)}>
