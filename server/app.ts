@@ -1,17 +1,21 @@
+import compress from '@fastify/compress';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyError, type FastifyServerOptions} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
-import {z} from 'zod';
+import type {z} from 'zod';
 import {parse} from '../src/entities/core/parse';
 import {PROTOCOL, PROTOCOL_HEADER} from '../src/entities/sync/protocol';
 import {Refusal} from '../src/rules/refusal';
 import type {Context} from './context';
 import {Failure, statusOf} from './failure';
 import {apiRoutes} from './routes';
+import {addHealthRoute} from './routes/health';
 import {OPEN} from './routes/shared';
 
 const MAX_BODY_BYTES = 16 * 1024;
+/** Memory goes by the number of values in a body, and 16 MB of JSON can hold eight million. */
+const MAX_BODY_VALUES = 500_000;
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
@@ -30,9 +34,25 @@ function failureOf(error: FastifyError | Refusal): Pick<Failure, 'status' | 'pro
     );
 }
 
+/** At least as many as there are: commas and brackets inside text count too. */
+function valuesIn(json: string): number {
+    const separator = /[,[{]/g;
+    let count = 0;
+    while (separator.test(json)) {
+        count++;
+    }
+    return count;
+}
+
 export async function buildApp(context: Context, {webFolder, ...options}: AppOptions = {}) {
     const app = Fastify({bodyLimit: MAX_BODY_BYTES, requestTimeout: REQUEST_TIMEOUT_MS, ...options});
 
+    const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
+        valuesIn(body) > MAX_BODY_VALUES
+            ? done(new Failure(413, 'sync.errors.tooLarge'))
+            : parseJson(request, body, done),
+    );
     // The app's own parser, so that a refused field reads the same from the server as in a form.
     app.setValidatorCompiler<z.ZodType>(({schema}) => input => {
         try {
@@ -53,6 +73,7 @@ export async function buildApp(context: Context, {webFolder, ...options}: AppOpt
         void reply.headers({'x-content-type-options': 'nosniff', 'x-frame-options': 'DENY'});
     });
 
+    await app.register(compress, {encodings: ['br', 'gzip'], requestEncodings: ['gzip']});
     await app.register(swagger, {
         transform: jsonSchemaTransform,
         openapi: {
@@ -66,25 +87,11 @@ export async function buildApp(context: Context, {webFolder, ...options}: AppOpt
         },
     });
     app.get('/openapi.json', {schema: {summary: 'This description', security: OPEN}}, () => app.swagger());
-    app.get(
-        '/health',
-        {
-            logLevel: 'warn',
-            schema: {
-                summary: 'Whether the server and its database answer',
-                security: OPEN,
-                response: {200: z.object({status: z.literal('ok')})},
-            },
-        },
-        async () => {
-            await context.db.selectFrom('organizations').select('id').limit(1).execute();
-            return {status: 'ok'};
-        },
-    );
+    addHealthRoute(app, context);
     await app.register(apiRoutes, {context, prefix: '/api'});
 
     if (webFolder) {
-        await app.register(staticFiles, {root: webFolder, logLevel: 'warn'});
+        await app.register(staticFiles, {root: webFolder, decorateReply: false, logLevel: 'warn'});
     }
     app.setNotFoundHandler(() => {
         throw new Failure(404, 'errors.notFound');

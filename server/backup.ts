@@ -1,9 +1,11 @@
 import {type Kysely, sql} from 'kysely';
 import {existsSync} from 'node:fs';
-import {cp, mkdir, readdir, rename} from 'node:fs/promises';
+import {mkdir, readdir, rename} from 'node:fs/promises';
 import {join} from 'node:path';
+import {User} from '../src/entities/User';
 import {type Database, inSnapshot, openDatabase, upsert} from './database';
 import {PRIMARY_KEYS, type Schema} from './database/schema';
+import {type Files, filesIn, sha256} from './files';
 import {afterRestore} from './sync/epochs';
 
 const DATABASE_FILE = 'backup.sqlite';
@@ -13,6 +15,18 @@ const ROWS_PER_PAGE = 2000;
 const TABLES = (Object.keys(PRIMARY_KEYS) as (keyof Schema)[]).filter(
     table => table !== 'resetCodes' && table !== 'attempts',
 );
+
+export type Counts = Awaited<ReturnType<typeof countsOf>>;
+
+async function countsOf(db: Database) {
+    const count = async (table: keyof Schema) =>
+        (await db.selectFrom(table).select(db.fn.countAll<number>().as('rows')).executeTakeFirstOrThrow()).rows;
+    return {
+        organisations: await count('organizations'),
+        users: await count('accounts'),
+        records: await count('documents'),
+    };
+}
 
 async function copyTables(from: Database, to: Database): Promise<void> {
     const source = from as unknown as Kysely<Record<string, Record<string, unknown>>>;
@@ -34,50 +48,98 @@ async function copyTables(from: Database, to: Database): Promise<void> {
     }
 }
 
-/** Files never change, so one that is there already is left alone. */
-async function copyFiles(from: string, to: string): Promise<void> {
-    if (existsSync(from)) {
-        await cp(from, to, {recursive: true, force: false, filter: path => !path.endsWith('.partial')});
+/** Copies each file that is missing or damaged at `to`. Names those of which neither side has a sound copy. */
+async function copyFiles(from: Files, to: Files): Promise<{files: number; damaged: string[]}> {
+    const all = await from.list();
+    const damaged = [];
+    for (const {orgId, hash} of all) {
+        if (!to.has(orgId, hash) || sha256(await to.read(orgId, hash)) !== hash) {
+            const bytes = await from.read(orgId, hash);
+            await (sha256(bytes) === hash
+                ? to.write(orgId, hash, bytes)
+                : damaged.push(join(from.folder, orgId, hash)));
+        }
     }
+    return {files: all.length - damaged.length, damaged};
 }
 
-/** Writes the database at one moment, and the files, to an empty folder. It is SQLite whatever the server runs on. */
-export async function backUp(db: Database, filesFolder: string, folder: string): Promise<void> {
+/** The database gets its name last, so that a backup which was cut short is never restored. */
+async function writeBackup<Result>(folder: string, fill: (target: Database) => Promise<Result>): Promise<Result> {
     await mkdir(folder, {recursive: true, mode: 0o700});
     if ((await readdir(folder)).length > 0) {
         throw new Error(`${folder} is not empty.`);
     }
     const unfinished = join(folder, 'unfinished.sqlite');
     const target = await openDatabase(unfinished);
-    try {
-        await inSnapshot(db, snapshot => target.transaction().execute(tx => copyTables(snapshot, tx)));
-    } finally {
-        await target.destroy();
-    }
-    await copyFiles(filesFolder, join(folder, 'files'));
+    const result = await target
+        .transaction()
+        .execute(fill)
+        .finally(() => target.destroy());
     await rename(unfinished, join(folder, DATABASE_FILE));
+    return result;
 }
 
-/** Replaces everything with a backup, in one transaction, and starts a new epoch so that devices offer what it lacks. */
-export async function restore(db: Database, filesFolder: string, folder: string): Promise<void> {
+/** Writes the database at one moment, and the files, to an empty folder. It is SQLite whatever the server runs on. */
+export async function backUp(db: Database, filesFolder: string, folder: string) {
+    if ((await countsOf(db)).organisations === 0) {
+        throw new Error('There is no organisation to back up. Set DATA_DIR and DATABASE_URL as the server has them.');
+    }
+    return writeBackup(folder, async target => {
+        await inSnapshot(db, snapshot => copyTables(snapshot, target));
+        const copied = await copyFiles(filesIn(filesFolder), filesIn(join(folder, 'files')));
+        return {counts: await countsOf(target), ...copied};
+    });
+}
+
+/** Users keep the access that they have now: no deactivation, demotion or change of password is undone. */
+async function replaceTables(tx: Database, source: Database): Promise<void> {
+    const live = await tx.selectFrom('organizations').selectAll().execute();
+    const accounts = await tx.selectFrom('accounts').selectAll().execute();
+    const users = await tx.selectFrom('documents').selectAll().where('type', '=', User.name).execute();
+    for (const table of [...TABLES, 'resetCodes'] as const) {
+        await tx.deleteFrom(table).execute();
+    }
+    await copyTables(source, tx);
+
+    for (const organization of await tx.selectFrom('organizations').selectAll().execute()) {
+        const isOwn = ({orgId}: {orgId: string}) => orgId === organization.id;
+        const history = afterRestore(organization, Date.now(), live.find(({id}) => id === organization.id)?.counter);
+        const keptUsers = users.filter(isOwn).map(row => ({...row, sender: null, sequence: ++history.counter}));
+        await upsert(tx, 'documents', keptUsers);
+        await upsert(tx, 'accounts', accounts.filter(isOwn));
+        await upsert(tx, 'organizations', [{...organization, ...history}]);
+    }
+}
+
+/**
+ * Replaces everything with a backup, in one transaction, and starts a new epoch so that devices offer what it lacks.
+ * The database that it replaces is kept beside the files, as a backup. No file is removed, so that one needs none.
+ */
+export async function restore(db: Database, filesFolder: string, folder: string) {
     if (!existsSync(join(folder, DATABASE_FILE))) {
         throw new Error(`${folder} does not hold a finished backup.`);
     }
     const source = await openDatabase(join(folder, DATABASE_FILE));
     try {
-        await copyFiles(join(folder, 'files'), filesFolder);
-        await db.transaction().execute(async tx => {
-            const live = await tx.deleteFrom('organizations').returningAll().execute();
-            for (const table of [...TABLES, 'resetCodes'] as const) {
-                await tx.deleteFrom(table).execute();
-            }
-            await copyTables(source, tx);
-            const restored = (await tx.selectFrom('organizations').selectAll().execute()).map(row => ({
-                ...row,
-                ...afterRestore(row, Date.now(), live.find(({id}) => id === row.id)?.counter),
-            }));
-            await upsert(tx, 'organizations', restored);
+        const counts = await countsOf(source);
+        if (counts.organisations === 0) {
+            throw new Error(`The backup in ${folder} holds no organisation. Nothing was changed.`);
+        }
+        const copied = await copyFiles(filesIn(join(folder, 'files')), filesIn(filesFolder));
+        const keptIn = join(filesFolder, '..', 'replaced', new Date().toISOString().replace(/:/g, '-'));
+        const replaced = await db.transaction().execute(async tx => {
+            // Takes each organisation's lock, so that no push falls between what is kept and what is replaced.
+            const locked = await tx
+                .updateTable('organizations')
+                .set(eb => ({counter: eb.ref('counter')}))
+                .executeTakeFirst();
+            const kept = locked.numUpdatedRows
+                ? await writeBackup(keptIn, target => copyTables(tx, target).then(() => countsOf(target)))
+                : null;
+            await replaceTables(tx, source);
+            return kept && {counts: kept, keptIn};
         });
+        return {counts, ...copied, replaced};
     } finally {
         await source.destroy();
     }

@@ -4,7 +4,7 @@ import {fileURLToPath} from 'node:url';
 import {description, version} from '../package.json';
 import {activeAccounts} from './accounts';
 import {HANDED_CODE_MS, issueContractCode, issueResetCode} from './accounts/codes';
-import {backUp, restore} from './backup';
+import {backUp, type Counts, restore} from './backup';
 import {type Database, openDatabase} from './database';
 import {serve} from './serve';
 import {readSettings, type Settings} from './settings';
@@ -14,6 +14,7 @@ Environment:
   HOST, PORT    where to listen (127.0.0.1, 8080)
   DATA_DIR      the SQLite file and the uploaded files (~/.field-crm)
   DATABASE_URL  a postgres:// URL, in place of SQLite
+  DATABASE_TIMEOUT  seconds of silence after which a call to it fails (20)
   SMTP_URL      an smtp:// or smtps:// URL, to mail password codes; needs MAIL_FROM
   TRUST_PROXY   the addresses of the HTTPS proxy in front
   LOG_LEVEL     silent, error, warn or info (info)`;
@@ -23,6 +24,19 @@ async function withDatabase(work: (db: Database, settings: Settings) => Promise<
     const settings = readSettings(process.env);
     const db = await openDatabase(settings.database);
     console.log(await work(db, settings).finally(() => db.destroy()));
+}
+
+const inWords = (counts: Counts & {files?: number}) =>
+    Object.entries(counts)
+        .map(([name, count]) => `${name}: ${count}`)
+        .join(', ');
+
+/** Everything else was copied, but the command must not pass for a success. */
+function reportDamage(paths: string[]): void {
+    for (const path of paths) {
+        console.error(`error: ${path} is damaged, and was left out.`);
+        process.exitCode = 1;
+    }
 }
 
 program.name('field-crm').description(description).version(version).addHelpText('after', ENVIRONMENT_HELP);
@@ -68,8 +82,9 @@ program
     .description('copy the database and the files to an empty folder')
     .action((folder: string) =>
         withDatabase(async (db, {filesFolder}) => {
-            await backUp(db, filesFolder, folder);
-            return `Backed up to ${folder}.`;
+            const {counts, files, damaged} = await backUp(db, filesFolder, folder);
+            reportDamage(damaged);
+            return `Backed up to ${folder}. It holds ${inWords({...counts, files})}.`;
         }),
     );
 
@@ -79,8 +94,15 @@ program
     .requiredOption('--yes', 'confirm that the present data is to be replaced')
     .action((folder: string) =>
         withDatabase(async (db, {filesFolder}) => {
-            await restore(db, filesFolder, folder);
-            return `Restored from ${folder}. Devices bring back later work as they sync.`;
+            const {counts, files, damaged, replaced} = await restore(db, filesFolder, folder);
+            reportDamage(damaged);
+            return [
+                `Restored from ${folder}. It holds ${inWords({...counts, files})}.`,
+                replaced
+                    ? `Replaced ${inWords(replaced.counts)}. To undo this, restore ${replaced.keptIn}`
+                    : 'The database was empty.',
+                'Devices bring back later work as they sync.',
+            ].join('\n');
         }),
     );
 

@@ -1,3 +1,5 @@
+import {writeFile} from 'node:fs/promises';
+import {DAY_MS} from '../src/rules/dates';
 import {signedTokens} from './accounts/tokens';
 import {buildApp} from './app';
 import {openDatabase} from './database';
@@ -8,13 +10,24 @@ import type {Settings} from './settings';
 /** Starts the server. Closing it lets the calls under way finish, then closes the database. */
 export async function serve(settings: Settings, webFolder?: string) {
     const {HOST, PORT, SMTP_URL, MAIL_FROM, TRUST_PROXY, LOG_LEVEL} = settings;
-    const db = await openDatabase(settings.database);
+    const db = await openDatabase(settings.database, settings.DATABASE_TIMEOUT * 1000);
+    if (settings.DATABASE_URL) {
+        await writeFile(settings.postgresMark, '');
+    }
+    const files = filesIn(settings.filesFolder);
     const sendResetCode = SMTP_URL && MAIL_FROM ? resetMailer(SMTP_URL, MAIL_FROM) : undefined;
     const app = await buildApp(
-        {db, files: filesIn(settings.filesFolder), tokens: signedTokens, now: Date.now, sendResetCode},
+        {db, files, tokens: signedTokens, now: Date.now, sendResetCode},
         {webFolder, trustProxy: TRUST_PROXY, logger: {level: LOG_LEVEL, stream: process.stderr}},
     );
-    app.addHook('onClose', () => db.destroy());
+    const sweep = () =>
+        files.sweep(Date.now()).catch(err => app.log.error({err}, 'unfinished uploads were not removed'));
+    const sweeping = setInterval(sweep, DAY_MS);
+    void sweep();
+    app.addHook('onClose', () => {
+        clearInterval(sweeping);
+        return db.destroy();
+    });
     try {
         return {db, address: await app.listen({host: HOST, port: PORT}), close: () => app.close()};
     } catch (error) {

@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {bodyFor} from '../server/accounts/users';
 import {sha256} from '../server/files';
 import {Attachment, ReviewEntry} from '../src/entities';
 import type {AnyRecord, Entity} from '../src/entities/core/entity';
@@ -42,7 +43,10 @@ export async function checkDevice(world: World, device: Device): Promise<void> {
         const expected = new Map(
             holdings(entity.name)
                 .filter(row => mayRead(entity, row))
-                .map(row => [row.id, row]),
+                .map(row => [
+                    row.id,
+                    JSON.parse(bodyFor(device.actor, {type: entity.name, body: JSON.stringify(row)})),
+                ]),
         );
         for (const record of (await device.all(entity)) as AnyRecord[]) {
             if (record.syncState === 'synced' && !expected.has(record.id)) {

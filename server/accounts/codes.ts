@@ -1,4 +1,6 @@
-import {randomInt} from 'node:crypto';
+import {pbkdf2, randomInt, timingSafeEqual} from 'node:crypto';
+import {promisify} from 'node:util';
+import {HASH_ROUNDS, plainCode, type SecretHash} from '../../src/entities/sync/access';
 import {CODE_LIFETIME_HOURS} from '../../src/entities/User';
 import type {Database} from '../database';
 import {sha256} from '../files';
@@ -15,7 +17,16 @@ function newCode(groups: number): string {
 }
 
 export function hashOfCode(code: string): string {
-    return sha256(code.toUpperCase().replace(/[\s-]/g, ''));
+    return sha256(plainCode(code));
+}
+
+const NO_RECOVERY: SecretHash = {salt: '', rounds: HASH_ROUNDS, hash: '0'.repeat(64)};
+
+/** Takes as long with no hash as with one, so that timing does not tell who is an administrator. */
+export async function isRecoveryCode(code: string, stored: string | null | undefined): Promise<boolean> {
+    const {salt, rounds, hash}: SecretHash = stored ? JSON.parse(stored) : NO_RECOVERY;
+    const derived = await promisify(pbkdf2)(plainCode(code), salt, rounds, 32, 'sha256');
+    return timingSafeEqual(derived, Buffer.from(hash, 'hex'));
 }
 
 export async function issueContractCode(db: Database): Promise<string> {

@@ -1,13 +1,12 @@
 import {randomBytes} from 'node:crypto';
 import {z} from 'zod';
-import type {AccessReply, registerRequest, resetRequest, signInRequest} from '../../src/entities/sync/protocol';
+import type {AccessReply, registerRequest, signInRequest} from '../../src/entities/sync/access';
 import {forbid, refuse} from '../../src/rules/refusal';
-import type {Actor} from '../../src/rules/roles';
 import type {Context} from '../context';
-import type {Database} from '../database';
+import {type Database, upsert} from '../database';
 import type {AccountRow, OrganizationRow} from '../database/schema';
 import {Failure} from '../failure';
-import {HANDED_CODE_MS, hashOfCode, issueResetCode, MAILED_CODE_MS} from './codes';
+import {hashOfCode} from './codes';
 import {hashPassword, isPassword} from './passwords';
 import {claimsOf} from './tokens';
 
@@ -16,34 +15,45 @@ export type Caller = AccountRow & Omit<OrganizationRow, 'id'>;
 
 const claims = z.object({sub: z.uuid(), orgId: z.uuid()});
 
-export function activeAccounts(db: Database) {
+function allAccounts(db: Database) {
     return db
         .selectFrom('accounts')
         .innerJoin('organizations', 'organizations.id', 'accounts.orgId')
         .selectAll('accounts')
-        .select(['counter', 'gaps', 'secret', 'uploaderId'])
-        .where('active', '=', 1);
+        .select(['counter', 'gaps', 'secret', 'uploaderId']);
 }
 
-function findAccount(db: Database, orgId: string, userId: string): Promise<Caller | undefined> {
-    return activeAccounts(db).where('orgId', '=', orgId).where('userId', '=', userId).executeTakeFirst();
+export const activeAccounts = (db: Database) => allAccounts(db).where('active', '=', 1);
+
+export function findAccount(db: Database, orgId: string, userId: string): Promise<Caller | undefined> {
+    return allAccounts(db).where('orgId', '=', orgId).where('userId', '=', userId).executeTakeFirst();
 }
 
-async function admit({tokens, now}: Context, account: Caller): Promise<AccessReply> {
-    const {userId, orgId, role, uploaderId} = account;
+/** Said only to someone who has shown the account's password or token. */
+function assertActive({active}: Caller): void {
+    if (!active) {
+        throw new Failure(401, 'accounts.deactivated');
+    }
+}
+
+export async function admit({tokens, now}: Context, account: Caller): Promise<AccessReply> {
+    const {userId, orgId, role, uploaderId, recoveryHash} = account;
+    assertActive(account);
     if (uploaderId && uploaderId !== userId) {
         forbid('sync.errors.uploadPending');
     }
-    return {token: await tokens.issue(account, now()), userId, orgId, role};
+    return {token: await tokens.issue(account, now()), userId, orgId, role, hasRecovery: !!recoveryHash};
 }
 
 export async function authenticate({db, tokens, now}: Context, authorization = ''): Promise<Caller> {
     const token = authorization.replace(/^Bearer /i, '');
     const {data} = claims.safeParse(claimsOf(token));
     const caller = data && (await findAccount(db, data.orgId, data.sub));
-    if (!caller || !(await tokens.isValid(token, caller, now()))) {
+    if (!caller || !(await tokens.isValid(token, caller, caller.active ? now() : 0))) {
         throw new Failure(401, 'sync.errors.signInAgain');
     }
+    // An expired token will do for this, or a device that stayed away for a month would never be told.
+    assertActive(caller);
     return caller;
 }
 
@@ -69,11 +79,12 @@ export async function register(context: Context, request: z.output<typeof regist
             .onConflict(conflict => conflict.doNothing())
             .executeTakeFirst();
         if (created.numInsertedOrUpdatedRows) {
-            await tx
-                .insertInto('accounts')
-                .values({orgId, userId, email, role: 'admin', active: 1, passwordHash})
-                .execute();
-            return;
+            // The others' accounts are opened by their records, in the first upload.
+            for (const {recovery, ...holder} of request.recoveries) {
+                const recoveryHash = JSON.stringify(recovery);
+                await upsert(tx, 'accounts', [{...holder, orgId, role: 'admin', active: 0, recoveryHash}]);
+            }
+            return upsert(tx, 'accounts', [{orgId, userId, email, role: 'admin', active: 1, passwordHash}]);
         }
         // The founder may repeat a registration whose reply was lost.
         const founder = await findAccount(tx, orgId, userId);
@@ -85,53 +96,19 @@ export async function register(context: Context, request: z.output<typeof regist
 }
 
 /** One e-mail address may have an account in several organisations; the password tells them apart. */
-export async function signIn(context: Context, {email, password}: z.output<typeof signInRequest>) {
-    const accounts = await activeAccounts(context.db).where('email', '=', email).execute();
+export async function signIn(context: Context, {email, password, userId}: z.output<typeof signInRequest>) {
+    const accounts = await allAccounts(context.db)
+        .where(eb => eb.and(userId ? {userId} : {email}))
+        .orderBy('active', 'desc')
+        .execute();
+    if (userId && accounts.length === 0) {
+        // A server that has lost the organisation must not lock its users out of the only copies.
+        throw new Failure(404, 'sync.errors.userNotSynced');
+    }
     for (const account of accounts.length > 0 ? accounts : [null]) {
         if ((await isPassword(password, account?.passwordHash)) && account) {
             return admit(context, account);
         }
     }
     throw new Failure(401, 'accounts.wrongCredentials', 'password');
-}
-
-export async function resetPassword(context: Context, {email, code, password}: z.output<typeof resetRequest>) {
-    const passwordHash = await hashPassword(password);
-    return context.db.transaction().execute(async tx => {
-        const used = await tx
-            .deleteFrom('resetCodes')
-            .where('codeHash', '=', hashOfCode(code))
-            .where('expiresAt', '>', context.now())
-            .returningAll()
-            .executeTakeFirst();
-        const account = used && (await findAccount(tx, used.orgId, used.userId));
-        if (account?.email !== email) {
-            refuse('accounts.wrongCode', 'code');
-        }
-        const key = {orgId: account.orgId, userId: account.userId};
-        await tx
-            .updateTable('accounts')
-            .set({passwordHash})
-            .where(eb => eb.and(key))
-            .execute();
-        await tx
-            .deleteFrom('resetCodes')
-            .where(eb => eb.and(key))
-            .execute();
-        return admit(context, {...account, passwordHash});
-    });
-}
-
-export async function mailResetCodes({db, now, sendResetCode}: Context, email: string): Promise<void> {
-    for (const account of sendResetCode ? await activeAccounts(db).where('email', '=', email).execute() : []) {
-        await sendResetCode?.(email, (await issueResetCode(db, account, now() + MAILED_CODE_MS)).code);
-    }
-}
-
-export async function issueUserCode({db, now}: Context, {orgId, role}: Actor, userId: string) {
-    if (role !== 'admin') {
-        forbid();
-    }
-    const account = (await findAccount(db, orgId, userId)) ?? refuse('sync.errors.userNotSynced');
-    return issueResetCode(db, account, now() + HANDED_CODE_MS);
 }

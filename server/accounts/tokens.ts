@@ -11,9 +11,11 @@ export interface Tokens {
     isValid(token: string, holder: Holder, now: number): Promise<boolean>;
 }
 
-/** The key depends on the password, so a new password ends every older token. */
-function keyOf({secret, passwordHash}: Holder): Uint8Array {
-    return createHmac('sha256', secret).update(`token ${passwordHash}`).digest();
+/** A new password, or a new salt, ends every older token. */
+function keyOf({secret, passwordHash, tokenSalt}: Holder): Uint8Array {
+    return createHmac('sha256', secret)
+        .update(`token ${passwordHash}${tokenSalt ?? ''}`)
+        .digest();
 }
 
 export const signedTokens: Tokens = {

@@ -1,3 +1,5 @@
+import {rmSync} from 'node:fs';
+import {join} from 'node:path';
 import {expect, test} from 'vitest';
 import {Attachment, Customer, Organization, ReviewEntry, Task, User} from '../../src/entities';
 import {newId} from '../../src/lib/ids';
@@ -9,8 +11,10 @@ import {sha256} from '../files';
 const OPEN_CALLS = ['/health', '/openapi.json', '/api/register', '/api/reset', '/api/reset-code', '/api/sign-in'];
 const SIGNED_IN_CALLS = [
     'get /api/files/{hash}',
+    'post /api/password',
     'post /api/pull',
     'post /api/push',
+    'post /api/recovery',
     'post /api/user-code',
     'put /api/files/{hash}',
 ];
@@ -104,6 +108,7 @@ describeContract('access', scene => {
             'content-disposition': 'attachment',
             'x-content-type-options': 'nosniff',
         });
+        rmSync(join(server.filesFolder, ana.actor.orgId, hash));
         await expect(ana.api.upload(hash, Buffer.from('other bytes'))).rejects.toMatchObject({status: 422});
         expect((await callRaw(server, 'GET', '/api/files/..%2F..%2Ffield-crm.sqlite', ana.token)).status).toBe(422);
     });

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import {type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect} from 'kysely';
+import type {Socket} from 'node:net';
 import pg from 'pg';
 import {inChunks} from '../../src/lib/chunks';
 import {MIGRATIONS} from './migrations';
@@ -8,16 +9,29 @@ import {type Database, PRIMARY_KEYS, type Schema} from './schema';
 export type {Database} from './schema';
 
 const ROWS_PER_STATEMENT = 250;
+const CONNECT_MS = 20_000;
 
 // Versions and instants stay below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-function dialectOf(location: string): Dialect {
-    if (/^postgres(ql)?:/.test(location)) {
-        const pool = new pg.Pool({connectionString: location});
-        // The pool replaces a connection that breaks; unheard, its error would end the process.
-        pool.on('error', () => {}).on('connect', client => client.on('error', () => {}));
-        return new PostgresDialect({pool});
+const isPostgres = (location: string) => /^postgres(ql)?:/.test(location);
+
+function postgresPool(connectionString: string, silenceMs: number): pg.Pool {
+    const pool = new pg.Pool({connectionString, connectionTimeoutMillis: silenceMs || CONNECT_MS});
+    // The pool replaces a connection that breaks; unheard, its error would end the process.
+    return pool
+        .on('error', () => {})
+        .on('connect', client => {
+            client.on('error', () => {});
+            // pg's own query_timeout would put the connection back in the pool with its transaction still open.
+            const socket = (client as unknown as pg.Client).connection.stream as Socket;
+            socket.setTimeout(silenceMs, () => socket.destroy(new Error('PostgreSQL did not answer in time')));
+        });
+}
+
+function dialectOf(location: string, silenceMs: number): Dialect {
+    if (isPostgres(location)) {
+        return new PostgresDialect({pool: postgresPool(location, silenceMs)});
     }
     const database = new Sqlite(location, {timeout: 30_000});
     database.pragma('journal_mode = WAL');
@@ -26,13 +40,20 @@ function dialectOf(location: string): Dialect {
     return new SqliteDialect({database});
 }
 
-/** Opens a PostgreSQL URL or an SQLite file, and brings its schema up to date. */
-export async function openDatabase(location: string): Promise<Database> {
-    const db = new Kysely<Schema>({dialect: dialectOf(location)});
+/**
+ * Opens a PostgreSQL URL or an SQLite file, and brings its schema up to date, however long that takes.
+ * From then on, with `silenceMs`, a statement fails if PostgreSQL says nothing for that long.
+ */
+export async function openDatabase(location: string, silenceMs = 0): Promise<Database> {
+    const db = new Kysely<Schema>({dialect: dialectOf(location, 0)});
     const {error} = await new Migrator({db, provider: {getMigrations: async () => MIGRATIONS}}).migrateToLatest();
     if (error) {
         await db.destroy();
         throw error;
+    }
+    if (silenceMs > 0 && isPostgres(location)) {
+        await db.destroy();
+        return new Kysely<Schema>({dialect: dialectOf(location, silenceMs)});
     }
     return db;
 }

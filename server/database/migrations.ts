@@ -85,5 +85,12 @@ const initial: Migration = {
     },
 };
 
+const access: Migration = {
+    async up(db) {
+        await db.schema.alterTable('accounts').addColumn('recoveryHash', 'text').execute();
+        await db.schema.alterTable('accounts').addColumn('tokenSalt', 'text').execute();
+    },
+};
+
 /** Applied in the order of their names, forward only. */
-export const MIGRATIONS: Record<string, Migration> = {'0001-initial': initial};
+export const MIGRATIONS: Record<string, Migration> = {'0001-initial': initial, '0003-access': access};

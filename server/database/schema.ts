@@ -21,6 +21,10 @@ export interface AccountRow {
     role: Role;
     active: number;
     passwordHash: string | null;
+    /** JSON of the hash of an administrator's recovery code. */
+    recoveryHash: string | null;
+    /** Changed to end the account's tokens. */
+    tokenSalt: string | null;
 }
 
 export interface DocumentRow {

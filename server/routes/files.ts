@@ -1,57 +1,76 @@
+import staticFiles from '@fastify/static';
+import type {FastifyRequest} from 'fastify';
+import type {IncomingMessage} from 'node:http';
 import {z} from 'zod';
-import {storedFile} from '../../src/entities/core/fields';
+import {BYTES, fileParams, pieceQuery, pieceReply} from '../../src/entities/sync/files';
 import {MAX_ATTACHMENT_BYTES} from '../../src/rules/files';
-import {refuse} from '../../src/rules/refusal';
 import {Failure} from '../failure';
-import {sha256} from '../files';
 import {readableFiles} from '../sync/scope';
 import {FAILURES, type Routes, SIGNED_IN} from './shared';
 
-const BYTES = 'application/octet-stream';
-const params = storedFile().pick({hash: true});
 const bytes = z.unknown().meta({type: 'string', format: 'binary'});
+
+/** If the link is cut, what came before the cut is still a piece of the file. */
+async function readWhatArrives({headers}: FastifyRequest, body: IncomingMessage): Promise<Buffer> {
+    const chunks: Buffer[] = [];
+    let length = 0;
+    try {
+        for await (const chunk of body.iterator({destroyOnReturn: false})) {
+            chunks.push(chunk);
+            length += chunk.length;
+            if (Math.max(length, Number(headers['content-length'] ?? 0)) > MAX_ATTACHMENT_BYTES) {
+                throw new Failure(413, 'sync.errors.tooLarge');
+            }
+        }
+    } catch (error) {
+        if (!body.errored) {
+            throw error;
+        }
+    }
+    return Buffer.concat(chunks);
+}
 
 export const fileRoutes: Routes = async (app, {context: {db, files}}) => {
     app.removeAllContentTypeParsers();
-    app.addContentTypeParser(BYTES, {parseAs: 'buffer'}, (_request, body, done) => done(null, body));
+    app.addContentTypeParser(BYTES, readWhatArrives);
+    await app.register(staticFiles, {serve: false, cacheControl: false});
 
     app.put(
         '/files/:hash',
         {
-            bodyLimit: MAX_ATTACHMENT_BYTES,
+            decompress: false,
             schema: {
-                summary: 'Upload a file that a pushed record names',
+                summary: 'Upload a file that a pushed record names, whole or a piece at a time',
                 security: SIGNED_IN,
                 consumes: [BYTES],
-                params,
+                params: fileParams,
+                querystring: pieceQuery,
                 body: bytes,
-                response: {200: params, ...FAILURES},
+                response: {200: pieceReply, ...FAILURES},
             },
         },
-        async ({caller: {orgId}, params: {hash}, body}) => {
+        async ({caller: {orgId, userId}, params: {hash}, query, body}) => {
             // Any record will do: an agent's photo often arrives after her visit has closed, and the hash fixes its content.
             const uses = db.selectFrom('fileUses').select('id').where('orgId', '=', orgId).where('hash', '=', hash);
             if (!(await uses.limit(1).executeTakeFirst())) {
                 throw new Failure(404, 'errors.notFound');
             }
             const content = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
-            if (sha256(content) !== hash) {
-                refuse('files.damaged');
-            }
-            await files.write(orgId, hash, content);
-            return {hash};
+            const {offset, size = offset + content.length} = query;
+            return {hash, received: await files.addPiece(orgId, hash, {userId, offset, size, bytes: content})};
         },
     );
 
     app.get(
         '/files/:hash',
         {
+            compress: false,
             schema: {
-                summary: 'Download a file that a readable record names',
+                summary: 'Download a file that a readable record names, or a range of it',
                 security: SIGNED_IN,
                 produces: [BYTES],
-                params,
-                response: {200: bytes, ...FAILURES},
+                params: fileParams,
+                response: {200: bytes, 206: bytes, ...FAILURES},
             },
         },
         async ({caller, params: {hash}}, reply) => {
@@ -66,7 +85,7 @@ export const fileRoutes: Routes = async (app, {context: {db, files}}) => {
                     'content-disposition': 'attachment',
                     'content-security-policy': "sandbox; default-src 'none'",
                 })
-                .send(await files.read(caller.orgId, hash));
+                .sendFile(`${caller.orgId}/${hash}`, files.folder);
         },
     );
 };

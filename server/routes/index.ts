@@ -9,7 +9,7 @@ import {syncRoutes} from './sync';
 
 export const apiRoutes: Routes = async (app, {context}) => {
     // Calls carry a token and no cookie, so a notebook app from any address may make them.
-    await app.register(cors, {methods: ['GET', 'POST', 'PUT'], maxAge: 7200});
+    await app.register(cors, {methods: ['GET', 'POST', 'PUT'], exposedHeaders: ['content-range'], maxAge: 7200});
 
     app.decorateRequest('caller');
     app.addHook('onRequest', async (request, reply) => {

@@ -6,6 +6,7 @@ import {filesNamedBy, fillNewFields} from '../../src/entities/sync/records';
 import {User} from '../../src/entities/User';
 import {derivedId} from '../../src/lib/ids';
 import type {Actor} from '../../src/rules/roles';
+import {storeAccounts} from '../accounts/users';
 import {type Database, forAll, upsert} from '../database';
 import type {OrganizationRow} from '../database/schema';
 import {sealOf} from './epochs';
@@ -120,18 +121,9 @@ export class Batch {
             ...{orgId, type: entity.name, id: record.id, sequence, sender, body: JSON.stringify(record)},
             ...placementOf(entity, record),
         }));
-        const accounts = writes
-            .filter(({entity}) => entity === User)
-            .map(({record}) => record as User)
-            .map(({id, email, role, active, deleted}) => ({
-                orgId,
-                userId: id,
-                email,
-                role,
-                active: +(active && !deleted),
-            }));
+        const users = writes.filter(({entity}) => entity === User).map(({record}) => record as User);
         await upsert(this.tx, 'documents', documents);
-        await upsert(this.tx, 'accounts', accounts);
+        await storeAccounts(this.tx, orgId, users);
         await this.storeFileUses(writes);
         await this.tx.updateTable('organizations').set({counter: this.counter}).where('id', '=', orgId).execute();
     }

@@ -1,12 +1,14 @@
-import type {Cursor, PullRequest} from '../../src/entities/sync/protocol';
+import {type Cursor, MAX_PAGE_CHARACTERS, type PullRequest} from '../../src/entities/sync/protocol';
 import type {Caller} from '../accounts';
+import {bodyFor} from '../accounts/users';
 import type {Context} from '../context';
 import {type Database, inSnapshot} from '../database';
 import {assertEpoch} from './epochs';
 import {grantedCustomers, readableDocuments} from './scope';
 
 const PAGE_RECORDS = 2000;
-const PAGE_CHARACTERS = 2_000_000;
+/** No record is shorter than its stamp, so a small page need not read many. */
+const STAMP_CHARACTERS = 250;
 
 interface Row {
     type: string;
@@ -25,7 +27,8 @@ function replyOf(cursor: Cursor, more: boolean, customerIds: string[] | null, ro
 }
 
 async function readPage(db: Database, caller: Caller, request: PullRequest, {part, after, upTo}: Cursor) {
-    const {pushedAfter, limit = PAGE_RECORDS} = request;
+    const {pushedAfter, characters = MAX_PAGE_CHARACTERS} = request;
+    const limit = Math.min(request.limit ?? PAGE_RECORDS, Math.ceil(characters / STAMP_CHARACTERS));
     let query = readableDocuments(db, caller).where('sequence', '>', after).where('sequence', '<=', upTo);
     if (part !== 'changes') {
         query = query.where('essential', '=', Number(part === 'essentials'));
@@ -37,7 +40,8 @@ async function readPage(db: Database, caller: Caller, request: PullRequest, {par
     }
     const found = await query.select(['type', 'sequence', 'body']).orderBy('sequence').limit(limit).execute();
     let size = 0;
-    const rows = found.filter(({body}) => (size += body.length) - body.length < PAGE_CHARACTERS);
+    const rows = found.filter(({body}) => (size += body.length) - body.length < characters);
+    rows.forEach(row => (row.body = bodyFor(caller, row)));
     return {rows, isFull: found.length === limit || rows.length < found.length};
 }
 

@@ -3,6 +3,7 @@ import {entityNamed} from '../../src/entities/registry';
 import type {PushResult} from '../../src/entities/sync/protocol';
 import {differingFields, fillNewFields} from '../../src/entities/sync/records';
 import type {Refusal} from '../../src/rules/refusal';
+import {bodyFor} from '../accounts/users';
 import {forAll} from '../database';
 import {statusOf} from '../failure';
 import {type Batch, keyOf} from './batch';
@@ -25,7 +26,7 @@ export async function resultsOf({tx, actor}: Batch, changes: Change[]): Promise<
         changes.flatMap(change => change.id ?? []),
         ids => readable.where('id', 'in', ids).execute(),
     );
-    const bodies = new Map(rows.map(({type, id, body}) => [keyOf(type, id), body]));
+    const bodies = new Map(rows.map(row => [keyOf(row.type, row.id), bodyFor(actor, row)]));
 
     return changes.map(({type, id = '', sent, refusal}) => {
         const body = bodies.get(keyOf(type, id));

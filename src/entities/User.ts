@@ -6,6 +6,9 @@ import {flag, name, text} from './core/fields';
 /** How long a one-time code from the administrator lasts. */
 export const CODE_LIFETIME_HOURS = 24;
 
+/** What an agent's device has in place of her colleagues' e-mail addresses. No mail can go there. */
+export const WITHHELD_DOMAIN = 'withheld.invalid';
+
 export const emailAddress = () => z.string().trim().toLowerCase().max(254).check(z.email());
 export const newPassword = () => z.string().min(8).max(200);
 

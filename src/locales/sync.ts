@@ -16,7 +16,8 @@ export const sync = {
     steps: {
         sending: ['Sending records: {{done}} of {{total}}', 'Enviando registros: {{done}} de {{total}}'],
         receiving: ['Records received: {{done}}', 'Registros recebidos: {{done}}'],
-        files: ['Sending files: {{done}} of {{total}}', 'Enviando arquivos: {{done}} de {{total}}'],
+        files: ['Sending files: {{done}} of {{total}} MB', 'Enviando arquivos: {{done}} de {{total}} MB'],
+        file: ['Downloading a file: {{done}} of {{total}} MB', 'Baixando um arquivo: {{done}} de {{total}} MB'],
     },
     unsynced_one: ['{{count}} unsynced', '{{count}} não sincronizado'],
     unsynced_other: ['{{count}} unsynced', '{{count}} não sincronizados'],

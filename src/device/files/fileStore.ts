@@ -5,10 +5,13 @@ import {appendBytes, createEmptyFile, readBytes, removePath, uriOfPath} from './
 /** Bytes kept under their SHA-256, in a folder for each database. */
 export interface FileStore {
     has(store: string, hash: string): Promise<boolean>;
+    /** 0 for a file that is not here. */
+    sizeOf(store: string, hash: string): Promise<number>;
     read(store: string, hash: string): Promise<Uint8Array | null>;
     write(store: string, hash: string, bytes: Uint8Array): Promise<void>;
     /** An address at which an `Image` can show a file that is there. */
     show(store: string, hash: string): Promise<{uri: string; release(): void}>;
+    remove(store: string, hash: string): Promise<void>;
     clear(store: string): Promise<void>;
 }
 
@@ -21,6 +24,8 @@ const writing = new Mutex();
 
 export const fileStore: FileStore = {
     has: (store, hash) => exists(pathOf(store, hash)),
+
+    sizeOf: async (store, hash) => ((await fileStore.has(store, hash)) ? (await stat(pathOf(store, hash))).size : 0),
 
     async read(store, hash) {
         const path = pathOf(store, hash);
@@ -41,6 +46,8 @@ export const fileStore: FileStore = {
         }),
 
     show: async (store, hash) => ({uri: uriOfPath(pathOf(store, hash)), release() {}}),
+
+    remove: (store, hash) => writing.runExclusive(() => removePath(pathOf(store, hash))),
 
     clear: store => writing.runExclusive(() => removePath(folderOf(store))),
 };

@@ -7,6 +7,8 @@ const find = (store: string, hash: string) => caches.match(keyOf(hash), {cacheNa
 export const fileStore: FileStore = {
     has: async (store, hash) => !!(await find(store, hash)),
 
+    sizeOf: async (store, hash) => (await (await find(store, hash))?.blob())?.size ?? 0,
+
     async read(store, hash) {
         const response = await find(store, hash);
         return response ? new Uint8Array(await response.arrayBuffer()) : null;
@@ -23,6 +25,8 @@ export const fileStore: FileStore = {
         const uri = URL.createObjectURL(await ((await find(store, hash)) as Response).blob());
         return {uri, release: () => URL.revokeObjectURL(uri)};
     },
+
+    remove: async (store, hash) => void (await (await caches.open(cacheName(store))).delete(keyOf(hash))),
 
     clear: async store => void (await caches.delete(cacheName(store))),
 };

@@ -38,11 +38,27 @@ function describe(issue: z.core.$ZodIssue): Omit<Problem, 'path'> {
     }
 }
 
+const MAX_PROBLEMS = 50;
+
+const refusalOf = (issues: z.core.$ZodIssue[]) =>
+    new Refusal(issues.slice(0, MAX_PROBLEMS).map(issue => ({path: issue.path.join('.'), ...describe(issue)})));
+
 /** Parses any input, refusing it field by field. A custom message in a schema is a text key. */
 export function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-    const result = schema.safeParse(input, {reportInput: true});
+    // zod words each issue when `error` is first read. That is most of a failure's cost, so it is stopped at the limit.
+    let worded: z.core.$ZodIssue[] | null = null;
+    const result = schema.safeParse(input, {
+        reportInput: true,
+        error(issue) {
+            if (worded?.push({path: [], ...issue} as z.core.$ZodIssue) === MAX_PROBLEMS) {
+                throw refusalOf(worded);
+            }
+            return undefined;
+        },
+    });
     if (!result.success) {
-        throw new Refusal(result.error.issues.map(issue => ({path: issue.path.join('.'), ...describe(issue)})));
+        worded = [];
+        throw refusalOf(result.error.issues);
     }
     return result.data;
 }

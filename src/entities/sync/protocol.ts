@@ -2,16 +2,14 @@ import {z} from 'zod';
 import type {Problem} from '../../rules/refusal';
 import {ROLES} from '../../rules/roles';
 import {type AnyRecord, stampFields} from '../core/entity';
-import {emailAddress, newPassword} from '../User';
 
 /** Raise it with any change to the entities or the calls: an app of another number is told to update. */
 export const PROTOCOL = 1;
 export const PROTOCOL_HEADER = 'x-protocol';
 export const MAX_PUSH_CHANGES = 1000;
 export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
+export const MAX_PAGE_CHARACTERS = 2_000_000;
 
-const password = z.string().min(1).max(200);
-const code = z.string().trim().min(1).max(40);
 const version = z.int().min(0);
 const record = z.unknown().meta({description: 'A record: its own fields and its stamp'}) as z.ZodType<AnyRecord>;
 
@@ -30,22 +28,6 @@ export type Restore = z.output<typeof restore>;
 
 export const failureReply = z.object({problems: z.array(problem).min(1), restore: restore.optional()});
 
-export const registerRequest = z.object({
-    contractCode: code,
-    orgId: z.uuid(),
-    userId: z.uuid(),
-    email: emailAddress(),
-    password: newPassword(),
-});
-export const signInRequest = z.object({email: emailAddress(), password});
-export const resetCodeRequest = z.object({email: emailAddress()});
-export const resetCodeReply = z.object({sendsEmail: z.boolean()});
-export const resetRequest = z.object({email: emailAddress(), code, password: newPassword()});
-export const userCodeRequest = z.object({userId: z.uuid()});
-export const userCodeReply = z.object({code: z.string(), expiresAt: z.int()});
-export const accessReply = z.object({token: z.string(), userId: z.uuid(), orgId: z.uuid(), role: z.enum(ROLES)});
-export type AccessReply = z.output<typeof accessReply>;
-
 /** A first pull brings the `essentials`, then the `history`, both as far as `upTo`. Later pulls bring `changes`. */
 const cursor = z.object({
     role: z.enum(ROLES),
@@ -63,6 +45,8 @@ export const pullRequest = z.object({
     /** Leaves out what this device pushed after that point, since it has it already. */
     pushedAfter: version.optional(),
     limit: z.int().min(1).max(5000).optional(),
+    /** Ends the page at about this much JSON, for a slow link. */
+    characters: z.int().min(1).max(MAX_PAGE_CHARACTERS).optional(),
 });
 export type PullRequest = z.output<typeof pullRequest>;
 

@@ -1,8 +1,10 @@
 import {useStore} from 'zustand';
 import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
-import {formatInstant} from '../../locales/format';
+import {formatInstant, formatNumber} from '../../locales/format';
+import {MEGABYTE} from '../../rules/files';
 import {readSyncCounts} from '../../services/sync/overview';
+import type {Progress} from '../../services/sync/run';
 import {syncStatus} from '../../services/sync/scheduler';
 import type {Tone} from '../../styles/theme';
 
@@ -17,6 +19,11 @@ const LOOKS = {
     signInNeeded: {icon: 'cloud-lock-outline', tone: 'bad'},
 } satisfies Record<string, {icon: string; tone: Tone}>;
 
+function describeProgress({step, done, total}: Progress): string {
+    const unit = step === 'files' || step === 'file' ? MEGABYTE : 1;
+    return t(`sync.steps.${step}`, {done: formatNumber(done / unit), total: formatNumber((total ?? 0) / unit)});
+}
+
 /** The sync state in words, with the counts that go beside it. */
 export function useSyncState() {
     const status = useStore(syncStatus);
@@ -25,7 +32,7 @@ export function useSyncState() {
     const atRest = counts?.conflicts ? 'attention' : counts?.total ? 'waiting' : 'idle';
     const shown = phase === 'idle' ? atRest : phase;
     const detail = progress
-        ? t(`sync.steps.${progress.step}`, {done: progress.done, total: progress.total ?? 0})
+        ? describeProgress(progress)
         : syncedAt
         ? t('sync.lastSynced', {time: formatInstant(syncedAt)})
         : undefined;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {ownAddress} from '../../device/network/ownAddress';
 import {parse} from '../../entities/core/parse';
 import {Organization} from '../../entities/Organization';
-import {type AccessReply, registerRequest, resetCodeRequest} from '../../entities/sync/protocol';
+import {type AccessReply, registerRequest, resetCodeRequest} from '../../entities/sync/access';
 import {derivedId} from '../../lib/ids';
 import {forbid, refuse} from '../../rules/refusal';
 import {parseServerAddress} from '../../rules/input/serverAddress';

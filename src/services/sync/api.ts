@@ -1,107 +1,127 @@
 import type {z} from 'zod';
+import * as access from '../../entities/sync/access';
+import {BYTES, pieceReply} from '../../entities/sync/files';
 import * as protocol from '../../entities/sync/protocol';
-import {type Problem, Refusal} from '../../rules/refusal';
-import {parseServerAddress} from '../../rules/input/serverAddress';
+import {type ApiOptions, callerOf, failedWith, readAs} from './calls';
+import {createPace} from './pace';
 
-const CALL_TIMEOUT_MS = 2 * 60_000;
-const FILE_TIMEOUT_MS = 10 * 60_000;
-const BYTES = 'application/octet-stream';
+export {type ApiOptions, CallFailure, callFailure, failedWith, hasStatus} from './calls';
 
-/** A call that failed as a whole. Its status is 0 if no Field CRM server answered. */
-export class CallFailure extends Refusal {
-    constructor(readonly status: number, problems: Problem[], readonly restore?: protocol.Restore) {
-        super(problems);
-    }
-}
-
-export const callFailure = (key: Problem['key'], status = 0) => new CallFailure(status, [{path: '', key}]);
-export const hasStatus = (error: unknown, status: number) => error instanceof CallFailure && error.status === status;
-
-export interface ApiOptions {
-    address: string;
-    token?: string;
-    signal?: AbortSignal;
-    fetch?: (url: string, request: RequestInit) => Promise<Response>;
-}
-
-const jsonOf = (response: Response): Promise<unknown> => response.json().catch(() => null);
-
-async function failureOf(response: Response): Promise<CallFailure> {
-    const {data} = protocol.failureReply.safeParse(await jsonOf(response));
-    if (data) {
-        return new CallFailure(response.status, data.problems, data.restore);
-    }
-    // These come from a proxy in front of the server, or from a Wi-Fi portal.
-    return response.status === 413
-        ? callFailure('sync.errors.tooLarge', 413)
-        : callFailure(response.status >= 500 ? 'sync.errors.unreachable' : 'sync.errors.notOurServer');
-}
+/** Under the 1 MB that nginx lets through by default. */
+const PIECE_BYTES = {least: 8000, first: 32_000, most: 1_000_000};
+/** Records shrink about tenfold on the link. */
+const PUSH_CHARACTERS = {least: 40_000, first: 200_000, most: 1_000_000};
+const PAGE_CHARACTERS = {least: 60_000, first: 250_000, most: protocol.MAX_PAGE_CHARACTERS};
+const WAITS_AFTER_A_CUT_MS = [0, 500, 1000, 2000];
 
 export type Api = ReturnType<typeof createApi>;
 
-export function createApi({address, token, signal, fetch: send = fetch}: ApiOptions) {
-    const root = `${parseServerAddress(address)}/api/`;
-    const headers = {
-        [protocol.PROTOCOL_HEADER]: String(protocol.PROTOCOL),
-        ...(token && {authorization: `Bearer ${token}`}),
-    };
+export function createApi(options: ApiOptions) {
+    const call = callerOf(options);
+    const paces = [PAGE_CHARACTERS, PUSH_CHARACTERS, PIECE_BYTES, PIECE_BYTES].map(createPace);
+    const [pulls, pushes, uploads, downloads] = paces;
+    const headway = () => paces.reduce((sum, pace) => sum + pace.successes(), 0);
 
-    async function call<Reply>(
-        path: string,
-        request: RequestInit,
-        read: (response: Response) => Promise<Reply | undefined>,
-    ) {
-        const controller = new AbortController();
-        const abort = () => controller.abort();
-        const timer = setTimeout(abort, path.startsWith('files') ? FILE_TIMEOUT_MS : CALL_TIMEOUT_MS);
-        signal?.addEventListener('abort', abort);
-        try {
-            if (signal?.aborted) {
-                throw callFailure('sync.errors.unreachable');
+    const postText = <Reply>(path: string, body: string, reply: z.ZodType<Reply>) =>
+        call(path, {method: 'POST', headers: {'content-type': 'application/json'}, body}, response =>
+            readAs(reply, response),
+        );
+
+    function post<Request extends z.ZodType, Reply>(path: string, _request: Request, reply: z.ZodType<Reply>) {
+        return (body: z.input<Request>) => postText(path, JSON.stringify(body), reply);
+    }
+
+    /** Takes long work up again as soon as the link is back, for as long as it gets somewhere between cuts. */
+    async function acrossCuts<Result>(work: () => Promise<Result>): Promise<Result> {
+        for (let waits: number[] = []; ; ) {
+            const before = headway();
+            try {
+                return await work();
+            } catch (error) {
+                waits = headway() > before ? WAITS_AFTER_A_CUT_MS : waits.slice(1);
+                if (waits.length === 0 || options.signal?.aborted || !failedWith(error, 'sync.errors.unreachable')) {
+                    throw error;
+                }
+                await new Promise<void>(resume => setTimeout(resume, waits[0]));
             }
-            const all = {...request, headers: {...headers, ...request.headers}, signal: controller.signal};
-            const response = await send(root + path, all);
-            if (!response.ok) {
-                throw await failureOf(response);
-            }
-            const reply = await read(response);
-            if (reply === undefined) {
-                throw callFailure(controller.signal.aborted ? 'sync.errors.unreachable' : 'sync.errors.notOurServer');
-            }
-            return reply;
-        } catch (error) {
-            throw error instanceof CallFailure ? error : callFailure('sync.errors.unreachable');
-        } finally {
-            clearTimeout(timer);
-            signal?.removeEventListener('abort', abort);
         }
     }
 
-    function post<Request extends z.ZodType, Reply>(path: string, _request: Request, reply: z.ZodType<Reply>) {
-        return (body: z.input<Request>) =>
+    /** Sends what the server lacks of a file, until it is whole (true) or `goOn` says to stop (false). */
+    async function upload(hash: string, bytes: Uint8Array, goOn: (received: number) => boolean = () => true) {
+        const size = bytes.length;
+        const put = (offset: number, end: number) =>
             call(
-                path,
-                {method: 'POST', headers: {'content-type': 'application/json'}, body: JSON.stringify(body)},
-                async response => reply.safeParse(await jsonOf(response)).data,
+                `files/${hash}?offset=${offset}&size=${size}`,
+                {method: 'PUT', headers: {'content-type': BYTES}, body: bytes.slice(offset, end)},
+                async response => (await readAs(pieceReply, response))?.received,
             );
+        // The reply to one byte says how much an earlier try left there.
+        let received = size > uploads.size() ? await put(0, 1) : 0;
+        while (received < size && goOn(received)) {
+            const [offset, end] = [received, received + uploads.size()];
+            received = await uploads.carry(
+                () => put(offset, end),
+                () => end <= size,
+            );
+        }
+        return received >= size;
+    }
+
+    /** `pieces` keeps what has arrived, so that a later try with the same list carries on from there. */
+    function download(hash: string, pieces: Uint8Array[] = [], onProgress?: (done: number, total: number) => void) {
+        const get = (range: string) =>
+            call(`files/${hash}`, {method: 'GET', headers: {accept: BYTES, range}}, async response => {
+                const total = Number(response.headers.get('content-range')?.split('/')[1]);
+                return total ? {total, piece: new Uint8Array(await response.arrayBuffer())} : undefined;
+            });
+        return acrossCuts(async () => {
+            let done = pieces.reduce((sum, piece) => sum + piece.length, 0);
+            for (let size = Infinity; done < size; ) {
+                const [offset, length] = [done, downloads.size()];
+                const {total, piece} = await downloads.carry(
+                    () => get(`bytes=${offset}-${offset + length - 1}`),
+                    reply => reply.piece.length === length,
+                );
+                pieces.push(piece);
+                [done, size] = [done + piece.length, total];
+                onProgress?.(done, size);
+            }
+            const whole = new Uint8Array(done);
+            pieces.reduce((offset, piece) => {
+                whole.set(piece, offset);
+                return offset + piece.length;
+            }, 0);
+            return whole;
+        });
     }
 
     return {
-        register: post('register', protocol.registerRequest, protocol.accessReply),
-        signIn: post('sign-in', protocol.signInRequest, protocol.accessReply),
-        mailCode: post('reset-code', protocol.resetCodeRequest, protocol.resetCodeReply),
-        resetPassword: post('reset', protocol.resetRequest, protocol.accessReply),
-        userCode: post('user-code', protocol.userCodeRequest, protocol.userCodeReply),
-        pull: post('pull', protocol.pullRequest, protocol.pullReply),
-        push: post('push', protocol.pushRequest, protocol.pushReply),
-        upload: (hash: string, bytes: Uint8Array) =>
-            call(
-                `files/${hash}`,
-                {method: 'PUT', headers: {'content-type': BYTES}, body: bytes as BodyInit},
-                async response =>
-                    ((await jsonOf(response)) as {hash?: string} | null)?.hash === hash ? hash : undefined,
+        register: post('register', access.registerRequest, access.accessReply),
+        signIn: post('sign-in', access.signInRequest, access.accessReply),
+        mailCode: post('reset-code', access.resetCodeRequest, access.resetCodeReply),
+        resetPassword: post('reset', access.resetRequest, access.accessReply),
+        changePassword: post('password', access.passwordRequest, access.accessReply),
+        setRecovery: post('recovery', access.recoveryRequest, access.accessReply),
+        userCode: post('user-code', access.userCodeRequest, access.userCodeReply),
+        pull: (request: protocol.PullRequest) =>
+            pulls.carry(
+                () => postText('pull', JSON.stringify({...request, characters: pulls.size()}), protocol.pullReply),
+                ({more, cursor}) => more && cursor.part === (request.cursor?.part ?? 'essentials'),
             ),
-        download: (hash: string) =>
-            call(`files/${hash}`, {method: 'GET'}, async response => new Uint8Array(await response.arrayBuffer())),
+        push(request: z.input<typeof protocol.pushRequest>) {
+            const body = JSON.stringify(request);
+            return pushes.carry(
+                () => postText('push', body, protocol.pushReply),
+                () => body.length > pushes.size() / 2,
+            );
+        },
+        /** How much JSON the next push should hold. */
+        pushCharacters: pushes.size,
+        upload,
+        download,
+        acrossCuts,
+        /** How many full calls have got through. */
+        headway,
     };
 }

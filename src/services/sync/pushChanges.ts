@@ -10,15 +10,12 @@ import type {Run} from './run';
 import {SyncRefusal, SyncUpload} from './tables';
 import {countEach, execute, findRows, inState, tableOf, totalOf} from './unsent';
 
-/** Small enough to get through a weak link before the call times out. */
-const BATCH_CHARACTERS = 1_000_000;
-
 interface Outgoing {
     entity: Entity;
     record: AnyRecord;
 }
 
-async function nextBatch(connection: Connection, limit: number) {
+async function nextBatch(connection: Connection, limit: number, characters: number) {
     const reader = createReader(connection.run, () => null);
     const waiting = await countEach(reader, inState('local'));
     const batch: Outgoing[] = [];
@@ -28,7 +25,7 @@ async function nextBatch(connection: Connection, limit: number) {
             batch.push(...records.map(record => ({entity, record})));
         }
     }
-    const share = BATCH_CHARACTERS / JSON.stringify(batch.map(({record}) => record)).length;
+    const share = characters / JSON.stringify(batch.map(({record}) => record)).length;
     return {batch: batch.slice(0, Math.ceil(batch.length * share)), left: totalOf(waiting)};
 }
 
@@ -89,7 +86,9 @@ export async function pushChanges(run: Run): Promise<number | undefined> {
     let [limit, done] = [MAX_PUSH_CHANGES, 0];
     let startedAt: number | undefined;
     for (;;) {
-        const {batch, left} = await store.transact(connection => nextBatch(connection, limit));
+        const {batch, left} = await store.transact(connection =>
+            nextBatch(connection, limit, run.api.pushCharacters()),
+        );
         if (batch.length === 0) {
             return startedAt;
         }

@@ -3,7 +3,8 @@ import type {Api} from './api';
 import type {Link} from './link';
 
 export interface Progress {
-    step: 'sending' | 'receiving' | 'files';
+    /** Records are counted; `files` going out and a `file` coming in are measured in bytes. */
+    step: 'sending' | 'receiving' | 'files' | 'file';
     done: number;
     /** Unknown while receiving. */
     total: number | null;
@@ -15,5 +16,7 @@ export interface Run {
     api: Api;
     link: Link;
     now(): number;
+    /** Whether another sync is waiting, whose records should not wait for this one's files. */
+    isAnotherDue?(): boolean;
     onProgress?(progress: Progress): void;
 }

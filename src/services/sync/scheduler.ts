@@ -4,8 +4,9 @@ import type {Store} from '../database/store';
 import {setFileFetcher} from '../files';
 import {sessionState} from '../session';
 import {type Api, callFailure, createApi, hasStatus} from './api';
+import {fileFetcherOf} from './downloadFiles';
 import {type Link, readLink, readPosition} from './link';
-import type {Progress} from './run';
+import type {Progress, Run} from './run';
 import {syncOnce} from './syncOnce';
 import {readToken} from './token';
 
@@ -57,13 +58,21 @@ function keepInSync(store: Store, firstLink: Link) {
 
     async function attempt(): Promise<void> {
         queued = null;
-        clearTimeout(timer);
+        // Records keep their turn every minute, however long this one's files take.
+        schedule(WHILE_OPEN_MS);
         show({phase: 'syncing'});
         try {
             const api = await apiOf(link, stopped.signal);
             link = (await readLink(store)) ?? link;
-            const run = {store, api, link, now: Date.now, onProgress: (progress: Progress) => show({progress})};
-            await syncOnce(run);
+            const run: Run = {
+                store,
+                api,
+                link,
+                now: Date.now,
+                onProgress: progress => show({progress}),
+                isAnotherDue: () => queued !== null,
+            };
+            await api.acrossCuts(() => syncOnce(run)).finally(() => (failures = api.headway() > 0 ? 0 : failures));
             failures = 0;
             show({phase: 'idle', link: run.link, progress: null, error: null, syncedAt: Date.now()});
             schedule(WHILE_OPEN_MS);
@@ -71,6 +80,7 @@ function keepInSync(store: Store, firstLink: Link) {
             failures++;
             const phase = hasStatus(error, 401) ? 'signInNeeded' : isOnline ? 'failed' : 'offline';
             show({phase, progress: null, error});
+            clearTimeout(timer);
             if (phase === 'failed') {
                 schedule(retryDelay(failures));
             }
@@ -99,10 +109,11 @@ function keepInSync(store: Store, firstLink: Link) {
             schedule(0);
         }
     });
-    setFileFetcher(hash =>
-        apiOf(link)
-            .then(api => api.download(hash))
-            .catch(() => null),
+    setFileFetcher(
+        fileFetcherOf(
+            () => apiOf(link, stopped.signal),
+            progress => show({progress}),
+        ),
     );
     schedule(0);
 

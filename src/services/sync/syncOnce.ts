@@ -16,7 +16,7 @@ import {uploadFiles} from './uploadFiles';
 /** Queues every copy that the server lost. The new epoch also makes the next pull start over. */
 async function offerWhatWasLost(run: Run, {gaps, missingFiles}: Restore): Promise<void> {
     const link = {...run.link, epoch: epochOf(gaps)};
-    const inGaps = gaps.map(({from, to}) => sql`(baseVersion > ${from} AND baseVersion < ${to})`);
+    const inGaps = gaps.map(({from, to}) => sql`(baseVersion > ${from} AND baseVersion < ${to} AND seal <> '')`);
     await run.store.transact(async connection => {
         for (const entity of ENTITIES) {
             await markUnsent(connection, entity, joinSql([sql`syncState = 'conflict'`, ...inGaps], ' OR '));
