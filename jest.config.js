@@ -4,7 +4,7 @@ const untranspiled = [
     '@react-native[^/]*',
     '@(dr.pogodin|exodus|fontsource|noble|notifee|rnmapbox|tmcw)',
     'brotli|dfa|fontkit|image-meta|restructure|unicode-(properties|trie)',
-    'betterknown|financial|hucre|parsedbf|polyclip-ts|shpjs|splaytree-ts|uuid',
+    'betterknown|financial|flatbush|flatqueue|hucre|parsedbf|pbf|polyclip-ts|shpjs|splaytree-ts|uuid',
 ];
 
 module.exports = {

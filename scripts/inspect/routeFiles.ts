@@ -4,7 +4,7 @@ import {parse} from '../../src/entities/core/parse';
 import {describeProblem} from '../../src/locales';
 import {distanceKm} from '../../src/rules/geo';
 import {Refusal, refuse} from '../../src/rules/refusal';
-import {distanceTable, MOST_STOPS, type RoutingProblem} from '../../src/rules/routes/problem';
+import {driveAt, driveTables, MOST_STOPS, type RoutingProblem} from '../../src/rules/routes/problem';
 
 const minutes = z.number().min(0).nullish();
 const speedKmh = z.number().positive().default(50);
@@ -34,7 +34,7 @@ function read<Content>(schema: z.ZodType<Content>, bytes: Uint8Array): Content {
 }
 
 function caseOf(given: z.output<typeof day>, days: number, kmh: number) {
-    const shift = {depart: given.departMin ?? 0, end: given.dayEndMin ?? Infinity, lunch: null};
+    const shift = {depart: given.departMin ?? 0, end: given.dayEndMin ?? Infinity, breaks: []};
     const problem: RoutingProblem = {
         stops: given.stops.map(stop => ({
             serviceMin: stop.serviceMin ?? 0,
@@ -42,8 +42,9 @@ function caseOf(given: z.output<typeof day>, days: number, kmh: number) {
             latest: stop.windowEndMin ?? Infinity,
         })),
         shifts: Array.from({length: days}, () => shift),
-        km: distanceTable(given.stops, given.start, given.returnToStart ? given.start : null, distanceKm),
-        minutesPerKm: 60 / kmh,
+        ...driveTables(given.stops, given.start, given.returnToStart ? given.start : null, (from, to) =>
+            driveAt(kmh, distanceKm(from, to)),
+        ),
     };
     return {id: given.id, problem};
 }

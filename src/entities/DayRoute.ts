@@ -15,6 +15,8 @@ export const DayRoute = defineEntity({
         visitIds: list(id(), MOST_STOPS),
         /** Where and when the day was last replanned from. */
         restart: optional(point().extend({minute: minuteOfDay()})),
+        /** When the route was last planned on the day itself: it cannot leave any earlier. */
+        notBeforeMinute: optional(minuteOfDay()),
     },
     indexes: [['agentId', 'date']],
     writers: FIELD_STAFF,

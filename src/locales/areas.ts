@@ -29,6 +29,7 @@ export {properties} from './properties';
 export {receipts} from './receipts';
 export {recordNames} from './recordNames';
 export {replacements} from './replacements';
+export {roads} from './roads';
 export {sampleCatalogue} from './sampleCatalogue';
 export {sampleProjects} from './sampleProjects';
 export {sampleVisits} from './sampleVisits';

@@ -1,5 +1,5 @@
+import {runToEnd} from '../../../src/lib/steps';
 import {nearestNext} from '../../../src/rules/routes/nearestNext';
-import {runToEnd} from '../../../src/rules/routes/problem';
 import {shortestOrder} from '../../../src/rules/routes/solve';
 import type {Inspector} from '../main';
 import {readDays} from '../routeFiles';

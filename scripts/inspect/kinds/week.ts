@@ -1,4 +1,4 @@
-import {runToEnd} from '../../../src/rules/routes/problem';
+import {runToEnd} from '../../../src/lib/steps';
 import {solve} from '../../../src/rules/routes/solve';
 import type {Inspector} from '../main';
 import {readWeeks} from '../routeFiles';

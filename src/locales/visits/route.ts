@@ -90,7 +90,7 @@ export const route = {
         week: ['Week', 'Semana'],
         thisWeek: ['This week', 'Esta semana'],
         new: ['New', 'Nova'],
-        showMore: ['Show more', 'Mostrar mais'],
+        showMore: ['Show more ({{left}} left)', 'Mostrar mais (faltam {{left}})'],
         days: ['Days', 'Dias'],
         duration: ['Each visit takes', 'Duração de cada visita'],
         mostPerDay: ['Most visits a day', 'Máximo por dia'],
@@ -113,6 +113,9 @@ export const route = {
         saved: ['Saved', 'Economia'],
         savedNote: ['against list order', 'frente à ordem da lista'],
         booked: ['Already planned', 'Já agendada'],
+        bookedFor: ['Already planned for {{date}}', 'Já agendada para {{date}}'],
+        alreadyBooked: ['Already have a visit that week ({{count}})', 'Já têm visita na semana ({{count}})'],
+        offRoute: ['Not on the route; its time is kept free', 'Fora da rota; o horário fica reservado'],
         noRoom: ['Did not fit ({{count}})', 'Não couberam ({{count}})'],
         noRoomHint_one: [
             '{{count}} customer did not fit; the most urgent were kept.',

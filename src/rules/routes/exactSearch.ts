@@ -1,7 +1,8 @@
 /* eslint-disable no-bitwise -- a set of stops is a bit mask */
+import type {Steps} from '../../lib/steps';
 import {createLastLeave} from './lastLeave';
 import {createLowerBound} from './lowerBound';
-import {EPSILON, finishOf, type RoutingProblem, startOf, type Steps} from './problem';
+import {EPSILON, finishOf, inbound, type RoutingProblem, startOf, withoutDetours} from './problem';
 import {arrivalAfter, beginningAt} from './timetable';
 
 export const MOST_EXACT_STOPS = 16;
@@ -11,7 +12,7 @@ const NARROW_WIDTH = 20;
 /** One way to have made a set of stops. */
 interface Label {
     stop: number;
-    km: number;
+    driven: number;
     leave: number;
     previous: Label | null;
 }
@@ -37,12 +38,12 @@ function routeOf(label: Label): number[] {
 function addUnlessBeaten(rivals: Label[], label: Label): void {
     let kept = 0;
     for (let at = 0; at < rivals.length; at++) {
-        if (rivals[at].km <= label.km + EPSILON && rivals[at].leave <= label.leave + EPSILON) {
+        if (rivals[at].driven <= label.driven + EPSILON && rivals[at].leave <= label.leave + EPSILON) {
             return;
         }
     }
     for (let at = 0; at < rivals.length; at++) {
-        if (rivals[at].km < label.km || rivals[at].leave < label.leave) {
+        if (rivals[at].driven < label.driven || rivals[at].leave < label.leave) {
             rivals[kept++] = rivals[at];
         }
     }
@@ -51,17 +52,18 @@ function addUnlessBeaten(rivals: Label[], label: Label): void {
 }
 
 /**
- * The shortest order that keeps every time in the only shift and is shorter than `kmToBeat`, or null when there is
- * none. It is dynamic programming over sets of stops, cut down by bounds on the distance and time still needed.
+ * The quickest order that keeps every time in the only shift and drives less than `toBeat`, or null when there is
+ * none. It is dynamic programming over sets of stops, cut down by bounds on the driving and time still needed.
  */
-export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps<number[] | null> {
-    const {km, stops, minutesPerKm} = problem;
-    const [{depart, end, lunch}] = problem.shifts;
+export function* searchExactly(problem: RoutingProblem, toBeat: number): Steps<number[] | null> {
+    const {minutes, stops} = problem;
+    const [{depart, end, breaks}] = problem.shifts;
     const bounds = createLowerBound(problem);
-    const lastLeaveForWindows = createLastLeave(problem);
-    const shortestDrives = stops.map(
-        (_, stop) =>
-            minutesPerKm * Math.min(...km[stop].filter((__, from) => from !== stop && from !== finishOf(problem))),
+    const direct = withoutDetours(problem);
+    const lastLeaveForWindows = createLastLeave(direct);
+    const drivesTo = inbound(minutes);
+    const shortestDrives = stops.map((_, stop) =>
+        Math.min(...drivesTo[stop].filter((__, from) => from !== stop && from !== finishOf(problem))),
     );
 
     function stateFor(remaining: number[]): State {
@@ -77,11 +79,10 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
         return {remaining, serviceMin, lastLeave, span: undefined, labels: []};
     }
 
-    /** No way round to a stop is quicker than going straight there. */
     function lastLeaveFrom(from: number, {remaining, lastLeave}: State): number {
         let last = lastLeave;
         for (let at = 0; at < remaining.length && stops[remaining[at]].latest < end; at++) {
-            last = Math.min(last, stops[remaining[at]].latest - km[from][remaining[at]] * minutesPerKm);
+            last = Math.min(last, stops[remaining[at]].latest - direct.minutes[from][remaining[at]]);
         }
         return last;
     }
@@ -103,7 +104,7 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
     function extend(ways: Label[], before: State, at: number, made: number, layer: Map<number, State>): void {
         const next = before.remaining[at];
         const stop = stops[next];
-        const legs = km[next];
+        const legs = drivesTo[next];
         let bound = bounds.fromAmong(next, spanOf(before));
         let isBoundFinal = false;
         let state: State | undefined;
@@ -112,10 +113,10 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
         for (let way = 0; way < ways.length; way++) {
             const label = ways[way];
             const leg = legs[label.stop];
-            if (label.km + leg + bound >= kmToBeat - EPSILON) {
+            if (label.driven + leg + bound >= toBeat - EPSILON) {
                 continue;
             }
-            const begin = beginningAt(arrivalAfter(label.leave, leg * minutesPerKm, lunch), stop, lunch);
+            const begin = beginningAt(arrivalAfter(label.leave, leg, breaks), stop, breaks);
             if (begin > stop.latest + EPSILON) {
                 continue;
             }
@@ -132,10 +133,15 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
                 isBoundFinal = true;
             }
             if (
-                label.km + leg + bound < kmToBeat - EPSILON &&
-                arrivalAfter(leave, state.serviceMin + bound * minutesPerKm, lunch) <= end + EPSILON
+                label.driven + leg + bound < toBeat - EPSILON &&
+                arrivalAfter(leave, state.serviceMin + bound, breaks) <= end + EPSILON
             ) {
-                addUnlessBeaten((state.labels[next] ??= []), {stop: next, km: label.km + leg, leave, previous: label});
+                addUnlessBeaten((state.labels[next] ??= []), {
+                    stop: next,
+                    driven: label.driven + leg,
+                    leave,
+                    previous: label,
+                });
             }
         }
     }
@@ -150,16 +156,16 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
 
     const deadline = (stop: number) => Math.min(stops[stop].latest + stops[stop].serviceMin, Number.MAX_VALUE);
     const byDeadline = stops.map((_, stop) => stop).sort((a, b) => deadline(a) - deadline(b));
-    const totalKm = (label: Label) => label.km + km[label.stop][finishOf(problem)];
+    const totalDriven = (label: Label) => label.driven + minutes[label.stop][finishOf(problem)];
 
     function mostPromising(states: [number, State][], count: number): [number, State][] {
         const rated = states.map(entry => {
             const [, state] = entry;
-            const least = (way: Label) => way.km + bounds.fromOutside(way.stop, state.remaining, spanOf(state));
-            return {entry, km: Math.min(...state.labels.flat().map(least))};
+            const least = (way: Label) => way.driven + bounds.fromOutside(way.stop, state.remaining, spanOf(state));
+            return {entry, driven: Math.min(...state.labels.flat().map(least))};
         });
         return rated
-            .sort((a, b) => a.km - b.km)
+            .sort((a, b) => a.driven - b.driven)
             .slice(0, count)
             .map(({entry}) => entry);
     }
@@ -167,7 +173,7 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
     /** Goes on from at most `width` sets of each size. */
     function* sweep(width: number): Steps<{best: Label | undefined; isComplete: boolean}> {
         const root = stateFor(byDeadline);
-        root.labels = [[{stop: startOf(problem), km: 0, leave: depart, previous: null}]];
+        root.labels = [[{stop: startOf(problem), driven: 0, leave: depart, previous: null}]];
         let layer: [number, State][] = [[0, root]];
         let isComplete = true;
         let expanded = 0;
@@ -186,13 +192,15 @@ export function* searchExactly(problem: RoutingProblem, kmToBeat: number): Steps
                 isComplete = false;
             }
         }
-        const [best] = layer.flatMap(([, state]) => state.labels.flat()).sort((a, b) => totalKm(a) - totalKm(b));
+        const [best] = layer
+            .flatMap(([, state]) => state.labels.flat())
+            .sort((a, b) => totalDriven(a) - totalDriven(b));
         return {best, isComplete};
     }
 
     // A narrow sweep settles an easy day. On a hard one it finds a shorter route to beat, which cuts the full one down.
     const narrow = yield* sweep(NARROW_WIDTH);
-    kmToBeat = narrow.best ? totalKm(narrow.best) : kmToBeat;
+    toBeat = narrow.best ? totalDriven(narrow.best) : toBeat;
     const best = (narrow.isComplete ? undefined : (yield* sweep(Infinity)).best) ?? narrow.best;
     return best ? routeOf(best) : null;
 }

@@ -41,14 +41,24 @@ function spanningTree(cost: number[][], nodes: number[], degrees?: number[]): nu
 
 const cheapestOf = (row: number[], nodes: number[]) => nodes.reduce((a, b) => (row[b] < row[a] ? b : a));
 
+/** A tree has no direction, so two stops are as far apart as the quicker way. The start is only left, and the finish reached. */
+function undirected(problem: RoutingProblem): number[][] {
+    const {minutes} = problem;
+    const [start, finish] = [startOf(problem), finishOf(problem)];
+    const usable = (from: number, to: number) =>
+        from !== to && (to === start || from === finish) ? Infinity : minutes[from][to];
+    return minutes.map((row, from) => row.map((_, to) => Math.min(usable(from, to), usable(to, from))));
+}
+
 /** Held and Karp's ascent: a toll on each stop, tuned until the spanning tree looks as much like a route as it can. */
 function tollsFor(problem: RoutingProblem): {tolls: number[]; cost: number[][]} {
     const stops = problem.stops.map((_, stop) => stop);
-    let tolls = problem.km.map(() => 0);
-    let best = {tolls, cost: problem.km, bound: -Infinity};
-    let stride = spanningTree(problem.km, stops) / stops.length / 2;
+    const edges = undirected(problem);
+    let tolls = edges.map(() => 0);
+    let best = {tolls, cost: edges, bound: -Infinity};
+    let stride = spanningTree(edges, stops) / stops.length / 2;
     for (let round = 0; round < ASCENT_ROUNDS; round++, stride *= 0.9) {
-        const cost = problem.km.map((row, from) => row.map((km, to) => km + tolls[from] + tolls[to]));
+        const cost = edges.map((row, from) => row.map((edge, to) => edge + tolls[from] + tolls[to]));
         const degrees = tolls.map(() => 0);
         let bound = spanningTree(cost, stops, degrees) - 2 * tolls.reduce((sum, toll) => sum + toll);
         for (const end of [startOf(problem), finishOf(problem)]) {
@@ -62,7 +72,7 @@ function tollsFor(problem: RoutingProblem): {tolls: number[]; cost: number[][]} 
     return best;
 }
 
-/** Distances that no route through the stops still to be made, and on to the finish, can beat. */
+/** Driving times that no route through the stops still to be made, and on to the finish, can beat. */
 export function createLowerBound(problem: RoutingProblem) {
     const {tolls, cost} = tollsFor(problem);
     const finish = finishOf(problem);

@@ -1,12 +1,12 @@
 import {type RoutingProblem, startOf} from './problem';
 
-/** From the start, always on to the closest stop not yet seen. A tie goes to the one listed first. */
+/** From the start, always on to the stop not yet seen that is the shortest drive away. A tie goes to the one listed first. */
 export function nearestNext(problem: RoutingProblem, among = problem.stops.map((_, index) => index)): number[] {
     const waiting = [...among];
     const order: number[] = [];
     let here = startOf(problem);
     while (waiting.length > 0) {
-        const row = problem.km[here];
+        const row = problem.minutes[here];
         let closest = 0;
         for (let at = 1; at < waiting.length; at++) {
             if (row[waiting[at]] < row[waiting[closest]]) {

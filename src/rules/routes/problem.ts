@@ -10,7 +10,8 @@ export interface Stop {
     weight?: number;
 }
 
-export interface Lunch {
+/** A time in which nothing is driven and no stop is made, such as lunch. */
+export interface Break {
     from: number;
     to: number;
 }
@@ -19,19 +20,26 @@ export interface Lunch {
 export interface Shift {
     depart: number;
     end: number;
-    lunch: Lunch | null;
+    /** In order, and apart from each other. */
+    breaks: Break[];
     maxStops?: number;
+}
+
+export interface Drive {
+    minutes: number;
+    km: number;
 }
 
 export interface RoutingProblem {
     stops: Stop[];
     shifts: Shift[];
     /**
-     * Symmetric distances between the stops, then the start, then the finish. A day that does not return has a finish
-     * at no distance from anywhere.
+     * The drive from each row to each column, which need not equal the drive back: the stops, then the start, then the
+     * finish. A day that does not return has a finish at no distance from anywhere.
      */
+    minutes: number[][];
+    /** The length of those drives. It is only reported: the searches look for the fewest minutes. */
     km: number[][];
-    minutesPerKm: number;
     /** For each shift, a route that is known to fit, for the search to start from. */
     initial?: number[][];
 }
@@ -41,79 +49,72 @@ export interface Solution {
     routes: number[][];
     /** Stops for which no place was found. */
     leftOut: number[];
-    /** True when no shorter order exists or, with stops left out, when no order at all fits them. */
+    /** True when no quicker order exists or, with stops left out, when no order at all fits them. */
     proven: boolean;
 }
-
-/** Work that pauses every few milliseconds, giving the share done, so that its caller can let the screen draw. */
-export type Steps<Result> = Generator<number, Result, void>;
 
 /** Beyond this the table of distances alone would hold up the screen. */
 export const MOST_STOPS = 300;
 
-/** Differences below this are rounding, in km and in minutes alike. */
+/** Differences below this are rounding. */
 export const EPSILON = 1e-7;
 
 export const startOf = (problem: RoutingProblem) => problem.stops.length;
 export const finishOf = (problem: RoutingProblem) => problem.stops.length + 1;
 
-export function routeKm(problem: RoutingProblem, route: readonly number[]): number {
-    const {km} = problem;
-    let here = startOf(problem);
+function totalAlong(table: number[][], route: readonly number[]): number {
+    let here = table.length - 2;
     let total = 0;
     for (let at = 0; at < route.length; at++) {
-        total += km[here][route[at]];
+        total += table[here][route[at]];
         here = route[at];
     }
-    return route.length > 0 ? total + km[here][finishOf(problem)] : 0;
+    return route.length > 0 ? total + table[here][table.length - 1] : 0;
+}
+
+export const routeKm = (problem: RoutingProblem, route: readonly number[]) => totalAlong(problem.km, route);
+export const routeMinutes = (problem: RoutingProblem, route: readonly number[]) => totalAlong(problem.minutes, route);
+
+/** For each place, the drives that end there. */
+export const inbound = (minutes: number[][]) => minutes.map((_, to) => minutes.map(row => row[to]));
+
+/** A leg that was estimated or corrected can be slower than going by another stop. Here none is, as bounds require. */
+export function withoutDetours(problem: RoutingProblem): RoutingProblem {
+    const minutes = problem.minutes.map(row => row.slice());
+    for (let via = 0; via < problem.stops.length; via++) {
+        const onward = minutes[via];
+        for (const row of minutes) {
+            for (let to = 0; to < row.length; to++) {
+                row[to] = row[via] + onward[to] < row[to] ? row[via] + onward[to] : row[to];
+            }
+        }
+    }
+    return {...problem, minutes};
 }
 
 /** For each of the first `count` nodes, the others among them from nearest to farthest. */
-export function neighboursOf(km: number[][], count: number): number[][] {
+export function neighboursOf(minutes: number[][], count: number): number[][] {
     const nodes = Array.from({length: count}, (_, node) => node);
     return nodes.map(node => {
-        const row = km[node];
+        const row = minutes[node];
         return nodes.filter(other => other !== node).sort((a, b) => row[a] - row[b] || a - b);
     });
 }
 
-/** Distances in the layout of `RoutingProblem.km`. A missing start or finish is at no distance from anywhere. */
-export function distanceTable<Place>(
+export const NO_DRIVE: Drive = {minutes: 0, km: 0};
+
+/** A problem's two tables. A missing start or finish is at no distance from anywhere. */
+export function driveTables<Place>(
     stops: Place[],
     start: Place | null,
     finish: Place | null,
-    distance: (from: Place, to: Place) => number,
-): number[][] {
+    drive: (from: Place, to: Place) => Drive,
+): Pick<RoutingProblem, 'minutes' | 'km'> {
     const places = [...stops, start, finish];
-    const table = places.map(() => [] as number[]);
-    places.forEach((from, row) => {
-        places.forEach((to, column) => {
-            const known = column < row ? table[column][row] : undefined;
-            table[row].push(known ?? (from && to && row !== column ? distance(from, to) : 0));
-        });
-    });
-    return table;
+    const drives = places.map((from, row) =>
+        places.map((to, column) => (from && to && row !== column ? drive(from, to) : NO_DRIVE)),
+    );
+    return {minutes: drives.map(row => row.map(leg => leg.minutes)), km: drives.map(row => row.map(leg => leg.km))};
 }
 
-export function runToEnd<Result>(steps: Steps<Result>): Result {
-    for (;;) {
-        const step = steps.next();
-        if (step.done) {
-            return step.value;
-        }
-    }
-}
-
-/** Waits for `onProgress` at every pause, which is where a screen draws, or cancels by throwing. */
-export async function runWatched<Result>(
-    steps: Steps<Result>,
-    onProgress: (share: number) => unknown,
-): Promise<Result> {
-    for (;;) {
-        const step = steps.next();
-        if (step.done) {
-            return step.value;
-        }
-        await onProgress(step.value);
-    }
-}
+export const driveAt = (kmh: number, km: number): Drive => ({minutes: (km * 60) / kmh, km});

@@ -1,5 +1,6 @@
+import type {Steps} from '../../lib/steps';
 import {type Random, seededRandom} from '../../lib/random';
-import {EPSILON, neighboursOf, routeKm, type RoutingProblem, startOf, type Steps} from './problem';
+import {EPSILON, inbound, neighboursOf, routeMinutes, type RoutingProblem, startOf} from './problem';
 import {fits} from './timetable';
 
 const LONGEST_REMOVED_RUN = 8;
@@ -14,8 +15,8 @@ const COOLING = 0.04;
 
 interface Plan {
     routes: number[][];
-    /** Each route's length. */
-    kms: number[];
+    /** Each route's minutes of driving. */
+    drives: number[];
     /** Each route's minutes at its stops. */
     services: number[];
     leftOut: number[];
@@ -23,26 +24,30 @@ interface Plan {
 }
 
 function createPlanner(problem: RoutingProblem, random: Random) {
-    const {km, stops, shifts, minutesPerKm} = problem;
+    const {minutes, stops, shifts} = problem;
+    const drivesTo = inbound(minutes);
     const start = startOf(problem);
     const finish = start + 1;
-    const near = neighboursOf(km, stops.length).map((others, stop) => [stop, ...others]);
+    const near = neighboursOf(minutes, stops.length).map((others, stop) => [stop, ...others]);
     const weights = stops.map(stop => stop.weight ?? 1);
-    // More than any one stop can add to a route, so that none is left out to save distance.
-    const penalty = 10 * Math.max(1, ...km.map(row => Math.max(...row)));
-    const spans = shifts.map(({depart, end, lunch}) => {
-        const breakMin = lunch ? Math.max(0, Math.min(end, lunch.to) - Math.max(depart, lunch.from)) : 0;
-        return end - depart - breakMin + EPSILON;
-    });
+    // More than any one stop can add to a route, so that none is left out to save driving.
+    const penalty = 10 * Math.max(1, ...minutes.map(row => Math.max(...row)));
+    const spans = shifts.map(({depart, end, breaks}) =>
+        breaks.reduce(
+            (span, {from, to}) => span - Math.max(0, Math.min(end, to) - Math.max(depart, from)),
+            end - depart + EPSILON,
+        ),
+    );
     // With no waiting, the sum of the minutes says whether a route fits.
     const needsTiming = shifts.map(
-        ({depart, end, lunch}) => lunch !== null || stops.some(stop => stop.earliest > depart || stop.latest < end),
+        ({depart, end, breaks}) => breaks.length > 0 || stops.some(stop => stop.earliest > depart || stop.latest < end),
     );
-    const sortKeys = [km[start].map(distance => -distance), km[start], stops.map(stop => stop.latest)];
+    const sortKeys = [minutes[start].map(distance => -distance), minutes[start], stops.map(stop => stop.latest)];
     let effort = 0;
 
     function insert(plan: Plan, stop: number): void {
-        const row = km[stop];
+        const row = minutes[stop];
+        const column = drivesTo[stop];
         const {serviceMin, shift: onlyShift} = stops[stop];
         // Now and then a place is overlooked, so that the same ruin does not always get the same repair.
         const overlooked = random.int(0, stops.length * 2);
@@ -52,17 +57,17 @@ function createPlanner(problem: RoutingProblem, random: Random) {
         for (let shift = onlyShift ?? 0; shift <= (onlyShift ?? shifts.length - 1); shift++) {
             const route = plan.routes[shift];
             const {length} = route;
-            const spareKm = (spans[shift] - plan.services[shift] - serviceMin) / minutesPerKm - plan.kms[shift];
-            if (spareKm < 0 || length >= (shifts[shift].maxStops ?? Infinity)) {
+            const spare = spans[shift] - plan.services[shift] - serviceMin - plan.drives[shift];
+            if (spare < 0 || length >= (shifts[shift].maxStops ?? Infinity)) {
                 continue;
             }
             effort += length + 2;
             let before = start;
             for (let at = 0; at <= length; at++) {
                 const after = at < length ? route[at] : finish;
-                const added = row[before] + row[after] - (length > 0 ? km[before][after] : 0);
+                const added = column[before] + row[after] - (length > 0 ? minutes[before][after] : 0);
                 before = after;
-                if (added < bestAdded && added <= spareKm && (after !== overlooked || length === 0)) {
+                if (added < bestAdded && added <= spare && (after !== overlooked || length === 0)) {
                     effort += needsTiming[shift] ? length * TIMING_EFFORT : 0;
                     if (!needsTiming[shift] || fits(problem, shifts[shift], route, stop, at)) {
                         bestAdded = added;
@@ -78,7 +83,7 @@ function createPlanner(problem: RoutingProblem, random: Random) {
             return;
         }
         plan.routes[bestShift].splice(bestAt, 0, stop);
-        plan.kms[bestShift] += bestAdded;
+        plan.drives[bestShift] += bestAdded;
         plan.services[bestShift] += serviceMin;
     }
 
@@ -93,7 +98,7 @@ function createPlanner(problem: RoutingProblem, random: Random) {
         waiting.sort((a, b) => weights[b] - weights[a] || (keys ? keys[a] - keys[b] : 0));
         waiting.forEach(stop => insert(plan, stop));
         plan.cost = plan.leftOut.reduce((sum, stop) => sum + penalty * weights[stop], 0);
-        plan.kms.forEach(length => (plan.cost += length));
+        plan.drives.forEach(length => (plan.cost += length));
         return plan;
     }
 
@@ -101,7 +106,7 @@ function createPlanner(problem: RoutingProblem, random: Random) {
     function rework(current: Plan): Plan {
         const plan: Plan = {
             routes: current.routes.map(route => route.slice()),
-            kms: current.kms.slice(),
+            drives: current.drives.slice(),
             services: current.services.slice(),
             leftOut: current.leftOut.slice(),
             cost: 0,
@@ -125,7 +130,7 @@ function createPlanner(problem: RoutingProblem, random: Random) {
                     waiting.push(removed);
                     plan.services[shift] -= stops[removed].serviceMin;
                 }
-                plan.kms[shift] = routeKm(problem, route);
+                plan.drives[shift] = routeMinutes(problem, route);
                 toRuin--;
             }
         }
@@ -138,10 +143,10 @@ function createPlanner(problem: RoutingProblem, random: Random) {
 
     function build(): Plan {
         const routes = shifts.map((_, shift) => [...(problem.initial?.[shift] ?? [])]);
-        const kms = routes.map(route => routeKm(problem, route));
+        const drives = routes.map(route => routeMinutes(problem, route));
         const services = routes.map(route => route.reduce((sum, stop) => sum + stops[stop].serviceMin, 0));
         const waiting = [...stops.keys()].filter(stop => !routes.some(route => route.includes(stop)));
-        return recreate({routes, kms, services, leftOut: [], cost: 0}, waiting);
+        return recreate({routes, drives, services, leftOut: [], cost: 0}, waiting);
     }
 
     return {build, rework, effort: () => effort};
@@ -157,14 +162,17 @@ export function* ruinAndRecreate(problem: RoutingProblem, budget: number): Steps
     let current = planner.build();
     let best = current;
     const placed = problem.stops.length - current.leftOut.length;
-    const meanLeg = current.kms.reduce((sum, length) => sum + length, 0) / (placed + 1);
+    const meanLeg = current.drives.reduce((sum, length) => sum + length, 0) / (placed + 1);
+
+    // Taking a stop out can make a route slower, where the leg that replaces it was estimated or corrected.
+    const keepsTimes = ({routes}: Plan) => routes.every((route, shift) => fits(problem, problem.shifts[shift], route));
 
     function anneal(until: number, heat: number) {
         while (planner.effort() < until) {
             const candidate = planner.rework(current);
             if (candidate.cost < current.cost - heat * Math.log(1 - random.next())) {
                 current = candidate;
-                best = current.cost < best.cost - EPSILON ? current : best;
+                best = current.cost < best.cost - EPSILON && keepsTimes(current) ? current : best;
             }
         }
     }

@@ -6,10 +6,12 @@ import {inspect as inspectRoute} from '../../../scripts/inspect/kinds/route';
 import {inspect as inspectWeek} from '../../../scripts/inspect/kinds/week';
 import {readDays, readWeeks} from '../../../scripts/inspect/routeFiles';
 import {hasOutsideData, outsideFile, outsideJson, outsidePath} from '../../../testing/outsideData';
+import {runToEnd} from '../../lib/steps';
+import {seededRandom} from '../../lib/random';
 import {explain} from '../../locales';
 import {searchExactly} from './exactSearch';
 import {nearestNext} from './nearestNext';
-import {distanceTable, routeKm, runToEnd} from './problem';
+import {driveAt, driveTables, routeKm, routeMinutes} from './problem';
 import {shortestOrder, solve} from './solve';
 import {fits, timetableOf} from './timetable';
 
@@ -21,19 +23,24 @@ function onALine(positions, stops = [], shift = {}) {
     const places = positions.map(x => ({x}));
     return {
         stops: positions.map((_, at) => ({...anyTime, ...stops[at]})),
-        shifts: [{depart: 420, end: 1080, lunch: null, ...shift}],
-        km: distanceTable(places, {x: 0}, null, (a, b) => Math.abs(a.x - b.x)),
-        minutesPerKm: 1,
+        shifts: [{depart: 420, end: 1080, breaks: [], ...shift}],
+        ...driveTables(places, {x: 0}, null, (a, b) => driveAt(60, Math.abs(a.x - b.x))),
     };
 }
 
 function shortestByTryingAll(problem, route = []) {
     if (route.length === problem.stops.length) {
-        const {legs, overtimeMin, km} = timetableOf(problem, problem.shifts[0], route);
-        return overtimeMin === 0 && legs.every(leg => leg.lateMin === 0) ? km : Infinity;
+        const {legs, overtimeMin, minutes} = timetableOf(problem, problem.shifts[0], route);
+        return overtimeMin === 0 && legs.every(leg => leg.lateMin === 0) ? minutes : Infinity;
     }
     const rest = [...problem.stops.keys()].filter(stop => !route.includes(stop));
     return Math.min(...rest.map(stop => shortestByTryingAll(problem, [...route, stop])));
+}
+
+/** Each drive takes up to four times as long, so directions differ and going by another stop can be quicker. */
+function uneven(problem, seed) {
+    const random = seededRandom(seed);
+    return {...problem, minutes: problem.minutes.map(row => row.map(drive => drive * random.pick([1, 1, 1.2, 4])))};
 }
 
 describe('one day', () => {
@@ -44,12 +51,12 @@ describe('one day', () => {
     });
 
     test('a drive pauses for lunch, and a visit that would run into it waits', () => {
-        const lunch = {from: 720, to: 780};
-        const driving = onALine([60], [], {depart: 700, lunch});
+        const breaks = [{from: 720, to: 780}];
+        const driving = onALine([60], [], {depart: 700, breaks});
         expect(timetableOf(driving, driving.shifts[0], [0]).legs[0].arrival).toBe(820);
-        const waiting = onALine([10], [], {depart: 700, lunch});
+        const waiting = onALine([10], [], {depart: 700, breaks});
         expect(timetableOf(waiting, waiting.shifts[0], [0]).legs[0]).toMatchObject({arrival: 710, begin: 780});
-        const justInTime = onALine([10], [], {depart: 680, lunch});
+        const justInTime = onALine([10], [], {depart: 680, breaks});
         expect(timetableOf(justInTime, justInTime.shifts[0], [0]).legs[0].leave).toBe(720);
     });
 
@@ -63,18 +70,21 @@ describe('one day', () => {
         expect(sorted(runToEnd(shortestOrder(onALine(positions))).order)).toEqual([...positions.keys()]);
     });
 
-    test('agrees with trying every order, with and without a route to beat', () => {
+    test.each([
+        ['even', problem => problem],
+        ['uneven', uneven],
+    ])('agrees with trying every order on %s roads, with and without a route to beat', (_, onRoads) => {
         const outcomes = new Set();
         const days = [fc.nat(), fc.integer({min: 1, max: 7}), fc.constantFrom(0, 0.4, 0.9)];
         const agrees = (seed, count, share) => {
-            const problem = madeUpDay(seed, count, share);
+            const problem = onRoads(madeUpDay(seed, count, share), seed);
             const expected = shortestByTryingAll(problem);
             const {order, leftOut} = runToEnd(shortestOrder(problem));
             const unaided = runToEnd(searchExactly(problem, Infinity));
             outcomes.add(expected < Infinity);
             expect(sorted(order)).toEqual([...problem.stops.keys()]);
-            expect(leftOut.length > 0 ? Infinity : routeKm(problem, order)).toBeCloseTo(expected, 6);
-            expect(unaided ? routeKm(problem, unaided) : Infinity).toBeCloseTo(expected, 6);
+            expect(leftOut.length > 0 ? Infinity : routeMinutes(problem, order)).toBeCloseTo(expected, 6);
+            expect(unaided ? routeMinutes(problem, unaided) : Infinity).toBeCloseTo(expected, 6);
         };
         fc.assert(fc.property(...days, agrees), {seed: 3, numRuns: 150});
         expect(outcomes.size).toBe(2);
@@ -87,6 +97,20 @@ describe('one day', () => {
         expect([...solve(madeUpDay(seed, 16, share))].length).toBeLessThan(60);
     });
 
+    test('a long day goes the right way round a one-way ring', () => {
+        for (const turn of [1, -1]) {
+            const places = Array.from({length: 23}, (_, at) => ({x: ((at * 7) % 23) + 1}));
+            const round = (a, b) => driveAt(60, ((b.x - a.x) * turn + 24) % 24);
+            const day = onALine(
+                places.map(() => 0),
+                [],
+                {end: Infinity},
+            );
+            const problem = {...day, ...driveTables(places, {x: 0}, {x: 0}, round)};
+            expect(routeMinutes(problem, runToEnd(shortestOrder(problem)).order)).toBe(24);
+        }
+    });
+
     test('a long day gives the same order every time, and pauses often on the way', () => {
         const problem = madeUpDay(5, 40, 0.1);
         expect(runToEnd(solve(problem))).toEqual(runToEnd(solve(problem)));
@@ -97,7 +121,7 @@ describe('one day', () => {
 describe('several days', () => {
     test('every stop is on one route that keeps its times, or is left out', () => {
         for (const seed of [1, 2, 3, 4, 5, 6]) {
-            const day = madeUpDay(seed, 24, 0.4);
+            const day = seed % 2 ? madeUpDay(seed, 24, 0.4) : uneven(madeUpDay(seed, 24, 0.4), seed);
             const stops = day.stops.map((stop, at) => ({...stop, serviceMin: 70, shift: at < 3 ? at : undefined}));
             const problem = {...day, stops, shifts: [0, 1, 2].map(() => ({...day.shifts[0], maxStops: 7}))};
             const {routes, leftOut} = runToEnd(solve(problem));

@@ -1,5 +1,6 @@
+import type {Steps} from '../../lib/steps';
 import {MOST_EXACT_STOPS, searchExactly} from './exactSearch';
-import {finishOf, routeKm, startOf, type RoutingProblem, type Solution, type Steps} from './problem';
+import {EPSILON, finishOf, routeMinutes, startOf, type RoutingProblem, type Solution, withoutDetours} from './problem';
 import {ruinAndRecreate} from './ruinAndRecreate';
 import {fits, timetableOf} from './timetable';
 import {searchTour} from './tourSearch';
@@ -18,18 +19,25 @@ function* timedStopsFit(problem: RoutingProblem): Steps<boolean> {
         return true;
     }
     const nodes = [...timed, startOf(problem), finishOf(problem)];
-    const km = nodes.map(from => nodes.map(to => problem.km[from][to]));
-    return (yield* searchExactly({...problem, stops: timed.map(stop => problem.stops[stop]), km}, Infinity)) !== null;
+    const direct = withoutDetours(problem);
+    const minutes = nodes.map(from => nodes.map(to => direct.minutes[from][to]));
+    const stops = timed.map(stop => problem.stops[stop]);
+    return (yield* searchExactly({...problem, stops, minutes}, Infinity)) !== null;
 }
+
+const isSameBothWays = ({minutes}: RoutingProblem) =>
+    minutes.every((row, from) => row.every((there, to) => there - minutes[to][from] < EPSILON));
 
 function* solveDay(problem: RoutingProblem): Steps<Solution> {
     const {stops, shifts} = problem;
     const isSmall = stops.length <= MOST_EXACT_STOPS;
     const tour = yield* searchTour(problem);
     const effort = Math.min(stops.length * (isSmall ? DAY_EFFORT_PER_STOP : WEEK_EFFORT_PER_STOP), MOST_EFFORT);
-    const found = fits(problem, shifts[0], tour)
-        ? {routes: [tour], leftOut: []}
-        : yield* ruinAndRecreate(problem, effort);
+    const initial = fits(problem, shifts[0], tour) ? [tour] : undefined;
+    const found =
+        initial && (isSmall || isSameBothWays(problem))
+            ? {routes: initial, leftOut: []}
+            : yield* ruinAndRecreate({...problem, initial: initial ?? problem.initial}, effort);
     if (!isSmall || stops.length === 0) {
         return {...found, proven: isSmall};
     }
@@ -38,13 +46,13 @@ function* solveDay(problem: RoutingProblem): Steps<Solution> {
     }
     const better = yield* searchExactly(
         problem,
-        found.leftOut.length > 0 ? Infinity : routeKm(problem, found.routes[0]),
+        found.leftOut.length > 0 ? Infinity : routeMinutes(problem, found.routes[0]),
     );
     return {...(better ? {routes: [better], leftOut: []} : found), proven: true};
 }
 
 /**
- * The shortest way found to make the stops within the shifts, the same every time. A single day of up to sixteen stops
+ * The quickest way found to make the stops within the shifts, the same every time. A single day of up to sixteen stops
  * is then searched in full, so its answer is the optimum.
  */
 export function* solve(problem: RoutingProblem): Steps<Solution> {
@@ -63,11 +71,11 @@ export function* solve(problem: RoutingProblem): Steps<Solution> {
 export function squeezeIn(problem: RoutingProblem, order: number[], stop: number): number[] {
     const choices = Array.from({length: order.length + 1}, (_, at) => {
         const route = [...order.slice(0, at), stop, ...order.slice(at)];
-        const {legs, overtimeMin, km} = timetableOf(problem, problem.shifts[0], route);
+        const {legs, overtimeMin, minutes} = timetableOf(problem, problem.shifts[0], route);
         // Running past the end of the day is the agent's own affair; keeping a grower waiting is worse.
-        return {route, km, late: legs.reduce((sum, leg) => sum + leg.lateMin * 3, overtimeMin)};
+        return {route, minutes, late: legs.reduce((sum, leg) => sum + leg.lateMin * 3, overtimeMin)};
     });
-    return choices.sort((a, b) => a.late - b.late || a.km - b.km)[0].route;
+    return choices.sort((a, b) => a.late - b.late || a.minutes - b.minutes)[0].route;
 }
 
 /** The best order for one day. It holds every stop, even those in `leftOut`, without which the day would fit. */

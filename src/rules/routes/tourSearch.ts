@@ -1,6 +1,7 @@
+import type {Steps} from '../../lib/steps';
 import {seededRandom} from '../../lib/random';
 import {nearestNext} from './nearestNext';
-import {EPSILON, finishOf, neighboursOf, type RoutingProblem, startOf, type Steps} from './problem';
+import {EPSILON, finishOf, neighboursOf, type RoutingProblem, startOf} from './problem';
 
 const NEIGHBOURS = 7;
 const LONGEST_SWAPPED_RUN = 40;
@@ -9,9 +10,9 @@ const MOST_KICKS = 2400;
 const KICKS_PER_STEP = 25;
 
 /** A closed tour as an array with each node's position, improved by 2-opt and 3-opt moves around awake nodes. */
-function createTour(km: number[][], initial: number[]) {
+function createTour(apart: number[][], initial: number[]) {
     const size = initial.length;
-    const near = neighboursOf(km, size).map(others => others.slice(0, NEIGHBOURS));
+    const near = neighboursOf(apart, size).map(others => others.slice(0, NEIGHBOURS));
     let order = initial;
     let position: number[] = new Array(size).fill(0);
     order.forEach((node, at) => (position[node] = at));
@@ -58,11 +59,11 @@ function createTour(km: number[][], initial: number[]) {
         const places = position;
         const back = size - step;
         const b = nodes[(places[a] + step) % size];
-        const dropped = km[a][b];
+        const dropped = apart[a][b];
         const nearB = near[b];
         for (let i = 0; i < nearB.length; i++) {
             const c = nearB[i];
-            const opening = dropped - km[b][c];
+            const opening = dropped - apart[b][c];
             if (opening <= EPSILON) {
                 break;
             }
@@ -70,23 +71,23 @@ function createTour(km: number[][], initial: number[]) {
             if (c === a || d === b) {
                 continue;
             }
-            const open = opening + km[c][d];
-            if (open - km[d][a] > EPSILON) {
+            const open = opening + apart[c][d];
+            if (open - apart[d][a] > EPSILON) {
                 exchange(a, b, d, c);
-                return open - km[d][a];
+                return open - apart[d][a];
             }
             // As if that exchange had been made, which turns b…d round, try a second one on the new edge a–d.
             const turned = ((places[d] - places[b] + size) * step) % size;
             const nearD = near[d];
             for (let j = 0; j < nearD.length; j++) {
                 const e = nearD[j];
-                const reopening = open - km[d][e];
+                const reopening = open - apart[d][e];
                 if (reopening <= EPSILON) {
                     break;
                 }
                 const isTurned = ((places[e] - places[b] + size) * step) % size <= turned;
                 const f = nodes[(places[e] + (isTurned ? step : back)) % size];
-                const gain = reopening + km[e][f] - km[f][a];
+                const gain = reopening + apart[e][f] - apart[f][a];
                 if (gain > EPSILON && e !== a && e !== c && f !== d) {
                     exchange(a, b, d, c);
                     exchange(a, d, f, e);
@@ -117,7 +118,7 @@ function createTour(km: number[][], initial: number[]) {
         const d = order[(from + firstRun + 1) % size];
         const e = order[(from + firstRun + secondRun) % size];
         const f = order[(from + firstRun + secondRun + 1) % size];
-        const added = km[a][d] + km[e][b] + km[c][f] - km[a][b] - km[c][d] - km[e][f];
+        const added = apart[a][d] + apart[e][b] + apart[c][f] - apart[a][b] - apart[c][d] - apart[e][f];
         exchange(a, b, e, f);
         exchange(a, e, d, c);
         exchange(e, c, b, f);
@@ -133,24 +134,27 @@ function createTour(km: number[][], initial: number[]) {
     return {settle, kick, nodes: () => order.slice()};
 }
 
-/** A short order for all the stops, with times ignored: iterated local search from the nearest-next order. */
+/**
+ * A short order for all the stops, with times ignored: iterated local search from the nearest-next order. Its moves turn
+ * runs of stops round, so it takes two stops to be the mean of their two drives apart.
+ */
 export function* searchTour(problem: RoutingProblem): Steps<number[]> {
     const [start, finish, count] = [startOf(problem), finishOf(problem), problem.stops.length];
     const first = nearestNext(problem);
     if (count < 2) {
         return first;
     }
+    const apart = problem.minutes.map((row, from) => row.map((there, to) => (there + problem.minutes[to][from]) / 2));
     // The route becomes a closed tour through an edge from finish to start that is too cheap ever to be dropped.
-    const km = problem.km.map(row => [...row]);
-    const longest = Math.max(...km.map(row => Math.max(...row)));
-    km[start][finish] = km[finish][start] = -8 * longest - 1;
+    const longest = Math.max(...apart.map(row => Math.max(...row)));
+    apart[start][finish] = apart[finish][start] = -8 * longest - 1;
     yield 0;
 
-    const tour = createTour(km, [start, ...first, finish]);
+    const tour = createTour(apart, [start, ...first, finish]);
     yield 0;
     tour.settle();
     let best = tour.nodes();
-    const meanLeg = first.reduce((sum, stop, at) => sum + km[stop][first[at - 1] ?? start], 0) / count;
+    const meanLeg = first.reduce((sum, stop, at) => sum + apart[stop][first[at - 1] ?? start], 0) / count;
     const random = seededRandom(count);
     const kicks = Math.min(count * KICKS_PER_STOP, MOST_KICKS);
     const longestRun = Math.min(LONGEST_SWAPPED_RUN, Math.floor(count / 2));

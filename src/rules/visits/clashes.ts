@@ -1,8 +1,9 @@
-import {type Appointment, roadKm, stopOf, type Working} from './workingDay';
+import {driveBetween} from '../roads/driving';
+import {type Appointment, stopOf, type Working} from './workingDay';
 
 function canFollow(first: Appointment, second: Appointment, working: Working): boolean {
     const {earliest, serviceMin} = stopOf(first);
-    const driveMin = (roadKm(working, first.place, second.place) * 60) / working.speedKmh;
+    const driveMin = driveBetween(working, first.place, second.place).minutes;
     return earliest + serviceMin + driveMin <= stopOf(second).latest;
 }
 

@@ -1,7 +1,9 @@
+import type {Steps} from '../../lib/steps';
 import {type Instant, minuteOfDayAt} from '../dates';
 import type {LatLng} from '../geo';
+import {driveBetween} from '../roads/driving';
 import {nearestNext} from '../routes/nearestNext';
-import type {RoutingProblem, Steps} from '../routes/problem';
+import type {Break, Drive, RoutingProblem} from '../routes/problem';
 import {shortestOrder, squeezeIn} from '../routes/solve';
 import {type Leg, timetableOf} from '../routes/timetable';
 import {
@@ -9,7 +11,7 @@ import {
     finishPlace,
     isLocated,
     type Located,
-    roadKm,
+    lunchOf,
     routingProblem,
     shiftOf,
     type Working,
@@ -29,6 +31,7 @@ export type Restart = LatLng & {minute: number};
 export interface DayOrder {
     visitIds: string[];
     restart: Restart | null;
+    notBeforeMinute: number | null;
 }
 
 export type PlannedStop<Visit extends DayVisit> = Omit<Leg, 'stop'> & {visit: Located<Visit>};
@@ -44,7 +47,10 @@ export interface DayPlan<Visit extends DayVisit> {
     /** Where the rest of the day starts from, and when. */
     start: LatLng | null;
     depart: number;
+    lunch: Break | null;
     returnKm: number;
+    /** At the wheel. */
+    minutes: number;
     km: number;
     finish: number;
     overtimeMin: number;
@@ -82,15 +88,17 @@ function completeOrder(problem: RoutingProblem, ids: string[], savedIds: string[
     return order;
 }
 
-/** One agent's day as it stands. Calls and cancelled visits are no part of it. */
+/** One agent's day as it stands. Calls and cancelled visits are not on its route. */
 export function planDay<Visit extends DayVisit>(visits: Visit[], order: DayOrder, working: Working): DayPlan<Visit> {
     const onRoute = visits.filter(visit => visit.kind !== 'call' && visit.status !== 'cancelled');
     const made = onRoute.filter(visit => visit.status !== 'planned');
     made.sort((a, b) => (a.checkIn?.time ?? 0) - (b.checkIn?.time ?? 0));
     const ahead = onRoute.filter(visit => visit.status === 'planned');
     const located = ahead.filter(isLocated);
-    const {start, depart} = departureOf(made, order.restart, working);
-    const shift = shiftOf(working, located, depart);
+    const {start, depart: ready} = departureOf(made, order.restart, working);
+    const depart = Math.max(ready, order.notBeforeMinute ?? 0);
+    const planned = visits.filter(visit => visit.status === 'planned');
+    const shift = shiftOf(working, planned, depart);
     const ids = located.map(visit => visit.id);
     const unordered = routingProblem(working, located, [shift], start);
     const ordered = completeOrder(unordered, ids, order.visitIds).map(stop => located[stop]);
@@ -108,6 +116,7 @@ export function planDay<Visit extends DayVisit>(visits: Visit[], order: DayOrder
         unlocated: ahead.filter(visit => !visit.place),
         start,
         depart,
+        lunch: lunchOf(working, planned),
         ...totals,
         atFault,
         problem,
@@ -134,16 +143,30 @@ export function* shortenDay<Visit extends DayVisit>(plan: DayPlan<Visit>): Steps
     // An agreed time is the last thing to give up.
     problem.stops.forEach(stop => (stop.weight = stop.latest < Infinity ? 3 : 1));
     const {order, leftOut, proven} = yield* shortestOrder(problem);
-    return {visitIds: order.map(stop => visits[stop].id), unfitting: leftOut.map(stop => visits[stop]), proven};
+    // A day that only runs past its end is still best driven in the quickest order.
+    const unhurried =
+        leftOut.length > 0 && (yield* shortestOrder({...problem, shifts: [{...problem.shifts[0], end: Infinity}]}));
+    const best = unhurried && unhurried.leftOut.length === 0 ? unhurried.order : order;
+    return {visitIds: best.map(stop => visits[stop].id), unfitting: leftOut.map(stop => visits[stop]), proven};
 }
 
-/** The least distance that a stop at this place adds to the rest of the day, and the position where it does so. */
-export function detourTo(plan: DayPlan<DayVisit>, place: LatLng): {km: number; at: number} | null {
-    const {working, stops, start} = plan;
-    const path = [start, ...stops.map(stop => stop.visit.place), finishPlace(working)];
+/** The places that the rest of the day goes through. A missing start or finish is null. */
+export const pathOf = ({working, stops, start}: DayPlan<DayVisit>) => [
+    start,
+    ...stops.map(stop => stop.visit.place),
+    finishPlace(working),
+];
+
+/** The least driving that a stop at this place adds to the rest of the day, and the position where it does so. */
+export function detourTo(plan: DayPlan<DayVisit>, place: LatLng): (Drive & {at: number}) | null {
+    const path = pathOf(plan);
+    const drive = (from: LatLng | null, to: LatLng | null) => driveBetween(plan.working, from, to);
     const detours = path.slice(1).map((to, at) => {
-        const km = roadKm(working, path[at], place) + roadKm(working, place, to) - roadKm(working, path[at], to);
-        return {km: Math.max(0, km), at};
+        const [there, onward, direct] = [drive(path[at], place), drive(place, to), drive(path[at], to)];
+        const added = (measure: keyof Drive) => Math.max(0, there[measure] + onward[measure] - direct[measure]);
+        return {minutes: added('minutes'), km: added('km'), at};
     });
-    return path.some(Boolean) ? detours.reduce((best, detour) => (detour.km < best.km ? detour : best)) : null;
+    return path.some(Boolean)
+        ? detours.reduce((best, detour) => (detour.minutes < best.minutes ? detour : best))
+        : null;
 }

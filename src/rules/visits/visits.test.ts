@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
+import {runToEnd} from '../../lib/steps';
 import {dateAt, instantAt} from '../dates';
 import {offsetByKm} from '../geo';
-import {runToEnd} from '../routes/problem';
 import {clashesWith} from './clashes';
 import {detourTo, nearestNextOrder, orderOf, planDay, shortenDay} from './dayPlan';
 import {cadenceDueDate, weighReasons} from './due';

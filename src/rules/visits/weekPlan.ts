@@ -1,6 +1,7 @@
+import {asPart, type Steps} from '../../lib/steps';
 import type {CalendarDate} from '../dates';
 import {nearestNext} from '../routes/nearestNext';
-import {routeKm, type RoutingProblem, type Shift, type Steps} from '../routes/problem';
+import {routeKm, type RoutingProblem, type Shift} from '../routes/problem';
 import {solve} from '../routes/solve';
 import {fits, timetableOf} from '../routes/timetable';
 import {type Appointment, isLocated, type Located, routingProblem, shiftOf, type Working} from './workingDay';
@@ -23,6 +24,8 @@ export interface OpenDay<Booked> {
 export interface PlannedDay<Item extends Appointment> {
     date: CalendarDate;
     stops: {item: Located<Item>; begin: number}[];
+    /** Booked with no location. Their time is kept free. */
+    offRoute: Item[];
     km: number;
     finish: number;
 }
@@ -52,7 +55,9 @@ function listOrderKm(problem: RoutingProblem, placed: number[]): number {
 function shiftFor({booked, depart}: OpenDay<Appointment>, working: Working, mostPerDay: number): Shift {
     const shift = shiftOf(working, booked, depart);
     const unlocated = booked.filter(visit => !visit.place);
-    const setAside = unlocated.reduce((minutes, visit) => minutes + visit.durationMin, 0);
+    const setAside = unlocated
+        .filter(visit => visit.timing === 'free')
+        .reduce((minutes, visit) => minutes + visit.durationMin, 0);
     return {...shift, end: shift.end - setAside, maxStops: Math.max(mostPerDay, booked.length) - unlocated.length};
 }
 
@@ -90,22 +95,25 @@ export function* planWeek<Booked extends Appointment, Wanted extends Candidate>(
     working: Working,
     mostPerDay = Infinity,
 ): Steps<WeekPlan<Booked, Wanted>> {
-    const open: {date: CalendarDate; shift: Shift; booked: Located<Booked>[]}[] = [];
+    const open: {date: CalendarDate; shift: Shift; booked: Located<Booked>[]; offRoute: Booked[]}[] = [];
     const overfull: CalendarDate[] = [];
     for (const day of days) {
         const [shift, booked] = [shiftFor(day, working, mostPerDay), day.booked.filter(isLocated)];
-        const {routes, leftOut} = yield* quietly(solve(routingProblem(working, booked, [shift])));
+        const {routes, leftOut} = yield* asPart(solve(routingProblem(working, booked, [shift])), 0, 0);
         if (leftOut.length > 0) {
             overfull.push(day.date);
         } else {
-            open.push({date: day.date, shift, booked: routes[0].map(stop => booked[stop])});
+            const offRoute = day.booked.filter(visit => !visit.place);
+            open.push({date: day.date, shift, booked: routes[0].map(stop => booked[stop]), offRoute});
         }
     }
 
     const candidates = wanted.filter(isLocated).slice(0, MOST_CANDIDATES);
     const items: Located<Booked | Wanted>[] = [...candidates, ...open.flatMap(day => day.booked)];
     const shifts = open.map(day => day.shift);
+    yield 0;
     const problem = routingProblem(working, items, shifts);
+    yield 0;
     weightsOf(candidates).forEach((weight, stop) => (problem.stops[stop].weight = weight));
     problem.initial = open.map((day, shift) =>
         day.booked.map(visit => {
@@ -121,6 +129,7 @@ export function* planWeek<Booked extends Appointment, Wanted extends Candidate>(
         return {
             date: open[day].date,
             stops: legs.map(({stop, begin}) => ({item: items[stop], begin})),
+            offRoute: open[day].offRoute,
             km,
             finish,
         };
@@ -134,14 +143,4 @@ export function* planWeek<Booked extends Appointment, Wanted extends Candidate>(
         km: planned.reduce((km, day) => km + day.km, 0),
         listOrderKm: listOrderKm(problem, routes.flat()),
     };
-}
-
-/** Runs a preliminary step without moving the progress bar. */
-function* quietly<Result>(steps: Steps<Result>): Steps<Result> {
-    for (let step = steps.next(); ; step = steps.next()) {
-        if (step.done) {
-            return step.value;
-        }
-        yield 0;
-    }
 }

@@ -1,10 +1,11 @@
 import {addDays, type CalendarDate, weekdayOf} from '../dates';
-import {distanceKm, type LatLng} from '../geo';
-import {distanceTable, type Lunch, type RoutingProblem, type Shift, type Stop} from '../routes/problem';
+import type {LatLng} from '../geo';
+import {driveBetween, type Driving} from '../roads/driving';
+import {type Break, driveTables, type RoutingProblem, type Shift, type Stop} from '../routes/problem';
 import {beginningAt} from '../routes/timetable';
 
-/** An agent's base and hours, with the organisation's estimate of the roads. */
-export interface Working {
+/** An agent's base and hours, with what is known of the roads. */
+export interface Working extends Driving {
     base: LatLng | null;
     returnsToBase: boolean;
     weekdays: number[];
@@ -12,8 +13,6 @@ export interface Working {
     endMinute: number;
     lunchMinute: number;
     lunchDurationMin: number;
-    roadFactor: number;
-    speedKmh: number;
 }
 
 /** What planning needs to know of a visit. */
@@ -30,10 +29,6 @@ export type Located<Item extends Appointment> = Item & {place: LatLng};
 
 export const isLocated = <Item extends Appointment>(item: Item): item is Located<Item> => item.place !== null;
 
-export function roadKm(working: Working, from: LatLng | null, to: LatLng | null): number {
-    return from && to ? distanceKm(from, to) * working.roadFactor : 0;
-}
-
 export const finishPlace = (working: Working) => (working.returnsToBase ? working.base : null);
 
 export function stopOf({timing, startMinute, windowEndMinute, durationMin}: Appointment): Stop {
@@ -41,23 +36,51 @@ export function stopOf({timing, startMinute, windowEndMinute, durationMin}: Appo
     return {serviceMin: durationMin, earliest: startMinute ?? 0, latest: latest ?? Infinity};
 }
 
-function lunchOf({lunchMinute, lunchDurationMin}: Working): Lunch | null {
-    return lunchDurationMin > 0 ? {from: lunchMinute, to: lunchMinute + lunchDurationMin} : null;
-}
+const lunchBreak = ({lunchMinute, lunchDurationMin}: Working): Break => ({
+    from: lunchMinute,
+    to: lunchMinute + lunchDurationMin,
+});
 
 /** Whether its own time, or its length, leaves the visit no way round the lunch break. */
 export function takesLunch(appointment: Appointment, working: Working): boolean {
     const stop = stopOf(appointment);
-    const lunch = lunchOf(working);
-    const begin = beginningAt(Math.min(working.startMinute, stop.latest), stop, lunch);
-    const isPushedBack = begin === lunch?.to && stop.earliest < begin;
+    const lunch = lunchBreak(working);
+    const begin = beginningAt(Math.min(working.startMinute, stop.latest), stop, [lunch]);
+    const isPushedBack = working.lunchDurationMin > 0 && begin === lunch.to && stop.earliest < begin;
     return isPushedBack && (begin > stop.latest || begin + stop.serviceMin > working.endMinute);
 }
 
 /** A day on which a visit takes the lunch break is planned without one. */
+export function lunchOf(working: Working, appointments: Appointment[]): Break | null {
+    const isTaken = appointments.some(appointment => takesLunch(appointment, working));
+    return working.lunchDurationMin > 0 && !isTaken ? lunchBreak(working) : null;
+}
+
+/** In order, with those that overlap made one. */
+function merged(breaks: Break[]): Break[] {
+    const apart: Break[] = [];
+    for (const {from, to} of [...breaks].sort((a, b) => a.from - b.from)) {
+        const last = apart[apart.length - 1];
+        if (last && from <= last.to) {
+            last.to = Math.max(last.to, to);
+        } else {
+            apart.push({from, to});
+        }
+    }
+    return apart;
+}
+
+/** An agreed time with no place, such as a call's, is kept free like lunch: in a window, the first time that is not taken. */
 export function shiftOf(working: Working, appointments: Appointment[], depart = working.startMinute): Shift {
-    const lunch = appointments.some(appointment => takesLunch(appointment, working)) ? null : lunchOf(working);
-    return {depart, end: working.endMinute, lunch};
+    const lunch = lunchOf(working, appointments);
+    const breaks = lunch ? [lunch] : [];
+    const spanFrom = (from: number, {serviceMin}: Stop): Break => ({from, to: from + serviceMin});
+    const fixed = appointments.filter(({timing}) => timing === 'fixed').map(stopOf);
+    for (const stop of appointments.filter(({place, timing}) => !place && timing !== 'free').map(stopOf)) {
+        const taken = merged([...breaks, ...fixed.map(other => spanFrom(other.earliest, other))]);
+        breaks.push(spanFrom(Math.min(beginningAt(depart, stop, taken), stop.latest), stop));
+    }
+    return {depart, end: working.endMinute, breaks: merged(breaks)};
 }
 
 export function routingProblem(
@@ -70,8 +93,7 @@ export function routingProblem(
     return {
         stops: appointments.map(stopOf),
         shifts,
-        km: distanceTable(places, start, finishPlace(working), (from, to) => roadKm(working, from, to)),
-        minutesPerKm: 60 / working.speedKmh,
+        ...driveTables(places, start, finishPlace(working), (from, to) => driveBetween(working, from, to)),
     };
 }
 

@@ -52,7 +52,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                     onPress: () => go('Visits/Due', {...link, date: day.date, near: 'yes'}),
                 },
                 mayPlan &&
-                    !!editor.restart && {
+                    editor.isRestarted && {
                         label: t('visits.route.forgetRestart'),
                         icon: 'restore',
                         onPress: editor.forgetRestart,

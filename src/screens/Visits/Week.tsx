@@ -8,7 +8,7 @@ import {Screen} from '../../components/page/Screen';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {acceptWeek, newVisitCount, proposeWeek, type WeekProposal} from '../../services/visits/agenda/week';
+import {acceptWeek, newVisitsOf, proposeWeek, type WeekProposal} from '../../services/visits/agenda/week';
 import {useAgendaOwner} from './useAgendaOwner';
 import {CustomerChoices, DayChoices} from './week/Choices';
 import {Preview} from './week/Preview';
@@ -33,7 +33,7 @@ export default function Week(params: Routes['Visits/Week']) {
     async function accept(accepted: WeekProposal) {
         const undo = await acceptWeek(accepted);
         replace('Visits/Agenda', {...link, view: 'week', date: accepted.request.dates[0]});
-        notifyWithUndo(t('visits.route.week.accepted', {count: newVisitCount(accepted)}), undo);
+        notifyWithUndo(t('visits.route.week.accepted', {count: newVisitsOf(accepted).length}), undo);
     }
 
     if (proposal) {

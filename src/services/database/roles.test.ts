@@ -129,6 +129,9 @@ const ACTIONS = [
     ['approve a technical project', SUPERVISORS, () => moveProject(given.technical, 'approve')],
     ['assign a load', SUPERVISORS, () => copyOf(E.Load, {status: 'planned'})],
     ['set a tactical action', SUPERVISORS, () => copyOf(E.TacticalAction)],
+    ['close a road', FIELD, () => saveRecord(E.RoadClosure, {point: {lat: 0, lng: 0}})],
+    ['change the road speeds', SUPERVISORS, () => saveRecord(E.RoadSpeeds, {unpavedKmh: 20})],
+    ['load a road pack', ['admin'], () => saveRecord(E.RoadPack, {name: 'west.osm.pbf', loadedAt: 0})],
     ['add a user', ['admin'], () => saveRecord(E.User, {name: 'New', email: 'new@example.com', role: 'agent'})],
     ['change a role', ['admin'], () => updateRecord(E.User, w.users.otherAgent.id, {role: 'analyst'})],
     ['change a list price', ['admin'], () => updateRecord(E.Product, first(E.Product).id, {listPriceCents: 1})],
@@ -172,10 +175,11 @@ const SCOPES = {
         ...[E.Project, E.ProjectContract, E.ProjectDocument, E.ProjectEntry, E.ProjectEvent, E.Milestone, E.Inspection],
         ...[E.SubmittedLand, E.Borrower],
     ],
-    'her own': [E.Trip, E.WorkProfile, E.DayRoute, E.ReviewEntry],
+    'her own': [E.Trip, E.WorkProfile, E.DayRoute, E.LegCorrection, E.ReviewEntry],
     all: [
         ...[E.Organization, E.User, E.Product, E.Warehouse, E.TacticalAction, E.Municipality],
         ...[E.Crop, E.InputPackage, E.PlantingWindow, E.CreditLine, E.ProjectTemplate],
+        ...[E.RoadPack, E.RoadSpeeds, E.RoadClosure],
     ],
     none: [E.Load],
 };

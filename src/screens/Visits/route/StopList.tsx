@@ -23,8 +23,7 @@ interface Props {
 
 export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props) {
     const menu = useVisitMenu();
-    const {stops, working} = plan;
-    const [{lunch}] = plan.problem.shifts;
+    const {stops, working, lunch} = plan;
     const lunchNote =
         lunch &&
         plan.depart < lunch.to &&

@@ -1,20 +1,13 @@
 import {useMemo, useState} from 'react';
+import {runWatched} from '../../../lib/steps';
 import {useLongWork} from '../../../components/overlays/LongWork';
 import {useSession} from '../../../hooks/useSession';
 import {t} from '../../../locales';
 import {formatKm, formatPercent} from '../../../locales/format';
 import {minuteOfDayAt} from '../../../rules/dates';
 import type {LatLng} from '../../../rules/geo';
-import {runWatched} from '../../../rules/routes/problem';
-import {
-    type DayOrder,
-    type DayPlan,
-    nearestNextOrder,
-    orderOf,
-    planDay,
-    shortenDay,
-} from '../../../rules/visits/dayPlan';
-import {type AgendaDay, type AgendaVisit, loadDay} from '../../../services/visits/agenda/agenda';
+import {type DayOrder, type DayPlan, orderOf, planDay, shortenDay} from '../../../rules/visits/dayPlan';
+import {type AgendaDay, type AgendaVisit, builtOrder, fromNow, loadDay} from '../../../services/visits/agenda/agenda';
 import {saveDayOrder} from '../../../services/visits/agenda/scheduling';
 import type {Tone} from '../../../styles/theme';
 
@@ -66,14 +59,15 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
     }
 
     async function shorten(restart = order.restart) {
-        const before = planFor({...order, restart});
+        const from = {...fromNow(order, day.date), restart};
+        const before = planFor(from);
         const found = await runLongWork(t('visits.route.shorten'), onProgress =>
             runWatched(shortenDay(before), onProgress),
         );
         if (!found) {
             return;
         }
-        const after = planFor({restart, visitIds: found.visitIds});
+        const after = planFor({...from, visitIds: found.visitIds});
         // A long day is not searched in full, so an order that the user found may be the better one.
         const keepsOwn = !before.atFault && (!!after.atFault || after.km > before.km - NOTICEABLE_KM);
         const names = found.unfitting.map(visit => visit.customerName).join(', ');
@@ -82,7 +76,7 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
                 ? savingOf(before, keepsOwn ? before : after, found.proven)
                 : t('visits.route.replanned');
         await apply(
-            {restart, visitIds: orderOf(keepsOwn ? before : after)},
+            {...from, visitIds: orderOf(keepsOwn ? before : after)},
             names && !keepsOwn
                 ? {tone: 'bad', message: t('visits.route.cannotFit', {names}), before: order}
                 : {tone: 'good', message: saving, before: order},
@@ -91,18 +85,18 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
 
     return {
         plan,
-        restart: order.restart,
+        isRestarted: !!order.restart || plan.depart === order.notBeforeMinute,
         outcome,
         progress,
         shorten: () => shorten(),
         replanFrom: ({lat, lng}: LatLng) => shorten({lat, lng, minute: minuteOfDayAt(Date.now())}),
-        forgetRestart: () => apply({visitIds: orderOf(plan), restart: null}),
+        forgetRestart: () => apply({visitIds: orderOf(plan), restart: null, notBeforeMinute: null}),
         undo: () => outcome && apply(outcome.before),
         async build() {
             // It may run as the screen opens, while what is shown is still an earlier reading of the day.
             const fresh = await loadDay(agentId, day.date);
             const before = isDemo ? order : fresh.order;
-            const built = {...before, visitIds: nearestNextOrder(planDay(fresh.visits, before, fresh.plan.working))};
+            const built = builtOrder({...fresh, order: before});
             const km = formatKm(planDay(fresh.visits, built, fresh.plan.working).km);
             return apply(built, {tone: 'info', message: t('visits.route.built', {km}), before});
         },

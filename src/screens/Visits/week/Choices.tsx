@@ -1,24 +1,28 @@
-import {useDeferredValue, useState} from 'react';
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {Chips} from '../../../components/controls/Chips';
 import {CustomerInput} from '../../../components/customers/CustomerField';
 import {CheckInput, FieldLabel, FieldRow, NumberInput} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
-import {Buttons} from '../../../components/controls/Buttons';
+import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
-import {addDays, mondayOf} from '../../../rules/dates';
+import {addDays, type CalendarDate, mondayOf} from '../../../rules/dates';
 import {today} from '../../../services/session/clock';
+import {nextBookings} from '../../../services/visits/agenda/week';
 import type {DueCustomer} from '../../../services/visits/due';
+import {useShownSoFar} from './useShownSoFar';
 import type {WeekChoices} from './useWeekChoices';
 
-const SHOWN_AT_FIRST = 40;
 const MOST_IN_VIEW = 8;
 
 export function firstReason({reasons: [reason]}: DueCustomer): string {
     return reason ? t(reason.key, reason.params) : '';
 }
+
+export const bookedNote = (date?: CalendarDate) =>
+    !!date && t('visits.route.week.bookedFor', {date: formatDate(date, 'weekdayDayMonth')});
 
 export function DayChoices({choices}: {choices: WeekChoices}) {
     const {monday, openDates, dates, durationMin, mostPerDay, errors, change} = choices;
@@ -74,7 +78,12 @@ export function DayChoices({choices}: {choices: WeekChoices}) {
 
 export function CustomerChoices({choices}: {choices: WeekChoices}) {
     const {candidates = [], chosen, skippedIds, addedIds, change} = choices;
-    const [shown, setShown] = useState(SHOWN_AT_FIRST);
+    const {shown, more} = useShownSoFar(candidates.length);
+    const {data: bookings} = useRead(
+        nextBookings,
+        candidates.slice(0, shown).map(customer => customer.id),
+        today(),
+    );
     const drawn = useDeferredValue(shown, MOST_IN_VIEW);
     const except = (id: string) => skippedIds.filter(other => other !== id);
     const hasAll = chosen.length === candidates.length;
@@ -100,6 +109,7 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
                         label={customer.name}
                         detail={joinDetails(
                             firstReason(customer),
+                            bookedNote(bookings?.[customer.id]),
                             !customer.property?.place && t('visits.agenda.noLocation'),
                         )}
                         value={!skippedIds.includes(customer.id)}
@@ -109,14 +119,7 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
                     />
                 ))}
             </View>
-            {candidates.length > shown && (
-                <Buttons
-                    quiet
-                    actions={[
-                        {label: t('visits.route.week.showMore'), onPress: () => setShown(shown + SHOWN_AT_FIRST)},
-                    ]}
-                />
-            )}
+            {more}
         </Section>
     );
 }

@@ -8,28 +8,34 @@ import {Section} from '../../../components/detail/Section';
 import {TimeBlock} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatDate, formatKm, formatNumber, formatTime, joinDetails} from '../../../locales/format';
-import {isWanted, newVisitCount, type WantedVisit, type WeekProposal} from '../../../services/visits/agenda/week';
+import type {CalendarDate} from '../../../rules/dates';
+import {isWanted, newVisitsOf, type WantedVisit, type WeekProposal} from '../../../services/visits/agenda/week';
 import {DayHeading, seriesOf} from '../DayHeading';
 import {estimatesNote, finishLabel} from '../dayTexts';
 import {BesideMap, pageStyles, RouteMap} from '../RouteMap';
-import {firstReason} from './Choices';
+import {bookedNote, firstReason} from './Choices';
+import {useShownSoFar} from './useShownSoFar';
 
-const MOST_LISTED = 100;
-
-function LeftOut({title, visits}: {title: string; visits: WantedVisit[]}) {
+function LeftOut({title, visits}: {title: string; visits: (WantedVisit & {date?: CalendarDate})[]}) {
+    const {shown, more} = useShownSoFar(visits.length);
     return (
         visits.length > 0 && (
             <Section title={title} rows>
-                {visits.slice(0, MOST_LISTED).map(visit => (
-                    <Row key={visit.id} title={visit.customerName} subtitle={firstReason(visit.due)} />
+                {visits.slice(0, shown).map(visit => (
+                    <Row
+                        key={visit.id}
+                        title={visit.customerName}
+                        subtitle={bookedNote(visit.date) || firstReason(visit.due)}
+                    />
                 ))}
+                {more}
             </Section>
         )
     );
 }
 
 export function Preview({proposal}: {proposal: WeekProposal}) {
-    const {days, working, km, listOrderKm, noRoom, unlocated, overfull} = proposal;
+    const {days, working, km, listOrderKm, noRoom, unlocated, alreadyBooked, overfull} = proposal;
     const routes = useMemo(
         () =>
             days.map(({date, stops}) => ({
@@ -49,7 +55,10 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                         <Figures
                             compact
                             figures={[
-                                {label: t('visits.route.week.newVisits'), value: formatNumber(newVisitCount(proposal))},
+                                {
+                                    label: t('visits.route.week.newVisits'),
+                                    value: formatNumber(newVisitsOf(proposal).length),
+                                },
                                 {label: t('visits.route.distance'), value: formatKm(km)},
                                 listOrderKm - km >= 0.1 && {
                                     label: t('visits.route.week.saved'),
@@ -73,12 +82,13 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                             <DayHeading
                                 date={day.date}
                                 subtitle={
-                                    day.stops.length === 0
+                                    day.stops.length + day.offRoute.length === 0
                                         ? t('visits.agenda.freeDay')
                                         : joinDetails(
-                                              t('visits.agenda.count', {count: day.stops.length}),
-                                              `≈ ${formatKm(day.km)}`,
-                                              `${finishLabel(working)} ${formatTime(day.finish)}`,
+                                              t('visits.agenda.count', {count: day.stops.length + day.offRoute.length}),
+                                              day.stops.length > 0 && `≈ ${formatKm(day.km)}`,
+                                              day.stops.length > 0 &&
+                                                  `${finishLabel(working)} ${formatTime(day.finish)}`,
                                           )
                                 }
                             />
@@ -100,10 +110,24 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                                     status={isWanted(item) && {label: t('visits.route.week.new'), tone: 'good'}}
                                 />
                             ))}
+                            {day.offRoute.map(({id, customerName, startMinute}) => (
+                                <Row
+                                    key={id}
+                                    title={customerName}
+                                    subtitle={joinDetails(
+                                        startMinute !== null && formatTime(startMinute),
+                                        t('visits.route.week.offRoute'),
+                                    )}
+                                />
+                            ))}
                         </Section>
                     ))}
                     <LeftOut title={t('visits.route.week.noRoom', {count: noRoom.length})} visits={noRoom} />
                     <LeftOut title={t('visits.route.week.unlocated', {count: unlocated.length})} visits={unlocated} />
+                    <LeftOut
+                        title={t('visits.route.week.alreadyBooked', {count: alreadyBooked.length})}
+                        visits={alreadyBooked}
+                    />
                 </ScrollView>
             )}
         </BesideMap>

@@ -9,12 +9,12 @@ import {foreignOffset} from '../../../rules/dates';
 import {offsetByKm} from '../../../rules/geo';
 import {orderOf} from '../../../rules/visits/dayPlan';
 import {db, saveRecord, sql, updateRecord} from '../../database';
-import {listDue, listDueNear, scheduleDue} from '../due';
+import {listDue, listDueNear, scheduleDue, weekCandidates} from '../due';
 import {checkIn, checkOut} from '../record/checkIn';
-import {loadDay} from './agenda';
+import {builtOrder, loadDay} from './agenda';
 import {agendaAsCalendar} from './calendarFile';
 import {addVisit, cancelVisit, changeVisit, moveDay, saveDayOrder} from './scheduling';
-import {acceptWeek, proposeWeek} from './week';
+import {acceptWeek, newVisitsOf, proposeWeek} from './week';
 
 const FRIDAY = '2027-01-08';
 const base = {lat: -25, lng: -53};
@@ -217,6 +217,50 @@ describe('planning a week', () => {
         await acceptWeek(await proposeWeek(request, () => {}));
         const {plan} = await loadDay(agentId, FRIDAY);
         expect([plan.start, plan.depart, plan.atFault]).toEqual([offsetByKm(base, 60, 0), 570, null]);
+    });
+
+    const plannedFor = async (customers, days = dates) =>
+        proposeWeek({agentId, dates: days, customers, durationMin: 60}, () => {});
+
+    test('a customer who has a visit that week gets no second one, even if it was booked after the preview', async () => {
+        const [early, late] = [await grower('Early'), await grower('Late')];
+        await addVisit({...early, date: '2027-01-14'});
+        const proposal = await plannedFor(await weekCandidates(agentId, '2027-01-17', null, [early.customerId]));
+        expect(proposal.alreadyBooked).toMatchObject([{customerName: 'Early', date: '2027-01-14'}]);
+        expect(newVisitsOf(proposal)).toMatchObject([{customerName: 'Late'}]);
+        await addVisit({...late, date: '2027-01-15'});
+        await expect(acceptWeek(proposal)).rejects.toThrow('agendaChanged');
+    });
+
+    test('a visit fixed at 09:00 with no location keeps its hour, in the preview and on the day', async () => {
+        const {id: customerId} = await saveRecord(Customer, {name: 'Nowhere', ownerId: agentId});
+        await addVisit({customerId, agentId, date: dates[0], timing: 'fixed', startMinute: 540, durationMin: 60});
+        for (const km of [10, 11, 12]) {
+            await grower(`At ${km}`, km);
+        }
+        const proposal = await plannedFor(await listDue(agentId), [dates[0]]);
+        const begins = proposal.days[0].stops.map(stop => stop.begin);
+        expect([begins.length, begins.filter(begin => begin > 480 && begin < 600)]).toEqual([3, []]);
+        await acceptWeek(proposal);
+        expect((await loadDay(agentId, dates[0])).plan.stops.map(stop => stop.begin)).toEqual(begins);
+    });
+
+    test('a customer booked on the last day of the third week is no longer due', async () => {
+        vi.setSystemTime('2027-01-11T10:00:00Z');
+        await grower('Alceu');
+        await acceptWeek(await plannedFor(await listDue(agentId), ['2027-01-31']));
+        expect([(await visits()).length, await listDue(agentId)]).toEqual([1, []]);
+    });
+
+    test('today’s route, built at 16:40, leaves then; Monday’s leaves at the start of work', async () => {
+        const departures = [];
+        for (const date of [FRIDAY, dates[0]]) {
+            await addVisit({...(await grower(date)), date});
+            vi.setSystemTime('2027-01-08T20:40:00Z');
+            await saveDayOrder(agentId, date, builtOrder(await loadDay(agentId, date)));
+            departures.push((await loadDay(agentId, date)).plan.depart);
+        }
+        expect(departures).toEqual([1000, 450]);
     });
 
     test('can be cancelled', async () => {

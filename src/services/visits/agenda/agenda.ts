@@ -4,10 +4,10 @@ import {DayRoute} from '../../../entities/DayRoute';
 import {Property} from '../../../entities/Property';
 import {Visit} from '../../../entities/Visit';
 import {WorkProfile, workProfileId} from '../../../entities/WorkProfile';
-import type {CalendarDate} from '../../../rules/dates';
+import {type CalendarDate, minuteOfDayAt} from '../../../rules/dates';
 import {type LatLng, placeOf} from '../../../rules/geo';
 import {clashesWith} from '../../../rules/visits/clashes';
-import {type DayOrder, type DayPlan, planDay} from '../../../rules/visits/dayPlan';
+import {type DayOrder, type DayPlan, nearestNextOrder, planDay} from '../../../rules/visits/dayPlan';
 import type {Appointment, Working} from '../../../rules/visits/workingDay';
 import {today} from '../../session/clock';
 import {db, type Page, paged, rawSql, type Reader, type Sql, sql} from '../../database';
@@ -74,7 +74,11 @@ export async function workingOf(agentId: string): Promise<Working & Pick<WorkPro
 }
 
 function dayOf(date: CalendarDate, visits: AgendaVisit[], saved: DayOrder | undefined, working: Working): AgendaDay {
-    const order = {visitIds: saved?.visitIds ?? [], restart: saved?.restart ?? null};
+    const order = {
+        visitIds: saved?.visitIds ?? [],
+        restart: saved?.restart ?? null,
+        notBeforeMinute: saved?.notBeforeMinute ?? null,
+    };
     const plan = planDay(visits, order, working);
     const planned = visits.filter(visit => visit.status === 'planned');
     const clashes = planned.flatMap(visit => {
@@ -106,6 +110,16 @@ export async function loadAgenda(agentId: string, dates: CalendarDate[]): Promis
 
 export async function loadDay(agentId: string, date: CalendarDate): Promise<AgendaDay> {
     return (await loadAgenda(agentId, [date]))[0];
+}
+
+/** A route that is planned on its own day leaves no earlier than now. */
+export function fromNow(order: DayOrder, date: CalendarDate): DayOrder {
+    return date === today() ? {...order, notBeforeMinute: minuteOfDayAt(Date.now())} : order;
+}
+
+/** The day ordered nearest-next. */
+export function builtOrder({date, visits, order, plan}: AgendaDay): DayOrder {
+    return {...fromNow(order, date), visitIds: nearestNextOrder(planDay(visits, order, plan.working))};
 }
 
 /** The customers whose visits clash with one that is still being typed. */

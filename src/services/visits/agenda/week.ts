@@ -1,16 +1,17 @@
-import {DayRoute} from '../../../entities/DayRoute';
+import {DayRoute, dayRouteId} from '../../../entities/DayRoute';
 import {Visit} from '../../../entities/Visit';
-import {type CalendarDate, minuteOfDayAt} from '../../../rules/dates';
+import {runWatched} from '../../../lib/steps';
+import {addDays, type CalendarDate, minuteOfDayAt, mondayOf} from '../../../rules/dates';
 import {refuse} from '../../../rules/refusal';
-import {runWatched} from '../../../rules/routes/problem';
-import type {DayPlan, Restart} from '../../../rules/visits/dayPlan';
+import {driveBetween} from '../../../rules/roads/driving';
+import type {DayPlan} from '../../../rules/visits/dayPlan';
 import {type Candidate, planWeek, type WeekPlan} from '../../../rules/visits/weekPlan';
-import {roadKm, type Working} from '../../../rules/visits/workingDay';
+import type {Working} from '../../../rules/visits/workingDay';
+import {db, type Reader, sql, type Undo, writeWithUndo} from '../../database';
 import {today} from '../../session/clock';
 import {type DueCustomer, visitDraftsFor} from '../due';
-import {type AgendaDay, type AgendaVisit, loadAgenda, visitsBetween} from './agenda';
+import {type AgendaVisit, loadAgenda, visitsBetween} from './agenda';
 import {assertNotPast, routeDraft} from './scheduling';
-import {type Undo, writeWithUndo} from '../../database';
 
 export interface WeekRequest {
     agentId: string;
@@ -29,8 +30,10 @@ export type WantedVisit = Candidate & {customerName: string; propertyName: strin
 export interface WeekProposal extends WeekPlan<AgendaVisit, WantedVisit> {
     request: WeekRequest;
     working: Working;
-    /** Where and when the rest of today's route runs from, if that is not as usual. */
-    restart: Restart | null;
+    /** Customers who were asked for and have a visit that week, with its day. They get no second one. */
+    alreadyBooked: (WantedVisit & {date: CalendarDate})[];
+    /** When it was worked out, if it starts today. */
+    notBeforeMinute: number | null;
     /** Tells whether the agenda has changed since. */
     basis: string;
 }
@@ -39,17 +42,34 @@ const basisOf = (visits: AgendaVisit[]) => String(visits.map(visit => visit.id +
 
 export const isWanted = (item: AgendaVisit | WantedVisit): item is WantedVisit => 'due' in item;
 
-export function newVisitCount({days}: WeekProposal): number {
-    return days.flatMap(day => day.stops).filter(stop => isWanted(stop.item)).length;
-}
+export const newVisitsOf = ({days}: WeekProposal) =>
+    days.flatMap(day => day.stops.map((stop): AgendaVisit | WantedVisit => stop.item)).filter(isWanted);
 
 /** The planner starts every day at the base, so an agent who is already out is first given the time to get there. */
 function departureToday({depart, start, working}: DayPlan<AgendaVisit>, minute: number): number {
-    return Math.max(depart, minute) + (roadKm(working, start, working.base) * 60) / working.speedKmh;
+    return Math.max(depart, minute) + driveBetween(working, start, working.base).minutes;
 }
 
-function restartOf({plan: {start, depart}, order}: AgendaDay, minute: number): Restart | null {
-    return start && minute > depart ? {lat: start.lat, lng: start.lng, minute} : order.restart;
+/** The day of each customer's first visit still ahead from a date on, whoever makes it. */
+export async function nextBookings(customerIds: string[], from: CalendarDate, reader: Reader = db) {
+    const rows = await reader.rows<Pick<Visit, 'customerId' | 'date'>>(sql`
+        SELECT customerId, min(date) AS date FROM ${Visit} WHERE customerId IN ${customerIds} AND kind != 'call'
+            AND status IN ('planned', 'in_progress') AND date >= ${from} GROUP BY customerId`);
+    return Object.fromEntries<CalendarDate | undefined>(rows.map(row => [row.customerId, row.date]));
+}
+
+/** Those of the visits whose customer already has one in the week of these dates, on a chosen day or not. */
+async function bookedThatWeek(wanted: WantedVisit[], dates: CalendarDate[], reader: Reader = db) {
+    const [from, to] = [[today(), mondayOf(dates[0])].sort()[1], addDays(mondayOf(dates[dates.length - 1]), 6)];
+    const bookings = await nextBookings(
+        wanted.map(visit => visit.id),
+        from,
+        reader,
+    );
+    return wanted.flatMap(visit => {
+        const date = bookings[visit.id];
+        return date && date <= to ? [{...visit, date}] : [];
+    });
 }
 
 /** Works out a week and saves nothing. */
@@ -76,18 +96,29 @@ export async function proposeWeek(request: WeekRequest, onProgress: (share: numb
             due,
         }),
     );
-    const plan = await runWatched(planWeek(days, wanted, working, request.mostPerDay), onProgress);
-    const restart = agenda[0].date === today() ? restartOf(agenda[0], minute) : null;
-    return {...plan, request, working, restart, basis: basisOf(agenda.flatMap(day => day.visits))};
+    const alreadyBooked = await bookedThatWeek(wanted, request.dates);
+    const unbooked = wanted.filter(visit => !alreadyBooked.some(({id}) => id === visit.id));
+    const plan = await runWatched(planWeek(days, unbooked, working, request.mostPerDay), onProgress);
+    const notBeforeMinute = agenda[0].date === today() ? minute : null;
+    return {
+        ...plan,
+        request,
+        working,
+        alreadyBooked,
+        notBeforeMinute,
+        basis: basisOf(agenda.flatMap(day => day.visits)),
+    };
 }
 
 /** Adds the proposal's visits and saves each day's order, all or nothing. */
-export function acceptWeek({request, days, restart, basis}: WeekProposal): Promise<Undo> {
+export function acceptWeek(proposal: WeekProposal): Promise<Undo> {
+    const {request, days, notBeforeMinute, basis} = proposal;
     const {agentId, dates, durationMin, actionId} = request;
     return writeWithUndo(async transaction => {
         assertNotPast(dates[0], transaction.now);
         const current = await visitsBetween(agentId, dates[0], dates[dates.length - 1], transaction);
-        if (basisOf(current.filter(visit => dates.includes(visit.date))) !== basis) {
+        const bookedSince = await bookedThatWeek(newVisitsOf(proposal), dates, transaction);
+        if (bookedSince.length > 0 || basisOf(current.filter(visit => dates.includes(visit.date))) !== basis) {
             refuse('visits.planning.errors.agendaChanged');
         }
         for (const {date, stops} of days.filter(day => day.stops.length > 0)) {
@@ -97,8 +128,13 @@ export function acceptWeek({request, days, restart, basis}: WeekProposal): Promi
             const drafts = await visitDraftsFor(transaction, customers, {agentId, date, durationMin, actionId});
             const saved = await transaction.saveMany(Visit, drafts);
             const visitIds = items.map(item => (isWanted(item) ? saved[added.indexOf(item)].id : item.id));
+            const earlier = await transaction.get(DayRoute, dayRouteId(agentId, date));
             await transaction.saveMany(DayRoute, [
-                routeDraft(agentId, date, {visitIds, restart: date === dates[0] ? restart : null}),
+                routeDraft(agentId, date, {
+                    visitIds,
+                    restart: earlier?.restart,
+                    notBeforeMinute: date === dates[0] ? notBeforeMinute : null,
+                }),
             ]);
         }
     });

@@ -15,8 +15,8 @@ import {db, type Reader, type Sql, sql, type Undo, writeWithUndo} from '../../da
 import * as sources from './sources';
 
 const LOOK_AHEAD_DAYS = 7;
-/** A visit planned this soon takes a customer off the list. */
-const COVERED_DAYS = 14;
+/** A visit planned this soon takes a customer off the list. It spans the three weeks that the planner offers. */
+const COVERED_DAYS = 21;
 export const PURPOSE_LENGTH = 200;
 
 export interface DueCustomer extends Pick<Customer, 'id' | 'name' | 'class'> {
