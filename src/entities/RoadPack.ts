@@ -1,9 +1,8 @@
 import {z} from 'zod';
 import {derivedId} from '../lib/ids';
+import {MOST_PIECES} from '../rules/roads/roadMap';
 import {defineEntity, type RecordOf} from './core/entity';
 import {instant, list, name, storedFile} from './core/fields';
-
-export const MOST_PIECES = 1000;
 
 /** The organisation's roads, water and towns. The record only lists the pieces; a device fetches those that it needs. */
 export const RoadPack = defineEntity({

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {derivedId} from '../lib/ids';
-import {ROAD_CLASSES, type RoadClass, STARTER_SPEEDS, STARTER_UNPAVED_KMH} from '../rules/roads/kinds';
+import {ROAD_CLASSES, type RoadClass, STARTER_SPEEDS} from '../rules/roads/kinds';
 import {defineEntity, type RecordOf} from './core/entity';
 
 const kmh = z.number().min(5).max(130);
@@ -11,8 +11,8 @@ export const RoadSpeeds = defineEntity({
     name: 'roadSpeeds',
     scope: 'organization',
     fields: {
-        classKmh: z.object(byClass).default(() => ({...STARTER_SPEEDS})),
-        unpavedKmh: kmh.default(STARTER_UNPAVED_KMH),
+        classKmh: z.object(byClass).default(() => ({...STARTER_SPEEDS.classKmh})),
+        unpavedKmh: kmh.default(STARTER_SPEEDS.unpavedKmh),
     },
     writers: ['supervisor'],
 });

@@ -23,6 +23,7 @@ export {
 export {analysisIsOfItsLand, analysedPlotStays, analysedPropertyStays} from './soil';
 export {propertyToVisitStays, plannedPlotStays} from './properties';
 export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './visitPlanning';
+export {oneCorrectionPerAgentAndLeg} from './roads';
 export {
     stageFollowsTheSteps,
     submittedContentIsFrozen,

@@ -1,6 +1,6 @@
 /* eslint-disable no-bitwise -- a road's kind is its class with two flags */
-/** In km/h. A class's place in this list is its number in a pack, so new ones go at the end. */
-export const STARTER_SPEEDS = {
+/** A class's place in this list is its number in a pack, so new ones go at the end. */
+const STARTER_CLASS_KMH = {
     motorway: 100,
     trunk: 90,
     primary: 80,
@@ -13,16 +13,17 @@ export const STARTER_SPEEDS = {
     service: 20,
     living_street: 15,
 };
-export const STARTER_UNPAVED_KMH = 35;
 
-export type RoadClass = keyof typeof STARTER_SPEEDS;
-export const ROAD_CLASSES = Object.keys(STARTER_SPEEDS) as RoadClass[];
+export type RoadClass = keyof typeof STARTER_CLASS_KMH;
+export const ROAD_CLASSES = Object.keys(STARTER_CLASS_KMH) as RoadClass[];
 
 export interface Speeds {
     classKmh: Record<RoadClass, number>;
     /** No unpaved road is driven faster, whatever its class. */
     unpavedKmh: number;
 }
+
+export const STARTER_SPEEDS: Speeds = {classKmh: STARTER_CLASS_KMH, unpavedKmh: 35};
 
 export type Tags = Partial<Record<string, string>>;
 
@@ -52,10 +53,5 @@ export function roadOf(tags: Tags): {kind: number; isReversed: boolean} | null {
     return {kind, isReversed: direction < 0};
 }
 
-/** For each kind, the minutes that a km takes. */
-export function pacesOf({classKmh, unpavedKmh}: Speeds): number[] {
-    return Array.from(
-        {length: KIND_COUNT},
-        (_, kind) => 60 / Math.min(classKmh[classOf(kind)] ?? 0, isUnpaved(kind) ? unpavedKmh : Infinity),
-    );
-}
+export const kmhOf = ({classKmh, unpavedKmh}: Speeds, kind: number) =>
+    Math.min(classKmh[classOf(kind)], isUnpaved(kind) ? unpavedKmh : Infinity);
