@@ -13,8 +13,7 @@ const DAYS_TO_SELL = 60;
 export function contentFrom(template: ProjectTemplate, copies: PlanCopy[]) {
     const {kind, technicalPlan, checklist} = template;
     const lines = template.lines.map(line => budgetLine.parse({...line, quantity: 1, unitPriceCents: 0}));
-    const fillsBudget = kind === 'cropCosts' && copies.some(copy => copy.lines.length > 0);
-    return {kind, technicalPlan, checklist, ...withPlans({crops: [], lines}, copies, fillsBudget)};
+    return {kind, technicalPlan, checklist, ...withPlans({kind, crops: [], lines}, copies)};
 }
 
 /** Counted from the first planting in a crop-cost project, else from today; none starts out late. */

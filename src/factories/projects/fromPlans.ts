@@ -1,6 +1,7 @@
 import type {Crop} from '../../entities/Crop';
 import type {HarvestPlan} from '../../entities/HarvestPlan';
 import type {Product, ProductCategory} from '../../entities/Product';
+import type {Project} from '../../entities/Project';
 import {type BudgetLine, PLAN_ASPECTS, type ProjectCrop} from '../../entities/projectParts';
 import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
@@ -111,15 +112,22 @@ export function changesSince(crops: ProjectCrop[], fresh: PlanCopy[]): PlanChang
     });
 }
 
+type Budgeted = Pick<Project, 'kind' | 'crops' | 'lines'>;
+
+const isAmendment = (line: BudgetLine) => line.category === 'soilAmendment';
+
+/** Which lines plans supply: all of a crop's costs, or the lime and gypsum of any other project that corrects the soil. */
+function suppliedByPlans({kind, lines}: Budgeted): (line: BudgetLine) => boolean {
+    return line => kind === 'cropCosts' || (isAmendment(line) && lines.some(isAmendment));
+}
+
 /** Replaces what came from plans with these copies. Lines that were typed in stay, even if their crop goes. */
-export function withPlans(
-    project: {crops: ProjectCrop[]; lines: BudgetLine[]},
-    copies: PlanCopy[],
-    fillsBudget: boolean,
-) {
+export function withPlans(project: Budgeted, copies: PlanCopy[]) {
+    const isSupplied = suppliedByPlans(project);
     const crops = [...copies.map(copy => copy.crop), ...project.crops.filter(crop => !crop.planMarks)];
+    const copied = copies.flatMap(copy => copy.lines).filter(isSupplied);
     const typed = project.lines
-        .filter(line => !line.fromPlan && (line.unitPriceCents > 0 || !fillsBudget))
+        .filter(line => !line.fromPlan && (line.unitPriceCents > 0 || copied.length === 0 || !isSupplied(line)))
         .map(line => (crops.some(crop => crop.key === line.cropKey) ? line : {...line, cropKey: null}));
-    return {crops, lines: [...(fillsBudget ? copies.flatMap(copy => copy.lines) : []), ...typed]};
+    return {crops, lines: [...copied, ...typed]};
 }

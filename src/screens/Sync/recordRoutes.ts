@@ -5,6 +5,7 @@ const OWN_SCREENS: Record<string, RouteName | undefined> = {
     creditLine: 'Projects/CreditLine',
     creditProposal: 'Credit/Detail',
     crop: 'Crops/Detail',
+    cultivar: 'Crops/Cultivar',
     customer: 'Customers/Detail',
     harvestPlan: 'Harvest/Detail',
     inputPackage: 'Crops/Package',

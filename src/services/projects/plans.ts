@@ -45,8 +45,7 @@ export function fillFromPlans(projectId: string, planIds: string[]): Promise<Pro
     return write(async transaction => {
         const project = await transaction.require(Project, projectId);
         const copies = await copiesWhere(transaction, sql`id IN ${planIds} AND customerId = ${project.customerId}`);
-        const isCropCosts = project.kind === 'cropCosts';
-        const filled = withPlans(project, copies, isCropCosts && copies.some(copy => copy.lines.length > 0));
+        const filled = withPlans(project, copies);
         const budgetCents = project.lines.some(line => line.fromPlan) ? 0 : project.budgetCents;
         const oldLand = project.crops.map(crop => crop.propertyId);
         const propertyIds = project.propertyIds.filter(id => !oldLand.includes(id));
