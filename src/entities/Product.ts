@@ -44,7 +44,5 @@ export const Product = defineEntity({
     indexes: [['sortName']],
     writers: ['admin'],
     derive: product => ({sortName: fold(product.name)}),
-    // Orders and plans keep pointing at a product, so it is made inactive instead.
-    frozen: () => ['deleted'],
 });
 export type Product = RecordOf<typeof Product>;

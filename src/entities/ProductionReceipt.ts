@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import {daysBetween} from '../rules/dates';
+import {codeKey} from '../rules/input/code';
 import {FIELD_STAFF} from '../rules/roles';
 import {weigh} from '../rules/trade/weighing';
 import {defineEntity, type RecordOf} from './core/entity';
@@ -16,6 +18,8 @@ import {
 } from './core/fields';
 
 const weightKg = () => z.number().min(0).max(1e7);
+
+export const ticketKey = (ticket: string) => codeKey(ticket).toUpperCase();
 
 export const ProductionReceipt = defineEntity({
     name: 'productionReceipt',
@@ -56,10 +60,21 @@ export const ProductionReceipt = defineEntity({
     ],
     writers: FIELD_STAFF,
     guarded: {weighedKg: ['admin'], erpCode: ['admin'], importedAt: ['admin']},
-    derive: receipt => ({netKg: receipt.weighedKg ?? weigh(receipt).netKg}),
+    derive: receipt => ({netKg: receipt.weighedKg ?? weigh(receipt).netKg, ticket: ticketKey(receipt.ticket)}),
     validate: ({grossKg, tareKg, netKg}) => [
         grossKg <= tareKg && {path: 'grossKg', key: 'receipts.grossNotAboveTare'},
         grossKg > tareKg && netKg <= 0 && {path: 'moisturePct', key: 'receipts.nothingLeft'},
     ],
 });
 export type ProductionReceipt = RecordOf<typeof ProductionReceipt>;
+
+type Ticket = Pick<ProductionReceipt, 'ticket' | 'warehouseId' | 'date' | 'erpCode'>;
+
+const DAYS_BEFORE_A_NUMBER_RECURS = 180;
+const agree = (a: string | null, b: string | null) => !a || !b || codeKey(a) === codeKey(b);
+
+/** Each weighbridge numbers its own tickets, and may start again with each harvest. */
+export function isSameTicket(a: Ticket, b: Ticket): boolean {
+    const isNear = Math.abs(daysBetween(a.date, b.date)) < DAYS_BEFORE_A_NUMBER_RECURS;
+    return a.ticket === b.ticket && isNear && agree(a.warehouseId, b.warehouseId) && agree(a.erpCode, b.erpCode);
+}

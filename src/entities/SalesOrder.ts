@@ -127,3 +127,13 @@ export const SalesOrder = defineEntity({
 });
 export type SalesOrder = RecordOf<typeof SalesOrder>;
 export type OrderStatus = SalesOrder['status'];
+
+export function isSubmitted({status, awaitsPriceApproval}: SalesOrder): boolean {
+    return status !== 'draft' || awaitsPriceApproval;
+}
+
+/** The status as people are told it. */
+export function standingOf({status, paidDate, awaitsPriceApproval, priceRefusal}: SalesOrder) {
+    const asDraft = awaitsPriceApproval ? 'awaitsPrice' : priceRefusal ? 'priceRefused' : 'draft';
+    return status === 'draft' ? asDraft : paidDate ? 'paid' : status;
+}

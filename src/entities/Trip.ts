@@ -13,17 +13,7 @@ export const expenseFields = () =>
     z.object({id: id(), type: z.enum(EXPENSE_TYPES), amountCents: cents().positive(), photo: optional(storedFile())});
 export type Expense = z.output<ReturnType<typeof expenseFields>>;
 
-const LOGGED = [
-    'agentId',
-    'date',
-    'purpose',
-    'startOdo',
-    'endOdo',
-    'track',
-    'expenses',
-    'kmRateCents',
-    'deleted',
-] as const;
+const LOGGED = ['agentId', 'date', 'purpose', 'startOdo', 'endOdo', 'track', 'expenses', 'deleted'] as const;
 
 export const Trip = defineEntity({
     name: 'trip',
@@ -69,4 +59,8 @@ export type Trip = RecordOf<typeof Trip>;
 
 export function isTripEditable({status}: Pick<Trip, 'status'>): boolean {
     return status === 'open' || status === 'rejected';
+}
+
+export function awaitsRate({status, kmRateCents}: Pick<Trip, 'status' | 'kmRateCents'>): boolean {
+    return kmRateCents === 0 && status !== 'approved';
 }

@@ -1,4 +1,4 @@
-import {addMonths, dateAt, type Instant} from '../rules/dates';
+import {addMonths, dateAt, daysBetween, type Instant} from '../rules/dates';
 import type {Cents} from '../rules/money';
 import {type CreditPosition, creditPositionOf, headroomOf, scoreOf, scorePointsOf} from '../rules/trade/credit';
 import type {Lookup} from './core/check';
@@ -14,17 +14,21 @@ export async function creditPosition(customerId: string, lookup: Lookup, now: In
     return creditPositionOf(orders, await lookup.ofCustomer(CreditProposal, customerId), now);
 }
 
-/** The customer's pending orders that the approved credit now covers, oldest first. */
-export async function ordersToConfirm(customerId: string, lookup: Lookup, now: Instant): Promise<SalesOrder[]> {
-    let headroom = headroomOf(await creditPosition(customerId, lookup, now));
+/** The customer's pending orders, in the order in which credit goes to them: the first submitted first. */
+export async function pendingOrders(customerId: string, lookup: Lookup): Promise<SalesOrder[]> {
     return (await lookup.ofCustomer(SalesOrder, customerId))
         .filter(order => order.status === 'pending_credit')
-        .sort((a, b) => a.createdAt - b.createdAt)
-        .filter(order => {
-            const fits = order.totalCents <= headroom;
-            headroom -= fits ? order.totalCents : 0;
-            return fits;
-        });
+        .sort((a, b) => daysBetween(b.date, a.date) || a.createdAt - b.createdAt);
+}
+
+/** Those of them that the approved credit now covers. */
+export async function ordersToConfirm(customerId: string, lookup: Lookup, now: Instant): Promise<SalesOrder[]> {
+    let headroom = headroomOf(await creditPosition(customerId, lookup, now));
+    return (await pendingOrders(customerId, lookup)).filter(order => {
+        const fits = order.totalCents <= headroom;
+        headroom -= fits ? order.totalCents : 0;
+        return fits;
+    });
 }
 
 /** The customer's exposure, and the score that a request for this amount would get. */

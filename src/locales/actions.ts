@@ -47,4 +47,7 @@ export const actions = {
     overdue: ['Overdue tactical actions', 'Ações táticas em atraso'],
     overdueOne: ['A tactical action is overdue', 'Há uma ação tática em atraso'],
     dueReason: ['{{title}}, by {{date}}', '{{title}}, até {{date}}'],
+    noneOfYours: ['None of your customers is in this segment.', 'Nenhum cliente seu está neste segmento.'],
+    nobody: ['No customer is in this segment now.', 'Nenhum cliente está neste segmento agora.'],
+    link: ['Link to a tactical action', 'Vincular a uma ação tática'],
 } satisfies Texts;

@@ -9,6 +9,7 @@ export {crops} from './crops';
 export {cultivars} from './cultivars';
 export {customers} from './customers';
 export {doubts} from './doubts';
+export {erp} from './erp';
 export {errors} from './errors';
 export {evaluation} from './evaluation';
 export {files} from './files';

@@ -100,10 +100,6 @@ export const customers = {
             'This tax ID belongs to the customer with ERP code {{code}}.',
             'Este CPF/CNPJ é do cliente de código {{code}}.',
         ],
-        zeroLimits: [
-            'Every credit limit in the file is zero, so none is set and the organisation’s default applies.',
-            'Todos os limites de crédito do arquivo são zero; nenhum é gravado e vale o padrão da organização.',
-        ],
         oneEmail: [
             'Some e-mail cells hold several addresses, or none that is valid. Only the first valid one is kept.',
             'Algumas células de e-mail têm vários endereços, ou nenhum válido. Só o primeiro válido é gravado.',

@@ -5,8 +5,8 @@ export const logistics = {
     board: ['Production and logistics', 'Produção e logística'],
     intake: ['Intake and stock, in tonnes', 'Recebimento e estoque, em toneladas'],
     explanation: [
-        'Intake is what was received plus what the plans’ latest estimates still expect. Stock takes off the loads that leave our warehouses.',
-        'O recebimento soma o já recebido ao que as últimas estimativas ainda preveem. O estoque desconta as cargas que saem dos nossos armazéns.',
+        'Expected is what the plans’ latest estimates have still to deliver. Arriving and leaving are loads into and out of our warehouses.',
+        'Previsto é o que as últimas estimativas ainda têm a entregar. Entradas e saídas são cargas que chegam aos nossos armazéns e saem deles.',
     ],
     empty: [
         'No harvest is expected in the next twelve months. Add harvest plans to see it here.',
@@ -15,7 +15,16 @@ export const logistics = {
     month: ['Month', 'Mês'],
     stock: ['Stock', 'Estoque'],
     opening: ['Stock at the start of the month', 'Estoque no início do mês'],
-    expected: ['Intake in 12 months', 'Recebimento em 12 meses'],
+    received: ['Received', 'Recebido'],
+    expected: ['Expected', 'Previsto'],
+    arriving: ['Arriving', 'Entradas'],
+    receivedNow: ['Received this month', 'Recebido neste mês'],
+    stillExpected: ['Expected in 12 months', 'Previsto em 12 meses'],
+    byCrop: ['Intake by crop, in tonnes', 'Recebimento por cultura, em toneladas'],
+    overStock: [
+        'This takes out {{tonnes}} t of {{crop}}, and its stock on that day is {{stock}} t.',
+        'A carga retira {{tonnes}} t de {{crop}}, e o estoque nesse dia é de {{stock}} t.',
+    ],
     peak: ['Highest stock', 'Maior estoque'],
     leaving: ['Leaving', 'Saídas'],
     capacity: ['Capacity', 'Capacidade'],

@@ -7,10 +7,11 @@ export const orders = {
     edit: ['Edit order', 'Editar pedido'],
     empty: ['No orders yet', 'Nenhum pedido ainda'],
     emptyHint: ['Take an order at the farm, with or without signal.', 'Tire o pedido na fazenda, com ou sem sinal.'],
-    searchCustomer: ['Search by customer', 'Buscar por cliente'],
+    searchCustomer: ['Search by customer or number', 'Buscar por cliente ou número'],
     status: {
         draft: ['Draft', 'Rascunho'],
         awaitsPrice: ['Price to approve', 'Preço a aprovar'],
+        priceRefused: ['Price refused', 'Preço recusado'],
         pending_credit: ['Pending credit', 'Aguardando crédito'],
         confirmed: ['Confirmed', 'Confirmado'],
         unpaid: ['Unpaid', 'Em aberto'],
@@ -79,4 +80,35 @@ export const orders = {
         'O total é alto demais. Confira quantidades e preços.',
     ],
     termTooLong: ['A term is three years at most.', 'O prazo é de no máximo três anos.'],
+    number: ['Order number', 'Número do pedido'],
+    dueDate: ['Due date', 'Vencimento'],
+    orDueOn: ['Or due on', 'Ou vence em'],
+    stillOwed: ['Still to pay', 'Saldo a pagar'],
+    datesPassed: [
+        'A date on this draft has passed. Set a new one, then submit.',
+        'Uma data deste rascunho já passou. Informe outra e envie.',
+    ],
+    withdrawn: ['{{name}} is no longer on sale.', '{{name}} não está mais à venda.'],
+    inactiveCustomer: ['{{name}} is marked inactive.', '{{name}} está com o cadastro inativo.'],
+    ownPrices: [
+        'Another supervisor must decide on your own prices.',
+        'Outro supervisor precisa decidir sobre os seus preços.',
+    ],
+    pendingBehind_one: [
+        'Approved credit is {{amount}} short for this order and the earlier one, which comes first.',
+        'Faltam {{amount}} de crédito aprovado para este pedido e o anterior, que tem preferência.',
+    ],
+    pendingBehind_other: [
+        'Approved credit is {{amount}} short for this order and {{count}} earlier ones, which come first.',
+        'Faltam {{amount}} de crédito aprovado para este pedido e {{count}} anteriores, que têm preferência.',
+    ],
+    proposalWaits: [
+        '{{amount}} of credit has been proposed, and waits for an analyst.',
+        'Há {{amount}} de crédito proposto, aguardando o analista.',
+    ],
+    proposalRejected: [
+        'The proposal of {{amount}} was rejected: {{reason}}',
+        'A proposta de {{amount}} foi recusada: {{reason}}',
+    ],
+    openProposal: ['Open the proposal', 'Abrir a proposta'],
 } satisfies Texts;

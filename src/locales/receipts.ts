@@ -33,4 +33,15 @@ export const receipts = {
         'Os descontos não deixam peso líquido. Confira umidade e impureza.',
     ],
     otherPlan: ['This plan is of another crop or season.', 'Este plano é de outra cultura ou safra.'],
+    ticketNumber: ['Ticket number', 'Número do tíquete'],
+    ticketTwice: ['Ticket {{ticket}} has already been recorded.', 'O tíquete {{ticket}} já foi registrado.'],
+    beforePlanting: ['This plan is planted after that date.', 'Este plano é plantado depois dessa data.'],
+    tooHeavy: [
+        '{{tonnes}} tonnes is more than a truck carries.',
+        '{{tonnes}} toneladas é mais do que um caminhão leva.',
+    ],
+    sameWeights: [
+        'This customer already has a receipt with these weights on that day.',
+        'Este cliente já tem um romaneio com estes pesos nesse dia.',
+    ],
 } satisfies Texts;

@@ -68,4 +68,14 @@ export const trips = {
     returned: ['Returned for correction: {{reason}}', 'Devolvida para correção: {{reason}}'],
     endBelowStart: ['Cannot be below the start ({{start}}).', 'Não pode ser menor que o inicial ({{start}}).'],
     alreadyOpen: ['You have a trip under way. Stop it first.', 'Você tem uma viagem em andamento. Encerre-a primeiro.'],
+    ownTrip: [
+        'Another supervisor must decide on your own trip.',
+        'Outro supervisor precisa decidir sobre a sua viagem.',
+    ],
+    selfApproved: ['self-approved', 'autoaprovação'],
+    veryLong: ['{{km}} km is very far for one trip.', '{{km}} km é muito para uma só viagem.'],
+    claimedTwice: [
+        'The odometer from {{from}} to {{to}} km is already claimed in the trip of {{date}}.',
+        'O hodômetro de {{from}} a {{to}} km já consta na viagem de {{date}}.',
+    ],
 } satisfies Texts;

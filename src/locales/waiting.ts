@@ -8,4 +8,6 @@ export const waiting = {
     prices: ['Prices to approve', 'Preços a aprovar'],
     trips: ['Trips to approve', 'Viagens a aprovar'],
     rejectedTrips: ['Trips to correct', 'Viagens a corrigir'],
+    refusedPrices: ['Orders with refused prices', 'Pedidos com preço recusado'],
+    rejectedCredit: ['Rejected credit proposals', 'Propostas de crédito recusadas'],
 } satisfies Texts;

@@ -20,16 +20,21 @@ interface Props<Item> {
     columns: Column<Item>[];
     items: Item[];
     onPress?(item: Item): void;
+    /** On a narrow screen the first column takes a line of its own, so that every figure is in view. */
+    wraps?: boolean;
 }
 
 const DEFAULT_WIDTH = 110;
+const PAGE_MARGINS = 56;
 
 /** Figures in columns. It scrolls sideways where it does not fit. */
-export function Table<Item>({label, columns, items, onPress}: Props<Item>) {
+export function Table<Item>({label, columns, items, onPress, wraps}: Props<Item>) {
     const {colors, tones} = useAppTheme();
-    const {fontScale} = useWindowDimensions();
-    const minWidth = columns.reduce((sum, column) => sum + (column.width ?? DEFAULT_WIDTH), 16) * fontScale;
-    const line = [styles.line, edgeOf(colors.outlineVariant)];
+    const {fontScale, width} = useWindowDimensions();
+    const fullWidth = columns.reduce((sum, column) => sum + (column.width ?? DEFAULT_WIDTH), 16) * fontScale;
+    const isWrapped = wraps && fullWidth > width - PAGE_MARGINS;
+    const minWidth = isWrapped ? 0 : fullWidth;
+    const line = [styles.line, isWrapped && styles.wrapped, edgeOf(colors.outlineVariant)];
 
     const cells = (textOf: (column: Column<Item>) => string | undefined, item?: Item) =>
         columns.map((column, index) => {
@@ -41,7 +46,8 @@ export function Table<Item>({label, columns, items, onPress}: Props<Item>) {
                     variant={item === undefined ? 'labelMedium' : 'bodyMedium'}
                     style={[
                         styles.cell,
-                        {flex: column.width ?? DEFAULT_WIDTH},
+                        isWrapped && styles.tight,
+                        isWrapped && index === 0 ? styles.heading : {flex: column.width ?? DEFAULT_WIDTH},
                         !column.isText && styles.figure,
                         (item === undefined || !!tone) && layout.strong,
                     ]}>
@@ -83,8 +89,11 @@ export function Table<Item>({label, columns, items, onPress}: Props<Item>) {
 
 const styles = StyleSheet.create({
     line: {flexDirection: 'row', alignItems: 'center', minHeight: 38, paddingHorizontal: 8, borderTopWidth: 1},
+    wrapped: {flexWrap: 'wrap', alignContent: 'center', paddingVertical: 4},
+    heading: {width: '100%'},
     target: {minHeight: TOUCH_TARGET},
     pressed: {opacity: 0.6},
     cell: {paddingHorizontal: 8, paddingVertical: 6},
+    tight: {paddingHorizontal: 2, paddingVertical: 2},
     figure: {textAlign: 'right', fontVariant: ['tabular-nums']},
 });

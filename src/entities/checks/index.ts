@@ -49,14 +49,6 @@ export {
     signedContractKeepsItsPast,
     entryKeepsItsPast,
 } from './projectFollowUp';
-export {
-    orderPassesPriceAndCredit,
-    paymentIsOfThePast,
-    proposalIsAssessed,
-    receiptTakesTodaysDiscounts,
-    receiptKeepsItsDiscounts,
-    receiptIsOfThePast,
-    receiptMatchesItsPlan,
-    tripTakesTodaysRate,
-    tripKeepsItsRate,
-} from './trade';
+export * from './receipts';
+export * from './trade';
+export * from './trips';

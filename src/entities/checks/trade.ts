@@ -2,18 +2,13 @@ import {dateAt} from '../../rules/dates';
 import {forbid, refuse} from '../../rules/refusal';
 import {headroomOf} from '../../rules/trade/credit';
 import {isLowPrice} from '../../rules/trade/orders';
-import {tripTotals} from '../../rules/trade/trips';
-import {discountTableFor, weigh} from '../../rules/trade/weighing';
 import {type CheckLookup, defineCheck, defineDeviceCheck} from '../core/check';
+import {isImport} from '../core/permissions';
 import {assessCredit, creditPosition} from '../credit';
 import {CreditProposal} from '../CreditProposal';
-import {Crop} from '../Crop';
-import {HarvestPlan} from '../HarvestPlan';
-import {Organization} from '../Organization';
 import {Product} from '../Product';
-import {ProductionReceipt} from '../ProductionReceipt';
-import {SalesOrder} from '../SalesOrder';
-import {Trip} from '../Trip';
+import {isSubmitted, SalesOrder} from '../SalesOrder';
+import {defineErpCheck, needsAnotherDecider} from './shared';
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -33,7 +28,7 @@ async function hasLowPrice({lines}: SalesOrder, lookup: CheckLookup): Promise<bo
 
 /** Whatever status a submitted order asks for, its prices and the customer's credit decide. */
 export const orderPassesPriceAndCredit = defineCheck(SalesOrder, async ({before, after, now}, lookup) => {
-    if (before?.status === 'confirmed' || after.status === 'cancelled') {
+    if (before?.status === 'confirmed' || after.status === 'cancelled' || isImport({before, after})) {
         return;
     }
     const needsApproval = (await hasLowPrice(after, lookup)) && !isSame(after.priceApproval?.lines, after.lines);
@@ -52,6 +47,29 @@ export const orderPassesPriceAndCredit = defineCheck(SalesOrder, async ({before,
         : {status: 'pending_credit' as const, paidDate: null};
 });
 
+export const ownPricesGoToAnother = defineCheck(SalesOrder, async ({actor, before, after}, lookup) => {
+    const isApproval = after.priceApproval && !isSame(before?.priceApproval, after.priceApproval);
+    if (isApproval && (await needsAnotherDecider(after.agentId, actor.userId, lookup))) {
+        forbid('orders.ownPrices');
+    }
+});
+
+/** A sale made before the device heard of the withdrawal stands. */
+export const orderedProductsAreOnSale = defineDeviceCheck(SalesOrder, async ({before, after}, lookup) => {
+    if (after.status !== 'pending_credit' || isImport({before, after})) {
+        return;
+    }
+    const sold = before && isSubmitted(before) ? before.lines : [];
+    for (const [index, {productId}] of after.lines.entries()) {
+        const product = await lookup.get(Product, productId);
+        if (product && (!product.active || product.deleted) && !sold.some(line => line.productId === productId)) {
+            refuse('orders.withdrawn', `lines.${index}.productId`, {name: product.name});
+        }
+    }
+});
+
+export const invoicedOrderStays = defineErpCheck(SalesOrder, ['status']);
+
 export const paymentIsOfThePast = defineDeviceCheck(SalesOrder, async ({before, after: {paidDate}, now}) => {
     if (paidDate && paidDate !== before?.paidDate && paidDate > dateAt(now)) {
         refuse('errors.future', 'paidDate');
@@ -59,46 +77,11 @@ export const paymentIsOfThePast = defineDeviceCheck(SalesOrder, async ({before, 
 });
 
 export const proposalIsAssessed = defineCheck(CreditProposal, async ({actor, before, after, now}, lookup) => {
-    if (before?.decidedAt) {
+    if (before?.decidedAt || isImport({before, after})) {
         return;
     }
     if (after.decidedAt !== null && after.decidedBy !== actor.userId) {
         forbid();
     }
     return {assessment: await assessCredit(after.customerId, after.amountCents, lookup, now)};
-});
-
-/** A device may not have heard of a new table yet, and the one that counts is the one that the grower was shown. */
-export const receiptTakesTodaysDiscounts = defineDeviceCheck(ProductionReceipt, async ({after}, lookup) => {
-    const [organization] = await lookup.all(Organization);
-    return discountTableFor(organization, await lookup.get(Crop, after.cropId));
-});
-
-export const receiptKeepsItsDiscounts = defineCheck(ProductionReceipt, ({before, after}) => {
-    const table = discountTableFor(before?.cropId === after.cropId ? before : after);
-    const {netKg} = weigh({...after, ...table});
-    return netKg > 0 ? {...table, netKg} : refuse('receipts.nothingLeft', 'moisturePct');
-});
-
-export const receiptIsOfThePast = defineDeviceCheck(ProductionReceipt, async ({before, after: {date}, now}) => {
-    if (date !== before?.date && date > dateAt(now)) {
-        refuse('errors.future', 'date');
-    }
-});
-
-export const receiptMatchesItsPlan = defineDeviceCheck(ProductionReceipt, async ({after}, lookup) => {
-    const plan = after.planId ? await lookup.get(HarvestPlan, after.planId) : null;
-    if (plan && (plan.cropId !== after.cropId || plan.season !== after.season)) {
-        refuse('receipts.otherPlan', 'planId');
-    }
-});
-
-export const tripTakesTodaysRate = defineDeviceCheck(Trip, async (_change, lookup) => {
-    const [{kmRateCents}] = await lookup.all(Organization);
-    return {kmRateCents};
-});
-
-export const tripKeepsItsRate = defineCheck(Trip, ({before, after}) => {
-    const {kmRateCents} = before && before.status !== 'open' ? before : after;
-    return {kmRateCents, ...tripTotals({...after, kmRateCents})};
 });

@@ -17,6 +17,12 @@ export function mayStep(entity: Entity, role: Role, from: string, to: string): b
     return !!entity.steps?.moves.some(move => move.from === from && move.to === to && actsAs(role, move.roles));
 }
 
+/** An import of what another system has already decided. Steps, freezing and decisions do not apply to it. */
+export function isImport({before, after}: Pick<Change<object>, 'before' | 'after'>): boolean {
+    const [from, to] = [before, after].map(record => (record as AnyRecord | null)?.importedAt ?? null);
+    return to !== null && to !== from;
+}
+
 /** Work done offline skips steps, so any status that the role can get to by its own moves is accepted. */
 function mayReach(entity: Entity, role: Role, from: string, to: string): boolean {
     const reached = new Set([from]);
@@ -42,6 +48,9 @@ export function assertRoleMayMake(entity: Entity, {actor: {role}, before, after}
     const isWriter = mayWrite(entity, role);
     const statusField = entity.steps?.field;
 
+    if (isImport({before, after})) {
+        return mayChange(entity, role, 'importedAt') ? undefined : forbid();
+    }
     if (!isWriter && (!before || before.deleted !== after.deleted)) {
         forbid();
     }

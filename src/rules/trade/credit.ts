@@ -1,5 +1,6 @@
 import {addMonths, type CalendarDate, type Instant, DAY_MS} from '../dates';
 import type {Cents} from '../money';
+import {owedCents, type Payable} from './orders';
 
 export const BASE_SCORE = 50;
 
@@ -19,14 +20,14 @@ export function creditEndsAt(decidedAt: Instant, termDays: number): Instant {
 }
 
 export function creditPositionOf(
-    orders: readonly {status: string; paidDate: CalendarDate | null; totalCents: Cents}[],
+    orders: readonly (Payable & {status: string})[],
     proposals: readonly {openUntil: Instant | null; amountCents: Cents}[],
     now: Instant,
 ): CreditPosition {
-    const unpaid = orders.filter(order => order.status === 'confirmed' && order.paidDate === null);
+    const confirmed = orders.filter(order => order.status === 'confirmed');
     const open = proposals.filter(proposal => proposal.openUntil !== null && now < proposal.openUntil);
     return {
-        unpaidCents: unpaid.reduce((sum, order) => sum + order.totalCents, 0),
+        unpaidCents: confirmed.reduce((sum, order) => sum + owedCents(order), 0),
         openCreditCents: open.reduce((sum, proposal) => sum + proposal.amountCents, 0),
     };
 }

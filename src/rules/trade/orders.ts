@@ -1,3 +1,4 @@
+import type {CalendarDate} from '../dates';
 import {type Cents, multiplyCents} from '../money';
 
 export interface PricedLine {
@@ -18,3 +19,31 @@ export function orderTotalCents(lines: readonly PricedLine[]): Cents {
 export function isLowPrice(unitPriceCents: Cents, listPriceCents: Cents): boolean {
     return unitPriceCents * 5 < listPriceCents * 4;
 }
+
+export interface Payment {
+    date: CalendarDate;
+    amountCents: Cents;
+}
+
+export interface Payable {
+    totalCents: Cents;
+    paidDate: CalendarDate | null;
+    payments: readonly Payment[];
+}
+
+export const paidCents = (payments: readonly Payment[]) =>
+    payments.reduce((sum, {amountCents}) => sum + amountCents, 0);
+
+/** What is still to pay, or was on that day. */
+export function owedCents({totalCents, paidDate, payments}: Payable, day?: CalendarDate): Cents {
+    const isMade = (date: CalendarDate) => !day || date <= day;
+    return paidDate && isMade(paidDate)
+        ? 0
+        : Math.max(0, totalCents - paidCents(payments.filter(({date}) => isMade(date))));
+}
+
+/** Devices cannot count together offline, so an order's number is the random end of its id. */
+export const orderNumber = (id: string) => `P-${id.slice(-10).toUpperCase()}`;
+
+/** The end of the id that an order's number stands for. */
+export const idEndingOf = (number: string) => /^p-?([\da-f]{10})$/.exec(number.trim().toLowerCase())?.[1];

@@ -22,7 +22,7 @@ import {Members, useShownCount} from './Members';
 
 type Props = NonNullable<Awaited<ReturnType<typeof readAction>>> & {onMore(): void};
 
-function ActionPage({action, segmentNames: names, byAgent, toReach, myCustomerIds, onMore}: Props) {
+function ActionPage({action, segmentNames: names, byAgent, toReach, hasReachedSome, myCustomerIds, onMore}: Props) {
     const {id, title, progress, goalCount, closed, segment} = action;
     const {go} = useNavigator();
     const {role} = useSession().user;
@@ -96,7 +96,16 @@ function ActionPage({action, segmentNames: names, byAgent, toReach, myCustomerId
             <Section
                 title={t('actions.toReach', {count: toReach.count})}
                 rows
-                emptyText={toReach.count === 0 && t('actions.allReached')}>
+                emptyText={
+                    toReach.count === 0 &&
+                    t(
+                        hasReachedSome
+                            ? 'actions.allReached'
+                            : role === 'agent'
+                            ? 'actions.noneOfYours'
+                            : 'actions.nobody',
+                    )
+                }>
                 <Members
                     members={toReach}
                     onMore={onMore}

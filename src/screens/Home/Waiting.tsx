@@ -41,6 +41,18 @@ function Waiting({isForMe}: {isForMe: boolean}) {
             open: () => go('Trips/List', {status: 'closed'}),
         },
         {key: 'rejectedTrips', icon: 'car-pickup', isMine: true, open: () => go('Trips/List', {status: 'rejected'})},
+        {
+            key: 'refusedPrices',
+            icon: 'tag-off-outline',
+            isMine: true,
+            open: () => go('Orders/List', {status: 'priceRefused'}),
+        },
+        {
+            key: 'rejectedCredit',
+            icon: 'bank-off-outline',
+            isMine: true,
+            open: () => go('Credit/List', {status: 'rejected'}),
+        },
     ] as const;
     const shown = queues.filter(queue => queue.isMine === isForMe && counts?.[queue.key]);
 

@@ -32,6 +32,7 @@ function Glance({season, glance}: {season: string; glance: Awaited<ReturnType<ty
     const totalsTable = (title: string, first: string, items: NamedTotals[], param: string) => (
         <Section title={title} rows emptyText={items.length === 0 && t('opportunities.emptyHint')}>
             <Table
+                wraps
                 label={title}
                 items={items}
                 onPress={({id}) => openNeeds({[param]: id})}

@@ -14,7 +14,7 @@ import {mayWrite} from '../../entities/core/permissions';
 import {Load} from '../../entities/Load';
 import {Warehouse} from '../../entities/Warehouse';
 import {t} from '../../locales';
-import {formatDate, formatNumber} from '../../locales/format';
+import {formatDate, formatNumber, joinDetails} from '../../locales/format';
 import {formatIn} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
 import {today} from '../../services/session/clock';
@@ -25,13 +25,55 @@ import {LoadLine, tonnes} from './LoadLine';
 const inTonnes = (kg: number) => formatIn(tonnes(), kg, 0);
 const monthName = ({month}: BoardMonth) => formatDate(month, 'monthYear');
 
+const allCrops = (kgByCrop: Record<string, number>) => Object.values(kgByCrop).reduce((sum, kg) => sum + kg, 0);
+const cellOf = (kg: number) => (kg === 0 ? '–' : formatNumber(kg / 1000, Math.abs(kg) < 1e6 ? 1 : 0));
+const INTAKES = ['received', 'expected'] as const;
+
+interface Measure {
+    title: string;
+    kgOf(month: BoardMonth): number;
+}
+
 /** The figures of a month, for the table and the export alike. */
-function measuresOf({crops}: Figured): {title: string; kgOf(month: BoardMonth): number}[] {
-    return [
-        {title: t('logistics.stock'), kgOf: month => month.stockKg},
-        ...crops.map(({id, name}) => ({title: name, kgOf: (month: BoardMonth) => month.intakeKg[id]})),
-        {title: t('logistics.leaving'), kgOf: month => month.leavingKg},
-    ];
+const totals = (): Measure[] => [
+    {title: t('logistics.stock'), kgOf: month => month.stockKg},
+    ...INTAKES.map((kind): Measure => ({title: t(`logistics.${kind}`), kgOf: month => allCrops(month[`${kind}Kg`])})),
+    {title: t('logistics.arriving'), kgOf: month => month.arrivingKg},
+    {title: t('logistics.leaving'), kgOf: month => month.leavingKg},
+];
+
+const intakeOf = ({id, name}: Figured['crops'][number]): Measure => ({
+    title: name,
+    kgOf: month => month.receivedKg[id] + month.expectedKg[id],
+});
+
+function ByCrop({board: {crops, months}}: {board: Figured}) {
+    const items = months.flatMap(month =>
+        crops.filter(crop => intakeOf(crop).kgOf(month) > 0).map(crop => ({month, crop})),
+    );
+    return (
+        <Section title={t('logistics.byCrop')} rows>
+            <Table
+                label={t('logistics.byCrop')}
+                items={items}
+                columns={[
+                    {
+                        title: t('logistics.month'),
+                        isText: true,
+                        width: 150,
+                        cell: ({month, crop}) => joinDetails(monthName(month), crop.name),
+                    },
+                    ...INTAKES.map(
+                        (kind): Column<(typeof items)[number]> => ({
+                            title: t(`logistics.${kind}`),
+                            width: 80,
+                            cell: ({month, crop}) => cellOf(month[`${kind}Kg`][crop.id]),
+                        }),
+                    ),
+                ]}
+            />
+        </Section>
+    );
 }
 
 function Outlook({board}: {board: Figured}) {
@@ -48,11 +90,7 @@ function Outlook({board}: {board: Figured}) {
     const valuesOf = (kgOf: (month: BoardMonth) => number) => months.map(month => kgOf(month) / 1000);
 
     const series: Series[] = [
-        ...crops.map(({id, name}) => ({
-            label: name,
-            color: colorOf(id),
-            values: valuesOf(month => month.intakeKg[id]),
-        })),
+        ...crops.map(crop => ({label: crop.name, color: colorOf(crop.id), values: valuesOf(intakeOf(crop).kgOf)})),
         {label: t('logistics.stock'), kind: 'line', color: colors.onSurface, values: valuesOf(month => month.stockKg)},
     ];
     const capacity: Series = {
@@ -61,11 +99,11 @@ function Outlook({board}: {board: Figured}) {
         color: colors.error,
         values: valuesOf(() => capacityKg),
     };
-    const columns = measuresOf(board).map(
+    const columns = totals().map(
         ({title, kgOf}, index): Column<BoardMonth> => ({
             title,
             width: 84,
-            cell: month => (kgOf(month) === 0 ? '–' : formatNumber(kgOf(month) / 1000, 1)),
+            cell: month => cellOf(kgOf(month)),
             tone: month => (index === 0 && isOver(month) ? 'bad' : undefined),
         }),
     );
@@ -83,15 +121,14 @@ function Outlook({board}: {board: Figured}) {
             )}
             <Section
                 title={t('logistics.intake')}
-                emptyText={crops.length === 0 && openingKg === 0 && t('logistics.empty')}>
+                emptyText={crops.length === 0 && months.every(month => month.stockKg === 0) && t('logistics.empty')}>
                 <Figures
                     figures={[
                         {label: t('logistics.opening'), value: inTonnes(openingKg)},
+                        {label: t('logistics.receivedNow'), value: inTonnes(allCrops(months[0].receivedKg))},
                         {
-                            label: t('logistics.expected'),
-                            value: inTonnes(
-                                months.flatMap(month => Object.values(month.intakeKg)).reduce((sum, kg) => sum + kg, 0),
-                            ),
+                            label: t('logistics.stillExpected'),
+                            value: inTonnes(months.reduce((sum, month) => sum + allCrops(month.expectedKg), 0)),
                         },
                         {
                             label: t('logistics.peak'),
@@ -109,12 +146,14 @@ function Outlook({board}: {board: Figured}) {
                     series={capacityKg > 0 ? [...series, capacity] : series}
                 />
                 <Table
+                    wraps
                     label={t('logistics.intake')}
                     items={months}
                     columns={[{title: t('logistics.month'), isText: true, width: 90, cell: monthName}, ...columns]}
                 />
                 <Hint small>{t('logistics.explanation')}</Hint>
             </Section>
+            {crops.length > 0 && <ByCrop board={board} />}
         </>
     );
 }
@@ -130,7 +169,7 @@ export default function Board() {
     };
     const [exportAction, exportDialog] = useExport<BoardMonth>(async () => {
         const figured = await readBoard(today());
-        const measures = measuresOf(figured).map(({title, kgOf}) => ({
+        const measures = [...totals(), ...figured.crops.map(intakeOf)].map(({title, kgOf}) => ({
             title: `${title} (kg)`,
             value: (month: BoardMonth) => Math.round(kgOf(month)),
         }));

@@ -7,40 +7,36 @@ import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
 import {formatPosition} from '../../components/trade/usePositionIfAny';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
-import {CreditProposal} from '../../entities/CreditProposal';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
-import {useNavigator} from '../../navigation/context';
-import {headroomOf} from '../../rules/trade/credit';
-import {isLowPrice, lineTotalCents} from '../../rules/trade/orders';
+import {addDays} from '../../rules/dates';
+import {isLowPrice, lineTotalCents, orderNumber, owedCents} from '../../rules/trade/orders';
 import {readOrder} from '../../services/orders/orders';
 import {orderStatus} from './orderRow';
+import {PendingCredit} from './PendingCredit';
 import {useOrderActions} from './useOrderActions';
 
-function Order({order, customer, products, users, action, credit}: NonNullable<Awaited<ReturnType<typeof readOrder>>>) {
-    const {go} = useNavigator();
-    const {role} = useSession().user;
-    const {main, menu, sheet} = useOrderActions(order);
+function Order({
+    order,
+    customer,
+    products,
+    users,
+    action,
+    needsAnother,
+}: NonNullable<Awaited<ReturnType<typeof readOrder>>>) {
+    const {main, menu, sheet} = useOrderActions(order, needsAnother);
     const nameOf = (userId?: string) => users.find(user => user.id === userId)?.name;
-    const shortCents = order.totalCents - headroomOf(credit);
-    const proposeCredit = {
-        label: t('credit.add'),
-        onPress: () =>
-            go('Credit/Form', {
-                customerId: customer.id,
-                amountCents: String(shortCents),
-                termDays: String(order.paymentTermDays || 30),
-            }),
-    };
+    const approverId = order.status !== 'draft' && order.priceApproval?.userId;
 
     return (
         <Screen title={t('orders.one')} menu={menu}>
             <Summary
                 title={customer.name}
                 subtitle={joinDetails(formatDate(order.date), order.season)}
-                statuses={[orderStatus(order)]}
+                statuses={[
+                    orderStatus(order),
+                    ...(order.importedAt ? [{label: t(order.erpCode ? 'erp.imported' : 'erp.partInvoiced')}] : []),
+                ]}
                 syncState={order.syncState}
                 figures={[{label: t('common.total'), value: formatMoney(order.totalCents)}]}
                 actions={main}
@@ -49,13 +45,7 @@ function Order({order, customer, products, users, action, credit}: NonNullable<A
             {order.status === 'draft' && !order.awaitsPriceApproval && order.priceRefusal !== '' && (
                 <Banner tone="bad">{t('orders.pricesRefused', {reason: order.priceRefusal})}</Banner>
             )}
-            {order.status === 'pending_credit' && (
-                <Banner tone="warning" action={shortCents > 0 && mayWrite(CreditProposal, role) && proposeCredit}>
-                    {shortCents > 0
-                        ? t('orders.pendingHint', {amount: formatMoney(shortCents)})
-                        : t('orders.recheckHint')}
-                </Banner>
-            )}
+            {order.status === 'pending_credit' && <PendingCredit order={order} />}
             <Section title={t('orders.products')} rows>
                 {order.lines.map((line, index) => {
                     const product = products.find(({id}) => id === line.productId);
@@ -81,12 +71,26 @@ function Order({order, customer, products, users, action, credit}: NonNullable<A
             <Section title={t('orders.terms')}>
                 <Facts
                     facts={[
+                        [t('orders.number'), orderNumber(order.id)],
+                        [t('customers.erpCode'), order.erpCode],
                         [t('orders.paymentTerm'), t('orders.dayCount', {count: order.paymentTermDays})],
+                        [t('orders.dueDate'), formatDate(addDays(order.date, order.paymentTermDays))],
                         [t('orders.deliveryDate'), formatDate(order.deliveryDate)],
                         [t('orders.paidOn'), order.paidDate && formatDate(order.paidDate)],
+                        [
+                            t('orders.stillOwed'),
+                            !order.paidDate && order.payments.length > 0 && formatMoney(owedCents(order)),
+                        ],
                         [t('common.agent'), nameOf(order.agentId)],
                         [t('actions.one'), action?.title],
-                        [t('orders.pricesApprovedBy'), order.status !== 'draft' && nameOf(order.priceApproval?.userId)],
+                        [
+                            t('orders.pricesApprovedBy'),
+                            approverId &&
+                                joinDetails(
+                                    nameOf(approverId),
+                                    approverId === order.agentId && t('trips.selfApproved'),
+                                ),
+                        ],
                         [t('orders.releasedBy'), joinDetails(nameOf(order.release?.userId), order.release?.reason)],
                         [t('orders.place'), formatPosition(order.position)],
                         [t('common.notes'), order.notes],

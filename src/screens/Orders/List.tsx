@@ -7,7 +7,7 @@ import type {Routes} from '../../navigation/routes';
 import {listOrders} from '../../services/orders/orders';
 import {orderRow, orderStatus} from './orderRow';
 
-const VIEWS = ['draft', 'awaitsPrice', 'pending_credit', 'confirmed', 'unpaid', 'cancelled'] as const;
+const VIEWS = ['draft', 'awaitsPrice', 'priceRefused', 'pending_credit', 'confirmed', 'unpaid', 'cancelled'] as const;
 
 export default function List({customerId, status}: Routes['Orders/List']) {
     const {go} = useNavigator();

@@ -1,6 +1,6 @@
 import type {RowProps} from '../../components/lists/Row';
 import type {StatusProps} from '../../components/detail/Status';
-import type {SalesOrder} from '../../entities/SalesOrder';
+import {type SalesOrder, standingOf} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
 import type {OrderRow} from '../../services/orders/orders';
@@ -8,14 +8,15 @@ import type {OrderRow} from '../../services/orders/orders';
 const TONES = {
     draft: 'neutral',
     awaitsPrice: 'warning',
+    priceRefused: 'bad',
     pending_credit: 'warning',
     confirmed: 'info',
     paid: 'good',
     cancelled: 'bad',
 } as const;
 
-export function orderStatus({status, paidDate, awaitsPriceApproval}: SalesOrder): StatusProps {
-    const shown = paidDate ? 'paid' : awaitsPriceApproval ? 'awaitsPrice' : status;
+export function orderStatus(order: SalesOrder): StatusProps {
+    const shown = standingOf(order);
     return {label: t(`orders.status.${shown}`), tone: TONES[shown]};
 }
 
@@ -23,7 +24,7 @@ export function orderRow(order: OrderRow): RowProps {
     return {
         date: order.date,
         title: order.customerName,
-        subtitle: joinDetails(order.season, t('orders.lineCount', {count: order.lines.length})),
+        subtitle: joinDetails(order.erpCode, order.season, t('orders.lineCount', {count: order.lines.length})),
         value: formatMoney(order.totalCents),
         status: orderStatus(order),
         syncState: order.syncState,

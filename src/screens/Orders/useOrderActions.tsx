@@ -1,6 +1,7 @@
 import {useState} from 'react';
-import {confirm} from '../../components/overlays/feedback';
-import {DateField, Form, ReasonSheet} from '../../components/form';
+import {useActionLink} from '../../components/actions/useActionLink';
+import {confirm, notify} from '../../components/overlays/feedback';
+import {askAboutDoubts, DateField, Form, ReasonSheet} from '../../components/form';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {usePositionIfAny} from '../../components/trade/usePositionIfAny';
 import {useSession} from '../../hooks/useSession';
@@ -9,10 +10,12 @@ import {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {refuse} from '../../rules/refusal';
+import {questioning} from '../../services/doubts';
 import {today} from '../../services/session/clock';
 import {
     approvePrices,
     cancelOrder,
+    hasLapsed,
     markPaid,
     refusePrices,
     releaseOrder,
@@ -33,7 +36,7 @@ async function confirmCancel(id: string): Promise<void> {
 }
 
 /** What this user can do with the order as it stands, and the sheet that one of those may open. */
-export function useOrderActions(order: SalesOrder) {
+export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean) {
     const {id, status, customerId, paidDate, awaitsPriceApproval} = order;
     const {role, id: userId} = useSession().user;
     const {go} = useNavigator();
@@ -43,15 +46,23 @@ export function useOrderActions(order: SalesOrder) {
     const here = usePositionIfAny(status === 'draft' && !order.position && order.agentId === userId);
     const onClose = () => setOpen(null);
     const isEditable = mayWrite(SalesOrder, role) && (status === 'draft' || status === 'pending_credit');
-    const decidesPrices = awaitsPriceApproval && mayChange(SalesOrder, role, 'priceApproval');
+    const decidesPrices = awaitsPriceApproval && !needsAnotherDecider && mayChange(SalesOrder, role, 'priceApproval');
     const takesPayment = status === 'confirmed' && mayChange(SalesOrder, role, 'paidDate');
+
+    const [linkAction, actionSheet] = useActionLink(SalesOrder, order);
+
+    function submit() {
+        if (hasLapsed(order, today())) {
+            notify(t('orders.datesPassed'));
+            return go('Orders/Form', {id});
+        }
+        return questioning(askAboutDoubts, () => submitOrder({id, position: order.position ?? here}));
+    }
 
     const main = [
         decidesPrices && {label: t('orders.approvePrices'), onPress: () => approvePrices(order)},
         decidesPrices && {label: t('orders.refusePrices'), onPress: () => setOpen('refuse')},
-        isEditable &&
-            status === 'draft' &&
-            !awaitsPriceApproval && {label: t('orders.submit'), onPress: () => submitOrder(id, order.position ?? here)},
+        isEditable && status === 'draft' && !awaitsPriceApproval && {label: t('orders.submit'), onPress: submit},
         status === 'pending_credit' &&
             mayChange(SalesOrder, role, 'release') && {label: t('orders.release'), onPress: () => setOpen('release')},
         takesPayment && !paidDate && {label: t('orders.markPaid'), onPress: () => setOpen('pay')},
@@ -64,7 +75,9 @@ export function useOrderActions(order: SalesOrder) {
             onPress: () => go('Customers/Detail', {id: customerId}),
         },
         takesPayment && !!paidDate && {label: t('orders.markUnpaid'), icon: 'undo', onPress: () => markPaid(id, null)},
+        status === 'confirmed' && linkAction,
         !paidDate &&
+            (!order.erpCode || mayChange(SalesOrder, role, 'importedAt')) &&
             mayStep(SalesOrder, role, status, 'cancelled') && {
                 label: t('orders.cancel'),
                 icon: 'cancel',
@@ -101,5 +114,5 @@ export function useOrderActions(order: SalesOrder) {
             </Form>
         ),
     };
-    return {main, menu, sheet: open && sheets[open]};
+    return {main, menu, sheet: open ? sheets[open] : actionSheet};
 }

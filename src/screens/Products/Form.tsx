@@ -10,9 +10,12 @@ import {
     TextField,
 } from '../../components/form';
 import {Section} from '../../components/detail/Section';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {DOSE_UNITS, type DoseUnit, Product, PRODUCT_CATEGORIES} from '../../entities/Product';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';
+import {usePlace} from '../../navigation/context';
+import {deleteProduct} from '../../services/products/products';
 
 const unitLabel = (unit: DoseUnit) => t(`products.doseUnits.${unit}`);
 
@@ -26,6 +29,16 @@ function PricePerDoseUnit({listPriceCents, packSize, doseUnit}: Product) {
 }
 
 export default function ProductForm({id}: {id?: string}) {
+    const {back} = usePlace();
+    const remove = !!id && {
+        label: t('common.delete'),
+        icon: 'delete-outline',
+        destructive: true,
+        async onPress() {
+            notifyWithUndo(t('common.deleted'), await deleteProduct(id));
+            back();
+        },
+    };
     const categories = PRODUCT_CATEGORIES.map(value => ({value, label: t(`products.categories.${value}`)}));
     const doseUnits = DOSE_UNITS.map(value => ({value, label: unitLabel(value)}));
     return (
@@ -33,6 +46,7 @@ export default function ProductForm({id}: {id?: string}) {
             entity={Product}
             id={id}
             title={t(id ? 'products.edit' : 'products.add')}
+            actions={[remove]}
             figure={product => <PricePerDoseUnit {...product} />}>
             {product => (
                 <>

@@ -4,11 +4,12 @@ import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
+import {Hint} from '../../components/text/Hint';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {formatPosition} from '../../components/trade/usePositionIfAny';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
 import {formatDate, formatPercent, joinDetails} from '../../locales/format';
@@ -21,7 +22,9 @@ import {formatKg} from './receiptRow';
 function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awaited<ReturnType<typeof readReceipt>>>) {
     const {id, netKg, ticketPhoto} = receipt;
     const {go} = useNavigator();
-    const mayEdit = mayWrite(ProductionReceipt, useSession().user.role);
+    const {role} = useSession().user;
+    const mayEdit = mayWrite(ProductionReceipt, role);
+    const mayRemove = receipt.erpCode ? mayChange(ProductionReceipt, role, 'importedAt') : mayEdit;
     const remove = useDeleteAction(ProductionReceipt, id);
 
     return (
@@ -33,12 +36,15 @@ function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awai
                     icon: 'account-outline',
                     onPress: () => go('Customers/Detail', {id: customer.id}),
                 },
-                mayEdit && remove,
+                mayRemove && remove,
             ]}>
             <Summary
                 title={customer.name}
                 subtitle={formatDate(receipt.date)}
-                statuses={[{label: joinDetails(crop.name, receipt.season), tone: 'good'}]}
+                statuses={[
+                    {label: joinDetails(crop.name, receipt.season), tone: 'good'},
+                    ...(receipt.importedAt ? [{label: t('erp.imported')}] : []),
+                ]}
                 syncState={receipt.syncState}
                 figures={[
                     {
@@ -58,6 +64,8 @@ function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awai
             <Section title={t('receipts.weighing')}>
                 <Facts
                     facts={[
+                        [t('receipts.ticketNumber'), receipt.ticket],
+                        [t('customers.erpCode'), receipt.erpCode],
                         [t('receipts.warehouse'), warehouse?.name],
                         [t('orders.place'), formatPosition(receipt.position)],
                         [t('receipts.gross'), formatKg(receipt.grossKg)],
@@ -66,7 +74,7 @@ function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awai
                         [t('receipts.impurity'), formatPercent(receipt.impurityPct / 100, 2)],
                     ]}
                 />
-                <Discounts weighing={receipt} />
+                {receipt.weighedKg ? <Hint>{t('erp.weighed')}</Hint> : <Discounts weighing={receipt} />}
             </Section>
             {ticketPhoto && (
                 <Section title={t('receipts.ticket')}>

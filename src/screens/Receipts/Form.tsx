@@ -2,7 +2,7 @@ import type {UseFormReturn} from 'react-hook-form';
 import {PhotoField} from '../../components/attachments';
 import {CustomerField} from '../../components/customers/CustomerField';
 import {Figures} from '../../components/detail/Figures';
-import {DateField, FieldRow, NumberField, RecordForm, SelectField} from '../../components/form';
+import {DateInput, FieldRow, NumberField, RecordForm, SelectField, TextField, useField} from '../../components/form';
 import {CropField, SeasonField, useCrops} from '../../components/harvest/CropField';
 import {Section} from '../../components/detail/Section';
 import {useDocumentForm} from '../../components/trade/useDocumentForm';
@@ -20,23 +20,33 @@ import {seasonOf} from '../../rules/seasons';
 import {discountTableFor, weigh, type Weighing} from '../../rules/trade/weighing';
 import {today} from '../../services/session/clock';
 import {getRecord} from '../../services/database';
-import {listReceivablePlans, usualWarehouseId} from '../../services/receipts/receipts';
+import {isLikelyFrom, listReceivablePlans, usualWarehouseId} from '../../services/receipts/receipts';
 import {Discounts} from './Discounts';
 import {formatKg} from './receiptRow';
 
 type Form = UseFormReturn<ProductionReceipt & object>;
 
-/** A new customer or crop brings its likeliest plan and that plan's season; a new season only picks among its plans. */
+/** A new customer, crop or date brings its likeliest plan and that plan's season; a new season only picks among its plans. */
 async function proposePlan(form: Form, keepsSeason = false): Promise<void> {
     const {customerId, cropId, date, season} = form.getValues();
-    const plans = await listReceivablePlans(customerId, cropId, date || today());
-    const plan = plans.find(each => !keepsSeason || each.season === season);
+    const day = date || today();
+    const plans = await listReceivablePlans(customerId, cropId, day);
+    const plan = plans.find(each => (keepsSeason ? each.season === season : isLikelyFrom(each, day)));
     form.setValue('planId', plan?.id ?? null);
-    form.setValue('season', plan?.season ?? season);
+    form.setValue('season', plan?.season ?? (keepsSeason ? season : seasonOf(day)));
 }
 
-function PlanField({receipt: {customerId, cropId, season}}: {receipt: ProductionReceipt}) {
-    const options = useRead(listReceivablePlans, customerId, cropId, today())
+function DayField({form}: {form: Form}) {
+    const field = useField<string | null>('date');
+    function onChange(date: string | null) {
+        field.onChange(date);
+        return date && proposePlan(form);
+    }
+    return <DateInput {...field} name="date" label={t('common.date')} onChange={onChange} />;
+}
+
+function PlanField({receipt: {customerId, cropId, season, date}}: {receipt: ProductionReceipt}) {
+    const options = useRead(listReceivablePlans, customerId, cropId, date || today())
         .data?.filter(plan => plan.season === season)
         .map(plan => ({
             value: plan.id,
@@ -98,6 +108,14 @@ export default function ReceiptForm({id, customerId, planId}: Routes['Receipts/F
                         <Section>
                             <CustomerField disabled={!!id} onChosen={() => proposePlan(form)} />
                             <FieldRow>
+                                <DayField form={form} />
+                                <TextField
+                                    name="ticket"
+                                    label={t('receipts.ticketNumber')}
+                                    autoCapitalize="characters"
+                                />
+                            </FieldRow>
+                            <FieldRow>
                                 <CropField onChosen={() => proposePlan(form)} />
                                 <SeasonField onChosen={() => proposePlan(form, true)} />
                             </FieldRow>
@@ -115,7 +133,6 @@ export default function ReceiptForm({id, customerId, planId}: Routes['Receipts/F
                             {weighing && <Discounts weighing={weighing} />}
                         </Section>
                         <Section>
-                            <DateField name="date" label={t('common.date')} />
                             <WarehouseField
                                 name="warehouseId"
                                 label={t('receipts.warehouse')}

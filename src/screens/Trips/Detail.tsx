@@ -10,7 +10,7 @@ import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayStep} from '../../entities/core/permissions';
 import {isTripEditable, Trip} from '../../entities/Trip';
-import {t} from '../../locales';
+import {describeProblem, t} from '../../locales';
 import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {tripTotals} from '../../rules/trade/trips';
@@ -48,7 +48,7 @@ function StopSheet({id, onClose}: {id: string; onClose(): void}) {
     );
 }
 
-function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof readTrip>>>) {
+function TripPage({trip, agent, decider, needsAnother, doubts}: NonNullable<Awaited<ReturnType<typeof readTrip>>>) {
     const {id, status, endOdo} = trip;
     const {go} = useNavigator();
     const {
@@ -60,7 +60,7 @@ function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof 
     // A supervisor can stop a trip that was left running, but a rejected one is its author's to correct.
     const mayEdit =
         isTripEditable(trip) && mayStep(Trip, role, status, 'closed') && (status === 'open' || trip.agentId === userId);
-    const mayDecide = mayStep(Trip, role, status, 'approved');
+    const mayDecide = !needsAnother && mayStep(Trip, role, status, 'approved');
 
     return (
         <Screen title={t('trips.one')} menu={[mayEdit && remove]}>
@@ -93,11 +93,25 @@ function TripPage({trip, agent, decider}: NonNullable<Awaited<ReturnType<typeof 
                             t('trips.rateToday'),
                             trip.kmRateCents !== organization.kmRateCents && formatMoney(organization.kmRateCents),
                         ],
-                        [t('credit.decidedBy'), status !== 'closed' && decider?.name],
+                        [
+                            t('credit.decidedBy'),
+                            status !== 'closed' &&
+                                joinDetails(
+                                    decider?.name,
+                                    status === 'approved' && trip.decidedBy === trip.agentId && t('trips.selfApproved'),
+                                ),
+                        ],
                     ]}
                 />
             </Summary>
-            {status === 'closed' && !mayDecide && <Banner>{t('trips.locked')}</Banner>}
+            {status === 'closed' && !mayDecide && (
+                <Banner>{t(needsAnother && role !== 'agent' ? 'trips.ownTrip' : 'trips.locked')}</Banner>
+            )}
+            {doubts.map(doubt => (
+                <Banner key={doubt.key} tone="warning">
+                    {describeProblem(doubt)}
+                </Banner>
+            ))}
             {status === 'rejected' && (
                 <Banner tone="warning">
                     {t(mayEdit ? 'trips.rejectedHint' : 'trips.returned', {reason: trip.reason})}

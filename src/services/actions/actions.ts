@@ -5,7 +5,7 @@ import {User} from '../../entities/User';
 import {Visit} from '../../entities/Visit';
 import {formatDate} from '../../locales/format';
 import {addDays, type CalendarDate} from '../../rules/dates';
-import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {allOf, contains, db, type Page, paged, sql, type Sql} from '../database';
 import {defineDueSource, type DueReason} from '../visits/due/source';
 import {currentSession, isAgent} from '../session';
 import {firstMembers, inSegment, namesIn} from './segment';
@@ -20,28 +20,32 @@ export function stateOf({closed, progress, goalCount, deadline}: ActionRow, toda
     return closed ? 'closed' : progress >= goalCount ? 'reached' : deadline < today ? 'overdue' : 'running';
 }
 
-/** The done visits or submitted orders that count toward a goal. An agent counts her own. */
-function achieved(goal: TacticalAction['goal'], actionId: Sql | string): Sql {
+/** The done visits or submitted orders that are linked to an action. An agent sees her own. */
+function linked(goal: TacticalAction['goal'], actionId: string): Sql {
     const own = isAgent() && sql`agentId = ${currentSession().actor.userId}`;
     const [documents, statuses] = goal === 'visits' ? [Visit, ['done']] : [SalesOrder, ['pending_credit', 'confirmed']];
     return sql`${documents} WHERE ${allOf(sql`actionId = ${actionId} AND status IN ${statuses}`, own)}`;
 }
 
-function findActions(condition: Sql, page?: Page): Promise<ActionRow[]> {
-    const count = (goal: TacticalAction['goal']) => sql`(SELECT count(*) FROM ${achieved(goal, sql`a.id`)})`;
-    return db.decoded(
+/** Those that count. The segment was tested when each was linked, but a date or a product can change afterwards. */
+function achieved({id, goal, deadline, segment: {productId}}: TacticalAction): Sql {
+    const holdsProduct = goal === 'orders' && productId && contains('lines', productId);
+    return sql`${linked(goal, id)} AND ${allOf(sql`+date <= ${deadline}`, holdsProduct)}`;
+}
+
+async function findActions(condition: Sql, page?: Page): Promise<ActionRow[]> {
+    const actions = await db.decoded<TacticalAction>(
         TacticalAction,
-        sql`SELECT a.*, CASE a.goal WHEN 'visits' THEN ${count('visits')} ELSE ${count('orders')} END AS progress
-            FROM ${TacticalAction} a WHERE ${condition} ORDER BY a.closed, a.deadline, a.id ${paged(page)}`,
+        sql`SELECT a.* FROM ${TacticalAction} a WHERE ${condition} ORDER BY a.closed, a.deadline, a.id ${
+            page && paged(page)
+        }`,
     );
+    const progressOf = (action: TacticalAction) => db.total(sql`SELECT count(*) FROM ${achieved(action)}`);
+    return Promise.all(actions.map(async action => ({...action, progress: await progressOf(action)})));
 }
 
 export function listActions({status}: {status?: 'open' | 'closed'}, page?: Page): Promise<ActionRow[]> {
     return findActions(allOf(status && sql`a.closed = ${status === 'closed'}`), page);
-}
-
-export function listOpenActions(): Promise<TacticalAction[]> {
-    return db.find(TacticalAction, sql`closed = 0 ORDER BY deadline`);
 }
 
 const myCustomers = () => sql`(SELECT id FROM ${Customer} WHERE ownerId = ${currentSession().actor.userId})`;
@@ -61,7 +65,7 @@ export async function listOverdueActions(day: CalendarDate): Promise<ActionRow[]
 }
 
 function stillToReach({id, goal, segment}: TacticalAction, customerIds?: Sql): Sql {
-    return sql`${inSegment(segment, customerIds)} AND c.id NOT IN (SELECT customerId FROM ${achieved(goal, id)})`;
+    return sql`${inSegment(segment, customerIds)} AND c.id NOT IN (SELECT customerId FROM ${linked(goal, id)})`;
 }
 
 export async function readAction(id: string, shown: number) {
@@ -78,8 +82,9 @@ export async function readAction(id: string, shown: number) {
         segmentNames: await namesIn(action.segment),
         byAgent: await db.rows<{name: string; count: number}>(sql`
             SELECT (SELECT name FROM ${User} WHERE id = agentId) AS name, count(*) AS count
-            FROM ${achieved(action.goal, id)} GROUP BY agentId ORDER BY count DESC`),
+            FROM ${achieved(action)} GROUP BY agentId ORDER BY count DESC`),
         toReach: await firstMembers(stillToReach(action, isAgent() ? mine : undefined), shown),
+        hasReachedSome: (await db.total(sql`SELECT 1 FROM ${linked(action.goal, id)} LIMIT 1`)) > 0,
         myCustomerIds: leftToMe.map(customer => customer.id),
     };
 }

@@ -1,4 +1,4 @@
-import {assessCredit, creditPosition, ordersToConfirm} from '../../entities/credit';
+import {assessCredit, creditPosition, ordersToConfirm, pendingOrders} from '../../entities/credit';
 import {CreditComment} from '../../entities/CreditComment';
 import {type Assessment, CreditProposal} from '../../entities/CreditProposal';
 import {Customer} from '../../entities/Customer';
@@ -6,7 +6,7 @@ import {Organization} from '../../entities/Organization';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {User} from '../../entities/User';
 import type {Cents} from '../../rules/money';
-import type {CreditPosition} from '../../rules/trade/credit';
+import {type CreditPosition, headroomOf} from '../../rules/trade/credit';
 import {allOf, db, type Page, sql, type Transaction, write} from '../database';
 import {type DocumentFilter, listDocuments, type WithCustomer} from '../trade/documents';
 import {lookupThrough} from '../trade/lookup';
@@ -32,6 +32,26 @@ export function listProposals({status, ...filter}: ProposalFilter, page?: Page):
 
 export function readCreditPosition(customerId: string): Promise<CreditPosition> {
     return creditPosition(customerId, lookupThrough(db), Date.now());
+}
+
+/** What a pending order waits for. Credit goes to the orders ahead of it first, so they count in what is short. */
+export async function readShortfall({id, customerId, createdAt}: SalesOrder) {
+    const queue = await pendingOrders(customerId, lookupThrough(db));
+    const ahead = queue.findIndex(order => order.id === id);
+    const neededCents = queue.slice(0, ahead + 1).reduce((sum, order) => sum + order.totalCents, 0);
+    const proposals = await db.find(
+        CreditProposal,
+        sql`customerId = ${customerId} AND +status <> 'draft' ORDER BY createdAt DESC`,
+    );
+    const waiting = proposals.filter(({status}) => status === 'submitted');
+    const [latest] = proposals;
+    return {
+        ahead,
+        shortCents: neededCents - headroomOf(await readCreditPosition(customerId)),
+        proposedCents: waiting.reduce((sum, proposal) => sum + proposal.amountCents, 0),
+        waitingId: waiting[0]?.id,
+        rejected: latest?.status === 'rejected' && (latest.decidedAt ?? 0) >= createdAt ? latest : null,
+    };
 }
 
 export function previewAssessment(customerId: string, amountCents: Cents): Promise<Assessment> {

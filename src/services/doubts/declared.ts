@@ -1,3 +1,4 @@
 // Every doubt that a form raises before it saves.
 export {contractDoubts} from '../projects/doubts';
 export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
+export * from '../trade/doubts';

@@ -81,7 +81,7 @@ const columns = {
     activeSince: dateColumn(['Active since', 'Ativo desde'], {
         aliases: 'cliente desde, customer since, cooperado desde, data admissao',
     }),
-    creditLimit: numberColumn(['Credit limit', 'Limite de crédito']),
+    creditLimit: numberColumn(['Credit limit', 'Limite de crédito'], {mayBeUnkept: true}),
     outlets: textColumn(['Other buyers', 'Outros compradores'], {aliases: 'outlets, compradores'}),
     notes: textColumn(['Notes', 'Observações'], {aliases: 'obs, observacao, notas, note, comments', multiline: true}),
     erpCode: textColumn(['ERP code', 'Código no ERP'], {
@@ -128,7 +128,7 @@ function phoneFields(row: Row, before: Customer | null) {
     return hasNews && {phone, otherPhones: others.slice(0, MAX_OTHER_PHONES).map(other => ({phone: other}))};
 }
 
-function fieldsOf(row: Row, before: Customer | null, job: ImportJob, hasLimits: boolean) {
+function fieldsOf(row: Row, before: Customer | null, job: ImportJob) {
     const email = row.email
         ?.toLowerCase()
         .split(/[\s;,/]+/)
@@ -144,7 +144,7 @@ function fieldsOf(row: Row, before: Customer | null, job: ImportJob, hasLimits: 
         status: row.status ?? undefined,
         class: row.class ?? undefined,
         activeSince: row.activeSince ?? undefined,
-        creditLimitCents: row.creditLimit === null || !hasLimits ? undefined : toCents(row.creditLimit),
+        creditLimitCents: row.creditLimit === null ? undefined : toCents(row.creditLimit),
         outlets: keepsOutlets ? undefined : readOutlets(row.outlets ?? ''),
         notes: row.notes ?? undefined,
     };
@@ -171,12 +171,7 @@ export const customerImporter = defineImporter({
         };
     },
     async save(rows, job) {
-        // An ERP that keeps no limits writes zero for everyone.
-        const hasLimits = rows.some(row => row.creditLimit);
-        if (!hasLimits && rows.some(row => row.creditLimit === 0)) {
-            job.mention('customers.import.zeroLimits');
-        }
-        const customers = await putGrowers(rows, job, (row, before) => fieldsOf(row, before, job, hasLimits));
+        const customers = await putGrowers(rows, job, (row, before) => fieldsOf(row, before, job));
         const farms: FarmRow[] = [];
         for (const row of rows) {
             const {line, property: name, municipality, state, areaHa, propertyCode, landRegistry, ruralRegistry} = row;

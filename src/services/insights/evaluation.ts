@@ -6,6 +6,7 @@ import {SalesOrder} from '../../entities/SalesOrder';
 import {addMonths, type CalendarDate, dateAt, type Instant, instantAt} from '../../rules/dates';
 import {deliveryShareOf, walletShareOf} from '../../rules/insights/shares';
 import {type Season, seasonOf, shiftSeason} from '../../rules/seasons';
+import {owedCents, type Payable} from '../../rules/trade/orders';
 import {db, sql} from '../database';
 import {PlanOutlook} from '../harvest/outlook';
 
@@ -25,9 +26,13 @@ async function readSources(customerId: string) {
     const cropName = sql`(SELECT name FROM ${Crop} WHERE id = r.cropId) AS cropName`;
     const ofCustomer = sql`r.customerId = ${customerId}`;
     return {
-        orders: await db.rows<Source & Pick<SalesOrder, 'paidDate'>>(sql`
-            SELECT id, 'order' AS kind, date, season, paidDate, totalCents AS amount FROM ${SalesOrder} r
-            WHERE ${ofCustomer} AND +status = 'confirmed' ORDER BY date DESC`),
+        orders: await db.decoded<Source & Payable>(
+            SalesOrder,
+            sql`
+            SELECT id, 'order' AS kind, date, season, paidDate, payments, totalCents, totalCents AS amount
+            FROM ${SalesOrder} r
+            WHERE ${ofCustomer} AND +status = 'confirmed' ORDER BY date DESC`,
+        ),
         receipts: await db.rows<Source>(sql`
             SELECT id, 'receipt' AS kind, date, season, ${cropName}, netKg AS amount FROM ${ProductionReceipt} r
             WHERE ${ofCustomer} ORDER BY date DESC`),
@@ -66,7 +71,9 @@ function evaluate(
             customer.outlets.map(outlet => outlet.yearlyKg),
             totalOf(harvests),
         ),
-        unpaid: orders.filter(({date, paidDate}) => date <= to && (paidDate === null || paidDate > to)),
+        unpaid: orders
+            .map(order => ({...order, amount: owedCents(order, to)}))
+            .filter(({date, amount}) => date <= to && amount > 0),
         openCredit: credits.filter(({decidedAt, openUntil}) => decidedAt <= at && at < openUntil),
         seasonPurchases,
         plannedInputs,

@@ -242,7 +242,7 @@ test('an action counts linked orders, lists who is left, and is overdue until it
     expect((await listDue(agentId))[0].reasons.map(reason => reason.visit?.actionId)).toContain(id);
 
     await order(1, {actionId: id, status: 'draft'});
-    await order(1, {actionId: id});
+    await order(1, {actionId: id, date: day(-1)});
     expect(await readAction(id, 10)).toMatchObject({action: {progress: 1}, toReach: {count: 0}, byAgent: [{count: 1}]});
     expect(await listOverdueActions(today())).toEqual([]);
 });

@@ -116,6 +116,19 @@ export function shownNeeds({shown, today, ...filter}: NeedQuery): Sql {
         : sql`${needRows(filter, {onlyPlanned})} n WHERE n.gap > 0`;
 }
 
+/** Whether the gap was open on that day, before the given order was taken. The caller answers for the scope. */
+export function hadOpenNeed(
+    need: Pick<Need, 'customerId' | 'productId' | 'season'>,
+    day: CalendarDate,
+    orderId: string,
+): Sql {
+    const packs = sql`SELECT total(o.packs) FROM ${linesOfNeed} AND o.sourceId <> ${orderId}
+        AND (SELECT date FROM salesOrder WHERE id = o.sourceId) <= ${day}`;
+    return sql`EXISTS (SELECT 1 FROM planApplication n WHERE ${within({...need, seasons: [need.season]})}
+        GROUP BY n.productId HAVING max(n.date) >= ${day}
+            AND sum(n.quantity) - (${packs}) * (SELECT packSize FROM product WHERE id = n.productId) > ${NOTHING})`;
+}
+
 /** Ranked by value, which counts for less the further off it is needed. */
 function ranked(columns: Sql, needs: Sql, today: CalendarDate, page?: Page): Sql {
     return sql`SELECT ${columns}, n.customerId || n.season || n.productId AS id, ${neededBy} AS neededBy FROM ${needs}

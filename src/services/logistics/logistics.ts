@@ -3,7 +3,7 @@ import {Load} from '../../entities/Load';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Warehouse} from '../../entities/Warehouse';
 import {addDays, addMonths, type CalendarDate} from '../../rules/dates';
-import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {allOf, db, type Page, paged, type Reader, sql, type Sql} from '../database';
 import {PlanOutlook} from '../harvest/outlook';
 
 const MONTHS = 12;
@@ -33,8 +33,11 @@ export function listNextLoads(): Promise<LoadRow[]> {
 export interface BoardMonth {
     /** Its first day. */
     month: CalendarDate;
-    /** By crop id: what was received in the month, plus what is still expected in it. */
-    intakeKg: Record<string, number>;
+    /** By crop id. */
+    receivedKg: Record<string, number>;
+    /** By crop id: what the plans have still to deliver. */
+    expectedKg: Record<string, number>;
+    arrivingKg: number;
     leavingKg: number;
     /** At the month's end. */
     stockKg: number;
@@ -56,31 +59,46 @@ interface Flow {
 
 const sumOf = (flows: Flow[]) => flows.reduce((sum, flow) => sum + flow.kg, 0);
 
+/** Each thing that moves the stock, as rows of `date`, `cropId` and `kg`. A load between two of our warehouses is none. */
+function movements(today: CalendarDate, exceptLoadId = '') {
+    const oldest = addDays(today, -DELIVERY_DAYS);
+    const loads = (ends: Sql) =>
+        sql`(SELECT date, cropId, volumeKg AS kg FROM ${Load} WHERE ${ends} AND id <> ${exceptLoadId})`;
+    return {
+        received: sql`(SELECT date, cropId, netKg AS kg FROM ${ProductionReceipt})`,
+        expected: sql`(SELECT max(p.currentHarvestDate, ${today}) AS date, p.cropId AS cropId,
+                max(0, p.currentKg - (SELECT total(netKg) FROM ${ProductionReceipt} WHERE planId = p.id)) AS kg
+            FROM ${PlanOutlook} p WHERE p.status IN ('planned', 'planted', 'harvested')
+                AND p.endDate >= ${oldest} AND p.currentHarvestDate >= ${oldest})`,
+        arriving: loads(sql`originId IS NULL AND destinationId IS NOT NULL`),
+        leaving: loads(sql`originId IS NOT NULL AND destinationId IS NULL`),
+    };
+}
+
+/** What there will be of a load's crop on its day, without it. Today's stock holds nothing that is only expected. */
+export function stockBefore({id, cropId, date}: Load, today: CalendarDate, reader: Reader): Promise<number> {
+    const {received, expected, arriving, leaving} = movements(today, id);
+    const sum = (source: Sql) => sql`(SELECT total(kg) FROM ${source} WHERE cropId = ${cropId} AND date <= ${date})`;
+    return reader.total(
+        sql`SELECT ${sum(received)} + ${date > today ? sum(expected) : 0} + ${sum(arriving)} - ${sum(leaving)}`,
+    );
+}
+
 /** Twelve months of intake, loads and stock, from the current one. */
 export async function readBoard(today: CalendarDate): Promise<Board> {
     const first = `${today.slice(0, 7)}-01`;
-    const byMonth = (date: Sql, kg: Sql, source: Sql) =>
-        db.rows<Flow>(
-            sql`SELECT substr(${date}, 1, 7) AS month, cropId, sum(${kg}) AS kg FROM ${source} GROUP BY 1, 2`,
-        );
-
-    const received = await byMonth(sql`date`, sql`netKg`, sql`${ProductionReceipt} WHERE date >= ${first}`);
-    const expected = await byMonth(
-        sql`max(p.currentHarvestDate, ${first})`,
-        sql`max(0, p.currentKg - (SELECT total(netKg) FROM ${ProductionReceipt} WHERE planId = p.id))`,
-        sql`${PlanOutlook} p WHERE p.status IN ('planned', 'planted', 'harvested')
-            AND p.endDate >= ${addDays(today, -DELIVERY_DAYS)} AND p.currentHarvestDate >= ${addDays(
-            today,
-            -DELIVERY_DAYS,
-        )}`,
-    );
-    const leaving = await byMonth(
-        sql`date`,
-        sql`volumeKg`,
-        sql`${Load} WHERE originId IS NOT NULL AND destinationId IS NULL`,
-    );
-    const receivedBeforeKg = await db.total(sql`SELECT sum(netKg) FROM ${ProductionReceipt} WHERE date < ${first}`);
-    const openingKg = receivedBeforeKg - sumOf(leaving.filter(flow => flow.month < first.slice(0, 7)));
+    const sources = movements(today);
+    const byMonth = (source: Sql) =>
+        db.rows<Flow>(sql`SELECT substr(date, 1, 7) AS month, cropId, sum(kg) AS kg FROM ${source}
+            WHERE date >= ${first} GROUP BY 1, 2`);
+    const earlier = (source: Sql) => sql`(SELECT total(kg) FROM ${source} WHERE date < ${first})`;
+    const [received, expected, arriving, leaving, openingKg] = await Promise.all([
+        byMonth(sources.received),
+        byMonth(sources.expected),
+        byMonth(sources.arriving),
+        byMonth(sources.leaving),
+        db.total(sql`SELECT ${earlier(sources.received)} + ${earlier(sources.arriving)} - ${earlier(sources.leaving)}`),
+    ]);
 
     const intake = [...received, ...expected].filter(flow => flow.kg > 0);
     const crops = await db.rows<Board['crops'][number]>(
@@ -90,12 +108,11 @@ export async function readBoard(today: CalendarDate): Promise<Board> {
     const months = Array.from({length: MONTHS}, (_, index): BoardMonth => {
         const month = addMonths(first, index);
         const during = (flows: Flow[]) => flows.filter(flow => month.startsWith(flow.month));
-        const leavingKg = sumOf(during(leaving));
-        stockKg += sumOf(during(intake)) - leavingKg;
-        const intakeKg = Object.fromEntries(
-            crops.map(({id}) => [id, sumOf(during(intake).filter(flow => flow.cropId === id))]),
-        );
-        return {month, intakeKg, leavingKg, stockKg};
+        const byCrop = (flows: Flow[]) =>
+            Object.fromEntries(crops.map(({id}) => [id, sumOf(during(flows).filter(flow => flow.cropId === id))]));
+        const [arrivingKg, leavingKg] = [sumOf(during(arriving)), sumOf(during(leaving))];
+        stockKg += sumOf(during(intake)) + arrivingKg - leavingKg;
+        return {month, receivedKg: byCrop(received), expectedKg: byCrop(expected), arrivingKg, leavingKg, stockKg};
     });
     return {
         crops,

@@ -1,31 +1,32 @@
+import {needsAnotherDecider} from '../../entities/checks/shared';
 import {TacticalAction} from '../../entities/TacticalAction';
 import type {DraftOf} from '../../entities/core/entity';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Product} from '../../entities/Product';
-import {type OrderStatus, SalesOrder} from '../../entities/SalesOrder';
+import {isSubmitted, type OrderStatus, SalesOrder} from '../../entities/SalesOrder';
 import {User} from '../../entities/User';
-import type {CalendarDate} from '../../rules/dates';
+import {type CalendarDate, dateAt} from '../../rules/dates';
 import {refuse} from '../../rules/refusal';
 import {type Season, seasonOf} from '../../rules/seasons';
+import {fittingActions, workOf} from '../actions/fitting';
+import {currentSession} from '../session';
 import {today} from '../session/clock';
 import {allOf, db, type Page, sql, updateRecord, write} from '../database';
-import {readCreditPosition, recheckOrders} from '../credit/credit';
+import {recheckOrders} from '../credit/credit';
 import {type DocumentFilter, listDocuments, type WithCustomer} from '../trade/documents';
+import {lookupThrough} from '../trade/lookup';
+import {VIEWS} from './views';
 
 export type OrderRow = WithCustomer<typeof SalesOrder>;
-export type OrderView = OrderStatus | 'awaitsPrice' | 'unpaid';
+export type OrderView = OrderStatus | keyof typeof VIEWS;
 
 export interface OrderFilter extends DocumentFilter {
     view?: OrderView;
 }
 
 export function listOrders({view, ...filter}: OrderFilter, page?: Page): Promise<OrderRow[]> {
-    const special = {
-        awaitsPrice: sql`d.awaitsPriceApproval = 1`,
-        unpaid: sql`d.status = 'confirmed' AND d.paidDate IS NULL`,
-    };
-    const condition = view && (view === 'awaitsPrice' || view === 'unpaid' ? special[view] : sql`d.status = ${view}`);
+    const condition = view && (VIEWS[view as keyof typeof VIEWS] ?? sql`d.status = ${view}`);
     return listDocuments(SalesOrder, filter, allOf(condition), page);
 }
 
@@ -43,7 +44,7 @@ export async function readOrder(id: string) {
             sql`id IN ${[order.agentId, order.priceApproval?.userId ?? '', order.release?.userId ?? '']}`,
         ),
         action: await db.get(TacticalAction, order.actionId),
-        credit: await readCreditPosition(order.customerId),
+        needsAnother: await needsAnotherDecider(order.agentId, currentSession().user.id, lookupThrough(db)),
     };
 }
 
@@ -67,10 +68,28 @@ function changeAndRecheck(id: string, changes: Partial<DraftOf<typeof SalesOrder
 }
 
 /** The order's check then confirms it, leaves it pending, or keeps it in draft for a supervisor. */
-export const SUBMITTED = {status: 'pending_credit'} as const;
+const SUBMITTED = {status: 'pending_credit'} as const;
 
-export const submitOrder = (id: string, position: SalesOrder['position']) =>
-    updateRecord(SalesOrder, id, {...SUBMITTED, position});
+export const hasLapsed = ({deliveryDate, dueDate}: SalesOrder, day: CalendarDate) =>
+    deliveryDate < day || (dueDate ?? day) < day;
+
+/**
+ * Submits a new order, or a stored one with these changes. The first time dates it today and settles its action: the
+ * one that was chosen if it fits, or without a choice the first that does.
+ */
+export function submitOrder(given: Partial<DraftOf<typeof SalesOrder>>): Promise<SalesOrder> {
+    return write(async transaction => {
+        const stored = await transaction.get(SalesOrder, given.id);
+        const order = {...stored, ...given, ...SUBMITTED} as SalesOrder;
+        if (!stored || !isSubmitted(stored)) {
+            order.date = dateAt(transaction.now);
+            const fitting = await fittingActions(workOf(order), transaction);
+            const proposed = given.actionId === undefined ? fitting[0] : undefined;
+            order.actionId = (fitting.find(({id}) => id === order.actionId) ?? proposed)?.id ?? null;
+        }
+        return transaction.save(SalesOrder, order);
+    });
+}
 
 export const cancelOrder = (id: string) => changeAndRecheck(id, {status: 'cancelled'});
 

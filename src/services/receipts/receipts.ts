@@ -4,7 +4,7 @@ import {HarvestPlan} from '../../entities/HarvestPlan';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Property} from '../../entities/Property';
 import {Warehouse} from '../../entities/Warehouse';
-import type {CalendarDate} from '../../rules/dates';
+import {type CalendarDate, daysBetween} from '../../rules/dates';
 import type {Season} from '../../rules/seasons';
 import {allOf, db, type Page, sql} from '../database';
 import {PlanOutlook} from '../harvest/outlook';
@@ -60,6 +60,15 @@ export interface ReceivablePlan {
     leftKg: number;
 }
 
+/** No crop comes in longer than this before its planned harvest, or a season after it. */
+const DAYS_FROM_HARVEST = {before: 60, after: 270};
+
+/** Whether a delivery on that day is near enough to the plan's harvest to be linked to it unasked. */
+export function isLikelyFrom({harvestDate}: Pick<ReceivablePlan, 'harvestDate'>, date: CalendarDate): boolean {
+    const days = daysBetween(harvestDate, date);
+    return days >= -DAYS_FROM_HARVEST.before && days <= DAYS_FROM_HARVEST.after;
+}
+
 /** The customer's plans of a crop that a delivery on this day could come from, likeliest first. */
 export function listReceivablePlans(
     customerId: string | null,
@@ -70,7 +79,8 @@ export function listReceivablePlans(
             SELECT p.id, p.season, p.areaHa, p.currentHarvestDate AS harvestDate, f.name AS propertyName,
                 p.currentKg - (SELECT total(netKg) FROM ${ProductionReceipt} WHERE planId = p.id) AS leftKg
             FROM ${PlanOutlook} p JOIN ${Property} f ON f.id = p.propertyId
-            WHERE p.customerId = ${customerId} AND p.cropId = ${cropId} AND p.status <> 'lost')
+            WHERE p.customerId = ${customerId} AND p.cropId = ${cropId} AND p.status <> 'lost'
+                AND p.startDate <= ${date})
         ORDER BY CAST(abs(julianday(harvestDate) - julianday(${date})) / 90 AS INTEGER), leftKg <= 0, harvestDate`);
 }
 

@@ -1,10 +1,12 @@
 import type {Entity, RecordOf} from '../../entities/core/entity';
 import {Customer} from '../../entities/Customer';
 import {fold} from '../../lib/text';
-import {allOf, contains, db, type Page, paged, type Sql, sql} from '../database';
+import {codeSpellings} from '../../rules/input/code';
+import {idEndingOf} from '../../rules/trade/orders';
+import {allOf, contains, db, joinSql, type Page, paged, rawSql, sql, type Sql} from '../database';
 
 export interface DocumentFilter {
-    /** Part of the customer's name. */
+    /** Part of the customer's name, or a number: an order's, a ticket's, or the ERP's for the document or customer. */
     search?: string;
     customerId?: string;
 }
@@ -29,6 +31,23 @@ async function ofCustomersNamed(search: string): Promise<Sql | null> {
         : sql`d.customerId IN ${found.map(({id}) => id)}`;
 }
 
+async function withNumber(entity: Entity, search: string): Promise<Sql | null> {
+    const ending = idEndingOf(search);
+    if (!ending && !/\d/.test(search)) {
+        return null;
+    }
+    const codes = codeSpellings(search);
+    const ways = [
+        ...['erpCode', 'ticket']
+            .filter(field => field in entity.fields)
+            .map(field => sql`${rawSql(field)} IN ${codes}`),
+        sql`customerId IN (SELECT id FROM ${Customer} WHERE erpCode IN ${codes})`,
+    ];
+    const condition = ending ? sql`id LIKE ${`%${ending}`}` : joinSql(ways, ' OR ');
+    const found = await db.rows<{id: string}>(sql`SELECT id FROM ${entity} WHERE ${condition}`);
+    return found.length > 0 ? sql`d.id IN ${found.map(({id}) => id)}` : null;
+}
+
 /** A customer's dated documents, newest first, under the alias `d`. Without a page it gives all, for an export. */
 export async function listDocuments<E extends Entity>(
     entity: E,
@@ -36,7 +55,8 @@ export async function listDocuments<E extends Entity>(
     condition: Sql,
     page?: Page,
 ): Promise<WithCustomer<E>[]> {
-    const where = allOf(condition, customerId && sql`d.customerId = ${customerId}`, await ofCustomersNamed(search));
+    const searched = (await withNumber(entity, search)) ?? (await ofCustomersNamed(search));
+    const where = allOf(condition, customerId && sql`d.customerId = ${customerId}`, searched);
     return db.decoded(
         entity,
         sql`SELECT d.*, (SELECT name FROM ${Customer} WHERE id = d.customerId) AS customerName

@@ -219,10 +219,12 @@ test('the board counts delivered grain once, follows the latest estimate and ign
 
     const {months, capacityKg, openingKg} = await readBoard(date);
     expect([capacityKg, openingKg]).toEqual([200_000, 19_200]);
-    expect(months.slice(0, 3).map(month => [month.intakeKg[cropId], month.stockKg])).toEqual([
-        [19_200, 38_400],
-        [280_800, 319_200],
-        [0, 289_200],
+    expect(
+        months.slice(0, 3).map(month => [month.receivedKg[cropId], month.expectedKg[cropId], month.stockKg]),
+    ).toEqual([
+        [19_200, 0, 38_400],
+        [0, 280_800, 319_200],
+        [0, 0, 289_200],
     ]);
 });
 

@@ -1,11 +1,16 @@
+import {needsAnotherDecider} from '../../entities/checks/shared';
 import type {DraftOf} from '../../entities/core/entity';
 import {parse} from '../../entities/core/parse';
-import {expenseFields, Trip} from '../../entities/Trip';
+import {awaitsRate, expenseFields, Trip} from '../../entities/Trip';
 import {User} from '../../entities/User';
+import {multiplyCents} from '../../rules/money';
 import {refuse} from '../../rules/refusal';
 import {isWorthKeeping, MAX_TRACK_POINTS, type TrackPoint} from '../../rules/trade/trips';
 import {allOf, db, type Page, paged, type Reader, sql, write} from '../database';
 import {currentSession} from '../session';
+import {today} from '../session/clock';
+import {tripDoubts} from '../trade/doubts';
+import {lookupThrough} from '../trade/lookup';
 
 export type TripRow = Omit<Trip, 'track' | 'expenses'> & {agentName: string};
 
@@ -14,16 +19,33 @@ export interface TripFilter {
     agentId?: string | null;
 }
 
-export function listTrips({status, agentId}: TripFilter, page?: Page): Promise<TripRow[]> {
-    return db.rows(sql`SELECT t.id, t.date, t.purpose, t.status, t.startOdo, t.endOdo, t.km, t.kmRateCents,
+/** Shows a trip that was stopped before there was a rate as its next save will store it. */
+function withRate<Row extends Omit<TripRow, 'agentName'>>(trip: Row): Row {
+    const {kmRateCents} = currentSession().organization;
+    const reimbursementCents = trip.reimbursementCents + multiplyCents(kmRateCents, trip.km);
+    return awaitsRate(trip) ? {...trip, kmRateCents, reimbursementCents} : trip;
+}
+
+export async function listTrips({status, agentId}: TripFilter, page?: Page): Promise<TripRow[]> {
+    const trips =
+        await db.rows<TripRow>(sql`SELECT t.id, t.date, t.purpose, t.status, t.startOdo, t.endOdo, t.km, t.kmRateCents,
             t.reimbursementCents, t.syncState, (SELECT name FROM ${User} WHERE id = t.agentId) AS agentName
         FROM ${Trip} t WHERE ${allOf(status && sql`t.status = ${status}`, agentId && sql`t.agentId = ${agentId}`)}
         ORDER BY t.date DESC, t.createdAt DESC ${paged(page)}`);
+    return trips.map(withRate);
 }
 
 export async function readTrip(id: string) {
     const trip = await db.get(Trip, id);
-    return trip && {trip, agent: await db.get(User, trip.agentId), decider: await db.get(User, trip.decidedBy)};
+    return (
+        trip && {
+            trip: withRate(trip),
+            agent: await db.get(User, trip.agentId),
+            decider: await db.get(User, trip.decidedBy),
+            needsAnother: await needsAnotherDecider(trip.agentId, currentSession().user.id, lookupThrough(db)),
+            doubts: trip.status === 'closed' ? (await tripDoubts.find(trip, db, today())).filter(doubt => !!doubt) : [],
+        }
+    );
 }
 
 export async function myOpenTrip(reader: Reader = db): Promise<Trip | null> {

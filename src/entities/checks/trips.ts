@@ -1,0 +1,31 @@
+import {dateAt} from '../../rules/dates';
+import {forbid, refuse} from '../../rules/refusal';
+import {tripTotals} from '../../rules/trade/trips';
+import {defineCheck, defineDeviceCheck} from '../core/check';
+import {Organization} from '../Organization';
+import {awaitsRate, Trip} from '../Trip';
+import {needsAnotherDecider} from './shared';
+
+export const tripTakesTodaysRate = defineDeviceCheck(Trip, async (_change, lookup) => {
+    const [{kmRateCents}] = await lookup.all(Organization);
+    return {kmRateCents};
+});
+
+/** A trip that was stopped before there was a rate takes one, until it is approved. */
+export const tripKeepsItsRate = defineCheck(Trip, ({before, after}) => {
+    const {kmRateCents} = before && before.status !== 'open' && !awaitsRate(before) ? before : after;
+    return {kmRateCents, ...tripTotals({...after, kmRateCents})};
+});
+
+export const tripIsOfThePast = defineDeviceCheck(Trip, ({before, after: {date, status}, now}) => {
+    if (date > dateAt(now) && (date !== before?.date || (status === 'approved' && before.status !== status))) {
+        refuse('errors.future', 'date');
+    }
+});
+
+export const ownTripGoesToAnother = defineCheck(Trip, async ({actor, before, after}, lookup) => {
+    const isDecision = after.status !== before?.status && (after.status === 'approved' || after.status === 'rejected');
+    if (isDecision && (await needsAnotherDecider(after.agentId, actor.userId, lookup))) {
+        forbid('trips.ownTrip');
+    }
+});
