@@ -63,8 +63,13 @@ export function filesIn(folder: string) {
         read: (orgId: string, hash: string) => readFile(join(folder, orgId, hash)),
 
         /** Returns how much of the file is here. A piece may come twice; one that would leave a gap is dropped. */
-        async addPiece(orgId: string, hash: string, {userId, offset, size, bytes}: Piece): Promise<number> {
-            if (has(orgId, hash)) {
+        async addPiece(
+            orgId: string,
+            hash: string,
+            {userId, offset, size, bytes}: Piece,
+            isProof = false,
+        ): Promise<number> {
+            if (has(orgId, hash) && !isProof) {
                 return size;
             }
             return withPartial(orgId, `${hash}.${userId}`, async path => {

@@ -1,7 +1,7 @@
 import {backUp, restore} from '../server/backup';
 import {User} from '../src/entities';
 import {CallFailure} from '../src/services/sync/api';
-import {allowedChanges, discard, keepAllowedChanges, sendAgain} from '../src/services/sync/conflicts';
+import {discard, sendAgain, waysOut} from '../src/services/sync/conflicts';
 import type {Device} from '../testing/sync/devices';
 import {scratchFolder} from '../testing/sync/servers';
 import {makeEdit} from './edits';
@@ -57,16 +57,15 @@ async function resolveConflict(world: World, device: Device): Promise<void> {
     if (!conflict) {
         return;
     }
-    if (allowedChanges(conflict, device.actor.role).length > 0) {
-        // She has seen the server's copy beside her own, and her own may lose its locked text.
-        marksIn([conflict.serverCopy, conflict.record]).forEach(mark => world.waived.add(mark));
-        await keepAllowedChanges(device.store, conflict, device.actor.role, device.run.now());
-    } else if (world.random.chance(0.5)) {
+    const {allowed, passesNow} = await waysOut(device.store, conflict, device.actor);
+    if (allowed.length > 0) {
+        await sendAgain(device.store, conflict, device.actor, allowed, device.run.now());
+    } else if (!passesNow || world.random.chance(0.5)) {
         const own = marksIn(conflict.record).filter(mark => world.edits.get(mark) === device);
         own.filter(mark => !marksIn(conflict.serverCopy).includes(mark)).forEach(mark => world.waived.add(mark));
         await discard(device.store, conflict);
     } else {
-        await sendAgain(device.store, conflict);
+        await sendAgain(device.store, conflict, device.actor, conflict.fields, device.run.now());
     }
 }
 

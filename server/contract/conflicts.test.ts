@@ -1,10 +1,12 @@
 import {expect, test} from 'vitest';
-import {Customer, Municipality, Property, Task, Visit} from '../../src/entities';
+import {Customer, Municipality, Property, SalesOrder, Task, Visit, WorkProfile} from '../../src/entities';
 import {municipalityId} from '../../src/entities/Municipality';
-import {allowedChanges, discard, keepAllowedChanges} from '../../src/services/sync/conflicts';
+import {workProfileId} from '../../src/entities/WorkProfile';
+import {discard} from '../../src/services/sync/conflicts';
+import {restoreIn} from '../../src/services/sync/reviewLog';
 import {describeContract} from '../../testing/sync/contract';
-import {taskFor, VISITED, visitTo} from '../../testing/sync/drafts';
-import {syncInTurn} from '../../testing/sync/devices';
+import {minutesPass, syncInTurn} from '../../testing/sync/devices';
+import {orderFor, taskFor, VISITED, visitTo} from '../../testing/sync/drafts';
 
 const DAY_MS = 86_400_000;
 
@@ -64,34 +66,119 @@ describeContract('conflicts', scene => {
         expect(await supervisor.reviews()).toMatchObject([{reason: 'noCheckIn', copy: {cancelReason: 'Rain'}}]);
     });
 
-    test('a stale edit cannot undo what only an analyst sets; its allowed part can be kept', async () => {
-        const {ana, analyst, customer} = scene;
-        await analyst.update(Customer, customer.id, {creditLimitCents: 50_000_00});
+    test('edits to different fields all stay, with nothing to resolve or review', async () => {
+        const {ana, admin, customer} = scene;
         await ana.update(Customer, customer.id, {notes: 'New silo'});
-        await syncInTurn(analyst, ana);
-        const [conflict] = await ana.conflicts();
-        expect(conflict.problems).toEqual([{path: 'creditLimitCents', key: 'errors.notAllowed'}]);
-        expect(allowedChanges(conflict, 'agent')).toEqual(['notes']);
-
-        await keepAllowedChanges(ana.store, conflict, 'agent');
-        await syncInTurn(ana, analyst);
-        expect(await analyst.get(Customer, customer.id)).toMatchObject({
-            notes: 'New silo',
-            creditLimitCents: 50_000_00,
-        });
+        await admin.update(Customer, customer.id, {phone: '4599', creditLimitCents: 50_000_00});
+        await syncInTurn(admin, ana, admin);
+        for (const device of [ana, admin]) {
+            expect(await device.get(Customer, customer.id)).toMatchObject({
+                notes: 'New silo',
+                phone: '4599',
+                creditLimitCents: 50_000_00,
+            });
+            expect([await device.unsynced(), await device.reviews()]).toEqual([0, []]);
+        }
     });
 
-    test('discarding a refused edit gives the newest server copy, and can be undone', async () => {
-        const {ana, analyst, customer} = scene;
-        await ana.update(Customer, customer.id, {notes: 'Mine'});
-        for (const creditLimitCents of [100, 200]) {
-            await analyst.update(Customer, customer.id, {creditLimitCents});
-            await syncInTurn(analyst, ana);
+    test('a field goes to its own later edit, whatever else was changed after that', async () => {
+        const {ana, admin, customer} = scene;
+        await admin.update(Customer, customer.id, {phone: 'first'});
+        minutesPass(ana, admin);
+        await ana.update(Customer, customer.id, {phone: 'second'});
+        minutesPass(ana, admin);
+        await admin.update(Customer, customer.id, {notes: 'third'});
+        await syncInTurn(admin, ana, admin);
+        expect(await admin.get(Customer, customer.id)).toMatchObject({phone: 'second', notes: 'third'});
+        expect(await admin.reviews()).toMatchObject([{fields: ['phone'], copy: {phone: 'first'}}]);
+    });
+
+    test('restoring what was set aside touches nothing else, and logs what it replaces', async () => {
+        const {ana, admin, customer} = scene;
+        await ana.update(Customer, customer.id, {notes: 'hers'});
+        minutesPass(ana, admin);
+        await admin.update(Customer, customer.id, {notes: 'his', phone: '4599'});
+        await syncInTurn(admin, ana);
+        const [entry] = await ana.reviews();
+        await ana.write(tx => restoreIn(tx, entry));
+        await syncInTurn(ana, admin);
+        expect(await admin.get(Customer, customer.id)).toMatchObject({notes: 'hers', phone: '4599'});
+        expect((await admin.reviews()).map(({copy}) => copy.notes).sort()).toEqual(['hers', 'his']);
+    });
+
+    test('a stale phone edit does not undo a handover', async () => {
+        const {admin, bruno, supervisor, customer} = scene;
+        await supervisor.update(Customer, customer.id, {ownerId: bruno.id});
+        await admin.update(Customer, customer.id, {phone: '4599'});
+        await syncInTurn(supervisor, admin, bruno);
+        expect(await bruno.get(Customer, customer.id)).toMatchObject({ownerId: bruno.id, phone: '4599'});
+    });
+
+    test('edits made after a fast clock was put right are taken', async () => {
+        const {ana, supervisor, customer} = scene;
+        ana.conditions.clockErrorMs = 3600_000;
+        await ana.update(Customer, customer.id, {});
+        await ana.sync();
+        ana.conditions.clockErrorMs = 0;
+        for (const notes of ['one', 'two']) {
+            await ana.update(Customer, customer.id, {notes});
+            await syncInTurn(ana, supervisor);
+            expect(await supervisor.get(Customer, customer.id)).toMatchObject({notes});
         }
-        const undo = await discard(ana.store, (await ana.conflicts())[0]);
-        expect(await ana.get(Customer, customer.id)).toEqual(await analyst.get(Customer, customer.id));
+    });
+
+    test('fields that belong together come from one copy', async () => {
+        const {ana, supervisor, customer} = scene;
+        const {id} = await ana.save(Visit, {...visitTo(customer, ana), timing: 'fixed', startMinute: 540});
+        await syncInTurn(ana, supervisor);
+        await ana.update(Visit, id, {startMinute: 840, purpose: 'Soil'});
+        minutesPass(ana, supervisor);
+        await supervisor.update(Visit, id, {date: '2025-01-09'});
+        await syncInTurn(ana, supervisor);
+        expect(await supervisor.get(Visit, id)).toMatchObject({date: '2025-01-09', startMinute: 540, purpose: 'Soil'});
+        expect(await supervisor.reviews()).toMatchObject([{fields: ['startMinute'], copy: {startMinute: 840}}]);
+    });
+
+    test.each(['first', 'last'])(
+        'of two edits that together break a rule, the later is kept, arriving %s',
+        async arrival => {
+            const {ana, supervisor} = scene;
+            const {id} = await ana.save(WorkProfile, {id: workProfileId(ana.id), agentId: ana.id, lunchDurationMin: 0});
+            await syncInTurn(ana, supervisor);
+            await ana.update(WorkProfile, id, {startMinute: 800});
+            minutesPass(ana, supervisor);
+            await supervisor.update(WorkProfile, id, {endMinute: 700});
+            await syncInTurn(...(arrival === 'first' ? [supervisor, ana] : [ana, supervisor]), ana);
+            expect(await ana.get(WorkProfile, id)).toMatchObject({startMinute: 450, endMinute: 700});
+            expect(await ana.reviews()).toMatchObject([{copy: {startMinute: 800}}]);
+        },
+    );
+
+    test('a refused edit leaves its record, which goes on syncing; discarding it can be undone', async () => {
+        const {ana, analyst, customer} = scene;
+        const {id} = await ana.save(SalesOrder, orderFor(customer, ana, 2));
+        await syncInTurn(ana, analyst);
+        await analyst.update(SalesOrder, id, {status: 'confirmed', release: {userId: analyst.id, reason: 'Pays'}});
+        await ana.update(SalesOrder, id, {lines: orderFor(customer, ana, 20).lines, notes: 'By Friday'});
+        await syncInTurn(analyst, ana);
+        await analyst.update(SalesOrder, id, {paidDate: '2025-01-05'});
+        await syncInTurn(analyst, ana);
+        expect(await ana.get(SalesOrder, id)).toMatchObject({
+            totalCents: 200_00,
+            paidDate: '2025-01-05',
+            syncState: 'conflict',
+        });
+        const [conflict] = await ana.conflicts();
+        expect(conflict).toMatchObject({fields: ['lines', 'notes'], problems: [{path: 'lines', key: 'errors.frozen'}]});
+        expect(await analyst.reviews()).toMatchObject([{reason: 'refused', copy: {totalCents: 2000_00}}]);
+
+        const undo = await discard(ana.store, conflict);
+        expect(await ana.get(SalesOrder, id)).toEqual(await analyst.get(SalesOrder, id));
         await undo();
-        expect(await ana.get(Customer, customer.id)).toMatchObject({notes: 'Mine', syncState: 'local'});
+        expect(await ana.keepAllowed(conflict)).toEqual(['notes']);
+        await syncInTurn(ana, analyst);
+        expect(await analyst.get(SalesOrder, id)).toMatchObject({totalCents: 200_00, notes: 'By Friday'});
+        expect(await ana.unsynced()).toBe(0);
     });
 
     test('a deleted record stays deleted when an earlier edit arrives', async () => {

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {CreditProposal, SalesOrder} from '../../src/entities';
-import {allowedChanges} from '../../src/services/sync/conflicts';
+import {waysOut} from '../../src/services/sync/conflicts';
 import {describeContract, pushUnchecked} from '../../testing/sync/contract';
 import {syncInTurn} from '../../testing/sync/devices';
 import {approvalBy, orderFor, proposalFor} from '../../testing/sync/drafts';
@@ -58,7 +58,7 @@ describeContract('credit', scene => {
         await syncInTurn(ana, analyst);
         const [conflict] = await analyst.conflicts();
         expect(conflict.serverCopy).toMatchObject({status: 'submitted', amountCents: 9000_00});
-        expect(allowedChanges(conflict, 'analyst')).toEqual([]);
+        expect(await waysOut(analyst.store, conflict, analyst.actor)).toEqual({passesNow: false, allowed: []});
     });
 
     test('a modified app can set neither a total, a confirmation nor an approval', async () => {

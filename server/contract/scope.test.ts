@@ -20,8 +20,8 @@ describeContract('scope', scene => {
 
         expect((await bruno.all(Task)).map(task => task.text).sort()).toEqual(['before', 'history']);
         expect(await ana.all(Customer)).toEqual([]);
-        expect(await ana.all(Task)).toMatchObject([{text: 'after', syncState: 'conflict'}]);
-        expect(await ana.conflicts()).toMatchObject([{problems: [{key: 'errors.notYourCustomer'}], serverCopy: null}]);
+        expect([await ana.all(Task), await ana.unsynced()]).toEqual([[], 0]);
+        expect(await ana.reviews()).toMatchObject([{reason: 'handedOn', copy: {text: 'after'}}]);
     });
 
     test('a former owner cannot take the customer back, or read it from a reply', async () => {
@@ -29,7 +29,7 @@ describeContract('scope', scene => {
         await supervisor.update(Customer, customer.id, {ownerId: bruno.id});
         await supervisor.sync();
         const backdated = {...(await supervisor.get(Customer, customer.id)), ownerId: ana.id, notes: 'x', updatedAt: 1};
-        expect(await pushUnchecked(ana, Customer, backdated)).toEqual([{status: 'settled', current: null}]);
+        expect(await pushUnchecked(ana, Customer, backdated)).toMatchObject([{code: 403, current: null}]);
         await supervisor.sync();
         expect(await supervisor.get(Customer, customer.id)).toMatchObject({ownerId: bruno.id});
     });
@@ -63,7 +63,7 @@ describeContract('scope', scene => {
         await syncInTurn(bruno, supervisor);
 
         expect(await bruno.all(Customer)).toMatchObject([{notes: ''}]);
-        expect(await supervisor.conflicts()).toMatchObject([{serverCopy: null}, {serverCopy: null}]);
+        expect(await bruno.sync().then(bruno.reviews)).toMatchObject([{reason: 'handedOn'}, {reason: 'handedOn'}]);
     });
 
     test('a demoted device gives up what it may no longer read', async () => {

@@ -1,7 +1,6 @@
 import {expect, test} from 'vitest';
 import {CreditProposal, Crop, Organization, ProductionReceipt, SalesOrder, Trip} from '../../src/entities';
 import {newId} from '../../src/lib/ids';
-import {keepAllowedChanges} from '../../src/services/sync/conflicts';
 import {describeContract} from '../../testing/sync/contract';
 import {PRODUCT_ID, syncInTurn} from '../../testing/sync/devices';
 import {approvalBy, orderFor, proposalFor} from '../../testing/sync/drafts';
@@ -47,12 +46,7 @@ describeContract('trade documents', scene => {
         const {ana, supervisor} = scene;
         const id = await approveLowPrice();
         await ana.update(SalesOrder, id, {lines: bagsAt(10, 50_00), status: 'pending_credit'});
-        await syncInTurn(supervisor, ana);
-        const [conflict] = await ana.conflicts();
-        expect(conflict.serverCopy).toMatchObject({status: 'pending_credit', totalCents: 700_00});
-
-        await keepAllowedChanges(ana.store, conflict, 'agent');
-        await syncInTurn(ana, supervisor);
+        await syncInTurn(supervisor, ana, supervisor);
         expect(await supervisor.get(SalesOrder, id)).toMatchObject({
             status: 'draft',
             awaitsPriceApproval: true,
@@ -68,9 +62,9 @@ describeContract('trade documents', scene => {
         expect(await supervisor.get(SalesOrder, id)).toMatchObject({
             awaitsPriceApproval: true,
             totalCents: 500_00,
-            syncState: 'synced',
+            syncState: 'conflict',
         });
-        expect(await supervisor.reviews()).toMatchObject([{reason: 'earlier', recordId: id}]);
+        expect(await supervisor.reviews()).toMatchObject([{reason: 'refused', recordId: id}]);
     });
 
     test('a rejected trip is corrected offline at the rate that it was stopped with', async () => {

@@ -1,4 +1,5 @@
 import type {ColumnDataType, CreateTableBuilder, Kysely, Migration} from 'kysely';
+import {inChunks} from '../../src/lib/chunks';
 
 type Column = ColumnDataType | 'optional text';
 
@@ -85,6 +86,37 @@ const initial: Migration = {
     },
 };
 
+const changes: Migration = {
+    async up(db) {
+        const [orgId, type, id] = ['text', 'text', 'text'] as const;
+        await db.schema.dropTable('receipts').execute();
+        await createTable(db, 'receipts', ['orgId', 'id'], {orgId, id});
+        await createTable(db, 'aliases', ['orgId', 'id'], {orgId, id, sameAs: 'text'});
+        const key = {orgId, type, field: 'text', value: 'text', id} as const;
+        await createTable(db, 'lookupKeys', Object.keys(key), key);
+        await db.schema.alterTable('documents').addColumn('history', 'text').execute();
+        await db.schema.alterTable('documents').addColumn('deletionId', 'text').execute();
+        await db.schema.alterTable('fileUses').addColumn('claimedBy', 'text').execute();
+        await db.schema
+            .createIndex('documents_deletions')
+            .on('documents')
+            .columns(['orgId', 'deletionId'])
+            .where('deletionId', 'is not', null)
+            .execute();
+
+        const customers = db
+            .selectFrom('documents')
+            .select(['orgId', 'type', 'id', 'body'])
+            .where('type', '=', 'customer');
+        const taxIds = (await customers.execute())
+            .map(({body, ...row}) => ({...row, field: 'taxId', value: JSON.parse(body).taxId}))
+            .filter(({value}) => value);
+        for (const rows of inChunks(taxIds)) {
+            await db.insertInto('lookupKeys').values(rows).execute();
+        }
+    },
+};
+
 const access: Migration = {
     async up(db) {
         await db.schema.alterTable('accounts').addColumn('recoveryHash', 'text').execute();
@@ -93,4 +125,8 @@ const access: Migration = {
 };
 
 /** Applied in the order of their names, forward only. */
-export const MIGRATIONS: Record<string, Migration> = {'0001-initial': initial, '0003-access': access};
+export const MIGRATIONS: Record<string, Migration> = {
+    '0001-initial': initial,
+    '0002-changes': changes,
+    '0003-access': access,
+};

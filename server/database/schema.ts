@@ -41,6 +41,10 @@ export interface DocumentRow {
     essential: number;
     /** The device that holds this version because it sent it. */
     sender: string | null;
+    /** JSON of who wrote each field, and when. */
+    history: string | null;
+    /** Shared by the records that were deleted together. */
+    deletionId: string | null;
     /** The record as devices get it. */
     body: string;
 }
@@ -56,18 +60,6 @@ export interface GrantRow {
     visitedUntil: number;
 }
 
-/** The last change to a record that was taken from a device. */
-export interface ReceiptRow {
-    orgId: string;
-    sender: string;
-    type: string;
-    id: string;
-    baseVersion: number;
-    updatedAt: number;
-    /** The latest version that the device's copy is known to descend from. */
-    version: number;
-}
-
 export interface Schema {
     organizations: OrganizationRow;
     contracts: {codeHash: string; orgId: string | null};
@@ -76,8 +68,14 @@ export interface Schema {
     attempts: {key: string; count: number; expiresAt: number};
     documents: DocumentRow;
     grants: GrantRow;
-    receipts: ReceiptRow;
-    fileUses: {orgId: string; type: string; id: string; hash: string};
+    /** The changes that have been taken. */
+    receipts: {orgId: string; id: string};
+    /** Ids that turned out to be another record's. */
+    aliases: {orgId: string; id: string; sameAs: string};
+    /** Values that records have, or had, in their `lookedUpBy` fields. */
+    lookupKeys: {orgId: string; type: string; field: string; value: string; id: string};
+    /** A use that is `claimedBy` someone opens the file to nobody until she has uploaded it. */
+    fileUses: {orgId: string; type: string; id: string; hash: string; claimedBy: string | null};
 }
 
 export type Database = Kysely<Schema>;
@@ -90,6 +88,8 @@ export const PRIMARY_KEYS: {[Table in keyof Schema]: (keyof Schema[Table] & stri
     attempts: ['key'],
     documents: ['orgId', 'type', 'id'],
     grants: ['orgId', 'customerId', 'userId'],
-    receipts: ['orgId', 'sender', 'type', 'id'],
+    receipts: ['orgId', 'id'],
+    aliases: ['orgId', 'id'],
+    lookupKeys: ['orgId', 'type', 'field', 'value', 'id'],
     fileUses: ['orgId', 'type', 'id', 'hash'],
 };

@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {BYTES, fileParams, pieceQuery, pieceReply} from '../../src/entities/sync/files';
 import {MAX_ATTACHMENT_BYTES} from '../../src/rules/files';
 import {Failure} from '../failure';
+import {claimsOf, honourClaims} from '../sync/fileUses';
 import {readableFiles} from '../sync/scope';
 import {FAILURES, type Routes, SIGNED_IN} from './shared';
 
@@ -57,7 +58,12 @@ export const fileRoutes: Routes = async (app, {context: {db, files}}) => {
             }
             const content = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
             const {offset, size = offset + content.length} = query;
-            return {hash, received: await files.addPiece(orgId, hash, {userId, offset, size, bytes: content})};
+            const isClaimed = (await claimsOf(db, {orgId, userId}, [hash])).length > 0;
+            const received = await files.addPiece(orgId, hash, {userId, offset, size, bytes: content}, isClaimed);
+            if (isClaimed && offset <= received && received >= size) {
+                await honourClaims(db, {orgId, userId}, hash);
+            }
+            return {hash, received};
         },
     );
 

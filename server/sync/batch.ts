@@ -1,57 +1,116 @@
 import {type BatchLookup, createBatchLookup, type Loader} from '../../src/entities/core/batchLookup';
+import type {Values} from '../../src/entities/core/edits';
 import type {AnyRecord, Entity} from '../../src/entities/core/entity';
-import {ReviewEntry} from '../../src/entities/ReviewEntry';
+import {entityNamed} from '../../src/entities/registry';
 import type {Gap} from '../../src/entities/sync/protocol';
-import {filesNamedBy, fillNewFields} from '../../src/entities/sync/records';
+import {fillUnknown} from '../../src/entities/sync/versions';
 import {User} from '../../src/entities/User';
-import {derivedId} from '../../src/lib/ids';
 import type {Actor} from '../../src/rules/roles';
 import {storeAccounts} from '../accounts/users';
 import {type Database, forAll, upsert} from '../database';
-import type {OrganizationRow} from '../database/schema';
+import type {DocumentRow, OrganizationRow} from '../database/schema';
 import {sealOf} from './epochs';
+import {bareHistory, type History, nextHistory} from './history';
 import {placementOf} from './scope';
 
-export interface Write {
+/** What is kept beside a record's body. */
+interface Notes {
+    history: History;
+    /** The deletion that took it, which others may share. */
+    deletionId: string | null;
+}
+
+export interface Write extends Notes {
     entity: Entity;
     /** As it was before this batch. */
     before: AnyRecord | null;
     record: AnyRecord;
     sequence: number;
-    sender: string | null;
+    /** A device asked for it. Otherwise it is the server's own doing. */
+    isPushed: boolean;
 }
+
+/** Who is pushing, from which device, and how far that device has pulled. */
+export interface Pusher {
+    actor: Actor;
+    sender: string;
+    seen: number;
+}
+
+type Loaded = Pick<DocumentRow, 'type' | 'body' | 'history' | 'deletionId'>;
 
 export const keyOf = (type: string, id: string) => `${type} ${id}`;
 
-function loaderOf(tx: Database, orgId: string): Loader {
-    const ofType = (entity: Entity) =>
-        tx.selectFrom('documents').select('body').where('orgId', '=', orgId).where('type', '=', entity.name);
-    const parsed = (entity: Entity, rows: {body: string}[]) =>
-        rows.map(({body}) => fillNewFields(entity, JSON.parse(body)));
-    return {
-        where: async (entity, column, values) =>
-            parsed(entity, await forAll(values, chunk => ofType(entity).where(column, 'in', chunk).execute())),
-        all: async entity => parsed(entity, await ofType(entity).execute()),
-    };
-}
-
 /** The writes of one push: held in memory, where later changes and their checks see them, then stored together. */
-export class Batch {
-    readonly lookup: BatchLookup;
-    readonly writes = new Map<string, Write>();
+export class Batch implements Pusher {
+    readonly actor: Actor;
+    readonly sender: string;
+    readonly seen: number;
     readonly gaps: Gap[];
+    lookup: BatchLookup;
+    writes = new Map<string, Write>();
     private counter: number;
+    private readonly loaded = new Map<string, Loaded>();
 
     constructor(
         readonly tx: Database,
         readonly organization: OrganizationRow,
-        readonly actor: Actor,
+        pusher: Pusher,
         readonly now: number,
         readonly customerIds: string[],
+        private readonly drafts: Values[],
     ) {
-        this.lookup = createBatchLookup(loaderOf(tx, organization.id), customerIds);
+        ({actor: this.actor, sender: this.sender, seen: this.seen} = pusher);
+        this.lookup = this.newLookup();
         this.gaps = JSON.parse(organization.gaps);
         this.counter = organization.counter;
+    }
+
+    /** The organisation's stored documents, to be narrowed and then given to `read`. */
+    documents() {
+        return this.tx
+            .selectFrom('documents')
+            .select(['type', 'body', 'history', 'deletionId'])
+            .where('orgId', '=', this.organization.id);
+    }
+
+    read(row: Loaded): {entity: Entity; record: AnyRecord} {
+        const entity = entityNamed(row.type) as Entity;
+        const record: AnyRecord = fillUnknown(entity, JSON.parse(row.body));
+        const key = keyOf(row.type, record.id);
+        this.loaded.set(key, row);
+        return {entity, record: this.writes.get(key)?.record ?? record};
+    }
+
+    private newLookup(): BatchLookup {
+        const orgId = this.organization.id;
+        const ofType = (entity: Entity) => this.documents().where('type', '=', entity.name);
+        const records = (rows: Loaded[]) => rows.map(row => this.read(row).record);
+        const matching = (entity: Entity, field: string, values: string[]) => {
+            if (field === 'id' || field === 'customerId') {
+                return ofType(entity).where(field, 'in', values);
+            }
+            const keys = this.tx.selectFrom('lookupKeys').where(eb => eb.and({orgId, type: entity.name, field}));
+            return ofType(entity).where('id', 'in', keys.select('id').where('value', 'in', values));
+        };
+        const loader: Loader = {
+            where: async (entity, field, values) =>
+                records(await forAll(values, chunk => matching(entity, field, chunk).execute())),
+            all: async entity => records(await ofType(entity).execute()),
+            formerValues: (entity, record) => this.notesOn(entity, record).history.former ?? [],
+        };
+        const lookup = createBatchLookup(loader, this.customerIds, this.drafts);
+        this.writes.forEach(({entity, record}) => lookup.stage(entity, record));
+        return lookup;
+    }
+
+    /** Returns the way to take back every write from here on. */
+    savepoint(): () => void {
+        const writes = new Map(this.writes);
+        return () => {
+            this.writes = writes;
+            this.lookup = this.newLookup();
+        };
     }
 
     nextSequence(): number {
@@ -62,69 +121,69 @@ export class Batch {
         return this.lookup.get(entity, id) as Promise<AnyRecord | null>;
     }
 
+    /** For a record that this batch has read or written. */
+    notesOn(entity: Entity, record: AnyRecord): Notes {
+        const key = keyOf(entity.name, record.id);
+        const {history, deletionId = null} = this.loaded.get(key) ?? {};
+        return this.writes.get(key) ?? {history: history ? JSON.parse(history) : bareHistory(record), deletionId};
+    }
+
     sealOf(entity: Entity, record: AnyRecord): string {
         return sealOf(this.organization.secret, entity, record);
     }
 
-    /** Stores a copy under the version that it has. */
-    async keep(entity: Entity, record: AnyRecord, sender: string | null = null, sequence = this.nextSequence()) {
+    private async put(write: Omit<Write, 'before'>): Promise<void> {
+        const {entity, record} = write;
         const key = keyOf(entity.name, record.id);
         const earlier = this.writes.get(key);
         const before = earlier ? earlier.before : await this.get(entity, record.id);
-        this.writes.set(key, {entity, before, record, sequence, sender});
+        this.writes.set(key, {...write, before, isPushed: write.isPushed || !!earlier?.isPushed});
         this.lookup.stage(entity, record);
     }
 
-    /** Stores a copy as the record's next version. */
-    async write(entity: Entity, copy: AnyRecord, sender: string | null = null): Promise<AnyRecord> {
+    /** Stores a copy under the version that it has. */
+    async keep(entity: Entity, record: AnyRecord): Promise<void> {
+        const history = {...(await this.historyWith(entity, record)), ...bareHistory(record), fields: undefined};
+        await this.put({entity, record, sequence: this.nextSequence(), history, deletionId: null, isPushed: false});
+    }
+
+    private async historyWith(entity: Entity, record: AnyRecord, sender?: string): Promise<History> {
+        const stored = await this.get(entity, record.id);
+        return stored
+            ? nextHistory(entity, this.notesOn(entity, stored).history, stored, record, sender)
+            : {origin: [record.updatedAt, sender ?? record.updatedBy, record.baseVersion]};
+    }
+
+    /** Stores a copy as the record's next version. `unit` names the device's change, or the deletion that it is part of. */
+    async write(entity: Entity, copy: AnyRecord, unit?: string): Promise<AnyRecord> {
         const record: AnyRecord = {...copy, baseVersion: this.nextSequence(), syncState: 'synced'};
         record.seal = this.sealOf(entity, record);
-        await this.keep(entity, record, sender, record.baseVersion);
+        const isOwn = unit && record.updatedBy === this.actor.userId;
+        const history = await this.historyWith(entity, record, isOwn ? this.sender : undefined);
+        const deletionId = record.deleted ? unit ?? null : null;
+        await this.put({entity, record, sequence: record.baseVersion, history, deletionId, isPushed: !!unit});
         return record;
     }
 
-    /** Puts a losing copy in the review log, once however often it is offered. */
-    async log(entity: Entity, copy: AnyRecord, reason: ReviewEntry['reason'], sharedWithId: string | null) {
-        const {orgId, updatedBy} = copy;
-        const id = derivedId('review', entity.name, copy.id, updatedBy, `${copy.baseVersion} ${copy.updatedAt}`);
-        const entry: ReviewEntry = {
-            ...{type: entity.name, recordId: copy.id, reason, agentId: updatedBy, sharedWithId, copy},
-            ...{id, orgId, createdAt: this.now, updatedAt: this.now, updatedBy: this.actor.userId},
-            ...{baseVersion: 0, seal: '', syncState: 'synced', deleted: false},
-        };
-        if (!(await this.get(ReviewEntry, id))) {
-            await this.write(ReviewEntry, entry);
-        }
-    }
-
-    private async storeFileUses(writes: Write[]): Promise<void> {
-        const {orgId} = this.actor;
-        const uses = [];
-        for (const {entity, before, record} of writes) {
-            const key = {orgId, type: entity.name, id: record.id};
-            if (before && filesNamedBy(entity, before).length > 0) {
-                await this.tx
-                    .deleteFrom('fileUses')
-                    .where(eb => eb.and(key))
-                    .execute();
-            }
-            const hashes = new Set(filesNamedBy(entity, record).map(file => file.hash));
-            uses.push(...[...hashes].map(hash => ({...key, hash})));
-        }
-        await upsert(this.tx, 'fileUses', uses);
-    }
-
-    async store(): Promise<void> {
+    /** `answered` are the records that the reply brings the device, which its next pull can leave out. */
+    async store(answered: ReadonlySet<string>): Promise<void> {
         const {orgId} = this.actor;
         const writes = [...this.writes.values()];
-        const documents = writes.map(({entity, record, sequence, sender}) => ({
-            ...{orgId, type: entity.name, id: record.id, sequence, sender, body: JSON.stringify(record)},
-            ...placementOf(entity, record),
+        const documents = writes.map(({entity, record, sequence, history, deletionId}) => ({
+            ...{orgId, type: entity.name, id: record.id, sequence, deletionId, ...placementOf(entity, record)},
+            sender: answered.has(keyOf(entity.name, record.id)) ? this.sender : null,
+            history: JSON.stringify(history),
+            body: JSON.stringify(record),
         }));
         const users = writes.filter(({entity}) => entity === User).map(({record}) => record as User);
+        const keys = writes.flatMap(({entity: {name: type, lookedUpBy = []}, before, record}) =>
+            lookedUpBy
+                .filter(field => record[field] && record[field] !== before?.[field])
+                .map(field => ({orgId, type, field, value: record[field] as string, id: record.id})),
+        );
         await upsert(this.tx, 'documents', documents);
         await storeAccounts(this.tx, orgId, users);
-        await this.storeFileUses(writes);
+        await upsert(this.tx, 'lookupKeys', keys);
         await this.tx.updateTable('organizations').set({counter: this.counter}).where('id', '=', orgId).execute();
     }
 }

@@ -5,9 +5,7 @@ import {isOpen, Visit} from '../../src/entities/Visit';
 import {forAll, upsert} from '../database';
 import type {GrantRow} from '../database/schema';
 import {type Batch, keyOf, type Write} from './batch';
-
-/** How long after a handover the work done before it is still taken. */
-const GRACE_MS = 60 * 24 * 3600_000;
+import {markOf} from './history';
 
 export function grantsOn({tx, actor}: Batch, customerIds: Iterable<string>): Promise<GrantRow[]> {
     return forAll(customerIds, chunk =>
@@ -15,26 +13,29 @@ export function grantsOn({tx, actor}: Batch, customerIds: Iterable<string>): Pro
     );
 }
 
-/** What the user was to the customer at the moment of an edit. */
-export function accessAt(grant: GrantRow | undefined, editedAt: number, now: number): Access | undefined {
-    const held = (access: Access, until = 0) =>
-        grant?.access === access || (editedAt <= until && now - until < GRACE_MS);
-    return held('owner', grant?.ownedUntil) ? 'owner' : held('visitor', grant?.visitedUntil) ? 'visitor' : undefined;
-}
-
 function changesReaders({entity, before, record}: Write): boolean {
     const visitorOf = (visit: AnyRecord | null) =>
         visit && !visit.deleted && isOpen(visit as Visit) ? visit.agentId : null;
     return entity === Customer
-        ? before?.ownerId !== record.ownerId
-        : entity === Visit && visitorOf(before) !== visitorOf(record);
+        ? before?.ownerId !== record.ownerId || !!record.mergedIntoId
+        : entity === Visit &&
+              (visitorOf(before) !== visitorOf(record) || (!!before && before.customerId !== record.customerId));
 }
 
 async function readersOf({lookup}: Batch, customerId: string): Promise<Map<string, Access>> {
     const visits = (await lookup.ofCustomer(Visit, customerId)).filter(isOpen);
     const readers = new Map<string, Access>(visits.map(visit => [visit.agentId, 'visitor']));
     const customer = await lookup.get(Customer, customerId);
-    return customer ? readers.set(customer.ownerId, 'owner') : readers;
+    return customer && !customer.mergedIntoId ? readers.set(customer.ownerId, 'owner') : readers;
+}
+
+/** A visit that an agent began after losing the customer is kept, but only one that was planned opens it to her. */
+async function wasSent(batch: Batch, customerId: string, agentId: string): Promise<boolean> {
+    const isOwnDoing = (visit: Visit) =>
+        visit.status !== 'planned' &&
+        markOf(batch.notesOn(Visit, visit).history, 'status')[1].startsWith(`${agentId} `);
+    const visits = await batch.lookup.ofCustomer(Visit, customerId);
+    return visits.some(visit => isOpen(visit) && visit.agentId === agentId && !isOwnDoing(visit));
 }
 
 /** Moves the customers' records to the end of the stream, so that a new reader's next pull brings their history. */
@@ -60,7 +61,9 @@ export async function updateGrants(batch: Batch): Promise<void> {
         const known = stored.filter(grant => grant.customerId === customerId);
         for (const userId of new Set([...readers.keys(), ...known.map(grant => grant.userId)])) {
             const previous = known.find(grant => grant.userId === userId);
-            const [was, access] = [previous?.access ?? 'none', readers.get(userId) ?? 'none'] as const;
+            const [was, due] = [previous?.access ?? 'none', readers.get(userId) ?? 'none'] as const;
+            const access =
+                was === 'none' && due === 'visitor' && !(await wasSent(batch, customerId, userId)) ? was : due;
             if (was !== access) {
                 changed.push({
                     ...{orgId: actor.orgId, customerId, userId, access, sequence: batch.nextSequence()},

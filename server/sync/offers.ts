@@ -1,6 +1,7 @@
 import type {AnyRecord, Entity} from '../../src/entities/core/entity';
 import type {Batch} from './batch';
 import {timelineOf, wasLost} from './epochs';
+import {logCopy} from './reviews';
 
 /** Whether this is a copy that the server once held and lost in a restore. */
 export function isLostCopy(batch: Batch, entity: Entity, copy: AnyRecord): boolean {
@@ -17,7 +18,7 @@ export async function takeBack(batch: Batch, entity: Entity, copy: AnyRecord): P
             wasLost(lower.baseVersion, batch.gaps) &&
             timelineOf(lower.baseVersion) !== timelineOf(higher.baseVersion)
         ) {
-            await batch.log(entity, lower, 'restored', null);
+            await logCopy(batch, entity, lower, {reason: 'restored'});
         }
     }
     if (!stored || stored.baseVersion < offered.baseVersion) {

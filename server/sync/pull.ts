@@ -1,4 +1,6 @@
+import {ENTITIES} from '../../src/entities/registry';
 import {type Cursor, MAX_PAGE_CHARACTERS, type PullRequest} from '../../src/entities/sync/protocol';
+import {shapeOf} from '../../src/entities/sync/versions';
 import type {Caller} from '../accounts';
 import {bodyFor} from '../accounts/users';
 import type {Context} from '../context';
@@ -23,7 +25,10 @@ function replyOf(cursor: Cursor, more: boolean, customerIds: string[] | null, ro
     const byType: Record<string, string[]> = {};
     rows.forEach(({type, body}) => (byType[type] ??= []).push(body));
     const records = Object.entries(byType).map(([type, bodies]) => `"${type}":[${bodies}]`);
-    return `${JSON.stringify({cursor, more, customerIds}).slice(0, -1)},"records":{${records}}}`;
+    return `${JSON.stringify({cursor, more, customerIds, shape: shapeOf(ENTITIES)}).slice(
+        0,
+        -1,
+    )},"records":{${records}}}`;
 }
 
 async function readPage(db: Database, caller: Caller, request: PullRequest, {part, after, upTo}: Cursor) {

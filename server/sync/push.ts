@@ -1,138 +1,57 @@
-import type {FastifyBaseLogger} from 'fastify';
-import {type AnyRecord, customerIdOf, type Entity} from '../../src/entities/core/entity';
-import {parse, parseFields} from '../../src/entities/core/parse';
+import {customerIdOf, type Entity} from '../../src/entities/core/entity';
 import {referencesOf} from '../../src/entities/core/references';
-import {entityNamed} from '../../src/entities/registry';
-import {pushedStamp, type PushReply, type PushRequest} from '../../src/entities/sync/protocol';
-import {filesNamedBy} from '../../src/entities/sync/records';
-import {forbid, Refusal, refuse} from '../../src/rules/refusal';
+import {ENTITIES, entityNamed} from '../../src/entities/registry';
+import type {PushedChange, PushReply, PushRequest} from '../../src/entities/sync/protocol';
+import {shapeOf} from '../../src/entities/sync/versions';
+import {UUIDS} from '../../src/lib/ids';
+import {addTo} from '../../src/lib/lists';
+import {forbid} from '../../src/rules/refusal';
 import type {Caller} from '../accounts';
 import type {Context} from '../context';
-import {forAll, upsert} from '../database';
-import type {ReceiptRow} from '../database/schema';
+import {type Database, forAll, upsert} from '../database';
 import {Batch, keyOf} from './batch';
-import {undoBlindDeletions} from './deletions';
+import {type Change, isId} from './change';
 import {assertEpoch} from './epochs';
+import {claimsOf, storeFileUses} from './fileUses';
+import {passOnPlannedVisits} from './formerAccess';
 import {grantsOn, updateGrants} from './grants';
-import {judge} from './judge';
-import {isLostCopy, takeBack} from './offers';
 import {senderOf} from './pull';
 import {recheckOrders} from './rechecks';
-import {type Change, resultsOf} from './results';
+import type {Log} from './refusals';
+import {replay} from './replay';
+import {resultsOf} from './results';
+import {Aliases, flagSharedTaxIds} from './twins';
 
-type Log = Pick<FastifyBaseLogger, 'error'>;
+const HASHES = /(?<="hash":")[\da-f]{64}/g;
 
-/** A record that trips a bug in a rule is refused too, or it would block its device for good. */
-function asRefusal(error: unknown, log: Log): Refusal {
-    if (error instanceof TypeError || error instanceof RangeError) {
-        log.error({error: error.stack}, 'a record could not be checked');
-        return new Refusal([{path: '', key: 'sync.errors.serverFailed'}]);
-    }
-    if (error instanceof Refusal) {
-        return error;
-    }
-    throw error;
+function asChange(pushed: PushedChange): Change {
+    return {...pushed, entity: entityNamed(pushed.type), recordId: isId(pushed.record?.id) ? pushed.record.id : ''};
 }
 
-function read({type, record}: PushRequest['changes'][number], orgId: string, log: Log): Change {
-    try {
-        const entity = entityNamed(type) ?? refuse('errors.invalid');
-        const stamp = parse(pushedStamp, record);
-        if (stamp.orgId !== orgId) {
-            forbid();
-        }
-        return {type, id: stamp.id, sent: {entity, copy: Object.assign(parseFields(entity, record) as object, stamp)}};
-    } catch (error) {
-        return {type, id: pushedStamp.shape.id.safeParse(record?.id).data, refusal: asRefusal(error, log)};
-    }
+/** Leaves out the changes that an earlier push brought, whose reply was lost. */
+async function withoutRepeats(tx: Database, orgId: string, changes: Change[]): Promise<Change[]> {
+    const receipts = tx.selectFrom('receipts').select('id').where('orgId', '=', orgId);
+    const rows = await forAll(
+        changes.map(({id}) => id),
+        ids => receipts.where('id', 'in', ids).execute(),
+    );
+    const taken = new Set(rows.map(({id}) => id));
+    return changes.filter(({id}) => !taken.has(id) && taken.add(id));
 }
 
 /** Loads the records and their parents with a query per type. */
-async function preload({lookup}: Batch, sent: {entity: Entity; copy: AnyRecord}[]): Promise<void> {
-    const wanted: Record<string, string[]> = {};
-    for (const {entity, copy} of sent) {
-        for (const {field, parent} of [{field: 'id', parent: entity.name}, ...referencesOf(entity)]) {
-            if (copy[field]) {
-                (wanted[parent] ??= []).push(copy[field] as string);
+async function preload({lookup}: Batch, changes: Change[]): Promise<void> {
+    const wanted = new Map<string, string[]>();
+    for (const {type, entity, record} of changes) {
+        for (const {field, parent} of [{field: 'id', parent: type}, ...referencesOf(entity as Entity)]) {
+            if (record[field] && isId(record[field])) {
+                addTo(wanted, parent, record[field]);
             }
         }
     }
-    for (const [type, ids] of Object.entries(wanted)) {
+    for (const [type, ids] of wanted) {
         await lookup.preload(entityNamed(type) as Entity, ids);
     }
-}
-
-async function loadReceipts({tx, actor}: Batch, sender: string, changes: Change[]) {
-    const ofSender = tx
-        .selectFrom('receipts')
-        .selectAll()
-        .where('orgId', '=', actor.orgId)
-        .where('sender', '=', sender);
-    const known = changes.filter(change => change.sent);
-    const types = [...new Set(known.map(change => change.type))];
-    const rows = await forAll(
-        known.map(change => change.id as string),
-        ids => ofSender.where('type', 'in', types).where('id', 'in', ids).execute(),
-    );
-    return new Map(rows.map(row => [keyOf(row.type, row.id), row]));
-}
-
-const isRepeat = (copy: AnyRecord, last: ReceiptRow) =>
-    (copy.baseVersion - last.baseVersion || copy.updatedAt - last.updatedAt) <= 0;
-
-async function takeAll(batch: Batch, changes: Change[], request: PushRequest, sender: string, log: Log) {
-    const {actor, now, organization} = batch;
-    const receipts = await loadReceipts(batch, sender, changes);
-    const issued = new Map<string, ReceiptRow>();
-    const ownGrants = (await grantsOn(batch, batch.customerIds)).filter(grant => grant.userId === actor.userId);
-    const grants = new Map(ownGrants.map(grant => [grant.customerId, grant]));
-
-    const cameWith = new Set(changes.flatMap(change => change.id ?? []));
-
-    async function take(entity: Entity, sent: AnyRecord): Promise<void> {
-        if (isLostCopy(batch, entity, sent)) {
-            return takeBack(batch, entity, sent);
-        }
-        const key = keyOf(entity.name, sent.id);
-        const last = issued.get(key) ?? receipts.get(key);
-        if (last && isRepeat(sent, last)) {
-            return;
-        }
-        let version: number;
-        if (organization.uploaderId) {
-            // The first upload holds other people's work and approvals, which no role could make alone.
-            version = (await batch.write(entity, {...sent, updatedAt: Math.min(sent.updatedAt, now)}, sender))
-                .baseVersion;
-        } else {
-            const updatedAt = Math.min(sent.updatedAt + now - request.sentAt, now);
-            const copy = {...sent, updatedAt, updatedBy: actor.userId};
-            const base = Math.max(sent.baseVersion, last?.version ?? 0);
-            version = await judge(batch, {
-                entity,
-                copy,
-                base,
-                sender,
-                cameWith,
-                grant: grants.get(customerIdOf(entity, sent)),
-            });
-        }
-        const {id, orgId, baseVersion, updatedAt} = sent;
-        issued.set(key, {orgId, sender, type: entity.name, id, baseVersion, updatedAt, version});
-    }
-
-    // A change may need one that comes after it, so the refused get a second turn.
-    let pending = changes.filter(change => change.sent);
-    for (let turn = 0; turn < 2; turn++) {
-        for (const change of pending) {
-            const {entity, copy} = change.sent as Required<Change>['sent'];
-            change.refusal = await take(entity, copy).then(
-                () => undefined,
-                error => asRefusal(error, log),
-            );
-        }
-        pending = pending.filter(change => change.refusal);
-    }
-    await upsert(batch.tx, 'receipts', [...issued.values()]);
 }
 
 /** Takes a device's changes in one transaction. Nothing is acknowledged before it has committed. */
@@ -143,12 +62,12 @@ export function push(
     log: Log,
 ): Promise<PushReply> {
     const {orgId, userId, role} = caller;
-    const now = clock();
-    const sender = senderOf(caller, request.deviceId);
-    const changes = request.changes.map(change => read(change, orgId, log));
-    const sent = changes.flatMap(change => change.sent ?? []);
-    const ofCustomers = sent.filter(({entity}) => entity.scope === 'customer');
-    const customerIds = [...new Set(ofCustomers.map(({entity, copy}) => customerIdOf(entity, copy)))];
+    const [now, shape] = [clock(), shapeOf(ENTITIES)];
+    const pusher = {actor: {orgId, userId, role}, sender: senderOf(caller, request.deviceId), seen: request.seen};
+    const changes = request.changes.map(asChange);
+    const text = JSON.stringify(changes.map(({record, was}) => [record, was]));
+    const hashes = [...new Set(text.match(HASHES))];
+    const isStored = (hash: string) => files.has(orgId, hash);
 
     return db.transaction().execute(async tx => {
         // Writing the organisation's row locks it: its pushes take turns, across instances too.
@@ -161,26 +80,55 @@ export function push(
         if (organization.uploaderId && organization.uploaderId !== userId) {
             forbid('sync.errors.uploadPending');
         }
+        const isFirstUpload = !!organization.uploaderId;
 
-        const batch = new Batch(tx, organization, {orgId, userId, role}, now, customerIds);
-        await preload(batch, sent);
-        await takeAll(batch, changes, request, sender, log);
-        if (!organization.uploaderId) {
-            await undoBlindDeletions(batch, request.seen);
+        const known = changes.filter(change => change.entity);
+        const fresh = isFirstUpload ? known : await withoutRepeats(tx, orgId, known);
+        const aliases = new Aliases(tx, orgId);
+        await aliases.load(isFirstUpload ? [] : text.match(UUIDS) ?? []);
+        const records = fresh.filter(change => change.recordId);
+        records.forEach(change => aliases.rewrite(change));
+        const customerIds = records.flatMap(({entity, record}) =>
+            entity?.scope === 'customer' ? customerIdOf(entity, record) : [],
+        );
+        const drafts = records.map(({record}) => record);
+        const batch = new Batch(tx, organization, pusher, now, [...new Set(customerIds)].filter(isId), drafts);
+        await preload(batch, records);
+        const ownGrants = (await grantsOn(batch, batch.customerIds)).filter(grant => grant.userId === userId);
+        const grants = new Map(ownGrants.map(grant => [grant.customerId, grant]));
+
+        await replay(batch, fresh, {
+            aliases,
+            grants,
+            clockError: now - request.sentAt,
+            isOtherVersion: request.shape !== shape,
+            log,
+        });
+        if (!isFirstUpload) {
+            await passOnPlannedVisits(batch, grants);
+            await flagSharedTaxIds(batch);
             await recheckOrders(batch);
+            const taken = fresh.filter(change => !change.refusal && !change.hasFallen);
+            await upsert(
+                tx,
+                'receipts',
+                taken.map(({id}) => ({orgId, id})),
+            );
         }
+        await storeFileUses(batch, isStored);
         await updateGrants(batch);
-        await batch.store();
+        await aliases.store();
+        await batch.store(new Set(changes.map(({type, recordId}) => keyOf(type, recordId))));
         if (request.completesUpload) {
             await thisOrganization.set({uploaderId: null}).execute();
         }
 
-        const taken = changes.flatMap(change => (change.refusal ? [] : change.sent ?? []));
-        const hashes = new Set(taken.flatMap(({entity, copy}) => filesNamedBy(entity, copy)).map(file => file.hash));
+        const claimed = await claimsOf(tx, pusher.actor, hashes.filter(isStored));
         return {
-            results: await resultsOf(batch, changes),
-            missingFiles: [...hashes].filter(hash => !files.has(orgId, hash)),
+            results: await resultsOf(batch, changes, request.changes),
+            missingFiles: hashes.filter(hash => !isStored(hash) || claimed.includes(hash)),
             startedAt: organization.counter,
+            shape,
         };
     });
 }

@@ -6,7 +6,7 @@ import type {Batch} from './batch';
 /** Confirms the pending orders that an approval, a payment or a cancellation in this push has made room for. */
 export async function recheckOrders(batch: Batch): Promise<void> {
     const trade = [...batch.writes.values()].filter(
-        ({entity, sender}) => sender && (entity === SalesOrder || entity === CreditProposal),
+        ({entity, isPushed}) => isPushed && (entity === SalesOrder || entity === CreditProposal),
     );
     for (const customerId of new Set(trade.map(({record}) => record.customerId as string))) {
         for (const order of await ordersToConfirm(customerId, batch.lookup, batch.now)) {

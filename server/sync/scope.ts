@@ -50,6 +50,7 @@ export function readableFiles(db: Database, actor: Actor) {
         .selectFrom('fileUses')
         .select('hash')
         .where('fileUses.orgId', '=', actor.orgId)
+        .where('claimedBy', 'is', null)
         .where(eb =>
             eb.exists(
                 readableDocuments(db, actor)

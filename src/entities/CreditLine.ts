@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MAX_TERM_MONTHS} from '../rules/finance/loan';
+import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, flag, name, optional, percent, text} from './core/fields';
 
@@ -30,6 +31,7 @@ export const CreditLine = defineEntity({
         isExample: flag(),
     },
     writers: ['admin'],
+    naturalKey: line => [fold(line.name), line.kind, line.validFrom],
     // Projects keep pointing at it, so it is ended by its dates instead.
     frozen: () => ['deleted'],
     validate: line => [

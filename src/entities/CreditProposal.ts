@@ -40,6 +40,15 @@ export const CreditProposal = defineEntity({
     },
     indexes: [['customerId', 'date'], ['date', 'createdAt', 'customerId'], ['status', 'date'], ['projectId']],
     writers: FIELD_STAFF,
+    together: [['status', ...DECISION]],
+    decisions: [
+        {
+            field: 'status',
+            to: ['approved', 'rejected'],
+            on: ['amountCents', 'termDays', 'guarantees'],
+            by: ({decidedBy}) => decidedBy,
+        },
+    ],
     guarded: {
         assessment: [...FIELD_STAFF, 'analyst'],
         reason: ['analyst'],

@@ -43,6 +43,12 @@ export const Crop = defineEntity({
         active: flag(true),
     },
     writers: ['supervisor'],
+    together: [
+        ['cycleDays', 'stages'],
+        ['sackKg', 'priceCents', 'priceDate', 'priceIsExample'],
+    ],
+    naturalKey: crop => [fold(crop.name)],
+    keepsFormer: ['moistureBase', 'moistureFactor', 'impurityBase'],
     // Plans and receipts on other devices may point to it, so a crop is retired instead.
     frozen: () => ['deleted'],
     validate: ({stages, cycleDays}) =>

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
 import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, cents, erpCode, list, name, notes, optional, ref, text} from './core/fields';
+import {calendarDate, cents, erpCode, id, list, name, notes, optional, ref, text} from './core/fields';
 import {emailAddress} from './User';
 
 export const CUSTOMER_STATUSES = ['prospect', 'active', 'inactive'] as const;
@@ -41,10 +41,21 @@ export const Customer = defineEntity({
         /** When a prospect became active. */
         convertedOn: optional(calendarDate()),
         creditLimitCents: optional(cents()),
+        /** The customer that this one turned out to be, and that has their records. */
+        mergedIntoId: optional(id()),
     },
     indexes: [['sortName'], ['ownerId', 'sortName'], ['status', 'sortName'], ['taxId'], ['erpCode'], ['convertedOn']],
     writers: FIELD_STAFF,
-    guarded: {creditLimitCents: ['analyst', 'admin'], activeSince: [...FIELD_STAFF, 'analyst']},
+    lookedUpBy: ['taxId'],
+    // A tax ID, where there is one, is the key even between agents: see server/sync/twins.ts.
+    naturalKey: ({erpCode: code, sortName, phone, ownerId}) => (code ? [code] : [sortName, phone || ownerId]),
+    tellsApart: ['taxId'],
+    frozen: ({mergedIntoId}) => (mergedIntoId ? ['deleted', 'mergedIntoId'] : []),
+    guarded: {
+        mergedIntoId: ['supervisor'],
+        creditLimitCents: ['analyst', 'admin'],
+        activeSince: [...FIELD_STAFF, 'analyst'],
+    },
     derive: customer => ({sortName: fold(customer.name)}),
 });
 export type Customer = RecordOf<typeof Customer>;

@@ -33,7 +33,7 @@ export const HarvestPlan = defineEntity({
         customerId: ref('customer'),
         propertyId: ref('property'),
         /** Empty for a plan on the property as a whole. Otherwise the plan's area is their sum. */
-        plots: list(z.object({plotId: id(), areaHa: areaHa()})),
+        plots: list(z.object({plotId: ref('plot'), areaHa: areaHa()})),
         cropId: ref('crop'),
         season: season(),
         cultivar: text(80),
@@ -121,6 +121,24 @@ export const HarvestPlan = defineEntity({
         ['status', 'endDate', ...OUTLOOK],
     ],
     writers: FIELD_STAFF,
+    together: [
+        ['propertyId', 'plots', 'areaHa'],
+        ['cropId', 'cultivar', 'cultivarGroup'],
+        ['season', 'plantDate', 'harvestDate'],
+        [
+            'status',
+            'actualPlantDate',
+            'actualHarvestDate',
+            'harvestedKg',
+            'plotHarvests',
+            'lostDate',
+            'lostReason',
+            'shifts',
+        ],
+        ['inputs', 'packageName', 'soilProductIds'],
+        ['rentCentsPerHa', 'rentKgHa'],
+    ],
+    naturalKey: plan => [plan.propertyId, plan.plots, plan.areaHa, plan.cropId, plan.season, plan.plantDate],
     derive: plan => {
         const {startDate, endDate} = spanOf(plan);
         const sized = {

@@ -21,6 +21,10 @@ export const Load = defineEntity({
     },
     indexes: [['date'], ['status', 'date']],
     writers: ['supervisor'],
+    together: [
+        ['originId', 'origin'],
+        ['destinationId', 'destination'],
+    ],
     steps: {
         field: 'status',
         moves: [

@@ -1,4 +1,5 @@
 import {derivedId} from '../lib/ids';
+import {plainWords} from '../rules/customers/words';
 import {FIELD_STAFF} from '../rules/roles';
 import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
@@ -9,6 +10,8 @@ export const Municipality = defineEntity({
     scope: 'organization',
     fields: {name: name(), state: text(40)},
     writers: FIELD_STAFF,
+    naturalKey: town => [plainWords(town.name)],
+    tellsApart: ['state'],
 });
 export type Municipality = RecordOf<typeof Municipality>;
 

@@ -37,6 +37,7 @@ export const Organization = defineEntity({
         speedKmh: z.number().min(5).max(130).default(50),
     },
     writers: ['admin'],
+    keepsFormer: ['kmRateCents', 'moistureBase', 'moistureFactor', 'impurityBase'],
     guarded: {
         cadenceDaysA: ['supervisor'],
         cadenceDaysB: ['supervisor'],

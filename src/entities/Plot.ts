@@ -3,6 +3,7 @@ import {areaHaOf} from '../rules/geo';
 import {SOIL_CLASSES} from '../rules/harvest/plantingWindows';
 import {FIELD_STAFF} from '../rules/roles';
 import {boundary, hectares} from './core/boundary';
+import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
 import {name, notes, optional, ref} from './core/fields';
 
@@ -25,6 +26,8 @@ export const Plot = defineEntity({
     },
     indexes: [['propertyId', 'id', 'areaHa', 'deleted'], ['customerId']],
     writers: FIELD_STAFF,
+    together: [['boundary', 'areaHa']],
+    naturalKey: plot => [plot.propertyId, fold(plot.name), plot.areaHa],
     frozen: () => ['propertyId'],
     derive: plot => (plot.boundary ? {areaHa: areaHaOf(plot.boundary)} : {}),
     validate: plot => [plot.areaHa <= 0 && {path: 'areaHa', key: 'properties.plotNeedsArea'}],

@@ -43,6 +43,9 @@ export const Product = defineEntity({
     },
     indexes: [['sortName']],
     writers: ['admin'],
+    together: [['unit', 'listPriceCents', 'doseUnit', 'packSize']],
+    naturalKey: product => [product.sortName, fold(product.unit)],
+    tellsApart: ['erpCode'],
     derive: product => ({sortName: fold(product.name)}),
 });
 export type Product = RecordOf<typeof Product>;

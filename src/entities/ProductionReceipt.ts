@@ -59,6 +59,11 @@ export const ProductionReceipt = defineEntity({
         ['season', 'cropId', 'netKg', 'deleted'],
     ],
     writers: FIELD_STAFF,
+    together: [
+        ['grossKg', 'tareKg', 'weighedKg'],
+        ['cropId', 'season', 'planId', 'moistureBase', 'moistureFactor', 'impurityBase'],
+    ],
+    naturalKey: ({date, cropId, grossKg, tareKg, ticket}) => [date, cropId, grossKg, tareKg, ticket],
     guarded: {weighedKg: ['admin'], erpCode: ['admin'], importedAt: ['admin']},
     derive: receipt => ({netKg: receipt.weighedKg ?? weigh(receipt).netKg, ticket: ticketKey(receipt.ticket)}),
     validate: ({grossKg, tareKg, netKg}) => [

@@ -79,6 +79,15 @@ export const Project = defineEntity({
         ['agentId', 'stage'],
     ],
     writers: FIELD_STAFF,
+    together: [
+        ['stage', 'outcome', 'stageSince', 'stageReason', 'version'],
+        ['crops', 'lines', 'budgetCents'],
+        ['ownCents', 'financedCents'],
+    ],
+    decisions: [
+        {field: 'stage', on: PROJECT_CONTENT},
+        {field: 'version', on: PROJECT_CONTENT},
+    ],
     guarded: {stage: PROJECT_STAFF, outcome: PROJECT_STAFF, stageSince: PROJECT_STAFF, stageReason: PROJECT_STAFF},
     frozen: ({stage}) => {
         if (stage === 'closed') {

@@ -31,6 +31,8 @@ export const ProjectContract = defineEntity({
     },
     indexes: [['projectId'], ['customerId']],
     writers: PROJECT_STAFF,
+    together: [['answer', 'answeredOn', 'amountCents', 'number', 'signedOn', 'terms']],
+    decisions: [{field: 'signedOn', on: ['lender']}],
     frozen: () => ['projectId', 'deleted'],
     derive: ({answer}) =>
         answer === 'granted'

@@ -26,6 +26,13 @@ export const ProjectEntry = defineEntity({
     },
     indexes: [['projectId', 'instalment'], ['customerId']],
     writers: PROJECT_STAFF,
+    naturalKey: ({projectId, kind, instalment, date, amountCents, category}) => [
+        projectId,
+        kind,
+        instalment ?? date,
+        amountCents,
+        category,
+    ],
     frozen: () => ['projectId', 'kind'],
     derive: ({kind, instalment}) => ({instalment: kind === 'repayment' ? instalment : null}),
     validate: ({kind, category, amountCents}) => [

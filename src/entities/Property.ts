@@ -2,6 +2,7 @@ import {areaHaOf, innerPoint} from '../rules/geo';
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
 import {boundary, hectares} from './core/boundary';
+import {fold} from '../lib/text';
 import {defineEntity, type RecordOf} from './core/entity';
 import {erpCode, name, notes, optional, point, position, ref, text} from './core/fields';
 
@@ -33,6 +34,9 @@ export const Property = defineEntity({
         ['erpCode'],
     ],
     writers: FIELD_STAFF,
+    together: [['boundary', 'areaHa']],
+    naturalKey: property => [fold(property.name)],
+    tellsApart: ['erpCode', 'municipalityId'],
     derive: property => {
         const place = property.gate ?? property.point ?? (property.boundary && innerPoint(property.boundary));
         const areaHa = property.boundary ? areaHaOf(property.boundary) : property.areaHa;

@@ -44,6 +44,7 @@ const AMOUNTS = [
     'release',
     'deleted',
 ] as const;
+const TERMS = ['lines', 'paymentTermDays'] as const;
 const FIELD_AND_CREDIT = [...FIELD_STAFF, 'analyst'] as const;
 
 export const SalesOrder = defineEntity({
@@ -89,6 +90,13 @@ export const SalesOrder = defineEntity({
         ['actionId', 'status', 'agentId', 'customerId', 'deleted'],
     ],
     writers: FIELD_STAFF,
+    naturalKey: order => (order.erpCode ? [order.erpCode] : null),
+    decisions: [
+        {field: 'status', to: ['pending_credit', 'confirmed'], on: TERMS},
+        {field: 'priceApproval', on: TERMS, by: order => order.priceApproval?.userId},
+        {field: 'priceRefusal', on: [...TERMS, 'status']},
+        {field: 'release', on: TERMS, by: order => order.release?.userId},
+    ],
     guarded: {
         priceApproval: ['supervisor'],
         priceRefusal: ['supervisor'],

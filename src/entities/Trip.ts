@@ -37,6 +37,11 @@ export const Trip = defineEntity({
     },
     indexes: [['agentId', 'date'], ['date'], ['status', 'date']],
     writers: FIELD_STAFF,
+    together: [
+        ['status', 'reason', 'decidedBy'],
+        ['startOdo', 'endOdo'],
+    ],
+    decisions: [{field: 'status', to: ['approved', 'rejected'], by: ({decidedBy}) => decidedBy}],
     guarded: {reason: ['supervisor'], decidedBy: ['supervisor']},
     steps: {
         field: 'status',

@@ -67,6 +67,11 @@ export const Visit = defineEntity({
         ['projectId'],
     ],
     writers: FIELD_STAFF,
+    together: [
+        ['date', 'zone', 'timing', 'startMinute', 'windowEndMinute'],
+        ['status', 'cancelReason', 'checkIn', 'checkOut'],
+    ],
+    decisions: [{field: 'signature', on: ['observations', 'recommendations', 'notes']}],
     openToVisitors: true,
     steps: {field: 'status', moves: MOVES.map(([from, to]) => ({from, to, roles: FIELD_STAFF}))},
     frozen: ({status, checkIn}) =>

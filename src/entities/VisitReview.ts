@@ -17,6 +17,7 @@ export const VisitReview = defineEntity({
     },
     indexes: [['visitId'], ['customerId', 'createdAt']],
     writers: ['supervisor'],
+    together: [['outcome', 'comment']],
     frozen: () => ['visitId', 'reviewerId'],
     validate: ({outcome, comment}) => [outcome === 'followUp' && !comment && {path: 'comment', key: 'errors.required'}],
 });

@@ -1,8 +1,10 @@
 import {groupBy} from '../lib/lists';
 import {forbid, refuse} from '../rules/refusal';
+import {actsAs} from '../rules/roles';
 import * as declaredChecks from './checks';
 import type {BatchLookup} from './core/batchLookup';
 import type {Change, Check, Lookup} from './core/check';
+import {decisionsIn, pick} from './core/edits';
 import {type AnyRecord, customerIdOf, type Entity} from './core/entity';
 import {assertRoleMayMake} from './core/permissions';
 import {referencesOf} from './core/references';
@@ -39,6 +41,15 @@ function isForeign(entity: Entity, record: AnyRecord, parentEntity: Entity, pare
     );
 }
 
+/** A record changes customer only when theirs has been merged into another, and then nothing else about it changes. */
+async function movedInMerge(entity: Entity, change: Change<AnyRecord> & {before: AnyRecord}, lookup: Lookup) {
+    const {actor, before, after} = change;
+    const merged = await lookup.get(Customer, before.customerId as string);
+    return actsAs(actor.role, ['supervisor']) && merged?.mergedIntoId === after.customerId
+        ? {...after, ...pick(before, [...Object.keys(entity.fields), 'deleted']), customerId: after.customerId}
+        : forbid('errors.frozen', 'customerId');
+}
+
 interface Gate {
     checks: Map<Entity, Check[]>;
     revivesParents: boolean;
@@ -50,9 +61,17 @@ interface Gate {
  */
 async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: BatchLookup, gate: Gate) {
     const {actor, before, after} = change;
-    assertRoleMayMake(entity, change);
     if (before && entity.scope === 'customer' && customerIdOf(entity, before) !== customerIdOf(entity, after)) {
-        forbid('errors.frozen', 'customerId');
+        return movedInMerge(entity, {...change, before}, lookup);
+    }
+    assertRoleMayMake(entity, change);
+    // History that is brought in from the ERP bears the names of those who decided it there.
+    const isImported = !!after.importedAt && after.importedAt !== before?.importedAt;
+    if (
+        !isImported &&
+        decisionsIn(entity, before, after).some(({by}) => (by?.(after) ?? actor.userId) !== actor.userId)
+    ) {
+        forbid();
     }
     if (before && entity.scope === 'personal' && before.agentId !== after.agentId) {
         forbid('errors.frozen', 'agentId');

@@ -84,7 +84,12 @@ export const sync = {
             'Uma alteração recusada pelo servidor fica aqui à sua espera.',
         ],
         resolved: ['This conflict has been resolved', 'Este conflito foi resolvido'],
-        mine: ['Your copy', 'Sua cópia'],
+        notAccepted: [
+            '{{type}}: your change was not accepted, and is not counted here.',
+            '{{type}}: sua alteração não foi aceita e não é considerada aqui.',
+        ],
+        resolve: ['Resolve', 'Resolver'],
+        mine: ['Your change', 'Sua alteração'],
         fix: ['Open and fix', 'Abrir e corrigir'],
         keepAllowed: ['Keep what I may change', 'Manter o que posso alterar'],
         keepAllowedHint: [
@@ -100,8 +105,8 @@ export const sync = {
         hint: ['Copies that lost to another edit', 'Cópias substituídas por outra edição'],
         empty: ['Nothing to review', 'Nada para revisar'],
         emptyHint: [
-            'When two people change the same record, the later edit is kept and the other copy is listed here.',
-            'Quando duas pessoas alteram o mesmo registro, vale a edição mais recente e a outra cópia aparece aqui.',
+            'When two people change the same field, the later edit is kept and the other copy is listed here.',
+            'Quando duas pessoas alteram o mesmo campo, vale a edição mais recente e a outra cópia aparece aqui.',
         ],
         unseen: ['New', 'Novo'],
         new_one: ['{{count}} to review', '{{count}} para revisar'],
@@ -109,14 +114,30 @@ export const sync = {
         losing: ['Set aside', 'Substituída'],
         current: ['Current', 'Atual'],
         restore: ['Restore the copy set aside', 'Restaurar a cópia substituída'],
-        restored: ['Copy restored', 'Cópia restaurada'],
+        restoreDone: ['Copy restored', 'Cópia restaurada'],
+        accept: ['Accept this work', 'Aceitar este lançamento'],
+        acceptDone: ['Accepted', 'Lançamento aceito'],
+        notByYou: ['You cannot put this back. {{why}}', 'Você não pode restaurar isto. {{why}}'],
         open: ['Open the record', 'Abrir o registro'],
         reasons: {
-            earlier: ['Someone changed this record later.', 'Alguém alterou este registro depois.'],
+            earlier: ['Someone changed the same thing later.', 'Alguém alterou a mesma informação depois.'],
             noCheckIn: ['The other copy of this visit had a check-in.', 'A outra cópia desta visita tinha check-in.'],
             undeleted: [
-                'The deletion was undone, because someone had added to this record.',
-                'A exclusão foi desfeita porque alguém havia incluído algo neste registro.',
+                'The deletion was undone, because someone had changed or added to this record.',
+                'A exclusão foi desfeita porque alguém havia alterado ou incluído algo neste registro.',
+            ],
+            refused: ['The server refused this change.', 'O servidor recusou esta alteração.'],
+            handedOn: [
+                'Its author may no longer save this. The customer’s agent or a supervisor can accept it.',
+                'Quem fez isto não pode mais salvá-lo. O responsável pelo cliente ou um supervisor pode aceitá-lo.',
+            ],
+            enteredTwice: [
+                'Someone had already entered this, with other values.',
+                'Alguém já havia cadastrado isto, com outros valores.',
+            ],
+            duplicate: [
+                'This customer was entered twice. Both are kept until a supervisor merges them.',
+                'Este cliente foi cadastrado duas vezes. Os dois ficam até que um supervisor os unifique.',
             ],
             decided: [
                 'The server checked this again and gave it another status.',
@@ -139,6 +160,15 @@ export const sync = {
         points_other: ['{{count}} points', '{{count}} pontos'],
     },
     errors: {
+        overtaken: [
+            'This was changed after you saw it. Look at it again, then decide.',
+            'Isto foi alterado depois que você o viu. Confira de novo e então decida.',
+        ],
+        fellWithOthers: [
+            'It was saved with another change, which was not accepted.',
+            'Isto foi salvo junto com outra alteração, que não foi aceita.',
+        ],
+        notOurRate: ['The organisation has never had this value.', 'A organização nunca teve este valor.'],
         wrongPassword: ['This is not your password.', 'Esta não é a sua senha.'],
         badRequest: ['The server could not read the request.', 'O servidor não entendeu a solicitação.'],
         badContract: [

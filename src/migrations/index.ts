@@ -6,3 +6,4 @@ export * from './1799260605395-ErpExchange';
 export * from './1799260918701-LenderDossier';
 export * from './1799261125928-PacksByGrower';
 export * from './1799260523511-Roads';
+export * from './1799261346417-ChangesInOrder';

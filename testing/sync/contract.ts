@@ -2,6 +2,7 @@ import {afterAll, afterEach, beforeAll, beforeEach, describe} from 'vitest';
 import {Customer} from '../../src/entities';
 import type {AnyRecord, Entity} from '../../src/entities/core/entity';
 import {PROTOCOL, PROTOCOL_HEADER} from '../../src/entities/sync/protocol';
+import {newId} from '../../src/lib/ids';
 import {type Device, joinTeam, syncInTurn, type Team} from './devices';
 import {SERVER_KINDS, type TestServer} from './servers';
 
@@ -35,6 +36,7 @@ export function describeContract(subject: string, tests: (scene: Scene) => void)
 /** Pushes records that did not go through the device's checks, as a modified app could. */
 export async function pushUnchecked({api, run}: Device, entity: Entity, ...records: object[]) {
     const changes = records.map(record => ({
+        id: newId(),
         type: entity.name,
         record: {updatedAt: Date.now(), ...record} as AnyRecord,
     }));

@@ -11,7 +11,7 @@ import {sql} from '../../src/services/database/sql';
 import {openStore, type Store} from '../../src/services/database/store';
 import {type Transaction, writeAs} from '../../src/services/database/writer';
 import {createApi} from '../../src/services/sync/api';
-import {listConflicts} from '../../src/services/sync/conflicts';
+import {type Conflict, listConflicts, sendAgain, waysOut} from '../../src/services/sync/conflicts';
 import {beginFirstUpload} from '../../src/services/sync/firstUpload';
 import {type Link, newLink, saveLink} from '../../src/services/sync/link';
 import {syncOnce} from '../../src/services/sync/syncOnce';
@@ -59,6 +59,12 @@ export function deviceOn(server: Server, store: Store, link: Link, actor: Actor,
             ((await findRows(reader, entity, sql`id = ${id}`))[0] ?? null) as RecordOf<E> | null,
         unsynced: async () => (await countUnsynced(reader)).total,
         conflicts: () => listConflicts(reader, {limit: 1000, offset: 0}),
+        /** The conflict screen's "Keep what I may change". Returns the fields that it offered. */
+        async keepAllowed(conflict: Conflict) {
+            const {allowed} = await waysOut(store, conflict, actor);
+            await sendAgain(store, conflict, actor, allowed, now());
+            return allowed;
+        },
         reviews: () => all(ReviewEntry),
         async addFile(content: string) {
             const bytes = new TextEncoder().encode(content);
@@ -128,4 +134,9 @@ export async function syncInTurn(...devices: Device[]): Promise<void> {
     for (const device of devices) {
         await device.sync();
     }
+}
+
+/** Ten minutes pass on their clocks, which to the server means that their unsent edits are ten minutes older. */
+export function minutesPass(...devices: Device[]): void {
+    devices.forEach(({conditions}) => (conditions.clockErrorMs += 600_000));
 }

@@ -6,6 +6,7 @@ import {Buttons} from '../controls/Buttons';
 import type {Actions} from '../overlays/feedback';
 import {Figures} from './Figures';
 import {Hint} from '../text/Hint';
+import {RefusedChanges} from './RefusedChanges';
 import {Section} from './Section';
 import {Status, type StatusProps, SyncMark} from './Status';
 import {Text} from '../text/Text';
@@ -37,6 +38,7 @@ export function Summary({title, subtitle, statuses, syncState, figures, actions,
                     <SyncMark state={syncState} />
                 </View>
             )}
+            <RefusedChanges />
             {!!figures && <Figures figures={figures} />}
             {children}
             <Buttons actions={actions} />

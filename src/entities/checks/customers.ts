@@ -31,6 +31,16 @@ export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after},
     return taxId === after.taxId ? undefined : {taxId};
 });
 
+export const mergeKeepsOne = defineCheck(Customer, ({before, after: {id, deleted, mergedIntoId}}, lookup) =>
+    mergedIntoId && !before?.mergedIntoId
+        ? lookup.get(Customer, mergedIntoId).then(kept => {
+              if (!deleted || !kept || kept.deleted || kept.id === id) {
+                  refuse('sync.errors.overtaken');
+              }
+          })
+        : undefined,
+);
+
 export const activeCustomerHasStartDate = defineDeviceCheck(Customer, ({after, now}) =>
     after.status === 'active' && !after.activeSince ? {activeSince: dayOf(now)} : undefined,
 );
@@ -40,7 +50,7 @@ export const conversionIsDated = defineDeviceCheck(Customer, ({before, after, no
 );
 
 export const customerWithBusinessStays = defineRemovalCheck(Customer, async (customer, lookup) => {
-    for (const [entity, key] of KEPT_FOR) {
+    for (const [entity, key] of customer.mergedIntoId ? [] : KEPT_FOR) {
         if ((await lookup.ofCustomer(entity, customer.id)).length > 0) {
             refuse(key, 'deleted');
         }

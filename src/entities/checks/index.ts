@@ -1,6 +1,12 @@
 // Every rule that needs more than the record itself.
 export {emailIsUnique, anAdministratorRemains, organizationIsTheActors} from './accounts';
-export {taxIdIsValid, activeCustomerHasStartDate, conversionIsDated, customerWithBusinessStays} from './customers';
+export {
+    taxIdIsValid,
+    mergeKeepsOne,
+    activeCustomerHasStartDate,
+    conversionIsDated,
+    customerWithBusinessStays,
+} from './customers';
 export {
     onlySupervisorsAssignVisits,
     visitsGoToFieldStaff,
@@ -21,6 +27,7 @@ export {
     dosedProductKeepsItsPack,
 } from './harvest';
 export {analysisIsOfItsLand, analysedPlotStays, analysedPropertyStays} from './soil';
+export {tripUsesOurRate, receiptUsesOurDiscounts} from './rates';
 export {propertyToVisitStays, plannedPlotStays} from './properties';
 export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './visitPlanning';
 export {oneCorrectionPerAgentAndLeg} from './roads';

@@ -43,8 +43,10 @@ export const contractFitsTheProject = defineCheck(ProjectContract, async ({befor
     }
 });
 
-export const entryFitsTheContract = defineCheck(ProjectEntry, async ({after}, lookup) => {
-    await approvedProjectOf(after, lookup);
+export const entryFitsTheContract = defineCheck(ProjectEntry, async ({before, after}, lookup) => {
+    if ((await approvedProjectOf(after, lookup)).outcome === 'rejected' && !before) {
+        refuse('projects.errors.notApproved');
+    }
     if (after.kind === 'spending' || after.deleted) {
         return;
     }

@@ -1,16 +1,18 @@
 import {memoize} from '../../lib/lists';
 import type {CheckLookup} from './check';
-import type {AnyRecord, Entity, RecordOf} from './entity';
+import type {Values} from './edits';
+import type {AnyRecord, Entity, FieldsOf, RecordOf} from './entity';
 
 type Fields = readonly string[] | undefined;
 
-/** Each customer's records by id, or null for one who has none. */
+/** For each value of one field, such as each customer, the records by id, or null if there are none. */
 type Owners = Map<string, Map<string, AnyRecord> | null>;
 
 interface Cache {
     byId: Map<string, AnyRecord | null>;
     /** For each list of fields that was asked for. */
     byCustomer: Map<Fields, Owners>;
+    byKey: Map<string, Owners>;
     all?: Map<string, AnyRecord>;
     staged: AnyRecord[];
 }
@@ -25,28 +27,35 @@ export interface BatchLookup extends CheckLookup {
 /** Where a lookup finds stored records, deleted ones included. */
 export interface Loader {
     /** It may leave out all but `fields`. */
-    where(entity: Entity, column: 'id' | 'customerId', values: string[], fields?: Fields): Promise<AnyRecord[]>;
+    where(entity: Entity, column: string, values: string[], fields?: Fields): Promise<AnyRecord[]>;
     all(entity: Entity): Promise<AnyRecord[]>;
+    formerValues?(entity: Entity, record: AnyRecord): Values[];
 }
 
 /** Marks the ids that have not been looked for as having nothing, and gives each of them once. */
 const claim = (known: Map<string, unknown>, ids: string[]) => ids.filter(id => !known.has(id) && known.set(id, null));
 
-function file(owners: Owners, record: AnyRecord): void {
-    const owned = owners.get(record.customerId as string);
+/** Drafts have not been checked yet, and PostgreSQL refuses a NUL. */
+const isPlainText = (value: unknown): value is string => typeof value === 'string' && /^[^\0]+$/.test(value);
+
+function file(owners: Owners, record: AnyRecord, field = 'customerId'): void {
+    const owned = owners.get(record[field] as string);
     if (owned) {
         owned.set(record.id, record);
     } else if (owned === null) {
-        owners.set(record.customerId as string, new Map().set(record.id, record));
+        owners.set(record[field] as string, new Map().set(record.id, record));
     }
 }
 
 /** Answers the checks of one batch of saves with a query per table, however many records the batch has. */
-export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): BatchLookup {
-    const cacheOf = memoize((_entity: Entity): Cache => ({byId: new Map(), byCustomer: new Map(), staged: []}));
+export function createBatchLookup(loader: Loader, batchCustomerIds: string[], drafts: Values[] = []): BatchLookup {
+    const cacheOf = memoize(
+        (_entity: Entity): Cache => ({byId: new Map(), byCustomer: new Map(), byKey: new Map(), staged: []}),
+    );
 
     function place(cache: Cache, record: AnyRecord): void {
         cache.byCustomer.forEach(owners => file(owners, record));
+        cache.byKey.forEach((owners, field) => file(owners, record, field));
         cache.all?.set(record.id, record);
     }
 
@@ -58,6 +67,14 @@ export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): B
 
     const live = <E extends Entity>(records?: Map<string, AnyRecord> | null) =>
         (records ? [...records.values()].filter(record => !record.deleted) : []) as RecordOf<E>[];
+
+    /** A record that has been given another value since is still filed under the old one too. */
+    function stillWith<E extends Entity>(entity: E, owners: Owners, field: string, value: string): RecordOf<E>[] {
+        const {byId} = cacheOf(entity);
+        return live<E>(owners.get(value)).filter(
+            record => (byId.get(record.id) ?? (record as AnyRecord))[field] === value,
+        );
+    }
 
     return {
         preload,
@@ -86,8 +103,22 @@ export function createBatchLookup(loader: Loader, batchCustomerIds: string[]): B
                     file(owners, record);
                 }
             }
-            return live<E>(owners.get(customerId));
+            return stillWith(entity, owners, 'customerId', customerId);
         },
+        async withKey<E extends Entity>(entity: E, field: string, value: string) {
+            const {byKey, staged} = cacheOf(entity);
+            const holders: Owners = byKey.get(field) ?? new Map();
+            if (!holders.has(value)) {
+                const isFirst = holders.size === 0;
+                const others = isFirst ? drafts.map(draft => draft[field]).filter(isPlainText) : [];
+                const stored = await loader.where(entity, field, claim(holders, [value, ...others]));
+                byKey.set(field, holders);
+                stored.concat(staged).forEach(record => file(holders, record, field));
+            }
+            return stillWith(entity, holders, field, value);
+        },
+        formerValues: <E extends Entity>(entity: E, record: RecordOf<E>) =>
+            (loader.formerValues?.(entity, record as AnyRecord) ?? []) as Partial<FieldsOf<E>>[],
         async all<E extends Entity>(entity: E) {
             const cache = cacheOf(entity);
             if (!cache.all) {

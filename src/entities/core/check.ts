@@ -19,6 +19,10 @@ export interface Lookup {
 export interface CheckLookup extends Lookup {
     /** Reads in one query the records that `get` is about to be asked for. */
     preload(entity: Entity, ids: string[]): Promise<void>;
+    /** The live records that have this value in one of the entity's `lookedUpBy` fields. */
+    withKey<E extends Entity>(entity: E, field: keyof FieldsOf<E> & string, value: string): Promise<RecordOf<E>[]>;
+    /** Earlier values of the entity's `keepsFormer` fields. A device knows none. */
+    formerValues<E extends Entity>(entity: E, record: RecordOf<E>): Partial<FieldsOf<E>>[];
 }
 
 export type Access = 'owner' | 'visitor';

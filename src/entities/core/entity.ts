@@ -54,6 +54,10 @@ interface Teamwork<Field, Fields> {
      * records are compared only with that customer's. Null when it cannot be told.
      */
     naturalKey?(fields: Fields): unknown[] | null;
+    /** Fields that tell two records with one natural key apart, unless one of the two leaves them empty. */
+    tellsApart?: readonly Field[];
+    /** Text fields by which a check finds records of the whole organisation, with `lookup.withKey`. */
+    lookedUpBy?: readonly Field[];
     /** Rates that other records copy. The server remembers their former values, for `lookup.formerValues`. */
     keepsFormer?: readonly Field[];
 }

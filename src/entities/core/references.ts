@@ -1,3 +1,5 @@
+import {memoize} from '../../lib/lists';
+import {collectorOf} from './collect';
 import type {Entity} from './entity';
 import {bareField} from './fields';
 
@@ -20,3 +22,17 @@ export function referencesOf(entity: Entity): Reference[] {
     }
     return references;
 }
+
+const linksIn = memoize(({schema}: Entity) => {
+    const parents = new Set<string>();
+    const collect = collectorOf(schema, bare => {
+        const parent = bare.meta()?.ref;
+        return typeof parent === 'string' && !!parents.add(parent) && (id => ({parent, id: id as string}));
+    });
+    return {parents, collect};
+});
+
+/** The records that this one points to, from its own `ref` fields and from those inside its parts. */
+export const linksOf = (entity: Entity, record: object) => linksIn(entity).collect?.(record) ?? [];
+
+export const mayLinkTo = (entity: Entity, parent: Entity) => linksIn(entity).parents.has(parent.name);

@@ -3,8 +3,11 @@ import type {Problem} from '../../rules/refusal';
 import {ROLES} from '../../rules/roles';
 import {type AnyRecord, stampFields} from '../core/entity';
 
-/** Raise it with any change to the entities or the calls: an app of another number is told to update. */
-export const PROTOCOL = 1;
+/**
+ * An app of another number is told to update. A new record type, or a field that is optional or has a default, needs no
+ * new number. Any other change to the entities or the calls does.
+ */
+export const PROTOCOL = 2;
 export const PROTOCOL_HEADER = 'x-protocol';
 export const MAX_PUSH_CHANGES = 1000;
 export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
@@ -37,6 +40,8 @@ const cursor = z.object({
 });
 export type Cursor = z.output<typeof cursor>;
 
+/** Stands for the record types and fields that the sender knows. */
+const shape = z.string().max(40).optional();
 const device = {deviceId: z.uuid(), epoch: version};
 
 export const pullRequest = z.object({
@@ -55,21 +60,40 @@ export const pullReply = z.object({
     more: z.boolean(),
     /** A removal notice: the agent may now read these customers and no others. */
     customerIds: z.array(z.string()).nullable(),
+    shape,
     records: z.record(z.string(), z.array(record)),
 });
 export type PullReply = z.output<typeof pullReply>;
 
-/** With its device and type, `id`, `baseVersion` and `updatedAt` identify a change. */
 export const pushedStamp = z.object({...stampFields, baseVersion: version, seal: z.string().max(64).default('')});
+
+const changeId = z.string().regex(/^[\w-]{16,40}$/);
+
+const pushedChange = z.object({
+    /** The server takes no change twice. */
+    id: changeId,
+    type: z.string().regex(/^\w{1,100}$/),
+    /** As the change left it. Its `baseVersion` is the version that the device had. */
+    record,
+    /** What the changed fields held before. Null for a new record, and absent for a whole copy, which cannot tell. */
+    was: z.record(z.string(), z.unknown()).nullish(),
+    /** Changes in a row that share it stand or fall together. */
+    unit: changeId.optional(),
+    /** It was chosen over values that its author saw, which are to be logged. */
+    overrules: z.boolean().optional(),
+});
+export type PushedChange = z.output<typeof pushedChange>;
+export type Was = PushedChange['was'];
 
 export const pushRequest = z.object({
     ...device,
     /** The device's clock, from which the server learns how wrong it is. */
     sentAt: z.int(),
+    shape,
     /** How far the device has pulled. */
     seen: version,
-    /** Each record is checked alone, so that a bad one does not stop the rest. */
-    changes: z.array(z.object({type: z.string().regex(/^\w{1,100}$/), record})).max(MAX_PUSH_CHANGES),
+    /** In the order in which they were made. Each is checked alone, so that a bad one does not stop the rest. */
+    changes: z.array(pushedChange).max(MAX_PUSH_CHANGES),
     /** Ends the founder's first upload, which lets everyone else sign in. */
     completesUpload: z.boolean().optional(),
 });
@@ -83,8 +107,14 @@ const pushResult = z.discriminatedUnion('status', [
         status: z.literal('refused'),
         code: z.literal([403, 422]),
         problems: z.array(problem),
+        /** Its author may no longer save it, and it is with someone who can. */
+        handedOn: z.boolean(),
         current: record.nullable(),
     }),
+    /** The result of a later change to the record stands for this one too. */
+    z.object({status: z.literal('followed')}),
+    /** The server is older than the app. */
+    z.object({status: z.literal('unknownType')}),
 ]);
 export type PushResult = z.output<typeof pushResult>;
 
@@ -95,6 +125,7 @@ export const pushReply = z.object({
     missingFiles: z.array(z.string()),
     /** The organisation's counter before this push. */
     startedAt: version,
+    shape,
 });
 export type PushReply = z.output<typeof pushReply>;
 

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import type {AnyRecord, Entity} from '../core/entity';
 import type {StoredFile} from '../core/fields';
 import {referencesOf} from '../core/references';
@@ -22,23 +21,6 @@ function orderByReferences(): Entity[] {
 
 /** Every entity, each after those that it refers to. */
 export const PARENTS_FIRST = orderByReferences();
-
-/** A copy that the server stored before a field was added gets that field's default, in place. */
-export function fillNewFields(entity: Entity, record: AnyRecord): AnyRecord {
-    for (const field in entity.fields) {
-        if (record[field] === undefined) {
-            record[field] = z.safeParse(entity.fields[field], undefined).data ?? null;
-        }
-    }
-    return record;
-}
-
-/** The fields, `deleted` among them, in which two copies of a record differ. */
-export function differingFields(entity: Entity, one: AnyRecord, other: AnyRecord): string[] {
-    return [...Object.keys(entity.fields), 'deleted'].filter(
-        field => one[field] !== other[field] && JSON.stringify(one[field]) !== JSON.stringify(other[field]),
-    );
-}
 
 /** The files that a record names. A review entry keeps those of its losing copy. */
 export function filesNamedBy(entity: Entity, record: AnyRecord): StoredFile[] {

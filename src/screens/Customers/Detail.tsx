@@ -9,7 +9,7 @@ import {Summary} from '../../components/detail/Summary';
 import {useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {callPhone, messagePhone} from '../../device/runtime/links';
-import {mayWrite} from '../../entities/core/permissions';
+import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer, phonesOf} from '../../entities/Customer';
 import {User} from '../../entities/User';
 import {explain, t} from '../../locales';
@@ -19,6 +19,7 @@ import {useNavigator} from '../../navigation/context';
 import {Refusal} from '../../rules/refusal';
 import {deleteCustomer} from '../../services/customers/customers';
 import {updateRecord} from '../../services/database';
+import {DuplicateBanner} from './DuplicateBanner';
 
 async function offerInactive(customer: Customer, why: string) {
     const title = t('customers.cannotDelete');
@@ -39,6 +40,7 @@ function Page({customer}: {customer: Customer}) {
     const {id, name, phone, activeSince, creditLimitCents} = customer;
     const isHers = user.role !== 'agent' || customer.ownerId === user.id;
     const mayManage = isHers && mayWrite(Customer, user.role);
+    const mayMerge = mayChange(Customer, user.role, 'mergedIntoId');
     const outlets = customer.outlets.map(({name: buyer, yearlyKg}) =>
         joinDetails(buyer, yearlyKg !== null && t('customers.perYear', {mass: formatMass(yearlyKg)})),
     );
@@ -72,6 +74,11 @@ function Page({customer}: {customer: Customer}) {
                     icon: 'phone-outline',
                     onPress: () => callPhone(other.phone),
                 })),
+                mayMerge && {
+                    label: t('customers.merge.action'),
+                    icon: 'file-compare',
+                    onPress: () => go('Customers/Merge', {id}),
+                },
                 mayManage && {label: t('customers.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
             ]}>
             <Summary
@@ -92,6 +99,7 @@ function Page({customer}: {customer: Customer}) {
                     },
                 ]}
             />
+            {mayMerge && <DuplicateBanner id={id} />}
             <Section title={t('customers.profile')}>
                 <Facts
                     facts={[

@@ -10,7 +10,7 @@ import {Screen} from '../../components/page/Screen';
 import {SplitView} from '../../components/page/SplitView';
 import {usePages} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer, CUSTOMER_STATUSES} from '../../entities/Customer';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
@@ -37,6 +37,11 @@ export default function CustomerList(params: {search?: string}) {
         icon: 'tray-arrow-up',
         onPress: () => go('Customers/Import'),
     };
+    const duplicates = mayChange(Customer, role, 'mergedIntoId') && {
+        label: t('customers.merge.duplicates'),
+        icon: 'file-compare',
+        onPress: () => go('Customers/Duplicates'),
+    };
     const statuses = [
         {value: null, label: t('common.all')},
         ...CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)})),
@@ -45,7 +50,11 @@ export default function CustomerList(params: {search?: string}) {
     return (
         <SplitView detail="Customers/Detail">
             {(open, selectedId) => (
-                <Screen title={t('customers.title')} body="fill" actions={[add]} menu={[importAction, exportAction]}>
+                <Screen
+                    title={t('customers.title')}
+                    body="fill"
+                    actions={[add]}
+                    menu={[importAction, exportAction, duplicates]}>
                     <FilterBar>
                         <SearchBox label={t('customers.search')} value={search} onChange={setSearch} />
                         <Chips

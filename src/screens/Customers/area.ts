@@ -7,6 +7,8 @@ declare module '../../navigation/routes' {
         'Customers/Detail': {id: string};
         'Customers/Form': {id?: string};
         'Customers/Import': NoParams;
+        'Customers/Duplicates': NoParams;
+        'Customers/Merge': {id?: string; otherId?: string};
     }
 }
 
@@ -17,8 +19,10 @@ export const customersArea = defineArea({
         'Customers/Detail': () => import('./Detail'),
         'Customers/Form': () => import('./Form'),
         'Customers/Import': () => import('./Import'),
+        'Customers/Duplicates': () => import('./Duplicates'),
+        'Customers/Merge': () => import('./Merge'),
     },
-    only: {'Customers/Import': FIELD_STAFF},
+    only: {'Customers/Import': FIELD_STAFF, 'Customers/Duplicates': ['supervisor'], 'Customers/Merge': ['supervisor']},
     parts: {home: [{order: 5, load: () => import('./HomeSearch')}]},
     menu: [{route: 'Customers/List', title: 'customers.title', icon: 'account-group-outline', group: 'work', order: 1}],
 });

@@ -7,25 +7,20 @@ import {Screen} from '../../components/page/Screen';
 import {Summary} from '../../components/detail/Summary';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
-import {describeProblem, t} from '../../locales';
+import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
-import type {Problem} from '../../rules/refusal';
-import {allowedChanges, type Conflict, discard, keepAllowedChanges, sendAgain} from '../../services/sync/conflicts';
-import {readConflict} from '../../services/sync/overview';
-import type {Names} from '../../services/sync/recordNames';
+import {discard, reopen, sendAgain} from '../../services/sync/conflicts';
+import {describeProblems, fieldLabel, recordTitle} from '../../services/sync/describe';
+import {type ConflictView, readConflict} from '../../services/sync/overview';
 import {Copies} from './Copies';
-import {fieldLabel, recordTitle} from '../../services/sync/describe';
 import {screenOf} from './recordRoutes';
 
-const reasonOf = (problem: Problem) =>
-    [fieldLabel(problem.path.split('.')[0]), describeProblem(problem)].filter(Boolean).join(': ');
-
-function Resolution({names, ...conflict}: Conflict & {names: Names}) {
+function Resolution({names, allowed, passesNow, ...conflict}: ConflictView) {
     const {go, back} = useNavigator();
-    const {store, user} = useSession();
-    const {entity, record, problems, serverCopy} = conflict;
-    const allowed = allowedChanges(conflict, user.role).flatMap(field => fieldLabel(field) ?? []);
-    const screen = !record.deleted && screenOf(entity, record);
+    const {store, actor} = useSession();
+    const {entity, record, was, fields, problems, serverCopy} = conflict;
+    const kept = allowed.flatMap(field => fieldLabel(field) ?? []);
+    const screen = (!was || (serverCopy && !serverCopy.deleted)) && screenOf(entity, record);
 
     async function giveUp() {
         notifyWithUndo(t('sync.conflicts.discarded'), await discard(store, conflict));
@@ -37,19 +32,25 @@ function Resolution({names, ...conflict}: Conflict & {names: Names}) {
             <Summary
                 title={recordTitle(entity.name, record, names)}
                 actions={[
-                    allowed.length > 0 && {
-                        label: t('sync.conflicts.keepAllowed'),
-                        onPress: () => keepAllowedChanges(store, conflict, user.role).then(back),
+                    passesNow && {
+                        label: t('sync.conflicts.sendAgain'),
+                        onPress: () => sendAgain(store, conflict, actor).then(back),
                     },
-                    screen && {label: t('sync.conflicts.fix'), onPress: () => go(...screen)},
-                    {label: t('sync.conflicts.sendAgain'), onPress: () => sendAgain(store, conflict).then(back)},
+                    kept.length > 0 && {
+                        label: t('sync.conflicts.keepAllowed'),
+                        onPress: () => sendAgain(store, conflict, actor, allowed).then(back),
+                    },
+                    screen && {
+                        label: t(was ? 'sync.reviews.open' : 'sync.conflicts.fix'),
+                        onPress: () => reopen(store, conflict).then(() => go(...screen)),
+                    },
                     {label: t('sync.conflicts.discard'), destructive: true, onPress: giveUp},
                 ]}>
-                <Banner tone="bad">{problems.map(reasonOf).join('\n')}</Banner>
-                {allowed.length > 0 && <Hint>{t('sync.conflicts.keepAllowedHint', {fields: allowed.join(', ')})}</Hint>}
+                <Banner tone="bad">{describeProblems(problems)}</Banner>
+                {kept.length > 0 && <Hint>{t('sync.conflicts.keepAllowedHint', {fields: kept.join(', ')})}</Hint>}
             </Summary>
             <Copies
-                {...{entity, names}}
+                {...{entity, names, fields}}
                 copies={[
                     {title: t('sync.conflicts.mine'), record},
                     {title: t('sync.serverCopy'), record: serverCopy},

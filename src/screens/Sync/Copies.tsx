@@ -6,7 +6,6 @@ import {Section} from '../../components/detail/Section';
 import {Status} from '../../components/detail/Status';
 import {Text} from '../../components/text/Text';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
-import {differingFields} from '../../entities/sync/records';
 import {t} from '../../locales';
 import {formatInstant} from '../../locales/format';
 import type {Names} from '../../services/sync/recordNames';
@@ -17,26 +16,28 @@ import {describeValue, fieldLabel} from '../../services/sync/describe';
 interface Props {
     entity: Entity;
     names: Names;
+    /** Those that the change is about. A new record has none, and is shown whole. */
+    fields: string[];
     /** A copy that is null is left out. */
     copies: {title: string; record: AnyRecord | null}[];
 }
 
 /** Two copies of a record side by side, with the differences marked. */
-export function Copies({entity, names, copies}: Props) {
+export function Copies({entity, names, fields, copies}: Props) {
     const {colors, tones} = useAppTheme();
     const [showsAll, setShowsAll] = useState(false);
     const given = copies.flatMap(({title, record}) => (record ? {title, record} : []));
     const isPair = given.length === 2;
-    const differing = isPair ? differingFields(entity, given[0].record, given[1].record) : [];
+    const isWhole = showsAll || (!isPair && fields.length === 0);
     const lines = [...Object.keys(entity.fields), 'deleted']
         .map(field => ({
             field,
             label: fieldLabel(field),
-            differs: differing.includes(field),
+            differs: fields.includes(field),
             isSet: given.some(({record}) => record[field]),
             texts: given.map(({record}) => describeValue(field, entity.columns[field], record[field], names)),
         }))
-        .filter(({label, differs, isSet, texts}) => label && (differs || ((showsAll || !isPair) && isSet && texts[0])));
+        .filter(({label, differs, isSet, texts}) => label && (differs || (isWhole && isSet && texts[0])));
 
     return (
         <Section>
@@ -52,7 +53,7 @@ export function Copies({entity, names, copies}: Props) {
                     </View>
                 ))}
             </View>
-            {isPair && differing.length === 0 && <Hint>{t('sync.copies.same')}</Hint>}
+            {isPair && fields.length === 0 && <Hint>{t('sync.copies.same')}</Hint>}
             {lines.map(({field, label, differs, texts}) => (
                 <View key={field} style={[styles.line, {borderColor: colors.outlineVariant}]}>
                     <View style={layout.wrap}>

@@ -1,21 +1,26 @@
 import {useEffect} from 'react';
 import {Banner} from '../../components/detail/Banner';
 import {notifyWithUndo, report} from '../../components/overlays/feedback';
+import {Hint} from '../../components/text/Hint';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Summary} from '../../components/detail/Summary';
 import {useRead} from '../../hooks/useRead';
-import type {AnyRecord} from '../../entities/core/entity';
+import {useSession} from '../../hooks/useSession';
+import {actsAs} from '../../rules/roles';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {isRestorable, markSeen, readReview, restoreLosingCopy, type Review} from '../../services/sync/reviewLog';
 import {Copies} from './Copies';
-import {recordTitle} from '../../services/sync/describe';
+import {describeProblems, recordTitle} from '../../services/sync/describe';
 import {screenOf} from './recordRoutes';
 
 function Comparison({review}: {review: Review}) {
     const {go} = useNavigator();
-    const {entry, entity, current, names} = review;
+    const {entry, entity, current, restored, fields, obstacles, names} = review;
+    const {otherId, problems, reason} = entry;
+    const mayMerge = actsAs(useSession().user.role, ['supervisor']);
+    const verb = reason === 'handedOn' || reason === 'refused' ? 'accept' : 'restore';
     const screen = current && !current.deleted && screenOf(entity, current);
     useEffect(() => void markSeen(entry.id).catch(report), [entry.id]);
 
@@ -24,22 +29,35 @@ function Comparison({review}: {review: Review}) {
             <Summary
                 title={recordTitle(entity.name, current ?? entry.copy, names)}
                 actions={[
+                    screen &&
+                        mayMerge &&
+                        !!otherId && {
+                            label: t('customers.merge.title'),
+                            onPress: () => go('Customers/Merge', {id: otherId, otherId: entry.recordId}),
+                        },
                     screen && {label: t('sync.reviews.open'), onPress: () => go(...screen)},
-                    isRestorable(review) && {
-                        label: t('sync.reviews.restore'),
-                        onPress: async () =>
-                            notifyWithUndo(t('sync.reviews.restored'), await restoreLosingCopy(review)),
-                    },
+                    isRestorable(review) &&
+                        obstacles.length === 0 && {
+                            label: t(`sync.reviews.${verb}`),
+                            onPress: async () =>
+                                notifyWithUndo(t(`sync.reviews.${verb}Done`), await restoreLosingCopy(review)),
+                        },
                 ]}>
-                <Banner>{t(`sync.reviews.reasons.${entry.reason}`)}</Banner>
+                <Banner>{t(`sync.reviews.reasons.${reason}`)}</Banner>
+                {problems.length > 0 && <Hint>{describeProblems(problems)}</Hint>}
+                {problems.length === 0 && obstacles.length > 0 && (
+                    <Hint>{t('sync.reviews.notByYou', {why: describeProblems(obstacles)})}</Hint>
+                )}
             </Summary>
-            <Copies
-                {...{entity, names}}
-                copies={[
-                    {title: t('sync.reviews.losing'), record: entry.copy as AnyRecord},
-                    {title: t('sync.reviews.current'), record: current},
-                ]}
-            />
+            {reason !== 'duplicate' && (
+                <Copies
+                    {...{entity, names, fields}}
+                    copies={[
+                        {title: t('sync.reviews.losing'), record: restored},
+                        {title: t('sync.reviews.current'), record: current},
+                    ]}
+                />
+            )}
         </>
     );
 }

@@ -2,7 +2,7 @@ import {sha256} from '../../device/crypto/digest';
 import {fileStore} from '../../device/files/fileStore';
 import {Organization, User} from '../../entities';
 import type {AnyRecord, Entity, Stamp} from '../../entities/core/entity';
-import {fillNewFields} from '../../entities/sync/records';
+import {fillUnknown} from '../../entities/sync/versions';
 import {damaged} from '../../factories/backup/archive';
 import {type Backup, countRecords} from '../../factories/backup/backupFile';
 import {type Outcome, outcomeOnDevice, outcomeWithServer} from '../../rules/files/backups';
@@ -55,7 +55,7 @@ export function fillFromBackup(store: Store, backup: Backup, onProgress?: OnProg
     const step = stepperFor(backup, onProgress);
     return store.transact(async connection => {
         for (const {entity, count, read} of backup.parts) {
-            const records = (await read()).map(record => makeLocal(entity, fillNewFields(entity, record)));
+            const records = (await read()).map(record => makeLocal(entity, fillUnknown(entity, record)));
             await putRecords(connection, entity, records);
             await step(count);
         }
@@ -121,7 +121,7 @@ async function merge(backup: Backup, isPreview: boolean, onProgress?: OnProgress
 
     return store.transact(async connection => {
         for (const {entity, count, read} of backup.parts) {
-            const records = await read();
+            const records = (await read()).map(record => fillUnknown(entity, record));
             const stored = await storedStamps(connection.run, entity, records);
             const taken: AnyRecord[] = [];
             for (const record of records) {

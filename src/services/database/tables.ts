@@ -5,5 +5,5 @@ export {PlanApplication, PlanPlot} from '../harvest/projections';
 export {VisitStage} from '../harvest/sightings';
 export {ChecklistName} from '../projects/checklistNames';
 export {Instalment} from '../projects/instalments';
-export {SyncLink, SyncRefusal, SyncUpload, SeenReview} from '../sync/tables';
+export {SyncChange, SyncLink, SyncRefusal, SyncUpload, SeenReview} from '../sync/tables';
 export {OrderedLine} from '../orders/orderLines';

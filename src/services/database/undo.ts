@@ -1,7 +1,7 @@
 import {type AnyRecord, customerIdOf, type Entity} from '../../entities/core/entity';
 import {referencesOf} from '../../entities/core/references';
 import {ENTITIES} from '../../entities/registry';
-import {differingFields} from '../../entities/sync/records';
+import {differingFields} from '../../entities/core/edits';
 import {inChunks} from '../../lib/chunks';
 import {byId} from '../../lib/lists';
 import {refuse} from '../../rules/refusal';

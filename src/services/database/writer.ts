@@ -1,4 +1,5 @@
 import {createBatchLookup} from '../../entities/core/batchLookup';
+import {isOvertaken, type Values} from '../../entities/core/edits';
 import {type AnyRecord, customerIdOf, type DraftOf, type Entity, type RecordOf} from '../../entities/core/entity';
 import {parseFields} from '../../entities/core/parse';
 import {referencesOf} from '../../entities/core/references';
@@ -7,9 +8,10 @@ import {vetOnDevice} from '../../entities/vet';
 import type {Instant} from '../../rules/dates';
 import {newId} from '../../lib/ids';
 import {byId} from '../../lib/lists';
-import {Refusal} from '../../rules/refusal';
+import {Refusal, refuse} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
 import {createLoader} from './lookup';
+import {queueChanges, type Saved} from './outbox';
 import {putRecords} from './put';
 import {createReader, type Reader} from './reader';
 import type {Connection, Store} from './store';
@@ -18,7 +20,7 @@ export interface Transaction extends Reader {
     actor: Actor;
     now: Instant;
     /** What it has saved so far, in order. */
-    changes: {entity: Entity; before: AnyRecord | null; after: AnyRecord}[];
+    changes: Saved[];
     /** Creates a record, or replaces the one with the draft's id. */
     save<E extends Entity>(entity: E, draft: DraftOf<E>): Promise<RecordOf<E>>;
     /** The bulk path. With `onRefused`, a refused draft is reported and left out instead of ending the transaction. */
@@ -29,6 +31,10 @@ export interface Transaction extends Reader {
     ): Promise<RecordOf<E>[]>;
     /** Changes some fields of the record as it is stored now. */
     update<E extends Entity>(entity: E, id: string, changes: Partial<DraftOf<E>>): Promise<RecordOf<E>>;
+    /** An update that approves, rejects or signs. It is refused if what it decides on is no longer as in `seen`. */
+    decide<E extends Entity>(entity: E, seen: RecordOf<E>, changes: Partial<DraftOf<E>>): Promise<RecordOf<E>>;
+    /** Says that its saves so far were chosen over someone else's values, which the server then puts in the review log. */
+    overrule(): void;
     /** Soft delete. Saving the returned record with `deleted: false` undoes it. */
     remove<E extends Entity>(entity: E, id: string): Promise<RecordOf<E>>;
 }
@@ -43,8 +49,7 @@ function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Ac
         id: draft.id,
         orgId: actor.orgId,
         createdAt: before?.createdAt ?? now,
-        // Moves forward while unsent, so that sync can tell whether a record changed while it was being sent.
-        updatedAt: before && before.syncState !== 'synced' ? Math.max(now, before.updatedAt + 1) : now,
+        updatedAt: now === before?.updatedAt ? now + 1 : now,
         updatedBy: actor.userId,
         baseVersion: before?.baseVersion ?? 0,
         seal: '',
@@ -60,7 +65,7 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
         const drafts = given.map(draft => (draft.id ? draft : {...draft, id: newId()}) as Draft);
         const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
-        const lookup = createBatchLookup(createLoader(connection.run), customerIds);
+        const lookup = createBatchLookup(createLoader(connection.run), customerIds, drafts);
         await lookup.preload(entity, idsIn(drafts, 'id'));
         for (const {field, parent} of referencesOf(entity)) {
             await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));
@@ -104,8 +109,28 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
         save,
         saveMany,
         update,
+        async decide(entity, seen, fields) {
+            const current = (await reader.require(entity, seen.id)) as Values;
+            return isOvertaken(entity, seen as Values, {...seen, ...fields}, current)
+                ? refuse('sync.errors.overtaken')
+                : update(entity, seen.id, fields);
+        },
+        overrule: () => changes.forEach(change => (change.overrules = true)),
         remove: (entity, id) => update(entity, id, {deleted: true} as Partial<DraftOf<typeof entity>>),
     };
+}
+
+/** For work that also changes local tables, in a transaction that it has opened itself. */
+export async function writeOn<Result>(
+    connection: Connection,
+    actor: Actor,
+    now: Instant,
+    work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+    const transaction = createTransaction(connection, actor, now);
+    const result = await work(transaction);
+    await queueChanges(connection, transaction.changes);
+    return result;
 }
 
 /** The one way to write: all of `work` is checked, stamped, marked unsent and announced, or none of it happens. */
@@ -115,7 +140,7 @@ export function writeAs<Result>(
     work: (transaction: Transaction) => Promise<Result>,
     now: Instant = Date.now(),
 ): Promise<Result> {
-    return store.transact(connection => work(createTransaction(connection, actor, now)), 'user');
+    return store.transact(connection => writeOn(connection, actor, now, work), 'user');
 }
 
 class Rehearsed<Result> {

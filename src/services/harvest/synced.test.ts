@@ -44,7 +44,10 @@ describeContract('plans made on two devices', scene => {
     test('two plans that overfill the land together are both kept and flagged', async () => {
         const {ana, supervisor} = scene;
         const draft = await shareFarm();
-        const ids = [(await ana.save(HarvestPlan, draft)).id, (await supervisor.save(HarvestPlan, draft)).id];
+        const ids = [
+            (await ana.save(HarvestPlan, draft)).id,
+            (await supervisor.save(HarvestPlan, {...draft, areaHa: 70})).id,
+        ];
         await syncInTurn(ana, supervisor, ana);
 
         await beginSession(ana.store, ana.id);

@@ -133,5 +133,5 @@ it('takes once a disbursement that two people entered offline', async () => {
     await syncInTurn(analyst, ana, supervisor);
 
     expect(await supervisor.all(ProjectEntry)).toHaveLength(1);
-    expect(await ana.conflicts()).toHaveLength(1);
+    expect(await ana.conflicts()).toEqual([]);
 });

@@ -1,124 +1,156 @@
+import {decisionsIn, editedFields, groupOf, pick} from '../../entities/core/edits';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
-import {parseFields} from '../../entities/core/parse';
-import {mayChange} from '../../entities/core/permissions';
-import {differingFields} from '../../entities/sync/records';
+import {entityNamed} from '../../entities/registry';
 import {type Problem, Refusal} from '../../rules/refusal';
-import type {Role} from '../../rules/roles';
-import {purgeRecords, putRecords} from '../database/put';
+import type {Actor} from '../../rules/roles';
+import {pendingFor} from '../database/outbox';
+import {purgeRecords, putRecords, putRows} from '../database/put';
 import {createReader, type Page, paged, type Reader} from '../database/reader';
-import {sql} from '../database/sql';
+import {contains, type Sql, sql} from '../database/sql';
 import type {Connection, Store} from '../database/store';
-import {SyncRefusal} from './tables';
-import {countEach, execute, findRows, inState, markUnsent} from './unsent';
+import {rehearseAs, writeOn} from '../database/writer';
+import {type Refused, SyncChange, SyncRefusal} from './tables';
+import {execute, findRows, markConflicts, tableOf} from './unsent';
 
-/** A record that the server refused. */
+/** A change that the server refused. */
 export interface Conflict {
     entity: Entity;
+    /** The record as its author left it. */
     record: AnyRecord;
+    /** What the fields that she changed held before. Null for a record that she made. */
+    was: Refused['was'];
+    /** Those of her changes that the server's copy lacks. */
+    fields: string[];
     problems: Problem[];
     /** Null if the server has none that this user may read. */
     serverCopy: AnyRecord | null;
 }
 
-async function withReasons(reader: Reader, entity: Entity, records: AnyRecord[]): Promise<Conflict[]> {
-    const refusals = await reader.decoded<NonNullable<typeof SyncRefusal.row>>(
-        SyncRefusal,
-        sql`SELECT * FROM ${SyncRefusal} WHERE type = ${entity.name} AND id IN ${records.map(({id}) => id)}`,
-    );
-    return records.map(record => {
-        const {problems = [], serverCopy = null} = refusals.find(({id}) => id === record.id) ?? {};
-        return {entity, record, problems, serverCopy};
-    });
-}
-
-export async function listConflicts(reader: Reader, {limit, offset}: Page): Promise<Conflict[]> {
+export async function findConflicts(reader: Reader, condition: Sql): Promise<Conflict[]> {
+    const refusals = await reader.decoded<Refused>(SyncRefusal, sql`SELECT * FROM ${SyncRefusal} WHERE ${condition}`);
     const conflicts: Conflict[] = [];
-    let toSkip = offset;
-    for (const {entity, count} of await countEach(reader, inState('conflict'))) {
-        const page = paged({limit: limit - conflicts.length, offset: Math.max(toSkip, 0)});
-        conflicts.push(
-            ...(await withReasons(reader, entity, await findRows(reader, entity, sql`${inState('conflict')} ${page}`))),
-        );
-        toSkip -= count;
+    for (const {type, id, copy: record, was, problems} of refusals) {
+        const entity = entityNamed(type) as Entity;
+        const [serverCopy = null] = was ? await findRows(reader, entity, sql`id = ${id}`) : [];
+        const lacking = serverCopy && editedFields(entity, serverCopy, record);
+        const fields = editedFields(entity, {...record, ...was}, record).filter(one => lacking?.includes(one) ?? true);
+        conflicts.push({entity, record, was, fields, problems, serverCopy});
     }
     return conflicts;
 }
 
+export const listConflicts = (reader: Reader, page: Page) =>
+    findConflicts(reader, sql`1 ORDER BY rowid ${paged(page)}`);
+
 export async function findConflict(reader: Reader, entity: Entity, id: string): Promise<Conflict | null> {
-    const records = await findRows(reader, entity, sql`id = ${id} AND syncState = 'conflict'`);
-    return (await withReasons(reader, entity, records))[0] ?? null;
+    return (await findConflicts(reader, sql`type = ${entity.name} AND id = ${id}`))[0] ?? null;
 }
 
-/** Acts on the conflict as it is stored now, if it still is one. */
-function resolve(
-    store: Store,
-    {entity, record}: Conflict,
-    work: (connection: Connection, now: Conflict) => Promise<void>,
-) {
+async function forget(connection: Connection, {entity, record: {id}, was}: Conflict): Promise<void> {
+    const isMarked = sql`id = ${id} AND syncState = 'conflict'`;
+    const reader = createReader(connection.run, () => null);
+    if (!was && (await findRows(reader, entity, sql`${isMarked} AND baseVersion = 0`)).length > 0) {
+        await purgeRecords(connection, entity, [id]);
+    }
+    await execute(connection, sql`UPDATE ${tableOf(entity)} SET syncState = 'synced' WHERE ${isMarked}`);
+    await execute(connection, sql`DELETE FROM ${SyncRefusal} WHERE type = ${entity.name} AND id = ${id}`);
+    [entity, SyncRefusal].forEach(connection.touch);
+}
+
+/** Ends the conflict and acts on it as it is stored now, if it still is one. */
+function resolve(store: Store, {entity, record}: Conflict, work?: (connection: Connection, now: Conflict) => unknown) {
     return store.transact(async connection => {
-        const conflict = await findConflict(
-            createReader(connection.run, () => null),
-            entity,
-            record.id,
-        );
+        const reader = createReader(connection.run, () => null);
+        const conflict = await findConflict(reader, entity, record.id);
         if (conflict) {
-            await work(connection, conflict);
+            await forget(connection, conflict);
+            await work?.(connection, conflict);
         }
     }, 'user');
 }
 
-export function sendAgain(store: Store, conflict: Conflict): Promise<void> {
-    return resolve(store, conflict, (connection, {entity, record}) =>
-        markUnsent(connection, entity, sql`id = ${record.id}`),
-    );
-}
-
-/** Gives up the refused change for the server's copy. Returns the way to undo that. */
+/** Gives up the refused change. Returns the way to undo that. */
 export async function discard(store: Store, conflict: Conflict): Promise<() => Promise<void>> {
-    await resolve(store, conflict, async (connection, {entity, record, serverCopy}) => {
-        await (serverCopy
-            ? putRecords(connection, entity, [serverCopy])
-            : purgeRecords(connection, entity, [record.id]));
-        await execute(connection, sql`DELETE FROM ${SyncRefusal} WHERE type = ${entity.name} AND id = ${record.id}`);
-    });
-    const unsent = {...conflict.record, syncState: 'local' as const};
-    return () => store.transact(connection => putRecords(connection, conflict.entity, [unsent]), 'user');
+    const {entity, record: copy, was, problems} = conflict;
+    await resolve(store, conflict);
+    return () =>
+        store.transact(async connection => {
+            await putRows(connection, SyncRefusal, [{type: entity.name, id: copy.id, copy, was, problems}]);
+            await markConflicts(connection, entity);
+        });
 }
 
-/** The server's copy with those fields from the refused one, or null if together they make no valid record. */
-function merge({entity, record, serverCopy}: Conflict, fields: string[]): AnyRecord | null {
-    try {
-        const merged = {...serverCopy, ...Object.fromEntries(fields.map(field => [field, record[field]]))};
-        return {...merged, ...(parseFields(entity, merged) as object)} as AnyRecord;
-    } catch (error) {
-        if (error instanceof Refusal) {
-            return null;
-        }
-        throw error;
+/** The fields of a change that make a decision or a deletion. Those are made again from the record, as it is now. */
+export function decidingFields(entity: Entity, before: AnyRecord, after: AnyRecord): string[] {
+    const decided = decisionsIn(entity, before, after).flatMap(({field}) => groupOf(entity, field));
+    return after.deleted && !before.deleted ? [...decided, 'deleted'] : decided;
+}
+
+const draftOf = ({record, serverCopy}: Conflict, fields: string[]) =>
+    serverCopy ? {...serverCopy, ...pick(record, fields)} : record;
+
+/** What its author can do about a conflict, found by trying it on the server's copy. */
+export async function waysOut(store: Store, conflict: Conflict, actor: Actor) {
+    const {entity, record, was, fields, problems, serverCopy} = conflict;
+    const passes = (tried: string[]) =>
+        rehearseAs(store, actor, tx => tx.save(entity, draftOf(conflict, tried))).then(
+            () => true,
+            error => (error instanceof Refusal ? false : Promise.reject(error)),
+        );
+    const deciding = was ? decidingFields(entity, {...record, ...was}, record) : [];
+    const passesNow = (!was || (!!serverCopy && fields.length > 0 && deciding.length === 0)) && (await passes(fields));
+
+    // What only the deciding role may write, such as a score, came with the decision.
+    const cameWithIt = deciding.length > 0 ? Object.keys(entity.guarded ?? {}) : [];
+    const barred = [...deciding, ...cameWithIt, ...problems.map(({path}) => path.split('.')[0])];
+    let allowed: string[] = [];
+    for (const field of serverCopy && !passesNow ? fields : []) {
+        const group = fields.filter(other => groupOf(entity, field).includes(other));
+        const tried = [...new Set([...allowed, ...group])];
+        allowed = !group.some(member => barred.includes(member)) && (await passes(tried)) ? tried : allowed;
     }
+    return {passesNow, allowed};
 }
 
-/** The fields in which the refused copy differs and the role may still have its way. Empty if that is all or none. */
-export function allowedChanges(conflict: Conflict, role: Role): string[] {
-    const {entity, record, problems, serverCopy} = conflict;
-    if (!serverCopy) {
-        return [];
-    }
-    const refused = problems.map(({path}) => path.split('.')[0]);
-    const locked = [entity.steps?.field, 'deleted', ...refused, ...(entity.frozen?.(serverCopy) ?? [])];
-    const differing = differingFields(entity, record, serverCopy);
-    const allowed = differing.filter(field => !locked.includes(field) && mayChange(entity, role, field));
-    return allowed.length < differing.length && merge(conflict, allowed) ? allowed : [];
+/** Makes the change again on the server's copy, or only some of its `fields`, with every check that an edit gets. */
+export function sendAgain(store: Store, conflict: Conflict, actor: Actor, fields = conflict.fields, now = Date.now()) {
+    return resolve(store, conflict, (connection, current) => {
+        const {entity, record, was, serverCopy} = current;
+        const others = serverCopy ? editedFields(entity, {...record, ...was}, serverCopy) : [];
+        return writeOn(connection, actor, now, async tx => {
+            await tx.save(entity, draftOf(current, fields));
+            if (fields.some(field => others.includes(field))) {
+                tx.overrule();
+            }
+        });
+    });
 }
 
-/** Takes the server's copy, such as one that has been approved meanwhile, and makes the allowed changes on it. */
-export function keepAllowedChanges(store: Store, conflict: Conflict, role: Role, now = Date.now()): Promise<void> {
-    return resolve(store, conflict, async (connection, current) => {
-        const allowed = allowedChanges(current, role);
-        const merged = allowed.length > 0 && merge(current, allowed);
-        if (merged) {
-            const stamp = {updatedAt: now, updatedBy: current.record.updatedBy, seal: '', syncState: 'local' as const};
-            await putRecords(connection, current.entity, [{...merged, ...stamp}]);
+/** Puts a refused new record back on the device, so that it can be opened. Saving it sends it again. */
+export function reopen(store: Store, {entity, record}: Conflict): Promise<void> {
+    return store.transact(async connection => {
+        const reader = createReader(connection.run, () => null);
+        if ((await findRows(reader, entity, sql`id = ${record.id}`)).length === 0) {
+            await putRecords(connection, entity, [{...record, baseVersion: 0, syncState: 'conflict'}]);
         }
     });
+}
+
+/** New records that were refused for want of a parent get another turn, since the parent may have arrived. */
+export async function queueOrphans(store: Store): Promise<void> {
+    const isOrphan = sql`was IS NULL AND ${contains('problems', 'errors.missingParent')} ORDER BY rowid`;
+    for (const orphan of await findConflicts(
+        createReader(store.run, () => null),
+        isOrphan,
+    )) {
+        await store.transact(async connection => {
+            const {entity, record} = orphan;
+            await forget(connection, orphan);
+            const reader = createReader(connection.run, () => null);
+            if ((await findRows(reader, entity, sql`id = ${record.id} AND syncState = 'local'`)).length === 0) {
+                await putRecords(connection, entity, [{...record, syncState: 'local'}]);
+                await putRows(connection, SyncChange, [pendingFor(entity, record.id, null)]);
+            }
+        });
+    }
 }

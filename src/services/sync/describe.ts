@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import type {Entity} from '../../entities/core/entity';
 import {bareField, type Position} from '../../entities/core/fields';
-import {t, type TextKey} from '../../locales';
+import {describeProblem, t, type TextKey} from '../../locales';
 import * as areas from '../../locales/areas';
 import {formatDate, formatInstant, formatMoney, formatNumber, formatTime, joinDetails} from '../../locales/format';
 import type {Texts} from '../../locales/keys';
 import {recordNames} from '../../locales/recordNames';
+import type {Problem} from '../../rules/refusal';
 import {type Names, TITLE_FIELDS} from './recordNames';
 
 type Fields = Record<string, unknown>;
@@ -22,6 +23,12 @@ export const typeLabel = (type: string) => nameOf('types', type) ?? type;
 /** Null for the app's own bookkeeping, such as sort keys, which is not worth a line. */
 export const fieldLabel = (field: string) =>
     nameOf('fields', field) ?? nameOf('fields', field.replace(/(Ids?|Cents)$/, ''));
+
+/** A line for each, led by its field. */
+export const describeProblems = (problems: Problem[]) =>
+    problems
+        .map(one => [fieldLabel(one.path.split('.')[0]), describeProblem(one)].filter(Boolean).join(': '))
+        .join('\n');
 
 /** The screens already word each choice, in the group of texts that has keys for most of its options. */
 function choiceLabel(options: unknown[], choice: string): string {
@@ -105,6 +112,7 @@ export function describeChanges(entity: Entity, before: Fields, after: Fields, n
 
 /** "Visit · João Becker · 4 Jan 2027" */
 export function recordTitle(type: Entity['name'], record: Fields, names: Names): string {
-    const own = TITLE_FIELDS.map(field => record[field]).find(Boolean) as string | undefined;
+    const own =
+        (TITLE_FIELDS.map(field => record[field]).find(Boolean) as string | undefined) ?? names[record.id as string];
     return joinDetails(typeLabel(type), names[record.customerId as string], own && describeText(own, names));
 }

@@ -3,7 +3,7 @@ import {putRows} from '../database/put';
 import {sql} from '../database/sql';
 import type {Store} from '../database/store';
 import {type Link, newLink, savePosition} from './link';
-import {SyncLink} from './tables';
+import {SyncChange, SyncLink, SyncRefusal} from './tables';
 import {execute, tableOf} from './unsent';
 
 /** Ties a local organisation's database to the server on which it was just registered, and queues all that it holds. */
@@ -18,7 +18,9 @@ export async function beginFirstUpload(store: Store, address: string, userId: st
             );
             connection.touch(entity);
         }
-        await connection.run(`DELETE FROM "${SyncLink.name}"`);
+        for (const {name} of [SyncLink, SyncChange, SyncRefusal]) {
+            await connection.run(`DELETE FROM "${name}"`);
+        }
         await putRows(connection, SyncLink, [link]);
     });
     return link;

@@ -14,6 +14,8 @@ export interface Position {
     cursor: Cursor;
     /** When a pull last reached the end. */
     syncedAt: number | null;
+    /** What each side knew of record types and fields at that pull. */
+    shapes?: {app: string; server?: string};
 }
 
 /** Keyed by the database's own id, so that a new database never inherits an old one's place. */
@@ -38,6 +40,6 @@ export async function readPosition(link: Link): Promise<Position | null> {
 }
 
 /** Only after the page that it follows has been committed. Pulling a page twice is harmless. */
-export function savePosition(link: Link, cursor: Cursor, syncedAt: number | null): Promise<void> {
-    return positionOf(link).write({epoch: link.epoch, cursor, syncedAt});
+export function savePosition(link: Link, cursor: Cursor, syncedAt: number | null, shapes?: Position['shapes']) {
+    return positionOf(link).write({epoch: link.epoch, cursor, syncedAt, shapes});
 }

@@ -1,15 +1,14 @@
 import type {Entity} from '../../entities/core/entity';
 import {ENTITIES, entityNamed} from '../../entities/registry';
 import type {Cursor, PullReply} from '../../entities/sync/protocol';
-import {fillNewFields} from '../../entities/sync/records';
+import {fillUnknown, shapeOf} from '../../entities/sync/versions';
 import {purgeRecords, putRecords} from '../database/put';
 import {createReader} from '../database/reader';
 import {rawSql, scopeCondition, type Sql, sql} from '../database/sql';
 import type {Connection} from '../database/store';
-import {callFailure} from './api';
 import {readPosition, savePosition} from './link';
 import type {Run} from './run';
-import {inState, markUnsent, NOT_SYNCED, tableOf} from './unsent';
+import {inState, markConflicts, tableOf, wakeChanges} from './unsent';
 
 async function idsWhere(connection: Connection, entity: Entity, condition: Sql): Promise<string[]> {
     const reader = createReader(connection.run, () => null);
@@ -25,10 +24,12 @@ async function applyNotice(connection: Connection, userId: string, customerIds: 
             entity.scope === 'customer'
                 ? sql`${rawSql(entity.name === 'customer' ? 'id' : 'customerId')} IN ${customerIds}`
                 : rawSql(scopeCondition(entity, {userId, orgId: '', role: 'agent'}));
-        const lost = await idsWhere(connection, entity, sql`syncState = 'synced' AND NOT coalesce(${isReadable}, 0)`);
+        const lost = await idsWhere(
+            connection,
+            entity,
+            sql`syncState <> 'local' AND baseVersion > 0 AND NOT coalesce(${isReadable}, 0)`,
+        );
         await purgeRecords(connection, entity, lost);
-        // Sending a refused record again also replaces the server's copy that is kept beside it.
-        await markUnsent(connection, entity, inState('conflict'));
     }
 }
 
@@ -39,15 +40,16 @@ async function applyPage(connection: Connection, userId: string, {customerIds, r
     for (const [type, pulled] of Object.entries(records)) {
         const entity = entityNamed(type);
         if (!entity) {
-            throw callFailure('sync.errors.updateApp', 426);
+            continue;
         }
-        pulled.forEach(record => fillNewFields(entity, record));
+        pulled.forEach(record => fillUnknown(entity, record));
         // A pull never overwrites unsent work. The reply to its push brings the server's copy instead.
-        const unsent = new Set(await idsWhere(connection, entity, NOT_SYNCED));
+        const unsent = new Set(await idsWhere(connection, entity, inState('local')));
         const skipped = pulled.filter(({id}) => unsent.has(id)).map(({id}) => id);
         await putRecords(connection, entity, skipped.length > 0 ? pulled.filter(({id}) => !unsent.has(id)) : pulled);
+        await markConflicts(connection, entity);
         if (skipped.length > 0) {
-            await markUnsent(connection, entity, sql`id IN ${skipped}`);
+            await wakeChanges(connection, sql`recordId IN ${skipped}`);
         }
     }
 }
@@ -68,7 +70,11 @@ export async function pullChanges(run: Run, {pushedAfter, essentialsOnly}: PullO
         reply.catch(() => {});
         return reply;
     };
-    let next: Promise<PullReply> | null = ask(position?.cursor ?? null);
+    const app = shapeOf(ENTITIES);
+    let shapes = position?.shapes;
+    // An app that has been updated fetches what it had no place for.
+    const hasMissed = shapes && shapes.app !== shapes.server && shapes.app !== app;
+    let next: Promise<PullReply> | null = ask(hasMissed ? null : position?.cursor ?? null);
     let done = 0;
     while (next) {
         const page: PullReply = await next;
@@ -79,7 +85,11 @@ export async function pullChanges(run: Run, {pushedAfter, essentialsOnly}: PullO
             await store.transact(connection => applyPage(connection, link.userId, page));
             run.onProgress?.({step: 'receiving', done: (done += count), total: null});
         }
-        await savePosition(link, page.cursor, page.more ? position?.syncedAt ?? null : run.now());
+        if (page.shape !== shapes?.server) {
+            await store.transact(connection => wakeChanges(connection));
+        }
+        shapes = {app, server: page.shape};
+        await savePosition(link, page.cursor, page.more ? position?.syncedAt ?? null : run.now(), shapes);
     }
     return done;
 }

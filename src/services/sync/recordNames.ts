@@ -1,8 +1,7 @@
 import {ENTITIES} from '../../entities/registry';
+import {UUIDS} from '../../lib/ids';
 import {db, joinSql, rawSql, sql} from '../database';
 import {tableOf} from './unsent';
-
-const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** The fields by which people know a record, the best first. */
 export const TITLE_FIELDS = ['name', 'title', 'text', 'season', 'date'];
@@ -11,7 +10,7 @@ export type Names = Record<string, string | undefined>;
 
 /** What to call each record that the values refer to, at any depth, as far as this device holds them. */
 export async function namesIn(values: unknown): Promise<Names> {
-    const ids = [...new Set(JSON.stringify(values).match(UUID))];
+    const ids = [...new Set(JSON.stringify(values).match(UUIDS))];
     const lookups = ENTITIES.flatMap(entity => {
         const field = TITLE_FIELDS.find(name => name in entity.fields);
         return field ? sql`SELECT id, "${rawSql(field)}" AS name FROM ${tableOf(entity)} WHERE id IN ${ids}` : [];

@@ -1,25 +1,26 @@
-import type {Entity} from '../../entities/core/entity';
-import {ENTITIES, entityNamed} from '../../entities/registry';
+import {ENTITIES} from '../../entities/registry';
 import {epochOf, type Restore} from '../../entities/sync/protocol';
 import {putRows} from '../database/put';
-import {createReader} from '../database/reader';
-import {contains, joinSql, sql} from '../database/sql';
+import {joinSql, sql} from '../database/sql';
 import {CallFailure} from './api';
+import {queueOrphans} from './conflicts';
 import {saveLink} from './link';
 import {pullChanges} from './pullChanges';
 import {pushChanges, send} from './pushChanges';
 import type {Run} from './run';
-import {SyncLink, SyncRefusal, SyncUpload} from './tables';
-import {inState, markUnsent} from './unsent';
+import {SyncLink, SyncUpload} from './tables';
+import {queueCopies} from './unsent';
 import {uploadFiles} from './uploadFiles';
 
 /** Queues every copy that the server lost. The new epoch also makes the next pull start over. */
 async function offerWhatWasLost(run: Run, {gaps, missingFiles}: Restore): Promise<void> {
     const link = {...run.link, epoch: epochOf(gaps)};
-    const inGaps = gaps.map(({from, to}) => sql`(baseVersion > ${from} AND baseVersion < ${to} AND seal <> '')`);
+    const inGaps = gaps.map(
+        ({from, to}) => sql`(baseVersion > ${from} AND baseVersion < ${to} AND (seal <> '' OR syncState = 'local'))`,
+    );
     await run.store.transact(async connection => {
         for (const entity of ENTITIES) {
-            await markUnsent(connection, entity, joinSql([sql`syncState = 'conflict'`, ...inGaps], ' OR '));
+            await queueCopies(connection, entity, joinSql([sql`0`, ...inGaps], ' OR '));
         }
         await putRows(
             connection,
@@ -43,20 +44,6 @@ async function acrossRestores(run: Run, work: () => Promise<unknown>): Promise<v
     }
 }
 
-/** Records refused for want of a parent get another turn, since the parent may have arrived. */
-async function queueOrphans({store}: Run): Promise<void> {
-    const orphans = await createReader(store.run, () => null).rows<{type: string}>(
-        sql`SELECT DISTINCT type FROM ${SyncRefusal} WHERE ${contains('problems', 'errors.missingParent')}`,
-    );
-    for (const {type} of orphans) {
-        const ids = sql`SELECT id FROM ${SyncRefusal} WHERE ${contains('problems', 'errors.missingParent')}`;
-        const entity = entityNamed(type) as Entity;
-        await store.transact(connection =>
-            markUnsent(connection, entity, sql`${inState('conflict')} AND id IN (${ids})`),
-        );
-    }
-}
-
 async function exchange(run: Run): Promise<void> {
     const pushedAfter = await pushChanges(run);
     // The founder's device holds everything that it has uploaded, in this run or an earlier one.
@@ -67,9 +54,9 @@ async function exchange(run: Run): Promise<void> {
         await saveLink(run.store, run.link);
     }
     if (pulled > 0 || pushedAfter !== undefined) {
-        await queueOrphans(run);
+        await queueOrphans(run.store);
     }
-    // A pull queues a refused record again when the server's copy has changed.
+    // Orphans, edits made meanwhile, and what had waited for a newer server.
     for (let later = await pushChanges(run); later !== undefined; later = await pushChanges(run)) {
         await pullChanges(run, {pushedAfter: later});
     }

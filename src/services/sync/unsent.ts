@@ -3,7 +3,7 @@ import {PARENTS_FIRST} from '../../entities/sync/records';
 import type {Reader} from '../database/reader';
 import {joinSql, rawSql, render, type Sql, sql} from '../database/sql';
 import type {Connection} from '../database/store';
-import {SyncUpload} from './tables';
+import {SyncChange, SyncRefusal, SyncUpload} from './tables';
 
 /** The whole table: deleted rows, and rows that have left the user's scope, may be unsent too. */
 export const tableOf = (entity: Entity) => rawSql(`"${entity.name}"`);
@@ -32,9 +32,10 @@ export interface Unsynced {
 
 export async function countUnsynced(reader: Reader): Promise<Unsynced> {
     const files = await reader.total(sql`SELECT count(*) FROM ${SyncUpload}`);
-    const records = totalOf(await countEach(reader, NOT_SYNCED));
-    const conflicts = records > 0 ? totalOf(await countEach(reader, inState('conflict'))) : 0;
-    return {total: records + files, files, conflicts};
+    const conflicts = await reader.total(sql`SELECT count(*) FROM ${SyncRefusal}`);
+    const isUnsent = sql`${inState('local')} AND id NOT IN (SELECT id FROM ${SyncRefusal})`;
+    const records = totalOf(await countEach(reader, conflicts > 0 ? isUnsent : NOT_SYNCED));
+    return {total: records + conflicts + files, files, conflicts};
 }
 
 export function findRows(reader: Reader, entity: Entity, condition: Sql): Promise<AnyRecord[]> {
@@ -46,8 +47,30 @@ export async function execute(connection: Connection, statement: Sql): Promise<v
     await connection.run(text, params);
 }
 
-/** Queues rows as they are, without making an edit of them. */
-export async function markUnsent(connection: Connection, entity: Entity, condition: Sql): Promise<void> {
-    await execute(connection, sql`UPDATE ${tableOf(entity)} SET syncState = 'local' WHERE ${condition}`);
+/** Queues rows whole and as they are, without making an edit of them. */
+export async function queueCopies(connection: Connection, entity: Entity, condition: Sql): Promise<void> {
+    await execute(
+        connection,
+        sql`INSERT INTO ${SyncChange} (id, kind, type, recordId, overrules, isSent)
+            SELECT lower(hex(randomblob(16))), 'copy', ${entity.name}, id, 0, 1 FROM ${tableOf(entity)}
+            WHERE ${condition}`,
+    );
+    const isUnmarked = sql`(${condition}) AND +syncState <> 'local'`;
+    await execute(connection, sql`UPDATE ${tableOf(entity)} SET syncState = 'local' WHERE ${isUnmarked}`);
     connection.touch(entity);
+}
+
+/** Marks the records that have a conflict, after the server's copies of them were stored. */
+export async function markConflicts(connection: Connection, entity: Entity): Promise<void> {
+    const ids = sql`SELECT id FROM ${SyncRefusal} WHERE type = ${entity.name}`;
+    await execute(
+        connection,
+        sql`UPDATE ${tableOf(entity)} SET syncState = 'conflict' WHERE id IN (${ids}) AND syncState = 'synced'`,
+    );
+    connection.touch(entity);
+}
+
+/** Lets changes that wait for a newer server be sent again. */
+export function wakeChanges(connection: Connection, condition: Sql = sql`1`): Promise<void> {
+    return execute(connection, sql`UPDATE ${SyncChange} SET kind = 'edit' WHERE kind = 'waiting' AND ${condition}`);
 }
