@@ -15,6 +15,7 @@ import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/
 import {useNavigator} from '../../navigation/context';
 import {tripTotals} from '../../rules/trade/trips';
 import {updateRecord} from '../../services/database';
+import {stopTrip} from '../../services/trips/track';
 import {decideTrip, readTrip} from '../../services/trips/trips';
 import {Expenses} from './Expenses';
 import {Track} from './Track';
@@ -29,7 +30,7 @@ function StopSheet({id, onClose}: {id: string; onClose(): void}) {
             draftKey={`stopTrip/${id}`}
             title={t('trips.stop')}
             saveLabel={t('trips.stop')}
-            save={({endOdo}) => updateRecord(Trip, id, {endOdo, status: 'closed'})}
+            save={({endOdo}) => stopTrip(id, endOdo)}
             onClose={onClose}
             figure={trip =>
                 (trip.endOdo ?? -1) >= trip.startOdo && (

@@ -2,7 +2,9 @@ import {report} from '../../components/overlays/feedback';
 import {type Fix, watchLocation} from '../../device/location';
 import {Trip} from '../../entities/Trip';
 import type {Session} from '../../services/session';
-import {extendTrack, myOpenTrip} from '../../services/trips/trips';
+import {refreshReads} from '../../hooks/useRead';
+import {extendTrack} from '../../services/trips/track';
+import {myOpenTrip} from '../../services/trips/trips';
 
 /** A fix from a distant mast would draw a road that was never taken. */
 const WORST_ACCURACY_M = 200;
@@ -15,7 +17,7 @@ export function recordOpenTrip({store, isDemo}: Session): () => void {
     function follow(tripId: string | undefined) {
         const keep = (fix: Fix) => {
             if (tripId && fix.position && (fix.position.accuracyM ?? 0) <= WORST_ACCURACY_M) {
-                extendTrack(tripId, [fix.position.lng, fix.position.lat, fix.time]).catch(report);
+                extendTrack(tripId, [fix.position.lng, fix.position.lat, fix.time]).then(refreshReads, report);
             }
         };
         if (tripId !== watching?.tripId) {

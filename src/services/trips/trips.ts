@@ -5,12 +5,12 @@ import {awaitsRate, expenseFields, Trip} from '../../entities/Trip';
 import {User} from '../../entities/User';
 import {multiplyCents} from '../../rules/money';
 import {refuse} from '../../rules/refusal';
-import {isWorthKeeping, MAX_TRACK_POINTS, type TrackPoint} from '../../rules/trade/trips';
 import {allOf, db, type Page, paged, type Reader, sql, write} from '../database';
 import {currentSession} from '../session';
 import {today} from '../session/clock';
 import {tripDoubts} from '../trade/doubts';
 import {lookupThrough} from '../trade/lookup';
+import {wholeTrack} from './track';
 
 export type TripRow = Omit<Trip, 'track' | 'expenses'> & {agentName: string};
 
@@ -39,7 +39,7 @@ export async function readTrip(id: string) {
     const trip = await db.get(Trip, id);
     return (
         trip && {
-            trip: withRate(trip),
+            trip: withRate({...trip, track: await wholeTrack(trip)}),
             agent: await db.get(User, trip.agentId),
             decider: await db.get(User, trip.decidedBy),
             needsAnother: await needsAnotherDecider(trip.agentId, currentSession().user.id, lookupThrough(db)),
@@ -83,16 +83,6 @@ export async function saveExpense(tripId: string, draft: unknown): Promise<Trip>
 
 export function removeExpense(tripId: string, expenseId: string): Promise<Trip> {
     return changeExpenses(tripId, expenses => expenses.filter(({id}) => id !== expenseId));
-}
-
-/** Stores each point as it comes, so that the track survives the app being closed. */
-export function extendTrack(tripId: string, point: TrackPoint): Promise<void> {
-    return write(async transaction => {
-        const {status, track} = await transaction.require(Trip, tripId);
-        if (status === 'open' && track.length < MAX_TRACK_POINTS && isWorthKeeping(track[track.length - 1], point)) {
-            await transaction.update(Trip, tripId, {track: [...track, point]});
-        }
-    });
 }
 
 export function decideTrip(id: string, status: 'approved' | 'rejected', reason = ''): Promise<Trip> {
