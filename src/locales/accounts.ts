@@ -37,10 +37,34 @@ export const accounts = {
     code: ['Code', 'Código'],
     recoveryTitle: ['Your recovery code', 'Seu código de recuperação'],
     recoveryHint: [
-        'Write it down and keep it away from this device. It is the only way back in if you forget your password, and it is shown only now.',
-        'Anote e guarde longe deste aparelho. É a única forma de entrar se você esquecer a senha, e só aparece agora.',
+        'Write it down and keep it away from this device. It lets you back in if you forget your password, with sync on too, and is not shown again.',
+        'Anote e guarde longe deste aparelho. Ele permite entrar se você esquecer a senha, mesmo com a sincronização ativa, e não será mostrado de novo.',
     ],
     recoveryKept: ['I have written it down', 'Já anotei'],
+    recoveryCode: ['Recovery code', 'Código de recuperação'],
+    recoveryUnwritten: ['Write down your recovery code', 'Anote seu código de recuperação'],
+    recoveryMissing: ['You have no recovery code', 'Você não tem código de recuperação'],
+    recoveryUse: ['It lets you back in if you forget your password.', 'Ele permite entrar se você esquecer a senha.'],
+    newRecoveryCode: ['Get a new code', 'Gerar novo código'],
+    newRecoveryHint: [
+        'A recovery code lets you back in if you forget your password. A new one cancels the one before.',
+        'O código de recuperação permite entrar se você esquecer a senha. Um novo código cancela o anterior.',
+    ],
+    changePassword: ['Change password', 'Alterar senha'],
+    changePasswordHint: [
+        'This needs a connection. Your other devices will ask for the new password.',
+        'É preciso ter conexão. Seus outros aparelhos vão pedir a nova senha.',
+    ],
+    currentPassword: ['Current password', 'Senha atual'],
+    passwordChanged: ['Password changed', 'Senha alterada'],
+    wrongOffline: [
+        'Wrong password. If you have set a new one elsewhere, this device needs a connection to check it.',
+        'Senha incorreta. Se você criou uma nova em outro lugar, este aparelho precisa de conexão para conferi-la.',
+    ],
+    onlyHere: [
+        'What you typed fits an organisation kept only on this device, which does not sync. To open that one, clear the address.',
+        'O que você digitou vale para uma organização que fica só neste aparelho, sem sincronizar. Para abri-la, apague o endereço.',
+    ],
     wrongCredentials: ['Wrong e-mail or password.', 'E-mail ou senha incorretos.'],
     wrongCode: ['This code is wrong, used or expired.', 'Código incorreto, já usado ou vencido.'],
     deactivated: [

@@ -10,6 +10,11 @@ export const settings = {
         'Duas letras. Com BR, CPF e CNPJ são validados.',
     ],
     currency: ['Currency code', 'Código da moeda'],
+    unknownCountry: ['No country has this code. Try BR, PY or AR.', 'Nenhum país tem este código. Tente BR, PY ou AR.'],
+    unknownCurrency: [
+        'No currency has this code. Try BRL, PYG or USD.',
+        'Nenhuma moeda tem este código. Tente BRL, PYG ou USD.',
+    ],
     currencyHint: [
         'Three letters, such as BRL. Amounts are not converted.',
         'Três letras, como BRL. Os valores não são convertidos.',

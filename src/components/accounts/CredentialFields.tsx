@@ -15,11 +15,21 @@ export function EmailField() {
     );
 }
 
-export function PasswordField({label, isNew, hint}: {label?: string; isNew?: boolean; hint?: string}) {
+export function PasswordField({
+    name = 'password',
+    label,
+    isNew,
+    hint,
+}: {
+    name?: string;
+    label?: string;
+    isNew?: boolean;
+    hint?: string;
+}) {
     const [isShown, setIsShown] = useState(false);
     return (
         <TextField
-            name="password"
+            name={name}
             label={label ?? t('accounts.password')}
             hint={hint ?? (isNew ? t('accounts.passwordHint') : undefined)}
             secureTextEntry={!isShown}

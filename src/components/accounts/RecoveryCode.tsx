@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {t} from '../../locales';
+import {noteCodeWrittenDown} from '../../services/accounts/credentials';
 import {type Admission, enterAs} from '../../services/accounts/signIn';
 import {Banner} from '../detail/Banner';
 import {Buttons} from '../controls/Buttons';
@@ -15,14 +16,23 @@ export function CodeText({children}: {children: string}) {
     );
 }
 
-/** The screen that shows a recovery code once, and then signs its owner in. */
-export function RecoveryCode({account, recoveryCode}: Admission) {
+/** The screen that shows a recovery code. Once it is written down, it signs its owner in unless told otherwise. */
+export function RecoveryCode({
+    account,
+    recoveryCode,
+    onKept = () => enterAs(account),
+}: Admission & {onKept?(): unknown}) {
     return (
         <Screen title={t('accounts.recoveryTitle')}>
             <Section>
                 <CodeText>{recoveryCode ?? ''}</CodeText>
                 <Banner tone="warning">{t('accounts.recoveryHint')}</Banner>
-                <Buttons centred actions={[{label: t('accounts.recoveryKept'), onPress: () => enterAs(account)}]} />
+                <Buttons
+                    centred
+                    actions={[
+                        {label: t('accounts.recoveryKept'), onPress: () => noteCodeWrittenDown(account).then(onKept)},
+                    ]}
+                />
             </Section>
         </Screen>
     );

@@ -10,6 +10,7 @@ import {Section} from '../../components/detail/Section';
 import {t} from '../../locales';
 import {mailCode, suggestedAddress} from '../../services/accounts/server';
 import {type Admission, enterAs, resetPassword} from '../../services/accounts/signIn';
+import {Joining} from './Joining';
 
 export default function Reset() {
     const [admission, setAdmission] = useState<Admission>();
@@ -52,6 +53,7 @@ export default function Reset() {
                         />
                         <PasswordField isNew label={t('accounts.newPassword')} />
                     </Section>
+                    <Joining />
                 </>
             )}
         </Form>

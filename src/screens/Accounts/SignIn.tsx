@@ -7,6 +7,7 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {suggestedAddress} from '../../services/accounts/server';
 import {signIn} from '../../services/accounts/signIn';
+import {Joining} from './Joining';
 
 export default function SignIn() {
     const {go} = useNavigator();
@@ -25,6 +26,7 @@ export default function SignIn() {
                 <PasswordField />
                 <ActionButton mode="text" label={t('accounts.forgotPassword')} onPress={() => go('Accounts/Reset')} />
             </Section>
+            <Joining />
         </Form>
     );
 }

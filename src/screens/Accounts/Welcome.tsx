@@ -1,5 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {Banner} from '../../components/detail/Banner';
 import {ActionButton} from '../../components/controls/Buttons';
 import {Hint} from '../../components/text/Hint';
 import {LanguageChips} from '../../components/settings/LanguageChips';
@@ -7,12 +9,14 @@ import {Text} from '../../components/text/Text';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {openDemo} from '../../services/accounts/demo';
+import {closedState} from '../../services/accounts/signIn';
 import {layout} from '../../styles/layout';
 import {FieldsPicture} from './FieldsPicture';
 
 export default function Welcome() {
     const {go} = useNavigator();
     const {top, bottom} = useSafeAreaInsets();
+    const {wasDeactivated} = useStore(closedState);
     return (
         <ScrollView contentContainerStyle={[styles.page, {paddingTop: top + 20, paddingBottom: bottom + 20}]}>
             <View style={styles.picture}>
@@ -22,6 +26,9 @@ export default function Welcome() {
                 {t('common.appName')}
             </Text>
             <Hint style={styles.tagline}>{t('accounts.tagline')}</Hint>
+            {wasDeactivated && (
+                <Banner tone="bad">{`${t('accounts.deactivated')} ${t('accounts.signOutHint')}`}</Banner>
+            )}
             <ActionButton mode="contained" label={t('accounts.signIn')} onPress={() => go('Accounts/SignIn')} />
             <ActionButton label={t('accounts.createOrganization')} onPress={() => go('Accounts/Register')} />
             <ActionButton label={t('accounts.openDemo')} onPress={() => openDemo()} />

@@ -6,7 +6,7 @@ import {Form} from '../../components/form';
 import {Hint} from '../../components/text/Hint';
 import {useLongWork} from '../../components/overlays/LongWork';
 import {Section} from '../../components/detail/Section';
-import type {User} from '../../entities/User';
+import {type User, WITHHELD_DOMAIN} from '../../entities/User';
 import type {Backup} from '../../factories/backup/backupFile';
 import {t} from '../../locales';
 import type {Admission} from '../../services/accounts/signIn';
@@ -26,7 +26,10 @@ export function SetUpForm({backup, administrator}: {backup: Backup; administrato
                 saveLabel={t('backup.restore')}
                 submitOnEnter
                 draftKey={null}
-                load={() => ({email: administrator.email, password: ''})}
+                load={() => ({
+                    email: administrator.email.endsWith(WITHHELD_DOMAIN) ? '' : administrator.email,
+                    password: '',
+                })}
                 save={async values =>
                     (await run(t('backup.restoring'), onProgress => setUpFromBackup(backup, values, onProgress))) ??
                     false

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {name} from '../../entities/core/fields';
 import {parse} from '../../entities/core/parse';
 import {Organization} from '../../entities/Organization';
+import {ENTITIES} from '../../entities/registry';
 import {emailAddress, newPassword, User} from '../../entities/User';
 import {newId} from '../../lib/ids';
 import {refuse} from '../../rules/refusal';
@@ -31,6 +32,12 @@ export async function createOrganization(input: z.input<typeof registration>): P
             await transaction.save(User, {id: actor.userId, name: given.name, email: given.email, role: 'admin'});
             await addStarterCatalogue(transaction);
             await addStarterProjectTables(transaction);
+        });
+        // Nobody typed these, so they are not unsynced work. The first upload sends everything anyway.
+        await store.transact(async ({run}) => {
+            for (const entity of ENTITIES) {
+                await run(`UPDATE "${entity.name}" SET syncState = 'synced'`);
+            }
         });
     } finally {
         await store.close();

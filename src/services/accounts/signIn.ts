@@ -1,93 +1,122 @@
 import {z} from 'zod';
+import {createStore} from 'zustand/vanilla';
 import {parse} from '../../entities/core/parse';
-import {emailAddress, newPassword, User} from '../../entities/User';
-import {refuse} from '../../rules/refusal';
+import {plainCode, resetRequest, signInRequest} from '../../entities/sync/access';
+import {User} from '../../entities/User';
+import {Refusal, refuse} from '../../rules/refusal';
 import {parseServerAddress} from '../../rules/input/serverAddress';
 import {createReader} from '../database/reader';
 import {openStore} from '../database/store';
 import {restoreLanguage} from '../settings/language';
-import {beginSession, endSession} from '../session';
-import {type Account, accountWithEmail, lastSignedIn, saveAccount} from './directory';
-import {hashSecret, matchesSecret, newCode, plainCode} from './secretHash';
-import {joinServer} from './server';
+import {beginSession, endSession, sessionState} from '../session';
+import {CallFailure, failedWith} from '../sync/api';
+import {syncStatus} from '../sync/scheduler';
+import {type Admission, giveRecoveryCode} from './credentials';
+import {type AccountKey, accountWithEmail, findAccount, lastSignedIn, saveAccount} from './directory';
+import {hashSecret, matchesSecret} from './secretHash';
+import {resetAtServer, signInAtServer} from './server';
 
-const address = z.string().nullish();
-const credentials = z.object({email: emailAddress(), password: z.string().min(1), address});
-const reset = z.object({email: emailAddress(), code: z.string().trim().min(1), password: newPassword(), address});
+export type {Admission};
+
+const address = z.string().trim().nullish();
+const credentials = signInRequest.omit({userId: true}).extend({address});
+const reset = resetRequest.extend({address});
+
+/** Whether the last session ended because its user was deactivated. Welcome says so. */
+export const closedState = createStore(() => ({wasDeactivated: false}));
+
+let stopFollowing: (() => void)[] = [];
+
+/** Keeps the account in step with the user's e-mail, and closes the app to them once they are deactivated. */
+function followUser(key: AccountKey): (() => void)[] {
+    async function close(isClosed: boolean): Promise<void> {
+        closedState.setState({wasDeactivated: true});
+        await Promise.all([saveAccount({...key, isClosed}), signOut()]);
+    }
+    return [
+        syncStatus.subscribe(({error}) => failedWith(error, 'accounts.deactivated') && close(true)),
+        sessionState.subscribe(async ({session}, before) => {
+            if (session?.store.name === key.storeName && session.user.id === key.userId) {
+                const {email, active} = session.user;
+                await (email !== before.session?.user.email && saveAccount({...key, email}));
+                await (!active && !(await findAccount(key))?.address && close(false));
+            }
+        }),
+    ];
+}
+
+function leave(): Promise<void> {
+    stopFollowing.forEach(stop => stop());
+    return endSession();
+}
 
 /** Opens an account's database as its user, and remembers that for the next start. */
-export async function enterAs({userId, storeName}: Pick<Account, 'userId' | 'storeName'>): Promise<void> {
-    await endSession();
-    const store = await openStore(storeName);
-    if (!(await createReader(store.run, () => null).get(User, userId))?.active) {
+export async function enterAs({userId, storeName}: AccountKey): Promise<void> {
+    await leave();
+    const key = {userId, storeName};
+    const [store, account] = await Promise.all([openStore(storeName), findAccount(key)]);
+    const isLocal = !account?.address;
+    // With sync on, the server's word counts: the record here cannot hear of a reactivation.
+    if (isLocal ? !(await createReader(store.run, () => null).get(User, userId))?.active : account?.isClosed) {
         await Promise.all([store.close(), lastSignedIn.clear()]);
         refuse('accounts.deactivated');
     }
     // A full disk must not lock anyone out of their data, least of all out of backing it up.
-    await Promise.all([restoreLanguage(userId), lastSignedIn.write({userId, storeName}).catch(() => {})]);
+    await Promise.all([restoreLanguage(userId), lastSignedIn.write(key).catch(() => {})]);
     await beginSession(store, userId);
-}
-
-/** Someone who has signed in on this device before needs no call. Anyone else is asked about at the server, if one is given. */
-export async function signIn(input: z.input<typeof credentials>): Promise<void> {
-    const {email, password, address: typed} = parse(credentials, input);
-    const server = typed?.trim() ? parseServerAddress(typed) : null;
-    for (const place of new Set([server, null])) {
-        const account = await accountWithEmail(email, place);
-        if (account && (await matchesSecret(password, account.password))) {
-            return enterAs(account);
-        }
-    }
-    if (!server) {
-        refuse(typed === '' ? 'errors.required' : 'accounts.wrongCredentials', typed === '' ? 'address' : 'password');
-    }
-    await enterAs(await joinServer(server, {email, password}, api => api.signIn({email, password})));
+    closedState.setState({wasDeactivated: false});
+    stopFollowing = followUser(key);
 }
 
 /** The data stays on the device, unsent work included. */
 export async function signOut(): Promise<void> {
     await lastSignedIn.clear();
-    await endSession();
+    await leave();
 }
 
-/** An account that is ready to enter, and a recovery code to show first if it was given one. */
-export interface Admission {
-    account: Account;
-    recoveryCode: string | null;
+/** With an address, a local organisation is never opened in the server's place: work done there would reach nobody. */
+async function atServer<Result>(call: Promise<Result>, fitsHere: () => Promise<boolean>): Promise<Result> {
+    return call.catch(async error => {
+        throw error instanceof CallFailure && (await fitsHere())
+            ? new Refusal([...error.problems, {path: 'address', key: 'accounts.onlyHere'}])
+            : error;
+    });
+}
+
+export async function signIn(input: z.input<typeof credentials>): Promise<void> {
+    const {address: typed, ...given} = parse(credentials, input);
+    const local = await accountWithEmail(given.email);
+    const fitsHere = () => matchesSecret(given.password, local?.password);
+    if (typed) {
+        return enterAs(await atServer(signInAtServer(parseServerAddress(typed), given), fitsHere));
+    }
+    if (!local && typed === '') {
+        refuse('errors.required', 'address');
+    }
+    return local && (await fitsHere()) ? enterAs(local) : refuse('accounts.wrongCredentials', 'password');
 }
 
 /** Lets the administrator of a local organisation in on this device, with a recovery code as nobody can issue one. */
-export async function admitAdministrator(
-    storeName: string,
-    user: Pick<User, 'id' | 'email'>,
-    password: string,
-): Promise<Admission> {
-    const recoveryCode = newCode();
-    const [passwordHash, codeHash] = await Promise.all([hashSecret(password), hashSecret(plainCode(recoveryCode))]);
-    const account = await saveAccount({
-        userId: user.id,
-        email: user.email,
-        storeName,
-        password: passwordHash,
-        code: {...codeHash, expiresAt: null},
-    });
-    return {account, recoveryCode};
+export async function admitAdministrator(storeName: string, user: Pick<User, 'id' | 'email'>, password: string) {
+    return giveRecoveryCode(
+        await saveAccount({userId: user.id, email: user.email, storeName, password: await hashSecret(password)}),
+    );
 }
 
 export async function resetPassword(input: z.input<typeof reset>): Promise<Admission> {
-    const {email, code, password, address: typed} = parse(reset, input);
-    const account = await accountWithEmail(email);
-    const isExpired = (account?.code?.expiresAt ?? Infinity) < Date.now();
-    if (!account || isExpired || !(await matchesSecret(plainCode(code), account.code))) {
-        const server = typed?.trim() ? parseServerAddress(typed) : refuse('accounts.wrongCode', 'code');
-        const joined = await joinServer(server, {email, password}, api => api.resetPassword({email, code, password}));
-        return {account: joined, recoveryCode: null};
+    const {address: typed, ...given} = parse(reset, input);
+    const local = await accountWithEmail(given.email);
+    const code = plainCode(given.code);
+    const [isOneTime, isRecovery] = await Promise.all([
+        (local?.code?.expiresAt ?? 0) > Date.now() && matchesSecret(code, local?.code),
+        local?.recovery !== 'onServer' && matchesSecret(code, local?.recovery),
+    ]);
+    if (typed) {
+        return atServer(resetAtServer(parseServerAddress(typed), given), async () => isOneTime || isRecovery);
     }
-    if (account.code?.expiresAt === null) {
-        return admitAdministrator(account.storeName, {id: account.userId, email}, password);
+    if (!local || !(isOneTime || isRecovery)) {
+        refuse('accounts.wrongCode', 'code');
     }
-    return {
-        account: await saveAccount({...account, password: await hashSecret(password), code: null}),
-        recoveryCode: null,
-    };
+    const account = await saveAccount({...local, password: await hashSecret(given.password), code: null});
+    return isRecovery ? giveRecoveryCode(account) : {account, recoveryCode: null};
 }

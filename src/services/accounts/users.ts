@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {DraftOf} from '../../entities/core/entity';
 import {parse} from '../../entities/core/parse';
+import {plainCode} from '../../entities/sync/access';
 import {CODE_LIFETIME_HOURS, emailAddress, newPassword, User} from '../../entities/User';
 import {forbid, refuse} from '../../rules/refusal';
 import {actsAs, type Role} from '../../rules/roles';
@@ -9,7 +10,7 @@ import {currentSession} from '../session';
 import {readLink} from '../sync/link';
 import {apiOf, syncNow} from '../sync/scheduler';
 import {accountWithEmail, saveAccount} from './directory';
-import {hashSecret, newCode, plainCode} from './secretHash';
+import {hashSecret, newCode} from './secretHash';
 
 const access = z.object({email: emailAddress(), password: newPassword().nullable()});
 

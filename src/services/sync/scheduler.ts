@@ -8,7 +8,7 @@ import {fileFetcherOf} from './downloadFiles';
 import {type Link, readLink, readPosition} from './link';
 import type {Progress, Run} from './run';
 import {syncOnce} from './syncOnce';
-import {readToken} from './token';
+import {hasExpired, readToken} from './token';
 
 const AFTER_CHANGE_MS = 1000;
 const WHILE_OPEN_MS = 60_000;
@@ -37,7 +37,7 @@ export function retryDelay(failures: number, random = Math.random()): number {
 }
 
 export async function apiOf(link: Link, signal?: AbortSignal): Promise<Api> {
-    const token = await readToken(link, Date.now());
+    const token = await readToken(link);
     if (!token) {
         throw callFailure('sync.errors.signInAgain', 401);
     }
@@ -78,7 +78,8 @@ function keepInSync(store: Store, firstLink: Link) {
             schedule(WHILE_OPEN_MS);
         } catch (error) {
             failures++;
-            const phase = hasStatus(error, 401) ? 'signInNeeded' : isOnline ? 'failed' : 'offline';
+            const isSignedOut = hasStatus(error, 401) || (hasStatus(error, 0) && (await hasExpired(link, Date.now())));
+            const phase = isSignedOut ? 'signInNeeded' : isOnline ? 'failed' : 'offline';
             show({phase, progress: null, error});
             clearTimeout(timer);
             if (phase === 'failed') {

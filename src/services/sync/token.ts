@@ -5,11 +5,14 @@ import {DAY_MS} from '../../rules/dates';
 
 const keyOf = ({deviceId}: Link) => `sync.token.${deviceId}`;
 
-/** Null if there is none or it has expired, which saves a call. The server checks it again. */
-export async function readToken(link: Link, now: number): Promise<string | null> {
-    const token = await secrets.getItem(keyOf(link));
-    // A day's slack, so that a wrong clock does not shut out a good token.
-    return token && (jwtDecode(token).exp ?? Infinity) * 1000 + DAY_MS > now ? token : null;
+export function readToken(link: Link): Promise<string | null> {
+    return secrets.getItem(keyOf(link));
+}
+
+/** Only to choose what to show while the server cannot be asked. It allows for a clock that is a day out. */
+export async function hasExpired(link: Link, now: number): Promise<boolean> {
+    const token = await readToken(link);
+    return !token || (jwtDecode(token).exp ?? Infinity) * 1000 + DAY_MS < now;
 }
 
 export function saveToken(link: Link, token: string): Promise<void> {
