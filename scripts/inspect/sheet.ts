@@ -1,7 +1,6 @@
 import {Organization, User} from '../../src/entities';
 import type {Columns} from '../../src/factories/sheets/column';
 import type {SheetRow} from '../../src/factories/sheets/readTable';
-import {t} from '../../src/locales';
 import type {FileSource} from '../../src/rules/files';
 import {storeSample} from '../../src/sample';
 import {emptySample} from '../../src/sample/sample';
@@ -10,6 +9,7 @@ import {openStore} from '../../src/services/database/store';
 import {addStarterCatalogue} from '../../src/services/harvest/starterCatalogue';
 import type {Importer} from '../../src/services/importing/importer';
 import {openSheets, previewImport} from '../../src/services/importing/runImport';
+import {nameOfRow, notesOf} from '../../src/services/importing/wording';
 import {beginSession} from '../../src/services/session';
 
 /** A new organisation in a scratch database, with its administrator signed in. */
@@ -34,15 +34,10 @@ export async function inspectSheet<C extends Columns>(
     if (unusable) {
         throw unusable;
     }
-    const guesses = readings
-        .filter(reading => reading.guessed)
-        .map(({title, why, options, chosen}) =>
-            [`${title}:`, why, options.find(({value}) => value === chosen)?.label].filter(Boolean).join(' '),
-        );
-    const notes = [...(opened.notes ?? []), ...guesses, ...mentions];
+    const notes = notesOf(opened, {readings, mentions});
     return {
         rows: rows.map(show),
-        problems: problems.map(({line, message}) => ({where: t('sheets.row', {row: String(line)}), message})),
+        problems: problems.map(({line, message}) => ({where: nameOfRow(importer, line), message})),
         ...(notes.length > 0 && {notes}),
     };
 }

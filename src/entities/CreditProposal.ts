@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Instant} from '../rules/dates';
 import {FIELD_STAFF} from '../rules/roles';
 import {creditEndsAt} from '../rules/trade/credit';
 import {defineEntity, type RecordOf} from './core/entity';
@@ -81,3 +82,8 @@ export const CreditProposal = defineEntity({
 });
 export type CreditProposal = RecordOf<typeof CreditProposal>;
 export type Assessment = NonNullable<CreditProposal['assessment']>;
+
+/** The status as people are told it. */
+export function proposalStanding({status, openUntil}: CreditProposal, now: Instant) {
+    return openUntil !== null && openUntil <= now ? 'expired' : status;
+}

@@ -80,6 +80,6 @@ const agree = (a: string | null, b: string | null) => !a || !b || codeKey(a) ===
 
 /** Each weighbridge numbers its own tickets, and may start again with each harvest. */
 export function isSameTicket(a: Ticket, b: Ticket): boolean {
-    const isNear = Math.abs(daysBetween(a.date, b.date)) < DAYS_BEFORE_A_NUMBER_RECURS;
-    return a.ticket === b.ticket && isNear && agree(a.warehouseId, b.warehouseId) && agree(a.erpCode, b.erpCode);
+    const isNear = () => Math.abs(daysBetween(a.date, b.date)) < DAYS_BEFORE_A_NUMBER_RECURS;
+    return a.ticket === b.ticket && isNear() && agree(a.warehouseId, b.warehouseId) && agree(a.erpCode, b.erpCode);
 }

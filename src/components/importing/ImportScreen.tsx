@@ -19,10 +19,11 @@ import {type OpenFile, useImport} from './useImport';
 export function ImportScreen<C extends Columns>({importer}: {importer: Importer<C>}) {
     const {back} = useNavigator();
     const {file, failure, progress, pick, choose, save} = useImport(importer);
-    const [getTemplate, templateDialog] = useExport(
+    const [template, templateDialog] = useExport(
         () => templateOf(t(importer.title), importer.columns),
         t('sheets.template'),
     );
+    const getTemplate = !importer.otherFormat && template;
     const titles = (required: boolean) =>
         Object.values(importer.columns)
             .filter(column => !!column.required === required)
@@ -64,8 +65,8 @@ export function ImportScreen<C extends Columns>({importer}: {importer: Importer<
                     {failureBanner}
                     <EmptyState
                         icon="file-table-outline"
-                        title={t('sheets.start')}
-                        message={t('sheets.formats')}
+                        title={t(importer.otherFormat ? importer.title : 'sheets.start')}
+                        message={t(importer.otherFormat?.hint ?? 'sheets.formats')}
                         actions={[
                             {label: t('sheets.chooseFile'), icon: 'folder-open-outline', onPress: pick},
                             getTemplate,

@@ -1,8 +1,9 @@
 import {View} from 'react-native';
 import type {Columns} from '../../factories/sheets/column';
 import {explain, t} from '../../locales';
-import {formatNumber, joinDetails} from '../../locales/format';
-import type {ImportPreview, Tally} from '../../services/importing/runImport';
+import {formatNumber} from '../../locales/format';
+import type {ImportPreview} from '../../services/importing/runImport';
+import {describeTally, nameOfRow} from '../../services/importing/wording';
 import {layout} from '../../styles/layout';
 import {Banner} from '../detail/Banner';
 import {Buttons} from '../controls/Buttons';
@@ -23,20 +24,12 @@ const MOST_SKIPPED_NAMED = 50;
 export const hasNothingNew = ({tallies}: Pick<ImportPreview, 'tallies'>) =>
     tallies.length > 0 && tallies.every(tally => tally.created + tally.updated === 0);
 
-const describeTally = (tally: Tally) =>
-    joinDetails(
-        ...(['created', 'updated', 'unchanged'] as const).map(
-            kind => tally[kind] > 0 && t(`sheets.${kind}`, {number: tally[kind]}),
-        ),
-    );
-
 export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> & {onPick(): unknown}) {
     const {importer, file, onChoose} = props;
     const {choices, preview, notes = []} = file;
     const {table, rows, problems, refusedRows, tallies, mentions, readings, unusable} = preview;
     const {user} = useSession();
     const agents = useAgentOptions();
-    const rowNamed = (line: number) => t('sheets.row', {row: String(line)});
 
     return (
         <>
@@ -110,7 +103,7 @@ export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> &
                                 key={index}
                                 icon="alert-circle-outline"
                                 tone="bad"
-                                title={rowNamed(line)}
+                                title={nameOfRow(importer, line)}
                                 subtitle={message}
                             />
                         )}

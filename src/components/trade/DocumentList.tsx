@@ -1,9 +1,10 @@
 import {type ReactNode, useState} from 'react';
 import type {Entity} from '../../entities/core/entity';
-import {mayWrite} from '../../entities/core/permissions';
+import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer} from '../../entities/Customer';
-import type {ExportColumn} from '../../factories/sheets/writeSheet';
+import {type SheetExport} from '../../factories/sheets/writeSheet';
 import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
 import type {RouteName} from '../../navigation/routes';
 import type {Page} from '../../services/database';
 import type {DocumentFilter} from '../../services/trade/documents';
@@ -18,7 +19,7 @@ import {SplitView} from '../page/SplitView';
 import {usePages, useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 
-interface Props<Filter, Item> {
+interface Props<Filter, Item, Line> {
     entity: Entity;
     title: string;
     detail: RouteName;
@@ -29,7 +30,13 @@ interface Props<Filter, Item> {
     filter: Filter;
     isFiltered: boolean;
     rowOf(item: Item): RowProps;
-    columns: ExportColumn<Item>[];
+    sheetOf(items: Item[]): Promise<SheetExport<Line>>;
+    /** Each is offered to those who may change its field. */
+    imports?: {
+        route: Extract<RouteName, `${'Orders' | 'Receipts' | 'Credit'}/Import${string}`>;
+        label: string;
+        field: string;
+    }[];
     /** For documents that have no customer to search by. */
     withoutSearch?: boolean;
     /** The filter's controls. */
@@ -37,21 +44,27 @@ interface Props<Filter, Item> {
 }
 
 /** The list that orders, receipts, proposals and trips share: search, filters, export, and the detail beside it. */
-export function DocumentList<Filter extends object, Item extends {id: string}>(
-    props: Props<Filter & DocumentFilter, Item>,
+export function DocumentList<Filter extends object, Item extends {id: string}, Line>(
+    props: Props<Filter & DocumentFilter, Item, Line>,
 ) {
-    const {entity, title, list, columns} = props;
+    const {entity, title, list, sheetOf} = props;
+    const {go} = useNavigator();
+    const {role} = useSession().user;
     const [search, setSearch] = useState('');
     const filter = {...props.filter, search};
     const pages = usePages(list, filter);
     const {data: customer} = useRecord(Customer, filter.customerId);
-    const add = mayWrite(entity, useSession().user.role) && {...props.add, icon: 'plus'};
-    const [exportAction, exportDialog] = useExport(async () => ({name: title, columns, rows: await list(filter)}));
+    const add = mayWrite(entity, role) && {...props.add, icon: 'plus'};
+    const [exportAction, exportDialog] = useExport(async () => sheetOf(await list(filter)));
+    const menu = props.imports?.map(
+        ({route, label, field}) =>
+            mayChange(entity, role, field) && {label, icon: 'tray-arrow-up', onPress: () => go(route)},
+    );
 
     return (
         <SplitView detail={props.detail}>
             {(open, selectedId) => (
-                <Screen title={title} subtitle={customer?.name} actions={[exportAction, add]} body="fill">
+                <Screen title={title} subtitle={customer?.name} actions={[exportAction, add]} menu={menu} body="fill">
                     <FilterBar>
                         {!props.withoutSearch && !filter.customerId && (
                             <SearchBox label={t('orders.searchCustomer')} value={search} onChange={setSearch} />

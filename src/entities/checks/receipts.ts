@@ -43,7 +43,7 @@ export const ticketIsEnteredOnce = defineCheck(ProductionReceipt, async ({after}
     }
 });
 
-export const importedReceiptStays = defineErpCheck(ProductionReceipt, [
+export const importedReceiptStays = defineErpCheck(ProductionReceipt, 'importedAt', [
     'cropId',
     'date',
     'ticket',

@@ -15,12 +15,12 @@ export async function needsAnotherDecider(
     return authorId === deciderId && (await lookup.all(User)).some(isAnother);
 }
 
-/** These fields of an imported record are the ERP's. Only a role that may import can take a wrong import back. */
-export function defineErpCheck(entity: Entity, fields: string[]) {
+/** Once a record has `mark`, these fields are the ERP's. Only a role that may import can take a wrong import back. */
+export function defineErpCheck(entity: Entity, mark: 'erpCode' | 'importedAt', fields: string[]) {
     return defineCheck(entity, change => {
         const [before, after] = [change.before, change.after] as [AnyRecord | null, AnyRecord];
-        const isLocked = before?.erpCode && !mayChange(entity, change.actor.role, 'importedAt');
-        if (isLocked && fields.some(field => before[field] !== after[field])) {
+        const isLocked = before?.[mark] && !mayChange(entity, change.actor.role, 'importedAt');
+        if (before && isLocked && fields.some(field => before[field] !== after[field])) {
             forbid('erp.locked');
         }
     });

@@ -68,7 +68,7 @@ export const orderedProductsAreOnSale = defineDeviceCheck(SalesOrder, async ({be
     }
 });
 
-export const invoicedOrderStays = defineErpCheck(SalesOrder, ['status']);
+export const invoicedOrderStays = defineErpCheck(SalesOrder, 'erpCode', ['status']);
 
 export const paymentIsOfThePast = defineDeviceCheck(SalesOrder, async ({before, after: {paidDate}, now}) => {
     if (paidDate && paidDate !== before?.paidDate && paidDate > dateAt(now)) {

@@ -18,6 +18,8 @@ export interface LayerReading {
     fields: FoundField[];
     /** The features that could not be taken. */
     problems: {where: string; message: string}[];
+    /** Every feature in the file's order, with its attributes and what became of it. */
+    features?: {properties: Record<string, unknown>; name: string; outcome: Boundary | string}[];
     /** What may be wrong with the fields that were taken. */
     warnings: string[];
     /** Why the layer as a whole gave nothing. */
@@ -45,7 +47,7 @@ async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
 }
 
 async function measure({features, unknownProjection, isUnshifted}: LayerContent, pause: Pause): Promise<LayerReading> {
-    const reading: LayerReading = {fields: [], problems: [], warnings: []};
+    const reading: LayerReading = {fields: [], problems: [], warnings: [], features: []};
     const names = namesOf(features);
     const mended: string[] = [];
     let isInMetres = false;
@@ -61,6 +63,11 @@ async function measure({features, unknownProjection, isUnshifted}: LayerContent,
             isInMetres ||= fault.key === 'properties.faults.notDegrees';
             const where = [t('boundaries.feature', {number}), names[index]].filter(Boolean).join(': ');
             reading.problems.push({where, message: describeProblem(fault)});
+            reading.features?.push({
+                properties: feature.properties,
+                name: names[index],
+                outcome: describeProblem(fault),
+            });
         } else {
             const name = names[index] || t('boundaries.unnamed', {number});
             const sound = whole || (boundary as Boundary);
@@ -68,6 +75,7 @@ async function measure({features, unknownProjection, isUnshifted}: LayerContent,
                 mended.push(name);
             }
             reading.fields.push({...detailsOf(feature), name, boundary: sound, areaHa: areaHaOf(sound)});
+            reading.features?.push({properties: feature.properties, name, outcome: sound});
         }
     }
     if (isInMetres && reading.fields.length === 0) {

@@ -41,6 +41,8 @@ export interface ColumnOptions<Required extends boolean = boolean> {
     spread?: boolean;
     /** With `spread`, a row takes all that are filled, joined by this. */
     joinedBy?: string;
+    /** Rows with the same value here make one document, so a bad cell in one leaves all of them out. */
+    groups?: boolean;
     /** Where a row leaves all such columns empty, it continues the row above, as under merged cells. */
     carried?: boolean;
     /** Office systems write 0 in every row for a figure that they do not keep. */

@@ -46,6 +46,7 @@ function yieldUnitOf(text: string): YieldUnit | undefined {
 
 interface Measure<Unit extends string, Value> {
     units: Unit[];
+    mayBeZero?: boolean;
     label(unit: Unit): string;
     parse(text: string): Unit | undefined;
     /** The unit to take when none is written, and why. */
@@ -81,7 +82,7 @@ function measureReader<Unit extends string, Value>(measure: Measure<Unit, Value>
     const usual = columnUnit();
     return (cell: Cell) => {
         const {amount, unit} = read(cell);
-        if (amount <= 0) {
+        if (amount < 0 || (amount === 0 && !measure.mayBeZero)) {
             refuse('errors.above', '', {limit: 0});
         }
         return measure.value(amount, unit ? measure.parse(unit) ?? unknown(unit) : usual || unknown(context.unit));
@@ -109,6 +110,22 @@ export const areaColumn = measureColumn<AreaUnit, number>({
         return {unit, why: t('sheets.why.organizationUnit'), guessed: unit !== 'ha'};
     },
     value: (amount, unit) => toStored(amount, HA_PER[unit]),
+});
+
+/** No truckload is under this many kilos, or over as many tonnes. */
+const TONNES_BELOW = 100;
+
+/** A truck's weight in any unit. It gives kg once it is told the weight of the crop's sack. */
+export const weightColumn = measureColumn<MassUnit, (sackKg: number) => number>({
+    units: [...MASS_UNITS],
+    mayBeZero: true,
+    label: unit => t(`common.units.${unit}`),
+    parse: text => MASS_WORDS.find(([pattern]) => pattern.test(plainWords(text)))?.[1],
+    assume: amounts => {
+        const isTonnes = amounts.length > 0 && amounts.every(amount => amount < TONNES_BELOW);
+        return {unit: isTonnes ? 'tonne' : 'kg', why: t('erp.receipts.unitBySize'), guessed: isTonnes};
+    },
+    value: (amount, unit) => sackKg => toStored(amount, kgPer(unit, sackKg)),
 });
 
 /** No field crop gives under 15 sacks or over 400 of them, nor under 400 kg, on a typical hectare. */

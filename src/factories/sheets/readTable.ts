@@ -121,6 +121,17 @@ function prepareReaders(
     });
 }
 
+function dropBrokenGroups<C extends Columns>(table: Table<C>, groupOfLine: Map<number, Cell>): void {
+    const badLines = new Map(table.problems.map(({line}) => [groupOfLine.get(line), line]));
+    table.rows = table.rows.filter(({line}) => {
+        const badLine = badLines.get(groupOfLine.get(line));
+        if (badLine) {
+            table.problems.push({line, message: t('erp.leftOutWith', {row: String(badLine)})});
+        }
+        return !badLine;
+    });
+}
+
 /**
  * Finds a table in a file's sheets and reads its rows. A row with a bad cell becomes a problem instead of a row.
  * `pause` is awaited between batches of rows, and may throw to cancel.
@@ -210,6 +221,9 @@ export async function readTable<C extends Columns>(
         if (table.problems.length === problemsBefore) {
             table.rows.push(row as SheetRow<C>);
         }
+    }
+    for (const {cells} of readers.filter(({name}) => columns[name].groups && table.problems.length > 0)) {
+        dropBrokenGroups(table, new Map(lines.map(({line}, at) => [line, cells[at]])));
     }
     return table;
 }

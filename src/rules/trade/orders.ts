@@ -1,4 +1,4 @@
-import type {CalendarDate} from '../dates';
+import {type CalendarDate, daysBetween} from '../dates';
 import {type Cents, multiplyCents} from '../money';
 
 export interface PricedLine {
@@ -40,6 +40,13 @@ export function owedCents({totalCents, paidDate, payments}: Payable, day?: Calen
     return paidDate && isMade(paidDate)
         ? 0
         : Math.max(0, totalCents - paidCents(payments.filter(({date}) => isMade(date))));
+}
+
+/** An order's payments in order, and the day on which they reached its total. One made in advance counts from its date. */
+export function settlementOf({totalCents, date}: {totalCents: Cents; date: CalendarDate}, given: Payment[]) {
+    const payments = given.filter(({amountCents}) => amountCents !== 0).sort((a, b) => daysBetween(b.date, a.date));
+    const last = payments.find((_, at) => paidCents(payments.slice(0, at + 1)) >= totalCents);
+    return {payments, paidDate: last ? [last.date, date].sort()[1] : null};
 }
 
 /** Devices cannot count together offline, so an order's number is the random end of its id. */

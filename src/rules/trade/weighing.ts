@@ -1,5 +1,8 @@
 import Big from 'big.js';
 
+/** The heaviest road trains weigh some 90 t, loaded. */
+export const HEAVIEST_TRUCK_KG = 100_000;
+
 export interface DiscountTable {
     moistureBase: number;
     moistureFactor: number;

@@ -1,11 +1,12 @@
 import {DocumentList} from '../../components/trade/DocumentList';
 import {StatusChips} from '../../components/trade/StatusChips';
+import type {SheetExport} from '../../factories/sheets/writeSheet';
 import {useSession} from '../../hooks/useSession';
 import {TacticalAction} from '../../entities/TacticalAction';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {listActions} from '../../services/actions/actions';
+import {type ActionRow, listActions} from '../../services/actions/actions';
 import {actionRow, actionStatus} from './actionRow';
 
 export default function List({status}: Routes['Actions/List']) {
@@ -23,14 +24,18 @@ export default function List({status}: Routes['Actions/List']) {
             isFiltered={!!status}
             withoutSearch
             rowOf={actionRow}
-            columns={[
-                {title: t('actions.name'), value: action => action.title},
-                {title: t('actions.deadline'), value: action => action.deadline, kind: 'date'},
-                {title: t('common.status'), value: action => actionStatus(action).label},
-                {title: t('actions.counts'), value: action => t(`actions.goals.${action.goal}`)},
-                {title: t('actions.target'), value: action => action.goalCount},
-                {title: t(isAgent ? 'actions.yourProgress' : 'actions.progress'), value: action => action.progress},
-            ]}>
+            sheetOf={async (rows): Promise<SheetExport<ActionRow>> => ({
+                name: t('actions.title'),
+                rows,
+                columns: [
+                    {title: t('actions.name'), value: action => action.title},
+                    {title: t('actions.deadline'), value: action => action.deadline, kind: 'date'},
+                    {title: t('common.status'), value: action => actionStatus(action).label},
+                    {title: t('actions.counts'), value: action => t(`actions.goals.${action.goal}`)},
+                    {title: t('actions.target'), value: action => action.goalCount},
+                    {title: t(isAgent ? 'actions.yourProgress' : 'actions.progress'), value: action => action.progress},
+                ],
+            })}>
             <StatusChips statuses={['open', 'closed'] as const} labelOf={each => t(`actions.filters.${each}`)} />
         </DocumentList>
     );

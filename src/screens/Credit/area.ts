@@ -7,6 +7,7 @@ declare module '../../navigation/routes' {
         'Credit/List': {customerId?: string; status?: CreditProposal['status']};
         'Credit/Detail': {id: string};
         'Credit/Form': {id?: string; customerId?: string; projectId?: string; amountCents?: string; termDays?: string};
+        'Credit/Import': NoParams;
     }
 }
 
@@ -16,8 +17,9 @@ export const creditArea = defineArea({
         'Credit/List': () => import('./List'),
         'Credit/Detail': () => import('./Detail'),
         'Credit/Form': () => import('./Form'),
+        'Credit/Import': () => import('./Import'),
     },
-    only: {'Credit/Form': FIELD_STAFF},
+    only: {'Credit/Import': ['admin', 'analyst'], 'Credit/Form': FIELD_STAFF},
     menu: [{route: 'Credit/List', title: 'credit.title', icon: 'bank-outline', group: 'work', order: 32}],
     parts: {customer: [{order: 80, load: () => import('./CustomerCredit')}]},
 });

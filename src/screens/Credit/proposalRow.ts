@@ -1,14 +1,14 @@
 import type {RowProps} from '../../components/lists/Row';
 import type {StatusProps} from '../../components/detail/Status';
-import type {CreditProposal} from '../../entities/CreditProposal';
+import {type CreditProposal, proposalStanding} from '../../entities/CreditProposal';
 import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
 import type {ProposalRow} from '../../services/credit/credit';
 
 const TONES = {draft: 'neutral', submitted: 'warning', approved: 'good', expired: 'neutral', rejected: 'bad'} as const;
 
-export function proposalStatus({status, openUntil}: CreditProposal): StatusProps {
-    const shown = openUntil !== null && openUntil <= Date.now() ? 'expired' : status;
+export function proposalStatus(proposal: CreditProposal): StatusProps {
+    const shown = proposalStanding(proposal, Date.now());
     return {label: t(`credit.status.${shown}`), tone: TONES[shown]};
 }
 

@@ -42,6 +42,11 @@ export default function CustomerList(params: {search?: string}) {
         icon: 'file-compare',
         onPress: () => go('Customers/Duplicates'),
     };
+    const importBoundaries = mayAdd && {
+        label: t('erp.boundaries.action'),
+        icon: 'vector-polygon',
+        onPress: () => go('Customers/ImportBoundaries'),
+    };
     const statuses = [
         {value: null, label: t('common.all')},
         ...CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)})),
@@ -54,7 +59,7 @@ export default function CustomerList(params: {search?: string}) {
                     title={t('customers.title')}
                     body="fill"
                     actions={[add]}
-                    menu={[importAction, exportAction, duplicates]}>
+                    menu={[importAction, importBoundaries, exportAction, duplicates]}>
                     <FilterBar>
                         <SearchBox label={t('customers.search')} value={search} onChange={setSearch} />
                         <Chips

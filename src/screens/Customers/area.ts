@@ -9,6 +9,7 @@ declare module '../../navigation/routes' {
         'Customers/Import': NoParams;
         'Customers/Duplicates': NoParams;
         'Customers/Merge': {id?: string; otherId?: string};
+        'Customers/ImportBoundaries': NoParams;
     }
 }
 
@@ -21,8 +22,14 @@ export const customersArea = defineArea({
         'Customers/Import': () => import('./Import'),
         'Customers/Duplicates': () => import('./Duplicates'),
         'Customers/Merge': () => import('./Merge'),
+        'Customers/ImportBoundaries': () => import('./ImportBoundaries'),
     },
-    only: {'Customers/Import': FIELD_STAFF, 'Customers/Duplicates': ['supervisor'], 'Customers/Merge': ['supervisor']},
+    only: {
+        'Customers/ImportBoundaries': FIELD_STAFF,
+        'Customers/Import': FIELD_STAFF,
+        'Customers/Duplicates': ['supervisor'],
+        'Customers/Merge': ['supervisor'],
+    },
     parts: {home: [{order: 5, load: () => import('./HomeSearch')}]},
     menu: [{route: 'Customers/List', title: 'customers.title', icon: 'account-group-outline', group: 'work', order: 1}],
 });

@@ -5,7 +5,8 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {listOrders} from '../../services/orders/orders';
-import {orderRow, orderStatus} from './orderRow';
+import {orderSheet} from '../../services/trade/sheets';
+import {orderRow} from './orderRow';
 
 const VIEWS = ['draft', 'awaitsPrice', 'priceRefused', 'pending_credit', 'confirmed', 'unpaid', 'cancelled'] as const;
 
@@ -22,16 +23,10 @@ export default function List({customerId, status}: Routes['Orders/List']) {
             filter={{customerId, view: status}}
             isFiltered={!!status}
             rowOf={orderRow}
-            columns={[
-                {title: t('common.customer'), value: order => order.customerName},
-                {title: t('orders.orderDate'), value: order => order.date, kind: 'date'},
-                {title: t('common.season'), value: order => order.season},
-                {title: t('common.status'), value: order => orderStatus(order).label},
-                {title: t('common.total'), value: order => order.totalCents, kind: 'money'},
-                {title: `${t('orders.paymentTerm')} (${t('orders.days')})`, value: order => order.paymentTermDays},
-                {title: t('orders.deliveryDate'), value: order => order.deliveryDate, kind: 'date'},
-                {title: t('orders.paidOn'), value: order => order.paidDate, kind: 'date'},
-                {title: t('common.notes'), value: order => order.notes},
+            sheetOf={orderSheet}
+            imports={[
+                {route: 'Orders/Import', label: t('erp.orders.action'), field: 'importedAt'},
+                {route: 'Orders/ImportPayments', label: t('erp.payments.action'), field: 'payments'},
             ]}>
             <StatusChips statuses={VIEWS} labelOf={view => t(`orders.status.${view}`)} />
         </DocumentList>

@@ -7,6 +7,8 @@ declare module '../../navigation/routes' {
         'Orders/List': {customerId?: string; status?: OrderView};
         'Orders/Detail': {id: string};
         'Orders/Form': {id?: string; customerId?: string; actionId?: string};
+        'Orders/Import': NoParams;
+        'Orders/ImportPayments': NoParams;
     }
 }
 
@@ -16,8 +18,10 @@ export const ordersArea = defineArea({
         'Orders/List': () => import('./List'),
         'Orders/Detail': () => import('./Detail'),
         'Orders/Form': () => import('./Form'),
+        'Orders/Import': () => import('./Import'),
+        'Orders/ImportPayments': () => import('./ImportPayments'),
     },
-    only: {'Orders/Form': FIELD_STAFF},
+    only: {'Orders/ImportPayments': ['admin', 'analyst'], 'Orders/Import': ['admin'], 'Orders/Form': FIELD_STAFF},
     menu: [{route: 'Orders/List', title: 'orders.title', icon: 'cart-outline', group: 'work', order: 31}],
     parts: {customer: [{order: 40, load: () => import('./CustomerOrders')}]},
 });

@@ -6,6 +6,7 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {listReceipts} from '../../services/receipts/receipts';
+import {receiptSheet} from '../../services/trade/sheets';
 import {layout} from '../../styles/layout';
 import {receiptRow} from './receiptRow';
 
@@ -22,18 +23,8 @@ export default function List({customerId, planId, cropId, season}: Routes['Recei
             filter={{customerId, planId, cropId, season}}
             isFiltered={!!cropId || !!season}
             rowOf={receiptRow}
-            columns={[
-                {title: t('common.customer'), value: receipt => receipt.customerName},
-                {title: t('common.date'), value: receipt => receipt.date, kind: 'date'},
-                {title: t('common.crop'), value: receipt => receipt.cropName},
-                {title: t('common.season'), value: receipt => receipt.season},
-                {title: t('receipts.warehouse'), value: receipt => receipt.warehouseName},
-                {title: `${t('receipts.gross')} (kg)`, value: receipt => receipt.grossKg},
-                {title: `${t('receipts.tare')} (kg)`, value: receipt => receipt.tareKg},
-                {title: `${t('receipts.moisture')} (%)`, value: receipt => receipt.moisturePct},
-                {title: `${t('receipts.impurity')} (%)`, value: receipt => receipt.impurityPct},
-                {title: `${t('receipts.net')} (kg)`, value: receipt => receipt.netKg},
-            ]}>
+            sheetOf={receiptSheet}
+            imports={[{route: 'Receipts/Import', label: t('erp.receipts.action'), field: 'importedAt'}]}>
             <View style={layout.wrap}>
                 <CropInput
                     compact

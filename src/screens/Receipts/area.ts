@@ -6,6 +6,7 @@ declare module '../../navigation/routes' {
         'Receipts/List': {customerId?: string; planId?: string; cropId?: string; season?: string};
         'Receipts/Detail': {id: string};
         'Receipts/Form': {id?: string; customerId?: string; planId?: string};
+        'Receipts/Import': NoParams;
     }
 }
 
@@ -15,8 +16,9 @@ export const receiptsArea = defineArea({
         'Receipts/List': () => import('./List'),
         'Receipts/Detail': () => import('./Detail'),
         'Receipts/Form': () => import('./Form'),
+        'Receipts/Import': () => import('./Import'),
     },
-    only: {'Receipts/Form': FIELD_STAFF},
+    only: {'Receipts/Import': ['admin'], 'Receipts/Form': FIELD_STAFF},
     menu: [{route: 'Receipts/List', title: 'receipts.title', icon: 'scale', group: 'work', order: 33}],
     parts: {customer: [{order: 50, load: () => import('./CustomerReceipts')}]},
 });

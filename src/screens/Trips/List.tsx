@@ -2,12 +2,13 @@ import {View} from 'react-native';
 import {SelectInput, useAgentOptions} from '../../components/form';
 import {DocumentList} from '../../components/trade/DocumentList';
 import {StatusChips} from '../../components/trade/StatusChips';
+import type {SheetExport} from '../../factories/sheets/writeSheet';
 import {useSession} from '../../hooks/useSession';
 import {Trip, TRIP_STATUSES} from '../../entities/Trip';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {listTrips} from '../../services/trips/trips';
+import {listTrips, type TripRow} from '../../services/trips/trips';
 import {layout} from '../../styles/layout';
 import {tripRow, tripStatus} from './tripRow';
 
@@ -27,17 +28,21 @@ export default function List({status, agentId}: Routes['Trips/List']) {
             isFiltered={!!status || !!agentId}
             withoutSearch
             rowOf={tripRow}
-            columns={[
-                {title: t('common.agent'), value: trip => trip.agentName},
-                {title: t('common.date'), value: trip => trip.date, kind: 'date'},
-                {title: t('trips.purpose'), value: trip => trip.purpose},
-                {title: t('common.status'), value: trip => tripStatus(trip).label},
-                {title: t('trips.startOdo'), value: trip => trip.startOdo},
-                {title: t('trips.endOdo'), value: trip => trip.endOdo},
-                {title: `${t('trips.distance')} (km)`, value: trip => trip.km},
-                {title: t('trips.kmRate'), value: trip => trip.kmRateCents, kind: 'money'},
-                {title: t('trips.reimbursement'), value: trip => trip.reimbursementCents, kind: 'money'},
-            ]}>
+            sheetOf={async (rows): Promise<SheetExport<TripRow>> => ({
+                name: t('trips.title'),
+                rows,
+                columns: [
+                    {title: t('common.agent'), value: trip => trip.agentName},
+                    {title: t('common.date'), value: trip => trip.date, kind: 'date'},
+                    {title: t('trips.purpose'), value: trip => trip.purpose},
+                    {title: t('common.status'), value: trip => tripStatus(trip).label},
+                    {title: t('trips.startOdo'), value: trip => trip.startOdo},
+                    {title: t('trips.endOdo'), value: trip => trip.endOdo},
+                    {title: `${t('trips.distance')} (km)`, value: trip => trip.km},
+                    {title: t('trips.kmRate'), value: trip => trip.kmRateCents, kind: 'money'},
+                    {title: t('trips.reimbursement'), value: trip => trip.reimbursementCents, kind: 'money'},
+                ],
+            })}>
             <StatusChips statuses={TRIP_STATUSES} labelOf={each => t(`trips.status.${each}`)} />
             {seesTeam && (
                 <View style={layout.wrap}>

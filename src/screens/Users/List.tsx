@@ -9,7 +9,7 @@ import {Screen} from '../../components/page/Screen';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
-import {CODE_LIFETIME_HOURS, type User} from '../../entities/User';
+import {CODE_LIFETIME_HOURS} from '../../entities/User';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -21,20 +21,14 @@ export default function UserList() {
     const me = useSession().user;
     const users = useRead(listUsers);
     const [issued, setIssued] = useState<{name: string; code: string} | null>(null);
-    const [exportAction, exportDialog] = useExport<User>(async () => ({
-        name: t('accounts.users'),
-        rows: await listUsers(),
-        columns: [
-            {title: t('common.name'), value: user => user.name},
-            {title: t('accounts.email'), value: user => user.email},
-            {title: t('accounts.role'), value: user => t(`common.roles.${user.role}`)},
-            {title: t('common.status'), value: user => (user.active ? '' : t('accounts.inactive'))},
-        ],
-    }));
+    const [exportAction, exportDialog] = useExport(async () =>
+        (await import('../../services/importing/users')).userSheet(await listUsers()),
+    );
+    const importAction = {label: t('common.import'), icon: 'tray-arrow-up', onPress: () => go('Users/Import')};
     const add = {label: t('accounts.newUser'), icon: 'plus', onPress: () => go('Users/Form')};
 
     return (
-        <Screen title={t('accounts.users')} actions={[exportAction, add]} body="fill">
+        <Screen title={t('accounts.users')} actions={[importAction, exportAction, add]} body="fill">
             <PagedList
                 pages={users}
                 empty={{icon: 'account-multiple-outline', title: t('accounts.users'), actions: [add]}}

@@ -4,6 +4,7 @@ declare module '../../navigation/routes' {
     interface Routes {
         'Users/List': NoParams;
         'Users/Form': {id?: string};
+        'Users/Import': NoParams;
     }
 }
 
@@ -12,8 +13,9 @@ export const usersArea = defineArea({
     screens: {
         'Users/List': () => import('./List'),
         'Users/Form': () => import('./Form'),
+        'Users/Import': () => import('./Import'),
     },
-    only: {'Users/List': ['admin'], 'Users/Form': ['admin']},
+    only: {'Users/Import': ['admin'], 'Users/List': ['admin'], 'Users/Form': ['admin']},
     menu: [
         {
             route: 'Users/List',

@@ -26,6 +26,13 @@ export async function recheckOrders(transaction: Transaction, customerId: string
     }
 }
 
+export async function recheckAllOrders(transaction: Transaction): Promise<void> {
+    const waiting = sql`SELECT DISTINCT customerId FROM ${SalesOrder} WHERE status = 'pending_credit'`;
+    for (const {customerId} of await transaction.rows<{customerId: string}>(waiting)) {
+        await recheckOrders(transaction, customerId);
+    }
+}
+
 export function listProposals({status, ...filter}: ProposalFilter, page?: Page): Promise<ProposalRow[]> {
     return listDocuments(CreditProposal, filter, allOf(status && sql`d.status = ${status}`), page);
 }

@@ -38,3 +38,15 @@ export const GROWER_COLUMNS = {
     }),
     state: textColumn(['State', 'UF'], {aliases: 'estado, province', example: 'PR'}),
 };
+
+export const FARM_NUMBER_COLUMNS = {
+    propertyCode: textColumn(['Property code', 'Código da propriedade'], {
+        aliases: `${codeAliases('propriedade', 'fazenda', 'property', 'farm')}, property erp code`,
+    }),
+    landRegistry: textColumn(['Land registry number', 'Matrícula do imóvel'], {
+        aliases: 'matricula propriedade, matricula, matriculas, title number, land title',
+    }),
+    ruralRegistry: textColumn(['Rural registry (CAR)', 'CAR'], {
+        aliases: 'cadastro ambiental, recibo car, codigo car, registro car, inscricao car, sicar, cod car, cod imovel',
+    }),
+};

@@ -17,9 +17,9 @@ import {fromCents, toCents} from '../../rules/money';
 import {type CustomerFilter, findCustomers} from '../customers/search';
 import {db, sql} from '../database';
 import {
-    codeAliases,
     CUSTOMER_ALIASES,
     CUSTOMER_CODE_ALIASES,
+    FARM_NUMBER_COLUMNS,
     GROWER_COLUMNS,
     PROPERTY_ALIASES,
 } from './customerColumns';
@@ -95,15 +95,7 @@ const columns = {
         spread: true,
         joinedBy: ', ',
     }),
-    propertyCode: textColumn(['Property code', 'Código da propriedade'], {
-        aliases: `${codeAliases('propriedade', 'fazenda', 'property', 'farm')}, property erp code`,
-    }),
-    landRegistry: textColumn(['Land registry number', 'Matrícula do imóvel'], {
-        aliases: 'matricula propriedade, matricula, matriculas, title number, land title',
-    }),
-    ruralRegistry: textColumn(['Rural registry (CAR)', 'CAR'], {
-        aliases: 'cadastro ambiental, recibo car, codigo car, registro car, inscricao car, sicar',
-    }),
+    ...FARM_NUMBER_COLUMNS,
 };
 type Row = SheetRow<typeof columns>;
 
@@ -194,9 +186,8 @@ export const customerImporter = defineImporter({
     },
 });
 
-/** The customers that the list shows, a row for each of their properties, in the form that the importer reads. */
-export async function customerSheet(filter: CustomerFilter) {
-    const customers = await findCustomers(filter, {limit: Number.MAX_SAFE_INTEGER, offset: 0});
+/** A row for each of their properties, in the form that the importer reads. */
+export async function sheetOfCustomers(customers: Customer[]) {
     const owners = new Map((await db.find(User)).map(user => [user.id, user.name]));
     const farms = await db.decoded<Property & {town: string | null; state: string | null}>(
         Property,
@@ -210,7 +201,7 @@ export async function customerSheet(filter: CustomerFilter) {
             ...{name, erpCode, taxId, phone, email, address, notes, activeSince},
             otherPhones: customer.otherPhones.map(other => other.phone).join(' / '),
             ...{propertyCode: farm?.erpCode, landRegistry: farm?.landRegistry, ruralRegistry: farm?.ruralRegistry},
-            status: wordFor(STATUSES[customer.status]),
+            status: customer.deleted ? t('erp.deleted') : wordFor(STATUSES[customer.status]),
             class: customer.class,
             owner: owners.get(customer.ownerId),
             creditLimit: customer.creditLimitCents && fromCents(customer.creditLimitCents),
@@ -221,3 +212,6 @@ export async function customerSheet(filter: CustomerFilter) {
     );
     return importableSheet(t('customers.title'), columns, rows);
 }
+
+export const customerSheet = async (filter: CustomerFilter) =>
+    sheetOfCustomers(await findCustomers(filter, {limit: Number.MAX_SAFE_INTEGER, offset: 0}));

@@ -13,6 +13,8 @@ export interface Change<E extends Entity> {
     lines: number[];
     fields: Partial<DraftOf<E>>;
     before?: RecordOf<E> | null;
+    /** Set too, but only if something else is new. */
+    marks?: Partial<DraftOf<E>>;
 }
 
 /** The record that a row stands for. Without `before` the import made it, so nothing stored can belong to it. */
@@ -59,6 +61,8 @@ export interface Importer<C extends Columns = Columns> {
     makesCustomers?: boolean;
     /** For a kind of file that is too large to read whole, or whose headers need work before they can be matched. */
     opener?: {fileMb: number; open(file: FileSource, progress: Progress): Promise<OpenedSheets>};
+    /** For a file that is no spreadsheet: what it may be, and what to call the source of a row. */
+    otherFormat?: {hint: TextKey; nameOf(line: number): string};
     /** Why no row of the table can be trusted, if that is so. */
     objection?(table: Table<C>, sheet: Worksheet): Problem | undefined;
     /** One row of the preview, showing the values as they were read. */

@@ -7,7 +7,7 @@ import {parseSeason, type Season} from '../../rules/seasons';
 import {CUSTOMER_ALIASES, GROWER_COLUMNS, PROPERTY_ALIASES} from './customerColumns';
 
 /** A single year, as winter crops are labelled, gives '' and leaves the season to the planting date. */
-function seasonIn(text: string): Season | null {
+export function seasonIn(text: string): Season | null {
     const years = text.normalize('NFKC').replace(/^\D+/, '');
     return /^(20\d\d)([/\\-]\1)?$/.test(years) ? '' : parseSeason(years);
 }

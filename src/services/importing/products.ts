@@ -157,7 +157,7 @@ export function productSheet(products: Product[]) {
         category: wordFor(CATEGORIES[product.category]),
         price: fromCents(product.listPriceCents),
         doseUnit: wordFor(DOSE_UNITS[product.doseUnit]),
-        active: wordFor(YES_NO[product.active ? 'yes' : 'no']),
+        active: wordFor(YES_NO[product.active && !product.deleted ? 'yes' : 'no']),
     }));
     return importableSheet(t('products.title'), columns, rows);
 }

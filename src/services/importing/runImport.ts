@@ -82,15 +82,15 @@ export async function openSheets(
     return opener ? opener.open(file, progress) : {sheets: await readWhole(file)};
 }
 
-function draftOf<E extends Entity>({fields, before}: Change<E>): DraftOf<E> | null {
+function draftOf<E extends Entity>({fields, before, marks}: Change<E>): DraftOf<E> | null {
     if (!before) {
-        return fields as DraftOf<E>;
+        return Object.assign(fields, marks) as DraftOf<E>;
     }
     const stored = before as Record<string, unknown>;
     const changed = Object.entries(fields).filter(
         ([name, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(stored[name]),
     );
-    return changed.length > 0 ? ({...stored, ...Object.fromEntries(changed)} as DraftOf<E>) : null;
+    return changed.length > 0 ? ({...stored, ...Object.fromEntries(changed), ...marks} as DraftOf<E>) : null;
 }
 
 async function run<C extends Columns>(

@@ -1,17 +1,16 @@
 import {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {Load} from '../../entities/Load';
-import {ProductionReceipt} from '../../entities/ProductionReceipt';
+import {isSameTicket, ProductionReceipt} from '../../entities/ProductionReceipt';
 import {isSubmitted, SalesOrder} from '../../entities/SalesOrder';
 import {Trip} from '../../entities/Trip';
 import {formatDate, formatNumber} from '../../locales/format';
 import type {Problem} from '../../rules/refusal';
+import {HEAVIEST_TRUCK_KG} from '../../rules/trade/weighing';
 import {sql} from '../database/sql';
 import {defineDoubt} from '../doubts/doubt';
 import {stockBefore} from '../logistics/logistics';
 
-/** The heaviest road trains weigh some 90 t, loaded. */
-const HEAVIEST_TRUCK_KG = 100_000;
 const LONG_TRIP_KM = 1500;
 
 const inTonnes = (kg: number) => formatNumber(kg / 1000, 1);
@@ -26,15 +25,23 @@ export const orderDoubts = defineDoubt(SalesOrder, async (order, reader) => {
     ];
 });
 
-export const receiptDoubts = defineDoubt(
-    ProductionReceipt,
-    async ({id, customerId, date, grossKg, tareKg, ticket}, reader) => {
-        const twins =
-            await reader.total(sql`SELECT count(*) FROM ${ProductionReceipt} WHERE customerId = ${customerId} AND date = ${date}
-        AND id <> ${id} AND grossKg = ${grossKg} AND tareKg = ${tareKg} AND '' IN (ticket, ${ticket})`);
-        return [tooHeavy('grossKg', grossKg), twins > 0 && {path: 'grossKg', key: 'receipts.sameWeights'}];
-    },
-);
+/** A landlord and a tenant may share one ticket, so another customer's is only a doubt. */
+export const receiptDoubts = defineDoubt(ProductionReceipt, async (receipt, reader): Promise<(Problem | false)[]> => {
+    const {id, customerId, date, grossKg, tareKg, ticket} = receipt;
+    const twins = await reader.total(sql`SELECT count(*) FROM ${ProductionReceipt}
+        WHERE customerId = ${customerId} AND date = ${date} AND id <> ${id}
+            AND grossKg = ${grossKg} AND tareKg = ${tareKg} AND '' IN (ticket, ${ticket})`);
+    const numbered = ticket ? await reader.find(ProductionReceipt, sql`ticket = ${ticket} AND id <> ${id}`) : [];
+    return [
+        tooHeavy('grossKg', grossKg),
+        twins > 0 && {path: 'grossKg', key: 'receipts.sameWeights'},
+        numbered.some(other => isSameTicket(other, receipt)) && {
+            path: 'ticket',
+            key: 'receipts.ticketTwice',
+            params: {ticket},
+        },
+    ];
+});
 
 export const loadDoubts = defineDoubt(Load, async (load, reader, today) => {
     const stockKg = load.originId ? await stockBefore(load, today, reader) : Infinity;
