@@ -61,6 +61,31 @@ describeContract('credit', scene => {
         expect(await waysOut(analyst.store, conflict, analyst.actor)).toEqual({passesNow: false, allowed: []});
     });
 
+    test('an approval opened on one amount is refused on the amount that sync has brought since', async () => {
+        const {ana, analyst, customer} = scene;
+        const {id} = await ana.save(CreditProposal, proposalFor(customer, ana, 5000_00));
+        await syncInTurn(ana, analyst);
+        const seen = await analyst.get(CreditProposal, id);
+        await ana.update(CreditProposal, id, {amountCents: 500_000_00});
+        await syncInTurn(ana, analyst);
+        await expect(analyst.write(tx => tx.decide(CreditProposal, seen, approvalBy(analyst)))).rejects.toThrow(
+            'overtaken',
+        );
+    });
+
+    test('a release cannot bear another’s name', async () => {
+        const {ana, admin, analyst, customer} = scene;
+        const {id} = await ana.save(SalesOrder, orderFor(customer, ana, 2));
+        await syncInTurn(ana, analyst);
+        const order = {...(await analyst.get(SalesOrder, id)), status: 'confirmed'};
+        const releaseAs = user =>
+            pushUnchecked(analyst, SalesOrder, {...order, release: {userId: user.id, reason: 'Pays'}});
+        expect([...(await releaseAs(admin)), ...(await releaseAs(analyst))]).toMatchObject([
+            {code: 403},
+            {status: 'settled'},
+        ]);
+    });
+
     test('a modified app can set neither a total, a confirmation nor an approval', async () => {
         const {ana, customer} = scene;
         const order = await ana.save(SalesOrder, orderFor(customer, ana, 10));

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {CreditProposal, Crop, Organization, ProductionReceipt, SalesOrder, Trip} from '../../src/entities';
 import {newId} from '../../src/lib/ids';
-import {describeContract} from '../../testing/sync/contract';
+import {describeContract, pushUnchecked} from '../../testing/sync/contract';
 import {PRODUCT_ID, syncInTurn} from '../../testing/sync/devices';
 import {approvalBy, orderFor, proposalFor} from '../../testing/sync/drafts';
 
@@ -88,6 +88,36 @@ describeContract('trade documents', scene => {
             reimbursementCents: 174_00,
             syncState: 'synced',
         });
+    });
+
+    test('a stale approval does not override a trip’s rejection and correction', async () => {
+        const {admin, ana, supervisor} = scene;
+        const {id} = await ana.save(Trip, {agentId: ana.id, date, startOdo: 1000, endOdo: 1900, status: 'closed'});
+        await syncInTurn(ana, admin, supervisor);
+        await supervisor.update(Trip, id, {status: 'rejected', reason: 'Too far', decidedBy: supervisor.id});
+        await syncInTurn(supervisor, ana);
+        await ana.update(Trip, id, {endOdo: 1090, status: 'closed'});
+        await admin.update(Trip, id, {status: 'approved', decidedBy: admin.id});
+        await syncInTurn(ana, admin);
+        expect(await admin.conflicts()).toMatchObject([
+            {problems: [{key: 'sync.errors.overtaken'}], serverCopy: {status: 'closed', km: 90}},
+        ]);
+    });
+
+    test('a rate or a discount table that the organisation never had is refused', async () => {
+        const {admin, ana, customer} = scene;
+        const crop = await admin.save(Crop, {name: 'Soy', cycleDays: 120});
+        await syncInTurn(admin, ana);
+        const trip = await ana.save(Trip, {agentId: ana.id, date, startOdo: 0, endOdo: 9, status: 'closed'});
+        const receipt = {
+            ...{...trip, id: newId(), customerId: customer.id, cropId: crop.id, season: '2024/25'},
+            ...{grossKg: 30_000, tareKg: 10_000, moisturePct: 16, impurityPct: 2},
+            ...{moistureBase: 14, moistureFactor: 0, impurityBase: 1},
+        };
+        expect([
+            ...(await pushUnchecked(ana, Trip, {...trip, kmRateCents: 1000_00})),
+            ...(await pushUnchecked(ana, ProductionReceipt, receipt)),
+        ]).toMatchObject(Array(2).fill({problems: [{key: 'sync.errors.notOurRate'}]}));
     });
 
     test.each(['before', 'after'])('a receipt made offline %s the discounts changed keeps its weight', async when => {

@@ -98,8 +98,8 @@ export function twinFinder(batch: Batch) {
 
 /** A grower who could not be joined to the one with the same tax ID is kept, and put before a supervisor. */
 export async function flagSharedTaxIds(batch: Batch): Promise<void> {
-    for (const {entity, before, record, isPushed} of [...batch.writes.values()]) {
-        if (entity === Customer && isPushed && !record.deleted && record.taxId && record.taxId !== before?.taxId) {
+    for (const {entity, before, record} of [...batch.writes.values()]) {
+        if (entity === Customer && !record.deleted && record.taxId && record.taxId !== before?.taxId) {
             const sharing = await batch.lookup.withKey(Customer, 'taxId', record.taxId as string);
             const other = sharing.find(({id}) => id !== record.id);
             if (other) {

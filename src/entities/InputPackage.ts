@@ -1,14 +1,14 @@
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
 import {defineEntity, type RecordOf} from './core/entity';
-import {id, name, ref} from './core/fields';
+import {name, ref} from './core/fields';
 
 export const MAX_INPUT_LINES = 60;
 
 export const ONE_APPLICATION = {applications: 1, day: 0, intervalDays: 14};
 
 export const inputFields = {
-    productId: id(),
+    productId: ref('product'),
     /** In the product's dose unit, for one application. */
     doseHa: z.number().positive().max(1_000_000),
     applications: z.int().min(1).max(20).default(ONE_APPLICATION.applications),

@@ -24,7 +24,7 @@ export const ORDER_STATUSES = ['draft', 'pending_credit', 'confirmed', 'cancelle
 const MAX_TERM_DAYS = 1095;
 
 const line = z.object({
-    productId: id(),
+    productId: ref('product'),
     /** In the unit that the product is sold in. */
     quantity: z.number().positive().max(1e7),
     unitPriceCents: cents().max(1e9),

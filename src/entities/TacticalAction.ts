@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {defineEntity, type RecordOf} from './core/entity';
-import {calendarDate, flag, id, list, name, notes, optional, season} from './core/fields';
+import {calendarDate, flag, id, list, name, notes, optional, ref, season} from './core/fields';
 import {CUSTOMER_CLASSES, CUSTOMER_STATUSES} from './Customer';
 
 export const ACTION_GOALS = ['visits', 'orders'] as const;
@@ -14,7 +14,7 @@ const segment = z.object({
     /** The season of the crop and of the opportunity. */
     season: season(),
     cropId: optional(id()),
-    productId: optional(id()),
+    productId: optional(ref('product')),
 });
 export type Segment = z.output<typeof segment>;
 

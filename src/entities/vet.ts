@@ -65,12 +65,7 @@ async function vetChange(entity: Entity, change: Change<AnyRecord>, lookup: Batc
         return movedInMerge(entity, {...change, before}, lookup);
     }
     assertRoleMayMake(entity, change);
-    // History that is brought in from the ERP bears the names of those who decided it there.
-    const isImported = !!after.importedAt && after.importedAt !== before?.importedAt;
-    if (
-        !isImported &&
-        decisionsIn(entity, before, after).some(({by}) => (by?.(after) ?? actor.userId) !== actor.userId)
-    ) {
+    if (decisionsIn(entity, before, after).some(({by}) => (by?.(after) ?? actor.userId) !== actor.userId)) {
         forbid();
     }
     if (before && entity.scope === 'personal' && before.agentId !== after.agentId) {

@@ -62,7 +62,7 @@ export function deviceOn(server: Server, store: Store, link: Link, actor: Actor,
         /** The conflict screen's "Keep what I may change". Returns the fields that it offered. */
         async keepAllowed(conflict: Conflict) {
             const {allowed} = await waysOut(store, conflict, actor);
-            await sendAgain(store, conflict, actor, allowed, now());
+            await (allowed.length > 0 && sendAgain(store, conflict, actor, allowed, now()));
             return allowed;
         },
         reviews: () => all(ReviewEntry),

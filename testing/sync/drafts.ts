@@ -1,3 +1,4 @@
+import type {Plot} from '../../src/entities';
 import {type Device, PRODUCT_ID} from './devices';
 
 export const visitTo = (customer: {id: string}, agent: Device) => ({
@@ -30,4 +31,9 @@ export const approvalBy = (analyst: Device) => ({
     status: 'approved' as const,
     decidedBy: analyst.id,
     decidedAt: Date.now(),
+});
+
+export const planOn = ({id, customerId, propertyId, areaHa}: Plot, crop: {id: string}) => ({
+    ...{customerId, propertyId, areaHa, plots: [{plotId: id, areaHa}], cropId: crop.id, season: '2026/27'},
+    ...{yieldKgHa: 3500, plantDate: '2026-10-01', harvestDate: '2027-01-29'},
 });

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {t} from '../../locales';
 import {usePlace} from '../../navigation/context';
 import {refuse} from '../../rules/refusal';
@@ -14,7 +15,9 @@ interface Props {
 }
 
 /** Asks why, for a rejection, a cancellation or a comment. */
-export function ReasonSheet({label = t('common.reason'), isOptional, save, ...props}: Props) {
+export function ReasonSheet({label = t('common.reason'), isOptional, ...props}: Props) {
+    // Sync may change the record behind the sheet. What is saved is about the one that it was opened on.
+    const [save] = useState(() => props.save);
     const {route, params} = usePlace();
     return (
         <Form

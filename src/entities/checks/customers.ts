@@ -11,6 +11,7 @@ import {Organization} from '../Organization';
 import {ProductionReceipt} from '../ProductionReceipt';
 import {Project} from '../Project';
 import {SalesOrder} from '../SalesOrder';
+import {User} from '../User';
 
 const KEPT_FOR: [Entity, TextKey][] = [
     [SalesOrder, 'customers.kept.orders'],
@@ -29,6 +30,22 @@ export const taxIdIsValid = defineCheck(Customer, async ({actor, before, after},
     const organization = await lookup.get(Organization, actor.orgId);
     const taxId = parseTaxId(after.taxId, organization?.country ?? '') ?? refuse('customers.errors.taxId', 'taxId');
     return taxId === after.taxId ? undefined : {taxId};
+});
+
+/** The server keeps a second one instead, since work may hang on it by then. An agent learns only whose grower it is. */
+export const taxIdIsOneCustomer = defineDeviceCheck(Customer, async ({actor, before, after}, lookup) => {
+    if (after.taxId === '' || after.taxId === before?.taxId) {
+        return;
+    }
+    const taxId = parseTaxId(after.taxId, (await lookup.get(Organization, actor.orgId))?.country ?? '');
+    const twin = taxId && (await lookup.withKey(Customer, 'taxId', taxId)).find(({id}) => id !== after.id);
+    if (twin && actor.role === 'agent' && twin.ownerId !== actor.userId) {
+        refuse('customers.errors.colleaguesGrower', 'taxId', {
+            agent: (await lookup.get(User, twin.ownerId))?.name ?? '',
+        });
+    } else if (twin) {
+        refuse('customers.errors.taxIdTaken', 'taxId', {name: twin.name});
+    }
 });
 
 export const mergeKeepsOne = defineCheck(Customer, ({before, after: {id, deleted, mergedIntoId}}, lookup) =>

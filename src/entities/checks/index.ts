@@ -2,6 +2,7 @@
 export {emailIsUnique, anAdministratorRemains, organizationIsTheActors} from './accounts';
 export {
     taxIdIsValid,
+    taxIdIsOneCustomer,
     mergeKeepsOne,
     activeCustomerHasStartDate,
     conversionIsDated,

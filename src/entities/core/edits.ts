@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import {memoize} from '../../lib/lists';
 import type {Decision, Entity} from './entity';
+import {isImport} from './permissions';
 
 export type Values = Record<string, unknown>;
 
@@ -37,7 +38,8 @@ const decisionsOf = memoize(({decisions, steps, writers}: Entity): readonly Deci
 
 /** The decisions that a change makes. */
 export function decisionsIn(entity: Entity, before: Values | null, after: Values): Decision[] {
-    return decisionsOf(entity).filter(
+    // History that is brought in from the ERP was decided there.
+    return (isImport({before, after}) ? [] : decisionsOf(entity)).filter(
         ({field, to}) =>
             (to?.includes(after[field] as string) ?? after[field]) && !isEqual(before?.[field], after[field]),
     );

@@ -119,7 +119,7 @@ function Proposal({
                         isOptional
                         title={decision}
                         saveLabel={decision}
-                        save={reason => decideProposal(id, open, reason)}
+                        save={reason => decideProposal(proposal, open, reason)}
                         onClose={() => setOpen(null)}
                     />
                 )

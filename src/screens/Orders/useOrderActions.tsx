@@ -91,7 +91,7 @@ export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean)
             <ReasonSheet
                 title={t('orders.refusePrices')}
                 saveLabel={t('orders.refusePrices')}
-                save={reason => refusePrices(id, reason)}
+                save={reason => refusePrices(order, reason)}
                 onClose={onClose}
             />
         ),
@@ -99,7 +99,7 @@ export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean)
             <ReasonSheet
                 title={t('orders.release')}
                 saveLabel={t('orders.release')}
-                save={reason => releaseOrder(id, reason)}
+                save={reason => releaseOrder(order, reason)}
                 onClose={onClose}
             />
         ),

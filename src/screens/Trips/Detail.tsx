@@ -82,7 +82,7 @@ function TripPage({trip, agent, decider, needsAnother, doubts}: NonNullable<Awai
                             onPress: () => updateRecord(Trip, id, {status: 'closed'}),
                         },
                     mayEdit && {label: t('common.edit'), onPress: () => go('Trips/Form', {id})},
-                    mayDecide && {label: t('credit.approve'), onPress: () => decideTrip(id, 'approved')},
+                    mayDecide && {label: t('credit.approve'), onPress: () => decideTrip(trip, 'approved')},
                     mayDecide && {label: t('credit.reject'), destructive: true, onPress: () => setOpen('reject')},
                 ]}>
                 <Facts
@@ -125,7 +125,7 @@ function TripPage({trip, agent, decider, needsAnother, doubts}: NonNullable<Awai
                 <ReasonSheet
                     title={t('credit.reject')}
                     saveLabel={t('credit.reject')}
-                    save={reason => decideTrip(id, 'rejected', reason)}
+                    save={reason => decideTrip(trip, 'rejected', reason)}
                     onClose={() => setOpen(null)}
                 />
             )}

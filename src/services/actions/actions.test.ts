@@ -48,7 +48,7 @@ describeTrade('an action that sells a fungicide, of which a grower lacks 13 cans
 
     test('takes a confirmed order afterwards, though it closed the gap, but not a second one', async () => {
         const order = await sell(shop.productId, {actionId: null});
-        await shop.as('analyst', () => releaseOrder(order.id, 'Known'));
+        await shop.as('analyst', () => releaseOrder(order, 'Known'));
         expect(await progress()).toBe(0);
         await updateRecord(SalesOrder, order.id, {actionId: await proposeAction(order)});
         await sell(shop.productId);

@@ -83,10 +83,14 @@ export async function readProposal(id: string) {
     };
 }
 
-export function decideProposal(id: string, status: 'approved' | 'rejected', reason = ''): Promise<CreditProposal> {
+export function decideProposal(
+    seen: CreditProposal,
+    status: 'approved' | 'rejected',
+    reason = '',
+): Promise<CreditProposal> {
     return write(async transaction => {
         const decision = {status, reason, decidedBy: transaction.actor.userId, decidedAt: transaction.now};
-        const proposal = await transaction.update(CreditProposal, id, decision);
+        const proposal = await transaction.decide(CreditProposal, seen, decision);
         await recheckOrders(transaction, proposal.customerId);
         return proposal;
     });

@@ -68,7 +68,7 @@ beforeAll(async () => {
     });
     await w.store.run(`UPDATE project SET stage = 'submitted' WHERE id = ?`, [given.technical.id]);
     await w.actAs('analyst');
-    await releaseOrder(given.confirmed.id, 'Paid in advance');
+    await releaseOrder(given.confirmed, 'Paid in advance');
 });
 
 const ACTIONS = [
@@ -102,8 +102,8 @@ const ACTIONS = [
     ['edit a harvest plan', OWNER_AND_SUPERVISORS, () => updateRecord(E.HarvestPlan, w.plan.id, {yieldKgHa: 3001})],
     ['submit an order', OWNER_AND_SUPERVISORS, () => order(1)],
     ['approve a price under 80% of list', SUPERVISORS, () => approvePrices(given.cheap)],
-    ['refuse such a price', SUPERVISORS, () => refusePrices(given.cheap.id, 'Too low')],
-    ['release a pending order', ['analyst'], () => releaseOrder(given.pending.id, 'Known grower')],
+    ['refuse such a price', SUPERVISORS, () => refusePrices(given.cheap, 'Too low')],
+    ['release a pending order', ['analyst'], () => releaseOrder(given.pending, 'Known grower')],
     ['cancel a confirmed order', OWNER_AND_SUPERVISORS, () => cancelOrder(given.confirmed.id)],
     ['mark an order paid', ['analyst', 'admin'], () => markPaid(given.confirmed.id, date)],
     [
@@ -118,12 +118,12 @@ const ACTIONS = [
         ['supervisor', 'analyst', 'admin'],
         () => saveRecord(E.CreditComment, {...forGrower(), proposalId: given.proposal.id, text: 'Sound'}),
     ],
-    ['approve credit', ['analyst'], () => decideProposal(given.proposal.id, 'approved')],
-    ['reject credit', ['analyst'], () => decideProposal(given.proposal.id, 'rejected', 'No guarantees')],
+    ['approve credit', ['analyst'], () => decideProposal(given.proposal, 'approved')],
+    ['reject credit', ['analyst'], () => decideProposal(given.proposal, 'rejected', 'No guarantees')],
     ['start a trip of their own', FIELD, agentId => startTrip({agentId, date, startOdo: 1})],
     ['change a closed trip', [], () => updateRecord(E.Trip, given.trip.id, {endOdo: 900})],
-    ['approve a trip', SUPERVISORS, () => decideTrip(given.trip.id, 'approved')],
-    ['reject a trip', SUPERVISORS, () => decideTrip(given.trip.id, 'rejected', 'No receipts')],
+    ['approve a trip', SUPERVISORS, () => decideTrip(given.trip, 'approved')],
+    ['reject a trip', SUPERVISORS, () => decideTrip(given.trip, 'rejected', 'No receipts')],
     ['submit a project', OWNER_AND_SUPERVISORS, () => moveProject(given.idea, 'submit')],
     ['approve a financing project', ['analyst'], () => moveProject(given.financing, 'approve')],
     ['approve a technical project', SUPERVISORS, () => moveProject(given.technical, 'approve')],

@@ -71,6 +71,18 @@ function namesakeChooser(rows: GrowerRow[], job: ImportJob) {
     };
 }
 
+/** On a device that several people use, finds the agent of a grower whom the importing agent cannot see. */
+async function colleagueFinder({tx}: ImportJob) {
+    const theirs = await knownCustomers(tx, sql`customer WHERE deleted = 0 AND ownerId <> ${tx.actor.userId}`);
+    return async (row: GrowerRow) => {
+        const {found, isByName} = theirs.find(keysOf(row));
+        const phones = phonesIn(row);
+        const mayBe = (known: Known) =>
+            !isByName || !phones.length || !known.phones.length || sharePhone(known.phones, phones);
+        return tx.get(User, found.find(mayBe)?.before?.ownerId);
+    };
+}
+
 /** Saves the customer of each row once, and returns them by line. Without `fieldsOf`, stored ones are left as they are. */
 export async function putGrowers<Row extends GrowerRow>(
     rows: Row[],
@@ -79,6 +91,7 @@ export async function putGrowers<Row extends GrowerRow>(
 ): Promise<Map<number, Matched>> {
     const customers = await knownCustomers(job.tx);
     const ownerOf = await ownerFinder(job);
+    const colleagueOf = job.tx.actor.role === 'agent' && (await colleagueFinder(job));
     const chooseAmong = namesakeChooser(rows, job);
     const changeOf = new Map<Known, Change<typeof Customer> & {nameInFile: string}>();
     const matched = new Map<number, Matched>();
@@ -93,6 +106,11 @@ export async function putGrowers<Row extends GrowerRow>(
         const candidates = isByName && found.length > 0 ? await chooseAmong(row, found) : found;
         if (candidates.length > 1) {
             job.refuse(row.line, 'customers.import.namesakes', {name: row.name});
+            continue;
+        }
+        const colleague = candidates.length === 0 && colleagueOf && (await colleagueOf(row));
+        if (colleague) {
+            job.refuse(row.line, 'customers.errors.colleaguesGrower', {agent: colleague.name});
             continue;
         }
         const known = candidates[0] ?? customers.add({id: newId(), phones: [], before: null}, keys);

@@ -2,7 +2,7 @@ import {Customer, phonesOf} from '../../entities/Customer';
 import {addTo, memoizeLast} from '../../lib/lists';
 import {plainWords} from '../../rules/customers/words';
 import {codeKey} from '../../rules/input/code';
-import type {Reader} from '../database';
+import {type Reader, sql} from '../database';
 
 /** What a row says of whom it is about. */
 export interface Identity {
@@ -29,7 +29,7 @@ export function keysOf({erpCode, taxId, name}: Identity): Keys {
 }
 
 /** Every import finds its customers here, so that all agree on who is who. */
-export async function knownCustomers(reader: Reader) {
+export async function knownCustomers(reader: Reader, among = sql`${Customer}`) {
     const indexes = {
         code: new Map<string, Known[]>(),
         taxId: new Map<string, Known[]>(),
@@ -57,7 +57,7 @@ export async function knownCustomers(reader: Reader) {
         return {found: certain && named.length !== 1 ? certain : named, isByName: !certain};
     }
 
-    for (const before of await reader.find(Customer)) {
+    for (const before of await reader.decoded<Customer>(Customer, sql`SELECT * FROM ${among}`)) {
         add({id: before.id, phones: phonesOf(before), before}, keysOf(before));
     }
     return {add, learn, find};

@@ -99,3 +99,13 @@ test.each(['csv', 'xlsx'])('plans exported as %s import unchanged', async format
     const {rows, changed, messages} = await importFile(planImporter, await writeSheet(await planSheet(stored), format));
     expect([messages, rows.length, changed]).toEqual([[], stored.length, 0]);
 });
+
+test('an agent who imports the office’s sheet is told whose growers they are, and doubles none', async () => {
+    const {actAs} = await openEmptyWorkspace();
+    const rows = ['Ana;Alfa;100;Soja;100;60;20/09/2026;29/01/2027'];
+    await actAs('admin');
+    await write(addStarterCatalogue);
+    await load(rows);
+    await actAs('agent');
+    expect(await load(rows)).toMatchObject({changed: 0, messages: [expect.stringMatching(/already a customer of/)]});
+});

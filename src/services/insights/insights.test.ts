@@ -74,7 +74,7 @@ const approveCredit = async termDays => {
         termDays,
         status: 'submitted',
     });
-    await as('analyst', () => decideProposal(id, 'approved'));
+    await as('analyst', async () => decideProposal(await db.require(CreditProposal, id), 'approved'));
 };
 const needs = () => listNeeds({seasons: [season], today: today(), shown: 'open'});
 const signals = async () => (await signalsOf(customerId, today())).map(signal => signal.key.split('.').pop());

@@ -12,7 +12,7 @@ import {type Season, seasonOf} from '../../rules/seasons';
 import {fittingActions, workOf} from '../actions/fitting';
 import {currentSession} from '../session';
 import {today} from '../session/clock';
-import {allOf, db, type Page, sql, updateRecord, write} from '../database';
+import {allOf, db, type Page, sql, write} from '../database';
 import {recheckOrders} from '../credit/credit';
 import {type DocumentFilter, listDocuments, type WithCustomer} from '../trade/documents';
 import {lookupThrough} from '../trade/lookup';
@@ -95,26 +95,28 @@ export const cancelOrder = (id: string) => changeAndRecheck(id, {status: 'cancel
 
 export const markPaid = (id: string, paidDate: CalendarDate | null) => changeAndRecheck(id, {paidDate});
 
-export function approvePrices({id, lines}: SalesOrder): Promise<SalesOrder> {
+export function approvePrices(seen: SalesOrder): Promise<SalesOrder> {
     return write(transaction =>
-        transaction.update(SalesOrder, id, {
+        transaction.decide(SalesOrder, seen, {
             ...SUBMITTED,
-            priceApproval: {userId: transaction.actor.userId, lines},
+            priceApproval: {userId: transaction.actor.userId, lines: seen.lines},
             priceRefusal: '',
         }),
     );
 }
 
-export function refusePrices(id: string, reason: string): Promise<SalesOrder> {
-    return updateRecord(SalesOrder, id, {awaitsPriceApproval: false, priceRefusal: reason});
+export function refusePrices(seen: SalesOrder, reason: string): Promise<SalesOrder> {
+    return write(transaction =>
+        transaction.decide(SalesOrder, seen, {awaitsPriceApproval: false, priceRefusal: reason}),
+    );
 }
 
-export function releaseOrder(id: string, reason: string): Promise<SalesOrder> {
+export function releaseOrder(seen: SalesOrder, reason: string): Promise<SalesOrder> {
     return write(async transaction => {
-        if ((await transaction.require(SalesOrder, id)).status !== 'pending_credit') {
+        if ((await transaction.require(SalesOrder, seen.id)).status !== 'pending_credit') {
             refuse('errors.stepNotAllowed');
         }
-        return transaction.update(SalesOrder, id, {
+        return transaction.decide(SalesOrder, seen, {
             status: 'confirmed',
             release: {userId: transaction.actor.userId, reason},
         });

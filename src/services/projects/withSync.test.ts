@@ -78,6 +78,8 @@ it('refuses the approval of a version that was replaced meanwhile', async () => 
     await syncInTurn(ana, analyst, supervisor);
 
     expect(await ana.conflicts()).toEqual([]);
+    const [conflict, ...others] = await analyst.conflicts();
+    expect([await analyst.keepAllowed(conflict), others]).toEqual([[], []]);
     expect(await supervisor.get(Project, id)).toMatchObject({stage: 'submitted', version: 2, title: 'Larger silo'});
     expect((await supervisor.all(ProjectEvent)).map(event => event.move).sort()).toEqual([
         'submit',
@@ -134,4 +136,46 @@ it('takes once a disbursement that two people entered offline', async () => {
 
     expect(await supervisor.all(ProjectEntry)).toHaveLength(1);
     expect(await ana.conflicts()).toEqual([]);
+});
+
+it('leaves no line in the history for a return that lost to a withdrawal', async () => {
+    const {ana, analyst, id} = await submittedProject();
+    await move(analyst, id, 'return');
+    await move(ana, id, 'withdraw');
+    await syncInTurn(ana, analyst);
+
+    expect((await analyst.all(ProjectEvent)).map(event => event.move).sort()).toEqual(['submit', 'withdraw']);
+});
+
+it.each(['swapped', 'deleted'])(
+    'keeps an approved project’s document that was %s offline before the submission',
+    async how => {
+        const {ana, analyst, supervisor, id, paper} = await submittedProject();
+        await move(ana, id, 'withdraw');
+        await syncInTurn(ana, supervisor);
+        await supervisor.update(
+            ProjectDocument,
+            paper.id,
+            how === 'deleted' ? {deleted: true} : {files: [await supervisor.addFile('other')]},
+        );
+        await move(ana, id, 'submit');
+        await syncInTurn(ana, analyst);
+        await move(analyst, id, 'approve');
+        await syncInTurn(analyst, supervisor);
+
+        expect(await supervisor.conflicts()).toMatchObject([{serverCopy: {deleted: false, files: paper.files}}]);
+    },
+);
+
+it('refuses spending on a project that the lender has refused', async () => {
+    const {ana, analyst, id, customerId} = await submittedProject();
+    await move(analyst, id, 'approve');
+    const ofProject = {customerId, projectId: id, date: today(), amountCents: 100};
+    await analyst.save(ProjectContract, {...ofProject, id: contractIdOf(id), lender: 'Bank'});
+    await syncInTurn(analyst, ana);
+    await move(analyst, id, 'refusedByLender');
+    await ana.save(ProjectEntry, {...ofProject, kind: 'spending', category: 'other'});
+    await syncInTurn(analyst, ana);
+
+    expect([await ana.all(ProjectEntry), (await ana.conflicts()).length]).toEqual([[], 1]);
 });

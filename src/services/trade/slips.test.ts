@@ -86,18 +86,18 @@ describeTrade('slips of everyday work', shop => {
 
         const first = await propose(14_561_00);
         expect(await readShortfall(newer)).toMatchObject({proposedCents: 14_561_00, rejected: null});
-        await shop.as('analyst', () => decideProposal(first.id, 'rejected', 'No guarantee'));
+        await shop.as('analyst', () => decideProposal(first, 'rejected', 'No guarantee'));
         expect(await readShortfall(newer)).toMatchObject({proposedCents: 0, rejected: {reason: 'No guarantee'}});
         expect(await countWaiting()).toMatchObject({rejectedCredit: 1});
 
         const second = await propose(14_561_00);
-        await shop.as('analyst', () => decideProposal(second.id, 'approved'));
+        await shop.as('analyst', () => decideProposal(second, 'approved'));
         expect(await countWaiting()).toMatchObject({rejectedCredit: 0, pendingOrders: 0});
     });
 
     test('a refused price goes back to its agent', async () => {
         const low = await submitOrder(order(100_00));
-        await shop.as('supervisor', () => refusePrices(low.id, 'Too low'));
+        await shop.as('supervisor', () => refusePrices(low, 'Too low'));
         expect(await countWaiting()).toMatchObject({refusedPrices: 1});
     });
 
@@ -105,12 +105,12 @@ describeTrade('slips of everyday work', shop => {
         const supervisorId = await shop.as('supervisor', async () => me());
         await shop.as('admin', async () => {
             const [trip, low] = [await travel(0, 10), await submitOrder(order(100_00))];
-            await expect(decideTrip(trip.id, 'approved')).rejects.toThrow('trips.ownTrip');
+            await expect(decideTrip(trip, 'approved')).rejects.toThrow('trips.ownTrip');
             await expect(approvePrices(low)).rejects.toThrow('orders.ownPrices');
             expect(await countWaiting()).toMatchObject({trips: 0, prices: 0});
 
             await updateRecord(User, supervisorId, {active: false});
-            expect(await decideTrip(trip.id, 'approved')).toMatchObject({status: 'approved', decidedBy: trip.agentId});
+            expect(await decideTrip(trip, 'approved')).toMatchObject({status: 'approved', decidedBy: trip.agentId});
         });
     });
 
@@ -120,10 +120,10 @@ describeTrade('slips of everyday work', shop => {
         await setRate(120);
         const seen = (await readTrip(trip.id)).trip;
         expect(seen.reimbursementCents).toBe(175_20);
-        await shop.as('supervisor', () => decideTrip(seen.id, 'rejected', 'Which farm?'));
+        await shop.as('supervisor', () => decideTrip(seen, 'rejected', 'Which farm?'));
         await setRate(150);
         const corrected = await updateRecord(Trip, trip.id, {purpose: 'Boa Vista', status: 'closed'});
-        await shop.as('supervisor', () => decideTrip(corrected.id, 'approved'));
+        await shop.as('supervisor', () => decideTrip(corrected, 'approved'));
         expect(await db.get(Trip, trip.id)).toMatchObject({status: 'approved', reimbursementCents: 175_20});
     });
 

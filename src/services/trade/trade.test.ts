@@ -52,7 +52,7 @@ const propose = amountCents =>
     saveRecord(CreditProposal, {customerId, agentId, date, amountCents, termDays: 30, status: 'submitted'});
 const approve = async amountCents => {
     const {id} = await propose(amountCents);
-    return as('analyst', () => decideProposal(id, 'approved'));
+    return as('analyst', async () => decideProposal(await db.require(CreditProposal, id), 'approved'));
 };
 const statusOf = async ({id}) => (await db.require(SalesOrder, id)).status;
 const receive = (changes = {}) =>
@@ -121,15 +121,23 @@ describe('the credit check', () => {
 
     test('a released order is confirmed and frozen', async () => {
         const {id, lines} = await order(5000);
-        await expect(as('analyst', () => releaseOrder(id, ' '))).rejects.toThrow('release.reason');
-        expect((await as('analyst', () => releaseOrder(id, 'Pays cash'))).status).toBe('confirmed');
+        await expect(as('analyst', async () => releaseOrder(await db.require(SalesOrder, id), ' '))).rejects.toThrow(
+            'release.reason',
+        );
+        expect(
+            (await as('analyst', async () => releaseOrder(await db.require(SalesOrder, id), 'Pays cash'))).status,
+        ).toBe('confirmed');
         await expect(updateRecord(SalesOrder, id, {lines: [{...lines[0], quantity: 9}]})).rejects.toThrow('frozen');
     });
 
     test('rejecting needs a reason, and a decided proposal is frozen', async () => {
         const {id} = await propose(100_00);
-        await expect(as('analyst', () => decideProposal(id, 'rejected'))).rejects.toThrow('reasonRequired');
-        await as('analyst', () => decideProposal(id, 'rejected', 'No guarantees'));
+        await expect(
+            as('analyst', async () => decideProposal(await db.require(CreditProposal, id), 'rejected')),
+        ).rejects.toThrow('reasonRequired');
+        await as('analyst', async () =>
+            decideProposal(await db.require(CreditProposal, id), 'rejected', 'No guarantees'),
+        );
         await expect(updateRecord(CreditProposal, id, {amountCents: 1})).rejects.toThrow('frozen');
     });
 });
@@ -184,7 +192,7 @@ test('a trip locks when stopped, keeps its rate, and reopens when rejected', asy
     await expect(saveExpense(id, toll)).rejects.toThrow('frozen');
 
     await setOrganization({kmRateCents: 999});
-    await as('supervisor', () => decideTrip(id, 'rejected', 'The toll is missing'));
+    await as('supervisor', async () => decideTrip(await db.require(Trip, id), 'rejected', 'The toll is missing'));
     expect((await saveExpense(id, toll)).reimbursementCents).toBe(174_00);
 });
 

@@ -85,6 +85,6 @@ export function removeExpense(tripId: string, expenseId: string): Promise<Trip> 
     return changeExpenses(tripId, expenses => expenses.filter(({id}) => id !== expenseId));
 }
 
-export function decideTrip(id: string, status: 'approved' | 'rejected', reason = ''): Promise<Trip> {
-    return write(transaction => transaction.update(Trip, id, {status, reason, decidedBy: transaction.actor.userId}));
+export function decideTrip(seen: Trip, status: 'approved' | 'rejected', reason = ''): Promise<Trip> {
+    return write(transaction => transaction.decide(Trip, seen, {status, reason, decidedBy: transaction.actor.userId}));
 }
