@@ -19,6 +19,8 @@ interface Passed {
 }
 
 const TABS_ID = 'tabs';
+// Android's Back would otherwise leave the app from any tab. The library ignores this as a default option.
+const TABS_OPTIONS: Options = {hardwareBackButton: {bottomTabsOnPress: 'first'}};
 const LONGEST_MOVE_MS = 1000;
 const TAB_ICONS: Record<TabName, ImageSourcePropType> = {
     Home: require('../../assets/tabs/home.png'),
@@ -56,8 +58,6 @@ function appearance(): Options {
     return {
         // Each screen draws its own top bar, the same as on notebooks.
         topBar: {visible: false},
-        // Android's Back would otherwise leave the app from any tab.
-        hardwareBackButton: {bottomTabsOnPress: 'first'},
         statusBar: {style: isDark ? 'light' : 'dark', backgroundColor: colors.surface},
         layout: {backgroundColor: colors.background, componentBackgroundColor: colors.background},
         bottomTabs: {
@@ -170,7 +170,7 @@ export function showRoot(root: Root): void {
     void Navigation.setRoot({
         root:
             root === 'tabs'
-                ? {bottomTabs: {id: TABS_ID, children: tabs}}
+                ? {bottomTabs: {id: TABS_ID, children: tabs, options: TABS_OPTIONS}}
                 : stack(root === 'welcome' ? WELCOME_SCREEN : STARTING_SCREEN, null),
     });
 }

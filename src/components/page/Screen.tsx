@@ -1,5 +1,5 @@
 import {type ComponentRef, createContext, type ReactNode, useContext, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {t} from '../../locales';
 import {usePlace} from '../../navigation/context';
@@ -10,7 +10,7 @@ import {ActionSheet} from '../overlays/ActionSheet';
 import {ActionIcon} from '../controls/Buttons';
 import {type Actions, givenActions} from '../overlays/feedback';
 import {DemoBanner} from '../frame/DemoBanner';
-import {KeyboardAwareScrollView} from '../frame/keyboard';
+import {KeyboardAvoidingView, KeyboardAwareScrollView} from '../frame/keyboard';
 import {ListSectionContext, newSectionList, SectionLinks} from '../detail/SectionLinks';
 import {Text} from '../text/Text';
 import {RevealContext, useScrollArea} from '../../hooks/useScrollArea';
@@ -59,10 +59,17 @@ export function Screen({
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const {scroller, content, reveal} = useScrollArea<ComponentRef<typeof KeyboardAwareScrollView>>();
     const [sections] = useState(newSectionList);
+    // Android's navigator shrinks the screen for the keyboard. On iOS the keyboard would cover Save.
+    const isFooterLifted = Platform.OS === 'ios' && !!footer;
+    const [footerHeight, setFooterHeight] = useState(0);
     const chrome = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
 
     return (
-        <View style={layout.fill}>
+        <KeyboardAvoidingView
+            behavior="padding"
+            automaticOffset={isFooterLifted}
+            enabled={isFooterLifted}
+            style={layout.fill}>
             <PageTitle title={title} />
             {!useContext(InPaneContext) && <ScreenTop />}
             <View style={[styles.bar, chrome]}>
@@ -91,6 +98,7 @@ export function Screen({
                 <KeyboardAwareScrollView
                     ref={scroller}
                     tabIndex={0}
+                    bottomOffset={footerHeight}
                     keyboardShouldPersistTaps="handled"
                     style={layout.fill}>
                     <View
@@ -105,12 +113,14 @@ export function Screen({
                 </KeyboardAwareScrollView>
             )}
             {!!footer && (
-                <View style={[styles.footer, chrome, {paddingBottom: bottom}]}>
+                <View
+                    onLayout={isFooterLifted ? event => setFooterHeight(event.nativeEvent.layout.height) : undefined}
+                    style={[styles.footer, chrome, {paddingBottom: bottom}]}>
                     <View style={[styles.column, body !== 'column' && styles.wide]}>{footer}</View>
                 </View>
             )}
             {isMenuOpen && <ActionSheet title={title} actions={menu ?? []} onClose={() => setIsMenuOpen(false)} />}
-        </View>
+        </KeyboardAvoidingView>
     );
 }
 
