@@ -1,5 +1,5 @@
 import {DateTime} from 'luxon';
-import type {CalendarDate, Instant} from '../rules/dates';
+import {type CalendarDate, type Instant, inZone} from '../rules/dates';
 import type {DecimalMark} from '../rules/input/number';
 import {memoize} from '../lib/lists';
 import {type Cents, fromCents} from '../rules/money';
@@ -95,7 +95,7 @@ export function formatTime(minuteOfDay: number): string {
 }
 
 export function formatInstant(instant: Instant, zone?: string): string {
-    const time = DateTime.fromMillis(instant, {zone});
+    const time = DateTime.fromMillis(instant, inZone(zone));
     return `${formatDate(time.toISODate() as CalendarDate)}, ${formatTime(time.hour * 60 + time.minute)}`;
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {DateTime} from 'luxon';
 import {expect, test} from 'vitest';
-import {addDays, addMonths} from './dates';
+import {addDays, addMonths, dateAt, instantAt} from './dates';
 
 test('adding months agrees with luxon, at the ends of months and in leap years too', () => {
     expect(addMonths('2028-01-31', 1)).toBe('2028-02-29');
@@ -13,4 +13,8 @@ test('adding months agrees with luxon, at the ends of months and in leap years t
         }),
         {seed: 1, numRuns: 2000},
     );
+});
+
+test('a zone that this device does not know is read as its own', () => {
+    expect(dateAt(instantAt('2027-01-06', 600, 'America/Atlantis'), 'America/Atlantis')).toBe('2027-01-06');
 });

@@ -1,4 +1,4 @@
-import {DateTime} from 'luxon';
+import {DateTime, Info} from 'luxon';
 import {memoize} from '../lib/lists';
 
 /** `2027-01-31`: a day on the calendar, the same in every time zone. */
@@ -8,25 +8,28 @@ export type Instant = number;
 
 export const DAY_MS = 86_400_000;
 
+/** Another device may name a zone that this one lacks, as Android 7 lacks Europe/Kyiv. Its own zone then stands in. */
+export const inZone = (zone?: string) => ({zone: Info.normalizeZone(zone).isValid ? zone : undefined});
+
 /** The calendar day at an instant, in the given time zone or else the device's. */
 export function dateAt(instant: Instant, zone?: string): CalendarDate {
-    return DateTime.fromMillis(instant, {zone}).toISODate() as CalendarDate;
+    return DateTime.fromMillis(instant, inZone(zone)).toISODate() as CalendarDate;
 }
 
 export function minuteOfDayAt(instant: Instant, zone?: string): number {
-    const {hour, minute} = DateTime.fromMillis(instant, {zone});
+    const {hour, minute} = DateTime.fromMillis(instant, inZone(zone));
     return hour * 60 + minute;
 }
 
 export function instantAt(date: CalendarDate, minuteOfDay = 0, zone?: string): Instant {
-    return DateTime.fromISO(date, {zone})
+    return DateTime.fromISO(date, inZone(zone))
         .set({hour: Math.floor(minuteOfDay / 60), minute: Math.round(minuteOfDay % 60)})
         .toMillis();
 }
 
 /** Such as `UTC-4`, when a zone's clocks differ from the device's on that day. */
 export function foreignOffset(date: CalendarDate, zone: string): string | null {
-    const noon = DateTime.fromISO(date, {zone}).set({hour: 12});
+    const noon = DateTime.fromISO(date, inZone(zone)).set({hour: 12});
     return noon.offset === noon.toLocal().offset ? null : noon.toFormat("'UTC'Z", {locale: 'en'});
 }
 
