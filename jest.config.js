@@ -2,7 +2,7 @@
 const untranspiled = [
     '(jest-)?react-native[^/]*',
     '@react-native[^/]*',
-    '@(dr.pogodin|exodus|fontsource|noble|notifee|rnmapbox|tmcw)',
+    '@(dr.pogodin|exodus|fontsource|noble|notifee|rnmapbox|sayem314|tmcw)',
     'brotli|dfa|fontkit|image-meta|restructure|unicode-(properties|trie)',
     'betterknown|financial|flatbush|flatqueue|hucre|parsedbf|pbf|polyclip-ts|shpjs|splaytree-ts|uuid',
 ];

@@ -53,12 +53,20 @@ export const map = {
         walk: ['Walk with GPS', 'Percorrer com GPS'],
         stopWalking: ['Stop walking', 'Parar o percurso'],
         walking: [
-            'Walk or drive along the edge with the screen on. It closes when you are back at the start.',
-            'Caminhe ou dirija pela divisa com a tela ligada. O limite fecha quando você voltar ao início.',
+            'Walk or drive along the edge with the app open. It closes when you are back at the start.',
+            'Caminhe ou dirija pela divisa com o app aberto. O limite fecha quando você voltar ao início.',
         ],
         weakSignal: [
             'Waiting for a good GPS signal. Check that location is on.',
             'Aguardando um bom sinal de GPS. Confira se a localização está ligada.',
+        ],
+        gaps_one: [
+            'The stretch marked “?” has no GPS track and is drawn straight. If the edge bends there, drag its small dot.',
+            'O trecho com “?” ficou sem GPS e saiu reto. Se a divisa faz curva ali, arraste o pontinho.',
+        ],
+        gaps_other: [
+            '{{count}} stretches marked “?” have no GPS track and are drawn straight. Where the edge bends, drag the small dot.',
+            '{{count}} trechos com “?” ficaram sem GPS e saíram retos. Onde a divisa faz curva, arraste o pontinho.',
         ],
         tools: ['Parts and holes', 'Partes e recortes'],
         addPart: ['Add a separate part', 'Adicionar uma parte separada'],
@@ -67,6 +75,15 @@ export const map = {
     },
     position: {
         off: ['Location off — enter manually', 'Localização desligada — informe manualmente'],
+        approximate: ['Precise location off — enter manually', 'Localização precisa desligada — informe manualmente'],
+        approximateHint: [
+            'This app may only know your approximate location, which can be kilometres out. Allow precise location in its settings.',
+            'O aplicativo só tem permissão para a localização aproximada, que pode errar por quilômetros. Permita a localização precisa nas configurações.',
+        ],
+        rough: [
+            'This point may be {{metres}} m out. Try again under open sky, with precise location allowed.',
+            'Este ponto pode estar {{metres}} m fora do lugar. Tente de novo a céu aberto, com a localização precisa permitida.',
+        ],
         deniedHint: [
             'This app is not allowed to use your location.',
             'O aplicativo não tem permissão para usar sua localização.',

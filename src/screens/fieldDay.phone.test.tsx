@@ -1,9 +1,7 @@
 import {files} from '@dr.pogodin/react-native-fs';
-import Geolocation from '@react-native-community/geolocation';
-import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {act, waitFor} from '@testing-library/react-native';
-import {launchCamera} from 'react-native-image-picker';
-import Share from 'react-native-share';
+import {receiver} from '../../testing/phone/geolocation';
+import {camera, native} from '../../testing/phone/nativeModules';
 import {openBackupBytes} from '../../testing/backups';
 import {boxAt, kmlOf, placemark} from '../../testing/boundaryFiles';
 import {app, launch} from '../../testing/phone/app';
@@ -24,8 +22,10 @@ const CUSTOMERS = [
 
 function offerFile(name, content) {
     files.set('/caches/picked', content);
-    pick.mockResolvedValueOnce([{uri: 'content://picked', name, size: content.length}]);
-    keepLocalCopy.mockResolvedValueOnce([{status: 'success', localUri: 'file:///caches/picked'}]);
+    native.RNDocumentPicker.pick.mockResolvedValueOnce([{uri: 'content://picked', name, size: content.length}]);
+    native.RNDocumentPicker.keepLocalCopy.mockResolvedValueOnce([
+        {status: 'success', localUri: 'file:///caches/picked'},
+    ]);
 }
 
 const stops = () =>
@@ -90,7 +90,7 @@ async function visitWithGps() {
 
     const sample = {files: []};
     addSamplePhoto(sample, 0);
-    launchCamera.mockResolvedValueOnce({assets: [{base64: Buffer.from(sample.files[0].bytes).toString('base64')}]});
+    camera.mockResolvedValueOnce({assets: [{base64: Buffer.from(sample.files[0].bytes).toString('base64')}]});
     await app.tap('Take photo');
     await app.tap('Open Photo 1');
     await app.see('Where it was taken');
@@ -102,8 +102,8 @@ async function visitWithGps() {
 }
 
 async function visitWithPermissionsDenied() {
-    Geolocation.getCurrentPosition.mockImplementation((_found, failed) => failed({code: 1}));
-    launchCamera.mockResolvedValue({errorCode: 'permission'});
+    receiver.allowed = 'none';
+    camera.mockResolvedValue({errorCode: 'permission'});
     await app.tap(/Chácara União/);
     await app.tap('Check in');
     await app.see('Location off — enter manually');
@@ -138,7 +138,7 @@ test('a field day on the phone’s own files is all there after a restart, and i
     await app.tap(/No backup yet/);
     await app.tap('Back up now');
     await app.see('Backed up today');
-    const backup = await openBackupBytes(files.get(pathOfUri(Share.open.mock.lastCall[0].url)));
+    const backup = await openBackupBytes(files.get(pathOfUri(native.RNShare.open.mock.lastCall[0].urls[0])));
     const [{file}] = await db.find(Attachment);
     expect(backup.files.map(({hash}) => hash)).toEqual([file.hash]);
     expect(fetch).not.toHaveBeenCalled();

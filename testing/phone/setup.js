@@ -1,9 +1,8 @@
 /* eslint-env jest */
 // Stand-ins for native code: the library's own where it ships one, else one written from its source.
-require('react-native').NativeModules.SQLite = require('./androidSqlite');
+Object.assign(require('react-native').NativeModules, require('./nativeModules').native);
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fileSystem'));
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -33,30 +32,6 @@ jest.mock('react-native-encrypted-storage', () => {
         removeItem: key => (items.delete(key) ? Promise.resolve() : Promise.reject(new Error('-25300'))),
     };
 });
-
-jest.mock('@react-native-community/geolocation', () => ({
-    setRNConfiguration: jest.fn(),
-    getCurrentPosition: jest.fn(found =>
-        found({coords: {latitude: -24.955, longitude: -53.455, accuracy: 4.6}, timestamp: Date.now()}),
-    ),
-    watchPosition: jest.fn(() => 1000),
-    clearWatch: jest.fn(),
-}));
-
-jest.mock('@react-native-community/image-editor', () => ({cropImage: jest.fn()}));
-
-jest.mock('react-native-image-picker', () => ({
-    launchCamera: jest.fn(async () => ({didCancel: true})),
-    launchImageLibrary: jest.fn(async () => ({didCancel: true})),
-}));
-
-jest.mock('@react-native-documents/picker', () => ({
-    ...jest.requireActual('../../node_modules/@react-native-documents/picker/src/errors'),
-    pick: jest.fn(() => Promise.reject({code: 'OPERATION_CANCELED'})),
-    keepLocalCopy: jest.fn(),
-}));
-jest.mock('@react-native-documents/viewer', () => ({viewDocument: jest.fn(async () => null)}));
-jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
 
 // What Node has and Hermes lacks, so that a library which needs one fails here and not on a phone.
 [

@@ -26,7 +26,7 @@ import {useField} from '../form';
 import {Sheet} from '../overlays/Sheet';
 import {Text} from '../text/Text';
 import {type MapShape, MapView} from './MapView';
-import {PositionEntry} from './PositionEntry';
+import {PositionEntry, titleOfFailure} from './PositionEntry';
 import {Toolbar} from './Toolbar';
 import {useSketch, type Walk} from './useSketch';
 
@@ -43,8 +43,11 @@ function measure(drawn: Boundary | null) {
 }
 
 function guidance({boundary, next}: Sketch, walk: Walk, isPlaced: boolean): TextKey {
+    if (walk === 'on' || walk === 'weak') {
+        return walk === 'on' ? 'map.editor.walking' : 'map.editor.weakSignal';
+    }
     if (walk !== 'off') {
-        return ({on: 'map.editor.walking', weak: 'map.editor.weakSignal', failed: 'map.position.off'} as const)[walk];
+        return titleOfFailure(walk);
     }
     if (boundary.length === 0) {
         return isPlaced ? 'map.editor.tapCorners' : 'map.editor.unplaced';
@@ -106,7 +109,7 @@ interface Props {
 export function BoundaryEditor({name, around, near}: Props) {
     const {colors} = useAppTheme();
     const {value, onChange, error} = useField<Boundary | null>(name);
-    const {sketch, edit, editAndFit, arrivals, canUndo, undo, drag, walk, isWalking, toggleWalk} = useSketch(
+    const {sketch, edit, editAndFit, arrivals, canUndo, undo, drag, walk, isWalking, gaps, toggleWalk} = useSketch(
         value,
         onChange,
     );
@@ -123,13 +126,11 @@ export function BoundaryEditor({name, around, near}: Props) {
         [around, value, name, color, colors],
     );
     const handles = useMemo(() => handlesOf(value ?? []), [value]);
-    const markers = crossings.map((point, index) => ({
-        ...point,
-        id: `crossing ${index}`,
-        label: '!',
-        color: colors.error,
-    }));
-    const problem = fault ? describeProblem(fault) : error;
+    const marked = (places: LatLng[], label: string) =>
+        places.map((point, index) => ({...point, id: `${label} ${index}`, label, color: colors.error}));
+    const markers = [...marked(crossings, '!'), ...marked(gaps, '?')];
+    const gapWarning = gaps.length > 0 && walk !== 'weak' ? t('map.editor.gaps', {count: gaps.length}) : undefined;
+    const problem = fault ? describeProblem(fault) : error ?? gapWarning;
     const isPlaced = !!near || around.length > 0;
 
     return (

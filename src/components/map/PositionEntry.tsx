@@ -32,6 +32,11 @@ export interface PositionEntryProps {
     error?: string;
 }
 
+const ROUGH_FROM_M = 100;
+
+export const titleOfFailure = (failure: LocationFailure) =>
+    failure === 'approximate' ? 'map.position.approximate' : 'map.position.off';
+
 function read(text: string, near?: LatLng | null) {
     try {
         return text.trim() ? {...parseCoordinates(text, currentRegion().country, near), error: null} : null;
@@ -90,10 +95,11 @@ export function PositionEntry({
 
     const error = !isTyping && reading?.error;
     const source = value?.manual !== undefined && (value.manual ? t('map.position.manual') : t('map.position.fromGps'));
+    const accuracyM = value?.accuracyM ?? 0;
     const note = joinDetails(
         reading?.point && t('common.readAs', {value: formatCoordinates(reading.point)}),
         source,
-        !!value?.accuracyM && `± ${value.accuracyM} m`,
+        accuracyM > 0 && `± ${accuracyM} m`,
     );
 
     const toggleMap = () => setMapOpen(!isMapOpen);
@@ -105,10 +111,10 @@ export function PositionEntry({
                     <Banner
                         tone="warning"
                         action={
-                            failure === 'denied' &&
+                            (failure === 'denied' || failure === 'approximate') &&
                             openAppSettings && {label: t('map.position.openSettings'), onPress: openAppSettings}
                         }>
-                        {t('map.position.off')}
+                        {t(titleOfFailure(failure))}
                     </Banner>
                     <Hint small>{t(`map.position.${failure}Hint`)}</Hint>
                 </>
@@ -122,6 +128,7 @@ export function PositionEntry({
                 hint={note || hint || t('map.position.hint')}
                 autoCapitalize="none"
             />
+            {accuracyM > ROUGH_FROM_M && <Banner tone="warning">{t('map.position.rough', {metres: accuracyM})}</Banner>}
             {reading?.doubt && <Banner tone="warning">{t(`map.coordinates.${reading.doubt}`)}</Banner>}
             <Buttons
                 quiet

@@ -1,17 +1,19 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {type Fix, watchLocation} from '../../device/location';
+import {keepAwake} from '../../device/runtime/keepAwake';
 import type {Boundary, LatLng} from '../../rules/geo';
-import {addPoint, judgeFix, moveSelected, pressHandle, type Sketch, sketchOf} from '../../rules/geo/sketch';
+import {addPoint, gapsOf, judgeFix, moveSelected, pressHandle, type Sketch, sketchOf} from '../../rules/geo/sketch';
 
 const UNDO_STEPS = 200;
 
-export type Walk = 'off' | 'on' | 'weak' | 'failed';
+export type Walk = 'off' | 'on' | 'weak' | 'denied' | 'approximate';
 
 /** Editing, undo and walking with GPS, for a boundary that its form holds. */
 export function useSketch(value: Boundary | null, onChange: (boundary: Boundary | null) => void) {
     const [{selected, next}, setCursor] = useState<Omit<Sketch, 'boundary'>>(sketchOf(null));
     const [past, setPast] = useState<Sketch[]>([]);
     const [walk, setWalk] = useState<Walk>('off');
+    const [fixes, setFixes] = useState<LatLng[]>([]);
     /** Counts the points that came from outside the map, which may be out of view. */
     const [arrivals, setArrivals] = useState(0);
 
@@ -39,13 +41,17 @@ export function useSketch(value: Boundary | null, onChange: (boundary: Boundary 
     const onFix = useEffectEvent(({position, failure}: Fix) => {
         // Signal comes and goes under trees, so only a refused permission ends the walk.
         const verdict = position ? judgeFix(sketch, position) : 'weak';
-        setWalk(failure === 'denied' ? 'failed' : verdict === 'closed' ? 'off' : verdict === 'weak' ? 'weak' : 'on');
+        const isRefused = failure === 'denied' || failure === 'approximate';
+        setWalk(isRefused ? failure : verdict === 'closed' ? 'off' : verdict === 'weak' ? 'weak' : 'on');
         if (position && verdict === 'add') {
+            setFixes(before => [...before, position]);
             editAndFit(addPoint(sketch, position));
         }
     });
     const isWalking = walk === 'on' || walk === 'weak';
     useEffect(() => (isWalking ? watchLocation(fix => onFix(fix)) : undefined), [isWalking]);
+    // A locked screen gets no fixes.
+    useEffect(() => (isWalking ? keepAwake() : undefined), [isWalking]);
 
     return {
         sketch,
@@ -61,6 +67,7 @@ export function useSketch(value: Boundary | null, onChange: (boundary: Boundary 
             isFirstMove ? edit(moveSelected(pressHandle(sketch, handleId), to)) : show(moveSelected(sketch, to)),
         walk,
         isWalking,
+        gaps: fixes.length > 0 ? gapsOf(sketch, fixes, isWalking) : [],
         toggleWalk() {
             setWalk(isWalking ? 'off' : 'on');
             // Beside a finished boundary, a walk traces a new part.

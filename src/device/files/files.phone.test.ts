@@ -1,7 +1,5 @@
 import {appendFile, files} from '@dr.pogodin/react-native-fs';
-import {keepLocalCopy, pick} from '@react-native-documents/picker';
-import {viewDocument} from '@react-native-documents/viewer';
-import Share from 'react-native-share';
+import {native} from '../../../testing/phone/nativeModules';
 import {MEGABYTE} from '../../rules/files';
 import {sha256} from '../crypto/digest';
 import {pathOfUri} from './disk';
@@ -11,8 +9,8 @@ import {fileStore} from './fileStore';
 const bytes = Uint8Array.of(1, 2, 3);
 
 function offer(document, content) {
-    pick.mockResolvedValueOnce([{uri: 'content://1', name: null, size: null, ...document}]);
-    keepLocalCopy.mockImplementation(async () => {
+    native.RNDocumentPicker.pick.mockResolvedValueOnce([{uri: 'content://1', name: null, size: null, ...document}]);
+    native.RNDocumentPicker.keepLocalCopy.mockImplementation(async () => {
         files.set('/caches/a b/picked', content);
         return [content ? {status: 'success', localUri: 'file:///caches/a%20b/picked'} : {status: 'error'}];
     });
@@ -47,7 +45,12 @@ describe('picking', () => {
 describe('sharing', () => {
     test('keeps a name with slashes and signs inside the outbox', async () => {
         expect(await shareFile({name: '../Safra 2026/27 #1 100%.pdf', bytes})).toBe(true);
-        const [{url, type}] = Share.open.mock.lastCall;
+        const [
+            {
+                urls: [url],
+                type,
+            },
+        ] = native.RNShare.open.mock.lastCall;
         expect(type).toBe('application/pdf');
         expect(url).not.toMatch(/[# ]/);
         expect(pathOfUri(url)).toMatch(/^\/caches\/outbox\/[\w-]+\/-Safra 2026-27 #1 100%\.pdf$/);
@@ -55,12 +58,12 @@ describe('sharing', () => {
     });
 
     test('tells a dismissed sheet from a shared file', async () => {
-        Share.open.mockResolvedValueOnce({success: false, dismissedAction: true});
+        native.RNShare.open.mockResolvedValueOnce({success: false, dismissedAction: true});
         expect(await shareFile({name: 'a.pdf', bytes})).toBe(false);
     });
 
     test('says so when no app opens the file', async () => {
-        viewDocument.mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
+        native.RNDocumentViewer.viewDocument.mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
         await expect(viewFile({name: 'a.kml', bytes})).rejects.toThrow('files.noApp');
     });
 });

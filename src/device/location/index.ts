@@ -1,14 +1,15 @@
 import Geolocation, {type GeolocationError, type GeolocationResponse} from '@react-native-community/geolocation';
 import {Platform} from 'react-native';
 import type {Position} from '../../entities/core/fields';
+import {isOnlyApproximateAllowed} from './precision';
 
 /** `off` also covers a device with no receiver. */
-export type LocationFailure = 'denied' | 'off' | 'timeout';
+export type LocationFailure = 'denied' | 'approximate' | 'off' | 'timeout';
 export type Fix = {position: Position; time: number; failure?: undefined} | {position: null; failure: LocationFailure};
 
 const FAILURES: Record<number, LocationFailure> = {1: 'denied', 2: 'off', 3: 'timeout'};
-const FIX_TIMEOUT_MS = 20_000;
-const MAX_FIX_AGE_MS = 10_000;
+const BY_GPS = {enableHighAccuracy: true, timeout: 20_000, maximumAge: 10_000};
+const BY_NETWORK = {enableHighAccuracy: false, timeout: 5000, maximumAge: 60_000};
 const MAX_CLOCK_GAP_MS = 24 * 3_600_000;
 const WATCH_STEP_M = 10;
 
@@ -31,38 +32,58 @@ function found({coords, timestamp}: GeolocationResponse): Fix {
     return {position, time: isCredible ? Math.round(timestamp) : Date.now()};
 }
 
-const failed = ({code}: GeolocationError): Fix => ({position: null, failure: FAILURES[code] ?? 'off'});
+async function failed({code}: GeolocationError): Promise<Fix> {
+    const failure = FAILURES[code] ?? 'off';
+    return {position: null, failure: failure === 'off' && (await isOnlyApproximateAllowed()) ? 'approximate' : failure};
+}
 
-/** One fix, asking for permission if need be. It never rejects. */
-export function locate(): Promise<Fix> {
+function askOnce(options: typeof BY_GPS): Promise<Fix> {
     return new Promise(settle => {
         // The library's own time-out does not run while a permission prompt waits for an answer.
-        const timer = setTimeout(() => settle({position: null, failure: 'timeout'}), 2 * FIX_TIMEOUT_MS);
-        const finish = (fix: Fix) => {
+        const timer = setTimeout(() => settle({position: null, failure: 'timeout'}), 2 * options.timeout);
+        const finish = (fix: Fix | Promise<Fix>) => {
             clearTimeout(timer);
             settle(fix);
         };
         Geolocation.getCurrentPosition(
             response => finish(found(response)),
             error => finish(failed(error)),
-            {enableHighAccuracy: true, timeout: FIX_TIMEOUT_MS, maximumAge: MAX_FIX_AGE_MS},
+            options,
         );
     });
 }
 
+/** One fix, asking for permission if need be. It never rejects. */
+export async function locate(): Promise<Fix> {
+    const fix = await askOnce(BY_GPS);
+    // On iOS that request has ended the watch. On Android it may have won the permission that the watch lacked.
+    if (watchers.size > 0 && (Platform.OS === 'ios' || (Platform.OS === 'android' && fix.position))) {
+        Geolocation.clearWatch(watchId);
+        startWatch();
+    }
+    // Only Android keeps to GPS, which a roof hides.
+    const rough = fix.failure === 'timeout' && Platform.OS === 'android' ? await askOnce(BY_NETWORK) : null;
+    return rough?.position ? rough : fix;
+}
+
+// The library gives two watches the same id once an earlier one has ended, so all share one.
 const watchers = new Set<(fix: Fix) => void>();
 let watchId = 0;
+
+function startWatch(): void {
+    const tellAll = (fix: Fix) => watchers.forEach(tell => tell(fix));
+    watchId = Geolocation.watchPosition(
+        response => tellAll(found(response)),
+        error => failed(error).then(tellAll),
+        {enableHighAccuracy: true, distanceFilter: WATCH_STEP_M, maximumAge: BY_GPS.maximumAge},
+    );
+}
 
 /** Reports each move or failure while the app is in front, until the returned function is called. */
 export function watchLocation(onFix: (fix: Fix) => void): () => void {
     watchers.add(onFix);
-    // The library gives two watches the same id once an earlier one has ended, so all share one.
     if (watchers.size === 1) {
-        watchId = Geolocation.watchPosition(
-            response => watchers.forEach(tell => tell(found(response))),
-            error => watchers.forEach(tell => tell(failed(error))),
-            {enableHighAccuracy: true, distanceFilter: WATCH_STEP_M, maximumAge: MAX_FIX_AGE_MS},
-        );
+        startWatch();
     }
     return () => {
         if (watchers.delete(onFix) && watchers.size === 0) {

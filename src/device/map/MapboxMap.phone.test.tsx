@@ -1,24 +1,23 @@
+import '@rnmapbox/maps/setup-jest';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {NativeModules} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {MapView} from '../../components/map/MapView';
 
 jest.mock('../runtime/config', () => ({mapboxToken: 'pk.test'}));
-jest.mock('@rnmapbox/maps', () => ({
-    __esModule: true,
-    default: {setAccessToken: jest.fn(async () => {}), setTelemetryEnabled: jest.fn()},
-    ...Object.fromEntries(
-        'MapView Camera ShapeSource FillLayer LineLayer CircleLayer SymbolLayer PointAnnotation'
-            .split(' ')
-            .map(name => [name, name]),
-    ),
-}));
+// The library's own stand-in lacks this promise and this event, which both native modules have.
+NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('pk.test');
+NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'maploadingerror';
 
 const ring = [
     [-53.46, -24.96],
     [-53.45, -24.96],
     [-53.45, -24.95],
 ];
-const at = (lng, lat) => ({geometry: {type: 'Point', coordinates: [lng, lat]}});
+const at = (lng, lat) => ({
+    nativeEvent: {payload: JSON.stringify({geometry: {type: 'Point', coordinates: [lng, lat]}})},
+});
+const LAID_OUT = {nativeEvent: {layout: {width: 400, height: 400}}};
 const drawn = (type, id?) => screen.UNSAFE_getAllByType(type).find(node => !id || node.props.id === id).props;
 
 async function show(scene) {
@@ -28,16 +27,20 @@ async function show(scene) {
         </PaperProvider>,
     );
     await act(async () => {});
+    const frame = screen.UNSAFE_getByType(require('@rnmapbox/maps').MapView).children[0];
+    await act(async () => fireEvent(frame, 'layout', LAID_OUT));
 }
 
 it('hands Mapbox closed rings, with telemetry off, and reports taps and drags', async () => {
     const [onPress, onDrag] = [jest.fn(), jest.fn()];
     await show({onPress, onDrag, selectedId: 'h', handles: [{id: 'h', kind: 'vertex', lat: -24.96, lng: -53.46}]});
 
-    expect(require('@rnmapbox/maps').default.setTelemetryEnabled).toHaveBeenCalledWith(false);
-    expect(drawn('ShapeSource', 'shapes').shape.features[0].geometry.coordinates).toEqual([[[...ring, ring[0]]]]);
-    drawn('MapView').onPress(at(-53.4, -24.9));
-    drawn('PointAnnotation').onDragEnd(at(-53.5, -25));
+    expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+    expect(JSON.parse(drawn('RNMBXShapeSource', 'shapes').shape).features[0].geometry.coordinates).toEqual([
+        [[...ring, ring[0]]],
+    ]);
+    drawn('RNMBXMapView').onPress(at(-53.4, -24.9));
+    drawn('RNMBXPointAnnotation').onMapboxPointAnnotationDragEnd(at(-53.5, -25));
     expect(onPress).toHaveBeenCalledWith({lat: -24.9, lng: -53.4});
     expect(onDrag).toHaveBeenCalledWith('h', {lat: -25, lng: -53.5}, true);
 });
@@ -45,8 +48,8 @@ it('hands Mapbox closed rings, with telemetry off, and reports taps and drags', 
 it('falls back to the grid when the map does not load, where a tap still selects', async () => {
     const onSelect = jest.fn();
     await show({onSelect});
-    fireEvent(screen.UNSAFE_getByType('MapView'), 'layout', {nativeEvent: {layout: {width: 400, height: 400}}});
-    act(() => void drawn('MapView').onMapLoadingError());
+    fireEvent(screen.UNSAFE_getByType(require('@rnmapbox/maps').MapView), 'layout', LAID_OUT);
+    act(() => void drawn('RNMBXMapView').onMapChange({nativeEvent: {type: 'maploadingerror', payload: '{}'}}));
 
     const {onResponderGrant, onResponderRelease} = screen.getByLabelText('Farm').props;
     onResponderGrant({nativeEvent: {pageX: 300, pageY: 400, locationX: 300, locationY: 300}});

@@ -1,7 +1,6 @@
 import {files} from '@dr.pogodin/react-native-fs';
-import ImageEditor from '@react-native-community/image-editor';
 import {PermissionsAndroid, Platform} from 'react-native';
-import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {camera, gallery, native} from '../../../testing/phone/nativeModules';
 import {blankPng, jpegHeaders} from '../../../testing/pictures';
 import {pathOfUri} from '../files/disk';
 import {choosePhotos, scaledDown, takePhoto} from '.';
@@ -9,12 +8,14 @@ import {choosePhotos, scaledDown, takePhoto} from '.';
 const asset = (bytes, fileName) => ({base64: Buffer.from(bytes).toString('base64'), fileName});
 
 beforeEach(() => {
-    ImageEditor.cropImage.mockReset().mockImplementation(async (uri, {displaySize: {width, height}, format}) => {
-        expect(files.get(pathOfUri(uri)).length).toBeGreaterThan(0);
-        const bytes = (format === 'png' ? blankPng : jpegHeaders)(width, height);
-        files.set('/caches/scaled', Buffer.from(bytes));
-        return {path: '/caches/scaled', size: bytes.length};
-    });
+    native.RNCImageEditor.cropImage
+        .mockReset()
+        .mockImplementation(async (uri, {displaySize: {width, height}, format}) => {
+            expect(files.get(pathOfUri(uri)).length).toBeGreaterThan(0);
+            const bytes = (format === 'png' ? blankPng : jpegHeaders)(width, height);
+            files.set('/caches/scaled', Buffer.from(bytes));
+            return {path: '/caches/scaled', size: bytes.length};
+        });
 });
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
@@ -27,19 +28,19 @@ test.each([
     ['scan', 2400],
 ])('asks for a scaled %s, and names it by its bytes', async (use, side) => {
     const bytes = jpegHeaders(side, 900);
-    launchImageLibrary.mockResolvedValueOnce({assets: [asset(bytes, 'a.heic')]});
+    gallery.mockResolvedValueOnce({assets: [asset(bytes, 'a.heic')]});
     expect(await choosePhotos(2, use)).toEqual([{name: 'photo.jpg', bytes}]);
-    expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({maxWidth: side, maxHeight: side, selectionLimit: 2});
-    expect(ImageEditor.cropImage).not.toHaveBeenCalled();
+    expect(gallery.mock.lastCall[0]).toMatchObject({maxWidth: side, maxHeight: side, selectionLimit: 2});
+    expect(native.RNCImageEditor.cropImage).not.toHaveBeenCalled();
 });
 
 test('a photo that the picker left at full size is scaled', async () => {
-    launchCamera.mockResolvedValueOnce({assets: [asset(jpegHeaders(4000, 3000))]});
+    camera.mockResolvedValueOnce({assets: [asset(jpegHeaders(4000, 3000))]});
     expect(await takePhoto('photo')).toEqual([{name: 'photo.jpg', bytes: jpegHeaders(1600, 1200)}]);
 });
 
 test('an unreadable picture is named, and the others are kept', async () => {
-    launchImageLibrary.mockResolvedValueOnce({assets: [asset('GIF', 'a.gif'), asset(blankPng(8, 8))]});
+    gallery.mockResolvedValueOnce({assets: [asset('GIF', 'a.gif'), asset(blankPng(8, 8))]});
     expect(await choosePhotos(2, 'photo')).toMatchObject([
         {problems: [{params: {name: 'a.gif'}}]},
         {name: 'photo.png'},
@@ -49,7 +50,7 @@ test('an unreadable picture is named, and the others are kept', async () => {
 test('an attached picture is scaled whole and upright, and leaves no file behind', async () => {
     const scan = await scaledDown({name: 'Deed.jpeg', bytes: jpegHeaders(4000, 3000, 6)}, 'scan');
     expect(scan).toEqual({name: 'Deed.jpg', bytes: jpegHeaders(1800, 2400)});
-    expect(ImageEditor.cropImage.mock.lastCall[1]).toMatchObject({
+    expect(native.RNCImageEditor.cropImage.mock.lastCall[1]).toMatchObject({
         offset: {x: 0, y: 0},
         size: {width: 3000, height: 4000},
     });
@@ -61,15 +62,15 @@ test('a picture of too many pixels is never decoded, and one that cannot be deco
     await expect(scaledDown({name: 'a.jpg', bytes: jpegHeaders(20000, 20000)}, 'scan')).rejects.toThrow(
         'tooManyPixels',
     );
-    expect(ImageEditor.cropImage).not.toHaveBeenCalled();
+    expect(native.RNCImageEditor.cropImage).not.toHaveBeenCalled();
 
-    ImageEditor.cropImage.mockRejectedValueOnce(new Error('Image format not supported'));
+    native.RNCImageEditor.cropImage.mockRejectedValueOnce(new Error('Image format not supported'));
     await expect(scaledDown({name: 'a.jpg', bytes: jpegHeaders(40, 20)}, 'scan')).rejects.toThrow('notAPhoto');
     expect([...files.keys()]).toEqual([]);
 });
 
 test('a denied camera is told apart on both platforms', async () => {
-    launchCamera.mockResolvedValueOnce({errorCode: 'permission'});
+    camera.mockResolvedValueOnce({errorCode: 'permission'});
     expect(await takePhoto('photo')).toBe('denied');
 
     jest.replaceProperty(Platform, 'OS', 'android');
@@ -81,6 +82,6 @@ test.each([
     [{errorCode: 'camera_unavailable'}, 'files.noCamera'],
     [{errorCode: 'others', errorMessage: 'Activity error'}, 'Activity error'],
 ])('%j is an error', async (reply, message) => {
-    launchCamera.mockResolvedValueOnce(reply);
+    camera.mockResolvedValueOnce(reply);
     await expect(takePhoto('photo')).rejects.toThrow(message);
 });

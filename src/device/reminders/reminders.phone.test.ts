@@ -1,7 +1,8 @@
-import notifee from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {native} from '../../../testing/phone/nativeModules';
 import {askForReminders, replaceReminders} from '.';
 
+const notifee = native.NotifeeApiModule;
 const inHours = hours => ({id: `in ${hours}`, at: Date.now() + hours * 3_600_000, title: 'Visit', body: 'A & <B>'});
 const scheduled = () => notifee.createTriggerNotification.mock.calls.map(([notification]) => notification);
 

@@ -117,7 +117,7 @@ export function removeSelected(sketch: Sketch): Sketch {
     return left > 0 ? {...sketch, boundary, selected: [part, ring, (index + left - 1) % left]} : sketchOf(boundary);
 }
 
-const WALK = {worstAccuracyM: 25, stepKm: 0.005, awayKm: 0.05, homeKm: 0.015};
+const WALK = {worstAccuracyM: 25, stepKm: 0.005, awayKm: 0.05, homeKm: 0.015, gapKm: 0.05};
 
 /** What a GPS fix means for the ring being walked. Ending near the start keeps the walk from overshooting it. */
 export function judgeFix({boundary, selected, next}: Sketch, fix: LatLng & {accuracyM: number | null}) {
@@ -136,4 +136,22 @@ export function judgeFix({boundary, selected, next}: Sketch, fix: LatLng & {accu
         return 'closed';
     }
     return distanceKm(fix, ring[selected[2]]) < WALK.stepKm ? 'still' : 'add';
+}
+
+/**
+ * A point on each side that joins two GPS fixes too far apart for the way between them to be known. It lies off the
+ * side's middle, which has a handle. The side that leads back to the start counts once the walk is over.
+ */
+export function gapsOf({boundary, selected}: Sketch, fixes: LatLng[], isWalking: boolean): LatLng[] {
+    const walked = new Set(fixes.map(fix => toVertex(fix).join()));
+    const last = isWalking && selected && boundary[selected[0]][selected[1]][selected[2]];
+    return boundary.flat().flatMap(ring =>
+        ring.flatMap((from, index) => {
+            const to = ring[(index + 1) % ring.length];
+            const isWalked = from !== last && walked.has(from.join()) && walked.has(to.join());
+            return isWalked && distanceKm(toLatLng(from), toLatLng(to)) > WALK.gapKm
+                ? [{lng: (2 * from[0] + to[0]) / 3, lat: (2 * from[1] + to[1]) / 3}]
+                : [];
+        }),
+    );
 }

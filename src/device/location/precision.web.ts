@@ -1,0 +1,1 @@
+export const isOnlyApproximateAllowed = async () => false;
