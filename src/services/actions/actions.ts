@@ -36,9 +36,7 @@ function achieved({id, goal, deadline, segment: {productId}}: TacticalAction): S
 async function findActions(condition: Sql, page?: Page): Promise<ActionRow[]> {
     const actions = await db.decoded<TacticalAction>(
         TacticalAction,
-        sql`SELECT a.* FROM ${TacticalAction} a WHERE ${condition} ORDER BY a.closed, a.deadline, a.id ${
-            page && paged(page)
-        }`,
+        sql`SELECT a.* FROM ${TacticalAction} a WHERE ${condition} ORDER BY a.closed, a.deadline, a.id ${paged(page)}`,
     );
     const progressOf = (action: TacticalAction) => db.total(sql`SELECT count(*) FROM ${achieved(action)}`);
     return Promise.all(actions.map(async action => ({...action, progress: await progressOf(action)})));

@@ -114,3 +114,8 @@ describe('scope', () => {
         expect(await db.find(Customer, sql`name IN ${["D'Ávila 100%", "') OR 1 --"]}`)).toHaveLength(1);
     });
 });
+
+test('a value that is missing, as a link’s param may be, matches nothing', async () => {
+    await addCustomer();
+    expect(await db.find(Customer, sql`id = ${undefined} AND name <> ''`)).toEqual([]);
+});

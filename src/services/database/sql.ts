@@ -4,7 +4,7 @@ import {OPEN_VISIT_STATUSES} from '../../entities/Visit';
 import type {Actor} from '../../rules/roles';
 
 type Source = Table & {scope?: Scope};
-type Part = Sql | Source | SqlValue | boolean | undefined | readonly (string | number)[];
+type Part = Sql | Source | SqlValue | boolean | readonly (string | number)[];
 
 export class Sql {
     constructor(readonly strings: readonly string[], readonly parts: readonly Part[]) {}
@@ -12,7 +12,7 @@ export class Sql {
 
 /**
  * Builds a query. An entity or projection in it stands for its live rows within the reader's scope, so no query can
- * forget either. A list becomes `(a, b)`, and `undefined` nothing, for optional clauses.
+ * forget either. A list becomes `(a, b)`. A clause that is left out is an empty query.
  */
 export function sql(strings: TemplateStringsArray, ...parts: Part[]): Sql {
     return new Sql(strings, parts);
@@ -82,8 +82,9 @@ function sourceSql(source: Source, actor: Actor | null): string {
 /** Only text is bound: Android binds numbers and nulls in a SELECT as text, and allows 999 variables. */
 export function render(query: Sql, actor: Actor | null, params: SqlValue[] = []): {text: string; params: SqlValue[]} {
     const renderPart = (part: Part): string => {
+        // Whatever the types say, a form's untouched field and a link's missing param are undefined.
         if (part === undefined || part === null) {
-            return part === null ? 'NULL' : '';
+            return 'NULL';
         }
         if (typeof part === 'string') {
             params.push(part);

@@ -28,7 +28,7 @@ async function move(tx: Transaction, fromId: string, toId: string, customerIds: 
     const visits = await tx.find(
         Visit,
         sql`customerId IN ${movedIds} AND agentId = ${fromId} AND status = 'planned' ${
-            visitIds && sql`AND id IN ${visitIds}`
+            visitIds ? sql`AND id IN ${visitIds}` : sql``
         }`,
     );
     await tx.saveMany(

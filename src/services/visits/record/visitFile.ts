@@ -56,7 +56,7 @@ export async function loadHistory(id: string) {
 /** The crops that are in the ground, or should be, on the visit's property and day. */
 export async function cropsInTheGround(visitId: string) {
     const {customerId, propertyId, date} = await db.require(Visit, visitId);
-    const here = propertyId ? sql`AND p.propertyId = ${propertyId}` : undefined;
+    const here = propertyId ? sql`AND p.propertyId = ${propertyId}` : sql``;
     return findPlans(
         sql`c.id = ${customerId} ${here} AND p.startDate <= ${date} AND (p.endDate >= ${date} OR p.status = 'planted')
             ORDER BY p.startDate DESC`,
