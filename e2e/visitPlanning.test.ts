@@ -69,8 +69,9 @@ describe.each(WIDTHS)('planning at %s width', width => {
         await app.see('13 km, arrive 07:46');
         await app.see('No location, so not in the estimates');
 
+        await app.see('Another order saves 31 min and 26 km.');
         await app.tap('Shorten route');
-        await app.see('26 km shorter (22%).');
+        await app.see('This order saves 31 min and 26 km.');
         await expectOrder(app, ['Berta', 'Alceu', 'Celso', 'Dalva']);
         await app.shot('route');
 

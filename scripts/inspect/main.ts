@@ -1,25 +1,9 @@
-import {openSync, readdirSync, readFileSync, readSync, statSync} from 'node:fs';
+import {readdirSync} from 'node:fs';
 import {basename, resolve} from 'node:path';
 import {explain} from '../../src/locales';
-import type {FileSource, NamedBytes} from '../../src/rules/files';
+import {fileAt, type InspectedFile} from './file';
 
-/** The file is read whole only if its `bytes` are asked for. */
-export type Inspector = (file: NamedBytes & FileSource, more: string[]) => unknown;
-
-function fileAt(location: string): NamedBytes & FileSource {
-    const descriptor = openSync(location, 'r');
-    return {
-        name: basename(location),
-        size: statSync(location).size,
-        get bytes() {
-            return new Uint8Array(readFileSync(location));
-        },
-        async read(position, length) {
-            const piece = new Uint8Array(length);
-            return piece.subarray(0, readSync(descriptor, piece, {position}));
-        },
-    };
-}
+export type Inspector = (file: InspectedFile, more: string[]) => unknown;
 
 const kinds = readdirSync('scripts/inspect/kinds').map(file => basename(file, '.ts'));
 const [kind, path, ...more] = process.argv.slice(2);

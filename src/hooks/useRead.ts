@@ -12,6 +12,7 @@ import type {Entity, RecordOf} from '../entities/core/entity';
 import {usePlace} from '../navigation/context';
 import {getRecord, type Page} from '../services/database';
 import type {Store} from '../services/database/store';
+import {roadArrivals} from '../services/roads/pack';
 import {useStableCallback} from './useStableCallback';
 
 const PAGE_SIZE = 30;
@@ -80,8 +81,10 @@ export function followStore(store: Store): () => void {
             timer ??= setTimeout(refresh, BACKGROUND_REFRESH_MS);
         }
     });
+    const stopAwaitingRoads = roadArrivals.subscribe(() => void refreshReads());
     return () => {
         stop();
+        stopAwaitingRoads();
         clearTimeout(timer);
         queryClient.clear();
     };

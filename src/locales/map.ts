@@ -4,6 +4,9 @@ export const map = {
     zoomIn: ['Zoom in', 'Aproximar'],
     zoomOut: ['Zoom out', 'Afastar'],
     fit: ['Show everything', 'Mostrar tudo'],
+    showMe: ['Show where I am', 'Mostrar onde estou'],
+    hideMe: ['Stop showing where I am', 'Parar de mostrar onde estou'],
+    retryImagery: ['Try the satellite imagery again', 'Tentar de novo as imagens de satélite'],
     fullScreen: ['Open the map full screen', 'Abrir o mapa em tela cheia'],
     coordinates: {
         unreadable: [

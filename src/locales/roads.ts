@@ -62,7 +62,6 @@ export const roads = {
             'Toque onde a estrada está interditada. As rotas de toda a equipe a evitam até alguém liberá-la.',
         ],
         missed: ['No road there. Zoom in and tap on one.', 'Não há estrada aí. Aproxime e toque em uma.'],
-        reason: ['Reason', 'Motivo'],
         close: ['Close this road', 'Interditar esta estrada'],
         closed: ['Road closed', 'Estrada interditada'],
         reopen: ['Reopen', 'Liberar'],

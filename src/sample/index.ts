@@ -7,6 +7,7 @@ import {addLand} from './land';
 import {addPeople} from './people';
 import {addPlanning} from './planning';
 import {addProjects} from './projects';
+import {addRoads} from './roads';
 import {emptySample, type Sample, type SampleOptions} from './sample';
 import {addTrade} from './trade';
 import {addVisits} from './visits';
@@ -21,6 +22,7 @@ const AREAS = [
     addTrade,
     addProjects,
     addCampaigns,
+    addRoads,
 ];
 
 /** A believable organisation, the same for the same options. The demo is a small one; benchmarks use large ones. */

@@ -9,6 +9,8 @@ export interface SampleOptions {
     /** The demo has a few dozen; benchmarks have up to 20,000. Everything else scales with it. */
     customers: number;
     now: Instant;
+    /** A road pack's pieces are among `files`, which must then be stored too. */
+    hasRoads?: boolean;
 }
 
 /** A made-up organisation under construction. Each area adds its records to those of the areas before it. */

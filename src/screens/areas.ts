@@ -15,6 +15,7 @@ export {productsArea} from './Products/area';
 export {projectsArea} from './Projects/area';
 export {propertiesArea} from './Properties/area';
 export {receiptsArea} from './Receipts/area';
+export {roadsArea} from './Roads/area';
 export {settingsArea} from './Settings/area';
 export {syncArea} from './Sync/area';
 export {tasksArea} from './Tasks/area';

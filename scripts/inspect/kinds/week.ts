@@ -3,8 +3,8 @@ import {solve} from '../../../src/rules/routes/solve';
 import type {Inspector} from '../main';
 import {readWeeks} from '../routeFiles';
 
-export const inspect: Inspector = ({bytes}) =>
-    readWeeks(bytes).map(({id, problem}) => {
+export const inspect: Inspector = async file =>
+    (await readWeeks(file)).map(({id, problem}) => {
         const {routes, leftOut} = runToEnd(solve(problem));
         return {id, days: routes, ...(leftOut.length > 0 && {leftOut})};
     });

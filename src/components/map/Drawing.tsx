@@ -1,7 +1,8 @@
 import {memo} from 'react';
 import {useTheme} from 'react-native-paper';
 import Svg, {Circle, G, Path, Text} from 'react-native-svg';
-import type {MapInks, MapScene} from '../../device/map/scene';
+import {LINE_WIDTH, type MapInks, type MapScene, markerRadius} from '../../device/map/scene';
+import type {Town} from '../../rules/roads/roadMap';
 import {
     captionsOn,
     dotPath,
@@ -17,7 +18,11 @@ import {
 } from './layout';
 
 type Props = Viewport &
-    Pick<MapScene, 'shapes' | 'markers' | 'lines' | 'handles' | 'selectedId'> & {inks: MapInks; hasGrid: boolean};
+    Pick<MapScene, 'shapes' | 'markers' | 'lines' | 'handles' | 'here' | 'selectedId'> & {
+        towns?: Town[];
+        inks: MapInks;
+        hasGrid: boolean;
+    };
 
 /** The scene as one SVG picture. */
 export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}: Props) => {
@@ -36,11 +41,10 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
     const dots = mergeByColor(
         markers.filter(marker => marker.label === undefined),
         inks.main,
-        dot => dotPath(dot, 7),
+        dot => dotPath(dot, markerRadius(dot)),
     );
-    // The first stop is drawn last, so that it stays on top where stops share a place.
-    const numbered = markers.filter(marker => marker.label !== undefined).reverse();
-    const lettering = {fontFamily, fontSize: 12, fontWeight: '600', textAnchor: 'middle'} as const;
+    const numbered = markers.filter(marker => marker.label !== undefined);
+    const lettering = {fontFamily, fontSize: 12, textAnchor: 'middle'} as const;
 
     return (
         <Svg width={size.width} height={size.height}>
@@ -74,7 +78,8 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
                         key={line.id}
                         d={linePath(viewport, line)}
                         stroke={line.color ?? inks.main}
-                        strokeWidth={3}
+                        testID={`map-line-${line.id}`}
+                        strokeWidth={line.width ?? LINE_WIDTH}
                         strokeDasharray={line.dashed ? [4, 7] : undefined}
                         fill="none"
                     />
@@ -84,29 +89,35 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
                 <Circle
                     cx={chosenMarker.x}
                     cy={chosenMarker.y}
-                    r={chosenMarker.label === undefined ? 11 : 17}
+                    r={markerRadius(chosenMarker) + 4}
                     fill={inks.selected}
                 />
             )}
             {dots.map(([color, d]) => (
                 <Path key={color} d={d} fill={color} stroke={inks.paper} strokeWidth={2} />
             ))}
-            {numbered.map(({id, x, y, color = inks.main, label}) => (
-                <G key={id}>
-                    <Circle cx={x} cy={y} r={13} fill={color} stroke={inks.paper} strokeWidth={2} />
-                    <Text {...lettering} x={x} y={y + 4.5} fontSize={13} fill={inks.paper}>
-                        {String(label)}
+            {numbered.map(({x, y, color = inks.main, ...marker}) => (
+                <G key={marker.id}>
+                    <Circle cx={x} cy={y} r={markerRadius(marker)} fill={color} stroke={inks.paper} strokeWidth={2} />
+                    <Text {...lettering} x={x} y={y + 4.5} fontSize={13} fontWeight="600" fill={inks.paper}>
+                        {String(marker.label)}
                     </Text>
                 </G>
             ))}
-            {captionsOn(viewport, shapes, markers, selectedId).map(({x, y, text}, index) => (
-                <G key={index}>
+            {captionsOn(viewport, shapes, markers, selectedId, scene.towns).map(({x, y, text, isTown}, index) => (
+                <G key={index} fontWeight={isTown ? '400' : '600'} fontStyle={isTown ? 'italic' : 'normal'}>
                     <Text {...lettering} x={x} y={y + 4} stroke={inks.paper} strokeWidth={3} strokeLinejoin="round">
                         {text}
                     </Text>
-                    <Text {...lettering} x={x} y={y + 4} fill={inks.text}>
+                    <Text {...lettering} x={x} y={y + 4} fill={isTown ? inks.quiet : inks.text}>
                         {text}
                     </Text>
+                </G>
+            ))}
+            {pointsOn(viewport, scene.here ? [scene.here] : []).map(({x, y}) => (
+                <G key="here" testID="map-here">
+                    <Circle cx={x} cy={y} r={16} fill={inks.here} fillOpacity={0.25} />
+                    <Circle cx={x} cy={y} r={7} fill={inks.here} stroke={inks.paper} strokeWidth={2} />
                 </G>
             ))}
             {handlesOn(viewport, scene.handles, selectedId).map(({id, kind, x, y}) => (

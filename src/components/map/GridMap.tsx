@@ -6,10 +6,14 @@ import {type Steering, useWheelAndKeys} from '../../device/map/wheelAndKeys';
 import {formatKm, formatNumber} from '../../locales/format';
 import {type Camera, fitCamera, panCamera, scaleBar, type Size, zoomCamera} from '../../rules/geo/projection';
 import type {Bounds} from '../../rules/geo/shapes';
+import {CrashBoundary} from '../frame/CrashBoundary';
 import {Text} from '../text/Text';
 import {Drawing} from './Drawing';
 import {SCALE_BAR_PIXELS} from './layout';
+import {RoadLayers} from './RoadLayers';
+import {useBasemap} from './useBasemap';
 import {useMapGestures} from './useMapGestures';
+import {useUncluttered} from './useUncluttered';
 
 /** How far the drawing reaches past each edge, so that a pan has something to uncover. */
 const MARGIN = 200;
@@ -18,9 +22,16 @@ const REDRAW_AFTER_MS = 120;
 const fit = (bounds: Bounds, {width, height}: Size) =>
     fitCamera(bounds, {width: width - 2 * FIT_PADDING.x, height: height - 2 * FIT_PADDING.y}, 0);
 
+/** Puts what was drawn for one camera where another would see it. */
+const slide = (drawn: Camera, camera: Camera) => [
+    {translateX: (drawn.x - camera.x) * camera.scale},
+    {translateY: (drawn.y - camera.y) * camera.scale},
+    {scale: camera.scale / drawn.scale},
+];
+
 /** The map that needs no tiles. While it moves, the last drawing is only slid and scaled, whatever is in it. */
 export function GridMap({
-    scene,
+    scene: given,
     inks,
     initialBounds,
     controls,
@@ -35,6 +46,8 @@ export function GridMap({
     const [hasImagery, setHasImagery] = useState(false);
     const {camera, drawn} = view;
     const jumpTo = (next: Camera) => setView({camera: next, drawn: next});
+    const show = (bounds: Bounds) => jumpTo(fit(bounds, size));
+    const scene = useUncluttered(given, drawn.scale, inks, show);
 
     const steering = useMemo((): Steering => {
         const centre = {x: size.width / 2, y: size.height / 2};
@@ -53,7 +66,7 @@ export function GridMap({
     }, [camera]);
     useImperativeHandle(controls, () => ({
         zoomBy: steering.zoom,
-        show: bounds => jumpTo(fit(bounds, size)),
+        show,
     }));
 
     const surface = useRef<View>(null);
@@ -61,20 +74,19 @@ export function GridMap({
     const gestures = useMapGestures({camera, size}, scene, steering, embedded);
 
     const sheetSize = useMemo(() => ({width: size.width + 2 * MARGIN, height: size.height + 2 * MARGIN}), [size]);
-    const transform = [
-        {translateX: (drawn.x - camera.x) * camera.scale},
-        {translateY: (drawn.y - camera.y) * camera.scale},
-        {scale: camera.scale / drawn.scale},
-    ];
-    const {shapes, markers, lines, handles, selectedId} = scene;
+    const basemap = useBasemap(drawn, sheetSize, !hasImagery);
+    const {shapes, markers, lines, handles, here, selectedId} = scene;
     const {metres, pixels} = scaleBar(camera, SCALE_BAR_PIXELS);
 
     return (
         <>
             {Backdrop && (
-                <Suspense>
-                    <Backdrop camera={camera} onReady={() => setHasImagery(true)} />
-                </Suspense>
+                // Mapbox throws on a secret token or a lost WebGL context, and the map must outlive that.
+                <CrashBoundary fallback={() => null}>
+                    <Suspense>
+                        <Backdrop camera={camera} onReady={() => setHasImagery(true)} />
+                    </Suspense>
+                </CrashBoundary>
             )}
             <View
                 ref={surface}
@@ -84,13 +96,21 @@ export function GridMap({
                 aria-label={label}
                 tabIndex={0}
                 {...gestures}>
-                <View style={[styles.viewport, OWN_LAYER, sheetSize, {transform}]}>
-                    <Drawing
-                        {...{shapes, markers, lines, handles, selectedId, inks}}
-                        camera={drawn}
-                        size={sheetSize}
-                        hasGrid={!hasImagery}
-                    />
+                <View style={[styles.viewport, OWN_LAYER, sheetSize, {transform: slide(drawn, camera)}]}>
+                    {basemap?.size === sheetSize && (
+                        <View style={[StyleSheet.absoluteFill, {transform: slide(basemap.camera, drawn)}]}>
+                            <RoadLayers paths={basemap.paths} size={sheetSize} />
+                        </View>
+                    )}
+                    <View>
+                        <Drawing
+                            {...{shapes, markers, lines, handles, here, selectedId, inks}}
+                            camera={drawn}
+                            size={sheetSize}
+                            towns={basemap?.towns}
+                            hasGrid={!hasImagery && !basemap?.paths.length}
+                        />
+                    </View>
                 </View>
             </View>
             <View style={[styles.scale, {width: pixels, borderColor: inks.text, backgroundColor: inks.ground}]}>
@@ -98,6 +118,11 @@ export function GridMap({
                     {metres < 1000 ? `${formatNumber(metres)} m` : formatKm(metres / 1000)}
                 </Text>
             </View>
+            {basemap && (
+                <Text variant="labelSmall" color={inks.quiet} style={[styles.credit, {backgroundColor: inks.ground}]}>
+                    {basemap.credit}
+                </Text>
+            )}
         </>
     );
 }
@@ -108,6 +133,7 @@ const OWN_LAYER = Platform.OS === 'web' ? ({willChange: 'transform'} as ViewStyl
 const styles = StyleSheet.create({
     surface: {flex: 1, overflow: 'hidden'},
     viewport: {position: 'absolute', left: -MARGIN, top: -MARGIN, pointerEvents: 'none'},
+    credit: {position: 'absolute', right: 0, bottom: 0, paddingHorizontal: 8, pointerEvents: 'none'},
     scale: {
         position: 'absolute',
         left: 12,

@@ -1,13 +1,15 @@
-import {type ReactNode, Suspense, useEffect, useMemo, useRef, useState} from 'react';
+import {type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {IconButton, useTheme} from 'react-native-paper';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
-import {TileMap} from '../../device/map';
 import type {MapControls, MapInks, MapScene} from '../../device/map/scene';
 import {t} from '../../locales';
 import type {Size} from '../../rules/geo/projection';
 import {type Bounds, boundsOf, type LatLng, toVertex, verticesOf} from '../../rules/geo/shapes';
+import {useAppTheme} from '../../styles/theme';
 import {GridMap} from './GridMap';
+import {TileCanvas, useTiles} from './TileCanvas';
+import {useWhereIAm} from './useWhereIAm';
 
 export type {MapLine, MapMarker, MapShape} from '../../device/map/scene';
 
@@ -23,6 +25,8 @@ export interface MapViewProps extends MapScene {
     near?: LatLng | null;
     /** The map fits its contents again whenever they reach elsewhere, or, with this, only when this changes. */
     fitKey?: string | number;
+    /** Selecting does not close the full screen, for a map on which several things are chosen. */
+    staysOpen?: boolean;
     /** More buttons for its corner. */
     children?: ReactNode;
 }
@@ -45,7 +49,10 @@ function MapButton({icon, label, onPress}: {icon: string; label: string; onPress
 
 function extentOf({shapes = [], markers = [], lines = []}: MapScene, near?: LatLng | null): Bounds {
     const corners = shapes.flatMap(shape => verticesOf(shape.boundary));
-    const points = [...markers, ...lines.flatMap(line => line.segments.flat())].map(toVertex);
+    const counts = (item: {isAside?: boolean}) => !item.isAside;
+    const points = [...markers.filter(counts), ...lines.filter(counts).flatMap(line => line.segments.flat())].map(
+        toVertex,
+    );
     return boundsOf(corners.length + points.length > 0 ? corners.concat(points) : [toVertex(near ?? NOWHERE_KNOWN)]);
 }
 
@@ -59,7 +66,7 @@ function FullScreenMap({onClose, onSelect, ...props}: MapViewProps & {onClose():
         <Modal visible animationType="fade" onRequestClose={onClose} aria-label={props.label}>
             <SafeAreaProvider>
                 <SafeAreaView style={[styles.filling, {backgroundColor: colors.background}]}>
-                    <MapView {...props} height={undefined} onSelect={onSelect && select}>
+                    <MapView {...props} height={undefined} onSelect={props.staysOpen ? onSelect : onSelect && select}>
                         <MapButton icon="close" label={t('common.close')} onPress={onClose} />
                     </MapView>
                 </SafeAreaView>
@@ -68,12 +75,12 @@ function FullScreenMap({onClose, onSelect, ...props}: MapViewProps & {onClose():
     );
 }
 
-/** Shapes, markers and lines, over Mapbox where it is set up and loads, and otherwise on a blank grid. */
+/** Shapes, markers and lines, over Mapbox where it is set up and loads, and otherwise on the road pack or a blank grid. */
 export function MapView(props: MapViewProps) {
     const {label, height, near, fitKey, children, ...scene} = props;
-    const {colors} = useTheme();
+    const {colors, series} = useAppTheme();
     const [size, setSize] = useState<Size | null>(null);
-    const [haveTilesFailed, setTilesFailed] = useState(false);
+    const tiles = useTiles();
     const [isFullScreen, setFullScreen] = useState(false);
     const controls = useRef<MapControls>(null);
     const embedded = height !== undefined;
@@ -83,11 +90,13 @@ export function MapView(props: MapViewProps) {
             main: colors.primary,
             selected: colors.onSurface,
             text: colors.onSurface,
+            quiet: colors.onSurfaceVariant,
+            here: series[2],
             paper: colors.surface,
             ground: colors.background,
             grid: colors.outlineVariant,
         }),
-        [colors],
+        [colors, series],
     );
 
     const extent = extentOf(scene, near);
@@ -96,7 +105,11 @@ export function MapView(props: MapViewProps) {
     const fitWhen = fitKey ?? `${extent} ${size?.width}`;
     useEffect(() => fit.current(), [fitWhen]);
 
-    const canvas = {scene, inks, controls, embedded, initialBounds: extent};
+    const me = useWhereIAm(place =>
+        controls.current?.show(extentOf({...scene, markers: [...(scene.markers ?? []), {...place, id: 'here'}]})),
+    );
+
+    const canvas = {scene: {...scene, here: me.here}, inks, controls, embedded, initialBounds: extent};
     return (
         <View
             style={[
@@ -107,10 +120,8 @@ export function MapView(props: MapViewProps) {
             onLayout={({nativeEvent: {layout}}) =>
                 layout.width > 0 && setSize({width: layout.width, height: layout.height})
             }>
-            {TileMap && !haveTilesFailed ? (
-                <Suspense>
-                    <TileMap {...canvas} onFail={() => setTilesFailed(true)} />
-                </Suspense>
+            {tiles.areShown ? (
+                <TileCanvas {...canvas} onFail={tiles.fail} />
             ) : (
                 size && <GridMap {...canvas} size={size} label={label} />
             )}
@@ -129,6 +140,14 @@ export function MapView(props: MapViewProps) {
                     </>
                 )}
                 <MapButton icon="fit-to-screen-outline" label={t('map.fit')} onPress={() => fit.current()} />
+                <MapButton
+                    icon={me.isOn ? 'crosshairs-gps' : 'crosshairs'}
+                    label={t(me.isOn ? 'map.hideMe' : 'map.showMe')}
+                    onPress={me.toggle}
+                />
+                {tiles.hasFailed && !embedded && (
+                    <MapButton icon="satellite-variant" label={t('map.retryImagery')} onPress={tiles.retry} />
+                )}
             </View>
             {isFullScreen && <FullScreenMap {...props} onClose={() => setFullScreen(false)} />}
         </View>

@@ -9,6 +9,7 @@ import {
     toMultiPolygon,
     verticesOf,
 } from '../../rules/geo/shapes';
+import type {Town} from '../../rules/roads/roadMap';
 
 /** A drawing's camera and its size in pixels. */
 export interface Viewport {
@@ -24,6 +25,7 @@ export interface ProjectedShape extends MapShape {
 
 export interface Caption extends XY {
     text: string;
+    isTown?: boolean;
 }
 
 /** Smaller shapes are drawn this big, so that a whole region's plots still show. */
@@ -130,6 +132,7 @@ export function captionsOn(
     shapes: ProjectedShape[],
     markers: (MapMarker & XY)[],
     selectedId?: string | null,
+    towns: Town[] = [],
 ): Caption[] {
     const shorten = (text: string) => {
         const letters = [...text];
@@ -151,9 +154,13 @@ export function captionsOn(
             ...toScreen(innerPoint(boundary), viewport.camera, viewport.size),
             text: shorten(label),
         }));
+    // Above the town's centre, which is often where the base is marked.
+    const places = pointsOn(viewport, towns)
+        .slice(0, MAX_CAPTIONS)
+        .map(({x, y, name}) => ({x, y: y - 17, text: shorten(name), isTown: true}));
 
-    const taken: Caption[] = isCrowded ? [] : markers.map(({x, y}) => ({x, y, text: '   '}));
-    return [...titles, ...names].filter(caption => {
+    const taken: Caption[] = markers.map(({x, y}) => ({x, y, text: '   '}));
+    return [...titles, ...names, ...places].filter(caption => {
         const covers = (other: Caption) =>
             Math.abs(other.y - caption.y) < CAPTION_HEIGHT &&
             Math.abs(other.x - caption.x) < (widthOf(other.text) + widthOf(caption.text)) / 2;

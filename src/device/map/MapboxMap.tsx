@@ -1,5 +1,5 @@
 /* eslint-disable react-native/no-inline-styles -- a layer's `style` is Mapbox paint, not a view style */
-import Mapbox, {
+import {
     Camera,
     CircleLayer,
     FillLayer,
@@ -13,11 +13,9 @@ import type {Feature, Point} from 'geojson';
 import {type ComponentRef, useImperativeHandle, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type Bounds, toLatLng, toVertex, type Vertex} from '../../rules/geo/shapes';
-import {mapboxToken} from '../runtime/config';
 import {handleFeatures, lineFeatures, markerFeatures, shapeFeatures} from './features';
-import {type CanvasProps, FIT_PADDING, MAP_STYLE} from './scene';
-
-void Mapbox.setAccessToken(mapboxToken).then(() => Mapbox.setTelemetryEnabled(false));
+import './mapbox';
+import {FIT_PADDING, MAP_STYLE, type TileMapProps} from './scene';
 
 const LONE_POINT_ZOOM = 13.5;
 const padding = {
@@ -35,17 +33,10 @@ function viewOf([west, south, east, north]: Bounds) {
 
 const placeOf = (feature: Feature) => toLatLng((feature.geometry as Point).coordinates as Vertex);
 
-export default function MapboxMap({
-    scene,
-    inks,
-    initialBounds,
-    controls,
-    embedded,
-    onFail,
-}: CanvasProps & {onFail(): void}) {
+export default function MapboxMap({scene, inks, initialBounds, controls, embedded, onZoom, onFail}: TileMapProps) {
     const map = useRef<MapView>(null);
     const camera = useRef<ComponentRef<typeof Camera>>(null);
-    const hasLoaded = useRef(false);
+    const hasStyle = useRef(false);
     useImperativeHandle(controls, () => ({
         show: bounds => camera.current?.setCamera({...viewOf(bounds), animationDuration: 0}),
         zoomBy: factor =>
@@ -56,6 +47,10 @@ export default function MapboxMap({
     const lines = useMemo(() => lineFeatures(scene.lines, inks.main), [scene.lines, inks]);
     const markers = useMemo(() => markerFeatures(scene.markers, inks.main), [scene.markers, inks]);
     const handles = useMemo(() => handleFeatures(scene.handles), [scene.handles]);
+    const here = useMemo(
+        () => markerFeatures(scene.here ? [{...scene.here, id: 'here'}] : [], inks.here),
+        [scene.here, inks],
+    );
     const held = scene.handles?.find(handle => handle.id === scene.selectedId);
 
     const select = ({features}: {features: Feature[]}) => scene.onSelect?.(features[0].properties?.id);
@@ -63,6 +58,7 @@ export default function MapboxMap({
     const ifSelected = <Value,>(then: Value, otherwise: Value) =>
         ['case', ['==', ['get', 'id'], scene.selectedId ?? ''], then, otherwise] as const;
     const color = ['get', 'color'] as const;
+    const width = ['get', 'width'] as const;
     const radius = ['get', 'radius'] as const;
     const lettering = {textSize: 12, textColor: inks.text, textHaloColor: inks.paper, textHaloWidth: 1.5};
 
@@ -76,9 +72,10 @@ export default function MapboxMap({
             pitchEnabled={false}
             scrollEnabled={!embedded}
             onPress={feature => scene.onPress?.(placeOf(feature))}
-            onDidFinishLoadingMap={() => (hasLoaded.current = true)}
-            // This also fires for one missing tile, which must not take a working map away.
-            onMapLoadingError={() => hasLoaded.current || onFail()}>
+            onMapIdle={({properties}) => onZoom(properties.zoom)}
+            onDidFinishLoadingStyle={() => (hasStyle.current = true)}
+            // Once the style is in, this only means a missing tile, which must not take a working map away.
+            onMapLoadingError={() => hasStyle.current || onFail()}>
             <Camera ref={camera} defaultSettings={viewOf(initialBounds)} />
             <ShapeSource id="shapes" shape={shapes} onPress={selectUnlessDrawing}>
                 <FillLayer
@@ -96,11 +93,11 @@ export default function MapboxMap({
                 <SymbolLayer id="names" style={{...lettering, textField: ['get', 'label']}} />
             </ShapeSource>
             <ShapeSource id="lines" shape={lines}>
-                <LineLayer id="solid" filter={['!', ['get', 'dashed']]} style={{lineColor: color, lineWidth: 3}} />
+                <LineLayer id="solid" filter={['!', ['get', 'dashed']]} style={{lineColor: color, lineWidth: width}} />
                 <LineLayer
                     id="dashed"
                     filter={['get', 'dashed']}
-                    style={{lineColor: color, lineWidth: 3, lineDasharray: [2, 2]}}
+                    style={{lineColor: color, lineWidth: width, lineDasharray: [2, 2]}}
                 />
             </ShapeSource>
             <ShapeSource id="markers" shape={markers} onPress={selectUnlessDrawing}>
@@ -120,6 +117,18 @@ export default function MapboxMap({
                 <SymbolLayer
                     id="numbers"
                     style={{textField: ['get', 'label'], textSize: 13, textColor: inks.paper, textAllowOverlap: true}}
+                />
+            </ShapeSource>
+            <ShapeSource id="here" shape={here}>
+                <CircleLayer id="halo" style={{circleColor: color, circleRadius: 16, circleOpacity: 0.25}} />
+                <CircleLayer
+                    id="device"
+                    style={{
+                        circleColor: color,
+                        circleRadius: radius,
+                        circleStrokeColor: inks.paper,
+                        circleStrokeWidth: 2,
+                    }}
                 />
             </ShapeSource>
             <ShapeSource id="handles" shape={handles} onPress={select} hitbox={HITBOX}>

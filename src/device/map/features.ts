@@ -1,6 +1,6 @@
 import type {Feature, FeatureCollection, Geometry} from 'geojson';
 import {toMultiPolygon, toVertex} from '../../rules/geo/shapes';
-import type {MapHandle, MapLine, MapMarker, MapShape} from './scene';
+import {LINE_WIDTH, type MapHandle, type MapLine, type MapMarker, type MapShape, markerRadius} from './scene';
 
 function collect<Item>(items: Item[], toFeature: (item: Item) => [Geometry, object]): FeatureCollection {
     const features = items
@@ -17,16 +17,16 @@ export function shapeFeatures(shapes: MapShape[] = [], ink: string) {
 }
 
 export function lineFeatures(lines: MapLine[] = [], ink: string) {
-    return collect(lines, ({segments, color = ink, dashed = false}) => [
+    return collect(lines, ({segments, color = ink, dashed = false, width = LINE_WIDTH}) => [
         {type: 'MultiLineString', coordinates: segments.filter(run => run.length > 1).map(run => run.map(toVertex))},
-        {color, dashed},
+        {color, dashed, width},
     ]);
 }
 
 export function markerFeatures(markers: MapMarker[] = [], ink: string) {
     return collect(markers, ({id, color = ink, label = '', title = '', ...point}) => [
         {type: 'Point', coordinates: toVertex(point)},
-        {id, color, title, label: String(label), radius: label === '' ? 7 : 13},
+        {id, color, title, label: String(label), radius: markerRadius({id, label, ...point})},
     ]);
 }
 

@@ -2,6 +2,7 @@ import {lazy} from 'react';
 import {mapboxToken} from '../runtime/config';
 
 export const TileMap = null;
+export const openImagery = null;
 
 // Offline, the backdrop's code may not arrive; the grid is then all there is.
 export const Backdrop = mapboxToken

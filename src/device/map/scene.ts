@@ -17,7 +17,11 @@ export interface MapMarker extends LatLng {
     /** Written under it. */
     title?: string;
     color?: string;
+    /** The map does not move to take it in. */
+    isAside?: boolean;
 }
+
+export const markerRadius = ({label = ''}: MapMarker) => [7, 13, 13, 16][String(label).length] ?? 18;
 
 export interface MapLine {
     id: string;
@@ -25,6 +29,8 @@ export interface MapLine {
     segments: LatLng[][];
     color?: string;
     dashed?: boolean;
+    width?: number;
+    isAside?: boolean;
 }
 
 /** A point of the shape being edited. Pressing or dragging a `between` handle makes a new vertex. */
@@ -39,6 +45,8 @@ export interface MapScene {
     markers?: MapMarker[];
     lines?: MapLine[];
     handles?: MapHandle[];
+    /** Where the device is. */
+    here?: LatLng | null;
     /** The shape, marker or handle to highlight. */
     selectedId?: string | null;
     /** A tap on a handle, marker or shape. Shapes and markers take no taps where `onPress` is given. */
@@ -52,6 +60,8 @@ export interface MapInks {
     main: string;
     selected: string;
     text: string;
+    quiet: string;
+    here: string;
     paper: string;
     ground: string;
     grid: string;
@@ -66,11 +76,17 @@ export interface CanvasProps {
     scene: MapScene;
     inks: MapInks;
     initialBounds: Bounds;
-    controls: React.Ref<MapControls>;
+    controls: React.RefObject<MapControls | null>;
     /** Inside a page that scrolls, which keeps the wheel and upright swipes. */
     embedded: boolean;
 }
 
+export interface TileMapProps extends CanvasProps {
+    onZoom(zoom: number): void;
+    onFail(): void;
+}
+
+export const LINE_WIDTH = 3;
 /** The sides also clear the map's buttons. */
 export const FIT_PADDING = {x: 70, y: 36};
 export const MAP_STYLE = 'mapbox://styles/mapbox/satellite-streets-v12';

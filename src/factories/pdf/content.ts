@@ -1,7 +1,10 @@
 import type {Boundary, Vertex} from '../../rules/geo';
+import type {BasemapSource} from './basemap';
 
 /** What a document says. The kit decides where on which page it goes. */
 export interface PdfContent {
+    /** What to draw under its maps. */
+    basemapFor?: BasemapSource;
     organization: string;
     title: string;
     subtitle?: string;

@@ -1,6 +1,7 @@
 import {formatKm} from '../../locales/format';
 import {fitProjection, innerPoint, offsetByKm, scaleBar, toLatLng, verticesOf} from '../../rules/geo';
 import {type Ring, toMultiPolygon} from '../../rules/geo/shapes';
+import {type BasemapSource, drawRoads} from './basemap';
 import type {MapBlock} from './content';
 import {numberVertices} from './vertices';
 import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
@@ -73,7 +74,11 @@ function labeller(canvas: Canvas) {
     };
 }
 
-export function drawMap(canvas: Canvas, {shapes, points = [], numbered = [], height = 240}: MapBlock): void {
+export async function drawMap(
+    canvas: Canvas,
+    {shapes, points = [], numbered = [], height = 240}: MapBlock,
+    basemapFor?: BasemapSource,
+): Promise<void> {
     const reach = shapes.length === 0 ? AROUND_POINT_KM : 0;
     const extent = [
         ...shapes.flatMap(shape => verticesOf(shape.boundary).map(toLatLng)),
@@ -91,6 +96,10 @@ export function drawMap(canvas: Canvas, {shapes, points = [], numbered = [], hei
     const placeRing = (ring: Ring) => ring.map(vertex => place(toLatLng(vertex)));
 
     canvas.box(PAGE.left, canvas.y, WIDTH, height, COLORS.tint);
+    const basemap = await basemapFor?.(camera, {width: WIDTH, height});
+    if (basemap) {
+        drawRoads(canvas, basemap, height);
+    }
     for (const {boundary, style = 'strong'} of shapes) {
         // Holes stay unfilled only when they run against their outline, as they do in GeoJSON.
         canvas.trace(toMultiPolygon(boundary).coordinates.flat().map(placeRing), PAINTS[style], true);
@@ -104,6 +113,7 @@ export function drawMap(canvas: Canvas, {shapes, points = [], numbered = [], hei
         canvas.page.drawCircle({x, y: PAGE.height - y, size: 3.5, ...paint});
         label(point.label, [x, y], true);
     }
+    basemap?.towns.filter(({y}) => y > PADDING && y < height - PADDING).forEach(town => label(town.name, place(town)));
     drawScaleAndNorth(canvas, height, scaleBar(camera, 90));
     canvas.y += height;
 }

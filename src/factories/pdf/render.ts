@@ -29,7 +29,7 @@ function drawNotice(canvas: Canvas, text: string): void {
     canvas.y += height;
 }
 
-function drawBlock(canvas: Canvas, block: Block): void | Promise<void> {
+function drawBlock(canvas: Canvas, block: Block, {basemapFor}: PdfContent): void | Promise<void> {
     switch (block.kind) {
         case 'heading':
             return block.level === 2
@@ -46,7 +46,7 @@ function drawBlock(canvas: Canvas, block: Block): void | Promise<void> {
         case 'photos':
             return drawPhotos(canvas, block);
         case 'map':
-            return drawMap(canvas, block);
+            return drawMap(canvas, block, basemapFor);
         case 'bars':
             return drawBars(canvas, block);
         case 'signatures':
@@ -106,7 +106,7 @@ export async function render(content: PdfContent, onProgress?: (fraction: number
     await drawMasthead(canvas, content);
     for (const [at, block] of content.blocks.entries()) {
         if (block) {
-            await drawBlock(canvas, block);
+            await drawBlock(canvas, block, content);
             canvas.y += block.kind === 'heading' || block.kind === 'pageBreak' ? 0 : BLOCK_GAP;
             await onProgress?.((at + 1) / content.blocks.length);
             // Lets the screen draw between blocks.

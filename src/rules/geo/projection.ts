@@ -19,7 +19,7 @@ export interface Camera extends XY {
 const MAX_LATITUDE = 85.051129;
 /** Mapbox's zoom 0 is a world of 512 pixels. */
 const WORLD_PIXELS = 512;
-const scaleAtZoom = (zoom: number) => WORLD_PIXELS * 2 ** zoom;
+export const scaleAtZoom = (zoom: number) => WORLD_PIXELS * 2 ** zoom;
 const [MIN_SCALE, LONE_POINT_SCALE, MAX_FIT_SCALE, MAX_SCALE] = [1, 13.5, 18, 21].map(scaleAtZoom);
 
 export const zoomOf = (camera: Camera) => Math.log2(camera.scale / WORLD_PIXELS);

@@ -135,30 +135,24 @@ describe('several days', () => {
 });
 
 describe('inspect', () => {
-    test('needs only places, and names what is wrong in a bad file', () => {
+    test('needs only places, and names what is wrong in a bad file', async () => {
         const start = {lat: 0, lng: 0};
         const stops = [0.1, -0.15, 0.4].map(lng => ({lat: 0, lng}));
-        expect(inspectRoute(jsonFile({days: [{id: 'a', start, stops, returnToStart: false}]}))).toEqual([
+        expect(await inspectRoute(jsonFile({days: [{id: 'a', start, stops, returnToStart: false}]}))).toEqual([
             {id: 'a', nearestNext: [0, 1, 2], shortest: [1, 0, 2], feasible: true},
         ]);
-        const messageFor = file => {
-            try {
-                return inspectRoute(file);
-            } catch (error) {
-                return explain(error);
-            }
-        };
-        expect(messageFor(jsonFile({days: [{id: 'a', start, stops: [{lat: 91, lng: 0}]}]}))).toBe(
+        const messageFor = file => inspectRoute(file).catch(explain);
+        expect(await messageFor(jsonFile({days: [{id: 'a', start, stops: [{lat: 91, lng: 0}]}]}))).toBe(
             'days.0.stops.0.lat: Must be at most 90.',
         );
-        expect(messageFor({name: 'a.csv', bytes: new Uint8Array([65, 59])})).toBe('This file is not JSON.');
+        expect(await messageFor({name: 'a.csv', bytes: new Uint8Array([65, 59])})).toBe('This file is not JSON.');
     });
 });
 
 describe.skipIf(!hasOutsideData)('reference routes', () => {
-    test.each(['routes/days.json', 'routes/windows.json'])('%s: the proven answer on every day', path => {
-        const problems = readDays(outsideFile(path).bytes);
-        const found = inspectRoute(outsideFile(path));
+    test.each(['routes/days.json', 'routes/windows.json'])('%s: the proven answer on every day', async path => {
+        const problems = await readDays(outsideFile(path));
+        const found = await inspectRoute(outsideFile(path));
         outsideJson(path).days.forEach(({feasible = true, optimalKm, nearestNextOrder}, at) => {
             expect(found[at].feasible).toBe(feasible);
             expect(sorted(found[at].shortest)).toEqual([...problems[at].problem.stops.keys()]);
@@ -181,10 +175,10 @@ describe.skipIf(!hasOutsideData)('reference routes', () => {
         }
     });
 
-    test('weeks fit their days and total within 0.4% of the reference', () => {
-        const problems = readWeeks(outsideFile('routes/weeks.json').bytes);
+    test('weeks fit their days and total within 0.4% of the reference', async () => {
+        const problems = await readWeeks(outsideFile('routes/weeks.json'));
         let km = 0;
-        inspectWeek(outsideFile('routes/weeks.json')).forEach(({days}, at) => {
+        (await inspectWeek(outsideFile('routes/weeks.json'))).forEach(({days}, at) => {
             const {problem} = problems[at];
             expect(sorted(days.flat())).toEqual([...problem.stops.keys()]);
             expect(days.every(route => fits(problem, problem.shifts[0], route))).toBe(true);

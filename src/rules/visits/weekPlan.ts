@@ -42,6 +42,9 @@ export interface WeekPlan<Booked extends Appointment, Wanted extends Appointment
     listOrderKm: number;
 }
 
+export const triedOf = <Wanted extends Candidate>(wanted: Wanted[]) =>
+    wanted.filter(isLocated).slice(0, MOST_CANDIDATES);
+
 function listOrderKm(problem: RoutingProblem, placed: number[]): number {
     const free = placed.filter(stop => problem.stops[stop].shift === undefined).sort((a, b) => a - b);
     const perDay = Math.ceil(free.length / problem.shifts.length);
@@ -108,7 +111,7 @@ export function* planWeek<Booked extends Appointment, Wanted extends Candidate>(
         }
     }
 
-    const candidates = wanted.filter(isLocated).slice(0, MOST_CANDIDATES);
+    const candidates = triedOf(wanted);
     const items: Located<Booked | Wanted>[] = [...candidates, ...open.flatMap(day => day.booked)];
     const shifts = open.map(day => day.shift);
     yield 0;

@@ -46,6 +46,14 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
             body="fill"
             actions={[hasStops && navigateAction(plan.stops[0].visit)]}
             menu={[
+                mayPlan &&
+                    hasStops && {label: t('visits.route.shorten'), icon: 'map-marker-path', onPress: editor.shorten},
+                mayPlan &&
+                    !!plan.working.roads && {
+                        label: t('roads.closures.add'),
+                        icon: 'boom-gate-outline',
+                        onPress: () => go('Roads/Close', {...link, date: day.date}),
+                    },
                 {
                     label: t('visits.route.due.near'),
                     icon: 'map-marker-radius-outline',

@@ -1,10 +1,13 @@
 import {type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type MapLine, type MapMarker, MapView} from '../../components/map/MapView';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import type {LatLng} from '../../rules/geo';
 import type {DayPlan} from '../../rules/visits/dayPlan';
 import {finishPlace, type Working} from '../../rules/visits/workingDay';
+import {legsToDraw} from '../../services/roads/drives';
+import {listClosures} from '../../services/roads/localKnowledge';
 import type {AgendaVisit} from '../../services/visits/agenda/agenda';
 import {layout, useIsWide} from '../../styles/layout';
 import {RADIUS, useAppTheme} from '../../styles/theme';
@@ -38,11 +41,16 @@ interface Props {
     onSelect?(id: string): void;
 }
 
-/** On wide screens it fills its pane; on narrow ones it is a card in the page. */
-export function RouteMap({routes, working, others, onSelect}: Props) {
+/** The routes along their roads, with their stops, the base and the roads that are closed. */
+export function useRouteScene(routes: DrawnRoute[], working: Working, others?: Marked[]) {
     const {series, colors} = useAppTheme();
-    const isWide = useIsWide();
-    const scene = useMemo(() => {
+    const finish = finishPlace(working);
+    const paths = routes.map(({start, stops}) =>
+        stops.length > 0 ? [start, ...stops.map(stop => stop.place), finish].filter(place => place !== null) : [],
+    );
+    const {data: legs} = useRead(legsToDraw, paths);
+    const {data: closures} = useRead(listClosures);
+    return useMemo(() => {
         const base = working.base && {
             ...working.base,
             id: 'base',
@@ -51,36 +59,49 @@ export function RouteMap({routes, working, others, onSelect}: Props) {
         };
         const markers: MapMarker[] = base ? [base] : [];
         const lines: MapLine[] = [];
-        routes.forEach(({start, stops, made = [], series: seriesIndex = 0}, index) => {
+        routes.forEach(({stops, made = [], series: seriesIndex = 0}, index) => {
             const color = series[seriesIndex % series.length];
             const mark = ({id, place, customerName}: Marked, label: string, ink: string) =>
                 place &&
                 markers.push({...place, id, label, color: ink, title: routes.length === 1 ? customerName : undefined});
             made.forEach(visit => mark(visit, '✓', routes.length === 1 ? colors.outline : color));
             stops.forEach((stop, at) => mark(stop, String(at + 1), color));
-            const path = [start, ...stops.map(stop => stop.place)].filter(place => place !== null);
-            const finish = finishPlace(working);
-            if (stops.length > 0) {
-                lines.push({id: `out${index}`, segments: [path], color});
-                lines.push({
-                    id: `back${index}`,
-                    segments: finish ? [[path[path.length - 1], finish]] : [],
-                    color,
-                    dashed: true,
-                });
-            }
+            const out = [...(legs?.[index] ?? [])];
+            const back = finish ? out.splice(-1) : [];
+            lines.push(
+                {id: `out${index}`, segments: out, color},
+                {id: `back${index}`, segments: back, color, dashed: true},
+            );
         });
         others?.forEach(
             ({id, place, customerName: title}) => place && markers.push({...place, id, title, color: series[1]}),
         );
+        closures?.forEach(({id, point, reason}) =>
+            markers.push({
+                ...point,
+                id,
+                label: '!',
+                title: reason || t('roads.closures.closed'),
+                color: colors.error,
+                isAside: true,
+            }),
+        );
         return {markers, lines};
-    }, [routes, working, others, series, colors]);
+    }, [routes, legs, closures, working.base, finish, others, series, colors]);
+}
+
+/** On wide screens it fills its pane; on narrow ones it is a card in the page. */
+export function RouteMap({routes, working, others, onSelect}: Props) {
+    const isWide = useIsWide();
+    const scene = useRouteScene(routes, working, others);
+    const leadsNowhere = (id: string) =>
+        id === 'base' || scene.markers.some(marker => marker.id === id && marker.isAside);
     const map = (
         <MapView
             {...scene}
             label={t('visits.agenda.map')}
             height={isWide ? undefined : INLINE_HEIGHT}
-            onSelect={id => id !== 'base' && onSelect?.(id)}
+            onSelect={id => leadsNowhere(id) || onSelect?.(id)}
         />
     );
     return isWide ? map : <View style={styles.card}>{map}</View>;

@@ -4,8 +4,10 @@ import {useSession} from '../../hooks/useSession';
 import {CUSTOMER_CLASSES} from '../../entities/Customer';
 import {Organization} from '../../entities/Organization';
 import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
 
 export default function Rules() {
+    const {go} = useNavigator();
     return (
         <RecordForm
             title={t('visits.agenda.rules.title')}
@@ -24,7 +26,9 @@ export default function Rules() {
                     ))}
                 </FieldRow>
             </Section>
-            <Section title={t('visits.agenda.rules.roads')}>
+            <Section
+                title={t('visits.agenda.rules.roads')}
+                actions={[{label: t('roads.title'), onPress: () => go('Roads/Overview')}]}>
                 <FieldRow>
                     <NumberField
                         name="roadFactor"

@@ -1,5 +1,8 @@
+import type {StatusProps} from '../../components/detail/Status';
 import {t} from '../../locales';
 import {formatDuration, formatKm, formatTime, joinDetails} from '../../locales/format';
+import type {LatLng} from '../../rules/geo';
+import {driveBetween} from '../../rules/roads/driving';
 import type {DayPlan} from '../../rules/visits/dayPlan';
 import {finishPlace, type Working} from '../../rules/visits/workingDay';
 import type {AgendaDay, AgendaVisit} from '../../services/visits/agenda/agenda';
@@ -10,8 +13,19 @@ export const keptVisits = (day: AgendaDay) => day.visits.filter(visit => visit.s
 export const finishLabel = (working: Working) =>
     t(finishPlace(working) ? 'visits.route.backAt' : 'visits.route.endsAt');
 
-export function estimatesNote({roadFactor, speedKmh}: Working): string {
-    return t('visits.route.estimates', {factor: roadFactor, speed: speedKmh});
+export function estimatesNote({roads, roadFactor, speedKmh}: Working): string {
+    return roads ? t(`roads.notes.${roads}`) : t('visits.route.estimates', {factor: roadFactor, speed: speedKmh});
+}
+
+/** Marks a leg whose figures do not come from where the note says that they do. */
+export function legMark(working: Working, from: LatLng | null, to: LatLng | null): StatusProps | null {
+    const {source} = driveBetween(working, from, to);
+    if (source === 'corrected') {
+        return {label: t('roads.legs.corrected'), tone: 'info'};
+    }
+    return from && to && source === 'estimated' && working.roads === 'ready'
+        ? {label: t('roads.legs.estimated'), tone: 'warning'}
+        : null;
 }
 
 /** Such as "2 of 6 done · ≈ 84 km · Back at 16:20". */

@@ -2,3 +2,4 @@
 export {contractDoubts} from '../projects/doubts';
 export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
 export * from '../trade/doubts';
+export {legDoubts} from '../roads/doubts';

@@ -1,6 +1,6 @@
 import {Customer} from '../../entities/Customer';
 import {User} from '../../entities/User';
-import {type PdfContent, renderPdf} from '../../factories/pdf';
+import type {PdfContent} from '../../factories/pdf';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
@@ -23,6 +23,7 @@ import {
     priceFact,
     seedFacts,
 } from './wording';
+import {makePdf} from '../files/pdf';
 
 type Blocks = PdfContent['blocks'];
 
@@ -130,7 +131,7 @@ export async function growerPlanPdf(customerId: string, season: Season): Promise
     if (details.length === 0) {
         refuse('harvest.empty', '', {season});
     }
-    return renderPdf({
+    return makePdf({
         organization: currentSession().organization.name,
         title: t('harvest.pdf.title', {season}),
         subtitle: customer.name,

@@ -2,7 +2,6 @@ import {Attachment} from '../../entities/Attachment';
 import type {StoredFile} from '../../entities/core/fields';
 import {writeArchive} from '../../factories/backup/archive';
 import {writeBoundaries} from '../../factories/boundaries/writeBoundaries';
-import {renderPdf} from '../../factories/pdf';
 import {dossierContent, type Photos} from '../../factories/projects/dossier';
 import {inspectionContent} from '../../factories/projects/inspectionReport';
 import type {ProjectFile} from '../../factories/projects/projectFile';
@@ -25,6 +24,7 @@ import {Refusal, refuse} from '../../rules/refusal';
 import {db, sql} from '../database';
 import {readFile} from '../files';
 import {loadInspection} from './inspections';
+import {makePdf} from '../files/pdf';
 
 type OnProgress = (fraction: number) => unknown;
 
@@ -57,14 +57,14 @@ async function readPhotos(attachments: Attachment[], onProgress: OnProgress): Pr
 
 export async function buildDossier(file: ProjectFile, onProgress: OnProgress = () => {}): Promise<NamedBytes> {
     const photos = await readPhotos(file.attachments, onProgress);
-    return renderPdf(dossierContent(file, photos), part(onProgress, READING_SHARE, 1));
+    return makePdf(dossierContent(file, photos), part(onProgress, READING_SHARE, 1));
 }
 
 export async function buildInspectionReport(visitId: string, onProgress: OnProgress = () => {}): Promise<NamedBytes> {
     const {file, visit, inspection} = await loadInspection(visitId);
     const photos = await readPhotos(await db.find(Attachment, sql`recordId = ${visitId} ORDER BY id`), onProgress);
     const content = inspectionContent(file, inspection ?? refuse('errors.notFound'), visit, photos);
-    return renderPdf(content, part(onProgress, READING_SHARE, 1));
+    return makePdf(content, part(onProgress, READING_SHARE, 1));
 }
 
 export function buildWorkbook(file: ProjectFile): Promise<NamedBytes> {

@@ -2,6 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {watchNetwork} from '../../device/network';
 import type {Store} from '../database/store';
 import {setFileFetcher} from '../files';
+import {fetchRoads} from '../roads/pack';
 import {sessionState} from '../session';
 import {type Api, callFailure, createApi, hasStatus} from './api';
 import {fileFetcherOf} from './downloadFiles';
@@ -76,6 +77,8 @@ function keepInSync(store: Store, firstLink: Link) {
             failures = 0;
             show({phase: 'idle', link: run.link, progress: null, error: null, syncedAt: Date.now()});
             schedule(WHILE_OPEN_MS);
+            // Records never wait for roads, and a piece that fails is asked for again after the next sync.
+            fetchRoads().catch(() => {});
         } catch (error) {
             failures++;
             const isSignedOut = hasStatus(error, 401) || (hasStatus(error, 0) && (await hasExpired(link, Date.now())));

@@ -132,3 +132,15 @@ export function readPiece(bytes: Uint8Array): Piece {
             : [];
     return {bounds, from, to, km, kinds, towns, featuresIn, runsOf};
 }
+
+/** A piece as a file, with what the pack's record lists of it. */
+export function describePiece(bytes: Uint8Array) {
+    const {bounds, km} = readPiece(bytes);
+    return {
+        content: {name: 'roads.piece', bytes},
+        bounds,
+        roads: km.length,
+        km: Math.round(km.reduce((sum, length) => sum + length, 0)),
+    };
+}
+export type NewPiece = ReturnType<typeof describePiece>;

@@ -7,22 +7,10 @@ import {type Block, encode, listBlocks, readBlock, refuseDamaged, writeBlock} fr
 import {EXTRACT_HEADER, readExtract} from '../extract/readExtract';
 import {MOST_PIECES} from '../roadMap';
 import {buildPack} from './buildPack';
-import {readPiece} from './piece';
+import {describePiece, type NewPiece} from './piece';
 
 const [PACK_HEADER, PACK_PIECE] = ['FieldCrmRoads', 'Piece'];
 const READING_SHARE = 0.7;
-
-/** A piece as a file, with what the pack's record lists of it. */
-export function describePiece(bytes: Uint8Array) {
-    const {bounds, km} = readPiece(bytes);
-    return {
-        content: {name: 'roads.piece', bytes},
-        bounds,
-        roads: km.length,
-        km: Math.round(km.reduce((sum, length) => sum + length, 0)),
-    };
-}
-export type NewPiece = ReturnType<typeof describePiece>;
 
 async function readFinishedPack(file: FileSource, [header, ...blocks]: Block[], onProgress: Watcher) {
     if ((await readBlock(file, header, bytes => new PbfReader(bytes).readVarint())) !== blocks.length) {

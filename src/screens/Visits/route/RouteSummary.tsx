@@ -4,7 +4,7 @@ import {Figures} from '../../../components/detail/Figures';
 import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
-import {formatKm, formatNumber, formatTime} from '../../../locales/format';
+import {formatDuration, formatKm, formatNumber, formatTime} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {estimatesNote, faultOf, finishLabel} from '../dayTexts';
 import type {AgendaOwner} from '../useAgendaOwner';
@@ -19,18 +19,18 @@ interface Props {
 
 export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) {
     const {go} = useNavigator();
-    const {plan, outcome} = editor;
+    const {plan, outcome, offer} = editor;
     const fault = faultOf(plan);
     const figures = [
         {label: t('visits.route.stops'), value: formatNumber(plan.stops.length)},
         {
             label: t(plan.made.length > 0 ? 'visits.route.distanceLeft' : 'visits.route.distance'),
             value: formatKm(plan.km),
+            note: formatDuration(Math.round(plan.minutes)),
         },
         {label: finishLabel(plan.working), value: formatTime(plan.finish)},
     ];
     const actions = [
-        {label: t('visits.route.shorten'), onPress: editor.shorten},
         {label: t('visits.route.build'), onPress: editor.build},
         onReplan && {label: t('visits.route.replan'), icon: 'crosshairs-gps', onPress: onReplan},
     ];
@@ -46,7 +46,14 @@ export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) 
                     {outcome.message}
                 </Banner>
             )}
-            {!!fault && outcome?.tone !== 'bad' && <Banner tone="warning">{fault}</Banner>}
+            {offer && (
+                <Banner
+                    tone={offer.tone}
+                    action={offer.take && {label: t('visits.route.shorten'), onPress: offer.take}}>
+                    {offer.message}
+                </Banner>
+            )}
+            {!!fault && (offer ?? outcome)?.tone !== 'bad' && <Banner tone="warning">{fault}</Banner>}
             {!plan.start && (
                 <Banner action={mayPlan && {label: t('visits.route.setBase'), onPress: () => go('Visits/Hours', link)}}>
                     {t('visits.route.noBase')}

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {Platform, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
@@ -7,10 +7,14 @@ import {Section} from '../../../components/detail/Section';
 import {VisitRow} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatKm, formatTime, joinDetails} from '../../../locales/format';
+import {driveBetween} from '../../../rules/roads/driving';
+import {pathOf} from '../../../rules/visits/dayPlan';
 import {finishPlace} from '../../../rules/visits/workingDay';
 import type {AgendaDay, AgendaVisit} from '../../../services/visits/agenda/agenda';
 import {useVisitMenu, warningsFor} from '../DayRows';
+import {legMark} from '../dayTexts';
 import {pageStyles} from '../RouteMap';
+import {LegSheet, type ShownLeg} from './LegSheet';
 import {RouteNote, StopRow} from './StopRow';
 import type {RouteEditor} from './useRouteEditor';
 
@@ -21,7 +25,7 @@ interface Props {
     header: ReactNode;
 }
 
-export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props) {
+export function StopList({editor: {agentId, plan, move}, clashes, mayPlan, header}: Props) {
     const menu = useVisitMenu();
     const {stops, working, lunch} = plan;
     const lunchNote =
@@ -32,6 +36,29 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
     const isAtBase = plan.start === working.base;
     // A browser reports a row's place only when its size changes, so rows are made anew for dragging to find them.
     const arrangement = Platform.OS === 'web' ? stops.map(stop => stop.visit.id + stop.begin).join() : '';
+    const [correcting, setCorrecting] = useState<ShownLeg | null>(null);
+    const path = pathOf(plan);
+    const markOf = (leg: number) => legMark(working, path[leg], path[leg + 1]);
+
+    function correction(leg: number, label: string) {
+        const base = t('visits.agenda.profile.base');
+        const left = plan.made.find(visit => visit.place === plan.start)?.customerName ?? t('roads.legs.start');
+        const title = [isAtBase ? base : left, ...stops.map(stop => stop.visit.customerName), base]
+            .slice(leg, leg + 2)
+            .join(' – ');
+        const [origin, destination] = path.slice(leg);
+        const {minutes, km} = driveBetween(working, origin, destination);
+        return (
+            mayPlan &&
+            origin &&
+            destination && {
+                label,
+                icon: 'road-variant',
+                onPress: () => setCorrecting({agentId, origin, destination, title, minutes, km}),
+            }
+        );
+    }
+
     const aside = (title: string, visits: AgendaVisit[]) =>
         visits.length > 0 && (
             <Section title={title} rows>
@@ -65,7 +92,9 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
                         stop={stop}
                         number={index + 1}
                         note={index === firstAfterLunch && (lunchNote ?? false)}
-                        warnings={warningsFor(stop.visit, working, clashes[stop.visit.id], stop.lateMin)}
+                        warnings={warningsFor(stop.visit, working, clashes[stop.visit.id], stop.lateMin).concat(
+                            markOf(index) ?? [],
+                        )}
                         isDraggable={mayPlan}
                         actions={[
                             menu.button(stop.visit, [
@@ -81,6 +110,8 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
                                         icon: 'arrow-down',
                                         onPress: () => move(index, index + 1),
                                     },
+                                correction(index, t('roads.legs.correct')),
+                                index === stops.length - 1 && correction(stops.length, t('roads.legs.correctBack')),
                             ]),
                         ]}
                     />
@@ -92,6 +123,7 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
                                 {joinDetails(
                                     t('visits.route.returnToBase', {time: formatTime(plan.finish)}),
                                     formatKm(plan.returnKm),
+                                    markOf(stops.length)?.label,
                                 )}
                             </RouteNote>
                         )}
@@ -103,6 +135,7 @@ export function StopList({editor: {plan, move}, clashes, mayPlan, header}: Props
                 }
             />
             {menu.node}
+            {correcting && <LegSheet leg={correcting} onClose={() => setCorrecting(null)} />}
         </GestureHandlerRootView>
     );
 }

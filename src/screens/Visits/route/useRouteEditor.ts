@@ -1,38 +1,22 @@
 import {useMemo, useState} from 'react';
-import {runWatched} from '../../../lib/steps';
 import {useLongWork} from '../../../components/overlays/LongWork';
 import {useSession} from '../../../hooks/useSession';
+import {runWatched} from '../../../lib/steps';
 import {t} from '../../../locales';
-import {formatKm, formatPercent} from '../../../locales/format';
+import {formatKm} from '../../../locales/format';
 import {minuteOfDayAt} from '../../../rules/dates';
 import type {LatLng} from '../../../rules/geo';
-import {type DayOrder, type DayPlan, orderOf, planDay, shortenDay} from '../../../rules/visits/dayPlan';
-import {type AgendaDay, type AgendaVisit, builtOrder, fromNow, loadDay} from '../../../services/visits/agenda/agenda';
+import {type DayOrder, orderOf, planDay, type Restart, shortenDay} from '../../../rules/visits/dayPlan';
+import type {Working} from '../../../rules/visits/workingDay';
+import {type AgendaDay, builtOrder, fromNow, loadDayToPlan} from '../../../services/visits/agenda/agenda';
 import {saveDayOrder} from '../../../services/visits/agenda/scheduling';
-import type {Tone} from '../../../styles/theme';
-
-const NOTICEABLE_KM = 0.05;
+import {compareOrders, type Verdict} from './compareOrders';
 
 /** What the last change did, and the order to go back to. */
-export interface Outcome {
-    message: string;
-    tone: Tone;
+interface Outcome extends Verdict {
     before: DayOrder;
-}
-
-type Plan = DayPlan<AgendaVisit>;
-
-function savingOf(before: Plan, after: Plan, proven: boolean): string {
-    const saved = before.km - after.km;
-    if (saved > NOTICEABLE_KM) {
-        return t('visits.route.saved', {km: formatKm(saved), percent: formatPercent(saved / before.km)});
-    }
-    if (before.atFault) {
-        return saved < -NOTICEABLE_KM
-            ? t('visits.route.longerToFit', {km: formatKm(-saved)})
-            : t('visits.route.nowFits');
-    }
-    return t(proven ? 'visits.route.alreadyShortest' : 'visits.route.noShorterFound');
+    /** What shortening would do to a route just built. */
+    next?: ReturnType<typeof compareOrders>;
 }
 
 /** Every change shows at once and is then saved. In the demo it is only shown. */
@@ -40,14 +24,13 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
     const {isDemo} = useSession();
     const [runLongWork, progress] = useLongWork();
     // It stands in for the stored order until that has been read again.
-    const [pending, setPending] = useState<{order: DayOrder; over: DayOrder} | null>(null);
+    const [pending, setPending] = useState<{order: DayOrder; working: Working; over: AgendaDay} | null>(null);
     const [outcome, setOutcome] = useState<Outcome | null>(null);
-    const order = pending && (isDemo || pending.over === day.order) ? pending.order : day.order;
-    const plan = useMemo(() => planDay(day.visits, order, day.plan.working), [day, order]);
-    const planFor = (changed: DayOrder) => planDay(day.visits, changed, plan.working);
+    const {order, working} = pending && (isDemo || pending.over === day) ? pending : {...day, ...day.plan};
+    const plan = useMemo(() => planDay(day.visits, order, working), [day, order, working]);
 
-    async function apply(changed: DayOrder, result: Outcome | null = null) {
-        setPending({order: changed, over: day.order});
+    async function apply(changed: DayOrder, result: Outcome | null = null, driving = working) {
+        setPending({order: changed, working: driving, over: day});
         setOutcome(result);
         try {
             await (isDemo || saveDayOrder(agentId, day.date, changed));
@@ -58,48 +41,63 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
         }
     }
 
-    async function shorten(restart = order.restart) {
-        const from = {...fromNow(order, day.date), restart};
-        const before = planFor(from);
-        const found = await runLongWork(t('visits.route.shorten'), onProgress =>
-            runWatched(shortenDay(before), onProgress),
-        );
-        if (!found) {
-            return;
+    /** Reads the day afresh, as what is shown may be an earlier reading, and looks for a better order than the one chosen. */
+    const search = (title: string, choose: (fresh: AgendaDay) => DayOrder, restart?: Restart) =>
+        runLongWork(title, async onProgress => {
+            const stored = await loadDayToPlan(agentId, day.date, [restart, order.restart]);
+            const fresh = isDemo ? {...stored, order} : stored;
+            const chosen = choose(fresh);
+            const planFor = (visitIds: string[]) => planDay(fresh.visits, {...chosen, visitIds}, fresh.plan.working);
+            const own = planFor(chosen.visitIds);
+            const found = await runWatched(shortenDay(own), onProgress);
+            return {before: fresh.order, chosen, own, compared: compareOrders(own, planFor(found.visitIds), found)};
+        });
+
+    async function build() {
+        const found = await search(t('visits.route.build'), builtOrder);
+        if (found) {
+            const {before, chosen, own, compared} = found;
+            const message = t('visits.route.built', {km: formatKm(own.km)});
+            await apply(chosen, {tone: 'info', message, before, next: compared}, own.working);
         }
-        const after = planFor({...from, visitIds: found.visitIds});
-        // A long day is not searched in full, so an order that the user found may be the better one.
-        const keepsOwn = !before.atFault && (!!after.atFault || after.km > before.km - NOTICEABLE_KM);
-        const names = found.unfitting.map(visit => visit.customerName).join(', ');
-        const saving =
-            restart === order.restart
-                ? savingOf(before, keepsOwn ? before : after, found.proven)
-                : t('visits.route.replanned');
-        await apply(
-            {...from, visitIds: orderOf(keepsOwn ? before : after)},
-            names && !keepsOwn
-                ? {tone: 'bad', message: t('visits.route.cannotFit', {names}), before: order}
-                : {tone: 'good', message: saving, before: order},
+    }
+
+    async function shorten(restart?: Restart) {
+        const found = await search(
+            t('visits.route.shorten'),
+            fresh => ({...fromNow(fresh.order, day.date), ...(restart && {restart})}),
+            restart,
         );
+        if (found) {
+            const {
+                before,
+                chosen,
+                own,
+                compared: {visitIds, taken},
+            } = found;
+            const message = restart && taken.tone === 'good' ? t('visits.route.replanned') : taken.message;
+            await apply({...chosen, visitIds}, {...taken, message, before}, own.working);
+        }
+    }
+
+    function offerOf({next, before}: Outcome) {
+        const take = () => next && apply({...order, visitIds: next.visitIds}, {...next.taken, before});
+        // It was worked out for the day as it was then: a closed road or another visit outdates it.
+        return next?.minutesBefore === plan.minutes ? {...next.offered, take: next.isDifferent && take} : null;
     }
 
     return {
+        agentId,
         plan,
         isRestarted: !!order.restart || plan.depart === order.notBeforeMinute,
         outcome,
+        offer: outcome && offerOf(outcome),
         progress,
+        build,
         shorten: () => shorten(),
         replanFrom: ({lat, lng}: LatLng) => shorten({lat, lng, minute: minuteOfDayAt(Date.now())}),
         forgetRestart: () => apply({visitIds: orderOf(plan), restart: null, notBeforeMinute: null}),
         undo: () => outcome && apply(outcome.before),
-        async build() {
-            // It may run as the screen opens, while what is shown is still an earlier reading of the day.
-            const fresh = await loadDay(agentId, day.date);
-            const before = isDemo ? order : fresh.order;
-            const built = builtOrder({...fresh, order: before});
-            const km = formatKm(planDay(fresh.visits, built, fresh.plan.working).km);
-            return apply(built, {tone: 'info', message: t('visits.route.built', {km}), before});
-        },
         move(from: number, to: number) {
             const visitIds = orderOf(plan);
             visitIds.splice(to, 0, ...visitIds.splice(from, 1));

@@ -4,6 +4,7 @@ import {Chips} from '../../../components/controls/Chips';
 import {CustomerInput} from '../../../components/customers/CustomerField';
 import {CheckInput, FieldLabel, FieldRow, NumberInput} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
+import {useShownSoFar} from '../../../components/lists/useShownSoFar';
 import {Section} from '../../../components/detail/Section';
 import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
@@ -12,7 +13,7 @@ import {addDays, type CalendarDate, mondayOf} from '../../../rules/dates';
 import {today} from '../../../services/session/clock';
 import {nextBookings} from '../../../services/visits/agenda/week';
 import type {DueCustomer} from '../../../services/visits/due';
-import {useShownSoFar} from './useShownSoFar';
+import {PlaceChoices} from './PlaceChoices';
 import type {WeekChoices} from './useWeekChoices';
 
 const MOST_IN_VIEW = 8;
@@ -77,7 +78,7 @@ export function DayChoices({choices}: {choices: WeekChoices}) {
 }
 
 export function CustomerChoices({choices}: {choices: WeekChoices}) {
-    const {candidates = [], chosen, skippedIds, addedIds, change} = choices;
+    const {candidates = [], chosen, skippedIds, change, include} = choices;
     const {shown, more} = useShownSoFar(candidates.length);
     const {data: bookings} = useRead(
         nextBookings,
@@ -85,7 +86,6 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
         today(),
     );
     const drawn = useDeferredValue(shown, MOST_IN_VIEW);
-    const except = (id: string) => skippedIds.filter(other => other !== id);
     const hasAll = chosen.length === candidates.length;
     return (
         <Section
@@ -93,13 +93,15 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
             actions={[
                 candidates.length > 0 && {
                     label: t(hasAll ? 'common.none' : 'common.all'),
-                    onPress: () => change({skippedIds: hasAll ? candidates.map(customer => customer.id) : []}),
+                    onPress: () =>
+                        change({towns: [], skippedIds: hasAll ? candidates.map(customer => customer.id) : []}),
                 },
             ]}>
+            <PlaceChoices choices={choices} />
             <CustomerInput
                 label={t('visits.route.week.addCustomer')}
                 value={null}
-                onChange={id => id && change({addedIds: [...addedIds, id], skippedIds: except(id)})}
+                onChange={id => id && include([id], true)}
             />
             {candidates.length === 0 && <Hint>{t('visits.route.week.nobody')}</Hint>}
             <View>
@@ -113,9 +115,7 @@ export function CustomerChoices({choices}: {choices: WeekChoices}) {
                             !customer.property?.place && t('visits.agenda.noLocation'),
                         )}
                         value={!skippedIds.includes(customer.id)}
-                        onChange={isOn =>
-                            change({skippedIds: isOn ? except(customer.id) : [...skippedIds, customer.id]})
-                        }
+                        onChange={isOn => include([customer.id], isOn)}
                     />
                 ))}
             </View>

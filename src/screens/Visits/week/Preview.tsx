@@ -4,6 +4,7 @@ import {Banner} from '../../../components/detail/Banner';
 import {Figures} from '../../../components/detail/Figures';
 import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
+import {useShownSoFar} from '../../../components/lists/useShownSoFar';
 import {Section} from '../../../components/detail/Section';
 import {TimeBlock} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
@@ -11,10 +12,9 @@ import {formatDate, formatKm, formatNumber, formatTime, joinDetails} from '../..
 import type {CalendarDate} from '../../../rules/dates';
 import {isWanted, newVisitsOf, type WantedVisit, type WeekProposal} from '../../../services/visits/agenda/week';
 import {DayHeading, seriesOf} from '../DayHeading';
-import {estimatesNote, finishLabel} from '../dayTexts';
+import {estimatesNote, finishLabel, legMark} from '../dayTexts';
 import {BesideMap, pageStyles, RouteMap} from '../RouteMap';
 import {bookedNote, firstReason} from './Choices';
-import {useShownSoFar} from './useShownSoFar';
 
 function LeftOut({title, visits}: {title: string; visits: (WantedVisit & {date?: CalendarDate})[]}) {
     const {shown, more} = useShownSoFar(visits.length);
@@ -92,7 +92,7 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                                           )
                                 }
                             />
-                            {day.stops.map(({item, begin}) => (
+                            {day.stops.map(({item, begin}, at) => (
                                 <Row
                                     key={item.id}
                                     leading={
@@ -106,7 +106,11 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                                         />
                                     }
                                     title={item.customerName}
-                                    subtitle={isWanted(item) ? firstReason(item.due) : t('visits.route.week.booked')}
+                                    subtitle={joinDetails(
+                                        isWanted(item) ? firstReason(item.due) : t('visits.route.week.booked'),
+                                        legMark(working, day.stops[at - 1]?.item.place ?? working.base, item.place)
+                                            ?.label,
+                                    )}
                                     status={isWanted(item) && {label: t('visits.route.week.new'), tone: 'good'}}
                                 />
                             ))}

@@ -27,11 +27,18 @@ interface Chosen {
     mostPerDay: number | null;
     skippedIds: string[];
     addedIds: string[];
+    towns: string[];
 }
 
 /** What the user has chosen so far, over defaults that follow from her working days and from who is due. */
 export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
-    const [state, setState] = useState<Chosen>({durationMin: 60, mostPerDay: null, skippedIds: [], addedIds: []});
+    const [state, setState] = useState<Chosen>({
+        durationMin: 60,
+        mostPerDay: null,
+        skippedIds: [],
+        addedIds: [],
+        towns: [],
+    });
     const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
     const {data: working} = useRead(workingOf, agentId);
     const weekdays = working?.weekdays ?? [1];
@@ -74,7 +81,31 @@ export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
         setState({...state, ...changes});
     }
 
-    return {...state, working, monday, openDates, dates, candidates, error, chosen, errors, change, request};
+    function include(ids: string[], isIncluded: boolean) {
+        const skippedIds = state.skippedIds.filter(id => !ids.includes(id));
+        const unlisted = ids.filter(id => !candidates?.some(customer => customer.id === id));
+        change(
+            isIncluded
+                ? {skippedIds, addedIds: [...state.addedIds, ...unlisted]}
+                : {skippedIds: [...skippedIds, ...ids]},
+        );
+    }
+
+    return {
+        ...state,
+        agentId,
+        include,
+        working,
+        monday,
+        openDates,
+        dates,
+        candidates,
+        error,
+        chosen,
+        errors,
+        change,
+        request,
+    };
 }
 
 export type WeekChoices = ReturnType<typeof useWeekChoices>;

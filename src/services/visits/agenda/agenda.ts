@@ -11,6 +11,7 @@ import {type DayOrder, type DayPlan, nearestNextOrder, planDay} from '../../../r
 import type {Appointment, Working} from '../../../rules/visits/workingDay';
 import {today} from '../../session/clock';
 import {db, type Page, paged, rawSql, type Reader, type Sql, sql} from '../../database';
+import {type Asking, driveFinderOf, type Places} from '../../roads/drives';
 import {currentSession} from '../../session';
 
 const COLUMNS = [
@@ -94,23 +95,41 @@ function dayOf(date: CalendarDate, visits: AgendaVisit[], saved: DayOrder | unde
     return {date, visits: [...new Set(inOrder)], order, plan, clashes: Object.fromEntries(clashes)};
 }
 
-/** Each of the given days, which are in order, even one with nothing on it. */
-export async function loadAgenda(agentId: string, dates: CalendarDate[]): Promise<AgendaDay[]> {
+/** Each of the given days, which are in order, even one with nothing on it. Their drives reach the `further` places too. */
+export async function loadDays(
+    agentId: string,
+    dates: CalendarDate[],
+    further: Places = [],
+    asking?: Asking,
+): Promise<AgendaDay[]> {
     const [from, to] = [dates[0], dates[dates.length - 1]];
-    const [visits, routes, working] = await Promise.all([
+    const [visits, routes, working, findDrives] = await Promise.all([
         visitsBetween(agentId, from, to),
         db.find(DayRoute, sql`agentId = ${agentId} AND date BETWEEN ${from} AND ${to}`),
         workingOf(agentId),
+        driveFinderOf(agentId),
     ]);
-    return dates.map(date => {
+    const days = dates.map(date => {
         const onDate = (record: {date: CalendarDate}) => record.date === date;
-        return dayOf(date, visits.filter(onDate), routes.find(onDate), working);
+        return {date, ofDay: visits.filter(onDate), saved: routes.find(onDate)};
     });
+    const pairings = days.map(({ofDay, saved}): [Places, Places] => {
+        const places = [working.base, saved?.restart, ...ofDay.map(visit => visit.place)];
+        const isDriven = further.length > 0 || ofDay.some(visit => visit.status === 'planned');
+        return [isDriven ? [...places, ...further] : [], places];
+    });
+    const driving = {...working, ...(await findDrives(pairings, asking))};
+    return days.map(({date, ofDay, saved}) => dayOf(date, ofDay, saved, driving));
 }
 
-export async function loadDay(agentId: string, date: CalendarDate): Promise<AgendaDay> {
-    return (await loadAgenda(agentId, [date]))[0];
-}
+/** To show. While the roads are slow to open, its figures are estimates. */
+export const loadAgenda = (agentId: string, dates: CalendarDate[]) => loadDays(agentId, dates, [], {isInAHurry: true});
+
+export const loadDay = async (agentId: string, date: CalendarDate) => (await loadAgenda(agentId, [date]))[0];
+
+/** To decide on, so it waits for the roads. */
+export const loadDayToPlan = async (agentId: string, date: CalendarDate, further?: Places) =>
+    (await loadDays(agentId, [date], further))[0];
 
 /** A route that is planned on its own day leaves no earlier than now. */
 export function fromNow(order: DayOrder, date: CalendarDate): DayOrder {
@@ -130,7 +149,9 @@ export async function clashingCustomers(
     const property = await db.get(Property, visit.propertyId);
     const appointment = {...visit, place: property && placeOf(property)};
     const planned = sameDay.filter(other => other.status === 'planned');
-    return clashesWith(appointment, planned, await workingOf(visit.agentId)).map(other => other.customerName);
+    const [working, findDrives] = await Promise.all([workingOf(visit.agentId), driveFinderOf(visit.agentId)]);
+    const driving = await findDrives([[[appointment.place], planned.map(other => other.place)]]);
+    return clashesWith(appointment, planned, {...working, ...driving}).map(other => other.customerName);
 }
 
 /** Of a customer's properties, a visit goes by default to the largest that has a location. */

@@ -1,16 +1,20 @@
+import {Customer} from '../../../entities/Customer';
 import {DayRoute, dayRouteId} from '../../../entities/DayRoute';
+import type {Property} from '../../../entities/Property';
 import {Visit} from '../../../entities/Visit';
-import {runWatched} from '../../../lib/steps';
+import {asPart, runWatched} from '../../../lib/steps';
 import {addDays, type CalendarDate, minuteOfDayAt, mondayOf} from '../../../rules/dates';
+import {placeOf} from '../../../rules/geo';
 import {refuse} from '../../../rules/refusal';
 import {driveBetween} from '../../../rules/roads/driving';
 import type {DayPlan} from '../../../rules/visits/dayPlan';
-import {type Candidate, planWeek, type WeekPlan} from '../../../rules/visits/weekPlan';
+import {type Candidate, planWeek, triedOf, type WeekPlan} from '../../../rules/visits/weekPlan';
 import type {Working} from '../../../rules/visits/workingDay';
 import {db, type Reader, sql, type Undo, writeWithUndo} from '../../database';
+import {driveFinderOf} from '../../roads/drives';
 import {today} from '../../session/clock';
 import {type DueCustomer, visitDraftsFor} from '../due';
-import {type AgendaVisit, loadAgenda, visitsBetween} from './agenda';
+import {type AgendaVisit, loadDays, MAIN_PROPERTY_FIRST, visitsBetween} from './agenda';
 import {assertNotPast, routeDraft} from './scheduling';
 
 export interface WeekRequest {
@@ -46,8 +50,19 @@ export const newVisitsOf = ({days}: WeekProposal) =>
     days.flatMap(day => day.stops.map((stop): AgendaVisit | WantedVisit => stop.item)).filter(isWanted);
 
 /** The planner starts every day at the base, so an agent who is already out is first given the time to get there. */
-function departureToday({depart, start, working}: DayPlan<AgendaVisit>, minute: number): number {
+function departureToday({depart, start}: DayPlan<AgendaVisit>, working: Working, minute: number): number {
     return Math.max(depart, minute) + driveBetween(working, start, working.base).minutes;
+}
+
+/** Where each of an agent's customers farms, by the property that a visit goes to unless another is asked for. */
+export async function customerPlaces(agentId: string) {
+    const rows = await db.rows<Pick<Property, 'id' | 'name' | 'lat' | 'lng'> & {town: string | null}>(sql`
+        SELECT c.id AS id, c.name AS name, p.lat AS lat, p.lng AS lng,
+            (SELECT name FROM municipality WHERE id = p.municipalityId) AS town
+        FROM ${Customer} c CROSS JOIN property p ON p.id = (
+            SELECT id FROM property WHERE customerId = c.id AND deleted = 0 ORDER BY ${MAIN_PROPERTY_FIRST} LIMIT 1)
+        WHERE c.ownerId = ${agentId} AND c.status != 'inactive' ORDER BY c.id`);
+    return rows.map(({lat, lng, ...customer}) => ({...customer, place: placeOf({lat, lng})}));
 }
 
 /** The day of each customer's first visit still ahead from a date on, whoever makes it. */
@@ -74,14 +89,7 @@ async function bookedThatWeek(wanted: WantedVisit[], dates: CalendarDate[], read
 
 /** Works out a week and saves nothing. */
 export async function proposeWeek(request: WeekRequest, onProgress: (share: number) => unknown): Promise<WeekProposal> {
-    const agenda = await loadAgenda(request.agentId, request.dates);
-    const {working} = agenda[0].plan;
-    const minute = minuteOfDayAt(Date.now());
-    const days = agenda.map(({date, visits, plan}) => ({
-        date,
-        depart: date === today() ? departureToday(plan, minute) : undefined,
-        booked: visits.filter(visit => visit.status === 'planned'),
-    }));
+    const agenda = await loadDays(request.agentId, request.dates);
     const wanted = request.customers.map(
         (due): WantedVisit => ({
             id: due.id,
@@ -98,7 +106,27 @@ export async function proposeWeek(request: WeekRequest, onProgress: (share: numb
     );
     const alreadyBooked = await bookedThatWeek(wanted, request.dates);
     const unbooked = wanted.filter(visit => !alreadyBooked.some(({id}) => id === visit.id));
-    const plan = await runWatched(planWeek(days, unbooked, working, request.mostPerDay), onProgress);
+
+    const {working: hours, start} = agenda[0].plan;
+    const booked = agenda.map(({visits}) => visits.filter(visit => visit.status === 'planned'));
+    const places = [hours.base, start, ...[...booked.flat(), ...triedOf(unbooked)].map(visit => visit.place)];
+    const findDrives = await driveFinderOf(request.agentId);
+    const roadsShare = hours.roads ? 0.4 : 0;
+    const working = {
+        ...hours,
+        ...(await findDrives([[places, places]], {onProgress: share => onProgress(share * roadsShare)})),
+    };
+
+    const minute = minuteOfDayAt(Date.now());
+    const days = agenda.map(({date, plan}, at) => ({
+        date,
+        depart: date === today() ? departureToday(plan, working, minute) : undefined,
+        booked: booked[at],
+    }));
+    const plan = await runWatched(
+        asPart(planWeek(days, unbooked, working, request.mostPerDay), roadsShare, 1),
+        onProgress,
+    );
     const notBeforeMinute = agenda[0].date === today() ? minute : null;
     return {
         ...plan,

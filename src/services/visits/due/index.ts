@@ -8,7 +8,7 @@ import {type LatLng, placeOf} from '../../../rules/geo';
 import {groupBy} from '../../../lib/lists';
 import {detourTo, orderOf} from '../../../rules/visits/dayPlan';
 import {type DueReason, weighReasons} from '../../../rules/visits/due';
-import {loadDay, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
+import {loadDayToPlan, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
 import {assertNotPast, routeDraft} from '../agenda/scheduling';
 import {deviceZone, today} from '../../session/clock';
 import {db, type Reader, type Sql, sql, type Undo, writeWithUndo} from '../../database';
@@ -82,8 +82,13 @@ function rankCustomers(agentId: string, customerIds: string[]): Promise<DueCusto
 
 /** The due customers by the km that each would add to a day's route, the least first. */
 export async function listDueNear(agentId: string, date: CalendarDate): Promise<(DueCustomer & {addedKm: number})[]> {
-    const {plan} = await loadDay(agentId, date);
-    const near = (await listDue(agentId)).flatMap(customer => {
+    const due = await listDue(agentId);
+    const {plan} = await loadDayToPlan(
+        agentId,
+        date,
+        due.map(customer => customer.property?.place),
+    );
+    const near = due.flatMap(customer => {
         const detour = customer.property?.place && detourTo(plan, customer.property.place);
         return detour ? [{...customer, addedKm: detour.km}] : [];
     });
@@ -123,7 +128,7 @@ export async function visitDraftsFor(reader: Reader, customers: DueCustomer[], b
 
 /** Books one visit at a free time. With `onTheWay`, it goes into the day's route where it adds the least. */
 export async function scheduleDue(customer: DueCustomer, booking: Booking, onTheWay = false): Promise<Undo> {
-    const {plan, order} = await loadDay(booking.agentId, booking.date);
+    const {plan, order} = await loadDayToPlan(booking.agentId, booking.date, [customer.property?.place]);
     const detour = onTheWay && customer.property?.place && detourTo(plan, customer.property.place);
     return writeWithUndo(async transaction => {
         assertNotPast(booking.date, transaction.now);

@@ -1,4 +1,3 @@
-import {renderPdf} from '../../../factories/pdf';
 import {reportPhotos, type VisitFile, visitReport} from '../../../factories/visits/visitReport';
 import type {NamedBytes} from '../../../rules/files';
 import {db, sql, type Transaction} from '../../database';
@@ -6,6 +5,7 @@ import {readFile, storeFile} from '../../files';
 import {currentSession} from '../../session';
 import {KeptReport} from './keptReportTable';
 import {DAY_MS} from '../../../rules/dates';
+import {makePdf} from '../../files/pdf';
 
 const KEPT_MS = 14 * DAY_MS;
 
@@ -20,7 +20,7 @@ export async function makeReport(file: VisitFile, onProgress?: (fraction: number
             ),
         );
     }
-    return renderPdf(visitReport(file, currentSession().organization.name, photos), onProgress);
+    return makePdf(visitReport(file, currentSession().organization.name, photos), onProgress);
 }
 
 /** Whether the user reads this customer only for as long as her visit is open. */

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {Buttons} from '../../../components/controls/Buttons';
-import {t} from '../../../locales';
+import {Buttons} from '../controls/Buttons';
+import {t} from '../../locales';
 
 const AT_A_TIME = 40;
 

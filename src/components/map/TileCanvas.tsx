@@ -1,0 +1,31 @@
+import {Suspense, useEffect, useState} from 'react';
+import {TileMap} from '../../device/map';
+import type {CanvasProps} from '../../device/map/scene';
+import {watchNetwork} from '../../device/network';
+import {scaleAtZoom} from '../../rules/geo/projection';
+import {useUncluttered} from './useUncluttered';
+
+/** Until the map tells its zoom, only markers in the very same place are parted. */
+const CLOSEST_ZOOM = 20;
+
+/** Whether Mapbox draws. Once it has failed, it is tried again when the signal returns or when the user asks. */
+export function useTiles() {
+    const [hasFailed, setFailed] = useState(false);
+    useEffect(() => {
+        let wasOffline = false;
+        const onChange = (isOnline: boolean) => {
+            setFailed(!(isOnline && wasOffline));
+            wasOffline = !isOnline;
+        };
+        return hasFailed ? watchNetwork(onChange) : undefined;
+    }, [hasFailed]);
+    return {areShown: !!TileMap && !hasFailed, hasFailed, fail: () => setFailed(true), retry: () => setFailed(false)};
+}
+
+export function TileCanvas(props: CanvasProps & {onFail(): void}) {
+    const [zoom, setZoom] = useState(CLOSEST_ZOOM);
+    const scene = useUncluttered(props.scene, scaleAtZoom(zoom), props.inks, bounds =>
+        props.controls.current?.show(bounds),
+    );
+    return <Suspense>{TileMap && <TileMap {...props} scene={scene} onZoom={setZoom} />}</Suspense>;
+}

@@ -1,0 +1,23 @@
+import {clip, endPath, popGraphicsState, pushGraphicsState, rectangle, rgb} from 'pdf-lib';
+import type {Camera, Size} from '../../rules/geo/projection';
+import type {Basemap} from '../../rules/roads/basemap';
+import {type Canvas, leadingOf, PAGE, STYLES, WIDTH} from './canvas';
+
+export type BasemapSource = (camera: Camera, size: Size) => Promise<Basemap | null>;
+
+const INKS = {water: rgb(0.62, 0.78, 0.91), road: rgb(0.62, 0.57, 0.48), lane: rgb(0.7, 0.7, 0.65)};
+
+/** Fills a map's frame with its roads and water, and credits them. */
+export function drawRoads(canvas: Canvas, {paths, credit}: Basemap, height: number): void {
+    const {page} = canvas;
+    const corner = {x: PAGE.left, y: PAGE.height - canvas.y};
+    page.pushOperators(pushGraphicsState(), rectangle(corner.x, corner.y - height, WIDTH, height), clip(), endPath());
+    for (const {path, ink, width} of paths) {
+        page.drawSvgPath(path, {
+            ...corner,
+            ...(width ? {borderColor: INKS[ink], borderWidth: width} : {color: INKS[ink]}),
+        });
+    }
+    page.pushOperators(popGraphicsState());
+    canvas.write([credit], PAGE.left + WIDTH - 4, canvas.y + height - leadingOf(STYLES.small), STYLES.small, 'right');
+}

@@ -1,0 +1,27 @@
+import type {FieldsOf} from '../../entities/core/entity';
+import {LegCorrection, legCorrectionId} from '../../entities/LegCorrection';
+import {RoadClosure} from '../../entities/RoadClosure';
+import {derivedId} from '../../lib/ids';
+import type {LatLng} from '../../rules/geo';
+import {placeKey} from '../../rules/roads/driving';
+import {db, sql, type Undo, writeWithUndo} from '../database';
+
+export function listClosures() {
+    return db.decoded<RoadClosure & {authorName: string | null}>(
+        RoadClosure,
+        sql`SELECT *, (SELECT name FROM user WHERE id = c.updatedBy) AS authorName FROM ${RoadClosure} c ORDER BY updatedAt DESC`,
+    );
+}
+
+export function closeRoad(point: LatLng, reason: string): Promise<Undo> {
+    return writeWithUndo(transaction =>
+        transaction.save(RoadClosure, {id: derivedId(RoadClosure.name, placeKey(point)), point, reason}),
+    );
+}
+
+export const listCorrections = () => db.find(LegCorrection, sql`1 ORDER BY updatedAt DESC`);
+
+export function correctLeg(leg: FieldsOf<typeof LegCorrection>): Promise<Undo> {
+    const id = legCorrectionId(leg.agentId, leg.origin, leg.destination);
+    return writeWithUndo(transaction => transaction.save(LegCorrection, {...leg, id}));
+}
