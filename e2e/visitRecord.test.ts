@@ -90,7 +90,7 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
 
         await app.tap('Add an observation');
         await app.control('Crop: Soybean');
-        await app.choose('Stage', 'R1');
+        await app.tap('R1');
         await app.fillAll({'Pest or problem': 'Rust', Count: '1,2,3'});
         await app.tap('High');
         await app.see('Type a number');
@@ -144,7 +144,7 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
         [
             'CREA-PR 12345/D',
             'R1',
-            'Rust High 4% of leaf area',
+            'Rust 4% of leaf area Severity: High',
             '0.4 L/ha 50 ha 20 L',
             'Send a seed quote',
             'Photo 1 · East · Rust',

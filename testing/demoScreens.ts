@@ -20,6 +20,7 @@ const RECORDS = {
     Properties: entities.Property,
     'Properties/Plot': entities.Plot,
     Receipts: entities.ProductionReceipt,
+    'Scouting/Leaflet': entities.Leaflet,
     Trips: entities.Trip,
     Users: entities.User,
     Visits: entities.Visit,
@@ -33,6 +34,7 @@ const REFERENCES = {
     'Projects/Inspection': ['visitId', entities.Visit],
     'Projects/Start': ['templateId', entities.ProjectTemplate],
     'Properties/Form': ['customerId', entities.Customer],
+    'Scouting/Spray': ['visitId', entities.Visit],
     'Visits/History': ['customerId', entities.Customer],
 };
 

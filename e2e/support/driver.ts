@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {ECHO} from '../../src/components/controls/doubleTap';
 import {settlerFor} from './settle';
 
 export const PASSWORD = 'long enough';
@@ -11,6 +12,7 @@ const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 /** Uses the app as a person does: by the words on screen. While a sheet is open, only the sheet can be touched. */
 export function driverFor(page, width) {
     const settle = settlerFor(page);
+    let lastTap = {x: NaN, y: NaN, at: 0};
     const shown = locator => locator.filter({visible: true});
     const front = async () => ((await page.getByRole('dialog').count()) > 0 ? page.getByRole('dialog').last() : page);
     const controls = (scope, name, exact) =>
@@ -35,7 +37,17 @@ export function driverFor(page, width) {
             const exact = controls(await front(), name, true);
             return ((await exact.count()) > 0 ? exact : loose).first();
         },
-        tap: async name => (await app.control(name)).click(),
+        /** As a person would, it leaves a moment between two taps on one spot, which the app takes for a double tap. */
+        async tap(name) {
+            const control = await app.control(name);
+            const box = await control.boundingBox();
+            const spot = box && {x: box.x + box.width / 2, y: box.y + box.height / 2};
+            if (spot && Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) <= 2 * ECHO.withinDp) {
+                await page.waitForTimeout(Math.max(0, lastTap.at + ECHO.withinMs - performance.now()));
+            }
+            await control.click();
+            lastTap = {...lastTap, ...spot, at: performance.now()};
+        },
         async hasControl(name) {
             await settle();
             return (await controls(await front(), name, true).count()) > 0;

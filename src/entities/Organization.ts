@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {AREA_UNITS, MASS_UNITS} from '../rules/units';
 import {defineEntity, type RecordOf} from './core/entity';
-import {cents, flag, id, name, optional, percent} from './core/fields';
+import {cents, flag, id, name, optional, percent, storedFile} from './core/fields';
 
 const cadence = (days: number) => z.int().min(1).max(730).default(days);
 const code = (letters: number, initial: string) =>
@@ -17,6 +17,7 @@ export const Organization = defineEntity({
     scope: 'organization',
     fields: {
         name: name(),
+        logo: optional(storedFile()),
         syncEnabled: flag(),
         country: code(2, 'BR'),
         currency: code(3, 'BRL'),

@@ -20,6 +20,7 @@ export const User = defineEntity({
         email: emailAddress(),
         role: z.enum(ROLES),
         active: flag(true),
+        team: text(60),
         /** The adviser's professional registration (CREA, CFTA), printed on reports. */
         registration: text(60),
     },

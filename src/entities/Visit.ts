@@ -1,15 +1,17 @@
 import {z} from 'zod';
-import {FIELD_STAFF} from '../rules/roles';
+import {dateAt, type Instant} from '../rules/dates';
+import {type Actor, actsAs, FIELD_STAFF} from '../rules/roles';
 import {checkInFlagOf} from '../rules/visits/checkIn';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, flag, id, list, minuteOfDay, name, notes, optional, ref, text} from './core/fields';
-import {mark, observation, recommendation, signature} from './visitRecord';
+import {mark, observation, recommendation, signature, spray} from './visitRecord';
 
 /** "Missed" is not among them: it is computed from the visit's day, so it cannot overwrite an offline check-in. */
 export const VISIT_STATUSES = ['planned', 'in_progress', 'done', 'cancelled'] as const;
 export const OPEN_VISIT_STATUSES = ['planned', 'in_progress'];
 export const VISIT_KINDS = ['visit', 'unplanned', 'call'] as const;
 export const VISIT_TIMINGS = ['free', 'window', 'fixed'] as const;
+export const SIGNED_PARTS = ['propertyId', 'purpose', 'observations', 'sprays', 'recommendations', 'notes'] as const;
 
 const MOVES = [
     ['planned', 'in_progress'],
@@ -19,6 +21,20 @@ const MOVES = [
     ['planned', 'cancelled'],
     ['cancelled', 'planned'],
 ];
+
+interface Times {
+    timing: (typeof VISIT_TIMINGS)[number];
+    startMinute: number | null;
+    windowEndMinute: number | null;
+}
+
+export function timesInUse({timing, startMinute, windowEndMinute}: Times): Times {
+    return {
+        timing,
+        startMinute: timing === 'free' ? null : startMinute,
+        windowEndMinute: timing === 'window' ? windowEndMinute : null,
+    };
+}
 
 export const Visit = defineEntity({
     name: 'visit',
@@ -44,6 +60,8 @@ export const Visit = defineEntity({
         seriesDate: optional(calendarDate()),
         actionId: optional(id()),
         projectId: optional(id()),
+        /** What a check-in or a cancellation replaced. With no assignee, it was for whoever owns the customer. */
+        plannedAs: optional(z.object({date: calendarDate(), assigneeId: optional(id())})),
         checkIn: optional(mark),
         checkOut: optional(mark),
         /** What a supervisor should know about the check-in. */
@@ -52,6 +70,7 @@ export const Visit = defineEntity({
         lateEntry: flag(),
         observations: list(observation, 100),
         recommendations: list(recommendation, 100),
+        sprays: list(spray, 20),
         /** The summary for the grower, printed on the report. */
         notes: notes(),
         /** Never printed or exported. */
@@ -69,16 +88,15 @@ export const Visit = defineEntity({
     writers: FIELD_STAFF,
     together: [
         ['date', 'zone', 'timing', 'startMinute', 'windowEndMinute'],
-        ['status', 'cancelReason', 'checkIn', 'checkOut'],
+        ['status', 'cancelReason', 'plannedAs', 'checkIn', 'checkOut'],
     ],
-    decisions: [{field: 'signature', on: ['observations', 'recommendations', 'notes']}],
+    decisions: [{field: 'signature', on: SIGNED_PARTS}],
     openToVisitors: true,
     steps: {field: 'status', moves: MOVES.map(([from, to]) => ({from, to, roles: FIELD_STAFF}))},
     frozen: ({status, checkIn}) =>
         status === 'done' && checkIn ? ['checkIn', 'checkOut', 'date', 'agentId', 'propertyId', 'kind', 'deleted'] : [],
     derive: visit => ({
-        startMinute: visit.timing === 'free' ? null : visit.startMinute,
-        windowEndMinute: visit.timing === 'window' ? visit.windowEndMinute : null,
+        ...timesInUse(visit),
         cancelReason: visit.status === 'cancelled' ? visit.cancelReason : '',
         checkInFlag: checkInFlagOf(visit.checkIn),
         lateEntry: visit.status === 'done' && !visit.checkIn && visit.kind !== 'call',
@@ -105,3 +123,14 @@ export type Visit = RecordOf<typeof Visit>;
 export function isOpen(visit: Pick<Visit, 'status'>): boolean {
     return OPEN_VISIT_STATUSES.includes(visit.status);
 }
+
+export const hasTakenPlace = ({status}: Pick<Visit, 'status'>) => status === 'in_progress' || status === 'done';
+
+// The checks refuse by these, and the screens offer by them.
+
+export const mayAssign = (actor: Actor) => actsAs(actor.role, ['supervisor']);
+
+export const mayRecord = (actor: Actor, {agentId}: Pick<Visit, 'agentId'>) =>
+    agentId === actor.userId || mayAssign(actor);
+
+export const isAhead = ({date, zone}: Pick<Visit, 'date' | 'zone'>, now: Instant) => date > dateAt(now, zone);

@@ -9,6 +9,7 @@ import {addPlanning} from './planning';
 import {addProjects} from './projects';
 import {addRoads} from './roads';
 import {emptySample, type Sample, type SampleOptions} from './sample';
+import {addScouting} from './scouting';
 import {addTrade} from './trade';
 import {addVisits} from './visits';
 
@@ -23,6 +24,7 @@ const AREAS = [
     addProjects,
     addCampaigns,
     addRoads,
+    addScouting,
 ];
 
 /** A believable organisation, the same for the same options. The demo is a small one; benchmarks use large ones. */

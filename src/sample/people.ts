@@ -18,11 +18,12 @@ const FAMILY_NAMES = `Albuquerque Amaral Baldissera Barbosa Becker Bortolini Cam
     Fachini Ferreira Fontana Gasparin Gonçalves Guimarães Hoffmann Kaminski Klein Kowalski Lazzari Lima Machado Marchetti
     Meneghel Moraes Müller Nakamura Nogueira Oliveira Pagliosa Pereira Piovesan Rech Ribeiro Rossato Sartori Schmidt
     Silveira Simões Tanaka Teixeira Tomazini Vargas Weber Zanella Zimmermann`.split(/\s+/);
+const TEAMS = ['Cascavel', 'Toledo', 'Corbélia', 'Santa Tereza', 'Catanduvas'];
 const OTHER_BUYERS = ['Cerealista Boa Safra', 'Armazéns Rio Claro', 'Moinho do Vale'];
 
 function addTeam(sample: Sample): User[] {
-    const addUser = (name: string, role: Role, registration = '') =>
-        sample.add(User, {name, role, registration, email: `${fold(name).replace(/ /g, '.')}@example.com`});
+    const addUser = (name: string, role: Role, registration = '', team = '') =>
+        sample.add(User, {name, role, registration, team, email: `${fold(name).replace(/ /g, '.')}@example.com`});
 
     addUser('Marta Siqueira', 'admin');
     addUser('Rogério Antunes', 'supervisor', 'CREA-PR 000001/D');
@@ -33,7 +34,8 @@ function addTeam(sample: Sample): User[] {
         const name = `${GIVEN_NAMES[index % GIVEN_NAMES.length]} ${
             FAMILY_NAMES[Math.floor(index / GIVEN_NAMES.length)]
         }`;
-        return addUser(named[index] ?? name, 'agent', `CREA-PR ${String(index + 2).padStart(6, '0')}/D`);
+        const registration = `CREA-PR ${String(index + 2).padStart(6, '0')}/D`;
+        return addUser(named[index] ?? name, 'agent', registration, TEAMS[index % TEAMS.length]);
     });
 }
 

@@ -3,12 +3,14 @@ import {Crop} from '../entities/Crop';
 import {HarvestPlan} from '../entities/HarvestPlan';
 import {Product, type ProductCategory} from '../entities/Product';
 import type {Visit} from '../entities/Visit';
-import type {Observation, Recommendation} from '../entities/visitRecord';
+import type {Observation, Recommendation, Spray} from '../entities/visitRecord';
 import {currentLanguage, LANGUAGES} from '../locales/language';
 import {sampleVisits} from '../locales/sampleVisits';
-import {type CalendarDate, daysBetween} from '../rules/dates';
+import {addDays, type CalendarDate, daysBetween} from '../rules/dates';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
 import {groupBy} from '../lib/lists';
+import {starterTargetId, starterTargets} from '../services/scouting/starterTargets';
+import {aimedAt} from '../services/scouting/targets';
 import {addSamplePhoto} from './photos';
 import type {Sample} from './sample';
 
@@ -31,27 +33,36 @@ const FINDINGS: Finding[] = [
     {from: 0, problem: 'weed', severity: 'medium', count: 3, countUnit: 'perSquareMetre', note: 'patches',
         remedy: ['herbicide', 2.5, 'earlyMorning']},
     {from: 0.2, problem: 'worm', severity: 'low', count: 6, countUnit: 'percentOfPlants', note: 'belowLevel'},
-    {from: 0.4, problem: 'rust', severity: 'medium', count: 5, countUnit: 'percentOfLeaf', note: 'pustules',
+    {from: 0.4, problem: 'leafSpot', severity: 'medium', count: 5, countUnit: 'percentOfLeaf', note: 'lowerLeaves',
         remedy: ['fungicide', 0.4, 'repeat']},
-    {from: 0.5, problem: 'bug', severity: 'high', count: 3, countUnit: 'perBeatCloth', note: 'forestEdge',
+    {from: 0.5, problem: 'bug', severity: 'high', count: 3, countUnit: 'perMetre', note: 'forestEdge',
         remedy: ['insecticide', 0.75, 'borders']},
 ];
 
-type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes'>;
+export const MADE_UP_INTERVALS: Partial<Record<ProductCategory, {preHarvestDays: number; reentryHours: number}>> = {
+    fungicide: {preHarvestDays: 21, reentryHours: 24},
+    insecticide: {preHarvestDays: 14, reentryHours: 24},
+};
+const BUG_POINTS = [2, 4, 3, 5, 2, 3, 1, 4, 3, 3].map(count => ({count, position: null}));
+
+type FieldRecord = Pick<Visit, 'observations' | 'sprays' | 'recommendations' | 'notes'>;
 
 /** Gives a function that makes up what an agent found on a day, true to the crops that were then in the ground. */
 export function fieldRecorder(sample: Sample) {
     const plansOf = groupBy(sample.all(HarvestPlan), plan => plan.customerId);
     const crops = new Map(sample.all(Crop).map(crop => [crop.id, crop]));
 
+    const bugs = starterTargets().find(({id}) => id === starterTargetId('stinkBugs'));
+
     return (customerId: string, propertyId: string | null, date: CalendarDate): FieldRecord => {
         const observations: Observation[] = [];
         const recommendations: Recommendation[] = [];
+        const sprays: Spray[] = [];
         const plan = plansOf
             .get(customerId)
             ?.find(one => one.propertyId === propertyId && one.startDate <= date && date < one.endDate);
         if (!plan) {
-            return {observations, recommendations, notes: say('offSeason')};
+            return {observations, sprays, recommendations, notes: say('offSeason')};
         }
         const crop = crops.get(plan.cropId) as Crop;
         const stage = stageOn(date, {status: 'planted'}, stageCalendar(plan, crop, []))?.code ?? '';
@@ -60,16 +71,39 @@ export function fieldRecorder(sample: Sample) {
         for (const {plotId, areaHa} of plots) {
             const {problem, severity, count, countUnit, note, remedy} = sample.random.pick(findings.slice(-3));
             const seen = {problem: problem ? say(problem) : '', severity, count, countUnit, note: say(note)};
-            observations.push({id: sample.nextId(), plotId, cropId: crop.id, stage, ...seen});
+            const noted = {id: sample.nextId(), plotId, cropId: crop.id, stage, ...seen};
+            const judged = problem === 'bug' && bugs?.cropId === crop.id && aimedAt(noted, bugs, crop.stages, areaHa);
+            const finding =
+                judged && judged.scouting ? {...judged, scouting: {...judged.scouting, points: BUG_POINTS}} : noted;
+            observations.push(finding);
             const product = remedy && sample.all(Product).find(({category}) => category === remedy[0]);
-            if (product) {
-                const {id: productId, name: productName, doseUnit} = product;
-                const advice = {productId, productName, doseUnit, dosePerHa: remedy[1], note: say(remedy[2])};
-                recommendations.push({id: sample.nextId(), plotId, areaHa: Number(areaHa.toFixed(2)), ...advice});
+            if (!product) {
+                continue;
+            }
+            const dosed = {
+                productId: product.id,
+                productName: product.name,
+                doseUnit: product.doseUnit,
+                dosePerHa: remedy[1],
+            };
+            const advice = {id: sample.nextId(), areaHa: Number(areaHa.toFixed(2)), note: say(remedy[2])};
+            const [intervals, applyBy] = [MADE_UP_INTERVALS[product.category], addDays(date, 3)];
+            if (!intervals) {
+                recommendations.push({...advice, ...dosed, plotId});
+            } else if (daysBetween(applyBy, plan.endDate) >= intervals.preHarvestDays) {
+                const where = {target: finding.problem, cropId: crop.id, plotIds: plotId ? [plotId] : []};
+                sprays.push({
+                    ...advice,
+                    ...where,
+                    applyBy,
+                    products: [{...dosed, ...intervals}],
+                    waterLHa: 150,
+                    tankL: 2000,
+                });
             }
         }
-        const notes = recommendations.length ? say('treat') : say('doingWell');
-        return {observations, recommendations, notes};
+        const notes = recommendations.length + sprays.length > 0 ? say('treat') : say('doingWell');
+        return {observations, sprays, recommendations, notes};
     };
 }
 

@@ -16,6 +16,7 @@ export {projectsArea} from './Projects/area';
 export {propertiesArea} from './Properties/area';
 export {receiptsArea} from './Receipts/area';
 export {roadsArea} from './Roads/area';
+export {scoutingArea} from './Scouting/area';
 export {settingsArea} from './Settings/area';
 export {syncArea} from './Sync/area';
 export {tasksArea} from './Tasks/area';

@@ -1,11 +1,12 @@
 import {memo, useRef, useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, type GestureResponderEvent, StyleSheet, View} from 'react-native';
 import {Button, IconButton} from 'react-native-paper';
 import {t} from '../../locales';
 import {layout, useHasRail} from '../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 import {type Action, type Actions, attempt, givenActions} from '../overlays/feedback';
 import {useStableCallback} from '../../hooks/useStableCallback';
+import {isEcho, noteTap} from './doubleTap';
 
 // Paper's own spinner turns in JavaScript on notebooks, and so slows the work that it waits for.
 const spinner = ({color}: {color: string}) => <ActivityIndicator aria-label={t('common.loading')} color={color} />;
@@ -14,11 +15,14 @@ const spinner = ({color}: {color: string}) => <ActivityIndicator aria-label={t('
 const [SteadyButton, SteadyIconButton] = [memo(Button), memo(IconButton)];
 
 /** Runs an action once however often it is tapped, and says whether it is still running. */
-function usePress(action: Action): [boolean, () => Promise<void>] {
+function usePress(action: Action, isRepeatable = false): [boolean, (event?: GestureResponderEvent) => Promise<void>] {
     const [isBusy, setIsBusy] = useState(false);
     const isRunning = useRef(false);
-    const press = useStableCallback(async () => {
-        if (!isRunning.current) {
+    const press = useStableCallback(async (event?: GestureResponderEvent) => {
+        if (!isRunning.current && !isEcho(event, isRunning)) {
+            if (!isRepeatable) {
+                noteTap(isRunning, event);
+            }
             isRunning.current = true;
             const slow = setTimeout(() => setIsBusy(true), 150);
             await attempt(action.onPress);
@@ -54,7 +58,8 @@ export function ActionButton({mode = 'outlined', grows, ...action}: ButtonProps)
 }
 
 export function ActionIcon(action: Action) {
-    const [isBusy, press] = usePress(action);
+    // Back is tapped twice on purpose, to leave two screens.
+    const [isBusy, press] = usePress(action, true);
     return (
         <SteadyIconButton
             icon={isBusy ? spinner : action.icon ?? 'dots-vertical'}

@@ -1,5 +1,5 @@
 import {memo, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import type {Stamp} from '../../entities/core/entity';
 import {formatDate} from '../../locales/format';
@@ -7,6 +7,7 @@ import type {CalendarDate} from '../../rules/dates';
 import {groundOf} from '../../styles/paint';
 import {type Tone, useAppTheme} from '../../styles/theme';
 import {ActionIcon} from '../controls/Buttons';
+import {isEcho} from '../controls/doubleTap';
 import {type Actions, attempt, givenActions} from '../overlays/feedback';
 import {Glyph} from '../text/Glyph';
 import {Hint} from '../text/Hint';
@@ -91,7 +92,7 @@ const RowBody = memo((props: BodyProps) => {
 
 export function Row({status, actions, selected, onPress, ...props}: RowProps) {
     const {colors} = useAppTheme();
-    const press = useStableCallback(() => onPress && attempt(onPress));
+    const press = useStableCallback((event?: GestureResponderEvent) => onPress && !isEcho(event) && attempt(onPress));
     return (
         <View style={[styles.row, groundOf(selected ? colors.secondaryContainer : colors.surface)]}>
             <RowBody

@@ -3,7 +3,7 @@ import {mayWrite} from '../../entities/core/permissions';
 import {Task} from '../../entities/Task';
 import {t} from '../../locales';
 import {today} from '../../services/session/clock';
-import {updateRecord} from '../../services/database';
+import {updateWithUndo} from '../../services/database';
 import {layout} from '../../styles/layout';
 import {type Actions, notifyWithUndo} from '../overlays/feedback';
 import {Row} from '../lists/Row';
@@ -20,8 +20,7 @@ interface Props {
 export function TaskRow({task: {id, text, dueDate, done, syncState}, subtitle, actions = [], onEdit}: Props) {
     const mayEdit = mayWrite(Task, useSession().actor.role);
     async function toggle() {
-        await updateRecord(Task, id, {done: !done});
-        notifyWithUndo(t(done ? 'tasks.reopened' : 'tasks.finished'), () => updateRecord(Task, id, {done}));
+        notifyWithUndo(t(done ? 'tasks.reopened' : 'tasks.finished'), await updateWithUndo(Task, id, {done: !done}));
     }
     const tick = {
         label: t(done ? 'tasks.reopen' : 'tasks.finish', {text}),

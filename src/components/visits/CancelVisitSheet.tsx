@@ -1,6 +1,10 @@
+import {useWatch} from 'react-hook-form';
 import type {Visit} from '../../entities/Visit';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
+import {formatDate} from '../../locales/format';
 import {cancelVisit, type Reach} from '../../services/visits/agenda/scheduling';
+import {laterInSeries} from '../../services/visits/agenda/series';
 import {Chips} from '../controls/Chips';
 import {notifyWithUndo} from '../overlays/feedback';
 import {ChoiceField, Form, TextField} from '../form';
@@ -8,9 +12,15 @@ import {ChoiceField, Form, TextField} from '../form';
 const COMMON_REASONS = ['rain', 'away', 'road'] as const;
 
 /** "This one" or "this and later", for a visit of a series. */
-export function ReachField() {
+export function ReachField({visitId}: {visitId: string}) {
     const options = (['one', 'later'] as const).map(value => ({value, label: t(`visits.agenda.reaches.${value}`)}));
-    return <ChoiceField name="reach" label={t('visits.agenda.reach')} options={options} />;
+    const later = useRead(laterInSeries, visitId).data ?? [];
+    const last = later[later.length - 1];
+    const hint =
+        useWatch({name: 'reach'}) === 'later' && last
+            ? t('visits.agenda.reached', {visits: later.length + 1, last: formatDate(last.date)})
+            : undefined;
+    return last && <ChoiceField name="reach" label={t('visits.agenda.reach')} options={options} hint={hint} />;
 }
 
 export function CancelVisitSheet({visit, onClose}: {visit: Pick<Visit, 'id' | 'seriesId'>; onClose(): void}) {
@@ -23,7 +33,7 @@ export function CancelVisitSheet({visit, onClose}: {visit: Pick<Visit, 'id' | 's
             draftKey={`cancelVisit/${visit.id}`}
             load={() => ({cancelReason: '', reach: 'one' as Reach})}
             save={({cancelReason, reach}) => cancelVisit(visit.id, cancelReason, reach)}
-            onSaved={undo => notifyWithUndo(t('visits.agenda.cancelled'), undo)}>
+            onSaved={({count, undo}) => notifyWithUndo(t('visits.agenda.cancelled', {count}), undo)}>
             {({cancelReason}, form) => (
                 <>
                     <Chips
@@ -33,7 +43,7 @@ export function CancelVisitSheet({visit, onClose}: {visit: Pick<Visit, 'id' | 's
                         onPress={reason => form.setValue('cancelReason', reason)}
                     />
                     <TextField name="cancelReason" label={t('common.reason')} />
-                    {!!visit.seriesId && <ReachField />}
+                    {!!visit.seriesId && <ReachField visitId={visit.id} />}
                 </>
             )}
         </Form>

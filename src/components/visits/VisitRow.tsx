@@ -3,6 +3,7 @@ import {t} from '../../locales';
 import {formatDuration, formatTime, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {minuteOfDayAt} from '../../rules/dates';
+import {minutesBetween} from '../../rules/visits/checkIn';
 import type {AgendaVisit} from '../../services/visits/agenda/agenda';
 import {layout} from '../../styles/layout';
 import type {Actions} from '../overlays/feedback';
@@ -43,7 +44,7 @@ export function TimeBlock({minute, note}: {minute?: number | null; note?: string
 function startOf({checkIn, checkOut, zone, timing, startMinute}: AgendaVisit, estimate?: number) {
     if (checkIn) {
         const note = checkOut
-            ? formatDuration((checkOut.time - checkIn.time) / 60_000).replace(/ h (\d+) min/, ' h $1')
+            ? formatDuration(minutesBetween(checkIn.time, checkOut.time)).replace(/ h (\d+) min/, ' h $1')
             : '';
         return {minute: minuteOfDayAt(checkIn.time, zone), note};
     }

@@ -18,6 +18,11 @@ export function messagePhone(phone: string, text = ''): Promise<void> {
     return openLink(`sms:${dialled(phone)}${body}`);
 }
 
+/** `number` is digits with the country code. Without one, WhatsApp asks whom to write to. */
+export function openWhatsApp(number = '', text = ''): Promise<void> {
+    return openLink(`https://wa.me/${number}${text && `?text=${encodeURIComponent(text)}`}`);
+}
+
 /** Shows a place in the device's own map app, which gives the driving directions. */
 export function openInMaps({lat, lng}: {lat: number; lng: number}, label: string): Promise<void> {
     const place = `${lat.toFixed(6)},${lng.toFixed(6)}`;

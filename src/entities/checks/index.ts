@@ -29,6 +29,12 @@ export {
 } from './harvest';
 export {analysisIsOfItsLand, analysedPlotStays, analysedPropertyStays} from './soil';
 export {tripUsesOurRate, receiptUsesOurDiscounts} from './rates';
+export {
+    anApplicationFollowsItsAdvice,
+    anAppliedSprayStays,
+    anOutbreakIsItsFinders,
+    targetStagesAreTheCrops,
+} from './scouting';
 export {propertyToVisitStays, plannedPlotStays} from './properties';
 export {oneProfilePerAgent, oneRoutePerAgentAndDay} from './visitPlanning';
 export {oneCorrectionPerAgentAndLeg} from './roads';

@@ -1,4 +1,3 @@
-import {dateAt} from '../../rules/dates';
 import {checkInFlagOf, metresFromProperty} from '../../rules/visits/checkIn';
 import {forbid, refuse} from '../../rules/refusal';
 import {actsAs, FIELD_STAFF} from '../../rules/roles';
@@ -7,11 +6,10 @@ import {Customer} from '../Customer';
 import {Plot} from '../Plot';
 import {Property} from '../Property';
 import {User} from '../User';
-import {isOpen, Visit} from '../Visit';
+import {isAhead, isOpen, mayAssign, mayRecord, SIGNED_PARTS, Visit} from '../Visit';
 import {VisitReview} from '../VisitReview';
 
-const SIGNED_PARTS = ['observations', 'recommendations', 'notes'] as const;
-const FIELD_WORK = ['checkIn', 'checkOut', 'observations', 'recommendations', 'signature'] as const;
+const FIELD_WORK = ['checkIn', 'checkOut', 'observations', 'sprays', 'recommendations', 'signature'] as const;
 
 function changes(before: Visit, after: Visit, fields: readonly (keyof Visit)[]): boolean {
     return fields.some(field => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
@@ -20,7 +18,7 @@ function changes(before: Visit, after: Visit, fields: readonly (keyof Visit)[]):
 /** Otherwise an agent sent to a colleague's customer could book herself in again, and keep her access for ever. */
 export const onlySupervisorsAssignVisits = defineCheck(Visit, async ({actor, before, after, access}, lookup) => {
     const wasHersToPlan = access === 'owner' && !before && after.agentId === actor.userId;
-    if (actor.role !== 'agent' || before?.agentId === after.agentId || wasHersToPlan) {
+    if (mayAssign(actor) || before?.agentId === after.agentId || wasHersToPlan) {
         return;
     }
     if ((await lookup.get(Customer, after.customerId))?.ownerId !== after.agentId) {
@@ -38,7 +36,8 @@ export const visitsGoToFieldStaff = defineDeviceCheck(Visit, async ({before, aft
 });
 
 export const agentsRecordTheirOwnVisits = defineCheck(Visit, async ({actor, before, after}) => {
-    if (actor.role !== 'agent' || after.agentId === actor.userId) {
+    const isGivenBack = !!before && mayRecord(actor, before) && after.status === 'planned';
+    if (mayRecord(actor, after) || isGivenBack) {
         return;
     }
     const rewritesHistory = before?.status === 'done' || after.status === 'done';
@@ -55,7 +54,7 @@ export const aSignedRecordStaysAsSigned = defineCheck(Visit, async ({before, aft
 
 export const aVisitIsNotDoneAhead = defineDeviceCheck(Visit, async ({before, after, now}) => {
     const isNewClaim = before?.status !== 'done' || before.date !== after.date;
-    if (after.status === 'done' && isNewClaim && after.date > dateAt(now, after.zone)) {
+    if (after.status === 'done' && isNewClaim && isAhead(after, now)) {
         refuse('visits.record.errors.doneAhead', 'date');
     }
 });

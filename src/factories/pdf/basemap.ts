@@ -1,17 +1,26 @@
 import {clip, endPath, popGraphicsState, pushGraphicsState, rectangle, rgb} from 'pdf-lib';
 import type {Camera, Size} from '../../rules/geo/projection';
 import type {Basemap} from '../../rules/roads/basemap';
-import {type Canvas, leadingOf, PAGE, STYLES, WIDTH} from './canvas';
+import {type Canvas, PAGE, STYLES} from './canvas';
 
 export type BasemapSource = (camera: Camera, size: Size) => Promise<Basemap | null>;
 
 const INKS = {water: rgb(0.62, 0.78, 0.91), road: rgb(0.62, 0.57, 0.48), lane: rgb(0.7, 0.7, 0.65)};
 
 /** Fills a map's frame with its roads and water, and credits them. */
-export function drawRoads(canvas: Canvas, {paths, credit}: Basemap, height: number): void {
+export function drawRoads(
+    canvas: Canvas,
+    {paths, credit}: Basemap,
+    frame: {left: number; width: number; height: number},
+): void {
     const {page} = canvas;
-    const corner = {x: PAGE.left, y: PAGE.height - canvas.y};
-    page.pushOperators(pushGraphicsState(), rectangle(corner.x, corner.y - height, WIDTH, height), clip(), endPath());
+    const corner = {x: frame.left, y: PAGE.height - canvas.y};
+    page.pushOperators(
+        pushGraphicsState(),
+        rectangle(corner.x, corner.y - frame.height, frame.width, frame.height),
+        clip(),
+        endPath(),
+    );
     for (const {path, ink, width} of paths) {
         page.drawSvgPath(path, {
             ...corner,
@@ -19,5 +28,5 @@ export function drawRoads(canvas: Canvas, {paths, credit}: Basemap, height: numb
         });
     }
     page.pushOperators(popGraphicsState());
-    canvas.write([credit], PAGE.left + WIDTH - 4, canvas.y + height - leadingOf(STYLES.small), STYLES.small, 'right');
+    canvas.write([credit], frame.left + 4, canvas.y + 1, STYLES.small);
 }

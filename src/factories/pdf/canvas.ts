@@ -92,9 +92,9 @@ export class Canvas {
     }
 
     /** Running text, which may go on to the next pages. */
-    async flow(text: string, style: TextStyle): Promise<void> {
+    async flow(text: string, style: TextStyle, width = WIDTH): Promise<void> {
         const lines: string[] = [];
-        for (const line of wrap(text.trim(), WIDTH, piece => this.widthOf(piece, style))) {
+        for (const line of wrap(text.trim(), width, piece => this.widthOf(piece, style))) {
             lines.push(line);
             await this.breathe();
         }

@@ -6,6 +6,8 @@ export interface PdfContent {
     /** What to draw under its maps. */
     basemapFor?: BasemapSource;
     organization: string;
+    /** JPEG or PNG, at the head of the first page. */
+    logo?: {bytes: Uint8Array | null};
     title: string;
     subtitle?: string;
     /** Printed at the foot of every page, beside the page number. */
@@ -31,6 +33,8 @@ export interface FactsBlock {
     kind: 'facts';
     facts: [label: string, value: string | false | null | undefined][];
     columns?: number;
+    /** A small map to their right. */
+    beside?: MapBlock;
 }
 
 export interface TableBlock {
@@ -45,6 +49,7 @@ export interface TableBlock {
 export interface PhotosBlock {
     kind: 'photos';
     photos: {bytes: Uint8Array | null; caption?: string}[];
+    perRow?: number;
 }
 
 export interface MapBlock {

@@ -16,8 +16,13 @@ const PAINTS = {
     strong: {color: COLORS.fill, borderColor: COLORS.accent, borderWidth: 1.1},
 };
 
-function drawScaleAndNorth(canvas: Canvas, height: number, {metres, pixels}: ReturnType<typeof scaleBar>): void {
-    const [left, y] = [PAGE.left + 10, canvas.y + height - 9];
+function drawScaleAndNorth(
+    canvas: Canvas,
+    mapLeft: number,
+    height: number,
+    {metres, pixels}: ReturnType<typeof scaleBar>,
+): void {
+    const [left, y] = [mapLeft + 10, canvas.y + height - 9];
     const bar = [
         [left, y - 4],
         [left, y],
@@ -44,7 +49,7 @@ function drawScaleAndNorth(canvas: Canvas, height: number, {metres, pixels}: Ret
 }
 
 /** Gives a function that writes a label on a spot or beside it, wherever it covers none already written. */
-function labeller(canvas: Canvas) {
+function labeller(canvas: Canvas, left: number) {
     const taken: {x: number; top: number; width: number}[] = [];
     const height = leadingOf(LABEL);
     return (text: string | undefined, [spotX, spotY]: number[], isBeside = false) => {
@@ -61,7 +66,7 @@ function labeller(canvas: Canvas) {
             : [[0, 0]];
         const free = offsets
             .map(([dx, dy]) => ({x: spotX + dx, top: spotY + dy - height / 2, width}))
-            .filter(({x}) => Math.abs(x - PAGE.width / 2) < (WIDTH - width) / 2)
+            .filter(({x}) => x - width / 2 > left && x + width / 2 < PAGE.left + WIDTH)
             .find(({x, top}) =>
                 taken.every(
                     other => Math.abs(other.top - top) >= height || Math.abs(other.x - x) >= (other.width + width) / 2,
@@ -74,11 +79,14 @@ function labeller(canvas: Canvas) {
     };
 }
 
+/** One that is narrower than the page keeps to the right. */
 export async function drawMap(
     canvas: Canvas,
     {shapes, points = [], numbered = [], height = 240}: MapBlock,
     basemapFor?: BasemapSource,
+    width = WIDTH,
 ): Promise<void> {
+    const left = PAGE.left + WIDTH - width;
     const reach = shapes.length === 0 ? AROUND_POINT_KM : 0;
     const extent = [
         ...shapes.flatMap(shape => verticesOf(shape.boundary).map(toLatLng)),
@@ -87,25 +95,25 @@ export async function drawMap(
     if (extent.length === 0) {
         return;
     }
-    const {camera, project} = fitProjection(extent, {width: WIDTH, height}, PADDING);
+    const {camera, project} = fitProjection(extent, {width, height}, PADDING);
     canvas.reserve(height);
     const place = (point: {lat: number; lng: number}) => {
         const {x, y} = project(point);
-        return [PAGE.left + x, canvas.y + y];
+        return [left + x, canvas.y + y];
     };
     const placeRing = (ring: Ring) => ring.map(vertex => place(toLatLng(vertex)));
 
-    canvas.box(PAGE.left, canvas.y, WIDTH, height, COLORS.tint);
-    const basemap = await basemapFor?.(camera, {width: WIDTH, height});
+    canvas.box(left, canvas.y, width, height, COLORS.tint);
+    const basemap = await basemapFor?.(camera, {width, height});
     if (basemap) {
-        drawRoads(canvas, basemap, height);
+        drawRoads(canvas, basemap, {left, width, height});
     }
     for (const {boundary, style = 'strong'} of shapes) {
         // Holes stay unfilled only when they run against their outline, as they do in GeoJSON.
         canvas.trace(toMultiPolygon(boundary).coordinates.flat().map(placeRing), PAINTS[style], true);
     }
     numberVertices(canvas, numbered.map(placeRing));
-    const label = labeller(canvas);
+    const label = labeller(canvas, left);
     shapes.forEach(shape => shape.label && label(shape.label, place(innerPoint(shape.boundary))));
     for (const point of points) {
         const [x, y] = place(point);
@@ -114,6 +122,6 @@ export async function drawMap(
         label(point.label, [x, y], true);
     }
     basemap?.towns.filter(({y}) => y > PADDING && y < height - PADDING).forEach(town => label(town.name, place(town)));
-    drawScaleAndNorth(canvas, height, scaleBar(camera, 90));
+    drawScaleAndNorth(canvas, left, height, scaleBar(camera, Math.min(90, width / 3)));
     canvas.y += height;
 }

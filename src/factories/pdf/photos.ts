@@ -5,7 +5,7 @@ import type {PhotosBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
 
 const GAP = 12;
-const FRAME = {width: (WIDTH - GAP) / 2, height: ((WIDTH - GAP) / 2) * 0.75};
+const LOGO = {width: 120, height: 58};
 
 /** By EXIF orientation. Cameras store an upright photo on its side with a note to turn it, which PDF readers ignore. */
 const QUARTER_TURNS: Record<number, number> = {3: 2, 4: 2, 5: 3, 6: 1, 7: 1, 8: 3};
@@ -26,8 +26,8 @@ async function embed(canvas: Canvas, bytes: Uint8Array | null): Promise<{image: 
     }
 }
 
-function drawImage(canvas: Canvas, image: PDFImage, turns: number, left: number): void {
-    const [boxWidth, boxHeight] = turns % 2 ? [FRAME.height, FRAME.width] : [FRAME.width, FRAME.height];
+function drawImage(canvas: Canvas, image: PDFImage, turns: number, left: number, frame: typeof LOGO): void {
+    const [boxWidth, boxHeight] = turns % 2 ? [frame.height, frame.width] : [frame.width, frame.height];
     const {width, height} = image.scaleToFit(boxWidth, boxHeight);
     // An image turns about its bottom left corner, which is found here from the frame's centre.
     const [dx, dy] = [
@@ -36,28 +36,42 @@ function drawImage(canvas: Canvas, image: PDFImage, turns: number, left: number)
         [width, height],
         [height, -width],
     ][turns];
-    const x = left + (FRAME.width + dx) / 2;
-    const y = PAGE.height - canvas.y - (FRAME.height - dy) / 2;
+    const x = left + (frame.width + dx) / 2;
+    const y = PAGE.height - canvas.y - (frame.height - dy) / 2;
     canvas.page.drawImage(image, {x, y, width, height, rotate: degrees(-90 * turns)});
 }
 
-export async function drawPhotos(canvas: Canvas, {photos}: PhotosBlock): Promise<void> {
-    for (let first = 0; first < photos.length; first += 2) {
-        const pair = photos.slice(first, first + 2);
-        const captions = pair.map(({caption = ''}) => canvas.wrap(caption, STYLES.small, FRAME.width, 12));
-        const height = FRAME.height + 3 + Math.max(...captions.map(lines => lines.length)) * leadingOf(STYLES.small);
+/** Draws it against the right margin, and gives the width that it takes. */
+export async function drawLogo(canvas: Canvas, bytes: Uint8Array): Promise<number> {
+    const logo = await embed(canvas, bytes);
+    if (!logo) {
+        return 0;
+    }
+    const frame = logo.image.scaleToFit(LOGO.width, LOGO.height);
+    drawImage(canvas, logo.image, logo.turns, PAGE.left + WIDTH - frame.width, frame);
+    return frame.width + GAP;
+}
+
+export async function drawPhotos(canvas: Canvas, {photos, perRow = 2}: PhotosBlock): Promise<void> {
+    const width = (WIDTH + GAP) / perRow - GAP;
+    const frame = {width, height: width * 0.75};
+    for (let first = 0; first < photos.length; first += perRow) {
+        const row = photos.slice(first, first + perRow);
+        const captions = row.map(({caption = ''}) => canvas.wrap(caption, STYLES.small, frame.width, 12));
+        const height = frame.height + 3 + Math.max(...captions.map(lines => lines.length)) * leadingOf(STYLES.small);
         canvas.reserve(height);
-        for (const [at, {bytes}] of pair.entries()) {
-            const left = PAGE.left + at * (FRAME.width + GAP);
+        for (const [at, {bytes}] of row.entries()) {
+            const left = PAGE.left + at * (frame.width + GAP);
             const photo = await embed(canvas, bytes);
-            canvas.box(left, canvas.y, FRAME.width, FRAME.height, COLORS.tint);
+            canvas.box(left, canvas.y, frame.width, frame.height, COLORS.tint);
             if (photo) {
-                drawImage(canvas, photo.image, photo.turns, left);
+                drawImage(canvas, photo.image, photo.turns, left, frame);
             } else {
-                const middle = canvas.y + FRAME.height / 2 - 6;
-                canvas.write([t('pdf.photoMissing')], left + FRAME.width / 2, middle, STYLES.small, 'center');
+                const missing = canvas.wrap(t('pdf.photoMissing'), STYLES.small, width - GAP);
+                const middle = canvas.y + (frame.height - missing.length * leadingOf(STYLES.small)) / 2;
+                canvas.write(missing, left + frame.width / 2, middle, STYLES.small, 'center');
             }
-            canvas.write(captions[at], left, canvas.y + FRAME.height + 3, STYLES.small);
+            canvas.write(captions[at], left, canvas.y + frame.height + 3, STYLES.small);
         }
         canvas.y += height + 6;
     }

@@ -2,15 +2,16 @@ import {PDFDocument} from 'pdf-lib';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {currentLanguage} from '../../locales/language';
-import type {Block, PdfContent} from './content';
+import type {Block, FactsBlock, MapBlock, PdfContent} from './content';
 import {drawBars, drawSignatures} from './figures';
 import {drawMap} from './map';
-import {drawPhotos} from './photos';
+import {drawLogo, drawPhotos} from './photos';
 import {BLOCK_GAP, COLORS, leadingOf, PAGE, Canvas, STYLES, type TextStyle, WIDTH} from './canvas';
 import {drawFacts, drawTable} from './table';
 import {embedTypefaces} from './fonts';
 
 const NEVER_TEXT = ['bytes', 'boundary', 'strokes'];
+const SIDE_MAP_WIDTH = 160;
 
 function holdText(canvas: Canvas, text: string, style: TextStyle, above: number): void {
     const lines = canvas.wrap(text, style);
@@ -29,6 +30,15 @@ function drawNotice(canvas: Canvas, text: string): void {
     canvas.y += height;
 }
 
+async function drawFactsBeside(canvas: Canvas, facts: FactsBlock, map: MapBlock, basemapFor: PdfContent['basemapFor']) {
+    const {height = SIDE_MAP_WIDTH} = map;
+    await drawMap(canvas, {...map, height}, basemapFor, SIDE_MAP_WIDTH);
+    const {page, y: foot} = canvas;
+    canvas.y -= height;
+    drawFacts(canvas, facts, WIDTH - SIDE_MAP_WIDTH);
+    canvas.y = canvas.page === page ? Math.max(canvas.y, foot) : canvas.y;
+}
+
 function drawBlock(canvas: Canvas, block: Block, {basemapFor}: PdfContent): void | Promise<void> {
     switch (block.kind) {
         case 'heading':
@@ -40,7 +50,7 @@ function drawBlock(canvas: Canvas, block: Block, {basemapFor}: PdfContent): void
         case 'notice':
             return drawNotice(canvas, block.text);
         case 'facts':
-            return drawFacts(canvas, block);
+            return block.beside ? drawFactsBeside(canvas, block, block.beside, basemapFor) : drawFacts(canvas, block);
         case 'table':
             return drawTable(canvas, block);
         case 'photos':
@@ -59,13 +69,14 @@ function drawBlock(canvas: Canvas, block: Block, {basemapFor}: PdfContent): void
     }
 }
 
-async function drawMasthead(canvas: Canvas, {organization, title, subtitle}: PdfContent): Promise<void> {
+async function drawMasthead(canvas: Canvas, {organization, logo, title, subtitle}: PdfContent): Promise<void> {
     canvas.box(0, 0, PAGE.width, 10, COLORS.accent);
     canvas.y = 40;
-    await canvas.flow(organization, {...STYLES.subheading, color: COLORS.accent});
-    await canvas.flow(title, STYLES.title);
+    const width = WIDTH - (logo?.bytes ? await drawLogo(canvas, logo.bytes) : 0);
+    await canvas.flow(organization, {...STYLES.subheading, color: COLORS.accent}, width);
+    await canvas.flow(title, STYLES.title, width);
     if (subtitle) {
-        await canvas.flow(subtitle, {size: 12, color: COLORS.muted});
+        await canvas.flow(subtitle, {size: 12, color: COLORS.muted}, width);
     }
     canvas.rule(canvas.y + 8);
     canvas.y += 18;

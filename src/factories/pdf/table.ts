@@ -81,8 +81,8 @@ export function drawTable(canvas: Canvas, table: TableBlock): void {
     }
 }
 
-export function drawFacts(canvas: Canvas, {facts, columns = 3}: FactsBlock): void {
-    const step = WIDTH / columns;
+export function drawFacts(canvas: Canvas, {facts, columns = 3}: FactsBlock, width = WIDTH): void {
+    const step = width / columns;
     const cells = facts.flatMap(([label, value]) =>
         value ? [[canvas.wrap(label, STYLES.small, step - 12), canvas.wrap(value, STYLES.body, step - 12)]] : [],
     );

@@ -7,14 +7,16 @@ import type {Property} from '../../entities/Property';
 import type {Task} from '../../entities/Task';
 import type {User} from '../../entities/User';
 import type {Visit} from '../../entities/Visit';
+import type {Spray} from '../../entities/visitRecord';
 import {t} from '../../locales';
 import {formatDate, formatInstant, joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {placeOf} from '../../rules/geo';
 import {isPicture} from '../../rules/files';
 import {formatCoordinates} from '../../rules/input/coordinates';
-import type {Block, PdfContent} from '../pdf';
-import {cropAndStage, countText, doseText, plotName, sourceText, timesOf, totalText} from './visitWording';
+import type {Block, MapBlock, PdfContent} from '../pdf/content';
+import {applyByText, doseText, sprayTitle, tankLoads, totalText, waitText, waterText, whereText} from './sprayWording';
+import {countText, cropAndStage, plotName, severityText, sourceText, timesOf, verdictText} from './visitWording';
 
 /** A visit with the records around it. */
 export interface VisitFile {
@@ -32,19 +34,18 @@ export interface VisitFile {
 
 const lines = (...parts: (string | false)[]) => parts.filter(Boolean).join('\n');
 
-const section = (title: string, hasContent: unknown, block: Block): Block[] =>
-    hasContent ? [{kind: 'heading', text: title}, block] : [];
-
 /** A photo goes off the report with the observation that it was taken for. */
 export function reportPhotos({visit, attachments}: VisitFile): Attachment[] {
     const isShown = (partId: string | null) => !partId || visit.observations.some(({id}) => id === partId);
     return attachments.filter(({file, partId}) => isPicture(file.mime) && isShown(partId));
 }
 
-function factsOf({visit, customer, property, municipality, agent}: VisitFile): Block {
+function factsOf(file: VisitFile): Block {
+    const {visit, customer, property, municipality, agent} = file;
     const {checkIn} = visit;
     return {
         kind: 'facts',
+        beside: mapOf(file),
         facts: [
             [t('visits.report.grower'), lines(customer.name, customer.taxId)],
             [
@@ -73,9 +74,12 @@ function factsOf({visit, customer, property, municipality, agent}: VisitFile): B
     };
 }
 
-function mapOf(file: VisitFile): Block {
+function mapOf(file: VisitFile): MapBlock | undefined {
     const {visit, property, plots} = file;
-    const seen = new Set([...visit.observations, ...visit.recommendations].map(part => part.plotId));
+    const seen = new Set([
+        ...[...visit.observations, ...visit.recommendations].map(part => part.plotId),
+        ...visit.sprays.flatMap(spray => spray.plotIds),
+    ]);
     const drawnPlots = plots.flatMap(({id, name: label, boundary, propertyId}) =>
         boundary && (propertyId === property?.id || seen.has(id))
             ? [{boundary, label, style: seen.has(id) || seen.has(null) ? ('strong' as const) : ('plain' as const)}]
@@ -93,7 +97,7 @@ function mapOf(file: VisitFile): Block {
     const site = place && shapes.length === 0 ? [{...place, label: property?.name}] : [];
     // Points taken far away would shrink the farm to a dot.
     const points = [...site, ...(visit.checkInFlag === 'far' ? [] : [...checkIn, ...photos])];
-    return {kind: 'map', shapes, points, height: shapes.length > 0 ? 190 : 110};
+    return shapes.length + points.length > 0 ? {kind: 'map', shapes, points, height: 125} : undefined;
 }
 
 function observationsOf({visit, plots, crops}: VisitFile): Block {
@@ -101,8 +105,8 @@ function observationsOf({visit, plots, crops}: VisitFile): Block {
         t('visits.record.plot'),
         t('visits.report.cropAndStage'),
         t('visits.report.found'),
-        t('visits.record.severity'),
         t('visits.record.count'),
+        t('visits.report.assessment'),
     ];
     return {
         kind: 'table',
@@ -111,10 +115,33 @@ function observationsOf({visit, plots, crops}: VisitFile): Block {
             plotName(plots, seen.plotId),
             cropAndStage(crops, seen),
             lines(seen.problem, seen.note),
-            t(`visits.record.severities.${seen.severity}`),
             countText(seen),
+            lines(verdictText(seen), severityText(seen) && `${t('visits.record.severity')}: ${severityText(seen)}`),
         ]),
     };
+}
+
+function sprayOf(spray: Spray, plots: Plot[]): Block[] {
+    const loads = tankLoads(spray);
+    const figures = [t('visits.record.dose'), ...loads.map(load => load.title), t('common.total')];
+    const how = joinDetails(whereText(spray, plots), applyByText(spray), waterText(spray), waitText(spray));
+    return [
+        {kind: 'heading', level: 2, text: sprayTitle(spray)},
+        {kind: 'text', text: lines(how, spray.note)},
+        {
+            kind: 'table',
+            columns: [
+                {title: t('visits.record.product'), width: 2.2},
+                ...figures.map(title => ({title, align: 'right' as const})),
+            ],
+            rows: spray.products.map((product, at) => [
+                product.productName,
+                doseText(product),
+                ...loads.map(load => load.amounts[at]),
+                totalText({...product, areaHa: spray.areaHa}),
+            ]),
+        },
+    ];
 }
 
 function recommendationsOf({visit, plots}: VisitFile): Block {
@@ -147,7 +174,7 @@ function photosOf(file: VisitFile, bytes: (Uint8Array | null)[]): Block {
         ];
         return {bytes: bytes[at], caption: joinDetails(t('visits.report.photo', {number: at + 1}), ...about)};
     });
-    return {kind: 'photos', photos};
+    return {kind: 'photos', photos, perRow: 4};
 }
 
 function signaturesOf({visit: {signature, zone}, agent, customer}: VisitFile): Block {
@@ -160,36 +187,51 @@ function signaturesOf({visit: {signature, zone}, agent, customer}: VisitFile): B
     };
 }
 
+type Step = {date: string; text: string};
+
+/** The needs and the next visit, of those that were made by `time`. */
+export function nextStepsOf({tasks, nextVisit}: VisitFile, time = Infinity): Step[] {
+    const needs = tasks.map(task => ({...task, date: task.dueDate}));
+    return [...needs, ...(nextVisit ? [{...nextVisit, text: ''}] : [])]
+        .filter(({createdAt}) => createdAt <= time)
+        .map(({date, text}) => ({date, text}));
+}
+
+/** The next visit has no text of its own, so that it reads in the language of each report. */
+export const stepText = ({text}: Step) => text || t('visits.record.nextVisit');
+
+function stepsOf(title: string, steps: Step[]): Block | false {
+    const columns = [
+        {title: t('common.date'), width: 1},
+        {title, width: 5},
+    ];
+    return (
+        steps.length > 0 && {kind: 'table', columns, rows: steps.map(step => [formatDate(step.date), stepText(step)])}
+    );
+}
+
 /** What the grower gets. Internal notes, reviews and the check-in's distance are never on it. */
 export function visitReport(file: VisitFile, organization: string, photoBytes: (Uint8Array | null)[]): PdfContent {
-    const {visit, customer, tasks, nextVisit} = file;
-    const nextSteps = [
-        ...tasks.map(task => [formatDate(task.dueDate), task.text]),
-        ...(nextVisit ? [[formatDate(nextVisit.date), t('visits.record.nextVisit')]] : []),
-    ];
-    const stepColumns = [
-        {title: t('common.date'), width: 1},
-        {title: t('visits.report.step'), width: 5},
-    ];
+    const {visit, customer, plots} = file;
+    const agreed = visit.signature?.agreed ?? nextStepsOf(file, visit.signature?.time);
+    const unsigned = nextStepsOf(file).filter(
+        step => !agreed.some(({date, text}) => date === step.date && text === step.text),
+    );
     return {
         organization,
         title: t(visit.kind === 'call' ? 'visits.report.callTitle' : 'visits.report.title'),
         subtitle: `${customer.name}, ${formatDate(visit.date)}`,
-        footer: t('visits.report.footer'),
+        footer: t('visits.report.notAPrescription'),
         blocks: [
             factsOf(file),
-            mapOf(file),
-            ...section(t('visits.report.summary'), visit.notes, {kind: 'text', text: visit.notes}),
-            ...section(t('visits.record.observations'), visit.observations.length, observationsOf(file)),
-            ...section(t('visits.record.recommendations'), visit.recommendations.length, recommendationsOf(file)),
-            ...section(t('visits.report.nextSteps'), nextSteps.length, {
-                kind: 'table',
-                columns: stepColumns,
-                rows: nextSteps,
-            }),
-            ...section(t('visits.record.photos'), photoBytes.length, photosOf(file, photoBytes)),
-            {kind: 'notice', text: t('visits.report.notAPrescription')},
+            visit.notes && {kind: 'text', text: visit.notes},
+            visit.observations.length > 0 && observationsOf(file),
+            ...visit.sprays.flatMap(spray => sprayOf(spray, plots)),
+            visit.recommendations.length > 0 && recommendationsOf(file),
+            stepsOf(t('visits.report.step'), agreed),
             signaturesOf(file),
+            photoBytes.length > 0 && photosOf(file, photoBytes),
+            stepsOf(t('visits.report.afterSigning'), unsigned),
         ],
     };
 }

@@ -1,13 +1,11 @@
 import type {Crop} from '../../entities/Crop';
 import type {Plot} from '../../entities/Plot';
 import type {Visit} from '../../entities/Visit';
-import type {Mark, Observation, Recommendation} from '../../entities/visitRecord';
+import type {CountUnit, Mark, Observation} from '../../entities/visitRecord';
 import {t} from '../../locales';
-import {formatKm, formatNumber, formatTime, joinDetails} from '../../locales/format';
-import {areaUnit} from '../../locales/measures';
+import {formatDate, formatKm, formatTime, joinDetails} from '../../locales/format';
 import {minuteOfDayAt} from '../../rules/dates';
-import {totalOf} from '../../rules/visits/advice';
-import {toStored} from '../../rules/units';
+import {PRESENCE, verdictOf} from '../../rules/scouting/verdict';
 
 // How a visit's record reads, the same on screen and in the report.
 
@@ -23,18 +21,59 @@ export function cropAndStage(crops: Crop[], {cropId, stage}: Observation): strin
     return joinDetails(crop?.name, [stage, stageName].filter(Boolean).join(' '));
 }
 
-export function countText({count, countUnit}: Observation): string {
-    return count === null ? '' : t(`visits.record.counts.${countUnit}`, {value: count});
+export const inCountUnit = (value: number, unit: CountUnit) => t(`visits.record.counts.${unit}`, {value});
+
+export const countUnitText = (unit: CountUnit) => t(`visits.record.counts.${unit}`, {value: ''}).trim();
+
+export function countText({count, countUnit, scouting}: Observation): string {
+    const points = scouting?.points.length ?? 0;
+    return count === null || Number.isNaN(count)
+        ? ''
+        : joinDetails(inCountUnit(count, countUnit), points > 0 && t('scouting.meanOf', {count: points}));
 }
 
-export function doseText({dosePerHa, doseUnit}: Recommendation): string {
-    const {factor, label} = areaUnit();
-    return dosePerHa ? `${formatNumber(toStored(dosePerHa, factor), 4)} ${doseUnit}/${label}` : '';
+export const severityText = ({severity}: Observation) =>
+    severity === 'none' ? '' : t(`visits.record.severities.${severity}`);
+
+export function verdictWord(seen: Observation): string {
+    const verdict = verdictOf(seen);
+    if (verdict && seen.scouting?.level === PRESENCE) {
+        return t(verdict === 'act' ? 'scouting.present' : 'scouting.notFound');
+    }
+    return verdict ? t(`scouting.verdicts.${verdict}`) : '';
 }
 
-export function totalText(recommendation: Recommendation): string {
-    const total = totalOf(recommendation);
-    return total ? `${formatNumber(total, total < 1 ? 4 : 2)} ${recommendation.doseUnit}` : '';
+/** With the level that it was judged by, and a warning while it rests on too few points. */
+export function verdictText(seen: Observation): string {
+    const {level, forSeed, points = [], pointsNeeded: needed = 0} = seen.scouting ?? {};
+    const [word, taken] = [verdictWord(seen), points.length];
+    return (
+        word &&
+        joinDetails(
+            word,
+            !!level && t(forSeed ? 'scouting.seedLevel' : 'scouting.level', {level}),
+            taken > 0 && taken < needed && t('scouting.tooFewPoints', {taken, needed}),
+        )
+    );
+}
+
+export function flagText({checkInFlag, lateEntry}: Visit): string {
+    const flag = checkInFlag ?? (lateEntry ? 'late' : null);
+    return flag ? t(`visits.record.flags.${flag}`) : '';
+}
+
+export function confirmationText(
+    {date, startMinute, windowEndMinute}: Pick<Visit, 'date' | 'startMinute' | 'windowEndMinute'>,
+    names: {customer: string; agent: string; organization: string},
+): string {
+    const times = {
+        date: formatDate(date, 'weekdayDayMonth'),
+        time: formatTime(startMinute ?? 0),
+        end: formatTime(windowEndMinute ?? 0),
+    };
+    const when =
+        startMinute === null ? times.date : t(windowEndMinute === null ? 'messages.at' : 'messages.between', times);
+    return t('messages.confirmation', {...names, when});
 }
 
 export const distanceText = (metres: number) => (metres < 1000 ? `${metres} m` : formatKm(metres / 1000));

@@ -36,7 +36,8 @@ export const agenda = {
     actionsFor: ['Actions for {{name}}', 'Ações para {{name}}'],
     move: ['Move or edit', 'Remarcar ou editar'],
     cancel: ['Cancel the visit', 'Cancelar visita'],
-    cancelled: ['Visit cancelled', 'Visita cancelada'],
+    cancelled_one: ['Visit cancelled', 'Visita cancelada'],
+    cancelled_other: ['{{count}} visits cancelled', '{{count}} visitas canceladas'],
     commonReasons: ['Common reasons', 'Motivos comuns'],
     reasons: {
         rain: ['Rain', 'Chuva'],
@@ -45,6 +46,7 @@ export const agenda = {
     },
     reach: ['Applies to', 'Aplicar a'],
     reaches: {one: ['This one', 'Só esta'], later: ['This and later', 'Esta e as seguintes']},
+    reached: ['{{visits}} visits, the last on {{last}}', '{{visits}} visitas, a última em {{last}}'],
     moveDay: ['Move the whole day', 'Remarcar o dia todo'],
     moveDayHint_one: [
         '{{count}} planned visit moves, with its time.',
@@ -96,6 +98,9 @@ export const agenda = {
         until: ['Until', 'Até'],
         series_one: ['{{count}} visit, on {{first}}', '{{count}} visita, em {{first}}'],
         series_other: ['{{count}} visits, the first on {{first}}', '{{count}} visitas, a primeira em {{first}}'],
+        alreadyBooked_one: ['{{count}} day is booked already', '{{count}} dia já está agendado'],
+        alreadyBooked_other: ['{{count}} days are booked already', '{{count}} dias já estão agendados'],
+        completes: ['Completes the visit planned for {{date}}', 'Conclui a visita agendada para {{date}}'],
         clash: [
             'This clashes with the visit to {{names}}. You can still save it.',
             'Conflita com a visita a {{names}}. Ainda assim é possível salvar.',

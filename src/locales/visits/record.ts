@@ -123,6 +123,11 @@ export const record = {
         needs: ['Add a need', 'Adicionar necessidade'],
         nextVisit: ['Book the next visit', 'Agendar a próxima visita'],
     },
+    another: {
+        observations: ['Next observation', 'Próxima observação'],
+        recommendations: ['Next recommendation', 'Próxima recomendação'],
+    },
+    moveNextVisit: ['Move the next visit', 'Remarcar a próxima visita'],
     empty: {
         observations: ['Nothing noted about the plots.', 'Nada anotado sobre os talhões.'],
         recommendations: ['Nothing recommended.', 'Nada recomendado.'],
@@ -150,6 +155,9 @@ export const record = {
         perPlant: ['{{value}} per plant', '{{value}} por planta'],
         perBeatCloth: ['{{value}} per beat cloth', '{{value}} por pano de batida'],
         perTrap: ['{{value}} per trap', '{{value}} por armadilha'],
+        perTiller: ['{{value}} per tiller', '{{value}} por afilho'],
+        perEar: ['{{value}} per ear', '{{value}} por espiga'],
+        percentOfPods: ['{{value}}% of pods', '{{value}}% das vagens'],
         percentOfPlants: ['{{value}}% of plants', '{{value}}% das plantas'],
         percentOfLeaf: ['{{value}}% of leaf area', '{{value}}% da área foliar'],
     },
@@ -173,8 +181,8 @@ export const record = {
     signature: {
         title: ['Grower’s signature', 'Assinatura do produtor'],
         optional: [
-            'Optional. Signing locks the observations, recommendations and notes.',
-            'Opcional. A assinatura trava as observações, as recomendações e as anotações.',
+            'Optional. Signing locks the observations, sprays, recommendations and notes.',
+            'Opcional. A assinatura trava as observações, as pulverizações, as recomendações e as anotações.',
         ],
         collect: ['Collect signature', 'Coletar assinatura'],
         name: ['Signed by', 'Assinado por'],
@@ -189,6 +197,10 @@ export const record = {
         stillCheckedIn: [
             'Check out of your visit to {{customer}} before you start another.',
             'Faça o check-out da visita a {{customer}} antes de começar outra.',
+        ],
+        customerBeingVisited: [
+            'A visit to this customer is in progress. Check out of it, or undo its check-in, first.',
+            'Há uma visita a este cliente em andamento. Antes, faça o check-out ou desfaça o check-in.',
         ],
         notPlanned: ['This visit is no longer planned.', 'Esta visita não está mais agendada.'],
         leftInFuture: ['That time has not come yet.', 'Esse horário ainda não chegou.'],

@@ -52,3 +52,8 @@ export function metresFromProperty(point: LatLng, property: Site, plots: Pick<Si
 export function forgottenAt(checkInTime: Instant, durationMin: number): Instant {
     return checkInTime + (durationMin + FORGOTTEN_AFTER_MIN) * MINUTE_MS;
 }
+
+/** Between the minutes that the clock showed, so that it agrees with the two times beside it. */
+export function minutesBetween(from: Instant, to: Instant): number {
+    return Math.floor(to / MINUTE_MS) - Math.floor(from / MINUTE_MS);
+}

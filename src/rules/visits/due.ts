@@ -1,5 +1,5 @@
 import type {TextKey, TextParams} from '../../locales/keys';
-import {addDays, type CalendarDate, daysBetween} from '../dates';
+import {addDays, type CalendarDate, daysBetween, type Instant} from '../dates';
 
 export type CustomerClass = 'A' | 'B' | 'C';
 
@@ -17,6 +17,8 @@ export interface DueReason {
     visit?: {propertyId?: string | null; purpose?: string; actionId?: string; projectId?: string};
     /** A missed visit, which scheduling moves instead of making another. */
     missedVisitId?: string;
+    /** When it arose, for a reason that cannot wait for a later visit which was booked before then. */
+    urgentSince?: Instant;
 }
 
 const CLASS_FACTORS = {A: 1.5, B: 1, C: 0.75};

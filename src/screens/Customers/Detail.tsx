@@ -1,3 +1,5 @@
+import {useState} from 'react';
+import {MessageSheet} from '../../components/customers/MessageSheet';
 import {customerStatus} from '../../components/customers/CustomerRow';
 import {confirm, notify, notifyWithUndo} from '../../components/overlays/feedback';
 import {Facts} from '../../components/detail/Figures';
@@ -8,7 +10,7 @@ import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
 import {useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
-import {callPhone, messagePhone} from '../../device/runtime/links';
+import {callPhone} from '../../device/runtime/links';
 import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer, phonesOf} from '../../entities/Customer';
 import {User} from '../../entities/User';
@@ -36,6 +38,7 @@ async function offerInactive(customer: Customer, why: string) {
 function Page({customer}: {customer: Customer}) {
     const {go, back} = useNavigator();
     const {user, organization} = useSession();
+    const [isMessaging, setMessaging] = useState(false);
     const {data: owner} = useRecord(User, customer.ownerId);
     const {id, name, phone, activeSince, creditLimitCents} = customer;
     const isHers = user.role !== 'agent' || customer.ownerId === user.id;
@@ -95,7 +98,7 @@ function Page({customer}: {customer: Customer}) {
                     !!phone && {
                         label: t('customers.message'),
                         icon: 'message-outline',
-                        onPress: () => messagePhone(phone),
+                        onPress: () => setMessaging(true),
                     },
                 ]}
             />
@@ -121,6 +124,7 @@ function Page({customer}: {customer: Customer}) {
                 />
             </Section>
             <Parts slot="customer" props={{customerId: id}} />
+            {isMessaging && <MessageSheet customer={customer} onClose={() => setMessaging(false)} />}
         </Screen>
     );
 }

@@ -43,8 +43,7 @@ export default function Classes() {
     });
 
     async function accept() {
-        const replaced = await setClasses(changes);
-        notifyWithUndo(t('common.saved'), () => setClasses(replaced));
+        notifyWithUndo(t('common.saved'), await setClasses(changes));
     }
 
     return (

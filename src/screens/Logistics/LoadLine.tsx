@@ -7,7 +7,7 @@ import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatIn, massUnit} from '../../locales/measures';
 import {useNavigator} from '../../navigation/context';
-import {updateRecord} from '../../services/database';
+import {updateWithUndo} from '../../services/database';
 import type {LoadRow} from '../../services/logistics/logistics';
 
 const TONES = {planned: 'neutral', loaded: 'info', delivered: 'good'} as const;
@@ -16,8 +16,7 @@ export const tonnes = () => massUnit(undefined, 'tonne');
 
 async function advance({id, status}: LoadRow): Promise<void> {
     const next = status === 'planned' ? 'loaded' : 'delivered';
-    await updateRecord(Load, id, {status: next});
-    notifyWithUndo(t(`logistics.status.${next}`), () => updateRecord(Load, id, {status}));
+    notifyWithUndo(t(`logistics.status.${next}`), await updateWithUndo(Load, id, {status: next}));
 }
 
 export function LoadLine({load}: {load: LoadRow}) {

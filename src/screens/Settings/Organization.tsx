@@ -1,3 +1,4 @@
+import {PhotoField} from '../../components/attachments';
 import {ActionButton} from '../../components/controls/Buttons';
 import {notify} from '../../components/overlays/feedback';
 import {ChoiceField, FieldRow, MoneyField, NumberField, RecordForm, TextField} from '../../components/form';
@@ -59,6 +60,7 @@ export default function OrganizationForm() {
                                 autoCapitalize="characters"
                             />
                         </FieldRow>
+                        <PhotoField name="logo" label={t('visits.report.logo')} hint={t('visits.report.logoHint')} />
                     </Section>
                     <Section title={t('settings.units')}>
                         <ChoiceField

@@ -1,11 +1,9 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {ActionIcon} from '../../components/controls/Buttons';
+import {View} from 'react-native';
 import {Glyph} from '../../components/text/Glyph';
 import {MapView} from '../../components/map/MapView';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
-import {Text} from '../../components/text/Text';
 import {useRead} from '../../hooks/useRead';
 import {visitStatus} from '../../components/visits/visitStatus';
 import {timesOf} from '../../factories/visits/visitWording';
@@ -20,13 +18,13 @@ import {teamDay} from '../../services/team/team';
 import {layout, useIsWide} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
 import {flagOf} from '../Visits/record/flags';
-import {AgentFilter, TeamScreen} from './TeamScreen';
+import {AgentFilter, DateStepper, TeamScreen, teamStyles} from './TeamScreen';
 
-export default function Agenda({date = today(), agentId}: Routes['Team/Agenda']) {
+export default function Agenda({date = today(), agentId, team}: Routes['Team/Agenda']) {
     const {go, setParams} = useNavigator();
     const {series} = useAppTheme();
     const isWide = useIsWide();
-    const reading = useRead(teamDay, date, agentId);
+    const reading = useRead(teamDay, date, {agentId, team});
     const visits = reading.data;
 
     const {agents, markers} = useMemo(() => {
@@ -54,6 +52,7 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
 
     return (
         <TeamScreen
+            dates={{from: date, to: date}}
             actions={[
                 !!agentId && {
                     label: t('team.agentsWeek'),
@@ -64,26 +63,16 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
             ]}
             filters={
                 <>
-                    <View style={styles.day}>
-                        <ActionIcon
-                            label={t('team.dayBefore')}
-                            icon="chevron-left"
-                            onPress={() => setParams({date: addDays(date, -1)})}
-                        />
-                        <Text variant="titleMedium">
-                            {date === today() ? t('common.today') : formatDate(date, 'weekdayDayMonth')}
-                        </Text>
-                        <ActionIcon
-                            label={t('team.dayAfter')}
-                            icon="chevron-right"
-                            onPress={() => setParams({date: addDays(date, 1)})}
-                        />
-                    </View>
+                    <DateStepper
+                        text={date === today() ? t('common.today') : formatDate(date, 'weekdayDayMonth')}
+                        labels={[t('team.dayBefore'), t('team.dayAfter')]}
+                        onStep={days => setParams({date: addDays(date, days)})}
+                    />
                     <AgentFilter value={agentId} />
                 </>
             }>
             <View style={layout.panes}>
-                <View style={isWide ? styles.list : layout.fill}>
+                <View style={isWide ? teamStyles.list : layout.fill}>
                     <PagedList
                         pages={reading}
                         header={!isWide && markers.length > 0 ? map : undefined}
@@ -118,8 +107,3 @@ export default function Agenda({date = today(), agentId}: Routes['Team/Agenda'])
         </TeamScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    day: {flexDirection: 'row', alignItems: 'center'},
-    list: {width: 420},
-});

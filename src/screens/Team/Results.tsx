@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native';
 import {BarList} from '../../components/charts/BarList';
 import {Figures} from '../../components/detail/Figures';
 import {Hint} from '../../components/text/Hint';
@@ -10,36 +10,31 @@ import {useSession} from '../../hooks/useSession';
 import {CUSTOMER_CLASSES} from '../../entities/Customer';
 import type {User} from '../../entities/User';
 import {t} from '../../locales';
-import {formatDate, formatNumber, formatPercent} from '../../locales/format';
+import {formatDate, formatNumber} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {datesOf, plannedIn, shareDone, sumTallies, type Tally} from '../../rules/visits/tally';
 import {today} from '../../services/session/clock';
 import {listUsers} from '../../services/accounts/users';
-import {type Coverage, coverage, teamResults} from '../../services/team/team';
+import {type Coverage, coverage, shareCovered, teamResults} from '../../services/team/team';
 import {layout} from '../../styles/layout';
-import {PeriodFilter, TeamScreen} from './TeamScreen';
+import {percent, toneOfShare} from './shares';
+import {PeriodFilter, TeamScreen, teamStyles} from './TeamScreen';
 
 const COUNTED = ['done', 'missed', 'cancelled', 'ahead', 'unplanned', 'calls', 'manual', 'far', 'late'] as const;
-const LOW_SHARE = 0.6;
-
-const percent = (share: number | null) => (share === null ? '–' : formatPercent(share));
 
 function covered(groups: Coverage[]) {
-    const [part, whole] = (['covered', 'customers'] as const).map(key =>
-        groups.reduce((sum, group) => sum + group[key], 0),
-    );
-    const share = whole > 0 ? part / whole : null;
+    const {part, whole, share} = shareCovered(groups);
     return {share, text: whole > 0 ? `${percent(share)} (${formatNumber(part)}/${formatNumber(whole)})` : '–'};
 }
 
-function PlannedAndDone({period}: {period: string}) {
+function PlannedAndDone({period, team}: {period: string; team?: string}) {
     const {go} = useNavigator();
     const dates = datesOf(period, today());
     const users = useRead(listUsers).data ?? [];
-    const review = (filter: string, agentId?: string) => go('Team/Reviews', {period, filter, agentId});
+    const review = (filter: string, agentId?: string) => go('Team/Reviews', {period, filter, agentId, team});
     return (
-        <Loaded reading={useRead(teamResults, dates)}>
+        <Loaded reading={useRead(teamResults, {...dates, team})}>
             {tallies => {
                 const rows = users.flatMap(({id, name}) =>
                     tallies.has(id) ? [{id, name, ...(tallies.get(id) as Tally)}] : [],
@@ -102,11 +97,11 @@ function PlannedAndDone({period}: {period: string}) {
     );
 }
 
-function CoverageByClass() {
+function CoverageByClass({team}: {team?: string}) {
     const {organization} = useSession();
     const users = useRead(listUsers).data ?? [];
     return (
-        <Loaded reading={useRead(coverage, today())}>
+        <Loaded reading={useRead(coverage, today(), team)}>
             {groups => {
                 const of = (agentId?: string, only?: string) =>
                     covered(
@@ -142,10 +137,7 @@ function CoverageByClass() {
                                         ...[undefined, ...CUSTOMER_CLASSES].map(name => ({
                                             title: name ?? t('common.all'),
                                             cell: (agent: User) => of(agent.id, name).text,
-                                            tone: (agent: User) =>
-                                                (of(agent.id, name).share ?? 1) < LOW_SHARE
-                                                    ? ('bad' as const)
-                                                    : undefined,
+                                            tone: (agent: User) => toneOfShare(of(agent.id, name).share),
                                         })),
                                     ]}
                                 />
@@ -158,15 +150,13 @@ function CoverageByClass() {
     );
 }
 
-export default function Results({period = 'last30'}: Routes['Team/Results']) {
+export default function Results({period = 'last30', team}: Routes['Team/Results']) {
     return (
-        <TeamScreen filters={<PeriodFilter value={period} />}>
-            <ScrollView tabIndex={0} contentContainerStyle={[layout.padded, styles.page]}>
-                <PlannedAndDone period={period} />
-                <CoverageByClass />
+        <TeamScreen dates={datesOf(period, today())} filters={<PeriodFilter value={period} />}>
+            <ScrollView tabIndex={0} contentContainerStyle={[layout.padded, teamStyles.page]}>
+                <PlannedAndDone period={period} team={team} />
+                <CoverageByClass team={team} />
             </ScrollView>
         </TeamScreen>
     );
 }
-
-const styles = StyleSheet.create({page: {width: '100%', maxWidth: 1200, alignSelf: 'center'}});

@@ -1,25 +1,34 @@
 import {View} from 'react-native';
+import {Buttons} from '../../components/controls/Buttons';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {SelectInput} from '../../components/form';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {SplitView} from '../../components/page/SplitView';
 import {Status} from '../../components/detail/Status';
-import {usePages} from '../../hooks/useRead';
+import {usePages, useReadWhen} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {datesOf} from '../../rules/visits/tally';
 import {today} from '../../services/session/clock';
-import {REVIEW_FILTERS, visitsToReview} from '../../services/team/team';
+import {approveVisits, REVIEW_FILTERS, unflaggedToReview, visitsToReview} from '../../services/team/team';
 import {layout} from '../../styles/layout';
 import {flagOf, outcomeStatus} from '../Visits/record/flags';
 import {AgentFilter, PeriodFilter, TeamScreen} from './TeamScreen';
 
-export default function Reviews({period = 'last30', agentId, ...params}: Routes['Team/Reviews']) {
+async function approve(ids: string[]) {
+    const {count, undo} = await approveVisits(ids);
+    notifyWithUndo(t('team.approved', {count}), undo);
+}
+
+export default function Reviews({period = 'last30', agentId, team, ...params}: Routes['Team/Reviews']) {
     const {setParams} = useNavigator();
     const filter = REVIEW_FILTERS.find(known => known === params.filter) ?? 'waiting';
-    const pages = usePages(visitsToReview, {...datesOf(period, today()), filter, agentId});
+    const query = {...datesOf(period, today()), agentId, team};
+    const pages = usePages(visitsToReview, {...query, filter});
+    const unflagged = useReadWhen(filter === 'waiting' && !!pages.data, unflaggedToReview, query).data ?? [];
     const filters = (
         <>
             <SelectInput
@@ -37,7 +46,7 @@ export default function Reviews({period = 'last30', agentId, ...params}: Routes[
     return (
         <SplitView detail="Visits/Detail">
             {(open, selectedId) => (
-                <TeamScreen filters={filters}>
+                <TeamScreen dates={query} filters={filters}>
                     <PagedList
                         pages={pages}
                         empty={{
@@ -60,6 +69,19 @@ export default function Reviews({period = 'last30', agentId, ...params}: Routes[
                             </Row>
                         )}
                     />
+                    {filter === 'waiting' && unflagged.length > 0 && (
+                        <View style={layout.padded}>
+                            <Buttons
+                                actions={[
+                                    {
+                                        label: t('team.approveUnflagged', {count: unflagged.length}),
+                                        icon: 'check-all',
+                                        onPress: () => approve(unflagged),
+                                    },
+                                ]}
+                            />
+                        </View>
+                    )}
                 </TeamScreen>
             )}
         </SplitView>

@@ -15,8 +15,7 @@ export function Expenses({trip, mayEdit}: {trip: Trip; mayEdit: boolean}) {
     const add = {label: t('trips.addExpense'), icon: 'plus', onPress: () => setEditing({})};
 
     async function remove(expense: Expense) {
-        await removeExpense(trip.id, expense.id);
-        notifyWithUndo(t('common.deleted'), () => saveExpense(trip.id, expense));
+        notifyWithUndo(t('common.deleted'), await removeExpense(trip.id, expense.id));
     }
 
     return (

@@ -6,6 +6,7 @@ import {User} from '../../entities/User';
 import {t} from '../../locales';
 import {ROLES} from '../../rules/roles';
 import {saveUser} from '../../services/accounts/users';
+import {TeamField} from './TeamField';
 
 export default function UserForm({id}: {id?: string}) {
     const {syncEnabled} = useSession().organization;
@@ -24,6 +25,7 @@ export default function UserForm({id}: {id?: string}) {
                     label={t('accounts.role')}
                     options={ROLES.map(value => ({value, label: t(`common.roles.${value}`)}))}
                 />
+                <TeamField />
                 <TextField
                     name="registration"
                     label={t('accounts.registration')}

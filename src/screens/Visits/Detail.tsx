@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
+import {useStore} from 'zustand';
 import {Buttons} from '../../components/controls/Buttons';
 import {Chips} from '../../components/controls/Chips';
 import {EmptyState} from '../../components/lists/EmptyState';
@@ -38,18 +39,19 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
     const {visit} = file;
     const {setParams} = useNavigator();
     const recorder = useRecorder(visit);
-    const {main, menu, isEditable, askWhenLeft, overlay} = useVisitActions(file, recorder);
-    const canCorrect = isEditable && !visit.signature;
-    useEffect(() => void attempt(() => recorder.resume(canCorrect)), [recorder, canCorrect]);
+    const {main, menu, isEditable, canAdvise, settle, askWhenLeft, overlay} = useVisitActions(file, recorder);
+    useEffect(() => void attempt(() => recorder.resume(canAdvise)), [recorder, canAdvise]);
     const isUnderWay = visit.status === 'in_progress';
     const view = chosenView ?? (isUnderWay || visit.status === 'done' ? 'record' : 'briefing');
     const views = (['briefing', 'record'] as const).map(value => ({value, label: t(`visits.record.views.${value}`)}));
     const showsFooter = isEditable && (isUnderWay || view === 'record');
+    const hasFindings = useStore(recorder.state, ({typed}) => (typed.observations ?? visit.observations).length > 0);
+    const isRecording = isUnderWay && isEditable && view === 'record' && hasFindings;
 
     return (
         <Screen
-            title={t(`visits.record.kinds.${visit.kind}`)}
-            subtitle={formatDate(visit.date, 'long')}
+            title={isRecording ? file.customer.name : t(`visits.record.kinds.${visit.kind}`)}
+            subtitle={isRecording ? t('visits.record.atTheFarm') : formatDate(visit.date, 'long')}
             menu={menu}
             footer={
                 showsFooter && (
@@ -58,7 +60,7 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
                     </SaveState>
                 )
             }>
-            <Header file={file} actions={showsFooter ? [] : main} onAskWhenLeft={askWhenLeft} />
+            <Header file={file} givesWay={isRecording} actions={showsFooter ? [] : main} onAskWhenLeft={askWhenLeft} />
             {!!visit.projectId && <InspectionBanner visit={visit} />}
             {visit.status === 'done' && <Reviews visit={visit} />}
             <Chips
@@ -68,7 +70,7 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
                 onPress={next => setParams({view: next})}
             />
             {view === 'record' ? (
-                <Record file={file} recorder={recorder} isEditable={isEditable} />
+                <Record file={file} recorder={recorder} isEditable={isEditable} settle={settle} />
             ) : (
                 <Briefing file={file} />
             )}

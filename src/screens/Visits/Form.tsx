@@ -4,33 +4,25 @@ import {Chips} from '../../components/controls/Chips';
 import {CustomerField} from '../../components/customers/CustomerField';
 import {attempt, notify, notifyWithUndo} from '../../components/overlays/feedback';
 import {AgentField, Form, TextField} from '../../components/form';
-import {Hint} from '../../components/text/Hint';
 import {PropertyField} from '../../components/properties/PropertyField';
 import {Section} from '../../components/detail/Section';
 import {useSession} from '../../hooks/useSession';
 import {ReachField} from '../../components/visits/CancelVisitSheet';
+import {mayAssign} from '../../entities/Visit';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {changeVisit} from '../../services/visits/agenda/scheduling';
-import {
-    addFromValues,
-    defaultsFor,
-    followingFrom,
-    loadValues,
-    MODES,
-    timesOf,
-    type VisitValues,
-} from './form/visitForm';
-import {DateAndDuration, RepeatFields, seriesPreview, WhenFields} from './form/WhenFields';
+import {addFromValues, defaultsFor, followingFrom, loadValues, MODES, type VisitValues} from './form/visitForm';
+import {DateAndDuration, RepeatFields, SavePreview, WhenFields} from './form/WhenFields';
 
 type Params = Routes['Visits/Form'];
 
 function Fields({params, values, form}: {params: Params; values: VisitValues; form: UseFormReturn<VisitValues>}) {
     const {mode, customerId} = values;
     const isNew = !params.id;
-    const mayAssign = useSession().user.role !== 'agent';
+    const {actor} = useSession();
     const setAll = (changes: Partial<VisitValues>) =>
         Object.entries(changes).forEach(([name, value]) => form.setValue(name as keyof VisitValues, value));
 
@@ -57,14 +49,18 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
                         noneLabel={customerId ? t('common.noneFeminine') : undefined}
                     />
                 )}
-                {mayAssign && <AgentField name="agentId" label={t('common.agent')} />}
+                {mayAssign(actor) && <AgentField name="agentId" label={t('common.agent')} />}
                 <TextField name="purpose" label={t('visits.agenda.form.purpose')} />
                 <ActionField />
             </Section>
             {mode === 'plan' && (
                 <Section>
                     <WhenFields values={values} />
-                    {isNew ? <RepeatFields values={values} form={form} /> : !!values.seriesId && <ReachField />}
+                    {isNew ? (
+                        <RepeatFields values={values} form={form} />
+                    ) : (
+                        !!values.seriesId && <ReachField visitId={values.id} />
+                    )}
                 </Section>
             )}
             {(mode === 'call' || mode === 'late') && (
@@ -83,8 +79,7 @@ export default function VisitForm(params: Params) {
     /** Gives what to do once the form has let go of its draft. */
     async function save(values: VisitValues, changes: Partial<VisitValues>): Promise<() => void> {
         if (params.id) {
-            const times = ['timing', 'startMinute', 'windowEndMinute'].some(name => name in changes) && timesOf(values);
-            notifyWithUndo(t('common.saved'), await changeVisit(params.id, {...changes, ...times}, values.reach));
+            notifyWithUndo(t('common.saved'), await changeVisit(params.id, changes, values.reach));
             return back;
         }
         const visits = await addFromValues(values);
@@ -107,7 +102,7 @@ export default function VisitForm(params: Params) {
             load={() => loadValues(params)}
             save={save}
             onSaved={leave => leave()}
-            figure={values => <Hint>{seriesPreview(values)}</Hint>}>
+            figure={values => <SavePreview values={values} />}>
             {(values, form) => <Fields params={params} values={values} form={form} />}
         </Form>
     );

@@ -1,12 +1,14 @@
 import {Form, TextField} from '../../components/form';
+import {Row} from '../../components/lists/Row';
+import {SprayRow} from '../../components/scouting/SprayRow';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
 import {Text} from '../../components/text/Text';
 import {useRead} from '../../hooks/useRead';
-import {Visit} from '../../entities/Visit';
+import {nextStepsOf, stepText} from '../../factories/visits/visitReport';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
-import {updateRecord} from '../../services/database';
+import {signVisit} from '../../services/visits/record/signing';
 import {loadVisitFile} from '../../services/visits/record/visitFile';
 import {ObservationRow, RecommendationRow} from './record/rows';
 import {SignaturePad} from './record/SignaturePad';
@@ -16,7 +18,8 @@ export default function Sign({id}: {id: string}) {
     return (
         <Loaded reading={useRead(loadVisitFile, id)} screenTitle={t('visits.record.signature.title')}>
             {file => {
-                const {date, observations, recommendations, notes} = file.visit;
+                const {date, observations, sprays, recommendations, notes} = file.visit;
+                const steps = nextStepsOf(file);
                 return (
                     <Form
                         title={t('visits.record.signature.title')}
@@ -24,7 +27,7 @@ export default function Sign({id}: {id: string}) {
                         // A signature that was left unsaved must not come back under a record that has changed since.
                         draftKey={`signature/${id}/${file.visit.updatedAt}`}
                         load={() => ({signature: {name: file.customer.name, strokes: [] as number[][]}})}
-                        save={({signature}) => updateRecord(Visit, id, {signature: {...signature, time: Date.now()}})}>
+                        save={({signature}) => signVisit(file, signature)}>
                         {observations.length > 0 && (
                             <Section rows title={t('visits.record.observations')}>
                                 {observations.map(seen => (
@@ -32,10 +35,24 @@ export default function Sign({id}: {id: string}) {
                                 ))}
                             </Section>
                         )}
+                        {sprays.length > 0 && (
+                            <Section rows title={t('sprays.title')}>
+                                {sprays.map(spray => (
+                                    <SprayRow key={spray.id} isPlain visit={file.visit} spray={spray} />
+                                ))}
+                            </Section>
+                        )}
                         {recommendations.length > 0 && (
                             <Section rows title={t('visits.record.recommendations')}>
                                 {recommendations.map(advice => (
                                     <RecommendationRow key={advice.id} advice={advice} file={file} />
+                                ))}
+                            </Section>
+                        )}
+                        {steps.length > 0 && (
+                            <Section rows title={t('visits.report.step')}>
+                                {steps.map((step, at) => (
+                                    <Row key={at} date={step.date} title={stepText(step)} />
                                 ))}
                             </Section>
                         )}

@@ -1,4 +1,4 @@
-import type {AnyRecord, DraftOf, Entity} from '../../entities/core/entity';
+import type {DraftOf, Entity} from '../../entities/core/entity';
 import {referencesOf} from '../../entities/core/references';
 import {Customer} from '../../entities/Customer';
 import {Municipality} from '../../entities/Municipality';
@@ -7,7 +7,7 @@ import {ENTITIES, entityNamed} from '../../entities/registry';
 import {Visit} from '../../entities/Visit';
 import type {CalendarDate} from '../../rules/dates';
 import {refuse} from '../../rules/refusal';
-import {db, type Page, sql, write} from '../database';
+import {db, type Page, sql, type Undo, write, writeWithUndo} from '../database';
 import {type CustomerFilter, findCustomers} from './search';
 
 export interface ListedCustomer extends Customer {
@@ -51,27 +51,24 @@ function depthOf(entity: Entity): number {
 }
 
 /** Deletes a customer with their land, plans and open work, and returns the way to undo it. Finished visits stay. */
-export async function deleteCustomer(id: string): Promise<() => Promise<void>> {
+export function deleteCustomer(id: string): Promise<Undo> {
     const childrenFirst = ENTITIES.filter(entity => entity.scope === 'customer' && entity !== Customer).sort(
         (a, b) => depthOf(b) - depthOf(a),
     );
-    const parentsFirst = await write(async tx => {
+    return writeWithUndo(async tx => {
+        const isBeingVisited = await tx.total(
+            sql`SELECT 1 FROM ${Visit} WHERE customerId = ${id} AND status = 'in_progress'`,
+        );
         // First, so that the customer's own check still sees their orders.
-        const customer = await tx.remove(Customer, id);
-        const batches: [Entity, unknown[]][] = [];
+        await tx.remove(Customer, id);
+        if (isBeingVisited) {
+            refuse('visits.record.errors.customerBeingVisited');
+        }
         for (const entity of childrenFirst) {
             const records = await tx.find(entity, sql`customerId = ${id}`);
             const drafts = records.map(record => ({...record, deleted: true}));
             // What is locked, or not this role's to delete, is kept as history.
-            batches.unshift([entity, await tx.saveMany(entity, drafts, () => {})]);
+            await tx.saveMany(entity, drafts, () => {});
         }
-        return [[Customer, [customer]], ...batches] as [Entity, AnyRecord[]][];
     });
-    return () =>
-        write(async tx => {
-            for (const [entity, records] of parentsFirst) {
-                const restored = records.map(record => ({...record, deleted: false}));
-                await tx.saveMany(entity, restored);
-            }
-        });
 }

@@ -3,9 +3,10 @@ import type {DraftOf, Entity, RecordOf} from '../../entities/core/entity';
 import {byId, memoize} from '../../lib/lists';
 import {transactOrAsk} from '../doubts';
 import {currentSession} from '../session';
+import {withConsequences} from './consequences';
 import {createReader, type Reader} from './reader';
 import {type Sql, sql} from './sql';
-import {journalled, revert, type Saved, type Undo} from './undo';
+import {revert, type Undo} from './undo';
 import {rehearseAs, type Transaction, writeAs} from './writer';
 
 export {EVERY_ROW, type Page, paged, type Reader} from './reader';
@@ -30,13 +31,13 @@ export function countQueue(source: Sql): Promise<number> {
 /** Writes as the signed-in user. */
 export async function write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const {store, actor} = currentSession();
-    return transactOrAsk(checked => writeAs(store, actor, checked), work);
+    return transactOrAsk(checked => writeAs(store, actor, checked), withConsequences(work));
 }
 
 /** Finds out what `write` would do, and keeps nothing. */
 export async function rehearse<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const {store, actor} = currentSession();
-    return rehearseAs(store, actor, work);
+    return rehearseAs(store, actor, withConsequences(work));
 }
 
 const loaderOf = memoize(
@@ -66,10 +67,16 @@ export function updateRecord<E extends Entity>(entity: E, id: string, changes: P
 
 /** A write, and the way to put back exactly the fields that it changed: all of them, or none and a refusal that says why. */
 export async function undoable<Result>(work: (transaction: Transaction) => Promise<Result>) {
-    const journal: Saved[] = [];
-    const result = await write(transaction => work(journalled(transaction, journal)));
-    const undo: Undo = () => write(transaction => revert(transaction, journal));
-    return {result, undo};
+    const {result, changes} = await write(async transaction => ({
+        result: await work(transaction),
+        changes: transaction.changes,
+    }));
+    // The write's consequences are among its changes, so taking them back has none of its own.
+    const undo: Undo = async () => {
+        const {store, actor} = currentSession();
+        return writeAs(store, actor, transaction => revert(transaction, changes));
+    };
+    return {result, changes, undo};
 }
 
 export async function writeWithUndo(work: (transaction: Transaction) => Promise<unknown>): Promise<Undo> {

@@ -1,5 +1,7 @@
 // Every projection and local table.
 export {CustomerWord} from '../customers/words';
+export {ExportedVisit} from '../visits/agenda/exportedVisitTable';
+export {Finding} from '../scouting/findingTable';
 export {KeptReport} from '../visits/record/keptReportTable';
 export {PlanApplication, PlanPlot} from '../harvest/projections';
 export {VisitStage} from '../harvest/sightings';

@@ -1,5 +1,6 @@
 // Every doubt that a form raises before it saves.
 export {contractDoubts} from '../projects/doubts';
 export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
+export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/doubts';
 export * from '../trade/doubts';
 export {legDoubts} from '../roads/doubts';

@@ -28,7 +28,7 @@ const CATEGORIES: Choices<ProductCategory> = {
     other: ['Other, others, pesticide', 'Outro, outros, diversos, defensivo, defensivos'],
 };
 
-const DOSE_UNITS: Choices<DoseUnit> = {
+export const DOSE_UNIT_WORDS: Choices<DoseUnit> = {
     kg: ['kg, kilogram, kilo', 'kg, quilo, quilos'],
     g: ['g, gram, grams', 'g, gr, grama, gramas'],
     t: ['t, ton, tonne', 't, tonelada, toneladas'],
@@ -70,7 +70,7 @@ const columns = {
         aliases: 'conteudo, tamanho embalagem, quantidade embalagem',
         example: 20,
     }),
-    doseUnit: choiceColumn(['Dose unit', 'Unidade da dose'], {choices: DOSE_UNITS, example: 'L'}),
+    doseUnit: choiceColumn(['Dose unit', 'Unidade da dose'], {choices: DOSE_UNIT_WORDS, example: 'L'}),
     active: choiceColumn(['Active', 'Ativo'], {choices: YES_NO, aliases: 'status, situacao', example: ['Yes', 'Sim']}),
     erpCode: textColumn(['ERP code', 'Código no ERP'], {
         aliases: `${PRODUCT_CODE_ALIASES}, cod erp, codigo, cod, code`,
@@ -107,7 +107,7 @@ function fieldsOf(row: Row, before: Product | undefined, job: ImportJob): Change
     }
     // `SC` says less than the `Saco 50 kg` that someone has put in its place.
     const keepsUnit = before && (!row.unit || (packIn(before.unit) && !packIn(row.unit)));
-    const unit = keepsUnit ? before.unit : row.unit ?? wordFor(DOSE_UNITS.unit);
+    const unit = keepsUnit ? before.unit : row.unit ?? wordFor(DOSE_UNIT_WORDS.unit);
     const pack =
         unit === before?.unit
             ? {packSize: row.packSize ?? undefined, doseUnit: row.doseUnit ?? undefined}
@@ -156,7 +156,7 @@ export function productSheet(products: Product[]) {
         ...{name, erpCode, unit, packSize},
         category: wordFor(CATEGORIES[product.category]),
         price: fromCents(product.listPriceCents),
-        doseUnit: wordFor(DOSE_UNITS[product.doseUnit]),
+        doseUnit: wordFor(DOSE_UNIT_WORDS[product.doseUnit]),
         active: wordFor(YES_NO[product.active && !product.deleted ? 'yes' : 'no']),
     }));
     return importableSheet(t('products.title'), columns, rows);

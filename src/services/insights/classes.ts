@@ -6,7 +6,7 @@ import type {Cents} from '../../rules/money';
 import {forbid} from '../../rules/refusal';
 import {actsAs} from '../../rules/roles';
 import type {Season} from '../../rules/seasons';
-import {db, sql, write} from '../database';
+import {db, sql, type Undo, writeWithUndo} from '../database';
 
 export type ClassProposal = Pick<Customer, 'id' | 'name' | 'class'> & {
     potentialCents: Cents;
@@ -25,22 +25,19 @@ export async function listClassProposals(season: Season): Promise<ClassProposal[
 
 type Classed = Pick<Customer, 'id' | 'class'>;
 
-/** Sets all the classes or none, and gives the ones that they replaced. */
-export function setClasses(chosen: Classed[]): Promise<Classed[]> {
-    return write(async transaction => {
+/** Sets all the classes or none. */
+export function setClasses(chosen: Classed[]): Promise<Undo> {
+    return writeWithUndo(async transaction => {
         if (!actsAs(transaction.actor.role, ['supervisor'])) {
             forbid();
         }
         const classes = new Map(chosen.map(customer => [customer.id, customer.class]));
-        const replaced: Classed[][] = [];
         for (const ids of inChunks([...classes.keys()])) {
             const customers = await transaction.find(Customer, sql`id IN ${ids}`);
             await transaction.saveMany(
                 Customer,
                 customers.map(customer => ({...customer, class: classes.get(customer.id)})),
             );
-            replaced.push(customers.map(customer => ({id: customer.id, class: customer.class})));
         }
-        return replaced.flat();
     });
 }

@@ -85,9 +85,10 @@ export async function orderForAction(actionId?: string, customerId?: string) {
 
 /** Dose × area of each catalogue product that the visit recommends. */
 export async function draftOrderForVisit(visitId: string): Promise<SalesOrder> {
-    const {customerId, actionId, recommendations} = await db.require(Visit, visitId);
+    const {customerId, actionId, recommendations, sprays} = await db.require(Visit, visitId);
     const quantities = new Map<string, number>();
-    for (const {productId, dosePerHa, areaHa} of recommendations) {
+    const sprayed = sprays.flatMap(({products, areaHa}) => products.map(product => ({...product, areaHa})));
+    for (const {productId, dosePerHa, areaHa} of [...sprayed, ...recommendations]) {
         if (productId && dosePerHa && areaHa) {
             quantities.set(productId, (quantities.get(productId) ?? 0) + dosePerHa * areaHa);
         }

@@ -3,7 +3,7 @@ import {Municipality} from '../../entities/Municipality';
 import {Plot} from '../../entities/Plot';
 import {Property, propertyAreaHa} from '../../entities/Property';
 import type {LatLng} from '../../rules/geo';
-import {db, sql, write} from '../database';
+import {db, sql, type Undo, writeWithUndo} from '../database';
 import {townLabel} from './municipalities';
 
 export interface Farm extends Property {
@@ -55,23 +55,13 @@ export async function placeNear(customerId: string, municipalityId: string | nul
 }
 
 /** Deletes a property with its plots, and returns the way to undo it. */
-export async function removeProperty(id: string): Promise<() => Promise<unknown>> {
-    const {property, plots} = await write(async tx => {
-        const own = await tx.find(Plot, sql`propertyId = ${id}`);
-        return {
-            property: await tx.remove(Property, id),
-            plots: await tx.saveMany(
-                Plot,
-                own.map(plot => ({...plot, deleted: true})),
-            ),
-        };
+export function removeProperty(id: string): Promise<Undo> {
+    return writeWithUndo(async tx => {
+        const plots = await tx.find(Plot, sql`propertyId = ${id}`);
+        await tx.remove(Property, id);
+        await tx.saveMany(
+            Plot,
+            plots.map(plot => ({...plot, deleted: true})),
+        );
     });
-    return () =>
-        write(async tx => {
-            await tx.save(Property, {...property, deleted: false});
-            await tx.saveMany(
-                Plot,
-                plots.map(plot => ({...plot, deleted: false})),
-            );
-        });
 }

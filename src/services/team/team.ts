@@ -3,12 +3,32 @@ import {DayRoute, dayRouteId} from '../../entities/DayRoute';
 import {User} from '../../entities/User';
 import {Visit} from '../../entities/Visit';
 import {VisitReview} from '../../entities/VisitReview';
+import {inChunks} from '../../lib/chunks';
 import {addDays, type CalendarDate, dateAt, DAY_MS} from '../../rules/dates';
 import {type Period, tallyByAgent, type VisitCount} from '../../rules/visits/tally';
-import {allOf, countQueue, db, type Page, paged, sql} from '../database';
+import {allOf, countQueue, db, type Page, paged, rawSql, sql, undoable} from '../database';
 import {currentSession} from '../session';
 
+export interface TeamFilter {
+    team?: string;
+    agentId?: string;
+}
+
+export async function listTeams(): Promise<string[]> {
+    const rows = await db.rows<{team: string}>(sql`SELECT DISTINCT team FROM ${User} WHERE team != '' ORDER BY team`);
+    return rows.map(row => row.team);
+}
+
+/** The condition that the user whom a column names is in the team; none without a team. */
+export function ofTeam(column: string, team?: string) {
+    return team ? sql`+${rawSql(column)} IN (SELECT id FROM ${User} WHERE team = ${team})` : undefined;
+}
+
+const ofAgents = ({team, agentId}: TeamFilter) =>
+    allOf(agentId && sql`v.agentId = ${agentId}`, ofTeam('v.agentId', team));
+
 export type TeamVisit = Visit & {
+    propertyName: string | null;
     customerName: string;
     agentName: string;
     lat: number | null;
@@ -17,14 +37,14 @@ export type TeamVisit = Visit & {
 };
 
 const teamVisits = sql`
-    SELECT v.*, c.name AS customerName, u.name AS agentName, p.lat, p.lng,
+    SELECT v.*, c.name AS customerName, u.name AS agentName, p.name AS propertyName, p.lat, p.lng,
         (SELECT outcome FROM ${VisitReview} r WHERE r.visitId = v.id ORDER BY createdAt DESC LIMIT 1) AS outcome
     FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId JOIN ${User} u ON u.id = v.agentId
     LEFT JOIN property p ON p.id = v.propertyId AND p.deleted = 0`;
 
 /** Each agent's visits as she makes them: those begun, then those in her saved route, then the rest. */
-export async function teamDay(date: CalendarDate, agentId?: string): Promise<TeamVisit[]> {
-    const wanted = allOf(sql`v.date = ${date} AND v.status != 'cancelled'`, agentId && sql`v.agentId = ${agentId}`);
+export async function teamDay(date: CalendarDate, filter: TeamFilter = {}): Promise<TeamVisit[]> {
+    const wanted = allOf(sql`v.date = ${date} AND v.status != 'cancelled'`, ofAgents(filter));
     const visits = await db.decoded<TeamVisit>(
         Visit,
         sql`${teamVisits} WHERE ${wanted} ORDER BY u.name, u.id, v.startMinute IS NULL, v.startMinute, c.sortName`,
@@ -42,6 +62,13 @@ export async function teamDay(date: CalendarDate, agentId?: string): Promise<Tea
     );
 }
 
+export function visitsInPeriod({from, to, ...whose}: Period & TeamFilter): Promise<TeamVisit[]> {
+    return db.decoded(
+        Visit,
+        sql`${teamVisits} WHERE v.date BETWEEN ${from} AND ${to} AND ${ofAgents(whose)} ORDER BY v.date, u.name`,
+    );
+}
+
 export const REVIEW_FILTERS = ['waiting', 'manual', 'far', 'late', 'all'] as const;
 export type ReviewFilter = (typeof REVIEW_FILTERS)[number];
 
@@ -53,17 +80,16 @@ const REVIEW_CONDITIONS = {
     all: sql`v.status = 'done'`,
 };
 
-interface ReviewQuery extends Period {
+interface ReviewQuery extends Period, TeamFilter {
     filter: ReviewFilter;
-    agentId?: string;
 }
 
 /** Nobody waits to review a visit of their own. */
-function toReview({from, to, filter, agentId}: ReviewQuery) {
+function toReview({from, to, filter, ...whose}: ReviewQuery) {
     return allOf(
         sql`v.date BETWEEN ${from} AND ${to}`,
         REVIEW_CONDITIONS[filter],
-        agentId && sql`v.agentId = ${agentId}`,
+        ofAgents(whose),
         filter === 'waiting' && sql`v.agentId != ${currentSession().actor.userId}`,
     );
 }
@@ -79,6 +105,34 @@ export function countToReview(query: ReviewQuery): Promise<number> {
     return countQueue(sql`${Visit} v JOIN ${Customer} c ON c.id = v.customerId WHERE ${toReview(query)}`);
 }
 
+const UNFLAGGED = sql`v.checkInFlag IS NULL AND v.lateEntry = 0`;
+
+/** The visits that wait for a review and were checked in to by GPS, at the farm. */
+export async function unflaggedToReview(query: Period & TeamFilter): Promise<string[]> {
+    const visits = await db.rows<{
+        id: string;
+    }>(sql`SELECT v.id AS id FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId
+        WHERE ${toReview({...query, filter: 'waiting'})} AND ${UNFLAGGED}`);
+    return visits.map(({id}) => id);
+}
+
+/** One that has been reviewed since it was counted is left as it is. */
+export async function approveVisits(ids: string[]) {
+    const {changes, undo} = await undoable(async transaction => {
+        const reviewerId = transaction.actor.userId;
+        for (const chunk of inChunks(ids)) {
+            const visits = await transaction.rows<{visitId: string; customerId: string}>(sql`
+                SELECT v.id AS visitId, v.customerId AS customerId FROM ${Visit} v
+                WHERE v.id IN ${chunk} AND ${REVIEW_CONDITIONS.waiting} AND ${UNFLAGGED}`);
+            await transaction.saveMany(
+                VisitReview,
+                visits.map(visit => ({...visit, reviewerId})),
+            );
+        }
+    });
+    return {count: changes.length, undo};
+}
+
 export function reviewsOf(customerId: string, id: string): Promise<(VisitReview & {reviewerName: string})[]> {
     return db.decoded(
         VisitReview,
@@ -89,24 +143,24 @@ export function reviewsOf(customerId: string, id: string): Promise<(VisitReview 
 
 const FOLLOW_UP_SHOWN_MS = 7 * DAY_MS;
 
-/** The user's visits to her own customers whose latest review, made in the past week, asks for a follow-up. */
+/** Visits to the user's customers, whoever made them, whose latest review, made in the past week, asks for a follow-up. */
 export function followUpsAsked(): Promise<(Pick<Visit, 'id' | 'date'> & {customerName: string; comment: string})[]> {
     return db.rows(sql`
         SELECT v.id, v.date, c.name AS customerName, r.comment
         FROM ${Customer} c CROSS JOIN ${VisitReview} r ON r.customerId = c.id CROSS JOIN ${Visit} v ON v.id = r.visitId
         WHERE r.outcome = 'followUp' AND r.createdAt > ${Date.now() - FOLLOW_UP_SHOWN_MS}
-            AND c.ownerId = ${currentSession().actor.userId} AND v.agentId = c.ownerId
+            AND c.ownerId = ${currentSession().actor.userId}
             AND NOT EXISTS (SELECT 1 FROM visitReview later
                 WHERE later.visitId = v.id AND later.createdAt > r.createdAt AND later.deleted = 0)
         ORDER BY r.createdAt DESC`);
 }
 
 /** Planned against done, for each agent with a visit in the period. */
-export async function teamResults({from, to}: Period, now = Date.now()) {
+export async function teamResults({from, to, team}: Period & Pick<TeamFilter, 'team'>, now = Date.now()) {
     // Only a planned visit can be missed, and only around today do its own day and zone decide. The rest are summed.
     const [before, after] = [addDays(dateAt(now), -3), addDays(dateAt(now), 3)];
     const alike = sql`agentId, status, kind, checkInFlag, lateEntry`;
-    const visits = sql`${Visit} WHERE date BETWEEN ${from} AND ${to}`;
+    const visits = sql`${Visit} WHERE date BETWEEN ${from} AND ${to} AND ${allOf(ofTeam('agentId', team))}`;
     const counts = await db.rows<VisitCount>(sql`
         SELECT ${alike}, zone, max(date) AS date, count(*) AS count FROM ${visits} AND +status = 'planned'
         GROUP BY ${alike}, zone, min(max(date, ${before}), ${after})
@@ -121,8 +175,15 @@ export interface Coverage {
     covered: number;
 }
 
+export function shareCovered(groups: Coverage[]) {
+    const [part, whole] = (['covered', 'customers'] as const).map(key =>
+        groups.reduce((sum, group) => sum + group[key], 0),
+    );
+    return {part, whole, share: whole > 0 ? part / whole : null};
+}
+
 /** A customer is covered while the last visit, by anyone, is within the cadence of their class. Calls do not count. */
-export function coverage(today: CalendarDate): Promise<Coverage[]> {
+export function coverage(today: CalendarDate, team?: string): Promise<Coverage[]> {
     const {cadenceDaysA, cadenceDaysB, cadenceDaysC} = currentSession().organization;
     const [a, b, c] = [cadenceDaysA, cadenceDaysB, cadenceDaysC].map(days => addDays(today, -days));
     // The LIMIT has the visits looked up before the customers are sorted, in an order close to that of their index.
@@ -131,7 +192,7 @@ export function coverage(today: CalendarDate): Promise<Coverage[]> {
             SELECT ownerId, class, EXISTS (
                 SELECT 1 FROM ${Visit} v WHERE v.customerId = c.id AND v.status = 'done' AND v.kind != 'call'
                     AND v.date >= CASE c.class WHEN 'A' THEN ${a} WHEN 'B' THEN ${b} ELSE ${c} END) AS isCovered
-            FROM ${Customer} c WHERE status != 'inactive' LIMIT -1)
+            FROM ${Customer} c WHERE status != 'inactive' AND ${allOf(ofTeam('ownerId', team))} LIMIT -1)
         GROUP BY ownerId, class ORDER BY class`);
 }
 

@@ -5,7 +5,7 @@ import {awaitsRate, expenseFields, Trip} from '../../entities/Trip';
 import {User} from '../../entities/User';
 import {multiplyCents} from '../../rules/money';
 import {refuse} from '../../rules/refusal';
-import {allOf, db, type Page, paged, type Reader, sql, write} from '../database';
+import {allOf, db, type Page, paged, type Reader, sql, type Undo, undoable, write} from '../database';
 import {currentSession} from '../session';
 import {today} from '../session/clock';
 import {tripDoubts} from '../trade/doubts';
@@ -66,23 +66,24 @@ export function startTrip(draft: DraftOf<typeof Trip>): Promise<Trip> {
     });
 }
 
-function changeExpenses(tripId: string, change: (expenses: Trip['expenses']) => Trip['expenses']): Promise<Trip> {
-    return write(async transaction =>
+function changeExpenses(tripId: string, change: (expenses: Trip['expenses']) => Trip['expenses']) {
+    return undoable(async transaction =>
         transaction.update(Trip, tripId, {expenses: change((await transaction.require(Trip, tripId)).expenses)}),
     );
 }
 
 export async function saveExpense(tripId: string, draft: unknown): Promise<Trip> {
     const expense = parse(expenseFields(), draft);
-    return changeExpenses(tripId, expenses =>
+    const {result} = await changeExpenses(tripId, expenses =>
         expenses.some(({id}) => id === expense.id)
             ? expenses.map(other => (other.id === expense.id ? expense : other))
             : [...expenses, expense],
     );
+    return result;
 }
 
-export function removeExpense(tripId: string, expenseId: string): Promise<Trip> {
-    return changeExpenses(tripId, expenses => expenses.filter(({id}) => id !== expenseId));
+export async function removeExpense(tripId: string, expenseId: string): Promise<Undo> {
+    return (await changeExpenses(tripId, expenses => expenses.filter(({id}) => id !== expenseId))).undo;
 }
 
 export function decideTrip(seen: Trip, status: 'approved' | 'rejected', reason = ''): Promise<Trip> {

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/detail/Banner';
 import {Buttons} from '../../../components/controls/Buttons';
@@ -15,6 +15,7 @@ import {DayRows} from '../DayRows';
 import {dayHeadline, faultOf} from '../dayTexts';
 import {BesideMap, drawnRouteOf, pageStyles, RouteMap} from '../RouteMap';
 import type {AgendaOwner} from '../useAgendaOwner';
+import {ConfirmSheet} from './ConfirmSheet';
 import {DayCell} from './DayCell';
 
 interface Props {
@@ -25,13 +26,21 @@ interface Props {
     onMoveDay(): void;
 }
 
-export function DayView({week, day, owner: {mayPlan, leadsTeam, link}, onOpenDay, onMoveDay}: Props) {
+export function DayView({week, day, owner: {mayPlan, leadsTeam, link, name}, onOpenDay, onMoveDay}: Props) {
     const {go} = useNavigator();
     const {colors} = useAppTheme();
     const {date, plan, visits} = day;
     const routes = useMemo(() => [drawnRouteOf(plan)], [plan]);
     const isPast = date < today();
     const missed = isPast ? visits.filter(visit => visit.status === 'planned').length : 0;
+    const [isConfirming, setConfirming] = useState(false);
+    const toConfirm =
+        date > today() ? visits.filter(visit => visit.status === 'planned' && visit.kind === 'visit') : [];
+    const confirmation = {
+        label: t('messages.confirm'),
+        icon: 'message-text-outline',
+        onPress: () => setConfirming(true),
+    };
     const fault = !isPast && faultOf(plan);
     const isBuilt = !mayPlan || plan.stops.some(stop => day.order.visitIds.includes(stop.visit.id));
     const route = {
@@ -89,6 +98,14 @@ export function DayView({week, day, owner: {mayPlan, leadsTeam, link}, onOpenDay
                                 <Section rows>
                                     <DayRows day={day} />
                                 </Section>
+                                <Buttons quiet actions={[mayPlan && toConfirm.length > 0 && confirmation]} />
+                                {isConfirming && (
+                                    <ConfirmSheet
+                                        visits={toConfirm}
+                                        agentName={name}
+                                        onClose={() => setConfirming(false)}
+                                    />
+                                )}
                             </>
                         )}
                     </ScrollView>

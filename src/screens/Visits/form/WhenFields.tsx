@@ -6,14 +6,15 @@ import {ChoiceField, DateField, FieldLabel, FieldRow, NumberField, TimeField} fr
 import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
 import {zoneNote} from '../../../components/visits/visitStatus';
-import {VISIT_TIMINGS} from '../../../entities/Visit';
+import {timesInUse, VISIT_TIMINGS} from '../../../entities/Visit';
 import {t} from '../../../locales';
-import {formatDate} from '../../../locales/format';
-import {Refusal} from '../../../rules/refusal';
-import {REPEAT_RHYTHMS, repeatDates} from '../../../rules/visits/repeats';
+import {formatDate, joinDetails} from '../../../locales/format';
+import {type Repeat, REPEAT_RHYTHMS} from '../../../rules/visits/repeats';
 import {clashingCustomers} from '../../../services/visits/agenda/agenda';
+import {missedVisitFor} from '../../../services/visits/agenda/scheduling';
+import {seriesDates} from '../../../services/visits/agenda/series';
 import {weekdayOptions} from '../weekdays';
-import {repeatOf, repeatSchema, timesOf, type VisitValues} from './visitForm';
+import {repeatOf, type VisitValues} from './visitForm';
 
 function ClashWarning({values}: {values: VisitValues}) {
     const {id = '', agentId, date, propertyId, durationMin} = values;
@@ -23,7 +24,7 @@ function ClashWarning({values}: {values: VisitValues}) {
         date,
         propertyId,
         durationMin,
-        ...timesOf(values),
+        ...timesInUse(values),
     });
     return (
         names.length > 0 && <Banner tone="warning">{t('visits.agenda.form.clash', {names: names.join(', ')})}</Banner>
@@ -65,20 +66,36 @@ export function DateAndDuration() {
 }
 
 /** What the series would be, or nothing while its fields are not yet right. */
-export function seriesPreview(values: VisitValues): string | null {
-    const repeat = repeatSchema.safeParse(repeatOf(values)).data;
-    try {
-        const dates = repeat && values.date && values.mode === 'plan' ? repeatDates(values.date, repeat) : null;
-        return (
-            dates &&
-            t('visits.agenda.form.series', {count: dates.length, first: formatDate(dates[0], 'weekdayDayMonth')})
-        );
-    } catch (error) {
-        if (error instanceof Refusal) {
-            return null;
-        }
-        throw error;
-    }
+function SeriesPreview({values, repeat}: {values: VisitValues; repeat: Repeat}) {
+    const {customerId, propertyId, agentId, date} = values;
+    const series = useRead(seriesDates, {customerId, propertyId, agentId, date, ...timesInUse(values)}, repeat);
+    const {dates = [], alreadyBooked = 0} = (!series.error && series.data) || {};
+    return (
+        <Hint>
+            {joinDetails(
+                dates.length > 0 &&
+                    t('visits.agenda.form.series', {
+                        count: dates.length,
+                        first: formatDate(dates[0], 'weekdayDayMonth'),
+                    }),
+                alreadyBooked > 0 && t('visits.agenda.form.alreadyBooked', {count: alreadyBooked}),
+            )}
+        </Hint>
+    );
+}
+
+function LateEntryPreview({values: {customerId, propertyId, agentId, date}}: {values: VisitValues}) {
+    const missed = useRead(missedVisitFor, {customerId, propertyId, agentId, date}).data;
+    return missed && <Hint>{t('visits.agenda.form.completes', {date: formatDate(missed.date, 'dayMonth')})}</Hint>;
+}
+
+export function SavePreview({values}: {values: VisitValues}) {
+    const repeat = values.mode === 'plan' && repeatOf(values);
+    return repeat ? (
+        <SeriesPreview values={values} repeat={repeat} />
+    ) : (
+        values.mode === 'late' && <LateEntryPreview values={values} />
+    );
 }
 
 export function RepeatFields({values, form}: {values: VisitValues; form: UseFormReturn<VisitValues>}) {
@@ -100,7 +117,7 @@ export function RepeatFields({values, form}: {values: VisitValues; form: UseForm
                         <Chips
                             label={t('visits.agenda.form.weekday')}
                             options={weekdayOptions()}
-                            value={repeatOf(values).weekday}
+                            value={repeatOf(values)?.weekday}
                             onPress={weekday => form.setValue('weekday', weekday)}
                         />
                     </View>

@@ -1,12 +1,10 @@
-import {z} from 'zod';
 import {calendarDate} from '../../../entities/core/fields';
-import {parse} from '../../../entities/core/parse';
 import {Customer} from '../../../entities/Customer';
 import {Visit} from '../../../entities/Visit';
 import {blankOf} from '../../../components/form';
 import type {Routes} from '../../../navigation/routes';
 import {addDays, addMonths, type CalendarDate, weekdayOf} from '../../../rules/dates';
-import {type Repeat, REPEAT_RHYTHMS} from '../../../rules/visits/repeats';
+import type {Repeat} from '../../../rules/visits/repeats';
 import {mainPropertyOf} from '../../../services/visits/agenda/agenda';
 import {addVisit, type Reach} from '../../../services/visits/agenda/scheduling';
 import {today} from '../../../services/session/clock';
@@ -28,10 +26,8 @@ export type VisitValues = Visit & {
     until: CalendarDate;
 };
 
-export const repeatSchema = z.object({rhythm: z.enum(REPEAT_RHYTHMS), weekday: z.int(), until: calendarDate()});
-
-export function repeatOf({rhythm, weekday, until, date}: VisitValues) {
-    return {rhythm, until, weekday: weekday ?? weekdayOf(date || today())};
+export function repeatOf({rhythm, weekday, until, date}: VisitValues): Repeat | null {
+    return rhythm === 'none' ? null : {rhythm, until, weekday: weekday ?? weekdayOf(date || today())};
 }
 
 export function defaultsFor(mode: Mode): Partial<Visit> {
@@ -60,21 +56,8 @@ export async function loadValues(params: Routes['Visits/Form']): Promise<VisitVa
     return {...visit, mode, reach: 'one', rhythm: 'none', weekday: null, until: addMonths(visit.date, SERIES_MONTHS)};
 }
 
-/** Times typed under one kind of timing and then hidden by another must not be refused. */
-export function timesOf({
-    timing,
-    startMinute,
-    windowEndMinute,
-}: Pick<Visit, 'timing' | 'startMinute' | 'windowEndMinute'>) {
-    return {
-        timing,
-        startMinute: timing === 'free' ? null : startMinute,
-        windowEndMinute: timing === 'window' ? windowEndMinute : null,
-    };
-}
-
 export function addFromValues(values: VisitValues): Promise<Visit[]> {
-    const untimed = {...values, ...timesOf({...values, timing: 'free'})};
+    const untimed = {...values, timing: 'free' as const};
     switch (values.mode) {
         case 'unplanned':
             return addVisit({...untimed, kind: 'unplanned', date: today(), notes: ''});
@@ -83,9 +66,6 @@ export function addFromValues(values: VisitValues): Promise<Visit[]> {
         case 'late':
             return addVisit({...untimed, status: 'done'});
         case 'plan':
-            return addVisit(
-                {...values, ...timesOf(values), notes: ''},
-                values.rhythm === 'none' ? null : parse(repeatSchema, repeatOf(values)),
-            );
+            return addVisit({...values, notes: ''}, repeatOf(values));
     }
 }

@@ -1,15 +1,19 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
+import {MessageSheet} from '../../../components/customers/MessageSheet';
 import {MapView} from '../../../components/map/MapView';
 import {Parts} from '../../../components/page/Parts';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import {Text} from '../../../components/text/Text';
-import {callPhone, messagePhone, openInMaps} from '../../../device/runtime/links';
+import {callPhone, openInMaps} from '../../../device/runtime/links';
+import {confirmationText} from '../../../factories/visits/visitWording';
+import {useSession} from '../../../hooks/useSession';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {useNavigator} from '../../../navigation/context';
 import {placeOf} from '../../../rules/geo';
+import {shownStatus} from '../../../rules/visits/status';
 import type {VisitFile} from '../../../services/visits/record/visitFile';
 
 export function SiteMap({file: {visit, property, plots}}: {file: VisitFile}) {
@@ -43,6 +47,9 @@ export function Briefing({file}: {file: VisitFile}) {
     const place = placeOf(property);
     const {go} = useNavigator();
     const {phone} = customer;
+    const [isMessaging, setMessaging] = useState(false);
+    const names = {customer: customer.name, agent: file.agent.name, organization: useSession().organization.name};
+    const isToConfirm = visit.kind === 'visit' && shownStatus(visit, Date.now()) === 'planned';
 
     return (
         <>
@@ -67,7 +74,7 @@ export function Briefing({file}: {file: VisitFile}) {
                         !!phone && {
                             label: t('visits.record.message'),
                             icon: 'message-text-outline',
-                            onPress: () => messagePhone(phone),
+                            onPress: () => setMessaging(true),
                         },
                         !!phone && {
                             label: t('visits.record.call'),
@@ -80,6 +87,13 @@ export function Briefing({file}: {file: VisitFile}) {
             </Section>
             <Parts slot="briefing" props={{customerId: customer.id, visitId: visit.id}} />
             <SiteMap file={file} />
+            {isMessaging && (
+                <MessageSheet
+                    customer={customer}
+                    text={isToConfirm ? confirmationText(visit, names) : ''}
+                    onClose={() => setMessaging(false)}
+                />
+            )}
         </>
     );
 }

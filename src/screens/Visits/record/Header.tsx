@@ -6,7 +6,7 @@ import {visitStatus, zoneNote} from '../../../components/visits/visitStatus';
 import {distanceText, sourceText, timesOf, timeText} from '../../../factories/visits/visitWording';
 import {t} from '../../../locales';
 import {formatDuration, joinDetails} from '../../../locales/format';
-import {forgottenAt, isFar, MINUTE_MS} from '../../../rules/visits/checkIn';
+import {forgottenAt, isFar, minutesBetween} from '../../../rules/visits/checkIn';
 import {shownStatus} from '../../../rules/visits/status';
 import {isVisitor} from '../../../services/visits/record/reports';
 import type {VisitFile} from '../../../services/visits/record/visitFile';
@@ -34,7 +34,7 @@ function figuresOf({visit}: VisitFile) {
         checkOut && {
             label: t('visits.record.checkOutNoun'),
             value: timeText(checkOut, zone),
-            note: joinDetails(formatDuration((checkOut.time - checkIn.time) / MINUTE_MS), sourceText(checkOut)),
+            note: joinDetails(formatDuration(minutesBetween(checkIn.time, checkOut.time)), sourceText(checkOut)),
         },
     ];
 }
@@ -42,11 +42,13 @@ function figuresOf({visit}: VisitFile) {
 interface Props {
     file: VisitFile;
     actions: Actions;
+    /** Leaves the screen to the record, and shows only its warnings. */
+    givesWay: boolean;
     /** Null for a user who may not close this visit. */
     onAskWhenLeft: (() => void) | null;
 }
 
-export function Header({file, actions, onAskWhenLeft}: Props) {
+export function Header({file, actions, givesWay, onAskWhenLeft}: Props) {
     const {visit, customer, property, agent} = file;
     const {user} = useSession();
     const {checkIn} = visit;
@@ -55,19 +57,21 @@ export function Header({file, actions, onAskWhenLeft}: Props) {
 
     return (
         <>
-            <Summary
-                title={customer.name}
-                subtitle={joinDetails(visit.purpose, property?.name, agent.id !== user.id && agent.name)}
-                statuses={[
-                    visitStatus(visit),
-                    flagOf(visit),
-                    zoneNote(visit),
-                    !!visit.signature && {label: t('visits.record.signature.signed'), tone: 'info'},
-                ]}
-                syncState={visit.syncState}
-                figures={figuresOf(file)}
-                actions={actions}
-            />
+            {!givesWay && (
+                <Summary
+                    title={customer.name}
+                    subtitle={joinDetails(visit.purpose, property?.name, agent.id !== user.id && agent.name)}
+                    statuses={[
+                        visitStatus(visit),
+                        flagOf(visit),
+                        zoneNote(visit),
+                        !!visit.signature && {label: t('visits.record.signature.signed'), tone: 'info'},
+                    ]}
+                    syncState={visit.syncState}
+                    figures={figuresOf(file)}
+                    actions={actions}
+                />
+            )}
             {isForgotten && (
                 <Banner
                     tone="warning"

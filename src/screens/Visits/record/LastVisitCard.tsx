@@ -3,6 +3,7 @@ import {Hint} from '../../../components/text/Hint';
 import {ListHeading} from '../../../components/lists/PagedList';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
+import {SprayRow} from '../../../components/scouting/SprayRow';
 import {Text} from '../../../components/text/Text';
 import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
@@ -53,6 +54,9 @@ export default function LastVisitCard({visitId}: Slots['briefing']) {
                     {!!lastAdvice && (
                         <ListHeading>{t('visits.record.advisedOn', {date: formatDate(lastAdvice.date)})}</ListHeading>
                     )}
+                    {lastAdvice?.sprays.map(spray => (
+                        <SprayRow key={spray.id} visit={lastAdvice} spray={spray} />
+                    ))}
                     {lastAdvice?.recommendations.map(advice => (
                         <RecommendationRow key={advice.id} advice={advice} file={last} />
                     ))}

@@ -87,6 +87,7 @@ export function PartList<Part extends {id: string}>({
                                 <Buttons
                                     quiet
                                     actions={[
+                                        {label: t(`visits.record.another.${field}`), icon: 'plus', onPress: add},
                                         {label: t('common.done'), icon: 'check', onPress: () => open(null)},
                                         {
                                             label: t('common.remove'),

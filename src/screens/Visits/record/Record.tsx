@@ -1,52 +1,89 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {AttachmentList} from '../../../components/attachments';
 import {Banner} from '../../../components/detail/Banner';
 import {TextBox, TypedTextsContext} from '../../../components/form';
-import {Row} from '../../../components/lists/Row';
+import {SprayRow} from '../../../components/scouting/SprayRow';
 import {Section} from '../../../components/detail/Section';
 import {TaskSection} from '../../../components/tasks/TaskSection';
 import {Text} from '../../../components/text/Text';
 import {useRead} from '../../../hooks/useRead';
-import {propertyAreaHa} from '../../../entities/Property';
-import {observation, recommendation} from '../../../entities/visitRecord';
+import {type Observation, observation, recommendation} from '../../../entities/visitRecord';
 import {describeProblem, t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
-import {growingOn} from '../../../rules/visits/advice';
+import {isFound} from '../../../rules/scouting/verdict';
 import {newId} from '../../../lib/ids';
 import type {Recorder} from '../../../services/visits/record/recorder';
-import {cropsInTheGround, type VisitFile} from '../../../services/visits/record/visitFile';
+import {cropsInTheGround, growingOnFarm, type VisitFile} from '../../../services/visits/record/visitFile';
 import {layout} from '../../../styles/layout';
 import {SiteMap} from './Briefing';
-import {ObservationEditor, RecommendationEditor} from './editors';
+import {EarlierReturn, NextVisit} from './NextVisit';
+import {ObservationEditor} from './ObservationEditor';
 import {PartList} from './PartList';
+import {RecommendationEditor} from './RecommendationEditor';
 import {ObservationRow, RecommendationRow} from './rows';
-import {NextVisitSheet} from './sheets';
 import {Signature} from './Signature';
 
 interface Props {
     file: VisitFile;
     recorder: Recorder;
     isEditable: boolean;
+    /** Saves what was typed and questions it, before the grower signs. */
+    settle(): Promise<void>;
 }
 
-function Findings({file, recorder, isEditable}: Props) {
+function Sprays({file: {visit}, recorder, isEditable}: Props) {
+    const {go} = useNavigator();
+    async function open(id?: string) {
+        await recorder.save();
+        go('Scouting/Spray', {visitId: visit.id, id});
+    }
+    return (
+        <Section
+            rows
+            title={t('sprays.title')}
+            emptyText={visit.sprays.length === 0 && t('sprays.empty')}
+            actions={[isEditable && {label: t('sprays.add'), icon: 'plus', onPress: () => open()}]}>
+            {visit.sprays.map(spray => (
+                <SprayRow
+                    key={spray.id}
+                    visit={visit}
+                    spray={spray}
+                    onPress={isEditable ? () => open(spray.id) : undefined}
+                />
+            ))}
+        </Section>
+    );
+}
+
+function Findings(record: Props) {
+    const {file, recorder, isEditable} = record;
     const {visit, property, plots, attachments} = file;
     const {typed, problems} = useStore(recorder.state);
     const {observations, recommendations} = {...visit, ...typed};
     const plans = useRead(cropsInTheGround, visit.id).data ?? [];
     const itsPlots = plots.filter(plot => plot.propertyId === property?.id);
-    const areaOf = (plotId: string | null) =>
-        plotId
-            ? plots.find(plot => plot.id === plotId)?.areaHa ?? null
-            : property && propertyAreaHa(property, itsPlots);
-    const context = {file, growingOn: (plotId: string | null) => growingOn(plotId, plans, areaOf(plotId))};
+    const context = {file, growingOn: growingOnFarm(file, plans)};
     const hasPhotos = (partId: string) => attachments.some(photo => photo.partId === partId);
 
     function nextObservation() {
-        const plotId = itsPlots.find(plot => !observations.some(seen => seen.plotId === plot.id))?.id ?? null;
-        return observation.parse({id: newId(), plotId, cropId: context.growingOn(plotId).cropId});
+        const firstPlotId = (itsPlots.find(plot => context.growingOn(plot.id).cropId) ?? itsPlots[0])?.id ?? null;
+        const first = {plotId: firstPlotId, cropId: context.growingOn(firstPlotId).cropId, stage: ''};
+        const {plotId, cropId, stage} = observations[observations.length - 1] ?? first;
+        return observation.parse({id: newId(), plotId, cropId, stage});
+    }
+    /** A stage that was only carried over from another observation is nothing new. */
+    function isBlank(seen: Observation) {
+        const repeatsStage = observations.some(
+            other => other !== seen && other.plotId === seen.plotId && other.stage === seen.stage,
+        );
+        return (
+            (!seen.stage || repeatsStage) &&
+            !seen.problem &&
+            !seen.note &&
+            isFound(seen) === null &&
+            !hasPhotos(seen.id)
+        );
     }
     function nextRecommendation() {
         const plotId = observations[observations.length - 1]?.plotId ?? null;
@@ -61,14 +98,7 @@ function Findings({file, recorder, isEditable}: Props) {
                 problems={problems}
                 onChange={isEditable ? parts => recorder.change({observations: parts}) : undefined}
                 create={nextObservation}
-                isBlank={seen =>
-                    !seen.stage &&
-                    !seen.problem &&
-                    !seen.note &&
-                    seen.count === null &&
-                    seen.severity === 'none' &&
-                    !hasPhotos(seen.id)
-                }
+                isBlank={isBlank}
                 editor={props => <ObservationEditor {...props} {...context} />}
                 row={(seen, props) => (
                     <>
@@ -86,6 +116,8 @@ function Findings({file, recorder, isEditable}: Props) {
                     </>
                 )}
             />
+            {(visit.sprays.length > 0 || (isEditable && observations.length > 0)) && <Sprays {...record} />}
+            <EarlierReturn file={{...file, visit: {...visit, observations}}} />
             <PartList
                 field="recommendations"
                 parts={recommendations}
@@ -131,8 +163,6 @@ function Notes({file, recorder, isEditable, field}: Props & {field: 'notes' | 'i
 export function Record(props: Props) {
     const {file, isEditable} = props;
     const {visit, tasks, nextVisit, attachments} = file;
-    const {go} = useNavigator();
-    const [isBooking, setBooking] = useState(false);
     const signedParts = {...props, isEditable: isEditable && !visit.signature};
 
     return (
@@ -158,30 +188,9 @@ export function Record(props: Props) {
                 tasks={tasks}
                 about={{customerId: visit.customerId, visitId: visit.id}}
             />
-            {(isEditable || !!nextVisit) && (
-                <Section
-                    rows
-                    title={t('visits.record.nextVisit')}
-                    emptyText={!nextVisit && t('visits.record.empty.nextVisit')}
-                    actions={[
-                        isEditable && {
-                            label: t('visits.record.add.nextVisit'),
-                            icon: 'calendar-plus-outline',
-                            onPress: () => setBooking(true),
-                        },
-                    ]}>
-                    {!!nextVisit && (
-                        <Row
-                            date={nextVisit.date}
-                            title={nextVisit.purpose || t('visits.record.kinds.visit')}
-                            onPress={() => go('Visits/Detail', {id: nextVisit.id})}
-                        />
-                    )}
-                </Section>
-            )}
+            {(isEditable || !!nextVisit) && <NextVisit {...props} />}
             {(!!visit.signature || (isEditable && visit.kind !== 'call')) && <Signature {...props} />}
             {!isEditable && visit.kind !== 'call' && <SiteMap file={file} />}
-            {isBooking && <NextVisitSheet file={file} onClose={() => setBooking(false)} />}
         </>
     );
 }

@@ -8,24 +8,23 @@ import {t} from '../../../locales';
 import {formatInstant, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {updateRecord} from '../../../services/database';
-import type {Recorder} from '../../../services/visits/record/recorder';
 import type {VisitFile} from '../../../services/visits/record/visitFile';
 import {Ink} from './SignaturePad';
 
 export function Signature({
     file: {visit},
-    recorder,
+    settle,
     isEditable,
 }: {
     file: VisitFile;
-    recorder: Recorder;
+    settle(): Promise<void>;
     isEditable: boolean;
 }) {
     const {go} = useNavigator();
     const {id, signature} = visit;
 
     async function start() {
-        await recorder.settle();
+        await settle();
         go('Visits/Sign', {id});
     }
     // No undo here: it could put the signature back under a record that has changed since.

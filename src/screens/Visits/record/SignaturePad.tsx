@@ -78,6 +78,8 @@ export function SignaturePad({name}: {name: string}) {
         <View style={layout.stack}>
             <View
                 role="img"
+                // A browser ends the stroke if the press moves the focus to anything but the pad itself.
+                tabIndex={-1}
                 aria-label={t('visits.record.signature.pad')}
                 onLayout={({nativeEvent}) => (pen.scale = WIDTH / nativeEvent.layout.width)}
                 style={[styles.pad, holdsTouch, {borderColor: field.error ? colors.error : colors.outline}]}

@@ -1,19 +1,26 @@
 import type {StatusProps} from '../../../components/detail/Status';
 import type {Visit} from '../../../entities/Visit';
-import type {Severity} from '../../../entities/visitRecord';
+import type {Observation} from '../../../entities/visitRecord';
 import type {VisitReview} from '../../../entities/VisitReview';
+import {flagText, severityText, verdictWord} from '../../../factories/visits/visitWording';
 import {t} from '../../../locales';
-import type {Tone} from '../../../styles/theme';
+import {verdictOf} from '../../../rules/scouting/verdict';
 
-const SEVERITY_TONES: Record<Severity, Tone> = {none: 'good', low: 'info', medium: 'warning', high: 'bad'};
+const SEVERITY_TONES = {low: 'info', medium: 'warning', high: 'bad'} as const;
+export const VERDICT_TONES = {below: 'good', near: 'warning', act: 'bad'} as const;
 
-export function flagOf({checkInFlag, lateEntry}: Visit): StatusProps | null {
-    const flag = checkInFlag ?? (lateEntry ? 'late' : null);
-    return flag && {label: t(`visits.record.flags.${flag}`), tone: 'warning'};
+export function flagOf(visit: Visit): StatusProps | null {
+    const label = flagText(visit);
+    return label ? {label, tone: 'warning'} : null;
 }
 
-export function severityStatus(severity: Severity): StatusProps {
-    return {label: t(`visits.record.severities.${severity}`), tone: SEVERITY_TONES[severity]};
+/** Its verdict and its severity, as far as it has them. */
+export function findingTags(seen: Observation): (StatusProps | false)[] {
+    const verdict = verdictOf(seen);
+    return [
+        !!verdict && {label: verdictWord(seen), tone: VERDICT_TONES[verdict]},
+        seen.severity !== 'none' && {label: severityText(seen), tone: SEVERITY_TONES[seen.severity]},
+    ];
 }
 
 export function outcomeStatus(outcome: VisitReview['outcome']): StatusProps {

@@ -1,12 +1,14 @@
 import {Row, type RowProps} from '../../../components/lists/Row';
 import {Text} from '../../../components/text/Text';
+import {Tags} from '../../../components/visits/VisitRow';
 import type {Observation, Recommendation} from '../../../entities/visitRecord';
-import {countText, cropAndStage, doseText, plotName, totalText} from '../../../factories/visits/visitWording';
+import {doseText, totalText} from '../../../factories/visits/sprayWording';
+import {countText, cropAndStage, plotName} from '../../../factories/visits/visitWording';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import type {VisitFile} from '../../../services/visits/record/visitFile';
-import {severityStatus} from './flags';
+import {findingTags} from './flags';
 
 type Props = Pick<RowProps, 'onPress' | 'actions' | 'selected'> & {file: VisitFile};
 
@@ -15,8 +17,8 @@ export function ObservationRow({seen, file, ...row}: Props & {seen: Observation}
         <Row
             {...row}
             title={joinDetails(plotName(file.plots, seen.plotId), seen.problem)}
-            subtitle={joinDetails(cropAndStage(file.crops, seen), countText(seen))}
-            status={(!!seen.problem || seen.severity !== 'none') && severityStatus(seen.severity)}>
+            subtitle={joinDetails(cropAndStage(file.crops, seen), countText(seen))}>
+            <Tags tags={findingTags(seen)} />
             {!!seen.note && !row.selected && <Text variant="bodyMedium">{seen.note}</Text>}
         </Row>
     );

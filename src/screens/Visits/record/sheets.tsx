@@ -1,15 +1,13 @@
-import {AgentField, DateField, Form, RecordForm, TextField, TimeField} from '../../../components/form';
+import {AgentField, DateField, Form, RecordForm, TimeField} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
-import {useSession} from '../../../hooks/useSession';
 import {Visit} from '../../../entities/Visit';
 import {t} from '../../../locales';
 import {formatInstant} from '../../../locales/format';
-import {addDays, dateAt, instantAt, minuteOfDayAt, weekdayOf} from '../../../rules/dates';
+import {dateAt, instantAt, minuteOfDayAt} from '../../../rules/dates';
 import {MINUTE_MS} from '../../../rules/visits/checkIn';
 import {refuse} from '../../../rules/refusal';
-import {today} from '../../../services/session/clock';
 import {checkOutAt} from '../../../services/visits/record/checkIn';
-import {bookNextVisit, type VisitFile} from '../../../services/visits/record/visitFile';
+import type {VisitFile} from '../../../services/visits/record/visitFile';
 
 interface SheetProps {
     file: VisitFile;
@@ -46,26 +44,5 @@ export function AssignSheet({file: {visit}, onClose}: SheetProps) {
         <RecordForm entity={Visit} id={visit.id} title={t('team.assign')} onClose={onClose}>
             <AgentField name="agentId" label={t('common.agent')} hint={t('team.assignHint')} />
         </RecordForm>
-    );
-}
-
-export function NextVisitSheet({file, onClose}: SheetProps) {
-    const cadence = useSession().organization[`cadenceDays${file.customer.class}`];
-    const due = addDays(today() > file.visit.date ? today() : file.visit.date, cadence);
-    const friday = addDays(due, -Math.max(0, weekdayOf(due) - 5));
-    return (
-        <Form
-            title={t('visits.record.nextVisit')}
-            onClose={onClose}
-            draftKey={`nextVisit/${file.visit.id}`}
-            load={() => ({date: cadence > 2 ? friday : due, purpose: ''})}
-            save={values => bookNextVisit(file, values)}>
-            <DateField
-                name="date"
-                label={t('common.date')}
-                hint={t('visits.record.cadenceHint', {class: file.customer.class, days: cadence})}
-            />
-            <TextField name="purpose" label={t('visits.record.purpose')} />
-        </Form>
     );
 }

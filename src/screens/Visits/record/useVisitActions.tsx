@@ -1,19 +1,22 @@
 import {useState} from 'react';
+import {useActionLink} from '../../../components/actions/useActionLink';
 import {type Actions, confirm, givenActions, notify} from '../../../components/overlays/feedback';
 import {useLongWork} from '../../../components/overlays/LongWork';
 import {useSession} from '../../../hooks/useSession';
 import {CancelVisitSheet} from '../../../components/visits/CancelVisitSheet';
 import {shareFile} from '../../../device/files/files';
-import {Visit} from '../../../entities/Visit';
+import {mayStep, mayWrite} from '../../../entities/core/permissions';
+import {SalesOrder} from '../../../entities/SalesOrder';
+import {hasTakenPlace, isAhead, mayAssign, mayRecord, Visit} from '../../../entities/Visit';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {dateAt} from '../../../rules/dates';
 import {forgottenAt} from '../../../rules/visits/checkIn';
 import {forbid} from '../../../rules/refusal';
-import {actsAs, FIELD_STAFF} from '../../../rules/roles';
-import {db, updateRecord} from '../../../services/database';
-import {checkIn, checkOut, markDone, undoCheckIn, visitsUnderWay} from '../../../services/visits/record/checkIn';
+import {db} from '../../../services/database';
+import {backToPlanned} from '../../../services/visits/agenda/scheduling';
+import {checkIn, checkOut, markDone, visitsUnderWay} from '../../../services/visits/record/checkIn';
 import type {KeptReport} from '../../../services/visits/record/keptReportTable';
 import type {Recorder} from '../../../services/visits/record/recorder';
 import {isVisitor, makeReport} from '../../../services/visits/record/reports';
@@ -21,6 +24,7 @@ import {fileOf, type VisitFile} from '../../../services/visits/record/visitFile'
 import {readFile} from '../../../services/files';
 import {draftOrderForVisit} from '../../../services/insights/followUp';
 import {AssignSheet, WhenLeftSheet} from './sheets';
+import {useAdviceCheck} from './useAdviceCheck';
 import {useWhereabouts} from './useWhereabouts';
 import {removeWithUndo} from '../../../components/overlays/removeWithUndo';
 
@@ -35,16 +39,25 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     const {actor, isDemo} = useSession();
     const {go, back, setParams} = useNavigator();
     const [askWhereabouts, whereaboutsSheet] = useWhereabouts(file.property);
+    const checkAdvice = useAdviceCheck(id);
+    const [linkAction, actionSheet] = useActionLink(Visit, visit);
     const [runLong, progress] = useLongWork();
     const [sheet, setSheet] = useState<'whenLeft' | 'assign' | 'cancel' | null>(null);
     const [isCorrecting, setCorrecting] = useState(false);
 
     const isHers = visit.agentId === actor.userId;
-    const isSupervisor = actsAs(actor.role, ['supervisor']);
-    const mayPlan = actsAs(actor.role, FIELD_STAFF) && status === 'planned';
-    const mayRecord = isHers || isSupervisor;
-    const today = dateAt(Date.now(), visit.zone);
-    const settle = () => (isDemo ? undefined : recorder.settle());
+    const isRecorder = mayRecord(actor, visit);
+    const mayBecome = (next: Visit['status']) => mayStep(Visit, actor.role, status, next);
+    const mayPlan = mayBecome('cancelled');
+    const isEditable = isHers && status !== 'cancelled' && (status !== 'done' || isCorrecting);
+    const canAdvise = isEditable && !visit.signature;
+
+    async function settle() {
+        if (!isDemo) {
+            await recorder.settle();
+            await (canAdvise && checkAdvice());
+        }
+    }
 
     async function mayStart(): Promise<boolean> {
         const [underWay] = await visitsUnderWay();
@@ -62,7 +75,8 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             return false;
         }
         const doubts = [
-            visit.date !== today && t('visits.record.confirm.otherDay', {date: formatDate(visit.date)}),
+            visit.date !== dateAt(Date.now(), visit.zone) &&
+                t('visits.record.confirm.otherDay', {date: formatDate(visit.date)}),
             !isHers && t('visits.record.confirm.takeOver', {agent: file.agent.name}),
         ].filter(Boolean);
         return (
@@ -141,20 +155,20 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         go('Orders/Detail', {id: (await draftOrderForVisit(id)).id});
     }
 
-    const maySell = actsAs(actor.role, FIELD_STAFF) && !isVisitor(file);
+    const maySell = mayWrite(SalesOrder, actor.role) && !isVisitor(file);
     const isCall = visit.kind === 'call';
-    const mayFinish = mayRecord && status === 'planned' && visit.date <= today;
+    const mayFinish = isRecorder && status === 'planned' && !isAhead(visit, Date.now());
     const report = {label: t('visits.record.shareReport'), icon: 'share-variant-outline', onPress: shareReport};
     const stopCorrecting = async () => {
         await settle();
         setCorrecting(false);
     };
     const main: Actions = [
-        mayRecord &&
-            status === 'planned' &&
+        isRecorder &&
+            mayBecome('in_progress') &&
             !isCall && {label: t('visits.record.checkIn'), icon: 'map-marker-check-outline', onPress: arrive},
         mayFinish && isCall && {label: t('visits.record.markDone'), icon: 'check', onPress: finishWithoutCheckIn},
-        mayRecord &&
+        isRecorder &&
             status === 'in_progress' && {label: t('visits.record.checkOut'), icon: 'flag-checkered', onPress: leave},
         isCorrecting && {label: t('common.done'), icon: 'check', onPress: stopCorrecting},
         status === 'done' && report,
@@ -172,10 +186,10 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             icon: 'calendar-edit-outline',
             onPress: () => go('Visits/Form', {id}),
         },
-        mayRecord &&
+        isRecorder &&
             status === 'cancelled' && {
                 label: t('visits.record.restore'),
-                onPress: () => updateRecord(Visit, id, {status: 'planned'}),
+                onPress: () => backToPlanned(id),
             },
     ];
     const menu: Actions = [
@@ -190,25 +204,27 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             onPress: () => go('Orders/Form', {customerId: customer.id, actionId: visit.actionId ?? undefined}),
         },
         maySell &&
-            visit.recommendations.length > 0 && {
+            visit.recommendations.length + visit.sprays.length > 0 && {
                 label: t('opportunities.orderAdvice'),
                 icon: 'cart-arrow-down',
                 onPress: orderAdvice,
             },
+        hasTakenPlace(visit) && linkAction,
+        canAdvise && {label: t('sprays.add'), icon: 'spray', onPress: () => go('Scouting/Spray', {visitId: id})},
         status === 'in_progress' && report,
         mayFinish &&
             !isCall && {label: t('visits.record.enterLate'), icon: 'clock-edit-outline', onPress: finishWithoutCheckIn},
-        isSupervisor &&
-            status === 'planned' && {
+        mayAssign(actor) &&
+            mayPlan && {
                 label: t('team.assign'),
                 icon: 'account-switch-outline',
                 onPress: () => setSheet('assign'),
             },
-        mayRecord &&
+        isRecorder &&
             status === 'in_progress' && {
                 label: t('visits.record.undoCheckIn'),
                 icon: 'undo',
-                onPress: () => undoCheckIn(id),
+                onPress: () => backToPlanned(id),
             },
         mayPlan && {
             label: t('visits.record.cancelVisit'),
@@ -216,21 +232,29 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             destructive: true,
             onPress: () => setSheet('cancel'),
         },
-        mayRecord &&
+        isRecorder &&
             status === 'done' &&
-            !visit.checkIn && {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
+            !Visit.frozen?.(visit).includes('deleted') && {
+                label: t('common.delete'),
+                icon: 'delete-outline',
+                destructive: true,
+                onPress: remove,
+            },
     ];
     const onClose = () => setSheet(null);
 
     return {
         main: givenActions(main),
         menu,
-        isEditable: isHers && status !== 'cancelled' && (status !== 'done' || isCorrecting),
-        askWhenLeft: mayRecord ? askWhenLeft : null,
+        isEditable,
+        canAdvise,
+        settle,
+        askWhenLeft: isRecorder ? askWhenLeft : null,
         overlay: (
             <>
                 {whereaboutsSheet}
                 {progress}
+                {actionSheet}
                 {sheet === 'whenLeft' && <WhenLeftSheet file={file} onClose={onClose} />}
                 {sheet === 'assign' && <AssignSheet file={file} onClose={onClose} />}
                 {sheet === 'cancel' && <CancelVisitSheet visit={visit} onClose={onClose} />}

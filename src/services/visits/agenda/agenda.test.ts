@@ -106,7 +106,7 @@ describe('scheduling', () => {
         const undo = await moveDay(agentId, FRIDAY, '2027-01-11');
         expect(orderOf((await loadDay(agentId, '2027-01-11')).plan)).toEqual([b.id, a.id]);
         await updateRecord(Visit, b.id, {purpose: 'Agreed for Monday'});
-        const uncancel = await cancelVisit(a.id, 'Flood');
+        const {undo: uncancel} = await cancelVisit(a.id, 'Flood');
         await expect(undo()).rejects.toThrow('undo.changed');
         expect((await loadDay(agentId, FRIDAY)).visits).toHaveLength(1);
         await uncancel();

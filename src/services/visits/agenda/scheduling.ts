@@ -1,14 +1,15 @@
 import type {DraftOf} from '../../../entities/core/entity';
 import {parseFields} from '../../../entities/core/parse';
+import {Customer} from '../../../entities/Customer';
 import {DayRoute, dayRouteId} from '../../../entities/DayRoute';
-import {Visit} from '../../../entities/Visit';
+import {timesInUse, Visit} from '../../../entities/Visit';
 import {addDays, type CalendarDate, dateAt, daysBetween} from '../../../rules/dates';
-import {derivedId} from '../../../lib/ids';
 import {refuse} from '../../../rules/refusal';
 import type {DayOrder} from '../../../rules/visits/dayPlan';
-import {type Repeat, repeatDates} from '../../../rules/visits/repeats';
-import {deviceZone} from '../../session/clock';
-import {sql, type Transaction, write, type Undo, writeWithUndo} from '../../database';
+import type {Repeat} from '../../../rules/visits/repeats';
+import {deviceZone, today} from '../../session/clock';
+import {db, type Reader, sql, type Transaction, type Undo, undoable, write, writeWithUndo} from '../../database';
+import {addSeries, laterInSeries} from './series';
 
 export type VisitDraft = Omit<DraftOf<typeof Visit>, 'zone'>;
 /** How much of a series a change applies to. */
@@ -34,27 +35,49 @@ export function saveDayOrder(agentId: string, date: CalendarDate, order: DayOrde
     return write(transaction => transaction.save(DayRoute, routeDraft(agentId, date, order)));
 }
 
-/** Every device gives the same series the same ids, so planning it twice still makes one visit per date. */
-async function addSeries(transaction: Transaction, visit: Omit<Visit, 'id'>, repeat: Repeat): Promise<Visit[]> {
-    const {customerId, propertyId, agentId, kind, startMinute} = visit;
-    const parts = [customerId, propertyId, agentId, kind, startMinute, repeat.rhythm, repeat.weekday];
-    const seriesId = derivedId('series', ...parts.map(String));
-    const kept = await transaction.find(
+/** Times typed under one kind of timing and then hidden by another must not be refused. */
+const parseVisit = (draft: Partial<Visit>) => parseFields(Visit, {...draft, ...timesInUse(draft as Visit)}) as Visit;
+
+const LATE_ENTRY_DAYS = 14;
+
+/** The missed visit that a late entry is the record of: the agent's to that farm on the nearest day. */
+export async function missedVisitFor(
+    {customerId, propertyId, agentId, date}: Pick<Visit, 'customerId' | 'propertyId' | 'agentId' | 'date'>,
+    reader: Reader = db,
+): Promise<Visit | null> {
+    const daysApart = sql`abs(julianday(date) - julianday(${date}))`;
+    const [missed = null] = await reader.find(
         Visit,
-        sql`customerId = ${customerId} AND seriesId = ${seriesId} AND status != 'cancelled'`,
+        sql`customerId = ${customerId} AND status = 'planned' AND +agentId = ${agentId} AND kind != 'call'
+            AND coalesce(propertyId = ${propertyId}, 1) AND (date < ${today()} OR date = ${date})
+            AND ${daysApart} <= ${LATE_ENTRY_DAYS} ORDER BY ${daysApart} LIMIT 1`,
     );
-    const dates = repeatDates(visit.date, repeat).filter(date => !kept.some(other => other.seriesDate === date));
-    if (dates.length === 0) {
-        refuse('visits.planning.errors.seriesExists', 'rhythm');
+    return missed;
+}
+
+async function enterLate(transaction: Transaction, visit: Visit): Promise<Visit> {
+    const missed = await missedVisitFor(visit, transaction);
+    if (!missed) {
+        return transaction.save(Visit, visit);
     }
-    const drafts = dates.map(date => ({...visit, id: derivedId(seriesId, date), date, seriesId, seriesDate: date}));
-    return transaction.saveMany(Visit, drafts);
+    return transaction.update(Visit, missed.id, {
+        status: 'done',
+        date: visit.date,
+        durationMin: visit.durationMin,
+        propertyId: visit.propertyId ?? missed.propertyId,
+        actionId: visit.actionId ?? missed.actionId,
+        purpose: visit.purpose || missed.purpose,
+        notes: [missed.notes, visit.notes].filter(Boolean).join('\n'),
+    });
 }
 
 /** Adds a visit, or a whole series, in the device's time zone. */
 export function addVisit(draft: VisitDraft, repeat?: Repeat | null): Promise<Visit[]> {
     return write(async transaction => {
-        const visit = parseFields(Visit, {...draft, zone: deviceZone()}) as Visit;
+        const visit = parseVisit({...draft, zone: deviceZone()} as Partial<Visit>);
+        if (visit.lateEntry) {
+            return [await enterLate(transaction, visit)];
+        }
         if (visit.status === 'planned') {
             assertNotPast(visit.date, transaction.now);
         }
@@ -68,9 +91,7 @@ async function plannedFrom(transaction: Transaction, id: string, reach: Reach): 
     if (visit.status !== 'planned') {
         refuse('visits.planning.errors.notPlanned');
     }
-    const later = sql`customerId = ${visit.customerId} AND seriesId = ${visit.seriesId}
-        AND seriesDate > ${visit.seriesDate} AND status = 'planned'`;
-    return [visit, ...(reach === 'later' ? await transaction.find(Visit, later) : [])];
+    return [visit, ...(reach === 'later' ? await laterInSeries(id, transaction) : [])];
 }
 
 /** Later visits of a series take only the fields that changed, and move by as many days as this one. */
@@ -78,7 +99,7 @@ export function changeVisit(id: string, changes: VisitChanges, reach: Reach = 'o
     return writeWithUndo(async transaction => {
         const visits = await plannedFrom(transaction, id, reach);
         const [first] = visits;
-        const wanted = parseFields(Visit, {...first, ...changes});
+        const wanted = parseVisit({...first, ...changes});
         const daysMoved = daysBetween(first.date, wanted.date);
         if (daysMoved !== 0) {
             assertNotPast(wanted.date, transaction.now);
@@ -94,14 +115,41 @@ export function changeVisit(id: string, changes: VisitChanges, reach: Reach = 'o
     });
 }
 
-export function cancelVisit(id: string, cancelReason: string, reach: Reach = 'one'): Promise<Undo> {
-    return writeWithUndo(async transaction => {
-        const visits = await plannedFrom(transaction, id, reach);
-        await transaction.saveMany(
-            Visit,
-            visits.map(visit => ({...visit, status: 'cancelled' as const, cancelReason})),
-        );
+/** What `backToPlanned` needs, for a visit that is about to be checked in to or cancelled. */
+export async function plannedAsOf(reader: Reader, {customerId, agentId, date}: Visit): Promise<Visit['plannedAs']> {
+    const {ownerId} = await reader.require(Customer, customerId);
+    return {date, assigneeId: agentId === ownerId ? null : agentId};
+}
+
+/** Takes back a check-in or a cancellation. What was typed stays, and after a handover the new agent gets the visit. */
+export function backToPlanned(id: string): Promise<Visit> {
+    return write(async transaction => {
+        const {customerId, date, plannedAs} = await transaction.require(Visit, id);
+        const {ownerId} = await transaction.require(Customer, customerId);
+        return transaction.update(Visit, id, {
+            status: 'planned',
+            checkIn: null,
+            plannedAs: null,
+            date: plannedAs?.date ?? date,
+            agentId: plannedAs?.assigneeId ?? ownerId,
+        });
     });
+}
+
+export async function cancelVisit(id: string, cancelReason: string, reach: Reach = 'one') {
+    const {result, undo} = await undoable(async transaction => {
+        const cancelled: DraftOf<typeof Visit>[] = [];
+        for (const visit of await plannedFrom(transaction, id, reach)) {
+            cancelled.push({
+                ...visit,
+                status: 'cancelled',
+                cancelReason,
+                plannedAs: await plannedAsOf(transaction, visit),
+            });
+        }
+        return transaction.saveMany(Visit, cancelled);
+    });
+    return {count: result.length, undo};
 }
 
 /** Moves every visit still planned on a day to another, with its time. An empty day takes over the order too. */

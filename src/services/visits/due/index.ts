@@ -13,6 +13,7 @@ import {assertNotPast, routeDraft} from '../agenda/scheduling';
 import {deviceZone, today} from '../../session/clock';
 import {db, type Reader, type Sql, sql, type Undo, writeWithUndo} from '../../database';
 import * as sources from './sources';
+import {whoCannotWait} from './urgent';
 
 const LOOK_AHEAD_DAYS = 7;
 /** A visit planned this soon takes a customer off the list. It spans the three weeks that the planner offers. */
@@ -60,12 +61,15 @@ async function rank(agentId: string, condition: Sql, until: CalendarDate): Promi
     return ranked.sort((a, b) => b.score - a.score);
 }
 
-/** The agent's customers that are due by a day and have no visit planned soon, the most urgent first. */
+/** The agent's customers that are due by a day and have no visit planned soon enough, the most urgent first. */
 export async function listDue(agentId: string, until = addDays(today(), LOOK_AHEAD_DAYS)): Promise<DueCustomer[]> {
     const coveredUntil = [until, addDays(today(), COVERED_DAYS)].sort()[1];
     const ownOrSentTo = sql`SELECT id FROM ${Customer} WHERE ownerId = ${agentId} UNION
         SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND +date < ${today()}`;
-    const condition = sql`status != 'inactive' AND id IN (SELECT id FROM (${ownOrSentTo}) mine WHERE NOT EXISTS (
+    const customerIds = sql`(SELECT id FROM ${Customer} WHERE ownerId = ${agentId})`;
+    const urgentIds = await whoCannotWait({agentId, today: today(), until, customerIds});
+    const condition = sql`status != 'inactive' AND id IN (SELECT id FROM (${ownOrSentTo}) mine
+        WHERE id IN ${urgentIds} OR NOT EXISTS (
         SELECT 1 FROM ${Visit} v WHERE v.customerId = mine.id AND v.kind != 'call'
             AND v.status IN ('planned', 'in_progress') AND v.date BETWEEN ${today()} AND ${coveredUntil}))`;
     return (await rank(agentId, condition, until)).filter(customer => customer.reasons.length > 0);

@@ -4,3 +4,4 @@ export {dueByCadence, dueByMissedVisit, dueByTask} from './visitReasons';
 export {keyStagesDue} from '../../harvest/dueStages';
 export {dueBySignal} from '../../insights/signals';
 export {dueByInspection} from '../../projects/inspections';
+export {dueByFinding, dueByOutbreak} from '../../scouting/dueReasons';

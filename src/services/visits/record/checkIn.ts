@@ -1,11 +1,12 @@
 import type {Position} from '../../../entities/core/fields';
 import {parseFields} from '../../../entities/core/parse';
 import {Customer} from '../../../entities/Customer';
-import {Visit} from '../../../entities/Visit';
+import {mayRecord, Visit} from '../../../entities/Visit';
 import {dateAt, type Instant} from '../../../rules/dates';
-import {refuse} from '../../../rules/refusal';
+import {forbid, refuse} from '../../../rules/refusal';
 import {db, type Reader, sql, write} from '../../database';
 import {currentSession} from '../../session';
+import {plannedAsOf} from '../agenda/scheduling';
 import {isVisitor, prepareKeptReport} from './reports';
 import {fileOf} from './visitFile';
 
@@ -34,21 +35,20 @@ export function checkIn(visitId: string, whereabouts: Whereabouts): Promise<Visi
         if (underWay) {
             refuse('visits.record.errors.stillCheckedIn', '', {customer: underWay.customerName});
         }
-        if (visit.status !== 'planned' || (tx.actor.role === 'agent' && visit.agentId !== tx.actor.userId)) {
-            refuse(
-                visit.status === 'planned'
-                    ? 'visits.record.errors.anotherAgentsVisit'
-                    : 'visits.record.errors.notPlanned',
-            );
+        if (visit.status !== 'planned') {
+            refuse('visits.record.errors.notPlanned');
         }
-        const date = dateAt(tx.now, visit.zone);
-        return tx.save(Visit, {...visit, status: 'in_progress', agentId: tx.actor.userId, date, checkIn: whereabouts});
+        if (!mayRecord(tx.actor, visit)) {
+            forbid('visits.record.errors.anotherAgentsVisit');
+        }
+        return tx.update(Visit, visitId, {
+            status: 'in_progress',
+            agentId: tx.actor.userId,
+            date: dateAt(tx.now, visit.zone),
+            checkIn: whereabouts,
+            plannedAs: await plannedAsOf(tx, visit),
+        });
     });
-}
-
-/** For a check-in at the wrong farm. What was typed stays. */
-export function undoCheckIn(visitId: string): Promise<Visit> {
-    return write(tx => tx.update(Visit, visitId, {status: 'planned', checkIn: null}));
 }
 
 async function finish(visitId: string, checkOutMark: Whereabouts | null): Promise<Visit> {

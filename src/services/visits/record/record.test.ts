@@ -8,11 +8,13 @@ import {offsetByKm} from '../../../rules/geo';
 import {newId} from '../../../lib/ids';
 import {db, removeRecord, saveRecord, updateRecord} from '../../database';
 import {readFile} from '../../files';
-import {checkIn, checkOut, checkOutAt, markDone, undoCheckIn} from './checkIn';
+import {bookNextVisit} from './nextVisit';
+import {backToPlanned} from '../agenda/scheduling';
+import {checkIn, checkOut, checkOutAt, markDone} from './checkIn';
 import {createRecorder} from './recorder';
 import {keptReports, makeReport} from './reports';
 import {countTasks, listTasks} from '../../tasks/tasks';
-import {bookNextVisit, cropsInTheGround, loadHistory, loadVisitFile} from './visitFile';
+import {cropsInTheGround, loadHistory, loadVisitFile} from './visitFile';
 
 let farm;
 beforeEach(async () => {
@@ -55,7 +57,7 @@ describe('checking in and out', () => {
         await checkIn(farm.visit.id, now());
         await updateRecord(Visit, farm.visit.id, {notes: 'Kept'});
         await expect(checkIn(second.id, now())).rejects.toThrow('stillCheckedIn');
-        expect(await undoCheckIn(farm.visit.id)).toMatchObject({status: 'planned', checkIn: null, notes: 'Kept'});
+        expect(await backToPlanned(farm.visit.id)).toMatchObject({status: 'planned', checkIn: null, notes: 'Kept'});
         expect((await checkIn(second.id, now())).status).toBe('in_progress');
     });
 
@@ -214,7 +216,7 @@ describe('the report', () => {
         const wanted = [
             'Test co-operative',
             'Ana Łęcka CREA-PR 12345/D',
-            'Rust ≥ 5% High 2.5 per metre',
+            'Rust ≥ 5% 2.5 per metre Severity: High',
             '0.35 L/ha 48.4 ha 16.94 L',
             'Spray this week.',
             'Next visit',
@@ -275,7 +277,8 @@ describe('a visit to a colleague’s customer', () => {
     });
 
     test('the next visit goes to the owner, and she cannot book herself in again', async () => {
-        const next = await bookNextVisit(await loadVisitFile(farm.visit.id), {date: farm.day(7), purpose: ''});
+        await bookNextVisit(await loadVisitFile(farm.visit.id), {date: farm.day(7), purpose: ''});
+        const next = (await loadVisitFile(farm.visit.id)).nextVisit;
         expect(next.agentId).toBe(farm.users.agent.id);
         const hers = {agentId: farm.users.otherAgent.id};
         await expect(farm.addVisit(hers)).rejects.toThrow('onlySupervisorAssigns');

@@ -1,3 +1,4 @@
+import type {StoredFile} from '../../../entities/core/fields';
 import {reportPhotos, type VisitFile, visitReport} from '../../../factories/visits/visitReport';
 import type {NamedBytes} from '../../../rules/files';
 import {db, sql, type Transaction} from '../../database';
@@ -11,16 +12,17 @@ const KEPT_MS = 14 * DAY_MS;
 
 /** A photo that is still on another device does not hold the report back: its frame says so. */
 export async function makeReport(file: VisitFile, onProgress?: (fraction: number) => void): Promise<NamedBytes> {
+    const {name, logo} = currentSession().organization;
+    const bytesOf = (picture: StoredFile) =>
+        readFile(picture).then(
+            ({bytes}) => bytes,
+            () => null,
+        );
     const photos: (Uint8Array | null)[] = [];
     for (const photo of reportPhotos(file)) {
-        photos.push(
-            await readFile(photo.file).then(
-                ({bytes}) => bytes,
-                () => null,
-            ),
-        );
+        photos.push(await bytesOf(photo.file));
     }
-    return makePdf(visitReport(file, currentSession().organization.name, photos), onProgress);
+    return makePdf({...visitReport(file, name, photos), logo: {bytes: logo && (await bytesOf(logo))}}, onProgress);
 }
 
 /** Whether the user reads this customer only for as long as her visit is open. */

@@ -3,29 +3,32 @@ import {Crop} from '../../../entities/Crop';
 import {Customer} from '../../../entities/Customer';
 import {Municipality} from '../../../entities/Municipality';
 import {Plot} from '../../../entities/Plot';
-import {Property} from '../../../entities/Property';
+import {Property, propertyAreaHa} from '../../../entities/Property';
 import {Task} from '../../../entities/Task';
 import {User} from '../../../entities/User';
 import {Visit} from '../../../entities/Visit';
 import type {VisitFile} from '../../../factories/visits/visitReport';
-import {refuse} from '../../../rules/refusal';
-import {deviceZone, today} from '../../session/clock';
-import {db, saveRecord, sql} from '../../database';
-import {findPlans} from '../../harvest/plans';
+import {growingOn} from '../../../rules/visits/advice';
+import {db, type Reader, sql} from '../../database';
+import {findPlans, type PlanSummary} from '../../harvest/plans';
 
 export type {VisitFile};
 
-export async function fileOf(visit: Visit): Promise<VisitFile> {
-    const {id, customerId, propertyId, date} = visit;
-    const property = await db.get(Property, propertyId);
-    const [nextVisit = null] = await db.find(
+export async function visitAfter({customerId, date}: Visit, reader: Reader = db): Promise<Visit | null> {
+    const [next = null] = await reader.find(
         Visit,
         sql`customerId = ${customerId} AND date > ${date} AND status != 'cancelled' AND kind = 'visit' ORDER BY date LIMIT 1`,
     );
+    return next;
+}
+
+export async function fileOf(visit: Visit): Promise<VisitFile> {
+    const {id, customerId, propertyId} = visit;
+    const property = await db.get(Property, propertyId);
     return {
         visit,
         property,
-        nextVisit,
+        nextVisit: await visitAfter(visit),
         customer: await db.require(Customer, customerId),
         agent: await db.require(User, visit.agentId),
         municipality: await db.get(Municipality, property?.municipalityId),
@@ -49,7 +52,10 @@ export async function loadHistory(id: string) {
     const earlier = sql`customerId = ${customerId} AND status = 'done' AND date <= ${date} AND id != ${id}`;
     const latest = sql`ORDER BY date DESC, updatedAt DESC LIMIT 1`;
     const [lastVisit = null] = await db.find(Visit, sql`${earlier} AND kind != 'call' ${latest}`);
-    const [lastAdvice = null] = await db.find(Visit, sql`${earlier} AND recommendations != '[]' ${latest}`);
+    const [lastAdvice = null] = await db.find(
+        Visit,
+        sql`${earlier} AND (recommendations != '[]' OR sprays != '[]') ${latest}`,
+    );
     return {last: lastVisit && (await fileOf(lastVisit)), lastAdvice};
 }
 
@@ -64,18 +70,17 @@ export async function cropsInTheGround(visitId: string) {
     );
 }
 
-/** The visit after this one. It goes to the customer's own agent. */
-export function bookNextVisit({visit, customer}: VisitFile, details: Pick<Visit, 'date' | 'purpose'>): Promise<Visit> {
-    if (details.date && (details.date <= visit.date || details.date < today())) {
-        refuse('visits.record.errors.nextTooSoon', 'date');
-    }
-    const {customerId, propertyId, durationMin} = visit;
-    return saveRecord(Visit, {
-        ...details,
-        customerId,
-        propertyId,
-        durationMin,
-        agentId: customer.ownerId,
-        zone: deviceZone(),
-    });
+export type GrowingOn = ReturnType<typeof growingOnFarm>;
+
+/** Tells what is planted on a plot, or on the whole property when it is null. A crop narrows it to that crop's plans. */
+export function growingOnFarm({property, plots}: VisitFile, plans: PlanSummary[]) {
+    const itsPlots = plots.filter(plot => plot.propertyId === property?.id);
+    return (plotId: string | null, cropId: string | null = null) => {
+        const landHa = plotId
+            ? plots.find(plot => plot.id === plotId)?.areaHa
+            : property && propertyAreaHa(property, itsPlots);
+        const ofCrop = plans.filter(plan => plan.cropId === (cropId ?? plan.cropId));
+        const plan = ofCrop.find(one => one.plots.some(use => use.plotId === plotId)) ?? ofCrop[0];
+        return {...growingOn(plotId, ofCrop, landHa ?? null), expectedStage: plan?.stage?.code};
+    };
 }

@@ -1,0 +1,27 @@
+import {forwardMigration} from './forward';
+
+export const Scouting1799261548600 = forwardMigration('Scouting1799261548600', [
+    `CREATE TABLE "leaflet" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "productId" text, "cropId" text, "doseUnit" text, "minDoseHa" real, "maxDoseHa" real, "preHarvestDays" integer, "reentryHours" integer, PRIMARY KEY ("id"))`,
+    `ALTER TABLE "organization" ADD COLUMN "logo" text`,
+    `CREATE TABLE "outbreak" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "targetId" text, "date" text, "lat" real, "lng" real, "agentId" text, PRIMARY KEY ("id"))`,
+    `CREATE TABLE "sprayApplication" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "customerId" text, "visitId" text, "sprayId" text, "date" text, PRIMARY KEY ("id"))`,
+    `CREATE TABLE "sprayMix" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "name" text, "cropId" text, "products" text, "waterLHa" real, PRIMARY KEY ("id"))`,
+    `CREATE TABLE "target" ("id" text, "orgId" text, "createdAt" integer, "updatedAt" integer, "updatedBy" text, "baseVersion" integer, "seal" text, "syncState" text, "deleted" integer, "name" text, "cropId" text, "kind" text, "levels" text, "source" text, "revisedOn" text, "isExample" integer, "spreadKm" real, "fromStage" text, "untilStage" text, "active" integer, PRIMARY KEY ("id"))`,
+    `ALTER TABLE "user" ADD COLUMN "team" text DEFAULT ''`,
+    `ALTER TABLE "visit" ADD COLUMN "plannedAs" text`,
+    `ALTER TABLE "visit" ADD COLUMN "sprays" text DEFAULT '[]'`,
+    `CREATE TABLE "exportedVisit" ("agentId" text, "id" text, "date" text, "sequence" integer, PRIMARY KEY ("agentId", "id"))`,
+    `CREATE TABLE "finding" ("sourceId" text, "customerId" text, "date" text, "agentId" text, "problem" text, "verdict" text, "outbreakId" text, "rowNumber" integer PRIMARY KEY)`,
+    `CREATE INDEX "leaflet_cropId" ON "leaflet" ("cropId")`,
+    `CREATE INDEX "outbreak_date" ON "outbreak" ("date")`,
+    `CREATE INDEX "sprayApplication_customerId" ON "sprayApplication" ("customerId")`,
+    `CREATE INDEX "finding_sourceId" ON "finding" ("sourceId")`,
+    `CREATE INDEX "finding_customerId_date" ON "finding" ("customerId", "date")`,
+    `CREATE INDEX "finding_date" ON "finding" ("date")`,
+    `CREATE INDEX "finding_outbreakId" ON "finding" ("outbreakId")`,
+    `CREATE INDEX "leaflet_unsent" ON "leaflet" ("syncState") WHERE syncState <> 'synced'`,
+    `CREATE INDEX "outbreak_unsent" ON "outbreak" ("syncState") WHERE syncState <> 'synced'`,
+    `CREATE INDEX "sprayApplication_unsent" ON "sprayApplication" ("syncState") WHERE syncState <> 'synced'`,
+    `CREATE INDEX "sprayMix_unsent" ON "sprayMix" ("syncState") WHERE syncState <> 'synced'`,
+    `CREATE INDEX "target_unsent" ON "target" ("syncState") WHERE syncState <> 'synced'`,
+]);

@@ -1,0 +1,6 @@
+import {ImportScreen} from '../../components/importing';
+import {leafletImporter} from '../../services/importing/leaflets';
+
+export default function LeafletImport() {
+    return <ImportScreen importer={leafletImporter} />;
+}

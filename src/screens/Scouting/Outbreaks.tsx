@@ -1,0 +1,138 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {Chart} from '../../components/charts/Chart';
+import {Legend} from '../../components/charts/Legend';
+import {SelectInput} from '../../components/form';
+import {PagedList} from '../../components/lists/PagedList';
+import {Row} from '../../components/lists/Row';
+import {MapView} from '../../components/map/MapView';
+import {useRead} from '../../hooks/useRead';
+import {t} from '../../locales';
+import {formatDate, joinDetails} from '../../locales/format';
+import {useNavigator} from '../../navigation/context';
+import type {Routes} from '../../navigation/routes';
+import {addDays, daysBetween} from '../../rules/dates';
+import {type ListedOutbreak, listOutbreaks, WEEKS_SHOWN} from '../../services/scouting/outbreaks';
+import {listTargets} from '../../services/scouting/targets';
+import {layout, useIsWide} from '../../styles/layout';
+import {useAppTheme} from '../../styles/theme';
+import {DateStepper, teamStyles, TeamScreen} from '../Team/TeamScreen';
+import {linkedDate} from '../Visits/useAgendaOwner';
+
+const AGES = [
+    {name: 'week', tone: 'bad'},
+    {name: 'fortnight', tone: 'warning'},
+    {name: 'older', tone: 'info'},
+] as const;
+
+const weeksBefore = (until: string, {date}: ListedOutbreak) => Math.max(0, Math.floor(daysBetween(date, until) / 7));
+const ageOf = (until: string, outbreak: ListedOutbreak) =>
+    AGES[Math.min(weeksBefore(until, outbreak), AGES.length - 1)];
+
+function ByWeek({until, outbreaks}: {until: string; outbreaks: ListedOutbreak[]}) {
+    const {tones} = useAppTheme();
+    const weeks = Array.from({length: WEEKS_SHOWN}, (_, at) => WEEKS_SHOWN - 1 - at);
+    const label = t('scouting.outbreaks.chart');
+    return (
+        <View style={layout.padded}>
+            <Legend
+                items={AGES.map(({name, tone}) => ({
+                    label: t(`scouting.outbreaks.ages.${name}`),
+                    color: tones[tone].ink,
+                }))}
+            />
+            <Chart
+                label={label}
+                height={130}
+                categories={weeks.map(week => formatDate(addDays(until, -7 * week), 'dayMonth'))}
+                series={[
+                    {
+                        label,
+                        values: weeks.map(week => outbreaks.filter(one => weeksBefore(until, one) === week).length),
+                    },
+                ]}
+            />
+        </View>
+    );
+}
+
+export default function Outbreaks({targetId, team, ...params}: Routes['Scouting/Outbreaks']) {
+    const {go, setParams} = useNavigator();
+    const {tones} = useAppTheme();
+    const isWide = useIsWide();
+    const until = linkedDate(params.until);
+    const reading = useRead(listOutbreaks, {until, targetId, team});
+    const outbreaks = reading.data;
+    const targets = useRead(listTargets).data?.filter(target => target.spreadKm !== null || target.id === targetId);
+    // The latest are drawn last, over the others.
+    const markers = useMemo(
+        () =>
+            (outbreaks ?? [])
+                .map(one => ({id: one.id, lat: one.lat, lng: one.lng, color: tones[ageOf(until, one).tone].ink}))
+                .reverse(),
+        [outbreaks, until, tones],
+    );
+    function open(outbreakId: string) {
+        const id = outbreaks?.find(one => one.id === outbreakId)?.visitId;
+        return id && go('Visits/Detail', {id});
+    }
+    const map = (
+        <MapView
+            label={t('scouting.outbreaks.map')}
+            markers={markers}
+            onSelect={open}
+            height={isWide ? undefined : 240}
+        />
+    );
+
+    return (
+        <TeamScreen
+            filters={
+                <>
+                    <DateStepper
+                        text={t('scouting.outbreaks.until', {date: formatDate(until, 'dayMonth')})}
+                        labels={[t('scouting.outbreaks.weekBefore'), t('scouting.outbreaks.weekAfter')]}
+                        onStep={weeks => setParams({until: addDays(until, 7 * weeks)})}
+                    />
+                    <SelectInput
+                        compact
+                        label={t('targets.edit')}
+                        noneLabel={t('common.all')}
+                        options={targets?.map(({id, name}) => ({value: id, label: name}))}
+                        value={targetId ?? null}
+                        onChange={id => setParams({targetId: id ?? undefined})}
+                    />
+                </>
+            }>
+            <View style={layout.panes}>
+                <View style={isWide ? teamStyles.list : layout.fill}>
+                    <PagedList
+                        pages={reading}
+                        header={
+                            outbreaks?.length ? (
+                                <>
+                                    {!isWide && map}
+                                    <ByWeek until={until} outbreaks={outbreaks} />
+                                </>
+                            ) : undefined
+                        }
+                        empty={{
+                            icon: 'shield-check-outline',
+                            title: t('scouting.outbreaks.empty'),
+                            message: t('scouting.outbreaks.emptyHint'),
+                        }}
+                        row={({id, date, targetName, customerName, agentName}) => (
+                            <Row
+                                date={date}
+                                title={targetName}
+                                subtitle={joinDetails(customerName, agentName)}
+                                onPress={() => open(id)}
+                            />
+                        )}
+                    />
+                </View>
+                {isWide && <View style={layout.fill}>{map}</View>}
+            </View>
+        </TeamScreen>
+    );
+}
