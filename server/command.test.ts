@@ -1,11 +1,13 @@
 import {execFile} from 'node:child_process';
 import {once} from 'node:events';
+import {existsSync, readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {text} from 'node:stream/consumers';
 import {promisify} from 'node:util';
 import {SMTPServer} from 'smtp-server';
 import {beforeAll, describe, expect, onTestFinished, test} from 'vitest';
 import {version} from '../package.json';
-import {Customer} from '../src/entities';
+import {Attachment, Customer} from '../src/entities';
 import {newId} from '../src/lib/ids';
 import {createApi} from '../src/services/sync/api';
 import {pushUnchecked} from '../testing/sync/contract';
@@ -13,6 +15,7 @@ import {addDevice, joinTeam, PASSWORD} from '../testing/sync/devices';
 import {buildCommand, startServerProcess} from '../testing/sync/serverProcess';
 import {createPostgresDatabase, POSTGRES_URL, scratchFolder} from '../testing/sync/servers';
 import {authenticate} from './accounts';
+import {openDatabase} from './database';
 
 let command;
 beforeAll(async () => {
@@ -69,11 +72,13 @@ test('a contract code and an administrator’s reset work; old tokens end; the l
     }
 });
 
-test('a code goes by e-mail to a known address only, and the replies are the same', async () => {
+test('a code goes by e-mail to a known address only, and the replies are the same, for a refused recipient too', async () => {
     const inbox = [];
     const smtp = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
+        onRcptTo: ({address}, _session, done) =>
+            done(address.startsWith('bruno') ? new Error(`No mailbox ${address}`) : undefined),
         onData: (message, {envelope}, done) =>
             text(message).then(body => done(void inbox.push({to: envelope.rcptTo[0].address, body}))),
     });
@@ -83,13 +88,50 @@ test('a code goes by e-mail to a known address only, and the replies are the sam
         SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
         MAIL_FROM: 'crm@example.com',
     });
-    const {email} = (await joinTeam(server)).users.ana;
+    const {users} = await joinTeam(server);
+    const {email} = users.ana;
     const api = createApi(server);
+
+    expect(await api.mailCode({email: users.bruno.email})).toEqual({sendsEmail: true});
+    await expect.poll(() => server.logs.join(''), {timeout: 20_000}).toContain('"responseCode":550');
+    expect(server.logs.join('')).not.toContain(users.bruno.email);
 
     expect(await api.mailCode({email: 'nobody@example.com'})).toEqual(await api.mailCode({email}));
     await expect.poll(() => inbox, {timeout: 20_000}).toMatchObject([{to: email}]);
     const [code] = /^\w{4}-\w{4}-\w{4}/m.exec(inbox[0].body);
     expect(await api.resetPassword({email, code, password: PASSWORD})).toMatchObject({role: 'agent'});
+});
+
+test('nothing is neither backed up nor restored, and a restore repairs files and can be undone', async () => {
+    const empty = scratchFolder();
+    await expect(run({DATA_DIR: scratchFolder()}, 'backup', join(empty, 'new'))).rejects.toThrow('no organisation');
+    expect(existsSync(join(empty, 'new'))).toBe(false);
+    const {env, ...server} = await start();
+    await (await openDatabase(join(empty, 'backup.sqlite'))).destroy();
+    await expect(run(env, 'restore', empty, '--yes')).rejects.toThrow('Nothing was changed');
+
+    const {ana} = await joinTeam(server);
+    const {id, orgId} = await ana.save(Customer, {name: 'Odete', ownerId: ana.id});
+    const {file} = await ana.save(Attachment, {customerId: id, recordId: id, file: await ana.addFile('a photo')});
+    await ana.sync();
+    const folder = scratchFolder();
+    expect(await run(env, 'backup', folder)).toContain('organisations: 1, users: 5, records: 9, files: 1');
+    await joinTeam(server);
+    const photo = join(server.filesFolder, orgId, file.hash);
+    writeFileSync(photo, 'a ph');
+    await expect(run(env, 'backup', scratchFolder())).rejects.toThrow(`${photo} is damaged`);
+
+    const [, keptIn] = /Replaced organisations: 2, users: 10.* restore (.*)/.exec(
+        await run(env, 'restore', folder, '--yes'),
+    );
+    expect(readFileSync(photo, 'utf8')).toBe('a photo');
+    expect(await run(env, 'restore', keptIn, '--yes')).toContain('It holds organisations: 2, users: 10');
+});
+
+test.skipIf(!POSTGRES_URL)('a command that forgets DATABASE_URL says so', async () => {
+    const {DATA_DIR} = (await start(await onPostgres())).env;
+    await expect(run({DATA_DIR}, 'backup', scratchFolder())).rejects.toThrow('runs on PostgreSQL');
+    expect(existsSync(join(DATA_DIR, 'field-crm.sqlite'))).toBe(false);
 });
 
 for (const [name, variables, isSkipped] of [

@@ -5,9 +5,12 @@ import {buildSample, storeSample} from '../../src/sample';
 import {openStore} from '../../src/services/database/store';
 import {createApi} from '../../src/services/sync/api';
 import {newId} from '../../src/lib/ids';
-import {describeContract} from '../../testing/sync/contract';
-import {actorOf, addDevice, localOrganization, PASSWORD, registerStore} from '../../testing/sync/devices';
+import {describeContract, pushUnchecked} from '../../testing/sync/contract';
+import {actorOf, addDevice, localOrganization, PASSWORD, registerStore, syncInTurn} from '../../testing/sync/devices';
+import {scratchFolder} from '../../testing/sync/servers';
 import {issueContractCode, issueResetCode} from '../accounts/codes';
+import {signedTokens} from '../accounts/tokens';
+import {backUp, restore} from '../backup';
 
 describeContract('accounts', scene => {
     test('a contract code registers one organisation, once, and a lost reply can be repeated', async () => {
@@ -47,6 +50,42 @@ describeContract('accounts', scene => {
                 status: 401,
                 problems: [{path: 'password', key: 'accounts.wrongCredentials'}],
             });
+        }
+    });
+
+    test('an agent is given no e-mail but her own', async () => {
+        const {ana, supervisor, users} = scene;
+        const emails = async device =>
+            (await device.all(User)).map(({email}) => email).filter(email => /example/.test(email));
+        expect(await emails(ana)).toEqual([users.ana.email]);
+        expect(await emails(supervisor)).toHaveLength(5);
+        const refusal = await pushUnchecked(ana, User, {...(await ana.get(User, supervisor.id)), name: 'Taken'});
+        expect(JSON.stringify(refusal)).not.toContain(users.supervisor.email);
+    });
+
+    test('neither a restore nor a reactivation revives a token or a password', async () => {
+        const {server, admin, ana, bruno, users} = scene;
+        const folder = scratchFolder();
+        await backUp(server.db, server.filesFolder, folder);
+        await admin.update(User, ana.id, {active: false});
+        await syncInTurn(admin, bruno);
+        await admin.api.changePassword({password: PASSWORD, newPassword: 'a newer secret'});
+        await restore(server.db, server.filesFolder, folder);
+        await expect(ana.sync()).rejects.toThrow('deactivated');
+        await expect(createApi(server).signIn({email: users.admin.email, password: PASSWORD})).rejects.toThrow(
+            'wrongCredentials',
+        );
+        await bruno.sync();
+        expect([(await bruno.get(User, ana.id)).active, await bruno.unsynced()]).toEqual([false, 0]);
+
+        const notebook = await addDevice(server, admin.actor);
+        await notebook.sync();
+        await notebook.update(User, ana.id, {active: true});
+        await notebook.sync();
+        await (await addDevice(server, ana.actor)).sync();
+        // The stand-in's token is fixed.
+        if (server.tokens === signedTokens) {
+            await expect(ana.sync()).rejects.toThrow('signInAgain');
         }
     });
 

@@ -24,7 +24,7 @@ export function addHealthRoute(app: FastifyInstance, {db, files, now}: Context):
         security: OPEN,
         response: {200: healthy, 503: failing},
     };
-    app.get('/health', {logLevel: 'warn', schema}, async ({log}, reply) => {
+    app.get('/health', {logLevel: 'warn', schema}, async (_request, reply) => {
         const parts = now() - writeFailedAt < REMEMBER_FAILURE_MS ? ['writes'] : [];
         const trials = {
             database: upsert(db, 'attempts', [{key: 'health', count: 0, expiresAt: now()}]),
@@ -33,7 +33,7 @@ export function addHealthRoute(app: FastifyInstance, {db, files, now}: Context):
         await Promise.all(
             Object.entries(trials).map(([part, trial]) =>
                 trial.catch(error => {
-                    log.error({error: error.stack}, `cannot write to the ${part}`);
+                    app.log.error({error: error.stack}, `cannot write to the ${part}`);
                     parts.push(part);
                 }),
             ),
