@@ -25,10 +25,8 @@ function replyOf(cursor: Cursor, more: boolean, customerIds: string[] | null, ro
     const byType: Record<string, string[]> = {};
     rows.forEach(({type, body}) => (byType[type] ??= []).push(body));
     const records = Object.entries(byType).map(([type, bodies]) => `"${type}":[${bodies}]`);
-    return `${JSON.stringify({cursor, more, customerIds, shape: shapeOf(ENTITIES)}).slice(
-        0,
-        -1,
-    )},"records":{${records}}}`;
+    const head = JSON.stringify({cursor, more, customerIds, shape: shapeOf(ENTITIES)}).slice(0, -1);
+    return `${head},"records":{${records}}}`;
 }
 
 async function readPage(db: Database, caller: Caller, request: PullRequest, {part, after, upTo}: Cursor) {
@@ -67,12 +65,12 @@ function nextPart(cursor: Cursor): Cursor {
 }
 
 /** The next page of what the caller may read, as JSON. A device whose user's role has changed starts over. */
-export async function pull({db, files}: Context, caller: Caller, request: PullRequest): Promise<string> {
+async function nextPage({db, files}: Context, caller: Caller, request: PullRequest) {
     const {role, orgId} = caller;
     const given = request.cursor?.role === role ? request.cursor : null;
     await assertEpoch(db, files, caller, caller, request.epoch);
     if (given?.part === 'changes' && given.after === caller.counter) {
-        return replyOf(given, false, null, []);
+        return {json: replyOf(given, false, null, []), cursor: given, isFull: false};
     }
 
     return inSnapshot(db, async snapshot => {
@@ -91,6 +89,19 @@ export async function pull({db, files}: Context, caller: Caller, request: PullRe
             (!given || (from.part === 'changes' && (await hasLostACustomer(snapshot, caller, from.after))));
         const granted = needsNotice ? await grantedCustomers(snapshot, caller).execute() : null;
         const more = cursor.part !== 'changes' || cursor.after < history.counter;
-        return replyOf(cursor, more, granted && granted.map(grant => grant.customerId), rows);
+        return {json: replyOf(cursor, more, granted && granted.map(grant => grant.customerId), rows), cursor, isFull};
     });
+}
+
+/** The next pages, a line each. */
+export async function pull(context: Context, caller: Caller, request: PullRequest): Promise<string> {
+    const {pages = 1, characters = MAX_PAGE_CHARACTERS} = request;
+    const share = {...request, characters: characters / pages};
+    let page = await nextPage(context, caller, share);
+    const lines = [page.json];
+    while (page.isFull && lines.length < pages) {
+        page = await nextPage(context, caller, {...share, cursor: page.cursor});
+        lines.push(page.json);
+    }
+    return lines.join('\n');
 }

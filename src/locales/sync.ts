@@ -62,8 +62,8 @@ export const sync = {
         'Sua sessão no servidor terminou. Nada deste aparelho se perde. Se esqueceu a senha, saia e use um código de uso único.',
     ],
     resetHint: [
-        'Ask your administrator for a one-time code, or have one sent by e-mail.',
-        'Peça um código de uso único ao administrador ou receba um por e-mail.',
+        'Ask your administrator for a one-time code, or have one sent by e-mail. An administrator can also use their recovery code.',
+        'Peça um código de uso único ao administrador ou receba um por e-mail. O administrador também pode usar seu código de recuperação.',
     ],
     mailCode: ['E-mail me a code', 'Receber um código por e-mail'],
     mailed: [

@@ -13,11 +13,20 @@ export interface Conditions {
     cutEveryBytes: number;
     /** Keeps connections open and lets nothing through. */
     isStalled: boolean;
+    /** How much faster than real time `performance.now` has been made to run. */
+    speed: number;
 }
 
 /** A TCP proxy on loopback, in front of a port on loopback, that behaves like a rural link. */
 export async function startWeakLink(port: number | string, given: Partial<Conditions> = {}) {
-    const conditions = {bytesPerSecond: Infinity, roundTripMs: 0, cutEveryBytes: Infinity, isStalled: false, ...given};
+    const conditions = {
+        bytesPerSecond: Infinity,
+        roundTripMs: 0,
+        cutEveryBytes: Infinity,
+        isStalled: false,
+        speed: 1,
+        ...given,
+    };
     const sockets = new Set<Socket>();
     const carried = {up: 0, down: 0, cuts: 0};
     const freeAt = {up: 0, down: 0};
@@ -34,7 +43,7 @@ export async function startWeakLink(port: number | string, given: Partial<Condit
             const packet = chunk.subarray(at, at + PACKET_BYTES);
             freeAt[way] = Math.max(freeAt[way], notBefore) + (packet.length * 1000) / conditions.bytesPerSecond;
             const wait = freeAt[way] - performance.now();
-            await (wait > 0 && sleep(wait));
+            await (wait > 0 && sleep(wait / conditions.speed));
             await new Promise(sent => to.write(packet, sent));
             carried[way] += packet.length;
             if ((sinceCut += packet.length) >= conditions.cutEveryBytes) {

@@ -9,6 +9,8 @@ const fileCollector = memoize(({schema}: Entity) =>
     collectorOf(schema, bare => isFile(bare) && (file => file as StoredFile)),
 );
 
+export const hasFileFields = (entity: Entity) => !!fileCollector(entity);
+
 /** Every photo and document that a record refers to, however deep in its fields. */
 export function storedFilesOf(entity: Entity, record: object): StoredFile[] {
     return fileCollector(entity)?.(record) ?? [];

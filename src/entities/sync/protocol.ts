@@ -12,6 +12,7 @@ export const PROTOCOL_HEADER = 'x-protocol';
 export const MAX_PUSH_CHANGES = 1000;
 export const MAX_PUSH_BYTES = 16 * 1024 * 1024;
 export const MAX_PAGE_CHARACTERS = 2_000_000;
+export const MAX_PAGES = 10;
 
 const version = z.int().min(0);
 const record = z.unknown().meta({description: 'A record: its own fields and its stamp'}) as z.ZodType<AnyRecord>;
@@ -50,8 +51,10 @@ export const pullRequest = z.object({
     /** Leaves out what this device pushed after that point, since it has it already. */
     pushedAfter: version.optional(),
     limit: z.int().min(1).max(5000).optional(),
-    /** Ends the page at about this much JSON, for a slow link. */
+    /** Ends the reply at about this much JSON, for a slow link. */
     characters: z.int().min(1).max(MAX_PAGE_CHARACTERS).optional(),
+    /** Splits it into as many pages, a line each, so that those which arrive before a cut can be used. */
+    pages: z.int().min(1).max(MAX_PAGES).optional(),
 });
 export type PullRequest = z.output<typeof pullRequest>;
 

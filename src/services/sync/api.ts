@@ -2,33 +2,35 @@ import type {z} from 'zod';
 import * as access from '../../entities/sync/access';
 import {BYTES, pieceReply} from '../../entities/sync/files';
 import * as protocol from '../../entities/sync/protocol';
-import {type ApiOptions, callerOf, failedWith, readAs} from './calls';
+import {type ApiOptions, callerOf, callFailure, failedWith, readAs} from './calls';
 import {createPace} from './pace';
 
 export {type ApiOptions, CallFailure, callFailure, failedWith, hasStatus} from './calls';
 
+// A cut loses a whole download or push, so those are short. It loses little of an upload or a pull.
 /** Under the 1 MB that nginx lets through by default. */
-const PIECE_BYTES = {least: 8000, first: 32_000, most: 1_000_000};
+const UPLOAD_BYTES = {least: 8000, first: 32_000, most: 1_000_000, seconds: 10};
+const DOWNLOAD_BYTES = {...UPLOAD_BYTES, seconds: 5};
 /** Records shrink about tenfold on the link. */
-const PUSH_CHARACTERS = {least: 40_000, first: 200_000, most: 1_000_000};
-const PAGE_CHARACTERS = {least: 60_000, first: 250_000, most: protocol.MAX_PAGE_CHARACTERS};
+const PUSH_CHARACTERS = {least: 40_000, first: 200_000, most: 1_000_000, seconds: 5};
+const PULL_CHARACTERS = {least: 60_000, first: 400_000, most: protocol.MAX_PAGE_CHARACTERS, seconds: 10};
 const WAITS_AFTER_A_CUT_MS = [0, 500, 1000, 2000];
 
 export type Api = ReturnType<typeof createApi>;
 
 export function createApi(options: ApiOptions) {
     const call = callerOf(options);
-    const paces = [PAGE_CHARACTERS, PUSH_CHARACTERS, PIECE_BYTES, PIECE_BYTES].map(createPace);
+    const paces = [PULL_CHARACTERS, PUSH_CHARACTERS, UPLOAD_BYTES, DOWNLOAD_BYTES].map(createPace);
     const [pulls, pushes, uploads, downloads] = paces;
     const headway = () => paces.reduce((sum, pace) => sum + pace.successes(), 0);
 
-    const postText = <Reply>(path: string, body: string, reply: z.ZodType<Reply>) =>
-        call(path, {method: 'POST', headers: {'content-type': 'application/json'}, body}, response =>
-            readAs(reply, response),
+    const postText = <Reply>(path: string, body: string, read: (text: string) => Reply | undefined) =>
+        call(path, {method: 'POST', headers: {'content-type': 'application/json'}, body}, async response =>
+            read(await response.text()),
         );
 
     function post<Request extends z.ZodType, Reply>(path: string, _request: Request, reply: z.ZodType<Reply>) {
-        return (body: z.input<Request>) => postText(path, JSON.stringify(body), reply);
+        return (body: z.input<Request>) => postText(path, JSON.stringify(body), text => readAs(reply, text));
     }
 
     /** Takes long work up again as soon as the link is back, for as long as it gets somewhere between cuts. */
@@ -47,6 +49,22 @@ export function createApi(options: ApiOptions) {
         }
     }
 
+    let pagesAhead: {after: protocol.Cursor; lines: string[]} | undefined;
+
+    /** On a slow link one call brings several small pages, of which a cut loses only the last. */
+    async function pull(request: protocol.PullRequest): Promise<protocol.PullReply> {
+        const characters = pulls.size();
+        const pages = characters < PULL_CHARACTERS.most ? protocol.MAX_PAGES : 1;
+        const ask = () => postText('pull', JSON.stringify({...request, characters, pages}), text => text);
+        const [line, ...lines] =
+            pagesAhead?.after === request.cursor
+                ? pagesAhead.lines
+                : (await pulls.carry(ask, text => (text.length >= characters / pages ? text.length : 0))).split('\n');
+        const page = readAs(protocol.pullReply, line);
+        pagesAhead = page && lines.length > 0 ? {after: page.cursor, lines} : undefined;
+        return page ?? Promise.reject(callFailure('sync.errors.notOurServer'));
+    }
+
     /** Sends what the server lacks of a file, until it is whole (true) or `goOn` says to stop (false). */
     async function upload(hash: string, bytes: Uint8Array, goOn: (received: number) => boolean = () => true) {
         const size = bytes.length;
@@ -54,7 +72,7 @@ export function createApi(options: ApiOptions) {
             call(
                 `files/${hash}?offset=${offset}&size=${size}`,
                 {method: 'PUT', headers: {'content-type': BYTES}, body: bytes.slice(offset, end)},
-                async response => (await readAs(pieceReply, response))?.received,
+                async response => readAs(pieceReply, await response.text())?.received,
             );
         // The reply to one byte says how much an earlier try left there.
         let received = size > uploads.size() ? await put(0, 1) : 0;
@@ -62,7 +80,7 @@ export function createApi(options: ApiOptions) {
             const [offset, end] = [received, received + uploads.size()];
             received = await uploads.carry(
                 () => put(offset, end),
-                () => end <= size,
+                () => (end <= size ? end - offset : 0),
             );
         }
         return received >= size;
@@ -81,7 +99,7 @@ export function createApi(options: ApiOptions) {
                 const [offset, length] = [done, downloads.size()];
                 const {total, piece} = await downloads.carry(
                     () => get(`bytes=${offset}-${offset + length - 1}`),
-                    reply => reply.piece.length === length,
+                    reply => (reply.piece.length === length ? length : 0),
                 );
                 pieces.push(piece);
                 [done, size] = [done + piece.length, total];
@@ -104,16 +122,12 @@ export function createApi(options: ApiOptions) {
         changePassword: post('password', access.passwordRequest, access.accessReply),
         setRecovery: post('recovery', access.recoveryRequest, access.accessReply),
         userCode: post('user-code', access.userCodeRequest, access.userCodeReply),
-        pull: (request: protocol.PullRequest) =>
-            pulls.carry(
-                () => postText('pull', JSON.stringify({...request, characters: pulls.size()}), protocol.pullReply),
-                ({more, cursor}) => more && cursor.part === (request.cursor?.part ?? 'essentials'),
-            ),
+        pull,
         push(request: z.input<typeof protocol.pushRequest>) {
             const body = JSON.stringify(request);
             return pushes.carry(
-                () => postText('push', body, protocol.pushReply),
-                () => body.length > pushes.size() / 2,
+                () => postText('push', body, text => readAs(protocol.pushReply, text)),
+                () => (body.length > pushes.size() / 2 ? body.length : 0),
             );
         },
         /** How much JSON the next push should hold. */

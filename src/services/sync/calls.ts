@@ -29,18 +29,26 @@ export interface ApiOptions {
     fetch?: (url: string, request: RequestInit) => Promise<Response>;
 }
 
+/** A reply of several lines, such as a pull's pages, is good up to the last one that arrived whole. */
+function wholeLinesOf(error: {arrived?: string}): Response {
+    const {arrived = ''} = error;
+    if (!arrived.includes('\n')) {
+        throw error;
+    }
+    return new Response(arrived.slice(0, arrived.lastIndexOf('\n')));
+}
+
 async function sendCompressed(url: string, outgoing: Outgoing, onBytes: () => void): Promise<Response> {
     if (typeof outgoing.body !== 'string' || outgoing.body.length < WORTH_COMPRESSING) {
-        return request(url, outgoing, onBytes);
+        return request(url, outgoing, onBytes).catch(wholeLinesOf);
     }
     const {gzipSync, strToU8} = await import('fflate');
     const body = gzipSync(strToU8(outgoing.body), {level: 3}) as Uint8Array<ArrayBuffer>;
     return request(url, {...outgoing, body, headers: {...outgoing.headers, 'content-encoding': 'gzip'}}, onBytes);
 }
 
-/** Undefined for a reply of any other shape. A reply that is cut short throws. */
-export async function readAs<Reply>(schema: z.ZodType<Reply>, response: Response): Promise<Reply | undefined> {
-    const text = await response.text();
+/** Undefined for a reply of any other shape. */
+export function readAs<Reply>(schema: z.ZodType<Reply>, text: string): Reply | undefined {
     try {
         return schema.parse(JSON.parse(text));
     } catch {
@@ -49,7 +57,7 @@ export async function readAs<Reply>(schema: z.ZodType<Reply>, response: Response
 }
 
 async function failureOf(response: Response): Promise<CallFailure> {
-    const failure = await readAs(failureReply, response);
+    const failure = readAs(failureReply, await response.text());
     if (failure) {
         return new CallFailure(response.status, failure.problems, failure.restore);
     }

@@ -6,6 +6,7 @@ import {purgeRecords, putRecords} from '../database/put';
 import {createReader} from '../database/reader';
 import {rawSql, scopeCondition, type Sql, sql} from '../database/sql';
 import type {Connection} from '../database/store';
+import {filesInUse, noteLeaving} from './leftFiles';
 import {readPosition, savePosition} from './link';
 import type {Run} from './run';
 import {inState, markConflicts, tableOf, wakeChanges} from './unsent';
@@ -81,6 +82,9 @@ export async function pullChanges(run: Run, {pushedAfter, essentialsOnly}: PullO
         const isEnough = !page.more || (essentialsOnly && page.cursor.part !== 'essentials');
         next = isEnough ? null : ask(page.cursor);
         const count = Object.values(page.records).reduce((sum, records) => sum + records.length, 0);
+        if (page.customerIds) {
+            await noteLeaving(store, await filesInUse(store));
+        }
         if (count > 0 || page.customerIds) {
             await store.transact(connection => applyPage(connection, link.userId, page));
             run.onProgress?.({step: 'receiving', done: (done += count), total: null});

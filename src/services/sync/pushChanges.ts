@@ -1,9 +1,11 @@
 import type {AnyRecord} from '../../entities/core/entity';
 import {ENTITIES} from '../../entities/registry';
-import {MAX_PUSH_CHANGES, type PushReply, seenBy} from '../../entities/sync/protocol';
+import {MAX_PUSH_CHANGES, type PushReply, type PushResult, seenBy} from '../../entities/sync/protocol';
+import {filesNamedBy} from '../../entities/sync/records';
 import {shapeOf} from '../../entities/sync/versions';
 import {newId} from '../../lib/ids';
 import {type CallFailure, hasStatus} from './api';
+import {noteLeaving} from './leftFiles';
 import {readPosition} from './link';
 import {nextBatch, type Outgoing, queueStrays} from './outgoing';
 import {applyReply} from './replies';
@@ -23,6 +25,9 @@ export async function send({api, link, now}: Run, batch: Outgoing[], completesUp
     });
 }
 
+const leavesDevice = (result?: PushResult) =>
+    (result?.status === 'settled' || (result?.status === 'refused' && result.handedOn)) && !result.current;
+
 /** Sends every unsent change, in order. Returns the server's counter before the first of them, if there was one. */
 export async function pushChanges(run: Run): Promise<number | undefined> {
     const {store} = run;
@@ -39,6 +44,11 @@ export async function pushChanges(run: Run): Promise<number | undefined> {
         run.onProgress?.({step: 'sending', done, total: done + left});
         try {
             const reply = await send(run, batch);
+            const leaving = batch.filter((_, index) => leavesDevice(reply.results[index]));
+            await noteLeaving(
+                store,
+                leaving.flatMap(({entity, change}) => filesNamedBy(entity, change.record)),
+            );
             await store.transact(connection => applyReply(connection, batch, reply));
             startedAt ??= reply.startedAt;
             done += batch.length;

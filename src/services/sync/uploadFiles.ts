@@ -3,6 +3,7 @@ import {createReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Store} from '../database/store';
 import {hasStatus} from './api';
+import {removeLeftFiles} from './leftFiles';
 import type {Run} from './run';
 import {SyncUpload} from './tables';
 import {execute} from './unsent';
@@ -50,6 +51,7 @@ export async function uploadFiles({store, api, onProgress, isAnotherDue}: Run): 
             connection.touch(SyncUpload);
         });
     }
+    await removeLeftFiles(store);
     if (refused) {
         throw refused;
     }

@@ -1,9 +1,10 @@
 import {randomBytes} from 'node:crypto';
 import {afterAll, beforeAll, beforeEach, expect, onTestFinished, test} from 'vitest';
 import {filesIn} from '../../../server/files';
-import {addDevice, joinTeam, localOrganization, registerStore} from '../../../testing/sync/devices';
+import {addDevice, joinTeam, localOrganization, registerStore, syncInTurn} from '../../../testing/sync/devices';
 import {startServer} from '../../../testing/sync/servers';
 import {startWeakLink} from '../../../testing/sync/weakLink';
+import {fileStore} from '../../device/files/fileStore';
 import {Attachment, Customer} from '../../entities';
 import {createApi} from './api';
 import {fileFetcherOf} from './downloadFiles';
@@ -101,8 +102,22 @@ test('a call ends on silence, and not for being slow', async () => {
     await addGrowers(ana, 200);
     await ana.sync();
     const {api, conditions} = await over(ana, {bytesPerSecond: 6000}, {silenceMs: 2000});
-    const pull = () => api.pull({...ana.run.link, cursor: null});
-    expect((await pull()).records.customer).toHaveLength(201);
+    const pull = (cursor = null) => api.pull({...ana.run.link, cursor});
+    let page = await pull();
+    // The later pages came in the same slow call.
     conditions.isStalled = true;
+    while (page.cursor.part === 'essentials') {
+        page = await pull(page.cursor);
+    }
     await expect(pull()).rejects.toThrow('unreachable');
+});
+
+test('photos leave a device with their records, unless another record names them', async () => {
+    const other = await ana.save(Customer, {name: 'Vânia', ownerId: ana.id});
+    const files = [await attach('only hers'), await attach('shared'), await attach('shared', other)];
+    await syncInTurn(ana, team.supervisor);
+    await team.supervisor.update(Customer, customer.id, {ownerId: team.bruno.id});
+    await syncInTurn(team.supervisor, ana);
+    expect(await Promise.all(files.map(({hash}) => fileStore.has(ana.store.name, hash)))).toEqual([false, true, true]);
+    expect(files.every(isOnServer)).toBe(true);
 });

@@ -1,0 +1,47 @@
+import {fileStore} from '../../device/files/fileStore';
+import type {StoredFile} from '../../entities/core/fields';
+import {hasFileFields} from '../../entities/core/storedFiles';
+import {ENTITIES} from '../../entities/registry';
+import {ReviewEntry} from '../../entities/ReviewEntry';
+import {filesNamedBy} from '../../entities/sync/records';
+import {createReader} from '../database/reader';
+import {sql} from '../database/sql';
+import type {Store} from '../database/store';
+import {preference} from '../settings/preferences';
+import {findConflicts} from './conflicts';
+import {SyncUpload} from './tables';
+import {findRows} from './unsent';
+
+/** Only these are ever removed: any other file that no record names may belong to a form's draft. */
+const leavingFrom = (store: Store) => preference<string[]>(`sync.leaving.${store.name}`);
+
+export async function filesInUse(store: Store): Promise<StoredFile[]> {
+    const reader = createReader(store.run, () => null);
+    const files = (await findConflicts(reader, sql`1`)).map(({entity, record}) => filesNamedBy(entity, record));
+    for (const entity of [...ENTITIES.filter(hasFileFields), ReviewEntry]) {
+        files.push((await findRows(reader, entity, sql`1`)).flatMap(record => filesNamedBy(entity, record)));
+    }
+    return files.flat();
+}
+
+/** Call it before records that may name these files are taken off the device. */
+export async function noteLeaving(store: Store, files: StoredFile[]): Promise<void> {
+    if (files.length > 0) {
+        const noted = (await leavingFrom(store).read()) ?? [];
+        await leavingFrom(store).write([...new Set([...noted, ...files.map(({hash}) => hash)])]);
+    }
+}
+
+/** A file follows its records off the device, unless another record names it or the server has yet to get it. */
+export async function removeLeftFiles(store: Store): Promise<void> {
+    const left = new Set(await leavingFrom(store).read());
+    if (left.size > 0) {
+        (await filesInUse(store)).forEach(({hash}) => left.delete(hash));
+        const queued = await store.run(`SELECT hash FROM "${SyncUpload.name}"`);
+        const unsent = queued.map(({hash}) => hash as string).filter(hash => left.delete(hash));
+        for (const hash of left) {
+            await fileStore.remove(store.name, hash);
+        }
+        await leavingFrom(store).write(unsent);
+    }
+}
