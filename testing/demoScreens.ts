@@ -8,6 +8,7 @@ const RECORDS = {
     Actions: entities.TacticalAction,
     Credit: entities.CreditProposal,
     Crops: entities.Crop,
+    'Crops/Cultivar': entities.Cultivar,
     'Crops/Package': entities.InputPackage,
     Customers: entities.Customer,
     Harvest: entities.HarvestPlan,
@@ -21,6 +22,8 @@ const RECORDS = {
     'Properties/Plot': entities.Plot,
     Receipts: entities.ProductionReceipt,
     'Scouting/Leaflet': entities.Leaflet,
+    Soil: entities.SoilAnalysis,
+    'Soil/Table': entities.NutrientTable,
     Trips: entities.Trip,
     Users: entities.User,
     Visits: entities.Visit,
@@ -35,6 +38,7 @@ const REFERENCES = {
     'Projects/Start': ['templateId', entities.ProjectTemplate],
     'Properties/Form': ['customerId', entities.Customer],
     'Scouting/Spray': ['visitId', entities.Visit],
+    'Soil/Doses': ['planId', entities.HarvestPlan],
     'Visits/History': ['customerId', entities.Customer],
 };
 

@@ -20,6 +20,8 @@ export type ProductCategory = (typeof PRODUCT_CATEGORIES)[number];
 export const DOSE_UNITS = ['kg', 'g', 't', 'L', 'mL', 'dose', 'unit'] as const;
 export type DoseUnit = (typeof DOSE_UNITS)[number];
 
+export const prntPct = () => z.number().min(20).max(250);
+
 export const Product = defineEntity({
     name: 'product',
     scope: 'organization',
@@ -38,7 +40,7 @@ export const Product = defineEntity({
         /** A fertiliser's N, P₂O₅ and K₂O in %, as `02-20-20`. */
         formula: text(20).refine(typed => typed === '' || formulaIn(typed) !== null, 'soil.badFormula'),
         /** A lime's neutralising power. */
-        prntPct: optional(z.number().min(20).max(250)),
+        prntPct: optional(prntPct()),
         active: flag(true),
     },
     indexes: [['sortName']],

@@ -19,3 +19,6 @@ export function countOf(part: string, text: string): number {
     }
     return count;
 }
+
+/** A copy to keep of a part of a large text, which would otherwise hold all of that text in memory. */
+export const detached = (part: string): string => JSON.parse(JSON.stringify(part));

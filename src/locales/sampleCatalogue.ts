@@ -3,6 +3,9 @@ import type {Texts} from './keys';
 export const sampleCatalogue = {
     products: {
         soySeed: ['Soybean seed VV 6410', 'Semente de soja VV 6410'],
+        earlySoySeed: ['Soybean seed VV 5917', 'Semente de soja VV 5917'],
+        midSoySeed: ['Soybean seed VV 6280', 'Semente de soja VV 6280'],
+        lateMaizeSeed: ['Maize seed VV 3155', 'Semente de milho VV 3155'],
         maizeSeed: ['Maize seed VV 3020', 'Semente de milho VV 3020'],
         wheatSeed: ['Wheat seed VV Serrano', 'Semente de trigo VV Serrano'],
         beanSeed: ['Carioca bean seed', 'Semente de feijão carioca'],
@@ -11,6 +14,7 @@ export const sampleCatalogue = {
         urea: ['Urea 46%', 'Ureia 46%'],
         potash: ['Potassium chloride', 'Cloreto de potássio'],
         lime: ['Dolomitic lime', 'Calcário dolomítico'],
+        gypsum: ['Gypsum', 'Gesso agrícola'],
         glyphosate: ['Glyphosate 480', 'Glifosato 480'],
         atrazine: ['Atrazine 500', 'Atrazina 500'],
         fungicide: ['Triazole + strobilurin fungicide', 'Fungicida triazol + estrobilurina'],
@@ -19,6 +23,7 @@ export const sampleCatalogue = {
         inoculant: ['Bradyrhizobium inoculant', 'Inoculante Bradyrhizobium'],
         oil: ['Mineral oil', 'Óleo mineral'],
     },
+    madeUp: ['Made-up example', 'Exemplo fictício'],
     packs: {
         bag: ['{{size}} kg bag', 'sc {{size}} kg'],
         can: ['{{size}} L can', 'galão {{size}} L'],

@@ -121,7 +121,10 @@ export const soil = {
         missing: ['No analysis', 'Sem análise'],
         old: ['Too old', 'Vencida'],
         none: ['This land has no topsoil analysis.', 'Esta área não tem análise da camada superficial.'],
-        leftOut: ['No analysis, so nothing is counted for it.', 'Sem análise; nada é calculado para esta área.'],
+        leftOut: [
+            'No analysis: it gets no lime, and the others’ fertiliser.',
+            'Sem análise: fica sem calcário e recebe o adubo dos demais.',
+        ],
         oldHint: [
             'This analysis will be over two years old at planting.',
             'Esta análise terá mais de dois anos no plantio.',

@@ -1,4 +1,5 @@
 import {Crop} from '../entities/Crop';
+import {Cultivar} from '../entities/Cultivar';
 import {InputPackage} from '../entities/InputPackage';
 import {type DoseUnit, Product, type ProductCategory} from '../entities/Product';
 import {t} from '../locales';
@@ -27,7 +28,28 @@ const PRODUCTS = {
     insecticide: ['insecticide', 'can', 5, 'L', 790],
     inoculant: ['biological', 'box', 50, 'dose', 225],
     oil: ['adjuvant', 'can', 20, 'L', 380],
+    earlySoySeed: ['seed', 'bag', 40, 'kg', 420],
+    midSoySeed: ['seed', 'bag', 40, 'kg', 420],
+    lateMaizeSeed: ['seed', 'bag', 20, 'kg', 780],
+    gypsum: ['soilAmendment', 'tonne', 1, 't', 260],
 } satisfies Record<keyof Words['products'], Listing>;
+
+const CONTENTS: Record<string, Partial<Product> | undefined> = {
+    urea: {formula: '46-00-00'},
+    potash: {formula: '00-00-60'},
+    lime: {prntPct: 85},
+};
+
+// prettier-ignore
+const CULTIVARS = [
+    ['soybean', 'VV 6410', 'soySeed', 130, 'II', 165, 280_000],
+    ['soybean', 'VV 5917', 'earlySoySeed', 114, 'I', 172, 320_000],
+    ['soybean', 'VV 6280', 'midSoySeed', 124, 'II', 158, 300_000],
+    ['maize', 'VV 3020', 'maizeSeed', 135, 'II', 320, 60_000],
+    ['maize', 'VV 3155', 'lateMaizeSeed', 146, 'III', 335, 58_000],
+    ['wheat', 'VV Serrano', 'wheatSeed', 125, 'II', 36, 3_300_000],
+    ['beans', 'Carioca', 'beanSeed', 90, 'II', 245, 220_000],
+] as const;
 
 type Line = [keyof typeof PRODUCTS, doseHa: number, day: number, applications?: number, intervalDays?: number];
 
@@ -54,7 +76,7 @@ const PACKAGES: [StarterCropKey, keyof Words['packages'], Line[]][] = [
     ['coffee', 'coffee', [['npkCereal', 500, 100, 3, 45], ['fungicide', 0.6, 150, 2, 60], ['oil', 1, 150, 2, 60]]],
 ];
 
-/** Crops, products and input packages. */
+/** Crops, products, cultivars and input packages. */
 export function addCatalogue(sample: Sample): void {
     starterCrops().forEach(crop => sample.add(Crop, crop));
     const productIds = new Map(
@@ -67,9 +89,14 @@ export function addCatalogue(sample: Sample): void {
                 packSize,
                 doseUnit,
                 listPriceCents: price * 100,
+                ...CONTENTS[key],
             }).id,
         ]),
     );
+    for (const [crop, name, seed, cycleDays, cultivarGroup, thousandSeedG, plantsHa] of CULTIVARS) {
+        const [cropId, productId] = [starterCropId(crop), productIds.get(seed)];
+        sample.add(Cultivar, {cropId, name, productId, cycleDays, cultivarGroup, thousandSeedG, plantsHa});
+    }
     for (const [crop, name, lines] of PACKAGES) {
         sample.add(InputPackage, {
             name: t(`sampleCatalogue.packages.${name}`),

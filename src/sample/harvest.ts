@@ -1,5 +1,7 @@
 import type {DraftOf} from '../entities/core/entity';
+import {parseFields} from '../entities/core/parse';
 import {Crop} from '../entities/Crop';
+import {Cultivar} from '../entities/Cultivar';
 import {Customer} from '../entities/Customer';
 import {HarvestPlan} from '../entities/HarvestPlan';
 import {InputPackage} from '../entities/InputPackage';
@@ -14,18 +16,13 @@ import {byId, groupBy} from '../lib/lists';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
 import {starterCropId, type StarterCropKey} from '../rules/harvest/starterCrops';
 import {type Season, seasonOf, shiftSeason, startYearOf} from '../rules/seasons';
-import {atCataloguePrices} from '../services/harvest/costing';
+import {catalogueOf} from '../services/harvest/catalogue';
+import {withPackage} from '../services/harvest/revision';
 import type {Sample} from './sample';
 
 /** Larger organisations are built for timing, with about three plans a customer and inputs on this season's only. */
 const DEMO_SIZE = 100;
 
-const CULTIVARS: Partial<Record<StarterCropKey, string[]>> = {
-    soybean: ['VV 6410', 'VV 5917', 'VV 6280'],
-    maize: ['VV 3020', 'VV 3155'],
-    wheat: ['VV Serrano'],
-    beans: ['Carioca'],
-};
 const SETBACKS = ['drought', 'excessRain', 'pests', 'disease', 'poorStand'] as const;
 
 interface Sowing {
@@ -41,7 +38,8 @@ function createPlanter(sample: Sample) {
     const {random, today} = sample;
     const isDemo = sample.customers <= DEMO_SIZE;
     const crops = byId(sample.all(Crop));
-    const products = byId(sample.all(Product));
+    const catalogue = catalogueOf(sample.all(Cultivar), sample.all(InputPackage), sample.all(Product));
+    const cultivars = groupBy(catalogue.cultivars, cultivar => cultivar.cropId);
     const packages = groupBy(sample.all(InputPackage), recipe => recipe.cropId);
     const thisSeason = seasonOf(today);
 
@@ -85,9 +83,9 @@ function createPlanter(sample: Sample) {
         const yieldKgHa = Math.round(((crop.usualYieldKgHa ?? 0) * random.between(0.92, 1.15)) / 60) * 60;
         const harvestDate = addDays(plantDate, crop.cycleDays + random.int(-6, 6));
         const isDetailed = isDemo || season === thisSeason;
+        const recipe = isDetailed && random.pick(packages.get(crop.id) ?? []);
         const costs: Partial<DraftOf<typeof HarvestPlan>> = isDetailed
             ? {
-                  inputs: atCataloguePrices(random.pick(packages.get(crop.id) ?? []).lines, products),
                   otherCosts: [
                       {name: t('sampleCatalogue.costs.machines'), centsPerHa: random.int(55, 80) * 10_00},
                       {name: t('sampleCatalogue.costs.labour'), centsPerHa: random.int(35, 55) * 10_00},
@@ -95,13 +93,15 @@ function createPlanter(sample: Sample) {
                   rentKgHa: !previous && plots.length > 0 && plots.every(plot => plot.tenure === 'rented') ? 840 : null,
               }
             : {};
+        const {name: cultivar, cultivarGroup} = random.pick(cultivars.get(crop.id) ?? []);
         const plan = sample.add(HarvestPlan, {
             customerId: property.customerId,
             propertyId: property.id,
             plots: uses,
             cropId: crop.id,
             season,
-            cultivar: random.pick(CULTIVARS[key] ?? ['']),
+            cultivar,
+            cultivarGroup,
             areaHa,
             yieldKgHa,
             plantDate,
@@ -112,7 +112,8 @@ function createPlanter(sample: Sample) {
             ...costs,
             ...outcome(plantDate, harvestDate, areaHa * yieldKgHa),
         });
-        if (isDetailed) {
+        if (recipe) {
+            Object.assign(plan, parseFields(HarvestPlan, withPackage(plan, recipe, catalogue)));
             follow(plan, crop);
         }
         return plan;

@@ -10,6 +10,7 @@ import {addProjects} from './projects';
 import {addRoads} from './roads';
 import {emptySample, type Sample, type SampleOptions} from './sample';
 import {addScouting} from './scouting';
+import {addSoil} from './soil';
 import {addTrade} from './trade';
 import {addVisits} from './visits';
 
@@ -21,6 +22,7 @@ const AREAS = [
     addVisits,
     addPlanning,
     addTrade,
+    addSoil,
     addProjects,
     addCampaigns,
     addRoads,

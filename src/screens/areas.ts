@@ -18,6 +18,7 @@ export {receiptsArea} from './Receipts/area';
 export {roadsArea} from './Roads/area';
 export {scoutingArea} from './Scouting/area';
 export {settingsArea} from './Settings/area';
+export {soilArea} from './Soil/area';
 export {syncArea} from './Sync/area';
 export {tasksArea} from './Tasks/area';
 export {teamArea} from './Team/area';

@@ -5,7 +5,8 @@ import {beginWork} from '../../services/drafts/unsavedWork';
 import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
 import {Meter} from '../charts/Meter';
-import {Sheet} from './Sheet';
+import {feedbackState} from './feedback';
+import {DOUBLE_TAP_MS, Sheet} from './Sheet';
 
 /** Await it between steps with the fraction done. It lets the screen draw, and throws if the user cancelled. */
 export type OnProgress = (fraction: number) => Promise<void>;
@@ -25,7 +26,12 @@ export function useLongWork(): [run: RunLongWork, progress: ReactNode] {
     const run: RunLongWork = async (title, work) => {
         let isCancelled = false;
         let drawnAt = 0;
-        const cancel = () => void (isCancelled = true);
+        // The second half of a double tap on a question's "yes" would land on Cancel, or on the tab beneath.
+        const guardMs = () => {
+            const elapsed = Date.now() - feedbackState.getState().answeredAt;
+            return elapsed < 0 ? 0 : Math.max(0, DOUBLE_TAP_MS - elapsed);
+        };
+        const cancel = () => void (isCancelled ||= guardMs() === 0);
         const onProgress: OnProgress = async fraction => {
             if (Date.now() - drawnAt >= DRAW_EVERY_MS) {
                 setState({title, fraction, cancel});
@@ -45,6 +51,9 @@ export function useLongWork(): [run: RunLongWork, progress: ReactNode] {
                 throw error;
             }
         } finally {
+            if (guardMs() > 0) {
+                await new Promise(resume => setTimeout(resume, guardMs()));
+            }
             setState(null);
             endWork();
         }

@@ -12,7 +12,7 @@ import {KeyboardAvoidingView} from '../frame/keyboard';
 import {Text} from '../text/Text';
 import {RevealContext, useScrollArea} from '../../hooks/useScrollArea';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 interface Props {
     title: string;

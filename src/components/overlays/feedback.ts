@@ -26,9 +26,11 @@ interface Question {
 export const feedbackState = createStore<{
     notice: {message: string; action?: Action; shownAt: number; sheetId?: string} | null;
     question: (Question & {answer(isYes: boolean): void; sheetId?: string}) | null;
+    /** When the last question was answered. */
+    answeredAt: number;
     /** The open sheets, the front one last. */
     sheetIds: string[];
-}>(() => ({notice: null, question: null, sheetIds: []}));
+}>(() => ({notice: null, question: null, answeredAt: 0, sheetIds: []}));
 
 /** Feedback shows in the sheet that was in front: it would hide a notice, and iOS opens no modal beside another. */
 export const SheetFeedbackContext = createContext<ComponentType<{sheetId: string}> | null>(null);
@@ -59,7 +61,7 @@ export async function attempt<Result>(work: () => Result): Promise<Awaited<Resul
 export function confirm(question: Question): Promise<boolean> {
     return new Promise(resolve => {
         const answer = (isYes: boolean) => {
-            feedbackState.setState({question: null});
+            feedbackState.setState({question: null, answeredAt: Date.now()});
             resolve(isYes);
         };
         feedbackState.setState({question: {...question, answer, sheetId: frontSheetId()}});

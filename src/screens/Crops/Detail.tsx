@@ -17,6 +17,7 @@ import {useNavigator} from '../../navigation/context';
 import {inOrder} from '../../rules/harvest/stages';
 import {listPackages} from '../../services/harvest/catalogue';
 import {Cultivars} from './Cultivars';
+import {NutrientTables} from './NutrientTables';
 
 const shown = (value: number | null, unit: string) => value !== null && `${formatNumber(value)}${unit}`;
 
@@ -86,6 +87,7 @@ function CropPage({crop}: {crop: Crop}) {
                 <Facts
                     facts={[
                         [t('crops.thousandGrain'), shown(crop.thousandGrainG, ' g')],
+                        [t('soil.doses.target'), shown(crop.targetSaturation, '%')],
                         [t('crops.moistureBase'), shown(crop.moistureBase, '%')],
                         [t('crops.moistureFactor'), shown(crop.moistureFactor, '')],
                         [t('crops.impurityBase'), shown(crop.impurityBase, '%')],
@@ -95,6 +97,7 @@ function CropPage({crop}: {crop: Crop}) {
             {crop.priceIsExample && <Banner>{t('crops.exampleHint')}</Banner>}
             <Packages crop={crop} />
             <Cultivars cropId={crop.id} />
+            <NutrientTables cropId={crop.id} />
             <Section rows title={t('crops.stages')} emptyText={crop.stages.length === 0 && t('crops.noStages')}>
                 {inOrder(crop.stages).map(stage => (
                     <Row

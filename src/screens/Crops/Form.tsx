@@ -35,7 +35,10 @@ export default function CropForm({id}: {id?: string}) {
                                 unit={planMeasures({}, {sackKg: crop.sackKg || DEFAULT_SACK_KG}).units.yield}
                             />
                         </FieldRow>
-                        <NumberField name="thousandGrainG" label={t('crops.thousandGrain')} suffix="g" />
+                        <FieldRow>
+                            <NumberField name="thousandGrainG" label={t('crops.thousandGrain')} suffix="g" />
+                            <NumberField name="targetSaturation" label={t('soil.doses.target')} suffix="%" />
+                        </FieldRow>
                         <CheckField name="perennial" label={t('crops.perennial')} hint={t('crops.perennialHint')} />
                         {!!id && <CheckField name="active" label={t('crops.inUse')} hint={t('crops.inUseHint')} />}
                     </Section>

@@ -25,6 +25,7 @@ import {copyPlans} from '../../services/harvest/copySeason';
 import {layout} from '../../styles/layout';
 import {seasonParam} from './filterParams';
 import {reasonsFor} from './leftOut';
+import {useUnwanted} from './useUnwanted';
 
 const areaOfAll = (plans: {areaHa: number}[]) => plans.reduce((sum, plan) => sum + plan.areaHa, 0);
 
@@ -71,7 +72,7 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
     const former = shiftSeason(season, -1);
     const choice = {season, customerId};
     const preview = usePages(previewCopy, choice);
-    const [unwanted, setUnwanted] = useState<ReadonlySet<string>>(new Set());
+    const [unwanted, toggle] = useUnwanted();
     const [run, progress] = useLongWork();
     const isChosen = ({id, problem}: Copy) => !problem && !unwanted.has(id);
     const listed = useListedFigures(choice, preview, preview.data?.filter(isChosen) ?? []);
@@ -79,8 +80,6 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
     const basis = JSON.stringify([choice, [...unwanted], readsGeneration()]);
     const [found, setFound] = useState<{basis: string; count: number; areaHa: number}>();
     const figures = found?.basis === basis ? {...found, isExact: true} : listed;
-    const toggle = (id: string) =>
-        setUnwanted(new Set(unwanted.has(id) ? [...unwanted].filter(other => other !== id) : [...unwanted, id]));
 
     async function save(plans: HarvestPlan[], leftOut: Problem[]) {
         const outcome = await run(t('harvest.copy.working'), onProgress => copyPlans(plans, onProgress));

@@ -4,6 +4,7 @@ import {Facts} from '../../components/detail/Figures';
 import {confirm, notifyWithUndo} from '../../components/overlays/feedback';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
 import {useRead} from '../../hooks/useRead';
 import {WindowCheck} from '../../components/windows/WindowCheck';
@@ -18,16 +19,19 @@ import {today} from '../../services/session/clock';
 import {type PlanDetail, planDetail} from '../../services/harvest/detail';
 import {stepBack} from '../../services/harvest/steps';
 import {growerPlanPdf} from '../../services/harvest/growerPlan';
+import {plotResultsOf} from '../../services/harvest/results';
 import {planFacts} from '../../services/harvest/wording';
 import {DeliveredSection} from './detail/DeliveredSection';
 import {InputsSection} from './detail/InputsSection';
 import {LandSection} from './detail/LandSection';
 import {MoneySection} from './detail/MoneySection';
 import {SeedSection} from './detail/SeedSection';
+import {SoilSection} from './detail/SoilSection';
 import {StageSection} from './detail/StageSection';
 import {HarvestSheet, LossSheet, PlantingSheet} from './detail/StepSheets';
 import {YieldSection} from './detail/YieldSection';
 import {cropTitle, planStatus} from './PlanRow';
+import {PlotResultRows} from './PlotResultRows';
 import {useMayPlan} from './useMayPlan';
 import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 
@@ -150,9 +154,15 @@ function PlanPage({detail}: {detail: PlanDetail}) {
             </Summary>
             {isOpenPlan(plan) && <WindowCheck {...plan} plantDate={plan.actualPlantDate ?? plan.plantDate} />}
             <StageSection detail={detail} />
+            {status === 'harvested' && (
+                <Section rows title={t('harvestResults.againstPlan')}>
+                    <PlotResultRows results={plotResultsOf(plan, detail.here.land.plots)} />
+                </Section>
+            )}
             <YieldSection detail={detail} />
             <DeliveredSection detail={detail} />
             <InputsSection detail={detail} mayPlan={mayPlan} />
+            {isOpenPlan(plan) && <SoilSection detail={detail} mayPlan={mayPlan} />}
             <SeedSection detail={detail} mayPlan={mayPlan} />
             <MoneySection detail={detail} mayPlan={mayPlan} />
             <LandSection detail={detail} />

@@ -1,9 +1,7 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/detail/Banner';
-import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
-import {SelectInput} from '../../components/form';
-import {CropInput, SeasonInput, useCrop, useCropColor} from '../../components/harvest/CropField';
+import {useCrop, useCropColor} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
@@ -14,11 +12,11 @@ import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {formatProduction} from '../../locales/planMeasures';
 import {useNavigator} from '../../navigation/context';
-import {PLAN_STATUSES} from '../../rules/harvest/plan';
 import {totalsOf} from '../../services/harvest/dashboard';
 import {flaggedPlanIds} from '../../services/harvest/land';
 import {listPlans} from '../../services/harvest/plans';
 import {filterOf, type FilterParams, NARROWINGS} from './filterParams';
+import {PlanFilters} from './PlanFilters';
 import {PlanRow} from './PlanRow';
 import {useMayPlan} from './useMayPlan';
 import {usePlanExport} from './usePlanExport';
@@ -39,8 +37,6 @@ export default function PlanList(params: FilterParams) {
     const mayPlan = useMayPlan();
 
     const isNarrowed = NARROWINGS.some(name => params[name]);
-    const widen = () => setParams(Object.fromEntries([...NARROWINGS, 'label'].map(name => [name, undefined])));
-    const choose = (name: string) => (value: string | null) => setParams({[name]: value ?? undefined});
     const openDashboard = () => go('Harvest/Dashboard', {season, cropId});
     const add = mayPlan && {label: t('harvest.new'), icon: 'plus', onPress: () => go('Harvest/Form', {season})};
     const copy = mayPlan && {
@@ -56,13 +52,6 @@ export default function PlanList(params: FilterParams) {
 
     const header = (
         <View>
-            {isNarrowed && (
-                <View style={styles.banner}>
-                    <Banner action={{label: t('common.clear'), onPress: widen}}>
-                        {params.flagged ? t('harvest.overArea') : params.label ?? ''}
-                    </Banner>
-                </View>
-            )}
             {flagged.length > 0 && !params.flagged && (
                 <View style={styles.banner}>
                     <Banner
@@ -106,35 +95,24 @@ export default function PlanList(params: FilterParams) {
                             icon: 'account-question-outline',
                             onPress: () => go('Harvest/Unplanned', {season}),
                         },
+                        {
+                            label: t('harvestResults.title'),
+                            icon: 'poll',
+                            onPress: () => go('Harvest/Results', {season, cropId}),
+                        },
+                        {label: t('soil.title'), icon: 'flask-outline', onPress: () => go('Soil/List')},
+                        mayPlan && {
+                            label: t('bulkChange.title'),
+                            icon: 'playlist-edit',
+                            onPress: () => go('Harvest/BulkChange', {...chosen, label: params.label} as FilterParams),
+                        },
                         copy,
                         load,
                         ...exportActions,
                         {label: t('windows.title'), icon: 'calendar-range-outline', onPress: () => go('Windows/List')},
                         {label: t('crops.title'), icon: 'barley', onPress: () => go('Crops/List')},
                     ]}>
-                    <FilterBar>
-                        <SearchBox label={t('harvest.search')} value={search} onChange={setSearch} />
-                        <ScrollView
-                            horizontal
-                            showsHorizontalScrollIndicator={false}
-                            contentContainerStyle={styles.chips}>
-                            <SeasonInput compact value={season} onChange={choose('season')} />
-                            <CropInput
-                                compact
-                                noneLabel={t('harvest.allCrops')}
-                                value={cropId ?? null}
-                                onChange={choose('cropId')}
-                            />
-                            <SelectInput
-                                compact
-                                label={t('common.status')}
-                                noneLabel={t('common.all')}
-                                options={PLAN_STATUSES.map(value => ({value, label: t(`harvest.statuses.${value}`)}))}
-                                value={status ?? null}
-                                onChange={choose('status')}
-                            />
-                        </ScrollView>
-                    </FilterBar>
+                    <PlanFilters params={params} search={search} onSearch={setSearch} />
                     <PagedList
                         pages={pages}
                         header={header}
@@ -163,4 +141,4 @@ export default function PlanList(params: FilterParams) {
     );
 }
 
-const styles = StyleSheet.create({chips: {gap: 8}, banner: {padding: 8}});
+const styles = StyleSheet.create({banner: {padding: 8}});

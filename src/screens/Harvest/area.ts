@@ -22,6 +22,8 @@ declare module '../../navigation/routes' {
         'Harvest/Dashboard': {season?: string; cropId?: string; measure?: string};
         'Harvest/Map': {season?: string; cropId?: string};
         'Harvest/Unplanned': {season: string};
+        'Harvest/BulkChange': FilterParams;
+        'Harvest/Results': {season?: string; cropId?: string};
         'Harvest/Import': NoParams;
         'Harvest/Copy': {season?: string; customerId?: string};
     }
@@ -42,6 +44,8 @@ export const harvestArea = defineArea({
         'Harvest/Map': () => import('./Map'),
         'Harvest/Unplanned': () => import('./Unplanned'),
         'Harvest/Import': () => import('./Import'),
+        'Harvest/BulkChange': () => import('./BulkChange'),
+        'Harvest/Results': () => import('./Results'),
         'Harvest/Copy': () => import('./Copy'),
     },
     only: {
@@ -50,6 +54,7 @@ export const harvestArea = defineArea({
         'Harvest/Costs': FIELD_STAFF,
         'Harvest/Estimate': FIELD_STAFF,
         'Harvest/Import': FIELD_STAFF,
+        'Harvest/BulkChange': FIELD_STAFF,
         'Harvest/Copy': FIELD_STAFF,
     },
     menu: [

@@ -67,6 +67,10 @@ export default function ProductForm({id}: {id?: string}) {
                             label={t('products.packSize')}
                             suffix={unitLabel(product.doseUnit)}
                         />
+                        {product.category === 'fertiliser' && <TextField name="formula" label={t('soil.formula')} />}
+                        {product.category === 'soilAmendment' && (
+                            <NumberField name="prntPct" label={t('soil.prnt')} hint={t('soil.prntHint')} suffix="%" />
+                        )}
                     </Section>
                 </>
             )}

@@ -170,7 +170,7 @@ test.each(ACTIONS)('who may %s: %j', async (_, expected, action) => {
 const SCOPES = {
     'her customers': [
         ...[E.Customer, E.Property, E.Plot, E.Visit, E.VisitReview, E.Task, E.Attachment],
-        ...[E.HarvestPlan, E.SprayApplication, E.YieldEstimate, E.StageSighting],
+        ...[E.HarvestPlan, E.SprayApplication, E.YieldEstimate, E.StageSighting, E.SoilAnalysis],
         ...[E.SalesOrder, E.ProductionReceipt, E.CreditProposal, E.CreditComment],
         ...[E.Project, E.ProjectContract, E.ProjectDocument, E.ProjectEntry, E.ProjectEvent, E.Milestone, E.Inspection],
         ...[E.SubmittedLand, E.Borrower],
@@ -179,7 +179,7 @@ const SCOPES = {
     all: [
         ...[E.Target, E.Outbreak, E.Leaflet, E.SprayMix],
         ...[E.Organization, E.User, E.Product, E.Warehouse, E.TacticalAction, E.Municipality],
-        ...[E.Crop, E.InputPackage, E.PlantingWindow, E.CreditLine, E.ProjectTemplate],
+        ...[E.Crop, E.Cultivar, E.NutrientTable, E.InputPackage, E.PlantingWindow, E.CreditLine, E.ProjectTemplate],
         ...[E.RoadPack, E.RoadSpeeds, E.RoadClosure],
     ],
     none: [E.Load],

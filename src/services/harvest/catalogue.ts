@@ -51,10 +51,7 @@ export async function listPackages(cropId: string): Promise<PricedPackage[]> {
 }
 
 /** What it takes to give any number of plans a package, a cultivar or their seed. */
-export async function loadCatalogue(reader: Reader = db) {
-    const [cultivars, packages] = [await reader.find(Cultivar), await reader.find(InputPackage)];
-    const named = [...cultivars, ...packages.flatMap(recipe => recipe.lines)].flatMap(({productId}) => productId ?? []);
-    const products = await reader.find(Product, sql`category IN ('seed', 'fertiliser') OR id IN ${named}`);
+export function catalogueOf(cultivars: Cultivar[], packages: InputPackage[], products: Product[]) {
     const keyOf = memoize(cultivarKey);
     const byKey = new Map(cultivars.map(cultivar => [cultivar.cropId + keyOf(cultivar.name), cultivar]));
     return {
@@ -64,4 +61,14 @@ export async function loadCatalogue(reader: Reader = db) {
         cultivarOf: (plan: {cropId: string; cultivar: string}) => byKey.get(plan.cropId + keyOf(plan.cultivar)),
     };
 }
-export type Catalogue = Awaited<ReturnType<typeof loadCatalogue>>;
+export type Catalogue = ReturnType<typeof catalogueOf>;
+
+export async function loadCatalogue(reader: Reader = db): Promise<Catalogue> {
+    const [cultivars, packages] = await Promise.all([reader.find(Cultivar), reader.find(InputPackage)]);
+    const named = [...cultivars, ...packages.flatMap(recipe => recipe.lines)].flatMap(({productId}) => productId ?? []);
+    return catalogueOf(
+        cultivars,
+        packages,
+        await reader.find(Product, sql`category IN ('seed', 'fertiliser') OR id IN ${named}`),
+    );
+}

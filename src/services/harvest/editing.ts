@@ -6,6 +6,7 @@ import {Plot} from '../../entities/Plot';
 import {StageSighting} from '../../entities/StageSighting';
 import {YieldEstimate} from '../../entities/YieldEstimate';
 import {describeProblem} from '../../locales';
+import {areaOf, spanOf} from '../../rules/harvest/plan';
 import {postponementsAfter} from '../../rules/harvest/sequence';
 import {refuse} from '../../rules/refusal';
 import {sql, type Transaction, type Undo, undoable, write, writeWithUndo} from '../database';
@@ -18,7 +19,7 @@ export type PlanDraft = DraftOf<typeof HarvestPlan>;
 /** The crops that a later harvest puts off, with their new dates. The last comes first, so that each finds its days free. */
 export async function cropsPutOffBy(transaction: Transaction, plan: HarvestPlan) {
     const here = await loadLand(plan.propertyId, transaction);
-    const changed = {...parseFields(HarvestPlan, plan), id: plan.id};
+    const changed = {...plan, ...spanOf(plan), areaHa: areaOf(plan)};
     return here ? postponementsAfter(changed, here.plans, here.land).reverse() : [];
 }
 

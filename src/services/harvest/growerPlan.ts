@@ -13,6 +13,7 @@ import {db} from '../database';
 import {currentSession} from '../session';
 import {type PlanDetail, planDetail} from './detail';
 import {plansOfCustomer} from './plans';
+import {plotResultsOf} from './results';
 import {
     breakEvenFacts,
     describeInput,
@@ -42,6 +43,29 @@ function overview(details: PlanDetail[]): Blocks {
         left(t(key)),
     );
     return [{kind: 'table', columns: [...texts, right(t('harvest.area')), right(t('harvest.production'))], rows}];
+}
+
+function resultBlocks({plan, here}: PlanDetail): Blocks {
+    if (plan.status !== 'harvested') {
+        return [];
+    }
+    const figures = ['planned', 'actual', 'difference'] as const;
+    return [
+        {kind: 'heading', level: 2, text: t('harvestResults.againstPlan')},
+        {
+            kind: 'table',
+            columns: [
+                left(t('properties.plot')),
+                right(t('harvest.area')),
+                ...figures.map(key => right(t(`harvestResults.${key}`))),
+            ],
+            rows: plotResultsOf(plan, here.land.plots).map(result => [
+                result.name,
+                result.area,
+                ...figures.map(key => result[key]),
+            ]),
+        },
+    ];
 }
 
 function inputBlocks(detail: PlanDetail): Blocks {
@@ -117,6 +141,7 @@ function planBlocks(detail: PlanDetail): Blocks {
                 .map(stage => `${stage.code} ${stage.name}: ${formatDate(stage.date, 'dayMonth')}`)
                 .join(' · '),
         },
+        ...resultBlocks(detail),
         ...inputBlocks(detail),
         ...moneyBlocks(detail),
     ];

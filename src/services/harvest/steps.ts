@@ -1,4 +1,5 @@
 import type {DraftOf} from '../../entities/core/entity';
+import {parseFields} from '../../entities/core/parse';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {StageSighting} from '../../entities/StageSighting';
 import {daysBetween} from '../../rules/dates';
@@ -31,7 +32,7 @@ async function bringNextCropsBack(transaction: Transaction, plan: HarvestPlan): 
 
 /** The plan keeps the dates that the step moves, so that taking it back can restore them on any device and any day. */
 async function saveStep(transaction: Transaction, before: HarvestPlan, step: Partial<HarvestPlan>): Promise<void> {
-    const plan = {...before, ...STILL_OPEN, ...step};
+    const plan = {...before, ...parseFields(HarvestPlan, {...before, ...STILL_OPEN, ...step})};
     const shifts = [...before.shifts];
     for (const {id, harvestDate: movedTo} of [
         plan,

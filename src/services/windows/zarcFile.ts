@@ -3,7 +3,7 @@ import {Municipality} from '../../entities/Municipality';
 import {PlantingWindow} from '../../entities/PlantingWindow';
 import {findHeader} from '../../factories/sheets/header';
 import type {Cell, Worksheet} from '../../factories/sheets/sheet';
-import {groupBy, memoize} from '../../lib/lists';
+import {groupBy, memoize, memoizeLast} from '../../lib/lists';
 import {t} from '../../locales';
 import {plainWords} from '../../rules/customers/words';
 import {type FileSource, MEGABYTE} from '../../rules/files';
@@ -28,33 +28,31 @@ async function openSieve() {
     const [crops, towns] = await Promise.all([db.find(Crop, sql`active = 1`), ownTowns()]);
     const byName = groupBy(towns, town => plainWords(town.name));
     const isOwnCrop = memoize(name => !!zarcCropIn(crops, name));
-    const isOwnTownIn = memoize(stateCell =>
-        memoize(municipality => {
-            const {name, state} = townOf({municipality, state: stateCell || null});
-            return !!byName
-                .get(plainWords(name ?? ''))
-                ?.some(own => !own.state || !state || own.state.toUpperCase() === state);
-        }),
-    );
+    const isOwnTown = memoizeLast((cells: string) => {
+        const [municipality, stateCell] = cells.split('\t');
+        const {name, state} = townOf({municipality, state: stateCell || null});
+        return !!byName
+            .get(plainWords(name ?? ''))
+            ?.some(own => !own.state || !state || own.state.toUpperCase() === state);
+    });
     const leftOut = {rows: 0, crops: new Set<string>()};
 
     function sieveFor(sheet: Worksheet) {
         const {row, places} = findHeader(sheet, WINDOW_COLUMNS);
-        const [crop, town, state] = ['crop', 'town', 'state'].map(
-            name => (cells: Cell[]) => String(cells[places[name]?.[0].index] ?? ''),
-        );
+        const indexes = ['crop', 'town', 'state'].map(name => places[name]?.[0].index ?? -1);
+        const [crop, town, state] = indexes.map(index => (cells: Cell[]) => String(cells[index] ?? '').trim());
         if (!places.crop || !places.town) {
             refuse('windows.notATable');
         }
         function wants(cells: Cell[]): boolean {
-            const isHere = isOwnTownIn(state(cells))(town(cells));
+            const isHere = isOwnTown(`${town(cells)}\t${state(cells)}`);
             if (isHere && !isOwnCrop(crop(cells))) {
                 leftOut.crops.add(crop(cells));
             }
             leftOut.rows += Number(!isHere && crop(cells) !== '');
             return isHere && isOwnCrop(crop(cells));
         }
-        return {headRows: row + 1, wants};
+        return {headRows: row + 1, width: Math.max(...indexes) + 1, wants};
     }
     const notes = () => [
         ...(leftOut.rows > 0 ? [t('windows.otherTowns', {count: leftOut.rows})] : []),

@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Banner} from '../../components/detail/Banner';
+import {SelectInput} from '../../components/form';
+import {CropInput, SeasonInput} from '../../components/harvest/CropField';
+import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+import {PLAN_STATUSES} from '../../rules/harvest/plan';
+import {filterOf, type FilterParams, NARROWINGS} from './filterParams';
+
+interface Props {
+    params: FilterParams;
+    search: string;
+    onSearch(text: string): void;
+    /** Further chips. */
+    children?: ReactNode;
+}
+
+/** Chooses plans by the screen's params, and says what a total of the dashboard has narrowed them to. */
+export function PlanFilters({params, search, onSearch, children}: Props) {
+    const {setParams} = useNavigator();
+    const {season, cropId, status} = filterOf(params);
+    const narrowing = params.flagged ? t('harvest.overArea') : params.label;
+    const widen = () => setParams(Object.fromEntries([...NARROWINGS, 'label'].map(name => [name, undefined])));
+    const choose = (name: string) => (value: string | null) => setParams({[name]: value ?? undefined});
+    return (
+        <FilterBar>
+            <SearchBox label={t('harvest.search')} value={search} onChange={onSearch} />
+            <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+                <SeasonInput compact value={season} onChange={choose('season')} />
+                <CropInput
+                    compact
+                    noneLabel={t('harvest.allCrops')}
+                    value={cropId ?? null}
+                    onChange={choose('cropId')}
+                />
+                <SelectInput
+                    compact
+                    label={t('common.status')}
+                    noneLabel={t('common.all')}
+                    options={PLAN_STATUSES.map(value => ({value, label: t(`harvest.statuses.${value}`)}))}
+                    value={status ?? null}
+                    onChange={choose('status')}
+                />
+                {children}
+            </ScrollView>
+            {!!narrowing && <Banner action={{label: t('common.clear'), onPress: widen}}>{narrowing}</Banner>}
+        </FilterBar>
+    );
+}
+
+const styles = StyleSheet.create({chips: {gap: 8}});

@@ -1,0 +1,19 @@
+import {mayWrite} from '../../entities/core/permissions';
+import {SoilAnalysis} from '../../entities/SoilAnalysis';
+import {useSession} from '../../hooks/useSession';
+import {t} from '../../locales';
+import {useNavigator} from '../../navigation/context';
+
+export function useSoilActions(propertyId?: string) {
+    const {go} = useNavigator();
+    const mayAdd = mayWrite(SoilAnalysis, useSession().user.role);
+    return {
+        add: mayAdd && {label: t('soil.new'), icon: 'plus', onPress: () => go('Soil/Form', {propertyId})},
+        load: mayAdd && {
+            label: t('soil.import'),
+            icon: 'file-import-outline',
+            onPress: () => go('Soil/Import', {propertyId}),
+        },
+        map: {label: t('soil.map'), icon: 'map-outline', onPress: () => go('Soil/Map', {propertyId})},
+    };
+}
