@@ -39,7 +39,7 @@ module.exports = {
                     {
                         zones: [
                             ...upwardImports,
-                            {target: './server', from: './src', except: ['entities', 'rules', 'lib']},
+                            {target: './server', from: './src', except: ['entities', 'rules', 'lib', 'locales']},
                         ],
                     },
                 ],

@@ -78,6 +78,19 @@ program
     );
 
 program
+    .command('roads <file>')
+    .description('load the roads around the farms from an OpenStreetMap extract (.osm.pbf) or a road pack')
+    .option('--as <email>', 'an administrator, where the server has several organisations')
+    .option(
+        '--near <lat,lng>',
+        'a place to use instead of the farms; repeat for more',
+        (place, others: string[]) => [...others, place],
+        [],
+    )
+    .option('--out <pack>', 'write a new road pack file instead of loading it')
+    .action(async (file: string, options) => (await import('./roads/command')).loadRoads(file, options, withDatabase));
+
+program
     .command('backup <folder>')
     .description('copy the database and the files to an empty folder')
     .action((folder: string) =>

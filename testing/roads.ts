@@ -1,6 +1,7 @@
 import type {PbfWriter} from 'pbf';
 import {inChunks} from '../src/lib/chunks';
 import {seededRandom} from '../src/lib/random';
+import type {FileSource} from '../src/rules/files';
 import {type LatLng, offsetByKm} from '../src/rules/geo';
 import {encode, writeBlock} from '../src/rules/roads/extract/blocks';
 import type {Tags} from '../src/rules/roads/kinds';
@@ -122,3 +123,8 @@ export const VALLEY_LINES: Parameters<typeof extractOf>[0] = [
     [{waterway: 'river'}, [1, -25], [1.2, 0], [1, 15]],
     [{place: 'town', name: 'Ponte Alta'}, [-1, 8]],
 ];
+
+export const sourceOf = (bytes: Uint8Array, name = 'valley.osm.pbf'): FileSource => ({
+    ...{name, size: bytes.length},
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+});

@@ -41,6 +41,16 @@ type Loaded = Pick<DocumentRow, 'type' | 'body' | 'history' | 'deletionId'>;
 
 export const keyOf = (type: string, id: string) => `${type} ${id}`;
 
+/** Writing the organisation's row locks it: its batches take turns, across instances too. */
+export function lockOrganization(tx: Database, orgId: string): Promise<OrganizationRow> {
+    return tx
+        .updateTable('organizations')
+        .where('id', '=', orgId)
+        .set(eb => ({counter: eb.ref('counter')}))
+        .returningAll()
+        .executeTakeFirstOrThrow();
+}
+
 /** The writes of one push: held in memory, where later changes and their checks see them, then stored together. */
 export class Batch implements Pusher {
     readonly actor: Actor;

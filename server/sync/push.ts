@@ -9,7 +9,7 @@ import {forbid} from '../../src/rules/refusal';
 import type {Caller} from '../accounts';
 import type {Context} from '../context';
 import {type Database, forAll, upsert} from '../database';
-import {Batch, keyOf} from './batch';
+import {Batch, keyOf, lockOrganization} from './batch';
 import {type Change, isId} from './change';
 import {assertEpoch} from './epochs';
 import {claimsOf, storeFileUses} from './fileUses';
@@ -70,12 +70,7 @@ export function push(
     const isStored = (hash: string) => files.has(orgId, hash);
 
     return db.transaction().execute(async tx => {
-        // Writing the organisation's row locks it: its pushes take turns, across instances too.
-        const thisOrganization = tx.updateTable('organizations').where('id', '=', orgId);
-        const organization = await thisOrganization
-            .set(eb => ({counter: eb.ref('counter')}))
-            .returningAll()
-            .executeTakeFirstOrThrow();
+        const organization = await lockOrganization(tx, orgId);
         await assertEpoch(tx, files, caller, organization, request.epoch);
         if (organization.uploaderId && organization.uploaderId !== userId) {
             forbid('sync.errors.uploadPending');
@@ -120,7 +115,7 @@ export function push(
         await aliases.store();
         await batch.store(new Set(changes.map(({type, recordId}) => keyOf(type, recordId))));
         if (request.completesUpload) {
-            await thisOrganization.set({uploaderId: null}).execute();
+            await tx.updateTable('organizations').where('id', '=', orgId).set({uploaderId: null}).execute();
         }
 
         const claimed = await claimsOf(tx, pusher.actor, hashes.filter(isStored));

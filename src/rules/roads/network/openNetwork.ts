@@ -88,7 +88,7 @@ export function* openNetwork(pieces: Piece[], speeds: Speeds, closures: LatLng[]
         return 0;
     });
     yield* asPart(counting, 1, 1);
-    const fewest = Math.max(2, Math.min(FRAGMENT_JUNCTIONS, largest / 4));
+    const fewest = Math.min(FRAGMENT_JUNCTIONS, largest / 4 + 2, largest);
 
     function runOf(road: number): number[] {
         const at = firstRoads.findIndex(first => first > road) - 1;
