@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {openApp, openDemo, openOrganization, WIDTHS} from './support/app';
-import {ADMIN_EMAIL} from './support/driver';
+import {ADMIN_EMAIL, PASSWORD} from './support/driver';
 
 describe.each(WIDTHS)('accounts at %s width', width => {
     test('an administrator adds a user, who sets a password with a one-time code', async () => {
@@ -41,6 +41,30 @@ test('the recovery code sets a new password and is replaced', async () => {
     await app.tap('I have written it down');
     await app.signOut();
     await app.signIn(ADMIN_EMAIL, 'a new secret');
+});
+
+test('a recovery code left by Back waits on Home, and the password can be changed', async () => {
+    const app = await openOrganization();
+    await app.tap('More');
+    await app.tap('Change password');
+    await app.fillAll({'Current password': PASSWORD, 'New password': 'a new secret'});
+    await app.shot('change-password');
+    await app.tap('Save');
+    await app.see('Password changed');
+    await app.tap('Recovery code');
+    await app.fill('Your password', 'a new secret');
+    await app.tap('Get a new code');
+    const code = await app.page.getByTestId('code').textContent();
+    await app.tap('Back');
+    await app.open('Home/Hub');
+    await app.page.reload();
+    await app.see('Write down your recovery code');
+    await app.shot('recovery-waiting');
+    await app.tap('Write down your recovery code');
+    await app.see(code);
+    await app.tap('I have written it down');
+    await app.see('Hello, Marta');
+    await app.notSee('Write down your recovery code');
 });
 
 test('a form keeps what was typed through a reload and Back', async () => {

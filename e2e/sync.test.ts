@@ -207,8 +207,8 @@ test('an agent and an analyst see each other’s work and photos', async () => {
     await agent.see('Confirmed');
 });
 
-test('a new device signs in at the page’s own server, and a password set elsewhere asks for sign-in again', async () => {
-    const {join, codeFor, options} = await openSynced('phone', ['agent']);
+test('a new device signs in at the page’s own server, a password set elsewhere asks for sign-in again, and deactivation closes the app', async () => {
+    const {admin, join, codeFor, options} = await openSynced('phone', ['agent']);
     const phone = await join('agent', 'Field agent One');
     await addCustomer(phone, 'Vânia');
     await sync(phone);
@@ -234,6 +234,15 @@ test('a new device signs in at the page’s own server, and a password set elsew
     await phone.fill('Password', 'a new secret');
     await phone.tap('Sign in');
     await phone.see('Up to date');
+
+    await admin.tap('agent@example.com');
+    await admin.tap('Can sign in');
+    await admin.tap('Save');
+    await admin.see('Deactivated');
+    await sync(admin);
+    await phone.page.reload();
+    await phone.see('This account was deactivated.');
+    await phone.shot('deactivated');
 });
 
 test('the demo says that it never syncs', async () => {

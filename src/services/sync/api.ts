@@ -10,7 +10,7 @@ export {type ApiOptions, CallFailure, callFailure, failedWith, hasStatus} from '
 // A cut loses a whole download or push, so those are short. It loses little of an upload or a pull.
 /** Under the 1 MB that nginx lets through by default. */
 const UPLOAD_BYTES = {least: 8000, first: 32_000, most: 1_000_000, seconds: 10};
-const DOWNLOAD_BYTES = {...UPLOAD_BYTES, seconds: 5};
+const DOWNLOAD_BYTES = {...UPLOAD_BYTES, seconds: 4};
 /** Records shrink about tenfold on the link. */
 const PUSH_CHARACTERS = {least: 40_000, first: 200_000, most: 1_000_000, seconds: 5};
 const PULL_CHARACTERS = {least: 60_000, first: 400_000, most: protocol.MAX_PAGE_CHARACTERS, seconds: 10};
