@@ -1,3 +1,5 @@
+import {z} from 'zod';
+import {isCountry} from '../../rules/input/countries';
 import {forbid, refuse} from '../../rules/refusal';
 import {defineCheck} from '../core/check';
 import {Organization} from '../Organization';
@@ -22,5 +24,15 @@ export const anAdministratorRemains = defineCheck(User, async ({before, after}, 
 export const organizationIsTheActors = defineCheck(Organization, async ({actor, after}) => {
     if (after.id !== actor.orgId) {
         forbid();
+    }
+});
+
+/** Only a change is checked, so that an organisation stored with an unknown code still opens. */
+export const countryAndCurrencyExist = defineCheck(Organization, async ({before, after: {country, currency}}) => {
+    if (country !== before?.country && !isCountry(country)) {
+        refuse('settings.unknownCountry', 'country');
+    }
+    if (currency !== before?.currency && !z.currencyCode().safeParse(currency).success) {
+        refuse('settings.unknownCurrency', 'currency');
     }
 });

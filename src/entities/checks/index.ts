@@ -1,5 +1,5 @@
 // Every rule that needs more than the record itself.
-export {emailIsUnique, anAdministratorRemains, organizationIsTheActors} from './accounts';
+export {emailIsUnique, anAdministratorRemains, countryAndCurrencyExist, organizationIsTheActors} from './accounts';
 export {
     taxIdIsValid,
     taxIdIsOneCustomer,

@@ -64,6 +64,8 @@ afterEach(async () => {
 
 test('a new organisation has nothing unsynced, and takes only a real country and currency', async () => {
     expect((await readSyncCounts()).total).toBe(0);
+    await expect(updateRecord(Organization, marta.orgId, {country: 'ZZ'})).rejects.toThrow('unknownCountry');
+    await expect(updateRecord(Organization, marta.orgId, {currency: 'ABC'})).rejects.toThrow('unknownCurrency');
     await updateRecord(Organization, marta.orgId, {country: 'py', currency: 'pyg'});
     expect((await readSyncCounts()).total).toBe(1);
 });
