@@ -4,6 +4,7 @@ import {Facts} from '../../components/detail/Figures';
 import {confirm, notifyWithUndo} from '../../components/overlays/feedback';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
+import {PlanSprays} from '../../components/scouting/PlanSprays';
 import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
 import {useRead} from '../../hooks/useRead';
@@ -164,6 +165,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
             <InputsSection detail={detail} mayPlan={mayPlan} />
             {isOpenPlan(plan) && <SoilSection detail={detail} mayPlan={mayPlan} />}
             <SeedSection detail={detail} mayPlan={mayPlan} />
+            <PlanSprays planId={id} />
             <MoneySection detail={detail} mayPlan={mayPlan} />
             <LandSection detail={detail} />
             {StepSheet && <StepSheet detail={detail} onClose={() => setStep(null)} />}
