@@ -133,7 +133,7 @@ export const soil = {
             'Another plan on this land already has a soil amendment since this analysis, so none is chosen here.',
             'Outro plano nesta área já tem corretivo depois desta análise; por isso nenhum vem escolhido aqui.',
         ],
-        target: ['Target base saturation', 'Saturação por bases desejada'],
+        target: ['Target V%', 'V% desejado'],
         needs: {
             lime: ['Lime', 'Calcário'],
             gypsum: ['Gypsum', 'Gesso'],

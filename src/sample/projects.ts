@@ -77,9 +77,10 @@ function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan
     const content = contentFrom(template, copies);
     const revenueCents = sumCents(content.crops, cropRevenueCents);
     const share = (fraction: number) => Math.ceil((revenueCents * fraction) / 100_00) * 100_00;
-    const priced = content.lines.map((line, at) =>
-        line.fromPlan ? line : {...line, unitPriceCents: share(LINE_SHARES[template.kind][at] ?? 0.1)},
-    );
+    const priced = content.lines.map(line => {
+        const at = template.lines.findIndex(({description}) => description === line.description);
+        return line.fromPlan ? line : {...line, unitPriceCents: share(LINE_SHARES[template.kind][at] ?? 0.1)};
+    });
     return {
         ...content,
         lines: priced,

@@ -1,5 +1,6 @@
 import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
+import {joinDetails} from '../../locales/format';
 import type {Replacement} from '../../services/importing/runImport';
 import {describeChanges, recordTitle} from '../../services/sync/describe';
 import {namesIn} from '../../services/sync/recordNames';
@@ -10,8 +11,9 @@ import {FirstFew} from './FirstFew';
 
 function ReplacementRow({entity, before, after}: Replacement) {
     const {data: names = {}} = useRead(namesIn, [before, after]);
+    const whose = ['cropId', 'propertyId', 'plotId'].map(field => names[before[field] as string]);
     return (
-        <Row title={recordTitle(entity.name, before, names)}>
+        <Row title={recordTitle(entity.name, before, names)} subtitle={joinDetails(...whose, before.town as string)}>
             <Hint>
                 {after.deleted ? t('replacements.removed') : describeChanges(entity, before, after, names).join('\n')}
             </Hint>

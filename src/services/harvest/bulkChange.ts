@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {inChunks} from '../../lib/chunks';
@@ -42,7 +43,7 @@ function outcomeOf<Plan extends HarvestPlan>(plan: Plan, change: BulkChange, cat
                 return because(recipe ? 'closed' : 'otherCrop');
             }
             const packed = withPackage(plan, recipe, catalogue);
-            return plan.packageName === recipe.name && JSON.stringify(packed.inputs) === JSON.stringify(plan.inputs)
+            return plan.packageName === recipe.name && isDeepEqual(packed.inputs, plan.inputs)
                 ? because('same')
                 : packed;
         }

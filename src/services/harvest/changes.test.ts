@@ -196,7 +196,7 @@ describe('many plans at once', () => {
     const order = (change, more = {}) => ({filter: {season, cropId: farm.cropId}, change, ...more});
 
     test('take a package as checked, but for the closed and the unticked, and only once', async () => {
-        const [, lost, unticked] = [await soybean(10), await soybean(10), await soybean(10)];
+        const [, lost, unticked] = [await soybean(10, {cultivar: 'VV 5917'}), await soybean(10), await soybean(10)];
         await recordLoss(lost.id, {lostDate: '2026-11-01', lostReason: ''});
         const packing = order({kind: 'package', packageId: farm.recipe.id}, {unwantedIds: new Set([unticked.id])});
         const checked = await checkBulkChange(packing);
