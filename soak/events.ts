@@ -1,12 +1,15 @@
 import {backUp, restore} from '../server/backup';
 import {User} from '../src/entities';
+import {pick} from '../src/entities/core/edits';
 import {CallFailure} from '../src/services/sync/api';
 import {discard, sendAgain, waysOut} from '../src/services/sync/conflicts';
+import {restoreIn} from '../src/services/sync/reviewLog';
 import type {Device} from '../testing/sync/devices';
 import {scratchFolder} from '../testing/sync/servers';
-import {makeEdit} from './edits';
+import {withOlderApp} from '../testing/sync/versions';
+import {editOn, makeEdit, noteEdit} from './edits';
 import {checkDevice} from './invariants';
-import {marksIn, type World} from './world';
+import {count, LACKING, marksIn, type World} from './world';
 
 type Network = Device['conditions']['network'];
 
@@ -57,15 +60,44 @@ async function resolveConflict(world: World, device: Device): Promise<void> {
     if (!conflict) {
         return;
     }
-    const {allowed, passesNow} = await waysOut(device.store, conflict, device.actor);
-    if (allowed.length > 0) {
-        await sendAgain(device.store, conflict, device.actor, allowed, device.run.now());
-    } else if (!passesNow || world.random.chance(0.5)) {
-        const own = marksIn(conflict.record).filter(mark => world.edits.get(mark) === device);
-        own.filter(mark => !marksIn(conflict.serverCopy).includes(mark)).forEach(mark => world.waived.add(mark));
-        await discard(device.store, conflict);
+    const {store, actor} = device;
+    const {allowed, passesNow} = await waysOut(store, conflict, actor);
+    const isSentWhole = passesNow && world.random.chance(0.7);
+    const givenUp = conflict.was
+        ? conflict.fields.filter(field => !allowed.includes(field))
+        : Object.keys(conflict.record);
+    marksIn(isSentWhole ? null : pick(conflict.record, givenUp))
+        .filter(mark => world.edits.some(edit => edit.mark === mark && edit.device === device))
+        .forEach(mark => world.waived.add(mark));
+    count(world, isSentWhole ? 'sent again' : allowed.length > 0 ? 'kept in part' : 'discarded');
+    if (isSentWhole || allowed.length > 0) {
+        const fields = isSentWhole ? conflict.fields : allowed;
+        await noteEdit(world, device, async now => (await sendAgain(store, conflict, actor, fields, now)) ?? []);
     } else {
-        await sendAgain(device.store, conflict, device.actor, conflict.fields, device.run.now());
+        await discard(store, conflict);
+    }
+}
+
+async function restoreFromLog(world: World, device: Device): Promise<void> {
+    const entry = world.random.pick((await device.reviews()).sort((a, b) => a.baseVersion - b.baseVersion));
+    const before = world.edits.length;
+    if (entry && world.older?.device !== device) {
+        await editOn(world, device, tx => restoreIn(tx, entry));
+    }
+    if (world.edits.length > before) {
+        count(world, 'restored from the log');
+    }
+}
+
+/** The older app is updated, and the device then falls behind the next version. */
+async function updateApp(world: World): Promise<void> {
+    const device = world.agents[0];
+    const {older} = world;
+    await older?.update();
+    world.older = null;
+    await syncCleanly(world, device);
+    if (!older && (await device.unsynced()) === 0) {
+        world.older = {device, update: withOlderApp(device, LACKING)};
     }
 }
 
@@ -87,6 +119,7 @@ async function backUpOrRestore(world: World): Promise<void> {
         // What no device holds any longer cannot come back.
         await syncCleanly(world, world.admin);
         await restore(db, filesFolder, world.backup);
+        world.restores++;
         world.backup = world.random.chance(0.3) ? world.backup : null;
     } else {
         world.backup = scratchFolder();
@@ -102,13 +135,21 @@ async function changeRole(world: World): Promise<void> {
     await syncCleanly(world, admin);
 }
 
+/** Which edit is later can be told only if the clock is not changed between an edit and its push. */
+async function changeClock(world: World, device: Device): Promise<void> {
+    await syncCleanly(world, device);
+    device.conditions.clockErrorMs = world.random.int(-48, 48) * HOUR_MS;
+}
+
 /** Each kind of event, with how often it happens. */
 export const EVENTS: Record<string, [number, (world: World, device: Device) => Promise<unknown>]> = {
-    edits: [130, makeEdit],
+    edits: [230, makeEdit],
     'clean syncs': [24, syncCleanly],
     'syncs over a bad link': [28, (world, device) => syncThrough(device, badLink(world, device))],
     'looks at conflicts': [8, resolveConflict],
-    'clock changes': [4, async ({random}, {conditions}) => (conditions.clockErrorMs = random.int(-48, 48) * HOUR_MS)],
+    'looks at the review log': [6, restoreFromLog],
+    'changes of app version': [2, updateApp],
+    'clock changes': [4, changeClock],
     'role changes': [2, changeRole],
     'backups and restores': [3, backUpOrRestore],
     'server kills': [1, killDuringPush],

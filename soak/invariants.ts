@@ -1,15 +1,13 @@
 import {isDeepStrictEqual} from 'node:util';
 import {bodyFor} from '../server/accounts/users';
-import {sha256} from '../server/files';
-import {Attachment, ReviewEntry} from '../src/entities';
 import type {AnyRecord, Entity} from '../src/entities/core/entity';
 import {ENTITIES} from '../src/entities/registry';
 import type {Device} from '../testing/sync/devices';
-import {marksIn, type World} from './world';
+import {LACKING, type World} from './world';
 
-type Holdings = (type: string) => AnyRecord[];
+export type Holdings = (type: string) => AnyRecord[];
 
-async function serverHoldings({server}: World): Promise<Holdings> {
+export async function serverHoldings({server}: World): Promise<Holdings> {
     const rows = await server.db.selectFrom('documents').select(['type', 'body']).execute();
     return type => rows.filter(row => row.type === type).map(row => JSON.parse(row.body));
 }
@@ -32,14 +30,17 @@ function scopeOf(userId: string, holdings: Holdings): (entity: Entity, record: A
         (scope === 'customer' && customers.has(record.customerId ?? record.id));
 }
 
-/** Just after a sync, a device holds exactly what the server has within its scope, besides its refused work. */
+/** Just after a sync, a device holds exactly what the server has within its scope. */
 export async function checkDevice(world: World, device: Device): Promise<void> {
     const holdings = await serverHoldings(world);
     const mayRead = scopeOf(device.id, holdings);
     const fault = (kind: string, entity: Entity, id: string) =>
         world.faults.push(`${kind}: ${entity.name} ${id} on device ${world.devices.indexOf(device)}`);
 
-    for (const entity of ENTITIES) {
+    const isOlder = world.older?.device === device;
+    const unknown = ['syncState', ...(isOlder ? [...LACKING.types, ...LACKING.fields, 'outlets'] : [])];
+
+    for (const entity of ENTITIES.filter(({name}) => !unknown.includes(name))) {
         const expected = new Map(
             holdings(entity.name)
                 .filter(row => mayRead(entity, row))
@@ -49,41 +50,17 @@ export async function checkDevice(world: World, device: Device): Promise<void> {
                 ]),
         );
         for (const record of (await device.all(entity)) as AnyRecord[]) {
-            if (record.syncState === 'synced' && !expected.has(record.id)) {
+            const {syncState} = record;
+            const fields = Object.keys(record).filter(
+                key => !unknown.includes(key) && !isDeepStrictEqual(record[key], expected.get(record.id)?.[key]),
+            );
+            if (!expected.has(record.id)) {
                 fault('leak', entity, record.id);
-            } else if (record.syncState !== 'conflict' && !isDeepStrictEqual({...record}, expected.get(record.id))) {
-                const fields = Object.keys(record).filter(
-                    key => !isDeepStrictEqual(record[key], expected.get(record.id)?.[key]),
-                );
-                fault(`divergence (${record.syncState}, in ${fields})`, entity, record.id);
+            } else if (fields.length > 0 || syncState === 'local') {
+                fault(`divergence (${syncState}, in ${fields})`, entity, record.id);
             }
             expected.delete(record.id);
         }
         expected.forEach(({id}) => fault('divergence (missing)', entity, id));
     }
-}
-
-/** Every saved edit is in a current record, in the review log, or refused and still on its device. */
-export async function checkEdits(world: World): Promise<void> {
-    const holdings = await serverHoldings(world);
-    const current = ENTITIES.filter(entity => entity !== ReviewEntry).flatMap(({name}) => marksIn(holdings(name)));
-    const conflicts = (await Promise.all(world.devices.map(device => device.conflicts()))).flat();
-    const logged = holdings(ReviewEntry.name);
-    const kept = new Set([...current, ...marksIn(logged), ...marksIn(conflicts.map(({record}) => record))]);
-
-    const lost = [...world.edits.keys()].filter(mark => !kept.has(mark) && !world.waived.has(mark));
-    const repeated = current.filter((mark, index) => current.indexOf(mark) !== index);
-    world.faults.push(...lost.map(mark => `loss: edit ${mark}`), ...repeated.map(mark => `duplicate: edit ${mark}`));
-
-    for (const {id, file} of holdings(Attachment.name) as Attachment[]) {
-        const bytes = await world.admin.api.download(file.hash).catch(() => new Uint8Array());
-        if (sha256(Buffer.from(bytes)) !== file.hash) {
-            world.faults.push(`loss: the file of attachment ${id}`);
-        }
-    }
-    Object.assign(world.tally, {
-        'edits saved': world.edits.size,
-        'copies logged': logged.length,
-        'still refused': conflicts.length,
-    });
 }

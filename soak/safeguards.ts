@@ -3,7 +3,9 @@ import {readFile} from 'node:fs/promises';
 
 /** Lines of the server that can be cut out of a build, to show that the soak notices. */
 export const SAFEGUARDS = {
-    'review-log': {file: /sync.batch\.ts$/, line: 'await this.write(ReviewEntry, entry);', instead: ''},
+    'review-log': {file: /sync.reviews\.ts$/, line: 'await batch.write(ReviewEntry, entry);', instead: ''},
+    'later-wins': {file: /sync.judge\.ts$/, line: '<= copy.updatedAt', instead: '> copy.updatedAt'},
+    twins: {file: /sync.batch\.ts$/, line: "await upsert(this.tx, 'lookupKeys', keys);", instead: ''},
     'history-for-new-readers': {file: /sync.grants\.ts$/, line: 'await offerAgain(batch, gained);', instead: ''},
     'removal-notices': {file: /sync.pull\.ts$/, line: "role === 'agent' &&", instead: 'false &&'},
     epochs: {file: /sync.epochs\.ts$/, line: 'epoch !== epochOf(gaps)', instead: 'false'},

@@ -4,17 +4,20 @@ import {soak} from './run';
 
 vi.setConfig({testTimeout: 600_000});
 
-const [SEED, STEPS] = [1, 600];
+const [SEED, STEPS] = [1, 800];
 
 test('a short history ends with no loss, duplicate, leak or divergence', async () => {
     const {faults, tally} = await soak(SEED, STEPS);
     expect(faults).toEqual([]);
     expect(tally['edits saved']).toBeGreaterThan(100);
+    expect(tally['record types left unedited']).toBe(0);
     expect(tally['copies logged']).toBeGreaterThan(0);
 });
 
 test.runIf(isThorough).each([
     ['review-log', /loss/],
+    ['later-wins', /wrong winner/],
+    ['twins', /doubled/],
     ['history-for-new-readers', /missing/],
     ['removal-notices', /leak/],
     ['epochs', /leak|divergence|loss/],

@@ -33,14 +33,16 @@ export async function storeFileUses(batch: Batch, isStored: (hash: string) => bo
             had.filter(hash => !has.includes(hash)),
             dropped => uses.where('hash', 'in', dropped).execute(),
         );
-        added.push(...has.filter(hash => !had.includes(hash)).map(hash => ({...key, hash})));
+        // A copy that is brought back after a restore keeps its version, and its seal is the proof.
+        const claimedBy = record.baseVersion > batch.organization.counter ? userId : null;
+        added.push(...has.filter(hash => !had.includes(hash)).map(hash => ({...key, hash, claimedBy})));
     }
     const claimed = await othersFiles(
         batch,
         added.map(({hash}) => hash),
         isStored,
     );
-    const rows = added.map(use => ({...use, claimedBy: claimed.has(use.hash) ? userId : null}));
+    const rows = added.map(use => ({...use, claimedBy: claimed.has(use.hash) ? use.claimedBy : null}));
     await upsert(batch.tx, 'fileUses', rows);
 }
 

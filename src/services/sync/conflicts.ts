@@ -58,13 +58,17 @@ async function forget(connection: Connection, {entity, record: {id}, was}: Confl
 }
 
 /** Ends the conflict and acts on it as it is stored now, if it still is one. */
-function resolve(store: Store, {entity, record}: Conflict, work?: (connection: Connection, now: Conflict) => unknown) {
+function resolve<Result>(
+    store: Store,
+    {entity, record}: Conflict,
+    work?: (connection: Connection, now: Conflict) => Promise<Result>,
+) {
     return store.transact(async connection => {
         const reader = createReader(connection.run, () => null);
         const conflict = await findConflict(reader, entity, record.id);
         if (conflict) {
             await forget(connection, conflict);
-            await work?.(connection, conflict);
+            return work?.(connection, conflict);
         }
     }, 'user');
 }
@@ -122,6 +126,7 @@ export function sendAgain(store: Store, conflict: Conflict, actor: Actor, fields
             if (fields.some(field => others.includes(field))) {
                 tx.overrule();
             }
+            return tx.changes;
         });
     });
 }
