@@ -7,7 +7,8 @@ import {encode, writeBlock} from '../src/rules/roads/extract/blocks';
 import type {Tags} from '../src/rules/roads/kinds';
 import {madeUpRoads} from '../src/sample/roadNetwork';
 
-const CORNER = {lat: -26, lng: -54.5};
+/** A large region then holds the place at which an empty map opens. */
+const CORNER = {lat: -17, lng: -49};
 
 /** A made-up region of at least so many junctions, half of them in towns, and a way to place farms all over it. */
 export function madeUpRegion(seed: number, junctions: number) {
@@ -20,7 +21,7 @@ export function madeUpRegion(seed: number, junctions: number) {
         const streets: number = Math.max(5, Math.round(Math.sqrt(junctions / 20 / Math.min(towns.length + 1, 40))));
         towns.push({...farm(), name: `Town ${towns.length + 1}`, streets});
     }
-    return {map: madeUpRoads({seed, corner: CORNER, side, spacingKm: 1, towns, riverAt: 0.4}), farm};
+    return {map: madeUpRoads({seed, corner: CORNER, side, spacingKm: 1, towns, riverAt: 0.4, bridgeEvery: 12}), farm};
 }
 
 export interface Elements {

@@ -90,6 +90,10 @@ export function formatDate(date: CalendarDate, style: DateStyle = 'medium'): str
 
 /** Minutes after midnight as `14:05`. */
 export function formatTime(minuteOfDay: number): string {
+    // A route that starts late can end after midnight.
+    if (minuteOfDay > 1440) {
+        return `${formatTime(minuteOfDay % 1440)} (+${Math.floor(minuteOfDay / 1440)})`;
+    }
     const minutes = Math.round(minuteOfDay);
     return [Math.floor(minutes / 60), minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
 }

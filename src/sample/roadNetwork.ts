@@ -14,16 +14,17 @@ export interface Region {
     towns: (LatLng & {name: string; streets: number})[];
     /** The share of the way east at which the river runs. */
     riverAt: number;
+    /** Lines of the lattice from one bridge to the next. */
+    bridgeEvery: number;
 }
 
-/** Every so many lines of the country's lattice is a better road. */
+/** Every so many km, a line of the country's lattice is a better road. */
 const THROUGH_ROADS: [number, string][] = [
     [48, 'trunk'],
     [24, 'primary'],
     [12, 'secondary'],
     [6, 'tertiary'],
 ];
-const BRIDGE_EVERY = 12;
 const MISSING_LANES = 0.35;
 const FARM_TRACKS = 0.6;
 
@@ -90,7 +91,7 @@ function drawTown(
  * Made-up farmland: a warped lattice of highways and dirt lanes, with farm tracks, towns, and a river that widens into a
  * lake and that only the better roads bridge.
  */
-export function madeUpRoads({seed, corner, side, spacingKm, towns, riverAt}: Region): RoadMap {
+export function madeUpRoads({seed, corner, side, spacingKm, towns, riverAt, bridgeEvery}: Region): RoadMap {
     const random = seededRandom(seed);
     const pen = createPen(corner, random);
     const {map, road} = pen;
@@ -105,14 +106,14 @@ export function madeUpRoads({seed, corner, side, spacingKm, towns, riverAt}: Reg
     const bank = Math.floor(side * riverAt);
     const [lane, track] = [kindOf({highway: 'unclassified', surface: 'dirt'}), kindOf({highway: 'track'})];
     for (let line = 0; line < side; line++) {
-        const highway = THROUGH_ROADS.find(([every]) => line % every === 0)?.[1];
+        const highway = THROUGH_ROADS.find(([every]) => (line * spacingKm) % every === 0)?.[1];
         const kind = highway ? kindOf({highway}) : lane;
         for (const [start, step] of [
             [line * side, 1],
             [line, side],
         ]) {
             for (let at = 0; at < side - 1; at++) {
-                const isFord = step === 1 && at === bank && line % BRIDGE_EVERY !== 0;
+                const isFord = step === 1 && at === bank && line % bridgeEvery !== 0;
                 if (!isFord && (highway || !random.chance(MISSING_LANES))) {
                     road(kind, crossroads[start + at * step], crossroads[start + (at + 1) * step], 2);
                 }
@@ -135,7 +136,7 @@ export function madeUpRoads({seed, corner, side, spacingKm, towns, riverAt}: Reg
     });
 
     map.rivers.push(Array.from({length: side * 4}, (_, at) => nodeAt(bank + 0.5 + 0.12 * Math.sin(at), at / 4 - 0.5)));
-    const lakeRow = BRIDGE_EVERY * (Math.floor(side / BRIDGE_EVERY / 2) + 0.5);
+    const lakeRow = bridgeEvery * (Math.floor(side / bridgeEvery / 2) + 0.5);
     const turns = Array.from({length: 60}, (_, at) => (at * Math.PI) / 30);
     map.lakes.push({
         shores: [turns.map(turn => nodeAt(bank + 0.5 + 0.27 * Math.cos(turn), lakeRow + 2.5 * Math.sin(turn)))],

@@ -9,7 +9,7 @@ import {madeUpRoads} from './roadNetwork';
 import type {Sample} from './sample';
 
 /** Its river parts the first agent's base from a third of her growers. */
-const REGION = {corner: {lat: -25.34, lng: -54.02}, side: 34, spacingKm: 3, riverAt: 0.62};
+const REGION = {corner: {lat: -25.38, lng: -54.02}, side: 34, spacingKm: 3, riverAt: 0.62, bridgeEvery: 8};
 
 export function addRoads(sample: Sample): void {
     if (sample.hasRoads) {

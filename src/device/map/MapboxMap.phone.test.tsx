@@ -1,8 +1,11 @@
 import '@rnmapbox/maps/setup-jest';
+import {QueryClientProvider} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {NativeModules} from 'react-native';
+import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {MapView} from '../../components/map/MapView';
+import {queryClient} from '../../hooks/useRead';
+import {openImagery} from '.';
 
 jest.mock('../runtime/config', () => ({mapboxToken: 'pk.test'}));
 // The library's own stand-in lacks this promise and this event, which both native modules have.
@@ -23,13 +26,17 @@ const drawn = (type, id?) => screen.UNSAFE_getAllByType(type).find(node => !id |
 async function show(scene) {
     render(
         <PaperProvider settings={{icon: () => null}}>
-            <MapView label="Farm" shapes={[{id: 'a', boundary: [[ring]]}]} {...scene} />
+            <QueryClientProvider client={queryClient}>
+                <MapView label="Farm" shapes={[{id: 'a', boundary: [[ring]]}]} {...scene} />
+            </QueryClientProvider>
         </PaperProvider>,
     );
     await act(async () => {});
     const frame = screen.UNSAFE_getByType(require('@rnmapbox/maps').MapView).children[0];
     await act(async () => fireEvent(frame, 'layout', LAID_OUT));
 }
+
+afterAll(() => queryClient.clear());
 
 it('hands Mapbox closed rings, with telemetry off, and reports taps and drags', async () => {
     const [onPress, onDrag] = [jest.fn(), jest.fn()];
@@ -56,4 +63,33 @@ it('falls back to the grid when the map does not load, where a tap still selects
     onResponderRelease();
     expect(onSelect).toHaveBeenCalledWith('a');
     expect(screen.getByText('200 m')).toBeTruthy();
+
+    await act(async () => fireEvent.press(screen.getByLabelText('Try the satellite imagery again')));
+    expect(screen.queryByText('200 m')).toBeNull();
+});
+
+it('keeps Mapbox when a tile fails after the style has loaded', async () => {
+    await show({});
+    fireEvent(screen.UNSAFE_getByType(require('@rnmapbox/maps').MapView), 'layout', LAID_OUT);
+    for (const type of [NativeModules.RNMBXModule.EventTypes.DidFinishLoadingStyle, 'maploadingerror']) {
+        act(() => void drawn('RNMBXMapView').onMapChange({nativeEvent: {type, payload: '{}'}}));
+    }
+    expect(screen.queryByText('200 m')).toBeNull();
+});
+
+it('downloads the imagery square by square, and says why one failed', async () => {
+    const {
+        RNMBXOfflineModule: offline,
+        RNMBXModule: {OfflineCallbackName},
+    } = NativeModules;
+    const [{createPack}, asked] = [offline, []];
+    offline.createPack = options => {
+        const event = asked.push(options.name) === 1 ? OfflineCallbackName.Progress : OfflineCallbackName.Error;
+        setTimeout(() =>
+            DeviceEventEmitter.emit(event, {payload: {name: options.name, percentage: 100, message: 'No signal'}}),
+        );
+        return createPack(options);
+    };
+    const failure = await (await openImagery()).download([{lat: -24.87, lng: -53.46}], () => {}).catch(error => error);
+    expect([asked, failure.problems[0].params]).toEqual([['-53.75 -25', '-53.5 -25'], {reason: 'No signal'}]);
 });

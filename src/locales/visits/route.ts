@@ -25,6 +25,7 @@ export const route = {
     timeAndKm: ['{{time}} and {{km}}', '{{time}} e {{km}}'],
     timeForKm: ['{{time}}, for {{km}} more', '{{time}}, com {{km}} a mais'],
     wouldFit: ['Another order keeps every time.', 'Outra ordem cumpre todos os horários.'],
+    wouldBeLessLate: ['Another order is less late.', 'Outra ordem atrasa menos.'],
     tooLate: ['No stop fits in what is left of the working day.', 'Nenhuma parada cabe no que resta do expediente.'],
     longerToFit: ['{{km}} longer, so that every time is kept.', '{{km}} a mais, para cumprir todos os horários.'],
     nowFits: ['Every time is now kept.', 'Agora todos os horários são cumpridos.'],

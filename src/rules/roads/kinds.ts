@@ -37,7 +37,7 @@ const DIRECTIONS = new Map(Object.entries({yes: 1, true: 1, 1: 1, '-1': -1, reve
 
 export const classOf = (kind: number) => ROAD_CLASSES[kind & CLASS_BITS];
 export const isOneWay = (kind: number) => (kind & ONE_WAY) !== 0;
-export const isUnpaved = (kind: number) => (kind & UNPAVED) !== 0;
+const isUnpaved = (kind: number) => (kind & UNPAVED) !== 0;
 
 /** What OpenStreetMap's tags make of a way, or null if a pickup cannot use it. Private roads are open: the agent is invited. */
 export function roadOf(tags: Tags): {kind: number; isReversed: boolean} | null {

@@ -1,6 +1,8 @@
+import {fileStore} from '../../device/files/fileStore';
 import type {AnyRecord} from '../../entities/core/entity';
 import type {StoredFile} from '../../entities/core/fields';
 import {storedFilesOf} from '../../entities/core/storedFiles';
+import {RoadPack} from '../../entities/RoadPack';
 import {ENTITIES} from '../../entities/registry';
 import {countRecords, type Origin, writeBackupFile} from '../../factories/backup/backupFile';
 import {dateAt} from '../../rules/dates';
@@ -43,7 +45,12 @@ function addRecords(writer: Writer, onProgress: OnProgress): Promise<StoredFile[
                     entity,
                     await run(`SELECT * ${sources[index]} AND id > ? ORDER BY id LIMIT ${PAGE}`, [after]),
                 );
-                page.flatMap(record => storedFilesOf(entity, record)).forEach(file => files.set(file.hash, file));
+                for (const file of page.flatMap(record => storedFilesOf(entity, record))) {
+                    // The roads of other agents' areas are neither missing nor worth fetching.
+                    if (entity !== RoadPack || (await fileStore.has(store.name, file.hash))) {
+                        files.set(file.hash, file);
+                    }
+                }
                 await writer.addRecords(entity, page);
                 await step(page.length);
             } while (page.length === PAGE);

@@ -14,6 +14,9 @@ export interface Verdict {
 
 type Plan = DayPlan<AgendaVisit>;
 
+const latenessOf = ({stops, overtimeMin}: Plan) =>
+    Math.round(stops.reduce((sum, stop) => sum + stop.lateMin, overtimeMin));
+
 /** The quickest way by road can be the longer one. */
 function savingOf(own: Plan, best: Plan): string {
     const [time, km] = [formatDuration(Math.round(own.minutes - best.minutes)), own.km - best.km];
@@ -28,9 +31,8 @@ export function compareOrders(own: Plan, best: Plan, {unfitting, proven}: Shorte
     const choose = (plan: Plan, tone: Tone, taken: string, offered = taken) => ({
         visitIds: orderOf(plan),
         isDifferent: String(orderOf(plan)) !== String(orderOf(own)),
-        minutesBefore: own.minutes,
         offered: {tone, message: offered},
-        taken: {tone, message: taken},
+        taken: {tone, message: taken, minutes: plan.minutes},
     });
     // A long day is not searched in full, so an order that the user found may be the better one.
     if (!own.atFault && (best.atFault || !isQuicker)) {
@@ -42,7 +44,8 @@ export function compareOrders(own: Plan, best: Plan, {unfitting, proven}: Shorte
     if (unfitting.length > 0) {
         const cannotFit = t('visits.route.cannotFit', {names: unfitting.map(visit => visit.customerName).join(', ')});
         const fault = unfitting.length === own.stops.length ? t('visits.route.tooLate') : cannotFit;
-        return choose(best, 'bad', `${fault} ${saved}`.trim(), `${fault} ${wouldSave}`.trim());
+        const gain = wouldSave || (latenessOf(best) < latenessOf(own) && t('visits.route.wouldBeLessLate'));
+        return gain ? choose(best, 'bad', `${fault} ${saved}`.trim(), `${fault} ${gain}`) : choose(own, 'bad', fault);
     }
     if (isQuicker) {
         return choose(best, 'good', saved, wouldSave);

@@ -15,6 +15,8 @@ import {compareOrders, type Verdict} from './compareOrders';
 /** What the last change did, and the order to go back to. */
 interface Outcome extends Verdict {
     before: DayOrder;
+    /** The day's driving when it was said. A closed road or another visit outdates it. */
+    minutes: number;
     /** What shortening would do to a route just built. */
     next?: ReturnType<typeof compareOrders>;
 }
@@ -25,9 +27,10 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
     const [runLongWork, progress] = useLongWork();
     // It stands in for the stored order until that has been read again.
     const [pending, setPending] = useState<{order: DayOrder; working: Working; over: AgendaDay} | null>(null);
-    const [outcome, setOutcome] = useState<Outcome | null>(null);
+    const [lastOutcome, setOutcome] = useState<Outcome | null>(null);
     const {order, working} = pending && (isDemo || pending.over === day) ? pending : {...day, ...day.plan};
     const plan = useMemo(() => planDay(day.visits, order, working), [day, order, working]);
+    const outcome = lastOutcome?.minutes === plan.minutes ? lastOutcome : null;
 
     async function apply(changed: DayOrder, result: Outcome | null = null, driving = working) {
         setPending({order: changed, working: driving, over: day});
@@ -58,7 +61,7 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
         if (found) {
             const {before, chosen, own, compared} = found;
             const message = t('visits.route.built', {km: formatKm(own.km)});
-            await apply(chosen, {tone: 'info', message, before, next: compared}, own.working);
+            await apply(chosen, {tone: 'info', message, before, minutes: own.minutes, next: compared}, own.working);
         }
     }
 
@@ -82,8 +85,7 @@ export function useRouteEditor(agentId: string, day: AgendaDay) {
 
     function offerOf({next, before}: Outcome) {
         const take = () => next && apply({...order, visitIds: next.visitIds}, {...next.taken, before});
-        // It was worked out for the day as it was then: a closed road or another visit outdates it.
-        return next?.minutesBefore === plan.minutes ? {...next.offered, take: next.isDifferent && take} : null;
+        return next && {...next.offered, take: next.isDifferent && take};
     }
 
     return {
