@@ -21,7 +21,9 @@ function scopeOf(userId: string, holdings: Holdings): (entity: Entity, record: A
         visit => !visit.deleted && /planned|in_progress/.test(visit.status as string),
     );
     const customers = new Set([
-        ...holdings('customer').flatMap(customer => (customer.ownerId === userId ? customer.id : [])),
+        ...holdings('customer').flatMap(customer =>
+            customer.ownerId === userId && !customer.mergedIntoId ? customer.id : [],
+        ),
         ...open.flatMap(visit => (visit.agentId === userId ? visit.customerId : [])),
     ]);
     return ({scope}, record) =>

@@ -3,6 +3,7 @@ import type {Values} from '../src/entities/core/edits';
 import type {AnyRecord, Entity} from '../src/entities/core/entity';
 import {bareField} from '../src/entities/core/fields';
 import {referencesOf} from '../src/entities/core/references';
+import {LegCorrection, legCorrectionId} from '../src/entities/LegCorrection';
 import {entityNamed} from '../src/entities/registry';
 import {derivedId, newId} from '../src/lib/ids';
 
@@ -31,5 +32,9 @@ export async function invent(entity: Entity, any: (parent: Entity) => Promise<An
         Object.assign(draft, {customerId, [field]: id});
     }
     const key = [draft.agentId ?? draft.customerId, draft.date].filter(Boolean) as string[];
-    return {...draft, id: derivedId(entity.name, ...key)};
+    const {agentId, origin, destination} = draft as LegCorrection;
+    return {
+        ...draft,
+        id: entity === LegCorrection ? legCorrectionId(agentId, origin, destination) : derivedId(entity.name, ...key),
+    };
 }

@@ -78,6 +78,10 @@ export async function replay(batch: Batch, changes: Change[], setting: Setting) 
             // The first upload holds other people's work and approvals, which no role could make alone.
             return void (await batch.write(entity, {...sent, updatedAt: Math.min(sent.updatedAt, now)}, edit.unit));
         }
+        if (edit.isOfTwin && edit.base === undefined) {
+            // A sealed copy is older than the merge. Any other only adds to the record that was kept.
+            return sent.seal ? undefined : judge(batch, {...edit, base: null}, grants.get(customerIdOf(entity, copy)));
+        }
         const twin = (await batch.get(entity, copy.id)) ? undefined : await findTwin(entity, copy);
         const judged = twin ? {...edit, copy: {...copy, id: twin.id}, base: null, isOfTwin: true} : edit;
         await judge(batch, judged, grants.get(customerIdOf(entity, copy)));

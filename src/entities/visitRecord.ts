@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {calendarDate, flag, id, instant, list, name, optional, position, text} from './core/fields';
+import {calendarDate, flag, id, instant, list, name, optional, position, ref, text} from './core/fields';
 
 // The parts of a visit that are filled in at the farm. They save as the agent types, so a half-written one is valid.
 
@@ -71,7 +71,7 @@ export type Observation = z.output<typeof observation>;
 export const recommendation = z.object({
     id: id(),
     plotId: optional(id()),
-    productId: optional(id()),
+    productId: optional(ref('product')),
     /** The name and unit on the day, so that a later change to the catalogue cannot alter the advice. */
     productName: text(),
     doseUnit: text(20),

@@ -36,12 +36,7 @@ export function saveCustomer(
 ): Promise<Customer> {
     return write(async tx => {
         const before = await tx.get(Customer, draft.id);
-        const saved = await tx.save(Customer, before ? {...before, ...changes} : draft);
-        if (saved.taxId !== '' && saved.taxId !== before?.taxId) {
-            const [twin] = await tx.find(Customer, sql`taxId = ${saved.taxId} AND id != ${saved.id} LIMIT 1`);
-            return twin ? refuse('customers.errors.taxIdTaken', 'taxId', {name: twin.name}) : saved;
-        }
-        return saved;
+        return tx.save(Customer, before ? {...before, ...changes} : draft);
     });
 }
 
