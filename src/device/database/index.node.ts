@@ -2,13 +2,14 @@ import Database from 'better-sqlite3';
 import {rmSync} from 'node:fs';
 import {scratchPath} from '../files/scratch.node';
 import {withPlainNames} from './columnNames';
-import type {Engine, Row} from './engine';
+import {type Engine, LARGE_PAGES, type Row} from './engine';
 
 /** Lets tests and benchmarks see each statement. */
 export const statementWatchers = new Set<(sql: string, params: unknown[]) => void>();
 
 export async function openDatabase(name: string, _isThrowaway = false): Promise<Engine> {
     const database = new Database(scratchPath(name));
+    database.exec(LARGE_PAGES);
     database.pragma('synchronous = OFF');
     let last: Database.Statement | undefined;
     return {

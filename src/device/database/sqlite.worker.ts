@@ -5,7 +5,7 @@ import loadSqlite, {
     type Sqlite3Static,
 } from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
-import type {Row, SqlValue} from './engine';
+import {LARGE_PAGES, type Row, type SqlValue} from './engine';
 import {runStatement} from './wasmStatement';
 
 const CACHED_STATEMENTS = 200;
@@ -61,6 +61,7 @@ const worker = {
     async open(name: string, isThrowaway: boolean): Promise<void> {
         const library = await sqlite;
         const database = isThrowaway ? new library.oo1.DB(':memory:') : await openFile(name);
+        database.exec(LARGE_PAGES);
         database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
         connections.set(name, {library, database, statements: new Map()});
     },

@@ -6,14 +6,17 @@ import {columnsOf, encode} from './columns';
 import type {LocalTable, Projection} from './localTable';
 import {rawSql, render, sql} from './sql';
 import type {Connection} from './store';
+import {outdateSummaries, type Summary} from './summaries';
 import * as declared from './tables';
 
 const MAX_VARIABLES = 999;
 
-export const LOCAL_TABLES: (LocalTable | Projection)[] = Object.values(declared);
+export const LOCAL_TABLES: (LocalTable | Projection | Summary)[] = Object.values(declared);
 
 export const projectionsOf = (entity: Entity) =>
     LOCAL_TABLES.filter((table): table is Projection => 'source' in table && table.source === entity);
+
+const isSummed = (entity: Entity) => LOCAL_TABLES.some(table => 'sources' in table && table.sources.includes(entity));
 
 /** Inserts or replaces rows, as many to a statement as Android allows. */
 export async function putRows(connection: Connection, table: Table, rows: readonly object[]): Promise<void> {
@@ -53,7 +56,10 @@ export async function putRecords(
     records: readonly Stamp[],
     replacedIds = records.map(record => record.id),
 ): Promise<void> {
+    // Before and after, since a record may move to another customer.
+    await outdateSummaries(connection, entity, isSummed(entity) ? replacedIds : []);
     await putRows(connection, entity, records);
+    await outdateSummaries(connection, entity, isSummed(entity) ? records.map(record => record.id) : []);
     for (const projection of projectionsOf(entity)) {
         await deleteRows(connection, projection, 'sourceId', replacedIds);
         const rows: Record<string, unknown>[] = [];
@@ -73,6 +79,7 @@ export async function putRecords(
 
 /** Takes records off this device without a tombstone, as when they leave the user's scope. */
 export async function purgeRecords(connection: Connection, entity: Entity, ids: string[]): Promise<void> {
+    await outdateSummaries(connection, entity, isSummed(entity) ? ids : []);
     await deleteRows(connection, entity, 'id', ids);
     for (const projection of projectionsOf(entity)) {
         await deleteRows(connection, projection, 'sourceId', ids);

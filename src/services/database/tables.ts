@@ -9,3 +9,5 @@ export {ChecklistName} from '../projects/checklistNames';
 export {Instalment} from '../projects/instalments';
 export {SyncChange, SyncLink, SyncRefusal, SyncUpload, SeenReview} from '../sync/tables';
 export {OrderedLine} from '../orders/orderLines';
+export {NeedSummary} from '../insights/needSummary';
+export {Summed} from './summaries';

@@ -7,6 +7,7 @@ import {User} from '../../entities/User';
 import {byId, groupBy} from '../../lib/lists';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {needCells, roundedUp} from '../insights/needs';
 import {isAgent} from '../session';
 import {productsOf} from './catalogue';
 import {matching, municipalityOfPlan, type PlanFilter, plansWithCustomers} from './filter';
@@ -87,18 +88,20 @@ function applications(filter: PlanFilter): Sql {
           )}`;
 }
 
+/** A whole season's are among its needs, which are already summed by grower. */
+function packsToBuy({season, ...others}: PlanFilter): Promise<{productId: string; wholePacks: number}[]> {
+    return season && !Object.values(others).some(Boolean)
+        ? needCells({seasons: [season]})
+        : db.rows(sql`SELECT productId, TOTAL(${roundedUp(sql`packs`)}) AS wholePacks
+            FROM (SELECT a.productId AS productId, TOTAL(a.packs) AS packs FROM ${applications({season, ...others})}
+                GROUP BY a.customerId, a.productId) GROUP BY 1`);
+}
+
 export async function demandOf(filter: PlanFilter) {
     type Cell = Pick<ProductDemand, 'productId' | (typeof DEMANDED)[number]> & {month: string};
     const cells = await db.rows<Cell>(sql`SELECT a.month, a.productId, TOTAL(a.quantity) AS quantity,
         TOTAL(a.valueCents) AS valueCents FROM ${applications(filter)} GROUP BY 1, 2`);
-    const toBuy = byId(
-        await db.rows<{
-            id: string;
-            packs: number;
-        }>(sql`SELECT productId AS id, TOTAL(CAST(packs + 0.999999 AS INTEGER)) AS packs
-        FROM (SELECT a.productId AS productId, TOTAL(a.packs) AS packs FROM ${applications(filter)}
-            GROUP BY a.customerId, a.productId) GROUP BY 1`),
-    );
+    const toBuy = groupBy(await packsToBuy(filter), cell => cell.productId);
     const products = await productsOf(cells);
     const demandByProduct = [...groupBy(cells, cell => cell.productId)].flatMap(
         ([productId, rows]): ProductDemand[] => {
@@ -110,7 +113,7 @@ export async function demandOf(filter: PlanFilter) {
                           name: product.name,
                           unit: product.unit,
                           doseUnit: product.doseUnit,
-                          packs: toBuy.get(productId)?.packs ?? 0,
+                          packs: added(toBuy.get(productId) ?? [], ['wholePacks']).wholePacks,
                           ...added(rows, DEMANDED),
                       },
                   ]

@@ -3,14 +3,19 @@ import {type DoseUnit, Product} from '../../entities/Product';
 import type {CalendarDate} from '../../rules/dates';
 import type {Cents} from '../../rules/money';
 import type {Season} from '../../rules/seasons';
-import {allOf, db, type Page, paged, type Sql, sql} from '../database';
+import {allOf, db, EVERY_ROW, type Page, paged, type Sql, sql} from '../database';
+import {refreshSummary} from '../database/summaries';
 import {PlanApplication} from '../harvest/projections';
 import {OrderedLine} from '../orders/orderLines';
+import {currentSession, isAgent} from '../session';
+import {NeedSummary} from './needSummary';
 
 /** Below this a gap is what binary fractions leave behind, not a need. */
 const NOTHING = 1e-6;
 /** An opportunity this many days away ranks at half its value. */
 const HALF_VALUE_DAYS = 30;
+
+export const roundedUp = (packs: Sql) => sql`CAST(${packs} + ${1 - NOTHING} AS INTEGER)`;
 
 export interface NeedFilter {
     seasons: Season[];
@@ -62,41 +67,45 @@ function within({seasons, customerId, customerIds, agentId, productId}: NeedFilt
     );
 }
 
-interface Reading {
-    /** Leaves out what was ordered with no plan. It is a condition on the rest, tested before their orders are read. */
-    onlyPlanned?: Sql;
-    /** SQLite would work the dates out even for a total that never reads them. */
-    hasDates?: boolean;
-}
-
-/** Both tables are summed in the order of their indexes, so that nothing has to be sorted. */
-function summedNeeds(filter: NeedFilter, {onlyPlanned, hasDates = true}: Reading): Sql {
+/**
+ * The rows of `NeedSummary`. Both tables are summed in the order of their indexes, so that nothing has to be sorted.
+ * With `from`, only the needs with an application from that day on.
+ */
+function summedNeeds(filter: NeedFilter, from?: CalendarDate): Sql {
     const grouped = sql`n WHERE ${within(filter)} GROUP BY season, customerId, productId`;
-    const planned = sql`SELECT customerId, season, productId, sum(quantity) AS needed, ${
-        hasDates ? sql`min(date)` : null
-    } AS firstDate,
-            ${hasDates ? sql`max(date)` : null} AS lastDate,
-            (SELECT total(o.packs) FROM ${linesOfNeed}) AS packs
-        FROM ${PlanApplication} ${grouped}`;
-    return onlyPlanned
-        ? sql`${planned} HAVING ${onlyPlanned}`
-        : sql`${planned} UNION ALL SELECT customerId, season, productId, 0, NULL, NULL, sum(packs)
-            FROM ${OrderedLine} ${grouped}
-            HAVING NOT EXISTS (SELECT 1 FROM planApplication a WHERE ${sameNeed(sql`a`)})`;
+    const unplanned = sql`UNION ALL SELECT customerId, season, productId, 0, NULL, NULL, sum(packs)
+        FROM ${OrderedLine} ${grouped} HAVING NOT EXISTS (SELECT 1 FROM planApplication a WHERE ${sameNeed(sql`a`)})`;
+    return sql`SELECT n.*, c.ownerId AS agentId, CASE WHEN n.packs = 0 THEN 0
+            ELSE (SELECT total(o.valueCents * (o.status = 'confirmed')) FROM ${linesOfNeed}) END AS soldCents
+        FROM (SELECT customerId, season, productId, sum(quantity) AS needed, min(date) AS firstDate,
+                max(date) AS lastDate, (SELECT total(o.packs) FROM ${linesOfNeed}) AS packs
+            FROM ${PlanApplication} ${grouped} ${from ? sql`HAVING max(date) >= ${from}` : unplanned}) n
+        CROSS JOIN ${Customer} c ON c.id = n.customerId`;
 }
 
-const ownedAndListed = sql`CROSS JOIN ${Customer} c ON c.id = n.customerId CROSS JOIN ${Product} p ON p.id = n.productId`;
-const sold = (line: Sql) => sql`total(${line}.valueCents * (${line}.status = 'confirmed'))`;
+const keptNeeds: typeof summedNeeds = (filter, from) =>
+    sql`SELECT * FROM ${NeedSummary} n WHERE ${allOf(within(filter), from && sql`n.lastDate >= ${from}`)}`;
 
-/** Every need as a row. Submitted orders count, pending or confirmed; only confirmed ones are sold. */
-function needRows(filter: NeedFilter, reading: Reading = {}): Sql {
+/** The whole organisation's needs come from their summary. One portfolio is quick to sum, and the demo keeps nothing. */
+async function sourceFor({seasons, agentId, customerId, customerIds}: NeedFilter): Promise<typeof summedNeeds> {
+    const {store, isDemo} = currentSession();
+    if (agentId || customerId || customerIds || isAgent() || isDemo) {
+        return summedNeeds;
+    }
+    for (const season of seasons) {
+        await refreshSummary(store, NeedSummary, season, ids => summedNeeds({seasons: [season], customerIds: ids}));
+    }
+    return keptNeeds;
+}
+
+/** Prices each need. Submitted orders count, pending or confirmed; only confirmed ones are sold. */
+function needRows(summed: Sql): Sql {
     const gap = sql`CASE WHEN n.needed - n.packs * p.packSize > ${NOTHING} THEN n.needed - n.packs * p.packSize ELSE 0 END`;
-    return sql`(SELECT n.*, c.name AS customerName, c.ownerId AS agentId, p.name AS productName, p.doseUnit, p.packSize,
+    return sql`(SELECT n.*, p.name AS productName, p.doseUnit AS doseUnit, p.packSize AS packSize,
             n.packs * p.packSize AS ordered, ${gap} AS gap,
-            round(n.needed * p.listPriceCents / p.packSize) AS potentialCents,
-            round(${gap} * p.listPriceCents / p.packSize) AS gapCents,
-            CASE WHEN n.packs = 0 THEN 0 ELSE (SELECT ${sold(sql`o`)} FROM ${linesOfNeed}) END AS soldCents
-        FROM (${summedNeeds(filter, reading)}) n ${ownedAndListed})`;
+            CAST(n.needed * p.listPriceCents / p.packSize + 0.5 AS INTEGER) AS potentialCents,
+            CAST(${gap} * p.listPriceCents / p.packSize + 0.5 AS INTEGER) AS gapCents
+        FROM (${summed}) n CROSS JOIN ${Product} p ON p.id = n.productId)`;
 }
 
 export const neededBy = sql`CASE WHEN n.gap = 0 THEN NULL WHEN n.ordered = 0 THEN n.firstDate
@@ -109,11 +118,9 @@ export interface NeedQuery extends NeedFilter {
     shown: 'open' | 'gaps' | 'all';
 }
 
-export function shownNeeds({shown, today, ...filter}: NeedQuery): Sql {
-    const onlyPlanned = allOf(shown === 'open' && sql`max(date) >= ${today}`);
-    return shown === 'all'
-        ? sql`${needRows(filter)} n WHERE 1`
-        : sql`${needRows(filter, {onlyPlanned})} n WHERE n.gap > 0`;
+export function shownNeeds({shown, today, ...filter}: NeedQuery, source = summedNeeds): Sql {
+    const summed = source(filter, shown === 'open' ? today : undefined);
+    return sql`${needRows(summed)} n WHERE ${allOf(shown !== 'all' && sql`n.gap > 0`)}`;
 }
 
 /** Whether the gap was open on that day, before the given order was taken. The caller answers for the scope. */
@@ -131,14 +138,15 @@ export function hadOpenNeed(
 
 /** Ranked by value, which counts for less the further off it is needed. */
 function ranked(columns: Sql, needs: Sql, today: CalendarDate, page?: Page): Sql {
-    return sql`SELECT ${columns}, n.customerId || n.season || n.productId AS id, ${neededBy} AS neededBy FROM ${needs}
+    return sql`SELECT *, (SELECT name FROM customer WHERE id = page.customerId) AS customerName FROM (
+        SELECT ${columns}, n.customerId || n.season || n.productId AS id, ${neededBy} AS neededBy FROM ${needs}
         ORDER BY n.gap = 0, n.lastDate < ${today},
             n.gapCents / (1 + max(0, julianday(neededBy) - julianday(${today})) / ${HALF_VALUE_DAYS}) DESC, id
-        ${paged(page)}`;
+        ${paged(page ?? EVERY_ROW)}) page`;
 }
 
-export function listNeeds(query: NeedQuery, page?: Page): Promise<Need[]> {
-    return db.rows(ranked(sql`n.*`, shownNeeds(query), query.today, page));
+export async function listNeeds(query: NeedQuery, page?: Page): Promise<Need[]> {
+    return db.rows(ranked(sql`n.*`, shownNeeds(query, await sourceFor(query)), query.today, page));
 }
 
 /** The first page's rows carry the totals of all pages, since one pass over the needs gives both. */
@@ -146,11 +154,12 @@ export async function listNeedsWithTotals(query: NeedQuery, page: Page): Promise
     if (page.offset > 0) {
         return listNeeds(query, page);
     }
+    const needs = shownNeeds(query, await sourceFor(query));
     const sums = sql`SELECT total(potentialCents) AS allPotential, total(soldCents) AS allSold, total(gapCents) AS allGap
         FROM shown`;
     // Without the LIMIT and OFFSET, SQLite works `shown` out for each use. Before 3.35 it does so anyway.
     const rows = await db.rows<Need & Record<'allPotential' | 'allSold' | 'allGap', Cents>>(sql`
-        WITH shown AS (SELECT n.* FROM ${shownNeeds(query)} LIMIT -1 OFFSET 0)
+        WITH shown AS (SELECT n.* FROM ${needs} LIMIT -1 OFFSET 0)
         ${ranked(sql`n.*, t.*`, sql`(${sums}) t CROSS JOIN shown n`, query.today, page)}`);
     return rows.map(({allPotential, allSold, allGap, ...need}) => ({
         ...need,
@@ -158,16 +167,13 @@ export async function listNeedsWithTotals(query: NeedQuery, page: Page): Promise
     }));
 }
 
-export type NeedCell = NeedTotals & Record<'productId' | 'agentId', string>;
+export type NeedCell = NeedTotals & Record<'productId' | 'agentId', string> & {wholePacks: number};
 
-/**
- * The needs' totals by product and agent, in rows to be added up. What was sold does not depend on any plan, so it is
- * summed straight from the orders.
- */
-export function needCells(filter: NeedFilter): Promise<NeedCell[]> {
+/** The needs' totals by product and agent, in rows to be added up. */
+export async function needCells(filter: NeedFilter): Promise<NeedCell[]> {
+    const needs = needRows((await sourceFor(filter))(filter));
     return db.rows(sql`
-        SELECT productId, agentId, total(potentialCents) AS potentialCents, total(gapCents) AS gapCents, 0 AS soldCents
-        FROM ${needRows(filter, {onlyPlanned: allOf(), hasDates: false})} GROUP BY agentId, productId
-        UNION ALL SELECT n.productId, c.ownerId, 0, 0, ${sold(sql`n`)}
-        FROM ${OrderedLine} n ${ownedAndListed} WHERE ${within(filter)} GROUP BY c.ownerId, n.productId`);
+        SELECT productId, agentId, total(potentialCents) AS potentialCents, total(gapCents) AS gapCents,
+            total(soldCents) AS soldCents, total(${roundedUp(sql`needed / packSize`)}) AS wholePacks
+        FROM ${needs} GROUP BY agentId, productId`);
 }

@@ -1,0 +1,63 @@
+import {z} from 'zod';
+import type {Entity} from '../../entities/core/entity';
+import {inChunks} from '../../lib/chunks';
+import {defineLocalTable, type LocalTable} from './localTable';
+import {createReader} from './reader';
+import {rawSql, type Sql, sql} from './sql';
+import type {Connection, Store} from './store';
+
+const CUSTOMERS_PER_TURN = 250;
+
+/**
+ * Sums for each customer and season, from which a whole organisation's totals are read. A change only marks its
+ * customer, so that saving and syncing stay cheap; the next total sums the marked ones again.
+ */
+export interface Summary extends LocalTable {
+    sources: Entity[];
+}
+
+export const Summed = defineLocalTable({
+    name: 'summed',
+    columns: {customerId: z.string(), summary: z.string(), season: z.string(), isFresh: z.boolean()},
+    key: ['customerId', 'summary', 'season'],
+    indexes: [['isFresh']],
+});
+
+/** Marks the customers that these records belong to as they are stored now. */
+export async function outdateSummaries(connection: Connection, entity: Entity, ids: string[]): Promise<void> {
+    const {rows} = createReader(connection.run, () => null);
+    const owner = rawSql('customerId' in entity.columns ? 'customerId' : 'id');
+    for (const chunk of inChunks(ids)) {
+        await rows(sql`UPDATE ${Summed} SET isFresh = 0 WHERE EXISTS (SELECT 1 FROM ${Summed})
+            AND customerId IN (SELECT ${owner} FROM "${rawSql(entity.name)}" WHERE id IN ${chunk})`);
+    }
+}
+
+/** `rowsOf` selects the summary's columns, in their order. Other reads get their turn between the batches. */
+export async function refreshSummary(
+    store: Store,
+    summary: Summary,
+    season: string,
+    rowsOf: (customerIds: Sql) => Sql,
+): Promise<void> {
+    const marks = sql`${Summed} WHERE summary = ${summary.name} AND season = ${season}`;
+    const outdated = await createReader(store.run, () => null).rows<{id: string}>(sql`
+        SELECT customerId AS id FROM ${marks} AND isFresh = 0
+        UNION SELECT id FROM customer WHERE NOT EXISTS (SELECT 1 FROM ${marks} AND customerId = customer.id)`);
+    for (const ids of inChunks(
+        outdated.map(({id}) => id),
+        CUSTOMERS_PER_TURN,
+    )) {
+        await store.transact(async ({run}) => {
+            const {rows} = createReader(run, () => null);
+            await rows(sql`DELETE FROM ${summary} WHERE +season = ${season} AND customerId IN ${ids}`);
+            await rows(
+                sql`INSERT INTO ${summary} (${rawSql(Object.keys(summary.columns).join())}) ${rowsOf(sql`${ids}`)}`,
+            );
+            await run(
+                `INSERT OR REPLACE INTO summed VALUES ${ids.map(() => '(?, ?, ?, 1)')}`,
+                ids.flatMap(id => [id, summary.name, season]),
+            );
+        });
+    }
+}
