@@ -29,6 +29,7 @@ const ON_DEMAND =
 const AT_START = [
     'startApp',
     'screens/Accounts/Starting',
+    'screens/Accounts/HomeCard',
     'screens/Customers/HomeSearch',
     'screens/Visits/InProgressCard',
     'screens/Home/',

@@ -34,6 +34,14 @@ async function addPhoto(device, content) {
     return (await device.save(Attachment, {customerId: id, recordId: id, file: await device.addFile(content)})).file;
 }
 
+test('the app is compressed without a proxy', async () => {
+    const web = scratchFolder();
+    const script = 'run();'.repeat(1000);
+    writeFileSync(join(web, 'app.js'), script);
+    const reply = await fetch(`${(await started(startServer({}, web))).address}/app.js`);
+    expect([reply.headers.get('content-encoding'), await reply.text()]).toEqual(['gzip', script]);
+});
+
 test('with a 1 GB heap, pushes full of text for coordinates get short refusals', async () => {
     const server = await started(startServerProcess(await buildCommand(), {NODE_OPTIONS: '--max-old-space-size=1024'}));
     const {ana} = await joinTeam(server);

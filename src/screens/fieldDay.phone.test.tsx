@@ -119,6 +119,7 @@ async function visitWithPermissionsDenied() {
 
 test('a field day on the phone’s own files is all there after a restart, and in its backup', async () => {
     const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No network'));
+    globalThis.XMLHttpRequest = jest.fn();
     await launch();
     await register();
     await loadCustomers();
@@ -142,4 +143,5 @@ test('a field day on the phone’s own files is all there after a restart, and i
     const [{file}] = await db.find(Attachment);
     expect(backup.files.map(({hash}) => hash)).toEqual([file.hash]);
     expect(fetch).not.toHaveBeenCalled();
+    expect(XMLHttpRequest).not.toHaveBeenCalled();
 });
