@@ -84,7 +84,7 @@ export default function Detail({id, view}: {id: string; view?: string}) {
     const reports = useRead(keptReports).data;
     const kept = reports?.find(report => report.visitId === id);
 
-    if (reading.data?.visit.id === id) {
+    if (reading.data && reading.data.visit.id === id) {
         return <VisitPage key={id} file={reading.data} chosenView={view} />;
     }
     return (
