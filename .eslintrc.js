@@ -31,7 +31,8 @@ module.exports = {
         {files: ['*.mjs', '*.mts'], parser: '@typescript-eslint/parser', parserOptions: {sourceType: 'module'}},
         {
             files: ['src/**', 'server/**'],
-            excludedFiles: ['*.test.*'],
+            // The exchange commands act as a device, and so use the app's services.
+            excludedFiles: ['*.test.*', 'server/exchange/**'],
             rules: {
                 '@typescript-eslint/no-explicit-any': 'error',
                 'import/no-restricted-paths': [

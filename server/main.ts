@@ -6,6 +6,7 @@ import {activeAccounts} from './accounts';
 import {HANDED_CODE_MS, issueContractCode, issueResetCode} from './accounts/codes';
 import {backUp, type Counts, restore} from './backup';
 import {type Database, openDatabase} from './database';
+import {addExchangeCommands} from './exchange/commands';
 import {serve} from './serve';
 import {readSettings, type Settings} from './settings';
 
@@ -118,6 +119,8 @@ program
             ].join('\n');
         }),
     );
+
+addExchangeCommands(program);
 
 // A refused connection to PostgreSQL has a code and no message.
 program.parseAsync().catch((error: NodeJS.ErrnoException) => program.error(`error: ${error.message || error.code}`));

@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {CreditProposal, Crop, Organization, ProductionReceipt, SalesOrder, Trip} from '../../src/entities';
 import {newId} from '../../src/lib/ids';
 import {describeContract, pushUnchecked} from '../../testing/sync/contract';
-import {PRODUCT_ID, syncInTurn} from '../../testing/sync/devices';
+import {addDevice, PRODUCT_ID, syncInTurn} from '../../testing/sync/devices';
 import {approvalBy, orderFor, proposalFor} from '../../testing/sync/drafts';
 
 const date = '2025-01-04';
@@ -65,6 +65,34 @@ describeContract('trade documents', scene => {
             syncState: 'conflict',
         });
         expect(await supervisor.reviews()).toMatchObject([{reason: 'refused', recordId: id}]);
+    });
+
+    test('two devices cannot each have a trip under way, and the second is taken once it is stopped', async () => {
+        const {ana, server, supervisor} = scene;
+        const notebook = await addDevice(server, ana.actor);
+        await notebook.sync();
+        await notebook.save(Trip, {agentId: ana.id, date, startOdo: 10});
+        const second = await ana.save(Trip, {agentId: ana.id, date, startOdo: 20});
+        await syncInTurn(notebook, ana);
+        expect(await ana.conflicts()).toMatchObject([{problems: [{key: 'trips.alreadyOpen'}]}]);
+
+        await ana.save(Trip, {...second, endOdo: 50, status: 'closed'});
+        await syncInTurn(ana, supervisor);
+        expect(await supervisor.get(Trip, second.id)).toMatchObject({km: 30});
+        await notebook.store.close();
+    });
+
+    test('a whole trip made offline arrives though another was left open elsewhere', async () => {
+        const {ana, server, supervisor} = scene;
+        const notebook = await addDevice(server, ana.actor);
+        await notebook.sync();
+        await notebook.save(Trip, {agentId: ana.id, date, startOdo: 10});
+        const {id} = await ana.save(Trip, {agentId: ana.id, date, startOdo: 20});
+        await ana.save(SalesOrder, orderFor(scene.customer, ana, 1));
+        await ana.update(Trip, id, {endOdo: 50, status: 'closed'});
+        await syncInTurn(notebook, ana, supervisor);
+        expect([(await supervisor.get(Trip, id)).km, await ana.conflicts()]).toEqual([30, []]);
+        await notebook.store.close();
     });
 
     test('a rejected trip is corrected offline at the rate that it was stopped with', async () => {

@@ -37,6 +37,7 @@ export const Trip = defineEntity({
     },
     indexes: [['agentId', 'date'], ['date'], ['status', 'date']],
     writers: FIELD_STAFF,
+    lookedUpBy: ['status'],
     together: [
         ['status', 'reason', 'decidedBy'],
         ['startOdo', 'endOdo'],

@@ -5,6 +5,8 @@ export const erp = {
     partInvoiced: ['Left to invoice', 'Saldo a faturar'],
     locked: ['This came from the ERP, and is changed there.', 'Este registro veio do ERP e é alterado lá.'],
     weighed: ['The net weight is the weighbridge’s own.', 'O peso líquido é o da própria balança.'],
+    codeTaken: ['Another record already has this code.', 'Outro cadastro já tem este código.'],
+    dryRun: ['This was a dry run. Nothing was kept.', 'Isto foi uma simulação. Nada foi gravado.'],
     deleted: ['Deleted', 'Excluído'],
     customerCode: ['Customer code', 'Código do cliente'],
     productCode: ['Product code', 'Código do produto'],

@@ -28,6 +28,10 @@ export const products = {
         'Uma linha por produto, com o preço. Um produto com o mesmo código, ou nome e unidade de venda, é atualizado.',
     ],
     twice: ['This product is already on row {{row}}.', 'Este produto já está na linha {{row}}.'],
+    exists: [
+        'A product with this name and sales unit already exists.',
+        'Já existe um produto com este nome e unidade de venda.',
+    ],
     inUse: [
         'Orders, plans or other records use this product. Clear “On sale” instead.',
         'Há pedidos, planos ou outros registros com este produto. Desmarque “À venda”.',

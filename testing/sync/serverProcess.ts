@@ -1,7 +1,8 @@
 import {build, type Plugin} from 'esbuild';
-import {spawn} from 'node:child_process';
+import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {join} from 'node:path';
+import {writeFileSync} from 'node:fs';
+import {dirname, join} from 'node:path';
 import {signedTokens} from '../../server/accounts/tokens';
 import {openDatabase} from '../../server/database';
 import {readSettings} from '../../server/settings';
@@ -11,7 +12,16 @@ import {scratchFolder, type TestServer} from './servers';
 export async function buildCommand(plugins: Plugin[] = []): Promise<string> {
     const outfile = join(scratchFolder(), 'server', 'main.mjs');
     const options = {bundle: true, platform: 'node', format: 'esm', packages: 'external'} as const;
-    await build({entryPoints: ['server/main.ts'], outfile, plugins, logLevel: 'error', ...options});
+    await build({
+        entryPoints: ['server/main.ts'],
+        outdir: dirname(outfile),
+        outExtension: {'.js': '.mjs'},
+        splitting: true,
+        resolveExtensions: ['.node.ts', '.ts', '.json'],
+        plugins,
+        logLevel: 'error',
+        ...options,
+    });
     return outfile;
 }
 
@@ -57,4 +67,23 @@ export async function startServerProcess(command: string, variables: NodeJS.Proc
             running = await launch(command, env, text => logs.push(text));
         },
     };
+}
+
+/** The `import` and `export` commands, as that user unless the arguments name another. */
+export function exchangeWith(command: string, env: NodeJS.ProcessEnv, email: string) {
+    const run = (verb: string, ...args: string[]) =>
+        new Promise<{status: unknown; stdout: string; stderr: string}>(resolve =>
+            execFile(
+                process.execPath,
+                [command, verb, '--as', email, ...args],
+                {env: {TZ: process.env.TZ, ...env}, maxBuffer: Infinity},
+                (error, stdout, stderr) => resolve({status: error ? error.code : 0, stdout, stderr}),
+            ),
+        );
+    function load(kind: string, lines: string[], ...args: string[]) {
+        const path = join(scratchFolder(), kind === 'boundaries' ? 'farms.geojson' : `${kind}.csv`);
+        writeFileSync(path, lines.join('\r\n'));
+        return run('import', kind, path, ...args);
+    }
+    return {run, load};
 }

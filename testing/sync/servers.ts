@@ -5,6 +5,7 @@ import {signedTokens, type Tokens} from '../../server/accounts/tokens';
 import {buildApp} from '../../server/app';
 import {type Database, openDatabase} from '../../server/database';
 import {filesIn} from '../../server/files';
+import {fetchFrom} from '../../server/inProcess';
 import {serve} from '../../server/serve';
 import {readSettings} from '../../server/settings';
 import {scratchPath} from '../../src/device/files/scratch.node';
@@ -79,7 +80,7 @@ export async function startStandIn(): Promise<TestServer & {switches: Switches}>
     const filesFolder = scratchFolder();
     const app = await buildApp({db, files: filesIn(filesFolder), tokens: fixedTokens, now: Date.now});
 
-    const answer: Fetch = async (url, {method, headers, body}) => {
+    const answer: Fetch = async (url, request) => {
         if (switches.delayMs > 0) {
             await new Promise(resume => setTimeout(resume, switches.delayMs));
         }
@@ -89,14 +90,7 @@ export async function startStandIn(): Promise<TestServer & {switches: Switches}>
         if (switches.refuseWith) {
             return Response.json({problems: [{path: '', key: 'errors.notAllowed'}]}, {status: switches.refuseWith});
         }
-        const reply = await app.inject({
-            url,
-            method: method as 'GET',
-            headers: headers as Record<string, string>,
-            payload: body ? Buffer.from(body as string) : undefined,
-        });
-        const init = {status: reply.statusCode, headers: reply.headers as Record<string, string>};
-        return new Response(new Uint8Array(reply.rawPayload), init);
+        return fetchFrom(app)(url, request);
     };
     const close = () => app.close().then(() => db.destroy());
     return {address: 'https://stand-in.invalid', fetch: answer, db, tokens: fixedTokens, filesFolder, switches, close};

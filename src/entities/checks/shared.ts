@@ -1,8 +1,10 @@
-import {forbid} from '../../rules/refusal';
+import {forbid, refuse} from '../../rules/refusal';
 import {actsAs} from '../../rules/roles';
-import {defineCheck, type Lookup} from '../core/check';
+import {defineCheck, defineDeviceCheck, type Lookup} from '../core/check';
 import type {AnyRecord, Entity} from '../core/entity';
 import {mayChange} from '../core/permissions';
+import type {Customer} from '../Customer';
+import type {Product} from '../Product';
 import {User} from '../User';
 
 /** Nobody decides on their own trip or price while another active user could. */
@@ -22,6 +24,16 @@ export function defineErpCheck(entity: Entity, mark: 'erpCode' | 'importedAt', f
         const isLocked = before?.[mark] && !mayChange(entity, change.actor.role, 'importedAt');
         if (before && isLocked && fields.some(field => before[field] !== after[field])) {
             forbid('erp.locked');
+        }
+    });
+}
+
+/** The server makes one record of two that were entered on different devices, so only a device refuses. */
+export function defineUniqueCodeCheck(entity: typeof Customer | typeof Product) {
+    return defineDeviceCheck(entity, async ({before, after: {id, erpCode}}, lookup) => {
+        const holders = erpCode && erpCode !== before?.erpCode ? await lookup.withKey(entity, 'erpCode', erpCode) : [];
+        if (holders.some(other => other.id !== id)) {
+            refuse('erp.codeTaken', 'erpCode');
         }
     });
 }

@@ -1,3 +1,4 @@
+import {fold} from '../../lib/text';
 import {dateAt} from '../../rules/dates';
 import {forbid, refuse} from '../../rules/refusal';
 import {headroomOf} from '../../rules/trade/credit';
@@ -6,9 +7,10 @@ import {type CheckLookup, defineCheck, defineDeviceCheck} from '../core/check';
 import {isImport} from '../core/permissions';
 import {assessCredit, creditPosition} from '../credit';
 import {CreditProposal} from '../CreditProposal';
+import {Customer} from '../Customer';
 import {Product} from '../Product';
 import {isSubmitted, SalesOrder} from '../SalesOrder';
-import {defineErpCheck, needsAnotherDecider} from './shared';
+import {defineErpCheck, defineUniqueCodeCheck, needsAnotherDecider} from './shared';
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -84,4 +86,17 @@ export const proposalIsAssessed = defineCheck(CreditProposal, async ({actor, bef
         forbid();
     }
     return {assessment: await assessCredit(after.customerId, after.amountCents, lookup, now)};
+});
+
+export const customerCodeIsUnique = defineUniqueCodeCheck(Customer);
+export const productCodeIsUnique = defineUniqueCodeCheck(Product);
+
+export const productIsListedOnce = defineDeviceCheck(Product, async ({before, after}, lookup) => {
+    const isAlike = ({sortName, unit, deleted}: Product) =>
+        !deleted && sortName === after.sortName && fold(unit) === fold(after.unit);
+    const namesakes =
+        after.deleted || (before && isAlike(before)) ? [] : await lookup.withKey(Product, 'sortName', after.sortName);
+    if (namesakes.some(other => other.id !== after.id && isAlike(other) && !(other.erpCode && after.erpCode))) {
+        refuse('products.exists', 'name');
+    }
 });

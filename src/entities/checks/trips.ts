@@ -29,3 +29,11 @@ export const ownTripGoesToAnother = defineCheck(Trip, async ({actor, before, aft
         forbid('trips.ownTrip');
     }
 });
+
+export const oneTripIsUnderWay = defineCheck(Trip, async ({before, after}, lookup) => {
+    const starts = after.status === 'open' && !after.deleted && (!before || before.deleted);
+    const open = starts ? await lookup.withKey(Trip, 'status', 'open') : [];
+    if (open.some(({id, agentId}) => id !== after.id && agentId === after.agentId)) {
+        refuse('trips.alreadyOpen');
+    }
+});

@@ -5,7 +5,7 @@ import {useSession} from '../../hooks/useSession';
 import {Trip} from '../../entities/Trip';
 import {t} from '../../locales';
 import {today} from '../../services/session/clock';
-import {myLastOdometer, startTrip} from '../../services/trips/trips';
+import {myLastOdometer} from '../../services/trips/trips';
 
 export default function TripForm({id}: {id?: string}) {
     const {user} = useSession();
@@ -17,7 +17,7 @@ export default function TripForm({id}: {id?: string}) {
             title={t(id ? 'trips.edit' : 'trips.start')}
             saveLabel={t(id ? 'common.save' : 'trips.begin')}
             initial={async () => ({agentId: user.id, date: today(), startOdo: (await myLastOdometer()) ?? undefined})}
-            save={id ? saveWith({}) : startTrip}
+            save={saveWith({})}
             onSaved={onSaved}>
             {({status}) => (
                 <Section>

@@ -23,7 +23,7 @@ import {decideProposal, listProposals} from '../credit/credit';
 import {listLoads} from '../logistics/logistics';
 import {approvePrices, cancelOrder, listOrders, markPaid, refusePrices, releaseOrder} from '../orders/orders';
 import {listReceipts} from '../receipts/receipts';
-import {decideTrip, listTrips, startTrip} from '../trips/trips';
+import {decideTrip, listTrips} from '../trips/trips';
 
 /** `agent` owns the customer and the trips below, and `otherAgent` has nothing to do with them. */
 const EVERYONE = ['agent', 'otherAgent', 'supervisor', 'analyst', 'admin'];
@@ -120,7 +120,7 @@ const ACTIONS = [
     ],
     ['approve credit', ['analyst'], () => decideProposal(given.proposal, 'approved')],
     ['reject credit', ['analyst'], () => decideProposal(given.proposal, 'rejected', 'No guarantees')],
-    ['start a trip of their own', FIELD, agentId => startTrip({agentId, date, startOdo: 1})],
+    ['start a trip of their own', FIELD, agentId => saveRecord(Trip, {agentId, date, startOdo: 1})],
     ['change a closed trip', [], () => updateRecord(E.Trip, given.trip.id, {endOdo: 900})],
     ['approve a trip', SUPERVISORS, () => decideTrip(given.trip, 'approved')],
     ['reject a trip', SUPERVISORS, () => decideTrip(given.trip, 'rejected', 'No receipts')],

@@ -32,7 +32,7 @@ export async function planSheet<Plan extends HarvestPlan & {currentKg?: number}>
         ...plan,
         ...names.get(plan.id),
         plot: plotNames.get(plotOf(plan)),
-        status: t(`harvest.statuses.${plan.status}`),
+        status: t(plan.deleted ? 'erp.deleted' : `harvest.statuses.${plan.status}`),
         actualEndDate: plan.actualHarvestDate ?? plan.lostDate,
         actualYieldKgHa: plan.harvestedKg && tidy(plan.harvestedKg / plan.areaHa),
     }));

@@ -3,6 +3,7 @@ import {numberColumn} from '../../factories/sheets/numberColumns';
 import type {SheetRow} from '../../factories/sheets/readTable';
 import {importableSheet} from '../../factories/sheets/template';
 import {type Choices, choiceColumn, textColumn, wordFor} from '../../factories/sheets/textColumns';
+import {fold} from '../../lib/text';
 import {t} from '../../locales';
 import {formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {plainWords} from '../../rules/customers/words';
@@ -116,7 +117,7 @@ function fieldsOf(row: Row, before: Product | undefined, job: ImportJob): Change
         job.mention('products.noPackSize');
     }
     return {
-        ...{name: row.name, unit, category, ...pack},
+        ...{name: row.name, sortName: fold(row.name), unit, category, ...pack},
         erpCode: before?.erpCode || (row.erpCode ?? undefined),
         listPriceCents: toCents(row.price),
         active: row.active ? row.active === 'yes' : undefined,

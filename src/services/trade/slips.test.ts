@@ -183,8 +183,11 @@ describeTrade('slips of everyday work', shop => {
         });
     });
 
-    test('only a product that nothing uses can be deleted', async () => {
+    test('a product is listed once, and can be deleted while nothing uses it', async () => {
         await shop.as('admin', async () => {
+            await expect(saveRecord(Product, {name: 'FUNGICIDE', unit: 'Can', listPriceCents: 1})).rejects.toThrow(
+                'products.exists',
+            );
             const undo = await deleteProduct(shop.productId);
             expect(await db.get(Product, shop.productId)).toBeNull();
             await undo();

@@ -23,7 +23,7 @@ import {decideProposal} from '../credit/credit';
 import {readBoard} from '../logistics/logistics';
 import {lookupThrough} from './lookup';
 import {approvePrices, cancelOrder, listOrders, markPaid, releaseOrder} from '../orders/orders';
-import {decideTrip, saveExpense, startTrip} from '../trips/trips';
+import {decideTrip, saveExpense} from '../trips/trips';
 import {countWaiting} from '../home/waiting';
 
 const date = '2027-01-06';
@@ -184,8 +184,8 @@ describe('receipts', () => {
 
 test('a trip locks when stopped, keeps its rate, and reopens when rejected', async () => {
     await setOrganization({kmRateCents: 120});
-    const {id} = await startTrip({agentId, date, startOdo: 1000});
-    await expect(startTrip({agentId, date, startOdo: 1})).rejects.toThrow('alreadyOpen');
+    const {id} = await saveRecord(Trip, {agentId, date, startOdo: 1000});
+    await expect(saveRecord(Trip, {agentId, date, startOdo: 1})).rejects.toThrow('alreadyOpen');
     await expect(updateRecord(Trip, id, {status: 'closed', endOdo: 999})).rejects.toThrow('endOdo');
     await updateRecord(Trip, id, {status: 'closed', endOdo: 1120});
     const toll = {id: newId(), type: 'toll', amountCents: 30_00};

@@ -2,10 +2,11 @@ import {expect, test} from 'vitest';
 import {joinTeam} from '../../../testing/sync/devices';
 import {startStandIn} from '../../../testing/sync/servers';
 import {Trip} from '../../entities';
+import {saveRecord} from '../database';
 import {beginSession} from '../session';
 import {today} from '../session/clock';
 import {extendTrack, stopTrip} from './track';
-import {readTrip, startTrip} from './trips';
+import {readTrip} from './trips';
 
 test('a 150 km trip that syncs after every point sends a few times its size, and loses no point', async () => {
     const server = await startStandIn();
@@ -16,7 +17,7 @@ test('a 150 km trip that syncs after every point sends a few times its size, and
         sent += url.endsWith('push') ? body.length : 0;
         return send();
     };
-    const {id} = await startTrip({agentId: ana.id, date: today(), startOdo: 1000, recordsTrack: true});
+    const {id} = await saveRecord(Trip, {agentId: ana.id, date: today(), startOdo: 1000, recordsTrack: true});
     const points = Array.from({length: 600}, (_, step) => [
         -53.459,
         (-250_000 + step * 23) / 1e4,

@@ -1,11 +1,9 @@
 import {needsAnotherDecider} from '../../entities/checks/shared';
-import type {DraftOf} from '../../entities/core/entity';
 import {parse} from '../../entities/core/parse';
 import {awaitsRate, expenseFields, Trip} from '../../entities/Trip';
 import {User} from '../../entities/User';
 import {multiplyCents} from '../../rules/money';
-import {refuse} from '../../rules/refusal';
-import {allOf, db, type Page, paged, type Reader, sql, type Undo, undoable, write} from '../database';
+import {allOf, db, type Page, paged, sql, type Undo, undoable, write} from '../database';
 import {currentSession} from '../session';
 import {today} from '../session/clock';
 import {tripDoubts} from '../trade/doubts';
@@ -48,8 +46,8 @@ export async function readTrip(id: string) {
     );
 }
 
-export async function myOpenTrip(reader: Reader = db): Promise<Trip | null> {
-    const [trip] = await reader.find(Trip, sql`agentId = ${currentSession().user.id} AND status = 'open' LIMIT 1`);
+export async function myOpenTrip(): Promise<Trip | null> {
+    const [trip] = await db.find(Trip, sql`agentId = ${currentSession().user.id} AND status = 'open' LIMIT 1`);
     return trip ?? null;
 }
 
@@ -57,13 +55,6 @@ export async function myLastOdometer(): Promise<number | null> {
     const [last] = await db.rows<Pick<Trip, 'endOdo'>>(sql`SELECT endOdo FROM ${Trip}
         WHERE agentId = ${currentSession().user.id} AND endOdo IS NOT NULL ORDER BY date DESC, createdAt DESC LIMIT 1`);
     return last?.endOdo ?? null;
-}
-
-export function startTrip(draft: DraftOf<typeof Trip>): Promise<Trip> {
-    return write(async transaction => {
-        const open = await myOpenTrip(transaction);
-        return open && open.id !== draft.id ? refuse('trips.alreadyOpen') : transaction.save(Trip, draft);
-    });
 }
 
 function changeExpenses(tripId: string, change: (expenses: Trip['expenses']) => Trip['expenses']) {

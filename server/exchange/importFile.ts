@@ -1,0 +1,125 @@
+import {readFileSync, statSync} from 'node:fs';
+import {basename} from 'node:path';
+import {type Columns, titleOf} from '../../src/factories/sheets/column';
+import {ROWS_SEARCHED} from '../../src/factories/sheets/header';
+import type {TableChoices} from '../../src/factories/sheets/readTable';
+import {SHEET_LIMITS, type Worksheet} from '../../src/factories/sheets/sheet';
+import {fold} from '../../src/lib/text';
+import {describeProblem, t} from '../../src/locales';
+import {type FileSource, MEGABYTE} from '../../src/rules/files';
+import {forbid} from '../../src/rules/refusal';
+import {actsAs, FIELD_STAFF, type Role} from '../../src/rules/roles';
+import {db, EVERY_ROW} from '../../src/services/database';
+import {boundaryImporter} from '../../src/services/importing/boundaries';
+import {customerImporter} from '../../src/services/importing/customers';
+import {creditImporter} from '../../src/services/importing/history/credit';
+import {orderImporter} from '../../src/services/importing/history/orders';
+import {paymentImporter} from '../../src/services/importing/history/payments';
+import {receiptImporter} from '../../src/services/importing/history/receipts';
+import type {Importer} from '../../src/services/importing/importer';
+import {planImporter} from '../../src/services/importing/plans';
+import {productImporter} from '../../src/services/importing/products';
+import {openSheets, previewImport, saveImport} from '../../src/services/importing/runImport';
+import {userImporter} from '../../src/services/importing/users';
+import {describeTally, nameOfRow, notesOf} from '../../src/services/importing/wording';
+import {currentSession} from '../../src/services/session';
+import {listConflicts} from '../../src/services/sync/conflicts';
+import {type Device, type Identity, onDeviceOf} from './device';
+import type {ImportKind} from './kinds';
+
+/** With the roles that have its screen. Anyone else would only be refused row by row. */
+const IMPORTERS = {
+    users: [userImporter, ['admin']],
+    customers: [customerImporter, FIELD_STAFF],
+    products: [productImporter, ['admin']],
+    boundaries: [boundaryImporter, FIELD_STAFF],
+    'harvest-plans': [planImporter, FIELD_STAFF],
+    orders: [orderImporter, ['admin']],
+    payments: [paymentImporter, ['admin', 'analyst']],
+    receipts: [receiptImporter, ['admin']],
+    credit: [creditImporter, ['admin', 'analyst']],
+} satisfies Record<ImportKind, [object, readonly Role[]]>;
+
+interface Options extends Identity {
+    dryRun?: boolean;
+    confirm?: boolean;
+    column?: string[];
+}
+
+function fileAt(path: string, mostMb: number): FileSource {
+    if (statSync(path).size > mostMb * MEGABYTE) {
+        throw new Error(`${path} is over ${mostMb} MB. Split it.`);
+    }
+    const bytes = new Uint8Array(readFileSync(path));
+    return {name: basename(path), size: bytes.length, read: async (at, length) => bytes.subarray(at, at + length)};
+}
+
+/** What choosing columns in the preview does. */
+function mappingOf(pairs: string[], columns: Columns, sheets: Worksheet[]): TableChoices {
+    const wanted = pairs.map(pair => {
+        const [ours, theirs = ''] = pair.split(/[=](.*)/).map(fold);
+        const name = Object.keys(columns).find(key => columns[key].titles.some(title => fold(title) === ours));
+        if (!name) {
+            throw new Error(`--column ${pair}: ours are ${Object.values(columns).map(titleOf).join(', ')}.`);
+        }
+        return {name, theirs};
+    });
+    for (const [sheet, {rows}] of sheets.entries()) {
+        for (const [headerRow, cells] of rows.slice(0, ROWS_SEARCHED).entries()) {
+            const headers = cells.map(cell => fold(String(cell)));
+            if (wanted.every(({theirs}) => theirs && headers.includes(theirs))) {
+                return {
+                    sheet,
+                    headerRow,
+                    places: Object.fromEntries(wanted.map(({name, theirs}) => [name, headers.indexOf(theirs)])),
+                };
+            }
+        }
+    }
+    throw new Error('The file has no row with all the headers that --column names.');
+}
+
+export async function importFile(kind: ImportKind, path: string, options: Options): Promise<void> {
+    const [importer, roles] = IMPORTERS[kind] as [Importer, readonly Role[]];
+    const opened = await openSheets(importer, fileAt(path, (importer.opener ?? SHEET_LIMITS).fileMb));
+    const choices = {
+        confirmed: options.confirm,
+        ...(options.column && mappingOf(options.column, importer.columns, opened.sheets)),
+    };
+
+    async function attempt({push}: Device) {
+        if (!actsAs(currentSession().user.role, roles)) {
+            forbid();
+        }
+        const preview = await previewImport(importer, opened.sheets, choices);
+        // A night with nothing to send is no failure.
+        if (preview.unusable && preview.unusable.problems[0].key !== 'sheets.noRows') {
+            throw preview.unusable;
+        }
+        if (!options.dryRun && preview.tallies.some(({created, updated}) => created + updated > 0)) {
+            await saveImport(importer, preview.rows, choices);
+            await push();
+        }
+        return {preview, refused: await listConflicts(db, EVERY_ROW)};
+    }
+
+    const first = await onDeviceOf(options, attempt);
+    // Someone changed a record meanwhile. Importing again adds only what is missing.
+    const {preview, refused} = first.refused.length > 0 ? await onDeviceOf(options, attempt) : first;
+    const problems = [
+        ...preview.problems.map(({line, message}) => `${nameOfRow(importer, line)}: ${message}`),
+        ...refused.map(
+            ({entity, record, problems: [why]}) =>
+                `${entity.name} ${record.erpCode || record.name || record.id}: ${describeProblem(why)}`,
+        ),
+    ];
+    notesOf(opened, preview).forEach(note => console.log(note));
+    first.preview.tallies
+        .filter(describeTally)
+        .forEach(tally => console.log(`${t(tally.label)}: ${describeTally(tally)}`));
+    if (options.dryRun) {
+        console.log(t('erp.dryRun'));
+    }
+    problems.forEach(problem => console.error(problem));
+    process.exitCode = problems.length > 0 ? 1 : 0;
+}
