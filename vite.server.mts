@@ -17,6 +17,8 @@ export default defineConfig({
         outDir: 'dist/server',
         target: 'node20',
         rolldownOptions: {
+            // TypeORM names the phone's driver, which the server never loads.
+            external: ['react-native-sqlite-storage'],
             output: {entryFileNames: 'main.mjs', chunkFileNames: '[name]-[hash].mjs', banner: '#!/usr/bin/env node'},
         },
     },

@@ -33,9 +33,9 @@ function boundariesOf(growers: number): string {
     return JSON.stringify({type: 'FeatureCollection', features});
 }
 
-export const INVOICE_HEADER =
+const INVOICE_HEADER =
     'Nota fiscal;Emissão;Cód. cliente;Cód. produto;Qtde;Vlr unit;Valor total;Vencimento;Situação;Pedido CRM';
-export const RECEIPT_HEADER = 'Romaneio;Data;CPF;Produto;Peso bruto;Tara;Umidade;Peso líquido';
+const RECEIPT_HEADER = 'Romaneio;Data;CPF;Produto;Peso bruto;Tara;Umidade;Peso líquido';
 
 export function erpFiles({growers, invoiceLines, today}: {growers: number; invoiceLines: number; today: CalendarDate}) {
     const random = seededRandom(7);

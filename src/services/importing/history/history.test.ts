@@ -1,0 +1,138 @@
+import {beforeEach, expect, test} from 'vitest';
+import {csv, importFile} from '../../../../testing/sheets';
+import {describeTrade} from '../../../../testing/trade';
+import {CreditProposal, Product, ProductionReceipt, SalesOrder} from '../../../entities';
+import {addDays, dateAt} from '../../../rules/dates';
+import {seasonOf} from '../../../rules/seasons';
+import {orderNumber} from '../../../rules/trade/orders';
+import {decideProposal, readCreditPosition} from '../../credit/credit';
+import {db, saveRecord, sql, updateRecord} from '../../database';
+import {cancelOrder, listOrders, submitOrder} from '../../orders/orders';
+import {today} from '../../session/clock';
+import {creditImporter} from './credit';
+import {orderImporter} from './orders';
+import {paymentImporter} from './payments';
+import {receiptImporter} from './receipts';
+
+const day = offset => addDays(today(), offset);
+
+describeTrade('history from the ERP', shop => {
+    /** Imports twice, since a nightly file repeats itself and the second time must change nothing. */
+    const load = (importer, ...lines) =>
+        shop.as('admin', async () => {
+            const first = await importFile(importer, csv(...lines));
+            expect((await importFile(importer, csv(...lines))).changed).toBe(0);
+            return first;
+        });
+    /** Each row is: number; product; quantity; price; total; field order; status. */
+    const invoice = (...rows) =>
+        load(
+            orderImporter,
+            'Cliente;Data;NF;Produto;Qtd;Preço;Total;Pedido;Situação',
+            ...rows.map(row => `Vânia;${today()};${row}`),
+        );
+    const dated = () => ({
+        customerId: shop.customerId,
+        agentId: shop.agentId,
+        date: today(),
+        season: seasonOf(today()),
+    });
+    const sell = (quantity, more = {}) =>
+        submitOrder({
+            ...dated(),
+            deliveryDate: day(7),
+            lines: [{productId: shop.productId, quantity, unitPriceCents: 500_00}],
+            ...more,
+        });
+    const sales = async () =>
+        (await db.find(SalesOrder, sql`status <> 'cancelled'`))
+            .map(order => `${order.erpCode}:${order.totalCents / 100}`)
+            .sort();
+    const position = () => readCreditPosition(shop.customerId);
+    let order;
+    beforeEach(async () => void (order = await sell(10)));
+
+    test('a field order becomes its invoice, with no price or credit check, and is then the ERP’s', async () => {
+        await invoice('0071;Fungicide;10;100');
+        expect(await listOrders({search: '71'})).toMatchObject([
+            {id: order.id, status: 'confirmed', totalCents: 1000_00},
+        ]);
+        expect(await sales()).toEqual(['0071:1000']);
+        await expect(cancelOrder(order.id)).rejects.toThrow('erp.locked');
+        await expect(sell(1, {importedAt: 1})).rejects.toThrow('notAllowed');
+        await invoice('71;Fungicide;10;100;;;Cancelada');
+        expect(await sales()).toEqual([]);
+    });
+
+    test('an order invoiced in parts keeps what is left', async () => {
+        await invoice(`1;Fungicide;5;500;;${orderNumber(order.id)}`);
+        expect(await sales()).toEqual(['1:2500', ':2500']);
+        await invoice('2;Fungicide;5;500');
+        expect(await sales()).toEqual(['1:2500', '2:2500']);
+    });
+
+    test('two orders on one invoice, and an order that syncs after its invoice, count once', async () => {
+        await sell(4);
+        await invoice('1;Fungicide;14;500', '2;Fungicide;3;500');
+        await sell(3);
+        await invoice('3;Freight;1;80');
+        expect(await sales()).toEqual(['1:7000', '2:1500', '3:80']);
+    });
+
+    test('an invoice comes in whole or not at all, at its own total', async () => {
+        const {problems} = await invoice(
+            ...['1;Lime;3;33,3333', '1;Urea;x;1', '2;Seed;1;5', '2;Seed;-1;5'],
+            ...['3;Lime;3;33,3333;290', '3;Salt;2;100;290'],
+        );
+        expect(problems.map(({line}) => line)).toEqual([2, 3, 4, 5]);
+        expect(await sales()).toEqual(['3:290', ':5000']);
+        expect((await db.find(Product, sql`active = 0`)).map(({name}) => name).sort()).toEqual(['Lime', 'Salt']);
+    });
+
+    test('imported credit and payments confirm the order that waited', async () => {
+        await load(
+            orderImporter,
+            'NF;Cliente;Data;Produto;Qtd;Total;Valor pago;Pago em',
+            `8;Vânia;${day(-90)};Lime;7;4000;1000;${day(-60)}`,
+        );
+        await load(creditImporter, 'Cliente;Limite;Validade', `Vânia;6000;${day(30)}`);
+        expect(await position()).toEqual({unpaidCents: 3000_00, openCreditCents: 6000_00});
+        expect(dateAt((await db.find(CreditProposal))[0].openUntil)).toBe(day(30));
+
+        await load(paymentImporter, 'NF;Pago em;Valor', `8;${day(-1)};1500`, `8;${day(-1)};500`, '8;;1000');
+        expect(await db.get(SalesOrder, order.id)).toMatchObject({status: 'confirmed'});
+        await load(paymentImporter, 'NF;Pago em;Valor', `8;${today()};1000`);
+        expect(await listOrders({search: '8'})).toMatchObject([{paidDate: today()}]);
+        await load(creditImporter, 'Cliente;Limite;Validade', `Vânia;0;${day(30)}`);
+        expect(await position()).toEqual({unpaidCents: 5000_00, openCreditCents: 0});
+    });
+
+    test('credit that was approved here and typed into the ERP counts once', async () => {
+        const proposal = await saveRecord(CreditProposal, {
+            ...dated(),
+            amountCents: 900_00,
+            termDays: 30,
+            status: 'submitted',
+        });
+        await shop.as('analyst', () => decideProposal(proposal, 'approved'));
+        await load(creditImporter, 'Contrato;Cliente;Valor;Prazo', 'A1;Vânia;900;30', 'A2;Vânia;100;30');
+        expect((await position()).openCreditCents).toBe(1000_00);
+    });
+
+    test('the weighbridge’s net weight replaces the typed receipt’s, and a cancelled ticket goes', async () => {
+        const {id} = await saveRecord(ProductionReceipt, {
+            ...{...dated(), cropId: shop.cropId, grossKg: 30_000, tareKg: 10_000, moisturePct: 16, impurityPct: 2},
+            ...{moistureBase: 14, moistureFactor: 1.5, impurityBase: 1},
+        });
+        const header = 'Romaneio;Data;Produtor;Cultura;Bruto (t);Líquido (t);Situação';
+        const rows = [`9;${today()};Vânia;Maize;30;19,15`, `9;${day(-365)};Vânia;Maize;;20`];
+        await load(receiptImporter, header, ...rows);
+        expect(await db.find(ProductionReceipt, sql`1 ORDER BY netKg`)).toMatchObject([
+            {id, netKg: 19_150},
+            {netKg: 20_000},
+        ]);
+        await expect(updateRecord(ProductionReceipt, id, {grossKg: 40_000})).rejects.toThrow('erp.locked');
+        await load(receiptImporter, header, `${rows[0]};Cancelado`);
+        expect(await db.find(ProductionReceipt)).toMatchObject([{netKg: 20_000}]);
+    });
+});
