@@ -70,7 +70,7 @@ test('two findings, three products and the report take 15 taps, and the rust rea
     await ana.page.keyboard.type('6');
     await ana.see('Action level reached · level 2');
     await ana.shot('scouting-observation');
-    await tapEach('Next observation', 'Asian rust', 'Found', 'Add a spray', 'Triazole', 'Pyrethroid', 'Mineral oil');
+    await tapEach('Asian rust', 'Found', 'Add a spray', 'Triazole', 'Pyrethroid', 'Mineral oil');
     await ana.shot('scouting-spray');
     await tapEach('Save', 'Check out');
     const {bytes} = await ana.download('Share report');

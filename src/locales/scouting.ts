@@ -2,6 +2,7 @@ import type {Texts} from './keys';
 
 export const scouting = {
     target: ['What you looked for', 'O que você procurou'],
+    nextTarget: ['Next, on this plot', 'A seguir, neste talhão'],
     forSeed: ['Seed crop', 'Lavoura de semente'],
     presence: ['Is it there?', 'Está presente?'],
     found: ['Found', 'Encontrado'],

@@ -73,10 +73,11 @@ function addOutbreak(sample: Sample): void {
         agentId: (customers.get(plan.customerId) as Customer).ownerId,
         place: placeOf(properties.get(plan.propertyId)) as LatLng,
     }));
-    const [threatened] = farms;
+    const [{ownerId}] = sample.all(Customer);
+    const threatened = farms.filter(farm => farm.agentId === ownerId).slice(0, 20);
     const struck = [...byId(farms).values()]
-        .filter(farm => farm.agentId !== threatened.agentId)
-        .map(farm => ({...farm, km: distanceKm(farm.place, threatened.place)}))
+        .filter(farm => farm.agentId !== ownerId)
+        .map(farm => ({...farm, km: Math.min(...threatened.map(({place}) => distanceKm(farm.place, place)))}))
         .sort((a, b) => a.km - b.km)
         .slice(0, Math.max(DAYS_SINCE_FOUND.length, sample.customers / CUSTOMERS_PER_FINDING));
 

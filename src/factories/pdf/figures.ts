@@ -3,7 +3,7 @@ import type {BarsBlock, SignaturesBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
 
 const BAR = {labelWidth: 130, textWidth: 90, row: 17, thickness: 10};
-const SIGNING = {height: 62, gap: 36};
+const SIGNING = {height: 48, gap: 36};
 
 export function drawBars(canvas: Canvas, {bars}: BarsBlock): void {
     const style = {size: 9};

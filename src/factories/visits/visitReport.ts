@@ -97,7 +97,7 @@ function mapOf(file: VisitFile): MapBlock | undefined {
     const site = place && shapes.length === 0 ? [{...place, label: property?.name}] : [];
     // Points taken far away would shrink the farm to a dot.
     const points = [...site, ...(visit.checkInFlag === 'far' ? [] : [...checkIn, ...photos])];
-    return shapes.length + points.length > 0 ? {kind: 'map', shapes, points, height: 125} : undefined;
+    return shapes.length + points.length > 0 ? {kind: 'map', shapes, points, height: 104} : undefined;
 }
 
 function observationsOf({visit, plots, crops}: VisitFile): Block {
@@ -110,7 +110,7 @@ function observationsOf({visit, plots, crops}: VisitFile): Block {
     ];
     return {
         kind: 'table',
-        columns: titles.map(title => ({title})),
+        columns: titles.map((title, at) => ({title, width: [3, 3.6, 5.6, 4.2, 6.4][at]})),
         rows: visit.observations.map(seen => [
             plotName(plots, seen.plotId),
             cropAndStage(crops, seen),
@@ -131,7 +131,7 @@ function sprayOf(spray: Spray, plots: Plot[]): Block[] {
         {
             kind: 'table',
             columns: [
-                {title: t('visits.record.product'), width: 2.2},
+                {title: t('visits.record.product')},
                 ...figures.map(title => ({title, align: 'right' as const})),
             ],
             rows: spray.products.map((product, at) => [
@@ -200,10 +200,10 @@ export function nextStepsOf({tasks, nextVisit}: VisitFile, time = Infinity): Ste
 /** The next visit has no text of its own, so that it reads in the language of each report. */
 export const stepText = ({text}: Step) => text || t('visits.record.nextVisit');
 
-function stepsOf(title: string, steps: Step[]): Block | false {
+function stepsOf(steps: Step[]): Block | false {
     const columns = [
         {title: t('common.date'), width: 1},
-        {title, width: 5},
+        {title: t('visits.report.step'), width: 5},
     ];
     return (
         steps.length > 0 && {kind: 'table', columns, rows: steps.map(step => [formatDate(step.date), stepText(step)])}
@@ -228,10 +228,10 @@ export function visitReport(file: VisitFile, organization: string, photoBytes: (
             visit.observations.length > 0 && observationsOf(file),
             ...visit.sprays.flatMap(spray => sprayOf(spray, plots)),
             visit.recommendations.length > 0 && recommendationsOf(file),
-            stepsOf(t('visits.report.step'), agreed),
+            stepsOf(agreed),
             signaturesOf(file),
             photoBytes.length > 0 && photosOf(file, photoBytes),
-            stepsOf(t('visits.report.afterSigning'), unsigned),
+            unsigned.length > 0 && {kind: 'text', text: `${t('visits.report.afterSigning')}: ${unsigned.map(step => `${stepText(step)} (${formatDate(step.date)})`).join('; ')}`},
         ],
     };
 }

@@ -142,13 +142,13 @@ function Counting({scouting, isLarge, ...props}: Props & {scouting: Scouting; is
     );
 }
 
-export function ObservationEditor({
-    part,
-    onChange,
-    errorOf,
-    file,
-    growingOn,
-}: Props & {file: VisitFile; growingOn: GrowingOn}) {
+interface EditorContext {
+    file: VisitFile;
+    growingOn: GrowingOn;
+    addNext(adjust: (blank: Observation) => Observation): void;
+}
+
+export function ObservationEditor({part, onChange, errorOf, file, growingOn, addNext}: Props & EditorContext) {
     const {crops, visit} = file;
     const {scouting} = part;
     const stages = crops.find(crop => crop.id === part.cropId)?.stages ?? [];
@@ -166,6 +166,13 @@ export function ObservationEditor({
             return onChange({...changes, stage: '', scouting: undefined});
         }
         onChange(aim ? aimedAt(seen, aim, stages, growingOn(seen.plotId, seen.cropId).areaHa) : changes);
+    }
+    const isNotedHere = (targetId: string) =>
+        [part, ...visit.observations].some(seen => seen.plotId === part.plotId && seen.scouting?.targetId === targetId);
+    const others = part.problem ? targets.filter(({id}) => !isNotedHere(id)) : [];
+    function lookFor(at: number) {
+        const {plotId, cropId, stage} = part;
+        addNext(blank => aimedAt({...blank, plotId, cropId, stage}, others[at], stages, areaHa));
     }
     const props = {part, onChange, errorOf};
 
@@ -236,6 +243,7 @@ export function ObservationEditor({
                 onChange={note => onChange({note: note ?? ''})}
             />
             <AttachmentList photosOnly customerId={visit.customerId} recordId={visit.id} partId={part.id} />
+            <OptionalChoice label={t('scouting.nextTarget')} options={others.map(({name}, at) => ({value: at, label: name}))} value={null} onChange={at => lookFor(at ?? 0)} />
         </>
     );
 }

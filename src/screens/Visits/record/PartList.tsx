@@ -24,7 +24,8 @@ interface Props<Part> {
     /** A part that was added and left like this is dropped again. */
     isBlank(part: Part): boolean;
     row(part: Part, props: Pick<RowProps, 'onPress' | 'selected'>): ReactNode;
-    editor(props: EditorProps<Part>): ReactNode;
+    /** `addNext` closes this part and opens a new one, as `adjust` leaves it. */
+    editor(props: EditorProps<Part>, addNext: (adjust: (blank: Part) => Part) => void): ReactNode;
 }
 
 /** A visit's observations or recommendations as rows, of which one at a time opens in place to be edited. */
@@ -50,8 +51,8 @@ export function PartList<Part extends {id: string}>({
         }
         setOpenId(id);
     }
-    function add() {
-        const part = create();
+    function add(adjust = (blank: Part) => blank) {
+        const part = adjust(create());
         open(part.id, [part]);
     }
     function remove(part: Part, index: number) {
@@ -66,7 +67,7 @@ export function PartList<Part extends {id: string}>({
             rows
             title={t(`visits.record.${field}`)}
             emptyText={parts.length === 0 && t(`visits.record.empty.${field}`)}
-            actions={[onChange && {label: t(`visits.record.add.${field}`), icon: 'plus', onPress: add}]}>
+            actions={[onChange && {label: t(`visits.record.add.${field}`), icon: 'plus', onPress: () => add()}]}>
             {parts.map((part, index) => {
                 const itsProblems = problems.filter(({path}) => path.startsWith(`${field}.${index}.`));
                 const isOpen = !!onChange && (part.id === openId || itsProblems.length > 0);
@@ -83,11 +84,11 @@ export function PartList<Part extends {id: string}>({
                                         itsProblems
                                             .filter(({path}) => path.endsWith(`.${name}`))
                                             .map(describeProblem)[0],
-                                })}
+                                }, add)}
                                 <Buttons
                                     quiet
                                     actions={[
-                                        {label: t(`visits.record.another.${field}`), icon: 'plus', onPress: add},
+                                        {label: t(`visits.record.another.${field}`), icon: 'plus', onPress: () => add()},
                                         {label: t('common.done'), icon: 'check', onPress: () => open(null)},
                                         {
                                             label: t('common.remove'),

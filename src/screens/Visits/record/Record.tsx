@@ -99,7 +99,7 @@ function Findings(record: Props) {
                 onChange={isEditable ? parts => recorder.change({observations: parts}) : undefined}
                 create={nextObservation}
                 isBlank={isBlank}
-                editor={props => <ObservationEditor {...props} {...context} />}
+                editor={(props, addNext) => <ObservationEditor {...props} {...context} addNext={addNext} />}
                 row={(seen, props) => (
                     <>
                         <ObservationRow {...props} seen={seen} file={file} />
