@@ -130,10 +130,7 @@ function sprayOf(spray: Spray, plots: Plot[]): Block[] {
         {kind: 'text', text: lines(how, spray.note)},
         {
             kind: 'table',
-            columns: [
-                {title: t('visits.record.product')},
-                ...figures.map(title => ({title, align: 'right' as const})),
-            ],
+            columns: [{title: t('visits.record.product')}, ...figures.map(title => ({title, align: 'right' as const}))],
             rows: spray.products.map((product, at) => [
                 product.productName,
                 doseText(product),
@@ -231,7 +228,12 @@ export function visitReport(file: VisitFile, organization: string, photoBytes: (
             stepsOf(agreed),
             signaturesOf(file),
             photoBytes.length > 0 && photosOf(file, photoBytes),
-            unsigned.length > 0 && {kind: 'text', text: `${t('visits.report.afterSigning')}: ${unsigned.map(step => `${stepText(step)} (${formatDate(step.date)})`).join('; ')}`},
+            unsigned.length > 0 && {
+                kind: 'text',
+                text: `${t('visits.report.afterSigning')}: ${unsigned
+                    .map(step => `${stepText(step)} (${formatDate(step.date)})`)
+                    .join('; ')}`,
+            },
         ],
     };
 }

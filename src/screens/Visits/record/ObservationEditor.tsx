@@ -243,7 +243,12 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn, add
                 onChange={note => onChange({note: note ?? ''})}
             />
             <AttachmentList photosOnly customerId={visit.customerId} recordId={visit.id} partId={part.id} />
-            <OptionalChoice label={t('scouting.nextTarget')} options={others.map(({name}, at) => ({value: at, label: name}))} value={null} onChange={at => lookFor(at ?? 0)} />
+            <OptionalChoice
+                label={t('scouting.nextTarget')}
+                options={others.map(({name}, at) => ({value: at, label: name}))}
+                value={null}
+                onChange={at => lookFor(at ?? 0)}
+            />
         </>
     );
 }

@@ -76,19 +76,28 @@ export function PartList<Part extends {id: string}>({
                         {row(part, {selected: isOpen, onPress: onChange && (() => open(isOpen ? null : part.id))})}
                         {isOpen && (
                             <View style={layout.padded}>
-                                {editor({
-                                    part,
-                                    onChange: changes =>
-                                        onChange(parts.map(other => (other === part ? {...part, ...changes} : other))),
-                                    errorOf: name =>
-                                        itsProblems
-                                            .filter(({path}) => path.endsWith(`.${name}`))
-                                            .map(describeProblem)[0],
-                                }, add)}
+                                {editor(
+                                    {
+                                        part,
+                                        onChange: changes =>
+                                            onChange(
+                                                parts.map(other => (other === part ? {...part, ...changes} : other)),
+                                            ),
+                                        errorOf: name =>
+                                            itsProblems
+                                                .filter(({path}) => path.endsWith(`.${name}`))
+                                                .map(describeProblem)[0],
+                                    },
+                                    add,
+                                )}
                                 <Buttons
                                     quiet
                                     actions={[
-                                        {label: t(`visits.record.another.${field}`), icon: 'plus', onPress: () => add()},
+                                        {
+                                            label: t(`visits.record.another.${field}`),
+                                            icon: 'plus',
+                                            onPress: () => add(),
+                                        },
                                         {label: t('common.done'), icon: 'check', onPress: () => open(null)},
                                         {
                                             label: t('common.remove'),
