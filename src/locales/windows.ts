@@ -92,6 +92,7 @@ export const windows = {
         'Nothing can be imported, because a key in row {{row}} is not understood. {{message}}',
         'Nada pode ser importado, pois um código da linha {{row}} não foi reconhecido. {{message}}',
     ],
+    notAYear: ['“{{value}}” is not a year.', '“{{value}}” não é um ano.'],
     notATable: [
         'This file has no columns for the crop and the municipality, so it is not a ZARC table.',
         'Este arquivo não tem colunas de cultura e município; não é uma tabela do ZARC.',

@@ -12,9 +12,10 @@ const STATED = [
     ['alSaturation', 'statedAlSaturation', 1],
 ] as const;
 
-/** What farmed soils hold, in cmolc/dm³. A figure in the wrong unit is 10 or 391 times off. */
+/** What farmed soils hold, in cmolc/dm³. A figure in the wrong unit is at least ten times off. */
 const LIKELY = [
     ['cec', 'calcium', 1.5, 35],
+    ['magnesium', 'magnesium', 0.02, 12],
     ['potassium', 'potassium', 0.005, 2],
 ] as const;
 

@@ -60,7 +60,7 @@ function resultColumn<Required extends boolean = false>(
     const reader = (context: ColumnContext) => {
         const [read, factor] = [figureReader(context), factorOf(scale, context)];
         return (cell: Cell) => {
-            if (NOT_ANALYSED.test(String(cell))) {
+            if (NOT_ANALYSED.test(String(cell).normalize('NFKC'))) {
                 return options.required ? refuse('errors.required') : null;
             }
             // "<0,1" is too little to detect.

@@ -58,7 +58,7 @@ function questionFigures(row: SoilRow, job: ImportJob): void {
     const [doubt] = doubtsAbout(row);
     if (doubt) {
         job.ask(line, doubt.key, doubt.params);
-    } else if (potassiumAgain !== null && Math.abs(potassium - potassiumAgain) > 0.05 + potassium / 10) {
+    } else if (potassiumAgain !== null && Math.abs(potassium - potassiumAgain) > 0.02 + potassium / 10) {
         job.ask(line, 'soil.sheet.twoPotassiums', {
             one: formatMeasure('potassium', potassium),
             other: formatMeasure('potassium', potassiumAgain),

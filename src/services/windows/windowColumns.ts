@@ -60,8 +60,13 @@ const periodColumns = Object.fromEntries(
 const yearColumn = (title: string, aliases: string) =>
     parsedColumn([title, title], {
         aliases,
-        parse: text => (/^20\d\d$/.test(text) ? Number(text) : /^(0|perene|sem safra)$/i.test(text) ? 0 : null),
-        problem: 'errors.season',
+        parse: text =>
+            /^2[., ]?0\d\d([.,]0+)?$/.test(text)
+                ? Number(text.replace(/\D/g, '').slice(0, 4))
+                : /^(0|perene|sem safra)$/i.test(text)
+                ? 0
+                : null,
+        problem: 'windows.notAYear',
     });
 
 /** What tells one window of a crop and town from another. */

@@ -14,7 +14,7 @@ import {describeCase, describeSpans} from './windowWords';
 import {openZarc, ZARC_FILE_MB} from './zarcFile';
 
 const TELLS_NO_WINDOWS_APART =
-    /^((cod|codigo) ?)?(ibge|geocodigo|cultura|munic(ipio)?|uf|(meso|micro)(r?regiao)?|regiao|(data |n )?portaria|id|obs|observac(ao|oes)|notes?|fonte|source|unnamed \d+)$/;
+    /^((cod|codigo) ?)?(ibge|geocodigo|cultura|munic(ipio)?|uf|(meso|micro)(r?regiao)?|regiao|(data |n )?portaria|id|obs|observac(ao|oes)|notes?|remarks?|comments?|comentarios?|fonte|source|unnamed \d+)$/;
 /** Codes that say no more than the name beside them. */
 const NAMED_BY: Record<string, string | undefined> = {codclima: 'climate', codoutrosmanejos: 'management'};
 
