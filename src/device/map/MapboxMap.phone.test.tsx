@@ -5,6 +5,7 @@ import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {MapView} from '../../components/map/MapView';
 import {queryClient} from '../../hooks/useRead';
+import {lightTheme} from '../../styles/theme';
 import {openImagery} from '.';
 
 jest.mock('../runtime/config', () => ({mapboxToken: 'pk.test'}));
@@ -25,7 +26,7 @@ const drawn = (type, id?) => screen.UNSAFE_getAllByType(type).find(node => !id |
 
 async function show(scene) {
     render(
-        <PaperProvider settings={{icon: () => null}}>
+        <PaperProvider theme={lightTheme} settings={{icon: () => null}}>
             <QueryClientProvider client={queryClient}>
                 <MapView label="Farm" shapes={[{id: 'a', boundary: [[ring]]}]} {...scene} />
             </QueryClientProvider>
