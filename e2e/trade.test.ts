@@ -1,6 +1,7 @@
 import {describe, expect, test} from 'vitest';
+import {addDays} from '../src/rules/dates';
 import {openDemo, openOrganization, WIDTHS} from './support/app';
-import {addCustomer, addProduct, fillOrder} from './support/records';
+import {addCustomer, addProduct, csv, fillOrder} from './support/records';
 
 async function openShop(width, roles = []) {
     const app = await openOrganization(width);
@@ -170,6 +171,45 @@ test('a low price waits for the supervisor, and the analyst releases the order a
     await app.see('Paid', {exact: true});
 });
 
+test('an order due on a day joins its action, and becomes the invoice that is imported for it', async () => {
+    const app = await openShop('phone');
+    await addCustomer(app, 'Vânia');
+    await app.open('Actions/Form');
+    await app.fillAll({Title: 'Sell early', Target: '1'});
+    await app.tap('Orders submitted');
+    await app.tap('Save');
+    await app.see('Still to reach: 1');
+    await fillOrder(app, 'Vânia', 'Urea', '10');
+    const today = await app.page.evaluate(() => new Date().toLocaleDateString('sv'));
+    await app.fill('Or due on', addDays(today, 114));
+    await app.control(/Sell early/);
+    await app.shot('order-due');
+    await app.tap('Submit');
+    await app.see('114 days');
+
+    await app.open('Orders/List');
+    await app.tap('More actions');
+    await app.tap('Import invoices');
+    await app.upload(
+        'Choose a file',
+        csv(
+            'notas.csv',
+            'NF;Data;Cliente;Produto;Qtd;Total',
+            `58211;${today};Vânia;Urea;10;330`,
+            `58212;${today};Rui;Urea;1;33`,
+        ),
+    );
+    await app.see('“Rui” is not a customer here');
+    await app.shot('invoice-import');
+    await app.tap('Import 1 row');
+    await app.see('Leave out 1 row?');
+    await app.tap('Import');
+    await app.tap('58211');
+    await app.see('Imported', {exact: true});
+    await app.see('Sell early');
+    await app.shot('invoiced-order');
+});
+
 test('a trip’s track survives a restart', async () => {
     const app = await openOrganization();
     await app.open('Trips/Form');
@@ -196,6 +236,8 @@ test('a load is assigned and moved through its states', async () => {
     await app.choose('Crop', 'Maize');
     await app.fillAll({Truck: 'ABC1D23', Volume: '37', 'Name of the destination': 'Port'});
     await app.tap('Save');
+    await app.see('This takes out 37 t of Maize, and its stock on that day is 0 t.');
+    await app.tap('Yes, save');
     await app.see('Main silo → Port');
     await app.tap('Mark ABC1D23 loaded');
     await app.tap('Mark ABC1D23 delivered');

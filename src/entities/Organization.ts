@@ -27,6 +27,8 @@ export const Organization = defineEntity({
         moistureFactor: z.number().min(0).max(10).default(1.5),
         impurityBase: percent(40).default(1),
         kmRateCents: cents().default(0),
+        /** The first rate, once another has replaced it. Trips that were stopped before there was any take it. */
+        firstKmRateCents: cents().default(0),
         defaultCreditLimitCents: optional(cents()),
         /** The crop whose catalogue price the credit score uses. */
         referenceCropId: optional(id()),

@@ -1,8 +1,10 @@
 import {z} from 'zod';
+import type {Cents} from '../rules/money';
 import {FIELD_STAFF} from '../rules/roles';
 import {MAX_TRACK_POINTS, tripTotals} from '../rules/trade/trips';
 import {defineEntity, type RecordOf} from './core/entity';
 import {calendarDate, cents, flag, id, instant, list, optional, ref, storedFile, text} from './core/fields';
+import type {Organization} from './Organization';
 
 export const TRIP_STATUSES = ['open', 'closed', 'approved', 'rejected'] as const;
 export const EXPENSE_TYPES = ['fuel', 'toll', 'meal', 'lodging', 'other'] as const;
@@ -69,4 +71,9 @@ export function isTripEditable({status}: Pick<Trip, 'status'>): boolean {
 
 export function awaitsRate({status, kmRateCents}: Pick<Trip, 'status' | 'kmRateCents'>): boolean {
     return kmRateCents === 0 && status !== 'approved';
+}
+
+/** For a trip that has none yet: today's while it is under way, and afterwards the first that was set. */
+export function rateFor({status}: Pick<Trip, 'status'>, {kmRateCents, firstKmRateCents}: Organization): Cents {
+    return status === 'open' ? kmRateCents : firstKmRateCents || kmRateCents;
 }

@@ -171,6 +171,7 @@ export const recordNames = {
         files: ['Files', 'Arquivos'],
         financed: ['Financed', 'Financiado'],
         findings: ['Findings', 'Constatações'],
+        firstKmRate: ['First rate per km', 'Primeiro valor por km'],
         fiscalModules: ['Fiscal modules', 'Módulos fiscais'],
         forSeed: ['Seed crop', 'Lavoura de semente'],
         formula: ['Formula', 'Fórmula'],

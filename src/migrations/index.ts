@@ -9,3 +9,4 @@ export * from './1799260523511-Roads';
 export * from './1799261346417-ChangesInOrder';
 export * from './1799261548600-Scouting';
 export * from './1799264052065-NeedSummary';
+export * from './1799264281529-FirstKmRate';

@@ -3,12 +3,18 @@ import {forbid, refuse} from '../../rules/refusal';
 import {tripTotals} from '../../rules/trade/trips';
 import {defineCheck, defineDeviceCheck} from '../core/check';
 import {Organization} from '../Organization';
-import {awaitsRate, Trip} from '../Trip';
+import {awaitsRate, rateFor, Trip} from '../Trip';
 import {needsAnotherDecider} from './shared';
 
-export const tripTakesTodaysRate = defineDeviceCheck(Trip, async (_change, lookup) => {
-    const [{kmRateCents}] = await lookup.all(Organization);
-    return {kmRateCents};
+export const firstRateIsKept = defineCheck(Organization, ({before, after}) =>
+    before && before.kmRateCents !== after.kmRateCents
+        ? {firstKmRateCents: before.firstKmRateCents || before.kmRateCents}
+        : undefined,
+);
+
+export const tripTakesOurRate = defineDeviceCheck(Trip, async ({before}, lookup) => {
+    const [organization] = await lookup.all(Organization);
+    return {kmRateCents: rateFor(before ?? {status: 'open'}, organization)};
 });
 
 /** A trip that was stopped before there was a rate takes one, until it is approved. */

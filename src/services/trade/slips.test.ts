@@ -118,10 +118,11 @@ describeTrade('slips of everyday work', shop => {
         const trip = await travel(1000, 1121, {expenses: [{id: newId(), type: 'toll', amountCents: 30_00}]});
         const setRate = kmRateCents => shop.as('admin', () => updateRecord(Organization, trip.orgId, {kmRateCents}));
         await setRate(120);
+        await setRate(150);
         const seen = (await readTrip(trip.id)).trip;
         expect(seen.reimbursementCents).toBe(175_20);
         await shop.as('supervisor', () => decideTrip(seen, 'rejected', 'Which farm?'));
-        await setRate(150);
+        await setRate(160);
         const corrected = await updateRecord(Trip, trip.id, {purpose: 'Boa Vista', status: 'closed'});
         await shop.as('supervisor', () => decideTrip(corrected, 'approved'));
         expect(await db.get(Trip, trip.id)).toMatchObject({status: 'approved', reimbursementCents: 175_20});

@@ -19,7 +19,7 @@ export interface TripFilter {
 
 /** Shows a trip that was stopped before there was a rate as its next save will store it. */
 function withRate<Row extends Omit<TripRow, 'agentName'>>(trip: Row): Row {
-    const {kmRateCents} = currentSession().organization;
+    const kmRateCents = rateFor(trip, currentSession().organization);
     const reimbursementCents = trip.reimbursementCents + multiplyCents(kmRateCents, trip.km);
     return awaitsRate(trip) ? {...trip, kmRateCents, reimbursementCents} : trip;
 }
