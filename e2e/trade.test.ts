@@ -45,8 +45,8 @@ describe.each(WIDTHS)('at %s width', width => {
 
         await app.open('Receipts/List');
         await app.tap('Export');
-        const csv = new TextDecoder().decode((await app.download('CSV')).bytes);
-        expect(csv.match(/30000,10000,16,2,19200/g)).toHaveLength(1);
+        const exported = new TextDecoder().decode((await app.download('CSV')).bytes);
+        expect(exported.match(/30000,10000,16,2,19200/g)).toHaveLength(1);
     });
 
     test('acceptance 7: an order of a customer with no approved credit becomes pending credit', async () => {

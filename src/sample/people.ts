@@ -56,6 +56,7 @@ export function addPeople(sample: Sample): void {
         const middleName = index >= 100 ? ` ${random.pick(FAMILY_NAMES)}` : '';
         sample.add(Customer, {
             name: `${random.pick(GIVEN_NAMES)}${middleName} ${random.pick(FAMILY_NAMES)}`,
+            erpCode: String(1001 + index),
             phone: `(45) 90000-${String(index % 10_000).padStart(4, '0')}`,
             status,
             class: random.pick(['A', 'B', 'B', 'C', 'C'] as const),

@@ -17,6 +17,7 @@ const BUYERS = ['Porto de Paranaguá', 'Esmagadora Campos Gerais', 'Fábrica de 
 function addReceipts(sample: Sample, warehouses: Warehouse[]): void {
     const {random, today} = sample;
     const table = discountTableFor(sample.all(Organization)[0]);
+    let ticket = 40_000;
     const mostTrucks = sample.customers <= DEMO_SIZE ? 8 : 1;
     for (const {id: planId, customerId, cropId, season, harvestedKg, endDate} of sample.all(HarvestPlan)) {
         const ourKg = (harvestedKg ?? 0) * random.pick([0.15, 0.6, 0.8, 0.9, 0.95]);
@@ -26,6 +27,7 @@ function addReceipts(sample: Sample, warehouses: Warehouse[]): void {
             sample.add(ProductionReceipt, {
                 ...table,
                 ...{customerId, cropId, season, planId, tareKg},
+                ticket: String(++ticket),
                 date: date < today ? date : today,
                 warehouseId: random.pick(warehouses).id,
                 grossKg:

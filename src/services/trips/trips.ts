@@ -1,6 +1,6 @@
 import {needsAnotherDecider} from '../../entities/checks/shared';
 import {parse} from '../../entities/core/parse';
-import {awaitsRate, expenseFields, Trip} from '../../entities/Trip';
+import {awaitsRate, expenseFields, rateFor, Trip} from '../../entities/Trip';
 import {User} from '../../entities/User';
 import {multiplyCents} from '../../rules/money';
 import {allOf, db, type Page, paged, sql, type Undo, undoable, write} from '../database';

@@ -8,6 +8,7 @@ import {type LatLng, placeOf} from '../../../rules/geo';
 import {groupBy} from '../../../lib/lists';
 import {detourTo, orderOf} from '../../../rules/visits/dayPlan';
 import {type DueReason, weighReasons} from '../../../rules/visits/due';
+import {fittingActions} from '../../actions/fitting';
 import {loadDayToPlan, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
 import {assertNotPast, routeDraft} from '../agenda/scheduling';
 import {deviceZone, today} from '../../session/clock';
@@ -110,7 +111,10 @@ interface Booking {
 export async function visitDraftsFor(reader: Reader, customers: DueCustomer[], booking: Booking) {
     const missedIds = customers.flatMap(({reasons}) => reasons.flatMap(reason => reason.missedVisitId ?? []));
     const missed = await reader.find(Visit, sql`id IN ${missedIds} AND status = 'planned'`);
-    return customers.map(({id: customerId, reasons, property}): DraftOf<typeof Visit> => {
+    const fitting = await Promise.all(
+        customers.map(({id}) => fittingActions({customerId: id, date: booking.date}, reader)),
+    );
+    return customers.map(({id: customerId, reasons, property}, at): DraftOf<typeof Visit> => {
         const asked = <Field extends 'purpose' | 'actionId' | 'projectId'>(field: Field) =>
             reasons.find(reason => reason.visit?.[field])?.visit?.[field];
         const earlier = missed.find(visit => visit.customerId === customerId);
@@ -124,7 +128,11 @@ export async function visitDraftsFor(reader: Reader, customers: DueCustomer[], b
             propertyId: property?.id,
             durationMin: booking.durationMin ?? earlier?.durationMin,
             purpose: earlier?.purpose || asked('purpose')?.slice(0, PURPOSE_LENGTH),
-            actionId: booking.actionId ?? earlier?.actionId ?? asked('actionId'),
+            actionId:
+                fitting[at].find(({id}) => id === booking.actionId)?.id ??
+                earlier?.actionId ??
+                asked('actionId') ??
+                fitting[at][0]?.id,
             projectId: earlier?.projectId ?? asked('projectId'),
         };
     });
