@@ -1,14 +1,11 @@
 import {describe, it} from 'vitest';
 import {hasOutsideData, outsidePath} from '../testing/outsideData';
 import {openOrganization, WIDTHS} from './support/app';
+import {addCustomer} from './support/records';
 
 /** Leaves a soybean plan's form open on a property in Cascavel. */
 async function startPlan(app, plantDate) {
-    await app.open('Customers/List');
-    await app.tap('Add customer');
-    await app.fill('Name', 'Inês Müller');
-    await app.tap('Save');
-    await app.tap('Inês Müller');
+    await addCustomer(app, 'Inês Müller');
     await app.control('New property');
     const customerId = /(?:id|selected)=([\w-]+)/.exec(app.page.url())[1];
     await app.tap('New property');

@@ -1,8 +1,7 @@
-import {View} from 'react-native';
 import {Chips} from '../../components/controls/Chips';
 import {EmptyState} from '../../components/lists/EmptyState';
 import {Figures} from '../../components/detail/Figures';
-import {CropInput, SeasonInput, useCrop} from '../../components/harvest/CropField';
+import {useCrop} from '../../components/harvest/CropField';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
@@ -14,14 +13,14 @@ import {formatProduction} from '../../locales/planMeasures';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {seasonDashboard} from '../../services/harvest/dashboard';
-import {layout} from '../../styles/layout';
 import {Breakdowns, MEASURES} from './dashboard/Breakdowns';
 import {DemandSection} from './dashboard/DemandSection';
 import {type FilterParams, seasonParam} from './filterParams';
 import {usePlanExport} from './usePlanExport';
+import {SeasonAndCrop} from './SeasonAndCrop';
 
 export default function Dashboard(params: Routes['Harvest/Dashboard']) {
-    const {go, setParams} = useNavigator();
+    const {go} = useNavigator();
     const filter = {season: seasonParam(params.season), cropId: params.cropId};
     const {season, cropId} = filter;
     const measure = MEASURES.find(each => each === params.measure) ?? 'areaHa';
@@ -36,15 +35,7 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
             body="wide"
             actions={[{label: t('harvest.map.title'), icon: 'map-outline', onPress: () => go('Harvest/Map', filter)}]}
             menu={exportActions}>
-            <View style={layout.wrap}>
-                <SeasonInput compact value={season} onChange={value => setParams({season: value ?? undefined})} />
-                <CropInput
-                    compact
-                    noneLabel={t('harvest.allCrops')}
-                    value={cropId ?? null}
-                    onChange={value => setParams({cropId: value ?? undefined})}
-                />
-            </View>
+            <SeasonAndCrop {...filter} />
             <Loaded reading={reading}>
                 {dashboard => {
                     const {totals, deliveredKg, unplannedGrowers, demandByProduct} = dashboard;

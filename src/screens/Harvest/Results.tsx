@@ -1,8 +1,7 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {BarList} from '../../components/charts/BarList';
 import {Chips} from '../../components/controls/Chips';
-import {CropInput, SeasonInput, useCropColor} from '../../components/harvest/CropField';
+import {useCropColor} from '../../components/harvest/CropField';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/page/Screen';
@@ -14,10 +13,10 @@ import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {type CropYields, harvestedYields, listPlotResults} from '../../services/harvest/results';
-import {layout} from '../../styles/layout';
 import {seasonParam} from './filterParams';
 import {cropTitle} from './PlanRow';
 import {PlotResultRows} from './PlotResultRows';
+import {SeasonAndCrop} from './SeasonAndCrop';
 
 const VIEWS = ['cultivar', 'date', 'plot'] as const;
 
@@ -82,25 +81,12 @@ function Plots({filter}: {filter: Filter}) {
 }
 
 export default function Results({cropId, ...params}: Routes['Harvest/Results']) {
-    const {setParams} = useNavigator();
     const [view, setView] = useState<(typeof VIEWS)[number]>('cultivar');
     const filter = {season: seasonParam(params.season), cropId};
     return (
         <Screen title={t('harvestResults.title')} body="fill">
             <FilterBar>
-                <View style={layout.wrap}>
-                    <SeasonInput
-                        compact
-                        value={filter.season}
-                        onChange={value => setParams({season: value ?? undefined})}
-                    />
-                    <CropInput
-                        compact
-                        noneLabel={t('harvest.allCrops')}
-                        value={cropId ?? null}
-                        onChange={value => setParams({cropId: value ?? undefined})}
-                    />
-                </View>
+                <SeasonAndCrop {...filter} />
                 <Chips
                     label={t('harvestResults.view')}
                     options={VIEWS.map(value => ({value, label: t(`harvestResults.views.${value}`)}))}
