@@ -37,7 +37,7 @@ function editsBy(world: World, device: Device, tx: Transaction, mark: string): (
         return random.pick(records) as AnyRecord;
     };
     const marked = (entity: Entity, record: Partial<AnyRecord>) => {
-        const derived = record.id ? entity.derive?.(record) ?? {} : {};
+        const derived = record.createdAt ? entity.derive?.(record) ?? {} : {};
         const isKnown = (field: string) => older?.device !== device || !LACKING.fields.includes(field);
         const texts = textsOf(entity).filter(field => isKnown(field) && !(field in derived));
         const field = random.pick(texts.slice(random.pick([0, -1])));

@@ -17,7 +17,10 @@ async function losses({devices, edits, waived}: World, holdings: Holdings, logge
     return edits.flatMap(({mark = '', entity, recordId}) => {
         const holding = holders(entity.name).filter(({marks}) => marks.includes(mark));
         if (holding.filter(({deleted}) => !deleted).length > 1) {
-            return `duplicate: edit ${mark} of ${entity.name} ${recordId}`;
+            const reasons = logged
+                .filter(entry => holding.some(({id}) => id === entry.recordId))
+                .map(({reason, copy}) => reason + (copy.mergedIntoId ? ' merge' : ''));
+            return `duplicate: edit ${mark} of ${entity.name} ${recordId}, logged as ${reasons}`;
         }
         return mark && holding.length === 0 && !elsewhere.has(mark)
             ? `loss: edit ${mark} of ${entity.name} ${recordId}`

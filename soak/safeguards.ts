@@ -5,7 +5,7 @@ import {readFile} from 'node:fs/promises';
 export const SAFEGUARDS = {
     'review-log': {file: /sync.reviews\.ts$/, line: 'await batch.write(ReviewEntry, entry);', instead: ''},
     'later-wins': {file: /sync.judge\.ts$/, line: '<= copy.updatedAt', instead: '> copy.updatedAt'},
-    twins: {file: /sync.batch\.ts$/, line: "await upsert(this.tx, 'lookupKeys', keys);", instead: ''},
+    twins: {file: /sync.batch\.ts$/, line: "await this.turn.write('lookupKeys', keys);", instead: ''},
     'history-for-new-readers': {file: /sync.grants\.ts$/, line: 'await offerAgain(batch, gained);', instead: ''},
     'removal-notices': {file: /sync.pull\.ts$/, line: "role === 'agent' &&", instead: 'false &&'},
     epochs: {file: /sync.epochs\.ts$/, line: 'epoch !== epochOf(gaps)', instead: 'false'},

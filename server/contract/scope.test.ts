@@ -1,8 +1,10 @@
 import {expect, test} from 'vitest';
-import {Attachment, Customer, Task, User, Visit} from '../../src/entities';
+import {Attachment, Customer, Property, Task, User, Visit} from '../../src/entities';
+import {readPosition, savePosition} from '../../src/services/sync/link';
+import {pullChanges} from '../../src/services/sync/pullChanges';
 import {describeContract, pushUnchecked} from '../../testing/sync/contract';
 import {taskFor, VISITED, visitTo} from '../../testing/sync/drafts';
-import {syncInTurn} from '../../testing/sync/devices';
+import {addDevice, syncInTurn} from '../../testing/sync/devices';
 
 describeContract('scope', scene => {
     test('a handover gives the new owner the history, takes earlier work and clears the old device', async () => {
@@ -22,6 +24,21 @@ describeContract('scope', scene => {
         expect(await ana.all(Customer)).toEqual([]);
         expect([await ana.all(Task), await ana.unsynced()]).toEqual([[], 0]);
         expect(await ana.reviews()).toMatchObject([{reason: 'handedOn', copy: {text: 'after'}}]);
+    });
+
+    test('a handover sends the office only what changed, and a first pull that it cuts into misses nothing', async () => {
+        const {server, ana, analyst, bruno, supervisor, customer} = scene;
+        await ana.save(Property, {customerId: customer.id, name: 'Alto'});
+        await ana.save(Task, taskFor(customer));
+        await syncInTurn(ana, analyst);
+        const {cursor} = await readPosition(analyst.run.link);
+        const notebook = await addDevice(server, analyst.actor);
+        await savePosition(notebook.run.link, {...cursor, part: 'essentials', after: 0}, null);
+        await supervisor.update(Customer, customer.id, {ownerId: bruno.id});
+        await syncInTurn(supervisor, notebook);
+
+        expect(await pullChanges(analyst.run)).toBe(1);
+        expect([...(await notebook.all(Property)), ...(await notebook.all(Task))]).toHaveLength(2);
     });
 
     test('a former owner cannot take the customer back, or read it from a reply', async () => {

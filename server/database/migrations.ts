@@ -124,9 +124,21 @@ const access: Migration = {
     },
 };
 
+const officeStream: Migration = {
+    async up(db) {
+        await db.schema.alterTable('documents').addColumn('written', 'bigint').execute();
+        await db
+            .updateTable('documents')
+            .set(eb => ({written: eb.ref('sequence')}))
+            .execute();
+        await createIndex(db, 'documents', ['orgId', 'written']);
+    },
+};
+
 /** Applied in the order of their names, forward only. */
 export const MIGRATIONS: Record<string, Migration> = {
     '0001-initial': initial,
     '0002-changes': changes,
     '0003-access': access,
+    '0004-office-stream': officeStream,
 };

@@ -33,6 +33,8 @@ export interface DocumentRow {
     id: string;
     /** Its place in the stream of changes: its version, or higher once it has been offered to a new reader. */
     sequence: number;
+    /** Its place for those who read everything, which no handover moves. */
+    written: number;
     scope: Scope;
     customerId: string | null;
     agentId: string | null;

@@ -10,8 +10,9 @@ import type {NewPiece} from '../../src/rules/roads/pack/piece';
 import type {Actor} from '../../src/rules/roles';
 import type {Database} from '../database';
 import {type Files, sha256} from '../files';
-import {Batch, lockOrganization} from '../sync/batch';
+import {Batch} from '../sync/batch';
 import {storeFileUses} from '../sync/fileUses';
+import {inTurn} from '../sync/turn';
 
 const PAGE = 500;
 
@@ -51,12 +52,12 @@ export async function storePack(
         await files.write(orgId, file.hash, bytes);
         pieces.push({...entry, file});
     }
-    await db.transaction().execute(async tx => {
-        const [organization, now] = [await lockOrganization(tx, orgId), Date.now()];
+    await inTurn(db, orgId, async turn => {
+        const [organization, now] = [turn.organization, Date.now()];
         if (organization.uploaderId) {
             forbid('sync.errors.uploadPending');
         }
-        const batch = new Batch(tx, organization, {actor, sender: 'command', seen: organization.counter}, now, [], []);
+        const batch = new Batch(turn, {actor, sender: 'command', seen: organization.counter}, now, [], []);
         const createdAt = (await batch.get(RoadPack, ROAD_PACK_ID))?.createdAt ?? now;
         const record: AnyRecord = {
             ...parseFields(RoadPack, {name: safeFileName(name), loadedAt: now, pieces}),

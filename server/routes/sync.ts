@@ -1,23 +1,10 @@
 import {MAX_PUSH_BYTES, pullReply, pullRequest, pushReply, pushRequest} from '../../src/entities/sync/protocol';
 import {pull} from '../sync/pull';
-import {push} from '../sync/push';
+import {pushQueue} from '../sync/queue';
 import {FAILURES, type Routes, SIGNED_IN} from './shared';
 
 export const syncRoutes: Routes = async (app, {context}) => {
-    const lastPush = new Map<string, Promise<unknown>>();
-
-    /** Pushes that would wait for their organisation's lock wait here instead, where they hold no connection. */
-    function inTurn<Result>(orgId: string, work: () => Promise<Result>): Promise<Result> {
-        const result = Promise.resolve(lastPush.get(orgId)).then(work);
-        lastPush.set(
-            orgId,
-            result.then(
-                () => {},
-                () => {},
-            ),
-        );
-        return result;
-    }
+    const push = pushQueue(context);
 
     app.post(
         '/pull',
@@ -46,10 +33,6 @@ export const syncRoutes: Routes = async (app, {context}) => {
             },
         },
         ({caller, body, log}, reply) =>
-            inTurn(caller.orgId, () => {
-                // The time that the body took to arrive, and its wait here, are no error of the device's clock.
-                const sentAt = body.sentAt + Math.floor(reply.elapsedTime);
-                return push(context, caller, {...body, sentAt}, log);
-            }),
+            push({caller, request: body, log, arrivedAt: context.now() - Math.floor(reply.elapsedTime)}),
     );
 };

@@ -7,11 +7,12 @@ import {fillUnknown} from '../../src/entities/sync/versions';
 import {User} from '../../src/entities/User';
 import type {Actor} from '../../src/rules/roles';
 import {storeAccounts} from '../accounts/users';
-import {type Database, forAll, upsert} from '../database';
+import type {Database} from '../database';
 import type {DocumentRow, OrganizationRow} from '../database/schema';
 import {sealOf} from './epochs';
 import {bareHistory, type History, nextHistory} from './history';
 import {placementOf} from './scope';
+import type {Turn} from './turn';
 
 /** What is kept beside a record's body. */
 interface Notes {
@@ -41,16 +42,6 @@ type Loaded = Pick<DocumentRow, 'type' | 'body' | 'history' | 'deletionId'>;
 
 export const keyOf = (type: string, id: string) => `${type} ${id}`;
 
-/** Writing the organisation's row locks it: its batches take turns, across instances too. */
-export function lockOrganization(tx: Database, orgId: string): Promise<OrganizationRow> {
-    return tx
-        .updateTable('organizations')
-        .where('id', '=', orgId)
-        .set(eb => ({counter: eb.ref('counter')}))
-        .returningAll()
-        .executeTakeFirstOrThrow();
-}
-
 /** The writes of one push: held in memory, where later changes and their checks see them, then stored together. */
 export class Batch implements Pusher {
     readonly actor: Actor;
@@ -59,21 +50,21 @@ export class Batch implements Pusher {
     readonly gaps: Gap[];
     lookup: BatchLookup;
     writes = new Map<string, Write>();
-    private counter: number;
+    readonly tx: Database;
+    readonly organization: OrganizationRow;
     private readonly loaded = new Map<string, Loaded>();
 
     constructor(
-        readonly tx: Database,
-        readonly organization: OrganizationRow,
+        readonly turn: Turn,
         pusher: Pusher,
         readonly now: number,
         readonly customerIds: string[],
         private readonly drafts: Values[],
     ) {
         ({actor: this.actor, sender: this.sender, seen: this.seen} = pusher);
+        ({tx: this.tx, organization: this.organization} = turn);
         this.lookup = this.newLookup();
-        this.gaps = JSON.parse(organization.gaps);
-        this.counter = organization.counter;
+        this.gaps = JSON.parse(this.organization.gaps);
     }
 
     /** The organisation's stored documents, to be narrowed and then given to `read`. */
@@ -96,16 +87,28 @@ export class Batch implements Pusher {
         const orgId = this.organization.id;
         const ofType = (entity: Entity) => this.documents().where('type', '=', entity.name);
         const records = (rows: Loaded[]) => rows.map(row => this.read(row).record);
-        const matching = (entity: Entity, field: string, values: string[]) => {
+        const where: Loader['where'] = async (entity, field, values) => {
             if (field === 'id' || field === 'customerId') {
-                return ofType(entity).where(field, 'in', values);
+                const matching = (chunk: string[]) =>
+                    ofType(entity).select(['id', 'customerId']).where(field, 'in', chunk).execute();
+                return records(await this.turn.read(`${entity.name} by ${field}`, field, values, matching));
             }
-            const keys = this.tx.selectFrom('lookupKeys').where(eb => eb.and({orgId, type: entity.name, field}));
-            return ofType(entity).where('id', 'in', keys.select('id').where('value', 'in', values));
+            const keys = await this.turn.read(`${entity.name} by ${field}`, 'value', values, chunk =>
+                this.tx
+                    .selectFrom('lookupKeys')
+                    .select(['id', 'value'])
+                    .where(eb => eb.and({orgId, type: entity.name, field}))
+                    .where('value', 'in', chunk)
+                    .execute(),
+            );
+            return where(
+                entity,
+                'id',
+                keys.map(({id}) => id),
+            );
         };
         const loader: Loader = {
-            where: async (entity, field, values) =>
-                records(await forAll(values, chunk => matching(entity, field, chunk).execute())),
+            where,
             all: async entity => records(await ofType(entity).execute()),
             formerValues: (entity, record) => this.notesOn(entity, record).history.former ?? [],
         };
@@ -124,7 +127,7 @@ export class Batch implements Pusher {
     }
 
     nextSequence(): number {
-        return ++this.counter;
+        return ++this.turn.counter;
     }
 
     get(entity: Entity, id: string): Promise<AnyRecord | null> {
@@ -182,6 +185,7 @@ export class Batch implements Pusher {
         const documents = writes.map(({entity, record, sequence, history, deletionId}) => ({
             ...{orgId, type: entity.name, id: record.id, sequence, deletionId, ...placementOf(entity, record)},
             sender: answered.has(keyOf(entity.name, record.id)) ? this.sender : null,
+            written: sequence,
             history: JSON.stringify(history),
             body: JSON.stringify(record),
         }));
@@ -191,9 +195,8 @@ export class Batch implements Pusher {
                 .filter(field => record[field] && record[field] !== before?.[field])
                 .map(field => ({orgId, type, field, value: record[field] as string, id: record.id})),
         );
-        await upsert(this.tx, 'documents', documents);
+        await this.turn.write('documents', documents);
         await storeAccounts(this.tx, orgId, users);
-        await upsert(this.tx, 'lookupKeys', keys);
-        await this.tx.updateTable('organizations').set({counter: this.counter}).where('id', '=', orgId).execute();
+        await this.turn.write('lookupKeys', keys);
     }
 }

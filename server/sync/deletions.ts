@@ -4,7 +4,6 @@ import {ENTITIES, entityNamed} from '../../src/entities/registry';
 import {PARENTS_FIRST} from '../../src/entities/sync/records';
 import {type Batch, keyOf} from './batch';
 import {logCopy} from './reviews';
-import {grantedCustomers} from './scope';
 
 /** Someone has changed or added to a record that is being deleted, so nothing that goes with it is deleted either. */
 export class DeletionOvertaken extends Error {}
@@ -41,14 +40,11 @@ export async function reviveParents(batch: Batch, entity: Entity, before: AnyRec
 }
 
 /** The live records of a type that others have written since the device last pulled. */
-export async function writtenMeanwhile(batch: Batch, entity: Entity, customerId?: string, onlyHers = false) {
+export async function writtenMeanwhile(batch: Batch, entity: Entity, customerId?: string) {
     const since = batch
         .documents()
         .where('type', '=', entity.name)
         .where('sequence', '>', batch.seen)
-        .$if(onlyHers && entity.scope === 'customer', hers =>
-            hers.where('customerId', 'in', grantedCustomers(batch.tx, batch.actor)),
-        )
         .where(eb => eb.or([eb('sender', 'is', null), eb('sender', '!=', batch.sender)]));
     const records = customerId
         ? ((await batch.lookup.ofCustomer(entity, customerId)) as AnyRecord[])

@@ -1,14 +1,17 @@
+import {sql} from 'kysely';
 import type {Access} from '../../src/entities/core/check';
 import {type AnyRecord, customerIdOf} from '../../src/entities/core/entity';
 import {Customer} from '../../src/entities/Customer';
 import {isOpen, Visit} from '../../src/entities/Visit';
-import {forAll, upsert} from '../database';
+import {inChunks} from '../../src/lib/chunks';
 import type {GrantRow} from '../database/schema';
 import {type Batch, keyOf, type Write} from './batch';
 import {markOf} from './history';
 
-export function grantsOn({tx, actor}: Batch, customerIds: Iterable<string>): Promise<GrantRow[]> {
-    return forAll(customerIds, chunk =>
+const CUSTOMERS_PER_STATEMENT = 20;
+
+export function grantsOn({tx, turn, actor}: Batch, customerIds: Iterable<string>): Promise<GrantRow[]> {
+    return turn.read('grants', 'customerId', customerIds, chunk =>
         tx.selectFrom('grants').selectAll().where('orgId', '=', actor.orgId).where('customerId', 'in', chunk).execute(),
     );
 }
@@ -38,13 +41,17 @@ async function wasSent(batch: Batch, customerId: string, agentId: string): Promi
     return visits.some(visit => isOpen(visit) && visit.agentId === agentId && !isOwnDoing(visit));
 }
 
-/** Moves the customers' records to the end of the stream, so that a new reader's next pull brings their history. */
+/** Moves the customers' records to the end of the agents' stream, so that a new reader's next pull brings their history. */
 async function offerAgain(batch: Batch, customerIds: Set<string>): Promise<void> {
-    const documents = batch.tx.selectFrom('documents').selectAll().where('orgId', '=', batch.actor.orgId);
-    const rows = await forAll(customerIds, chunk => documents.where('customerId', 'in', chunk).execute());
-    const untouched = rows.filter(({type, id}) => !batch.writes.has(keyOf(type, id)));
-    const moved = untouched.map(row => ({...row, sequence: batch.nextSequence(), sender: null}));
-    await upsert(batch.tx, 'documents', moved);
+    const {tx, turn, actor} = batch;
+    for (const chunk of inChunks([...customerIds], CUSTOMERS_PER_STATEMENT)) {
+        const theirs = sql`"orgId" = ${actor.orgId} AND "customerId" IN (${sql.join(chunk)})`;
+        const {rows} = await sql<{count: number}>`SELECT count(*) AS count FROM documents WHERE ${theirs}`.execute(tx);
+        const last = (turn.counter += rows[0].count);
+        await sql`UPDATE documents SET sender = NULL, sequence = ${last + 1} - moved.place
+            FROM (SELECT type, id, row_number() OVER () AS place FROM documents WHERE ${theirs}) AS moved
+            WHERE ${theirs} AND documents.type = moved.type AND documents.id = moved.id`.execute(tx);
+    }
 }
 
 /** Brings the grants in line with the owners and the open visits that the batch leaves. */
@@ -58,6 +65,8 @@ export async function updateGrants(batch: Batch): Promise<void> {
 
     for (const customerId of customerIds) {
         const readers = await readersOf(batch, customerId);
+        const own = batch.writes.get(keyOf(Customer.name, customerId));
+        const isNew = own?.isPushed && !own.before;
         const known = stored.filter(grant => grant.customerId === customerId);
         for (const userId of new Set([...readers.keys(), ...known.map(grant => grant.userId)])) {
             const previous = known.find(grant => grant.userId === userId);
@@ -71,12 +80,12 @@ export async function updateGrants(batch: Batch): Promise<void> {
                     visitedUntil: was === 'visitor' ? now : previous?.visitedUntil ?? 0,
                 });
             }
-            if (was === 'none' && access !== 'none') {
+            if (was === 'none' && access !== 'none' && !isNew) {
                 gained.add(customerId);
             }
         }
     }
-    await upsert(batch.tx, 'grants', changed);
+    await batch.turn.write('grants', changed);
     // During the first upload nobody else has pulled yet.
     if (!batch.organization.uploaderId) {
         await offerAgain(batch, gained);

@@ -14,7 +14,7 @@ const STAMP_CHARACTERS = 250;
 
 interface Row {
     type: string;
-    sequence: number;
+    place: number;
     body: string;
 }
 
@@ -32,16 +32,24 @@ function replyOf(cursor: Cursor, more: boolean, customerIds: string[] | null, ro
 async function readPage(db: Database, caller: Caller, request: PullRequest, {part, after, upTo}: Cursor) {
     const {pushedAfter, characters = MAX_PAGE_CHARACTERS} = request;
     const limit = Math.min(request.limit ?? PAGE_RECORDS, Math.ceil(characters / STAMP_CHARACTERS));
-    let query = readableDocuments(db, caller).where('sequence', '>', after).where('sequence', '<=', upTo);
-    if (part !== 'changes') {
+    // Only agents need records again after a handover. An essential one that it moved past `upTo` comes with the history.
+    const place = caller.role === 'agent' || part === 'essentials' ? 'sequence' : 'written';
+    let query = readableDocuments(db, caller).where(place, '>', after).where(place, '<=', upTo);
+    if (part === 'history' && place === 'written') {
+        query = query.where(eb => eb.or([eb('essential', '=', 0), eb('sequence', '>', upTo)]));
+    } else if (part !== 'changes') {
         query = query.where('essential', '=', Number(part === 'essentials'));
     } else if (pushedAfter !== undefined) {
         const sender = senderOf(caller, request.deviceId);
         query = query.where(eb =>
-            eb.or([eb('sequence', '<=', pushedAfter), eb('sender', 'is', null), eb('sender', '!=', sender)]),
+            eb.or([eb(place, '<=', pushedAfter), eb('sender', 'is', null), eb('sender', '!=', sender)]),
         );
     }
-    const found = await query.select(['type', 'sequence', 'body']).orderBy('sequence').limit(limit).execute();
+    const found = await query
+        .select(['type', `${place} as place`, 'body'])
+        .orderBy(place)
+        .limit(limit)
+        .execute();
     let size = 0;
     const rows = found.filter(({body}) => (size += body.length) - body.length < characters);
     rows.forEach(row => (row.body = bodyFor(caller, row)));
@@ -82,7 +90,7 @@ async function nextPage({db, files}: Context, caller: Caller, request: PullReque
             from.upTo = history.counter;
         }
         const {rows, isFull} = await readPage(snapshot, caller, request, from);
-        const cursor = isFull ? {...from, after: rows[rows.length - 1].sequence} : nextPart(from);
+        const cursor = isFull ? {...from, after: rows[rows.length - 1].place} : nextPart(from);
 
         const needsNotice =
             role === 'agent' &&

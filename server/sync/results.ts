@@ -1,14 +1,14 @@
 import isEqual from 'fast-deep-equal';
-import {type AnyRecord, stampFields} from '../../src/entities/core/entity';
+import {type AnyRecord, type Entity, stampFields} from '../../src/entities/core/entity';
 import {MAX_PUSH_BYTES, type PushResult} from '../../src/entities/sync/protocol';
-import {fillUnknown} from '../../src/entities/sync/versions';
+import {groupBy} from '../../src/lib/lists';
 import {bodyFor} from '../accounts/users';
-import {forAll} from '../database';
 import {Failure, statusOf} from '../failure';
 import {type Batch, keyOf} from './batch';
 import type {Change} from './change';
+import {grantsOn} from './grants';
 import {isHandedOn} from './refusals';
-import {readableDocuments} from './scope';
+import {placementOf, readerOf} from './scope';
 
 /** Fields that only one of the two versions knows count too. */
 function isAsSent(current: AnyRecord, sent: AnyRecord): boolean {
@@ -18,15 +18,23 @@ function isAsSent(current: AnyRecord, sent: AnyRecord): boolean {
 
 /** What to tell the device about each change, once the batch is stored. It learns nothing that it may not read. */
 export async function resultsOf(batch: Batch, changes: Change[], sent: {record: AnyRecord}[]): Promise<PushResult[]> {
-    const {tx, actor} = batch;
+    const {lookup, actor} = batch;
     const known = changes.filter(change => change.entity && change.recordId);
-    const readable = readableDocuments(tx, actor)
-        .select(['type', 'id', 'body'])
-        .where('type', 'in', [...new Set(known.map(change => change.type))]);
-    const rows = await forAll(
-        known.map(change => change.recordId),
-        ids => readable.where('id', 'in', ids).execute(),
+    const stored: {entity: Entity; record: AnyRecord}[] = [];
+    for (const [entity, own] of groupBy(known, change => change.entity as Entity)) {
+        const ids = [...new Set(own.map(change => change.recordId))];
+        await lookup.preload(entity, ids);
+        stored.push(...ids.flatMap(id => lookup.peek(entity, id) ?? []).map(record => ({entity, record})));
+    }
+    const places = stored.map(({entity, record}) => placementOf(entity, record));
+    const grants = await grantsOn(
+        batch,
+        actor.role === 'agent' ? places.flatMap(({customerId}) => customerId ?? []) : [],
     );
+    const mayRead = readerOf(actor, grants);
+    const rows = stored
+        .filter((_, index) => mayRead(places[index]))
+        .map(({entity, record}) => ({type: entity.name, id: record.id, body: JSON.stringify(record)}));
     if (rows.length > 1 && rows.reduce((size, {body}) => size + body.length, 0) > 2 * MAX_PUSH_BYTES) {
         throw new Failure(413, 'sync.errors.tooLarge');
     }
@@ -43,7 +51,7 @@ export async function resultsOf(batch: Batch, changes: Change[], sent: {record: 
             return {status: 'followed'};
         }
         const body = bodies.get(key);
-        const current = body ? fillUnknown<AnyRecord>(entity, JSON.parse(body)) : null;
+        const current = body ? (JSON.parse(body) as AnyRecord) : null;
         if (refusal) {
             const handedOn = isHandedOn(entity, actor.role, refusal);
             return {status: 'refused', code: statusOf(refusal), problems: refusal.problems, handedOn, current};

@@ -3,7 +3,7 @@ import {type AnyRecord, customerIdOf, type Entity} from '../../src/entities/core
 import {isOpen, Visit} from '../../src/entities/Visit';
 import type {Actor} from '../../src/rules/roles';
 import type {Database} from '../database';
-import type {DocumentRow, Schema} from '../database/schema';
+import type {DocumentRow, GrantRow, Schema} from '../database/schema';
 
 const ESSENTIAL_TYPES = ['customer', 'property'];
 
@@ -42,6 +42,18 @@ export function readableDocuments(db: Database, actor: Actor) {
         ]);
     const ofOrganization = db.selectFrom('documents').where('documents.orgId', '=', actor.orgId);
     return actor.role === 'agent' ? ofOrganization.where(inAgentScope) : ofOrganization;
+}
+
+/** The same rule, for records at hand, given the grants on their customers. */
+export function readerOf({role, userId}: Actor, grants: GrantRow[]): (place: Placement) => boolean {
+    const hers = new Set(
+        grants.flatMap(grant => (grant.userId === userId && grant.access !== 'none' ? grant.customerId : [])),
+    );
+    return ({scope, agentId, sharedWithId, customerId}) =>
+        role !== 'agent' ||
+        scope === 'organization' ||
+        [agentId, sharedWithId].includes(userId) ||
+        hers.has(customerId ?? '');
 }
 
 /** The files that those documents name. */

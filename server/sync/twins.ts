@@ -4,22 +4,25 @@ import {Customer} from '../../src/entities/Customer';
 import {User} from '../../src/entities/User';
 import {derivedId, UUIDS} from '../../src/lib/ids';
 import {groupBy, memoize} from '../../src/lib/lists';
-import {type Database, forAll, upsert} from '../database';
 import type {Batch} from './batch';
 import type {Change} from './change';
 import {writtenMeanwhile} from './deletions';
 import {logCopy} from './reviews';
+import type {Turn} from './turn';
 
 /** Ids that turned out to be another record's: a second entry of one real thing, or a customer who was merged. */
 export class Aliases {
     private readonly known = new Map<string, string>();
     private readonly added = new Map<string, string>();
 
-    constructor(private readonly tx: Database, private readonly orgId: string) {}
+    constructor(private readonly turn: Turn) {}
 
     async load(ids: string[]): Promise<void> {
-        const aliases = this.tx.selectFrom('aliases').select(['id', 'sameAs']).where('orgId', '=', this.orgId);
-        const rows = await forAll(ids, chunk => aliases.where('id', 'in', chunk).execute());
+        const aliases = this.turn.tx
+            .selectFrom('aliases')
+            .select(['id', 'sameAs'])
+            .where('orgId', '=', this.turn.organization.id);
+        const rows = await this.turn.read('aliases', 'id', ids, chunk => aliases.where('id', 'in', chunk).execute());
         rows.forEach(({id, sameAs}) => this.known.set(id, sameAs));
         const further = rows.map(({sameAs}) => sameAs).filter(id => !this.known.has(id));
         return further.length > 0 ? this.load(further) : undefined;
@@ -50,12 +53,28 @@ export class Aliases {
     }
 
     store(): Promise<void> {
-        const rows = [...this.added].map(([id, sameAs]) => ({orgId: this.orgId, id, sameAs}));
-        return upsert(this.tx, 'aliases', rows);
+        const rows = [...this.added].map(([id, sameAs]) => ({orgId: this.turn.organization.id, id, sameAs}));
+        return this.turn.write('aliases', rows);
     }
 }
 
 const naturalKeyOf = (entity: Entity, record: AnyRecord) => JSON.stringify(entity.naturalKey?.(record) ?? null);
+
+/** The customers that have become the agent's since her device last pulled. */
+async function gainedMeanwhile({tx, turn, lookup, actor: {orgId, userId}, seen}: Batch): Promise<AnyRecord[]> {
+    const owned = await turn.read(`owned since ${seen}`, 'userId', [userId], chunk =>
+        tx
+            .selectFrom('grants')
+            .select(['userId', 'customerId'])
+            .where(eb => eb.and({orgId, access: 'owner'}))
+            .where('userId', 'in', chunk)
+            .where('sequence', '>', seen)
+            .execute(),
+    );
+    const ids = owned.map(({customerId}) => customerId);
+    await lookup.preload(Customer, ids);
+    return ids.flatMap(id => lookup.peek(Customer, id) ?? []).filter(({deleted}) => !deleted);
+}
 
 /** Finds the stored record that a new one is a second entry of, among those that its author may write. */
 export function twinFinder(batch: Batch) {
@@ -64,12 +83,14 @@ export function twinFinder(batch: Batch) {
     // A record that her device held when she made another like it is not its twin: she meant there to be two.
     const unseenByKey = memoize((entity: Entity) =>
         memoize(async (customerId: string | undefined) => {
-            const unseen = (await writtenMeanwhile(batch, entity, customerId, actor.role === 'agent')).filter(
-                record => {
-                    const [, author, version] = batch.notesOn(entity, record).history.origin;
-                    return version > seen && author !== sender;
-                },
-            );
+            const unseen = (
+                await (entity === Customer && actor.role === 'agent'
+                    ? gainedMeanwhile(batch)
+                    : writtenMeanwhile(batch, entity, customerId))
+            ).filter(record => {
+                const [, author, version] = batch.notesOn(entity, record).history.origin;
+                return version > seen && author !== sender;
+            });
             return groupBy(unseen, record => naturalKeyOf(entity, record));
         }),
     );

@@ -2,7 +2,7 @@ import {useReadWhen} from '../../hooks/useRead';
 import {useOptionalSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {useNavigator, usePlace} from '../../navigation/context';
-import {describeProblems, typeLabel} from '../../services/sync/describe';
+import {typeLabel} from '../../services/sync/describe';
 import {listConflictsOn} from '../../services/sync/overview';
 import {Banner} from './Banner';
 
@@ -12,12 +12,12 @@ export function RefusedChanges() {
     const {route, params} = usePlace();
     const isDue = !!useOptionalSession()?.organization.syncEnabled && route.endsWith('/Detail') && !!params.id;
     const {data: conflicts = []} = useReadWhen(isDue, listConflictsOn, params.id ?? '');
-    return conflicts.map(({entity: {name: type}, record: {id}, problems}) => (
+    return (isDue ? conflicts : []).map(({entity: {name: type}, record: {id}}) => (
         <Banner
             key={id}
             tone="bad"
             action={{label: t('sync.conflicts.resolve'), onPress: () => go('Sync/Conflict', {type, id})}}>
-            {`${t('sync.conflicts.notAccepted', {type: typeLabel(type)})} ${describeProblems(problems)}`}
+            {t('sync.conflicts.notAccepted', {type: typeLabel(type)})}
         </Banner>
     ));
 }
