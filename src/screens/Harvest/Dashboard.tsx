@@ -20,7 +20,7 @@ import {usePlanExport} from './usePlanExport';
 import {SeasonAndCrop} from './SeasonAndCrop';
 
 export default function Dashboard(params: Routes['Harvest/Dashboard']) {
-    const {go} = useNavigator();
+    const {go, setParams} = useNavigator();
     const filter = {season: seasonParam(params.season), cropId: params.cropId};
     const {season, cropId} = filter;
     const measure = MEASURES.find(each => each === params.measure) ?? 'areaHa';
