@@ -39,8 +39,6 @@ export default defineConfig(({mode}) => ({
                     name: 'browser',
                     include: [mode === 'pictures' ? 'e2e/*.pictures.ts' : 'e2e/**/*.test.ts'],
                     globalSetup: 'e2e/support/build.ts',
-                    // A real browser on a shared runner can stall. Anywhere else a failure shows at once.
-                    retry: process.env.CI ? 1 : 0,
                     testTimeout: 300_000,
                     hookTimeout: 120_000,
                     expect: {poll: {timeout: 20_000}},
