@@ -1,10 +1,17 @@
 import {z} from 'zod';
 import {GUARANTEE_KINDS} from '../rules/projects/guarantees';
+import type {ProjectKind} from '../rules/projects/stages';
 import {borrowerDetails} from './Borrower';
 import {cents, flag, id, instant, list, name, optional, text} from './core/fields';
 
 export const LENDER_ASKS = ['borrower', 'guarantees', 'land', 'cropSheets', 'equipment', 'liability'] as const;
 export type LenderAsk = (typeof LENDER_ASKS)[number];
+
+export const ASKS_BY_KIND: Record<ProjectKind, LenderAsk[]> = {
+    cropCosts: ['borrower', 'guarantees', 'land', 'cropSheets', 'liability'],
+    investment: ['borrower', 'guarantees', 'land', 'equipment', 'liability'],
+    technical: ['liability'],
+};
 
 /** What a lender's template wants beyond a budget and terms. A project asks for nothing else. */
 export const lenderWants = {

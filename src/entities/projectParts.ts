@@ -62,6 +62,8 @@ export const projectCrop = z.object({
     /** What the plan said when it was copied. Null for a crop that was typed in. */
     planMarks: optional(z.record(z.enum(PLAN_ASPECTS), z.string().max(200))),
     typed: typedOver().optional(),
+    /** It came from last season's project, and has no plan yet. */
+    isCarried: z.boolean().optional(),
     insurance: z.object({kind: optional(z.enum(INSURANCE_KINDS)), policy: text()}).optional(),
 });
 export type ProjectCrop = z.output<typeof projectCrop>;

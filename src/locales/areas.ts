@@ -18,6 +18,7 @@ export {finance} from './finance';
 export {harvest} from './harvest';
 export {harvestResults} from './harvestResults';
 export {home} from './home';
+export {lender} from './lender';
 export {logistics} from './logistics';
 export {map} from './map';
 export {messages} from './messages';

@@ -51,6 +51,12 @@ export function formatMoney(cents: Cents, decimals: 0 | 2 = 2): string {
     return numberFormat({style: 'currency', currency: region.currency, ...digits}).format(fromCents(cents) || 0);
 }
 
+/** A price keeps its fraction of a cent, so that it still multiplies out to its total. */
+export function formatUnitPrice(cents: number): string {
+    const digits = {minimumFractionDigits: 2, maximumFractionDigits: 8};
+    return numberFormat({style: 'currency', currency: region.currency, ...digits}).format(fromCents(cents));
+}
+
 export function currencySymbol(): string {
     return formatMoney(0, 0).replace(/[0\s]/g, '');
 }

@@ -44,6 +44,8 @@ export const projectPapers = {
         pdf: ['Dossier (PDF)', 'Dossiê (PDF)'],
         zip: ['Everything (zip)', 'Pacote completo (zip)'],
         xlsx: ['Tables (XLSX)', 'Tabelas (XLSX)'],
+        kml: ['Financed areas (KML)', 'Glebas (KML)'],
+        rings: ['Coordinate sheet (XLSX)', 'Planilha de coordenadas (XLSX)'],
     },
     formatHints: {
         pdf: ['One document for the lender, ready to sign.', 'Um documento para o financiador, pronto para assinar.'],
@@ -52,5 +54,7 @@ export const projectPapers = {
             'O dossiê, as tabelas, as áreas em KML e todos os anexos.',
         ],
         xlsx: ['Budget, schedule, cash flow and coordinates.', 'Orçamento, cronograma, fluxo de caixa e coordenadas.'],
+        kml: ['Closed and simplified, for the lender’s system.', 'Fechadas e simplificadas, para o sistema do financiador.'],
+        rings: ['The same areas point by point, with the change in area.', 'As mesmas glebas ponto a ponto, com a variação de área.'],
     },
 } satisfies Texts;

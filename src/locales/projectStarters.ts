@@ -75,8 +75,14 @@ export const projectStarters = {
         diagnosis: ['Diagnosis', 'Diagnóstico'],
         review: ['Season review', 'Avaliação da safra'],
     },
+    sources: {
+        family: ['Conditions after Pronaf in 2023 (MCR 10-2). The rate and ceiling are made up.', 'Condições do Pronaf em 2023 (MCR 10-2). A taxa e o teto são fictícios.'],
+        medium: ['Conditions after Pronamp in 2025/26. The rate and ceiling are made up.', 'Condições do Pronamp em 2025/26. A taxa e o teto são fictícios.'],
+    },
     creditLines: {
         cropCosts: ['Crop costs', 'Custeio'],
+        family: ['Family farming crops', 'Custeio da agricultura familiar'],
+        medium: ['Medium growers’ crops', 'Custeio do médio produtor'],
         machines: ['Machines', 'Máquinas'],
         works: ['Storage and irrigation', 'Armazenagem e irrigação'],
     },

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {PERIODS} from '../../rules/harvest/plantingWindows';
-import {describeSpans, periodStart} from '../../services/windows/windowWords';
+import {describeSpans, periodStart} from '../../locales/windowWords';
 import {edgeOf, groundOf} from '../../styles/paint';
 import {type Theme, useAppTheme} from '../../styles/theme';
 import {Legend} from '../charts/Legend';

@@ -8,7 +8,7 @@ import {useNavigator} from '../../navigation/context';
 import {periodOf, type WindowKey, type WindowVerdict} from '../../rules/harvest/plantingWindows';
 import {townLabel} from '../../services/properties/municipalities';
 import {checkPlanting, type Planting} from '../../services/windows/windows';
-import {describeCase, describeSpans} from '../../services/windows/windowWords';
+import {describeCase, describeSpans} from '../../locales/windowWords';
 import {layout} from '../../styles/layout';
 import type {Tone} from '../../styles/theme';
 import {Banner} from '../detail/Banner';

@@ -1,6 +1,6 @@
 import {t} from '../../locales';
 import {CULTIVAR_GROUPS, MANAGEMENT_LEVELS, SOIL_CLASSES, WATER_REGIMES} from '../../rules/harvest/plantingWindows';
-import {soilName} from '../../services/windows/windowWords';
+import {soilName} from '../../locales/windowWords';
 import {FieldRow, SelectField} from '../form';
 
 interface Props {

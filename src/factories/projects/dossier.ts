@@ -1,46 +1,18 @@
 import {t} from '../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../locales/format';
-import {formatArea} from '../../locales/measures';
-import {verticesOf} from '../../rules/geo';
 import type {Block, PdfContent} from '../pdf';
-import {appraisalFacts, capacityFacts, loanFacts, sourceFacts, standingOf, uncostedWarning, verdictOf} from './facts';
-import {type ProjectFile, userIn} from './projectFile';
-import {
-    areasOf,
-    budgetTables,
-    cashFlowTable,
-    checklistTable,
-    coordinatesTable,
-    cropsTable,
-    type FigureTable,
-    formatCell,
-    isFigure,
-    milestonesTable,
-    returnsTable,
-    scheduleTable,
-} from './tables';
+import {budgetSummaryTable, budgetTable, equipmentTable, monthlyFlowTable, pricedGroups, releasesTable} from './budgetTables';
+import {cropFacts} from './cropSheet';
+import {appraisalFacts, capacityFacts, lineName, loanFacts, sourceFacts, standingOf, uncostedWarning, verdictOf} from './facts';
+import {type Blocks, note, subheading, tableBlock, titled} from './figureTable';
+import {budgetByDate, landOnOneMap} from './firstLayout';
+import {describePlots, landPages} from './landPages';
+import {borrowerFacts, conditionsTable, describeLiability, formatGuaranteeCover, guaranteeTables, wealthTables} from './parties';
+import {cropLabel, hasFirstLayout, type ProjectFile, userIn} from './projectFile';
+import {cashFlowTable, checklistTable, cropsTable, milestonesTable, returnsTable, scheduleTable} from './tables';
 
 export type Photos = {bytes: Uint8Array | null; caption?: string}[];
-type Blocks = PdfContent['blocks'];
-
-/** A walked boundary has thousands of points. The sheet and the KML hold them all. */
-const MAX_PRINTED_POINTS = 60;
-
-export function tableBlock({columns, rows, total}: FigureTable): Block | null {
-    const printed = (row: FigureTable['rows'][number]) => row.map((cell, at) => formatCell(cell, columns[at].kind));
-    return rows.length === 0
-        ? null
-        : {
-              kind: 'table',
-              columns: columns.map(({title, kind}) => ({title, align: isFigure(kind) ? 'right' : undefined})),
-              rows: rows.map(printed),
-              total: total && printed(total),
-          };
-}
-
-const titled = (table: FigureTable): Blocks =>
-    table.rows.length > 0 ? [{kind: 'heading', level: 2, text: table.title}, tableBlock(table)] : [];
-const note = (text: string): Block => ({kind: 'text', style: 'small', text});
+type Signer = {name: string; detail: string};
 
 /** Numbers the sections that have something in them. */
 export function sections(...parts: [title: string, blocks: Blocks][]): Blocks {
@@ -49,89 +21,108 @@ export function sections(...parts: [title: string, blocks: Blocks][]): Blocks {
         .flatMap(([title, blocks], index): Blocks => [{kind: 'heading', text: `${index + 1}. ${title}`}, ...blocks]);
 }
 
-export function signatures(file: ProjectFile, adviserId: string, statement?: string): Block {
+export function signersOf(file: ProjectFile, adviserId: string): Signer[] {
+    const {customer, project} = file;
     const adviser = userIn(file, adviserId);
+    const liability = adviserId === project.agentId && describeLiability(project);
+    return [
+        {name: customer.name, detail: joinDetails(t('projectPapers.applicant'), customer.taxId)},
+        {name: adviser?.name ?? '', detail: joinDetails(t('projects.adviser'), adviser?.registration, liability)},
+    ];
+}
+
+const printsBorrower = ({project}: ProjectFile) => project.type === 'financing' && !hasFirstLayout(project);
+
+function signatures(file: ProjectFile): Block {
+    const {project, borrower} = file;
+    const spouse = {name: borrower.spouseName, detail: joinDetails(t('lender.borrower.spouse'), borrower.spouseTaxId)};
     return {
         kind: 'signatures',
-        statement,
+        statement: t('projectPapers.declaration'),
         signers: [
-            {name: file.customer.name, detail: joinDetails(t('projectPapers.applicant'), file.customer.taxId)},
-            {name: adviser?.name ?? '', detail: joinDetails(t('projects.adviser'), adviser?.registration)},
+            ...signersOf(file, project.agentId),
+            ...(printsBorrower(file) && spouse.name ? [spouse] : []),
+            ...project.guarantors.map(({name, taxId}) => ({name, detail: joinDetails(t('lender.guarantees.guarantor'), taxId)})),
         ],
     };
 }
 
-export function landMap(file: ProjectFile): Block | false {
-    const areas = areasOf(file);
-    const outlines = file.properties.flatMap(({boundary}) => (boundary ? [{boundary, style: 'outline' as const}] : []));
-    const points = file.properties.flatMap(({name, lat, lng}) =>
-        areas.length === 0 && lat !== null && lng !== null ? [{lat, lng, label: name}] : [],
-    );
-    const shapes = [...outlines, ...areas.map(({boundary, name}) => ({boundary, label: name}))];
-    return shapes.length + points.length > 0 && {kind: 'map', shapes, points};
-}
-
-function land(file: ProjectFile): Blocks {
-    const isThinned = areasOf(file).some(({boundary}) => verticesOf(boundary).length > MAX_PRINTED_POINTS);
+function applicant(file: ProjectFile): Blocks {
+    const {project, customer, borrower} = file;
+    const adviser = userIn(file, project.agentId);
+    const details: Blocks = [{kind: 'facts', facts: borrowerFacts(borrower, customer.address)}, ...wealthTables(borrower).flatMap(table => titled(table))];
     return [
-        ...file.properties.flatMap(
-            (property): Blocks => [
-                {kind: 'heading', level: 2, text: property.name},
-                {
-                    kind: 'facts',
-                    facts: [
-                        [t('projectPapers.municipality'), property.municipality],
-                        [t('projects.crops.area'), property.areaHa !== null && formatArea(property.areaHa)],
-                        [t('projectPapers.landRegistry'), property.landRegistry || t('projectPapers.notGiven')],
-                        [t('projectPapers.ruralRegistry'), property.ruralRegistry || t('projectPapers.notGiven')],
-                    ],
-                    columns: 2,
-                },
-                {
-                    kind: 'facts',
-                    columns: 1,
-                    facts: [
-                        [
-                            t('projectPapers.plots'),
-                            file.plots
-                                .filter(plot => plot.propertyId === property.id)
-                                .map(
-                                    plot =>
-                                        `${plot.name} (${formatArea(plot.areaHa)}, ${t(
-                                            `projectPapers.tenures.${plot.tenure}`,
-                                        )})`,
-                                )
-                                .join('; '),
-                        ],
-                    ],
-                },
+        {
+            kind: 'facts',
+            facts: [
+                [t('common.name'), customer.name],
+                [t('projectPapers.taxId'), customer.taxId || t('projectPapers.notGiven')],
+                [t('projectPapers.phone'), customer.phone],
+                [t('projects.kind'), t(`projects.kinds.${project.kind}`)],
+                [t('common.season'), project.season],
+                [t('projects.stage'), standingOf(project)],
+                [t('projects.budget.title'), formatMoney(project.budgetCents)],
+                [t('finance.financed'), project.financedCents > 0 && formatMoney(project.financedCents)],
+                [t('projects.adviser'), joinDetails(adviser?.name, adviser?.registration, describeLiability(project))],
             ],
-        ),
-        landMap(file),
-        ...titled(coordinatesTable(file, MAX_PRINTED_POINTS)),
-        isThinned && note(t('projectPapers.thinned', {limit: MAX_PRINTED_POINTS})),
+        },
+        ...(printsBorrower(file) ? details : []),
     ];
 }
 
-function financing({project, simulation, creditLines}: ProjectFile): Blocks {
+const hasCropSheets = ({project}: ProjectFile) => project.kind === 'cropCosts' && !hasFirstLayout(project);
+
+function cropSheets(file: ProjectFile): Blocks {
+    const groups = pricedGroups(file.project);
+    return (hasCropSheets(file) ? file.project.crops : []).flatMap((crop): Blocks => {
+        const group = groups.find(found => found.crop === crop);
+        const property = file.properties.find(({id}) => id === crop.propertyId);
+        const plots = describePlots(file.plots.filter(({id}) => crop.plotIds.includes(id)));
+        return [
+            subheading(cropLabel(file, crop)),
+            {kind: 'facts', columns: 1, facts: [[t('projectPapers.place'), joinDetails(property?.name, plots)]]},
+            {kind: 'facts', facts: cropFacts(crop, file.cropSheets)},
+            group && tableBlock(budgetTable(file, group)),
+        ];
+    });
+}
+
+function budget(file: ProjectFile): Blocks {
+    const {project} = file;
+    const groups = pricedGroups(project);
+    const unprinted = groups.filter(group => !group.crop || !hasCropSheets(file));
+    const tables = () => [
+        ...unprinted.flatMap(group => titled(budgetTable(file, group))),
+        ...titled(equipmentTable(project)),
+        unprinted.length < groups.length && tableBlock(budgetSummaryTable(file)),
+    ];
+    const total = `${t('projects.budget.total')}: ${formatMoney(project.budgetCents)}`;
+    return [
+        ...(hasFirstLayout(project) ? budgetByDate(file) : tables()),
+        project.budgetCents > 0 && {kind: 'text', style: 'strong', text: total},
+    ];
+}
+
+function sources(file: ProjectFile): Blocks {
+    const {project} = file;
+    const releases = hasFirstLayout(project) ? [] : titled(releasesTable(file), t('lender.flow.releasesNote'));
+    return project.type === 'financing' && project.budgetCents > 0 ? [{kind: 'facts', facts: sourceFacts(project)}, ...releases] : [];
+}
+
+function financing({project, simulation, creditLines, conditions}: ProjectFile): Blocks {
     const line = creditLines.find(({id}) => id === project.loan?.creditLineId);
     return project.loan && simulation
         ? [
               {kind: 'notice', text: t('finance.simulationNote')},
-              {
-                  kind: 'facts',
-                  columns: 3,
-                  facts: [
-                      [t('finance.creditLine'), line && joinDetails(line.name, line.isExample && t('finance.example'))],
-                      ...loanFacts(project.loan, simulation),
-                  ],
-              },
-              ...titled(scheduleTable(project.loan, simulation.rows)),
+              {kind: 'facts', facts: [[t('finance.creditLine'), line && lineName(line)], ...loanFacts(project.loan, simulation)]},
+              ...titled(conditionsTable(conditions)),
+              ...titled(scheduleTable(project.loan, simulation.rows, {countsGrace: hasFirstLayout(project)})),
           ]
         : [];
 }
 
-function repayment({project, capacity}: ProjectFile): Blocks {
+function repayment(file: ProjectFile): Blocks {
+    const {project, capacity} = file;
     if (!capacity) {
         return [];
     }
@@ -146,18 +137,32 @@ function repayment({project, capacity}: ProjectFile): Blocks {
     return [
         {kind: 'text', style: 'strong', text: t(`finance.verdicts.${verdictOf(capacity)}`)},
         uncosted && {kind: 'notice', text: uncosted},
-        {kind: 'facts', columns: 3, facts: capacityFacts(capacity, project.household)},
+        {kind: 'facts', facts: capacityFacts(capacity, project.household)},
         tableBlock(cashFlowTable(capacity)),
         note(t(project.kind === 'cropCosts' ? 'finance.cropCostsNote' : 'finance.investmentNote')),
         {kind: 'bars', bars},
+        ...(hasCropSheets(file) ? titled(monthlyFlowTable(file), t('lender.flow.monthlyNote')) : []),
+    ];
+}
+
+function returns({project, appraisal}: ProjectFile): Blocks {
+    return appraisal
+        ? [{kind: 'facts', facts: appraisalFacts(appraisal, project.investment.discountRatePct)}, tableBlock(returnsTable(appraisal))]
+        : [];
+}
+
+function guarantees({project}: ProjectFile): Blocks {
+    const cover = `${t('lender.guarantees.cover')}: ${formatGuaranteeCover(project)}`;
+    return [
+        project.guarantees && {kind: 'text', text: project.guarantees},
+        project.pledges.length > 0 && {kind: 'text', style: 'strong', text: cover},
+        ...guaranteeTables(project).flatMap(table => titled(table)),
     ];
 }
 
 export function dossierContent(file: ProjectFile, photos: Photos): PdfContent {
-    const {project, customer, appraisal} = file;
-    const adviser = userIn(file, project.agentId);
+    const {project, customer} = file;
     const isDraft = project.stage === 'idea';
-    const hasBudget = project.budgetCents > 0;
     return {
         organization: file.organization,
         title: project.title,
@@ -170,75 +175,22 @@ export function dossierContent(file: ProjectFile, photos: Photos): PdfContent {
         blocks: [
             isDraft && {kind: 'notice', text: t('projectPapers.draftNote')},
             ...sections(
-                [
-                    t('projectPapers.applicant'),
-                    [
-                        {
-                            kind: 'facts',
-                            columns: 3,
-                            facts: [
-                                [t('common.name'), customer.name],
-                                [t('projectPapers.taxId'), customer.taxId || t('projectPapers.notGiven')],
-                                [t('projectPapers.phone'), customer.phone],
-                                [t('projects.kind'), t(`projects.kinds.${project.kind}`)],
-                                [t('common.season'), project.season],
-                                [t('projects.stage'), standingOf(project)],
-                                [t('projects.budget.title'), formatMoney(project.budgetCents)],
-                                [
-                                    t('finance.financed'),
-                                    project.financedCents > 0 && formatMoney(project.financedCents),
-                                ],
-                                [t('projects.adviser'), joinDetails(adviser?.name, adviser?.registration)],
-                            ],
-                        },
-                    ],
-                ],
-                [t('projectPapers.land'), land(file)],
+                [t('projectPapers.applicant'), applicant(file)],
+                [t('projectPapers.land'), hasFirstLayout(project) ? landOnOneMap(file) : landPages(file)],
                 [
                     t('projects.technicalPlan'),
-                    [
-                        project.technicalPlan && {kind: 'text', text: project.technicalPlan},
-                        ...titled(cropsTable(file)),
-                        ...titled(milestonesTable(file)),
-                    ],
+                    [project.technicalPlan && {kind: 'text', text: project.technicalPlan}, ...titled(cropsTable(file)), ...titled(milestonesTable(file))],
                 ],
-                [
-                    t('projects.budget.title'),
-                    [
-                        ...budgetTables(file).flatMap(titled),
-                        hasBudget && {
-                            kind: 'text',
-                            style: 'strong',
-                            text: `${t('projects.budget.total')}: ${formatMoney(project.budgetCents)}`,
-                        },
-                    ],
-                ],
-                [
-                    t('finance.sources'),
-                    [
-                        project.type === 'financing' &&
-                            hasBudget && {kind: 'facts', columns: 3, facts: sourceFacts(project)},
-                    ],
-                ],
+                [t('lender.sheet.title'), cropSheets(file)],
+                [t('projects.budget.title'), budget(file)],
+                [t('finance.sources'), sources(file)],
                 [t('finance.title'), financing(file)],
                 [t('finance.cashFlow'), repayment(file)],
-                [
-                    t('finance.returns'),
-                    appraisal
-                        ? [
-                              {
-                                  kind: 'facts',
-                                  columns: 3,
-                                  facts: appraisalFacts(appraisal, project.investment.discountRatePct),
-                              },
-                              tableBlock(returnsTable(appraisal)),
-                          ]
-                        : [],
-                ],
-                [t('projects.guarantees'), [project.guarantees && {kind: 'text', text: project.guarantees}]],
+                [t('finance.returns'), returns(file)],
+                [t('projects.guarantees'), guarantees(file)],
                 [t('projects.documents.title'), [tableBlock(checklistTable(file))]],
                 [t('projectPapers.photos'), [photos.length > 0 && {kind: 'photos', photos}]],
-                [t('projectPapers.signatures'), [signatures(file, project.agentId, t('projectPapers.declaration'))]],
+                [t('projectPapers.signatures'), [signatures(file)]],
             ),
         ],
     };

@@ -4,34 +4,59 @@ import type {Milestone} from '../../entities/Milestone';
 import type {Project} from '../../entities/Project';
 import {budgetLine, type Loan, loanTerms} from '../../entities/projectParts';
 import type {ProjectTemplate} from '../../entities/ProjectTemplate';
+import {fold} from '../../lib/text';
+import {t} from '../../locales';
+import {projectStarters} from '../../locales/projectStarters';
 import {addDays, addMonths, type CalendarDate} from '../../rules/dates';
 import {mostFinanced} from '../../rules/finance/creditLine';
+import {cropRevenueCents} from '../../rules/projects/budget';
 import {type PlanCopy, withPlans} from './fromPlans';
+import {cropLabel, type Land, type ProjectFile} from './projectFile';
 
 const DAYS_TO_SELL = 60;
 
 export function contentFrom(template: ProjectTemplate, copies: PlanCopy[]) {
-    const {kind, technicalPlan, checklist} = template;
+    const {kind, technicalPlan, checklist, asks, maxPoints} = template;
     const lines = template.lines.map(line => budgetLine.parse({...line, quantity: 1, unitPriceCents: 0}));
-    return {kind, technicalPlan, checklist, ...withPlans({kind, crops: [], lines}, copies)};
+    return {kind, technicalPlan, checklist, asks, maxPoints, ...withPlans({kind, crops: [], lines}, copies)};
 }
 
-/** Counted from the first planting in a crop-cost project, else from today; none starts out late. */
-export function milestonesFrom(
-    template: ProjectTemplate,
-    project: Project,
-    today: CalendarDate,
-): DraftOf<typeof Milestone>[] {
+const CROP_EVENTS = [['planting', 'plantDate'], ['harvest', 'harvestDate']] as const;
+
+/** The planting and the harvest of each financed crop, shaped like milestones. */
+export function cropEvents(file: ProjectFile) {
+    return (file.project.kind === 'cropCosts' ? file.project.crops : []).flatMap(crop =>
+        CROP_EVENTS.flatMap(([event, field]) => {
+            const [title, dueDate] = [`${t(`projectStarters.milestones.${event}`)}: ${cropLabel(file, crop)}`, crop[field]];
+            return dueDate ? {title, dueDate, progressPct: null} : [];
+        }),
+    );
+}
+
+/** A milestone that stands for what the crops themselves date. Stored templates have them, in either language. */
+export function isCropEvent({kind}: Pick<Project, 'kind'>, {title}: {title: string}): boolean {
+    const titles = CROP_EVENTS.flatMap(([event]) => projectStarters.milestones[event]);
+    return kind === 'cropCosts' && titles.some(known => fold(known) === fold(title));
+}
+
+/** Counted from the first planting in a crop-cost project, else from today. */
+export function milestonesFrom(template: ProjectTemplate, project: Project, today: CalendarDate): DraftOf<typeof Milestone>[] {
     const plantings = project.kind === 'cropCosts' ? project.crops.flatMap(crop => crop.plantDate ?? []) : [];
-    return template.milestones.map(({afterDays, ...milestone}) => {
-        const dueDate = addDays(plantings.sort()[0] ?? today, afterDays);
-        return {
+    return template.milestones
+        .filter(milestone => !isCropEvent(project, milestone))
+        .map(({afterDays, ...milestone}) => ({
             ...milestone,
             customerId: project.customerId,
             projectId: project.id,
-            dueDate: dueDate < today ? today : dueDate,
-        };
-    });
+            dueDate: addDays(plantings.sort()[0] ?? today, afterDays),
+        }));
+}
+
+/** Each financed crop as a guarantee, worth its expected sales. */
+export function cropPledges({project, ...land}: Land & {project: Pick<Project, 'kind' | 'crops'>}): Project['pledges'] {
+    return (project.kind === 'cropCosts' ? project.crops : [])
+        .map(crop => ({kind: 'cropPledge' as const, description: cropLabel(land, crop).slice(0, 200), reference: '', valueCents: cropRevenueCents(crop)}))
+        .filter(({valueCents}) => valueCents > 0);
 }
 
 export function openLines(lines: CreditLine[], project: Pick<Project, 'kind'>, today: CalendarDate): CreditLine[] {

@@ -1,3 +1,4 @@
+import type {CreditLine} from '../../entities/CreditLine';
 import type {Project} from '../../entities/Project';
 import type {Household} from '../../rules/projects/analysis';
 import type {Loan} from '../../entities/projectParts';
@@ -97,6 +98,8 @@ export function appraisalFacts({npvCents, rates, paybackYears}: Appraisal, disco
 
 export const standingOf = ({stage, outcome}: Pick<Project, 'stage' | 'outcome'>) =>
     outcome ? t(`projects.outcomes.${outcome}`) : t(`projects.stages.${stage}`);
+
+export const lineName = ({name, isExample}: CreditLine) => joinDetails(name, isExample && t('finance.example'));
 
 export function describeLimits(line: LineLimits): string {
     return t('finance.lines.limits', {

@@ -8,12 +8,14 @@ import {addDays} from '../../rules/dates';
 import {sumCents} from '../../rules/finance/sum';
 import {quantityOf} from '../../rules/harvest/inputs';
 import {derivedId} from '../../lib/ids';
-import {type BudgetCategory, lineCents} from '../../rules/projects/budget';
+import {groupBy} from '../../lib/lists';
+import {type BudgetCategory, isFinancedTwice, lineCents} from '../../rules/projects/budget';
 import {tidy} from '../../rules/units';
 
 export interface PlanCopy {
     crop: ProjectCrop;
     lines: BudgetLine[];
+    cultivar: string;
 }
 
 const CATEGORY_OF: Record<ProductCategory, BudgetCategory> = {
@@ -31,13 +33,15 @@ const CATEGORY_OF: Record<ProductCategory, BudgetCategory> = {
 function linesOf(plan: HarvestPlan, crop: Crop, products: Product[], priceCents: number): BudgetLine[] {
     const inputs = plan.inputs.map(input => {
         const product = products.find(({id}) => id === input.productId);
+        const {packSize, applications, intervalDays} = input;
         return {
             category: CATEGORY_OF[product?.category ?? 'other'],
             description: product?.name ?? t('projects.categories.other'),
             unit: product?.unit ?? '',
-            quantity: tidy(quantityOf(input, plan.areaHa) / input.packSize),
+            quantity: tidy(quantityOf(input, plan.areaHa) / packSize),
             unitPriceCents: input.packPriceCents,
             date: addDays(plan.startDate, input.day),
+            use: {packSize, applications, intervalDays, doseUnit: product?.doseUnit ?? 'unit'},
         };
     });
     const perHa = (category: BudgetCategory, description: string, unitPriceCents: number) => ({
@@ -75,6 +79,7 @@ export function copyPlan(plan: HarvestPlan, yieldKgHa: number, crop: Crop, produ
     const markOf = (...parts: unknown[]) => derivedId(JSON.stringify(parts));
     return {
         lines,
+        cultivar: plan.cultivar,
         crop: {
             key: plan.id,
             name: [crop.name, plan.cultivar].filter(Boolean).join(' '),
@@ -101,14 +106,43 @@ export function copyPlan(plan: HarvestPlan, yieldKgHa: number, crop: Crop, produ
 
 export interface PlanChange {
     name: string;
-    aspects: ((typeof PLAN_ASPECTS)[number] | 'deleted')[];
+    aspects: ((typeof PLAN_ASPECTS)[number] | 'cultivar' | 'deleted')[];
+}
+
+function changedAspects({planMarks, name, typed}: ProjectCrop, plan: PlanCopy | undefined): PlanChange['aspects'] {
+    if (!plan) {
+        return ['deleted'];
+    }
+    const namesCultivar = typed?.includes('name') || name.endsWith(plan.cultivar);
+    const marked = PLAN_ASPECTS.filter(aspect => plan.crop.planMarks?.[aspect] !== planMarks?.[aspect]);
+    return namesCultivar ? marked : [...marked, 'cultivar'];
 }
 
 export function changesSince(crops: ProjectCrop[], fresh: PlanCopy[]): PlanChange[] {
-    return crops.flatMap(({key, name, planMarks}): PlanChange[] => {
-        const now = fresh.find(copy => copy.crop.key === key)?.crop.planMarks;
-        const aspects = now ? PLAN_ASPECTS.filter(aspect => now[aspect] !== planMarks?.[aspect]) : ['deleted' as const];
-        return planMarks && aspects.length > 0 ? [{name, aspects}] : [];
+    return crops
+        .filter(crop => crop.planMarks)
+        .map(crop => ({name: crop.name, aspects: changedAspects(crop, fresh.find(copy => copy.crop.key === crop.key))}))
+        .filter(({aspects}) => aspects.length > 0);
+}
+
+/** The fields typed over earlier, and those that this edit changes. */
+export function fieldsTypedOver<Item extends object>(before: Item, after: Item, earlier: string[] = []): string[] {
+    const fields = Object.keys(after) as (keyof Item & string)[];
+    return [...new Set([...earlier, ...fields.filter(field => JSON.stringify(before[field]) !== JSON.stringify(after[field]))])];
+}
+
+function withTyped<Item extends object>(fresh: Item, old: Item | undefined, fields: string[] = []): Item {
+    const kept = Object.entries(old ?? {}).filter(([field]) => field === 'typed' || fields.includes(field));
+    return {...fresh, ...Object.fromEntries(kept)};
+}
+
+/** A copied line is known by its crop and the description that it came with. Namesakes pair up in order. */
+function linesWithTyped(fresh: BudgetLine[], old: BudgetLine[]): BudgetLine[] {
+    const keyOf = ({cropKey, typed, description}: BudgetLine) => `${cropKey} ${typed?.of ?? description}`;
+    const copied = groupBy(old.filter(line => line.fromPlan), keyOf);
+    return fresh.map(line => {
+        const before = copied.get(keyOf(line))?.shift();
+        return withTyped(line, before, before?.typed?.fields);
     });
 }
 
@@ -121,13 +155,21 @@ function suppliedByPlans({kind, lines}: Budgeted): (line: BudgetLine) => boolean
     return line => kind === 'cropCosts' || (isAmendment(line) && lines.some(isAmendment));
 }
 
-/** Replaces what came from plans with these copies. Lines that were typed in stay, even if their crop goes. */
+/**
+ * Replaces what came from plans with these copies. Whatever was typed stays: a line, even if its crop goes, and a field
+ * of a copy. A crop carried over from last season gives way to a plan on its land.
+ */
 export function withPlans(project: Budgeted, copies: PlanCopy[]) {
     const isSupplied = suppliedByPlans(project);
-    const crops = [...copies.map(copy => copy.crop), ...project.crops.filter(crop => !crop.planMarks)];
-    const copied = copies.flatMap(copy => copy.lines).filter(isSupplied);
-    const typed = project.lines
-        .filter(line => !line.fromPlan && (line.unitPriceCents > 0 || copied.length === 0 || !isSupplied(line)))
+ const fresh = copies.flatMap(copy => copy.lines).filter(isSupplied);
+    const unplanned = project.crops.filter(crop => !crop.planMarks && !(crop.isCarried && copies.some(copy => isFinancedTwice(crop, copy.crop))));
+    const planned = copies.map(({crop}) => {
+        const before = project.crops.find(({key}) => key === crop.key);
+        return withTyped(crop, before, before?.typed);
+    });
+    const crops = [...planned, ...unplanned];
+    const kept = project.lines
+        .filter(line => (line.fromPlan ? unplanned.some(({key}) => key === line.cropKey) : line.unitPriceCents > 0 || fresh.length === 0 || !isSupplied(line)))
         .map(line => (crops.some(crop => crop.key === line.cropKey) ? line : {...line, cropKey: null}));
-    return {crops, lines: [...copied, ...typed]};
+    return {crops, lines: [...linesWithTyped(fresh, project.lines), ...kept]};
 }

@@ -3,11 +3,14 @@ import type {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatPercent, joinDetails} from '../../locales/format';
 import {formatArea, formatYield} from '../../locales/measures';
+import {totalOf} from '../../rules/finance/account';
 import {sumCents} from '../../rules/finance/sum';
 import {spentByCategory} from '../../rules/projects/budget';
 import {reportDueDate} from '../../rules/projects/checklist';
 import type {PdfContent} from '../pdf';
-import {landMap, type Photos, sections, signatures, tableBlock} from './dossier';
+import {type Photos, sections, signersOf} from './dossier';
+import {tableBlock} from './figureTable';
+import {landMap} from './landPages';
 import {cropLabel, type ProjectFile} from './projectFile';
 
 export function inspectionContent(file: ProjectFile, inspection: Inspection, visit: Visit, photos: Photos): PdfContent {
@@ -95,9 +98,7 @@ export function inspectionContent(file: ProjectFile, inspection: Inspection, vis
                                 t('projects.entries.disbursed'),
                                 contract &&
                                     formatMoney(
-                                        sumCents(entries, entry =>
-                                            entry.kind === 'disbursement' ? entry.amountCents : 0,
-                                        ),
+                                        totalOf(entries, 'disbursement'),
                                     ),
                             ],
                             [t('projects.entries.spent'), formatMoney(sumCents(spending, row => row.spentCents))],
@@ -120,7 +121,7 @@ export function inspectionContent(file: ProjectFile, inspection: Inspection, vis
             ],
             [t('projects.inspections.advice'), [inspection.advice && {kind: 'text', text: inspection.advice}]],
             [t('projectPapers.photos'), [photos.length > 0 && {kind: 'photos', photos}]],
-            [t('projectPapers.signatures'), [signatures(file, inspection.agentId)]],
+            [t('projectPapers.signatures'), [{kind: 'signatures', signers: signersOf(file, inspection.agentId)}]],
         ),
     };
 }

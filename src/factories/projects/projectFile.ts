@@ -1,7 +1,9 @@
 import type {Attachment} from '../../entities/Attachment';
+import type {BorrowerDetails} from '../../entities/Borrower';
 import type {CreditLine} from '../../entities/CreditLine';
 import type {Customer} from '../../entities/Customer';
 import type {Inspection} from '../../entities/Inspection';
+import type {CropSheet} from '../../entities/lenderParts';
 import type {Milestone} from '../../entities/Milestone';
 import type {Project} from '../../entities/Project';
 import type {ProjectContract} from '../../entities/ProjectContract';
@@ -12,8 +14,10 @@ import type {ProjectPlot, ProjectProperty} from '../../entities/SubmittedLand';
 import type {User} from '../../entities/User';
 import type {Visit} from '../../entities/Visit';
 import type {CalendarDate} from '../../rules/dates';
+import type {Condition} from '../../rules/finance/eligibility';
 import type {Analysis} from '../../rules/projects/analysis';
 import type {PaperState} from '../../rules/projects/checklist';
+import type {FinancedArea} from '../../rules/projects/financedAreas';
 
 export interface ChecklistRow {
     item: Project['checklist'][number];
@@ -21,17 +25,25 @@ export interface ChecklistRow {
     state: PaperState;
 }
 
+export interface Land {
+    properties: ProjectProperty[];
+    /** The crops' plots, and every plot of a property that is used as a whole. */
+    plots: ProjectPlot[];
+}
+
 /** A project with everything around it: what its screen shows and its papers print. */
-export interface ProjectFile extends Analysis {
+export interface ProjectFile extends Analysis, Land {
     today: CalendarDate;
     organization: string;
     project: Project;
     customer: Customer;
     users: User[];
     creditLines: CreditLine[];
-    properties: ProjectProperty[];
-    /** The crops' plots, and every plot of a property that is used as a whole. */
-    plots: ProjectPlot[];
+    /** Those of the loan's credit line. */
+    conditions: Condition[];
+    borrower: BorrowerDetails;
+    cropSheets: CropSheet[];
+    financedAreas: FinancedArea[];
     checklist: ChecklistRow[];
     attachments: Attachment[];
     events: ProjectEvent[];
@@ -42,11 +54,13 @@ export interface ProjectFile extends Analysis {
     inspections: Inspection[];
 }
 
+export const hasFirstLayout = ({stage, version, dossier}: Project) => stage !== 'idea' && version > 0 && !dossier;
+
 export const userIn = ({users}: ProjectFile, userId: string) => users.find(user => user.id === userId);
 
 /** Two plans of one crop are told apart by their land. */
 export function cropLabel(
-    {plots, properties}: Pick<ProjectFile, 'plots' | 'properties'>,
+    {plots, properties}: Land,
     crop: Project['crops'][number],
 ): string {
     const places =

@@ -1,73 +1,19 @@
 import type {Loan} from '../../entities/projectParts';
-import {t, type TextKey} from '../../locales';
-import {formatDate, formatMoney, formatNumber} from '../../locales/format';
+import {t} from '../../locales';
 import {areaUnit, massUnit, yieldUnit} from '../../locales/measures';
 import type {Capacity} from '../../rules/finance/cashFlow';
 import {dueDateOf, type ScheduleRow} from '../../rules/finance/loan';
 import {sumCents} from '../../rules/finance/sum';
 import {toLatLng, verticesOf} from '../../rules/geo';
 import type {Appraisal} from '../../rules/projects/analysis';
-import {cropRevenueCents, lineCents, linesByCrop} from '../../rules/projects/budget';
+import {cropRevenueCents} from '../../rules/projects/budget';
 import {fromStored} from '../../rules/units';
-import {cropLabel, type ProjectFile} from './projectFile';
-
-type Kind = 'text' | 'number' | 'quantity' | 'degrees' | 'money' | 'date';
-export type Cell = string | number | null;
-
-/** Written once, then shown on the screen, printed in the dossier and saved as a sheet. Money is in cents. */
-export interface FigureTable {
-    title: string;
-    columns: {title: string; kind: Kind}[];
-    rows: Cell[][];
-    total?: Cell[];
-}
-
-const column = (key: TextKey, kind: Kind = 'money', unit?: string) => ({
-    title: unit ? `${t(key)} (${unit})` : t(key),
-    kind,
-});
-
-export const isFigure = (kind: Kind) => kind !== 'text' && kind !== 'date';
-
-export function formatCell(cell: Cell, kind: Kind): string {
-    if (typeof cell !== 'number') {
-        return cell && kind === 'date' ? formatDate(cell, 'numeric') : cell ?? '';
-    }
-    return kind === 'money'
-        ? formatMoney(cell)
-        : kind === 'degrees'
-        ? cell.toFixed(6)
-        : formatNumber(cell, kind === 'quantity' ? 4 : 2);
-}
+import {cropEvents, isCropEvent} from './drafts';
+import {column, type FigureTable} from './figureTable';
+import {cropLabel, hasFirstLayout, type ProjectFile} from './projectFile';
 
 /** Rounded down, so that a cover just under 1 never reads as 1. */
 export const shownCover = (cover: number) => Math.floor(cover * 100 + 1e-9) / 100;
-
-export function budgetTables(file: ProjectFile): FigureTable[] {
-    const {crops, lines} = file.project;
-    return linesByCrop({crops, lines: lines.filter(line => line.unitPriceCents > 0)}).map(group => ({
-        title: group.crop ? cropLabel(file, group.crop) : t('projects.budget.general'),
-        columns: [
-            column('projects.budget.description', 'text'),
-            column('projects.budget.category', 'text'),
-            column('common.date', 'date'),
-            column('projects.budget.quantity', 'quantity'),
-            column('projects.budget.unit', 'text'),
-            column('projects.budget.unitPrice'),
-            column('common.total'),
-        ],
-        rows: group.lines.map(line => [
-            line.description,
-            t(`projects.categories.${line.category}`),
-            line.date,
-            line.quantity,
-            line.unit,
-            line.unitPriceCents,
-            lineCents(line),
-        ]),
-        total: [t('common.total'), null, null, null, null, null, group.totalCents],
-    }));
-}
 
 export function cropsTable(file: ProjectFile): FigureTable {
     const {crops} = file.project;
@@ -98,8 +44,9 @@ export function cropsTable(file: ProjectFile): FigureTable {
     };
 }
 
-/** With a limit it has the first rows, and still the totals of all. */
-export function scheduleTable(terms: Loan, rows: ScheduleRow[], limit?: number): FigureTable {
+/** With a limit it has the first rows, and still the totals of all. A row with nothing to pay has no number. */
+export function scheduleTable(terms: Loan, rows: ScheduleRow[], {limit = rows.length, countsGrace = false} = {}): FigureTable {
+    let count = 0;
     const parts = ['paymentCents', 'interestCents', 'principalCents'] as const;
     return {
         title: t('finance.schedule'),
@@ -113,7 +60,7 @@ export function scheduleTable(terms: Loan, rows: ScheduleRow[], limit?: number):
         ],
         rows: rows
             .slice(0, limit)
-            .map(row => [row.number, dueDateOf(terms, row.number), ...parts.map(part => row[part]), row.balanceCents]),
+            .map(row => [countsGrace || row.paymentCents > 0 ? ++count : null, dueDateOf(terms, row.number), ...parts.map(part => row[part]), row.balanceCents]),
         total: [t('common.total'), null, ...parts.map(part => sumCents(rows, row => row[part])), null],
     };
 }
@@ -187,7 +134,12 @@ export function checklistTable({checklist}: ProjectFile): FigureTable {
     };
 }
 
-export function milestonesTable({milestones}: ProjectFile): FigureTable {
+/** Planting and harvest are each crop's own dates, whatever a milestone of that name says. */
+export function milestonesTable(file: ProjectFile): FigureTable {
+    const {project} = file;
+    const milestones = hasFirstLayout(project)
+        ? file.milestones
+        : [...cropEvents(file), ...file.milestones.filter(milestone => !isCropEvent(project, milestone))].sort((a, b) => a.dueDate.localeCompare(b.dueDate));
     return {
         title: t('projects.milestones.title'),
         columns: [

@@ -81,10 +81,14 @@ function yearsPerPeriod(terms: LoanTerms): number {
     return terms.system === 'single' ? termDaysOf(terms) / 365 : MONTHS_PER_PERIOD[terms.frequency] / 12;
 }
 
-export function scheduleOf(principalCents: Cents, terms: LoanTerms): ScheduleRow[] {
+export function periodRateOf(terms: LoanTerms): number {
     const years = yearsPerPeriod(terms);
     const yearlyRate = tidy(terms.yearlyRatePct / 100);
-    const ratePerPeriod = years === 1 ? yearlyRate : Math.expm1(Math.log1p(yearlyRate) * years);
+    return years === 1 ? yearlyRate : Math.expm1(Math.log1p(yearlyRate) * years);
+}
+
+export function scheduleOf(principalCents: Cents, terms: LoanTerms): ScheduleRow[] {
+    const ratePerPeriod = periodRateOf(terms);
     const months = MONTHS_PER_PERIOD[terms.frequency];
     const shape =
         terms.system === 'single'

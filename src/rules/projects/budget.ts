@@ -29,6 +29,18 @@ interface Line {
 export const lineCents = (line: Pick<Line, 'quantity' | 'unitPriceCents'>) =>
     multiplyCents(line.unitPriceCents, line.quantity);
 
+export const MAX_FACTOR_DECIMALS = 8;
+
+/** The quantity and the unit price with the fewest decimals that still give the line's total. */
+export function shownFactors(line: Pick<Line, 'quantity' | 'unitPriceCents'>) {
+    for (let decimals = 2; ; decimals++) {
+        const shown = {quantity: +line.quantity.toFixed(decimals), unitPriceCents: +line.unitPriceCents.toFixed(decimals - 2)};
+        if (decimals === MAX_FACTOR_DECIMALS || lineCents(shown) === lineCents(line)) {
+            return shown;
+        }
+    }
+}
+
 export function cropRevenueCents(crop: {areaHa: number; yieldKgHa: number; sackKg: number; priceCents: Cents}): Cents {
     return valueCents(crop.yieldKgHa * crop.areaHa, crop.priceCents, crop.sackKg);
 }
@@ -83,15 +95,16 @@ interface Planting {
 const follows = (later: Planting, earlier: Planting) =>
     later.plantDate !== null && earlier.harvestDate !== null && later.plantDate >= earlier.harvestDate;
 
-/** The same plan, or the same land in the same season. A crop planted once the other is off is a second crop. */
+/** A crop planted once the other is off is a second crop, and does not share its time. */
+export const shareTheSeason = (a: Planting, b: Planting) => a.season === b.season && !follows(a, b) && !follows(b, a);
+
+/** The same plan, or the same land at the same time. */
 export function isFinancedTwice(a: Planting, b: Planting): boolean {
     return (
         a.key === b.key ||
-        (!follows(a, b) &&
-            !follows(b, a) &&
+        (shareTheSeason(a, b) &&
             a.propertyId !== null &&
             a.propertyId === b.propertyId &&
-            a.season === b.season &&
             (a.plotIds.length === 0 || b.plotIds.length === 0 || a.plotIds.some(id => b.plotIds.includes(id))))
     );
 }

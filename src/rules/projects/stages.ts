@@ -81,6 +81,12 @@ export function movesFor({type, stage}: Pick<Standing, 'type' | 'stage'>, role: 
     return MOVE_NAMES.filter(name => MOVES[name].from.includes(stage) && mayMake(name, type, role));
 }
 
+/** Leaves out the moves that the lender's answer rules out. */
+export function movesAfter(moves: MoveName[], contract: {answer: string; signedOn: string | null} | null): MoveName[] {
+    const ruledOut = contract?.signedOn ? 'refusedByLender' : contract?.answer === 'refused' && 'start';
+    return moves.filter(name => name !== ruledOut);
+}
+
 /** Work done offline skips steps, so the role's own moves may be chained. */
 export function mayArrive(from: Stage, {type, stage, outcome}: Standing, role: Role): boolean {
     const reached = new Set([from]);

@@ -9,6 +9,7 @@ import {
     TextField,
 } from '../../components/form';
 import {Section} from '../../components/detail/Section';
+import {Hint} from '../../components/text/Hint';
 import {CREDIT_LINE_KINDS, CreditLine} from '../../entities/CreditLine';
 import {t} from '../../locales';
 import {addDays, addMonths} from '../../rules/dates';
@@ -49,6 +50,17 @@ export default function CreditLineForm({id}: {id?: string}) {
                     <NumberField name="maxSharePct" label={t('finance.lines.maxShare')} suffix="%" />
                 </FieldRow>
                 {!!id && <CheckField name="isExample" label={t('finance.lines.isExample')} />}
+            </Section>
+            <Section title={t('lender.fit.conditions')}>
+                <Hint>{t('lender.fit.conditionsHint')}</Hint>
+                <FieldRow basis={240}>
+                    <MoneyField name="maxIncomeCents" label={t('lender.fit.kinds.income')} />
+                    <NumberField name="minFarmSharePct" label={t('lender.fit.kinds.farmShare')} suffix="%" />
+                    <NumberField name="maxFiscalModules" label={t('lender.fit.kinds.modules')} />
+                    <MoneyField name="seasonCeilingCents" label={t('lender.fit.kinds.seasonCeiling')} />
+                </FieldRow>
+                <CheckField name="needsFamilyRegister" label={t('lender.fit.kinds.register')} />
+                <TextField name="source" label={t('lender.fit.source')} multiline />
             </Section>
         </RecordForm>
     );

@@ -13,7 +13,8 @@ import {t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {type MoveName, MOVES, movesFor} from '../../rules/projects/stages';
+import {type MoveName, MOVES, movesAfter, movesFor} from '../../rules/projects/stages';
+import {startNextSeason} from '../../services/projects/nextSeason';
 import {loadProject, type ProjectView} from '../../services/projects/projectFile';
 import {useIsWide} from '../../styles/layout';
 import {BudgetTab} from './detail/BudgetTab';
@@ -52,7 +53,8 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
     const tabs = (Object.keys(TABS) as Tab[]).filter(name => name !== 'financing' || project.type === 'financing');
     const shown = tabs.find(name => name === tab) ?? 'summary';
     const Content = TABS[shown];
-    const moves = movesFor(project, role);
+    const moves = movesAfter(movesFor(project, role), file.contract);
+    const isInMenu = (name: MoveName) => IN_MENU.includes(name) && !(name === 'refusedByLender' && file.contract?.answer === 'refused');
     const actionFor = (name: MoveName): Action => ({
         label: t(`projects.moves.${name}`),
         destructive: !!MOVES[name].outcome && name !== 'complete',
@@ -77,8 +79,13 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                     icon: 'account-outline',
                     onPress: () => go('Customers/Detail', {id: customer.id}),
                 },
+                project.kind !== 'investment' && mayWrite(Project, role) && {
+                    label: t('projects.nextSeason'),
+                    icon: 'calendar-plus-outline',
+                    onPress: async () => go('Projects/Detail', {id: (await startNextSeason(project.id)).id}),
+                },
                 ...moves
-                    .filter(name => IN_MENU.includes(name))
+                    .filter(isInMenu)
                     .map(name => ({...actionFor(name), icon: name === 'withdraw' ? 'undo' : 'cancel'})),
                 mayEdit && project.version === 0 && removal(Project, project.id, back),
             ]}>
@@ -112,7 +119,7 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                                 },
                             ]}
                             actions={[
-                                ...moves.filter(name => !IN_MENU.includes(name)).map(actionFor),
+                                ...moves.filter(name => !isInMenu(name)).map(actionFor),
                                 {label: t('projectPapers.dossier'), icon: 'file-export-outline', onPress: openExport},
                             ]}
                         />

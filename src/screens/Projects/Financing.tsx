@@ -6,27 +6,29 @@ import {Hint} from '../../components/text/Hint';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
 import {useReadToEdit} from '../../hooks/useRead';
-import {Project} from '../../entities/Project';
+import type {Project} from '../../entities/Project';
 import {loanProblems, loanTerms} from '../../entities/projectParts';
 import {financingProblems} from '../../entities/projectReadiness';
-import {openLines, suggestedFinancing} from '../../factories/projects/drafts';
-import {describeLimits} from '../../factories/projects/facts';
+import {suggestedFinancing} from '../../factories/projects/drafts';
+import {describeLimits, lineName} from '../../factories/projects/facts';
 import {describeProblem, t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
-import {updateRecord} from '../../services/database';
+import {fitOf} from '../../rules/finance/eligibility';
+import {atLineRates, type Financing, saveFinancing} from '../../services/projects/financing';
 import {loadProject, type ProjectView} from '../../services/projects/projectFile';
 import {optionOf} from './parts/options';
 import {Panes} from './parts/Panes';
 import {FooterFigure, LoanResults, Schedule} from './parts/Results';
 import {TermsFields} from './parts/TermsFields';
 
-type Financing = Pick<Project, 'ownCents' | 'financedCents' | 'loan' | 'alternative'>;
-
-function openingValues({project, creditLines, today}: ProjectView): Financing {
+/** A first set-up starts from a line whose conditions the grower meets, if there is one. */
+function openingValues({project, creditLines, lineFits, today}: ProjectView): Financing {
     const {ownCents, financedCents, loan, alternative} = project;
+    const fitting = lineFits.filter(({conditions}) => fitOf(conditions) === 'met').map(({line}) => line);
+    const lines = [...fitting, ...creditLines];
     return loan
-        ? {ownCents, financedCents, loan, alternative}
-        : {...suggestedFinancing(project, creditLines, today), alternative};
+        ? atLineRates({ownCents, financedCents, loan, alternative}, lines)
+        : {...suggestedFinancing(project, lines, today), alternative};
 }
 
 function Sources({budgetCents}: {budgetCents: number}) {
@@ -58,11 +60,12 @@ function OptionFields({file, at, title}: {file: ProjectView; at: 'loan' | 'alter
     const terms = getValues(at);
     const lineWith = (id?: string | null) => file.creditLines.find(line => line.id === id);
     const line = lineWith(terms?.creditLineId);
-    const options = openLines(file.creditLines, file.project, file.today).map(open => ({
-        value: open.id,
-        label: joinDetails(open.name, open.isExample && t('finance.example')),
-        detail: describeLimits(open),
+    const options = file.lineFits.map(fit => ({
+        value: fit.line.id,
+        label: lineName(fit.line),
+        detail: joinDetails(fit.conditions.length > 0 && t(`lender.fit.states.${fitOf(fit.conditions)}`), describeLimits(fit.line)),
     }));
+    const stored = file.project[at];
     const takeRate = (id: string | null) =>
         setValue(`${at}.yearlyRatePct`, lineWith(id)?.yearlyRatePct ?? terms?.yearlyRatePct ?? 0);
     return (
@@ -76,6 +79,9 @@ function OptionFields({file, at, title}: {file: ProjectView; at: 'loan' | 'alter
                     noneLabel={t('finance.noCreditLine')}
                     onChosen={takeRate}
                 />
+                {line && line.id === stored?.creditLineId && line.yearlyRatePct !== stored.yearlyRatePct && (
+                    <Banner>{t('finance.rateChanged', {was: stored.yearlyRatePct, is: line.yearlyRatePct})}</Banner>
+                )}
                 <TermsFields at={at} terms={terms} />
             </Section>
         )
@@ -171,7 +177,7 @@ export default function FinancingForm({id}: {id: string}) {
                     body="wide"
                     draftKey={`project/${id}/financing`}
                     load={() => openingValues(file)}
-                    save={values => updateRecord(Project, id, {...values, ownCents: values.ownCents ?? 0})}
+                    save={values => saveFinancing(id, values)}
                     figure={values => <FirstInstalment project={{...file.project, ...values}} />}>
                     {values => <Fields file={file} values={values} />}
                 </Form>

@@ -1,10 +1,12 @@
-import {AgentField, ChoiceField, MoneyField, RecordForm, TextField} from '../../components/form';
+import {AgentField, ChoiceField, FieldRow, MoneyField, RecordForm, TextField} from '../../components/form';
 import {SeasonField} from '../../components/harvest/CropField';
 import {Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
+import {LIABILITY_KINDS} from '../../entities/lenderParts';
 import {Project} from '../../entities/Project';
 import {t} from '../../locales';
 import {propertyChoices} from '../../services/projects/projects';
+import {LenderFields} from './parts/fields';
 
 function LandField({customerId}: {customerId: string}) {
     const {data: options = []} = useRead(propertyChoices, customerId);
@@ -28,9 +30,13 @@ export default function ProjectForm({id}: {id: string}) {
                     <AgentField name="agentId" label={t('projects.adviser')} />
                     <LandField customerId={project.customerId} />
                     <TextField name="technicalPlan" label={t('projects.technicalPlan')} multiline />
-                    {project.type === 'financing' && (
-                        <TextField name="guarantees" label={t('projects.guarantees')} multiline />
+                    {(project.asks.includes('liability') || !!project.liability.number) && (
+                        <FieldRow>
+                            <ChoiceField name="liability.kind" label={t('lender.asks.liability')} options={LIABILITY_KINDS.map(value => ({value, label: value}))} />
+                            <TextField name="liability.number" label={t('lender.liabilityNumber', {kind: project.liability.kind})} />
+                        </FieldRow>
                     )}
+                    <LenderFields />
                 </Section>
             )}
         </RecordForm>

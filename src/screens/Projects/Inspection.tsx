@@ -6,24 +6,11 @@ import {Section} from '../../components/detail/Section';
 import {useReadToEdit} from '../../hooks/useRead';
 import {USES_OF_FUNDS} from '../../entities/Inspection';
 import {cropLabel} from '../../factories/projects/projectFile';
-import type {Inspection} from '../../entities/Inspection';
-import type {Project} from '../../entities/Project';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {areaUnit, formatArea, formatYield, massUnit, yieldUnit} from '../../locales/measures';
 import {reportDueDate} from '../../rules/projects/checklist';
 import {inspectedCrops, loadInspection, reportToEdit, saveInspection} from '../../services/projects/inspections';
-import {confirmYield} from '../Harvest/confirmYield';
-
-async function confirmYields(project: Project, findings: Inspection['findings'] = []): Promise<boolean> {
-    for (const [at, {name, yieldKgHa, sackKg}] of inspectedCrops(project).entries()) {
-        const show = {yield: (kgHa: number) => formatYield(kgHa, sackKg)};
-        if (!(await confirmYield(findings[at]?.revisedYieldKgHa, {name, usualYieldKgHa: yieldKgHa}, show))) {
-            return false;
-        }
-    }
-    return true;
-}
 
 export default function InspectionForm({visitId}: {visitId: string}) {
     const title = t('projects.inspections.report');
@@ -35,9 +22,7 @@ export default function InspectionForm({visitId}: {visitId: string}) {
                     subtitle={file.project.title}
                     draftKey={`inspection/${visitId}`}
                     load={() => reportToEdit({file, visit, inspection})}
-                    save={async report =>
-                        (await confirmYields(file.project, report.findings)) && saveInspection(visitId, report)
-                    }>
+                    save={report => saveInspection(visitId, report)}>
                     {!inspection && (
                         <Banner>
                             {t('projects.inspections.reportBy', {date: formatDate(reportDueDate(visit.date))})}

@@ -6,7 +6,7 @@ import {ProjectTemplate} from '../../entities/ProjectTemplate';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {PROJECT_KINDS} from '../../rules/projects/stages';
-import {CategoryField, ChecklistFields, removal} from './parts/fields';
+import {CategoryField, ChecklistFields, LenderFields, removal} from './parts/fields';
 
 export default function TemplateForm({id}: {id?: string}) {
     const {back} = useNavigator();
@@ -26,6 +26,7 @@ export default function TemplateForm({id}: {id?: string}) {
                     options={PROJECT_KINDS.map(value => ({value, label: t(`projects.kinds.${value}`)}))}
                 />
                 <TextField name="technicalPlan" label={t('projects.technicalPlan')} multiline />
+                <LenderFields />
             </Section>
             <Section title={t('projects.budget.title')}>
                 <RepeatedFields

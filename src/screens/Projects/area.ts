@@ -10,6 +10,8 @@ declare module '../../navigation/routes' {
         'Projects/Form': {id: string};
         'Projects/Financing': {id: string};
         'Projects/Capacity': {id: string};
+        'Projects/Borrower': {customerId: string};
+        'Projects/Guarantees': {id: string};
         'Projects/Contract': {id: string};
         'Projects/Inspection': {visitId: string};
         'Projects/Deadlines': NoParams;
@@ -30,6 +32,8 @@ export const projectsArea = defineArea({
         'Projects/Form': () => import('./Form'),
         'Projects/Financing': () => import('./Financing'),
         'Projects/Capacity': () => import('./Capacity'),
+        'Projects/Borrower': () => import('./Borrower'),
+        'Projects/Guarantees': () => import('./Guarantees'),
         'Projects/Contract': () => import('./Contract'),
         'Projects/Inspection': () => import('./Inspection'),
         'Projects/Deadlines': () => import('./Deadlines'),
@@ -44,6 +48,7 @@ export const projectsArea = defineArea({
         'Projects/Form': FIELD_STAFF,
         'Projects/Financing': FIELD_STAFF,
         'Projects/Capacity': FIELD_STAFF,
+        'Projects/Guarantees': FIELD_STAFF,
         'Projects/Inspection': FIELD_STAFF,
         'Projects/Templates': ['supervisor'],
         'Projects/Template': ['supervisor'],
@@ -68,6 +73,7 @@ export const projectsArea = defineArea({
     parts: {
         home: [
             {order: 14, roles: ['analyst', 'supervisor'], load: () => import('./parts/DecisionsCard')},
+            {order: 26, roles: FIELD_STAFF, load: () => import('./parts/AnswersCard')},
             {order: 45, load: () => import('./parts/DeadlinesCard')},
         ],
         customer: [{order: 70, load: () => import('./parts/CustomerProjects')}],

@@ -13,7 +13,7 @@ import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {townLabel} from '../../services/properties/municipalities';
 import {listWindows} from '../../services/windows/windows';
-import {cropCycleName, describeCase, describeSpans} from '../../services/windows/windowWords';
+import {cropCycleName, describeCase, describeSpans} from '../../locales/windowWords';
 
 export default function WindowList() {
     const {go} = useNavigator();

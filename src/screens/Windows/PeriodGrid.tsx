@@ -8,7 +8,7 @@ import {SEASON_PERIODS, ZARC_RISKS} from '../../components/windows/RiskStrip';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {inChunks} from '../../lib/chunks';
-import {describeSpan, periodEnd, periodStart} from '../../services/windows/windowWords';
+import {describeSpan, periodEnd, periodStart} from '../../locales/windowWords';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 
 const daysOf = (period: number) => [periodStart(period), periodEnd(period)].map(day => Number(day.slice(8))).join('–');

@@ -4,12 +4,13 @@ import {Plot} from '../../entities/Plot';
 import type {Project} from '../../entities/Project';
 import {Property} from '../../entities/Property';
 import {projectPlot, type ProjectProperty, projectProperty, SubmittedLand} from '../../entities/SubmittedLand';
-import type {ProjectFile} from '../../factories/projects/projectFile';
+import type {Land} from '../../factories/projects/projectFile';
 import {derivedId} from '../../lib/ids';
 import {byId} from '../../lib/lists';
 import {db, type Reader, sql, type Transaction} from '../database';
+import {borrowerOf} from './borrower';
+import {cropSheetsOf} from './cropSheets';
 
-type Land = Pick<ProjectFile, 'properties' | 'plots'>;
 type Copy = Pick<SubmittedLand, 'id' | 'property' | 'plot'>;
 
 async function landOf(reader: Reader, {propertyIds, crops, kind}: Project): Promise<Land> {
@@ -31,16 +32,16 @@ async function landOf(reader: Reader, {propertyIds, crops, kind}: Project): Prom
 }
 
 /** A copy's id comes from its content, so land that has not changed is kept once however often it is submitted. */
-function copiesOf({properties, plots}: Land): Copy[] {
+export function copiesOf({properties, plots}: Land): Copy[] {
     return [
         ...properties.map(property => ({property: projectProperty.parse(property), plot: null})),
         ...plots.map(plot => ({property: null, plot: projectPlot.parse(plot)})),
     ].map(copy => ({...copy, id: derivedId('submittedLand', JSON.stringify(copy))}));
 }
 
-/** Keeps the customer and the land as they are now, and gives the fields by which the project names them. */
+/** Keeps the customer, the land and the crop sheets as they are now, and gives the project's fields for them. */
 export async function freezeApplicant(transaction: Transaction, project: Project) {
-    const {id: customerId, name, taxId, phone} = await transaction.require(Customer, project.customerId);
+    const {id: customerId, name, taxId, phone, address} = await transaction.require(Customer, project.customerId);
     const copies = copiesOf(await landOf(transaction, project));
     const landIds = copies.map(copy => copy.id);
     const kept = byId(await transaction.find(SubmittedLand, sql`id IN ${landIds}`));
@@ -48,32 +49,51 @@ export async function freezeApplicant(transaction: Transaction, project: Project
         SubmittedLand,
         copies.filter(copy => !kept.has(copy.id)).map(copy => ({...copy, customerId})),
     );
-    return {applicant: {name, taxId, phone}, landIds};
+    const [borrower, cropSheets] = [await borrowerOf(transaction, customerId), await cropSheetsOf(transaction, project)];
+    return {applicant: {name, taxId, phone}, landIds, dossier: {address, borrower, cropSheets}};
 }
 
-/** The customer and the land: as submitted while the project is being decided, else as they are now. */
-export async function loadApplicant(project: Project) {
-    const {applicant, landIds, stage} = project;
-    const customer = await db.require(Customer, project.customerId);
-    const land = await landOf(db, project);
-    if (!applicant || stage === 'idea' || stage === 'closed') {
-        return {customer, ...land, changedSinceSubmitted: []};
-    }
+export async function submittedLand(landIds: string[]): Promise<Land> {
     const stored = byId(await db.find(SubmittedLand, sql`id IN ${landIds}`));
-    const submitted = landIds.flatMap(id => stored.get(id) ?? []);
-    const current = byId(copiesOf(land));
-    const changed = [
-        ...submitted.filter(({id}) => !current.has(id)),
-        ...[...current.values()].filter(({id}) => !landIds.includes(id)),
-    ].flatMap(({property, plot}) => (property ?? plot)?.name ?? []);
-    const isSamePerson = customer.name === applicant.name && customer.taxId === applicant.taxId;
-    const asSubmitted = {
-        customer: {...customer, ...applicant},
-        properties: submitted.flatMap(({property}) => property ?? []),
-        plots: submitted.flatMap(({plot}) => plot ?? []),
-    };
     return {
-        ...(stage === 'submitted' ? asSubmitted : {customer, ...land}),
-        changedSinceSubmitted: [...new Set([...(isSamePerson ? [] : [applicant.name]), ...changed])],
+        properties: landIds.flatMap(id => stored.get(id)?.property ?? []),
+        plots: landIds.flatMap(id => stored.get(id)?.plot ?? []),
+    };
+}
+
+/**
+ * The borrower and the land: as submitted while the project is being decided and once it is closed, else as they are
+ * now, so that a correction reaches the lender.
+ */
+export async function loadApplicant(project: Project) {
+    const {applicant, dossier, landIds, stage} = project;
+    const [customer, land, borrower, cropSheets] = await Promise.all([
+        db.require(Customer, project.customerId),
+        landOf(db, project),
+        borrowerOf(db, project.customerId),
+        dossier && stage !== 'idea' ? dossier.cropSheets : cropSheetsOf(db, project),
+    ]);
+    const now = {customer, ...land, borrower, cropSheets, changedSinceSubmitted: [] as string[]};
+    // A cancelled project may have been edited since it was last submitted.
+    if (!applicant || stage === 'idea' || project.outcome === 'cancelled' || (stage === 'closed' && !dossier)) {
+        return now;
+    }
+    const then = {
+        ...now,
+        ...(await submittedLand(landIds)),
+        customer: {...customer, ...applicant, address: (dossier ?? customer).address},
+        borrower: dossier?.borrower ?? borrower,
+    };
+    if (stage === 'closed') {
+        return then;
+    }
+    const [before, after] = [then, now].map(copy => byId(copiesOf(copy)));
+    const changed = [...before.values(), ...after.values()]
+        .filter(({id}) => !before.has(id) || !after.has(id))
+        .flatMap(({property, plot}) => (property ?? plot)?.name ?? []);
+    const personIn = (copy: typeof now) => JSON.stringify([copy.customer.name, copy.customer.taxId, copy.customer.address, copy.borrower]);
+    return {
+        ...(stage === 'submitted' ? then : now),
+        changedSinceSubmitted: [...new Set([...(personIn(then) === personIn(now) ? [] : [applicant.name]), ...changed])],
     };
 }

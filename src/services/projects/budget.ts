@@ -1,13 +1,13 @@
 import {parse} from '../../entities/core/parse';
 import {Project} from '../../entities/Project';
 import {type BudgetLine, budgetLine, type ProjectCrop, projectCrop} from '../../entities/projectParts';
+import {fieldsTypedOver} from '../../factories/projects/fromPlans';
 import {sumCents} from '../../rules/finance/sum';
 import {lineCents} from '../../rules/projects/budget';
 import {refuse} from '../../rules/refusal';
-import {updateRecord, write} from '../database';
+import {type Undo, writeWithUndo} from '../database';
 
 type Budget = Pick<Project, 'lines' | 'crops'>;
-type Undo = () => Promise<unknown>;
 
 /** Items are found by their content, since sync may have moved them while the form was open. */
 function replaced<Item>(items: Item[], before: Item | null, after: Item | null): Item[] {
@@ -18,12 +18,11 @@ function replaced<Item>(items: Item[], before: Item | null, after: Item | null):
 }
 
 function changeBudget(projectId: string, change: (budget: Budget) => Partial<Budget>): Promise<Undo> {
-    return write(async transaction => {
+    return writeWithUndo(async transaction => {
         const {lines, crops, budgetCents} = await transaction.require(Project, projectId);
         // A total that came from lines goes with them; only a typed estimate outlives them.
         const estimate = sumCents(lines, lineCents) > 0 ? 0 : budgetCents;
         await transaction.update(Project, projectId, {...change({lines, crops}), budgetCents: estimate});
-        return () => updateRecord(Project, projectId, {lines, crops, budgetCents});
     });
 }
 
@@ -34,6 +33,9 @@ export async function replaceLine(
     after: BudgetLine | null,
 ): Promise<Undo> {
     const line = after && parse(budgetLine, after);
+    if (line && before?.fromPlan) {
+        line.typed = {of: before.typed?.of ?? before.description, fields: fieldsTypedOver(before, line, before.typed?.fields)};
+    }
     return changeBudget(projectId, ({lines}) => ({lines: replaced(lines, before, line)}));
 }
 
@@ -44,6 +46,9 @@ export async function replaceCrop(
     after: ProjectCrop | null,
 ): Promise<Undo> {
     const crop = after && parse(projectCrop, after);
+    if (crop && before?.planMarks) {
+        crop.typed = fieldsTypedOver(before, crop, before.typed);
+    }
     return changeBudget(projectId, ({crops, lines}) => ({
         crops: replaced(crops, before, crop),
         lines: crop ? lines : lines.filter(line => line.cropKey !== before?.key),

@@ -2,22 +2,24 @@ import {Attachment} from '../../entities/Attachment';
 import type {StoredFile} from '../../entities/core/fields';
 import {writeArchive} from '../../factories/backup/archive';
 import {writeBoundaries} from '../../factories/boundaries/writeBoundaries';
+import {budgetTable, equipmentTable, monthlyFlowTable, pricedGroups, releasesTable} from '../../factories/projects/budgetTables';
 import {dossierContent, type Photos} from '../../factories/projects/dossier';
+import type {Cell, FigureTable} from '../../factories/projects/figureTable';
 import {inspectionContent} from '../../factories/projects/inspectionReport';
+import {areaTitle, financedAreasTable, ringsTable} from '../../factories/projects/landPages';
+import {guaranteeTables} from '../../factories/projects/parties';
 import type {ProjectFile} from '../../factories/projects/projectFile';
 import {
     areasOf,
-    budgetTables,
     cashFlowTable,
     checklistTable,
     coordinatesTable,
     cropsTable,
-    type FigureTable,
     returnsTable,
     scheduleTable,
     sourcesTable,
 } from '../../factories/projects/tables';
-import {writeWorkbook} from '../../factories/sheets/writeSheet';
+import {type SheetExport, writeWorkbook} from '../../factories/sheets/writeSheet';
 import {t} from '../../locales';
 import {isPicture, type NamedBytes, safeFileName} from '../../rules/files';
 import {Refusal, refuse} from '../../rules/refusal';
@@ -67,28 +69,42 @@ export async function buildInspectionReport(visitId: string, onProgress: OnProgr
     return makePdf(content, part(onProgress, READING_SHARE, 1));
 }
 
+const SHEET_KINDS: Record<string, 'money' | 'date'> = {money: 'money', price: 'money', date: 'date'};
+
+const sheetOf = ({title, columns, rows, total}: FigureTable, index: number): SheetExport<Cell[]> => ({
+    name: `${index + 1} ${title}`,
+    rows: total ? [...rows, total] : rows,
+    columns: columns.map((column, at) => ({title: column.title, kind: SHEET_KINDS[column.kind], value: row => row[at]})),
+});
+
+const areasName = ({project}: ProjectFile) => safeFileName(`${t('lender.areas.title')} - ${project.title}`);
+
+export function buildAreasKml(file: ProjectFile): NamedBytes {
+    const fields = file.financedAreas.map(area => ({name: areaTitle(area), boundary: [area.part], areaHa: area.areaHa}));
+    return writeBoundaries(areasName(file), fields, 'kml');
+}
+
+export function buildAreasSheet(file: ProjectFile): Promise<NamedBytes> {
+    return writeWorkbook(areasName(file), [ringsTable(file.financedAreas), financedAreasTable(file.financedAreas)].map(sheetOf));
+}
+
 export function buildWorkbook(file: ProjectFile): Promise<NamedBytes> {
     const {project, simulation, capacity, appraisal} = file;
     const tables = [
         sourcesTable(file),
-        ...budgetTables(file),
+        ...pricedGroups(project).map(group => budgetTable(file, group)),
         cropsTable(file),
         project.loan && simulation && {...scheduleTable(project.loan, simulation.rows), title: t('finance.simulation')},
         capacity && cashFlowTable(capacity),
         appraisal && returnsTable(appraisal),
         coordinatesTable(file),
         checklistTable(file),
+        equipmentTable(project),
+        releasesTable(file),
+        monthlyFlowTable(file),
+        ...guaranteeTables(project),
     ].filter((table): table is FigureTable => !!table && table.rows.length > 0);
-    const sheets = tables.map(({title, columns, rows, total}, index) => ({
-        name: `${index + 1} ${title}`,
-        rows: total ? [...rows, total] : rows,
-        columns: columns.map(({title: heading, kind}, at) => ({
-            title: heading,
-            kind: kind === 'money' || kind === 'date' ? kind : undefined,
-            value: (row: FigureTable['rows'][number]) => row[at],
-        })),
-    }));
-    return writeWorkbook(project.title, sheets);
+    return writeWorkbook(project.title, tables.map(sheetOf));
 }
 
 /** Numbered, since two files may have the same name. */
@@ -112,6 +128,10 @@ export async function writePackage(
     const areas = areasOf(file);
     if (areas.length > 0) {
         await archive.add(`${name}.kml`, writeBoundaries(file.project.title, areas, 'kml').bytes, 'compressed');
+    }
+    if (file.financedAreas.length > 0) {
+        await archive.add(`${t('lender.areas.title')}.kml`, buildAreasKml(file).bytes, 'compressed');
+        await archive.add(`${t('lender.areas.title')}.xlsx`, (await buildAreasSheet(file)).bytes, 'stored');
     }
     const stored = [
         ...inFolder(

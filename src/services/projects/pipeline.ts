@@ -1,7 +1,8 @@
 import {Customer} from '../../entities/Customer';
 import {Project} from '../../entities/Project';
+import type {ProjectEvent} from '../../entities/ProjectEvent';
 import {User} from '../../entities/User';
-import {dateAt, daysBetween} from '../../rules/dates';
+import {dateAt, DAY_MS, daysBetween} from '../../rules/dates';
 import type {Cents} from '../../rules/money';
 import {
     mayMake,
@@ -47,6 +48,7 @@ const matching = ({agentId, type, season, stage, customerId}: PipelineFilter) =>
         customerId && sql`customerId = ${customerId}`,
     );
 
+const NEWS_DAYS = 7;
 const OLDEST_FIRST = sql`stageSince, id`;
 
 const daysSince = (instant: number) => Math.max(0, daysBetween(dateAt(instant), today()));
@@ -85,6 +87,21 @@ export async function pipelineChoices() {
     const agents = await db.rows<Pick<User, 'id' | 'name'>>(sql`
         SELECT id, name FROM ${User} u WHERE EXISTS (SELECT 1 FROM ${Project} WHERE agentId = u.id) ORDER BY name`);
     return {seasons: seasons.map(row => row.season), agents};
+}
+
+/** The user's projects that an approver returned and that wait for her, and those decided in the last week. */
+export function answeredProjects(limit: number) {
+    const {userId} = currentSession().actor;
+    return db.rows<Pick<Project, 'id' | 'title'> & Pick<ProjectEvent, 'move' | 'reason' | 'at'> & {customerName: string}>(sql`
+        SELECT p.id AS id, p.title AS title, c.name AS customerName, e.move AS move, e.reason AS reason, e.at AS at
+        FROM ${Customer} c CROSS JOIN ${Project} p ON p.customerId = c.id
+            CROSS JOIN projectEvent e ON e.id = (SELECT id FROM projectEvent
+                WHERE projectId = p.id AND deleted = 0 AND syncState != 'conflict' AND version = p.version AND move != 'submit'
+                ORDER BY at DESC LIMIT 1)
+        WHERE c.id IN (SELECT id FROM customer WHERE ownerId = ${userId} UNION SELECT customerId FROM project WHERE agentId = ${userId})
+            AND e.userId != ${userId} AND (e.move = 'return' AND +p.stage = 'idea'
+                OR e.move IN ('approve', 'reject') AND e.at > ${Date.now() - NEWS_DAYS * DAY_MS})
+        ORDER BY e.move != 'return', e.at DESC LIMIT ${limit}`);
 }
 
 export async function awaitingMyDecision(limit: number): Promise<{count: number; projects: ProjectCard[]}> {

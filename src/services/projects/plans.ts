@@ -1,12 +1,14 @@
+import {parseFields} from '../../entities/core/parse';
 import {Crop} from '../../entities/Crop';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Product} from '../../entities/Product';
 import {Project} from '../../entities/Project';
 import {Property} from '../../entities/Property';
+import {changesBetween, type ContentChange} from '../../factories/projects/changes';
 import {copyPlan, type PlanCopy, withPlans} from '../../factories/projects/fromPlans';
 import {seasonOf, shiftSeason} from '../../rules/seasons';
 import {today} from '../session/clock';
-import {db, type Reader, type Sql, sql, write} from '../database';
+import {db, type Reader, type Sql, sql, type Undo, writeWithUndo} from '../database';
 import {type Outlook, PlanOutlook} from '../harvest/outlook';
 
 export type PlanChoice = PlanCopy & {propertyName: string};
@@ -35,20 +37,33 @@ async function copiesWhere(reader: Reader, condition: Sql): Promise<PlanChoice[]
 export const copiesOfPlans = (reader: Reader, planIds: string[]) => copiesWhere(reader, sql`id IN ${planIds}`);
 
 /** The customer's plans that are still in the ground or yet to be planted, and any that are already chosen. */
-export function plansToChooseFrom(customerId: string, chosenIds: string[] = []): Promise<PlanChoice[]> {
+export function openPlansOf(reader: Reader, customerId: string, chosenIds: string[] = []): Promise<PlanChoice[]> {
     const isOpen = sql`status IN ('planned', 'planted') AND season >= ${shiftSeason(seasonOf(today()), -1)}`;
-    return copiesWhere(db, sql`customerId = ${customerId} AND (${isOpen} OR id IN ${chosenIds})`);
+    return copiesWhere(reader, sql`customerId = ${customerId} AND (${isOpen} OR id IN ${chosenIds})`);
+}
+
+export const plansToChooseFrom = (customerId: string, chosenIds?: string[]) => openPlansOf(db, customerId, chosenIds);
+
+async function filledFromPlans(reader: Reader, project: Project, planIds: string[]): Promise<Project> {
+    const copies = await copiesWhere(reader, sql`id IN ${planIds} AND customerId = ${project.customerId}`);
+    const oldLand = project.crops.map(crop => crop.propertyId);
+    return {
+        ...project,
+        ...withPlans(project, copies),
+        budgetCents: project.lines.some(line => line.fromPlan) ? 0 : project.budgetCents,
+        propertyIds: project.propertyIds.filter(id => !oldLand.includes(id)),
+    };
+}
+
+/** Each value that `fillFromPlans` would change. */
+export async function previewFromPlans(projectId: string, planIds: string[]): Promise<ContentChange[]> {
+    const project = await db.require(Project, projectId);
+    return changesBetween({content: project}, {content: parseFields(Project, await filledFromPlans(db, project, planIds))});
 }
 
 /** Takes the crops, and in a crop-cost project the budget, from these plans as they are now. */
-export function fillFromPlans(projectId: string, planIds: string[]): Promise<Project> {
-    return write(async transaction => {
-        const project = await transaction.require(Project, projectId);
-        const copies = await copiesWhere(transaction, sql`id IN ${planIds} AND customerId = ${project.customerId}`);
-        const filled = withPlans(project, copies);
-        const budgetCents = project.lines.some(line => line.fromPlan) ? 0 : project.budgetCents;
-        const oldLand = project.crops.map(crop => crop.propertyId);
-        const propertyIds = project.propertyIds.filter(id => !oldLand.includes(id));
-        return transaction.update(Project, projectId, {...filled, budgetCents, propertyIds});
-    });
+export function fillFromPlans(projectId: string, planIds: string[]): Promise<Undo> {
+    return writeWithUndo(async transaction =>
+        transaction.save(Project, await filledFromPlans(transaction, await transaction.require(Project, projectId), planIds)),
+    );
 }

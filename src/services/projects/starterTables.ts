@@ -1,5 +1,6 @@
 import type {DraftOf} from '../../entities/core/entity';
 import {CreditLine} from '../../entities/CreditLine';
+import {ASKS_BY_KIND} from '../../entities/lenderParts';
 import {ProjectTemplate} from '../../entities/ProjectTemplate';
 import {t} from '../../locales';
 import type {projectStarters} from '../../locales/projectStarters';
@@ -30,7 +31,7 @@ const STARTERS: Record<StarterName, Starter> = {
         kind: 'cropCosts',
         lines: [['seed', 'seed'], ['fertiliser', 'fertiliser'], ['protection', 'cropProtection'], ['fieldWork', 'operations']],
         papers: [...APPLICANT, 'soilTest', 'insurance'],
-        milestones: [['planting', 0], ['cropInspection', 45], ['harvest', 130]],
+        milestones: [['cropInspection', 45]],
     },
     machine: {
         kind: 'investment',
@@ -69,6 +70,7 @@ export function starterTemplate(name: StarterName): DraftOf<typeof ProjectTempla
     const {kind, lines, papers, milestones} = STARTERS[name];
     return {
         kind,
+        asks: kind === 'technical' ? [] : ASKS_BY_KIND[kind],
         name: t(`projectStarters.names.${name}`),
         technicalPlan: t(`projectStarters.plans.${name}`),
         lines: lines.map(([line, category]) => ({category, description: t(`projectStarters.lines.${line}`)})),
@@ -90,15 +92,17 @@ export function exampleCreditLines(day: CalendarDate): DraftOf<typeof CreditLine
     const {startDate, endDate} = seasonSpan(seasonOf(day));
     const shared = {validFrom: startDate, validTo: addDays(endDate, -1), isExample: true};
     const named = (name: keyof Words['creditLines']) => `${t(`projectStarters.creditLines.${name}`)} ${seasonOf(day)}`;
+    const forCrops = (name: keyof Words['creditLines'], yearlyRatePct: number, ceilingCents: number) => ({
+        ...{...shared, yearlyRatePct, ceilingCents},
+        name: named(name),
+        kind: 'cropCosts' as const,
+        maxTermMonths: 14,
+        seasonCeilingCents: ceilingCents,
+    });
     return [
-        {
-            ...shared,
-            name: named('cropCosts'),
-            kind: 'cropCosts',
-            yearlyRatePct: 10,
-            maxTermMonths: 14,
-            ceilingCents: 3_000_000_00,
-        },
+        forCrops('cropCosts', 10, 3_000_000_00),
+        {...forCrops('family', 6, 250_000_00), maxIncomeCents: 500_000_00, minFarmSharePct: 50, maxFiscalModules: 4, needsFamilyRegister: true, source: t('projectStarters.sources.family')},
+        {...forCrops('medium', 8, 1_500_000_00), maxIncomeCents: 3_500_000_00, minFarmSharePct: 80, source: t('projectStarters.sources.medium')},
         {
             ...shared,
             name: named('machines'),

@@ -10,7 +10,7 @@ import {sql} from '../database';
 import {type Change, defineImporter} from '../importing/importer';
 import {townLabel} from '../properties/municipalities';
 import {KEY_COLUMNS, variantOf, WINDOW_COLUMNS, windowIn, zarcCropIn} from './windowColumns';
-import {describeCase, describeSpans} from './windowWords';
+import {describeCase, describeSpans} from '../../locales/windowWords';
 import {openZarc, ZARC_FILE_MB} from './zarcFile';
 
 const TELLS_NO_WINDOWS_APART =

@@ -11,7 +11,7 @@ import {previewImport, saveImport} from '../importing/runImport';
 import {addMunicipality} from '../properties/municipalities';
 import {windowImporter} from './windowImporter';
 import {checkPlanting, saveWindow} from './windows';
-import {describeSpans} from './windowWords';
+import {describeSpans} from '../../locales/windowWords';
 
 const [soybean, maize, wheat] = ['soybean', 'maize', 'wheat'].map(starterCropId);
 const risksFrom = (first, ...risks) => Array.from({length: 36}, (_, period) => risks[(period - first + 36) % 36] ?? 0);

@@ -1,10 +1,13 @@
+import {useWatch} from 'react-hook-form';
 import {Buttons} from '../../../components/controls/Buttons';
 import {notifyWithUndo} from '../../../components/overlays/feedback';
 import {DateField, FieldRow, Form, MoneyField, NumberField, SelectField, TextField} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {Text} from '../../../components/text/Text';
-import {type BudgetLine, budgetLine, type ProjectCrop} from '../../../entities/projectParts';
+import {type BudgetLine, budgetLine, INSURANCE_KINDS, type ProjectCrop} from '../../../entities/projectParts';
+import {EQUIPMENT_FIELDS} from '../../../factories/projects/budgetTables';
 import {cropLabel, type ProjectFile} from '../../../factories/projects/projectFile';
+import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {formatMoney} from '../../../locales/format';
 import {areaUnit, massUnit, yieldUnit} from '../../../locales/measures';
@@ -12,8 +15,10 @@ import {newId} from '../../../lib/ids';
 import {lineCents} from '../../../rules/projects/budget';
 import {DEFAULT_SACK_KG} from '../../../rules/units';
 import {replaceCrop, replaceLine} from '../../../services/projects/budget';
-import {fillFromPlans} from '../../../services/projects/plans';
+import {fillFromPlans, previewFromPlans} from '../../../services/projects/plans';
+import {propertyChoices} from '../../../services/projects/projects';
 import {CategoryField, PlansField} from '../parts/fields';
+import {Changes} from './Changes';
 
 interface Props {
     file: ProjectFile;
@@ -34,7 +39,7 @@ function LineTotal({typed}: {typed: Partial<BudgetLine>}) {
 }
 
 export function LineSheet({file, line, onClose}: Props & {line: BudgetLine | null}) {
-    const {id, crops, kind} = file.project;
+    const {id, crops, kind, asks} = file.project;
     const hasCrops = kind === 'cropCosts' && crops.length > 0;
     const blank = {
         category: 'other',
@@ -69,13 +74,31 @@ export function LineSheet({file, line, onClose}: Props & {line: BudgetLine | nul
                 <MoneyField name="unitPriceCents" label={t('projects.budget.unitPrice')} />
                 <DateField name="date" label={t('common.date')} />
             </FieldRow>
+            {(asks.includes('equipment') || line?.equipment) && (
+                <FieldRow basis={200}>
+                    {EQUIPMENT_FIELDS.map(field => (
+                        <TextField key={field} name={`equipment.${field}`} label={t(`lender.equipment.${field}`)} />
+                    ))}
+                </FieldRow>
+            )}
             {line && <RemoveButton remove={() => replaceLine(id, line, null)} onClose={onClose} />}
         </Form>
     );
 }
 
+function InsuranceFields() {
+    const options = INSURANCE_KINDS.map(value => ({value, label: t(`lender.sheet.insurances.${value}`)}));
+    const hasPolicy = useWatch({name: 'insurance.kind'}) === 'insurer';
+    return (
+        <>
+            <ChoiceField name="insurance.kind" label={t('finance.insurance')} options={options} />
+            {hasPolicy && <TextField name="insurance.policy" label={t('lender.sheet.policy')} />}
+        </>
+    );
+}
+
 export function CropSheet({file, crop, onClose}: Props & {crop: ProjectCrop | null}) {
-    const {id, season, kind} = file.project;
+    const {id, season, kind, asks, customerId, propertyIds} = file.project;
     const blank = () => ({
         key: newId(),
         season,
@@ -84,8 +107,11 @@ export function CropSheet({file, crop, onClose}: Props & {crop: ProjectCrop | nu
         yieldKgHa: null,
         priceCents: null,
         costsCents: null,
+        plantDate: null,
         harvestDate: null,
+        propertyId: propertyIds.length === 1 ? propertyIds[0] : null,
     });
+    const {data: properties} = useRead(propertyChoices, customerId);
     return (
         <Form
             title={t('common.crop')}
@@ -106,11 +132,26 @@ export function CropSheet({file, crop, onClose}: Props & {crop: ProjectCrop | nu
                     label={t('projects.crops.price')}
                     hint={`${crop?.sackKg ?? DEFAULT_SACK_KG} kg`}
                 />
+            </FieldRow>
+            <FieldRow>
+                <DateField name="plantDate" label={t('lender.sheet.planting')} />
                 <DateField name="harvestDate" label={t('projects.crops.harvest')} />
             </FieldRow>
+            {!crop?.planMarks && !crop?.plotIds.length && <SelectField name="propertyId" label={t('common.property')} options={properties} />}
+            {kind === 'cropCosts' && (asks.includes('cropSheets') || !!crop?.insurance?.kind) && <InsuranceFields />}
             {kind !== 'cropCosts' && <MoneyField name="costsCents" label={t('projects.crops.costs')} />}
             {crop && <RemoveButton remove={() => replaceCrop(id, crop, null)} onClose={onClose} />}
         </Form>
+    );
+}
+
+function PlansPreview({projectId}: {projectId: string}) {
+    const {data: changes} = useRead(previewFromPlans, projectId, useWatch({name: 'planIds'}));
+    return changes && (
+        <>
+            <Text variant="titleMedium">{t('projects.plans.preview')}</Text>
+            <Changes changes={changes} />
+        </>
     );
 }
 
@@ -122,9 +163,11 @@ export function PlansSheet({file: {project}, onClose}: Props) {
             draftKey={`project/${project.id}/plans`}
             load={() => ({planIds: keptIds})}
             save={({planIds}) => fillFromPlans(project.id, planIds)}
+            onSaved={undo => notifyWithUndo(t('projects.plans.updated'), undo)}
             onClose={onClose}>
             <Hint>{t('projects.plans.replaces')}</Hint>
             <PlansField customerId={project.customerId} keptIds={keptIds} />
+            <PlansPreview projectId={project.id} />
         </Form>
     );
 }

@@ -3,20 +3,23 @@ import {Buttons} from '../../../components/controls/Buttons';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import type {BudgetLine, ProjectCrop} from '../../../entities/projectParts';
+import {describePrice} from '../../../factories/projects/budgetTables';
 import {cropLabel} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
-import {formatDate, formatMoney, formatNumber, joinDetails} from '../../../locales/format';
+import {formatDate, formatMoney, joinDetails} from '../../../locales/format';
 import {formatArea, formatYield} from '../../../locales/measures';
 import {cropRevenueCents, lineCents, linesByCrop} from '../../../rules/projects/budget';
 import {CropSheet, LineSheet, PlansSheet} from './BudgetSheets';
 import type {TabProps} from './tab';
 
-function describeLine({category, quantity, unit, unitPriceCents, date}: BudgetLine): string {
-    const price =
-        unitPriceCents > 0
-            ? `${formatNumber(quantity)} ${unit} × ${formatMoney(unitPriceCents)}`
-            : t('projects.budget.noPrice');
-    return joinDetails(t(`projects.categories.${category}`), price, date && formatDate(date, 'dayMonth'));
+function describeLine(line: BudgetLine): string {
+    const {category, date, equipment, typed} = line;
+    return joinDetails(
+        describePrice(line),
+        date && formatDate(date),
+        !!typed?.fields.length && t('projects.budget.typedOver'),
+        joinDetails(equipment?.make, equipment?.model) || t(`projects.categories.${category}`),
+    );
 }
 
 export function BudgetTab({file, mayEdit}: TabProps) {

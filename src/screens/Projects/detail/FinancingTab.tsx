@@ -3,14 +3,29 @@ import {Buttons} from '../../../components/controls/Buttons';
 import {Facts} from '../../../components/detail/Figures';
 import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
-import {sourceFacts} from '../../../factories/projects/facts';
+import {monthlyFlowTable, releasesTable} from '../../../factories/projects/budgetTables';
+import {lineName, sourceFacts} from '../../../factories/projects/facts';
+import type {FigureTable} from '../../../factories/projects/figureTable';
 import {describeProblem, t} from '../../../locales';
-import {joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
+import {layout} from '../../../styles/layout';
+import {FigureGrid} from '../parts/FigureGrid';
 import {optionOf} from '../parts/options';
 import {CapacityResults, LoanResults, ReturnResults, Schedule} from '../parts/Results';
+import {LineFits} from './LineFits';
 import {Proposals} from './Proposals';
 import type {TabProps} from './tab';
+
+function NotedTable({table, note}: {table: FigureTable; note: string}) {
+    return (
+        table.rows.length > 0 && (
+            <Section rows title={table.title}>
+                <FigureGrid table={table} inWholeUnits />
+                <Hint small style={layout.padded}>{note}</Hint>
+            </Section>
+        )
+    );
+}
 
 export function FinancingTab({file, mayEdit}: TabProps) {
     const {go} = useNavigator();
@@ -44,7 +59,7 @@ export function FinancingTab({file, mayEdit}: TabProps) {
                                 ...sourceFacts(project),
                                 line && [
                                     t('finance.creditLine'),
-                                    joinDetails(line.name, line.isExample && t('finance.example')),
+                                    lineName(line),
                                 ],
                             ]}
                         />
@@ -60,6 +75,7 @@ export function FinancingTab({file, mayEdit}: TabProps) {
                     <Buttons actions={[editLoan]} />
                 </Section>
             )}
+            {['idea', 'submitted'].includes(project.stage) && <LineFits file={file} mayEdit={mayEdit} />}
             {capacity && <CapacityResults capacity={capacity} project={project} actions={[editFigures]} />}
             {project.kind === 'investment' && (
                 <ReturnResults
@@ -68,6 +84,8 @@ export function FinancingTab({file, mayEdit}: TabProps) {
                     actions={[editFigures]}
                 />
             )}
+            <NotedTable table={releasesTable(file)} note={t('lender.flow.releasesNote')} />
+            <NotedTable table={monthlyFlowTable(file)} note={t('lender.flow.monthlyNote')} />
             {loan && simulation && <Schedule terms={loan} rows={simulation.rows} />}
             {simulation && <Proposals file={file} />}
         </>

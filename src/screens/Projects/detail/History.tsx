@@ -1,33 +1,21 @@
 import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
-import {type ProjectFile, userIn} from '../../../factories/projects/projectFile';
+import {historyOf} from '../../../factories/projects/history';
+import {userIn} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
-import {formatInstant, formatMoney, joinDetails} from '../../../locales/format';
+import {formatInstant, joinDetails} from '../../../locales/format';
 import {dateAt} from '../../../rules/dates';
+import type {ProjectView} from '../../../services/projects/projectFile';
 
-export function History({file}: {file: ProjectFile}) {
-    const {project} = file;
+export function History({file}: {file: ProjectView}) {
     return (
         <Section rows title={t('projects.history')}>
-            {file.events.map(({id, at, move, userId, reason, version, budgetCents}) => (
-                <Row
-                    key={id}
-                    date={dateAt(at)}
-                    title={joinDetails(
-                        t(`projects.moved.${move}`),
-                        move === 'submit' && t('projects.version', {version}),
-                        move === 'submit' && formatMoney(budgetCents, 0),
-                    )}
-                    subtitle={joinDetails(userIn(file, userId)?.name, formatInstant(at))}>
-                    {!!reason && <Hint>{`“${reason}”`}</Hint>}
+            {historyOf(file, file.removedEntries).map(({at, userId, title, detail}, index) => (
+                <Row key={index} date={dateAt(at)} title={title} subtitle={joinDetails(userId && userIn(file, userId)?.name, formatInstant(at))}>
+                    {!!detail && <Hint>{detail}</Hint>}
                 </Row>
             ))}
-            <Row
-                date={dateAt(project.createdAt)}
-                title={t('projects.created')}
-                subtitle={formatInstant(project.createdAt)}
-            />
         </Section>
     );
 }

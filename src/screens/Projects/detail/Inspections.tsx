@@ -36,6 +36,7 @@ export function Inspections({file: {project, visits, inspections, today}}: {file
         const report = inspections.find(inspection => inspection.visitId === id);
         const dueDate = reportDueDate(date);
         const isMade = status !== 'planned';
+        const mayEdit = isMade && mayReport && !(report && project.stage === 'closed');
         const openVisit = () => go('Visits/Detail', {id});
         return (
             <Row
@@ -52,8 +53,7 @@ export function Inspections({file: {project, visits, inspections, today}}: {file
                 status={isMade && !report && dueDate < today && {label: t('projects.milestones.late'), tone: 'bad'}}
                 syncState={report?.syncState}
                 actions={[
-                    isMade &&
-                        mayReport && {
+                    mayEdit && {
                             label: t('projects.inspections.openVisit'),
                             icon: 'map-marker-check-outline',
                             onPress: openVisit,
@@ -64,7 +64,7 @@ export function Inspections({file: {project, visits, inspections, today}}: {file
                         onPress: () => share(id),
                     },
                 ]}
-                onPress={isMade && mayReport ? () => go('Projects/Inspection', {visitId: id}) : openVisit}
+                onPress={mayEdit ? () => go('Projects/Inspection', {visitId: id}) : openVisit}
             />
         );
     }

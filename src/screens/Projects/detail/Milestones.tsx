@@ -7,12 +7,16 @@ import {Section} from '../../../components/detail/Section';
 import {useSession} from '../../../hooks/useSession';
 import {mayWrite} from '../../../entities/core/permissions';
 import {Milestone} from '../../../entities/Milestone';
+import {cropEvents} from '../../../factories/projects/drafts';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
+import {formatDate} from '../../../locales/format';
 import {RUNNING_STAGES} from '../../../rules/projects/stages';
 import {removal} from '../parts/fields';
 
-export function Milestones({file: {project, milestones, today}}: {file: ProjectFile}) {
+export function Milestones({file}: {file: ProjectFile}) {
+    const {project, milestones, today} = file;
+    const events = cropEvents(file);
     const [editing, setEditing] = useState<{id?: string}>();
     const isRunning = RUNNING_STAGES.includes(project.stage);
     const mayEdit = mayWrite(Milestone, useSession().actor.role) && (isRunning || project.stage === 'idea');
@@ -26,12 +30,13 @@ export function Milestones({file: {project, milestones, today}}: {file: ProjectF
                 actions={[
                     mayEdit && {label: t('projects.milestones.add'), icon: 'plus', onPress: () => setEditing({})},
                 ]}
-                emptyText={milestones.length === 0 && t('projects.milestones.none')}>
+                emptyText={milestones.length + events.length === 0 && t('projects.milestones.none')}>
                 {milestones.map(({id, title, dueDate, progressPct, syncState}) => (
                     <Row
                         key={id}
                         date={dueDate}
                         title={title}
+ subtitle={formatDate(dueDate)}
                         value={progressPct < 100 ? `${progressPct}%` : undefined}
                         status={
                             progressPct === 100
@@ -45,6 +50,9 @@ export function Milestones({file: {project, milestones, today}}: {file: ProjectF
                         )}
                     </Row>
                 ))}
+                {events.map(({title, dueDate}, index) => (
+<Row key={index} date={dueDate} title={title} subtitle={formatDate(dueDate)} />
+))}
             </Section>
             {editing && (
                 <RecordForm

@@ -1,8 +1,8 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {ActionButton, Buttons} from '../../../components/controls/Buttons';
 import {Meter} from '../../../components/charts/Meter';
-import {Facts} from '../../../components/detail/Figures';
+import {Facts, Figures} from '../../../components/detail/Figures';
 import {DateField, FieldRow, MoneyField, RecordForm, TextField} from '../../../components/form';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
@@ -11,9 +11,10 @@ import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
+import {totalOf} from '../../../rules/finance/account';
 import {sumCents} from '../../../rules/finance/sum';
 import {spentByCategory} from '../../../rules/projects/budget';
-import {instalmentsOf} from '../../../services/projects/instalments';
+import type {ProjectView} from '../../../services/projects/projectFile';
 import {layout} from '../../../styles/layout';
 import {useAppTheme} from '../../../styles/theme';
 import {CategoryField, removal} from '../parts/fields';
@@ -24,7 +25,7 @@ const NEXT_INSTALMENTS = 4;
 export type EntryDraft = Pick<ProjectEntry, 'kind'> & Partial<ProjectEntry>;
 
 interface Props {
-    file: ProjectFile;
+    file: ProjectView;
     edit(entry: EntryDraft): void;
 }
 
@@ -59,6 +60,8 @@ export function EntrySheet({
     );
 }
 
+const isOpen = ({project}: ProjectFile) => project.stage !== 'closed';
+
 function EntryRows({file, edit, kind}: Props & Pick<ProjectEntry, 'kind'>) {
     return file.entries
         .filter(entry => entry.kind === kind)
@@ -70,13 +73,13 @@ function EntryRows({file, edit, kind}: Props & Pick<ProjectEntry, 'kind'>) {
                     entry.category ? t(`projects.categories.${entry.category}`) : t(`projects.entries.kinds.${kind}`)
                 }
                 subtitle={joinDetails(
-                    !!entry.instalment && t('projects.entries.instalment', {number: entry.instalment}),
+                    formatDate(entry.date),
                     entry.note,
                     entry.receipts.length > 0 && t('projects.entries.receipts', {count: entry.receipts.length}),
                 )}
                 value={formatMoney(entry.amountCents)}
                 syncState={entry.syncState}
-                onPress={() => edit(entry)}
+                onPress={isOpen(file) || kind === 'repayment' ? () => edit(entry) : undefined}
             />
         ));
 }
@@ -99,21 +102,21 @@ function Progress({title, partCents, totalCents}: {title: string; partCents: num
 export function Contract({file, edit}: Props) {
     const {go} = useNavigator();
     const {contract, entries, project} = file;
-    const record = {
+    const record = isOpen(file) && {
         label: t('projects.contract.record'),
         icon: 'pencil-outline',
         onPress: () => go('Projects/Contract', {id: project.id}),
     };
     if (!contract) {
-        return (
+        return record && (
             <Section title={t('projects.contract.title')}>
                 <Buttons actions={[record]} />
             </Section>
         );
     }
     const {lender, answer, answeredOn, amountCents, number, signedOn, note} = contract;
-    const disbursed = sumCents(entries, entry => (entry.kind === 'disbursement' ? entry.amountCents : 0));
-    const disburse = !!signedOn &&
+    const disbursed = totalOf(entries, 'disbursement');
+    const disburse = isOpen(file) && !!signedOn &&
         disbursed < amountCents && {
             label: t('projects.entries.addDisbursement'),
             icon: 'plus',
@@ -155,7 +158,7 @@ export function Spending({file, edit}: Props) {
             rows
             title={t('projects.entries.againstBudget')}
             actions={[
-                {label: t('projects.entries.addSpending'), icon: 'plus', onPress: () => edit({kind: 'spending'})},
+                isOpen(file) && {label: t('projects.entries.addSpending'), icon: 'plus', onPress: () => edit({kind: 'spending'})},
             ]}>
             <Progress
                 title={t('common.total')}
@@ -177,21 +180,31 @@ export function Spending({file, edit}: Props) {
 }
 
 export function Instalments({file, edit}: Props) {
-    const {contract, entries, today} = file;
+    const {account, today} = file;
     const [showsAll, setShowsAll] = useState(false);
-    const all = useMemo(() => (contract ? instalmentsOf(contract) : []), [contract]);
-    const open = all
-        .map(row => ({
-            ...row,
-            leftCents:
-                row.paymentCents -
-                sumCents(entries, entry => (entry.instalment === row.number ? entry.amountCents : 0)),
-        }))
-        .filter(row => row.leftCents > 0);
+    if (!account) {
+        return null;
+    }
+    const {open, owedCents, overdueCents, paidCents, excessCents} = account;
+    const pay = open.length > 0 && {
+        label: t('projects.entries.addRepayment'),
+        icon: 'plus',
+        onPress: () => edit({kind: 'repayment', amountCents: owedCents}),
+    };
     return (
-        all.length > 0 && (
-            <Section rows title={t('finance.instalments')}>
-                {open.slice(0, showsAll ? undefined : NEXT_INSTALMENTS).map(({number, dueDate, leftCents}) => (
+        (
+            <Section rows title={t('finance.instalments')} actions={[pay]}>
+                <View style={layout.padded}>
+                    <Figures
+                        figures={[
+                            {label: t('projects.entries.owed'), value: formatMoney(owedCents)},
+                            {label: t('projects.entries.paid'), value: formatMoney(paidCents)},
+                            overdueCents > 0 && {label: t('projects.milestones.late'), value: formatMoney(overdueCents), tone: 'bad'},
+                            excessCents > 0 && {label: t('projects.entries.excess'), value: formatMoney(excessCents), tone: 'warning'},
+                        ]}
+                    />
+                </View>
+                {open.slice(0, showsAll ? undefined : NEXT_INSTALMENTS).map(({number, row, dueDate, leftCents}) => (
                     <Row
                         key={number}
                         date={dueDate}
@@ -203,7 +216,7 @@ export function Instalments({file, edit}: Props) {
                                 ? {label: t('projects.milestones.late'), tone: 'bad'}
                                 : {label: t('projects.entries.open')}
                         }
-                        onPress={() => edit({kind: 'repayment', instalment: number, amountCents: leftCents})}
+                        onPress={() => edit({kind: 'repayment', instalment: row, amountCents: leftCents})}
                     />
                 ))}
                 {!showsAll && open.length > NEXT_INSTALMENTS && (

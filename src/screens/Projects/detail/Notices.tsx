@@ -1,17 +1,16 @@
+import {useState} from 'react';
 import {Banner} from '../../../components/detail/Banner';
 import {t} from '../../../locales';
-import {useNavigator} from '../../../navigation/context';
-import {fillFromPlans} from '../../../services/projects/plans';
+import {PlansSheet} from './BudgetSheets';
 import type {TabProps} from './tab';
 
 export function Notices({file, mayEdit}: TabProps) {
-    const {go} = useNavigator();
+    const [isUpdating, setIsUpdating] = useState(false);
     const {
         project,
         events: [lastEvent],
     } = file;
-    const planIds = project.crops.filter(crop => crop.planMarks).map(crop => crop.key);
-    const update = mayEdit && {label: t('projects.plans.update'), onPress: () => fillFromPlans(project.id, planIds)};
+    const update = mayEdit && {label: t('projects.plans.update'), onPress: () => setIsUpdating(true)};
     return (
         <>
             {project.stage === 'submitted' && (
@@ -19,6 +18,9 @@ export function Notices({file, mayEdit}: TabProps) {
             )}
             {(lastEvent?.move === 'return' || lastEvent?.move === 'reject') && (
                 <Banner tone="warning">{`${t(`projects.moved.${lastEvent.move}`)}: ${lastEvent.reason}`}</Banner>
+            )}
+            {project.stage === 'approved' && file.contract?.answer === 'refused' && (
+                <Banner tone="warning">{t('projects.lenderRefused', {lender: file.contract.lender})}</Banner>
             )}
             {project.stage === 'executing' && project.type === 'financing' && !file.contract?.signedOn && (
                 <Banner tone="warning">{t('projects.unsigned')}</Banner>
@@ -39,14 +41,7 @@ export function Notices({file, mayEdit}: TabProps) {
                     })}
                 </Banner>
             ))}
-            {file.financedTwice.map(({projectId, ...clash}, index) => (
-                <Banner
-                    key={index}
-                    tone="warning"
-                    action={{label: t('projects.openOther'), onPress: () => go('Projects/Detail', {id: projectId})}}>
-                    {t('projects.financedTwice', clash)}
-                </Banner>
-            ))}
+            {isUpdating && <PlansSheet file={file} onClose={() => setIsUpdating(false)} />}
         </>
     );
 }

@@ -91,7 +91,7 @@ export function Schedule({terms, rows}: {terms: Loan; rows: ScheduleRow[]}) {
     const [showsAll, setShowsAll] = useState(false);
     return (
         <Section rows title={t('finance.schedule')}>
-            <FigureGrid table={scheduleTable(terms, rows, showsAll ? undefined : FIRST_ROWS)} />
+            <FigureGrid table={scheduleTable(terms, rows, {limit: showsAll ? undefined : FIRST_ROWS})} />
             {!showsAll && rows.length > FIRST_ROWS && (
                 <ActionButton
                     mode="text"

@@ -1,14 +1,17 @@
+import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {type Action} from '../../../components/overlays/feedback';
-import {CheckField, CheckInput, type FieldProps, SelectField, TextField, useField} from '../../../components/form';
+import {CheckField, CheckInput, ChoiceField, type FieldProps, NumberField, SelectField, TextField, useField} from '../../../components/form';
 import {RepeatedFields} from '../../../components/harvest/RepeatedFields';
 import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
 import type {Entity} from '../../../entities/core/entity';
+import {ASKS_BY_KIND} from '../../../entities/lenderParts';
 import {t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {BUDGET_CATEGORIES} from '../../../rules/projects/budget';
+import type {ProjectKind} from '../../../rules/projects/stages';
 import {plansToChooseFrom} from '../../../services/projects/plans';
 import {removeWithUndo} from '../../../components/overlays/removeWithUndo';
 
@@ -31,6 +34,18 @@ export function ChecklistFields() {
                 </View>
             )}
         </RepeatedFields>
+    );
+}
+
+/** What the lender wants, on a template or on the project that copied it. */
+export function LenderFields() {
+    const kind: ProjectKind = useWatch({name: 'kind'});
+    const options = ASKS_BY_KIND[kind].map(value => ({value, label: t(`lender.asks.${value}`)}));
+    return (
+        <>
+            <ChoiceField name="asks" label={t(kind === 'technical' ? 'lender.alsoPrint' : 'lender.asksFor')} options={options} />
+            <NumberField name="maxPoints" label={t('lender.maxPoints')} hint={t('lender.maxPointsHint')} />
+        </>
     );
 }
 

@@ -1,7 +1,7 @@
-import {t, type TextKey} from '../../locales';
-import {formatDate, joinDetails} from '../../locales/format';
-import {addDays} from '../../rules/dates';
-import {isWaterClass, openSpans, PERIODS, type WindowRow} from '../../rules/harvest/plantingWindows';
+import {t, type TextKey} from './index';
+import {formatDate, joinDetails} from './format';
+import {addDays} from '../rules/dates';
+import {isWaterClass, openSpans, PERIODS, type WindowRow} from '../rules/harvest/plantingWindows';
 
 /** A period's first day, in a year that is not a leap year. */
 export function periodStart(period: number): string {
