@@ -139,7 +139,7 @@ async function inspect(app) {
     await app.see(`Report due ${inDays(15, 'medium')}`);
     await app.fill('Revised yield', 55);
     await app.tap('Save');
-    await app.see('Were sacks and kg mixed up?');
+    await app.see('55 kg/ha is far from the expected 3,600 kg/ha.');
     await app.tap('Correct it');
     await app.fillAll({'Area found': 92, 'Revised yield': 3300, 'Crop stage': 'Flowering'});
     await app.shot('project-inspection');

@@ -34,6 +34,7 @@ const REFERENCES = {
     'Harvest/Estimate': ['planId', entities.HarvestPlan],
     'Harvest/Timeline': ['propertyId', entities.Property],
     'Properties/Plot': ['propertyId', entities.Property],
+    'Projects/Borrower': ['customerId', entities.Customer],
     'Projects/Inspection': ['visitId', entities.Visit],
     'Projects/Start': ['templateId', entities.ProjectTemplate],
     'Properties/Form': ['customerId', entities.Customer],

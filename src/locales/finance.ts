@@ -63,7 +63,10 @@ export const finance = {
         'Set the sources and the terms to see the schedule and whether the grower can pay.',
         'Defina as fontes e as condições para ver o cronograma e a capacidade de pagamento.',
     ],
-    rateChanged: ['The line’s rate has gone from {{was}}% to {{is}}%. Save to take it up.', 'A taxa da linha passou de {{was}}% para {{is}}%. Salve para adotá-la.'],
+    rateChanged: [
+        'The line’s rate has gone from {{was}}% to {{is}}%. Save to take it up.',
+        'A taxa da linha passou de {{was}}% para {{is}}%. Salve para adotá-la.',
+    ],
     setUp: ['Set up financing', 'Definir financiamento'],
     capacity: ['Can the grower pay?', 'Capacidade de pagamento'],
     cashFlow: ['Cash flow', 'Fluxo de caixa'],

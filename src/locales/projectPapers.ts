@@ -54,7 +54,13 @@ export const projectPapers = {
             'O dossiê, as tabelas, as áreas em KML e todos os anexos.',
         ],
         xlsx: ['Budget, schedule, cash flow and coordinates.', 'Orçamento, cronograma, fluxo de caixa e coordenadas.'],
-        kml: ['Closed and simplified, for the lender’s system.', 'Fechadas e simplificadas, para o sistema do financiador.'],
-        rings: ['The same areas point by point, with the change in area.', 'As mesmas glebas ponto a ponto, com a variação de área.'],
+        kml: [
+            'Closed and simplified, for the lender’s system.',
+            'Fechadas e simplificadas, para o sistema do financiador.',
+        ],
+        rings: [
+            'The same areas point by point, with the change in area.',
+            'As mesmas glebas ponto a ponto, com a variação de área.',
+        ],
     },
 } satisfies Texts;

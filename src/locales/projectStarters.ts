@@ -76,8 +76,14 @@ export const projectStarters = {
         review: ['Season review', 'Avaliação da safra'],
     },
     sources: {
-        family: ['Conditions after Pronaf in 2023 (MCR 10-2). The rate and ceiling are made up.', 'Condições do Pronaf em 2023 (MCR 10-2). A taxa e o teto são fictícios.'],
-        medium: ['Conditions after Pronamp in 2025/26. The rate and ceiling are made up.', 'Condições do Pronamp em 2025/26. A taxa e o teto são fictícios.'],
+        family: [
+            'Conditions after Pronaf in 2023 (MCR 10-2). The rate and ceiling are made up.',
+            'Condições do Pronaf em 2023 (MCR 10-2). A taxa e o teto são fictícios.',
+        ],
+        medium: [
+            'Conditions after Pronamp in 2025/26. The rate and ceiling are made up.',
+            'Condições do Pronamp em 2025/26. A taxa e o teto são fictícios.',
+        ],
     },
     creditLines: {
         cropCosts: ['Crop costs', 'Custeio'],

@@ -112,18 +112,36 @@ export const projects = {
         'Changed since version {{version}} was submitted: {{names}}.',
         'Alterado desde o envio da versão {{version}}: {{names}}.',
     ],
-    lenderRefused: ['{{lender}} refused the loan. Record another lender’s answer, or close the project.', '{{lender}} negou o crédito. Registre a resposta de outro financiador ou encerre o projeto.'],
-    stillOwed: ['{{owedCents}} is still owed to the lender. Its instalments are followed after closing too.', 'Ainda se devem {{owedCents}} ao financiador. As parcelas continuam acompanhadas após o encerramento.'],
+    lenderRefused: [
+        '{{lender}} refused the loan. Record another lender’s answer, or close the project.',
+        '{{lender}} negou o crédito. Registre a resposta de outro financiador ou encerre o projeto.',
+    ],
+    stillOwed: [
+        '{{owedCents}} is still owed to the lender. Its instalments are followed after closing too.',
+        'Ainda se devem {{owedCents}} ao financiador. As parcelas continuam acompanhadas após o encerramento.',
+    ],
     corrected: ['Corrected: {{subject}}', 'Correção: {{subject}}'],
     removed: ['Deleted: {{subject}}', 'Exclusão: {{subject}}'],
     answered: ['Answers to your projects', 'Respostas aos seus projetos'],
     nextSeason: ['Start next season’s project', 'Iniciar o projeto da próxima safra'],
     doubts: {
-        above: ['{{typed}} is unusually high: above {{limit}}.', '{{typed}} é mais alto que o comum: acima de {{limit}}.'],
+        above: [
+            '{{typed}} is unusually high: above {{limit}}.',
+            '{{typed}} é mais alto que o comum: acima de {{limit}}.',
+        ],
         beyondLand: ['{{typed}} is more than the farm’s {{land}}.', '{{typed}} é mais que os {{land}} da propriedade.'],
-        beyondRevenue: ['{{name}} alone costs {{costCents}}, more than the crops bring in.', 'Só {{name}} custa {{costCents}}, mais que a receita das lavouras.'],
-        beyondDue: ['{{amountCents}} is far more than the {{dueCents}} due. The whole balance is {{owedCents}}.', '{{amountCents}} é muito mais que os {{dueCents}} a pagar. O saldo devedor é de {{owedCents}}.'],
-        beyondBudget: ['With {{amountCents}}, spending is far beyond the budget of {{budgetCents}}.', 'Com {{amountCents}}, os gastos passam muito do orçamento de {{budgetCents}}.'],
+        beyondRevenue: [
+            '{{name}} alone costs {{costCents}}, more than the crops bring in.',
+            'Só {{name}} custa {{costCents}}, mais que a receita das lavouras.',
+        ],
+        beyondDue: [
+            '{{amountCents}} is far more than the {{dueCents}} due. The whole balance is {{owedCents}}.',
+            '{{amountCents}} é muito mais que os {{dueCents}} a pagar. O saldo devedor é de {{owedCents}}.',
+        ],
+        beyondBudget: [
+            'With {{amountCents}}, spending is far beyond the budget of {{budgetCents}}.',
+            'Com {{amountCents}}, os gastos passam muito do orçamento de {{budgetCents}}.',
+        ],
     },
     plans: {
         title: ['Harvest plans', 'Planos de safra'],
@@ -138,7 +156,7 @@ export const projects = {
         ],
         replaces: [
             'Crops and budget lines follow the ticked plans. Whatever you typed stays.',
-'As culturas e os itens seguem os planos marcados. O que você digitou fica.',
+            'As culturas e os itens seguem os planos marcados. O que você digitou fica.',
         ],
         none: ['This customer has no open harvest plan.', 'Este cliente não tem plano de safra em aberto.'],
         changed: [

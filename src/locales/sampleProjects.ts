@@ -15,8 +15,7 @@ export const sampleProjects = {
     leaseExpired: ['The lease on file had expired.', 'O arrendamento anexado estava vencido.'],
     ownGuarantee: ['The planter itself is the guarantee.', 'A própria plantadeira é a garantia.'],
     noRoom: ['Too little room for a bad year.', 'Pouca folga para um ano ruim.'],
-    pledge: ['Pledge of the financed crop.', 'Penhor da safra financiada.'],
-    lien: ['Lien on the financed goods, and a guarantor.', 'Alienação dos bens financiados e avalista.'],
+    oldLoan: ['Banco Rural do Oeste, harvester', 'Banco Rural do Oeste, colheitadeira'],
     vegetative: ['Vegetative', 'Vegetativo'],
     notPlanted: ['Not yet planted', 'Ainda não plantada'],
     remarks: [

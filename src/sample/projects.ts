@@ -18,11 +18,13 @@ import {t} from '../locales';
 import type {sampleProjects} from '../locales/sampleProjects';
 import {addDays, dateAt, instantAt, DAY_MS} from '../rules/dates';
 import {sumCents} from '../rules/finance/sum';
+import {derivedId} from '../lib/ids';
 import {byId, groupBy} from '../lib/lists';
 import {cropRevenueCents} from '../rules/projects/budget';
 import {approverOf, MOVES, type MoveName} from '../rules/projects/stages';
 import {seasonOf} from '../rules/seasons';
 import {exampleCreditLines, STARTER_NAMES, type StarterName, starterTemplate} from '../services/projects/starterTables';
+import {createBorrowers} from './borrowers';
 import {addSampleFile} from './files';
 import {addSamplePhoto} from './photos';
 import {addFollowUp} from './projectFollowUp';
@@ -56,6 +58,9 @@ const STORIES: Story[] = [
 /** What each line of a template costs, against a year's revenue. */
 const LINE_SHARES = {cropCosts: [], investment: [0.3, 0.04, 0.02], technical: [0.03, 0.008, 0.002]};
 
+const INSURED = {insurance: {kind: 'insurer', policy: 'Seguradora Exemplo 000001'}, typed: ['insurance']};
+const EQUIPMENT = {make: 'Exemplo', model: 'EX 1300', supplier: 'Máquinas Exemplo Ltda.', code: '0000001'};
+
 function standInPdf(): Uint8Array {
     const text = 'BT /F 20 Tf 72 740 Td (A made-up document for the demo.) Tj ET';
     const objects = [
@@ -73,7 +78,7 @@ function standInPdf(): Uint8Array {
     return strToU8(`${body}${index}trailer<</Size 6/Root 1 0 R>>\nstartxref\n${body.length}\n%%EOF`);
 }
 
-function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan>[]) {
+function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan>[], title: string) {
     const content = contentFrom(template, copies);
     const revenueCents = sumCents(content.crops, cropRevenueCents);
     const share = (fraction: number) => Math.ceil((revenueCents * fraction) / 100_00) * 100_00;
@@ -83,13 +88,10 @@ function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan
     });
     return {
         ...content,
-        lines: priced,
-        guarantees:
-            template.kind === 'technical'
-                ? ''
-                : template.kind === 'cropCosts'
-                ? t('sampleProjects.pledge')
-                : t('sampleProjects.lien'),
+        crops: content.crops.map(crop => (template.kind === 'cropCosts' ? {...crop, ...INSURED} : crop)),
+        lines: priced.map(line =>
+            line.category === 'machinery' ? {...line, description: title, unit: 'un', equipment: EQUIPMENT} : line,
+        ),
         household: {drawingsCents: share(0.09), otherDebtsCents: share(0.04)},
         investment: {
             phases:
@@ -97,6 +99,14 @@ function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan
             residualCents: share(0.06),
         },
     };
+}
+
+/** A returned version had another lease, and no guarantor. */
+function asSubmitted(project: Project, version: number): Project {
+    const checklist = project.checklist.map((item, at) =>
+        at === 1 ? {...item, documentId: derivedId('lease', project.id)} : item,
+    );
+    return version < project.version ? {...project, checklist, guarantors: []} : project;
 }
 
 /** Templates, credit lines, and a project at each stage for every forty customers. */
@@ -117,89 +127,91 @@ export function addProjects(sample: Sample): void {
     // The demo opens as the first agent, who should have a project at every stage.
     const hers = isDemo ? growers.filter(customer => customer.ownerId === growers[0].ownerId).slice(0, 8) : [];
     const chosen = [...hers, ...growers.filter(customer => !isDemo || customer.ownerId !== growers[0].ownerId)];
+    const completeForLender = createBorrowers(sample);
 
-    chosen
-        .slice(0, Math.round(sample.customers / CUSTOMERS_PER_PROJECT))
-        .forEach(({id: customerId, ownerId}, index) => {
-            const {title, moves, template: name} = STORIES[index % STORIES.length];
-            const template = templates.get(name) as ProjectTemplate;
-            const ago = (days: number) => morning - days * DAY_MS + ((days * 47) % 420) * 60_000;
-            const createdAt = ago((moves[0]?.[1] ?? index % 10) + 2);
-            const copies = (plansOf.get(customerId) ?? []).map(plan => {
-                const yieldKgHa = plan.harvestedKg
-                    ? plan.harvestedKg / plan.areaHa
-                    : estimates.get(plan.id) ?? plan.yieldKgHa;
-                return copyPlan(plan, yieldKgHa, crops.get(plan.cropId) as Crop, products);
-            });
-            const idea = parseFields(Project, {
-                ...contentOf(template, copies),
-                customerId,
-                title: say(title),
-                agentId: ownerId,
-                season: seasonOf(today),
-            });
-            const [lastMove, daysAgo, reason] = moves[moves.length - 1] ?? [];
-            const releaseDate = lastMove === 'start' ? dateAt(ago(daysAgo)) : today;
-            const ownLines = lines.filter(
-                line => line.validFrom <= releaseDate && (name === 'machine') === line.maxSharePct < 100,
-            );
-            const financing = suggestedFinancing(idea, ownLines, releaseDate);
-            const id = sample.nextId();
-            const checklist = idea.checklist.map((item, at) => {
-                const isThere = item.required && (moves.length > 0 || at < 2);
-                const expiresOn = at === 1 ? addDays(today, index % 10 === 0 ? 12 : 200) : null;
-                const document = {
-                    customerId,
-                    createdAt,
-                    expiresOn,
-                    name: item.name,
-                    files: [paper],
-                    projectId: item.reusable ? null : id,
-                };
-                const documentId = isThere ? sample.add(ProjectDocument, document).id : null;
-                return {...item, documentId: moves.length > 0 ? documentId : null};
-            });
-            const project = sample.add(Project, {
-                ...{...idea, ...financing, id, createdAt, checklist},
-                loan: {
-                    ...financing.loan,
-                    insurancePct: name === 'cropCosts' ? 2 : 0,
-                    feeCents: 500_00,
-                    graceMonths: name === 'storage' ? 24 : 0,
-                },
-                stage: lastMove && MOVES[lastMove].to,
-                outcome: lastMove && MOVES[lastMove].outcome,
-                stageSince: lastMove ? ago(daysAgo) : createdAt,
-                stageReason: say(reason),
-                version: moves.filter(([move]) => move === 'submit').length,
-            });
-
-            const approver = users.find(user => user.role === approverOf(project.type)) as User;
-            let version = 0;
-            for (const [move, days, why] of moves) {
-                version += move === 'submit' ? 1 : 0;
-                const userId = MOVES[move].by === 'approver' ? approver.id : ownerId;
-                sample.add(ProjectEvent, {
-                    ...project,
-                    id: undefined,
-                    projectId: id,
-                    move,
-                    userId,
-                    version,
-                    at: ago(days),
-                    reason: say(why),
-                });
-            }
-            if (isDemo && name === 'cropCosts') {
-                [0, 1].forEach(scene =>
-                    sample.add(Attachment, {
-                        customerId,
-                        recordId: id,
-                        file: addSamplePhoto(sample, scene),
-                        caption: project.crops[0].name,
-                    }),
-                );
-            }
-            addFollowUp(sample, project, template);
+    chosen.slice(0, Math.round(sample.customers / CUSTOMERS_PER_PROJECT)).forEach((customer, index) => {
+        const {id: customerId, ownerId} = customer;
+        const {title, moves, template: name} = STORIES[index % STORIES.length];
+        const template = templates.get(name) as ProjectTemplate;
+        const ago = (days: number) => morning - days * DAY_MS + ((days * 47) % 420) * 60_000;
+        const createdAt = ago((moves[0]?.[1] ?? index % 10) + 2);
+        const copies = (plansOf.get(customerId) ?? []).map(plan => {
+            const yieldKgHa = plan.harvestedKg
+                ? plan.harvestedKg / plan.areaHa
+                : estimates.get(plan.id) ?? plan.yieldKgHa;
+            return copyPlan(plan, yieldKgHa, crops.get(plan.cropId) as Crop, products);
         });
+        const idea = parseFields(Project, {
+            ...contentOf(template, copies, say(title)),
+            customerId,
+            title: say(title),
+            agentId: ownerId,
+            season: seasonOf(today),
+        });
+        const [lastMove, daysAgo, reason] = moves[moves.length - 1] ?? [];
+        const releaseDate = lastMove === 'start' ? dateAt(ago(daysAgo)) : today;
+        const ownLines = lines.filter(
+            line => line.validFrom <= releaseDate && (name === 'machine') === line.maxSharePct < 100,
+        );
+        const financing = suggestedFinancing(idea, ownLines, releaseDate);
+        const id = sample.nextId();
+        const checklist = idea.checklist.map((item, at) => {
+            const isThere = item.required && (moves.length > 0 || at < 2);
+            const expiresOn = at === 1 ? addDays(today, index % 10 === 0 ? 12 : 200) : null;
+            const document = {
+                customerId,
+                createdAt,
+                expiresOn,
+                name: item.name,
+                files: [paper],
+                projectId: item.reusable ? null : id,
+            };
+            const documentId = isThere ? sample.add(ProjectDocument, document).id : null;
+            return {...item, documentId: moves.length > 0 ? documentId : null};
+        });
+        const project = sample.add(Project, {
+            ...{...idea, ...financing, id, createdAt, checklist},
+            ...completeForLender(customer, idea, index + 1, moves.length > 0),
+            loan: {
+                ...financing.loan,
+                insurancePct: name === 'cropCosts' ? 2 : 0,
+                feeCents: 500_00,
+                graceMonths: name === 'storage' ? 24 : 0,
+            },
+            stage: lastMove && MOVES[lastMove].to,
+            outcome: lastMove && MOVES[lastMove].outcome,
+            stageSince: lastMove ? ago(daysAgo) : createdAt,
+            stageReason: say(reason),
+            version: moves.filter(([move]) => move === 'submit').length,
+        });
+
+        const approver = users.find(user => user.role === approverOf(project.type)) as User;
+        let version = 0;
+        for (const [move, days, why] of moves) {
+            version += move === 'submit' ? 1 : 0;
+            const userId = MOVES[move].by === 'approver' ? approver.id : ownerId;
+            sample.add(ProjectEvent, {
+                ...project,
+                id: undefined,
+                projectId: id,
+                move,
+                userId,
+                version,
+                at: ago(days),
+                reason: say(why),
+                content: move === 'submit' ? asSubmitted(project, version) : null,
+            });
+        }
+        if (isDemo && name === 'cropCosts') {
+            [0, 1].forEach(scene =>
+                sample.add(Attachment, {
+                    customerId,
+                    recordId: id,
+                    file: addSamplePhoto(sample, scene),
+                    caption: project.crops[0].name,
+                }),
+            );
+        }
+        addFollowUp(sample, project, template);
+    });
 }

@@ -17,6 +17,8 @@ import {useStableCallback} from '../../hooks/useStableCallback';
 
 export interface RowProps {
     title: string;
+    /** The title is a sentence, which is never cut short. */
+    isSentence?: boolean;
     subtitle?: string;
     /** One of these three starts the row. */
     date?: CalendarDate | null;
@@ -52,7 +54,7 @@ const RowBody = memo((props: BodyProps) => {
     const {title, subtitle, date, icon, leading, tone, value, statusLabel, syncState, onPress, children} = props;
     const {tones} = useAppTheme();
     const heading = (
-        <Text variant="bodyLarge" numberOfLines={2} style={styles.title}>
+        <Text variant="bodyLarge" numberOfLines={props.isSentence ? undefined : 2} style={styles.title}>
             {title}
         </Text>
     );

@@ -24,7 +24,9 @@ export function describePrice(line: BudgetLine): string {
 /** It follows from the quantity, so that it stays true when that is typed over. */
 function describeDose({use, quantity, unit, category}: BudgetLine, {areaHa}: ProjectCrop): string | null {
     if (!use) {
-        return INPUTS.includes(category) && unit && unit !== 'ha' ? `${formatNumber(quantity / areaHa, 3)} × ${unit}` : null;
+        return INPUTS.includes(category) && unit && unit !== 'ha'
+            ? `${formatNumber(quantity / areaHa, 3)} × ${unit}`
+            : null;
     }
     const dose = formatNumber((quantity * use.packSize) / areaHa / use.applications, 3);
     return `${use.applications > 1 ? `${use.applications} × ` : ''}${dose} ${t(`products.doseUnits.${use.doseUnit}`)}`;
@@ -93,19 +95,39 @@ const totalsOf = (rows: Cell[][], ...columns: number[]) => columns.map(at => sum
 
 export function releasesTable({project, simulation}: ProjectFile): FigureTable {
     const rows = (project.loan && simulation ? releasesOf(project, project.loan) : []).map(
-        ({month, outlayCents, financedCents}) => [monthName(month), outlayCents, outlayCents - financedCents, financedCents],
+        ({month, outlayCents, financedCents}) => [
+            monthName(month),
+            outlayCents,
+            outlayCents - financedCents,
+            financedCents,
+        ],
     );
     return {
         title: t('lender.flow.releases'),
-        columns: [column('lender.flow.month', 'text'), column('lender.flow.outlays'), column('finance.own'), column('finance.financed')],
+        columns: [
+            column('lender.flow.month', 'text'),
+            column('lender.flow.outlays'),
+            column('finance.own'),
+            column('finance.financed'),
+        ],
         rows,
         total: [t('common.total'), ...totalsOf(rows, 1, 2, 3)],
     };
 }
 
 export function monthlyFlowTable({project, simulation}: ProjectFile): FigureTable {
-    const months = project.kind === 'cropCosts' && project.loan && simulation ? monthlyFlowOf(project, project.loan, simulation) : [];
-    const rows = months.map(row => [monthName(row.month), row.releasedCents, row.salesCents, row.outlayCents, row.repaidCents, row.runningCents]);
+    const months =
+        project.kind === 'cropCosts' && project.loan && simulation
+            ? monthlyFlowOf(project, project.loan, simulation)
+            : [];
+    const rows = months.map(row => [
+        monthName(row.month),
+        row.releasedCents,
+        row.salesCents,
+        row.outlayCents,
+        row.repaidCents,
+        row.runningCents,
+    ]);
     return {
         title: t('lender.flow.monthly'),
         columns: [

@@ -24,17 +24,32 @@ const under = (heading: string, entries: Entry[]) =>
     entries.map(([label, ...rest]): Entry => [`${heading}: ${label}`, ...rest]);
 
 const rowsOf = ({title, rows, columns}: FigureTable) =>
-    under(title, rows.map(([name, ...cells]) => [String(name), joinDetails(...cells.map((cell, at) => formatCell(cell, columns[at + 1].kind))) || String(name)]));
+    under(
+        title,
+        rows.map(([name, ...cells]) => [
+            String(name),
+            joinDetails(...cells.map((cell, at) => formatCell(cell, columns[at + 1].kind))) || String(name),
+        ]),
+    );
 
 function budgetEntries({crops, lines, dossier}: ProjectContent): Entry[] {
     return [
         ...crops.flatMap(crop =>
-            under(crop.name, [...cropFacts(crop, dossier?.cropSheets ?? []), [t('projects.crops.price'), formatMoney(crop.priceCents)]]),
+            under(crop.name, [
+                ...cropFacts(crop, dossier?.cropSheets ?? []),
+                [t('projects.crops.price'), formatMoney(crop.priceCents)],
+            ]),
         ),
-        ...lines.map((line): Entry => [
-            joinDetails(crops.find(({key}) => key === line.cropKey)?.name, line.description),
-            joinDetails(describePrice(line), line.date && formatDate(line.date), ...EQUIPMENT_FIELDS.map(field => line.equipment?.[field])),
-        ]),
+        ...lines.map(
+            (line): Entry => [
+                joinDetails(crops.find(({key}) => key === line.cropKey)?.name, line.description),
+                joinDetails(
+                    describePrice(line),
+                    line.date && formatDate(line.date),
+                    ...EQUIPMENT_FIELDS.map(field => line.equipment?.[field]),
+                ),
+            ],
+        ),
     ];
 }
 
@@ -44,7 +59,9 @@ function moneyEntries({content, creditLines}: Version): Entry[] {
     return [
         [t('finance.creditLine'), creditLines?.find(({id}) => id === loan?.creditLineId)?.name ?? ''],
         ...(loan && simulation ? loanFacts(loan, simulation) : []),
-        ...(['otherRevenue', 'otherCosts', 'drawings', 'otherDebts'] as const).map((part): Entry => [t(`finance.${part}`), formatMoney(household[`${part}Cents`])]),
+        ...(['otherRevenue', 'otherCosts', 'drawings', 'otherDebts'] as const).map(
+            (part): Entry => [t(`finance.${part}`), formatMoney(household[`${part}Cents`])],
+        ),
         ...(capacity ? capacityFacts(capacity, household) : []),
         ...(appraisal ? appraisalFacts(appraisal, investment.discountRatePct) : []),
     ];
@@ -52,8 +69,20 @@ function moneyEntries({content, creditLines}: Version): Entry[] {
 
 function landEntries({properties = [], plots = []}: Version): Entry[] {
     return [
-        ...properties.map(({name, areaHa, landRegistry, ruralRegistry, boundary}): Entry => [name, joinDetails(areaHa !== null && formatArea(areaHa), landRegistry, ruralRegistry) || name, boundary]),
-        ...plots.map(({name, areaHa, tenure, boundary}): Entry => [name, joinDetails(formatArea(areaHa), t(`projectPapers.tenures.${tenure}`)), boundary]),
+        ...properties.map(
+            ({name, areaHa, landRegistry, ruralRegistry, boundary}): Entry => [
+                name,
+                joinDetails(areaHa !== null && formatArea(areaHa), landRegistry, ruralRegistry) || name,
+                boundary,
+            ],
+        ),
+        ...plots.map(
+            ({name, areaHa, tenure, boundary}): Entry => [
+                name,
+                joinDetails(formatArea(areaHa), t(`projectPapers.tenures.${tenure}`)),
+                boundary,
+            ],
+        ),
     ];
 }
 
@@ -69,13 +98,20 @@ function outlineOf(version: Version): Map<string, Entry> {
         ...budgetEntries(content),
         ...moneyEntries(version),
         [t('projectPapers.applicant'), joinDetails(applicant?.name, applicant?.taxId)],
-        ...(dossier ? [...borrowerFacts(dossier.borrower, dossier.address), ...wealthTables(dossier.borrower).flatMap(rowsOf)] : []),
+        ...(dossier
+            ? [...borrowerFacts(dossier.borrower, dossier.address), ...wealthTables(dossier.borrower).flatMap(rowsOf)]
+            : []),
         ...guaranteeTables(content).flatMap(rowsOf),
         [t('projects.guarantees'), content.guarantees],
         [t('projects.technicalPlan'), content.technicalPlan],
-        [t('projects.adviser'), joinDetails(version.users?.find(({id}) => id === content.agentId)?.name, describeLiability(content))],
+        [
+            t('projects.adviser'),
+            joinDetails(version.users?.find(({id}) => id === content.agentId)?.name, describeLiability(content)),
+        ],
         ...landEntries(version),
-        ...content.checklist.map(({name, documentId}): Entry => [name, documentId ? t('projects.documents.document') : '', documentId]),
+        ...content.checklist.map(
+            ({name, documentId}): Entry => [name, documentId ? t('projects.documents.document') : '', documentId],
+        ),
     ];
     const outline = new Map<string, Entry>();
     const counts = new Map<string, number>();

@@ -20,7 +20,12 @@ function zoningFacts(zoning: CropSheet['zoning'] | undefined): Fact[] {
     return [
         [t('lender.sheet.zoning'), describeVerdict(risks)],
         [t('lender.sheet.table'), joinDetails(town, season, isExample && t('finance.example'))],
-        ...levels.map((risk): Fact => [t('lender.sheet.risk', {risk}), describeSpans(bestRisks.map(other => (other === risk ? risk : 0)))]),
+        ...levels.map(
+            (risk): Fact => [
+                t('lender.sheet.risk', {risk}),
+                describeSpans(bestRisks.map(other => (other === risk ? risk : 0))),
+            ],
+        ),
     ];
 }
 
@@ -30,12 +35,24 @@ export function cropFacts(crop: ProjectCrop, sheets: CropSheet[]): Fact[] {
     const orNotGiven = (value: string | null | undefined) => value || t('projectPapers.notGiven');
     return [
         [t('projects.crops.area'), formatArea(crop.areaHa)],
-        [t('lender.sheet.cultivar'), orNotGiven(joinDetails(cultivar, cultivarGroup && t('windows.group', {group: cultivarGroup})))],
+        [
+            t('lender.sheet.cultivar'),
+            orNotGiven(joinDetails(cultivar, cultivarGroup && t('windows.group', {group: cultivarGroup}))),
+        ],
         [t('lender.sheet.soil'), orNotGiven(soil?.split(',').map(soilName).join(', '))],
         [t('lender.sheet.planting'), orNotGiven(plantDate && formatDate(plantDate, 'numeric'))],
         [t('projects.crops.harvest'), orNotGiven(harvestDate && formatDate(harvestDate, 'numeric'))],
         [t('projects.crops.yield'), formatYield(crop.yieldKgHa, crop.sackKg)],
-        [t('finance.insurance'), orNotGiven(insurance?.kind && joinDetails(t(`lender.sheet.insurances.${insurance.kind}`), insurance.kind === 'insurer' && insurance.policy))],
+        [
+            t('finance.insurance'),
+            orNotGiven(
+                insurance?.kind &&
+                    joinDetails(
+                        t(`lender.sheet.insurances.${insurance.kind}`),
+                        insurance.kind === 'insurer' && insurance.policy,
+                    ),
+            ),
+        ],
         ...zoningFacts(zoning),
     ];
 }

@@ -41,7 +41,11 @@ export interface Rivals extends Land {
 
 type Findings = (Finding | false)[];
 
-const found = (kind: Finding['kind'], params: TextParams, remedy: Remedy): Finding => ({kind, remedy, text: t(`lender.desk.${kind}`, params)});
+const found = (kind: Finding['kind'], params: TextParams, remedy: Remedy): Finding => ({
+    kind,
+    remedy,
+    text: t(`lender.desk.${kind}`, params),
+});
 
 function lacking(name: string, fields: [label: TextKey, isMissing: boolean][], remedy: Remedy): Finding | false {
     const missing = fields.filter(([, isMissing]) => isMissing).map(([label]) => t(label));
@@ -92,12 +96,21 @@ function landFindings(file: ProjectFile): Findings {
         const remedy: Remedy = {at: 'property', id};
         const areas = file.financedAreas.filter(({parcel}) => parcel.propertyId === id);
         return [
-            isAsked && lacking(name, [['projectPapers.landRegistry', !landRegistry], ['projectPapers.ruralRegistry', !ruralRegistry]], remedy),
+            isAsked &&
+                lacking(
+                    name,
+                    [
+                        ['projectPapers.landRegistry', !landRegistry],
+                        ['projectPapers.ruralRegistry', !ruralRegistry],
+                    ],
+                    remedy,
+                ),
             isAsked && !boundary && found('notDrawn', {name}, remedy),
             ...areas.flatMap(({parcel, part, isValid}) => {
                 const ha = boundary && parcel.id !== id ? haOutside([part], boundary) : 0;
                 return [
-                    ha > SLIVER_HA && found('outside', {name: parcel.name, area: formatArea(ha), property: name}, remedy),
+                    ha > SLIVER_HA &&
+                        found('outside', {name: parcel.name, area: formatArea(ha), property: name}, remedy),
                     !isValid && found('tangled', {name: parcel.name, limit: file.project.maxPoints}, remedy),
                 ];
             }),
@@ -109,12 +122,18 @@ function landFindings(file: ProjectFile): Findings {
         if (parcels.length === 0 || undrawn.length > 0) {
             return [
                 isAsked && lacking(name, [['common.property', parcels.length === 0]], {at: 'budget'}),
-                ...undrawn.map(parcel => isAsked && found('notDrawn', {name: parcel.name}, {at: 'property', id: parcel.propertyId})),
+                ...undrawn.map(
+                    parcel =>
+                        isAsked && found('notDrawn', {name: parcel.name}, {at: 'property', id: parcel.propertyId}),
+                ),
             ];
         }
         const drawnHa = drawnHaOf(parcels);
         const areas = {name, financed: formatArea(crop.areaHa), drawn: formatArea(drawnHa)};
-        return [Math.abs(drawnHa / crop.areaHa - 1) > AREA_TOLERANCE && found('areaDiffers', areas, crop.typed?.includes('areaHa') ? {at: 'budget'} : sourceOf(crop))];
+        return [
+            Math.abs(drawnHa / crop.areaHa - 1) > AREA_TOLERANCE &&
+                found('areaDiffers', areas, crop.typed?.includes('areaHa') ? {at: 'budget'} : sourceOf(crop)),
+        ];
     });
     return [...ofProperties, ...ofCrops];
 }
@@ -126,12 +145,21 @@ function overlapFindings(file: ProjectFile, rivals: Rivals): Findings {
             others.flatMap((other): Findings => {
                 const isOwn = id === file.project.id;
                 if (!isOwn && isFinancedTwice(crop, other)) {
-                    return [found('financedTwice', {name: cropLabel(file, crop), title, other: other.name}, {at: 'project', id})];
+                    return [
+                        found(
+                            'financedTwice',
+                            {name: cropLabel(file, crop), title, other: other.name},
+                            {at: 'project', id},
+                        ),
+                    ];
                 }
                 const theirs = shareTheSeason(crop, other) ? parcelsOf(other, isOwn ? file : rivals) : [];
                 return parcelsOf(crop, file).flatMap((parcel, at) =>
                     theirs.slice(other === crop ? at + 1 : 0).map(({id: otherId, name, boundary}) => {
-                        const ha = parcel.boundary && boundary && parcel.id !== otherId ? haShared(parcel.boundary, boundary) : 0;
+                        const ha =
+                            parcel.boundary && boundary && parcel.id !== otherId
+                                ? haShared(parcel.boundary, boundary)
+                                : 0;
                         const params = {name: parcel.name, other: name, area: formatArea(ha), title};
                         return ha > SLIVER_HA && found('overlaps', params, {at: 'property', id: parcel.propertyId});
                     }),
@@ -151,9 +179,23 @@ function cropFindings(file: ProjectFile): Findings {
         const isUnsure = !isOutside && (risks.length === 0 || risks.includes(0));
         const needsZoning = !!crop.plantDate && (isAsked || crop.insurance?.kind === 'proagro');
         return [
-            isOutside && found('outsideZoning', {name, date: formatDate(String(crop.plantDate))}, crop.typed?.includes('plantDate') ? {at: 'budget'} : sourceOf(crop)),
+            isOutside &&
+                found(
+                    'outsideZoning',
+                    {name, date: formatDate(String(crop.plantDate))},
+                    crop.typed?.includes('plantDate') ? {at: 'budget'} : sourceOf(crop),
+                ),
             isUnsure && needsZoning && found('zoningUnknown', {name}, sourceOf(crop)),
-            isAsked && lacking(name, [['projects.plans.title', !sheet], ['lender.sheet.cultivar', !!sheet && !sheet.cultivar], ['lender.sheet.soil', !!sheet && !sheet.soil]], sourceOf(crop)),
+            isAsked &&
+                lacking(
+                    name,
+                    [
+                        ['projects.plans.title', !sheet],
+                        ['lender.sheet.cultivar', !!sheet && !sheet.cultivar],
+                        ['lender.sheet.soil', !!sheet && !sheet.soil],
+                    ],
+                    sourceOf(crop),
+                ),
             isAsked && lacking(name, [['finance.insurance', !crop.insurance?.kind]], {at: 'budget'}),
         ];
     });
@@ -174,13 +216,20 @@ function dateFindings(file: ProjectFile): Findings {
         // Nothing should fall due before the first harvest, nor everything before the last.
         ...harvests.map(({name, date}, at) => {
             const due = at === 0 ? first : last;
-            return due < date && found('dueBeforeHarvest', {name, date: formatDate(date), due: formatDate(due)}, {at: 'financing'});
+            return (
+                due < date &&
+                found('dueBeforeHarvest', {name, date: formatDate(date), due: formatDate(due)}, {at: 'financing'})
+            );
         }),
         ...checklist.map(
             ({item, paper}) =>
                 !!paper?.expiresOn &&
                 paper.expiresOn < loan.releaseDate &&
-                found('expiresFirst', {name: item.name, date: formatDate(paper.expiresOn), release: formatDate(loan.releaseDate)}, {at: 'documents'}),
+                found(
+                    'expiresFirst',
+                    {name: item.name, date: formatDate(paper.expiresOn), release: formatDate(loan.releaseDate)},
+                    {at: 'documents'},
+                ),
         ),
     ];
 }
@@ -190,7 +239,9 @@ function creditFindings(file: ProjectFile, rivals: Rivals): Findings {
     const line = creditLines.find(({id}) => id === project.loan?.creditLineId);
     const why = whyNot(conditions);
     const isUnmet = conditions.some(({isMet}) => isMet === false);
-    const pledged = [project, ...rivals.pledging].flatMap(({pledges, season, title}) => pledges.map(pledge => ({...pledge, season, title})));
+    const pledged = [project, ...rivals.pledging].flatMap(({pledges, season, title}) =>
+        pledges.map(pledge => ({...pledge, season, title})),
+    );
     const machines = project.lines.filter(item => item.category === 'machinery' && item.unitPriceCents > 0);
     return [
         !!line && !!why && found('notEligible', {name: line.name, why}, {at: isUnmet ? 'financing' : 'borrower'}),
@@ -198,9 +249,15 @@ function creditFindings(file: ProjectFile, rivals: Rivals): Findings {
             const other = pledged.slice(at + 1).find(later => isSamePledge(pledged[at], later));
             return !!other && found('pledgedTwice', {name, title: other.title}, {at: 'guarantees'});
         }),
-        asksFor(file, 'guarantees') && (guaranteeCover(project) ?? 1) < 1 && found('underCovered', {cover: formatGuaranteeCover(project)}, {at: 'guarantees'}),
+        asksFor(file, 'guarantees') &&
+            (guaranteeCover(project) ?? 1) < 1 &&
+            found('underCovered', {cover: formatGuaranteeCover(project)}, {at: 'guarantees'}),
         ...(asksFor(file, 'equipment') ? machines : []).map(({description, equipment}) =>
-            lacking(description, EQUIPMENT_FIELDS.map(field => [`lender.equipment.${field}`, !equipment?.[field]]), {at: 'budget'}),
+            lacking(
+                description,
+                EQUIPMENT_FIELDS.map(field => [`lender.equipment.${field}`, !equipment?.[field]]),
+                {at: 'budget'},
+            ),
         ),
     ];
 }

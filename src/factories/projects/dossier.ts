@@ -1,13 +1,36 @@
 import {t} from '../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../locales/format';
 import type {Block, PdfContent} from '../pdf';
-import {budgetSummaryTable, budgetTable, equipmentTable, monthlyFlowTable, pricedGroups, releasesTable} from './budgetTables';
+import {
+    budgetSummaryTable,
+    budgetTable,
+    equipmentTable,
+    monthlyFlowTable,
+    pricedGroups,
+    releasesTable,
+} from './budgetTables';
 import {cropFacts} from './cropSheet';
-import {appraisalFacts, capacityFacts, lineName, loanFacts, sourceFacts, standingOf, uncostedWarning, verdictOf} from './facts';
+import {
+    appraisalFacts,
+    capacityFacts,
+    lineName,
+    loanFacts,
+    sourceFacts,
+    standingOf,
+    uncostedWarning,
+    verdictOf,
+} from './facts';
 import {type Blocks, note, subheading, tableBlock, titled} from './figureTable';
 import {budgetByDate, landOnOneMap} from './firstLayout';
 import {describePlots, landPages} from './landPages';
-import {borrowerFacts, conditionsTable, describeLiability, formatGuaranteeCover, guaranteeTables, wealthTables} from './parties';
+import {
+    borrowerFacts,
+    conditionsTable,
+    describeLiability,
+    formatGuaranteeCover,
+    guaranteeTables,
+    wealthTables,
+} from './parties';
 import {cropLabel, hasFirstLayout, type ProjectFile, userIn} from './projectFile';
 import {cashFlowTable, checklistTable, cropsTable, milestonesTable, returnsTable, scheduleTable} from './tables';
 
@@ -42,7 +65,10 @@ function signatures(file: ProjectFile): Block {
         signers: [
             ...signersOf(file, project.agentId),
             ...(printsBorrower(file) && spouse.name ? [spouse] : []),
-            ...project.guarantors.map(({name, taxId}) => ({name, detail: joinDetails(t('lender.guarantees.guarantor'), taxId)})),
+            ...project.guarantors.map(({name, taxId}) => ({
+                name,
+                detail: joinDetails(t('lender.guarantees.guarantor'), taxId),
+            })),
         ],
     };
 }
@@ -50,7 +76,10 @@ function signatures(file: ProjectFile): Block {
 function applicant(file: ProjectFile): Blocks {
     const {project, customer, borrower} = file;
     const adviser = userIn(file, project.agentId);
-    const details: Blocks = [{kind: 'facts', facts: borrowerFacts(borrower, customer.address)}, ...wealthTables(borrower).flatMap(table => titled(table))];
+    const details: Blocks = [
+        {kind: 'facts', facts: borrowerFacts(borrower, customer.address)},
+        ...wealthTables(borrower).flatMap(table => titled(table)),
+    ];
     return [
         {
             kind: 'facts',
@@ -106,7 +135,9 @@ function budget(file: ProjectFile): Blocks {
 function sources(file: ProjectFile): Blocks {
     const {project} = file;
     const releases = hasFirstLayout(project) ? [] : titled(releasesTable(file), t('lender.flow.releasesNote'));
-    return project.type === 'financing' && project.budgetCents > 0 ? [{kind: 'facts', facts: sourceFacts(project)}, ...releases] : [];
+    return project.type === 'financing' && project.budgetCents > 0
+        ? [{kind: 'facts', facts: sourceFacts(project)}, ...releases]
+        : [];
 }
 
 function financing({project, simulation, creditLines, conditions}: ProjectFile): Blocks {
@@ -114,7 +145,10 @@ function financing({project, simulation, creditLines, conditions}: ProjectFile):
     return project.loan && simulation
         ? [
               {kind: 'notice', text: t('finance.simulationNote')},
-              {kind: 'facts', facts: [[t('finance.creditLine'), line && lineName(line)], ...loanFacts(project.loan, simulation)]},
+              {
+                  kind: 'facts',
+                  facts: [[t('finance.creditLine'), line && lineName(line)], ...loanFacts(project.loan, simulation)],
+              },
               ...titled(conditionsTable(conditions)),
               ...titled(scheduleTable(project.loan, simulation.rows, {countsGrace: hasFirstLayout(project)})),
           ]
@@ -147,7 +181,10 @@ function repayment(file: ProjectFile): Blocks {
 
 function returns({project, appraisal}: ProjectFile): Blocks {
     return appraisal
-        ? [{kind: 'facts', facts: appraisalFacts(appraisal, project.investment.discountRatePct)}, tableBlock(returnsTable(appraisal))]
+        ? [
+              {kind: 'facts', facts: appraisalFacts(appraisal, project.investment.discountRatePct)},
+              tableBlock(returnsTable(appraisal)),
+          ]
         : [];
 }
 
@@ -179,7 +216,11 @@ export function dossierContent(file: ProjectFile, photos: Photos): PdfContent {
                 [t('projectPapers.land'), hasFirstLayout(project) ? landOnOneMap(file) : landPages(file)],
                 [
                     t('projects.technicalPlan'),
-                    [project.technicalPlan && {kind: 'text', text: project.technicalPlan}, ...titled(cropsTable(file)), ...titled(milestonesTable(file))],
+                    [
+                        project.technicalPlan && {kind: 'text', text: project.technicalPlan},
+                        ...titled(cropsTable(file)),
+                        ...titled(milestonesTable(file)),
+                    ],
                 ],
                 [t('lender.sheet.title'), cropSheets(file)],
                 [t('projects.budget.title'), budget(file)],

@@ -21,13 +21,19 @@ export function contentFrom(template: ProjectTemplate, copies: PlanCopy[]) {
     return {kind, technicalPlan, checklist, asks, maxPoints, ...withPlans({kind, crops: [], lines}, copies)};
 }
 
-const CROP_EVENTS = [['planting', 'plantDate'], ['harvest', 'harvestDate']] as const;
+const CROP_EVENTS = [
+    ['planting', 'plantDate'],
+    ['harvest', 'harvestDate'],
+] as const;
 
 /** The planting and the harvest of each financed crop, shaped like milestones. */
 export function cropEvents(file: ProjectFile) {
     return (file.project.kind === 'cropCosts' ? file.project.crops : []).flatMap(crop =>
         CROP_EVENTS.flatMap(([event, field]) => {
-            const [title, dueDate] = [`${t(`projectStarters.milestones.${event}`)}: ${cropLabel(file, crop)}`, crop[field]];
+            const [title, dueDate] = [
+                `${t(`projectStarters.milestones.${event}`)}: ${cropLabel(file, crop)}`,
+                crop[field],
+            ];
             return dueDate ? {title, dueDate, progressPct: null} : [];
         }),
     );
@@ -40,7 +46,11 @@ export function isCropEvent({kind}: Pick<Project, 'kind'>, {title}: {title: stri
 }
 
 /** Counted from the first planting in a crop-cost project, else from today. */
-export function milestonesFrom(template: ProjectTemplate, project: Project, today: CalendarDate): DraftOf<typeof Milestone>[] {
+export function milestonesFrom(
+    template: ProjectTemplate,
+    project: Project,
+    today: CalendarDate,
+): DraftOf<typeof Milestone>[] {
     const plantings = project.kind === 'cropCosts' ? project.crops.flatMap(crop => crop.plantDate ?? []) : [];
     return template.milestones
         .filter(milestone => !isCropEvent(project, milestone))
@@ -55,7 +65,12 @@ export function milestonesFrom(template: ProjectTemplate, project: Project, toda
 /** Each financed crop as a guarantee, worth its expected sales. */
 export function cropPledges({project, ...land}: Land & {project: Pick<Project, 'kind' | 'crops'>}): Project['pledges'] {
     return (project.kind === 'cropCosts' ? project.crops : [])
-        .map(crop => ({kind: 'cropPledge' as const, description: cropLabel(land, crop).slice(0, 200), reference: '', valueCents: cropRevenueCents(crop)}))
+        .map(crop => ({
+            kind: 'cropPledge' as const,
+            description: cropLabel(land, crop).slice(0, 200),
+            reference: '',
+            valueCents: cropRevenueCents(crop),
+        }))
         .filter(({valueCents}) => valueCents > 0);
 }
 

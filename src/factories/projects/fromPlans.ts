@@ -121,14 +121,25 @@ function changedAspects({planMarks, name, typed}: ProjectCrop, plan: PlanCopy | 
 export function changesSince(crops: ProjectCrop[], fresh: PlanCopy[]): PlanChange[] {
     return crops
         .filter(crop => crop.planMarks)
-        .map(crop => ({name: crop.name, aspects: changedAspects(crop, fresh.find(copy => copy.crop.key === crop.key))}))
+        .map(crop => ({
+            name: crop.name,
+            aspects: changedAspects(
+                crop,
+                fresh.find(copy => copy.crop.key === crop.key),
+            ),
+        }))
         .filter(({aspects}) => aspects.length > 0);
 }
 
 /** The fields typed over earlier, and those that this edit changes. */
 export function fieldsTypedOver<Item extends object>(before: Item, after: Item, earlier: string[] = []): string[] {
     const fields = Object.keys(after) as (keyof Item & string)[];
-    return [...new Set([...earlier, ...fields.filter(field => JSON.stringify(before[field]) !== JSON.stringify(after[field]))])];
+    return [
+        ...new Set([
+            ...earlier,
+            ...fields.filter(field => JSON.stringify(before[field]) !== JSON.stringify(after[field])),
+        ]),
+    ];
 }
 
 function withTyped<Item extends object>(fresh: Item, old: Item | undefined, fields: string[] = []): Item {
@@ -139,7 +150,10 @@ function withTyped<Item extends object>(fresh: Item, old: Item | undefined, fiel
 /** A copied line is known by its crop and the description that it came with. Namesakes pair up in order. */
 function linesWithTyped(fresh: BudgetLine[], old: BudgetLine[]): BudgetLine[] {
     const keyOf = ({cropKey, typed, description}: BudgetLine) => `${cropKey} ${typed?.of ?? description}`;
-    const copied = groupBy(old.filter(line => line.fromPlan), keyOf);
+    const copied = groupBy(
+        old.filter(line => line.fromPlan),
+        keyOf,
+    );
     return fresh.map(line => {
         const before = copied.get(keyOf(line))?.shift();
         return withTyped(line, before, before?.typed?.fields);
@@ -161,15 +175,21 @@ function suppliedByPlans({kind, lines}: Budgeted): (line: BudgetLine) => boolean
  */
 export function withPlans(project: Budgeted, copies: PlanCopy[]) {
     const isSupplied = suppliedByPlans(project);
- const fresh = copies.flatMap(copy => copy.lines).filter(isSupplied);
-    const unplanned = project.crops.filter(crop => !crop.planMarks && !(crop.isCarried && copies.some(copy => isFinancedTwice(crop, copy.crop))));
+    const fresh = copies.flatMap(copy => copy.lines).filter(isSupplied);
+    const unplanned = project.crops.filter(
+        crop => !crop.planMarks && !(crop.isCarried && copies.some(copy => isFinancedTwice(crop, copy.crop))),
+    );
     const planned = copies.map(({crop}) => {
         const before = project.crops.find(({key}) => key === crop.key);
         return withTyped(crop, before, before?.typed);
     });
     const crops = [...planned, ...unplanned];
     const kept = project.lines
-        .filter(line => (line.fromPlan ? unplanned.some(({key}) => key === line.cropKey) : line.unitPriceCents > 0 || fresh.length === 0 || !isSupplied(line)))
+        .filter(line =>
+            line.fromPlan
+                ? unplanned.some(({key}) => key === line.cropKey)
+                : line.unitPriceCents > 0 || fresh.length === 0 || !isSupplied(line),
+        )
         .map(line => (crops.some(crop => crop.key === line.cropKey) ? line : {...line, cropKey: null}));
     return {crops, lines: [...linesWithTyped(fresh, project.lines), ...kept]};
 }

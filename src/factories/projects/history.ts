@@ -14,7 +14,13 @@ export interface HistoryLine {
     detail?: string;
 }
 
-const contractFacts = ({lender, amountCents, number, signedOn, terms}: ProjectContract['corrections'][number]['was']): Fact[] => [
+const contractFacts = ({
+    lender,
+    amountCents,
+    number,
+    signedOn,
+    terms,
+}: ProjectContract['corrections'][number]['was']): Fact[] => [
     [t('projects.contract.lender'), lender],
     [t('projects.contract.amount'), formatMoney(amountCents)],
     [t('projects.contract.number'), number],
@@ -47,7 +53,10 @@ export function historyOf({project, events, contract, entries}: ProjectFile, rem
     const lines = [
         ...events.map(({at, userId, move, reason, version, budgetCents}) => ({
             ...{at, userId},
-            title: joinDetails(t(`projects.moved.${move}`), move === 'submit' && joinDetails(t('projects.version', {version}), formatMoney(budgetCents, 0))),
+            title: joinDetails(
+                t(`projects.moved.${move}`),
+                move === 'submit' && joinDetails(t('projects.version', {version}), formatMoney(budgetCents, 0)),
+            ),
             detail: reason && `“${reason}”`,
         })),
         ...(contract ? correctionsOf(t('projects.contract.title'), contract, contractFacts) : []),

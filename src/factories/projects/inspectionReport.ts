@@ -96,10 +96,7 @@ export function inspectionContent(file: ProjectFile, inspection: Inspection, vis
                             [t('projects.contract.amount'), contract && formatMoney(contract.amountCents)],
                             [
                                 t('projects.entries.disbursed'),
-                                contract &&
-                                    formatMoney(
-                                        totalOf(entries, 'disbursement'),
-                                    ),
+                                contract && formatMoney(totalOf(entries, 'disbursement')),
                             ],
                             [t('projects.entries.spent'), formatMoney(sumCents(spending, row => row.spentCents))],
                         ],

@@ -44,14 +44,21 @@ export function ringsTable(areas: FinancedArea[]): FigureTable {
         ],
         rows: areas.flatMap(({number, part}) =>
             part.flatMap((ring, hole) =>
-                [...ring, ring[0]].map(([lng, lat], at) => [hole ? t('lender.areas.hole', {number, hole}) : number, at + 1, lat, lng]),
+                [...ring, ring[0]].map(([lng, lat], at) => [
+                    hole ? t('lender.areas.hole', {number, hole}) : number,
+                    at + 1,
+                    lat,
+                    lng,
+                ]),
             ),
         ),
     };
 }
 
 export const describePlots = (plots: ProjectPlot[]) =>
-    plots.map(plot => `${plot.name} (${formatArea(plot.areaHa)}, ${t(`projectPapers.tenures.${plot.tenure}`)})`).join('; ');
+    plots
+        .map(plot => `${plot.name} (${formatArea(plot.areaHa)}, ${t(`projectPapers.tenures.${plot.tenure}`)})`)
+        .join('; ');
 
 export function propertyBlocks({plots}: ProjectFile, property: ProjectProperty): Blocks {
     return [
@@ -66,7 +73,11 @@ export function propertyBlocks({plots}: ProjectFile, property: ProjectProperty):
                 [t('projectPapers.ruralRegistry'), property.ruralRegistry || t('projectPapers.notGiven')],
             ],
         },
-        {kind: 'facts', columns: 1, facts: [[t('projectPapers.plots'), describePlots(plots.filter(plot => plot.propertyId === property.id))]]},
+        {
+            kind: 'facts',
+            columns: 1,
+            facts: [[t('projectPapers.plots'), describePlots(plots.filter(plot => plot.propertyId === property.id))]],
+        },
     ];
 }
 
@@ -92,7 +103,12 @@ function sketches(property: ProjectProperty, areas: FinancedArea[]): Blocks {
     const numbered = areas.filter(area => !apart.includes(area)).flatMap(area => area.part);
     return [
         shapes.length > 0 && {kind: 'map', shapes, numbered, height: 320},
-        ...apart.flatMap((area): Blocks => [subheading(areaTitle(area)), {kind: 'map', shapes: [shapeOf(area)], numbered: area.part, height: 320}]),
+        ...apart.flatMap(
+            (area): Blocks => [
+                subheading(areaTitle(area)),
+                {kind: 'map', shapes: [shapeOf(area)], numbered: area.part, height: 320},
+            ],
+        ),
     ];
 }
 

@@ -15,7 +15,8 @@ const moneyIfAny = (cents: number | null) => (cents === null ? '' : formatMoney(
 /** A fact that has not been given is empty. */
 export function borrowerFacts(borrower: BorrowerDetails, address: string): Fact[] {
     const {civilStatus, familyRegister, familyRegisterUntil, assets, debts} = borrower;
-    const validity = familyRegisterUntil && `${t('projects.documents.expiresOn')} ${formatDate(familyRegisterUntil, 'numeric')}`;
+    const validity =
+        familyRegisterUntil && `${t('projects.documents.expiresOn')} ${formatDate(familyRegisterUntil, 'numeric')}`;
     return [
         [t('lender.borrower.address'), address],
         [t('lender.borrower.civilStatus'), civilStatus ? t(`lender.borrower.civilStatuses.${civilStatus}`) : ''],
@@ -41,7 +42,11 @@ export function wealthTables({assets, debts}: BorrowerDetails): FigureTable[] {
         },
         {
             title: t('lender.borrower.debts'),
-            columns: [column('lender.borrower.creditor', 'text'), column('finance.dueDate', 'date'), column('finance.balance')],
+            columns: [
+                column('lender.borrower.creditor', 'text'),
+                column('finance.dueDate', 'date'),
+                column('finance.balance'),
+            ],
             rows: debts.map(({description, dueDate, valueCents}) => [description, dueDate, valueCents]),
             total: [t('common.total'), null, valueOf(debts)],
         },
@@ -52,13 +57,28 @@ export function guaranteeTables({pledges, guarantors}: ProjectContent): FigureTa
     return [
         {
             title: t('lender.guarantees.pledges'),
-            columns: [column('lender.description', 'text'), column('projects.type', 'text'), column('lender.guarantees.reference', 'text'), column('lender.value')],
-            rows: pledges.map(({description, kind, reference, valueCents}) => [description, t(`lender.guarantees.kinds.${kind}`), reference, valueCents]),
+            columns: [
+                column('lender.description', 'text'),
+                column('projects.type', 'text'),
+                column('lender.guarantees.reference', 'text'),
+                column('lender.value'),
+            ],
+            rows: pledges.map(({description, kind, reference, valueCents}) => [
+                description,
+                t(`lender.guarantees.kinds.${kind}`),
+                reference,
+                valueCents,
+            ]),
             total: [t('common.total'), null, null, valueOf(pledges)],
         },
         {
             title: t('lender.guarantees.guarantors'),
-            columns: [column('common.name', 'text'), column('projectPapers.taxId', 'text'), column('lender.borrower.spouse', 'text'), column('lender.borrower.netWorth')],
+            columns: [
+                column('common.name', 'text'),
+                column('projectPapers.taxId', 'text'),
+                column('lender.borrower.spouse', 'text'),
+                column('lender.borrower.netWorth'),
+            ],
             rows: guarantors.map(({name, taxId, spouseName, worthCents}) => [name, taxId, spouseName, worthCents]),
         },
     ];
@@ -69,7 +89,8 @@ export function formatGuaranteeCover(project: Pick<ProjectContent, 'pledges' | '
     return cover === null || Number.isNaN(cover) ? '–' : formatPercent(shownCover(cover));
 }
 
-export const describeLiability = ({liability}: ProjectContent) => liability.number && `${liability.kind} ${liability.number}`;
+export const describeLiability = ({liability}: ProjectContent) =>
+    liability.number && `${liability.kind} ${liability.number}`;
 
 function wordCondition({kind, limit, has}: Condition) {
     const show = {
@@ -96,7 +117,12 @@ export const whyNot = (conditions: Condition[]) =>
 export function conditionsTable(conditions: Condition[]): FigureTable {
     return {
         title: t('lender.fit.conditions'),
-        columns: (['lender.fit.condition', 'finance.creditLine', 'projectPapers.applicant', 'common.status'] as const).map(key => column(key, 'text')),
-        rows: conditions.map(condition => [...Object.values(wordCondition(condition)), t(`lender.fit.states.${fitOf([condition])}`)]),
+        columns: (
+            ['lender.fit.condition', 'finance.creditLine', 'projectPapers.applicant', 'common.status'] as const
+        ).map(key => column(key, 'text')),
+        rows: conditions.map(condition => [
+            ...Object.values(wordCondition(condition)),
+            t(`lender.fit.states.${fitOf([condition])}`),
+        ]),
     };
 }

@@ -59,10 +59,7 @@ export const hasFirstLayout = ({stage, version, dossier}: Project) => stage !== 
 export const userIn = ({users}: ProjectFile, userId: string) => users.find(user => user.id === userId);
 
 /** Two plans of one crop are told apart by their land. */
-export function cropLabel(
-    {plots, properties}: Land,
-    crop: Project['crops'][number],
-): string {
+export function cropLabel({plots, properties}: Land, crop: Project['crops'][number]): string {
     const places =
         crop.plotIds.length > 0
             ? plots.filter(plot => crop.plotIds.includes(plot.id))

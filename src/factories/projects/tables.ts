@@ -45,7 +45,11 @@ export function cropsTable(file: ProjectFile): FigureTable {
 }
 
 /** With a limit it has the first rows, and still the totals of all. A row with nothing to pay has no number. */
-export function scheduleTable(terms: Loan, rows: ScheduleRow[], {limit = rows.length, countsGrace = false} = {}): FigureTable {
+export function scheduleTable(
+    terms: Loan,
+    rows: ScheduleRow[],
+    {limit = rows.length, countsGrace = false} = {},
+): FigureTable {
     let count = 0;
     const parts = ['paymentCents', 'interestCents', 'principalCents'] as const;
     return {
@@ -60,7 +64,12 @@ export function scheduleTable(terms: Loan, rows: ScheduleRow[], {limit = rows.le
         ],
         rows: rows
             .slice(0, limit)
-            .map(row => [countsGrace || row.paymentCents > 0 ? ++count : null, dueDateOf(terms, row.number), ...parts.map(part => row[part]), row.balanceCents]),
+            .map(row => [
+                countsGrace || row.paymentCents > 0 ? ++count : null,
+                dueDateOf(terms, row.number),
+                ...parts.map(part => row[part]),
+                row.balanceCents,
+            ]),
         total: [t('common.total'), null, ...parts.map(part => sumCents(rows, row => row[part])), null],
     };
 }
@@ -139,7 +148,9 @@ export function milestonesTable(file: ProjectFile): FigureTable {
     const {project} = file;
     const milestones = hasFirstLayout(project)
         ? file.milestones
-        : [...cropEvents(file), ...file.milestones.filter(milestone => !isCropEvent(project, milestone))].sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+        : [...cropEvents(file), ...file.milestones.filter(milestone => !isCropEvent(project, milestone))].sort((a, b) =>
+              a.dueDate.localeCompare(b.dueDate),
+          );
     return {
         title: t('projects.milestones.title'),
         columns: [

@@ -56,7 +56,8 @@ export function accountOf(
     let accrued = 0;
 
     const balanceAt = (fraction: number) =>
-        balance + multiplyCents(Math.max(0, balance), fraction - accrued === 1 ? rate : (1 + rate) ** (fraction - accrued) - 1);
+        balance +
+        multiplyCents(Math.max(0, balance), fraction - accrued === 1 ? rate : (1 + rate) ** (fraction - accrued) - 1);
 
     function apply({kind, amountCents: moved}: Movement, fraction: number): void {
         if (kind === 'today') {

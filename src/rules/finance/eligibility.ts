@@ -37,7 +37,9 @@ export function conditionsOf(
     const farmSharePct = income && tidy((100 * Number(farmIncomeCents)) / income);
     const isRegistered = familyRegister !== '' && (familyRegisterUntil ?? releaseDate) >= releaseDate;
     const compare = (kind: Condition['kind'], has: number | null, bound: 'most' | 'least', limit: number | null) =>
-        limit === null ? [] : {kind, limit, has, isMet: has === null ? null : bound === 'most' ? has <= limit : has >= limit};
+        limit === null
+            ? []
+            : {kind, limit, has, isMet: has === null ? null : bound === 'most' ? has <= limit : has >= limit};
     return [
         compare('income', income, 'most', line.maxIncomeCents),
         compare('farmShare', farmSharePct, 'least', line.minFarmSharePct),

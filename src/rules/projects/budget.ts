@@ -34,7 +34,10 @@ export const MAX_FACTOR_DECIMALS = 8;
 /** The quantity and the unit price with the fewest decimals that still give the line's total. */
 export function shownFactors(line: Pick<Line, 'quantity' | 'unitPriceCents'>) {
     for (let decimals = 2; ; decimals++) {
-        const shown = {quantity: +line.quantity.toFixed(decimals), unitPriceCents: +line.unitPriceCents.toFixed(decimals - 2)};
+        const shown = {
+            quantity: +line.quantity.toFixed(decimals),
+            unitPriceCents: +line.unitPriceCents.toFixed(decimals - 2),
+        };
         if (decimals === MAX_FACTOR_DECIMALS || lineCents(shown) === lineCents(line)) {
             return shown;
         }

@@ -50,7 +50,10 @@ export function parcelsOf({propertyId, plotIds, areaHa}: Planted, land: Land): P
 }
 
 /** The land of a crop-cost project's crops. For any other kind, the properties that it serves. */
-export function financedAreasOf(project: {kind: string; crops: Planted[]; maxPoints: number}, land: Land): FinancedArea[] {
+export function financedAreasOf(
+    project: {kind: string; crops: Planted[]; maxPoints: number},
+    land: Land,
+): FinancedArea[] {
     const planted = project.crops.flatMap(crop => parcelsOf(crop, land)).map(({id}) => id);
     const parcels = land.properties.flatMap(property => {
         const [outline, plots] = [asParcel(property), land.plots.filter(plot => plot.propertyId === property.id)];

@@ -87,6 +87,13 @@ export function monthlyFlowOf(
             sumCents(flow, item => (keyOf(item) === key ? item.cents : 0)),
         );
         runningCents += releasedCents + salesCents - outlayCents - repaidCents;
-        return {month: key === 'undated' ? null : key, releasedCents, salesCents, outlayCents, repaidCents, runningCents};
+        return {
+            month: key === 'undated' ? null : key,
+            releasedCents,
+            salesCents,
+            outlayCents,
+            repaidCents,
+            runningCents,
+        };
     });
 }

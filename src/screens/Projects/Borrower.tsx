@@ -15,7 +15,10 @@ function WealthFields() {
     return (
         <>
             <Section title={t('lender.borrower.assets')}>
-                <RepeatedFields name="assets" addLabel={t('lender.borrower.addAsset')} blank={{description: '', valueCents: null}}>
+                <RepeatedFields
+                    name="assets"
+                    addLabel={t('lender.borrower.addAsset')}
+                    blank={{description: '', valueCents: null}}>
                     {path => (
                         <FieldRow>
                             <TextField name={path('description')} label={t('lender.description')} />
@@ -25,7 +28,10 @@ function WealthFields() {
                 </RepeatedFields>
             </Section>
             <Section title={t('lender.borrower.debts')}>
-                <RepeatedFields name="debts" addLabel={t('lender.borrower.addDebt')} blank={{description: '', valueCents: null, dueDate: null}}>
+                <RepeatedFields
+                    name="debts"
+                    addLabel={t('lender.borrower.addDebt')}
+                    blank={{description: '', valueCents: null, dueDate: null}}>
                     {path => (
                         <FieldRow>
                             <TextField name={path('description')} label={t('lender.borrower.creditor')} />
@@ -57,7 +63,10 @@ export default function BorrowerForm({customerId}: Routes['Projects/Borrower']) 
                         <ChoiceField
                             name="civilStatus"
                             label={t('lender.borrower.civilStatus')}
-                            options={CIVIL_STATUSES.map(value => ({value, label: t(`lender.borrower.civilStatuses.${value}`)}))}
+                            options={CIVIL_STATUSES.map(value => ({
+                                value,
+                                label: t(`lender.borrower.civilStatuses.${value}`),
+                            }))}
                         />
                         {civilStatus === 'married' && (
                             <FieldRow>
@@ -80,7 +89,11 @@ export default function BorrowerForm({customerId}: Routes['Projects/Borrower']) 
                             <TextField name="familyRegister" label={t('lender.borrower.register')} />
                             <DateField name="familyRegisterUntil" label={t('projects.documents.expiresOn')} />
                         </FieldRow>
-                        <NumberField name="fiscalModules" label={t('lender.borrower.modules')} hint={t('lender.borrower.modulesHint')} />
+                        <NumberField
+                            name="fiscalModules"
+                            label={t('lender.borrower.modules')}
+                            hint={t('lender.borrower.modulesHint')}
+                        />
                     </Section>
                     <WealthFields />
                 </>

@@ -54,7 +54,8 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
     const shown = tabs.find(name => name === tab) ?? 'summary';
     const Content = TABS[shown];
     const moves = movesAfter(movesFor(project, role), file.contract);
-    const isInMenu = (name: MoveName) => IN_MENU.includes(name) && !(name === 'refusedByLender' && file.contract?.answer === 'refused');
+    const isInMenu = (name: MoveName) =>
+        IN_MENU.includes(name) && !(name === 'refusedByLender' && file.contract?.answer === 'refused');
     const actionFor = (name: MoveName): Action => ({
         label: t(`projects.moves.${name}`),
         destructive: !!MOVES[name].outcome && name !== 'complete',
@@ -79,11 +80,12 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                     icon: 'account-outline',
                     onPress: () => go('Customers/Detail', {id: customer.id}),
                 },
-                project.kind !== 'investment' && mayWrite(Project, role) && {
-                    label: t('projects.nextSeason'),
-                    icon: 'calendar-plus-outline',
-                    onPress: async () => go('Projects/Detail', {id: (await startNextSeason(project.id)).id}),
-                },
+                project.kind !== 'investment' &&
+                    mayWrite(Project, role) && {
+                        label: t('projects.nextSeason'),
+                        icon: 'calendar-plus-outline',
+                        onPress: async () => go('Projects/Detail', {id: (await startNextSeason(project.id)).id}),
+                    },
                 ...moves
                     .filter(isInMenu)
                     .map(name => ({...actionFor(name), icon: name === 'withdraw' ? 'undo' : 'cancel'})),

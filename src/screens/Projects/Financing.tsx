@@ -63,7 +63,10 @@ function OptionFields({file, at, title}: {file: ProjectView; at: 'loan' | 'alter
     const options = file.lineFits.map(fit => ({
         value: fit.line.id,
         label: lineName(fit.line),
-        detail: joinDetails(fit.conditions.length > 0 && t(`lender.fit.states.${fitOf(fit.conditions)}`), describeLimits(fit.line)),
+        detail: joinDetails(
+            fit.conditions.length > 0 && t(`lender.fit.states.${fitOf(fit.conditions)}`),
+            describeLimits(fit.line),
+        ),
     }));
     const stored = file.project[at];
     const takeRate = (id: string | null) =>

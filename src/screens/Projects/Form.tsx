@@ -32,8 +32,15 @@ export default function ProjectForm({id}: {id: string}) {
                     <TextField name="technicalPlan" label={t('projects.technicalPlan')} multiline />
                     {(project.asks.includes('liability') || !!project.liability.number) && (
                         <FieldRow>
-                            <ChoiceField name="liability.kind" label={t('lender.asks.liability')} options={LIABILITY_KINDS.map(value => ({value, label: value}))} />
-                            <TextField name="liability.number" label={t('lender.liabilityNumber', {kind: project.liability.kind})} />
+                            <ChoiceField
+                                name="liability.kind"
+                                label={t('lender.asks.liability')}
+                                options={LIABILITY_KINDS.map(value => ({value, label: value}))}
+                            />
+                            <TextField
+                                name="liability.number"
+                                label={t('lender.liabilityNumber', {kind: project.liability.kind})}
+                            />
                         </FieldRow>
                     )}
                     <LenderFields />

@@ -15,7 +15,10 @@ import {FooterFigure} from './parts/Results';
 function PledgeFields() {
     const kinds = GUARANTEE_KINDS.map(value => ({value, label: t(`lender.guarantees.kinds.${value}`)}));
     return (
-        <RepeatedFields name="pledges" addLabel={t('lender.guarantees.addPledge')} blank={{kind: 'goods', description: '', reference: '', valueCents: null}}>
+        <RepeatedFields
+            name="pledges"
+            addLabel={t('lender.guarantees.addPledge')}
+            blank={{kind: 'goods', description: '', reference: '', valueCents: null}}>
             {path => (
                 <>
                     <ChoiceField name={path('kind')} label={t('projects.type')} options={kinds} />
@@ -32,7 +35,10 @@ function PledgeFields() {
 
 function GuarantorFields() {
     return (
-        <RepeatedFields name="guarantors" addLabel={t('lender.guarantees.addGuarantor')} blank={{name: '', taxId: '', spouseName: '', worthCents: null}}>
+        <RepeatedFields
+            name="guarantors"
+            addLabel={t('lender.guarantees.addGuarantor')}
+            blank={{name: '', taxId: '', spouseName: '', worthCents: null}}>
             {path => (
                 <FieldRow basis={240}>
                     <TextField name={path('name')} label={t('common.name')} />
@@ -54,7 +60,9 @@ export default function GuaranteesForm({id}: {id: string}) {
                     {...{id, title}}
                     entity={Project}
                     subtitle={file.project.title}
-                    figure={project => <FooterFigure label={t('lender.guarantees.cover')} value={formatGuaranteeCover(project)} />}>
+                    figure={project => (
+                        <FooterFigure label={t('lender.guarantees.cover')} value={formatGuaranteeCover(project)} />
+                    )}>
                     {({pledges}, form) => (
                         <>
                             <Section title={t('lender.guarantees.pledges')}>
@@ -62,7 +70,14 @@ export default function GuaranteesForm({id}: {id: string}) {
                                 {cropPledges(file).length > 0 && !pledges.some(({kind}) => kind === 'cropPledge') && (
                                     <Buttons
                                         quiet
-                                        actions={[{label: t('lender.guarantees.pledgeCrops'), icon: 'sprout-outline', onPress: () => form.setValue('pledges', [...pledges, ...cropPledges(file)])}]}
+                                        actions={[
+                                            {
+                                                label: t('lender.guarantees.pledgeCrops'),
+                                                icon: 'sprout-outline',
+                                                onPress: () =>
+                                                    form.setValue('pledges', [...pledges, ...cropPledges(file)]),
+                                            },
+                                        ]}
                                     />
                                 )}
                             </Section>

@@ -1,5 +1,14 @@
 // Every doubt that a form raises before it saves.
-export {borrowerDoubts, contractDoubts, creditLineDoubts, entryDoubts, inspectionDoubts, milestoneDoubts, paperDoubts, projectDoubts} from '../projects/doubts';
+export {
+    borrowerDoubts,
+    contractDoubts,
+    creditLineDoubts,
+    entryDoubts,
+    inspectionDoubts,
+    milestoneDoubts,
+    paperDoubts,
+    projectDoubts,
+} from '../projects/doubts';
 export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
 export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/doubts';
 export * from '../trade/doubts';

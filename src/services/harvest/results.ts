@@ -7,7 +7,7 @@ import {formatPercent} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {periodOf} from '../../rules/harvest/plantingWindows';
 import {db, type Page, sql} from '../database';
-import {describeSpan} from '../windows/windowWords';
+import {describeSpan} from '../../locales/windowWords';
 import {listCrops} from './catalogue';
 import {matching, type PlanFilter, plansWithCustomers} from './filter';
 import {listPlans, type PlanSummary} from './plans';

@@ -41,7 +41,14 @@ async function instalmentAlerts(): Promise<ProjectAlert[]> {
     return behind.flatMap(loan =>
         (accounts.get(loan.projectId)?.open ?? [])
             .filter(({dueDate}) => dueDate <= until)
-            .map(({number, dueDate, leftCents}) => ({...loan, kind: 'instalment', id: loan.projectId + number, date: dueDate, subject: String(number), amountCents: leftCents})),
+            .map(({number, dueDate, leftCents}) => ({
+                ...loan,
+                kind: 'instalment',
+                id: loan.projectId + number,
+                date: dueDate,
+                subject: String(number),
+                amountCents: leftCents,
+            })),
     );
 }
 
@@ -75,5 +82,8 @@ function otherAlerts(limit: number): Promise<ProjectAlert[]> {
 /** Unpaid instalments, papers that run out with no renewal, late milestones and reports to write, the oldest first. */
 export async function listAlerts({offset, limit}: Page): Promise<ProjectAlert[]> {
     const alerts = await Promise.all([instalmentAlerts(), otherAlerts(offset + limit)]);
-    return alerts.flat().sort((a, b) => daysBetween(b.date, a.date)).slice(offset, offset + limit);
+    return alerts
+        .flat()
+        .sort((a, b) => daysBetween(b.date, a.date))
+        .slice(offset, offset + limit);
 }

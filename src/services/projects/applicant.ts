@@ -49,7 +49,10 @@ export async function freezeApplicant(transaction: Transaction, project: Project
         SubmittedLand,
         copies.filter(copy => !kept.has(copy.id)).map(copy => ({...copy, customerId})),
     );
-    const [borrower, cropSheets] = [await borrowerOf(transaction, customerId), await cropSheetsOf(transaction, project)];
+    const [borrower, cropSheets] = [
+        await borrowerOf(transaction, customerId),
+        await cropSheetsOf(transaction, project),
+    ];
     return {applicant: {name, taxId, phone}, landIds, dossier: {address, borrower, cropSheets}};
 }
 
@@ -91,9 +94,12 @@ export async function loadApplicant(project: Project) {
     const changed = [...before.values(), ...after.values()]
         .filter(({id}) => !before.has(id) || !after.has(id))
         .flatMap(({property, plot}) => (property ?? plot)?.name ?? []);
-    const personIn = (copy: typeof now) => JSON.stringify([copy.customer.name, copy.customer.taxId, copy.customer.address, copy.borrower]);
+    const personIn = (copy: typeof now) =>
+        JSON.stringify([copy.customer.name, copy.customer.taxId, copy.customer.address, copy.borrower]);
     return {
         ...(stage === 'submitted' ? then : now),
-        changedSinceSubmitted: [...new Set([...(personIn(then) === personIn(now) ? [] : [applicant.name]), ...changed])],
+        changedSinceSubmitted: [
+            ...new Set([...(personIn(then) === personIn(now) ? [] : [applicant.name]), ...changed]),
+        ],
     };
 }

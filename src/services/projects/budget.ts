@@ -34,7 +34,10 @@ export async function replaceLine(
 ): Promise<Undo> {
     const line = after && parse(budgetLine, after);
     if (line && before?.fromPlan) {
-        line.typed = {of: before.typed?.of ?? before.description, fields: fieldsTypedOver(before, line, before.typed?.fields)};
+        line.typed = {
+            of: before.typed?.of ?? before.description,
+            fields: fieldsTypedOver(before, line, before.typed?.fields),
+        };
     }
     return changeBudget(projectId, ({lines}) => ({lines: replaced(lines, before, line)}));
 }

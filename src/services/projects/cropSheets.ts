@@ -10,7 +10,9 @@ import {checkPlanting} from '../windows/windows';
 async function sheetOf(reader: Reader, {key, plantDate, plotIds}: ProjectCrop, plan: HarvestPlan): Promise<CropSheet> {
     const [verdict, plots] = await Promise.all([
         plantDate ? checkPlanting({...plan, plantDate}, reader) : null,
-        plan.soil ? [plan] : reader.rows<Pick<Plot, 'soil'>>(sql`SELECT DISTINCT soil FROM ${Plot} WHERE id IN ${plotIds}`),
+        plan.soil
+            ? [plan]
+            : reader.rows<Pick<Plot, 'soil'>>(sql`SELECT DISTINCT soil FROM ${Plot} WHERE id IN ${plotIds}`),
     ]);
     const soils = plots.map(plot => plot.soil).sort();
     return {
@@ -19,7 +21,13 @@ async function sheetOf(reader: Reader, {key, plantDate, plotIds}: ProjectCrop, p
         cultivarGroup: plan.cultivarGroup,
         soil: (soils.every(Boolean) && soils.join()) || null,
         zoning: verdict?.isChecked
-            ? {risks: verdict.risks, bestRisks: verdict.bestRisks, town: townLabel(verdict.town), season: verdict.basis.season, isExample: verdict.isExample}
+            ? {
+                  risks: verdict.risks,
+                  bestRisks: verdict.bestRisks,
+                  town: townLabel(verdict.town),
+                  season: verdict.basis.season,
+                  isExample: verdict.isExample,
+              }
             : null,
     };
 }
@@ -27,5 +35,7 @@ async function sheetOf(reader: Reader, {key, plantDate, plotIds}: ProjectCrop, p
 /** For each financed crop that has a plan. The verdict is on the planting date that the project prints. */
 export async function cropSheetsOf(reader: Reader, {kind, crops}: Project): Promise<CropSheet[]> {
     const plans = kind === 'cropCosts' ? await reader.find(HarvestPlan, sql`id IN ${crops.map(crop => crop.key)}`) : [];
-    return Promise.all(crops.flatMap(crop => plans.filter(({id}) => id === crop.key).map(plan => sheetOf(reader, crop, plan))));
+    return Promise.all(
+        crops.flatMap(crop => plans.filter(({id}) => id === crop.key).map(plan => sheetOf(reader, crop, plan))),
+    );
 }

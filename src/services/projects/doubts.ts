@@ -30,7 +30,8 @@ const MOST_USUAL_MODULES = 1000;
 const percent = (rate: number) => `${formatNumber(rate)}%`;
 
 const above = (path: string, typed: number, limit: number, show: (figure: number) => string): Problem | false =>
-    limit > 0 && typed > limit && {path, key: 'projects.doubts.above', params: {typed: show(typed), limit: show(limit)}};
+    limit > 0 &&
+    typed > limit && {path, key: 'projects.doubts.above', params: {typed: show(typed), limit: show(limit)}};
 
 const oddRate = (path: string, rate = 0) => above(path, rate, HIGHEST_USUAL_RATE_PCT, percent);
 
@@ -46,28 +47,49 @@ async function cropDoubts(project: Project, crop: ProjectCrop, reader: Reader) {
         FROM ${Property} p WHERE customerId = ${project.customerId} AND id = coalesce(${crop.propertyId}, id)`);
     const [planned] = await copiesOfPlans(reader, [crop.key]);
     const listed = (await reader.find(Crop)).find(({name}) => fold(crop.name).startsWith(fold(name)));
-    const [usualYield, usualPrice] = planned ? [planned.crop.yieldKgHa, planned.crop.priceCents] : [listed?.usualYieldKgHa, listed?.priceCents];
+    const [usualYield, usualPrice] = planned
+        ? [planned.crop.yieldKgHa, planned.crop.priceCents]
+        : [listed?.usualYieldKgHa, listed?.priceCents];
     return [
-        landHa > 0 && crop.areaHa > landHa + 0.01 && {path: 'areaHa', key: 'projects.doubts.beyondLand' as const, params: {typed: formatArea(crop.areaHa), land: formatArea(landHa)}},
+        landHa > 0 &&
+            crop.areaHa > landHa + 0.01 && {
+                path: 'areaHa',
+                key: 'projects.doubts.beyondLand' as const,
+                params: {typed: formatArea(crop.areaHa), land: formatArea(landHa)},
+            },
         oddFigure('yieldKgHa', crop.yieldKgHa, usualYield, kgHa => formatYield(kgHa, crop.sackKg)),
         oddFigure('priceCents', crop.priceCents, usualPrice, formatMoney),
         oddDate('plantDate', crop.plantDate, lifeOf(project, 2)),
-        oddDate('harvestDate', crop.harvestDate, {...lifeOf(project, 3), ...(crop.plantDate && {from: crop.plantDate})}),
+        oddDate('harvestDate', crop.harvestDate, {
+            ...lifeOf(project, 3),
+            ...(crop.plantDate && {from: crop.plantDate}),
+        }),
     ];
 }
 
 async function lineDoubts(project: Project, reader: Reader) {
     const typedOver = project.lines.filter(line => line.typed);
-    const copied = (await copiesOfPlans(reader, typedOver.flatMap(line => line.cropKey ?? []))).flatMap(copy => copy.lines);
+    const copied = (
+        await copiesOfPlans(
+            reader,
+            typedOver.flatMap(line => line.cropKey ?? []),
+        )
+    ).flatMap(copy => copy.lines);
     const revenueCents = project.kind === 'cropCosts' ? sumCents(project.crops, cropRevenueCents) : 0;
     return project.lines
         .filter(line => !line.fromPlan || line.typed)
         .flatMap(line => {
-            const planned = copied.find(({cropKey, description}) => cropKey === line.cropKey && description === line.typed?.of);
+            const planned = copied.find(
+                ({cropKey, description}) => cropKey === line.cropKey && description === line.typed?.of,
+            );
             const beyondRevenue = revenueCents > 0 && lineCents(line) > revenueCents;
             return [
                 oddFigure('unitPriceCents', lineCents(line), planned && lineCents(planned), formatMoney),
-                beyondRevenue && {path: 'unitPriceCents', key: 'projects.doubts.beyondRevenue' as const, params: {name: line.description, costCents: lineCents(line)}},
+                beyondRevenue && {
+                    path: 'unitPriceCents',
+                    key: 'projects.doubts.beyondRevenue' as const,
+                    params: {name: line.description, costCents: lineCents(line)},
+                },
                 oddDate('date', line.date, lifeOf(project, 3)),
             ];
         });
@@ -82,7 +104,11 @@ export const projectDoubts = defineDoubt(Project, async (project, reader) => {
         ...(await lineDoubts(project, reader)),
         !loan?.creditLineId && oddRate('loan.yearlyRatePct', loan?.yearlyRatePct),
         oddDate('loan.releaseDate', loan?.releaseDate ?? null, lifeOf(project, 2)),
-        ...pledges.map(({kind, valueCents}, at) => kind === 'cropPledge' && above(`pledges.${at}.valueCents`, valueCents, 3 * sumCents(crops, cropRevenueCents), formatMoney)),
+        ...pledges.map(
+            ({kind, valueCents}, at) =>
+                kind === 'cropPledge' &&
+                above(`pledges.${at}.valueCents`, valueCents, 3 * sumCents(crops, cropRevenueCents), formatMoney),
+        ),
     ];
 });
 
@@ -101,26 +127,38 @@ export const contractDoubts = defineDoubt(ProjectContract, async (contract, read
     ];
 });
 
-export const entryDoubts = defineDoubt(ProjectEntry, async ({id, projectId, kind, date, amountCents}, reader, today) => {
-    const project = await reader.require(Project, projectId);
-    const contract = await reader.get(ProjectContract, contractIdOf(projectId));
-    const others = await reader.find(ProjectEntry, sql`projectId = ${projectId} AND id != ${id}`);
-    const account = kind === 'repayment' ? loanAccount(contract, others, date) : null;
-    const dueCents = sumCents((account?.open ?? []).filter((due, at) => at === 0 || due.dueDate <= date), due => due.leftCents);
-    return [
-        oddDate('date', date, {from: (kind !== 'spending' && contract?.signedOn) || lifeOf(project, 0).from, to: today}),
-        account && amountCents > 1.5 * dueCents && amountCents !== account.owedCents && {
-            path: 'amountCents',
-            key: 'projects.doubts.beyondDue',
-            params: {amountCents, dueCents, owedCents: account.owedCents},
-        },
-        kind === 'spending' && amountCents + totalOf(others, kind) > 1.5 * project.budgetCents && {
-            path: 'amountCents',
-            key: 'projects.doubts.beyondBudget',
-            params: {amountCents, budgetCents: project.budgetCents},
-        },
-    ];
-});
+export const entryDoubts = defineDoubt(
+    ProjectEntry,
+    async ({id, projectId, kind, date, amountCents}, reader, today) => {
+        const project = await reader.require(Project, projectId);
+        const contract = await reader.get(ProjectContract, contractIdOf(projectId));
+        const others = await reader.find(ProjectEntry, sql`projectId = ${projectId} AND id != ${id}`);
+        const account = kind === 'repayment' ? loanAccount(contract, others, date) : null;
+        const dueCents = sumCents(
+            (account?.open ?? []).filter((due, at) => at === 0 || due.dueDate <= date),
+            due => due.leftCents,
+        );
+        return [
+            oddDate('date', date, {
+                from: (kind !== 'spending' && contract?.signedOn) || lifeOf(project, 0).from,
+                to: today,
+            }),
+            account &&
+                amountCents > 1.5 * dueCents &&
+                amountCents !== account.owedCents && {
+                    path: 'amountCents',
+                    key: 'projects.doubts.beyondDue',
+                    params: {amountCents, dueCents, owedCents: account.owedCents},
+                },
+            kind === 'spending' &&
+                amountCents + totalOf(others, kind) > 1.5 * project.budgetCents && {
+                    path: 'amountCents',
+                    key: 'projects.doubts.beyondBudget',
+                    params: {amountCents, budgetCents: project.budgetCents},
+                },
+        ];
+    },
+);
 
 export const inspectionDoubts = defineDoubt(Inspection, async ({projectId, findings}, reader) => {
     const {crops} = await reader.require(Project, projectId);
@@ -128,7 +166,9 @@ export const inspectionDoubts = defineDoubt(Inspection, async ({projectId, findi
         const crop = crops.find(({key}) => key === cropKey);
         return [
             oddFigure(`findings.${at}.foundHa`, foundHa, crop?.areaHa, formatArea),
-            oddFigure(`findings.${at}.revisedYieldKgHa`, revisedYieldKgHa, crop?.yieldKgHa, kgHa => formatYield(kgHa, crop?.sackKg)),
+            oddFigure(`findings.${at}.revisedYieldKgHa`, revisedYieldKgHa, crop?.yieldKgHa, kgHa =>
+                formatYield(kgHa, crop?.sackKg),
+            ),
         ];
     });
 });
@@ -140,7 +180,9 @@ export const milestoneDoubts = defineDoubt(Milestone, async ({projectId, dueDate
 const oddExpiry = (path: string, date: CalendarDate | null, today: CalendarDate) =>
     oddDate(path, date, {from: addMonths(today, -12), to: addMonths(today, 30 * 12)});
 
-export const paperDoubts = defineDoubt(ProjectDocument, ({expiresOn}, _, today) => [oddExpiry('expiresOn', expiresOn, today)]);
+export const paperDoubts = defineDoubt(ProjectDocument, ({expiresOn}, _, today) => [
+    oddExpiry('expiresOn', expiresOn, today),
+]);
 
 export const borrowerDoubts = defineDoubt(Borrower, (borrower, _, today) => [
     oddExpiry('familyRegisterUntil', borrower.familyRegisterUntil, today),

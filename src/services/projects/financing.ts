@@ -30,7 +30,12 @@ function seasonLoans(reader: Reader, {id, customerId, season}: Project) {
     );
 }
 
-export async function lineFitsOf(reader: Reader, project: Project, borrower: BorrowerDetails, lines: CreditLine[]): Promise<LineFit[]> {
+export async function lineFitsOf(
+    reader: Reader,
+    project: Project,
+    borrower: BorrowerDetails,
+    lines: CreditLine[],
+): Promise<LineFit[]> {
     const others = lines.some(line => line.seasonCeilingCents) ? await seasonLoans(reader, project) : [];
     return lines.map(line => {
         const usedCents = sumCents(others, other => (other.loan?.creditLineId === line.id ? other.financedCents : 0));
@@ -54,7 +59,10 @@ export function saveFinancing(projectId: string, financing: Financing): Promise<
     return write(async transaction => {
         const lines = await transaction.find(CreditLine);
         const changes = {...atLineRates(financing, lines), ownCents: financing.ownCents ?? 0};
-        const problems = financingProblems(parseFields(Project, {...(await transaction.require(Project, projectId)), ...changes}), lines);
+        const problems = financingProblems(
+            parseFields(Project, {...(await transaction.require(Project, projectId)), ...changes}),
+            lines,
+        );
         if (problems.length > 0) {
             throw new Refusal(problems);
         }

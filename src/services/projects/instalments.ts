@@ -13,6 +13,11 @@ export const Instalment = defineProjection({
         terms && signedOn
             ? scheduleOf(amountCents, terms)
                   .filter(row => row.paymentCents > 0)
-                  .map(({number, paymentCents}) => ({projectId, number, paymentCents, dueDate: dueDateOf(terms, number)}))
+                  .map(({number, paymentCents}) => ({
+                      projectId,
+                      number,
+                      paymentCents,
+                      dueDate: dueDateOf(terms, number),
+                  }))
             : [],
 });

@@ -25,11 +25,15 @@ function carriedOver({crops, lines}: Project, id: string) {
                 harvestDate: yearOn(crop.harvestDate),
                 planMarks: null,
                 typed: [],
- isCarried: true,
+                isCarried: true,
                 insurance: {kind: crop.insurance?.kind ?? null, policy: ''},
             }),
         ),
-        lines: lines.map(line => ({...line, cropKey: line.cropKey && derivedId(id, line.cropKey), date: yearOn(line.date)})),
+        lines: lines.map(line => ({
+            ...line,
+            cropKey: line.cropKey && derivedId(id, line.cropKey),
+            date: yearOn(line.date),
+        })),
     };
 }
 
@@ -48,7 +52,9 @@ export function startNextSeason(projectId: string): Promise<Project> {
             return started;
         }
         const carried = carriedOver(last, id);
-        const plans = (await openPlansOf(transaction, customerId)).filter(plan => carried.crops.some(crop => isFinancedTwice(crop, plan.crop)));
+        const plans = (await openPlansOf(transaction, customerId)).filter(plan =>
+            carried.crops.some(crop => isFinancedTwice(crop, plan.crop)),
+        );
         const title = last.title.replace(last.season, season).replace(last.season.slice(2), season.slice(2));
         const project = await transaction.save(Project, {
             ...{id, customerId, kind, season, technicalPlan, asks, maxPoints, household, guarantees, guarantors},
@@ -66,7 +72,13 @@ export function startNextSeason(projectId: string): Promise<Project> {
             Milestone,
             milestones
                 .filter(milestone => !isCropEvent(project, milestone))
-                .map(milestone => ({...milestone, id: derivedId(id, milestone.id), projectId: id, dueDate: addMonths(milestone.dueDate, 12), progressPct: 0})),
+                .map(milestone => ({
+                    ...milestone,
+                    id: derivedId(id, milestone.id),
+                    projectId: id,
+                    dueDate: addMonths(milestone.dueDate, 12),
+                    progressPct: 0,
+                })),
         );
         return project;
     });

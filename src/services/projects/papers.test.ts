@@ -39,6 +39,7 @@ it('prints every part of a crop-cost dossier', async () => {
         'Applicant',
         'Land',
         'Technical plan',
+        'Crop sheets',
         'Budget',
         'Sources',
         'Financing',

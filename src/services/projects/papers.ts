@@ -2,7 +2,13 @@ import {Attachment} from '../../entities/Attachment';
 import type {StoredFile} from '../../entities/core/fields';
 import {writeArchive} from '../../factories/backup/archive';
 import {writeBoundaries} from '../../factories/boundaries/writeBoundaries';
-import {budgetTable, equipmentTable, monthlyFlowTable, pricedGroups, releasesTable} from '../../factories/projects/budgetTables';
+import {
+    budgetTable,
+    equipmentTable,
+    monthlyFlowTable,
+    pricedGroups,
+    releasesTable,
+} from '../../factories/projects/budgetTables';
 import {dossierContent, type Photos} from '../../factories/projects/dossier';
 import type {Cell, FigureTable} from '../../factories/projects/figureTable';
 import {inspectionContent} from '../../factories/projects/inspectionReport';
@@ -74,18 +80,29 @@ const SHEET_KINDS: Record<string, 'money' | 'date'> = {money: 'money', price: 'm
 const sheetOf = ({title, columns, rows, total}: FigureTable, index: number): SheetExport<Cell[]> => ({
     name: `${index + 1} ${title}`,
     rows: total ? [...rows, total] : rows,
-    columns: columns.map((column, at) => ({title: column.title, kind: SHEET_KINDS[column.kind], value: row => row[at]})),
+    columns: columns.map((column, at) => ({
+        title: column.title,
+        kind: SHEET_KINDS[column.kind],
+        value: row => row[at],
+    })),
 });
 
 const areasName = ({project}: ProjectFile) => safeFileName(`${t('lender.areas.title')} - ${project.title}`);
 
 export function buildAreasKml(file: ProjectFile): NamedBytes {
-    const fields = file.financedAreas.map(area => ({name: areaTitle(area), boundary: [area.part], areaHa: area.areaHa}));
+    const fields = file.financedAreas.map(area => ({
+        name: areaTitle(area),
+        boundary: [area.part],
+        areaHa: area.areaHa,
+    }));
     return writeBoundaries(areasName(file), fields, 'kml');
 }
 
 export function buildAreasSheet(file: ProjectFile): Promise<NamedBytes> {
-    return writeWorkbook(areasName(file), [ringsTable(file.financedAreas), financedAreasTable(file.financedAreas)].map(sheetOf));
+    return writeWorkbook(
+        areasName(file),
+        [ringsTable(file.financedAreas), financedAreasTable(file.financedAreas)].map(sheetOf),
+    );
 }
 
 export function buildWorkbook(file: ProjectFile): Promise<NamedBytes> {

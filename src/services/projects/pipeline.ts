@@ -92,7 +92,9 @@ export async function pipelineChoices() {
 /** The user's projects that an approver returned and that wait for her, and those decided in the last week. */
 export function answeredProjects(limit: number) {
     const {userId} = currentSession().actor;
-    return db.rows<Pick<Project, 'id' | 'title'> & Pick<ProjectEvent, 'move' | 'reason' | 'at'> & {customerName: string}>(sql`
+    return db.rows<
+        Pick<Project, 'id' | 'title'> & Pick<ProjectEvent, 'move' | 'reason' | 'at'> & {customerName: string}
+    >(sql`
         SELECT p.id AS id, p.title AS title, c.name AS customerName, e.move AS move, e.reason AS reason, e.at AS at
         FROM ${Customer} c CROSS JOIN ${Project} p ON p.customerId = c.id
             CROSS JOIN projectEvent e ON e.id = (SELECT id FROM projectEvent

@@ -58,12 +58,18 @@ async function filledFromPlans(reader: Reader, project: Project, planIds: string
 /** Each value that `fillFromPlans` would change. */
 export async function previewFromPlans(projectId: string, planIds: string[]): Promise<ContentChange[]> {
     const project = await db.require(Project, projectId);
-    return changesBetween({content: project}, {content: parseFields(Project, await filledFromPlans(db, project, planIds))});
+    return changesBetween(
+        {content: project},
+        {content: parseFields(Project, await filledFromPlans(db, project, planIds))},
+    );
 }
 
 /** Takes the crops, and in a crop-cost project the budget, from these plans as they are now. */
 export function fillFromPlans(projectId: string, planIds: string[]): Promise<Undo> {
     return writeWithUndo(async transaction =>
-        transaction.save(Project, await filledFromPlans(transaction, await transaction.require(Project, projectId), planIds)),
+        transaction.save(
+            Project,
+            await filledFromPlans(transaction, await transaction.require(Project, projectId), planIds),
+        ),
     );
 }

@@ -63,7 +63,9 @@ async function versionChanges(file: ProjectFile): Promise<ContentChange[] | null
 async function findingsOn(file: ProjectFile): Promise<Finding[]> {
     const {type, stage} = file.project;
     const findings = type === 'financing' && stage !== 'closed' ? deskFindings(file, await loadRivals(file)) : [];
-    return findings.filter(({kind}) => stage !== 'executing' || ['financedTwice', 'overlaps', 'pledgedTwice'].includes(kind));
+    return findings.filter(
+        ({kind}) => stage !== 'executing' || ['financedTwice', 'overlaps', 'pledgedTwice'].includes(kind),
+    );
 }
 
 export async function loadProject(id: string): Promise<ProjectView> {
@@ -78,19 +80,30 @@ export async function loadProject(id: string): Promise<ProjectView> {
             db.find(Attachment, sql`recordId = ${id} ORDER BY id`),
             db.find(CreditProposal, sql`${ofProject} ORDER BY date DESC`),
             db.get(ProjectContract, contractIdOf(id)),
-            db.decoded<ProjectEntry>(ProjectEntry, sql`SELECT * FROM projectEntry WHERE ${ofProject} ORDER BY date DESC, id DESC`),
+            db.decoded<ProjectEntry>(
+                ProjectEntry,
+                sql`SELECT * FROM projectEntry WHERE ${ofProject} ORDER BY date DESC, id DESC`,
+            ),
             db.find(Milestone, sql`${ofProject} ORDER BY dueDate, id`),
-            db.find(Visit, sql`${ofCustomer} AND ${ofProject} AND status != 'cancelled' AND kind != 'call' ORDER BY date DESC`),
+            db.find(
+                Visit,
+                sql`${ofCustomer} AND ${ofProject} AND status != 'cancelled' AND kind != 'call' ORDER BY date DESC`,
+            ),
         ]);
     const entries = allEntries.filter(entry => !entry.deleted);
     const userIds = [
         ...[project, ...inspections, ...events.flatMap(event => event.content ?? [])].map(({agentId}) => agentId),
-        ...[...events, ...[contract, ...allEntries].flatMap(record => record?.corrections ?? [])].map(({userId}) => userId),
+        ...[...events, ...[contract, ...allEntries].flatMap(record => record?.corrections ?? [])].map(
+            ({userId}) => userId,
+        ),
         ...allEntries.map(entry => entry.updatedBy),
     ];
     const [applicant, plans, users] = await Promise.all([
         loadApplicant(project),
-        copiesOfPlans(db, project.crops.map(crop => crop.key)),
+        copiesOfPlans(
+            db,
+            project.crops.map(crop => crop.key),
+        ),
         db.find(User, sql`id IN ${userIds}`),
     ]);
     const isOwnLine = (line: CreditLine) => line.id === project.loan?.creditLineId;
@@ -111,7 +124,10 @@ export async function loadProject(id: string): Promise<ProjectView> {
         ...{...file, lineFits, proposals},
         removedEntries: allEntries.filter(entry => entry.deleted),
         account: isAbandoned(project) && !account?.disbursedCents ? null : account,
-        gaps: project.stage === 'idea' ? [...contentGaps(project, creditLines), ...documentGaps(project, papers, day)] : [],
+        gaps:
+            project.stage === 'idea'
+                ? [...contentGaps(project, creditLines), ...documentGaps(project, papers, day)]
+                : [],
         planChanges: project.stage === 'closed' ? [] : changesSince(project.crops, plans),
         findings: await findingsOn(file),
         versionChanges: await versionChanges(file),

@@ -25,10 +25,20 @@ function neighbourIds({financedAreas}: ProjectFile) {
 /** Only projects that the user may read, so an analyst may be shown a clash with another agent's grower. */
 export async function loadRivals(file: ProjectFile): Promise<Rivals> {
     const {id, customerId, kind, crops, pledges} = file.project;
-    const growers = joinSql([sql`SELECT ${customerId}`, ...(kind === 'cropCosts' ? neighbourIds(file) : [])], ' UNION ');
+    const growers = joinSql(
+        [sql`SELECT ${customerId}`, ...(kind === 'cropCosts' ? neighbourIds(file) : [])],
+        ' UNION ',
+    );
     const others = await db.find(Project, sql`customerId IN (${growers}) AND id != ${id} AND type = 'financing'`);
-    const planting = others.filter(other => kind === 'cropCosts' && other.kind === kind && other.crops.some(theirs => crops.some(crop => crop.key === theirs.key || shareTheSeason(crop, theirs))));
-    const pledging = others.filter(other => other.customerId === customerId && pledges.length * other.pledges.length > 0);
+    const planting = others.filter(
+        other =>
+            kind === 'cropCosts' &&
+            other.kind === kind &&
+            other.crops.some(theirs => crops.some(crop => crop.key === theirs.key || shareTheSeason(crop, theirs))),
+    );
+    const pledging = others.filter(
+        other => other.customerId === customerId && pledges.length * other.pledges.length > 0,
+    );
     const propertyIds = planting.flatMap(other => other.propertyIds);
     const [properties, plots, accounts] = await Promise.all([
         db.find(Property, sql`id IN ${propertyIds}`),

@@ -101,8 +101,20 @@ export function exampleCreditLines(day: CalendarDate): DraftOf<typeof CreditLine
     });
     return [
         forCrops('cropCosts', 10, 3_000_000_00),
-        {...forCrops('family', 6, 250_000_00), maxIncomeCents: 500_000_00, minFarmSharePct: 50, maxFiscalModules: 4, needsFamilyRegister: true, source: t('projectStarters.sources.family')},
-        {...forCrops('medium', 8, 1_500_000_00), maxIncomeCents: 3_500_000_00, minFarmSharePct: 80, source: t('projectStarters.sources.medium')},
+        {
+            ...forCrops('family', 6, 250_000_00),
+            maxIncomeCents: 500_000_00,
+            minFarmSharePct: 50,
+            maxFiscalModules: 4,
+            needsFamilyRegister: true,
+            source: t('projectStarters.sources.family'),
+        },
+        {
+            ...forCrops('medium', 8, 1_500_000_00),
+            maxIncomeCents: 3_500_000_00,
+            minFarmSharePct: 80,
+            source: t('projectStarters.sources.medium'),
+        },
         {
             ...shared,
             name: named('machines'),

@@ -137,7 +137,9 @@ export function CropSheet({file, crop, onClose}: Props & {crop: ProjectCrop | nu
                 <DateField name="plantDate" label={t('lender.sheet.planting')} />
                 <DateField name="harvestDate" label={t('projects.crops.harvest')} />
             </FieldRow>
-            {!crop?.planMarks && !crop?.plotIds.length && <SelectField name="propertyId" label={t('common.property')} options={properties} />}
+            {!crop?.planMarks && !crop?.plotIds.length && (
+                <SelectField name="propertyId" label={t('common.property')} options={properties} />
+            )}
             {kind === 'cropCosts' && (asks.includes('cropSheets') || !!crop?.insurance?.kind) && <InsuranceFields />}
             {kind !== 'cropCosts' && <MoneyField name="costsCents" label={t('projects.crops.costs')} />}
             {crop && <RemoveButton remove={() => replaceCrop(id, crop, null)} onClose={onClose} />}
@@ -147,11 +149,13 @@ export function CropSheet({file, crop, onClose}: Props & {crop: ProjectCrop | nu
 
 function PlansPreview({projectId}: {projectId: string}) {
     const {data: changes} = useRead(previewFromPlans, projectId, useWatch({name: 'planIds'}));
-    return changes && (
-        <>
-            <Text variant="titleMedium">{t('projects.plans.preview')}</Text>
-            <Changes changes={changes} />
-        </>
+    return (
+        changes && (
+            <>
+                <Text variant="titleMedium">{t('projects.plans.preview')}</Text>
+                <Changes changes={changes} />
+            </>
+        )
     );
 }
 

@@ -21,7 +21,9 @@ function NotedTable({table, note}: {table: FigureTable; note: string}) {
         table.rows.length > 0 && (
             <Section rows title={table.title}>
                 <FigureGrid table={table} inWholeUnits />
-                <Hint small style={layout.padded}>{note}</Hint>
+                <Hint small style={layout.padded}>
+                    {note}
+                </Hint>
             </Section>
         )
     );
@@ -54,15 +56,7 @@ export function FinancingTab({file, mayEdit}: TabProps) {
             {loan && simulation ? (
                 <>
                     <Section title={t('finance.sources')} actions={[editLoan]}>
-                        <Facts
-                            facts={[
-                                ...sourceFacts(project),
-                                line && [
-                                    t('finance.creditLine'),
-                                    lineName(line),
-                                ],
-                            ]}
-                        />
+                        <Facts facts={[...sourceFacts(project), line && [t('finance.creditLine'), lineName(line)]]} />
                     </Section>
                     <LoanResults
                         option={{terms: loan, simulation, capacity, appraisal}}

@@ -15,7 +15,12 @@ const REMEDY_OF: Record<string, Remedy> = {
 };
 
 const FORMS = {details: 'Projects/Form', financing: 'Projects/Financing', guarantees: 'Projects/Guarantees'} as const;
-const PAGES = {property: 'Properties/Detail', plan: 'Harvest/Detail', project: 'Projects/Detail', adviser: 'Users/Form'} as const;
+const PAGES = {
+    property: 'Properties/Detail',
+    plan: 'Harvest/Detail',
+    project: 'Projects/Detail',
+    adviser: 'Users/Form',
+} as const;
 
 interface Props {
     file: ProjectView;
@@ -44,13 +49,16 @@ function Faults({file: {project}, faults, onLeave}: Props & {faults: {text: stri
     return faults.map(({text, remedy}, index) => {
         const open = wayTo(remedy);
         const onPress = open ? () => [onLeave?.(), open()] : undefined;
-        return <Row key={index} icon="alert-circle-outline" tone="warning" title={text} onPress={onPress} />;
+        return <Row key={index} isSentence icon="alert-circle-outline" tone="warning" title={text} onPress={onPress} />;
     });
 }
 
 /** What stops a submission. */
 export function Gaps(props: Props) {
-    const faults = props.file.gaps.map(gap => ({text: describeProblem(gap), remedy: REMEDY_OF[gap.path] ?? {at: 'financing'}}));
+    const faults = props.file.gaps.map(gap => ({
+        text: describeProblem(gap),
+        remedy: REMEDY_OF[gap.path] ?? {at: 'financing'},
+    }));
     return <Faults {...props} faults={faults} />;
 }
 

@@ -12,7 +12,11 @@ export function History({file}: {file: ProjectView}) {
     return (
         <Section rows title={t('projects.history')}>
             {historyOf(file, file.removedEntries).map(({at, userId, title, detail}, index) => (
-                <Row key={index} date={dateAt(at)} title={title} subtitle={joinDetails(userId && userIn(file, userId)?.name, formatInstant(at))}>
+                <Row
+                    key={index}
+                    date={dateAt(at)}
+                    title={title}
+                    subtitle={joinDetails(userId && userIn(file, userId)?.name, formatInstant(at))}>
                     {!!detail && <Hint>{detail}</Hint>}
                 </Row>
             ))}

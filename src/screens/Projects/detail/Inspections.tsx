@@ -54,10 +54,10 @@ export function Inspections({file: {project, visits, inspections, today}}: {file
                 syncState={report?.syncState}
                 actions={[
                     mayEdit && {
-                            label: t('projects.inspections.openVisit'),
-                            icon: 'map-marker-check-outline',
-                            onPress: openVisit,
-                        },
+                        label: t('projects.inspections.openVisit'),
+                        icon: 'map-marker-check-outline',
+                        onPress: openVisit,
+                    },
                     report && {
                         label: t('projects.inspections.reportPdf'),
                         icon: 'file-pdf-box',

@@ -36,7 +36,7 @@ export function Milestones({file}: {file: ProjectFile}) {
                         key={id}
                         date={dueDate}
                         title={title}
- subtitle={formatDate(dueDate)}
+                        subtitle={formatDate(dueDate)}
                         value={progressPct < 100 ? `${progressPct}%` : undefined}
                         status={
                             progressPct === 100
@@ -51,8 +51,8 @@ export function Milestones({file}: {file: ProjectFile}) {
                     </Row>
                 ))}
                 {events.map(({title, dueDate}, index) => (
-<Row key={index} date={dueDate} title={title} subtitle={formatDate(dueDate)} />
-))}
+                    <Row key={index} date={dueDate} title={title} subtitle={formatDate(dueDate)} />
+                ))}
             </Section>
             {editing && (
                 <RecordForm

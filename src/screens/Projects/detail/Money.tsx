@@ -108,15 +108,18 @@ export function Contract({file, edit}: Props) {
         onPress: () => go('Projects/Contract', {id: project.id}),
     };
     if (!contract) {
-        return record && (
-            <Section title={t('projects.contract.title')}>
-                <Buttons actions={[record]} />
-            </Section>
+        return (
+            record && (
+                <Section title={t('projects.contract.title')}>
+                    <Buttons actions={[record]} />
+                </Section>
+            )
         );
     }
     const {lender, answer, answeredOn, amountCents, number, signedOn, note} = contract;
     const disbursed = totalOf(entries, 'disbursement');
-    const disburse = isOpen(file) && !!signedOn &&
+    const disburse = isOpen(file) &&
+        !!signedOn &&
         disbursed < amountCents && {
             label: t('projects.entries.addDisbursement'),
             icon: 'plus',
@@ -158,7 +161,11 @@ export function Spending({file, edit}: Props) {
             rows
             title={t('projects.entries.againstBudget')}
             actions={[
-                isOpen(file) && {label: t('projects.entries.addSpending'), icon: 'plus', onPress: () => edit({kind: 'spending'})},
+                isOpen(file) && {
+                    label: t('projects.entries.addSpending'),
+                    icon: 'plus',
+                    onPress: () => edit({kind: 'spending'}),
+                },
             ]}>
             <Progress
                 title={t('common.total')}
@@ -192,42 +199,48 @@ export function Instalments({file, edit}: Props) {
         onPress: () => edit({kind: 'repayment', amountCents: owedCents}),
     };
     return (
-        (
-            <Section rows title={t('finance.instalments')} actions={[pay]}>
-                <View style={layout.padded}>
-                    <Figures
-                        figures={[
-                            {label: t('projects.entries.owed'), value: formatMoney(owedCents)},
-                            {label: t('projects.entries.paid'), value: formatMoney(paidCents)},
-                            overdueCents > 0 && {label: t('projects.milestones.late'), value: formatMoney(overdueCents), tone: 'bad'},
-                            excessCents > 0 && {label: t('projects.entries.excess'), value: formatMoney(excessCents), tone: 'warning'},
-                        ]}
-                    />
-                </View>
-                {open.slice(0, showsAll ? undefined : NEXT_INSTALMENTS).map(({number, row, dueDate, leftCents}) => (
-                    <Row
-                        key={number}
-                        date={dueDate}
-                        title={t('projects.entries.instalment', {number})}
-                        subtitle={formatDate(dueDate)}
-                        value={formatMoney(leftCents)}
-                        status={
-                            dueDate < today
-                                ? {label: t('projects.milestones.late'), tone: 'bad'}
-                                : {label: t('projects.entries.open')}
-                        }
-                        onPress={() => edit({kind: 'repayment', instalment: row, amountCents: leftCents})}
-                    />
-                ))}
-                {!showsAll && open.length > NEXT_INSTALMENTS && (
-                    <ActionButton
-                        mode="text"
-                        label={t('finance.showAllRows', {count: open.length})}
-                        onPress={() => setShowsAll(true)}
-                    />
-                )}
-                <EntryRows file={file} edit={edit} kind="repayment" />
-            </Section>
-        )
+        <Section rows title={t('finance.instalments')} actions={[pay]}>
+            <View style={layout.padded}>
+                <Figures
+                    figures={[
+                        {label: t('projects.entries.owed'), value: formatMoney(owedCents)},
+                        {label: t('projects.entries.paid'), value: formatMoney(paidCents)},
+                        overdueCents > 0 && {
+                            label: t('projects.milestones.late'),
+                            value: formatMoney(overdueCents),
+                            tone: 'bad',
+                        },
+                        excessCents > 0 && {
+                            label: t('projects.entries.excess'),
+                            value: formatMoney(excessCents),
+                            tone: 'warning',
+                        },
+                    ]}
+                />
+            </View>
+            {open.slice(0, showsAll ? undefined : NEXT_INSTALMENTS).map(({number, row, dueDate, leftCents}) => (
+                <Row
+                    key={number}
+                    date={dueDate}
+                    title={t('projects.entries.instalment', {number})}
+                    subtitle={formatDate(dueDate)}
+                    value={formatMoney(leftCents)}
+                    status={
+                        dueDate < today
+                            ? {label: t('projects.milestones.late'), tone: 'bad'}
+                            : {label: t('projects.entries.open')}
+                    }
+                    onPress={() => edit({kind: 'repayment', instalment: row, amountCents: leftCents})}
+                />
+            ))}
+            {!showsAll && open.length > NEXT_INSTALMENTS && (
+                <ActionButton
+                    mode="text"
+                    label={t('finance.showAllRows', {count: open.length})}
+                    onPress={() => setShowsAll(true)}
+                />
+            )}
+            <EntryRows file={file} edit={edit} kind="repayment" />
+        </Section>
     );
 }

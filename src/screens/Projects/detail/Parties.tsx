@@ -10,14 +10,33 @@ import type {TabProps} from './tab';
 export function Parties({file: {project, customer, borrower}, mayEdit}: TabProps) {
     const {go} = useNavigator();
     const {id, pledges, guarantors, guarantees} = project;
-    const editBorrower = {label: t('lender.borrower.edit'), icon: 'pencil-outline', onPress: () => go('Projects/Borrower', {customerId: customer.id})};
-    const editGuarantees = {label: t('lender.guarantees.edit'), icon: 'pencil-outline', onPress: () => go('Projects/Guarantees', {id})};
-    const pledged = pledges.map(({kind, description, reference, valueCents}) => joinDetails(t(`lender.guarantees.kinds.${kind}`), description, reference, formatMoney(valueCents)));
-    const vouching = guarantors.map(({name, taxId, worthCents}) => joinDetails(name, taxId, worthCents !== null && formatMoney(worthCents)));
+    const editBorrower = {
+        label: t('lender.borrower.edit'),
+        icon: 'pencil-outline',
+        onPress: () => go('Projects/Borrower', {customerId: customer.id}),
+    };
+    const editGuarantees = {
+        label: t('lender.guarantees.edit'),
+        icon: 'pencil-outline',
+        onPress: () => go('Projects/Guarantees', {id}),
+    };
+    const pledged = pledges.map(({kind, description, reference, valueCents}) =>
+        joinDetails(t(`lender.guarantees.kinds.${kind}`), description, reference, formatMoney(valueCents)),
+    );
+    const vouching = guarantors.map(({name, taxId, worthCents}) =>
+        joinDetails(name, taxId, worthCents !== null && formatMoney(worthCents)),
+    );
     return (
         <>
-            <Section title={t('projectPapers.applicant')} actions={[!['submitted', 'closed'].includes(project.stage) && editBorrower]}>
-                <Facts facts={[[t('projectPapers.taxId'), customer.taxId || t('projectPapers.notGiven')], ...borrowerFacts(borrower, customer.address)]} />
+            <Section
+                title={t('projectPapers.applicant')}
+                actions={[!['submitted', 'closed'].includes(project.stage) && editBorrower]}>
+                <Facts
+                    facts={[
+                        [t('projectPapers.taxId'), customer.taxId || t('projectPapers.notGiven')],
+                        ...borrowerFacts(borrower, customer.address),
+                    ]}
+                />
             </Section>
             <Section
                 title={t('projects.guarantees')}

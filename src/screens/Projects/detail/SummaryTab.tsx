@@ -39,7 +39,10 @@ export function SummaryTab({file, mayEdit}: TabProps) {
                 </Section>
             )}
             {(findings.length > 0 || (isFinancing && ['idea', 'submitted'].includes(project.stage))) && (
-                <Section rows title={t('lender.desk.title')} emptyText={findings.length === 0 && t('lender.desk.clear')}>
+                <Section
+                    rows
+                    title={t('lender.desk.title')}
+                    emptyText={findings.length === 0 && t('lender.desk.clear')}>
                     <Findings file={file} />
                 </Section>
             )}
@@ -52,7 +55,10 @@ export function SummaryTab({file, mayEdit}: TabProps) {
                 {!!project.technicalPlan && <Text variant="bodyMedium">{project.technicalPlan}</Text>}
                 <Facts
                     facts={[
-                        [t('projects.adviser'), joinDetails(adviser?.name, adviser?.registration, describeLiability(project))],
+                        [
+                            t('projects.adviser'),
+                            joinDetails(adviser?.name, adviser?.registration, describeLiability(project)),
+                        ],
                     ]}
                 />
             </Section>

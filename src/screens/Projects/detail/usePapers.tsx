@@ -6,7 +6,13 @@ import {shareFile, shareLargeFile} from '../../../device/files/files';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 
-const ICONS = {pdf: 'file-pdf-box', zip: 'folder-zip-outline', xlsx: 'file-table-outline', kml: 'vector-polygon', rings: 'map-marker-outline'};
+const ICONS = {
+    pdf: 'file-pdf-box',
+    zip: 'folder-zip-outline',
+    xlsx: 'file-table-outline',
+    kml: 'vector-polygon',
+    rings: 'map-marker-outline',
+};
 type Format = keyof typeof ICONS;
 
 export function usePapers(file: ProjectFile): [open: () => void, sheets: ReactNode] {
@@ -22,12 +28,22 @@ export function usePapers(file: ProjectFile): [open: () => void, sheets: ReactNo
                 shareLargeFile(`${file.project.title}.zip`, append => papers.writePackage(file, append, onProgress)),
             );
         }
-        const builders = {pdf: papers.buildDossier, xlsx: papers.buildWorkbook, kml: papers.buildAreasKml, rings: papers.buildAreasSheet};
+        const builders = {
+            pdf: papers.buildDossier,
+            xlsx: papers.buildWorkbook,
+            kml: papers.buildAreasKml,
+            rings: papers.buildAreasSheet,
+        };
         const made = await run(title, async onProgress => builders[format](file, onProgress));
         return made && shareFile(made);
     }
 
-    const formats: Format[] = ['pdf', 'zip', 'xlsx', ...(file.financedAreas.length > 0 ? (['kml', 'rings'] as const) : [])];
+    const formats: Format[] = [
+        'pdf',
+        'zip',
+        'xlsx',
+        ...(file.financedAreas.length > 0 ? (['kml', 'rings'] as const) : []),
+    ];
     const choices = isOpen && (
         <Sheet title={t('common.export')} onClose={() => setIsOpen(false)}>
             {formats.map(format => (

@@ -9,7 +9,9 @@ const CELL_PADDING = 18;
 export function FigureGrid({table, inWholeUnits}: {table: FigureTable; inWholeUnits?: boolean}) {
     const columns = table.columns.map(({title, kind}, at) => {
         const cell = (row: Cell[]) =>
-            inWholeUnits && kind === 'money' && row[at] !== null ? formatMoney(Number(row[at]), 0) : formatCell(row[at], kind);
+            inWholeUnits && kind === 'money' && row[at] !== null
+                ? formatMoney(Number(row[at]), 0)
+                : formatCell(row[at], kind);
         const total = table.total && cell(table.total);
         const longest = Math.max(
             ...[...title.split(' '), ...table.rows.map(cell), total ?? ''].map(text => text.length),

@@ -1,7 +1,16 @@
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {type Action} from '../../../components/overlays/feedback';
-import {CheckField, CheckInput, ChoiceField, type FieldProps, NumberField, SelectField, TextField, useField} from '../../../components/form';
+import {
+    CheckField,
+    CheckInput,
+    ChoiceField,
+    type FieldProps,
+    NumberField,
+    SelectField,
+    TextField,
+    useField,
+} from '../../../components/form';
 import {RepeatedFields} from '../../../components/harvest/RepeatedFields';
 import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
@@ -43,7 +52,11 @@ export function LenderFields() {
     const options = ASKS_BY_KIND[kind].map(value => ({value, label: t(`lender.asks.${value}`)}));
     return (
         <>
-            <ChoiceField name="asks" label={t(kind === 'technical' ? 'lender.alsoPrint' : 'lender.asksFor')} options={options} />
+            <ChoiceField
+                name="asks"
+                label={t(kind === 'technical' ? 'lender.alsoPrint' : 'lender.asksFor')}
+                options={options}
+            />
             <NumberField name="maxPoints" label={t('lender.maxPoints')} hint={t('lender.maxPointsHint')} />
         </>
     );
