@@ -9,11 +9,11 @@ import {dueDateOf} from '../../rules/finance/loan';
 import {haOutside, haShared} from '../../rules/geo/overlaps';
 import {parseTaxId} from '../../rules/input/taxId';
 import {isFinancedTwice, shareTheSeason} from '../../rules/projects/budget';
-import {drawnHaOf, parcelsOf} from '../../rules/projects/financedAreas';
+import {drawnHaOf, type DrawnLand, parcelsOf} from '../../rules/projects/financedAreas';
 import {guaranteeCover, isSamePledge} from '../../rules/projects/guarantees';
 import {EQUIPMENT_FIELDS} from './budgetTables';
 import {formatGuaranteeCover, whyNot} from './parties';
-import {cropLabel, type Land, type ProjectFile, userIn} from './projectFile';
+import {cropLabel, type ProjectFile, userIn} from './projectFile';
 
 /** Banks are said to allow this much between the financed area and the drawn one. */
 const AREA_TOLERANCE = 0.1;
@@ -32,7 +32,7 @@ export interface Finding {
 }
 
 /** The other projects that this one is checked against. */
-export interface Rivals extends Land {
+export interface Rivals extends DrawnLand {
     /** Crop-cost projects of the grower and of the neighbours, whose land is given too. */
     planting: Project[];
     /** The grower's projects whose guarantees are still held. */

@@ -1,4 +1,4 @@
-import FlatQueue from 'flatqueue';
+import TinyQueue from 'tinyqueue';
 import {type Part, type Ring, tidyRing, windingOf} from './shapes';
 import {faultOf} from './validity';
 
@@ -10,16 +10,16 @@ function byImportance(ring: Ring): number[] {
     const before = ring.map((_, at) => (at + ring.length - 1) % ring.length);
     const after = ring.map((_, at) => (at + 1) % ring.length);
     const triangleAt = (at: number) => Math.abs(windingOf([ring[before[at]], ring[at], ring[after[at]]]));
-    const queue = new FlatQueue<number>();
-    ring.forEach((_, at) => queue.push(at, triangleAt(at)));
+    const entryOf = (at: number) => ({at, area: triangleAt(at)});
+    const queue = new TinyQueue([...ring.keys()].map(entryOf), (a, b) => a.area - b.area);
     const gone = new Set<number>();
-    while (queue.length > 0) {
-        const [area, at] = [queue.peekValue(), queue.pop() as number];
+    for (let entry = queue.pop(); entry; entry = queue.pop()) {
+        const {at, area} = entry;
         // A vertex is queued again when a neighbour goes, which outdates its earlier entry.
         if (!gone.has(at) && area === triangleAt(at)) {
             gone.add(at);
             [after[before[at]], before[after[at]]] = [after[at], before[at]];
-            [before[at], after[at]].forEach(next => queue.push(next, triangleAt(next)));
+            [before[at], after[at]].forEach(next => queue.push(entryOf(next)));
         }
     }
     return [...gone].reverse();

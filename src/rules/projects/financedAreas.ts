@@ -10,7 +10,7 @@ interface Place {
 }
 export type Parcel = Place & {propertyId: string};
 
-interface Land {
+export interface DrawnLand {
     properties: Place[];
     plots: Parcel[];
 }
@@ -39,7 +39,7 @@ export const drawnHaOf = (parcels: Parcel[]) =>
 const asParcel = (property: Place): Parcel => ({...property, propertyId: property.id});
 
 /** A crop on a whole property lies on its outline or on its plots, whichever is nearer to the crop's area. */
-export function parcelsOf({propertyId, plotIds, areaHa}: Planted, land: Land): Parcel[] {
+export function parcelsOf({propertyId, plotIds, areaHa}: Planted, land: DrawnLand): Parcel[] {
     if (plotIds.length > 0) {
         return land.plots.filter(({id}) => plotIds.includes(id));
     }
@@ -52,7 +52,7 @@ export function parcelsOf({propertyId, plotIds, areaHa}: Planted, land: Land): P
 /** The land of a crop-cost project's crops. For any other kind, the properties that it serves. */
 export function financedAreasOf(
     project: {kind: string; crops: Planted[]; maxPoints: number},
-    land: Land,
+    land: DrawnLand,
 ): FinancedArea[] {
     const planted = project.crops.flatMap(crop => parcelsOf(crop, land)).map(({id}) => id);
     const parcels = land.properties.flatMap(property => {

@@ -93,7 +93,7 @@ export async function loadProject(id: string): Promise<ProjectView> {
     const entries = allEntries.filter(entry => !entry.deleted);
     const userIds = [
         ...[project, ...inspections, ...events.flatMap(event => event.content ?? [])].map(({agentId}) => agentId),
-        ...[...events, ...[contract, ...allEntries].flatMap(record => record?.corrections ?? [])].map(
+        ...[...events, ...(contract?.corrections ?? []), ...allEntries.flatMap(entry => entry.corrections)].map(
             ({userId}) => userId,
         ),
         ...allEntries.map(entry => entry.updatedBy),

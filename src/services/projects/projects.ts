@@ -113,6 +113,7 @@ export function moveProject(
             userId: actor.userId,
             at: now,
             version: moved.version,
+            content: move === 'submit' ? moved : null,
         });
         return moved;
     });
