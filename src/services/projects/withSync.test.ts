@@ -2,6 +2,7 @@ import {afterAll, beforeAll, expect, it} from 'vitest';
 import {type Device, joinTeam, syncInTurn} from '../../../testing/sync/devices';
 import {startStandIn} from '../../../testing/sync/servers';
 import {
+    Borrower,
     Customer,
     Milestone,
     Project,
@@ -15,7 +16,11 @@ import {contractIdOf} from '../../entities/ProjectContract';
 import type {MoveName} from '../../rules/projects/stages';
 import {today} from '../session/clock';
 import {beginSession} from '../session';
+import {saveBorrower} from './borrower';
 import {saveInspection} from './inspections';
+import {startNextSeason} from './nextSeason';
+import {answeredProjects} from './pipeline';
+import {loadProject} from './projectFile';
 import {moveProject} from './projects';
 
 let server: Awaited<ReturnType<typeof startStandIn>>;
@@ -27,6 +32,11 @@ async function move(device: Device, id: string, ...moves: MoveName[]) {
     for (const name of moves) {
         await moveProject(await device.reader.require(Project, id), name, 'Because');
     }
+}
+
+async function on<Result>(device: Device, work: () => Promise<Result>) {
+    await beginSession(device.store, device.id);
+    return work();
 }
 
 async function submittedProject() {
@@ -178,4 +188,61 @@ it('refuses spending on a project that the lender has refused', async () => {
     await syncInTurn(analyst, ana);
 
     expect([await ana.all(ProjectEntry), (await ana.conflicts()).length]).toEqual([[], 1]);
+});
+
+it('tells the agent of a return until she submits again, and the analyst what she changed', async () => {
+    const {ana, analyst, id} = await submittedProject();
+    await move(analyst, id, 'return');
+    await syncInTurn(analyst, ana);
+    expect(await on(ana, () => answeredProjects(9))).toMatchObject([{id, move: 'return', reason: 'Because'}]);
+
+    await ana.update(Project, id, {title: 'Smaller silo'});
+    await move(ana, id, 'submit');
+    expect(await answeredProjects(9)).toEqual([]);
+    await syncInTurn(ana, analyst);
+    const {versionChanges} = await on(analyst, () => loadProject(id));
+    expect(versionChanges).toEqual([{label: 'Title', was: 'Silo', is: 'Smaller silo'}]);
+});
+
+it('keeps what two people entered about a borrower offline, and sends it to no other agent', async () => {
+    const {ana, bruno, analyst, customerId} = await submittedProject();
+    await on(ana, () => saveBorrower(customerId, {bank: 'Oeste'}));
+    await on(analyst, () => saveBorrower(customerId, {farmIncomeCents: 900_00}));
+    await syncInTurn(ana, analyst, ana, bruno);
+
+    expect(await ana.all(Borrower)).toMatchObject([{bank: 'Oeste', farmIncomeCents: 900_00}]);
+    expect(await bruno.store.run('SELECT id FROM borrower UNION SELECT id FROM projectEvent')).toEqual([]);
+});
+
+it('starts next season’s project once when two people start it offline', async () => {
+    const {ana, supervisor, id} = await submittedProject();
+    await syncInTurn(supervisor);
+    for (const device of [ana, supervisor]) {
+        await on(device, () => startNextSeason(id));
+    }
+    await syncInTurn(ana, supervisor, ana);
+
+    expect([(await ana.all(Project)).length, (await ana.all(Milestone)).length]).toEqual([2, 2]);
+    expect(await supervisor.conflicts()).toEqual([]);
+});
+
+it('keeps a correction to a signed contract on record, and refuses one that arrives after the closing', async () => {
+    const {ana, analyst, id, customerId, loan} = await submittedProject();
+    await move(analyst, id, 'approve');
+    const signed = {lender: 'Bank', number: '1', answeredOn: today(), signedOn: today(), terms: loan};
+    const contract = await analyst.save(ProjectContract, {
+        ...{...signed, customerId, projectId: id, amountCents: 1000_00},
+        ...{id: contractIdOf(id), answer: 'granted' as const},
+    });
+    await syncInTurn(analyst, ana);
+    await ana.update(ProjectContract, contract.id, {number: '2'});
+    await move(ana, id, 'start', 'complete');
+    await analyst.update(ProjectContract, contract.id, {number: '3'});
+    await syncInTurn(ana, analyst, ana);
+
+    expect([(await ana.conflicts()).length, (await analyst.conflicts()).length]).toEqual([0, 1]);
+    expect(await ana.get(ProjectContract, contract.id)).toMatchObject({
+        number: '2',
+        corrections: [{userId: ana.id, was: {number: '1'}}],
+    });
 });

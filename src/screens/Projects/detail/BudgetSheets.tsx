@@ -1,7 +1,16 @@
 import {useWatch} from 'react-hook-form';
 import {Buttons} from '../../../components/controls/Buttons';
 import {notifyWithUndo} from '../../../components/overlays/feedback';
-import {ChoiceField, DateField, FieldRow, Form, MoneyField, NumberField, SelectField, TextField} from '../../../components/form';
+import {
+    ChoiceField,
+    DateField,
+    FieldRow,
+    Form,
+    MoneyField,
+    NumberField,
+    SelectField,
+    TextField,
+} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {Text} from '../../../components/text/Text';
 import {type BudgetLine, budgetLine, INSURANCE_KINDS, type ProjectCrop} from '../../../entities/projectParts';
