@@ -73,13 +73,13 @@ export const soil = {
     },
     sheet: {
         hint: [
-            'One row for each sample. Units may be in the headers, or above or below them. Each row goes to the plot of its name, which must exist.',
-            'Uma linha por amostra. As unidades podem estar no cabeçalho, acima ou abaixo dele. Cada linha vai para o talhão de mesmo nome, que já deve existir.',
+            'One row, or column, for each sample. Units may be in the headers, or above or below them. Each row goes to the plot of its name, which must exist.',
+            'Uma linha, ou coluna, por amostra. As unidades podem estar no cabeçalho, acima ou abaixo dele. Cada linha vai para o talhão de mesmo nome, que já deve existir.',
         ],
         unitStated: ['As the sheet says.', 'Conforme a planilha.'],
         unitGuessed: [
-            'The sheet gives no unit. This one suits the size of its figures.',
-            'A planilha não traz a unidade. Esta combina com a grandeza dos valores.',
+            'This column gives no unit. This one suits the rest of the sheet.',
+            'A coluna não traz a unidade. Esta combina com o resto da planilha.',
         ],
         extractant: ['Phosphorus extractant', 'Extrator de fósforo'],
         extractantGuessed: ['The sheet does not say how P was extracted.', 'A planilha não informa o extrator de P.'],
@@ -94,6 +94,10 @@ export const soil = {
         badDepth: ['“{{value}}” is not a depth such as 0-20.', '“{{value}}” não é uma profundidade como 0-20.'],
         noDepth: ['Samples with no depth are taken as 0–20 cm.', 'Amostras sem profundidade ficam como 0–20 cm.'],
         noDate: ['Samples with no date are dated today.', 'Amostras sem data ficam com a data de hoje.'],
+        sideways: [
+            'The samples are in columns, so a row’s number here is its column’s.',
+            'As amostras estão em colunas; o número de cada linha aqui é o da sua coluna.',
+        ],
         noPlot: [
             'Samples that name no plot go to the property as a whole.',
             'Amostras sem talhão valem para a propriedade como um todo.',
@@ -132,6 +136,10 @@ export const soil = {
         corrected: [
             'Another plan on this land already has a soil amendment since this analysis, so none is chosen here.',
             'Outro plano nesta área já tem corretivo depois desta análise; por isso nenhum vem escolhido aqui.',
+        ],
+        stale: [
+            'An analysis has changed since the doses were put on the plan. Work them out again.',
+            'Uma análise mudou depois que as doses entraram no plano. Calcule-as de novo.',
         ],
         target: ['Target V%', 'V% desejado'],
         needs: {

@@ -13,4 +13,4 @@ export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
 export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/doubts';
 export * from '../trade/doubts';
 export {legDoubts} from '../roads/doubts';
-export {analysisDoubts} from '../soil/doubts';
+export {analysisDoubts, nutrientTableDoubts} from '../soil/doubts';

@@ -1,8 +1,10 @@
 import type {FieldsOf} from '../../entities/core/entity';
+import {NutrientTable} from '../../entities/NutrientTable';
 import {SoilAnalysis} from '../../entities/SoilAnalysis';
+import {formatNumber} from '../../locales/format';
 import type {Problem} from '../../rules/refusal';
 import {type Charges, saturationsOf} from '../../rules/soil/analysis';
-import {defineDoubt} from '../doubts/doubt';
+import {defineDoubt, oddFigure} from '../doubts/doubt';
 import {formatMeasure, measureName} from './wording';
 
 /** Laboratories round each figure first, so theirs may be this far from ours. */
@@ -43,3 +45,19 @@ export function doubtsAbout(figures: Figures): Problem[] {
 }
 
 export const analysisDoubts = defineDoubt(SoilAnalysis, doubtsAbout);
+
+const USUAL_NUTRIENT_KG_HA = 100;
+
+/** A rich soil's band may be as low as it likes. */
+export const nutrientTableDoubts = defineDoubt(NutrientTable, ({bands}) =>
+    bands.map(
+        ({nutrientKgHa}, at) =>
+            nutrientKgHa > USUAL_NUTRIENT_KG_HA &&
+            oddFigure(
+                `bands.${at}.nutrientKgHa`,
+                nutrientKgHa,
+                USUAL_NUTRIENT_KG_HA,
+                kg => `${formatNumber(kg)} kg/ha`,
+            ),
+    ),
+);

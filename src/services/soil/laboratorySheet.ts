@@ -1,6 +1,8 @@
 import {splitFigure} from '../../factories/sheets/numberColumns';
-import type {Cell, Worksheet} from '../../factories/sheets/sheet';
+import {type Cell, SHEET_LIMITS, type Worksheet} from '../../factories/sheets/sheet';
 import {fold} from '../../lib/text';
+import {t} from '../../locales';
+import type {OpenedSheets} from '../importing/importer';
 
 const ROWS_SEARCHED = 40;
 const UNIT =
@@ -27,24 +29,31 @@ export function laboratoryUnitIn(text: string): LaboratoryUnit | undefined {
     return (Object.keys(LABORATORY_UNITS) as LaboratoryUnit[]).find(key => LABORATORY_UNITS[key].test(unit));
 }
 
-/** "Ca²⁺ (cmolc/dm³)" is "Ca", and "P(rem)" is "P rem". */
+const NAME_THEN_SYMBOL =
+    /^(c[aá]lci|magn[eé]si|pot[aá]ssi|alum[ií]n|s[oó]di|f[oó]sfor|phosphor|acidez potencia)[a-z]+ (- )?(?=(Ca|Mg|K|Al|Na|P|H)\b)/i;
+
+/** "Ca²⁺ (cmolc/dm³)" and "Cálcio trocável (Ca)" are "Ca", and "P(rem)" is "P rem". */
 function nameIn(cell: Cell | undefined): string {
     return plain(cell)
         .replace(UNIT, '')
         .replace(/\b(Ca|Mg|Al|K|Na) ?([23] ?\+|\+ ?[23]|\++(?! ?[a-z]))/gi, '$1')
+        .replace(/\b(troc|disp|exch)([aá]vel|on[ií]vel|angeable|\b\.?)/gi, '')
         .replace(/[()[\] ]+/g, ' ')
-        .trim();
+        .trim()
+        .replace(NAME_THEN_SYMBOL, '');
 }
 
-const CHARGE = /^(ca|calcio|calcium|mg|magnesio|magnesium|al|aluminio|alumini?um|h[ +]*al|acidez potencial)$/;
+const CHARGE = /^(ca|calcio|calcium|mg|magnesio|magnesium|al|aluminio|alumini?um|h[ +]*al|al[ +]*h|acidez potencial)$/;
 const POTASSIUM = /^(k ?\d?|potassio|potassium)( mehlich| resina)?$/;
 const ALSO_A_CHARGE = /^(ctc|cec|t)\b/;
-const ALUMINIUM = /^al/;
+const ALUMINIUM = /^al(uminio|umini?um)?$/;
+const HYDROGEN = /^h(idrogenio|ydrogen)?\+?$/;
+const ACIDITY = /^(h[ +]*al|al[ +]*h|acidez potencial)/;
+
+const figureIn = (cell: Cell | undefined) => parseFloat(splitFigure(String(cell ?? '')).digits.replace(',', '.'));
 
 export function medianOf(cells: Cell[]): number {
-    const figures = cells
-        .map(cell => parseFloat(splitFigure(String(cell ?? '')).digits.replace(',', '.')))
-        .filter(figure => figure >= 0);
+    const figures = cells.map(figureIn).filter(figure => figure >= 0);
     return figures.sort((a, b) => a - b)[Math.floor(figures.length / 2)] ?? 0;
 }
 
@@ -60,10 +69,46 @@ function unitsOver(row: Cell[] | undefined, width: number): string[] {
     );
 }
 
-function withPlainHeaders(rows: Cell[][]): Cell[][] {
-    const at = rows
-        .slice(0, ROWS_SEARCHED)
-        .findIndex(row => row.filter(cell => CHARGE.test(fold(nameIn(cell)))).length > 1);
+const headerRowIn = (rows: Cell[][]) =>
+    rows.slice(0, ROWS_SEARCHED).findIndex(row => row.filter(cell => CHARGE.test(fold(nameIn(cell)))).length > 1);
+
+function turned(rows: Cell[][]): Cell[][] {
+    const width = Math.max(...rows.map(row => row.length));
+    return Array.from({length: width}, (_, index) => rows.map(row => row[index] ?? ''));
+}
+
+const filledIn = (row: Cell[]) => row.filter(cell => cell !== '');
+
+/** A report may list its results downwards, with a column for each sample. */
+const isSideways = (rows: Cell[][]) =>
+    rows.length <= SHEET_LIMITS.columns && headerRowIn(rows) < 0 && headerRowIn(turned(rows)) >= 0;
+
+/** The one unit of charge that the sheet mentions anywhere, else the one that suits the size of its figures. */
+function likelyChargeUnit(rows: Cell[][], charges: number): string {
+    const text = rows.join().toLowerCase();
+    const [only, other] = ['cmol', 'mmol'].filter(unit => text.includes(unit));
+    return `${only && !other ? only : charges > MOST_CMOLC ? 'mmol' : 'cmol'}c/dm3?`;
+}
+
+const isNoteOnUnits = (row: Cell[]) => filledIn(row).length === 1 && UNIT.test(row.join(' '));
+
+/** Some laboratories give H and Al apart, and not their sum. */
+function withAcidity(rows: Cell[][], at: number): Cell[][] {
+    const names = rows[at].map(cell => fold(nameIn(cell)));
+    const [hydrogen, aluminium] = [HYDROGEN, ALUMINIUM].map(ion => names.findIndex(name => ion.test(name)));
+    if (hydrogen < 0 || aluminium < 0 || names.some(name => ACIDITY.test(name))) {
+        return rows;
+    }
+    function sumIn(row: Cell[], index: number): Cell {
+        const sum = figureIn(row[hydrogen]) + (figureIn(row[aluminium]) || 0);
+        return index === at ? plain(row[aluminium]).replace(/^\S+/, 'H+Al') : sum >= 0 ? sum : row[hydrogen];
+    }
+    return rows.map((row, index) => row.map((cell, column) => (column === hydrogen ? sumIn(row, index) : cell)));
+}
+
+function withPlainHeaders(written: Cell[][]): Cell[][] {
+    const rows = isSideways(written) ? turned(written.filter(row => filledIn(row).length > 1)) : written;
+    const at = headerRowIn(rows);
     if (at < 0) {
         return rows;
     }
@@ -79,7 +124,7 @@ function withPlainHeaders(rows: Cell[][]): Cell[][] {
     const charges = medians
         .filter((_, index) => CHARGE.test(fold(names[index])) && units[index] !== '%')
         .reduce((sum, median) => sum + median, 0);
-    const likelyUnit = charges > MOST_CMOLC ? 'mmolc/dm3?' : 'cmolc/dm3?';
+    const likelyUnit = likelyChargeUnit(written, charges);
     let potassiums = 0;
 
     const headers = names.map((name, index) => {
@@ -98,11 +143,14 @@ function withPlainHeaders(rows: Cell[][]): Cell[][] {
         const title = POTASSIUM.test(key) ? `K${++potassiums > 1 ? ` ${potassiums}` : ''}` : name;
         return shown && title ? `${title} (${shown})` : title;
     });
-    return rows.map((row, index) => (index === at ? headers : index === at - 1 || unitRows.includes(index) ? [] : row));
+    const plainRows = rows.map((row, index) =>
+        index === at ? headers : index === at - 1 || unitRows.includes(index) || isNoteOnUnits(row) ? [] : row,
+    );
+    return withAcidity(plainRows, at);
 }
 
 /** Puts each unit into its column's header, from wherever the laboratory wrote it. One that is guessed ends in "?". */
-export function withUnitsInHeaders({name, separator, rows, readAs, hiddenRows}: Worksheet): Worksheet {
+function withUnitsInHeaders({name, separator, rows, readAs, hiddenRows}: Worksheet): Worksheet {
     return {
         name,
         separator,
@@ -110,4 +158,9 @@ export function withUnitsInHeaders({name, separator, rows, readAs, hiddenRows}: 
         rows: withPlainHeaders(rows),
         readAs: readAs && (encoding => withPlainHeaders(readAs(encoding))),
     };
+}
+
+export function openLaboratorySheets(sheets: Worksheet[]): OpenedSheets {
+    const notes = sheets.some(({rows}) => isSideways(rows)) ? [t('soil.sheet.sideways')] : [];
+    return {sheets: sheets.map(withUnitsInHeaders), notes};
 }

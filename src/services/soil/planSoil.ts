@@ -37,7 +37,7 @@ interface Sources {
 export function soilOf(plan: HarvestPlan, {crop, here, analyses, tables, listed}: Sources) {
     const [topsoils, products] = [analyses.filter(isTopsoil), byId(listed)];
     const parts = partsOf(plan, here.land, topsoils).map(({plotId, areaHa}) => {
-        const samples = latestFor(plotId, topsoils);
+        const [samples, deeper] = [latestFor(plotId, topsoils), latestFor(plotId, analyses.filter(isSubsoil))];
         return {
             plotId,
             areaHa,
@@ -45,7 +45,8 @@ export function soilOf(plan: HarvestPlan, {crop, here, analyses, tables, listed}
             analysisId: samples[0]?.id,
             isOld: samples.some(({date}) => date < oldestValidFor(plan.startDate)),
             topsoil: mixOf(samples),
-            subsoil: mixOf(latestFor(plotId, analyses.filter(isSubsoil))),
+            subsoil: mixOf(deeper),
+            changedAt: Math.max(...[...samples, ...deeper].map(sample => sample.updatedAt)),
         };
     });
     const wasCorrected = here.plans.some(
@@ -55,7 +56,8 @@ export function soilOf(plan: HarvestPlan, {crop, here, analyses, tables, listed}
             parts.some(({topsoil}) => topsoil && topsoil.date <= other.startDate) &&
             other.inputs.some(line => products.get(line.productId)?.category === 'soilAmendment'),
     );
-    return {plan, crop, parts, tables, products, wasCorrected};
+    const areDosesStale = plan.soilProductIds.length > 0 && parts.some(part => part.changedAt > plan.updatedAt);
+    return {plan, crop, parts, tables, products, wasCorrected, areDosesStale};
 }
 export type PlanSoil = ReturnType<typeof soilOf>;
 export type LandPart = PlanSoil['parts'][number];

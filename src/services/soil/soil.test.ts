@@ -1,8 +1,16 @@
 import {afterAll, beforeEach, describe, expect, test, vi} from 'vitest';
 import {openSuppliedFarm} from '../../../testing/agronomy';
-import {hasOutsideData, outsideFile} from '../../../testing/outsideData';
 import {csv, importFile} from '../../../testing/sheets';
-import {HarvestPlan, Plot, Product, Project, ProjectTemplate, SalesOrder, SoilAnalysis} from '../../entities';
+import {
+    HarvestPlan,
+    NutrientTable,
+    Plot,
+    Product,
+    Project,
+    ProjectTemplate,
+    SalesOrder,
+    SoilAnalysis,
+} from '../../entities';
 import {parseFields} from '../../entities/core/parse';
 import {contentFrom} from '../../factories/projects/drafts';
 import {bandFor, formulaIn} from '../../rules/soil/doses';
@@ -38,16 +46,16 @@ const SHEET = [
 ];
 
 describe('a laboratory’s sheet', () => {
-    test.skipIf(!hasOutsideData)('gives the reference figures', async () => {
-        await importFile(soilImporter(farm.property.id), outsideFile('office-files/soil-laboratory.csv'));
-        const {soil} = JSON.parse(new TextDecoder().decode(outsideFile('agronomy.json').bytes));
-        expect(await analyses()).toMatchObject(
-            soil.map(({sample, depthCm, cec, baseSaturation, alSaturation}) => ({
-                ...{sample, cec, depthFromCm: depthCm[0]},
-                baseSaturation: expect.closeTo(baseSaturation, 1),
-                alSaturation: expect.closeTo(alSaturation, 1),
-            })),
-        );
+    test('may give potassium twice, “ns” for not analysed, and the depth in the sample’s name', async () => {
+        await load([
+            'Laboratório Oeste',
+            ';;cmolc/dm3;;;;;mg/dm3',
+            'Amostra;Talhão;Ca;Mg;Al;H+Al;K1;K;P(meh);P (res)',
+            '7 (20-40);Sede;1,2;0,7;0,5;6;0,10;39;3,5;ns',
+        ]);
+        expect(await analyses()).toMatchObject([
+            {depthFromCm: 20, cec: 8, baseSaturation: 25, alSaturation: 20, pMehlich: 3.5, pResin: null},
+        ]);
     });
 
     test.each([
@@ -61,6 +69,18 @@ describe('a laboratory’s sheet', () => {
             'beside shares of the CEC',
             ['Plot;Ca (%);K%;Ca;Mg;K;H+Al;Ca+Mg;t;T;V%;Argila', 'Sede;40;2;4;1,8;0,2;4;5,8;6;10;60;50'],
         ],
+        [
+            'after full names',
+            [
+                'Talhão;Cálcio (Ca) cmolc/dm³;Mg troc.;Potássio disponível (K) mg/dm³;Acidez potencial (H+Al);Argila',
+                'Sede;4;1,8;78,2;4;50',
+            ],
+        ],
+        [
+            'in a column, with the samples beside it',
+            ['Laudo 12', 'Talhão;Unidade;Sede', 'Ca;mmolc/dm3;40', 'Mg;;18', 'K;;2', 'H+Al;;40', 'Argila;g/kg;500'],
+        ],
+        ['over H and Al apart', [';cmolc/dm3;;;;;%', 'Talhão;Ca;Mg;K;Al;H;Argila', 'Sede;4;1,8;0,2;0,5;3,5;50']],
         ['nowhere', ['Talhão;Ca;Mg;K;H+Al;CTC;Argila', 'Sede;40;18;2;40;100;500']],
     ])('reads units written %s', async (_, lines) => {
         expect((await load(lines)).messages).toEqual([]);
@@ -68,6 +88,16 @@ describe('a laboratory’s sheet', () => {
             {cec: expect.closeTo(10), baseSaturation: expect.closeTo(60), clayPct: 50, plotId: farm.uses[0].plotId},
         ]);
         expect((await load(lines)).changed).toBe(0);
+    });
+
+    test('takes a poor soil’s unit from a footnote, and its depth from two columns', async () => {
+        const lines = [
+            'Talhão;Prof. inicial;Prof. final;Ca;Mg;K;H+Al',
+            'Sede;20;40;4;2;1;15',
+            'Resultados em mmolc/dm3',
+        ];
+        expect((await load(lines)).messages).toEqual([]);
+        expect(await analyses()).toMatchObject([{cec: 2.2, depthFromCm: 20, depthToCm: 40}]);
     });
 
     test('shows each unit, marks those that it guessed, and tells phosphorus from P-rem', async () => {
@@ -120,6 +150,18 @@ test('a typed analysis is questioned too, and keeps its plot from being deleted'
     expect(await soilMap('cec')).toMatchObject({placed: [], unplaced: 1});
 });
 
+test('a tenfold dose in a fertiliser table is questioned', async () => {
+    await farm.actAs('supervisor');
+    const [table] = await db.find(NutrientTable);
+    const bands = [{upToMgDm3: 6, nutrientKgHa: 900}, {nutrientKgHa: 20}];
+    await expect(
+        questioning(
+            async () => false,
+            () => saveRecord(NutrientTable, {...table, bands}),
+        ),
+    ).rejects.toMatchObject({problems: [{path: 'bands.0.nutrientKgHa'}]});
+});
+
 test('tables go by clay where they say so, and a formula is found in a name', () => {
     const bands = [
         [40, 12, 80],
@@ -156,6 +198,16 @@ describe('doses from the soil', () => {
         await applyPackage(id, farm.recipe.id);
         expect(await dosesOn(id)).toEqual(DOSES);
         expect((await db.require(HarvestPlan, id)).inputs).toHaveLength(5);
+    });
+
+    test('are out of date once an analysis is corrected, until they are put on again', async () => {
+        const id = await dosedPlan();
+        expect((await planSoil(id)).areDosesStale).toBe(false);
+        vi.advanceTimersByTime(60_000);
+        await load([SHEET[0], SHEET[2].replace(';6;', ';3;')]);
+        expect((await planSoil(id)).areDosesStale).toBe(true);
+        await putDosesOnPlan(id, proposedChoices(await planSoil(id)));
+        expect((await planSoil(id)).areDosesStale).toBe(false);
     });
 
     test('reach its opportunities and a soil correction’s budget', async () => {

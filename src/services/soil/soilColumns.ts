@@ -95,7 +95,8 @@ export const SOIL_COLUMNS = {
     property: textColumn(['Property', 'Propriedade'], {aliases: PROPERTY_ALIASES, example: 'Sítio Boa Vista'}),
     plot: textColumn(['Plot', 'Talhão'], {aliases: 'gleba, field, lote, nome talhao', example: 'T1'}),
     sample: textColumn(['Sample', 'Amostra'], {
-        aliases: 'identificacao, identificacao amostra, descricao amostra, id amostra, sample id, protocolo, lab',
+        aliases: `identificacao, identificacao amostra, descricao amostra, id amostra, sample id, protocolo, lab,
+            determinacao, determinacoes, parametro, parametros`,
         example: '1',
     }),
     date: dateColumn(['Date', 'Data'], {
@@ -107,6 +108,12 @@ export const SOIL_COLUMNS = {
         parse: depthIn,
         problem: 'soil.sheet.badDepth',
         example: '0-20',
+    }),
+    depthFrom: textColumn(['Depth from (cm)', 'Profundidade inicial (cm)'], {
+        aliases: 'prof inicial, prof ini, limite superior, top depth',
+    }),
+    depthTo: textColumn(['Depth to (cm)', 'Profundidade final (cm)'], {
+        aliases: 'prof final, prof fim, limite inferior, bottom depth',
     }),
     laboratory: textColumn(['Laboratory', 'Laboratório']),
     ph: resultColumn(['pH', 'pH'], AS_WRITTEN, {aliases: 'ph cacl2, ph cacl, ph h2o, ph agua', example: 5.2}),

@@ -13,14 +13,14 @@ import {allOf, sql} from '../database';
 import {type Change, defineImporter, type ImportJob} from '../importing/importer';
 import {readWhole} from '../importing/runImport';
 import {doubtsAbout} from './doubts';
-import {withUnitsInHeaders} from './laboratorySheet';
+import {openLaboratorySheets} from './laboratorySheet';
 import {depthIn, SOIL_COLUMNS, type SoilRow} from './soilColumns';
 import {DERIVED_MEASURES, formatDepth, formatMeasure, measureName} from './wording';
 
 type Place = Pick<SoilAnalysis, 'customerId' | 'propertyId' | 'plotId'> &
     Record<'customer' | 'property' | 'plot', string>;
 
-const layerOf = (row: SoilRow) => row.depth ?? depthIn(row.sample ?? '');
+const layerOf = (row: SoilRow) => row.depth ?? depthIn(`${row.depthFrom}-${row.depthTo}`) ?? depthIn(row.sample ?? '');
 
 export function analysisIn(row: SoilRow) {
     const [depthFromCm, depthToCm] = layerOf(row) ?? [0, SUBSOIL_CM];
@@ -145,7 +145,7 @@ export function soilImporter(propertyId?: string) {
         columns: SOIL_COLUMNS,
         opener: {
             fileMb: SHEET_LIMITS.fileMb,
-            open: async file => ({sheets: (await readWhole(file)).map(withUnitsInHeaders)}),
+            open: async file => openLaboratorySheets(await readWhole(file)),
         },
         describe(row) {
             const analysis = analysisIn(row);

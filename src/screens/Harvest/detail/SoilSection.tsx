@@ -1,3 +1,5 @@
+import {View} from 'react-native';
+import {Banner} from '../../../components/detail/Banner';
 import {Section} from '../../../components/detail/Section';
 import {Row} from '../../../components/lists/Row';
 import {useRead} from '../../../hooks/useRead';
@@ -7,16 +9,22 @@ import {useNavigator} from '../../../navigation/context';
 import type {PlanDetail} from '../../../services/harvest/detail';
 import {planSoil} from '../../../services/soil/planSoil';
 import {formatMeasure} from '../../../services/soil/wording';
+import {layout} from '../../../styles/layout';
 
 export function SoilSection({detail: {plan}, mayPlan}: {detail: PlanDetail; mayPlan: boolean}) {
     const {go} = useNavigator();
-    const parts = useRead(planSoil, plan.id).data?.parts ?? [];
+    const {parts = [], areDosesStale} = useRead(planSoil, plan.id).data ?? {};
     const mayDose = mayPlan && parts.some(part => part.topsoil);
     return (
         <Section
             rows
             title={t('soil.short')}
             actions={[mayDose && {label: t('soil.doses.open'), onPress: () => go('Soil/Doses', {planId: plan.id})}]}>
+            {mayDose && areDosesStale && (
+                <View style={layout.padded}>
+                    <Banner tone="warning">{t('soil.doses.stale')}</Banner>
+                </View>
+            )}
             {parts.map(({plotId, name, topsoil, analysisId, isOld}) =>
                 topsoil ? (
                     <Row
