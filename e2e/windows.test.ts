@@ -1,7 +1,21 @@
 import {describe, it} from 'vitest';
-import {hasOutsideData, outsidePath} from '../testing/outsideData';
 import {openOrganization, WIDTHS} from './support/app';
-import {addCustomer} from './support/records';
+import {addCustomer, csv, importSheet} from './support/records';
+
+const periods = cellOf => Array.from({length: 36}, (_, at) => cellOf(at)).join(';');
+const zarcRow = (town, soil, opens) => `Soja;2026;2027;20;${soil};PR;${town};${periods(at => (at >= opens ? 20 : 0))}`;
+const ZARC = csv(
+    'zarc.csv',
+    `Nome_cultura;SafraIni;SafraFin;Cod_Ciclo;Cod_Solo;UF;municipio;${periods(at => `dec${at + 1}`)}`,
+    zarcRow('Maringá', 16, 25),
+    zarcRow('Maringá', 11, 29),
+    zarcRow('Toledo', 16, 25),
+);
+const PLAN = csv(
+    'plans.csv',
+    'customer,property,municipality,crop,area (ha),yield (kg/ha),planting date',
+    'Inês Müller,Boa Vista,Maringá - PR,soybean,40,3600,2026-09-15',
+);
 
 /** Leaves a soybean plan's form open on a property in Cascavel. */
 async function startPlan(app, plantDate) {
@@ -45,16 +59,21 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.see('Planting window not checked');
     });
 
-    it.skipIf(!hasOutsideData)('imports a ZARC table', async () => {
+    it('the ministry’s table is cut to our towns, and judges a plan by its soil', async () => {
         const app = await openOrganization(width);
+        await importSheet(app, 'Harvest/Import', PLAN);
         await app.open('Windows/List');
         await app.tap('Import ZARC table');
-        await app.upload('Choose a file', outsidePath('crops/zarc-extract.csv'));
-        await app.control('Import 330 rows');
+        await app.upload('Choose a file', ZARC);
+        await app.see('where you have no property: 1');
         await app.shot('window-import');
-        await app.tap('Import 330 rows');
+        await app.tap('Import 2 rows');
         await app.fill('Search by municipality', 'maringa');
         await app.see('Maringá - PR');
         await app.shot('windows');
+
+        await app.open('Harvest/List', {season: '2026/27'});
+        await app.tap('Soybean · 40 ha');
+        await app.see('The risk on this date depends on soil class');
     });
 });

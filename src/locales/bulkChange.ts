@@ -33,6 +33,14 @@ export const bulkChange = {
         '{{count}} crops that come next are put off too.',
         '{{count}} culturas seguintes também são adiadas.',
     ],
+    outsideWindow_one: [
+        '{{count}} plan will be outside its planting window.',
+        '{{count}} plano ficará fora da janela de plantio.',
+    ],
+    outsideWindow_other: [
+        '{{count}} plans will be outside their planting window.',
+        '{{count}} planos ficarão fora da janela de plantio.',
+    ],
     refusedFor: ['Check the plans of: {{names}}', 'Confira os planos de: {{names}}'],
     reasons: {
         closed: ['Already harvested or lost.', 'Já colhido ou perdido.'],

@@ -92,6 +92,14 @@ export const windows = {
         'Nothing can be imported, because a key in row {{row}} is not understood. {{message}}',
         'Nada pode ser importado, pois um código da linha {{row}} não foi reconhecido. {{message}}',
     ],
+    missingKey: [
+        'A row of the ministry’s table needs its cycle and its soil. Import the file as it was published.',
+        'Uma linha da tábua do ministério precisa do ciclo e do solo. Importe o arquivo como foi publicado.',
+    ],
+    cutShort: [
+        'Some of this row’s periods are empty. Was the file cut short?',
+        'Alguns decêndios desta linha estão vazios. O arquivo foi cortado?',
+    ],
     notAYear: ['“{{value}}” is not a year.', '“{{value}}” não é um ano.'],
     notATable: [
         'This file has no columns for the crop and the municipality, so it is not a ZARC table.',

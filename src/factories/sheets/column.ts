@@ -35,6 +35,8 @@ export interface ColumnOptions<Required extends boolean = boolean> {
     /** Other headers that mean this column, separated by commas, the likeliest first. */
     aliases?: string;
     required?: Required;
+    /** With `required`, the column must be there, but a cell may be empty. */
+    mayHaveGaps?: boolean;
     /** Fills the template's sample row. */
     example?: Cell | Wording;
     /** Several columns may hold it, such as CPF and CNPJ: each row takes the first that is filled. */

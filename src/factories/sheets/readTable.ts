@@ -112,7 +112,7 @@ function prepareReaders(
         const readFilled = column.reader({title, unit, cells, kindred, separator: source.separator, settle});
         const read = (cell: Cell) => {
             if (cell === '') {
-                return column.required ? refuse('errors.required') : null;
+                return column.required && !column.mayHaveGaps ? refuse('errors.required') : null;
             }
             const isError = typeof cell === 'string' && cell[0] === '#' && FORMULA_ERROR.test(cell);
             return isError ? refuse('sheets.formulaError', '', {value: cell}) : readFilled(cell);

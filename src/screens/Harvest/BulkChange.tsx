@@ -47,13 +47,14 @@ export default function BulkChange(params: FilterParams) {
         if (!checked) {
             return;
         }
-        const {changed, putOff, leftOut, refusedGrowers} = checked;
+        const {changed, putOff, outsideWindow, leftOut, refusedGrowers} = checked;
         const oddPrice =
             order.change.kind === 'price' &&
             oddFigure('', order.change.priceCents, crop?.priceCents, planMeasures({}).perSack);
         const message = [
             oddPrice && describeProblem(oddPrice),
             putOff > 0 && t('bulkChange.putOff', {count: putOff}),
+            outsideWindow > 0 && t('bulkChange.outsideWindow', {count: outsideWindow}),
             ...reasonsFor(leftOut),
             refusedGrowers.length > 0 &&
                 t('bulkChange.refusedFor', {names: refusedGrowers.slice(0, MOST_GROWERS_NAMED).join(', ')}),

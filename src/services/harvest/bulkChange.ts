@@ -2,11 +2,13 @@ import isDeepEqual from 'fast-deep-equal';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {inChunks} from '../../lib/chunks';
+import {groupBy} from '../../lib/lists';
 import {addDays} from '../../rules/dates';
 import {isOpenPlan} from '../../rules/harvest/plan';
 import {inMovingOrder} from '../../rules/harvest/sequence';
 import type {Problem, Refusal} from '../../rules/refusal';
 import {type Page, rehearse, sql, type Transaction, undoable} from '../database';
+import {countOutsideWindow} from '../windows/windows';
 import {type Catalogue, loadCatalogue} from './catalogue';
 import type {OnProgress} from './copyPreview';
 import {cropsPutOffBy} from './editing';
@@ -134,9 +136,24 @@ async function makeChange(transaction: Transaction, {filter, change, unwantedIds
     };
 }
 
+/** The plans that a transaction has given another planting date or ZARC group. */
+function replantedBy({changes}: Transaction): HarvestPlan[] {
+    const steps = changes.filter(({entity}) => entity === HarvestPlan) as unknown as Record<
+        'before' | 'after',
+        HarvestPlan
+    >[];
+    return [...groupBy(steps, step => step.after.id).values()].flatMap(own => {
+        const [{before}, {after}] = [own[0], own[own.length - 1]];
+        return before.startDate === after.startDate && before.cultivarGroup === after.cultivarGroup ? [] : after;
+    });
+}
+
 /** What the change would do, by making it and keeping nothing. */
 export const checkBulkChange = (order: BulkOrder, onProgress?: OnProgress) =>
-    rehearse(transaction => makeChange(transaction, order, onProgress));
+    rehearse(async transaction => ({
+        ...(await makeChange(transaction, order, onProgress)),
+        outsideWindow: await countOutsideWindow(replantedBy(transaction), transaction),
+    }));
 
 export const applyBulkChange = (order: BulkOrder, onProgress?: OnProgress) =>
     undoable(transaction => makeChange(transaction, order, onProgress));

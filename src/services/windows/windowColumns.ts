@@ -50,11 +50,12 @@ const periodColumns = Object.fromEntries(
         key,
         numberColumn([key, key], {
             required: true,
+            mayHaveGaps: true,
             aliases: `dec ${index + 1}, decendio ${index + 1}, ${index + 1}`,
             example: index > 25 && index < 33 ? 20 : 0,
         }),
     ]),
-) as Record<Period, Column<number>>;
+) as Record<Period, Column<number | null>>;
 
 /** Perennials have no season, which gives 0. */
 const yearColumn = (title: string, aliases: string) =>
@@ -117,14 +118,21 @@ function seasonIn({season, firstYear, lastYear}: WindowValues, risks: number[]):
 export const variantOf = (...texts: (string | null)[]) =>
     texts.filter(text => text && !SAYS_NOTHING.test(plainWords(text))).join(', ');
 
+const periodsIn = (row: WindowValues) =>
+    PERIOD_KEYS.map(key => (row as WindowValues & Record<Period, number | null>)[key]);
+
+/** An empty period is "not recommended", unless the row writes zeros for that, or has no period at all. */
+export function isCutShort(row: WindowValues): boolean {
+    const periods = periodsIn(row);
+    return periods.includes(null) && (periods.includes(0) || !periods.some(Boolean));
+}
+
 export function windowIn(row: WindowValues) {
     const crop = plainWords(row.crop);
     const watering = `${crop} ${plainWords(row.management ?? '')}`;
     const {name, state} = townOf({municipality: row.town, state: row.state});
     // A spreadsheet holds a cell formatted as 20% as 0.2.
-    const risks = PERIOD_KEYS.map(key => (row as WindowValues & Record<Period, number>)[key]).map(risk =>
-        risk > 0 && risk < 1 ? Math.round(risk * 100) : risk,
-    );
+    const risks = periodsIn(row).map(risk => (risk && risk < 1 ? Math.round(risk * 100) : risk ?? 0));
     return {
         secondCrop: SECOND_CROP.test(crop),
         town: name as string,

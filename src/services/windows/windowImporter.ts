@@ -9,7 +9,7 @@ import type {Problem} from '../../rules/refusal';
 import {sql} from '../database';
 import {type Change, defineImporter} from '../importing/importer';
 import {townLabel} from '../properties/municipalities';
-import {KEY_COLUMNS, variantOf, WINDOW_COLUMNS, windowIn, zarcCropIn} from './windowColumns';
+import {isCutShort, KEY_COLUMNS, variantOf, WINDOW_COLUMNS, windowIn, zarcCropIn} from './windowColumns';
 import {describeCase, describeSpans} from '../../locales/windowWords';
 import {openZarc, ZARC_FILE_MB} from './zarcFile';
 
@@ -69,6 +69,15 @@ export const windowImporter = defineImporter({
             const crop = cropOf(row.crop);
             if (!crop) {
                 job.refuse(row.line, 'windows.unknownCrop', {name: row.crop});
+                continue;
+            }
+            if (isCutShort(row)) {
+                job.refuse(row.line, 'windows.cutShort');
+                continue;
+            }
+            // The ministry states both in every row, so an empty one does not mean "any".
+            if (row.firstYear && !(row.soil && row.cultivarGroup)) {
+                job.refuse(row.line, 'windows.missingKey');
                 continue;
             }
             const [lines, read] = [[row.line], {...windows[at], cropId: crop.id}];

@@ -1,5 +1,6 @@
 import {Crop} from '../../entities/Crop';
 import {parseFields} from '../../entities/core/parse';
+import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {Municipality} from '../../entities/Municipality';
 import {PlantingWindow, plantingWindowId} from '../../entities/PlantingWindow';
 import {Plot} from '../../entities/Plot';
@@ -85,6 +86,16 @@ export async function checkPlanting(planting: Planting, reader: Reader = db): Pr
         isExample: candidates.some(row => row.isExample),
         isOfOtherCycle: candidates.length === 0 && rows.length > 0,
     };
+}
+
+/** Plans whose planting no matching window recommends. */
+export async function countOutsideWindow(plans: HarvestPlan[], reader: Reader): Promise<number> {
+    let count = 0;
+    for (const plan of plans.filter(({plantDate}) => plantDate)) {
+        const verdict = await checkPlanting({...plan, plantDate: plan.startDate}, reader);
+        count += Number(!!verdict?.isChecked && verdict.risks.every(risk => risk === 0));
+    }
+    return count;
 }
 
 /** A window's id follows from its case, so changing the case moves the window to another id. */

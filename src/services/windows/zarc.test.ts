@@ -5,6 +5,7 @@ import {PlantingWindow, Plot, Property} from '../../entities';
 import {explain} from '../../locales';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {db, sql, updateRecord} from '../database';
+import {checkBulkChange} from '../harvest/bulkChange';
 import {addMunicipality} from '../properties/municipalities';
 import {windowImporter} from './windowImporter';
 import {checkPlanting, saveWindow} from './windows';
@@ -68,6 +69,28 @@ test.each([
 ])('%s that is not understood refuses the file', async (_, file, message) => {
     expect(explain((await importFile(windowImporter, file)).unusable)).toMatch(message);
     expect(await windows()).toEqual([]);
+});
+
+test('an empty period is not recommended, and an empty key or a cut end leaves its row out', async () => {
+    const risks = risksOf(29, 30, 40);
+    const {messages} = await load(
+        row({risks: risks.map(risk => risk || '')}),
+        row({soil: ''}),
+        row({cycle: ''}),
+        LIGHT_SOIL.slice(0, -14),
+    );
+    expect(messages).toEqual(
+        [/^3 .*its soil/, /^4 .*its cycle/, /^5 .*cut short/].map(text => expect.stringMatching(text)),
+    );
+    expect(await windows()).toMatchObject([{soil: 'AD6', risks}]);
+});
+
+test('moving many plans says how many it takes out of their window', async () => {
+    await load(row());
+    await farm.plant('soybean', 10, ['2026-09-15', '2027-01-18']);
+    await farm.plant('soybean', 10, ['2026-10-15', '2027-02-18']);
+    const moved = days => checkBulkChange({filter: {season: '2026/27'}, change: {kind: 'dates', days}});
+    expect([await moved(-4), await moved(-5)]).toMatchObject([{outsideWindow: 0}, {changed: 2, outsideWindow: 1}]);
 });
 
 test('replaces the window for every case that the first release made of the same table', async () => {
