@@ -27,6 +27,10 @@ export const cultivars = {
         'To count the bags, the catalogue needs this cultivar’s seed weight and seed product.',
         'Para contar os sacos, o catálogo precisa do peso de mil sementes e do produto desta cultivar.',
     ],
+    staleSeed: [
+        'The plan’s inputs do not have this amount of seed. Work it out again to put it there.',
+        'Os insumos do plano não têm esta quantidade de semente. Calcule de novo para incluí-la.',
+    ],
     otherSeed: [
         'This plan plants {{planted}} and buys the seed of {{bought}}.',
         'Este plano planta {{planted}} e compra semente de {{bought}}.',

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import {overuseProblem} from '../../entities/checks/harvest';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {YieldEstimate} from '../../entities/YieldEstimate';
@@ -7,7 +8,7 @@ import {db, sql} from '../database';
 import {listCrops, loadCatalogue, productsOf} from './catalogue';
 import {loadLand} from './land';
 import {getPlan} from './plans';
-import {seedOf} from './revision';
+import {reseeded, seedOf} from './revision';
 import {placePlans} from './seasonMap';
 
 /** Everything that a plan's page and its PDF show. */
@@ -31,6 +32,8 @@ export async function planDetail(id: string) {
         seedProduct: seed.product,
         /** The cultivar whose seed the plan buys, where it plants another. */
         otherSeed: plan.cultivar && !sold.some(each => each === seed.cultivar) ? sold[0]?.name : undefined,
+        /** The inputs do not hold the seed that the population asks for. */
+        isSeedStale: !!plan.plantsHa && !isDeepEqual(reseeded(plan, catalogue), plan.inputs),
         plotNames: here.land.plots
             .filter(plot => plan.plots.some(use => use.plotId === plot.id))
             .map(plot => plot.name),

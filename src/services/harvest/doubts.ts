@@ -15,6 +15,9 @@ import {defineDoubt, oddDate, oddFigure} from '../doubts/doubt';
 /** A planting this far from its planned day more likely has the wrong month or year. */
 const MOST_DAYS_OFF_PLAN = 120;
 
+/** Three times either way spans wheat's rows and sugar cane's. */
+const USUAL_SPACING_CM = 50;
+
 const days = (count: number) => t('harvest.days', {count});
 
 function oddYield(path: string, kgHa: number, plan: HarvestPlan, crop: Crop): Problem | false {
@@ -38,6 +41,7 @@ export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader) => {
         oddYield('harvestedKg', (plan.harvestedKg ?? 0) / plan.areaHa, plan, crop),
         oddFigure('priceCents', plan.priceCents, crop.priceCents, planMeasures(plan).perSack),
         oddFigure('plantsHa', plan.plantsHa, cultivar?.plantsHa, formatNumber),
+        !!plantDate && oddFigure('rowSpacingCm', plan.rowSpacingCm, USUAL_SPACING_CM, cm => `${formatNumber(cm)} cm`),
         ...plan.inputs.map((line, at) =>
             oddFigure(`inputs.${at}.doseHa`, line.doseHa, usualDose(line.productId), formatNumber),
         ),

@@ -12,7 +12,7 @@ import {refuse} from '../../rules/refusal';
 import {sql, type Transaction, type Undo, undoable, write, writeWithUndo} from '../database';
 import {loadCatalogue} from './catalogue';
 import {loadLand} from './land';
-import {type PlanFields, withConsequences, withPackage} from './revision';
+import {type PlanFields, reseeded, withConsequences, withPackage} from './revision';
 
 export type PlanDraft = DraftOf<typeof HarvestPlan>;
 
@@ -68,6 +68,15 @@ export function changePlan(id: string, changes: Partial<PlanDraft>) {
         }
         await rememberSoil(transaction, plan);
         return plan;
+    });
+}
+
+/** Puts the seed among the inputs even if no figure changed, since the catalogue may have. */
+export function workOutSeed(id: string, sowing: Partial<PlanDraft>): Promise<Undo> {
+    return writeWithUndo(async transaction => {
+        const [before, catalogue] = [await transaction.require(HarvestPlan, id), await loadCatalogue(transaction)];
+        const plan = withConsequences(before, parseFields(HarvestPlan, {...before, ...sowing}), catalogue);
+        await transaction.update(HarvestPlan, id, {...plan, inputs: reseeded(plan, catalogue)});
     });
 }
 

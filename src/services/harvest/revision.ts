@@ -34,7 +34,7 @@ export function seedOf(plan: PlanFields, {cultivarOf, cultivars, products}: Cata
 }
 
 /** The inputs with the seed of the plan's cultivar, at the rate that its population asks for, else at the dose they had. */
-function reseeded(plan: PlanFields, catalogue: Catalogue): PlanInput[] {
+export function reseeded(plan: PlanFields, catalogue: Catalogue): PlanInput[] {
     const {products} = catalogue;
     const {cultivar, line: old, product} = seedOf(plan, catalogue);
     const oldProduct = products.get(old?.productId ?? '');

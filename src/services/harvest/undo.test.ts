@@ -19,7 +19,7 @@ import {planSoil} from '../soil/planSoil';
 import {applyBulkChange} from './bulkChange';
 import {checkCopy} from './copyPreview';
 import {copyPlans} from './copySeason';
-import {applyPackage, changePlan} from './editing';
+import {applyPackage, changePlan, workOutSeed} from './editing';
 import {noteStage, recordHarvest, recordLoss, recordPlanting, stepBack} from './steps';
 
 // In January some plans are planted, and those that follow them are not.
@@ -37,7 +37,7 @@ const anyPackageId = async random => (await any(random, InputPackage, sql`cropId
 describeUndo('harvest plans', {
     'using a package': async random => applyPackage((await anyPlan(random)).id, await anyPackageId(random)),
     'working out the seed': async random =>
-        (await changePlan((await anyPlan(random)).id, {plantsHa: random.int(250, 350) * 1000})).undo,
+        workOutSeed((await anyPlan(random)).id, {plantsHa: random.int(250, 350) * 1000}),
     'changing the crop': async random =>
         (
             await changePlan(

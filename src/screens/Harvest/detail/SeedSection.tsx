@@ -11,7 +11,7 @@ import {t} from '../../../locales';
 import {isOpenPlan} from '../../../rules/harvest/plan';
 import {loadCatalogue} from '../../../services/harvest/catalogue';
 import type {PlanDetail} from '../../../services/harvest/detail';
-import {changePlan} from '../../../services/harvest/editing';
+import {workOutSeed} from '../../../services/harvest/editing';
 import type {PlanSummary} from '../../../services/harvest/plans';
 import {seedOf} from '../../../services/harvest/revision';
 import {seedFacts} from '../../../services/harvest/wording';
@@ -53,6 +53,7 @@ export function SeedSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: boo
             {!!otherSeed && (
                 <Banner tone="warning">{t('cultivars.otherSeed', {planted: cultivar, bought: otherSeed})}</Banner>
             )}
+            {mayEdit && !otherSeed && detail.isSeedStale && <Banner>{t('cultivars.staleSeed')}</Banner>}
             {plantsHa ? <Facts facts={seedFacts(detail)} /> : <Hint>{t('cultivars.seedHint')}</Hint>}
             {isEditing && (
                 <Form
@@ -60,8 +61,8 @@ export function SeedSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: boo
                     draftKey={`plan/${plan.id}/seed`}
                     onClose={() => setIsEditing(false)}
                     load={() => ({cultivar, plantsHa, rowSpacingCm, emergencePct, seedMarginPct})}
-                    save={sowing => changePlan(plan.id, sowing)}
-                    onSaved={({undo}) => notifyWithUndo(t('common.saved'), undo)}>
+                    save={sowing => workOutSeed(plan.id, sowing)}
+                    onSaved={undo => notifyWithUndo(t('common.saved'), undo)}>
                     {sowing => <SeedFields plan={{...plan, ...sowing}} />}
                 </Form>
             )}
