@@ -93,18 +93,29 @@ export function createApi(options: ApiOptions) {
                 const total = Number(response.headers.get('content-range')?.split('/')[1]);
                 return total ? {total, piece: new Uint8Array(await response.arrayBuffer())} : undefined;
             });
+        function askFrom(offset: number) {
+            const end = offset + downloads.size();
+            const reply = downloads.carry(
+                () => get(`bytes=${offset}-${end - 1}`),
+                ({piece}) => (offset + piece.length === end ? piece.length : 0),
+            );
+            // It may fail while the piece before it is awaited.
+            reply.catch(() => {});
+            return {offset, end, reply};
+        }
+        let size = 0;
         return acrossCuts(async () => {
             let done = pieces.reduce((sum, piece) => sum + piece.length, 0);
-            for (let size = Infinity; done < size; ) {
-                const [offset, length] = [done, downloads.size()];
-                const {total, piece} = await downloads.carry(
-                    () => get(`bytes=${offset}-${offset + length - 1}`),
-                    reply => (reply.piece.length === length ? length : 0),
-                );
+            let ahead: ReturnType<typeof askFrom> | undefined;
+            do {
+                const {end, reply} = ahead?.offset === done ? ahead : askFrom(done);
+                // Asking for the next piece now keeps the link busy through the round trip.
+                ahead = end < size ? askFrom(end) : undefined;
+                const {total, piece} = await reply;
                 pieces.push(piece);
                 [done, size] = [done + piece.length, total];
                 onProgress?.(done, size);
-            }
+            } while (done < size);
             const whole = new Uint8Array(done);
             pieces.reduce((offset, piece) => {
                 whole.set(piece, offset);
