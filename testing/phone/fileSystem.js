@@ -24,6 +24,8 @@ module.exports = {
     CachesDirectoryPath: '/caches',
     exists: async path => files.has(path) || folders.has(path),
     mkdir: async path => void folders.add(path),
+    readdir: async folder =>
+        [...files.keys()].filter(path => path.startsWith(`${folder}/`)).map(path => path.slice(folder.length + 1)),
     stat: async path => ({size: contentOf(path).length}),
     read: async (path, length, position) =>
         contentOf(path)

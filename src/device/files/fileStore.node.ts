@@ -1,4 +1,4 @@
-import {existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import {pathToFileURL} from 'node:url';
 import type {FileStore} from './fileStore';
 import {scratchPath} from './scratch.node';
@@ -7,6 +7,7 @@ const pathOf = (store: string, hash = '') => scratchPath('files', encodeURICompo
 
 export const fileStore: FileStore = {
     has: async (store, hash) => existsSync(pathOf(store, hash)),
+    hashes: async store => (existsSync(pathOf(store)) ? readdirSync(pathOf(store)) : []),
     sizeOf: async (store, hash) => statSync(pathOf(store, hash), {throwIfNoEntry: false})?.size ?? 0,
     read: async (store, hash) =>
         existsSync(pathOf(store, hash)) ? new Uint8Array(readFileSync(pathOf(store, hash))) : null,

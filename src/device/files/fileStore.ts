@@ -1,10 +1,11 @@
-import {DocumentDirectoryPath, exists, mkdir, moveFile, stat} from '@dr.pogodin/react-native-fs';
+import {DocumentDirectoryPath, exists, mkdir, moveFile, readdir, stat} from '@dr.pogodin/react-native-fs';
 import {Mutex} from 'async-mutex';
 import {appendBytes, createEmptyFile, readBytes, removePath, uriOfPath} from './disk';
 
 /** Bytes kept under their SHA-256, in a folder for each database. */
 export interface FileStore {
     has(store: string, hash: string): Promise<boolean>;
+    hashes(store: string): Promise<string[]>;
     /** 0 for a file that is not here. */
     sizeOf(store: string, hash: string): Promise<number>;
     read(store: string, hash: string): Promise<Uint8Array | null>;
@@ -24,6 +25,11 @@ const writing = new Mutex();
 
 export const fileStore: FileStore = {
     has: (store, hash) => exists(pathOf(store, hash)),
+
+    async hashes(store) {
+        const names = (await exists(folderOf(store))) ? await readdir(folderOf(store)) : [];
+        return names.flatMap(name => /^(.+)\.bin$/.exec(name)?.[1] ?? []);
+    },
 
     sizeOf: async (store, hash) => ((await fileStore.has(store, hash)) ? (await stat(pathOf(store, hash))).size : 0),
 

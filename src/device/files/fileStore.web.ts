@@ -7,6 +7,11 @@ const find = (store: string, hash: string) => caches.match(keyOf(hash), {cacheNa
 export const fileStore: FileStore = {
     has: async (store, hash) => !!(await find(store, hash)),
 
+    async hashes(store) {
+        const requests = await (await caches.open(cacheName(store))).keys();
+        return requests.map(({url}) => url.slice(url.lastIndexOf('/') + 1));
+    },
+
     sizeOf: async (store, hash) => (await (await find(store, hash))?.blob())?.size ?? 0,
 
     async read(store, hash) {

@@ -82,7 +82,9 @@ describe('the file store', () => {
         appendFile.mockRejectedValueOnce(new Error('ENOSPC'));
         await expect(fileStore.write('real', 'cut', bytes)).rejects.toThrow('ENOSPC');
         expect(await fileStore.has('real', 'cut')).toBe(false);
+        expect(await fileStore.hashes('real')).toEqual([]);
         await fileStore.write('real', 'cut', bytes);
         expect(await fileStore.read('real', 'cut')).toEqual(bytes);
+        expect(await fileStore.hashes('real')).toEqual(['cut']);
     });
 });

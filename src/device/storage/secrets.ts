@@ -2,7 +2,7 @@ import EncryptedStorage from 'react-native-encrypted-storage';
 import type {KeyValues} from './keyValues';
 
 /** The keychain on iOS, and preferences under a keystore key on Android. */
-export const secrets: KeyValues = {
+export const secrets: Omit<KeyValues, 'getAllKeys'> = {
     getItem: async key => (await EncryptedStorage.getItem(key)) ?? null,
     setItem: (key, value) => EncryptedStorage.setItem(key, value),
     async removeItem(key) {

@@ -1,4 +1,4 @@
-import {type Preference, preference} from '../settings/preferences';
+import {type Preference, preference, preferencesUnder} from '../settings/preferences';
 import {sessionState} from '../session';
 
 /** What a user has typed in a form and not yet saved. There is none in the demo, which leaves nothing behind. */
@@ -6,3 +6,5 @@ export function draftOf<Values>(formKey: string | null): Preference<Partial<Valu
     const {session} = sessionState.getState();
     return formKey && !session?.isDemo ? preference(`draft/${session?.user.id ?? 'welcome'}/${formKey}`) : null;
 }
+
+export const textOfAllDrafts = () => preferencesUnder('draft/');

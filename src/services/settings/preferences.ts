@@ -14,3 +14,9 @@ export function preference<Value>(key: string): Preference<Value> {
         clear: () => keyValues.removeItem(key),
     };
 }
+
+/** The JSON of every preference whose key starts so. */
+export async function preferencesUnder(prefix: string): Promise<string> {
+    const keys = (await keyValues.getAllKeys()).filter(key => key.startsWith(prefix));
+    return (await Promise.all(keys.map(key => keyValues.getItem(key)))).join();
+}

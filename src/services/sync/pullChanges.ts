@@ -6,7 +6,7 @@ import {purgeRecords, putRecords} from '../database/put';
 import {createReader} from '../database/reader';
 import {rawSql, scopeCondition, type Sql, sql} from '../database/sql';
 import type {Connection} from '../database/store';
-import {filesInUse, noteLeaving} from './leftFiles';
+import {filesInUse, noteAllLeaving, noteLeaving} from './leftFiles';
 import {readPosition, savePosition} from './link';
 import type {Run} from './run';
 import {inState, markConflicts, tableOf, wakeChanges} from './unsent';
@@ -75,7 +75,12 @@ export async function pullChanges(run: Run, {pushedAfter, essentialsOnly}: PullO
     let shapes = position?.shapes;
     // An app that has been updated fetches what it had no place for.
     const hasMissed = shapes && shapes.app !== shapes.server && shapes.app !== app;
-    let next: Promise<PullReply> | null = ask(hasMissed ? null : position?.cursor ?? null);
+    // The first release noted no shapes. It left an agent her colleagues' e-mails, and former customers' photos.
+    const holdsTooMuch = !shapes && position?.cursor.role === 'agent';
+    if (holdsTooMuch) {
+        await noteAllLeaving(store);
+    }
+    let next: Promise<PullReply> | null = ask(hasMissed || holdsTooMuch ? null : position?.cursor ?? null);
     let done = 0;
     while (next) {
         const page: PullReply = await next;
@@ -87,7 +92,8 @@ export async function pullChanges(run: Run, {pushedAfter, essentialsOnly}: PullO
         }
         if (count > 0 || page.customerIds) {
             await store.transact(connection => applyPage(connection, link.userId, page));
-            run.onProgress?.({step: 'receiving', done: (done += count), total: null});
+            done += count;
+            run.onProgress?.({step: 'receiving', done, total: null});
         }
         if (page.shape !== shapes?.server) {
             await store.transact(connection => wakeChanges(connection));

@@ -5,9 +5,12 @@ import {addDevice, joinTeam, localOrganization, registerStore, syncInTurn} from 
 import {startServer} from '../../../testing/sync/servers';
 import {startWeakLink} from '../../../testing/sync/weakLink';
 import {fileStore} from '../../device/files/fileStore';
-import {Attachment, Customer} from '../../entities';
+import {Attachment, Customer, User} from '../../entities';
+import {putRecords} from '../database/put';
+import {preference} from '../settings/preferences';
 import {createApi} from './api';
 import {fileFetcherOf} from './downloadFiles';
+import {readPosition, savePosition} from './link';
 import {syncOnce} from './syncOnce';
 
 let server, team, ana, customer;
@@ -120,4 +123,19 @@ test('photos leave a device with their records, unless another record names them
     await syncInTurn(team.supervisor, ana);
     expect(await Promise.all(files.map(({hash}) => fileStore.has(ana.store.name, hash)))).toEqual([false, true, true]);
     expect(files.every(isOnServer)).toBe(true);
+});
+
+test('an agent’s device gives up the e-mails and photos that the first release left on it', async () => {
+    const named = await attach('named');
+    await ana.sync();
+    const [unsent, drafted, orphan] = [await attach('unsent'), await ana.addFile('drafted'), await ana.addFile('left')];
+    await preference(`draft/${ana.id}/receipt`).write({photo: drafted});
+    const users = await team.admin.all(User);
+    await ana.store.transact(connection => putRecords(connection, User, users));
+    await savePosition(ana.run.link, (await readPosition(ana.run.link)).cursor, null);
+
+    await ana.sync();
+    const held = [named, unsent, drafted, orphan].map(({hash}) => fileStore.has(ana.store.name, hash));
+    expect(await Promise.all(held)).toEqual([true, true, true, false]);
+    expect((await ana.all(User)).filter(({email}) => email.endsWith('example.com'))).toMatchObject([{id: ana.id}]);
 });
