@@ -104,7 +104,9 @@ async function replaceTables(tx: Database, source: Database): Promise<void> {
     for (const organization of await tx.selectFrom('organizations').selectAll().execute()) {
         const isOwn = ({orgId}: {orgId: string}) => orgId === organization.id;
         const history = afterRestore(organization, Date.now(), live.find(({id}) => id === organization.id)?.counter);
-        const keptUsers = users.filter(isOwn).map(row => ({...row, sender: null, sequence: ++history.counter}));
+        const keptUsers = users
+            .filter(isOwn)
+            .map(row => ({...row, sender: null, sequence: ++history.counter, written: history.counter}));
         await upsert(tx, 'documents', keptUsers);
         await upsert(tx, 'accounts', accounts.filter(isOwn));
         await upsert(tx, 'organizations', [{...organization, ...history}]);

@@ -1,6 +1,7 @@
 import {MAX_PUSH_BYTES, pullReply, pullRequest, pushReply, pushRequest} from '../../src/entities/sync/protocol';
 import {pull} from '../sync/pull';
 import {pushQueue} from '../sync/queue';
+import {inSlices} from '../sync/slices';
 import {FAILURES, type Routes, SIGNED_IN} from './shared';
 
 export const syncRoutes: Routes = async (app, {context}) => {
@@ -33,6 +34,6 @@ export const syncRoutes: Routes = async (app, {context}) => {
             },
         },
         ({caller, body, log}, reply) =>
-            push({caller, request: body, log, arrivedAt: context.now() - Math.floor(reply.elapsedTime)}),
+            inSlices({caller, request: body, log, arrivedAt: context.now() - Math.floor(reply.elapsedTime)}, push),
     );
 };

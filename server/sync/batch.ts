@@ -182,6 +182,7 @@ export class Batch implements Pusher {
     async store(answered: ReadonlySet<string>): Promise<void> {
         const {orgId} = this.actor;
         const writes = [...this.writes.values()];
+        this.turn.claim(this, [...this.customerIds, ...writes.map(({record}) => record.id)]);
         const documents = writes.map(({entity, record, sequence, history, deletionId}) => ({
             ...{orgId, type: entity.name, id: record.id, sequence, deletionId, ...placementOf(entity, record)},
             sender: answered.has(keyOf(entity.name, record.id)) ? this.sender : null,

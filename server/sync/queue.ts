@@ -11,7 +11,7 @@ interface Waiting extends Call {
     reject(error: unknown): void;
 }
 
-/** An agent's work bears only on herself, her customers and the keys that it uses. */
+/** An agent's work bears only on herself, her customers and the keys that it sets. */
 function footprintOf({caller, request}: Call): unknown[] | null {
     const touched: unknown[] = [caller.userId];
     for (const {type, record, was} of request.changes) {
@@ -19,7 +19,8 @@ function footprintOf({caller, request}: Call): unknown[] | null {
         if (caller.role !== 'agent' || !entity || entity.scope === 'organization' || was === undefined) {
             return null;
         }
-        touched.push(...['id', 'customerId', ...(entity.lookedUpBy ?? [])].map(field => record?.[field]));
+        const newKeys = entity.lookedUpBy?.filter(field => !was || field in was) ?? [];
+        touched.push(...['id', 'customerId', ...newKeys].map(field => record?.[field]));
     }
     return caller.role === 'agent' ? touched.filter(Boolean) : null;
 }

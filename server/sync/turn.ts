@@ -10,9 +10,20 @@ import type {OrganizationRow, Schema} from '../database/schema';
 export class Turn {
     counter: number;
     private readonly loaders = new Map<string, DataLoader<unknown[], unknown>>();
+    private readonly claims = new Map<string, object>();
 
     constructor(readonly tx: Database, readonly organization: OrganizationRow) {
         this.counter = organization.counter;
+    }
+
+    /** Ends the turn if two of its pushes turn out to bear on one record, as through a merged customer. */
+    claim(push: object, ids: string[]): void {
+        for (const id of ids) {
+            if ((this.claims.get(id) ?? push) !== push) {
+                throw new Error('These pushes cannot share a commit');
+            }
+            this.claims.set(id, push);
+        }
     }
 
     private gather<Item, Answer>(name: string, items: Item[], answer: (asks: readonly Item[][]) => Promise<Answer[]>) {
