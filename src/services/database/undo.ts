@@ -2,6 +2,7 @@ import {type AnyRecord, customerIdOf, type Entity} from '../../entities/core/ent
 import {referencesOf} from '../../entities/core/references';
 import {ENTITIES} from '../../entities/registry';
 import {differingFields} from '../../entities/core/edits';
+import {PARENTS_FIRST} from '../../entities/sync/records';
 import {inChunks} from '../../lib/chunks';
 import {refuse} from '../../rules/refusal';
 import {storedCopies} from './changes';
@@ -13,10 +14,19 @@ export type Undo = () => Promise<void>;
 
 type Change = Transaction['changes'][number];
 
-/** The changes, the last first, in batches of one entity that hold no record twice. */
+/** The last first. Deleted parents return before their children, or the server takes a child for someone's new work. */
+function inUndoOrder(changes: Change[]): Change[] {
+    const lastFirst = [...changes].reverse();
+    const deletions = changes
+        .filter(({after}) => after.deleted)
+        .sort((a, b) => PARENTS_FIRST.indexOf(b.entity) - PARENTS_FIRST.indexOf(a.entity));
+    return lastFirst.map(change => (change.after.deleted ? (deletions.pop() as Change) : change));
+}
+
+/** The changes to take back, in batches of one entity that hold no record twice. */
 function batchesOf(changes: Change[]) {
     const batches: {entity: Entity; byRecord: Map<string, Change>}[] = [];
-    for (const change of [...changes].reverse()) {
+    for (const change of inUndoOrder(changes)) {
         const last = batches[batches.length - 1];
         if (last?.entity === change.entity && !last.byRecord.has(change.after.id)) {
             last.byRecord.set(change.after.id, change);
