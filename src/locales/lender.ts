@@ -115,6 +115,9 @@ export const lender = {
             'The financed crops only, each sold in the month of its harvest. Own funds meet a negative running total.',
             'Só as lavouras financiadas, cada uma vendida no mês da colheita. Recursos próprios cobrem o acumulado negativo.',
         ],
+        yearParts: ['What a year’s revenue and costs hold', 'Composição da receita e dos custos anuais'],
+        financedCrops: ['Financed crops, before the loan', 'Lavouras financiadas, antes do crédito'],
+        investment: ['The investment, years {{from}} to {{to}}', 'O investimento, anos {{from}} a {{to}}'],
         outlays: ['Outlays', 'Gastos'],
         released: ['Loan released', 'Crédito liberado'],
         sales: ['Sales', 'Vendas'],
@@ -202,6 +205,7 @@ export const lender = {
             '{{name}} expires on {{date}}, before the release on {{release}}.',
             '{{name}} vence em {{date}}, antes da liberação em {{release}}.',
         ],
+        undated: ['Budget lines with no date: {{total}}.', 'Itens do orçamento sem data: {{total}}.'],
         notEligible: ['{{name}}. {{why}}', '{{name}}. {{why}}'],
         pledgedTwice: ['{{name}} is also pledged in “{{title}}”.', '{{name}} também está em garantia em “{{title}}”.'],
         underCovered: [

@@ -16,7 +16,7 @@ import {addMonths} from '../rules/dates';
 import {sumCents} from '../rules/finance/sum';
 import {checkWindow} from '../rules/harvest/plantingWindows';
 import {parseBrazilianTaxId, withCheckDigits} from '../rules/input/taxId';
-import {cropRevenueCents} from '../rules/projects/budget';
+import {cropRevenueCents, lineCents} from '../rules/projects/budget';
 import {copiesOf} from '../services/projects/applicant';
 import {townLabel} from '../services/properties/municipalities';
 import type {Sample} from './sample';
@@ -100,7 +100,14 @@ export function createBorrowers(sample: Sample) {
         const plots = properties
             .flatMap(({id}) => plotsOf.get(id) ?? [])
             .filter(({id}) => crops.length === 0 || crops.some(crop => crop.plotIds.includes(id)));
-        const lien = {kind: 'goods' as const, description: idea.title, reference: '', valueCents: idea.budgetCents};
+        // A machine is worth its price, without the freight. Works are worth what they cost.
+        const hasWorks = idea.lines.some(line => line.category === 'works');
+        const lien = {
+            kind: 'goods' as const,
+            description: idea.title,
+            reference: `EX-${padded(count, 6)}`,
+            valueCents: hasWorks ? idea.budgetCents : sumCents(idea.lines.slice(0, 1), lineCents),
+        };
         const guarantor = {
             name: 'Arlindo Exemplo',
             taxId: taxIdOf(3 * count + 2),

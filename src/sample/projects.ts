@@ -16,7 +16,7 @@ import {contentFrom, suggestedFinancing} from '../factories/projects/drafts';
 import {copyPlan} from '../factories/projects/fromPlans';
 import {t} from '../locales';
 import type {sampleProjects} from '../locales/sampleProjects';
-import {addDays, dateAt, instantAt, DAY_MS} from '../rules/dates';
+import {addDays, type CalendarDate, dateAt, instantAt, DAY_MS} from '../rules/dates';
 import {sumCents} from '../rules/finance/sum';
 import {derivedId} from '../lib/ids';
 import {byId, groupBy} from '../lib/lists';
@@ -78,19 +78,26 @@ function standInPdf(): Uint8Array {
     return strToU8(`${body}${index}trailer<</Size 6/Root 1 0 R>>\nstartxref\n${body.length}\n%%EOF`);
 }
 
-function contentOf(template: ProjectTemplate, copies: ReturnType<typeof copyPlan>[], title: string) {
+function contentOf(
+    template: ProjectTemplate,
+    copies: ReturnType<typeof copyPlan>[],
+    title: string,
+    date: CalendarDate,
+) {
     const content = contentFrom(template, copies);
     const revenueCents = sumCents(content.crops, cropRevenueCents);
     const share = (fraction: number) => Math.ceil((revenueCents * fraction) / 100_00) * 100_00;
     const priced = content.lines.map(line => {
         const at = template.lines.findIndex(({description}) => description === line.description);
-        return line.fromPlan ? line : {...line, unitPriceCents: share(LINE_SHARES[template.kind][at] ?? 0.1)};
+        return line.fromPlan
+            ? line
+            : {...line, date, unit: 'un', unitPriceCents: share(LINE_SHARES[template.kind][at] ?? 0.1)};
     });
     return {
         ...content,
         crops: content.crops.map(crop => (template.kind === 'cropCosts' ? {...crop, ...INSURED} : crop)),
         lines: priced.map(line =>
-            line.category === 'machinery' ? {...line, description: title, unit: 'un', equipment: EQUIPMENT} : line,
+            line.category === 'machinery' ? {...line, description: title, equipment: EQUIPMENT} : line,
         ),
         household: {drawingsCents: share(0.09), otherDebtsCents: share(0.04)},
         investment: {
@@ -141,15 +148,15 @@ export function addProjects(sample: Sample): void {
                 : estimates.get(plan.id) ?? plan.yieldKgHa;
             return copyPlan(plan, yieldKgHa, crops.get(plan.cropId) as Crop, products);
         });
+        const [lastMove, daysAgo, reason] = moves[moves.length - 1] ?? [];
+        const releaseDate = lastMove === 'start' ? dateAt(ago(daysAgo)) : today;
         const idea = parseFields(Project, {
-            ...contentOf(template, copies, say(title)),
+            ...contentOf(template, copies, say(title), releaseDate),
             customerId,
             title: say(title),
             agentId: ownerId,
             season: seasonOf(today),
         });
-        const [lastMove, daysAgo, reason] = moves[moves.length - 1] ?? [];
-        const releaseDate = lastMove === 'start' ? dateAt(ago(daysAgo)) : today;
         const ownLines = lines.filter(
             line => line.validFrom <= releaseDate && (name === 'machine') === line.maxSharePct < 100,
         );

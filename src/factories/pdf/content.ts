@@ -17,7 +17,8 @@ export interface PdfContent {
 }
 
 export type Block =
-    | {kind: 'heading'; text: string; level?: 1 | 2}
+    /** It starts a new page unless there are `room` points for what follows. */
+    | {kind: 'heading'; text: string; level?: 1 | 2; room?: number}
     | {kind: 'text'; text: string; style?: 'body' | 'small' | 'strong'}
     | {kind: 'notice'; text: string}
     | FactsBlock

@@ -20,6 +20,13 @@ function holdText(canvas: Canvas, text: string, style: TextStyle, above: number)
     });
 }
 
+function drawHeading(canvas: Canvas, {text, level, room}: Extract<Block, {kind: 'heading'}>): void {
+    holdText(canvas, text, level === 2 ? STYLES.subheading : STYLES.heading, level === 2 ? 2 : 8);
+    if (room) {
+        canvas.reserve(room);
+    }
+}
+
 function drawNotice(canvas: Canvas, text: string): void {
     const style = {size: 9};
     const lines = canvas.wrap(text, style, WIDTH - 20, 45);
@@ -42,9 +49,7 @@ async function drawFactsBeside(canvas: Canvas, facts: FactsBlock, map: MapBlock,
 function drawBlock(canvas: Canvas, block: Block, {basemapFor}: PdfContent): void | Promise<void> {
     switch (block.kind) {
         case 'heading':
-            return block.level === 2
-                ? holdText(canvas, block.text, STYLES.subheading, 2)
-                : holdText(canvas, block.text, STYLES.heading, 8);
+            return drawHeading(canvas, block);
         case 'text':
             return canvas.flow(block.text, STYLES[block.style ?? 'body']);
         case 'notice':

@@ -212,7 +212,11 @@ function dateFindings(file: ProjectFile): Findings {
     const harvests = financedCrops(file)
         .flatMap(crop => (crop.harvestDate ? {name: cropLabel(file, crop), date: crop.harvestDate} : []))
         .sort((a, b) => a.date.localeCompare(b.date));
+    const undated = project.lines.filter(line => line.unitPriceCents > 0 && !line.date);
     return [
+        (asksFor(file, 'cropSheets') || asksFor(file, 'equipment')) &&
+            undated.length > 0 &&
+            found('undated', {total: undated.length}, {at: 'budget'}),
         // Nothing should fall due before the first harvest, nor everything before the last.
         ...harvests.map(({name, date}, at) => {
             const due = at === 0 ? first : last;

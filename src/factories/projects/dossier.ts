@@ -32,10 +32,20 @@ import {
     wealthTables,
 } from './parties';
 import {cropLabel, hasFirstLayout, type ProjectFile, userIn} from './projectFile';
-import {cashFlowTable, checklistTable, cropsTable, milestonesTable, returnsTable, scheduleTable} from './tables';
+import {
+    cashFlowTable,
+    checklistTable,
+    cropsTable,
+    milestonesTable,
+    returnsTable,
+    scheduleTable,
+    yearPartsTable,
+} from './tables';
 
 export type Photos = {bytes: Uint8Array | null; caption?: string}[];
 type Signer = {name: string; detail: string};
+
+const CROP_FACTS_HEIGHT = 260;
 
 /** Numbers the sections that have something in them. */
 export function sections(...parts: [title: string, blocks: Blocks][]): Blocks {
@@ -108,7 +118,7 @@ function cropSheets(file: ProjectFile): Blocks {
         const property = file.properties.find(({id}) => id === crop.propertyId);
         const plots = describePlots(file.plots.filter(({id}) => crop.plotIds.includes(id)));
         return [
-            subheading(cropLabel(file, crop)),
+            subheading(cropLabel(file, crop), CROP_FACTS_HEIGHT),
             {kind: 'facts', columns: 1, facts: [[t('projectPapers.place'), joinDetails(property?.name, plots)]]},
             {kind: 'facts', facts: cropFacts(crop, file.cropSheets)},
             group && tableBlock(budgetTable(file, group)),
@@ -175,14 +185,20 @@ function repayment(file: ProjectFile): Blocks {
         tableBlock(cashFlowTable(capacity)),
         note(t(project.kind === 'cropCosts' ? 'finance.cropCostsNote' : 'finance.investmentNote')),
         {kind: 'bars', bars},
+        ...(hasFirstLayout(project) ? [] : titled(yearPartsTable(file))),
         ...(hasCropSheets(file) ? titled(monthlyFlowTable(file), t('lender.flow.monthlyNote')) : []),
     ];
 }
 
 function returns({project, appraisal}: ProjectFile): Blocks {
+    const {discountRatePct, residualCents} = project.investment;
+    const residual = !hasFirstLayout(project) && residualCents > 0 && formatMoney(residualCents);
     return appraisal
         ? [
-              {kind: 'facts', facts: appraisalFacts(appraisal, project.investment.discountRatePct)},
+              {
+                  kind: 'facts',
+                  facts: [...appraisalFacts(appraisal, discountRatePct), [t('finance.residual'), residual]],
+              },
               tableBlock(returnsTable(appraisal)),
           ]
         : [];

@@ -49,7 +49,7 @@ export function tableBlock({columns, rows, total}: FigureTable): Block | null {
           };
 }
 
-export const subheading = (text: string): Block => ({kind: 'heading', level: 2, text});
+export const subheading = (text: string, room?: number): Block => ({kind: 'heading', level: 2, text, room});
 export const note = (text: string): Block => ({kind: 'text', style: 'small', text});
 
 export const titled = (table: FigureTable, footnote?: string): Blocks =>

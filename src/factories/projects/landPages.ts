@@ -9,6 +9,8 @@ import {areasOf} from './tables';
 
 /** Beyond these, numbers no longer fit on the property's sketch, and each area gets its own. */
 const CROWDED = {vertices: 60, leastShare: 0.04};
+const SKETCH_HEIGHT = 320;
+const PROPERTY_FACTS_HEIGHT = 130;
 
 export const markOf = ({number}: FinancedArea) => t('lender.areas.mark', {number: String(number)});
 export const areaTitle = (area: FinancedArea) => `${markOf(area)} · ${area.parcel.name}`;
@@ -60,9 +62,9 @@ export const describePlots = (plots: ProjectPlot[]) =>
         .map(plot => `${plot.name} (${formatArea(plot.areaHa)}, ${t(`projectPapers.tenures.${plot.tenure}`)})`)
         .join('; ');
 
-export function propertyBlocks({plots}: ProjectFile, property: ProjectProperty): Blocks {
+export function propertyBlocks({plots}: ProjectFile, property: ProjectProperty, room?: number): Blocks {
     return [
-        subheading(property.name),
+        subheading(property.name, room),
         {
             kind: 'facts',
             columns: 2,
@@ -102,11 +104,11 @@ function sketches(property: ProjectProperty, areas: FinancedArea[]): Blocks {
     const apart = areas.filter(area => isCrowded || area.areaHa < CROWDED.leastShare * (property.areaHa ?? 0));
     const numbered = areas.filter(area => !apart.includes(area)).flatMap(area => area.part);
     return [
-        shapes.length > 0 && {kind: 'map', shapes, numbered, height: 320},
+        shapes.length > 0 && {kind: 'map', shapes, numbered, height: SKETCH_HEIGHT},
         ...apart.flatMap(
             (area): Blocks => [
                 subheading(areaTitle(area)),
-                {kind: 'map', shapes: [shapeOf(area)], numbered: area.part, height: 320},
+                {kind: 'map', shapes: [shapeOf(area)], numbered: area.part, height: SKETCH_HEIGHT},
             ],
         ),
     ];
@@ -119,7 +121,7 @@ export function landPages(file: ProjectFile): Blocks {
         const areas = file.financedAreas.filter(({parcel}) => parcel.propertyId === id);
         const place = areas.length === 0 && lat !== null && `${lat.toFixed(6)}, ${lng?.toFixed(6)}`;
         return [
-            ...propertyBlocks(file, property),
+            ...propertyBlocks(file, property, PROPERTY_FACTS_HEIGHT + (areas.length > 0 ? SKETCH_HEIGHT : 0)),
             place && {kind: 'facts', facts: [[t('projectPapers.coordinates'), place]]},
             ...sketches(property, areas),
             tableBlock(financedAreasTable(areas)),

@@ -108,11 +108,11 @@ function wordCondition({kind, limit, has}: Condition) {
 }
 
 /** The conditions that are not met, or not known to be. */
-export const whyNot = (conditions: Condition[]) =>
+export const whyNot = (conditions: Condition[], separator = ' ') =>
     conditions
         .filter(({isMet}) => !isMet)
         .map(condition => t('lender.fit.against', wordCondition(condition)))
-        .join(' ');
+        .join(separator);
 
 export function conditionsTable(conditions: Condition[]): FigureTable {
     return {

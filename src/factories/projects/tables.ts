@@ -9,7 +9,7 @@ import type {Appraisal} from '../../rules/projects/analysis';
 import {cropRevenueCents} from '../../rules/projects/budget';
 import {fromStored} from '../../rules/units';
 import {cropEvents, isCropEvent} from './drafts';
-import {column, type FigureTable} from './figureTable';
+import {type Cell, column, type FigureTable} from './figureTable';
 import {cropLabel, hasFirstLayout, type ProjectFile} from './projectFile';
 
 /** Rounded down, so that a cover just under 1 never reads as 1. */
@@ -88,6 +88,26 @@ export function cashFlowTable({years}: Capacity): FigureTable {
             ...parts.map(part => year[`${part}Cents`]),
             year.cover === null ? null : shownCover(year.cover),
         ]),
+    };
+}
+
+/** The working of the cash flow's revenue and costs. */
+export function yearPartsTable(file: ProjectFile): FigureTable {
+    const {kind, crops, budgetCents, household, investment} = file.project;
+    const rows: Cell[][] = [
+        ...(kind === 'cropCosts'
+            ? [[t('lender.flow.financedCrops'), sumCents(crops, cropRevenueCents), budgetCents]]
+            : crops.map(crop => [cropLabel(file, crop), cropRevenueCents(crop), crop.costsCents])),
+        [t('finance.eachYear'), household.otherRevenueCents, household.otherCostsCents],
+    ];
+    let to = 0;
+    for (const {years, gainCents, costCents} of kind === 'investment' ? investment.phases : []) {
+        rows.push([t('lender.flow.investment', {from: to + 1, to: (to += years)}), gainCents, costCents]);
+    }
+    return {
+        title: t('lender.flow.yearParts'),
+        columns: [column('lender.description', 'text'), column('finance.revenue'), column('finance.costs')],
+        rows: rows.filter(([, revenue, costs]) => revenue || costs),
     };
 }
 

@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import {Section} from '../../../components/detail/Section';
 import {Row} from '../../../components/lists/Row';
 import {Hint} from '../../../components/text/Hint';
@@ -7,6 +8,7 @@ import {t} from '../../../locales';
 import {formatPercent} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {fitOf} from '../../../rules/finance/eligibility';
+import {layout} from '../../../styles/layout';
 import type {TabProps} from './tab';
 
 const TONES = {met: 'good', unknown: 'warning', unmet: 'bad'} as const;
@@ -20,17 +22,25 @@ export function LineFits({file: {project, lineFits}, mayEdit}: TabProps) {
                 {lineFits.map(({line, conditions}) => {
                     const fit = fitOf(conditions);
                     return (
-                        <Row
-                            key={line.id}
-                            title={lineName(line)}
-                            value={formatPercent(line.yearlyRatePct / 100, 4)}
-                            status={{label: t(`lender.fit.states.${fit}`), tone: TONES[fit]}}
-                            onPress={mayEdit && fit === 'unknown' ? editBorrower : undefined}>
-                            {fit !== 'met' && <Hint small>{whyNot(conditions)}</Hint>}
-                        </Row>
+                        <View key={line.id}>
+                            <Row
+                                isSentence
+                                title={lineName(line)}
+                                value={formatPercent(line.yearlyRatePct / 100, 4)}
+                                status={{label: t(`lender.fit.states.${fit}`), tone: TONES[fit]}}
+                                onPress={mayEdit && fit === 'unknown' ? editBorrower : undefined}
+                            />
+                            {fit !== 'met' && (
+                                <Hint small style={[layout.padded, styles.reasons]}>
+                                    {whyNot(conditions, '\n')}
+                                </Hint>
+                            )}
+                        </View>
                     );
                 })}
             </Section>
         )
     );
 }
+
+const styles = StyleSheet.create({reasons: {paddingTop: 0}});

@@ -16,11 +16,30 @@ import {removal} from '../parts/fields';
 
 export function Milestones({file}: {file: ProjectFile}) {
     const {project, milestones, today} = file;
-    const events = cropEvents(file);
+    const timeline = [...cropEvents(file), ...milestones].sort((a, b) => a.dueDate.localeCompare(b.dueDate));
     const [editing, setEditing] = useState<{id?: string}>();
     const isRunning = RUNNING_STAGES.includes(project.stage);
     const mayEdit = mayWrite(Milestone, useSession().actor.role) && (isRunning || project.stage === 'idea');
     const close = () => setEditing(undefined);
+    const milestoneRow = ({id, title, dueDate, progressPct, syncState}: Milestone) => (
+        <Row
+            key={id}
+            date={dueDate}
+            title={title}
+            subtitle={formatDate(dueDate)}
+            value={progressPct < 100 ? `${progressPct}%` : undefined}
+            status={
+                progressPct === 100
+                    ? {label: t('projects.milestones.done'), tone: 'good'}
+                    : isRunning && dueDate < today && {label: t('projects.milestones.late'), tone: 'bad'}
+            }
+            syncState={syncState}
+            onPress={mayEdit ? () => setEditing({id}) : undefined}>
+            {progressPct > 0 && progressPct < 100 && (
+                <Meter label={t('projects.milestones.progress')} fraction={progressPct / 100} />
+            )}
+        </Row>
+    );
 
     return (
         <>
@@ -30,29 +49,14 @@ export function Milestones({file}: {file: ProjectFile}) {
                 actions={[
                     mayEdit && {label: t('projects.milestones.add'), icon: 'plus', onPress: () => setEditing({})},
                 ]}
-                emptyText={milestones.length + events.length === 0 && t('projects.milestones.none')}>
-                {milestones.map(({id, title, dueDate, progressPct, syncState}) => (
-                    <Row
-                        key={id}
-                        date={dueDate}
-                        title={title}
-                        subtitle={formatDate(dueDate)}
-                        value={progressPct < 100 ? `${progressPct}%` : undefined}
-                        status={
-                            progressPct === 100
-                                ? {label: t('projects.milestones.done'), tone: 'good'}
-                                : isRunning && dueDate < today && {label: t('projects.milestones.late'), tone: 'bad'}
-                        }
-                        syncState={syncState}
-                        onPress={mayEdit ? () => setEditing({id}) : undefined}>
-                        {progressPct > 0 && progressPct < 100 && (
-                            <Meter label={t('projects.milestones.progress')} fraction={progressPct / 100} />
-                        )}
-                    </Row>
-                ))}
-                {events.map(({title, dueDate}, index) => (
-                    <Row key={index} date={dueDate} title={title} subtitle={formatDate(dueDate)} />
-                ))}
+                emptyText={timeline.length === 0 && t('projects.milestones.none')}>
+                {timeline.map((item, index) =>
+                    'id' in item ? (
+                        milestoneRow(item)
+                    ) : (
+                        <Row key={index} date={item.dueDate} title={item.title} subtitle={formatDate(item.dueDate)} />
+                    ),
+                )}
             </Section>
             {editing && (
                 <RecordForm
