@@ -1,14 +1,12 @@
 import {PDFDocument} from 'pdf-lib';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {InputPackage, Product} from '../src/entities';
 import {saveRecord} from '../src/services/database';
 import {pdfText} from '../testing/pdfText';
 import {addNeighbour, SOYBEAN} from '../testing/scouting';
-import {registerStore} from '../testing/sync/devices';
-import {startServer} from '../testing/sync/servers';
 import {openFarm} from '../testing/visits';
-import {openApp, openDemo} from './support/app';
-import {PASSWORD} from './support/driver';
+import {openDemo} from './support/app';
+import {serveTeam, sync} from './support/team';
 
 /** The farm and a colleague's neighbour, on a real server. Gives the way to open a user's own phone. */
 async function openTeam() {
@@ -25,30 +23,7 @@ async function openTeam() {
         lines.push({productId: id, doseHa});
     }
     await saveRecord(InputPackage, {name: 'Usual', cropId: SOYBEAN, lines});
-    const server = await startServer({}, `${process.cwd()}/dist/web`);
-    onTestFinished(server.close);
-    const office = await registerStore(server, farm.store, farm.users.admin);
-    await office.sync();
-
-    return async who => {
-        const {id: userId, email} = farm.users[who];
-        const app = await openApp('phone', {url: server.address});
-        await app.open('Accounts/Reset');
-        await app.fillAll({
-            'E-mail': email,
-            Code: (await office.api.userCode({userId})).code,
-            'New password': PASSWORD,
-        });
-        await app.tap('Save');
-        await app.see('Hello, ');
-        return app;
-    };
-}
-
-async function sync(app) {
-    await app.open('Sync/Status');
-    await Promise.all([app.page.waitForResponse(/api\/pull/), app.tap('Sync now')]);
-    await app.see('Up to date');
+    return serveTeam(farm);
 }
 
 test('two findings, three products and the report take 15 taps, and the rust reaches a colleague’s due list', async () => {

@@ -100,8 +100,8 @@ describe('the desk’s checks', () => {
     it('ask for nothing that the lender’s template does not', async () => {
         await saveBorrower(w.customerId, {bank: ''});
         await updateRecord(Property, w.propertyId, {landRegistry: ''});
-        await change({pledges: [], liability: {kind: 'ART', number: ''}});
-        expect(await findings()).toHaveLength(4);
+        await change({lines: [{...project.lines[0], date: null}], pledges: [], liability: {kind: 'ART', number: ''}});
+        expect(await findings()).toHaveLength(5);
         await change({asks: []});
         expect(await findings()).toEqual([]);
     });

@@ -132,7 +132,7 @@ it('refuses a submission whose required document was deleted meanwhile', async (
     expect(await supervisor.get(Project, id)).toMatchObject({stage: 'idea', version: 1});
 });
 
-it('takes once a disbursement that two people entered offline', async () => {
+it('takes once a disbursement that two people entered offline, and both halves of an instalment', async () => {
     const {ana, analyst, supervisor, id, customerId, loan} = await submittedProject();
     await move(analyst, id, 'approve');
     const ofProject = {customerId, projectId: id, date: today(), amountCents: 1000_00};
@@ -146,6 +146,12 @@ it('takes once a disbursement that two people entered offline', async () => {
 
     expect(await supervisor.all(ProjectEntry)).toHaveLength(1);
     expect(await ana.conflicts()).toEqual([]);
+
+    const half = {...ofProject, kind: 'repayment' as const, instalment: 1, amountCents: 550_00};
+    await ana.save(ProjectEntry, half);
+    await ana.save(ProjectEntry, half);
+    await syncInTurn(ana, supervisor);
+    expect(await supervisor.all(ProjectEntry)).toHaveLength(3);
 });
 
 it('leaves no line in the history for a return that lost to a withdrawal', async () => {
