@@ -51,6 +51,11 @@ export function formatMoney(cents: Cents, decimals: 0 | 2 = 2): string {
     return numberFormat({style: 'currency', currency: region.currency, ...digits}).format(fromCents(cents) || 0);
 }
 
+/** Money without its symbol, under a heading that gives it. */
+export function formatAmount(cents: Cents): string {
+    return numberFormat({minimumFractionDigits: 2, maximumFractionDigits: 2}).format(fromCents(cents) || 0);
+}
+
 /** A price keeps its fraction of a cent, so that it still multiplies out to its total. */
 export function formatUnitPrice(cents: number): string {
     const digits = {minimumFractionDigits: 2, maximumFractionDigits: 8};

@@ -29,10 +29,11 @@ interface Props {
 const [LEFT, TOP, BOTTOM] = [52, 8, 22];
 const CHARACTER_WIDTH = 6.5;
 
-function ticksFor(low: number, high: number): number[] {
-    const rough = (high - low || 1) / 4;
+function ticksFor(low: number, high: number, areWhole: boolean): number[] {
+    const rough = Math.max((high - low || 1) / 4, areWhole ? 1 : 0);
     const magnitude = 10 ** Math.floor(Math.log10(rough));
-    const step = magnitude * ([1, 2, 2.5, 5].find(factor => factor * magnitude >= rough) ?? 10);
+    const factors = areWhole && magnitude === 1 ? [1, 2, 5] : [1, 2, 2.5, 5];
+    const step = magnitude * (factors.find(factor => factor * magnitude >= rough) ?? 10);
     const [first, last] = [Math.floor(low / step), Math.ceil(high / step)];
     return Array.from({length: Math.max(2, last - first + 1)}, (_, index) => (first + index) * step);
 }
@@ -75,7 +76,7 @@ export function Chart({label, categories, series, stacked, height = 200}: Props)
         ...blocks.map(block => block.to),
         ...series.flatMap(each => each.values.map(value => value ?? 0)),
     ];
-    const ticks = ticksFor(Math.min(...reached), Math.max(...reached));
+    const ticks = ticksFor(Math.min(...reached), Math.max(...reached), reached.every(Number.isInteger));
     const [low, high] = [ticks[0], ticks[ticks.length - 1]];
     const yOf = (value: number) => TOP + ((high - value) / (high - low)) * (height - TOP - BOTTOM);
     const labelEvery = Math.ceil((Math.max(1, ...categories.map(name => name.length)) * CHARACTER_WIDTH + 6) / slot);

@@ -69,7 +69,12 @@ const Box = memo(({label, value, onChange, error, hint, disabled, suffix, traili
                         setHasFocus(false);
                         onBlur?.(event);
                     }}
-                    style={[fieldStyles.input, input.multiline && fieldStyles.lines, inkOf(colors.onSurface)]}
+                    style={[
+                        fieldStyles.input,
+                        input.multiline && fieldStyles.lines,
+                        !!trailing && fieldStyles.beforeButton,
+                        inkOf(colors.onSurface),
+                    ]}
                 />
                 {!!suffix && <Hint style={fieldStyles.suffix}>{suffix}</Hint>}
                 {trailing}
@@ -102,5 +107,6 @@ export const fieldStyles = StyleSheet.create({
         outlineStyle: 'solid',
     },
     lines: {minHeight: 96, paddingVertical: 12, textAlignVertical: 'top'},
+    beforeButton: {paddingRight: 0},
     suffix: {paddingRight: 12},
 });

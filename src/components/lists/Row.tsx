@@ -3,7 +3,8 @@ import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import type {Stamp} from '../../entities/core/entity';
 import {formatDate} from '../../locales/format';
-import type {CalendarDate} from '../../rules/dates';
+import {type CalendarDate, daysBetween} from '../../rules/dates';
+import {today} from '../../services/session/clock';
 import {groundOf} from '../../styles/paint';
 import {type Tone, useAppTheme} from '../../styles/theme';
 import {ActionIcon} from '../controls/Buttons';
@@ -38,11 +39,17 @@ export interface RowProps {
     children?: ReactNode;
 }
 
+/** Within this, a day and month of another year can only be read one way. */
+const NEARBY_DAYS = 120;
+
 function DateBlock({date}: {date: CalendarDate}) {
+    const [now, year] = [today(), date.slice(0, 4)];
+    const needsYear = !now.startsWith(year) && Math.abs(daysBetween(now, date)) > NEARBY_DAYS;
     return (
         <View style={styles.date}>
             <Text style={styles.day}>{Number(date.slice(8))}</Text>
             <Hint small>{formatDate(date, 'month')}</Hint>
+            {needsYear && <Hint small>{year}</Hint>}
         </View>
     );
 }

@@ -4,11 +4,10 @@ import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
 import {Table} from '../../../components/lists/Table';
 import {t} from '../../../locales';
-import {formatMoney, formatNumber} from '../../../locales/format';
+import {formatAmount, formatMoney, formatNumber} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';
 import {useNavigator} from '../../../navigation/context';
 import {marginGrid, type Market} from '../../../rules/harvest/economics';
-import {fromCents} from '../../../rules/money';
 import type {PlanDetail} from '../../../services/harvest/detail';
 import {breakEvenFacts, inputsInSacksFact, moneyTable, priceFact} from '../../../services/harvest/wording';
 import {layout} from '../../../styles/layout';
@@ -22,10 +21,7 @@ function MarginGrid({plan, market}: {plan: PlanDetail['plan']; market: Market}) 
     const {units} = planMeasures(plan, plan.crop);
     const {pricesCents, rows} = marginGrid(plan, market);
     const printed = (centsPerHa: number) => formatNumber(centsPerHa / units.moneyPerArea.factor, 0);
-    const texts = [
-        ...rows.flatMap(row => row.centsPerHa.map(printed)),
-        ...pricesCents.map(price => formatNumber(fromCents(price))),
-    ];
+    const texts = [...rows.flatMap(row => row.centsPerHa.map(printed)), ...pricesCents.map(formatAmount)];
     const width = Math.max(...texts.map(widthFor));
     type GridRow = (typeof rows)[number];
     return (
@@ -41,7 +37,7 @@ function MarginGrid({plan, market}: {plan: PlanDetail['plan']; market: Market}) 
                         cell: row => formatNumber(row.yieldKgHa / units.yield.factor, 1),
                     },
                     ...pricesCents.map((price, index) => ({
-                        title: formatNumber(fromCents(price)),
+                        title: formatAmount(price),
                         width,
                         cell: (row: GridRow) => printed(row.centsPerHa[index]),
                         tone: (row: GridRow) => toneOf(row.centsPerHa[index]),
