@@ -106,6 +106,10 @@ export const team = {
             'The customers go with their history, open tasks and planned visits. A visit in progress stays with its agent.',
             'Os clientes vão com o histórico, as tarefas em aberto e as visitas agendadas. Uma visita em andamento fica com seu consultor.',
         ],
+        ofOne: [
+            'Saving hands this customer over, with the history, open tasks and planned visits.',
+            'Salvar transfere este cliente, com o histórico, as tarefas em aberto e as visitas agendadas.',
+        ],
         which: ['Which customers', 'Quais clientes'],
         everyone: ['All ({{count}})', 'Todos ({{count}})'],
         some: ['Choose', 'Escolher'],

@@ -127,6 +127,7 @@ export const record = {
         observations: ['Next observation', 'Próxima observação'],
         recommendations: ['Next recommendation', 'Próxima recomendação'],
     },
+    nextBooked: ['Visit booked for {{date}}', 'Visita agendada para {{date}}'],
     moveNextVisit: ['Move the next visit', 'Remarcar a próxima visita'],
     empty: {
         observations: ['Nothing noted about the plots.', 'Nada anotado sobre os talhões.'],

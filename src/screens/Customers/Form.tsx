@@ -1,4 +1,4 @@
-import {useFieldArray} from 'react-hook-form';
+import {useFieldArray, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {ActionIcon, Buttons} from '../../components/controls/Buttons';
 import {
@@ -14,6 +14,7 @@ import {
 import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Hint} from '../../components/text/Hint';
 import {Section} from '../../components/detail/Section';
+import {useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer, CUSTOMER_CLASSES, CUSTOMER_STATUSES} from '../../entities/Customer';
@@ -52,7 +53,14 @@ function Outlets() {
     );
 }
 
-function Profile() {
+function OwnerField({id}: {id?: string}) {
+    const stored = useRecord(Customer, id).data;
+    const ownerId = useWatch({name: 'ownerId'});
+    const hint = stored && stored.ownerId !== ownerId ? t('team.handover.ofOne') : undefined;
+    return <AgentField name="ownerId" label={t('common.agent')} hint={hint} />;
+}
+
+function Profile({id}: {id?: string}) {
     const {user, organization} = useSession();
     const statuses = CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)}));
     const classes = CUSTOMER_CLASSES.map(value => ({
@@ -77,7 +85,7 @@ function Profile() {
             </RepeatedFields>
             <ChoiceField name="status" label={t('common.status')} options={statuses} />
             <ChoiceField name="class" label={t('customers.classAndCadence')} options={classes} />
-            {user.role !== 'agent' && <AgentField name="ownerId" label={t('common.agent')} />}
+            {user.role !== 'agent' && <OwnerField id={id} />}
             <FieldRow>
                 <TextField name="email" label={t('customers.email')} inputMode="email" autoCapitalize="none" />
                 <TextField name="erpCode" label={t('customers.erpCode')} autoCapitalize="characters" />
@@ -99,7 +107,7 @@ export default function CustomerForm({id}: {id?: string}) {
             title={t(id ? 'customers.edit' : 'customers.add')}
             initial={() => ({ownerId: user.id})}
             save={saveCustomer}>
-            {isWriter && <Profile />}
+            {isWriter && <Profile id={id} />}
             {isWriter && <Outlets />}
             {mayChange(Customer, user.role, 'creditLimitCents') && (
                 <Section>

@@ -14,3 +14,4 @@ export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/do
 export * from '../trade/doubts';
 export {legDoubts} from '../roads/doubts';
 export {analysisDoubts, nutrientTableDoubts} from '../soil/doubts';
+export {taskDoubts, visitDoubts} from '../visits/doubts';

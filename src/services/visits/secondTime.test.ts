@@ -8,6 +8,7 @@ import {weekdayOf} from '../../rules/dates';
 import {minutesBetween} from '../../rules/visits/checkIn';
 import {deleteCustomer, saveCustomer} from '../customers/customers';
 import {db, saveRecord, sql, updateRecord} from '../database';
+import {questioning} from '../doubts';
 import {customerImporter} from '../importing/customers';
 import {handOver} from '../team/handover';
 import {followUpsAsked, teamResults} from '../team/team';
@@ -151,6 +152,25 @@ test('what is added or changed after signing prints below the signature, and a d
     expect(await pdfText((await makeReport(await loadVisitFile(farm.visit.id))).bytes)).toMatch(
         /What was agreed \S+ \S+ \S+ Send a quote Ana.*Signed on screen.*after signing.*Pay in advance.*Buy 20 t/s,
     );
+});
+
+test('a check-in is not undone from under a signature', async () => {
+    const {visit} = await openFarm();
+    await arrive(visit.id);
+    await signVisit(await loadVisitFile(visit.id), {name: 'João', strokes: [[50, 50, 300, 120]]});
+    await expect(backToPlanned(visit.id)).rejects.toThrow('errors.signed');
+});
+
+test('a visit, a late entry or a task in the wrong year is questioned, and a year’s series is not', async () => {
+    const farm = await openFarm();
+    const declining = save => questioning(async () => false, save);
+    await expect(declining(() => changeVisit(farm.visit.id, {date: farm.day(3653)}))).rejects.toThrow('doubts.after');
+    const late = {...like(farm, farm.day(-366)), status: 'done'};
+    await expect(declining(() => addVisit(late))).rejects.toThrow('doubts.before');
+    const task = {customerId: farm.customer.id, text: 'Quote', dueDate: farm.day(370)};
+    await expect(declining(() => saveRecord(Task, task))).rejects.toThrow('doubts.after');
+    const repeat = {rhythm: 'weekly', weekday: weekdayOf(farm.day(1)), until: farm.day(360)};
+    expect(await declining(() => addVisit(like(farm, farm.day(1)), repeat))).toHaveLength(52);
 });
 
 test('18:16 is 16 minutes after 18:00, whatever the seconds', () => {

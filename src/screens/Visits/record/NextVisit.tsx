@@ -12,6 +12,11 @@ import {useNavigator} from '../../../navigation/context';
 import {bookNextVisit, proposeReturn} from '../../../services/visits/record/nextVisit';
 import type {VisitFile} from '../../../services/visits/record/visitFile';
 
+async function book(file: VisitFile, details: Parameters<typeof bookNextVisit>[1]) {
+    const undo = await bookNextVisit(file, details);
+    notifyWithUndo(t('visits.record.nextBooked', {date: formatDate(details.date, 'weekdayDayMonth')}), undo);
+}
+
 /** Proposes to come back before the visit that is booked, when a finding calls for it. */
 export function EarlierReturn({file}: {file: VisitFile}) {
     const {visit, nextVisit} = file;
@@ -21,12 +26,9 @@ export function EarlierReturn({file}: {file: VisitFile}) {
         return null;
     }
     const target = finding.seen.problem;
-    const book = async () =>
-        notifyWithUndo(t('common.saved'), await bookNextVisit(file, {date, purpose: nextVisit?.purpose || target}));
+    const onPress = () => book(file, {date, purpose: nextVisit?.purpose || target});
     return (
-        <Banner
-            tone="warning"
-            action={{label: t(`scouting.comeBack.${nextVisit ? 'bringForward' : 'book'}`), onPress: book}}>
+        <Banner tone="warning" action={{label: t(`scouting.comeBack.${nextVisit ? 'bringForward' : 'book'}`), onPress}}>
             {t(`scouting.comeBack.${finding.verdict}`, {target, date: formatDate(date, 'weekdayDayMonth')})}
         </Banner>
     );
@@ -41,7 +43,7 @@ function NextVisitSheet({file, onClose}: {file: VisitFile; onClose(): void}) {
             onClose={onClose}
             draftKey={`nextVisit/${visit.id}`}
             load={() => ({date: nextVisit?.date ?? date, purpose: nextVisit?.purpose ?? finding?.seen.problem ?? ''})}
-            save={values => bookNextVisit(file, values)}>
+            save={values => book(file, values)}>
             <DateField
                 name="date"
                 label={t('common.date')}

@@ -124,7 +124,10 @@ export async function plannedAsOf(reader: Reader, {customerId, agentId, date}: V
 /** Takes back a check-in or a cancellation. What was typed stays, and after a handover the new agent gets the visit. */
 export function backToPlanned(id: string): Promise<Visit> {
     return write(async transaction => {
-        const {customerId, date, plannedAs} = await transaction.require(Visit, id);
+        const {customerId, date, plannedAs, checkIn, signature} = await transaction.require(Visit, id);
+        if (checkIn && signature) {
+            refuse('visits.record.errors.signed');
+        }
         const {ownerId} = await transaction.require(Customer, customerId);
         return transaction.update(Visit, id, {
             status: 'planned',
