@@ -43,9 +43,14 @@ test('two findings, three products and the report take 15 taps, and the rust rea
     await ana.tap('Stink bugs');
     await (await ana.field('Count')).click();
     await ana.page.keyboard.type('6');
-    await ana.see('Action level reached · level 2');
+    await ana.see('Action level reached · threshold 2');
     await ana.shot('scouting-observation');
-    await tapEach('Asian rust', 'Found', 'Add a spray', 'Triazole', 'Pyrethroid', 'Mineral oil');
+    await ana.tap('Asian rust');
+    const heading = await ana.control(/East · Asian rust/);
+    await expect
+        .poll(async () => (await heading.boundingBox()).y, {message: 'the new observation is in view'})
+        .toBeGreaterThan(40);
+    await tapEach('Found', 'Add a spray', 'Triazole', 'Pyrethroid', 'Mineral oil');
     await ana.shot('scouting-spray');
     await tapEach('Save', 'Check out');
     const {bytes} = await ana.download('Share report');
@@ -58,7 +63,8 @@ test('two findings, three products and the report take 15 taps, and the rust rea
 
     const colleague = await phoneOf('otherAgent');
     await sync(colleague);
-    await colleague.open('Visits/Due');
+    await colleague.open('Home/Hub');
+    await colleague.tap(/Asian rust.*Found near 1 of your growers/);
     await colleague.control(/Vera Klein.*Asian rust found \d km away, today/);
     await colleague.shot('scouting-due');
     expect(await colleague.page.locator('body').textContent()).not.toMatch(/João|Boa Vista/);
@@ -69,10 +75,13 @@ test('points are counted with one thumb, a slipped dose is questioned, and the s
     for (const name of ['João Müller', 'Check in', 'Add an observation', 'R5', 'Stink bugs', 'Count point by point']) {
         await app.tap(name);
     }
-    for (const key of ['One more', 'One more', 'Next point', 'One more', 'Next point', 'One more']) {
+    for (const key of ['One more', 'Next point']) {
+        await (await app.control(key)).dblclick();
+    }
+    for (const key of ['One more', 'Next point', 'One more']) {
         await app.tap(key);
     }
-    await app.page.getByRole('dialog').getByText('Near the action level · level 2 · only 2 of 10 points').waitFor();
+    await app.page.getByRole('dialog').getByText('Near the action level · threshold 2 · only 2 of 10 points').waitFor();
     await app.shot('scouting-counter');
     // Its second half lands on the tab beneath the sheet.
     const {x, y, width, height} = await (await app.control('Done')).boundingBox();

@@ -4,6 +4,7 @@ import {count, dose, observation, spray} from '../../src/entities/visitRecord';
 import {fold} from '../../src/lib/text';
 import {cropNamed} from '../../src/rules/harvest/starterCrops';
 import {refuse} from '../../src/rules/refusal';
+import {stageRank} from '../../src/rules/scouting/stages';
 import {tanksFor} from '../../src/rules/scouting/tanks';
 import {meanOf, verdictOf} from '../../src/rules/scouting/verdict';
 import {starterCrops} from '../../src/services/harvest/starterCatalogue';
@@ -31,13 +32,13 @@ export function scoutingAnswer(given: z.output<typeof scoutingCases>[number]) {
     const target =
         starterTargets().find(one => one.cropId === crop.id && fold(one.name).includes(wanted)) ??
         refuse('scouting.errors.unknownTarget', '', {name: given.pest});
+    const stages = crop.stages ?? [];
+    const stage = stages.find(one => fold(one.name) === fold(given.stage))?.code ?? given.stage;
+    if (stageRank(stages, stage) === null) {
+        refuse('scouting.errors.unknownStage', 'stage');
+    }
     const scouting = {targetId: target.id, forSeed: given.forSeed, pointsNeeded: 1};
-    const seen = aimedAt(
-        observation.parse({id: target.id, stage: given.stage, scouting}),
-        target,
-        crop.stages ?? [],
-        null,
-    );
+    const seen = aimedAt(observation.parse({id: target.id, stage, scouting}), target, stages, null);
     const mean = meanOf(given.counts.map(atPoint => ({count: atPoint})));
     return {...given, mean, act: verdictOf({...seen, count: mean}) === 'act'};
 }

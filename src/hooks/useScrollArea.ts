@@ -2,7 +2,7 @@ import {createContext, type RefObject, useCallback, useRef} from 'react';
 import type {ScrollView, View} from 'react-native';
 
 /** Scrolls the screen or sheet around the caller to the topmost of these views. */
-export const RevealContext = createContext<(views: View[]) => void>(() => {});
+export const RevealContext = createContext<(views: View[], margin?: number) => void>(() => {});
 
 /** Room for the label and box above a field's error. */
 const MARGIN = 160;

@@ -13,8 +13,9 @@ export const scouting = {
         below: ['Below the action level', 'Abaixo do nível de ação'],
     },
     present: ['Found: act', 'Encontrado: controlar'],
-    level: ['level {{level}}', 'nível {{level}}'],
-    seedLevel: ['seed level {{level}}', 'nível para semente {{level}}'],
+    unassessed: ['Not assessed', 'Não avaliado'],
+    level: ['threshold {{level}}', 'limiar {{level}}'],
+    seedLevel: ['seed threshold {{level}}', 'limiar para semente {{level}}'],
     actAt: ['Act at {{level}}.', 'Controlar com {{level}}.'],
     chooseStage: ['Choose the stage to get a verdict.', 'Escolha o estádio para ter o parecer.'],
     noLevelNow: ['No action level applies at this stage.', 'Nenhum nível de ação vale neste estádio.'],
@@ -35,6 +36,13 @@ export const scouting = {
         large: [
             'Over {{area}}: sample it in parts, each as an observation.',
             'Mais de {{area}}: amostre por partes, uma em cada observação.',
+        ],
+    },
+    doubts: {
+        overWhole: ['{{target}}: {{counted}} is more than 100%.', '{{target}}: {{counted}} é mais que 100%.'],
+        farOver: [
+            '{{target}}: {{counted}} is {{times}} times the action level.',
+            '{{target}}: {{counted}} é {{times}} vezes o nível de ação.',
         ],
     },
     comeBack: {
@@ -68,6 +76,9 @@ export const scouting = {
             fortnight: ['8 to 14 days', 'De 8 a 14 dias'],
             older: ['Older', 'Mais antigos'],
         },
+        reach: ['A ring shows how far a finding warns.', 'O círculo mostra até onde um foco alerta.'],
+        nearMine_one: ['Found near {{count}} of your growers', 'Foco perto de {{count}} produtor seu'],
+        nearMine_other: ['Found near {{count}} of your growers', 'Foco perto de {{count}} produtores seus'],
         empty: ['No outbreaks in these weeks', 'Nenhum foco nestas semanas'],
         emptyHint: [
             'One appears when a visit finds a target that warns the neighbours.',

@@ -77,8 +77,8 @@ export const sprays = {
             '{{area}} é mais que os {{planted}} plantados com esta cultura.',
         ],
         water: [
-            '{{litres}} L of water a hectare is unusually much.',
-            '{{litres}} L de calda por hectare é muito acima do usual.',
+            '{{litres}} L of water a hectare is far from the usual for a ground sprayer.',
+            '{{litres}} L de calda por hectare está longe do usual em pulverização terrestre.',
         ],
     },
     mixes: {

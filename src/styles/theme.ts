@@ -52,6 +52,8 @@ export const lightTheme = {
         bad: tone('#FCE0DC', '#93201A'),
     },
     /** For crops, agents, days and other categories in charts and on maps. */
+    /** From the newest to the oldest. */
+    heat: ['#C62828', '#C98A00', '#667085'],
     series: ['#2E7D43', '#C98A00', '#2B72A8', '#B4532A', '#7A5AA6', '#16857F', '#A83E6C', '#667085'],
     /** What lies under a map, kept faint so that routes and fields stand out. */
     terrain: {water: '#9CC8E8', road: '#B0A48C', lane: '#C8C8BA'},
@@ -95,6 +97,7 @@ export const darkTheme: Theme = {
         warning: tone('#4D3300', '#FFD999'),
         bad: tone('#5C1A15', '#FFC4BC'),
     },
+    heat: ['#FF7B6E', '#F0BC4A', '#A7AFC0'],
     series: ['#6FC784', '#F0BC4A', '#6FB3E8', '#F0946C', '#B79DE0', '#57C9C1', '#E88AB2', '#A7AFC0'],
     terrain: {water: '#24506F', road: '#6E6857', lane: '#3D443B'},
 };

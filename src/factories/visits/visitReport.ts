@@ -104,7 +104,7 @@ function observationsOf({visit, plots, crops}: VisitFile): Block {
     const titles = [
         t('visits.record.plot'),
         t('visits.report.cropAndStage'),
-        t('visits.report.found'),
+        t('visits.report.lookedAt'),
         t('visits.record.count'),
         t('visits.report.assessment'),
     ];

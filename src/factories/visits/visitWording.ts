@@ -5,7 +5,7 @@ import type {CountUnit, Mark, Observation} from '../../entities/visitRecord';
 import {t} from '../../locales';
 import {formatDate, formatKm, formatTime, joinDetails} from '../../locales/format';
 import {minuteOfDayAt} from '../../rules/dates';
-import {PRESENCE, verdictOf} from '../../rules/scouting/verdict';
+import {isFound, isUnassessed, PRESENCE, verdictOf} from '../../rules/scouting/verdict';
 
 // How a visit's record reads, the same on screen and in the report.
 
@@ -40,7 +40,10 @@ export function verdictWord(seen: Observation): string {
     if (verdict && seen.scouting?.level === PRESENCE) {
         return t(verdict === 'act' ? 'scouting.present' : 'scouting.notFound');
     }
-    return verdict ? t(`scouting.verdicts.${verdict}`) : '';
+    if (verdict || isUnassessed(seen)) {
+        return t(verdict ? `scouting.verdicts.${verdict}` : 'scouting.unassessed');
+    }
+    return seen.scouting && seen.count === null ? t(isFound(seen) ? 'scouting.found' : 'scouting.notFound') : '';
 }
 
 /** With the level that it was judged by, and a warning while it rests on too few points. */

@@ -9,7 +9,7 @@ export const report = {
     adviser: ['Adviser', 'Responsável técnico'],
     assessment: ['Assessment', 'Avaliação'],
     cropAndStage: ['Crop and stage', 'Cultura e estádio'],
-    found: ['What was found', 'O que foi encontrado'],
+    lookedAt: ['Pest or problem', 'Praga ou problema'],
     advice: ['Product and instructions', 'Produto e orientação'],
     afterSigning: ['Added or changed after signing', 'Incluído ou alterado após a assinatura'],
     step: ['What was agreed', 'O que foi combinado'],

@@ -64,6 +64,9 @@ export function verdictOf(seen: Seen): Verdict | null {
     return seen.count >= level ? 'act' : seen.count >= tidy(level * NEAR_SHARE) ? 'near' : 'below';
 }
 
+/** Of a target that was chosen and then left: it is neither a finding nor an absence. */
+export const isUnassessed = (seen: Seen) => !!seen.scouting && isFound(seen) === null;
+
 /** The observation that calls the agent back soonest, and the day. */
 export function returnFor<Item extends Seen>(observations: Item[], seenOn: CalendarDate) {
     for (const verdict of ['near', 'act'] as const) {

@@ -21,6 +21,8 @@ export interface DueReason {
     urgentSince?: Instant;
 }
 
+export const LOOK_AHEAD_DAYS = 7;
+
 const CLASS_FACTORS = {A: 1.5, B: 1, C: 0.75};
 const DAYS_TO_DOUBLE = 14;
 const MOST_DAYS_LATE = 42;
@@ -38,11 +40,13 @@ export function urgencyOf({weight, dueDate}: DueReason, today: CalendarDate): nu
         : weight / (1 - daysLate / DAYS_TO_DOUBLE);
 }
 
-/** One customer's reasons, the most urgent first, and the score that ranks the customer among others. */
+/** One customer's reasons, findings first and then by urgency, and the score that ranks the customer among others. */
 export function weighReasons(reasons: DueReason[], customerClass: CustomerClass, today: CalendarDate) {
     const weighed = reasons
         .map(reason => ({reason, urgency: urgencyOf(reason, today)}))
         .sort((a, b) => b.urgency - a.urgency);
     const sum = weighed.reduce((total, {urgency}, rank) => total + urgency * (rank === 0 ? 1 : LESSER_REASON_SHARE), 0);
-    return {reasons: weighed.map(({reason}) => reason), score: sum * CLASS_FACTORS[customerClass]};
+    const byUrgency = weighed.map(({reason}) => reason);
+    const findings = byUrgency.filter(reason => reason.urgentSince);
+    return {reasons: [...new Set([...findings, ...byUrgency])], score: sum * CLASS_FACTORS[customerClass]};
 }

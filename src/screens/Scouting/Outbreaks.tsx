@@ -6,12 +6,14 @@ import {SelectInput} from '../../components/form';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {MapView} from '../../components/map/MapView';
+import {Hint} from '../../components/text/Hint';
 import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {addDays, daysBetween} from '../../rules/dates';
+import {ringAround} from '../../rules/scouting/outbreaks';
 import {type ListedOutbreak, listOutbreaks, WEEKS_SHOWN} from '../../services/scouting/outbreaks';
 import {listTargets} from '../../services/scouting/targets';
 import {layout, useIsWide} from '../../styles/layout';
@@ -19,28 +21,26 @@ import {useAppTheme} from '../../styles/theme';
 import {DateStepper, teamStyles, TeamScreen} from '../Team/TeamScreen';
 import {linkedDate} from '../Visits/useAgendaOwner';
 
-const AGES = [
-    {name: 'week', tone: 'bad'},
-    {name: 'fortnight', tone: 'warning'},
-    {name: 'older', tone: 'info'},
-] as const;
+const AGES = ['week', 'fortnight', 'older'] as const;
+/** More rings than these would hide the map. */
+const MOST_RINGS = 20;
 
 const weeksBefore = (until: string, {date}: ListedOutbreak) => Math.max(0, Math.floor(daysBetween(date, until) / 7));
-const ageOf = (until: string, outbreak: ListedOutbreak) =>
-    AGES[Math.min(weeksBefore(until, outbreak), AGES.length - 1)];
+const ageOf = (until: string, outbreak: ListedOutbreak) => Math.min(weeksBefore(until, outbreak), AGES.length - 1);
 
 function ByWeek({until, outbreaks}: {until: string; outbreaks: ListedOutbreak[]}) {
-    const {tones} = useAppTheme();
+    const {heat} = useAppTheme();
     const weeks = Array.from({length: WEEKS_SHOWN}, (_, at) => WEEKS_SHOWN - 1 - at);
     const label = t('scouting.outbreaks.chart');
     return (
         <View style={layout.padded}>
             <Legend
-                items={AGES.map(({name, tone}) => ({
+                items={AGES.map((name, age) => ({
                     label: t(`scouting.outbreaks.ages.${name}`),
-                    color: tones[tone].ink,
+                    color: heat[age],
                 }))}
             />
+            <Hint small>{t('scouting.outbreaks.reach')}</Hint>
             <Chart
                 label={label}
                 height={130}
@@ -58,7 +58,7 @@ function ByWeek({until, outbreaks}: {until: string; outbreaks: ListedOutbreak[]}
 
 export default function Outbreaks({targetId, team, ...params}: Routes['Scouting/Outbreaks']) {
     const {go, setParams} = useNavigator();
-    const {tones} = useAppTheme();
+    const {heat} = useAppTheme();
     const isWide = useIsWide();
     const until = linkedDate(params.until);
     const reading = useRead(listOutbreaks, {until, targetId, team});
@@ -68,9 +68,22 @@ export default function Outbreaks({targetId, team, ...params}: Routes['Scouting/
     const markers = useMemo(
         () =>
             (outbreaks ?? [])
-                .map(one => ({id: one.id, lat: one.lat, lng: one.lng, color: tones[ageOf(until, one).tone].ink}))
+                .map(one => ({id: one.id, lat: one.lat, lng: one.lng, color: heat[ageOf(until, one)]}))
                 .reverse(),
-        [outbreaks, until, tones],
+        [outbreaks, until, heat],
+    );
+    const rings = useMemo(
+        () =>
+            (outbreaks ?? [])
+                .filter(one => one.warnsKm)
+                .slice(0, MOST_RINGS)
+                .map(one => ({
+                    id: `ring ${one.id}`,
+                    segments: [ringAround(one, one.warnsKm ?? 0)],
+                    color: heat[ageOf(until, one)],
+                    width: 2,
+                })),
+        [outbreaks, until, heat],
     );
     function open(outbreakId: string) {
         const id = outbreaks?.find(one => one.id === outbreakId)?.visitId;
@@ -80,6 +93,7 @@ export default function Outbreaks({targetId, team, ...params}: Routes['Scouting/
         <MapView
             label={t('scouting.outbreaks.map')}
             markers={markers}
+            lines={rings}
             onSelect={open}
             height={isWide ? undefined : 240}
         />

@@ -55,5 +55,10 @@ export const scoutingArea = defineArea({
         },
         {route: 'Scouting/Mixes', title: 'sprays.mixes.title', icon: 'spray', group: 'catalogues', order: 28},
     ],
-    parts: {home: [{order: 26, roles, load: () => import('./HomeCard')}]},
+    parts: {
+        home: [
+            {order: 26, roles, load: () => import('./HomeCard')},
+            {order: 26, roles: ['agent'], load: () => import('./ThreatsCard')},
+        ],
+    },
 });

@@ -13,10 +13,13 @@ import type {Problem} from '../../rules/refusal';
 import {convertDose, isFarFromUsual} from '../../rules/scouting/doses';
 import {db, type Reader, sql} from '../database';
 import {defineDoubt, oddDate} from '../doubts/doubt';
+import {oddCount} from './oddCount';
 import {isSprayOfPlan, spraysOfPlan} from './planSprays';
 
 const LATEST_SPRAY_DAYS = 60;
 const MOST_WATER_L_HA = 1000;
+/** Less is for aircraft and drones, or is a ground rate that lost a zero. */
+const LEAST_WATER_L_HA = 40;
 const AREA_ALLOWANCE = 1.2;
 
 type Dosed = Pick<SprayProduct, 'productId' | 'productName' | 'doseUnit' | 'dosePerHa'>;
@@ -29,7 +32,7 @@ async function plansUnder(reader: Reader, visit: Visit, where: Parameters<typeof
     return plans.filter(plan => isSprayOfPlan(plan, visit, where));
 }
 
-/** A leaflet's whole range has the last word. Short of one, the organisation's packages show what is usual. */
+/** The packages are asked even within a leaflet's range, since that too may have been mistyped. */
 async function oddDose(
     reader: Reader,
     path: string,
@@ -42,9 +45,6 @@ async function oddDose(
     if (leaflet && inLeafletUnit) {
         if (inLeafletUnit < (leaflet.minDoseHa ?? 0) || inLeafletUnit > (leaflet.maxDoseHa ?? Infinity)) {
             return {path, key: 'sprays.doubts.range', params: {...params, range: rangeText(leaflet)}};
-        }
-        if (leaflet.minDoseHa && leaflet.maxDoseHa) {
-            return false;
         }
     }
     const unit = (await reader.get(Product, productId))?.doseUnit ?? doseUnit;
@@ -79,6 +79,19 @@ function pastHarvest(
     );
 }
 
+/** A rate that this grower has used on another visit is his sprayer's. */
+async function oddWater(reader: Reader, visit: Visit, litres: number | null): Promise<Problem | false> {
+    if (!litres || (litres >= LEAST_WATER_L_HA && litres < MOST_WATER_L_HA)) {
+        return false;
+    }
+    const others = await reader.find(
+        Visit,
+        sql`customerId = ${visit.customerId} AND sprays != '[]' AND id != ${visit.id}`,
+    );
+    const isHis = others.some(({sprays}) => sprays.some(({waterLHa}) => waterLHa === litres));
+    return !isHis && {path: 'waterLHa', key: 'sprays.doubts.water', params: {litres}};
+}
+
 /** Its paths are those of the spray's own form. */
 export const sprayDoubts = defineDoubt(Visit, async (visit, reader) => {
     const doubts: (Problem | false)[] = [];
@@ -101,21 +114,16 @@ export const sprayDoubts = defineDoubt(Visit, async (visit, reader) => {
                     key: 'sprays.doubts.area',
                     params: {area: formatArea(areaHa), planted: formatArea(plantedHa)},
                 },
-            !!waterLHa &&
-                waterLHa >= MOST_WATER_L_HA && {
-                    path: 'waterLHa',
-                    key: 'sprays.doubts.water',
-                    params: {litres: waterLHa},
-                },
+            await oddWater(reader, visit, waterLHa),
         );
     }
     return doubts;
 });
 
-/** Recommendations save as they are typed, so they are questioned before the record is closed, signed or shared. */
-export async function recommendationDoubts(visitId: string): Promise<Problem[]> {
+/** Counts and recommendations save as typed, so they are questioned before the record is closed, signed or shared. */
+export async function recordDoubts(visitId: string): Promise<Problem[]> {
     const visit = await db.require(Visit, visitId);
-    const doubts: (Problem | false)[] = [];
+    const doubts = visit.observations.map(oddCount);
     for (const {id, plotId, productId, dosePerHa, ...advice} of visit.recommendations) {
         if (productId && dosePerHa) {
             const plans = await plansUnder(db, visit, {cropId: null, plotIds: plotId ? [plotId] : []});

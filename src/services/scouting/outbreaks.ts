@@ -17,6 +17,8 @@ export interface OutbreakFilter {
 
 export type ListedOutbreak = Pick<Outbreak, 'id' | 'targetId' | 'date' | 'lat' | 'lng'> & {
     targetName: string;
+    /** How far it warned on the day asked about. Null once it is too old to. */
+    warnsKm: number | null;
     visitId: string | null;
     customerName: string | null;
     agentName: string;
@@ -38,7 +40,11 @@ export async function listOutbreaks({until, targetId, team}: OutbreakFilter): Pr
             LEFT JOIN customer c ON c.id = v.customerId WHERE ${wanted} ORDER BY o.date DESC`),
         listTargets().then(byId),
     ]);
-    return outbreaks.map(outbreak => ({...outbreak, targetName: targets.get(outbreak.targetId)?.name ?? ''}));
+    return outbreaks.map(outbreak => {
+        const target = targets.get(outbreak.targetId);
+        const warns = target?.active && outbreak.date > addDays(until, -OUTBREAK_DAYS);
+        return {...outbreak, targetName: target?.name ?? '', warnsKm: warns ? target.spreadKm : null};
+    });
 }
 
 /** The targets that are warning growers now. */

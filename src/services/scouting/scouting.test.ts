@@ -5,16 +5,18 @@ import {ON_THE_FARM, openFarm} from '../../../testing/visits';
 import {openSampleWorkspace} from '../../../testing/workspace';
 import {HarvestPlan, Outbreak, Visit} from '../../entities';
 import {newId} from '../../lib/ids';
-import {t} from '../../locales';
+import {describeProblem, t} from '../../locales';
 import {distanceKm} from '../../rules/geo';
 import {verdictOf} from '../../rules/scouting/verdict';
 import {db, removeRecord, updateRecord} from '../database';
 import {proposeWeek} from '../visits/agenda/week';
 import {listDue, scheduleDue} from '../visits/due';
+import {threatsTo} from '../visits/due/urgent';
 import {checkIn, markDone} from '../visits/record/checkIn';
 import {proposeReturn} from '../visits/record/nextVisit';
 import {makeReport} from '../visits/record/reports';
 import {loadVisitFile} from '../visits/record/visitFile';
+import {recordDoubts} from './doubts';
 import {listOutbreaks} from './outbreaks';
 import {starterTargetId} from './starterTargets';
 import {listTargets, saveTarget} from './targets';
@@ -57,14 +59,34 @@ test('a supervisor’s level replaces the starter’s, and changes no verdict al
     expect((await db.get(Visit, farm.visit.id)).observations.map(verdictOf)).toEqual(['act']);
 });
 
-test('the report gives the verdict, and no severity that nobody chose', async () => {
+test('the report gives the verdict, and no severity or finding that nobody entered', async () => {
     const farm = await openFarm();
     await updateRecord(Visit, farm.visit.id, {
-        observations: [scouted('stinkBugs', 'R5', 6), {id: newId(), problem: 'Slugs'}],
+        observations: [
+            scouted('stinkBugs', 'R5', 6),
+            scouted('helicoverpa', 'R5', null),
+            {id: newId(), problem: 'Slugs'},
+        ],
     });
     const text = await pdfText((await makeReport(await loadVisitFile(farm.visit.id))).bytes);
-    expect(text).toContain('Stink bugs 6 per metre Action level reached · level 2');
-    expect(text).not.toMatch(/Severity|None/);
+    expect(text).toContain('Stink bugs 6 per metre Action level reached · threshold 2');
+    expect(text).toContain('Helicoverpa Not assessed');
+    expect(text).not.toMatch(/Severity|None|found/);
+});
+
+test('a count of ten times the level, or of over 100%, is questioned', async () => {
+    const farm = await openFarm();
+    const counts = [
+        ['stinkBugs', 6],
+        ['stinkBugs', 60],
+        ['defoliation', 100],
+        ['defoliation', 120],
+    ];
+    await updateRecord(Visit, farm.visit.id, {observations: counts.map(([key, count]) => scouted(key, 'R5', count))});
+    expect((await recordDoubts(farm.visit.id)).map(describeProblem)).toEqual([
+        'Stink bugs: 60 per metre is 30 times the action level.',
+        'Defoliation: 120% of leaf area is more than 100%.',
+    ]);
 });
 
 test('a count near its level calls the agent back before the visit that was booked, until she has been', async () => {
@@ -98,7 +120,7 @@ describe('rust on one agent’s farm', () => {
 
     test('puts a colleague’s grower on her list until she books him, and shows her nothing of the farm', async () => {
         const farm = await findRust();
-        expect(await farm.warnings()).toContainEqual(WARNING);
+        expect((await farm.warnings())[0]).toEqual(WARNING);
         const [outbreak] = await db.find(Outbreak);
         [farm.customer, farm.property, farm.visit].forEach(({id}) =>
             expect(JSON.stringify(outbreak)).not.toContain(id),
@@ -108,10 +130,13 @@ describe('rust on one agent’s farm', () => {
         await expect(removeRecord(Outbreak, outbreak.id)).rejects.toThrow('notAllowed');
 
         const agentId = farm.users.otherAgent.id;
+        expect(await threatsTo(agentId)).toEqual([{name: 'Asian rust', growers: 1}]);
         await scheduleDue((await listDue(agentId))[0], {agentId, date: farm.day(5)});
         expect(await farm.warnings()).toEqual([]);
+        expect(await threatsTo(agentId)).toEqual([]);
         await farm.actAs('supervisor');
-        expect(await listOutbreaks({until: farm.day(0)})).toMatchObject([{customerName: 'João Müller'}]);
+        expect(await listOutbreaks({until: farm.day(0)})).toMatchObject([{customerName: 'João Müller', warnsKm: 25}]);
+        expect(await listOutbreaks({until: farm.day(14)})).toMatchObject([{warnsKm: null}]);
         expect(await listOutbreaks({until: farm.day(-1)})).toEqual([]);
     });
 

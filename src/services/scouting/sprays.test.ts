@@ -18,7 +18,7 @@ import {leafletImporter, leafletSheet} from '../importing/leaflets';
 import {checkIn} from '../visits/record/checkIn';
 import {makeReport} from '../visits/record/reports';
 import {loadVisitFile} from '../visits/record/visitFile';
-import {recommendationDoubts} from './doubts';
+import {recordDoubts} from './doubts';
 import {addLeaflet, listLeaflets} from './leaflets';
 import {plannedAgainstApplied} from './planSprays';
 import {lastSprayer, markApplied, removeSpray, saveSpray, sprayGuide} from './sprays';
@@ -53,6 +53,27 @@ test('a dose outside its leaflet, or an interval that runs past the harvest, ask
     expect(await ask(0.4, {applyBy: farm.day(30)})).toEqual([]);
 });
 
+test('a water rate that lost a zero asks, unless the grower has used it before', async () => {
+    const farm = await openFarm();
+    const lowVolume = () => sprayOn(farm, 0.3, {waterLHa: 15});
+    const ask = () => askedAbout(() => saveSpray(farm.visit.id, lowVolume()));
+    expect(await ask()).toEqual(['waterLHa sprays.doubts.water']);
+    await farm.addVisit({sprays: [lowVolume()]});
+    expect(await ask()).toEqual([]);
+});
+
+test('a leaflet’s range does not excuse ten times the packages’ dose', async () => {
+    const farm = await withLeaflet(await openFarm());
+    await saveRecord(InputPackage, {
+        name: 'Usual',
+        cropId: SOYBEAN,
+        lines: [{productId: farm.product.id, doseHa: 0.03}],
+    });
+    expect(await askedAbout(() => saveSpray(farm.visit.id, sprayOn(farm, 0.3)))).toEqual([
+        'products.0.dosePerHa sprays.doubts.unusual',
+    ]);
+});
+
 test('with no leaflet, a dose ten times off the packages’ asks, in a spray or a plain recommendation', async () => {
     const farm = await openFarm();
     await saveRecord(InputPackage, {
@@ -69,7 +90,7 @@ test('with no leaflet, a dose ten times off the packages’ asks, in a spray or 
         const spray = sprayOn(farm, dose);
         expect(await askedAbout(() => saveSpray(farm.visit.id, spray))).toHaveLength(count);
         await updateRecord(Visit, farm.visit.id, {recommendations: [{id: newId(), ...spray.products[0]}]});
-        expect(await recommendationDoubts(farm.visit.id)).toHaveLength(count);
+        expect(await recordDoubts(farm.visit.id)).toHaveLength(count);
     }
 });
 

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {AttachmentList} from '../../../components/attachments';
 import {Buttons} from '../../../components/controls/Buttons';
 import {Chips, type Option} from '../../../components/controls/Chips';
+import {Banner} from '../../../components/detail/Banner';
 import {CheckInput, FieldLabel, FieldRow, NumberInput, SelectInput, TextBox} from '../../../components/form';
 import {CropInput} from '../../../components/harvest/CropField';
 import {Hint} from '../../../components/text/Hint';
@@ -10,10 +11,11 @@ import {COUNT_UNITS, type CountUnit, type Observation, type Scouting, SEVERITIES
 import {countText, countUnitText} from '../../../factories/visits/visitWording';
 import {useRead} from '../../../hooks/useRead';
 import {fold} from '../../../lib/text';
-import {t} from '../../../locales';
+import {describeProblem, t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {isFound, LARGEST_SAMPLED_HA, meanOf, PRESENCE} from '../../../rules/scouting/verdict';
+import {oddCount} from '../../../services/scouting/oddCount';
 import {aimedAt, listTargets} from '../../../services/scouting/targets';
 import {recentProblems} from '../../../services/visits/record/suggestions';
 import type {GrowingOn, VisitFile} from '../../../services/visits/record/visitFile';
@@ -98,27 +100,33 @@ function FreeText({part, onChange, errorOf}: Props) {
     );
 }
 
+function Presence({part, onChange, scouting}: Props & {scouting: Scouting}) {
+    return (
+        <OptionalChoice
+            label={t('scouting.presence')}
+            options={[true, false].map(value => ({
+                value,
+                label: t(value ? 'scouting.found' : 'scouting.notFound'),
+            }))}
+            value={isFound(part)}
+            onChange={found =>
+                onChange({
+                    scouting: {...scouting, found, points: []},
+                    count: null,
+                    ...(!found && {severity: 'none'}),
+                })
+            }
+        />
+    );
+}
+
 function Counting({scouting, isLarge, ...props}: Props & {scouting: Scouting; isLarge: boolean}) {
     const {part, onChange} = props;
     const [isCounting, setCounting] = useState(false);
     if (scouting.level === PRESENCE) {
         return (
             <>
-                <OptionalChoice
-                    label={t('scouting.presence')}
-                    options={[true, false].map(value => ({
-                        value,
-                        label: t(value ? 'scouting.found' : 'scouting.notFound'),
-                    }))}
-                    value={isFound(part)}
-                    onChange={found =>
-                        onChange({
-                            scouting: {...scouting, found, points: []},
-                            count: null,
-                            ...(!found && {severity: 'none'}),
-                        })
-                    }
-                />
+                <Presence {...props} scouting={scouting} />
                 {(scouting.found || part.count !== null) && <CountInput {...props} />}
             </>
         );
@@ -175,6 +183,7 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn, add
         addNext(blank => aimedAt({...blank, plotId, cropId, stage}, others[at], stages, areaHa));
     }
     const props = {part, onChange, errorOf};
+    const doubt = oddCount(part);
 
     return (
         <>
@@ -224,8 +233,12 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn, add
                     )}
                 </>
             ) : (
-                <CountAndUnit {...props} />
+                <>
+                    {scouting && <Presence {...props} scouting={scouting} />}
+                    <CountAndUnit {...props} />
+                </>
             )}
+            {doubt && <Banner tone="warning">{`${describeProblem(doubt)} ${t('doubts.title')}`}</Banner>}
             <OptionalChoice
                 label={t('visits.record.severity')}
                 options={SEVERITIES.filter(value => value !== 'none').map(value => ({

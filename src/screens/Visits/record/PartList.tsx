@@ -1,9 +1,10 @@
-import {Fragment, type ReactNode, useRef, useState} from 'react';
+import {type ReactNode, useContext, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Buttons} from '../../../components/controls/Buttons';
 import {notifyWithUndo} from '../../../components/overlays/feedback';
 import type {RowProps} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
+import {RevealContext} from '../../../hooks/useScrollArea';
 import {describeProblem, t} from '../../../locales';
 import type {Problem} from '../../../rules/refusal';
 import {layout} from '../../../styles/layout';
@@ -43,6 +44,10 @@ export function PartList<Part extends {id: string}>({
     // An undo can come after further edits.
     const latest = useRef(parts);
     latest.current = parts;
+    // An editor is taller than a phone, so the next one would otherwise open with its start out of view.
+    const reveal = useContext(RevealContext);
+    const opened = useRef<View>(null);
+    useEffect(() => void (opened.current && reveal([opened.current], 0)), [openId, reveal]);
 
     function open(id: string | null, added: Part[] = []) {
         const kept = parts.filter(part => part.id !== openId || !isBlank(part));
@@ -72,7 +77,7 @@ export function PartList<Part extends {id: string}>({
                 const itsProblems = problems.filter(({path}) => path.startsWith(`${field}.${index}.`));
                 const isOpen = !!onChange && (part.id === openId || itsProblems.length > 0);
                 return (
-                    <Fragment key={part.id}>
+                    <View key={part.id} ref={part.id === openId ? opened : undefined} collapsable={false}>
                         {row(part, {selected: isOpen, onPress: onChange && (() => open(isOpen ? null : part.id))})}
                         {isOpen && (
                             <View style={layout.padded}>
@@ -108,7 +113,7 @@ export function PartList<Part extends {id: string}>({
                                 />
                             </View>
                         )}
-                    </Fragment>
+                    </View>
                 );
             })}
         </Section>

@@ -1,6 +1,7 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Buttons} from '../../../components/controls/Buttons';
+import {ECHO} from '../../../components/controls/doubleTap';
 import {Figures} from '../../../components/detail/Figures';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {Hint} from '../../../components/text/Hint';
@@ -44,11 +45,15 @@ interface Props {
 export function PointCounter({seen, scouting: {points, pointsNeeded}, onChange, onClose}: Props) {
     const [count, setCount] = useState(0);
     const [fix, setFix] = useState<Fix>();
+    const keptAt = useRef(-Infinity);
     useEffect(() => watchLocation(setFix), []);
     const step = (by: number) => () => setCount(now => Math.max(0, now + by));
 
     function keepPoint() {
-        if (points.length < MOST_POINTS) {
+        // A double tap must not add a point of zero, which would lower the mean.
+        const isEcho = count === 0 && performance.now() - keptAt.current < ECHO.withinMs;
+        if (!isEcho && points.length < MOST_POINTS) {
+            keptAt.current = performance.now();
             onChange([...points, {count, position: fix?.position ?? null}]);
             setCount(0);
         }

@@ -6,7 +6,7 @@ import {perArea, totalText} from '../../../factories/visits/sprayWording';
 import {useRead} from '../../../hooks/useRead';
 import {describeProblem, t} from '../../../locales';
 import {areaUnit} from '../../../locales/measures';
-import {recommendationDoubts} from '../../../services/scouting/doubts';
+import {recordDoubts} from '../../../services/scouting/doubts';
 import {activeProducts} from '../../../services/visits/record/suggestions';
 import type {GrowingOn, VisitFile} from '../../../services/visits/record/visitFile';
 import type {EditorProps} from './PartList';
@@ -20,7 +20,7 @@ export function RecommendationEditor({
     growingOn,
 }: EditorProps<Recommendation> & {file: VisitFile; growingOn: GrowingOn}) {
     const products = useRead(activeProducts).data;
-    const doubts = useRead(recommendationDoubts, file.visit.id).data?.filter(({path}) => path === part.id) ?? [];
+    const doubts = useRead(recordDoubts, file.visit.id).data?.filter(({path}) => path === part.id) ?? [];
 
     function chooseProduct(productId: string | null) {
         const {name: productName = '', doseUnit = ''} = products?.find(product => product.id === productId) ?? {};

@@ -16,9 +16,9 @@ export function flagOf(visit: Visit): StatusProps | null {
 
 /** Its verdict and its severity, as far as it has them. */
 export function findingTags(seen: Observation): (StatusProps | false)[] {
-    const verdict = verdictOf(seen);
+    const [verdict, label] = [verdictOf(seen), verdictWord(seen)];
     return [
-        !!verdict && {label: verdictWord(seen), tone: VERDICT_TONES[verdict]},
+        !!label && {label, tone: verdict ? VERDICT_TONES[verdict] : 'neutral'},
         seen.severity !== 'none' && {label: severityText(seen), tone: SEVERITY_TONES[seen.severity]},
     ];
 }

@@ -7,7 +7,7 @@ import {addDays, type CalendarDate} from '../../../rules/dates';
 import {type LatLng, placeOf} from '../../../rules/geo';
 import {groupBy} from '../../../lib/lists';
 import {detourTo, orderOf} from '../../../rules/visits/dayPlan';
-import {type DueReason, weighReasons} from '../../../rules/visits/due';
+import {type DueReason, LOOK_AHEAD_DAYS, weighReasons} from '../../../rules/visits/due';
 import {fittingActions} from '../../actions/fitting';
 import {loadDayToPlan, MAIN_PROPERTY_FIRST} from '../agenda/agenda';
 import {assertNotPast, routeDraft} from '../agenda/scheduling';
@@ -16,7 +16,6 @@ import {db, type Reader, type Sql, sql, type Undo, writeWithUndo} from '../../da
 import * as sources from './sources';
 import {whoCannotWait} from './urgent';
 
-const LOOK_AHEAD_DAYS = 7;
 /** A visit planned this soon takes a customer off the list. It spans the three weeks that the planner offers. */
 const COVERED_DAYS = 21;
 export const PURPOSE_LENGTH = 200;
@@ -67,8 +66,7 @@ export async function listDue(agentId: string, until = addDays(today(), LOOK_AHE
     const coveredUntil = [until, addDays(today(), COVERED_DAYS)].sort()[1];
     const ownOrSentTo = sql`SELECT id FROM ${Customer} WHERE ownerId = ${agentId} UNION
         SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND +date < ${today()}`;
-    const customerIds = sql`(SELECT id FROM ${Customer} WHERE ownerId = ${agentId})`;
-    const urgentIds = await whoCannotWait({agentId, today: today(), until, customerIds});
+    const urgentIds = await whoCannotWait(agentId, until);
     const condition = sql`status != 'inactive' AND id IN (SELECT id FROM (${ownOrSentTo}) mine
         WHERE id IN ${urgentIds} OR NOT EXISTS (
         SELECT 1 FROM ${Visit} v WHERE v.customerId = mine.id AND v.kind != 'call'

@@ -1,22 +1,40 @@
+import {Customer} from '../../../entities/Customer';
 import {Visit} from '../../../entities/Visit';
 import {groupBy} from '../../../lib/lists';
+import {addDays} from '../../../rules/dates';
+import {LOOK_AHEAD_DAYS} from '../../../rules/visits/due';
 import {db, sql} from '../../database';
-import type {DueQuery} from './source';
-import {dueByFinding, dueByOutbreak} from './sources';
+import {dueByFinding, dueByOutbreak} from '../../scouting/dueReasons';
+import {today} from '../../session/clock';
+import type {DueQuery, DueSource} from './source';
 
-/** The customers with an urgent reason whose coming visits are all too late for it, and were booked before it arose. */
-export async function whoCannotWait(query: DueQuery): Promise<string[]> {
-    const reasons = (await Promise.all([dueByFinding(query), dueByOutbreak(query)])).flat();
+/** An agent's urgent reasons for which every coming visit is too late, and was booked before the reason arose. */
+async function unanswered(agentId: string, until: DueQuery['until'], sources: DueSource[]) {
+    const customerIds = sql`(SELECT id FROM ${Customer} WHERE ownerId = ${agentId} AND status != 'inactive')`;
+    const query = {agentId, today: today(), until, customerIds};
+    const reasons = (await Promise.all(sources.map(source => source(query)))).flat();
     const coming = await db.rows<Pick<Visit, 'customerId' | 'date' | 'createdAt'>>(sql`
         SELECT customerId, date, createdAt FROM ${Visit} WHERE customerId IN ${reasons.map(reason => reason.customerId)}
             AND status IN ('planned', 'in_progress') AND date >= ${query.today} AND kind != 'call'`);
     const visitsTo = groupBy(coming, visit => visit.customerId);
-    const unanswered = reasons.filter(({customerId, dueDate, urgentSince = 0}) => {
+    return reasons.filter(({customerId, dueDate, urgentSince = 0}) => {
         const latest = [dueDate, query.today].sort()[1];
         return (
             dueDate <= query.until &&
             !visitsTo.get(customerId)?.some(({date, createdAt}) => date <= latest || createdAt > urgentSince)
         );
     });
-    return unanswered.map(reason => reason.customerId);
+}
+
+export async function whoCannotWait(agentId: string, until: DueQuery['until']): Promise<string[]> {
+    return (await unanswered(agentId, until, [dueByFinding, dueByOutbreak])).map(reason => reason.customerId);
+}
+
+/** For each spreading target, how many of the agent's growers it has put on her due list. */
+export async function threatsTo(agentId: string): Promise<{name: string; growers: number}[]> {
+    const reasons = await unanswered(agentId, addDays(today(), LOOK_AHEAD_DAYS), [dueByOutbreak]);
+    return [...groupBy(reasons, reason => String(reason.params?.target))].map(([name, own]) => ({
+        name,
+        growers: new Set(own.map(reason => reason.customerId)).size,
+    }));
 }
