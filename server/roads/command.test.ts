@@ -22,6 +22,9 @@ test('“roads” gives a running server’s devices a pack; a bad file changes 
     writeFileSync(extract, extractOf(VALLEY_LINES));
     writeFileSync(cut, readFileSync(extract).subarray(0, -9));
     await roads(extract, `--near=${VALLEY.lat},${VALLEY.lng}`, '--out', finished);
+    await expect(roads(extract, '--out', finished)).rejects.toThrow('valley.roads already exists');
+    await expect(roads(`${extract}x`)).rejects.toThrow('There is no file at');
+    await expect(roads(extract)).rejects.toThrow('No organisation has switched sync on');
 
     const {ana} = await joinTeam(server);
     const {id: customerId} = await ana.save(Customer, {name: 'Odete', ownerId: ana.id});

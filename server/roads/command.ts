@@ -1,3 +1,4 @@
+import {existsSync, statSync} from 'node:fs';
 import {writeFile} from 'node:fs/promises';
 import {basename} from 'node:path';
 import {explain} from '../../src/locales';
@@ -28,9 +29,14 @@ async function administratorOf(db: Database, email?: string): Promise<Actor> {
     const all = activeAccounts(db).where('role', '=', 'admin');
     const accounts = await (email ? all.where('email', '=', email.trim().toLowerCase()) : all).execute();
     const {size} = new Set(accounts.map(account => account.orgId));
-    if (size !== 1) {
+    if (size > 1) {
+        throw new Error(`The server has ${size} organisations. Give the e-mail of one's administrator with --as.`);
+    }
+    if (size === 0) {
         throw new Error(
-            `${size} organisations match. Give the e-mail of one administrator with --as, or make a pack with --near and --out.`,
+            email
+                ? `No active administrator has the e-mail ${email}.`
+                : 'No organisation has switched sync on here. To make a pack for the app, give --near and --out.',
         );
     }
     return {orgId: accounts[0].orgId, userId: accounts[0].userId, role: 'admin'};
@@ -57,6 +63,13 @@ async function writePack(out: string, pieces: NewPiece[]): Promise<string> {
 
 /** With both `near` and `out` it needs no database, so an organisation with no server can make a pack too. */
 export async function loadRoads(path: string, {as, near, out}: RoadOptions, withDatabase: WithDatabase): Promise<void> {
+    if (!statSync(path, {throwIfNoEntry: false})?.isFile()) {
+        throw new Error(`There is no file at ${path}.`);
+    }
+    // Told now, since a large extract takes minutes to read.
+    if (out && existsSync(out)) {
+        throw new Error(`${out} already exists. Give --out a new name.`);
+    }
     try {
         const given = near.map(text => parseCoordinates(text).point);
         if (out && given.length > 0) {
