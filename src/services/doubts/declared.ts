@@ -12,6 +12,6 @@ export {
 export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
 export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/doubts';
 export * from '../trade/doubts';
-export {legDoubts} from '../roads/doubts';
+export {legDoubts, speedDoubts} from '../roads/doubts';
 export {analysisDoubts, nutrientTableDoubts} from '../soil/doubts';
 export {taskDoubts, visitDoubts} from '../visits/doubts';

@@ -1,6 +1,8 @@
 import {LegCorrection} from '../../entities/LegCorrection';
-import {formatDuration, formatKm} from '../../locales/format';
+import {RoadSpeeds} from '../../entities/RoadSpeeds';
+import {formatDuration, formatKm, formatNumber} from '../../locales/format';
 import {driveBetween} from '../../rules/roads/driving';
+import {ROAD_CLASSES, STARTER_SPEEDS} from '../../rules/roads/kinds';
 import {driveAt} from '../../rules/routes/problem';
 import {defineDoubt, oddFigure} from '../doubts/doubt';
 import {currentSession} from '../session';
@@ -15,3 +17,12 @@ export const legDoubts = defineDoubt(LegCorrection, ({origin, destination, km, m
         oddFigure('minutes', minutes, driveAt(organization.speedKmh, km).minutes, formatDuration, TIMES),
     ];
 });
+
+const formatSpeed = (kmh: number) => `${formatNumber(kmh)} km/h`;
+
+export const speedDoubts = defineDoubt(RoadSpeeds, ({classKmh, unpavedKmh}) => [
+    ...ROAD_CLASSES.map(name =>
+        oddFigure(`classKmh.${name}`, classKmh[name], STARTER_SPEEDS.classKmh[name], formatSpeed),
+    ),
+    oddFigure('unpavedKmh', unpavedKmh, STARTER_SPEEDS.unpavedKmh, formatSpeed),
+]);

@@ -15,6 +15,7 @@ import {switchSyncOn} from '../accounts/server';
 import {enterAs, resetPassword, signOut} from '../accounts/signIn';
 import {issueCode, saveUser} from '../accounts/users';
 import {saveRecord} from '../database';
+import {questioning} from '../doubts';
 import {makePdf} from '../files/pdf';
 import {today} from '../session/clock';
 import {restartSync, syncNow} from '../sync/scheduler';
@@ -88,6 +89,16 @@ describe('with a pack', () => {
             await clashingCustomers({...over, ...at(610)}),
             await clashingCustomers({...over, ...at(620)}),
         ]).toEqual([['Next door'], []]);
+    });
+
+    test('a speed that has lost a digit is questioned, and a slower road is not', async () => {
+        const saveUnlessAsked = primary =>
+            questioning(
+                async () => false,
+                () => saveRoadSpeeds({...STARTER_SPEEDS, classKmh: {...STARTER_SPEEDS.classKmh, primary}}),
+            );
+        await expect(saveUnlessAsked(8)).rejects.toMatchObject({problems: [{path: 'classKmh.primary'}]});
+        expect(await saveUnlessAsked(50)).toMatchObject({classKmh: {primary: 50}});
     });
 
     test('a PDF’s sketch names the town and credits OpenStreetMap', async () => {
