@@ -3,8 +3,9 @@ import {useTheme} from 'react-native-paper';
 import Svg, {Circle, G, Path, Text} from 'react-native-svg';
 import {LINE_WIDTH, type MapInks, type MapScene, markerRadius} from '../../device/map/scene';
 import type {Town} from '../../rules/roads/roadMap';
+import {captionsOn} from './captions';
 import {
-    captionsOn,
+    arrowsPath,
     dotPath,
     gridPath,
     handlesOn,
@@ -44,6 +45,11 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
         dot => dotPath(dot, markerRadius(dot)),
     );
     const numbered = markers.filter(marker => marker.label !== undefined);
+    const arrows = mergeByColor(scene.lines?.filter(line => line.isDirected) ?? [], inks.main, line =>
+        arrowsPath(viewport, line),
+    );
+    const captions = captionsOn(viewport, {shapes, markers, selectedId, towns: scene.towns});
+    const townDots = captions.map(({kind, anchor}) => (kind === 'town' ? dotPath(anchor, 3) : '')).join('');
     const lettering = {fontFamily, fontSize: 12, textAnchor: 'middle'} as const;
 
     return (
@@ -84,7 +90,11 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
                         fill="none"
                     />
                 ))}
+                {arrows.map(([color, d]) => (
+                    <Path key={color} d={d} fill={color} stroke={inks.paper} />
+                ))}
             </G>
+            {!!townDots && <Path d={townDots} fill={inks.paper} stroke={inks.quiet} strokeWidth={1.5} />}
             {chosenMarker && (
                 <Circle
                     cx={chosenMarker.x}
@@ -104,12 +114,15 @@ export const Drawing = memo(({camera, size, inks, hasGrid, selectedId, ...scene}
                     </Text>
                 </G>
             ))}
-            {captionsOn(viewport, shapes, markers, selectedId, scene.towns).map(({x, y, text, isTown}, index) => (
-                <G key={index} fontWeight={isTown ? '400' : '600'} fontStyle={isTown ? 'italic' : 'normal'}>
+            {captions.map(({x, y, text, kind}, index) => (
+                <G
+                    key={index}
+                    fontWeight={kind === 'title' ? '600' : '400'}
+                    fontStyle={kind === 'village' ? 'italic' : 'normal'}>
                     <Text {...lettering} x={x} y={y + 4} stroke={inks.paper} strokeWidth={3} strokeLinejoin="round">
                         {text}
                     </Text>
-                    <Text {...lettering} x={x} y={y + 4} fill={isTown ? inks.quiet : inks.text}>
+                    <Text {...lettering} x={x} y={y + 4} fill={kind === 'title' ? inks.text : inks.quiet}>
                         {text}
                     </Text>
                 </G>

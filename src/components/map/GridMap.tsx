@@ -1,22 +1,29 @@
 import {Suspense, useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Backdrop} from '../../device/map';
-import {type CanvasProps, FIT_PADDING} from '../../device/map/scene';
+import {type CanvasProps, CLOSE_UP_ZOOM, FIT_PADDING} from '../../device/map/scene';
 import {type Steering, useWheelAndKeys} from '../../device/map/wheelAndKeys';
 import {formatKm, formatNumber} from '../../locales/format';
-import {type Camera, fitCamera, panCamera, scaleBar, type Size, zoomCamera} from '../../rules/geo/projection';
+import {
+    type Camera,
+    fitCamera,
+    panCamera,
+    scaleAtZoom,
+    scaleBar,
+    type Size,
+    toWorld,
+    zoomCamera,
+} from '../../rules/geo/projection';
 import type {Bounds} from '../../rules/geo/shapes';
 import {CrashBoundary} from '../frame/CrashBoundary';
 import {Text} from '../text/Text';
 import {Drawing} from './Drawing';
-import {SCALE_BAR_PIXELS} from './layout';
+import {SCALE_BAR_PIXELS, SHEET_MARGIN} from './layout';
 import {RoadLayers} from './RoadLayers';
 import {useBasemap} from './useBasemap';
 import {useMapGestures} from './useMapGestures';
 import {useUncluttered} from './useUncluttered';
 
-/** How far the drawing reaches past each edge, so that a pan has something to uncover. */
-const MARGIN = 200;
 const REDRAW_AFTER_MS = 120;
 
 const fit = (bounds: Bounds, {width, height}: Size) =>
@@ -67,13 +74,17 @@ export function GridMap({
     useImperativeHandle(controls, () => ({
         zoomBy: steering.zoom,
         show,
+        closeIn: place => jumpTo({...toWorld(place), scale: Math.max(camera.scale, scaleAtZoom(CLOSE_UP_ZOOM))}),
     }));
 
     const surface = useRef<View>(null);
     useWheelAndKeys(surface, steering, embedded);
     const gestures = useMapGestures({camera, size}, scene, steering, embedded);
 
-    const sheetSize = useMemo(() => ({width: size.width + 2 * MARGIN, height: size.height + 2 * MARGIN}), [size]);
+    const sheetSize = useMemo(
+        () => ({width: size.width + 2 * SHEET_MARGIN, height: size.height + 2 * SHEET_MARGIN}),
+        [size],
+    );
     const basemap = useBasemap(drawn, sheetSize, !hasImagery);
     const {shapes, markers, lines, handles, here, selectedId} = scene;
     const {metres, pixels} = scaleBar(camera, SCALE_BAR_PIXELS);
@@ -132,12 +143,11 @@ const OWN_LAYER = Platform.OS === 'web' ? ({willChange: 'transform'} as ViewStyl
 
 const styles = StyleSheet.create({
     surface: {flex: 1, overflow: 'hidden'},
-    viewport: {position: 'absolute', left: -MARGIN, top: -MARGIN, pointerEvents: 'none'},
+    viewport: {position: 'absolute', left: -SHEET_MARGIN, top: -SHEET_MARGIN, pointerEvents: 'none'},
     credit: {position: 'absolute', right: 0, bottom: 0, paddingHorizontal: 8, pointerEvents: 'none'},
     scale: {
         position: 'absolute',
         left: 12,
-        // Captions hang under their markers, so at the foot it would cover the lowest one.
         top: 2,
         borderBottomWidth: 2,
         alignItems: 'center',

@@ -25,6 +25,8 @@ export interface MapViewProps extends MapScene {
     near?: LatLng | null;
     /** The map fits its contents again whenever they reach elsewhere, or, with this, only when this changes. */
     fitKey?: string | number;
+    /** The map closes in on this place whenever it changes. */
+    closeUp?: LatLng | null;
     /** Selecting does not close the full screen, for a map on which several things are chosen. */
     staysOpen?: boolean;
     /** More buttons for its corner. */
@@ -77,7 +79,7 @@ function FullScreenMap({onClose, onSelect, ...props}: MapViewProps & {onClose():
 
 /** Shapes, markers and lines, over Mapbox where it is set up and loads, and otherwise on the road pack or a blank grid. */
 export function MapView(props: MapViewProps) {
-    const {label, height, near, fitKey, children, ...scene} = props;
+    const {label, height, near, fitKey, closeUp, children, ...scene} = props;
     const {colors, series} = useAppTheme();
     const [size, setSize] = useState<Size | null>(null);
     const tiles = useTiles();
@@ -104,6 +106,7 @@ export function MapView(props: MapViewProps) {
     fit.current = () => controls.current?.show(extent);
     const fitWhen = fitKey ?? `${extent} ${size?.width}`;
     useEffect(() => fit.current(), [fitWhen]);
+    useEffect(() => void (closeUp && controls.current?.closeIn(closeUp)), [closeUp]);
 
     const me = useWhereIAm(place =>
         controls.current?.show(extentOf({...scene, markers: [...(scene.markers ?? []), {...place, id: 'here'}]})),

@@ -1,15 +1,6 @@
-import type {MapHandle, MapLine, MapMarker, MapShape} from '../../device/map/scene';
+import type {MapHandle, MapLine, MapShape} from '../../device/map/scene';
 import {type Camera, scaleBar, type Size, toScreen, toWorld, type XY} from '../../rules/geo/projection';
-import {
-    type Bounds,
-    boundsOf,
-    innerPoint,
-    type LatLng,
-    toLatLng,
-    toMultiPolygon,
-    verticesOf,
-} from '../../rules/geo/shapes';
-import type {Town} from '../../rules/roads/roadMap';
+import {type Bounds, boundsOf, type LatLng, toLatLng, toMultiPolygon, verticesOf} from '../../rules/geo/shapes';
 
 /** A drawing's camera and its size in pixels. */
 export interface Viewport {
@@ -23,17 +14,12 @@ export interface ProjectedShape extends MapShape {
     extent: Bounds;
 }
 
-export interface Caption extends XY {
-    text: string;
-    isTown?: boolean;
-}
-
+/** How far a drawing reaches past each edge of the map, so that a pan has something to uncover. */
+export const SHEET_MARGIN = 200;
 /** Smaller shapes are drawn this big, so that a whole region's plots still show. */
 const SPECK = 4;
-const LETTER_WIDTH = 6.6;
-const CAPTION_HEIGHT = 16;
-const MAX_CAPTIONS = 80;
-const MAX_CAPTION_LETTERS = 22;
+/** An arrow stands short of the middle, so that those of a road driven both ways do not meet. */
+const ARROW = {size: 8, at: 0.4, shortestRun: 160};
 const HANDLE_SPACING = {vertex: 12, between: 24};
 
 const pair = ({x, y}: XY) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
@@ -98,6 +84,34 @@ export function linePath({camera, size}: Viewport, {segments}: MapLine): string 
     return runs.map(run => trace(run.map(point => toScreen(point, camera, size)))).join('');
 }
 
+function arrowOn(points: XY[]): string {
+    const covered = [0];
+    points.slice(1).forEach((point, at) => covered.push(covered[at] + pixelsApart(points[at], point)));
+    const length = covered[covered.length - 1];
+    if (length < ARROW.shortestRun) {
+        return '';
+    }
+    const [tail, centre, head] = [-ARROW.size, 0, ARROW.size].map((offset): XY => {
+        const along = length * ARROW.at + offset;
+        const next = covered.findIndex(distance => distance >= along);
+        const [from, to] = [points[next - 1], points[next]];
+        const share = (along - covered[next - 1]) / (covered[next] - covered[next - 1]);
+        return {x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share};
+    });
+    const heading = Math.atan2(head.y - tail.y, head.x - tail.x);
+    const corners = [0, 2.3, -2.3].map(turn =>
+        pair({
+            x: centre.x + ARROW.size * Math.cos(heading + turn),
+            y: centre.y + ARROW.size * Math.sin(heading + turn),
+        }),
+    );
+    return `M${corners.join('L')}Z`;
+}
+
+export function arrowsPath({camera, size}: Viewport, {segments}: MapLine): string {
+    return segments.map(run => arrowOn(run.map(point => toScreen(point, camera, size)))).join('');
+}
+
 export const dotPath = ({x, y}: XY, r: number) =>
     `M${pair({x: x - r, y})}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
@@ -123,48 +137,6 @@ export function handlesOn(viewport: Viewport, handles: MapHandle[] | undefined, 
         const isShown = handle.id === selectedId || pixelsApart(handle, last) >= HANDLE_SPACING[handle.kind];
         last = isShown ? handle : last;
         return isShown;
-    });
-}
-
-/** The names that fit in their shape and cover no marker or other name. */
-export function captionsOn(
-    viewport: Viewport,
-    shapes: ProjectedShape[],
-    markers: (MapMarker & XY)[],
-    selectedId?: string | null,
-    towns: Town[] = [],
-): Caption[] {
-    const shorten = (text: string) => {
-        const letters = [...text];
-        return letters.length > MAX_CAPTION_LETTERS ? `${letters.slice(0, MAX_CAPTION_LETTERS - 1).join('')}…` : text;
-    };
-    const widthOf = (text: string) => text.length * LETTER_WIDTH;
-    const isCrowded = markers.length > MAX_CAPTIONS;
-    const titles = markers
-        .filter(marker => marker.title && (!isCrowded || marker.id === selectedId))
-        .sort((a, b) => Number(b.id === selectedId) - Number(a.id === selectedId))
-        .map(({x, y, title = '', label}) => ({x, y: y + (label === undefined ? 17 : 24), text: shorten(title)}));
-    const names = shapes
-        .filter(
-            ({label, extent}) =>
-                label && (extent[2] - extent[0]) * viewport.camera.scale > widthOf(shorten(label)) * 0.8,
-        )
-        .slice(0, MAX_CAPTIONS)
-        .map(({boundary, label = ''}) => ({
-            ...toScreen(innerPoint(boundary), viewport.camera, viewport.size),
-            text: shorten(label),
-        }));
-    // Above the town's centre, which is often where the base is marked.
-    const places = pointsOn(viewport, towns)
-        .slice(0, MAX_CAPTIONS)
-        .map(({x, y, name}) => ({x, y: y - 17, text: shorten(name), isTown: true}));
-
-    const taken: Caption[] = markers.map(({x, y}) => ({x, y, text: '   '}));
-    return [...titles, ...names, ...places].filter(caption => {
-        const covers = (other: Caption) =>
-            Math.abs(other.y - caption.y) < CAPTION_HEIGHT &&
-            Math.abs(other.x - caption.x) < (widthOf(other.text) + widthOf(caption.text)) / 2;
-        return !taken.some(covers) && taken.push(caption) > 0;
     });
 }
 

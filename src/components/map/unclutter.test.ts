@@ -31,3 +31,16 @@ test.each([
     expect(markers.filter((one, at) => markers.slice(0, at).some(other => covers(one, other)))).toEqual([]);
     expect(groups.size > 0).toBe(areGrouped);
 });
+
+test.each([1, 2, 3])('a week on a phone’s map stays near its places and keeps its base apart: seed %i', seed => {
+    const [random, scale] = [seededRandom(seed), scaleAtZoom(8.5)];
+    const given = Array.from({length: 41}, (_, at) => ({
+        ...offsetByKm(town, random.between(-18, 18), random.between(-18, 18)),
+        ...{id: `m${at}`, label: at % 8, isLandmark: at === 0},
+    }));
+    const {markers, leaders} = unclutter(given, scale, 'grey');
+    const rightmost = all => Math.max(...all.map(marker => toWorld(marker).x * scale));
+    expect(markers[0]).toBe(given[0]);
+    expect(leaders.filter(([home, moved]) => pixelsApart(toWorld(home), toWorld(moved)) * scale > 60)).toEqual([]);
+    expect(rightmost(markers) - rightmost(given)).toBeLessThan(4);
+});

@@ -15,7 +15,7 @@ import {StyleSheet, View} from 'react-native';
 import {type Bounds, toLatLng, toVertex, type Vertex} from '../../rules/geo/shapes';
 import {handleFeatures, lineFeatures, markerFeatures, shapeFeatures} from './features';
 import './mapbox';
-import {FIT_PADDING, MAP_STYLE, type TileMapProps} from './scene';
+import {CLOSE_UP_ZOOM, FIT_PADDING, MAP_STYLE, type TileMapProps} from './scene';
 
 const LONE_POINT_ZOOM = 13.5;
 const padding = {
@@ -39,6 +39,14 @@ export default function MapboxMap({scene, inks, initialBounds, controls, embedde
     const hasStyle = useRef(false);
     useImperativeHandle(controls, () => ({
         show: bounds => camera.current?.setCamera({...viewOf(bounds), animationDuration: 0}),
+        closeIn: place =>
+            void map.current?.getZoom().then(zoom =>
+                camera.current?.setCamera({
+                    centerCoordinate: toVertex(place),
+                    zoomLevel: Math.max(zoom, CLOSE_UP_ZOOM),
+                    animationDuration: 200,
+                }),
+            ),
         zoomBy: factor =>
             void map.current?.getZoom().then(zoom => camera.current?.zoomTo(zoom + Math.log2(factor), 200)),
     }));

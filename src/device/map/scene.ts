@@ -19,6 +19,8 @@ export interface MapMarker extends LatLng {
     color?: string;
     /** The map does not move to take it in. */
     isAside?: boolean;
+    /** It is never folded into a group, and keeps its title on a crowded map. */
+    isLandmark?: boolean;
 }
 
 export const markerRadius = ({label = ''}: MapMarker) => [7, 13, 13, 16][String(label).length] ?? 18;
@@ -29,6 +31,8 @@ export interface MapLine {
     segments: LatLng[][];
     color?: string;
     dashed?: boolean;
+    /** Each segment long enough gets an arrow, on the map that needs no tiles. */
+    isDirected?: boolean;
     width?: number;
     isAside?: boolean;
 }
@@ -70,6 +74,8 @@ export interface MapInks {
 export interface MapControls {
     zoomBy(factor: number): void;
     show(bounds: Bounds): void;
+    /** Centres on a place, at `CLOSE_UP_ZOOM` unless the map is already closer. */
+    closeIn(place: LatLng): void;
 }
 
 export interface CanvasProps {
@@ -87,6 +93,8 @@ export interface TileMapProps extends CanvasProps {
 }
 
 export const LINE_WIDTH = 3;
+/** Every class of road is drawn, and a finger can tell one from the next. */
+export const CLOSE_UP_ZOOM = 12.5;
 /** The sides also clear the map's buttons. */
 export const FIT_PADDING = {x: 70, y: 36};
 export const MAP_STYLE = 'mapbox://styles/mapbox/satellite-streets-v12';

@@ -35,10 +35,15 @@ const FEATURES_PER_STEP = 300;
 /** Points closer than this many pixels add nothing to a line. */
 const FINEST_PIXELS = 3;
 
+/** Lines thin out over a region, where they would drown a route, and widen over a farm. */
+function widening(zoom: number): number {
+    return zoom < 10 ? Math.max(0.5, 2 ** ((zoom - 10) / 1.8)) : Math.min(4, 2 ** (Math.max(0, zoom - 11) / 2));
+}
+
 /** What lies under a map, in its pixels. */
 export interface Basemap {
     /** SVG path data. */
-    paths: ((typeof LAYERS)[Layer] & {layer: Layer; path: string})[];
+    paths: {layer: Layer; path: string; ink: (typeof LAYERS)[Layer]['ink']; width: number}[];
     /** The largest first. */
     towns: (Town & XY)[];
     credit: string;
@@ -137,7 +142,14 @@ export function* drawBasemap(pieces: Piece[], camera: Camera, size: Size): Steps
         .map(town => ({...town, ...toScreen(town, camera, size)}))
         .filter(({x, y}) => x > 0 && y > 0 && x < size.width && y < size.height);
     return {
-        paths: layers.filter(({path}) => path).map(({layer, path}) => ({...LAYERS[layer], layer, path})),
+        paths: layers
+            .filter(({path}) => path)
+            .map(({layer, path}) => ({
+                layer,
+                path,
+                ink: LAYERS[layer].ink,
+                width: LAYERS[layer].width * widening(zoom),
+            })),
         towns: towns.sort((a, b) => a.size - b.size),
     };
 }
