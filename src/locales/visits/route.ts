@@ -25,6 +25,10 @@ export const route = {
     timeAndKm: ['{{time}} and {{km}}', '{{time}} e {{km}}'],
     timeForKm: ['{{time}}, for {{km}} more', '{{time}}, com {{km}} a mais'],
     wouldFit: ['Another order keeps every time.', 'Outra ordem cumpre todos os horários.'],
+    wouldFitAndSave: [
+        'Another order keeps every time and saves {{saving}}.',
+        'Outra ordem cumpre todos os horários e economiza {{saving}}.',
+    ],
     wouldBeLessLate: ['Another order is less late.', 'Outra ordem atrasa menos.'],
     tooLate: ['No stop fits in what is left of the working day.', 'Nenhuma parada cabe no que resta do expediente.'],
     longerToFit: ['{{km}} longer, so that every time is kept.', '{{km}} a mais, para cumprir todos os horários.'],

@@ -20,7 +20,8 @@ interface Props {
 export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) {
     const {go} = useNavigator();
     const {plan, outcome, offer} = editor;
-    const fault = faultOf(plan);
+    // A day that no order can fit says so itself.
+    const fault = (offer ?? outcome)?.tone !== 'bad' && faultOf(plan);
     const figures = [
         {label: t('visits.route.stops'), value: formatNumber(plan.stops.length)},
         {
@@ -41,10 +42,14 @@ export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) 
                 <Hint small>{estimatesNote(plan.working)}</Hint>
                 {mayPlan && <Buttons actions={actions} />}
             </Section>
-            {outcome && (
-                <Banner tone={outcome.tone} action={{label: t('common.undo'), onPress: editor.undo}}>
-                    {outcome.message}
+            {outcome ? (
+                <Banner
+                    tone={fault ? 'warning' : outcome.tone}
+                    action={{label: t('common.undo'), onPress: editor.undo}}>
+                    {fault ? `${outcome.message} ${fault}` : outcome.message}
                 </Banner>
+            ) : (
+                !!fault && <Banner tone="warning">{fault}</Banner>
             )}
             {offer && (
                 <Banner
@@ -53,7 +58,6 @@ export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) 
                     {offer.message}
                 </Banner>
             )}
-            {!!fault && (offer ?? outcome)?.tone !== 'bad' && <Banner tone="warning">{fault}</Banner>}
             {!plan.start && (
                 <Banner action={mayPlan && {label: t('visits.route.setBase'), onPress: () => go('Visits/Hours', link)}}>
                     {t('visits.route.noBase')}

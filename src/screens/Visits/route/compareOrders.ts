@@ -48,7 +48,8 @@ export function compareOrders(own: Plan, best: Plan, {unfitting, proven}: Shorte
         return gain ? choose(best, 'bad', `${fault} ${saved}`.trim(), `${fault} ${gain}`) : choose(own, 'bad', fault);
     }
     if (isQuicker) {
-        return choose(best, 'good', saved, wouldSave);
+        const wouldFitAndSave = t('visits.route.wouldFitAndSave', {saving: savingOf(own, best)});
+        return choose(best, 'good', saved, own.atFault && !best.atFault ? wouldFitAndSave : wouldSave);
     }
     const added = best.km - own.km;
     const fits =

@@ -6,15 +6,15 @@ import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
 import {useShownSoFar} from '../../../components/lists/useShownSoFar';
 import {Section} from '../../../components/detail/Section';
-import {TimeBlock} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
-import {formatDate, formatKm, formatNumber, formatTime, joinDetails} from '../../../locales/format';
+import {formatDate, formatKm, formatNumber} from '../../../locales/format';
 import type {CalendarDate} from '../../../rules/dates';
-import {isWanted, newVisitsOf, type WantedVisit, type WeekProposal} from '../../../services/visits/agenda/week';
-import {DayHeading, seriesOf} from '../DayHeading';
-import {estimatesNote, finishLabel, legMark} from '../dayTexts';
+import {newVisitsOf, type WantedVisit, type WeekProposal} from '../../../services/visits/agenda/week';
+import {seriesOf} from '../DayHeading';
+import {estimatesNote} from '../dayTexts';
 import {BesideMap, pageStyles, RouteMap} from '../RouteMap';
 import {bookedNote, firstReason} from './Choices';
+import {PreviewDay} from './PreviewDay';
 
 function LeftOut({title, visits}: {title: string; visits: (WantedVisit & {date?: CalendarDate})[]}) {
     const {shown, more} = useShownSoFar(visits.length);
@@ -78,53 +78,7 @@ export function Preview({proposal}: {proposal: WeekProposal}) {
                     )}
                     {map}
                     {days.map(day => (
-                        <Section key={day.date} rows>
-                            <DayHeading
-                                date={day.date}
-                                subtitle={
-                                    day.stops.length + day.offRoute.length === 0
-                                        ? t('visits.agenda.freeDay')
-                                        : joinDetails(
-                                              t('visits.agenda.count', {count: day.stops.length + day.offRoute.length}),
-                                              day.stops.length > 0 && `≈ ${formatKm(day.km)}`,
-                                              day.stops.length > 0 &&
-                                                  `${finishLabel(working)} ${formatTime(day.finish)}`,
-                                          )
-                                }
-                            />
-                            {day.stops.map(({item, begin}, at) => (
-                                <Row
-                                    key={item.id}
-                                    leading={
-                                        <TimeBlock
-                                            minute={begin}
-                                            note={t(
-                                                item.timing === 'fixed'
-                                                    ? 'visits.agenda.fixed'
-                                                    : 'visits.agenda.estimated',
-                                            )}
-                                        />
-                                    }
-                                    title={item.customerName}
-                                    subtitle={joinDetails(
-                                        isWanted(item) ? firstReason(item.due) : t('visits.route.week.booked'),
-                                        legMark(working, day.stops[at - 1]?.item.place ?? working.base, item.place)
-                                            ?.label,
-                                    )}
-                                    status={isWanted(item) && {label: t('visits.route.week.new'), tone: 'good'}}
-                                />
-                            ))}
-                            {day.offRoute.map(({id, customerName, startMinute}) => (
-                                <Row
-                                    key={id}
-                                    title={customerName}
-                                    subtitle={joinDetails(
-                                        startMinute !== null && formatTime(startMinute),
-                                        t('visits.route.week.offRoute'),
-                                    )}
-                                />
-                            ))}
-                        </Section>
+                        <PreviewDay key={day.date} day={day} working={working} />
                     ))}
                     <LeftOut title={t('visits.route.week.noRoom', {count: noRoom.length})} visits={noRoom} />
                     <LeftOut title={t('visits.route.week.unlocated', {count: unlocated.length})} visits={unlocated} />
