@@ -57,6 +57,14 @@ test('with no network, a loaded pack takes the route round by the bridge, and by
     await app.see('44 km, arrive 08:03');
     await expect.poll(proportions).toBe(20);
 
+    const closure = await app.page.getByRole('img', {name: /^Map/}).getByText('!', {exact: true}).boundingBox();
+    await app.page.mouse.click(closure.x + closure.width / 2, closure.y + closure.height / 2);
+    await app.tap('Reopen');
+    await app.see('24 km, arrive 07:48');
+    await app.see('Road reopened');
+    await app.tap('Undo');
+    await app.see('44 km, arrive 08:03');
+
     await app.tap('Actions for Alceu');
     await app.tap('Correct the drive here');
     await app.fillAll({'Driving time': '25', Distance: '6'});

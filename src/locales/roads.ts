@@ -54,6 +54,7 @@ export const roads = {
     },
     closures: {
         title: ['Closed roads', 'Estradas interditadas'],
+        map: ['Map of the closed roads', 'Mapa das estradas interditadas'],
         none: ['No road is marked as closed.', 'Nenhuma estrada marcada como interditada.'],
         add: ['Mark a road as closed', 'Marcar estrada interditada'],
         tap: ['Map: tap where the road is closed', 'Mapa: toque onde a estrada está interditada'],
@@ -61,7 +62,7 @@ export const roads = {
             'Tap where the road is closed. The whole team’s routes avoid it until someone reopens it.',
             'Toque onde a estrada está interditada. As rotas de toda a equipe a evitam até alguém liberá-la.',
         ],
-        missed: ['No road there. Zoom in and tap on one.', 'Não há estrada aí. Aproxime e toque em uma.'],
+        missed: ['No road there. Tap on one.', 'Não há estrada aí. Toque em uma.'],
         close: ['Close this road', 'Interditar esta estrada'],
         closed: ['Road closed', 'Estrada interditada'],
         reopen: ['Reopen', 'Liberar'],

@@ -11,6 +11,7 @@ import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
+import type {LatLng} from '../../rules/geo';
 import {roadNear} from '../../services/roads/basemap';
 import {closeRoad} from '../../services/roads/localKnowledge';
 import {workplaces} from '../../services/roads/pack';
@@ -24,12 +25,19 @@ function RoadChooser({plan}: Pick<AgendaDay, 'plan'>) {
     const {back} = useNavigator();
     const {colors} = useAppTheme();
     const [road, setRoad] = useState<Awaited<ReturnType<typeof roadNear>>>();
+    const [tapped, setTapped] = useState<LatLng>();
     const [isAskingWhy, setAskingWhy] = useState(false);
     const {data: places} = useRead(workplaces);
     const scene = useRouteScene(
         useMemo(() => [drawnRouteOf(plan)], [plan]),
         plan.working,
     );
+
+    async function choose(point: LatLng) {
+        const found = await roadNear(point);
+        setRoad(found);
+        setTapped(found?.point ?? point);
+    }
 
     return (
         <Screen
@@ -63,7 +71,9 @@ function RoadChooser({plan}: Pick<AgendaDay, 'plan'>) {
                         : scene.lines
                 }
                 near={places?.[0]}
-                onPress={point => void attempt(async () => setRoad(await roadNear(point)))}
+                // From afar a finger covers several roads, some too small to be drawn.
+                closeUp={tapped}
+                onPress={point => void attempt(() => choose(point))}
             />
             {isAskingWhy && road && (
                 <ReasonSheet

@@ -70,6 +70,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                     icon: 'home-clock-outline',
                     onPress: () => go('Visits/Hours', link),
                 },
+                {label: t('roads.title'), icon: 'map-outline', onPress: () => go('Roads/Overview')},
                 leadsTeam && {
                     label: t('visits.agenda.rules.title'),
                     icon: 'road-variant',

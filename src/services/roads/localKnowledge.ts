@@ -4,10 +4,12 @@ import {RoadClosure} from '../../entities/RoadClosure';
 import {derivedId} from '../../lib/ids';
 import type {LatLng} from '../../rules/geo';
 import {placeKey} from '../../rules/roads/driving';
-import {db, sql, type Undo, writeWithUndo} from '../database';
+import {db, removeRecord, sql, type Undo, writeWithUndo} from '../database';
+
+export type ListedClosure = RoadClosure & {authorName: string | null};
 
 export function listClosures() {
-    return db.decoded<RoadClosure & {authorName: string | null}>(
+    return db.decoded<ListedClosure>(
         RoadClosure,
         sql`SELECT *, (SELECT name FROM user WHERE id = c.updatedBy) AS authorName FROM ${RoadClosure} c ORDER BY updatedAt DESC`,
     );
@@ -18,6 +20,8 @@ export function closeRoad(point: LatLng, reason: string): Promise<Undo> {
         transaction.save(RoadClosure, {id: derivedId(RoadClosure.name, placeKey(point)), point, reason}),
     );
 }
+
+export const reopenRoad = (closureId: string) => removeRecord(RoadClosure, closureId);
 
 export const listCorrections = () => db.find(LegCorrection, sql`1 ORDER BY updatedAt DESC`);
 
