@@ -57,6 +57,8 @@ test('with no network, a loaded pack takes the route round by the bridge, and by
     await app.see('44 km, arrive 08:03');
     await expect.poll(proportions).toBe(20);
 
+    await app.tap('Zoom out');
+    await app.see('Bridge washed out');
     const closure = await app.page.getByRole('img', {name: /^Map/}).getByText('!', {exact: true}).boundingBox();
     await app.page.mouse.click(closure.x + closure.width / 2, closure.y + closure.height / 2);
     await app.tap('Reopen');
