@@ -1,6 +1,7 @@
 import {Organization, User} from '../../src/entities';
 import type {Columns} from '../../src/factories/sheets/column';
 import type {SheetRow} from '../../src/factories/sheets/readTable';
+import {newId} from '../../src/lib/ids';
 import type {FileSource} from '../../src/rules/files';
 import {storeSample} from '../../src/sample';
 import {emptySample} from '../../src/sample/sample';
@@ -17,7 +18,7 @@ export async function openScratchOrganization(): Promise<void> {
     const sample = emptySample({seed: 1, customers: 0, now: Date.now()});
     sample.add(Organization, {id: sample.orgId, name: 'Inspection'});
     const admin = sample.add(User, {name: 'Administrator', email: 'admin@example.com', role: 'admin'});
-    const store = await openStore('inspect');
+    const store = await openStore(newId());
     await storeSample(store, sample);
     await beginSession(store, admin.id);
     await write(addStarterCatalogue);

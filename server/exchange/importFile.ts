@@ -8,37 +8,15 @@ import {fold} from '../../src/lib/text';
 import {describeProblem, t} from '../../src/locales';
 import {type FileSource, MEGABYTE} from '../../src/rules/files';
 import {forbid} from '../../src/rules/refusal';
-import {actsAs, FIELD_STAFF, type Role} from '../../src/rules/roles';
+import {actsAs} from '../../src/rules/roles';
 import {db, EVERY_ROW} from '../../src/services/database';
-import {boundaryImporter} from '../../src/services/importing/boundaries';
-import {customerImporter} from '../../src/services/importing/customers';
-import {creditImporter} from '../../src/services/importing/history/credit';
-import {orderImporter} from '../../src/services/importing/history/orders';
-import {paymentImporter} from '../../src/services/importing/history/payments';
-import {receiptImporter} from '../../src/services/importing/history/receipts';
-import type {Importer} from '../../src/services/importing/importer';
-import {planImporter} from '../../src/services/importing/plans';
-import {productImporter} from '../../src/services/importing/products';
 import {openSheets, previewImport, saveImport} from '../../src/services/importing/runImport';
-import {userImporter} from '../../src/services/importing/users';
 import {describeTally, nameOfRow, notesOf} from '../../src/services/importing/wording';
 import {currentSession} from '../../src/services/session';
 import {listConflicts} from '../../src/services/sync/conflicts';
 import {type Device, type Identity, onDeviceOf} from './device';
+import {importerOf} from './importers';
 import type {ImportKind} from './kinds';
-
-/** With the roles that have its screen. Anyone else would only be refused row by row. */
-const IMPORTERS = {
-    users: [userImporter, ['admin']],
-    customers: [customerImporter, FIELD_STAFF],
-    products: [productImporter, ['admin']],
-    boundaries: [boundaryImporter, FIELD_STAFF],
-    'harvest-plans': [planImporter, FIELD_STAFF],
-    orders: [orderImporter, ['admin']],
-    payments: [paymentImporter, ['admin', 'analyst']],
-    receipts: [receiptImporter, ['admin']],
-    credit: [creditImporter, ['admin', 'analyst']],
-} satisfies Record<ImportKind, [object, readonly Role[]]>;
 
 interface Options extends Identity {
     dryRun?: boolean;
@@ -80,7 +58,7 @@ function mappingOf(pairs: string[], columns: Columns, sheets: Worksheet[]): Tabl
 }
 
 export async function importFile(kind: ImportKind, path: string, options: Options): Promise<void> {
-    const [importer, roles] = IMPORTERS[kind] as [Importer, readonly Role[]];
+    const [importer, roles] = importerOf(kind);
     const opened = await openSheets(importer, fileAt(path, (importer.opener ?? SHEET_LIMITS).fileMb));
     const choices = {
         confirmed: options.confirm,

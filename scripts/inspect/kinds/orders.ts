@@ -1,0 +1,3 @@
+import {afterEarlierFiles} from '../rollOut';
+
+export const inspect = afterEarlierFiles('orders');
