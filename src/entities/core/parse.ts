@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {memoize} from '../../lib/lists';
 import type {TextKey} from '../../locales/keys';
 import {type Problem, Refusal} from '../../rules/refusal';
 import type {Entity, FieldsOf} from './entity';
@@ -63,9 +64,12 @@ export function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output
     return result.data;
 }
 
+/** Compiling takes longer than a form's save, and pays only over many records. */
+const compiledSchemaOf = memoize((entity: Entity) => z.compile(entity.schema));
+
 /** A record's own fields: validated, with defaults and derived figures filled in. */
-export function parseFields<E extends Entity>(entity: E, draft: unknown): FieldsOf<E> {
-    const fields = parse(entity.schema, draft) as object;
+export function parseFields<E extends Entity>(entity: E, draft: unknown, isOneOfMany = false): FieldsOf<E> {
+    const fields = parse(isOneOfMany ? compiledSchemaOf(entity) : entity.schema, draft) as object;
     Object.assign(fields, entity.derive?.(fields));
     const problems = (entity.validate?.(fields) ?? []).filter(problem => problem !== false);
     if (problems.length > 0) {

@@ -22,6 +22,9 @@ export function splitPhones(text: string): string[] {
 
 /** Each number once, as it was first written. */
 export function distinctPhones(phones: string[]): string[] {
+    if (phones.length < 2) {
+        return phones;
+    }
     const locals = phones.map(localPhone);
     return phones.filter((_, at) => locals.indexOf(locals[at]) === at);
 }

@@ -7,7 +7,7 @@ import {entityNamed} from '../../entities/registry';
 import {vetOnDevice} from '../../entities/vet';
 import type {Instant} from '../../rules/dates';
 import {newId} from '../../lib/ids';
-import {byId} from '../../lib/lists';
+import {byId, memoize} from '../../lib/lists';
 import {Refusal, refuse} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
 import {createLoader} from './lookup';
@@ -41,11 +41,13 @@ export interface Transaction extends Reader {
 
 type Draft = Record<string, unknown> & {id: string; deleted?: boolean};
 
+const BULK = 200;
+
 const idsIn = (drafts: Draft[], field: string) =>
     drafts.map(draft => draft[field]).filter(value => typeof value === 'string');
 
-function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Actor, now: Instant): AnyRecord {
-    return Object.assign(parseFields(entity, draft) as Record<string, unknown>, {
+function stamp(fields: object, draft: Draft, before: AnyRecord | null, actor: Actor, now: Instant): AnyRecord {
+    return Object.assign(fields as Record<string, unknown>, {
         id: draft.id,
         orgId: actor.orgId,
         createdAt: before?.createdAt ?? now,
@@ -61,14 +63,21 @@ function stamp(entity: Entity, draft: Draft, before: AnyRecord | null, actor: Ac
 function createTransaction(connection: Connection, actor: Actor, now: Instant): Transaction {
     const reader = createReader(connection.run, () => actor);
     const changes: Transaction['changes'] = [];
+    const savedOf = memoize((_entity: Entity) => new Map<string, AnyRecord>());
 
     const saveMany: Transaction['saveMany'] = async (entity, given, onRefused) => {
         const drafts = given.map(draft => (draft.id ? draft : {...draft, id: newId()}) as Draft);
+        const isBulk = drafts.length >= BULK;
         const customerIds = drafts.map(draft => customerIdOf(entity, draft as AnyRecord)).filter(Boolean);
         const lookup = createBatchLookup(createLoader(connection.run), customerIds, drafts);
         await lookup.preload(entity, idsIn(drafts, 'id'));
         for (const {field, parent} of referencesOf(entity)) {
-            await lookup.preload(entityNamed(parent) as Entity, idsIn(drafts, field));
+            const [parentEntity, ids] = [entityNamed(parent) as Entity, [...new Set(idsIn(drafts, field))]];
+            // Reading back the parents that it had just saved took a seventh of an import's time.
+            for (const record of isBulk ? ids.flatMap(id => savedOf(parentEntity).get(id) ?? []) : []) {
+                lookup.stage(parentEntity, record);
+            }
+            await lookup.preload(parentEntity, ids);
         }
 
         const vetted: AnyRecord[] = [];
@@ -77,9 +86,10 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
             const draft = drafts[index];
             try {
                 const before = lookup.peek(entity, draft.id) ?? null;
-                const after = stamp(entity, draft, before, actor, now);
+                const after = stamp(parseFields(entity, draft, isBulk), draft, before, actor, now);
                 const record = await vetOnDevice(entity, {actor, before, after, now}, lookup);
                 lookup.stage(entity, record);
+                savedOf(entity).set(record.id, record);
                 vetted.push(record);
                 changes.push({entity, before, after: record});
                 if (before) {

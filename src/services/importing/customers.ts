@@ -117,7 +117,7 @@ function phoneFields(row: Row, before: Customer | null) {
     const kept = before && row.otherPhones === null ? distinctPhones(phonesOf(before)) : [];
     const [phone, ...others] = distinctPhones([...given, ...kept]);
     const hasNews = given.length > 0 && others.length + 1 > kept.length;
-    return hasNews && {phone, otherPhones: others.slice(0, MAX_OTHER_PHONES).map(other => ({phone: other}))};
+    return hasNews ? {phone, otherPhones: others.slice(0, MAX_OTHER_PHONES).map(other => ({phone: other}))} : {};
 }
 
 function fieldsOf(row: Row, before: Customer | null, job: ImportJob) {
@@ -129,8 +129,10 @@ function fieldsOf(row: Row, before: Customer | null, job: ImportJob) {
         job.mention('customers.import.oneEmail');
     }
     const keepsOutlets = row.outlets === null || (before && writeOutlets(before.outlets) === row.outlets);
+    const {phone, otherPhones} = phoneFields(row, before);
     return {
-        ...phoneFields(row, before),
+        phone,
+        otherPhones,
         email,
         address: row.address ?? undefined,
         status: row.status ?? undefined,
