@@ -13,16 +13,20 @@ async function valuesOf(entity: Entity, id: unknown, lookup: CheckLookup): Promi
 }
 
 /** A device may not have heard of a new rate yet, but it cannot make one up. */
-const usesOurRates = (entity: Entity, rates: string[]) =>
+const usesOurRates = (entity: Entity, rates: string[], keptAs?: keyof Organization) =>
     defineCheck(entity, async (change, lookup) => {
         const [before, after] = [change.before as Values | null, change.after as Values];
         for (const rate of rates.filter(field => after[field] !== before?.[field])) {
             const ours = await valuesOf(Organization, change.actor.orgId, lookup);
-            if (![...ours, ...(await valuesOf(Crop, after.cropId, lookup))].some(had => had[rate] === after[rate])) {
+            if (
+                ![...ours, ...(await valuesOf(Crop, after.cropId, lookup))].some(had =>
+                    [had[rate], had[keptAs ?? rate]].includes(after[rate]),
+                )
+            ) {
                 refuse('sync.errors.notOurRate', rate);
             }
         }
     });
 
-export const tripUsesOurRate = usesOurRates(Trip, ['kmRateCents']);
+export const tripUsesOurRate = usesOurRates(Trip, ['kmRateCents'], 'firstKmRateCents');
 export const receiptUsesOurDiscounts = usesOurRates(ProductionReceipt, [...(Crop.keepsFormer ?? [])]);

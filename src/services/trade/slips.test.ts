@@ -128,6 +128,13 @@ describeTrade('slips of everyday work', shop => {
         expect(await db.get(Trip, trip.id)).toMatchObject({status: 'approved', reimbursementCents: 175_20});
     });
 
+    test('a trip that waited for a rate is approved as it is shown', async () => {
+        const {id, orgId} = await travel(1000, 1121);
+        await shop.as('admin', () => updateRecord(Organization, orgId, {kmRateCents: 120}));
+        await shop.as('supervisor', async () => decideTrip((await readTrip(id)).trip, 'approved'));
+        expect(await db.get(Trip, id)).toMatchObject({status: 'approved', reimbursementCents: 145_20});
+    });
+
     test('a trip is not of the future, and its approver is warned of a long or repeated stretch', async () => {
         await expect(travel(0, 10, {date: day(365)})).rejects.toThrow('errors.future');
         expect(await doubtsOf(() => travel(0, 90_000))).toEqual(['trips.veryLong']);

@@ -78,5 +78,11 @@ export async function removeExpense(tripId: string, expenseId: string): Promise<
 }
 
 export function decideTrip(seen: Trip, status: 'approved' | 'rejected', reason = ''): Promise<Trip> {
-    return write(transaction => transaction.decide(Trip, seen, {status, reason, decidedBy: transaction.actor.userId}));
+    return write(async transaction => {
+        // The rate that it was shown with is not stored yet, and that is no change by someone else.
+        const stored = await transaction.require(Trip, seen.id);
+        const {kmRateCents, reimbursementCents} = withRate(stored).kmRateCents === seen.kmRateCents ? stored : seen;
+        const decision = {status, reason, decidedBy: transaction.actor.userId};
+        return transaction.decide(Trip, {...seen, kmRateCents, reimbursementCents}, decision);
+    });
 }
