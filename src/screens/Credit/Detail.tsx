@@ -59,7 +59,7 @@ function Proposal({
             <Summary
                 title={customer.name}
                 subtitle={joinDetails(formatDate(proposal.date), agent?.name)}
-                statuses={[proposalStatus(proposal)]}
+                statuses={[proposalStatus(proposal), ...(proposal.importedAt ? [{label: t('erp.imported')}] : [])]}
                 syncState={proposal.syncState}
                 figures={[
                     {label: t('credit.amount'), value: formatMoney(proposal.amountCents)},
@@ -77,10 +77,13 @@ function Proposal({
                 ]}>
                 <Facts
                     facts={[
+                        [t('customers.erpCode'), proposal.erpCode],
                         [t('credit.guarantees'), proposal.guarantees],
                         [
                             t('credit.decidedBy'),
-                            decidedAt !== null && joinDetails(decider?.name, formatInstant(decidedAt)),
+                            !!proposal.decidedBy &&
+                                decidedAt !== null &&
+                                joinDetails(decider?.name, formatInstant(decidedAt)),
                         ],
                         [t('credit.openUntil'), openUntil !== null && formatInstant(openUntil)],
                         [t('common.reason'), proposal.reason],
@@ -88,7 +91,7 @@ function Proposal({
                 />
             </Summary>
             {status === 'submitted' && !may('approved') && <Banner>{t('credit.waitsForAnalyst')}</Banner>}
-            <AssessmentCard assessment={assessment} />
+            {assessment && <AssessmentCard assessment={assessment} />}
             <Section
                 title={t('credit.comments')}
                 rows

@@ -31,6 +31,7 @@ const INTAKES = ['received', 'expected'] as const;
 
 interface Measure {
     title: string;
+    isRare?: boolean;
     kgOf(month: BoardMonth): number;
 }
 
@@ -38,7 +39,7 @@ interface Measure {
 const totals = (): Measure[] => [
     {title: t('logistics.stock'), kgOf: month => month.stockKg},
     ...INTAKES.map((kind): Measure => ({title: t(`logistics.${kind}`), kgOf: month => allCrops(month[`${kind}Kg`])})),
-    {title: t('logistics.arriving'), kgOf: month => month.arrivingKg},
+    {title: t('logistics.arriving'), kgOf: month => month.arrivingKg, isRare: true},
     {title: t('logistics.leaving'), kgOf: month => month.leavingKg},
 ];
 
@@ -99,14 +100,17 @@ function Outlook({board}: {board: Figured}) {
         color: colors.error,
         values: valuesOf(() => capacityKg),
     };
-    const columns = totals().map(
-        ({title, kgOf}, index): Column<BoardMonth> => ({
-            title,
-            width: 84,
-            cell: month => cellOf(kgOf(month)),
-            tone: month => (index === 0 && isOver(month) ? 'bad' : undefined),
-        }),
-    );
+    // Five columns are tight on a phone, and most organisations bring no loads in.
+    const columns = totals()
+        .filter(({isRare, kgOf}) => !isRare || months.some(kgOf))
+        .map(
+            ({title, kgOf}, index): Column<BoardMonth> => ({
+                title,
+                width: 84,
+                cell: month => cellOf(kgOf(month)),
+                tone: month => (index === 0 && isOver(month) ? 'bad' : undefined),
+            }),
+        );
 
     return (
         <>

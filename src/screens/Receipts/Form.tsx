@@ -5,11 +5,13 @@ import {Figures} from '../../components/detail/Figures';
 import {DateInput, FieldRow, NumberField, RecordForm, SelectField, TextField, useField} from '../../components/form';
 import {CropField, SeasonField, useCrops} from '../../components/harvest/CropField';
 import {Section} from '../../components/detail/Section';
+import {Hint} from '../../components/text/Hint';
 import {useDocumentForm} from '../../components/trade/useDocumentForm';
 import {usePositionIfAny} from '../../components/trade/usePositionIfAny';
 import {WarehouseField} from '../../components/trade/WarehouseField';
 import {useRead, useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
+import {Crop} from '../../entities/Crop';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
@@ -20,7 +22,7 @@ import {seasonOf} from '../../rules/seasons';
 import {discountTableFor, weigh, type Weighing} from '../../rules/trade/weighing';
 import {today} from '../../services/session/clock';
 import {getRecord} from '../../services/database';
-import {isLikelyFrom, listReceivablePlans, usualWarehouseId} from '../../services/receipts/receipts';
+import {isLikelyFrom, likelySeason, listReceivablePlans, usualWarehouseId} from '../../services/receipts/receipts';
 import {Discounts} from './Discounts';
 import {formatKg} from './receiptRow';
 
@@ -30,10 +32,10 @@ type Form = UseFormReturn<ProductionReceipt & object>;
 async function proposePlan(form: Form, keepsSeason = false): Promise<void> {
     const {customerId, cropId, date, season} = form.getValues();
     const day = date || today();
-    const plans = await listReceivablePlans(customerId, cropId, day);
+    const [plans, crop] = await Promise.all([listReceivablePlans(customerId, cropId, day), getRecord(Crop, cropId)]);
     const plan = plans.find(each => (keepsSeason ? each.season === season : isLikelyFrom(each, day)));
     form.setValue('planId', plan?.id ?? null);
-    form.setValue('season', plan?.season ?? (keepsSeason ? season : seasonOf(day)));
+    form.setValue('season', plan?.season ?? (keepsSeason ? season : likelySeason(crop, day)));
 }
 
 function DayField({form}: {form: Form}) {
@@ -98,7 +100,7 @@ export default function ReceiptForm({id, customerId, planId}: Routes['Receipts/F
             onSaved={onSaved}
             figure={receipt => {
                 const weighing = weighingOf(receipt);
-                const netKg = weighing ? weigh(weighing).netKg : 0;
+                const netKg = receipt.weighedKg ?? (weighing ? weigh(weighing).netKg : 0);
                 return <Figures figures={[{label: t('receipts.net'), value: netKg > 0 ? formatKg(netKg) : '—'}]} />;
             }}>
             {(receipt, form) => {
@@ -130,7 +132,13 @@ export default function ReceiptForm({id, customerId, planId}: Routes['Receipts/F
                                 <NumberField name="moisturePct" label={t('receipts.moisture')} suffix="%" />
                                 <NumberField name="impurityPct" label={t('receipts.impurity')} suffix="%" />
                             </FieldRow>
-                            {weighing && <Discounts weighing={weighing} />}
+                            {receipt.weighedKg ? (
+                                <Hint>
+                                    {t('erp.weighed')} {t('erp.locked')}
+                                </Hint>
+                            ) : (
+                                weighing && <Discounts weighing={weighing} />
+                            )}
                         </Section>
                         <Section>
                             <WarehouseField

@@ -76,8 +76,8 @@ export async function readProposal(id: string) {
         customer: await db.require(Customer, customerId),
         agent: await db.get(User, proposal.agentId),
         decider: await db.get(User, proposal.decidedBy),
-        // The analyst decides on today's figures; afterwards they stay as they were.
-        assessment: decidedAt !== null && assessment ? assessment : await previewAssessment(customerId, amountCents),
+        // The analyst decides on today's figures; afterwards they stay as they were. Imported credit has none.
+        assessment: decidedAt !== null ? assessment : await previewAssessment(customerId, amountCents),
         comments: await db.rows<CreditComment & {author: string}>(sql`SELECT c.*, u.name AS author
             FROM ${CreditComment} c JOIN ${User} u ON u.id = c.updatedBy WHERE c.proposalId = ${id} ORDER BY c.createdAt`),
     };

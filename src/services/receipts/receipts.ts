@@ -4,8 +4,8 @@ import {HarvestPlan} from '../../entities/HarvestPlan';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Property} from '../../entities/Property';
 import {Warehouse} from '../../entities/Warehouse';
-import {type CalendarDate, daysBetween} from '../../rules/dates';
-import type {Season} from '../../rules/seasons';
+import {addDays, type CalendarDate, daysBetween} from '../../rules/dates';
+import {type Season, seasonOf} from '../../rules/seasons';
 import {allOf, db, type Page, sql} from '../database';
 import {PlanOutlook} from '../harvest/outlook';
 import {type DocumentFilter, listDocuments, type WithCustomer} from '../trade/documents';
@@ -67,6 +67,11 @@ const DAYS_FROM_HARVEST = {before: 60, after: 270};
 export function isLikelyFrom({harvestDate}: Pick<ReceivablePlan, 'harvestDate'>, date: CalendarDate): boolean {
     const days = daysBetween(harvestDate, date);
     return days >= -DAYS_FROM_HARVEST.before && days <= DAYS_FROM_HARVEST.after;
+}
+
+/** With no plan to say, the season in which it was planted: maize that comes in July is the last season's second crop. */
+export function likelySeason(crop: Crop | null, date: CalendarDate): Season {
+    return seasonOf(crop && !crop.perennial ? addDays(date, -crop.cycleDays) : date);
 }
 
 /** The customer's plans of a crop that a delivery on this day could come from, likeliest first. */
