@@ -14,7 +14,9 @@ export const afterEarlierFiles =
         for (const [given, name] of earlier.map(pair => pair.split(/[=](.*)/))) {
             const earlierKind = IMPORT_KINDS.find(each => each === given);
             if (!earlierKind || !name) {
-                throw new Error(`Give each earlier file as KIND=FILE, where KIND is one of ${IMPORT_KINDS.join(', ')}.`);
+                throw new Error(
+                    `Give each earlier file as KIND=FILE, where KIND is one of ${IMPORT_KINDS.join(', ')}.`,
+                );
             }
             const [importer] = importerOf(earlierKind);
             const {sheets} = await openSheets(importer, file.beside(name));

@@ -1,4 +1,5 @@
 import {Argument, type Command, InvalidArgumentError, Option} from 'commander';
+import {OFFERED_ENCODINGS} from '../../src/factories/sheets/sheet';
 import {type Language, LANGUAGES, languageState} from '../../src/locales/language';
 import {Refusal} from '../../src/rules/refusal';
 import {EXPORT_KINDS, IMPORT_KINDS} from './kinds';
@@ -36,7 +37,16 @@ export function addExchangeCommands(program: Command): void {
         .argument('<file>')
         .option('--dry-run', 'say what would happen, and keep nothing')
         .option('--confirm', 'accept the figures that the preview would ask about')
-        .option('--column <ours=theirs...>', 'name the file’s header for a column, such as "Customer code=CODPARC"')
+        .option(
+            '--column <ours=theirs>',
+            'name a column’s header ("Customer code=CODPARC") or leave it out ("Agent="); repeat for more',
+            (pair, others: string[] = []) => [...others, pair],
+        )
+        .addOption(new Option('--dates <order>', 'how to read 03/04/2027').choices(['dayFirst', 'monthFirst']))
+        .addOption(new Option('--decimal <mark>', 'the decimal mark, for figures such as 1.234').choices([',', '.']))
+        .addOption(
+            new Option('--encoding <name>', 'of a file that is not Unicode').choices(Object.keys(OFFERED_ENCODINGS)),
+        )
         .action((kind, file, options) =>
             inLanguage(options.language, async () => (await import('./importFile')).importFile(kind, file, options)),
         );

@@ -64,6 +64,16 @@ test(
             status: 1,
             stderr: expect.stringContaining('role'),
         });
+        const odd = [
+            'NF,Data,PARC,Cód. produto,Qtde,Preço,Total,Filial,Situação',
+            '7,01/02/2024,1,1,1.000,2,2000,Sul,?',
+        ];
+        const choices = ['--column', 'Customer code=PARC', '--column', 'Status=', '--dry-run'];
+        expect((await load('orders', odd, ...choices)).stdout).toContain('--confirm');
+        expect(await load('orders', odd, ...choices, '--decimal', ',')).toMatchObject({
+            status: 0,
+            stdout: expect.stringContaining('Not read: Filial, Situação'),
+        });
         await admin.sync();
         expect(await admin.all(SalesOrder)).toEqual([]);
         await loadAll('orders', 'payments', 'receipts', 'credit');

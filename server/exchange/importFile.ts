@@ -11,7 +11,7 @@ import {forbid} from '../../src/rules/refusal';
 import {actsAs} from '../../src/rules/roles';
 import {db, EVERY_ROW} from '../../src/services/database';
 import {openSheets, previewImport, saveImport} from '../../src/services/importing/runImport';
-import {describeTally, nameOfRow, notesOf} from '../../src/services/importing/wording';
+import {describeSkipped, describeTally, nameOfRow, notesOf, unreadHeaders} from '../../src/services/importing/wording';
 import {currentSession} from '../../src/services/session';
 import {listConflicts} from '../../src/services/sync/conflicts';
 import {type Device, type Identity, onDeviceOf} from './device';
@@ -22,6 +22,9 @@ interface Options extends Identity {
     dryRun?: boolean;
     confirm?: boolean;
     column?: string[];
+    dates?: string;
+    decimal?: string;
+    encoding?: string;
 }
 
 function fileAt(path: string, mostMb: number): FileSource {
@@ -35,26 +38,33 @@ function fileAt(path: string, mostMb: number): FileSource {
 /** What choosing columns in the preview does. */
 function mappingOf(pairs: string[], columns: Columns, sheets: Worksheet[]): TableChoices {
     const wanted = pairs.map(pair => {
-        const [ours, theirs = ''] = pair.split(/[=](.*)/).map(fold);
+        const [ours, theirs] = pair.split(/[=](.*)/).map(fold);
         const name = Object.keys(columns).find(key => columns[key].titles.some(title => fold(title) === ours));
-        if (!name) {
-            throw new Error(`--column ${pair}: ours are ${Object.values(columns).map(titleOf).join(', ')}.`);
+        if (!name || theirs === undefined) {
+            throw new Error(
+                `--column ${pair}: give OURS=THEIRS, where ours are ${Object.values(columns).map(titleOf).join(', ')}.`,
+            );
         }
         return {name, theirs};
     });
     for (const [sheet, {rows}] of sheets.entries()) {
         for (const [headerRow, cells] of rows.slice(0, ROWS_SEARCHED).entries()) {
             const headers = cells.map(cell => fold(String(cell)));
-            if (wanted.every(({theirs}) => theirs && headers.includes(theirs))) {
-                return {
-                    sheet,
-                    headerRow,
-                    places: Object.fromEntries(wanted.map(({name, theirs}) => [name, headers.indexOf(theirs)])),
-                };
+            if (wanted.every(({theirs}) => !theirs || headers.includes(theirs))) {
+                const places = Object.fromEntries(
+                    wanted.map(({name, theirs}) => [name, theirs ? headers.indexOf(theirs) : null]),
+                );
+                return wanted.some(({theirs}) => theirs) ? {sheet, headerRow, places} : {places};
             }
         }
     }
     throw new Error('The file has no row with all the headers that --column names.');
+}
+
+/** What choosing a reading in the preview does. A night's few rows often cannot settle one. */
+function readingsOf({dates = '', decimal = '', encoding}: Options, columns: Columns): TableChoices['readings'] {
+    const marks = Object.fromEntries(Object.keys(columns).map(name => [`${name}.decimal`, decimal]));
+    return {...marks, dates, ...(encoding && {encoding})};
 }
 
 export async function importFile(kind: ImportKind, path: string, options: Options): Promise<void> {
@@ -62,6 +72,7 @@ export async function importFile(kind: ImportKind, path: string, options: Option
     const opened = await openSheets(importer, fileAt(path, (importer.opener ?? SHEET_LIMITS).fileMb));
     const choices = {
         confirmed: options.confirm,
+        readings: readingsOf(options, importer.columns),
         ...(options.column && mappingOf(options.column, importer.columns, opened.sheets)),
     };
 
@@ -91,7 +102,14 @@ export async function importFile(kind: ImportKind, path: string, options: Option
                 `${entity.name} ${record.erpCode || record.name || record.id}: ${describeProblem(why)}`,
         ),
     ];
-    notesOf(opened, preview).forEach(note => console.log(note));
+    const unread = unreadHeaders(preview.table).join(', ');
+    const notes = [
+        ...notesOf(opened, preview),
+        unread && `${t('sheets.ignored')}: ${unread}`,
+        preview.table.skipped.length > 0 && describeSkipped(preview.table),
+        preview.queried > 0 && !options.confirm && t('erp.confirmHint'),
+    ];
+    notes.filter(Boolean).forEach(note => console.log(note));
     first.preview.tallies
         .filter(describeTally)
         .forEach(tally => console.log(`${t(tally.label)}: ${describeTally(tally)}`));

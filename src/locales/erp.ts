@@ -20,6 +20,19 @@ export const erp = {
         '“{{name}}” is not a customer here. Import the customers first.',
         '“{{name}}” não é cliente aqui. Importe os clientes primeiro.',
     ],
+    secondCodes: ['Further ERP codes', 'Outros códigos no ERP'],
+    secondCodesHint: [
+        'Some tax IDs have several codes. Each is one customer, known to imports by any of its codes and exported with the first.',
+        'Alguns CPFs/CNPJs têm vários códigos. Cada um é um só cliente, reconhecido por qualquer código e exportado com o primeiro.',
+    ],
+    pointKept: [
+        'Positions taken by GPS in the field are kept in place of the file’s.',
+        'As posições marcadas por GPS no campo são mantidas no lugar das do arquivo.',
+    ],
+    confirmHint: [
+        'If the queried figures are right, run it again with --confirm.',
+        'Se os valores questionados estiverem certos, execute de novo com --confirm.',
+    ],
     repeats: ['This repeats row {{row}}.', 'Esta linha repete a linha {{row}}.'],
     leftOutWith: [
         'Left out with row {{row}}, which has the same number.',
@@ -78,9 +91,17 @@ export const erp = {
             'Rows with no payment date are still open, and change nothing.',
             'Linhas sem data de pagamento estão em aberto e não alteram nada.',
         ],
+        cancelled: [
+            'Payments of cancelled invoices change nothing.',
+            'Pagamentos de notas canceladas não alteram nada.',
+        ],
+        noAmount: [
+            'Other rows have an amount, and this one has none. Was the invoice paid in full?',
+            'As outras linhas têm valor, e esta não. A nota foi quitada?',
+        ],
         unknown: [
-            'Invoice {{code}} is not here, or is cancelled. Import the invoices first.',
-            'A nota {{code}} não está aqui ou foi cancelada. Importe as notas primeiro.',
+            'Invoice {{code}} is not here. Import the invoices first.',
+            'A nota {{code}} não está aqui. Importe as notas primeiro.',
         ],
         whose: [
             'Several customers have an invoice {{code}}. Add the customer.',

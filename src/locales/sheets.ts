@@ -56,7 +56,7 @@ export const sheets = {
     notAChoice: ['“{{value}}” is not one of: {{choices}}.', '“{{value}}” não é uma das opções: {{choices}}.'],
     unknownUnit: ['The unit “{{unit}}” is not known.', 'A unidade “{{unit}}” não é conhecida.'],
     badTaxId: ['“{{value}}” is not a valid CPF or CNPJ.', '“{{value}}” não é um CPF ou CNPJ válido.'],
-    taxIdRounded: [
+    rounded: [
         'Excel rounded this number to {{value}}. Format the column as text and save again, or save as XLSX.',
         'O Excel arredondou este número para {{value}}. Formate a coluna como texto e salve de novo, ou salve como XLSX.',
     ],

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {type Columns, titleOf} from '../../factories/sheets/column';
 import {ROWS_SEARCHED} from '../../factories/sheets/header';
 import {t} from '../../locales';
+import {unreadHeaders} from '../../services/importing/wording';
 import {Facts} from '../detail/Figures';
 import {FieldRow, SelectInput} from '../form';
 import {Section} from '../detail/Section';
@@ -16,7 +17,6 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
     const isEditing = wantsChange || table.missing.length > 0;
     const {rows} = sheets[table.sheet];
     const headerOf = (index: number) => table.headers[index] || t('sheets.column', {number: index + 1});
-    const used = new Set(Object.values(table.places).flatMap(places => places.map(place => place.index)));
     const fields = Object.entries(importer.columns);
 
     const columnOptions = table.headers.map((_, index) => ({
@@ -81,11 +81,8 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
             ) : (
                 <Facts
                     facts={[
-                        [t('sheets.matched'), matched.join('\n')],
-                        [
-                            t('sheets.ignored'),
-                            table.headers.filter((header, index) => header && !used.has(index)).join('\n'),
-                        ],
+                        [t('sheets.matched'), matched.join(matched.some(text => text.includes('→')) ? '\n' : ', ')],
+                        [t('sheets.ignored'), unreadHeaders(table).join(', ')],
                     ]}
                 />
             )}

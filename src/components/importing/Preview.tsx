@@ -3,7 +3,7 @@ import type {Columns} from '../../factories/sheets/column';
 import {explain, t} from '../../locales';
 import {formatNumber} from '../../locales/format';
 import type {ImportPreview} from '../../services/importing/runImport';
-import {describeTally, nameOfRow} from '../../services/importing/wording';
+import {describeSkipped, describeTally, nameOfRow} from '../../services/importing/wording';
 import {layout} from '../../styles/layout';
 import {Banner} from '../detail/Banner';
 import {Buttons} from '../controls/Buttons';
@@ -18,8 +18,6 @@ import {ColumnChoices} from './ColumnChoices';
 import {FirstFew} from './FirstFew';
 import {Replacements} from './Replacements';
 import type {PreviewProps} from './useImport';
-
-const MOST_SKIPPED_NAMED = 50;
 
 export const hasNothingNew = ({tallies}: Pick<ImportPreview, 'tallies'>) =>
     tallies.length > 0 && tallies.every(tally => tally.created + tally.updated === 0);
@@ -86,12 +84,7 @@ export function Preview<C extends Columns>({onPick, ...props}: PreviewProps<C> &
                                 (guessed ? <Banner tone="warning">{why}</Banner> : <Hint>{why}</Hint>)}
                         </View>
                     ))}
-                    {table.skipped.length > 0 && (
-                        <Hint>
-                            {t('sheets.skipped', {rows: table.skipped.slice(0, MOST_SKIPPED_NAMED).join(', ')})}
-                            {table.skipped.length > MOST_SKIPPED_NAMED && '..'}
-                        </Hint>
-                    )}
+                    {table.skipped.length > 0 && <Hint>{describeSkipped(table)} </Hint>}
                 </Section>
             )}
             {problems.length > 0 && (

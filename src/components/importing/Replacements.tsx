@@ -13,7 +13,9 @@ function ReplacementRow({entity, before, after}: Replacement) {
     const {data: names = {}} = useRead(namesIn, [before, after]);
     const whose = ['cropId', 'propertyId', 'plotId'].map(field => names[before[field] as string]);
     return (
-        <Row title={recordTitle(entity.name, before, names)} subtitle={joinDetails(...whose, before.town as string)}>
+        <Row
+            title={recordTitle(entity.name, before, names)}
+            subtitle={joinDetails(...whose, before.town as string, after.erpCode as string)}>
             <Hint>
                 {after.deleted ? t('replacements.removed') : describeChanges(entity, before, after, names).join('\n')}
             </Hint>

@@ -102,7 +102,7 @@ function prepareReaders(
             const given = reading.options.find(option => option.value === choices.readings?.[id])?.value;
             if (!table.readings.some(other => other.id === id)) {
                 const about = {id, title: isShared ? t('sheets.dates') : title};
-                table.readings.push({...reading, ...about, chosen: given ?? reading.chosen});
+                table.readings.push({...reading, ...about, ...(given && {chosen: given, guessed: false})});
             }
             return given ?? reading.chosen;
         };

@@ -41,7 +41,8 @@ export const OFFERED_ENCODINGS: Record<string, string> = {
 export const SHEET_LIMITS = {
     fileMb: 20,
     unzippedMb: 100,
-    rows: 100_000,
+    /** 100,000 records, and room for a report's titles and totals. */
+    rows: 110_000,
     columns: 500,
     /** In a whole file, with the empty ones that come before a filled one. */
     cells: 5_000_000,

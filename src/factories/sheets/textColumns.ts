@@ -7,12 +7,27 @@ import {plainWords} from '../../rules/customers/words';
 import {type ColumnOf, type ColumnOptions, inUserLanguage} from './column';
 import type {Cell} from './sheet';
 
+/** Excel shows six digits of a long number. With nine or more, only final zeros are missing. */
+const KEPT_DIGITS = 9;
+
+/** Writes out a code that a program took for a number, `2.439332828E+09`. Rounded ones would pass for one another. */
+function inFull(text: string): string {
+    const [, decimals] = /^\d[.,](\d*)e\+?\d\d?$/i.exec(text) ?? [];
+    if (decimals === undefined) {
+        return text;
+    }
+    return decimals.length + 1 < KEPT_DIGITS
+        ? refuse('sheets.rounded', '', {value: text})
+        : String(Number(text.replace(',', '.')));
+}
+
 export function textColumn<Required extends boolean = false>(
     titles: Wording,
     options: ColumnOptions<Required> & {multiline?: boolean} = {},
 ): ColumnOf<string, Required> {
-    const oneLine = (cell: Cell) => String(cell).replace(/[\n\t]+/g, ' ');
-    return {...options, titles, kind: 'text', reader: () => (options.multiline ? String : oneLine)};
+    const whole = (cell: Cell) => inFull(String(cell));
+    const oneLine = (cell: Cell) => whole(cell).replace(/[\n\t]+/g, ' ');
+    return {...options, titles, kind: 'text', reader: () => (options.multiline ? whole : oneLine)};
 }
 
 /** A column read by a function that gives null for what it cannot read. `problem` may use `{{value}}`. */
@@ -50,19 +65,8 @@ export function choiceColumn<Value extends string, Required extends boolean = fa
     return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;
 }
 
-/** Excel shows six digits of a long number. With nine or more, only final zeros are missing. */
-const KEPT_DIGITS = 9;
-
-/** Undoes what a program did to a tax ID that it took for a number: `2439332828.0`, `2.439332828E+09`. */
-function asTyped(text: string): string {
-    const [, decimals] = /^\d[.,](\d*)e\+?\d\d?$/i.exec(text) ?? [];
-    if (decimals === undefined) {
-        return text.replace(/^(\d+|\d{1,3}(?:[.,]\d{3})+)(?:[.,]0|,00)$/, '$1');
-    }
-    return decimals.length + 1 < KEPT_DIGITS
-        ? refuse('sheets.taxIdRounded', '', {value: text})
-        : String(Number(text.replace(',', '.')));
-}
+/** Undoes what a program did to a tax ID that it took for a number, such as `2439332828.0`. */
+const asTyped = (text: string) => inFull(text).replace(/^(\d+|\d{1,3}(?:[.,]\d{3})+)(?:[.,]0|,00)$/, '$1');
 
 function readTaxId(cell: Cell): string | null {
     const {country} = currentRegion();

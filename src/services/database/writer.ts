@@ -46,7 +46,7 @@ const BULK = 200;
 const idsIn = (drafts: Draft[], field: string) =>
     drafts.map(draft => draft[field]).filter(value => typeof value === 'string');
 
-function stamp(fields: object, draft: Draft, before: AnyRecord | null, actor: Actor, now: Instant): AnyRecord {
+function stamp(fields: unknown, draft: Draft, before: AnyRecord | null, actor: Actor, now: Instant): AnyRecord {
     return Object.assign(fields as Record<string, unknown>, {
         id: draft.id,
         orgId: actor.orgId,

@@ -7,6 +7,7 @@ import {areaColumn} from '../../factories/sheets/measureColumns';
 import {numberColumn} from '../../factories/sheets/numberColumns';
 import {coordinateColumn, positionOf} from '../../factories/sheets/position';
 import type {SheetRow} from '../../factories/sheets/readTable';
+import {cleanText} from '../../factories/sheets/sheet';
 import {importableSheet} from '../../factories/sheets/template';
 import {type Choices, choiceColumn, textColumn, wordFor} from '../../factories/sheets/textColumns';
 import {t} from '../../locales';
@@ -120,6 +121,11 @@ function phoneFields(row: Row, before: Customer | null) {
     return hasNews ? {phone, otherPhones: others.slice(0, MAX_OTHER_PHONES).map(other => ({phone: other}))} : {};
 }
 
+/** The file's note joins what was written in the field, which a nightly file would otherwise erase. */
+function joinNotes(stored: string, given: string): string {
+    return given.includes(stored) ? given : cleanText(stored).includes(given) ? stored : `${stored}\n\n${given}`;
+}
+
 function fieldsOf(row: Row, before: Customer | null, job: ImportJob) {
     const email = row.email
         ?.toLowerCase()
@@ -140,7 +146,7 @@ function fieldsOf(row: Row, before: Customer | null, job: ImportJob) {
         activeSince: row.activeSince ?? undefined,
         creditLimitCents: row.creditLimit === null ? undefined : toCents(row.creditLimit),
         outlets: keepsOutlets ? undefined : readOutlets(row.outlets ?? ''),
-        notes: row.notes ?? undefined,
+        notes: row.notes ? joinNotes(before?.notes ?? '', row.notes) : undefined,
     };
 }
 

@@ -120,7 +120,11 @@ export async function putFarms(given: FarmRow[], job: ImportJob, replaces: boole
             fields.areaHa ??= areaHa;
         }
         if (point && (point.lat !== before?.point?.lat || point.lng !== before.point.lng)) {
-            fields.point ??= {lat: point.lat, lng: point.lng, accuracyM: null, manual: true};
+            if (before?.point && !before.point.manual) {
+                job.mention('erp.pointKept');
+            } else {
+                fields.point ??= {lat: point.lat, lng: point.lng, accuracyM: null, manual: true};
+            }
         }
         if (row.erpCode && !known.code) {
             known.code = code;

@@ -9,6 +9,7 @@ import {sql} from '../database';
 import type {Change, ImportJob, Matched} from './importer';
 import {groupBy, memoize} from '../../lib/lists';
 import {type Identity, keysOf, type Known, knownCustomers} from './knownCustomers';
+import {secondCodesIn} from './secondCodes';
 
 type Fields = Partial<DraftOf<typeof Customer>>;
 
@@ -93,6 +94,7 @@ export async function putGrowers<Row extends GrowerRow>(
     const ownerOf = await ownerFinder(job);
     const colleagueOf = job.tx.actor.role === 'agent' && (await colleagueFinder(job));
     const chooseAmong = namesakeChooser(rows, job);
+    const secondCodes = secondCodesIn(rows, job);
     const changeOf = new Map<Known, Change<typeof Customer> & {nameInFile: string}>();
     const matched = new Map<number, Matched>();
 
@@ -118,7 +120,11 @@ export async function putGrowers<Row extends GrowerRow>(
         let change = changeOf.get(known);
         if (keys.code && known.code && keys.code !== known.code) {
             const code = before?.erpCode || (change?.fields.erpCode ?? '');
-            job.refuse(row.line, 'customers.import.otherCode', {code});
+            if (customers.isFormerCode(keys.code) || secondCodes.add(row, id, code)) {
+                matched.set(row.line, known);
+            } else {
+                job.refuse(row.line, 'customers.import.otherCode', {code});
+            }
             continue;
         }
         if (change && change.nameInFile !== keys.name) {
@@ -155,5 +161,6 @@ export async function putGrowers<Row extends GrowerRow>(
     const changes = [...changeOf.values()];
     changes.filter(({before}) => !before).forEach(({fields}) => (fields.status ??= 'active'));
     await job.put(Customer, 'customers.title', changes);
+    await secondCodes.save();
     return matched;
 }

@@ -25,6 +25,23 @@ test('a customer whose phone was corrected is not doubled, and keeps the correct
     expect((await customers(...file)).changed).toBe(0);
 });
 
+test('a nightly file erases neither a note nor a position taken in the field', async () => {
+    const file = ['Nome;Obs;Latitude;Longitude', 'Eva Rios;Sócia;-24,7;-53,7'];
+    await customers(...file);
+    await updateRecord(Customer, (await db.find(Customer))[0].id, {notes: 'Dog at the gate'});
+    await updateRecord(Property, (await db.find(Property))[0].id, {point: {lat: -24.71, lng: -53.72, accuracyM: 5}});
+    await customers(...file);
+    expect(await db.find(Customer)).toMatchObject([{notes: 'Dog at the gate\n\nSócia'}]);
+    expect(await db.find(Property)).toMatchObject([{point: {lat: -24.71}}]);
+    expect((await customers(...file)).changed).toBe(0);
+});
+
+test('a code that Excel rounded is refused, and one that it grouped is found', async () => {
+    const {messages} = await customers('Código;Nome', '7,89123E+12;Eva', '10.420;Ivo');
+    expect(messages).toEqual([expect.stringMatching(/^2 .*rounded/)]);
+    expect(await find('10420')).toBe('Ivo');
+});
+
 test('every phone of a row is kept, and finds its customer', async () => {
     await customers(
         'Nome;Telefone;Celular',

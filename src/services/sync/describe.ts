@@ -51,7 +51,7 @@ function describeNumber(field: string, value: number): string {
     if (/minute$/i.test(field)) {
         return formatTime(value);
     }
-    return INSTANT_FIELD.test(field) ? formatInstant(value) : formatNumber(value, 6);
+    return INSTANT_FIELD.test(field) ? formatInstant(value) : formatNumber(value, field === 'areaHa' ? 2 : 6);
 }
 
 function describeText(value: string, names: Names): string {

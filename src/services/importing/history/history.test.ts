@@ -1,14 +1,16 @@
 import {beforeEach, expect, test} from 'vitest';
 import {csv, importFile} from '../../../../testing/sheets';
 import {describeTrade} from '../../../../testing/trade';
-import {CreditProposal, Product, ProductionReceipt, SalesOrder} from '../../../entities';
+import {CreditProposal, Customer, Product, ProductionReceipt, SalesOrder} from '../../../entities';
 import {addDays, dateAt} from '../../../rules/dates';
 import {seasonOf} from '../../../rules/seasons';
 import {orderNumber} from '../../../rules/trade/orders';
 import {decideProposal, readCreditPosition} from '../../credit/credit';
+import {mergeCustomers} from '../../customers/merge';
 import {db, saveRecord, sql, updateRecord} from '../../database';
 import {cancelOrder, listOrders, submitOrder} from '../../orders/orders';
 import {today} from '../../session/clock';
+import {customerImporter} from '../customers';
 import {creditImporter} from './credit';
 import {orderImporter} from './orders';
 import {paymentImporter} from './payments';
@@ -105,6 +107,59 @@ describeTrade('history from the ERP', shop => {
         expect(await listOrders({search: '8'})).toMatchObject([{paidDate: today()}]);
         await load(creditImporter, 'Cliente;Limite;Validade', `Vânia;0;${day(30)}`);
         expect(await position()).toEqual({unpaidCents: 5000_00, openCreditCents: 0});
+    });
+
+    test('a return can settle an invoice, and a larger total opens it again', async () => {
+        await invoice('1234;Lime;10;100');
+        await load(paymentImporter, 'NF;Pago em;Valor', `000.001.234;${today()};800`);
+        await invoice('1 234;Lime;8;100');
+        expect(await listOrders({search: '1.234'})).toMatchObject([{paidDate: today()}]);
+        await invoice('1234.0;Lime;9;100');
+        expect((await position()).unpaidCents).toBe(100_00);
+    });
+
+    test('a payment of a cancelled invoice is no problem, and one that alone has no amount is queried', async () => {
+        await invoice('1;Lime;1;100;;;Cancelada', '2;Lime;1;100');
+        const rows = [`1;${today()};100`, `2;${today()};`];
+        expect(await load(paymentImporter, 'NF;Pago em;Valor', ...rows)).toMatchObject({
+            queried: 1,
+            problems: [{line: 3}],
+        });
+        expect((await position()).unpaidCents).toBe(100_00);
+    });
+
+    test('a grower with two codes, or merged here, stays one and gets the documents of both', async () => {
+        const growers = [
+            'Código;Nome;CPF;Fazenda',
+            '1;Rui;11144477735;Alta',
+            '2;Rui - Baixa;11144477735;Baixa',
+            '3;R. Paz;;Sede',
+        ];
+        const bills = [
+            'NF;Cód. cliente;Data;Produto;Qtd;Total',
+            ...[1, 2, 3].map(code => `${code};${code};${today()};Lime;1;10`),
+        ];
+        expect((await load(customerImporter, ...growers)).problems).toEqual([]);
+        await load(orderImporter, ...bills);
+        const coded = () => shop.as('admin', () => db.find(Customer, sql`erpCode <> '' ORDER BY erpCode`));
+        const [rui, twin] = await coded();
+        await shop.as('admin', () => mergeCustomers(twin.id, rui.id));
+
+        expect(await load(customerImporter, ...growers)).toMatchObject({changed: 0, problems: []});
+        expect(await load(orderImporter, ...bills)).toMatchObject({changed: 0, problems: []});
+        expect(await coded()).toHaveLength(1);
+        expect((await shop.as('admin', () => readCreditPosition(twin.id))).unpaidCents).toBe(30_00);
+    });
+
+    test('an invoice or receipt that the ERP gives to another customer leaves the first', async () => {
+        await load(customerImporter, 'Nome', 'Rui');
+        for (const name of ['Vânia', 'Rui', 'Vânia']) {
+            await load(orderImporter, 'NF;Cliente;Data;Produto;Qtd;Total', `8;${name};${today()};Lime;1;10`);
+            await load(receiptImporter, 'Código;Data;Produtor;Cultura;Líquido', `R1;2024-07-15;${name};Maize;20000`);
+        }
+        const mine = {customerId: shop.customerId};
+        expect(await shop.as('admin', () => listOrders({search: '8'}))).toMatchObject([mine]);
+        expect(await shop.as('admin', () => db.find(ProductionReceipt))).toMatchObject([{...mine, season: '2023/24'}]);
     });
 
     test('credit that was approved here and typed into the ERP counts once', async () => {

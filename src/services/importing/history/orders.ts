@@ -1,5 +1,6 @@
 import {SalesOrder} from '../../../entities/SalesOrder';
 import {addTo, groupBy} from '../../../lib/lists';
+import {t} from '../../../locales';
 import {formatDate, formatMoney, formatNumber, joinDetails} from '../../../locales/format';
 import {addMonths, type CalendarDate, dateAt} from '../../../rules/dates';
 import {codeKey} from '../../../rules/input/code';
@@ -109,8 +110,14 @@ function paymentOf({rows, lines, date, before}: Invoice, today: CalendarDate) {
         (before.paidDate
             ? amountCents >= totalCents && (paidOn ?? before.paidDate) === before.paidDate
             : amountCents === paidCents(before.payments));
-    if ((!isPaid && amounts.length === 0) || isKnown) {
+    if (isKnown && (isPaid || amounts.length > 0)) {
         return {};
+    }
+    if (!isPaid && amounts.length === 0) {
+        // After a return or a correction, the same payments may settle it, or no longer do.
+        const isRevised =
+            before?.payments.length && (before.totalCents !== totalCents || before.status === 'cancelled');
+        return isRevised ? settlementOf({totalCents, date: before.date}, before.payments) : {};
     }
     const day = paidOn ?? [rows[0].dueDate ?? date, today].sort()[0];
     return settlementOf({totalCents, date: before?.date ?? date}, [{date: day, amountCents}]);
@@ -129,6 +136,20 @@ async function seasonFinder({tx}: ImportJob) {
             .find(({last}) => date <= last && last < addMonths(date, 9))?.season ?? seasonOf(date);
 }
 
+/** The stored copies of invoices that the ERP has since given to another customer: the same number, day and total. */
+function movedAway(invoices: Invoice[], stored: SalesOrder[], importedAt: number): Change<typeof SalesOrder>[] {
+    const listed = new Set(invoices.map(({before}) => before));
+    const keyOf = (code: string, date: CalendarDate, totalCents: Cents) => `${codeKey(code)} ${date} ${totalCents}`;
+    const unlisted = groupBy(
+        stored.filter(order => !listed.has(order)),
+        order => keyOf(order.erpCode, order.deliveryDate, order.totalCents),
+    );
+    return invoices.flatMap(({erpCode, date, lines, rows, before: own}) => {
+        const before = !own?.erpCode && unlisted.get(keyOf(erpCode, date, orderTotalCents(lines)))?.pop();
+        return before ? {lines: rows.map(({line}) => line), before, fields: {deleted: true, importedAt}} : [];
+    });
+}
+
 export const orderImporter = defineImporter({
     title: 'erp.orders.title',
     hint: 'erp.orders.hint',
@@ -140,6 +161,7 @@ export const orderImporter = defineImporter({
             formatDate(row.date),
             `${formatNumber(row.quantity, 3)} × ${row.product ?? row.productCode}`,
             formatMoney(row.total === null ? grossCents(row) : toCents(row.total)),
+            row.status === 'cancelled' && t('orders.status.cancelled'),
         ),
     }),
     async save(all, job) {
@@ -183,7 +205,11 @@ export const orderImporter = defineImporter({
         if (!all.some(row => row.paidDate || row.paid !== null || row.status)) {
             job.mention('erp.orders.allUnpaid');
         }
-        await job.put(SalesOrder, 'orders.title', [...changes, ...others]);
+        await job.put(SalesOrder, 'orders.title', [
+            ...changes,
+            ...others,
+            ...movedAway(invoices, [...stored.values()], tx.now),
+        ]);
         await recheckAllOrders(tx);
     },
 });

@@ -37,25 +37,29 @@ export const paymentImporter = defineImporter({
     async save(all, job) {
         const {tx} = job;
         const [findCustomer, today] = [await customerFinder(job), dateAt(tx.now)];
-        const invoices = groupBy(await tx.find(SalesOrder, sql`+erpCode <> '' AND +status = 'confirmed'`), order =>
-            codeKey(order.erpCode),
-        );
+        const invoices = groupBy(await tx.find(SalesOrder, sql`+erpCode <> ''`), order => codeKey(order.erpCode));
         if (all.some(row => !row.paidDate)) {
             job.mention('erp.payments.undated');
         }
+        const hasAmounts = all.some(row => row.paid !== null);
         const rowsOf = groupBy(
             all.filter(row => row.paidDate),
             row => {
                 const customer = customerIn(row) ? findCustomer(row) : undefined;
-                const found = (invoices.get(codeKey(row.erpCode)) ?? []).filter(
+                const numbered = (invoices.get(codeKey(row.erpCode)) ?? []).filter(
                     order => !customer || order.customerId === customer.id,
                 );
-                if (found.length !== 1) {
+                const found = numbered.filter(({status}) => status === 'confirmed');
+                if (found.length === 0 && numbered.length > 0) {
+                    job.mention('erp.payments.cancelled');
+                } else if (found.length !== 1) {
                     job.refuse(row.line, found.length > 1 ? 'erp.payments.whose' : 'erp.payments.unknown', {
                         code: row.erpCode,
                     });
                 } else if ((row.paidDate as CalendarDate) > today) {
                     job.refuse(row.line, 'errors.future');
+                } else if (row.paid === null && hasAmounts) {
+                    job.ask(row.line, 'erp.payments.noAmount');
                 }
                 return job.isRefused(row.line) ? null : found[0];
             },

@@ -12,11 +12,10 @@ import {formatDate, formatNumber, joinDetails} from '../../../locales/format';
 import {plainWords} from '../../../rules/customers/words';
 import {daysBetween} from '../../../rules/dates';
 import {codeKey} from '../../../rules/input/code';
-import {seasonOf} from '../../../rules/seasons';
 import {discountTableFor, HEAVIEST_TRUCK_KG} from '../../../rules/trade/weighing';
 import {sql} from '../../database';
 import {PlanOutlook} from '../../harvest/outlook';
-import {isLikelyFrom} from '../../receipts/receipts';
+import {isLikelyFrom, likelySeason} from '../../receipts/receipts';
 import {currentSession} from '../../session';
 import {type Change, defineImporter, type ImportJob} from '../importer';
 import {cropFinder} from '../planEntries';
@@ -106,7 +105,7 @@ const WAYS_TO_MATCH: ((given: Ticket, stored: ProductionReceipt) => unknown)[] =
         (grossKg ? stored.grossKg === grossKg : Math.abs(stored.netKg / weighedKg - 1) <= NET_TOLERANCE),
 ];
 
-async function readTickets(rows: Row[], job: ImportJob): Promise<{row: Row; given: Ticket}[]> {
+async function readTickets(rows: Row[], job: ImportJob): Promise<{row: Row; crop: Crop; given: Ticket}[]> {
     const findCustomer = await customerFinder(job);
     const crops = await job.tx.find(Crop);
     const findCrop = cropFinder(crops);
@@ -128,7 +127,7 @@ async function readTickets(rows: Row[], job: ImportJob): Promise<{row: Row; give
             job.ask(row.line, 'receipts.tooHeavy', {tonnes: row.weighedKg(crop.sackKg) / 1000});
         }
         return customer && crop && !job.isRefused(row.line)
-            ? {row, given: ticketOf(row, customer.id, crop, warehouseId ?? null)}
+            ? {row, crop, given: ticketOf(row, customer.id, crop, warehouseId ?? null)}
             : [];
     });
 }
@@ -147,6 +146,21 @@ async function planFinder({tx}: ImportJob) {
     };
 }
 
+/** The stored copies of receipts that the ERP has since given to another customer: the same code, day and weight. */
+function movedAway(changes: Change<typeof ProductionReceipt>[], unlisted: ProductionReceipt[]) {
+    const keyOf = ({erpCode = '', date, weighedKg}: (typeof changes)[number]['fields']) =>
+        `${codeKey(erpCode)} ${date} ${weighedKg}`;
+    // A ticket's number is not enough, as a landlord and a tenant may share one by halves.
+    const coded = groupBy(
+        unlisted.filter(({erpCode}) => erpCode),
+        keyOf,
+    );
+    return changes.flatMap(change => {
+        const before = !change.before?.erpCode && coded.get(keyOf(change.fields))?.pop();
+        return before ? {...change, before, fields: {deleted: true}} : [];
+    });
+}
+
 export const receiptImporter = defineImporter({
     title: 'receipts.title',
     hint: 'erp.receipts.hint',
@@ -158,11 +172,12 @@ export const receiptImporter = defineImporter({
     }),
     async save(rows, job) {
         const {tx} = job;
-        const receiptsOf = groupBy(await tx.find(ProductionReceipt), receipt => receipt.customerId);
+        const all = await tx.find(ProductionReceipt);
+        const receiptsOf = groupBy(all, receipt => receipt.customerId);
         const [findPlan, isFirst, taken] = [await planFinder(job), repeatGuard(job), new Set<ProductionReceipt>()];
         const changes: Change<typeof ProductionReceipt>[] = [];
 
-        for (const {row, given} of await readTickets(rows, job)) {
+        for (const {row, crop, given} of await readTickets(rows, job)) {
             const stored = receiptsOf
                 .get(given.customerId)
                 ?.filter(each => each.ticket || each.erpCode || !taken.has(each));
@@ -191,7 +206,7 @@ export const receiptImporter = defineImporter({
                 erpCode: before?.erpCode || given.erpCode,
                 ticket: given.ticket || undefined,
                 warehouseId: given.warehouseId ?? undefined,
-                season: row.season || ((plan ?? before)?.season ?? seasonOf(row.date)),
+                season: row.season || ((plan ?? before)?.season ?? likelySeason(crop, row.date)),
                 grossKg: given.grossKg ?? Math.max(before?.grossKg ?? 0, given.weighedKg + tareKg),
                 moisturePct: row.moisturePct ?? before?.moisturePct ?? 0,
                 impurityPct: row.impurityPct ?? before?.impurityPct ?? 0,
@@ -201,6 +216,12 @@ export const receiptImporter = defineImporter({
                 taken.add(before);
             }
         }
-        await job.put(ProductionReceipt, 'receipts.title', changes);
+        await job.put(ProductionReceipt, 'receipts.title', [
+            ...changes,
+            ...movedAway(
+                changes,
+                all.filter(each => !taken.has(each)),
+            ),
+        ]);
     },
 });
