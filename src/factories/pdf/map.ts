@@ -4,7 +4,7 @@ import {type Ring, toMultiPolygon} from '../../rules/geo/shapes';
 import {type BasemapSource, drawRoads} from './basemap';
 import type {MapBlock} from './content';
 import {numberVertices} from './vertices';
-import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
+import {COLORS, leadingOf, PAGE, type Canvas, STYLES, type TextStyle, WIDTH} from './canvas';
 
 const PADDING = 18;
 /** With no boundary to frame, points a few steps apart would otherwise fill the map. */
@@ -52,9 +52,9 @@ function drawScaleAndNorth(
 function labeller(canvas: Canvas, left: number) {
     const taken: {x: number; top: number; width: number}[] = [];
     const height = leadingOf(LABEL);
-    return (text: string | undefined, [spotX, spotY]: number[], isBeside = false) => {
-        const lines = canvas.wrap(text ?? '', LABEL, 110, 1);
-        const width = canvas.widthOf(lines[0], LABEL) + 4;
+    return (text: string | undefined, [spotX, spotY]: number[], isBeside = false, style: TextStyle = LABEL) => {
+        const lines = canvas.wrap(text ?? '', style, 110, 1);
+        const width = canvas.widthOf(lines[0], style) + 4;
         const aside = width / 2 + 4;
         const offsets = isBeside
             ? [
@@ -74,7 +74,7 @@ function labeller(canvas: Canvas, left: number) {
             );
         if (text && free) {
             taken.push(free);
-            canvas.write(lines, free.x, free.top, LABEL, 'center');
+            canvas.write(lines, free.x, free.top, style, 'center');
         }
     };
 }
@@ -121,7 +121,9 @@ export async function drawMap(
         canvas.page.drawCircle({x, y: PAGE.height - y, size: 3.5, ...paint});
         label(point.label, [x, y], true);
     }
-    basemap?.towns.filter(({y}) => y > PADDING && y < height - PADDING).forEach(town => label(town.name, place(town)));
+    basemap?.towns
+        .filter(({y}) => y > PADDING && y < height - PADDING)
+        .forEach(town => label(town.name, place(town), false, STYLES.small));
     drawScaleAndNorth(canvas, left, height, scaleBar(camera, Math.min(90, width / 3)));
     canvas.y += height;
 }
