@@ -64,7 +64,7 @@ test('with no network, a loaded pack takes the route round by the bridge, and by
     await app.tap('Reopen');
     await app.see('24 km, arrive 07:48');
     await app.see('Road reopened');
-    await app.tap('Undo');
+    await app.page.getByRole('button', {name: 'Undo'}).last().click();
     await app.see('44 km, arrive 08:03');
 
     await app.tap('Actions for Alceu');

@@ -5,6 +5,7 @@ import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {MapView} from '../../components/map/MapView';
 import {queryClient} from '../../hooks/useRead';
+import {PlaceContext} from '../../navigation/context';
 import {lightTheme} from '../../styles/theme';
 import {openImagery} from '.';
 
@@ -24,11 +25,14 @@ const at = (lng, lat) => ({
 const LAID_OUT = {nativeEvent: {layout: {width: 400, height: 400}}};
 const drawn = (type, id?) => screen.UNSAFE_getAllByType(type).find(node => !id || node.props.id === id).props;
 
+/** As a screen behind another, it reads nothing and so needs no database. */
 async function show(scene) {
     render(
         <PaperProvider theme={lightTheme} settings={{icon: () => null}}>
             <QueryClientProvider client={queryClient}>
-                <MapView label="Farm" shapes={[{id: 'a', boundary: [[ring]]}]} {...scene} />
+                <PlaceContext value={{isInFront: () => false}}>
+                    <MapView label="Farm" shapes={[{id: 'a', boundary: [[ring]]}]} {...scene} />
+                </PlaceContext>
             </QueryClientProvider>
         </PaperProvider>,
     );
