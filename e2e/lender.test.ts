@@ -57,7 +57,8 @@ async function repay(app) {
     await app.tap('Add a disbursement');
     await save(app);
     await app.tap('Add a payment');
-    await app.fill('Amount', 500_000);
+    await app.fill('Amount', 562_167.5);
+    await app.see('562 167.50');
     await app.tap('Save');
     await app.see('The whole balance is R$200,000.00.');
     await app.tap('Correct it');

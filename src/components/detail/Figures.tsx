@@ -59,6 +59,7 @@ export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: 
 }
 
 const [SHORT_VALUE, LONG_VALUE] = [14, 70];
+const LONG_WORD = /\S{30}/;
 
 /** Labelled lines of a record. One with no value is left out, and a long one goes under its label. */
 export function Facts({facts}: {facts: Listed<[label: string, value: string | false | null | undefined]>}) {
@@ -67,7 +68,7 @@ export function Facts({facts}: {facts: Listed<[label: string, value: string | fa
     return (
         <View style={styles.facts}>
             {given.map(([label, value]) => {
-                const isLong = value.length > LONG_VALUE;
+                const isLong = value.length > LONG_VALUE || LONG_WORD.test(value);
                 return (
                     <View key={label} style={!isLong && styles.fact}>
                         <Hint style={!isLong && layout.fill}>{label}</Hint>

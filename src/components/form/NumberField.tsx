@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {t} from '../../locales';
-import {currencySymbol, decimalMark, formatNumber} from '../../locales/format';
+import {currencySymbol, decimalMark, formatAmount, formatNumber} from '../../locales/format';
 import type {Unit} from '../../locales/measures';
 import {parseNumber} from '../../rules/input/number';
 import {toCents} from '../../rules/money';
@@ -21,8 +21,7 @@ interface Extras {
 }
 
 /** With spaces between thousands, since `30.000` shown back as `30.000` would not say how it was read. */
-const unmistakable = (number: number) =>
-    formatNumber(number, 6).replace(decimalMark() === ',' ? /\./g : /,/g, '\u00a0');
+const unmistakable = (printed: string) => printed.replace(decimalMark() === ',' ? /\./g : /,/g, '\u00a0');
 
 /** The one number input. Empty is null; what cannot be read is NaN, which every schema refuses. */
 export function NumberInput({
@@ -36,13 +35,17 @@ export function NumberInput({
     ...props
 }: InputProps<number | null> & Extras & Named) {
     const factor = isMoney ? 100 : unit?.factor ?? 1;
+    const format = (stored: number) =>
+        isMoney && Number.isInteger(stored) && stored % 100 !== 0
+            ? formatAmount(stored)
+            : formatNumber(fromStored(stored, factor), 6);
     const [text, setText, isTyped] = useTypedText(value, onChange, {
         name,
         read(typed) {
             const number = parseNumber(typed, decimalMark());
             return Number.isNaN(number) ? NaN : isMoney ? toCents(number) : toStored(number, factor);
         },
-        print: stored => (Number.isNaN(stored) ? '' : formatNumber(fromStored(stored, factor), 6)),
+        print: stored => (Number.isNaN(stored) ? '' : format(stored)),
     });
     const isUnreadable = Number.isNaN(value);
     const needsReadBack = isTyped && /[.,]/.test(text) && value !== null && !isUnreadable;
@@ -57,7 +60,7 @@ export function NumberInput({
                 suffix={suffix ?? (isMoney ? currencySymbol() : unit?.label)}
                 error={isUnreadable && /\d$/.test(text) ? t('errors.number') : props.error}
             />
-            {needsReadBack && <FieldNote hint={t('common.readAs', {value: unmistakable(fromStored(value, factor))})} />}
+            {needsReadBack && <FieldNote hint={t('common.readAs', {value: unmistakable(format(value))})} />}
         </View>
     );
 }
