@@ -93,8 +93,11 @@ export function equipmentTable({lines}: Project): FigureTable {
 
 const totalsOf = (rows: Cell[][], ...columns: number[]) => columns.map(at => sumCents(rows, row => Number(row[at])));
 
+/** They differ in a draft whose budget has changed since its financing was set. */
+const sourcesAddUp = ({ownCents, financedCents, budgetCents}: Project) => ownCents + financedCents === budgetCents;
+
 export function releasesTable({project, simulation}: ProjectFile): FigureTable {
-    const rows = (project.loan && simulation ? releasesOf(project, project.loan) : []).map(
+    const rows = (project.loan && simulation && sourcesAddUp(project) ? releasesOf(project, project.loan) : []).map(
         ({month, outlayCents, financedCents}) => [
             monthName(month),
             outlayCents,
@@ -117,7 +120,7 @@ export function releasesTable({project, simulation}: ProjectFile): FigureTable {
 
 export function monthlyFlowTable({project, simulation}: ProjectFile): FigureTable {
     const months =
-        project.kind === 'cropCosts' && project.loan && simulation
+        project.kind === 'cropCosts' && project.loan && simulation && sourcesAddUp(project)
             ? monthlyFlowOf(project, project.loan, simulation)
             : [];
     const rows = months.map(row => [

@@ -68,6 +68,15 @@ describe('a dossier', () => {
         ]);
     });
 
+    it('prints factors that multiply out, and no releases while the sources miss the budget', async () => {
+        const project = await w.propose();
+        const [line] = project.lines;
+        await replaceLine(project.id, line, {...line, quantity: 120.3125, unitPriceCents: 412_90});
+        expect(await linesLike(project, /^(Field work|Release schedule|Month by month)/)).toEqual([
+            expect.stringContaining('120.3125 | ha | R$412.90 | R$49,677.03'),
+        ]);
+    });
+
     it('prints the borrower in every project, with guarantees in words beside the valued ones', async () => {
         await saveBorrower(w.customerId, {civilStatus: 'married', spouseName: 'Ivo'});
         for (const project of [await w.propose(), await w.propose()]) {

@@ -16,7 +16,7 @@ export function TermsFields({at, terms}: {at: string; terms: Loan}) {
                 hint={t(`finance.systemHints.${terms.system}`)}
                 options={LOAN_SYSTEMS.map(value => ({value, label: t(`finance.systems.${value}`)}))}
             />
-            <FieldRow>
+            <FieldRow basis={170}>
                 <NumberField
                     name={`${at}.yearlyRatePct`}
                     label={t('finance.yearlyRate')}
