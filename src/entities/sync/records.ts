@@ -1,6 +1,6 @@
 import type {AnyRecord, Entity} from '../core/entity';
 import type {StoredFile} from '../core/fields';
-import {referencesOf} from '../core/references';
+import {mayLinkTo} from '../core/references';
 import {storedFilesOf} from '../core/storedFiles';
 import {ENTITIES, entityNamed} from '../registry';
 import {ReviewEntry} from '../ReviewEntry';
@@ -11,7 +11,7 @@ function orderByReferences(): Entity[] {
     const enter = (entity: Entity) => {
         if (!entered.has(entity)) {
             entered.add(entity);
-            referencesOf(entity).forEach(({parent}) => enter(entityNamed(parent) as Entity));
+            ENTITIES.filter(parent => mayLinkTo(entity, parent)).forEach(enter);
             ordered.push(entity);
         }
     };
@@ -19,7 +19,7 @@ function orderByReferences(): Entity[] {
     return ordered;
 }
 
-/** Every entity, each after those that it refers to. */
+/** Every entity, each after those that it or its parts refer to. */
 export const PARENTS_FIRST = orderByReferences();
 
 /** The files that a record names. A review entry keeps those of its losing copy. */
