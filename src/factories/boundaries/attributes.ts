@@ -10,6 +10,8 @@ const NAMING = [
     /^(cod imovel|codigo|code|cod|numero|id|idf|fid|objectid)$/,
 ];
 
+export const isNameAttribute = (key: string) => NAMING.slice(0, 2).some(pattern => pattern.test(plainWords(key)));
+
 function textOf(value: unknown): string {
     return typeof value === 'string' || Number.isFinite(value) ? cleanText(String(value)) : '';
 }

@@ -5,6 +5,7 @@ import {refuse} from '../../rules/refusal';
 import {type Column, titleOf} from '../sheets/column';
 import {type Cell, cleanText, SHEET_LIMITS, type Worksheet} from '../sheets/sheet';
 import {textColumn} from '../sheets/textColumns';
+import {isNameAttribute} from './attributes';
 import type {Pause} from './layer';
 
 const MOST_ATTRIBUTES = SHEET_LIMITS.columns / 5;
@@ -29,10 +30,11 @@ const cellOf = (value: unknown): Cell =>
 export async function featureSheet(file: NamedBytes, pause?: Pause): Promise<{sheets: Worksheet[]; notes: string[]}> {
     const {layers, chosen, reading} = await (await import('./readBoundaries')).readBoundaries(file, pause);
     const {features = [], warnings} = reading;
-    const attributes = [...new Set(features.flatMap(({properties}) => Object.keys(properties)))].slice(
-        0,
-        MOST_ATTRIBUTES,
-    );
+    const gaveTheNames = (key: string) =>
+        isNameAttribute(key) && features.every(({properties, name}) => properties[key] === name);
+    const attributes = [...new Set(features.flatMap(({properties}) => Object.keys(properties)))]
+        .filter(key => !gaveTheNames(key))
+        .slice(0, MOST_ATTRIBUTES);
     const rows = features.map(({properties, name, outcome}) => [
         typeof outcome === 'string' ? outcome : JSON.stringify(outcome),
         name,

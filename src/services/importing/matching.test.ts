@@ -42,6 +42,13 @@ test('a code that Excel rounded is refused, and one that it grouped is found', a
     expect(await find('10420')).toBe('Ivo');
 });
 
+test('a file large enough for the bulk path is checked row by row', async () => {
+    const rows = Array.from({length: 300}, (_, at) => `Grower ${at};${at === 7 ? 'x'.repeat(300) : 'Sede'}`);
+    expect((await customers('Nome;Fazenda', ...rows)).problems).toMatchObject([{line: 9}]);
+    expect(await db.find(Customer)).toHaveLength(299);
+    expect(new Set((await db.find(Property)).map(farm => farm.customerId)).size).toBe(299);
+});
+
 test('every phone of a row is kept, and finds its customer', async () => {
     await customers(
         'Nome;Telefone;Celular',
