@@ -9,9 +9,10 @@ export {
     paperDoubts,
     projectDoubts,
 } from '../projects/doubts';
-export {cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
+export {cropDoubts, cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
 export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/doubts';
 export * from '../trade/doubts';
 export {legDoubts, speedDoubts} from '../roads/doubts';
+export {productDoubts} from '../products/doubts';
 export {analysisDoubts, nutrientTableDoubts} from '../soil/doubts';
 export {taskDoubts, visitDoubts} from '../visits/doubts';

@@ -9,7 +9,7 @@ type Found = (Problem | false | null | undefined)[];
 /** What is allowed in a record, but more likely a slip than the truth. `reader` sees the save as if it were made. */
 export interface Doubt<E extends Entity = Entity> {
     entity: E;
-    find(record: RecordOf<E>, reader: Reader, today: CalendarDate): Found | Promise<Found>;
+    find(record: RecordOf<E>, reader: Reader, today: CalendarDate, before?: RecordOf<E> | null): Found | Promise<Found>;
 }
 
 export function defineDoubt<E extends Entity>(entity: E, find: Doubt<E>['find']): Doubt<E> {

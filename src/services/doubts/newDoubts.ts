@@ -16,7 +16,7 @@ export async function newDoubts(transaction: Transaction): Promise<Problem[]> {
     for (const {entity, before, after} of transaction.changes) {
         for (const {find} of after.deleted ? [] : doubtsOf.get(entity) ?? []) {
             const of = async (record: typeof before) =>
-                record ? (await find(record, transaction, today)).filter(doubt => !!doubt) : [];
+                record ? (await find(record, transaction, today, before)).filter(doubt => !!doubt) : [];
             const raised = await of(after);
             const accepted = raised.length > 0 ? (await of(before)).map(wording) : [];
             found.push(...raised.filter(doubt => !accepted.includes(wording(doubt))));

@@ -1,7 +1,7 @@
 import {afterAll, beforeEach, describe, expect, test, vi} from 'vitest';
 import {openSuppliedFarm} from '../../../testing/agronomy';
 import {pdfText} from '../../../testing/pdfText';
-import {Customer, HarvestPlan, Plot, Product, Property, YieldEstimate} from '../../entities';
+import {Crop, Customer, HarvestPlan, Plot, Product, Property, YieldEstimate} from '../../entities';
 import {newId} from '../../lib/ids';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {db, saveRecord, sql, updateRecord} from '../database';
@@ -122,6 +122,20 @@ test.each([
             () => changePlan(id, changes),
         ),
     ).rejects.toMatchObject({problems: [{path}]});
+});
+
+test('a catalogue price that grows tenfold is questioned, unless the pack grew too', async () => {
+    await farm.actAs('admin');
+    const edit = (entity, id, changes) =>
+        questioning(
+            async () => false,
+            () => updateRecord(entity, id, changes),
+        );
+    await expect(edit(Crop, farm.cropId, {priceCents: 1200_00})).rejects.toThrow('priceCents doubts.far');
+    await expect(edit(Product, farm.products.lime, {listPriceCents: 2000_00})).rejects.toThrow('doubts.far');
+    expect(await edit(Product, farm.products.lime, {listPriceCents: 2000_00, packSize: 10})).toMatchObject({
+        packSize: 10,
+    });
 });
 
 test('a stage that is noted makes its plan planted, and the map counts a plan that it cannot draw', async () => {

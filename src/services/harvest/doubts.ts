@@ -59,6 +59,11 @@ export const estimateDoubts = defineDoubt(YieldEstimate, async ({planId, yieldKg
     return [oddYield('yieldKgHa', yieldKgHa, plan, await reader.require(Crop, plan.cropId))];
 });
 
+export const cropDoubts = defineDoubt(Crop, (crop, _reader, _today, before) => [
+    oddFigure('priceCents', crop.priceCents, before?.priceCents, planMeasures({}).perSack),
+    oddFigure('usualYieldKgHa', crop.usualYieldKgHa, before?.usualYieldKgHa, planMeasures({}, crop).yield),
+]);
+
 export const cultivarDoubts = defineDoubt(Cultivar, async ({cropId, cycleDays, thousandSeedG}, reader) => {
     const crop = await reader.require(Crop, cropId);
     return [
