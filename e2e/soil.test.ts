@@ -79,8 +79,10 @@ describe.each(WIDTHS)('on a %s', width => {
         await (await app.control('Apply')).dblclick({delay: 60});
         await app.see('2 plans changed');
         expect(app.page.url()).toContain('BulkChange');
+        await app.see('1 Oct – 19 Jan · VV 5917');
+        expect(await (await app.control('Apply to the plans')).isDisabled()).toBe(true);
         await app.tap('Undo');
-        await app.see('→ VV 5917');
+        await app.see('1 Oct – 3 Feb', {exact: true});
 
         await app.open('Harvest/List', {season: '2027/28'});
         await app.tap('Soybean · 40 ha');

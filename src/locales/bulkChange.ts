@@ -19,6 +19,8 @@ export const bulkChange = {
     chooseCrop: ['Choose a crop first.', 'Escolha antes uma cultura.'],
     hint: ['Tap a plan to leave it out.', 'Toque em um plano para deixá-lo de fora.'],
     leftOut: ['Left out', 'De fora'],
+    noCultivar: ['No cultivar', 'Sem cultivar'],
+    noPackage: ['No package', 'Sem pacote'],
     noInputs: ['No inputs', 'Sem insumos'],
     apply: ['Apply to the plans', 'Aplicar aos planos'],
     yes: ['Apply', 'Aplicar'],

@@ -5,7 +5,7 @@ export const harvestResults = {
     view: ['Compare', 'Comparar'],
     views: {
         cultivar: ['By cultivar', 'Por cultivar'],
-        date: ['By planting date', 'Por data de plantio'],
+        date: ['By planting', 'Por plantio'],
         plot: ['By plot', 'Por talhão'],
     },
     empty: ['Nothing harvested in {{season}} yet', 'Nada colhido em {{season}} ainda'],

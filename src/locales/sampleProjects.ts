@@ -6,7 +6,7 @@ export const sampleProjects = {
     silo: ['Grain silo and dryer', 'Silo e secador de grãos'],
     allPlots: ['Crop costs, all plots', 'Custeio de todos os talhões'],
     planter: ['Planter with 13 rows', 'Plantadeira de 13 linhas'],
-    liming: ['Liming after the harvest', 'Calagem após a colheita'],
+    liming: ['Lime and gypsum', 'Calagem e gessagem'],
     wheatAdvice: ['Advice for the wheat crop', 'Assistência para o trigo'],
     pivot: ['Centre pivot', 'Pivô central'],
     sprayer: ['Self-propelled sprayer', 'Pulverizador autopropelido'],

@@ -29,13 +29,18 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
         label: t('sheets.row', {row: String(index + 1)}),
         detail: row.filter(Boolean).join(', ').slice(0, 80),
     }));
-    const matched = fields.flatMap(([name, column]) =>
-        (table.places[name] ?? []).map(({index}) =>
-            headerOf(index).toLowerCase() === titleOf(column).toLowerCase()
-                ? titleOf(column)
-                : `${headerOf(index)} → ${titleOf(column)}`,
-        ),
+    const pairs = fields.flatMap(([name, column]) =>
+        (table.places[name] ?? []).map(({index}) => [headerOf(index), titleOf(column)]),
     );
+    const isAsTitled = ([header, title]: string[]) =>
+        header.normalize('NFKC').toLowerCase() === title.normalize('NFKC').toLowerCase();
+    const matched = [
+        ...pairs.filter(pair => !isAsTitled(pair)).map(pair => pair.join(' → ')),
+        pairs
+            .filter(isAsTitled)
+            .map(([, title]) => title)
+            .join(', '),
+    ].filter(Boolean);
 
     function assign(name: string, index: string | null) {
         setWantsChange(true);
@@ -81,7 +86,7 @@ export function ColumnChoices<C extends Columns>({importer, file, onChoose}: Pre
             ) : (
                 <Facts
                     facts={[
-                        [t('sheets.matched'), matched.join(matched.some(text => text.includes('→')) ? '\n' : ', ')],
+                        [t('sheets.matched'), matched.join('\n')],
                         [t('sheets.ignored'), unreadHeaders(table).join(', ')],
                     ]}
                 />

@@ -68,6 +68,8 @@ export default function BulkChange(params: FilterParams) {
             (await confirm({title: t('bulkChange.confirm', {count: changed}), message, yes: t('bulkChange.yes')})) &&
             (await run(t('bulkChange.working'), onProgress => applyBulkChange(order, onProgress)));
         if (done) {
+            // Left as typed, a shift of dates would be one tap from being made twice.
+            choose({kind: order.change.kind, cropId});
             notifyWithUndo(t('bulkChange.done', {count: done.result.changed}), done.undo);
         }
     }

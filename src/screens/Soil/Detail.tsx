@@ -90,10 +90,10 @@ function AnalysisPage({analysis, history}: Props) {
                 title={joinDetails(analysis.plotName, analysis.propertyName)}
                 subtitle={joinDetails(analysis.customerName, formatDate(analysis.date), formatDepth(analysis))}
                 syncState={analysis.syncState}
-                figures={DERIVED_MEASURES.map(measure => ({
-                    label: measureName(measure),
-                    value: formatMeasure(measure, analysis[measure]),
-                }))}
+                figures={DERIVED_MEASURES.map(measure => {
+                    const [value, note] = formatMeasure(measure, analysis[measure]).split(' ');
+                    return {label: measureName(measure), value, note};
+                })}
                 actions={[
                     {
                         label: t('harvest.title'),

@@ -38,7 +38,7 @@ function Choices({soil}: {soil: PlanSoil}) {
 
     return (
         <Section title={t('soil.doses.products')}>
-            <FieldRow basis={150}>
+            <FieldRow basis={240}>
                 {NEEDS.map(need => (
                     <SelectField
                         key={need}
@@ -49,6 +49,8 @@ function Choices({soil}: {soil: PlanSoil}) {
                         onChosen={need === 'lime' ? takePrnt : undefined}
                     />
                 ))}
+            </FieldRow>
+            <FieldRow basis={130}>
                 <NumberField name="targetSaturation" label={t('soil.doses.target')} suffix="%" />
                 <NumberField name="prntPct" label={t('soil.prnt')} suffix="%" />
             </FieldRow>

@@ -39,7 +39,7 @@ function PlaceFields({analysis}: {analysis: SoilAnalysis}) {
                 disabled={!!analysis.createdAt}
                 onChosen={id => attempt(async () => chooseProperty(await soleProperty(id)))}
             />
-            <FieldRow>
+            <FieldRow basis={240}>
                 <PropertyField
                     name="propertyId"
                     label={t('common.property')}

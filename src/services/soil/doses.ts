@@ -62,7 +62,7 @@ export function proposedChoices(soil: PlanSoil): DoseChoices {
 
 export interface Dose {
     product: Product;
-    /** In the product's dose unit, rounded to a kilo. */
+    /** In the product's dose unit, rounded to a kilo, or to ten of lime or gypsum. */
     doseHa: number;
     workings: string[];
 }
@@ -90,7 +90,7 @@ export function dosesFor(soil: PlanSoil, choices: DoseChoices): Dose[] {
     });
     for (const {need, product, kgHa} of wanted) {
         const dose = doses.get(product) as Dose;
-        let productKgHa = kgHa;
+        let productKgHa = Math.round(kgHa / 10) * 10;
         if (isNutrient(need)) {
             const supplied = [...others, ...doses.values()].reduce(
                 (sum, each) => sum + (each.doseHa * kgPerUnit(each.product) * percentOf(need, each.product)) / 100,

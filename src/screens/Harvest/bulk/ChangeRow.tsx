@@ -8,22 +8,25 @@ import type {PreviewedPlan} from '../../../services/harvest/bulkChange';
 import type {PlanSummary} from '../../../services/harvest/plans';
 import {cropTitle} from '../PlanRow';
 
+const datesOf = ({actualPlantDate, plantDate, harvestDate}: PlanSummary) =>
+    [actualPlantDate ?? plantDate, harvestDate].flatMap(date => (date ? formatDate(date, 'dayMonth') : [])).join(' – ');
+
 /** All that a change to many plans can touch, as the user reads it. */
 function aspectsOf(plan: PlanSummary): string[] {
     const show = planMeasures(plan, plan.crop);
     const priceCents = plan.priceCents ?? plan.crop.priceCents;
     return [
-        plan.cultivar || '–',
-        plan.packageName || '–',
+        plan.cultivar || t('bulkChange.noCultivar'),
+        plan.packageName || t('bulkChange.noPackage'),
         plan.inputs.length > 0 ? show.moneyPerArea(inputsCostCents(plan) / plan.areaHa) : t('bulkChange.noInputs'),
         priceCents === null ? '–' : show.perSack(priceCents),
-        [plan.plantDate, plan.harvestDate].flatMap(date => (date ? formatDate(date, 'dayMonth') : [])).join(' – '),
+        datesOf(plan),
     ];
 }
 
 function describeOutcome({plan, outcome}: PreviewedPlan): string {
     if (!outcome) {
-        return joinDetails(plan.cultivar, plan.packageName);
+        return joinDetails(datesOf(plan), plan.cultivar, plan.packageName);
     }
     if ('key' in outcome) {
         return describeProblem(outcome);

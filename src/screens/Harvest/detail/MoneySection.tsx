@@ -13,8 +13,8 @@ import {breakEvenFacts, inputsInSacksFact, moneyTable, priceFact} from '../../..
 import {layout} from '../../../styles/layout';
 
 const LINE_WIDTHS = [116, 80, 140];
-/** Enough for a text in bold figures, with the cell's padding. */
-const widthFor = (text: string) => 16 + text.length * 7.6;
+/** Enough for a figure, which is bold if it is a loss, with the cell's padding. */
+const widthFor = (text: string) => 16 + text.length * 8.3;
 const toneOf = (cents: number) => (cents < 0 ? 'bad' : 'good');
 
 function MarginGrid({plan, market}: {plan: PlanDetail['plan']; market: Market}) {
@@ -33,14 +33,14 @@ function MarginGrid({plan, market}: {plan: PlanDetail['plan']; market: Market}) 
                     {
                         title: units.yield.label,
                         isText: true,
-                        width: 74,
+                        width: widthFor(units.yield.label),
                         cell: row => formatNumber(row.yieldKgHa / units.yield.factor, 1),
                     },
                     ...pricesCents.map((price, index) => ({
                         title: formatAmount(price),
                         width,
                         cell: (row: GridRow) => printed(row.centsPerHa[index]),
-                        tone: (row: GridRow) => toneOf(row.centsPerHa[index]),
+                        tone: (row: GridRow) => (row.centsPerHa[index] < 0 ? ('bad' as const) : undefined),
                     })),
                 ]}
             />
