@@ -1,6 +1,8 @@
+import DataLoader from 'dataloader';
 import {randomBytes} from 'node:crypto';
 import {z} from 'zod';
 import type {AccessReply, registerRequest, signInRequest} from '../../src/entities/sync/access';
+import {memoizeLast} from '../../src/lib/lists';
 import {forbid, refuse} from '../../src/rules/refusal';
 import type {Context} from '../context';
 import {type Database, upsert} from '../database';
@@ -45,10 +47,25 @@ export async function admit({tokens, now}: Context, account: Caller): Promise<Ac
     return {token: await tokens.issue(account, now()), userId, orgId, role, hasRecovery: !!recoveryHash};
 }
 
+/** Calls that arrive together share one statement. Nothing is remembered, so a deactivation holds from the next call. */
+const callersOf = memoizeLast(
+    (db: Database) =>
+        new DataLoader(
+            async (asked: readonly z.output<typeof claims>[]) => {
+                const found = await allAccounts(db)
+                    .where('orgId', 'in', [...new Set(asked.map(({orgId}) => orgId))])
+                    .where('userId', 'in', [...new Set(asked.map(({sub}) => sub))])
+                    .execute();
+                return asked.map(({orgId, sub}) => found.find(one => one.userId === sub && one.orgId === orgId));
+            },
+            {cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate},
+        ),
+);
+
 export async function authenticate({db, tokens, now}: Context, authorization = ''): Promise<Caller> {
     const token = authorization.replace(/^Bearer /i, '');
     const {data} = claims.safeParse(claimsOf(token));
-    const caller = data && (await findAccount(db, data.orgId, data.sub));
+    const caller = data && (await callersOf(db).load(data));
     if (!caller || !(await tokens.isValid(token, caller, caller.active ? now() : 0))) {
         throw new Failure(401, 'sync.errors.signInAgain');
     }

@@ -18,6 +18,9 @@ function keyOf({secret, passwordHash, tokenSalt}: Holder): Uint8Array {
         .digest();
 }
 
+/** Each user's last good token. Checking a signature costs about as much as the rest of a small call. */
+const verified = new Map<string, {digest: string; expiresAt: number}>();
+
 export const signedTokens: Tokens = {
     issue: (holder, now) =>
         new SignJWT({orgId: holder.orgId, role: holder.role})
@@ -25,11 +28,18 @@ export const signedTokens: Tokens = {
             .setSubject(holder.userId)
             .setExpirationTime(Math.floor(now / 1000) + LIFE_SECONDS)
             .sign(keyOf(holder)),
-    isValid: (token, holder, now) =>
-        jwtVerify(token, keyOf(holder), {algorithms: ['HS256'], currentDate: new Date(now)}).then(
-            () => true,
-            () => false,
-        ),
+    async isValid(token, holder, now) {
+        const key = keyOf(holder);
+        const [digest, last] = [createHmac('sha256', key).update(token).digest('hex'), verified.get(holder.userId)];
+        if (last?.digest === digest && now < last.expiresAt) {
+            return true;
+        }
+        const good = await jwtVerify(token, key, {algorithms: ['HS256'], currentDate: new Date(now)}).catch(() => null);
+        if (good) {
+            verified.set(holder.userId, {digest, expiresAt: (good.payload.exp ?? 0) * 1000});
+        }
+        return !!good;
+    },
 };
 
 /** Who a token says it is from. Nothing is checked yet. */

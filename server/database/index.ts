@@ -8,7 +8,8 @@ import {type Database, PRIMARY_KEYS, type Schema} from './schema';
 
 export type {Database} from './schema';
 
-const ROWS_PER_STATEMENT = 250;
+// SQLite binds at most 32,766 values.
+const ROWS_PER_STATEMENT = 1000;
 const CONNECT_MS = 20_000;
 
 // Versions and instants stay below 2^53.

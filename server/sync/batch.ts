@@ -8,7 +8,7 @@ import {User} from '../../src/entities/User';
 import type {Actor} from '../../src/rules/roles';
 import {storeAccounts} from '../accounts/users';
 import type {Database} from '../database';
-import type {DocumentRow, OrganizationRow} from '../database/schema';
+import type {DocumentRow, GrantRow, OrganizationRow} from '../database/schema';
 import {sealOf} from './epochs';
 import {bareHistory, type History, nextHistory} from './history';
 import {placementOf} from './scope';
@@ -50,6 +50,8 @@ export class Batch implements Pusher {
     readonly gaps: Gap[];
     lookup: BatchLookup;
     writes = new Map<string, Write>();
+    /** Those that it has read or written, by customer and then by user. */
+    readonly grants = new Map<string, Map<string, GrantRow>>();
     readonly tx: Database;
     readonly organization: OrganizationRow;
     private readonly loaded = new Map<string, Loaded>();

@@ -10,10 +10,14 @@ import {markOf} from './history';
 
 const CUSTOMERS_PER_STATEMENT = 20;
 
-export function grantsOn({tx, turn, actor}: Batch, customerIds: Iterable<string>): Promise<GrantRow[]> {
-    return turn.read('grants', 'customerId', customerIds, chunk =>
+export async function grantsOn({tx, turn, actor, grants}: Batch, customerIds: Iterable<string>): Promise<GrantRow[]> {
+    const ids = [...new Set(customerIds)];
+    const unread = ids.filter(id => !grants.has(id) && grants.set(id, new Map()));
+    const rows = await turn.read('grants', 'customerId', unread, chunk =>
         tx.selectFrom('grants').selectAll().where('orgId', '=', actor.orgId).where('customerId', 'in', chunk).execute(),
     );
+    rows.forEach(row => grants.get(row.customerId)?.set(row.userId, row));
+    return ids.flatMap(id => [...(grants.get(id)?.values() ?? [])]);
 }
 
 function changesReaders({entity, before, record}: Write): boolean {
@@ -59,7 +63,7 @@ export async function updateGrants(batch: Batch): Promise<void> {
     const {actor, now} = batch;
     const writes = [...batch.writes.values()].filter(changesReaders);
     const customerIds = new Set(writes.map(({entity, record}) => customerIdOf(entity, record)));
-    const stored = await grantsOn(batch, customerIds);
+    await grantsOn(batch, customerIds);
     const changed: GrantRow[] = [];
     const gained = new Set<string>();
 
@@ -67,9 +71,9 @@ export async function updateGrants(batch: Batch): Promise<void> {
         const readers = await readersOf(batch, customerId);
         const own = batch.writes.get(keyOf(Customer.name, customerId));
         const isNew = own?.isPushed && !own.before;
-        const known = stored.filter(grant => grant.customerId === customerId);
-        for (const userId of new Set([...readers.keys(), ...known.map(grant => grant.userId)])) {
-            const previous = known.find(grant => grant.userId === userId);
+        const known = batch.grants.get(customerId) as Map<string, GrantRow>;
+        for (const userId of new Set([...readers.keys(), ...known.keys()])) {
+            const previous = known.get(userId);
             const [was, due] = [previous?.access ?? 'none', readers.get(userId) ?? 'none'] as const;
             const access =
                 was === 'none' && due === 'visitor' && !(await wasSent(batch, customerId, userId)) ? was : due;
@@ -85,6 +89,7 @@ export async function updateGrants(batch: Batch): Promise<void> {
             }
         }
     }
+    changed.forEach(row => batch.grants.get(row.customerId)?.set(row.userId, row));
     await batch.turn.write('grants', changed);
     // During the first upload nobody else has pulled yet.
     if (!batch.organization.uploaderId) {

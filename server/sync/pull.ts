@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {ENTITIES} from '../../src/entities/registry';
 import {type Cursor, MAX_PAGE_CHARACTERS, type PullRequest} from '../../src/entities/sync/protocol';
 import {shapeOf} from '../../src/entities/sync/versions';
@@ -29,41 +30,44 @@ function replyOf(cursor: Cursor, more: boolean, customerIds: string[] | null, ro
     return `${head},"records":{${records}}}`;
 }
 
-async function readPage(db: Database, caller: Caller, request: PullRequest, {part, after, upTo}: Cursor) {
-    const {pushedAfter, characters = MAX_PAGE_CHARACTERS} = request;
-    const limit = Math.min(request.limit ?? PAGE_RECORDS, Math.ceil(characters / STAMP_CHARACTERS));
+function unsent(db: Database, caller: Caller, {pushedAfter, deviceId}: PullRequest, {part, after, upTo}: Cursor) {
     // Only agents need records again after a handover. An essential one that it moved past `upTo` comes with the history.
     const place = caller.role === 'agent' || part === 'essentials' ? 'sequence' : 'written';
-    let query = readableDocuments(db, caller).where(place, '>', after).where(place, '<=', upTo);
-    if (part === 'history' && place === 'written') {
-        query = query.where(eb => eb.or([eb('essential', '=', 0), eb('sequence', '>', upTo)]));
-    } else if (part !== 'changes') {
-        query = query.where('essential', '=', Number(part === 'essentials'));
-    } else if (pushedAfter !== undefined) {
-        const sender = senderOf(caller, request.deviceId);
-        query = query.where(eb =>
-            eb.or([eb(place, '<=', pushedAfter), eb('sender', 'is', null), eb('sender', '!=', sender)]),
-        );
-    }
-    const found = await query
+    const query = readableDocuments(db, caller)
         .select(['type', `${place} as place`, 'body'])
-        .orderBy(place)
-        .limit(limit)
-        .execute();
-    let size = 0;
-    const rows = found.filter(({body}) => (size += body.length) - body.length < characters);
-    rows.forEach(row => (row.body = bodyFor(caller, row)));
-    return {rows, isFull: found.length === limit || rows.length < found.length};
+        .where(place, '>', after)
+        .orderBy(place);
+    if (part === 'changes') {
+        const sender = senderOf(caller, deviceId);
+        return pushedAfter === undefined
+            ? query
+            : query.where(eb =>
+                  eb.or([eb(place, '<=', pushedAfter), eb('sender', 'is', null), eb('sender', '!=', sender)]),
+              );
+    }
+    const first = query.where(place, '<=', upTo);
+    return place === 'written'
+        ? first.where(eb => eb.or([eb('essential', '=', 0), eb('sequence', '>', upTo)]))
+        : first.where('essential', '=', Number(part === 'essentials'));
 }
 
-function hasLostACustomer(db: Database, {orgId, userId}: Caller, after: number) {
-    return db
-        .selectFrom('grants')
-        .select('customerId')
-        .where(eb => eb.and({orgId, userId, access: 'none'}))
-        .where('sequence', '>', after)
-        .limit(1)
-        .executeTakeFirst();
+/** One statement, so that the records, the counter and the grants are of one moment even outside a transaction. */
+async function readPage(db: Database, caller: Caller, request: PullRequest, from: Cursor) {
+    const {orgId, userId} = caller;
+    const {characters = MAX_PAGE_CHARACTERS} = request;
+    const limit = Math.min(request.limit ?? PAGE_RECORDS, Math.ceil(characters / STAMP_CHARACTERS));
+    const {rows: found} = await sql<Row & Pick<Caller, 'counter' | 'gaps'> & {hasLost: boolean}>`
+        SELECT counter, gaps, page.*, EXISTS (SELECT 1 FROM grants
+            WHERE "orgId" = ${orgId} AND "userId" = ${userId} AND access = 'none' AND sequence > ${
+        from.after
+    }) AS "hasLost"
+        FROM organizations LEFT JOIN ${unsent(db, caller, request, from).limit(limit)} AS page ON true
+        WHERE id = ${orgId}`.execute(db);
+    const records = found.filter(({body}) => body).sort((a, b) => a.place - b.place);
+    let size = 0;
+    const rows = records.filter(({body}) => (size += body.length) - body.length < characters);
+    rows.forEach(row => (row.body = bodyFor(caller, row)));
+    return {...found[0], rows, isFull: records.length === limit || rows.length < records.length};
 }
 
 function nextPart(cursor: Cursor): Cursor {
@@ -74,31 +78,28 @@ function nextPart(cursor: Cursor): Cursor {
 
 /** The next page of what the caller may read, as JSON. A device whose user's role has changed starts over. */
 async function nextPage({db, files}: Context, caller: Caller, request: PullRequest) {
-    const {role, orgId} = caller;
+    const {role} = caller;
     const given = request.cursor?.role === role ? request.cursor : null;
     await assertEpoch(db, files, caller, caller, request.epoch);
     if (given?.part === 'changes' && given.after === caller.counter) {
         return {json: replyOf(given, false, null, []), cursor: given, isFull: false};
     }
 
-    return inSnapshot(db, async snapshot => {
-        const organization = snapshot.selectFrom('organizations').selectAll().where('id', '=', orgId);
-        const history = await organization.executeTakeFirstOrThrow();
-        await assertEpoch(snapshot, files, caller, history, request.epoch);
-        const from: Cursor = given ? {...given} : {role, part: 'essentials', after: 0, upTo: history.counter};
-        if (from.part === 'changes') {
-            from.upTo = history.counter;
+    async function pageIn(source: Database): Promise<{json: string; cursor: Cursor; isFull: boolean}> {
+        const from: Cursor = given ?? {role, part: 'essentials', after: 0, upTo: caller.counter};
+        const {rows, isFull, hasLost, counter, gaps} = await readPage(source, caller, request, from);
+        await assertEpoch(source, files, caller, {counter, gaps}, request.epoch);
+        const needsNotice = role === 'agent' && (!given || (from.part === 'changes' && hasLost));
+        if (needsNotice && !source.isTransaction) {
+            return inSnapshot(db, pageIn);
         }
-        const {rows, isFull} = await readPage(snapshot, caller, request, from);
-        const cursor = isFull ? {...from, after: rows[rows.length - 1].place} : nextPart(from);
-
-        const needsNotice =
-            role === 'agent' &&
-            (!given || (from.part === 'changes' && (await hasLostACustomer(snapshot, caller, from.after))));
-        const granted = needsNotice ? await grantedCustomers(snapshot, caller).execute() : null;
-        const more = cursor.part !== 'changes' || cursor.after < history.counter;
+        const granted = needsNotice ? await grantedCustomers(source, caller).execute() : null;
+        const reached = from.part === 'changes' ? {...from, upTo: counter} : from;
+        const cursor = isFull ? {...reached, after: rows[rows.length - 1].place} : nextPart(reached);
+        const more = cursor.part !== 'changes' || cursor.after < counter;
         return {json: replyOf(cursor, more, granted && granted.map(grant => grant.customerId), rows), cursor, isFull};
-    });
+    }
+    return pageIn(db);
 }
 
 /** The next pages, a line each. */

@@ -26,7 +26,8 @@ export class Turn {
         }
     }
 
-    private gather<Item, Answer>(name: string, items: Item[], answer: (asks: readonly Item[][]) => Promise<Answer[]>) {
+    /** Answers at once all who ask under this `name` at the same moment, each in her place. */
+    gather<Item, Answer>(name: string, items: Item[], answer: (asks: readonly Item[][]) => Promise<Answer[]>) {
         const loader = (this.loaders.get(name) as DataLoader<Item[], Answer>) ?? new DataLoader(answer, {cache: false});
         this.loaders.set(name, loader);
         return loader.load(items);

@@ -62,15 +62,22 @@ const naturalKeyOf = (entity: Entity, record: AnyRecord) => JSON.stringify(entit
 
 /** The customers that have become the agent's since her device last pulled. */
 async function gainedMeanwhile({tx, turn, lookup, actor: {orgId, userId}, seen}: Batch): Promise<AnyRecord[]> {
-    const owned = await turn.read(`owned since ${seen}`, 'userId', [userId], chunk =>
-        tx
+    const owned = await turn.gather('owned since', [{userId, seen}], async asks => {
+        const agents = asks.flat();
+        const rows = await tx
             .selectFrom('grants')
-            .select(['userId', 'customerId'])
+            .select(['userId', 'customerId', 'sequence'])
             .where(eb => eb.and({orgId, access: 'owner'}))
-            .where('userId', 'in', chunk)
-            .where('sequence', '>', seen)
-            .execute(),
-    );
+            .where(
+                'userId',
+                'in',
+                agents.map(agent => agent.userId),
+            )
+            .where('sequence', '>', Math.min(...agents.map(agent => agent.seen)))
+            .execute();
+        const byAgent = groupBy(rows, row => row.userId);
+        return agents.map(agent => byAgent.get(agent.userId)?.filter(({sequence}) => sequence > agent.seen) ?? []);
+    });
     const ids = owned.map(({customerId}) => customerId);
     await lookup.preload(Customer, ids);
     return ids.flatMap(id => lookup.peek(Customer, id) ?? []).filter(({deleted}) => !deleted);
