@@ -112,6 +112,7 @@ describe.each(WIDTHS)('sync at %s width', width => {
         await agent.tap('Vânia Rech');
         await agent.see('Wants a quote for urea');
         await agent.see('Call after the harvest');
+        await agent.see('Marta Admin changed the same thing later.');
         await agent.tap('Show all fields');
         await agent.shot('sync-review');
         await agent.tap('Restore the copy set aside');

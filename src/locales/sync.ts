@@ -119,6 +119,11 @@ export const sync = {
         acceptDone: ['Accepted', 'Lançamento aceito'],
         notByYou: ['You cannot put this back. {{why}}', 'Você não pode restaurar isto. {{why}}'],
         open: ['Open the record', 'Abrir o registro'],
+        changedLater: ['{{name}} changed the same thing later.', '{{name}} alterou a mesma informação depois.'],
+        settled: [
+            'This customer was entered twice. Only one is left now.',
+            'Este cliente foi cadastrado duas vezes. Agora resta só um.',
+        ],
         reasons: {
             earlier: ['Someone changed the same thing later.', 'Alguém alterou a mesma informação depois.'],
             noCheckIn: ['The other copy of this visit had a check-in.', 'A outra cópia desta visita tinha check-in.'],

@@ -18,7 +18,7 @@ interface Props {
     names: Names;
     /** Those that the change is about. A new record has none, and is shown whole. */
     fields: string[];
-    /** A copy that is null is left out. */
+    /** The change, then the record, whose last author need not be that of these values. A null is left out. */
     copies: {title: string; record: AnyRecord | null}[];
 }
 
@@ -42,14 +42,16 @@ export function Copies({entity, names, fields, copies}: Props) {
     return (
         <Section>
             <View style={styles.columns}>
-                {given.map(({title, record}) => (
+                {given.map(({title, record}, index) => (
                     <View key={title} style={layout.fill}>
                         <Text variant="titleSmall" style={layout.strong}>
                             {title}
                         </Text>
-                        <Hint small>
-                            {[names[record.updatedBy], formatInstant(record.updatedAt)].filter(Boolean).join('\n')}
-                        </Hint>
+                        {index === 0 && (
+                            <Hint small>
+                                {[names[record.updatedBy], formatInstant(record.updatedAt)].filter(Boolean).join('\n')}
+                            </Hint>
+                        )}
                     </View>
                 ))}
             </View>

@@ -17,11 +17,13 @@ import {screenOf} from './recordRoutes';
 
 function Comparison({review}: {review: Review}) {
     const {go} = useNavigator();
-    const {entry, entity, current, restored, fields, obstacles, names} = review;
+    const {entry, entity, current, restored, fields, obstacles, names, isSettled} = review;
     const {otherId, problems, reason} = entry;
     const mayMerge = actsAs(useSession().user.role, ['supervisor']);
     const verb = reason === 'handedOn' || reason === 'refused' ? 'accept' : 'restore';
     const screen = current && !current.deleted && screenOf(entity, current);
+    const winner = reason === 'earlier' && names[entry.sharedWithId ?? ''];
+    const why = winner ? t('sync.reviews.changedLater', {name: winner}) : t(`sync.reviews.reasons.${reason}`);
     useEffect(() => void markSeen(entry.id).catch(report), [entry.id]);
 
     return (
@@ -31,6 +33,7 @@ function Comparison({review}: {review: Review}) {
                 actions={[
                     screen &&
                         mayMerge &&
+                        !isSettled &&
                         !!otherId && {
                             label: t('customers.merge.title'),
                             onPress: () => go('Customers/Merge', {id: otherId, otherId: entry.recordId}),
@@ -43,8 +46,8 @@ function Comparison({review}: {review: Review}) {
                                 notifyWithUndo(t(`sync.reviews.${verb}Done`), await restoreLosingCopy(review)),
                         },
                 ]}>
-                <Banner>{t(`sync.reviews.reasons.${reason}`)}</Banner>
-                {problems.length > 0 && <Hint>{describeProblems(problems)}</Hint>}
+                <Banner>{isSettled ? t('sync.reviews.settled') : why}</Banner>
+                {problems.length > 0 && !isSettled && <Hint>{describeProblems(problems)}</Hint>}
                 {problems.length === 0 && obstacles.length > 0 && (
                     <Hint>{t('sync.reviews.notByYou', {why: describeProblems(obstacles)})}</Hint>
                 )}

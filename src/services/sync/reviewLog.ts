@@ -76,6 +76,8 @@ export interface Review extends Comparison {
     names: Names;
     /** Why this user could not restore it. */
     obstacles: Problem[];
+    /** Of a customer entered twice, one has since been merged or deleted. */
+    isSettled: boolean;
 }
 
 export async function readReview(id: string): Promise<Review> {
@@ -84,7 +86,10 @@ export async function readReview(id: string): Promise<Review> {
         () => [],
         error => (error instanceof Refusal ? error.problems : Promise.reject(error)),
     );
-    return {...comparison, obstacles, names: await namesIn([comparison.restored, comparison.current])};
+    const {entry, entity, restored, current} = comparison;
+    const pair = entry.otherId ? await findRows(db, entity, sql`id IN ${[entry.recordId, entry.otherId]}`) : [];
+    const names = await namesIn([restored, current, entry.sharedWithId]);
+    return {...comparison, obstacles, names, isSettled: pair.some(({deleted}) => deleted)};
 }
 
 export function markSeen(id: string): Promise<void> {
