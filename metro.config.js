@@ -18,6 +18,13 @@ const UNUSED = [
     [/^\.\/(?!react-native\/)/, /typeorm.*DriverFactory\.js$/],
     // zod's messages in sixty languages. The app words its own.
     [/\/locales\/index\.js$/, /node_modules.zod/],
+    // All of the crypto library but hashes and PBKDF2.
+    [/^\.\/(?!hash$|pbkdf2$|utils$)/, /react-native-quick-crypto.src.index\.ts$/],
+    // All of hucre but reading XLSX and ODS, and writing XLSX.
+    [/^\.\/(?!xlsx\/(reader|writer)\.|ods\/reader\.)/, /hucre.dist.(xlsx|ods)\.mjs$/],
+    // PDF's standard fonts and WOFF2. The app embeds its own fonts, which are TTF and WOFF.
+    [/\.compressed\.json$/, /standard-fonts.*Font\.js$/],
+    [/^brotli\b/, /node_modules.fontkit/],
 ];
 const isUnused = (name, importer) => UNUSED.some(([what, from]) => what.test(name) && from.test(importer));
 

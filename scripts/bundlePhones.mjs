@@ -20,7 +20,7 @@ const BYTECODE_VERSION = 98;
 const run = (command, args) => promisify(execFile)(command, args, {maxBuffer: Infinity});
 const node = (...args) => run(process.execPath, args);
 const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
-const megabytes = path => (statSync(path).size / 2 ** 20).toFixed(1);
+const megabytes = path => (statSync(path).size / 1e6).toFixed(1);
 const hermesc = (platform, ...args) => run(`${COMPILERS[platform]}/hermesc/${HERMESC[process.platform]}`, args);
 
 /** The compiler that React Native 0.85 asks for makes this object ahead of the condition, so anew at each resumption. */
