@@ -91,3 +91,13 @@ test('half-typed numbers and dates come back as typed, also on a line that moved
     await app.page.reload();
     await valueOf(app, 'Quantity').toBe('4x');
 });
+
+test('a link to a form that only edits finds no record without its id', async () => {
+    const app = await openOrganization('phone');
+    for (const route of ['Projects/Form', 'Projects/Capacity', 'Harvest/Costs', 'Harvest/Inputs']) {
+        await app.open(route);
+        await app.see('This record was deleted');
+        await app.open('Home/Hub');
+        await app.notSee('This record was deleted');
+    }
+});

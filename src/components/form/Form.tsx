@@ -66,6 +66,8 @@ interface RecordFormProps<E extends Entity>
     entity: E;
     /** The record to edit; without it the form makes one. */
     id?: string;
+    /** For a form that cannot make its record. A link without the id then finds none. */
+    editOnly?: boolean;
     /** What a new record starts with, over the entity's defaults. */
     initial?(): Partial<DraftOf<E>> | Promise<Partial<DraftOf<E>>>;
 }
@@ -78,15 +80,15 @@ export function blankOf(entity: Entity): FieldValues {
 }
 
 /** The form of one record. An edit saves only what was changed, so it cannot undo what sync brought in meanwhile. */
-export function RecordForm<E extends Entity>({entity, id, initial, ...props}: RecordFormProps<E>) {
+export function RecordForm<E extends Entity>({entity, id, editOnly, initial, ...props}: RecordFormProps<E>) {
     const {route, params} = usePlace();
     const [ownId] = useState(newId);
     return (
         <Form<ValuesOf<E>, RecordOf<E>>
             draftKey={`${route}/${entity.name}/${id ?? JSON.stringify(params)}`}
             load={async () =>
-                (id
-                    ? await db.require(entity, id)
+                (id || editOnly
+                    ? await db.require(entity, id ?? '')
                     : {...blankOf(entity), id: ownId, ...(await initial?.())}) as ValuesOf<E>
             }
             save={(values, changes) =>

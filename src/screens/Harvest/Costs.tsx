@@ -56,7 +56,7 @@ function CostFields({plan}: {plan: HarvestPlan}) {
 
 export default function PlanCosts({id}: {id: string}) {
     return (
-        <RecordForm entity={HarvestPlan} id={id} draftKey={`planCosts/${id}`} title={t('harvest.money.edit')}>
+        <RecordForm editOnly entity={HarvestPlan} id={id} draftKey={`planCosts/${id}`} title={t('harvest.money.edit')}>
             {plan => <CostFields plan={plan} />}
         </RecordForm>
     );

@@ -18,6 +18,7 @@ function Cost({plan}: {plan: HarvestPlan}) {
 export default function PlanInputs({id}: {id: string}) {
     return (
         <RecordForm
+            editOnly
             entity={HarvestPlan}
             id={id}
             draftKey={`planInputs/${id}`}

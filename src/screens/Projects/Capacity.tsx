@@ -69,6 +69,7 @@ function LiveResults({project}: {project: Project | null}) {
 export default function CapacityForm({id}: {id: string}) {
     return (
         <RecordForm
+            editOnly
             entity={Project}
             id={id}
             title={t('finance.capacity')}

@@ -15,7 +15,7 @@ function LandField({customerId}: {customerId: string}) {
 
 export default function ProjectForm({id}: {id: string}) {
     return (
-        <RecordForm entity={Project} id={id} title={t('projects.details')}>
+        <RecordForm editOnly entity={Project} id={id} title={t('projects.details')}>
             {project => (
                 <Section>
                     <TextField name="title" label={t('projects.projectTitle')} />
