@@ -42,9 +42,12 @@ export const storedFile = () =>
     z.object({hash: z.string().regex(/^[0-9a-f]{64}$/), name: name(), mime: name(100), size: z.int().min(0)});
 export type StoredFile = z.output<ReturnType<typeof storedFile>>;
 
-/** The field under its default and nullable wrappers. */
+/** The field under its default, nullable and optional wrappers. */
 export function bareField(field: z.core.$ZodType): z.ZodType {
-    return field instanceof z.ZodDefault || field instanceof z.ZodNullable || field instanceof z.ZodPrefault
+    return field instanceof z.ZodDefault ||
+        field instanceof z.ZodNullable ||
+        field instanceof z.ZodOptional ||
+        field instanceof z.ZodPrefault
         ? bareField(field.unwrap())
         : (field as z.ZodType);
 }
