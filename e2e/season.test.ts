@@ -122,6 +122,7 @@ test.each(WIDTHS)('a season with all four roles, at %s width', async width => {
     await app.control('Harvest plan: Boa Vista · 121 ha');
     await app.fillAll({'Gross weight': 118_900, Tare: 10_000, Moisture: 14, Impurity: 1});
     await app.tap('Save');
+    await app.tap('Yes, save');
     await app.tap('Open the harvest plan');
     await app.see('108,900 kg of 435,600 kg');
 

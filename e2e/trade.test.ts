@@ -177,6 +177,7 @@ test('an order due on a day joins its action, and becomes the invoice that is im
     await app.open('Actions/Form');
     await app.fillAll({Title: 'Sell early', Target: '1'});
     await app.tap('Orders submitted');
+    await app.tap('Prospect');
     await app.tap('Save');
     await app.see('Still to reach: 1');
     await fillOrder(app, 'Vânia', 'Urea', '10');

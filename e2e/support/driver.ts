@@ -28,6 +28,17 @@ export function driverFor(page, width) {
         return (await inFront.count()) > 0 ? inFront : find(page);
     }
 
+    /** As a person would, it leaves a moment between two taps on one spot, which the app takes for a double tap. */
+    async function press(control) {
+        const box = await control.boundingBox();
+        const spot = box && {x: box.x + box.width / 2, y: box.y + box.height / 2};
+        if (spot && Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) <= 2 * ECHO.withinDp) {
+            await page.waitForTimeout(Math.max(0, lastTap.at + ECHO.withinMs - performance.now()));
+        }
+        await control.click();
+        lastTap = {...lastTap, ...spot, at: performance.now()};
+    }
+
     const app = {
         page,
         settle,
@@ -37,17 +48,7 @@ export function driverFor(page, width) {
             const exact = controls(await front(), name, true);
             return ((await exact.count()) > 0 ? exact : loose).first();
         },
-        /** As a person would, it leaves a moment between two taps on one spot, which the app takes for a double tap. */
-        async tap(name) {
-            const control = await app.control(name);
-            const box = await control.boundingBox();
-            const spot = box && {x: box.x + box.width / 2, y: box.y + box.height / 2};
-            if (spot && Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) <= 2 * ECHO.withinDp) {
-                await page.waitForTimeout(Math.max(0, lastTap.at + ECHO.withinMs - performance.now()));
-            }
-            await control.click();
-            lastTap = {...lastTap, ...spot, at: performance.now()};
-        },
+        tap: async name => press(await app.control(name)),
         async hasControl(name) {
             await settle();
             return (await controls(await front(), name, true).count()) > 0;
@@ -74,7 +75,7 @@ export function driverFor(page, width) {
                 await sheet.getByRole('searchbox').fill(option);
             }
             await settle();
-            await sheet.getByRole('button', {name: option}).first().click();
+            await press(sheet.getByRole('button', {name: option}).first());
             await sheet.waitFor({state: 'detached'});
         },
         see: (text, options?) => shown(page.getByText(text, options)).first().waitFor(),
