@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {CONDITION_KINDS} from '../rules/finance/eligibility';
 import {GUARANTEE_KINDS} from '../rules/projects/guarantees';
 import type {ProjectKind} from '../rules/projects/stages';
 import {borrowerDetails} from './Borrower';
@@ -53,7 +54,19 @@ const cropSheet = z.object({
 });
 export type CropSheet = z.output<typeof cropSheet>;
 
-export const dossierCopy = z.object({address: text(400), borrower: borrowerDetails, cropSheets: list(cropSheet, 50)});
+const condition = z.object({
+    kind: z.enum(CONDITION_KINDS),
+    limit: z.number(),
+    has: optional(z.number()),
+    isMet: optional(z.boolean()),
+});
+
+export const dossierCopy = z.object({
+    address: text(400),
+    borrower: borrowerDetails,
+    cropSheets: list(cropSheet, 50),
+    conditions: optional(list(condition, CONDITION_KINDS.length)),
+});
 
 export const MAX_CORRECTIONS = 200;
 

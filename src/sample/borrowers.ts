@@ -125,6 +125,7 @@ export function createBorrowers(sample: Sample) {
             dossier: {
                 address: customer.address,
                 borrower,
+                conditions: null,
                 cropSheets: crops.map(({key, propertyId}) =>
                     sheetOf(plans.get(key) as HarvestPlan, townOf(farms.find(({id}) => id === propertyId))),
                 ),

@@ -150,7 +150,7 @@ function sources(file: ProjectFile): Blocks {
         : [];
 }
 
-function financing({project, simulation, creditLines, conditions}: ProjectFile): Blocks {
+function financing({project, simulation, creditLines, conditions, submittedConditions}: ProjectFile): Blocks {
     const line = creditLines.find(({id}) => id === project.loan?.creditLineId);
     return project.loan && simulation
         ? [
@@ -159,7 +159,7 @@ function financing({project, simulation, creditLines, conditions}: ProjectFile):
                   kind: 'facts',
                   facts: [[t('finance.creditLine'), line && lineName(line)], ...loanFacts(project.loan, simulation)],
               },
-              ...titled(conditionsTable(conditions)),
+              ...titled(conditionsTable(submittedConditions ?? conditions)),
               ...titled(scheduleTable(project.loan, simulation.rows, {countsGrace: hasFirstLayout(project)})),
           ]
         : [];

@@ -41,6 +41,8 @@ export interface ProjectFile extends Analysis, Land {
     creditLines: CreditLine[];
     /** Those of the loan's credit line. */
     conditions: Condition[];
+    /** What the dossier prints in their place, while it shows the borrower as submitted. */
+    submittedConditions?: Condition[] | null;
     borrower: BorrowerDetails;
     cropSheets: CropSheet[];
     financedAreas: FinancedArea[];

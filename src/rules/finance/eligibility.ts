@@ -18,8 +18,10 @@ interface Grower {
     familyRegisterUntil: CalendarDate | null;
 }
 
+export const CONDITION_KINDS = ['income', 'farmShare', 'modules', 'register', 'seasonCeiling'] as const;
+
 export interface Condition {
-    kind: 'income' | 'farmShare' | 'modules' | 'register' | 'seasonCeiling';
+    kind: (typeof CONDITION_KINDS)[number];
     limit: number;
     /** The grower's figure. It and `isMet` are null while it has not been given. */
     has: number | null;

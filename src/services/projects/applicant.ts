@@ -1,3 +1,4 @@
+import {CreditLine} from '../../entities/CreditLine';
 import {Customer} from '../../entities/Customer';
 import {Municipality} from '../../entities/Municipality';
 import {Plot} from '../../entities/Plot';
@@ -10,6 +11,7 @@ import {byId} from '../../lib/lists';
 import {db, type Reader, sql, type Transaction} from '../database';
 import {borrowerOf} from './borrower';
 import {cropSheetsOf} from './cropSheets';
+import {lineFitsOf} from './financing';
 
 type Copy = Pick<SubmittedLand, 'id' | 'property' | 'plot'>;
 
@@ -39,7 +41,7 @@ export function copiesOf({properties, plots}: Land): Copy[] {
     ].map(copy => ({...copy, id: derivedId('submittedLand', JSON.stringify(copy))}));
 }
 
-/** Keeps the customer, the land and the crop sheets as they are now, and gives the project's fields for them. */
+/** Keeps the customer, the land, the crop sheets and the line's conditions as they are now, and gives the project's fields for them. */
 export async function freezeApplicant(transaction: Transaction, project: Project) {
     const {id: customerId, name, taxId, phone, address} = await transaction.require(Customer, project.customerId);
     const copies = copiesOf(await landOf(transaction, project));
@@ -53,7 +55,9 @@ export async function freezeApplicant(transaction: Transaction, project: Project
         await borrowerOf(transaction, customerId),
         await cropSheetsOf(transaction, project),
     ];
-    return {applicant: {name, taxId, phone}, landIds, dossier: {address, borrower, cropSheets}};
+    const lines = await transaction.find(CreditLine, sql`id = ${project.loan?.creditLineId ?? null}`);
+    const conditions = (await lineFitsOf(transaction, project, borrower, lines)).flatMap(fit => fit.conditions);
+    return {applicant: {name, taxId, phone}, landIds, dossier: {address, borrower, cropSheets, conditions}};
 }
 
 export async function submittedLand(landIds: string[]): Promise<Land> {
@@ -86,6 +90,7 @@ export async function loadApplicant(project: Project) {
         ...(await submittedLand(landIds)),
         customer: {...customer, ...applicant, address: (dossier ?? customer).address},
         borrower: dossier?.borrower ?? borrower,
+        submittedConditions: dossier?.conditions,
     };
     if (stage === 'closed') {
         return then;

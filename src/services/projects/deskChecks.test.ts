@@ -1,6 +1,7 @@
 import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {openBorrowersFarm, strip} from '../../../testing/lender';
 import {CreditLine, Customer, Plot, Project, ProjectDocument, Property} from '../../entities';
+import {dossierContent} from '../../factories/projects/dossier';
 import {whyNot} from '../../factories/projects/parties';
 import {saveRecord, updateRecord} from '../database';
 import {storeFile} from '../files';
@@ -144,6 +145,17 @@ describe('credit lines', () => {
             'Highest yearly income: R$500,000.00. Grower: R$1,000,000.00. Least share from farming: 50%. Grower: 45%. ' +
                 'Most fiscal modules: 4. Grower: Not given. CAF valid on release: required. Grower: has none.',
         );
+    });
+
+    it('print as they were when the project was submitted', async () => {
+        const submitted = await putOnFamilyLine(project);
+        await moveProject(submitted, 'submit');
+        await w.actAs('admin');
+        await updateRecord(CreditLine, submitted.loan.creditLineId, {maxIncomeCents: 123_456_00});
+        const printed = JSON.stringify(dossierContent(await loadProject(project.id), []));
+        expect(printed).toContain('R$500,000.00');
+        expect(printed).not.toContain('R$123,456.00');
+        expect((await findings()).join()).toContain('R$123,456.00');
     });
 
     it('count the season’s other submitted projects against the ceiling', async () => {
