@@ -45,7 +45,8 @@ async function sheetsIn({name, bytes}: NamedBytes): Promise<Worksheet[]> {
         return (await import('./readOldWorkbook')).readOldWorkbook(text.trim());
     }
     const readAs = (chosen: string) => readCsv(name, decodeText(bytes, chosen)).rows;
-    return [{...readCsv(name, text), readAs: encoding?.toLowerCase() === WESTERN_ENCODING ? readAs : undefined}];
+    const isGuess = encoding?.toLowerCase() === WESTERN_ENCODING && /[\u0080-\uffff]/.test(text);
+    return [{...readCsv(name, text), readAs: isGuess ? readAs : undefined}];
 }
 
 /** The sheets of a CSV, XLSX, XLS or ODS file that hold anything. Its content decides the format, not its name. */

@@ -63,6 +63,7 @@ describeTrade('history from the ERP', shop => {
         await expect(cancelOrder(order.id)).rejects.toThrow('erp.locked');
         await expect(sell(1, {importedAt: 1})).rejects.toThrow('notAllowed');
         await invoice('71;Fungicide;10;100;;;Cancelada');
+        await invoice('71;Fungicide;10;100');
         expect(await sales()).toEqual([]);
     });
 

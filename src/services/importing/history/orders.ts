@@ -189,7 +189,7 @@ export const orderImporter = defineImporter({
             }
             const fields: Change<typeof SalesOrder>['fields'] = {
                 ...(!before && {id: invoiceId(invoice), customerId, agentId, paymentTermDays: 0}),
-                ...(invoice.isCancelled
+                ...(invoice.isCancelled || (before?.status === 'cancelled' && rows.every(row => !row.status))
                     ? {status: 'cancelled', paidDate: null}
                     : {status: 'confirmed', ...paymentOf(invoice, today)}),
                 erpCode: before?.erpCode || erpCode,
