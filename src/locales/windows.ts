@@ -109,6 +109,10 @@ export const windows = {
         'Give your properties their municipalities first: only those are kept from a table this large.',
         'Informe antes o município das propriedades: de uma tabela deste tamanho, só eles são aproveitados.',
     ],
+    nothingKept: [
+        'No row is of your municipalities and crops. Check how your properties’ municipalities are spelt.',
+        'Nenhuma linha é dos seus municípios e culturas. Confira a grafia dos municípios das propriedades.',
+    ],
     otherTowns: [
         'Rows left out, of municipalities where you have no property: {{count}}',
         'Linhas ignoradas, de municípios onde você não tem propriedades: {{count}}',

@@ -59,7 +59,7 @@ export function choiceColumn<Value extends string, Required extends boolean = fa
             ),
         );
         const choices = entries.map(([, words]) => wordFor(words)).join(', ');
-        const read = memoize(text => byWord.get(plainWords(text)));
+        const read = memoize(text => byWord.get(plainWords(text.replace(/^(\d+)[.,]00?$/, '$1'))));
         return (cell: Cell) => read(String(cell)) ?? refuse('sheets.notAChoice', '', {value: String(cell), choices});
     };
     return {...options, titles, kind: 'code', reader} as ColumnOf<Value, Required>;

@@ -19,10 +19,13 @@ const TELLS_NO_WINDOWS_APART =
 const NAMED_BY: Record<string, string | undefined> = {codclima: 'climate', codoutrosmanejos: 'management'};
 
 /** A key that was passed over would make its window hold for every case, so one that is not understood stops the file. */
-function unreadKeyIn(
+function objectionTo(
     {headers, headerRow, places, problems}: Table<typeof WINDOW_COLUMNS>,
-    {rows}: Worksheet,
+    {rows, lines}: Worksheet,
 ): Problem | undefined {
+    if (lines && rows.length === headerRow + 1) {
+        return {path: '', key: 'windows.nothingKept'};
+    }
     const matched = new Set(Object.values(places).flatMap(some => some.map(place => place.index)));
     const column = headers.find((header, index) => {
         const words = plainWords(header);
@@ -49,7 +52,7 @@ export const windowImporter = defineImporter({
     hint: 'windows.importHint',
     columns: WINDOW_COLUMNS,
     opener: {fileMb: ZARC_FILE_MB, open: openZarc},
-    objection: unreadKeyIn,
+    objection: objectionTo,
     describe(row) {
         const read = windowIn(row);
         return {

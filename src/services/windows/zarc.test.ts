@@ -93,6 +93,12 @@ test('moving many plans says how many it takes out of their window', async () =>
     expect([await moved(-4), await moved(-5)]).toMatchObject([{outsideWindow: 0}, {changed: 2, outsideWindow: 1}]);
 });
 
+test('reads codes saved as decimals, and says when no row is ours', async () => {
+    expect(explain((await load(row({town: 'GO;Rio Verde'}))).unusable)).toContain('No row is of your municipalities');
+    await load(row({cycle: '21.0', soil: '11.0'}));
+    expect(await windows()).toMatchObject([{cultivarGroup: 'II', soil: 'AD1'}]);
+});
+
 test('replaces the window for every case that the first release made of the same table', async () => {
     await saveWindow({
         cropId: farm.cropId,
