@@ -120,7 +120,7 @@ const ACTIONS = [
     ],
     ['approve credit', ['analyst'], () => decideProposal(given.proposal, 'approved')],
     ['reject credit', ['analyst'], () => decideProposal(given.proposal, 'rejected', 'No guarantees')],
-    ['start a trip of their own', FIELD, agentId => saveRecord(Trip, {agentId, date, startOdo: 1})],
+    ['start a trip of their own', FIELD, agentId => saveRecord(E.Trip, {agentId, date, startOdo: 1})],
     ['change a closed trip', [], () => updateRecord(E.Trip, given.trip.id, {endOdo: 900})],
     ['approve a trip', SUPERVISORS, () => decideTrip(given.trip, 'approved')],
     ['reject a trip', SUPERVISORS, () => decideTrip(given.trip, 'rejected', 'No receipts')],
