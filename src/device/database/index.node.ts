@@ -9,7 +9,7 @@ export const statementWatchers = new Set<(sql: string, params: unknown[]) => voi
 
 export async function openDatabase(name: string, _isThrowaway = false): Promise<Engine> {
     const database = new Database(scratchPath(name));
-    database.exec(LARGE_PAGES);
+    database.prepare(LARGE_PAGES).run([]);
     database.pragma('synchronous = OFF');
     let last: Database.Statement | undefined;
     return {
