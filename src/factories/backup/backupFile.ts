@@ -9,7 +9,7 @@ import {countOf} from '../../lib/text';
 import {type ArchiveEntry, damaged, MAX_ENTRIES, readArchive, tooLarge, writeArchive} from './archive';
 
 /** It rises with each release that stores something new, so that an older app never takes in fields that it would drop. */
-export const DATA_VERSION = 2;
+export const DATA_VERSION = 3;
 
 const APP = 'field-crm';
 const MANIFEST = 'manifest.json';
