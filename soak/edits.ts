@@ -92,6 +92,12 @@ function editsBy(world: World, device: Device, tx: Transaction, mark: string): (
                 await tx.remove(Property, property.id);
             }
         },
+        // Once the order is decided elsewhere, its notes can be kept and its lines cannot.
+        ...Array(3).fill(async () => {
+            const {id, lines, notes} = (await any(SalesOrder, sql`status = 'pending_credit'`)) as SalesOrder;
+            const more = lines.map(line => ({...line, quantity: line.quantity + 1}));
+            return tx.update(SalesOrder, id, {lines: more, notes: `${notes} ${mark}`});
+        }),
         () => change(Visit, VISITED),
         () => change(Visit, {status: 'cancelled', cancelReason: 'Rain'}),
         () => change(SalesOrder, {status: 'cancelled'}),
@@ -144,6 +150,8 @@ export async function noteEdit(
         const changes = await write(FIRST_EDIT_AT + lastMark * 10_000 + device.conditions.clockErrorMs, mark);
         for (const {entity, before, after, overrules} of changes) {
             const fields = before ? editedFields(entity, before, after) : Object.keys(entity.fields);
+            // Making a record anew under the id of a deleted one gives up what that one held.
+            marksIn(before?.deleted ? pick(before, fields) : null).forEach(old => world.waived.add(old));
             const hasMark = marksIn(after).includes(mark);
             const decided = decisionsIn(entity, before, after).filter(({field}) =>
                 marksIn(pick(after, groupOf(entity, field))).includes(mark),
