@@ -34,7 +34,7 @@ async function readWhatArrives({headers}: FastifyRequest, body: IncomingMessage)
 export const fileRoutes: Routes = async (app, {context: {db, files}}) => {
     app.removeAllContentTypeParsers();
     app.addContentTypeParser(BYTES, readWhatArrives);
-    await app.register(staticFiles, {serve: false, cacheControl: false});
+    await app.register(staticFiles, {serve: false, cacheControl: false, etag: false, lastModified: false});
 
     app.put(
         '/files/:hash',

@@ -10,7 +10,7 @@ export {type ApiOptions, CallFailure, callFailure, failedWith, hasStatus} from '
 // A cut loses a whole download or push, so those are short. It loses little of an upload or a pull.
 /** Under the 1 MB that nginx lets through by default. */
 const UPLOAD_BYTES = {least: 8000, first: 32_000, most: 1_000_000, seconds: 10};
-const DOWNLOAD_BYTES = {...UPLOAD_BYTES, seconds: 4};
+const DOWNLOAD_BYTES = {...UPLOAD_BYTES, seconds: 5};
 /** Records shrink about tenfold on the link. */
 const PUSH_CHARACTERS = {least: 40_000, first: 200_000, most: 1_000_000, seconds: 5};
 const PULL_CHARACTERS = {least: 60_000, first: 400_000, most: protocol.MAX_PAGE_CHARACTERS, seconds: 10};
@@ -93,8 +93,8 @@ export function createApi(options: ApiOptions) {
                 const total = Number(response.headers.get('content-range')?.split('/')[1]);
                 return total ? {total, piece: new Uint8Array(await response.arrayBuffer())} : undefined;
             });
-        function askFrom(offset: number) {
-            const end = offset + downloads.size();
+        function askFrom(offset: number, share = 1) {
+            const end = offset + Math.round(downloads.size() * share);
             const reply = downloads.carry(
                 () => get(`bytes=${offset}-${end - 1}`),
                 ({piece}) => (offset + piece.length === end ? piece.length : 0),
@@ -108,8 +108,8 @@ export function createApi(options: ApiOptions) {
             let done = pieces.reduce((sum, piece) => sum + piece.length, 0);
             let ahead: ReturnType<typeof askFrom> | undefined;
             do {
-                const {end, reply} = ahead?.offset === done ? ahead : askFrom(done);
-                // Asking for the next piece now keeps the link busy through the round trip.
+                // Two pieces under way, half a piece apart, keep the link busy through each other's round trips.
+                const {end, reply} = ahead?.offset === done ? ahead : askFrom(done, 1 / 2);
                 ahead = end < size ? askFrom(end) : undefined;
                 const {total, piece} = await reply;
                 pieces.push(piece);
