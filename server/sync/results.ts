@@ -16,6 +16,13 @@ function isAsSent(current: AnyRecord, sent: AnyRecord): boolean {
     return [...own, 'deleted', 'createdAt', 'updatedBy'].every(field => isEqual(current[field], sent[field]));
 }
 
+/** The device then sends fewer changes at a time. */
+export function assertReplyFits(characters: number): void {
+    if (characters > 2 * MAX_PUSH_BYTES) {
+        throw new Failure(413, 'sync.errors.tooLarge');
+    }
+}
+
 /** What to tell the device about each change, once the batch is stored. It learns nothing that it may not read. */
 export async function resultsOf(batch: Batch, changes: Change[], sent: {record: AnyRecord}[]): Promise<PushResult[]> {
     const {lookup, actor} = batch;
@@ -35,8 +42,8 @@ export async function resultsOf(batch: Batch, changes: Change[], sent: {record: 
     const rows = stored
         .filter((_, index) => mayRead(places[index]))
         .map(({entity, record}) => ({type: entity.name, id: record.id, body: JSON.stringify(record)}));
-    if (rows.length > 1 && rows.reduce((size, {body}) => size + body.length, 0) > 2 * MAX_PUSH_BYTES) {
-        throw new Failure(413, 'sync.errors.tooLarge');
+    if (rows.length > 1) {
+        assertReplyFits(rows.reduce((size, {body}) => size + body.length, 0));
     }
     const bodies = new Map(rows.map(row => [keyOf(row.type, row.id), bodyFor(actor, row)]));
     const lastOf = new Map(known.map(change => [keyOf(change.type, change.recordId), change]));

@@ -1,9 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {PushedChange, PushReply} from '../../src/entities/sync/protocol';
 import type {Call} from './push';
+import {assertReplyFits} from './results';
 
 /** Each may move a customer's whole history, under the organisation's lock. */
-export const HANDOVERS_PER_SLICE = 10;
+export const HANDOVERS_PER_SLICE = 5;
 /** SQLite works on the server's one thread, so without a pause no other call would even be read. */
 const PAUSE_MS = 2;
 
@@ -31,8 +32,12 @@ export function slicesOf(changes: PushedChange[]): PushedChange[][] {
 export async function inSlices(call: Call, push: (call: Call) => Promise<PushReply>): Promise<PushReply> {
     const {caller, request} = call;
     const replies: PushReply[] = [];
+    let characters = 0;
     for (const changes of caller.role === 'agent' ? [request.changes] : slicesOf(request.changes)) {
-        await (replies.length > 0 && sleep(PAUSE_MS));
+        if (replies.length > 0) {
+            assertReplyFits((characters += JSON.stringify(replies.at(-1)).length));
+            await sleep(PAUSE_MS);
+        }
         replies.push(await push({...call, request: {...request, changes}}));
     }
     return {
