@@ -103,6 +103,25 @@ test.each([1, 2, 3])(
     },
 );
 
+test('closing and reopening roads on an open network gives the drives of one opened afresh', () => {
+    const {map, farm} = madeUpRegion(4, 6000);
+    const pieces = runToEnd(buildPack(map)).map(readPiece);
+    const farms = Array.from({length: 12}, farm);
+    const drivesOn = router => runToEnd(router.drives([[farms, farms]]));
+    const kept = runToEnd(openRouter(pieces, STARTER_SPEEDS));
+    const [a, b, c] = [0, 2, 4].map(at => {
+        const line = kept.line(farms[at], farms[at + 1]);
+        const [one, next] = line.slice(line.length / 2);
+        return {lat: (one.lat + next.lat) / 2, lng: (one.lng + next.lng) / 2};
+    });
+    for (const closures of [[a], [a, b, c], [c], []]) {
+        const before = drivesOn(kept);
+        runToEnd(kept.setClosures(closures));
+        expect(drivesOn(kept)).not.toEqual(before);
+        expect(drivesOn(kept)).toEqual(drivesOn(runToEnd(openRouter(pieces, STARTER_SPEEDS, closures))));
+    }
+});
+
 describe('files', () => {
     const extract = extractOf(VALLEY_LINES);
 

@@ -8,7 +8,7 @@ import {openEmptyWorkspace} from '../../../testing/workspace';
 import {Customer, Property, WorkProfile} from '../../entities';
 import {workProfileId} from '../../entities/WorkProfile';
 import {addDays} from '../../rules/dates';
-import {driveBetween} from '../../rules/roads/driving';
+import {driveBetween, placeKey} from '../../rules/roads/driving';
 import {STARTER_SPEEDS} from '../../rules/roads/kinds';
 import {createOrganization} from '../accounts/register';
 import {switchSyncOn} from '../accounts/server';
@@ -26,6 +26,7 @@ import {listDue, listDueNear} from '../visits/due';
 import {loadRoads, packSummary} from './loadRoads';
 import {closeRoad, correctLeg} from './localKnowledge';
 import {myPieces, roadPack} from './pieces';
+import {drivesByRoad} from './routing';
 import {saveRoadSpeeds} from './speeds';
 
 const date = addDays(today(), 2);
@@ -66,6 +67,24 @@ describe('with a pack', () => {
         expect(await firstLeg()).toEqual([44, 44]);
         await correctLeg({agentId, origin: farBank, destination: VALLEY, title: 'Ferry', km: 6, minutes: 25});
         expect(await firstLeg()).toEqual([6, 25]);
+    });
+
+    test('drives that are being found when a road closes all go by the roads as they were', async () => {
+        const farms = [inValley(4, 2), farBank];
+        const kmTo = async onProgress => {
+            const drives = await drivesByRoad([[[VALLEY], farms]], onProgress);
+            return farms.map(farm => Math.round(drives[placeKey(VALLEY)][placeKey(farm)].km));
+        };
+        let later, reopen;
+        const earlier = await kmTo(async () => {
+            reopen ??= await closeRoad(inValley(2, 10), 'Flood');
+            later ??= kmTo();
+            await new Promise(resume => setTimeout(resume, 20));
+        });
+        expect(earlier).toEqual([22, 24]);
+        expect(await later).toEqual([46, 44]);
+        await reopen();
+        expect(await kmTo()).toEqual([22, 24]);
     });
 
     test('the week, clashes and “near the route” go by the bridge; a farm far from any road is estimated', async () => {

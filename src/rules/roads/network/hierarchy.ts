@@ -1,6 +1,6 @@
 // A customisable contraction hierarchy (Dibbelt, Strasser and Wagner). Junctions are taken out in the pack's order, and
 // each leaves shortcuts between its remaining neighbours. Any quickest way then climbs in rank, and descends.
-import {asPart, type Steps} from '../../../lib/steps';
+import type {Steps} from '../../../lib/steps';
 
 /** The roads of a network. Junctions are numbered in the order of their ranks. */
 export interface Roads {
@@ -33,8 +33,6 @@ export interface Hierarchy extends Arcs {
 }
 
 const WORK_PER_STEP = 30_000;
-const FEWEST_TO_PRUNE = 6;
-const WITNESSES = 4;
 
 /** Does some work for each number below `count`, and pauses by the effort that the work reports. */
 export function* forEachOf(count: number, work: (at: number) => number): Steps<void> {
@@ -104,123 +102,12 @@ export function arcBetween({first, head}: Arcs, lower: number, higher: number): 
     return head.indexOf(higher, first[lower]);
 }
 
-/** Drops a junction's arcs that are no quicker than going by one of its nearest neighbours, so they leave no shortcuts. */
-function prune({first, head, up: {minutes: up}, down: {minutes: down}}: Hierarchy, start: number, end: number): void {
-    for (let round = 0, tried = -1; round < WITNESSES; round++) {
-        let witness = -1;
-        let least = Infinity;
-        for (let arc = start; arc < end; arc++) {
-            const minutes = up[arc];
-            if (minutes < least && minutes > tried) {
-                least = minutes;
-                witness = arc;
-            }
-        }
-        if (witness < 0) {
-            return;
-        }
-        tried = least;
-        const near = head[witness];
-        const back = down[witness];
-        for (let arc = start, previous = witness, onward = first[near] - 1; arc < end; arc++) {
-            if (arc === witness || (up[arc] === Infinity && down[arc] === Infinity)) {
-                continue;
-            }
-            let link = arc < witness ? first[head[arc]] + witness - arc - 1 : onward + arc - previous;
-            for (const wanted = arc < witness ? near : head[arc]; head[link] !== wanted; ) {
-                link++;
-            }
-            if (arc > witness) {
-                onward = link;
-                previous = arc;
-            }
-            if (least + (arc < witness ? down : up)[link] <= up[arc]) {
-                up[arc] = Infinity;
-            }
-            if (back + (arc < witness ? up : down)[link] <= down[arc]) {
-                down[arc] = Infinity;
-            }
-        }
-    }
-}
-
-/** Gives each pair of the junction's neighbours the way through it, where that is quicker than what they have. */
-function bypass(
-    {first, head, up: {minutes: up, via: upVia}, down: {minutes: down, via: downVia}}: Hierarchy,
-    junction: number,
-    arcs: number[],
-): void {
-    for (let at = 0; at < arcs.length - 1; at++) {
-        let previous = arcs[at];
-        const inward = down[previous];
-        const outward = up[previous];
-        let link = first[head[previous]] - 1;
-        for (let next = at + 1; next < arcs.length; next++) {
-            const arc = arcs[next];
-            // The lower neighbour has all of this junction's higher heads, so its arc is at least as many further on.
-            link += arc - previous;
-            previous = arc;
-            for (const wanted = head[arc]; head[link] !== wanted; ) {
-                link++;
-            }
-            if (inward + up[arc] < up[link]) {
-                up[link] = inward + up[arc];
-                upVia[link] = junction;
-            }
-            if (outward + down[arc] < down[link]) {
-                down[link] = outward + down[arc];
-                downVia[link] = junction;
-            }
-        }
-    }
-}
-
-export function* buildHierarchy(roads: Roads): Steps<Hierarchy> {
-    const {junctions, from, to, minutesThere, minutesBack} = roads;
-    const arcs = yield* asPart(layArcs(roads), 0, 0);
-    const {first} = arcs;
-    const [up, down] = [0, 1].map(() => ({
-        minutes: new Float32Array(first[junctions]).fill(Infinity),
-        via: new Int32Array(first[junctions]),
-    }));
-    const hierarchy = {...arcs, up, down};
-
-    const offer = ({minutes, via}: Direction, arc: number, road: number, offered: number) => {
-        if (offered < minutes[arc]) {
-            minutes[arc] = offered;
-            via[arc] = -1 - road;
-        }
-    };
-    const laying = forEachOf(from.length, road => {
-        const climbs = from[road] < to[road];
-        const arc = climbs ? arcBetween(arcs, from[road], to[road]) : arcBetween(arcs, to[road], from[road]);
-        offer(climbs ? up : down, arc, road, minutesThere[road]);
-        offer(climbs ? down : up, arc, road, minutesBack[road]);
-        return 3;
-    });
-    yield* asPart(laying, 0, 0.2);
-
-    const [upMinutes, downMinutes] = [up.minutes, down.minutes];
-    const contracting = forEachOf(junctions, junction => {
-        const start = first[junction];
-        const end = first[junction + 1];
-        if (end - start < 2) {
-            return 0;
-        }
-        if (end - start >= FEWEST_TO_PRUNE) {
-            prune(hierarchy, start, end);
-        }
-        const open: number[] = [];
-        for (let arc = start; arc < end; arc++) {
-            if (upMinutes[arc] < Infinity || downMinutes[arc] < Infinity) {
-                open.push(arc);
-            }
-        }
-        bypass(hierarchy, junction, open);
-        return (end - start) * WITNESSES + (open.length * open.length) / 2;
-    });
-    yield* asPart(contracting, 0.2, 1);
-    return hierarchy;
+/** Its arcs have no minutes until `timeArcs` gives them. */
+export function* layHierarchy(roads: Roads): Steps<Hierarchy> {
+    const arcs = yield* layArcs(roads);
+    const count = arcs.first[roads.junctions];
+    const [up, down] = [0, 1].map(() => ({minutes: new Float32Array(count), via: new Int32Array(count)}));
+    return {...arcs, up, down};
 }
 
 /** For each junction, a number that it shares with those that it can both reach and be reached from. */

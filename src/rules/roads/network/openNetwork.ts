@@ -3,8 +3,9 @@ import {asPart, type Steps} from '../../../lib/steps';
 import type {LatLng} from '../../geo';
 import {isOneWay, KIND_COUNT, kmhOf, type Speeds} from '../kinds';
 import type {Piece} from '../pack/piece';
-import {buildHierarchy, componentsOf, forEachOf, type Hierarchy} from './hierarchy';
+import {componentsOf, forEachOf, type Hierarchy, layHierarchy} from './hierarchy';
 import {type RoadSpot, roadsNear} from './nearby';
+import {retimeArcs, timeArcs} from './timeArcs';
 
 /** A newer pack may draw the closed road a little to one side. */
 const CLOSURE_REACH_KM = 0.03;
@@ -24,6 +25,8 @@ export interface Network {
     roadAt(spot: RoadSpot): number;
     runOf(road: number): number[];
     isConnected(junction: number): boolean;
+    /** Bars the roads at these places, and opens all others. */
+    setClosures(closures: LatLng[]): Steps<void>;
 }
 
 /** The pieces' roads in one list, with the ranks that occur in them renumbered from zero. */
@@ -66,35 +69,77 @@ function* joinPieces(pieces: Piece[], speeds: Speeds) {
     return {firstRoads, junctions, from, to, km, minutesThere, minutesBack};
 }
 
-export function* openNetwork(pieces: Piece[], speeds: Speeds, closures: LatLng[]): Steps<Network> {
-    const {firstRoads, km, ...roads} = yield* asPart(joinPieces(pieces, speeds), 0, 0);
-    const roadAt = ({piece, feature}: RoadSpot) => firstRoads[pieces.indexOf(piece)] + feature;
-    const barriers = new Map<number, number[]>();
-    for (const closure of closures) {
-        const [spot] = roadsNear(pieces, closure, CLOSURE_REACH_KM);
-        if (spot) {
-            addTo(barriers, roadAt(spot), spot.share);
-            roads.minutesThere[roadAt(spot)] = roads.minutesBack[roadAt(spot)] = Infinity;
-        }
-        yield 0;
-    }
-
-    const hierarchy = yield* buildHierarchy(roads);
-    const components = yield* asPart(componentsOf(hierarchy), 1, 1);
+/** Gives a function that tells whether a junction's roads lead anywhere. */
+function* connectionsOf(hierarchy: Hierarchy): Steps<Network['isConnected']> {
+    const components = yield* componentsOf(hierarchy);
     const sizes = new Int32Array(components.length);
     let largest = 0;
-    const counting = forEachOf(components.length, junction => {
+    yield* forEachOf(components.length, junction => {
         largest = Math.max(largest, ++sizes[components[junction]]);
         return 0;
     });
-    yield* asPart(counting, 1, 1);
     const fewest = Math.min(FRAGMENT_JUNCTIONS, largest / 4 + 2, largest);
+    return junction => sizes[components[junction]] >= fewest;
+}
+
+export function* openNetwork(pieces: Piece[], speeds: Speeds, closures: LatLng[]): Steps<Network> {
+    const {firstRoads, km, ...roads} = yield* asPart(joinPieces(pieces, speeds), 0, 0);
+    const {from, to, minutesThere, minutesBack} = roads;
+    const roadAt = ({piece, feature}: RoadSpot) => firstRoads[pieces.indexOf(piece)] + feature;
+    let whenOpen: {road: number; there: number; back: number}[] = [];
+
+    function* bar(places: LatLng[]): Steps<Network['barriers']> {
+        const found = new Map<number, number[]>();
+        for (const place of places) {
+            const [spot] = roadsNear(pieces, place, CLOSURE_REACH_KM);
+            if (spot) {
+                addTo(found, roadAt(spot), spot.share);
+            }
+            yield 0;
+        }
+        for (const {road, there, back} of whenOpen) {
+            minutesThere[road] = there;
+            minutesBack[road] = back;
+        }
+        whenOpen = [...found.keys()].map(road => ({road, there: minutesThere[road], back: minutesBack[road]}));
+        for (const {road} of whenOpen) {
+            minutesThere[road] = minutesBack[road] = Infinity;
+        }
+        return found;
+    }
+
+    function* setClosures(places: LatLng[]): Steps<void> {
+        const before = network.barriers;
+        const after = yield* bar(places);
+        const changed = [...before.keys(), ...after.keys()].filter(road => before.has(road) !== after.has(road));
+        network.barriers = after;
+        if (changed.length > 0) {
+            yield* retimeArcs(hierarchy, roads, changed);
+            network.isConnected = yield* asPart(connectionsOf(hierarchy), 1, 1);
+        }
+    }
 
     function runOf(road: number): number[] {
         const at = firstRoads.findIndex(first => first > road) - 1;
         return pieces[at].runsOf(road - firstRoads[at])[0];
     }
 
-    const isConnected = (junction: number) => sizes[components[junction]] >= fewest;
-    return {pieces, speeds, hierarchy, from: roads.from, to: roads.to, km, barriers, roadAt, runOf, isConnected};
+    const barriers = yield* bar(closures);
+    const hierarchy = yield* asPart(layHierarchy(roads), 0, 0);
+    yield* timeArcs(hierarchy, roads);
+    const isConnected = yield* asPart(connectionsOf(hierarchy), 1, 1);
+    const network: Network = {
+        pieces,
+        speeds,
+        hierarchy,
+        from,
+        to,
+        km,
+        barriers,
+        roadAt,
+        runOf,
+        isConnected,
+        setClosures,
+    };
+    return network;
 }

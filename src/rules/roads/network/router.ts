@@ -22,6 +22,8 @@ export interface Router {
     /** The way that `drive` takes. */
     line(from: LatLng, to: LatLng): LatLng[] | null;
     drives(pairings: Pairing[]): Steps<Drives>;
+    /** Far quicker than opening the roads again. Nothing may be asked until it is done. */
+    setClosures(closures: LatLng[]): Steps<void>;
 }
 
 type Terminal = Access & {leaving: Climb; arriving: Climb};
@@ -68,7 +70,7 @@ function createUnpacker(network: Network) {
 function createRouter(network: Network): Router {
     const {up, down} = network.hierarchy;
     const climb = createClimber(network.hierarchy);
-    const {kmOf, trace} = createUnpacker(network);
+    let {kmOf, trace} = createUnpacker(network);
     const terminals = new Map<string, Terminal | null>();
 
     function terminalAt(place: LatLng): Terminal | null {
@@ -164,7 +166,13 @@ function createRouter(network: Network): Router {
         return found;
     }
 
-    return {drive, line, drives};
+    function* setClosures(closures: LatLng[]): Steps<void> {
+        yield* network.setClosures(closures);
+        terminals.clear();
+        ({kmOf, trace} = createUnpacker(network));
+    }
+
+    return {drive, line, drives, setClosures};
 }
 
 export function* openRouter(pieces: Piece[], speeds: Speeds, closures: LatLng[] = []): Steps<Router> {
