@@ -31,8 +31,8 @@ export function createClimber({first, head, parent}: Hierarchy) {
                 arc++
             ) {
                 const total = sofar + arcMinutes[arc];
-                if (total < Infinity && total < minutes[positions[head[arc]]]) {
-                    const above = positions[head[arc]];
+                const above = positions[head[arc]];
+                if (total < minutes[above]) {
                     minutes[above] = total;
                     arcs[above] = arc;
                     below[above] = at;
