@@ -143,7 +143,6 @@ export const record = {
     wholeProperty: ['Whole property', 'Toda a propriedade'],
     removedPlot: ['Removed plot', 'Talhão excluído'],
     stage: ['Stage', 'Estádio'],
-    notNoted: ['Not noted', 'Não anotado'],
     problem: ['Pest or problem', 'Praga ou problema'],
     recentProblems: ['Found lately', 'Encontrados recentemente'],
     severity: ['Severity', 'Severidade'],

@@ -1,7 +1,5 @@
 const MOST_GROWTH = 16;
 
-export type Pace = ReturnType<typeof createPace>;
-
 /** How much one kind of call should carry, learnt from how long the last one took. It should last `seconds`. */
 export function createPace({least, first, most, seconds}: Record<'least' | 'first' | 'most' | 'seconds', number>) {
     let [size, successes] = [first, 0];
