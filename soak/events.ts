@@ -1,10 +1,11 @@
 import {backUp, restore} from '../server/backup';
-import {User} from '../src/entities';
+import {Customer, Product, SalesOrder, User} from '../src/entities';
 import {pick} from '../src/entities/core/edits';
 import {CallFailure} from '../src/services/sync/api';
 import {discard, sendAgain, waysOut} from '../src/services/sync/conflicts';
 import {restoreIn} from '../src/services/sync/reviewLog';
 import type {Device} from '../testing/sync/devices';
+import {orderFor} from '../testing/sync/drafts';
 import {scratchFolder} from '../testing/sync/servers';
 import {withOlderApp} from '../testing/sync/versions';
 import {editOn, makeEdit, noteEdit} from './edits';
@@ -55,8 +56,10 @@ function badLink(world: World, device: Device): Network {
     return (...call) => (random.chance(0.4) ? random.pick(mishaps) : inSmallPages)(...call);
 }
 
-async function resolveConflict(world: World, device: Device): Promise<void> {
-    const conflict = world.random.pick(await device.conflicts());
+async function resolveConflict(world: World, device: Device, recordId?: string): Promise<void> {
+    const conflict = world.random.pick(
+        (await device.conflicts()).filter(({record}) => !recordId || record.id === recordId),
+    );
     if (!conflict) {
         return;
     }
@@ -76,6 +79,24 @@ async function resolveConflict(world: World, device: Device): Promise<void> {
     } else {
         await discard(store, conflict);
     }
+}
+
+/** Chance seldom makes a refusal that can be kept in part: an order's notes, once its lines are locked. */
+export async function editLockedOrder(world: World): Promise<void> {
+    const [admin, agent] = [world.admin, world.agents[0]];
+    const customer = await admin.save(Customer, {name: 'Buyer', ownerId: agent.id});
+    const product = await admin.save(Product, {name: 'Lime', unit: 'bag', listPriceCents: 100_00});
+    const lines = (quantity: number) => [{productId: product.id, quantity, unitPriceCents: 100_00}];
+    const {id} = await admin.save(SalesOrder, {...orderFor(customer, agent, 2), lines: lines(2)});
+    for (const device of [admin, agent]) {
+        await syncCleanly(world, device);
+    }
+    await editOn(world, admin, tx => tx.update(SalesOrder, id, {status: 'cancelled'}));
+    await editOn(world, agent, (tx, notes) => tx.update(SalesOrder, id, {lines: lines(20), notes}));
+    for (const device of [admin, agent]) {
+        await syncCleanly(world, device);
+    }
+    await resolveConflict(world, agent, id);
 }
 
 async function restoreFromLog(world: World, device: Device): Promise<void> {

@@ -6,7 +6,7 @@ import {openStore} from '../src/services/database/store';
 import {actorOf, addDevice, registerStore, type Server, syncInTurn} from '../testing/sync/devices';
 import {withOlderApp} from '../testing/sync/versions';
 import {buildCommand, startServerProcess} from '../testing/sync/serverProcess';
-import {EVENTS, syncCleanly} from './events';
+import {editLockedOrder, EVENTS, syncCleanly} from './events';
 import {checkEdits} from './outcome';
 import {removing, type Safeguard} from './safeguards';
 import {LACKING, type World} from './world';
@@ -48,6 +48,9 @@ export async function soak(seed: number, steps: number, without?: Safeguard): Pr
             const name = world.random.pick(DECK);
             world.tally[name] = (world.tally[name] ?? 0) + 1;
             await EVENTS[name][1](world, world.random.pick(devices));
+        }
+        if (world.faults.length === 0) {
+            await editLockedOrder(world);
         }
         for (let round = 0; round < FINAL_ROUNDS && world.faults.length === 0; round++) {
             for (const device of devices) {

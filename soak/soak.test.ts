@@ -11,6 +11,7 @@ test('a short history ends with no loss, duplicate, leak or divergence', async (
     expect(faults).toEqual([]);
     expect(tally['edits saved']).toBeGreaterThan(100);
     expect(tally['record types left unedited']).toBe(0);
+    expect(tally['kept in part']).toBeGreaterThan(0);
     expect(tally['copies logged']).toBeGreaterThan(0);
 });
 
