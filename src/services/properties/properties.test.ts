@@ -50,9 +50,9 @@ it('sends visits to the gate, else the point, else inside the boundary', async (
 
 it('refuses a crossed boundary, a plot with no area, and another agent', async () => {
     await expect(addPlot('A', {boundary: [[[box[0], box[2], box[1], box[3]]]]})).rejects.toThrow(
-        'boundary land.faults.crosses',
+        'boundary properties.faults.crosses',
     );
-    await expect(addPlot('A', {})).rejects.toThrow('areaHa land.plotNeedsArea');
+    await expect(addPlot('A', {})).rejects.toThrow('areaHa properties.plotNeedsArea');
     await workspace.actAs('otherAgent');
     await expect(addPlot('A', {areaHa: 1})).rejects.toThrow('notYourCustomer');
 });
