@@ -14,13 +14,12 @@ import {defineErpCheck, defineUniqueCodeCheck, needsAnotherDecider} from './shar
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
-async function hasLowPrice({lines}: SalesOrder, lookup: CheckLookup): Promise<boolean> {
-    await lookup.preload(
-        Product,
-        lines.map(line => line.productId),
-    );
+const productIdsOf = ({lines}: SalesOrder) => lines.map(line => line.productId);
+
+async function hasLowPrice(order: SalesOrder, lookup: CheckLookup): Promise<boolean> {
+    await lookup.preload(Product, productIdsOf(order));
     let isLow = false;
-    for (const [index, line] of lines.entries()) {
+    for (const [index, line] of order.lines.entries()) {
         const product =
             (await lookup.get(Product, line.productId)) ?? refuse('errors.missingParent', `lines.${index}.productId`);
         isLow ||= isLowPrice(line.unitPriceCents, product.listPriceCents);
@@ -62,6 +61,7 @@ export const orderedProductsAreOnSale = defineDeviceCheck(SalesOrder, async ({be
         return;
     }
     const sold = before && isSubmitted(before) ? before.lines : [];
+    await lookup.preload(Product, productIdsOf(after));
     for (const [index, {productId}] of after.lines.entries()) {
         const product = await lookup.get(Product, productId);
         if (product && (!product.active || product.deleted) && !sold.some(line => line.productId === productId)) {
