@@ -10,6 +10,13 @@ export const VIEWPORTS = {
 
 export const CASCAVEL = {latitude: -24.9573, longitude: -53.459, accuracy: 8};
 
+/** Runs in the page. Dates single clicks a second apart, as a person's are, so that only a double click is a double tap. */
+function spaceClicks() {
+    let time = 1000;
+    const date = event => Object.defineProperty(event, 'timeStamp', {value: (time += event.detail > 1 ? 100 : 1000)});
+    addEventListener('click', date, true);
+}
+
 /** Without a profile Playwright makes a temporary one. A private window's storage is several times slower. */
 export async function launch(width, profile, options = {}) {
     const context = await chromium.launchPersistentContext(profile, {
@@ -25,5 +32,6 @@ export async function launch(width, profile, options = {}) {
     });
     context.setDefaultTimeout(Number(process.env.STEP_TIMEOUT ?? 30_000));
     await context.addInitScript(watchActivity);
+    await context.addInitScript(spaceClicks);
     return context;
 }

@@ -1,5 +1,4 @@
 import {readFile} from 'node:fs/promises';
-import {ECHO} from '../../src/components/controls/doubleTap';
 import {settlerFor} from './settle';
 
 export const PASSWORD = 'long enough';
@@ -12,7 +11,6 @@ const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 /** Uses the app as a person does: by the words on screen. While a sheet is open, only the sheet can be touched. */
 export function driverFor(page, width) {
     const settle = settlerFor(page);
-    let lastTap = {x: NaN, y: NaN, at: 0};
     const shown = locator => locator.filter({visible: true});
     const front = async () => ((await page.getByRole('dialog').count()) > 0 ? page.getByRole('dialog').last() : page);
     const controls = (scope, name, exact) =>
@@ -28,17 +26,6 @@ export function driverFor(page, width) {
         return (await inFront.count()) > 0 ? inFront : find(page);
     }
 
-    /** As a person would, it leaves a moment between two taps on one spot, which the app takes for a double tap. */
-    async function press(control) {
-        const box = await control.boundingBox();
-        const spot = box && {x: box.x + box.width / 2, y: box.y + box.height / 2};
-        if (spot && Math.hypot(spot.x - lastTap.x, spot.y - lastTap.y) <= 2 * ECHO.withinDp) {
-            await page.waitForTimeout(Math.max(0, lastTap.at + ECHO.withinMs - performance.now()));
-        }
-        await control.click();
-        lastTap = {...lastTap, ...spot, at: performance.now()};
-    }
-
     const app = {
         page,
         settle,
@@ -48,7 +35,7 @@ export function driverFor(page, width) {
             const exact = controls(await front(), name, true);
             return ((await exact.count()) > 0 ? exact : loose).first();
         },
-        tap: async name => press(await app.control(name)),
+        tap: async name => (await app.control(name)).click(),
         async hasControl(name) {
             await settle();
             return (await controls(await front(), name, true).count()) > 0;
@@ -75,7 +62,7 @@ export function driverFor(page, width) {
                 await sheet.getByRole('searchbox').fill(option);
             }
             await settle();
-            await press(sheet.getByRole('button', {name: option}).first());
+            await sheet.getByRole('button', {name: option}).first().click();
             await sheet.waitFor({state: 'detached'});
         },
         see: (text, options?) => shown(page.getByText(text, options)).first().waitFor(),

@@ -8,16 +8,16 @@ let last: {button: object; at: number; x: number; y: number} | undefined;
 export function noteTap(button: object, event?: GestureResponderEvent): void {
     const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
     // A key has no place.
-    last = x && y ? {button, at: performance.now(), x, y} : undefined;
+    last = event && x && y ? {button, at: event.timeStamp, x, y} : undefined;
 }
 
-/** Whether this is the second half of a double tap that began on another button. */
+/** Whether this is the second half of a double tap that began on another button. A busy screen does not stretch their times. */
 export function isEcho(event?: GestureResponderEvent, button?: object): boolean {
     const {pageX = NaN, pageY = NaN} = event?.nativeEvent ?? {};
     return (
         !!last &&
         last.button !== button &&
-        performance.now() - last.at < ECHO.withinMs &&
+        Number(event?.timeStamp) - last.at < ECHO.withinMs &&
         Math.hypot(pageX - last.x, pageY - last.y) <= ECHO.withinDp
     );
 }
