@@ -1,4 +1,5 @@
 import {defineConfig, type Plugin} from 'vitest/config';
+import {BaseSequencer, type TestSpecification} from 'vitest/node';
 
 const resolve = {extensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json']};
 

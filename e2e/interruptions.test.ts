@@ -46,13 +46,15 @@ test('a kill in the middle of a visit keeps the check-in, the notes, a half-type
     await app.page.waitForTimeout(1000);
 
     app = await killAndReopen(app, profile);
-    await app.see('GPS ±8 m · on the property');
     await valueOf(app, 'Notes for the grower').toBe('Spray by Friday.');
     await valueOf(app, 'Count').toBe('3,5,');
     await app.fill('Count', '3.5');
     await app.see('All saved');
     await app.tap('Add a need');
     await valueOf(app, 'What needs doing').toBe('Send a seed');
+    await app.tap('Save');
+    await app.tap('Briefing');
+    await app.see('GPS ±8 m · on the property');
 });
 
 test('a kill in the middle of an import leaves none of it, and all that was there before', async () => {

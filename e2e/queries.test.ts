@@ -23,12 +23,18 @@ const MOST_REPEATS = 5;
 const WHOLE_TABLE_READS = {
     'Actions/Detail': ['customer'],
     'Actions/Form': ['customer'],
+    'Crops/Detail': ['harvestPlan'],
+    'Customers/Duplicates': ['customer'],
     'Harvest/Dashboard': ['customer'],
     'Harvest/Map': ['customer'],
     'Home/Hub': ['reviewEntry'],
+    'Insights/Opportunities': ['customer'],
     'Insights/Season': ['customer'],
     'Projects/List': ['project'],
+    'Roads/Close': ['workProfile'],
+    'Roads/Overview': ['legCorrection'],
     'Team/Results': ['customer'],
+    'Team/Scorecard': ['customer'],
 };
 
 /** A text that only each library's code holds. */
