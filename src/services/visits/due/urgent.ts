@@ -6,13 +6,12 @@ import {LOOK_AHEAD_DAYS} from '../../../rules/visits/due';
 import {db, sql} from '../../database';
 import {dueByFinding, dueByOutbreak} from '../../scouting/dueReasons';
 import {today} from '../../session/clock';
-import type {DueQuery, DueSource} from './source';
+import type {DueQuery, DueReason, DueSource} from './source';
 
-/** An agent's urgent reasons for which every coming visit is too late, and was booked before the reason arose. */
-async function unanswered(agentId: string, until: DueQuery['until'], sources: DueSource[]) {
-    const customerIds = sql`(SELECT id FROM ${Customer} WHERE ownerId = ${agentId} AND status != 'inactive')`;
-    const query = {agentId, today: today(), until, customerIds};
-    const reasons = (await Promise.all(sources.map(source => source(query)))).flat();
+export type Found = Map<DueSource, Promise<DueReason[]>>;
+
+/** The urgent reasons for which every coming visit is too late, and was booked before the reason arose. */
+async function unanswered(reasons: DueReason[], query: DueQuery) {
     const coming = await db.rows<Pick<Visit, 'customerId' | 'date' | 'createdAt'>>(sql`
         SELECT customerId, date, createdAt FROM ${Visit} WHERE customerId IN ${reasons.map(reason => reason.customerId)}
             AND status IN ('planned', 'in_progress') AND date >= ${query.today} AND kind != 'call'`);
@@ -26,13 +25,18 @@ async function unanswered(agentId: string, until: DueQuery['until'], sources: Du
     });
 }
 
-export async function whoCannotWait(agentId: string, until: DueQuery['until']): Promise<string[]> {
-    return (await unanswered(agentId, until, [dueByFinding, dueByOutbreak])).map(reason => reason.customerId);
+/** Also gives what its sources found, which ranking would otherwise read again. */
+export async function whoCannotWait(query: DueQuery) {
+    const found: Found = new Map([dueByFinding, dueByOutbreak].map(source => [source, source(query)]));
+    const reasons = await unanswered((await Promise.all(found.values())).flat(), query);
+    return {urgentIds: reasons.map(reason => reason.customerId), found};
 }
 
 /** For each spreading target, how many of the agent's growers it has put on her due list. */
 export async function threatsTo(agentId: string): Promise<{name: string; growers: number}[]> {
-    const reasons = await unanswered(agentId, addDays(today(), LOOK_AHEAD_DAYS), [dueByOutbreak]);
+    const customerIds = sql`(SELECT id FROM ${Customer} WHERE ownerId = ${agentId} AND status != 'inactive')`;
+    const query = {agentId, today: today(), until: addDays(today(), LOOK_AHEAD_DAYS), customerIds};
+    const reasons = await unanswered(await dueByOutbreak(query), query);
     return [...groupBy(reasons, reason => String(reason.params?.target))].map(([name, own]) => ({
         name,
         growers: new Set(own.map(reason => reason.customerId)).size,
