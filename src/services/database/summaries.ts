@@ -6,7 +6,8 @@ import {createReader} from './reader';
 import {rawSql, type Sql, sql} from './sql';
 import type {Connection, Store} from './store';
 
-const CUSTOMERS_PER_TURN = 250;
+/** Each commit writes most pages of the summary's indexes again, so smaller turns cost more in all. */
+const CUSTOMERS_PER_TURN = 2500;
 
 /**
  * Sums for each customer and season, from which a whole organisation's totals are read. A change only marks its
@@ -54,9 +55,9 @@ export async function refreshSummary(
             await rows(
                 sql`INSERT INTO ${summary} (${rawSql(Object.keys(summary.columns).join())}) ${rowsOf(sql`${ids}`)}`,
             );
-            await run(
-                `INSERT OR REPLACE INTO summed VALUES ${ids.map(() => '(?, ?, ?, 1)')}`,
-                ids.flatMap(id => [id, summary.name, season]),
+            await rows(sql`DELETE FROM ${marks} AND customerId IN ${ids}`);
+            await rows(
+                sql`INSERT INTO ${Summed} SELECT id, ${summary.name}, ${season}, 1 FROM customer WHERE id IN ${ids}`,
             );
         });
     }
