@@ -19,18 +19,18 @@ const oldSqlite: Plugin = {
             : null,
 };
 
-/** Vitest starts with the largest files, which would leave the tour, small but long, to run alone at the end. */
-class TourFirst extends BaseSequencer {
+/** Vitest starts with the largest files, which would leave the tour and the soak, small but long, to run alone at the end. */
+class LongestFirst extends BaseSequencer {
     async sort(files: TestSpecification[]) {
-        const isTour = ({moduleId}: TestSpecification) => Number(moduleId.endsWith('/tour.test.ts'));
-        return (await super.sort(files)).sort((a, b) => isTour(b) - isTour(a));
+        const isLong = ({moduleId}: TestSpecification) => Number(/\/(tour|soak)\.test\.ts$/.test(moduleId));
+        return (await super.sort(files)).sort((a, b) => isLong(b) - isLong(a));
     }
 }
 
 export default defineConfig(({mode}) => ({
     cacheDir: '.cache/vitest',
     test: {
-        sequence: {sequencer: TourFirst},
+        sequence: {sequencer: LongestFirst},
         projects: [
             {
                 resolve,
