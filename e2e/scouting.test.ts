@@ -95,7 +95,7 @@ test('points are counted with one thumb, a slipped dose is questioned, and the s
     await app.tap('Triazole');
     await app.fillAll({Triazole: '20', 'Water rate': '150', 'Tank size': '2000'});
     await app.tap('Save');
-    await app.see('Triazole: 20 L/ha is far from the 0.2 L/ha in your packages.');
+    await app.see('Triazole: 20 L/ha is far from the 0.2 L/ha in your packages or plans.');
     await app.tap('Correct it');
     await app.fill('Triazole', '0.3');
     await app.tap('Save');

@@ -57,8 +57,8 @@ export const sprays = {
             '{{product}}: {{dose}} está fora da faixa da bula ({{range}}).',
         ],
         unusual: [
-            '{{product}}: {{dose}} is far from the {{usual}} in your packages.',
-            '{{product}}: {{dose}} está longe dos {{usual}} dos seus pacotes.',
+            '{{product}}: {{dose}} is far from the {{usual}} in your packages or plans.',
+            '{{product}}: {{dose}} está longe dos {{usual}} dos seus pacotes ou planos.',
         ],
         harvest: [
             '{{product}} needs {{days}} days before harvest, until {{safe}}, but the plan’s harvest is on {{harvest}}.',

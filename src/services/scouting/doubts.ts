@@ -32,12 +32,23 @@ async function plansUnder(reader: Reader, visit: Visit, where: Parameters<typeof
     return plans.filter(plan => isSprayOfPlan(plan, visit, where));
 }
 
-/** The packages are asked even within a leaflet's range, since that too may have been mistyped. */
+/** The packages' doses of a product, else those of the plans. A dose from the soil is a mean that no plot need match. */
+async function plannedDoses(reader: Reader, productId: string, plans: HarvestPlan[]): Promise<number[]> {
+    const dosesIn = (lines: {productId: string; doseHa: number}[]) =>
+        lines.filter(line => line.productId === productId).map(line => line.doseHa);
+    const packed = (await reader.find(InputPackage)).flatMap(recipe => dosesIn(recipe.lines));
+    return packed.length > 0
+        ? packed
+        : plans.filter(plan => !plan.soilProductIds.includes(productId)).flatMap(plan => dosesIn(plan.inputs));
+}
+
+/** The planned doses are asked even within a leaflet's range, since that too may have been mistyped. */
 async function oddDose(
     reader: Reader,
     path: string,
     product: Dosed,
     leaflet: Leaflet | null,
+    plans: HarvestPlan[],
 ): Promise<Problem | false> {
     const {productId, productName, dosePerHa, doseUnit} = product;
     const params = {product: productName, dose: doseText(product)};
@@ -48,10 +59,8 @@ async function oddDose(
         }
     }
     const unit = (await reader.get(Product, productId))?.doseUnit ?? doseUnit;
-    const lines = (await reader.find(InputPackage)).flatMap(recipe => recipe.lines);
-    const usual = lines.flatMap(line =>
-        line.productId === productId ? convertDose(line.doseHa, unit, doseUnit) ?? [] : [],
-    );
+    const planned = await plannedDoses(reader, productId, plans);
+    const usual = planned.flatMap(dose => convertDose(dose, unit, doseUnit) ?? []);
     return (
         isFarFromUsual(dosePerHa, usual) && {
             path,
@@ -102,7 +111,7 @@ export const sprayDoubts = defineDoubt(Visit, async (visit, reader) => {
         for (const [at, product] of spray.products.entries()) {
             const leaflet = await reader.get(Leaflet, leafletId(product.productId, spray.cropId));
             doubts.push(
-                await oddDose(reader, `products.${at}.dosePerHa`, product, leaflet),
+                await oddDose(reader, `products.${at}.dosePerHa`, product, leaflet, plans),
                 pastHarvest('applyBy', product, applyBy, plans),
             );
         }
@@ -131,7 +140,7 @@ export async function recordDoubts(visitId: string): Promise<Problem[]> {
             const [leaflet = null] = plans.flatMap(plan => leaflets.filter(({cropId}) => cropId === plan.cropId));
             const treated = plans.filter(plan => plan.cropId === leaflet?.cropId);
             doubts.push(
-                await oddDose(db, id, {...advice, productId, dosePerHa}, leaflet),
+                await oddDose(db, id, {...advice, productId, dosePerHa}, leaflet, plans),
                 !!leaflet && pastHarvest(id, {...advice, ...leaflet}, visit.date, treated),
             );
         }

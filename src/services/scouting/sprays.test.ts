@@ -74,13 +74,13 @@ test('a leaflet’s range does not excuse ten times the packages’ dose', async
     ]);
 });
 
-test('with no leaflet, a dose ten times off the packages’ asks, in a spray or a plain recommendation', async () => {
+test.each(['package', 'plan'])('a spray or recommendation ten times off the %s’s dose asks', async source => {
     const farm = await openFarm();
-    await saveRecord(InputPackage, {
-        name: 'Usual',
-        cropId: SOYBEAN,
-        lines: [{productId: farm.product.id, doseHa: 0.2}],
-    });
+    const [plan] = await db.find(HarvestPlan);
+    const line = {productId: farm.product.id, doseHa: 0.2};
+    await (source === 'package'
+        ? saveRecord(InputPackage, {name: 'Usual', cropId: SOYBEAN, lines: [line]})
+        : updateRecord(HarvestPlan, plan.id, {inputs: [{...line, packSize: 1, packPriceCents: 1}]}));
     for (const [dose, count] of [
         [20, 1],
         [2, 1],
