@@ -8,11 +8,11 @@ import {Section} from '../../../components/detail/Section';
 import {TaskSection} from '../../../components/tasks/TaskSection';
 import {Text} from '../../../components/text/Text';
 import {useRead} from '../../../hooks/useRead';
-import {type Observation, observation, recommendation} from '../../../entities/visitRecord';
+import {observation, recommendation} from '../../../entities/visitRecord';
 import {describeProblem, t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
-import {isFound} from '../../../rules/scouting/verdict';
 import {newId} from '../../../lib/ids';
+import {isBlankObservation, isBlankRecommendation} from '../../../services/visits/record/blankParts';
 import type {Recorder} from '../../../services/visits/record/recorder';
 import {cropsInTheGround, growingOnFarm, type VisitFile} from '../../../services/visits/record/visitFile';
 import {layout} from '../../../styles/layout';
@@ -72,19 +72,6 @@ function Findings(record: Props) {
         const {plotId, cropId, stage} = observations[observations.length - 1] ?? first;
         return observation.parse({id: newId(), plotId, cropId, stage});
     }
-    /** A stage that was only carried over from another observation is nothing new. */
-    function isBlank(seen: Observation) {
-        const repeatsStage = observations.some(
-            other => other !== seen && other.plotId === seen.plotId && other.stage === seen.stage,
-        );
-        return (
-            (!seen.stage || repeatsStage) &&
-            !seen.problem &&
-            !seen.note &&
-            isFound(seen) === null &&
-            !hasPhotos(seen.id)
-        );
-    }
     function nextRecommendation() {
         const plotId = observations[observations.length - 1]?.plotId ?? null;
         return recommendation.parse({id: newId(), plotId, areaHa: context.growingOn(plotId).areaHa});
@@ -98,7 +85,7 @@ function Findings(record: Props) {
                 problems={problems}
                 onChange={isEditable ? parts => recorder.change({observations: parts}) : undefined}
                 create={nextObservation}
-                isBlank={isBlank}
+                isBlank={seen => isBlankObservation(seen, observations, attachments)}
                 editor={(props, addNext) => <ObservationEditor {...props} {...context} addNext={addNext} />}
                 row={(seen, props) => (
                     <>
@@ -124,7 +111,7 @@ function Findings(record: Props) {
                 problems={problems}
                 onChange={isEditable ? parts => recorder.change({recommendations: parts}) : undefined}
                 create={nextRecommendation}
-                isBlank={advice => !advice.productId && !advice.note}
+                isBlank={isBlankRecommendation}
                 editor={props => <RecommendationEditor {...props} {...context} />}
                 row={(advice, props) => <RecommendationRow {...props} advice={advice} file={file} />}
             />

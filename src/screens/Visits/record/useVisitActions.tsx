@@ -54,7 +54,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
 
     async function settle() {
         if (!isDemo) {
-            await recorder.settle();
+            await recorder.settle(canAdvise);
             await (canAdvise && checkAdvice());
         }
     }

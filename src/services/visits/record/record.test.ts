@@ -99,15 +99,26 @@ describe('the record', () => {
         const recorder = createRecorder(farm.visit.id);
         const seen = observation.parse({id: newId(), problem: 'Rust'});
         recorder.change({observations: [{...seen, count: NaN}], notes: 'Typed'});
-        await expect(recorder.settle()).rejects.toThrow('fixRecord');
+        await expect(recorder.settle(true)).rejects.toThrow('fixRecord');
         expect(recorder.state.getState().problems).toMatchObject([
             {path: 'observations.0.count', key: 'errors.number'},
         ]);
         expect(await stored()).toMatchObject({notes: 'Typed', observations: [{problem: 'Rust', count: null}]});
 
         recorder.change({observations: [{...seen, count: 3}]});
-        await recorder.settle();
+        await recorder.settle(true);
         expect((await stored()).observations[0].count).toBe(3);
+    });
+
+    test('a part that was opened and left blank is dropped before the record is closed, signed or shared', async () => {
+        const recorder = createRecorder(farm.visit.id);
+        const [noted, carriedOver] = [1, 2].map(() => observation.parse({id: newId(), stage: 'R3'}));
+        const [advice, blank] = ['Scout again', ''].map(note => recommendation.parse({id: newId(), areaHa: 50, note}));
+        recorder.change({observations: [noted, carriedOver], recommendations: [advice, blank]});
+        await recorder.settle(false);
+        expect((await stored()).recommendations).toHaveLength(2);
+        await recorder.settle(true);
+        expect(await stored()).toMatchObject({observations: [noted], recommendations: [advice]});
     });
 
     test('a figure that could not be saved comes back, unless its field has been filled since', async () => {
@@ -155,9 +166,9 @@ describe('the record', () => {
         await updateRecord(Visit, farm.visit.id, {internalNotes: 'Not part of what was signed'});
         const recorder = createRecorder(farm.visit.id);
         recorder.change({notes: 'Changed'});
-        await expect(recorder.settle()).rejects.toThrow('signed');
+        await expect(recorder.settle(true)).rejects.toThrow('signed');
         await updateRecord(Visit, farm.visit.id, {signature: null});
-        await recorder.settle();
+        await recorder.settle(true);
         expect((await stored()).notes).toBe('Changed');
     });
 

@@ -1,12 +1,14 @@
 import {Mutex} from 'async-mutex';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
+import {Attachment} from '../../../entities/Attachment';
 import {parse} from '../../../entities/core/parse';
 import {Visit} from '../../../entities/Visit';
 import {type Problem, Refusal} from '../../../rules/refusal';
-import {db, updateRecord} from '../../database';
+import {db, sql, updateRecord} from '../../database';
 import {draftOf} from '../../drafts';
 import {beginWork} from '../../drafts/unsavedWork';
+import {isBlankObservation, isBlankRecommendation} from './blankParts';
 
 type FieldRecord = Pick<Visit, 'observations' | 'recommendations' | 'notes' | 'internalNotes'>;
 
@@ -138,6 +140,29 @@ export function createRecorder(visitId: string) {
         void keepDraft({...beingSaved, ...unsaved});
     }
 
+    async function saveWhole(): Promise<void> {
+        await save();
+        const {error, problems} = state.getState();
+        if (error || problems.length > 0) {
+            throw error ?? new Refusal([{path: '', key: 'visits.record.errors.fixRecord'}]);
+        }
+    }
+
+    async function dropBlankParts(): Promise<void> {
+        const visit = await db.require(Visit, visitId);
+        const attachments = await db.find(Attachment, sql`customerId = ${visit.customerId} AND recordId = ${visitId}`);
+        const filled = {
+            observations: visit.observations.filter(seen => !isBlankObservation(seen, visit.observations, attachments)),
+            recommendations: visit.recommendations.filter(advice => !isBlankRecommendation(advice)),
+        };
+        for (const list of LISTS) {
+            if (filled[list].length < visit[list].length) {
+                change({[list]: filled[list]});
+            }
+        }
+        await saveWhole();
+    }
+
     return {
         state,
         save,
@@ -167,12 +192,9 @@ export function createRecorder(visitId: string) {
                 }
             }),
         /** For the steps that must see the whole record: check-out, signing and the report. */
-        async settle(): Promise<void> {
-            await save();
-            const {error, problems} = state.getState();
-            if (error || problems.length > 0) {
-                throw error ?? new Refusal([{path: '', key: 'visits.record.errors.fixRecord'}]);
-            }
+        async settle(canCorrect: boolean): Promise<void> {
+            await saveWhole();
+            await (canCorrect && dropBlankParts());
         },
     };
 }
