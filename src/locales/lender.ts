@@ -135,9 +135,10 @@ export const lender = {
         change: ['Change', 'Variação'],
         coordinates: ['Coordinates (SIRGAS 2000)', 'Coordenadas (SIRGAS 2000)'],
         note: [
-            'Each ring has at most {{limit}} points, and its last repeats its first. The dashed line is the property’s boundary.',
-            'Cada perímetro tem até {{limit}} pontos, e o último repete o primeiro. A linha tracejada é o limite do imóvel.',
+            'Each ring has at most {{limit}} points, and its last repeats its first.',
+            'Cada perímetro tem até {{limit}} pontos, e o último repete o primeiro.',
         ],
+        outline: ['The dashed line is the property’s boundary.', 'A linha tracejada é o limite do imóvel.'],
     },
     fit: {
         title: ['Which line fits', 'Enquadramento nas linhas'],

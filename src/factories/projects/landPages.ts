@@ -105,6 +105,7 @@ function sketches(property: ProjectProperty, areas: FinancedArea[]): Blocks {
     const numbered = areas.filter(area => !apart.includes(area)).flatMap(area => area.part);
     return [
         shapes.length > 0 && {kind: 'map', shapes, numbered, height: SKETCH_HEIGHT},
+        !!property.boundary && note(t('lender.areas.outline')),
         ...apart.flatMap(
             (area): Blocks => [
                 subheading(areaTitle(area)),

@@ -45,6 +45,13 @@ describe('a dossier', () => {
         ]);
     });
 
+    it('explains the dashed line only where a property has one', async () => {
+        const project = await w.propose();
+        expect(await linesLike(project, /dashed line/)).toHaveLength(1);
+        await updateRecord(Property, w.propertyId, {boundary: null});
+        expect(await linesLike(project, /dashed line/)).toEqual([]);
+    });
+
     it('gives the dose and months of an input, and the releases and cash flow that follow', async () => {
         await w.actAs('admin');
         const product = await saveRecord(Product, {
