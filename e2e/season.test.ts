@@ -60,7 +60,7 @@ test.each(WIDTHS)('a season with all four roles, at %s width', async width => {
     await importSheet(app, 'Customers/Import', csv('growers.csv', ...growers));
     await planHarvest(app);
     await app.open('Insights/Opportunities');
-    await app.see('181.5 L to order, of 181.5 L');
+    await app.see(/Fungicide · \d{4}\/\d\d\s181\.5\sL to order, of 181\.5\sL/);
     await app.see('R$18,150.00');
 
     await app.switchTo('supervisor');

@@ -45,7 +45,7 @@ export function NeedRow({need, ofCustomer, inFull}: Props) {
         formatQuantity(quantity, need.doseUnit),
     );
     const lines = [
-        !ofCustomer && need.productName,
+        joinDetails(!ofCustomer && need.productName, need.season),
         need.gap > 0 ? t('opportunities.quantities', {gap, needed}) : t('opportunities.allOrdered', {ordered, needed}),
         inFull &&
             joinDetails(
