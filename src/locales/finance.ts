@@ -111,7 +111,7 @@ export const finance = {
     otherRevenue: ['Other revenue', 'Outras receitas'],
     otherCosts: ['Other cash costs', 'Outros custos'],
     badYear: ['A bad year', 'Um ano ruim'],
-    yieldFall: ['Fall in yield', 'Queda de produtividade'],
+    yieldFall: ['Fall in yield', 'Quebra de safra'],
     priceFall: ['Fall in price', 'Queda de preço'],
     returns: ['Return on the investment', 'Retorno do investimento'],
     returnsHint: [
@@ -146,7 +146,7 @@ export const finance = {
         maxTerm: ['Longest term', 'Prazo máximo'],
         maxGrace: ['Longest grace', 'Carência máxima'],
         ceiling: ['Ceiling', 'Teto'],
-        maxShare: ['Share financed', 'Percentual financiável'],
+        maxShare: ['Share financed', 'Parte financiável'],
         isExample: ['These are example values', 'Estes valores são exemplos'],
         ended: ['Ended', 'Encerrada'],
         limits: [

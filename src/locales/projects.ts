@@ -25,7 +25,7 @@ export const projects = {
     created: ['Created', 'Criado'],
     days_one: ['{{count}} day', '{{count}} dia'],
     days_other: ['{{count}} days', '{{count}} dias'],
-    longest: ['longest {{days}}', 'há até {{days}}'],
+    longest: ['longest {{days}}', 'máx. {{days}}'],
     toDecide: ['Projects to decide', 'Projetos para decidir'],
     raiseCredit: ['Raise a credit proposal', 'Abrir proposta de crédito'],
     creditProposals: ['Credit proposals', 'Propostas de crédito'],

@@ -37,7 +37,7 @@ export const roads = {
             'The first values are a starting point, not measurements.',
             'Os valores iniciais são um ponto de partida, não medições.',
         ],
-        unpaved: ['Unpaved, at most', 'Sem pavimento, no máximo'],
+        unpaved: ['Unpaved, at most', 'Sem pavimento, até'],
     },
     classes: {
         motorway: ['Motorway', 'Autoestrada'],

@@ -14,7 +14,7 @@ export const sprays = {
     removeProduct: ['Remove {{name}}', 'Remover {{name}}'],
     sprayer: ['Sprayer', 'Pulverizador'],
     waterRate: ['Water rate', 'Volume de calda'],
-    tank: ['Tank size', 'Capacidade do tanque'],
+    tank: ['Tank size', 'Volume do tanque'],
     tankHint: [
         'With both, the amounts for each tank are worked out.',
         'Com os dois, calculam-se as quantidades por tanque.',

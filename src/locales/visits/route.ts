@@ -102,7 +102,7 @@ export const route = {
         new: ['New', 'Nova'],
         showMore: ['Show more ({{left}} left)', 'Mostrar mais (faltam {{left}})'],
         days: ['Days', 'Dias'],
-        duration: ['Each visit takes', 'Duração de cada visita'],
+        duration: ['Each visit takes', 'Duração da visita'],
         mostPerDay: ['Most visits a day', 'Máximo por dia'],
         noLimit: ['Empty for no limit', 'Vazio para sem limite'],
         customers: ['Customers ({{chosen}} of {{total}})', 'Clientes ({{chosen}} de {{total}})'],

@@ -41,7 +41,7 @@ function Fields({values}: {values: Property}) {
                     shapes={shapes}
                 />
                 <TextField name="access" label={t('properties.access')} multiline />
-                <FieldRow>
+                <FieldRow basis={240}>
                     <TextField name="landRegistry" label={t('properties.landRegistry')} />
                     <TextField name="ruralRegistry" label={t('properties.ruralRegistry')} autoCapitalize="characters" />
                 </FieldRow>

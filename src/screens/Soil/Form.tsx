@@ -145,7 +145,7 @@ export default function AnalysisForm({id, propertyId, plotId}: Routes['Soil/Form
                     </Section>
                     <Section title={t('soil.stated')}>
                         <Hint>{t('soil.statedHint')}</Hint>
-                        <FieldRow basis={150}>
+                        <FieldRow basis={200}>
                             <NumberField
                                 name="statedCec"
                                 label={measureName('cec')}
