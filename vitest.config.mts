@@ -39,6 +39,8 @@ export default defineConfig(({mode}) => ({
                     name: 'node',
                     include: ['{src,server,scripts,soak}/**/*.test.ts'],
                     exclude: ['**/*.phone.test.*', ...(mode === 'old-sqlite' ? ['**/queryPlans.test.ts'] : [])],
+                    globalSetup: 'testing/node/emptyDatabase.ts',
+                    setupFiles: 'testing/node/devices.ts',
                     testTimeout: 120_000,
                     hookTimeout: 120_000,
                 },

@@ -3,7 +3,6 @@ import {ENTITIES} from '../src/entities/registry';
 import {type Random, seededRandom} from '../src/lib/random';
 import {Refusal} from '../src/rules/refusal';
 import type {Undo} from '../src/services/database';
-import {createReader} from '../src/services/database/reader';
 import {beginSession} from '../src/services/session';
 import {actorOf, addDevice, registerStore, syncInTurn} from './sync/devices';
 import {startStandIn} from './sync/servers';
@@ -11,13 +10,11 @@ import {openSampleWorkspace} from './workspace';
 
 /** The fields of every live record in a database, without their stamps. */
 export async function recordsIn(store) {
-    const reader = createReader(store.run, () => null);
     const records = new Map<string, string>();
-    for (const entity of ENTITIES) {
-        for (const record of await reader.find(entity)) {
-            const fields = Object.keys(entity.fields).map(field => [field, record[field]]);
-            records.set(`${entity.name} ${record.id}`, JSON.stringify(Object.fromEntries(fields)));
-        }
+    for (const {name, fields} of ENTITIES) {
+        const listed = Object.keys(fields).map(field => `' ${field}=' || quote("${field}")`);
+        const rows = await store.run(`SELECT id, ${listed.join(' || ')} AS text FROM "${name}" WHERE deleted = 0`);
+        rows.forEach(({id, text}) => records.set(`${name} ${id}`, text));
     }
     return records;
 }
