@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {Chips} from '../../components/controls/Chips';
 import {EmptyState} from '../../components/lists/EmptyState';
 import {Figures} from '../../components/detail/Figures';
@@ -38,7 +39,7 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
             <SeasonAndCrop {...filter} />
             <Loaded reading={reading}>
                 {dashboard => {
-                    const {totals, deliveredKg, unplannedGrowers, demandByProduct} = dashboard;
+                    const {totals, deliveredKg, unplannedGrowers} = dashboard;
                     return (
                         <>
                             <Section>
@@ -90,7 +91,8 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
                                     actions={[{label: t('harvest.title'), onPress: () => openPlans()}]}
                                 />
                             ) : (
-                                <>
+                                // The key keeps one season's demand from standing under another's totals.
+                                <Fragment key={JSON.stringify(dashboard.filter)}>
                                     <Chips
                                         label={t('harvest.dashboard.measure')}
                                         options={MEASURES.map(value => ({
@@ -106,8 +108,8 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
                                         crop={crop}
                                         openPlans={openPlans}
                                     />
-                                    <DemandSection demand={demandByProduct} openPlans={openPlans} />
-                                </>
+                                    <DemandSection filter={dashboard.filter} openPlans={openPlans} />
+                                </Fragment>
                             )}
                         </>
                     );

@@ -1,7 +1,7 @@
 import {beforeAll, expect, test} from 'vitest';
 import {openSampleWorkspace} from '../../../testing/workspace';
 import {Customer, HarvestPlan} from '../../entities';
-import {listUnplannedGrowers, seasonDashboard, totalsOf} from './dashboard';
+import {listUnplannedGrowers, demandByMonth, demandByProduct, seasonDashboard, totalsOf} from './dashboard';
 import {flaggedPlanIds} from './land';
 import {listPlans} from './plans';
 import {seasonMap} from './seasonMap';
@@ -24,18 +24,17 @@ test('the sample has three seasons, and every plan fits its land', async () => {
 });
 
 test('every breakdown adds up to the total', async () => {
-    const {totals, byCrop, byAgent, byMunicipality, byHarvestMonth, demandByMonth, demandByProduct} =
-        await seasonDashboard({season});
+    const {totals, byCrop, byAgent, byMunicipality, byHarvestMonth} = await seasonDashboard({season});
     const plans = workspace.sample.all(HarvestPlan).filter(plan => plan.season === season);
 
     expect(totals.areaHa).toBeCloseTo(sum(plans, 'areaHa'));
     for (const groups of [byCrop, byAgent, byMunicipality, byHarvestMonth]) {
         expect(sum(groups, 'kg')).toBeCloseTo(totals.kg, 1);
     }
-    expect([sum(demandByMonth, 'inputsCents'), sum(demandByProduct, 'valueCents')]).toEqual([
-        totals.inputsCents,
-        totals.inputsCents,
-    ]);
+    expect([
+        sum(await demandByMonth({season}), 'inputsCents'),
+        sum(await demandByProduct({season}), 'valueCents'),
+    ]).toEqual([totals.inputsCents, totals.inputsCents]);
 });
 
 test('each total leads to exactly its plans', async () => {
@@ -78,7 +77,7 @@ test("an agent's dashboard holds her own growers only", async () => {
     await workspace.actAs('agent');
     const own = await seasonDashboard({season});
     expect(own.byAgent).toEqual(byAgent.filter(group => group.key === workspace.users.agent.id));
-    expect(sum(own.demandByProduct, 'valueCents')).toBe(own.totals.inputsCents);
+    expect(sum(await demandByProduct({season}), 'valueCents')).toBe(own.totals.inputsCents);
 });
 
 test.each(['2027-03-20', '2027-07-01', '2027-09-25'])('the sample fits its land when built on %s', async day => {

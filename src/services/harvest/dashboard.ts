@@ -97,36 +97,39 @@ function packsToBuy({season, ...others}: PlanFilter): Promise<{productId: string
                 GROUP BY a.customerId, a.productId) GROUP BY 1`);
 }
 
-export async function demandOf(filter: PlanFilter) {
+function demandCells(filter: PlanFilter) {
     type Cell = Pick<ProductDemand, 'productId' | (typeof DEMANDED)[number]> & {month: string};
-    const cells = await db.rows<Cell>(sql`SELECT a.month, a.productId, TOTAL(a.quantity) AS quantity,
+    return db.rows<Cell>(sql`SELECT a.month, a.productId, TOTAL(a.quantity) AS quantity,
         TOTAL(a.valueCents) AS valueCents FROM ${applications(filter)} GROUP BY 1, 2`);
+}
+
+export async function demandByMonth(filter: PlanFilter) {
+    return [...groupBy(await demandCells(filter), cell => cell.month)].map(([key, rows]) => ({
+        key,
+        inputsCents: added(rows, DEMANDED).valueCents,
+    }));
+}
+
+export async function demandByProduct(filter: PlanFilter): Promise<ProductDemand[]> {
+    const cells = await demandCells(filter);
     const toBuy = groupBy(await packsToBuy(filter), cell => cell.productId);
     const products = await productsOf(cells);
-    const demandByProduct = [...groupBy(cells, cell => cell.productId)].flatMap(
-        ([productId, rows]): ProductDemand[] => {
-            const product = products.get(productId);
-            return product
-                ? [
-                      {
-                          productId,
-                          name: product.name,
-                          unit: product.unit,
-                          doseUnit: product.doseUnit,
-                          packs: added(toBuy.get(productId) ?? [], ['wholePacks']).wholePacks,
-                          ...added(rows, DEMANDED),
-                      },
-                  ]
-                : [];
-        },
-    );
-    return {
-        demandByProduct: demandByProduct.sort((a, b) => b.valueCents - a.valueCents),
-        demandByMonth: [...groupBy(cells, cell => cell.month)].map(([key, rows]) => ({
-            key,
-            inputsCents: added(rows, DEMANDED).valueCents,
-        })),
-    };
+    const demand = [...groupBy(cells, cell => cell.productId)].flatMap(([productId, rows]): ProductDemand[] => {
+        const product = products.get(productId);
+        return product
+            ? [
+                  {
+                      productId,
+                      name: product.name,
+                      unit: product.unit,
+                      doseUnit: product.doseUnit,
+                      packs: added(toBuy.get(productId) ?? [], ['wholePacks']).wholePacks,
+                      ...added(rows, DEMANDED),
+                  },
+              ]
+            : [];
+    });
+    return demand.sort((a, b) => b.valueCents - a.valueCents);
 }
 
 const unplanned = (season: Season) => sql`${Customer} c WHERE c.status <> 'inactive'
@@ -145,8 +148,8 @@ export function listUnplannedGrowers(season: Season, page: Page): Promise<Unplan
 
 export async function seasonDashboard(filter: {season: Season; cropId?: string}) {
     return {
+        filter,
         ...(await breakdownsOf(filter)),
-        ...(await demandOf(filter)),
         deliveredKg: await db.total(sql`SELECT TOTAL(netKg) FROM ${ProductionReceipt}
             WHERE ${allOf(sql`season = ${filter.season}`, filter.cropId && sql`cropId = ${filter.cropId}`)}`),
         unplannedGrowers: await db.total(sql`SELECT COUNT(*) FROM ${unplanned(filter.season)}`),

@@ -3,12 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {type Bar, BarList} from '../../../components/charts/BarList';
 import {useCropColor, useCrops} from '../../../components/harvest/CropField';
 import {Section} from '../../../components/detail/Section';
+import {NotLoaded} from '../../../components/page/Loaded';
 import type {Crop} from '../../../entities/Crop';
+import {useReadWhen} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../../locales/format';
 import {formatArea, formatYield} from '../../../locales/measures';
 import {formatProduction} from '../../../locales/planMeasures';
-import type {Group, SeasonDashboard} from '../../../services/harvest/dashboard';
+import {demandByMonth, type Group, type SeasonDashboard} from '../../../services/harvest/dashboard';
 import {layout, useIsWide} from '../../../styles/layout';
 import type {FilterParams} from '../filterParams';
 
@@ -45,6 +47,7 @@ export function Breakdowns({dashboard, measure, crop, openPlans}: Props) {
     const crops = useCrops();
     const colorOf = useCropColor();
     const isWide = useIsWide();
+    const demand = useReadWhen(measure === 'inputsCents', demandByMonth, dashboard.filter);
     const format = {
         areaHa: formatArea,
         kg: (kg: number) => formatProduction(kg, crop),
@@ -73,9 +76,9 @@ export function Breakdowns({dashboard, measure, crop, openPlans}: Props) {
     const monthField = measure === 'inputsCents' ? 'inputMonth' : 'harvestMonth';
     const months =
         measure === 'inputsCents'
-            ? dashboard.demandByMonth.map(({key, inputsCents}) => ({key, amount: inputsCents}))
+            ? demand.data?.map(({key, inputsCents}) => ({key, amount: inputsCents}))
             : dashboard.byHarvestMonth.map(group => ({key: group.key, amount: group[measure]}));
-    const byMonth = months.map(({key, amount}) => {
+    const byMonth = months?.map(({key, amount}) => {
         const month = formatDate(`${key}-01`, 'monthYear');
         return bar(month, amount, {[monthField]: key, label: `${t(`harvest.dashboard.${monthField}`)}: ${month}`});
     });
@@ -85,7 +88,11 @@ export function Breakdowns({dashboard, measure, crop, openPlans}: Props) {
         <View style={[layout.stack, isWide && styles.columns]}>
             <View style={column}>
                 <Bars title={t('harvest.dashboard.byCrop')} bars={byCrop} />
-                <Bars title={t(`harvest.dashboard.${monthField}`)} bars={byMonth} />
+                {byMonth ? (
+                    <Bars title={t(`harvest.dashboard.${monthField}`)} bars={byMonth} />
+                ) : (
+                    <NotLoaded {...demand} />
+                )}
             </View>
             <View style={column}>
                 <Bars

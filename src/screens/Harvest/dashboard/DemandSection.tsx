@@ -1,20 +1,22 @@
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
+import {NotLoaded} from '../../../components/page/Loaded';
+import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {formatMoney, formatNumber, joinDetails} from '../../../locales/format';
-import type {ProductDemand} from '../../../services/harvest/dashboard';
+import {demandByProduct} from '../../../services/harvest/dashboard';
+import type {PlanFilter} from '../../../services/harvest/filter';
 import {formatQuantity} from '../../../services/harvest/wording';
 import type {FilterParams} from '../filterParams';
 
 const MAX_SHOWN = 40;
 
-export function DemandSection({
-    demand,
-    openPlans,
-}: {
-    demand: ProductDemand[];
-    openPlans(narrowing: FilterParams): void;
-}) {
+/** It starts out of view and is the slowest to sum, so it has a read of its own. */
+export function DemandSection({filter, openPlans}: {filter: PlanFilter; openPlans(narrowing: FilterParams): void}) {
+    const {data: demand, error} = useRead(demandByProduct, filter);
+    if (!demand || error) {
+        return <NotLoaded data={undefined} error={error} />;
+    }
     return (
         <Section
             rows
