@@ -4,7 +4,7 @@ import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {listCustomers} from '../../services/customers/customers';
 import {type FieldProps, type InputProps, type SelectExtras, SelectInput, useField} from '../form';
-import {useRead, useRecord} from '../../hooks/useRead';
+import {useReadWhen, useRecord} from '../../hooks/useRead';
 
 /** One more than the picker shows, so that it knows to ask for a narrower search. */
 const FIRST_PAGE = {limit: 51, offset: 0};
@@ -15,8 +15,8 @@ export function CustomerInput({
     label = t('common.customer'),
     ...props
 }: Omit<InputProps<string | null>, 'label'> & Extras) {
-    const [search, setSearch] = useState('');
-    const {data: found} = useRead(listCustomers, {search}, FIRST_PAGE);
+    const [search, setSearch] = useState<string>();
+    const {data: found} = useReadWhen(search !== undefined, listCustomers, {search}, FIRST_PAGE);
     const {data: chosen} = useRecord(Customer, props.value);
     const options = found?.map(({id, name, town, taxId, status}) => ({
         value: id,

@@ -1,5 +1,6 @@
 import {memo, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import {t} from '../../locales';
 import {fold} from '../../lib/text';
 import {layout} from '../../styles/layout';
@@ -21,7 +22,7 @@ const MAX_SHOWN = 50;
 
 export interface SelectExtras {
     options: Option[] | undefined;
-    /** For lists too long to load: the owner searches, and names the chosen one in `chosenLabel`. */
+    /** For lists too long to load: the owner searches, from the sheet's opening on, and names the chosen one in `chosenLabel`. */
     onSearch?(text: string): void;
     chosenLabel?: string;
     /** Offers this as the empty choice, such as "None" or "All". */
@@ -39,7 +40,7 @@ type Props = InputProps<string | null> & SelectExtras;
 function OptionSheet({
     label,
     value,
-    options = [],
+    options: found,
     onSearch,
     noneLabel,
     onCreate,
@@ -47,6 +48,7 @@ function OptionSheet({
     onClose,
 }: Props & {onClose(): void}) {
     const [text, setText] = useState('');
+    const options = found ?? [];
     const wanted = fold(text);
     const matches = onSearch
         ? options
@@ -89,7 +91,7 @@ function OptionSheet({
                     onPress={async () => choose(await onCreate(text.trim()))}
                 />
             )}
-            {matches.length === 0 && !canCreate && (
+            {found && matches.length === 0 && !canCreate && (
                 <Hint style={layout.padded}>{t(onCreate ? 'common.typeToAdd' : 'common.noMatches')}</Hint>
             )}
             {matches.length > MAX_SHOWN && <Hint style={layout.padded}>{t('common.typeToNarrow')}</Hint>}
@@ -100,7 +102,7 @@ function OptionSheet({
 interface ButtonProps extends Pick<Props, 'label' | 'noneLabel' | 'error' | 'hint' | 'disabled' | 'compact'> {
     chosen?: string;
     isSet: boolean;
-    onOpen(isOpen: boolean): void;
+    onOpen(): void;
 }
 
 const SelectButton = memo(({label, noneLabel, error, hint, disabled, compact, chosen, isSet, onOpen}: ButtonProps) => {
@@ -123,7 +125,7 @@ const SelectButton = memo(({label, noneLabel, error, hint, disabled, compact, ch
                 role="button"
                 aria-label={chosen ? `${label}: ${chosen}` : label}
                 disabled={disabled}
-                onPress={() => onOpen(true)}
+                onPress={onOpen}
                 style={({pressed}) => [compact && styles.chipTarget, pressed && styles.pressed]}>
                 <View style={[look, styles.roomAtEnd]}>
                     <Text
@@ -145,6 +147,10 @@ export function SelectInput(props: Props) {
     const {label, value, options, chosenLabel, noneLabel, error, hint, disabled, compact} = props;
     const [isOpen, setIsOpen] = useState(false);
     const chosen = value ? chosenLabel ?? options?.find(option => option.value === value)?.label : undefined;
+    const open = useStableCallback(() => {
+        props.onSearch?.('');
+        setIsOpen(true);
+    });
 
     function choose(next: string | null) {
         props.onChange(next);
@@ -156,7 +162,7 @@ export function SelectInput(props: Props) {
             <SelectButton
                 {...{label, noneLabel, error, hint, disabled, compact, chosen}}
                 isSet={!!value}
-                onOpen={setIsOpen}
+                onOpen={open}
             />
             {isOpen && <OptionSheet {...props} onChange={choose} onClose={() => setIsOpen(false)} />}
         </View>
