@@ -7,5 +7,5 @@ export interface Engine {
     close(): void | Promise<void>;
 }
 
-/** For a new database on a notebook, where a read costs about the same whatever its size. */
-export const LARGE_PAGES = 'PRAGMA page_size = 32768';
+/** For a new database on a notebook. Larger pages speed up totals, but too few would fit the cache for an agent's day. */
+export const LARGE_PAGES = 'PRAGMA page_size = 16384';

@@ -62,7 +62,7 @@ const worker = {
         const library = await sqlite;
         const database = isThrowaway ? new library.oo1.DB(':memory:') : await openFile(name);
         database.exec(LARGE_PAGES);
-        database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY');
+        database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -64000; PRAGMA temp_store = MEMORY');
         connections.set(name, {library, database, statements: new Map()});
     },
 
