@@ -42,7 +42,8 @@ export function stageCalendar(
     const cycleDays = plan.plantDate === null ? crop.cycleDays : daysBetween(plan.startDate, plan.harvestDate);
     const timings = inOrder(crop.stages);
     const days = timings.map(({day}) => Math.round((day * cycleDays) / crop.cycleDays));
-    const indexOf = ({stageCode}: Sighting) => timings.findIndex(({code}) => fold(code) === fold(stageCode));
+    const codes = timings.map(({code}) => fold(code));
+    const indexOf = ({stageCode}: Sighting) => codes.indexOf(fold(stageCode));
     const sighting = sightings
         .filter(seen => seen.date >= plan.startDate && indexOf(seen) >= 0)
         .reduce<Sighting | null>((latest, seen) => (latest && latest.date > seen.date ? latest : seen), null);

@@ -2,6 +2,7 @@ import type {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {byId} from '../../lib/lists';
+import type {CalendarDate} from '../../rules/dates';
 import {type DatedStage, type StageCalendar, stageCalendar, stageOn} from '../../rules/harvest/stages';
 import {type Season, seasonOf, shiftSeason} from '../../rules/seasons';
 import {today} from '../session/clock';
@@ -13,13 +14,22 @@ import {loadSightings} from './sightings';
 
 type Joined = HarvestPlan & Outlook & {customerName: string; propertyName: string};
 
-/** A plan as lists show it. */
-export interface PlanSummary extends Joined {
+export const STAGED_FIELDS = [
+    ...(['id', 'customerId', 'propertyId', 'cropId', 'plots', 'status'] as const),
+    ...(['startDate', 'endDate', 'plantDate', 'harvestDate'] as const),
+];
+/** As much of a plan as its stages follow from. */
+export type StagedPlan = Pick<HarvestPlan, (typeof STAGED_FIELDS)[number]>;
+
+interface Stages {
     crop: Crop;
     calendar: StageCalendar;
     /** The stage expected today, corrected by what was last seen. */
     stage: DatedStage | null;
 }
+
+/** A plan as lists show it. */
+export type PlanSummary = Joined & Stages;
 
 // The customer is already in the reader's scope. With a second scope test, SQLite tries all of an agent's customers for each.
 const livePlans = sql`(SELECT * FROM harvestPlan WHERE deleted = 0)`;
@@ -34,8 +44,14 @@ export async function findPlans(condition: Sql, day = today()): Promise<PlanSumm
         sql`SELECT p.*, c.name AS customerName, (SELECT name FROM property WHERE id = p.propertyId) AS propertyName
             FROM ${plansByCustomer} WHERE ${condition}`,
     );
-    const crops = byId(await listCrops());
-    const sightingsOf = await loadSightings(db, plans);
+    return withStages(plans, day);
+}
+
+export async function withStages<Plan extends StagedPlan>(
+    plans: Plan[],
+    day: CalendarDate,
+): Promise<(Plan & Stages)[]> {
+    const [crops, sightingsOf] = await Promise.all([listCrops().then(byId), loadSightings(db, plans)]);
     return plans.flatMap(plan => {
         const crop = crops.get(plan.cropId);
         if (!crop) {

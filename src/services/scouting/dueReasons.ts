@@ -1,15 +1,14 @@
 import {Outbreak} from '../../entities/Outbreak';
-import {Property} from '../../entities/Property';
 import {Visit} from '../../entities/Visit';
-import {byId, groupBy} from '../../lib/lists';
+import {groupBy} from '../../lib/lists';
 import {formatDate} from '../../locales/format';
-import {addDays, type CalendarDate, daysBetween, type Instant} from '../../rules/dates';
+import {addDays, daysBetween, type Instant} from '../../rules/dates';
 import {distanceKm, placeOf} from '../../rules/geo';
 import {OUTBREAK_DAYS, WARNING_DAYS} from '../../rules/scouting/outbreaks';
 import {isWithin} from '../../rules/scouting/stages';
 import {RETURN_DAYS} from '../../rules/scouting/verdict';
 import {db, sql} from '../database';
-import {findPlans} from '../harvest/plans';
+import {lastVisitFinder, openPlans} from '../visits/due/sharedReads';
 import {defineDueSource, type DueReason} from '../visits/due/source';
 import {Finding} from './findingTable';
 import {listTargets} from './targets';
@@ -48,29 +47,23 @@ export const dueByFinding = defineDueSource(async ({customerIds, today}) => {
 });
 
 type Spot = Pick<Outbreak, 'targetId' | 'lat' | 'lng' | 'date'> & {since: Instant};
-type Farm = Pick<Property, 'id' | 'lat' | 'lng'> & {lastVisit: CalendarDate | null};
 
 /** A spreading target calls for every susceptible crop within its reach that nobody has seen since it was found. */
-export const dueByOutbreak = defineDueSource(async ({customerIds, today}) => {
+export const dueByOutbreak = defineDueSource(async query => {
+    const {today} = query;
     const spots = await db.rows<Spot>(sql`SELECT targetId, lat, lng, max(date) AS date, max(createdAt) AS since
         FROM ${Outbreak} WHERE date > ${addDays(today, -OUTBREAK_DAYS)} GROUP BY targetId, lat, lng`);
     if (spots.length === 0) {
         return [];
     }
     const spotsOf = groupBy(spots, spot => spot.targetId);
-    const targets = (await listTargets()).filter(target => target.active && spotsOf.has(target.id));
-    const plans = await findPlans(sql`c.id IN ${customerIds} AND p.cropId IN ${targets.map(target => target.cropId)}
-        AND p.startDate <= ${today} AND (+p.status = 'planted' OR (+p.status = 'planned' AND +p.endDate >= ${today}))`);
-    const farms = byId(
-        await db.rows<Farm>(sql`SELECT id, lat, lng, (SELECT max(date) FROM visit v
-                WHERE v.customerId = p.customerId AND v.status = 'done' AND v.kind != 'call' AND v.deleted = 0
-                    AND coalesce(v.propertyId = p.id, 1)) AS lastVisit
-            FROM ${Property} p WHERE customerId IN ${customerIds}`),
-    );
+    const [known, open, lastVisitTo] = await Promise.all([listTargets(), openPlans(query), lastVisitFinder(query)]);
+    const targets = known.filter(target => target.active && spotsOf.has(target.id));
+    const plans = open.filter(plan => plan.startDate <= today && (plan.status === 'planted' || plan.endDate >= today));
 
-    return plans.flatMap(({customerId, propertyId, crop, stage}) => {
-        const farm = farms.get(propertyId);
-        const [place, lastVisit] = [placeOf(farm), farm?.lastVisit ?? ''];
+    return plans.flatMap(plan => {
+        const {customerId, propertyId, crop, stage} = plan;
+        const [place, lastVisit] = [placeOf(plan), lastVisitTo(plan) ?? ''];
         const threats = targets.filter(
             target => target.cropId === crop.id && stage && isWithin(crop.stages, target, stage.code),
         );

@@ -4,20 +4,16 @@ import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
 import {latestFor, oldestValidFor, SUBSOIL_CM} from '../../rules/soil/analysis';
 import {db, sql} from '../database';
-import {lastVisitFinder} from '../harvest/dueStages';
-import {findPlans} from '../harvest/plans';
+import {DAYS_BEFORE_PLANTING, lastVisitFinder, openPlans} from '../visits/due/sharedReads';
 import {defineDueSource, type DueReason} from '../visits/due/source';
 
 const WEIGHT = 5;
-/** Time for the laboratory, and for lime to be bought and spread. */
-const DAYS_BEFORE_PLANTING = 60;
 
 /** Land that is about to be planted with no valid analysis is due once a property, and rests for a month after a visit. */
 export const soilAnalysesDue = defineDueSource(async query => {
-    const {today, until, customerIds} = query;
+    const {today, customerIds} = query;
     const [plans, samples, lastVisitTo] = await Promise.all([
-        findPlans(sql`c.id IN ${customerIds} AND +p.status = 'planned'
-            AND p.startDate BETWEEN ${today} AND ${addDays(until, DAYS_BEFORE_PLANTING)} ORDER BY p.startDate DESC`),
+        openPlans(query),
         db.rows<Pick<SoilAnalysis, 'propertyId' | 'plotId' | 'date'>>(
             sql`SELECT propertyId, plotId, date FROM ${SoilAnalysis} WHERE customerId IN ${customerIds} AND depthFromCm < ${SUBSOIL_CM}`,
         ),
@@ -26,7 +22,7 @@ export const soilAnalysesDue = defineDueSource(async query => {
     const samplesOf = groupBy(samples, sample => sample.propertyId);
     const reasons = new Map<string, DueReason>();
     for (const {customerId, propertyId, propertyName, crop, plots, startDate} of plans.filter(
-        plan => !lastVisitTo(plan),
+        plan => plan.status === 'planned' && plan.startDate >= today && !lastVisitTo(plan),
     )) {
         const plotIds = plots.length > 0 ? plots.map(use => use.plotId) : [null];
         const [oldest] = plotIds.map(id => latestFor(id, samplesOf.get(propertyId) ?? [])[0]?.date ?? '').sort();

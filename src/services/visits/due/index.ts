@@ -14,7 +14,7 @@ import {assertNotPast, routeDraft} from '../agenda/scheduling';
 import {deviceZone, today} from '../../session/clock';
 import {db, type Reader, type Sql, sql, type Undo, writeWithUndo} from '../../database';
 import * as sources from './sources';
-import {type Found, whoCannotWait} from './urgent';
+import {cannotWait, comingVisitsTo} from './urgent';
 
 /** A visit planned this soon takes a customer off the list. It spans the three weeks that the planner offers. */
 const COVERED_DAYS = 21;
@@ -33,20 +33,23 @@ const MOST_LISTED = 1000;
 
 const byCustomer = <Row extends {customerId: string}>(rows: Row[]) => groupBy(rows, row => row.customerId);
 
-async function rank(agentId: string, condition: Sql, until: CalendarDate, known?: Found): Promise<DueCustomer[]> {
+async function rank(agentId: string, condition: Sql, until: CalendarDate): Promise<DueCustomer[]> {
     const customers = await db.rows<Pick<Customer, 'id' | 'name' | 'class'>>(
         sql`SELECT id, name, class FROM ${Customer} WHERE ${condition} ORDER BY sortName, id`,
     );
     const ids = customers.map(customer => customer.id);
     const customerIds = ids.length <= MOST_LISTED ? sql`${ids}` : sql`(SELECT id FROM ${Customer} WHERE ${condition})`;
     const query = {agentId, today: today(), until, customerIds};
-    const found = await Promise.all(Object.values(sources).map(source => known?.get(source) ?? source(query)));
+    const [found, properties] = await Promise.all([
+        Promise.all(Object.values(sources).map(source => source(query))),
+        db
+            .rows<Pick<Property, 'id' | 'customerId' | 'name' | 'lat' | 'lng'>>(
+                sql`SELECT id, customerId, name, lat, lng FROM ${Property} WHERE customerId IN ${customerIds}
+                    ORDER BY ${MAIN_PROPERTY_FIRST}`,
+            )
+            .then(byCustomer),
+    ]);
     const reasons = byCustomer(found.flat().filter(reason => reason.dueDate <= until));
-    const properties = byCustomer(
-        await db.rows<Pick<Property, 'id' | 'customerId' | 'name' | 'lat' | 'lng'>>(sql`
-            SELECT id, customerId, name, lat, lng FROM ${Property} WHERE customerId IN ${customerIds}
-            ORDER BY ${MAIN_PROPERTY_FIRST}`),
-    );
     const ranked = customers.map(customer => {
         const weighed = weighReasons(reasons.get(customer.id) ?? [], customer.class, query.today);
         const owned = properties.get(customer.id) ?? [];
@@ -66,17 +69,13 @@ export async function listDue(agentId: string, until = addDays(today(), LOOK_AHE
     const coveredUntil = [until, addDays(today(), COVERED_DAYS)].sort()[1];
     const ownOrSentTo = sql`SELECT id FROM ${Customer} WHERE ownerId = ${agentId} UNION
         SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND +date < ${today()}`;
-    const {urgentIds, found} = await whoCannotWait({
-        agentId,
-        today: today(),
-        until,
-        customerIds: sql`(${ownOrSentTo})`,
+    const ranked = await rank(agentId, sql`status != 'inactive' AND id IN (${ownOrSentTo})`, until);
+    const due = ranked.filter(customer => customer.reasons.length > 0);
+    const visitsTo = await comingVisitsTo(due.map(customer => customer.id));
+    return due.filter(({id, reasons}) => {
+        const coming = visitsTo.get(id);
+        return !coming?.some(({date}) => date <= coveredUntil) || reasons.some(reason => cannotWait(reason, coming));
     });
-    const condition = sql`status != 'inactive' AND id IN (SELECT id FROM (${ownOrSentTo}) mine
-        WHERE id IN ${urgentIds} OR NOT EXISTS (
-        SELECT 1 FROM ${Visit} v WHERE v.customerId = mine.id AND v.kind != 'call'
-            AND v.status IN ('planned', 'in_progress') AND v.date BETWEEN ${today()} AND ${coveredUntil}))`;
-    return (await rank(agentId, condition, until, found)).filter(customer => customer.reasons.length > 0);
 }
 
 export async function ownsCustomers(agentId: string): Promise<boolean> {
