@@ -39,7 +39,12 @@ export const CreditProposal = defineEntity({
         erpCode: erpCode(),
         importedAt: optional(instant()),
     },
-    indexes: [['customerId', 'date'], ['date', 'createdAt', 'customerId'], ['status', 'date'], ['projectId']],
+    indexes: [
+        ['customerId', 'date'],
+        ['date', 'createdAt', 'customerId'],
+        ['status', 'date', 'customerId', 'deleted'],
+        ['projectId'],
+    ],
     writers: FIELD_STAFF,
     together: [['status', ...DECISION]],
     decisions: [

@@ -44,7 +44,14 @@ export const Customer = defineEntity({
         /** The customer that this one turned out to be, and that has their records. */
         mergedIntoId: optional(id()),
     },
-    indexes: [['sortName'], ['ownerId', 'sortName'], ['status', 'sortName'], ['taxId'], ['erpCode'], ['convertedOn']],
+    indexes: [
+        ['sortName'],
+        ['ownerId', 'sortName', 'id', 'status', 'deleted'],
+        ['status', 'sortName'],
+        ['taxId'],
+        ['erpCode'],
+        ['convertedOn'],
+    ],
     writers: FIELD_STAFF,
     lookedUpBy: ['taxId'],
     // A tax ID, where there is one, is the key even between agents: see server/sync/twins.ts.

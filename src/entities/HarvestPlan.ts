@@ -104,7 +104,7 @@ export const HarvestPlan = defineEntity({
         endDate: text(10),
     },
     indexes: [
-        ['customerId', 'season'],
+        ['customerId', 'season', 'status', 'startDate', 'endDate', 'deleted'],
         ['propertyId', 'startDate', 'endDate', 'areaHa', 'status', 'deleted'],
         // A plan's row is a kilobyte long. The season's totals and the logistics board read only these.
         [

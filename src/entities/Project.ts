@@ -73,7 +73,7 @@ export const Project = defineEntity({
     },
     indexes: [
         ['customerId'],
-        ['stage', 'stageSince', 'id', 'budgetCents', 'deleted'],
+        ['stage', 'stageSince', 'id', 'budgetCents', 'customerId', 'deleted'],
         ['stageSince', 'id'],
         ['season', 'deleted'],
         ['agentId', 'stage'],

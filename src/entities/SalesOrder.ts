@@ -84,9 +84,9 @@ export const SalesOrder = defineEntity({
     indexes: [
         ['customerId', 'date'],
         ['date', 'createdAt', 'customerId'],
-        ['status', 'date'],
+        ['status', 'date', 'customerId', 'deleted'],
         ['erpCode'],
-        ['awaitsPriceApproval', 'date'],
+        ['awaitsPriceApproval', 'date', 'customerId', 'deleted'],
         ['actionId', 'status', 'agentId', 'customerId', 'deleted'],
     ],
     writers: FIELD_STAFF,

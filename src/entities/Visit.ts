@@ -81,7 +81,7 @@ export const Visit = defineEntity({
         ['actionId', 'status', 'agentId', 'customerId', 'deleted'],
         ['customerId', 'status', 'date', 'kind', 'deleted'],
         ['agentId', 'date'],
-        ['agentId', 'status', 'customerId'],
+        ['agentId', 'status', 'customerId', 'date', 'deleted'],
         ['date', 'id', 'agentId', 'status', 'kind', 'checkInFlag', 'lateEntry', 'zone', 'deleted'],
         ['projectId'],
     ],

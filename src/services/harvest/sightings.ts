@@ -22,7 +22,7 @@ export const VisitStage = defineProjection({
         cropId: z.string(),
         stageCode: z.string(),
     },
-    indexes: [['customerId', 'date']],
+    indexes: [['customerId', 'date', 'stageCode', 'propertyId', 'plotId', 'cropId']],
     rows: ({date, propertyId, observations, status}) =>
         observations.flatMap(({plotId, cropId, stage}) =>
             cropId && stage && status !== 'cancelled' ? [{date, propertyId, plotId, cropId, stageCode: stage}] : [],

@@ -28,7 +28,8 @@ async function landOf(reader: Reader, {propertyIds, crops, kind}: Project): Prom
     );
     const plots = await reader.find(
         Plot,
-        sql`id IN ${crops.flatMap(crop => crop.plotIds)} OR propertyId IN ${whole} ORDER BY name`,
+        sql`propertyId IN ${[...whole, ...crops.map(crop => crop.propertyId)]}
+            AND (id IN ${crops.flatMap(crop => crop.plotIds)} OR propertyId IN ${whole}) ORDER BY name`,
     );
     return {properties, plots};
 }
