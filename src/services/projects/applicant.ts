@@ -28,7 +28,7 @@ async function landOf(reader: Reader, {propertyIds, crops, kind}: Project): Prom
     );
     const plots = await reader.find(
         Plot,
-        sql`propertyId IN ${[...whole, ...crops.map(crop => crop.propertyId)]}
+        sql`propertyId IN ${[...whole, ...crops.flatMap(crop => crop.propertyId ?? [])]}
             AND (id IN ${crops.flatMap(crop => crop.plotIds)} OR propertyId IN ${whole}) ORDER BY name`,
     );
     return {properties, plots};
