@@ -3,7 +3,7 @@ import {memoize} from '../lib/lists';
 import {type Problem, Refusal} from '../rules/refusal';
 import * as areas from './areas';
 import {formatMoney, formatNumber} from './format';
-import type {TextKey, TextParams, Texts, Wording} from './keys';
+import type {NameIn, TextKey, TextParams, Texts, Wording} from './keys';
 import {currentLanguage, LANGUAGES} from './language';
 
 export type {TextKey, TextParams} from './keys';
@@ -49,6 +49,11 @@ function translate(key: TextKey, params: TextParams): string {
         ]),
     );
     return i18n.t(key, {lng, count: params.count as number | undefined, replace});
+}
+
+/** The values as choices, each labelled by its text in the group. */
+export function optionsOf<Group extends string, Value extends NameIn<Group>>(group: Group, values: readonly Value[]) {
+    return values.map(value => ({value, label: t(`${group}.${value}` as TextKey)}));
 }
 
 export function describeProblem({key, params}: Pick<Problem, 'key' | 'params'>): string {

@@ -13,3 +13,6 @@ type Paths<Node> = {
 
 export type TextKey = Paths<typeof areas>;
 export type TextParams = Record<string, string | number>;
+
+/** The names of the texts in a group, such as `draft` in `orders.status`. */
+export type NameIn<Group extends string, Key = TextKey> = Key extends `${Group}.${infer Name}` ? Name : never;

@@ -1,7 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import type {Visit} from '../../entities/Visit';
 import {useRead} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {cancelVisit, type Reach} from '../../services/visits/agenda/scheduling';
 import {laterInSeries} from '../../services/visits/agenda/series';
@@ -13,7 +13,7 @@ const COMMON_REASONS = ['rain', 'away', 'road'] as const;
 
 /** "This one" or "this and later", for a visit of a series. */
 export function ReachField({visitId}: {visitId: string}) {
-    const options = (['one', 'later'] as const).map(value => ({value, label: t(`visits.agenda.reaches.${value}`)}));
+    const options = optionsOf('visits.agenda.reaches', ['one', 'later']);
     const later = useRead(laterInSeries, visitId).data ?? [];
     const last = later[later.length - 1];
     const hint =

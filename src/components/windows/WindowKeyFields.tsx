@@ -1,4 +1,4 @@
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {CULTIVAR_GROUPS, MANAGEMENT_LEVELS, SOIL_CLASSES, WATER_REGIMES} from '../../rules/harvest/plantingWindows';
 import {soilName} from '../../locales/windowWords';
 import {FieldRow, SelectField} from '../form';
@@ -27,7 +27,7 @@ export function WindowKeyFields({noneLabel = t('windows.notKnown')}: Props) {
                 name="water"
                 label={t('windows.water')}
                 noneLabel={noneLabel}
-                options={WATER_REGIMES.map(water => ({value: water, label: t(`windows.waters.${water}`)}))}
+                options={optionsOf('windows.waters', WATER_REGIMES)}
             />
             <SelectField
                 name="managementLevel"

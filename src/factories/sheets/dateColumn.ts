@@ -1,4 +1,4 @@
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import type {Wording} from '../../locales/keys';
 import {addDays, type CalendarDate} from '../../rules/dates';
 import {type DateOrder, parseDate} from '../../rules/input/date';
@@ -37,7 +37,7 @@ function orderOf(context: ColumnContext): DateOrder {
     return context.settle({
         id: 'dates',
         why: example ? t('sheets.why.otherDate', {value, example}) : t('sheets.why.usualDate', {value}),
-        options: (['dayFirst', 'monthFirst'] as const).map(option => ({value: option, label: t(`sheets.${option}`)})),
+        options: optionsOf('sheets', ['dayFirst', 'monthFirst']),
         chosen: order,
         guessed: !example || (found.dayFirst.length > 0 && found.monthFirst.length > 0),
     });

@@ -1,4 +1,4 @@
-import {describeProblem, t} from '../../locales';
+import {describeProblem, optionsOf, t} from '../../locales';
 import {Refusal, refuse} from '../../rules/refusal';
 import {bodyOf, carryDown, cellAt, joinedAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
@@ -72,7 +72,7 @@ function encodingReading(chosen = WESTERN_ENCODING): Reading {
 
 function withoutUnkeptZeros(cells: Cell[], settle: ColumnContext['settle']): Cell[] {
     const text = cells.join('');
-    const options = (['unset', 'zero'] as const).map(value => ({value, label: t(`sheets.zeros.${value}`)}));
+    const options = optionsOf('sheets.zeros', ['unset', 'zero']);
     const isUnkept =
         text.includes('0') &&
         !/[1-9]/.test(text) &&

@@ -16,7 +16,7 @@ import {useDocumentForm} from '../../components/trade/useDocumentForm';
 import {useRead} from '../../hooks/useRead';
 import {CUSTOMER_CLASSES, CUSTOMER_STATUSES} from '../../entities/Customer';
 import {ACTION_GOALS, type Segment, TacticalAction} from '../../entities/TacticalAction';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import type {Routes} from '../../navigation/routes';
 import {addDays} from '../../rules/dates';
 import {seasonOf} from '../../rules/seasons';
@@ -70,7 +70,7 @@ export default function ActionForm({id, productId, season = seasonOf(today())}: 
                         <ChoiceField
                             name="goal"
                             label={t('actions.counts')}
-                            options={ACTION_GOALS.map(value => ({value, label: t(`actions.goals.${value}`)}))}
+                            options={optionsOf('actions.goals', ACTION_GOALS)}
                         />
                         <FieldRow>
                             <NumberField name="goalCount" label={t('actions.target')} />
@@ -82,7 +82,7 @@ export default function ActionForm({id, productId, season = seasonOf(today())}: 
                         <ChoiceField
                             name="segment.statuses"
                             label={t('common.status')}
-                            options={CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)}))}
+                            options={optionsOf('customers.statuses', CUSTOMER_STATUSES)}
                         />
                         <ChoiceField
                             name="segment.classes"

@@ -18,7 +18,7 @@ import {useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer, CUSTOMER_CLASSES, CUSTOMER_STATUSES} from '../../entities/Customer';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {massUnit} from '../../locales/measures';
 import {saveCustomer} from '../../services/customers/customers';
 import {layout} from '../../styles/layout';
@@ -62,7 +62,7 @@ function OwnerField({id}: {id?: string}) {
 
 function Profile({id}: {id?: string}) {
     const {user, organization} = useSession();
-    const statuses = CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)}));
+    const statuses = optionsOf('customers.statuses', CUSTOMER_STATUSES);
     const classes = CUSTOMER_CLASSES.map(value => ({
         value,
         label: t('customers.classOption', {name: value, days: organization[`cadenceDays${value}`]}),

@@ -12,7 +12,7 @@ import {usePages} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayChange, mayWrite} from '../../entities/core/permissions';
 import {Customer, CUSTOMER_STATUSES} from '../../entities/Customer';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {listCustomers} from '../../services/customers/customers';
 import {layout} from '../../styles/layout';
@@ -47,10 +47,7 @@ export default function CustomerList(params: {search?: string}) {
         icon: 'vector-polygon',
         onPress: () => go('Customers/ImportBoundaries'),
     };
-    const statuses = [
-        {value: null, label: t('common.all')},
-        ...CUSTOMER_STATUSES.map(value => ({value, label: t(`customers.statuses.${value}`)})),
-    ];
+    const statuses = [{value: null, label: t('common.all')}, ...optionsOf('customers.statuses', CUSTOMER_STATUSES)];
 
     return (
         <SplitView detail="Customers/Detail">

@@ -12,7 +12,7 @@ import {usePages} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {TacticalAction} from '../../entities/TacticalAction';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -80,7 +80,7 @@ export default function Opportunities({
                 <Chips
                     scrolls
                     label={t('opportunities.show')}
-                    options={VIEWS.map(value => ({value, label: t(`opportunities.shown.${value}`)}))}
+                    options={optionsOf('opportunities.shown', VIEWS)}
                     value={shown}
                     onPress={view => setParams({shown: view})}
                 />

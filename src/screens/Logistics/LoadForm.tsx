@@ -4,7 +4,7 @@ import {Section} from '../../components/detail/Section';
 import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {WarehouseField} from '../../components/trade/WarehouseField';
 import {Load, LOAD_STATUSES} from '../../entities/Load';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {today} from '../../services/session/clock';
 import {usualWarehouseId} from '../../services/receipts/receipts';
 import {tonnes} from './LoadLine';
@@ -42,7 +42,7 @@ export default function LoadForm({id}: {id?: string}) {
                         <ChoiceField
                             name="status"
                             label={t('common.status')}
-                            options={LOAD_STATUSES.map(value => ({value, label: t(`logistics.status.${value}`)}))}
+                            options={optionsOf('logistics.status', LOAD_STATUSES)}
                         />
                     )}
                 </Section>

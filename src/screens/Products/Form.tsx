@@ -12,7 +12,7 @@ import {
 import {Section} from '../../components/detail/Section';
 import {notifyWithUndo} from '../../components/overlays/feedback';
 import {DOSE_UNITS, type DoseUnit, Product, PRODUCT_CATEGORIES} from '../../entities/Product';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {usePlace} from '../../navigation/context';
 import {deleteProduct} from '../../services/products/products';
@@ -39,8 +39,8 @@ export default function ProductForm({id}: {id?: string}) {
             back();
         },
     };
-    const categories = PRODUCT_CATEGORIES.map(value => ({value, label: t(`products.categories.${value}`)}));
-    const doseUnits = DOSE_UNITS.map(value => ({value, label: unitLabel(value)}));
+    const categories = optionsOf('products.categories', PRODUCT_CATEGORIES);
+    const doseUnits = optionsOf('products.doseUnits', DOSE_UNITS);
     return (
         <RecordForm
             entity={Product}

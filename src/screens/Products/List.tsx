@@ -9,7 +9,7 @@ import {usePages} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Product, PRODUCT_CATEGORIES, type ProductCategory} from '../../entities/Product';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {productSheet} from '../../services/importing/products';
@@ -29,10 +29,7 @@ export default function ProductList() {
         icon: 'tray-arrow-up',
         onPress: () => go('Products/Import'),
     };
-    const categories = [
-        {value: null, label: t('common.all')},
-        ...PRODUCT_CATEGORIES.map(value => ({value, label: t(`products.categories.${value}`)})),
-    ];
+    const categories = [{value: null, label: t('common.all')}, ...optionsOf('products.categories', PRODUCT_CATEGORIES)];
 
     return (
         <Screen title={t('products.title')} body="fill" actions={[add]} menu={[importAction, exportAction]}>

@@ -7,7 +7,7 @@ import {mayWrite} from '../../entities/core/permissions';
 import {Customer} from '../../entities/Customer';
 import {useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import type {Routes} from '../../navigation/routes';
 import {borrowerToEdit, saveBorrower} from '../../services/projects/borrower';
 
@@ -63,10 +63,7 @@ export default function BorrowerForm({customerId}: Routes['Projects/Borrower']) 
                         <ChoiceField
                             name="civilStatus"
                             label={t('lender.borrower.civilStatus')}
-                            options={CIVIL_STATUSES.map(value => ({
-                                value,
-                                label: t(`lender.borrower.civilStatuses.${value}`),
-                            }))}
+                            options={optionsOf('lender.borrower.civilStatuses', CIVIL_STATUSES)}
                         />
                         {civilStatus === 'married' && (
                             <FieldRow>

@@ -1,7 +1,7 @@
 import {ChoiceField, DateField, FieldRow, Form, MoneyField, TextField} from '../../components/form';
 import {Section} from '../../components/detail/Section';
 import {LENDER_ANSWERS, ProjectContract} from '../../entities/ProjectContract';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {saveRecord} from '../../services/database';
 import {contractToEdit} from '../../services/projects/contracts';
 import {TermsFields} from './parts/TermsFields';
@@ -20,10 +20,7 @@ export default function ContractForm({id}: {id: string}) {
                         <ChoiceField
                             name="answer"
                             label={t('projects.contract.answer')}
-                            options={LENDER_ANSWERS.map(value => ({
-                                value,
-                                label: t(`projects.contract.answers.${value}`),
-                            }))}
+                            options={optionsOf('projects.contract.answers', LENDER_ANSWERS)}
                         />
                         {answer !== 'waiting' && (
                             <DateField name="answeredOn" label={t('projects.contract.answeredOn')} />

@@ -11,7 +11,7 @@ import {
 import {Section} from '../../components/detail/Section';
 import {Hint} from '../../components/text/Hint';
 import {CREDIT_LINE_KINDS, CreditLine} from '../../entities/CreditLine';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {addDays, addMonths} from '../../rules/dates';
 import {today} from '../../services/session/clock';
 
@@ -34,7 +34,7 @@ export default function CreditLineForm({id}: {id?: string}) {
                 <ChoiceField
                     name="kind"
                     label={t('projects.kind')}
-                    options={CREDIT_LINE_KINDS.map(value => ({value, label: t(`projects.kinds.${value}`)}))}
+                    options={optionsOf('projects.kinds', CREDIT_LINE_KINDS)}
                 />
                 <FieldRow>
                     <DateField name="validFrom" label={t('finance.lines.validFrom')} />

@@ -9,7 +9,7 @@ import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Project} from '../../entities/Project';
 import {formatCover, verdictOf} from '../../factories/projects/facts';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -134,7 +134,7 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                         <Chips
                             label={t('projects.project')}
                             value={shown}
-                            options={tabs.map(value => ({value, label: t(`projects.tabs.${value}`)}))}
+                            options={optionsOf('projects.tabs', tabs)}
                             onPress={name => setParams({tab: name})}
                         />
                         <Content file={file} mayEdit={mayEdit} />

@@ -7,13 +7,13 @@ import {Project} from '../../entities/Project';
 import {cropPledges} from '../../factories/projects/drafts';
 import {formatGuaranteeCover} from '../../factories/projects/parties';
 import {useReadToEdit} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {GUARANTEE_KINDS} from '../../rules/projects/guarantees';
 import {loadProject} from '../../services/projects/projectFile';
 import {FooterFigure} from './parts/Results';
 
 function PledgeFields() {
-    const kinds = GUARANTEE_KINDS.map(value => ({value, label: t(`lender.guarantees.kinds.${value}`)}));
+    const kinds = optionsOf('lender.guarantees.kinds', GUARANTEE_KINDS);
     return (
         <RepeatedFields
             name="pledges"

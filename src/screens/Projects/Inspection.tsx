@@ -6,7 +6,7 @@ import {Section} from '../../components/detail/Section';
 import {useReadToEdit} from '../../hooks/useRead';
 import {USES_OF_FUNDS} from '../../entities/Inspection';
 import {cropLabel} from '../../factories/projects/projectFile';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {areaUnit, formatArea, formatYield, massUnit, yieldUnit} from '../../locales/measures';
 import {reportDueDate} from '../../rules/projects/checklist';
@@ -56,10 +56,7 @@ export default function InspectionForm({visitId}: {visitId: string}) {
                         <ChoiceField
                             name="useOfFunds"
                             label={t('projects.inspections.useOfFunds')}
-                            options={USES_OF_FUNDS.map(value => ({
-                                value,
-                                label: t(`projects.inspections.uses.${value}`),
-                            }))}
+                            options={optionsOf('projects.inspections.uses', USES_OF_FUNDS)}
                         />
                         <TextField name="remarks" label={t('projects.inspections.remarks')} multiline />
                         <TextField name="advice" label={t('projects.inspections.advice')} multiline />

@@ -13,7 +13,7 @@ import {useSession} from '../../hooks/useSession';
 import {mayWrite} from '../../entities/core/permissions';
 import {Project} from '../../entities/Project';
 import {ProjectTemplate} from '../../entities/ProjectTemplate';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -117,10 +117,7 @@ export default function List({agentId, season, ...params}: Routes['Projects/List
                                     <SelectInput
                                         {...select('type')}
                                         label={t('projects.type')}
-                                        options={PROJECT_TYPES.map(value => ({
-                                            value,
-                                            label: t(`projects.types.${value}`),
-                                        }))}
+                                        options={optionsOf('projects.types', PROJECT_TYPES)}
                                     />
                                     <SelectInput
                                         {...select('season')}

@@ -3,7 +3,7 @@ import {CheckField, ChoiceField, FieldRow, NumberField, RecordForm, TextField} f
 import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Section} from '../../components/detail/Section';
 import {ProjectTemplate} from '../../entities/ProjectTemplate';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {PROJECT_KINDS} from '../../rules/projects/stages';
 import {CategoryField, ChecklistFields, LenderFields, removal} from './parts/fields';
@@ -23,7 +23,7 @@ export default function TemplateForm({id}: {id?: string}) {
                 <ChoiceField
                     name="kind"
                     label={t('projects.kind')}
-                    options={PROJECT_KINDS.map(value => ({value, label: t(`projects.kinds.${value}`)}))}
+                    options={optionsOf('projects.kinds', PROJECT_KINDS)}
                 />
                 <TextField name="technicalPlan" label={t('projects.technicalPlan')} multiline />
                 <LenderFields />

@@ -17,7 +17,7 @@ import {Target, TARGET_KINDS} from '../../entities/Target';
 import {COUNT_UNITS} from '../../entities/visitRecord';
 import {countUnitText} from '../../factories/visits/visitWording';
 import {newId} from '../../lib/ids';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {refuse} from '../../rules/refusal';
 import {type ListedTarget, listTargets, saveTarget} from '../../services/scouting/targets';
 
@@ -39,7 +39,7 @@ function StageSpanFields({path = field => field}: {path?(field: string): string}
 }
 
 export default function TargetForm({id}: {id?: string}) {
-    const kinds = TARGET_KINDS.map(value => ({value, label: t(`targets.kinds.${value}`)}));
+    const kinds = optionsOf('targets.kinds', TARGET_KINDS);
     const units = COUNT_UNITS.map(value => ({value, label: countUnitText(value)}));
     return (
         <Form

@@ -7,7 +7,7 @@ import {Hint} from '../../components/text/Hint';
 import {Section} from '../../components/detail/Section';
 import {useSession} from '../../hooks/useSession';
 import {Organization} from '../../entities/Organization';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {AREA_UNITS, MASS_UNITS} from '../../rules/units';
@@ -34,7 +34,6 @@ function ReferenceCrop({id}: {id: string | null}) {
 export default function OrganizationForm() {
     const {back} = useNavigator();
     const {organization} = useSession();
-    const unitOption = (value: Organization['areaUnit' | 'massUnit']) => ({value, label: t(`common.units.${value}`)});
     const onSaved = () => {
         back();
         notify(t('common.saved'));
@@ -66,12 +65,12 @@ export default function OrganizationForm() {
                         <ChoiceField
                             name="areaUnit"
                             label={t('settings.areaUnit')}
-                            options={AREA_UNITS.map(unitOption)}
+                            options={optionsOf('common.units', AREA_UNITS)}
                         />
                         <ChoiceField
                             name="massUnit"
                             label={t('settings.massUnit')}
-                            options={MASS_UNITS.map(unitOption)}
+                            options={optionsOf('common.units', MASS_UNITS)}
                         />
                     </Section>
                     <Section title={t('settings.discounts')}>

@@ -10,7 +10,7 @@ import {TaskForm} from '../../components/tasks/TaskForm';
 import {TaskRow} from '../../components/tasks/TaskRow';
 import {usePages} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {daysBetween} from '../../rules/dates';
@@ -43,8 +43,6 @@ export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List
         ],
     }));
     const add = {label: t('tasks.new'), icon: 'plus', onPress: () => setForm({})};
-    const options = (...values: ('open' | 'done' | 'mine' | 'team')[]) =>
-        values.map(value => ({value: value as string, label: t(`tasks.filters.${value}`)}));
 
     return (
         <Screen
@@ -59,14 +57,14 @@ export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List
                 <View style={layout.wrap}>
                     <Chips
                         label={t('common.status')}
-                        options={options('open', 'done')}
+                        options={optionsOf('tasks.filters', ['open', 'done'])}
                         value={show}
                         onPress={next => setParams({show: next})}
                     />
                     {!isAgent && (
                         <Chips
                             label={t('common.agent')}
-                            options={options('team', 'mine')}
+                            options={optionsOf('tasks.filters', ['team', 'mine'])}
                             value={whose}
                             onPress={next => setParams({whose: next})}
                         />

@@ -7,7 +7,7 @@ import {Row} from '../../components/lists/Row';
 import {SplitView} from '../../components/page/SplitView';
 import {Status} from '../../components/detail/Status';
 import {usePages, useReadWhen} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -34,7 +34,7 @@ export default function Reviews({period = 'last30', agentId, team, ...params}: R
             <SelectInput
                 compact
                 label={t('team.show')}
-                options={REVIEW_FILTERS.map(value => ({value, label: t(`team.filters.${value}`)}))}
+                options={optionsOf('team.filters', REVIEW_FILTERS)}
                 value={filter}
                 onChange={next => setParams({filter: next ?? undefined})}
             />

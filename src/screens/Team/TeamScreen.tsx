@@ -8,7 +8,7 @@ import {SelectInput, useAgentOptions} from '../../components/form';
 import {Screen, type ScreenProps} from '../../components/page/Screen';
 import {Text} from '../../components/text/Text';
 import {useRead} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {useNavigator, usePlace} from '../../navigation/context';
 import {type Period, PERIODS} from '../../rules/visits/tally';
 import {visitSheet} from '../../services/team/sheets';
@@ -121,7 +121,7 @@ export function AgentFilter({value}: {value?: string}) {
 
 export function PeriodFilter({value}: {value: string}) {
     const {setParams} = useNavigator();
-    const options = PERIODS.map(period => ({value: period, label: t(`team.periods.${period}`)}));
+    const options = optionsOf('team.periods', PERIODS);
     return (
         <SelectInput
             compact

@@ -5,7 +5,7 @@ import {ChoiceField, Form, MoneyField} from '../../components/form';
 import {Row} from '../../components/lists/Row';
 import {Section} from '../../components/detail/Section';
 import {type Expense, EXPENSE_TYPES, type Trip} from '../../entities/Trip';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {newId} from '../../lib/ids';
 import {removeExpense, saveExpense} from '../../services/trips/trips';
@@ -59,7 +59,7 @@ export function Expenses({trip, mayEdit}: {trip: Trip; mayEdit: boolean}) {
                     <ChoiceField
                         name="type"
                         label={t('trips.type')}
-                        options={EXPENSE_TYPES.map(value => ({value, label: t(`trips.types.${value}`)}))}
+                        options={optionsOf('trips.types', EXPENSE_TYPES)}
                     />
                     <MoneyField name="amountCents" label={t('trips.amount')} />
                     <PhotoField name="photo" label={t('trips.photo')} />

@@ -3,7 +3,7 @@ import {CheckField, ChoiceField, RecordForm, TextField} from '../../components/f
 import {Section} from '../../components/detail/Section';
 import {useSession} from '../../hooks/useSession';
 import {User} from '../../entities/User';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {ROLES} from '../../rules/roles';
 import {saveUser} from '../../services/accounts/users';
 import {TeamField} from './TeamField';
@@ -20,11 +20,7 @@ export default function UserForm({id}: {id?: string}) {
             <Section>
                 <TextField name="name" label={t('common.name')} autoCapitalize="words" />
                 <EmailField />
-                <ChoiceField
-                    name="role"
-                    label={t('accounts.role')}
-                    options={ROLES.map(value => ({value, label: t(`common.roles.${value}`)}))}
-                />
+                <ChoiceField name="role" label={t('accounts.role')} options={optionsOf('common.roles', ROLES)} />
                 <TeamField />
                 <TextField
                     name="registration"

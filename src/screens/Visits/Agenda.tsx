@@ -6,7 +6,7 @@ import {FilterBar} from '../../components/lists/FilterBar';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {useRead} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -117,7 +117,7 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                 <View style={styles.controls}>
                     <Chips
                         label={t('visits.agenda.view')}
-                        options={VIEWS.map(value => ({value, label: t(`visits.agenda.views.${value}`)}))}
+                        options={optionsOf('visits.agenda.views', VIEWS)}
                         value={view}
                         onPress={value => setParams({view: value})}
                     />

@@ -9,7 +9,7 @@ import {NotLoaded} from '../../components/page/Loaded';
 import {InspectionBanner} from '../../components/projects/InspectionBanner';
 import {Screen} from '../../components/page/Screen';
 import {useRead} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {createRecorder} from '../../services/visits/record/recorder';
@@ -43,7 +43,7 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
     useEffect(() => void attempt(() => recorder.resume(canAdvise)), [recorder, canAdvise]);
     const isUnderWay = visit.status === 'in_progress';
     const view = chosenView ?? (isUnderWay || visit.status === 'done' ? 'record' : 'briefing');
-    const views = (['briefing', 'record'] as const).map(value => ({value, label: t(`visits.record.views.${value}`)}));
+    const views = optionsOf('visits.record.views', ['briefing', 'record']);
     const showsFooter = isEditable && (isUnderWay || view === 'record');
     const hasFindings = useStore(recorder.state, ({typed}) => (typed.observations ?? visit.observations).length > 0);
     const isRecording = isUnderWay && isEditable && view === 'record' && hasFindings;

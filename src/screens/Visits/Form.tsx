@@ -9,7 +9,7 @@ import {Section} from '../../components/detail/Section';
 import {useSession} from '../../hooks/useSession';
 import {ReachField} from '../../components/visits/CancelVisitSheet';
 import {mayAssign} from '../../entities/Visit';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -31,7 +31,7 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
             {isNew && (
                 <Chips
                     label={t('visits.agenda.form.mode')}
-                    options={MODES.map(value => ({value, label: t(`visits.agenda.form.modes.${value}`)}))}
+                    options={optionsOf('visits.agenda.form.modes', MODES)}
                     value={mode}
                     onPress={chosen => chosen !== mode && setAll({...defaultsFor(chosen), mode: chosen})}
                 />

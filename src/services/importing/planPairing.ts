@@ -1,5 +1,5 @@
 import type {HarvestPlan} from '../../entities/HarvestPlan';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {daysBetween} from '../../rules/dates';
 import {SAME_FIELD_SHARE} from '../../rules/harvest/plan';
 import type {Shift} from '../../rules/harvest/sequence';
@@ -72,7 +72,7 @@ export function pairWithStored(entries: Entry[], lands: Map<string, PlannedLand>
             id: 'lookalikes',
             title: t('planImport.lookalikes.title'),
             why: t('planImport.lookalikes.why', {row: String(row.line)}),
-            options: LOOKALIKES.map(value => ({value, label: t(`planImport.lookalikes.${value}`)})),
+            options: optionsOf('planImport.lookalikes', LOOKALIKES),
             chosen: LOOKALIKES[0],
             guessed: true,
         }));

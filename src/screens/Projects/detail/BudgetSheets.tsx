@@ -17,7 +17,7 @@ import {type BudgetLine, budgetLine, INSURANCE_KINDS, type ProjectCrop} from '..
 import {EQUIPMENT_FIELDS} from '../../../factories/projects/budgetTables';
 import {cropLabel, type ProjectFile} from '../../../factories/projects/projectFile';
 import {useRead} from '../../../hooks/useRead';
-import {t} from '../../../locales';
+import {optionsOf, t} from '../../../locales';
 import {formatMoney} from '../../../locales/format';
 import {areaUnit, massUnit, yieldUnit} from '../../../locales/measures';
 import {newId} from '../../../lib/ids';
@@ -96,7 +96,7 @@ export function LineSheet({file, line, onClose}: Props & {line: BudgetLine | nul
 }
 
 function InsuranceFields() {
-    const options = INSURANCE_KINDS.map(value => ({value, label: t(`lender.sheet.insurances.${value}`)}));
+    const options = optionsOf('lender.sheet.insurances', INSURANCE_KINDS);
     const hasPolicy = useWatch({name: 'insurance.kind'}) === 'insurer';
     return (
         <>

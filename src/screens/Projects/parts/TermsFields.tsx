@@ -1,6 +1,6 @@
 import {ChoiceField, DateField, FieldRow, MoneyField, NumberField} from '../../../components/form';
 import type {Loan} from '../../../entities/projectParts';
-import {t} from '../../../locales';
+import {optionsOf, t} from '../../../locales';
 import {GRACE_MODES} from '../../../rules/finance/amortise';
 import {FREQUENCIES, LOAN_SYSTEMS} from '../../../rules/finance/loan';
 
@@ -14,7 +14,7 @@ export function TermsFields({at, terms}: {at: string; terms: Loan}) {
                 name={`${at}.system`}
                 label={t('finance.system')}
                 hint={t(`finance.systemHints.${terms.system}`)}
-                options={LOAN_SYSTEMS.map(value => ({value, label: t(`finance.systems.${value}`)}))}
+                options={optionsOf('finance.systems', LOAN_SYSTEMS)}
             />
             <FieldRow basis={170}>
                 <NumberField
@@ -32,7 +32,7 @@ export function TermsFields({at, terms}: {at: string; terms: Loan}) {
                     <ChoiceField
                         name={`${at}.frequency`}
                         label={t('finance.frequency')}
-                        options={FREQUENCIES.map(value => ({value, label: t(`finance.frequencies.${value}`)}))}
+                        options={optionsOf('finance.frequencies', FREQUENCIES)}
                     />
                     <FieldRow>
                         <NumberField name={`${at}.termMonths`} label={t('finance.term')} suffix={months} />
@@ -42,7 +42,7 @@ export function TermsFields({at, terms}: {at: string; terms: Loan}) {
                         <ChoiceField
                             name={`${at}.graceMode`}
                             label={t('finance.graceMode')}
-                            options={GRACE_MODES.map(value => ({value, label: t(`finance.graceModes.${value}`)}))}
+                            options={optionsOf('finance.graceModes', GRACE_MODES)}
                         />
                     )}
                 </>

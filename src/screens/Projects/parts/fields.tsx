@@ -16,7 +16,7 @@ import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
 import type {Entity} from '../../../entities/core/entity';
 import {ASKS_BY_KIND} from '../../../entities/lenderParts';
-import {t} from '../../../locales';
+import {optionsOf, t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {BUDGET_CATEGORIES} from '../../../rules/projects/budget';
@@ -49,7 +49,7 @@ export function ChecklistFields() {
 /** What the lender wants, on a template or on the project that copied it. */
 export function LenderFields() {
     const kind: ProjectKind = useWatch({name: 'kind'});
-    const options = ASKS_BY_KIND[kind].map(value => ({value, label: t(`lender.asks.${value}`)}));
+    const options = optionsOf('lender.asks', ASKS_BY_KIND[kind]);
     return (
         <>
             <ChoiceField
@@ -63,7 +63,7 @@ export function LenderFields() {
 }
 
 export function CategoryField({name}: Pick<FieldProps, 'name'>) {
-    const options = BUDGET_CATEGORIES.map(value => ({value, label: t(`projects.categories.${value}`)}));
+    const options = optionsOf('projects.categories', BUDGET_CATEGORIES);
     return <SelectField name={name} label={t('projects.budget.category')} options={options} />;
 }
 

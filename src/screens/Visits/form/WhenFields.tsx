@@ -7,7 +7,7 @@ import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
 import {zoneNote} from '../../../components/visits/visitStatus';
 import {timesInUse, VISIT_TIMINGS} from '../../../entities/Visit';
-import {t} from '../../../locales';
+import {optionsOf, t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
 import {type Repeat, REPEAT_RHYTHMS} from '../../../rules/visits/repeats';
 import {clashingCustomers} from '../../../services/visits/agenda/agenda';
@@ -41,7 +41,7 @@ export function WhenFields({values}: {values: VisitValues}) {
             <ChoiceField
                 name="timing"
                 label={t('visits.agenda.form.timing')}
-                options={VISIT_TIMINGS.map(value => ({value, label: t(`visits.agenda.form.timings.${value}`)}))}
+                options={optionsOf('visits.agenda.form.timings', VISIT_TIMINGS)}
             />
             {timing === 'fixed' && <TimeField name="startMinute" label={t('visits.agenda.form.at')} />}
             {timing === 'window' && (
@@ -105,10 +105,7 @@ export function RepeatFields({values, form}: {values: VisitValues; form: UseForm
             <ChoiceField
                 name="rhythm"
                 label={t('visits.agenda.form.repeat')}
-                options={(['none', ...REPEAT_RHYTHMS] as const).map(value => ({
-                    value,
-                    label: t(`visits.agenda.form.rhythms.${value}`),
-                }))}
+                options={optionsOf('visits.agenda.form.rhythms', ['none', ...REPEAT_RHYTHMS])}
             />
             {isRepeating && (
                 <>

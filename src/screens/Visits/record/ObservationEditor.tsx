@@ -11,7 +11,7 @@ import {COUNT_UNITS, type CountUnit, type Observation, type Scouting, SEVERITIES
 import {countText, countUnitText} from '../../../factories/visits/visitWording';
 import {useRead} from '../../../hooks/useRead';
 import {fold} from '../../../lib/text';
-import {describeProblem, t} from '../../../locales';
+import {describeProblem, optionsOf, t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
 import {formatArea} from '../../../locales/measures';
 import {isFound, LARGEST_SAMPLED_HA, meanOf, PRESENCE} from '../../../rules/scouting/verdict';
@@ -241,10 +241,10 @@ export function ObservationEditor({part, onChange, errorOf, file, growingOn, add
             {doubt && <Banner tone="warning">{`${describeProblem(doubt)} ${t('doubts.title')}`}</Banner>}
             <OptionalChoice
                 label={t('visits.record.severity')}
-                options={SEVERITIES.filter(value => value !== 'none').map(value => ({
-                    value,
-                    label: t(`visits.record.severities.${value}`),
-                }))}
+                options={optionsOf(
+                    'visits.record.severities',
+                    SEVERITIES.filter(value => value !== 'none'),
+                )}
                 value={part.severity}
                 onChange={severity => onChange({severity: severity ?? 'none'})}
             />

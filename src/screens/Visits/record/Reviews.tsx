@@ -8,7 +8,7 @@ import {useSession} from '../../../hooks/useSession';
 import {mayWrite} from '../../../entities/core/permissions';
 import type {Visit} from '../../../entities/Visit';
 import {REVIEW_OUTCOMES, VisitReview} from '../../../entities/VisitReview';
-import {t} from '../../../locales';
+import {optionsOf, t} from '../../../locales';
 import {formatInstant} from '../../../locales/format';
 import {reviewsOf} from '../../../services/team/team';
 import {outcomeStatus} from './flags';
@@ -49,7 +49,7 @@ export function Reviews({visit: {id: visitId, customerId, agentId}}: {visit: Vis
                     <ChoiceField
                         name="outcome"
                         label={t('team.outcome')}
-                        options={REVIEW_OUTCOMES.map(value => ({value, label: t(`team.outcomes.${value}`)}))}
+                        options={optionsOf('team.outcomes', REVIEW_OUTCOMES)}
                     />
                     <TextField name="comment" label={t('team.comment')} multiline />
                 </RecordForm>
