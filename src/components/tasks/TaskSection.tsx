@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {mayWrite} from '../../entities/core/permissions';
 import {Task} from '../../entities/Task';
+import {addAction} from '../controls/commonActions';
 import {Section} from '../detail/Section';
 import {useSession} from '../../hooks/useSession';
 import {TaskForm, type TaskSubject} from './TaskForm';
@@ -24,7 +25,7 @@ export function TaskSection({title, emptyText, addLabel, tasks, about}: Props) {
                 rows
                 title={title}
                 emptyText={tasks.length === 0 && emptyText}
-                actions={[mayAdd && {label: addLabel, icon: 'plus', onPress: () => setForm({})}]}>
+                actions={[mayAdd && addAction(addLabel, () => setForm({}))]}>
                 {tasks.map(task => (
                     <TaskRow key={task.id} task={task} onEdit={() => setForm({id: task.id})} />
                 ))}

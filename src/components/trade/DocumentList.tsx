@@ -8,6 +8,7 @@ import {useNavigator} from '../../navigation/context';
 import type {RouteName} from '../../navigation/routes';
 import type {Page} from '../../services/database';
 import type {DocumentFilter} from '../../services/trade/documents';
+import {importAction} from '../controls/commonActions';
 import type {EmptyStateProps} from '../lists/EmptyState';
 import {useExport} from '../exporting';
 import type {Action} from '../overlays/feedback';
@@ -57,8 +58,7 @@ export function DocumentList<Filter extends object, Item extends {id: string}, L
     const add = mayWrite(entity, role) && {...props.add, icon: 'plus'};
     const [exportAction, exportDialog] = useExport(async () => sheetOf(await list(filter)));
     const menu = props.imports?.map(
-        ({route, label, field}) =>
-            mayChange(entity, role, field) && {label, icon: 'tray-arrow-up', onPress: () => go(route)},
+        ({route, label, field}) => mayChange(entity, role, field) && importAction(label, () => go(route)),
     );
 
     return (

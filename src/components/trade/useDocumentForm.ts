@@ -1,10 +1,7 @@
 import type {DraftOf, Entity} from '../../entities/core/entity';
-import {t} from '../../locales';
 import {usePlace} from '../../navigation/context';
 import type {RouteName} from '../../navigation/routes';
 import {saveRecord, updateRecord} from '../../services/database';
-import {type Action} from '../overlays/feedback';
-import {removeWithUndo} from '../overlays/removeWithUndo';
 
 /** Saving for a form with more than one way to save: a new record gives way to its page, and an edit goes back. */
 export function useDocumentForm<E extends Entity>(entity: E, id: string | undefined, detail: RouteName) {
@@ -15,16 +12,5 @@ export function useDocumentForm<E extends Entity>(entity: E, id: string | undefi
                 ? updateRecord(entity, id, {...changes, ...extra})
                 : saveRecord(entity, {...values, ...extra} as DraftOf<E>),
         onSaved: (saved: {id: string}) => (id ? back() : replace(detail, {id: saved.id})),
-    };
-}
-
-/** Deletes the record on this screen, goes back and offers undo. */
-export function useDeleteAction(entity: Entity, id: string): Action {
-    const {back} = usePlace();
-    return {
-        label: t('common.delete'),
-        icon: 'delete-outline',
-        destructive: true,
-        onPress: () => removeWithUndo(entity, id, back),
     };
 }

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -42,11 +43,7 @@ export default function CustomerCredit({customerId}: {customerId: string}) {
                     icon: 'tune',
                     onPress: () => setIsSettingLimit(true),
                 },
-                mayAdd && {
-                    label: t('credit.add'),
-                    icon: 'plus',
-                    onPress: () => go('Credit/Form', {customerId}),
-                },
+                mayAdd && addAction(t('credit.add'), () => go('Credit/Form', {customerId})),
             ]}
             onSeeAll={() => go('Credit/List', {customerId})}>
             {position && (

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useDeleteAction, useOpenCustomer} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {Facts} from '../../components/detail/Figures';
 import {ReasonSheet} from '../../components/form';
@@ -7,7 +8,6 @@ import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
-import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayStep, mayWrite} from '../../entities/core/permissions';
@@ -34,6 +34,7 @@ function Proposal({
     const {go} = useNavigator();
     const {role} = useSession().user;
     const [open, setOpen] = useState<'approved' | 'rejected' | 'comment' | null>(null);
+    const openCustomer = useOpenCustomer(customer.id);
     const remove = useDeleteAction(CreditProposal, id);
     const may = (to: CreditProposal['status']) => mayStep(CreditProposal, role, status, to);
     const moveTo = (to: CreditProposal['status']) => () => updateRecord(CreditProposal, id, {status: to});
@@ -43,11 +44,7 @@ function Proposal({
         <Screen
             title={t('credit.one')}
             menu={[
-                {
-                    label: t('orders.openCustomer'),
-                    icon: 'account-outline',
-                    onPress: () => go('Customers/Detail', {id: customer.id}),
-                },
+                openCustomer,
                 !!projectId && {
                     label: t('credit.openProject'),
                     icon: 'clipboard-text-outline',

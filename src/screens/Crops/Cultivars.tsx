@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
 import {mayWrite} from '../../entities/core/permissions';
@@ -21,9 +22,7 @@ export function Cultivars({cropId}: {cropId: string}) {
             rows
             title={t('cultivars.title')}
             emptyText={cultivars?.length === 0 && names.length === 0 && t('cultivars.empty')}
-            actions={[
-                mayEdit && {label: t('cultivars.new'), icon: 'plus', onPress: () => go('Crops/Cultivar', {cropId})},
-            ]}>
+            actions={[mayEdit && addAction(t('cultivars.new'), () => go('Crops/Cultivar', {cropId}))]}>
             {cultivars?.map(cultivar => (
                 <Row
                     key={cultivar.id}

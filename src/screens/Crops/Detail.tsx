@@ -1,3 +1,4 @@
+import {addAction, editAction} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {Facts} from '../../components/detail/Figures';
 import {Loaded} from '../../components/page/Loaded';
@@ -30,13 +31,7 @@ function Packages({crop}: {crop: Crop}) {
             rows
             title={t('crops.packages')}
             emptyText={packages?.length === 0 && t('crops.noPackages')}
-            actions={[
-                mayEdit && {
-                    label: t('crops.newPackage'),
-                    icon: 'plus',
-                    onPress: () => go('Crops/Package', {cropId: crop.id}),
-                },
-            ]}>
+            actions={[mayEdit && addAction(t('crops.newPackage'), () => go('Crops/Package', {cropId: crop.id}))]}>
             {packages?.map(recipe => (
                 <Row
                     key={recipe.id}
@@ -57,11 +52,8 @@ function Packages({crop}: {crop: Crop}) {
 function CropPage({crop}: {crop: Crop}) {
     const {go} = useNavigator();
     const show = planMeasures({}, crop);
-    const edit = mayWrite(Crop, useSession().user.role) && {
-        label: t('common.edit'),
-        icon: 'pencil-outline',
-        onPress: () => go('Crops/Form', {id: crop.id}),
-    };
+    const edit =
+        mayWrite(Crop, useSession().user.role) && editAction(t('common.edit'), () => go('Crops/Form', {id: crop.id}));
     return (
         <Screen title={t('common.crop')} actions={[edit]}>
             <Summary

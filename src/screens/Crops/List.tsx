@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {Glyph} from '../../components/text/Glyph';
 import {useCropColor} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/lists/PagedList';
@@ -27,11 +28,7 @@ export default function CropList() {
     const {go} = useNavigator();
     const crops = useRead(listCrops);
     const colorOf = useCropColor();
-    const add = mayWrite(Crop, useSession().user.role) && {
-        label: t('crops.new'),
-        icon: 'plus',
-        onPress: () => go('Crops/Form'),
-    };
+    const add = mayWrite(Crop, useSession().user.role) && addAction(t('crops.new'), () => go('Crops/Form'));
     return (
         <SplitView detail="Crops/Detail">
             {(open, selectedId) => (

@@ -1,3 +1,4 @@
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {RecordForm, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
 import {InputLines} from '../../components/harvest/InputLines';
@@ -5,13 +6,9 @@ import {Hint} from '../../components/text/Hint';
 import {Section} from '../../components/detail/Section';
 import {InputPackage} from '../../entities/InputPackage';
 import {t} from '../../locales';
-import {useNavigator} from '../../navigation/context';
-import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 
 export default function PackageForm({id, cropId}: {id?: string; cropId?: string}) {
-    const {back} = useNavigator();
-
-    const remove = (packageId: string) => removeWithUndo(InputPackage, packageId, back);
+    const remove = useDeleteAction(InputPackage, id);
 
     return (
         <RecordForm
@@ -19,14 +16,7 @@ export default function PackageForm({id, cropId}: {id?: string; cropId?: string}
             id={id}
             initial={() => ({cropId, lines: []})}
             title={t(id ? 'crops.package' : 'crops.newPackage')}
-            menu={[
-                !!id && {
-                    label: t('common.delete'),
-                    icon: 'delete-outline',
-                    destructive: true,
-                    onPress: () => remove(id),
-                },
-            ]}>
+            menu={[remove]}>
             <Section>
                 <TextField name="name" label={t('common.name')} />
                 <CropField />

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {editAction} from '../../components/controls/commonActions';
 import {MessageSheet} from '../../components/customers/MessageSheet';
 import {customerStatus} from '../../components/customers/CustomerRow';
 import {confirm, notify, notifyWithUndo} from '../../components/overlays/feedback';
@@ -64,13 +65,7 @@ function Page({customer}: {customer: Customer}) {
         <Screen
             title={t('common.customer')}
             hasSectionLinks
-            actions={[
-                isHers && {
-                    label: t('customers.edit'),
-                    icon: 'pencil-outline',
-                    onPress: () => go('Customers/Form', {id}),
-                },
-            ]}
+            actions={[isHers && editAction(t('customers.edit'), () => go('Customers/Form', {id}))]}
             menu={[
                 ...customer.otherPhones.map(other => ({
                     label: `${t('customers.call')} ${other.phone}`,

@@ -1,6 +1,7 @@
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {ActionIcon, Buttons} from '../../components/controls/Buttons';
+import {addAction} from '../../components/controls/commonActions';
 import {
     AgentField,
     ChoiceField,
@@ -43,12 +44,7 @@ function Outlets() {
                     <ActionIcon label={t('common.remove')} icon="close" onPress={() => remove(index)} />
                 </View>
             ))}
-            <Buttons
-                quiet
-                actions={[
-                    {label: t('customers.addOutlet'), icon: 'plus', onPress: () => append({name: '', yearlyKg: null})},
-                ]}
-            />
+            <Buttons quiet actions={[addAction(t('customers.addOutlet'), () => append({name: '', yearlyKg: null}))]} />
         </Section>
     );
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Chips} from '../../components/controls/Chips';
+import {addAction, importAction} from '../../components/controls/commonActions';
 import {CustomerRow} from '../../components/customers/CustomerRow';
 import {useExport} from '../../components/exporting';
 import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
@@ -31,12 +32,8 @@ export default function CustomerList(params: {search?: string}) {
     );
 
     const mayAdd = mayWrite(Customer, role);
-    const add = mayAdd && {label: t('customers.add'), icon: 'plus', onPress: () => go('Customers/Form')};
-    const importAction = mayAdd && {
-        label: t('customers.import.action'),
-        icon: 'tray-arrow-up',
-        onPress: () => go('Customers/Import'),
-    };
+    const add = mayAdd && addAction(t('customers.add'), () => go('Customers/Form'));
+    const bringIn = mayAdd && importAction(t('customers.import.action'), () => go('Customers/Import'));
     const duplicates = mayChange(Customer, role, 'mergedIntoId') && {
         label: t('customers.merge.duplicates'),
         icon: 'file-compare',
@@ -56,7 +53,7 @@ export default function CustomerList(params: {search?: string}) {
                     title={t('customers.title')}
                     body="fill"
                     actions={[add]}
-                    menu={[importAction, importBoundaries, exportAction, duplicates]}>
+                    menu={[bringIn, importBoundaries, exportAction, duplicates]}>
                     <FilterBar>
                         <SearchBox label={t('customers.search')} value={search} onChange={setSearch} />
                         <Chips
@@ -86,7 +83,7 @@ export default function CustomerList(params: {search?: string}) {
                             icon: 'account-group-outline',
                             title: t('customers.empty'),
                             message: t('customers.emptyHint'),
-                            actions: [add, importAction],
+                            actions: [add, bringIn],
                         }}
                         row={customer => (
                             <CustomerRow

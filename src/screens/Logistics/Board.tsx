@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {Chart, type Series} from '../../components/charts/Chart';
 import {useExport} from '../../components/exporting';
@@ -166,11 +167,8 @@ export default function Board() {
     const {go} = useNavigator();
     const board = useRead(readBoard, today());
     const {data: loads} = useRead(listNextLoads);
-    const add = mayWrite(Load, useSession().user.role) && {
-        label: t('logistics.addLoad'),
-        icon: 'plus',
-        onPress: () => go('Logistics/LoadForm'),
-    };
+    const add =
+        mayWrite(Load, useSession().user.role) && addAction(t('logistics.addLoad'), () => go('Logistics/LoadForm'));
     const [exportAction, exportDialog] = useExport<BoardMonth>(async () => {
         const figured = await readBoard(today());
         const measures = [...totals(), ...figured.crops.map(intakeOf)].map(({title, kgOf}) => ({

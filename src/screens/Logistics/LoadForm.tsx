@@ -1,7 +1,7 @@
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {ChoiceField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
 import {Section} from '../../components/detail/Section';
-import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {WarehouseField} from '../../components/trade/WarehouseField';
 import {Load, LOAD_STATUSES} from '../../entities/Load';
 import {optionsOf, t} from '../../locales';
@@ -10,13 +10,13 @@ import {usualWarehouseId} from '../../services/receipts/receipts';
 import {tonnes} from './LoadLine';
 
 export default function LoadForm({id}: {id?: string}) {
-    const remove = useDeleteAction(Load, id ?? '');
+    const remove = useDeleteAction(Load, id);
     return (
         <RecordForm
             entity={Load}
             id={id}
             title={t(id ? 'logistics.editLoad' : 'logistics.addLoad')}
-            actions={[!!id && remove]}
+            actions={[remove]}
             initial={async () => ({date: today(), originId: await usualWarehouseId()})}>
             {load => (
                 <Section>

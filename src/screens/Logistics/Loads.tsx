@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {useExport} from '../../components/exporting';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {PagedList} from '../../components/lists/PagedList';
@@ -17,11 +18,8 @@ import {LoadLine} from './LoadLine';
 export default function Loads({status}: Routes['Logistics/Loads']) {
     const {go} = useNavigator();
     const pages = usePages(listLoads, {status});
-    const add = mayWrite(Load, useSession().user.role) && {
-        label: t('logistics.addLoad'),
-        icon: 'plus',
-        onPress: () => go('Logistics/LoadForm'),
-    };
+    const add =
+        mayWrite(Load, useSession().user.role) && addAction(t('logistics.addLoad'), () => go('Logistics/LoadForm'));
     const [exportAction, exportDialog] = useExport<LoadRow>(async () => ({
         name: t('logistics.loads'),
         rows: await listLoads({status}),

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {CheckField, NumberField, RecordForm, TextField} from '../../components/form';
@@ -22,7 +23,7 @@ export default function Warehouses() {
             {title: t('common.status'), value: ({active}) => t(active ? 'logistics.inUse' : 'logistics.outOfUse')},
         ],
     }));
-    const add = {label: t('logistics.addWarehouse'), icon: 'plus', onPress: () => setEditing({})};
+    const add = addAction(t('logistics.addWarehouse'), () => setEditing({}));
     return (
         <Screen title={t('logistics.warehouses')} actions={[exportAction, add]} body="fill">
             <PagedList

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
 import {useRead} from '../../hooks/useRead';
@@ -20,7 +21,7 @@ export default function CustomerOrders({customerId}: {customerId: string}) {
                 title: t('orders.one'),
                 onPress: () => go('Orders/Detail', {id: order.id}),
             })}
-            actions={[mayAdd && {label: t('orders.add'), icon: 'plus', onPress: () => go('Orders/Form', {customerId})}]}
+            actions={[mayAdd && addAction(t('orders.add'), () => go('Orders/Form', {customerId}))]}
             onSeeAll={() => go('Orders/List', {customerId})}
         />
     );

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useActionLink} from '../../components/actions/useActionLink';
+import {useDeleteAction, useOpenCustomer} from '../../components/controls/commonActions';
 import {confirm, notify} from '../../components/overlays/feedback';
 import {askAboutDoubts, DateField, Form, ReasonSheet} from '../../components/form';
-import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {usePositionIfAny} from '../../components/trade/usePositionIfAny';
 import {useSession} from '../../hooks/useSession';
 import {mayChange, mayStep, mayWrite} from '../../entities/core/permissions';
@@ -41,6 +41,7 @@ export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean)
     const {role, id: userId} = useSession().user;
     const {go} = useNavigator();
     const [open, setOpen] = useState<'refuse' | 'release' | 'pay' | null>(null);
+    const openCustomer = useOpenCustomer(customerId);
     const remove = useDeleteAction(SalesOrder, id);
     // A draft made from an opportunity or a recommendation has no position yet.
     const here = usePositionIfAny(status === 'draft' && !order.position && order.agentId === userId);
@@ -69,11 +70,7 @@ export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean)
         isEditable && {label: t('common.edit'), onPress: () => go('Orders/Form', {id})},
     ];
     const menu = [
-        {
-            label: t('orders.openCustomer'),
-            icon: 'account-outline',
-            onPress: () => go('Customers/Detail', {id: customerId}),
-        },
+        openCustomer,
         takesPayment && !!paidDate && {label: t('orders.markUnpaid'), icon: 'undo', onPress: () => markPaid(id, null)},
         status === 'confirmed' && linkAction,
         !paidDate &&

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Chips} from '../../components/controls/Chips';
+import {addAction, importAction} from '../../components/controls/commonActions';
 import {useExport} from '../../components/exporting';
 import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
 import {PagedList} from '../../components/lists/PagedList';
@@ -23,16 +24,12 @@ export default function ProductList() {
     const pages = usePages(listProducts, {search, category});
     const [exportAction, exportDialog] = useExport(async () => productSheet(await listProducts({search, category})));
 
-    const add = mayEdit && {label: t('products.add'), icon: 'plus', onPress: () => go('Products/Form')};
-    const importAction = mayEdit && {
-        label: t('products.import'),
-        icon: 'tray-arrow-up',
-        onPress: () => go('Products/Import'),
-    };
+    const add = mayEdit && addAction(t('products.add'), () => go('Products/Form'));
+    const bringIn = mayEdit && importAction(t('products.import'), () => go('Products/Import'));
     const categories = [{value: null, label: t('common.all')}, ...optionsOf('products.categories', PRODUCT_CATEGORIES)];
 
     return (
-        <Screen title={t('products.title')} body="fill" actions={[add]} menu={[importAction, exportAction]}>
+        <Screen title={t('products.title')} body="fill" actions={[add]} menu={[bringIn, exportAction]}>
             <FilterBar>
                 <SearchBox label={t('products.search')} value={search} onChange={setSearch} />
                 <Chips
@@ -50,7 +47,7 @@ export default function ProductList() {
                     icon: 'package-variant-closed',
                     title: t('products.empty'),
                     message: t(mayEdit ? 'products.emptyHint' : 'products.emptyForOthers'),
-                    actions: [add, importAction],
+                    actions: [add, bringIn],
                 }}
                 row={product => (
                     <Row

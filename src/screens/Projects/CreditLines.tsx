@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
@@ -15,7 +16,7 @@ import {listCreditLines} from '../../services/projects/projectFile';
 export default function CreditLines() {
     const {go} = useNavigator();
     const mayEdit = mayWrite(CreditLine, useSession().actor.role);
-    const add = mayEdit && {label: t('finance.lines.add'), icon: 'plus', onPress: () => go('Projects/CreditLine')};
+    const add = mayEdit && addAction(t('finance.lines.add'), () => go('Projects/CreditLine'));
     return (
         <Screen title={t('finance.lines.title')} actions={[add]} body="fill">
             <PagedList

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Chips} from '../../components/controls/Chips';
+import {deleteAction, editAction, useOpenCustomer} from '../../components/controls/commonActions';
 import type {Action} from '../../components/overlays/feedback';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
@@ -26,7 +27,6 @@ import {History} from './detail/History';
 import {MoveSheet} from './detail/MoveSheet';
 import {Notices} from './detail/Notices';
 import {SummaryTab} from './detail/SummaryTab';
-import {removal} from './parts/fields';
 import {Panes} from './parts/Panes';
 import {stageStatus} from './parts/ProjectRow';
 import {VERDICT_TONES} from './parts/Results';
@@ -49,6 +49,7 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
     const [move, setMove] = useState<MoveName>();
     const [openExport, exporting] = usePapers(file);
     const {project, customer, capacity} = file;
+    const openCustomer = useOpenCustomer(customer.id, customer.name);
     const mayEdit = project.stage === 'idea' && mayWrite(Project, role);
     const tabs = (Object.keys(TABS) as Tab[]).filter(name => name !== 'financing' || project.type === 'financing');
     const shown = tabs.find(name => name === tab) ?? 'summary';
@@ -67,19 +68,9 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
             title={t('projects.project')}
             subtitle={customer.name}
             body="wide"
-            actions={[
-                mayEdit && {
-                    label: t('common.edit'),
-                    icon: 'pencil-outline',
-                    onPress: () => go('Projects/Form', {id: project.id}),
-                },
-            ]}
+            actions={[mayEdit && editAction(t('common.edit'), () => go('Projects/Form', {id: project.id}))]}
             menu={[
-                {
-                    label: customer.name,
-                    icon: 'account-outline',
-                    onPress: () => go('Customers/Detail', {id: customer.id}),
-                },
+                openCustomer,
                 project.kind !== 'investment' &&
                     mayWrite(Project, role) && {
                         label: t('projects.nextSeason'),
@@ -89,7 +80,7 @@ function Page({file, tab}: {file: ProjectView; tab?: string}) {
                 ...moves
                     .filter(isInMenu)
                     .map(name => ({...actionFor(name), icon: name === 'withdraw' ? 'undo' : 'cancel'})),
-                mayEdit && project.version === 0 && removal(Project, project.id, back),
+                mayEdit && project.version === 0 && deleteAction(Project, project.id, back),
             ]}>
             <Panes
                 first={

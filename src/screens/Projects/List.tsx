@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {EVERY_ROW} from '../../services/database';
 import {useExport} from '../../components/exporting';
 import {View} from 'react-native';
@@ -62,7 +63,7 @@ export default function List({agentId, season, ...params}: Routes['Projects/List
     };
     const reading = useRead(stageTotals, filter);
     const choices = useRead(pipelineChoices).data;
-    const add = mayWrite(Project, role) && {label: t('projects.add'), icon: 'plus', onPress: () => go('Projects/New')};
+    const add = mayWrite(Project, role) && addAction(t('projects.add'), () => go('Projects/New'));
     const empty = {
         icon: 'clipboard-text-outline',
         title: t('projects.empty'),

@@ -1,22 +1,22 @@
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {CheckField, ChoiceField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
 import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Section} from '../../components/detail/Section';
 import {ProjectTemplate} from '../../entities/ProjectTemplate';
 import {optionsOf, t} from '../../locales';
-import {useNavigator} from '../../navigation/context';
 import {PROJECT_KINDS} from '../../rules/projects/stages';
-import {CategoryField, ChecklistFields, LenderFields, removal} from './parts/fields';
+import {CategoryField, ChecklistFields, LenderFields} from './parts/fields';
 
 export default function TemplateForm({id}: {id?: string}) {
-    const {back} = useNavigator();
+    const remove = useDeleteAction(ProjectTemplate, id);
     return (
         <RecordForm
             entity={ProjectTemplate}
             id={id}
             title={t(id ? 'projects.templates.template' : 'projects.templates.add')}
             initial={() => ({kind: 'cropCosts' as const})}
-            menu={[!!id && removal(ProjectTemplate, id, back)]}>
+            menu={[remove]}>
             <Banner>{t('projects.templates.hint')}</Banner>
             <Section>
                 <TextField name="name" label={t('common.name')} />

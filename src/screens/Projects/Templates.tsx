@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {Screen} from '../../components/page/Screen';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
@@ -8,7 +9,7 @@ export default function Templates() {
     return (
         <Screen
             title={t('projects.templates.title')}
-            actions={[{label: t('projects.templates.add'), icon: 'plus', onPress: () => go('Projects/Template')}]}>
+            actions={[addAction(t('projects.templates.add'), () => go('Projects/Template'))]}>
             <TemplateChoices onPress={id => go('Projects/Template', {id})} />
         </Screen>
     );

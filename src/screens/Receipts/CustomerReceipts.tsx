@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
 import {useRead} from '../../hooks/useRead';
@@ -21,9 +22,7 @@ export default function CustomerReceipts({customerId}: {customerId: string}) {
                 subtitle: receipt.season,
                 onPress: () => go('Receipts/Detail', {id: receipt.id}),
             })}
-            actions={[
-                mayAdd && {label: t('receipts.add'), icon: 'plus', onPress: () => go('Receipts/Form', {customerId})},
-            ]}
+            actions={[mayAdd && addAction(t('receipts.add'), () => go('Receipts/Form', {customerId}))]}
             onSeeAll={() => go('Receipts/List', {customerId})}
         />
     );

@@ -1,11 +1,11 @@
 import {openStoredFile, StoredImage} from '../../components/attachments';
+import {useDeleteAction, useOpenCustomer} from '../../components/controls/commonActions';
 import {Facts} from '../../components/detail/Figures';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
 import {Hint} from '../../components/text/Hint';
-import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {formatPosition} from '../../components/trade/usePositionIfAny';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
@@ -25,19 +25,11 @@ function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awai
     const {role} = useSession().user;
     const mayEdit = mayWrite(ProductionReceipt, role);
     const mayRemove = receipt.erpCode ? mayChange(ProductionReceipt, role, 'importedAt') : mayEdit;
+    const openCustomer = useOpenCustomer(customer.id);
     const remove = useDeleteAction(ProductionReceipt, id);
 
     return (
-        <Screen
-            title={t('receipts.one')}
-            menu={[
-                {
-                    label: t('orders.openCustomer'),
-                    icon: 'account-outline',
-                    onPress: () => go('Customers/Detail', {id: customer.id}),
-                },
-                mayRemove && remove,
-            ]}>
+        <Screen title={t('receipts.one')} menu={[openCustomer, mayRemove && remove]}>
             <Summary
                 title={customer.name}
                 subtitle={formatDate(receipt.date)}

@@ -1,18 +1,17 @@
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {FieldRow, NumberField, RecordForm} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
-import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 import {ProductField} from '../../components/products/ProductField';
 import {Hint} from '../../components/text/Hint';
 import {Leaflet} from '../../entities/Leaflet';
 import {perArea} from '../../factories/visits/sprayWording';
 import {t} from '../../locales';
-import {useNavigator} from '../../navigation/context';
 import {updateRecord} from '../../services/database';
 import {addLeaflet} from '../../services/scouting/leaflets';
 
 export default function LeafletForm({id}: {id?: string}) {
-    const {back} = useNavigator();
+    const remove = useDeleteAction(Leaflet, id);
     return (
         <RecordForm
             entity={Leaflet}
@@ -20,14 +19,7 @@ export default function LeafletForm({id}: {id?: string}) {
             title={t('sprays.leaflets.one')}
             initial={() => ({doseUnit: 'L' as const})}
             save={(values, changes) => (id ? updateRecord(Leaflet, id, changes) : addLeaflet(values))}
-            menu={[
-                !!id && {
-                    label: t('common.delete'),
-                    icon: 'delete-outline',
-                    destructive: true,
-                    onPress: () => removeWithUndo(Leaflet, id, back),
-                },
-            ]}>
+            menu={[remove]}>
             {({doseUnit}, form) => (
                 <Section>
                     <ProductField

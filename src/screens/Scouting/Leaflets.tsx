@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {addAction, importAction} from '../../components/controls/commonActions';
 import {useExport} from '../../components/exporting';
 import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
 import {PagedList} from '../../components/lists/PagedList';
@@ -21,12 +22,8 @@ export default function Leaflets() {
     const mayEdit = mayWrite(Leaflet, useSession().user.role);
     const [search, setSearch] = useState('');
     const [exportAll, exportDialog] = useExport(async () => leafletSheet(await listLeaflets(search, EVERY_ROW)));
-    const add = mayEdit && {label: t('sprays.leaflets.add'), icon: 'plus', onPress: () => go('Scouting/Leaflet', {})};
-    const bringIn = mayEdit && {
-        label: t('common.import'),
-        icon: 'tray-arrow-up',
-        onPress: () => go('Scouting/LeafletImport'),
-    };
+    const add = mayEdit && addAction(t('sprays.leaflets.add'), () => go('Scouting/Leaflet', {}));
+    const bringIn = mayEdit && importAction(t('common.import'), () => go('Scouting/LeafletImport'));
 
     return (
         <Screen title={t('sprays.leaflets.title')} body="fill" actions={[add]} menu={[bringIn, exportAll]}>

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {useCrops} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
@@ -31,7 +32,7 @@ export default function Targets() {
     const data =
         targets &&
         crops?.flatMap(crop => targets.filter(({cropId}) => cropId === crop.id).map(target => ({...target, crop})));
-    const add = mayEdit && {label: t('targets.add'), icon: 'plus', onPress: () => go('Scouting/Target', {})};
+    const add = mayEdit && addAction(t('targets.add'), () => go('Scouting/Target', {}));
 
     return (
         <Screen title={t('targets.title')} body="fill" actions={[add]}>

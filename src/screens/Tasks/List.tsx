@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {EVERY_ROW} from '../../services/database';
 import {useExport} from '../../components/exporting';
 import {useState} from 'react';
@@ -42,7 +43,7 @@ export default function List({show = 'open', whose = 'team'}: Routes['Tasks/List
             {title: t('tasks.dueDate'), value: task => task.dueDate, kind: 'date'},
         ],
     }));
-    const add = {label: t('tasks.new'), icon: 'plus', onPress: () => setForm({})};
+    const add = addAction(t('tasks.new'), () => setForm({}));
 
     return (
         <Screen

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
+import {addAction} from '../../components/controls/commonActions';
 import {Glyph} from '../../components/text/Glyph';
 import {MapView} from '../../components/map/MapView';
 import {PagedList} from '../../components/lists/PagedList';
@@ -47,7 +48,7 @@ export default function Agenda({date = today(), agentId, team}: Routes['Team/Age
     }, [visits, series]);
 
     const open = (id: string) => go('Visits/Detail', {id});
-    const assign = {label: t('team.assignNew'), icon: 'plus', onPress: () => go('Visits/Form', {date, agentId})};
+    const assign = addAction(t('team.assignNew'), () => go('Visits/Form', {date, agentId}));
     const map = <MapView label={t('team.map')} markers={markers} onSelect={open} height={isWide ? undefined : 240} />;
 
     return (

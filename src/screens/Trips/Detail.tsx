@@ -1,11 +1,11 @@
 import {useState} from 'react';
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {Facts, Figures} from '../../components/detail/Figures';
 import {NumberField, ReasonSheet, RecordForm} from '../../components/form';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Summary} from '../../components/detail/Summary';
-import {useDeleteAction} from '../../components/trade/useDocumentForm';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayStep} from '../../entities/core/permissions';

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {openStoredFile, PhotoField, StoredImage} from '../../components/attachments';
+import {addAction} from '../../components/controls/commonActions';
 import {notifyWithUndo} from '../../components/overlays/feedback';
 import {ChoiceField, Form, MoneyField} from '../../components/form';
 import {Row} from '../../components/lists/Row';
@@ -12,7 +13,7 @@ import {removeExpense, saveExpense} from '../../services/trips/trips';
 
 export function Expenses({trip, mayEdit}: {trip: Trip; mayEdit: boolean}) {
     const [editing, setEditing] = useState<Partial<Expense> | null>(null);
-    const add = {label: t('trips.addExpense'), icon: 'plus', onPress: () => setEditing({})};
+    const add = addAction(t('trips.addExpense'), () => setEditing({}));
 
     async function remove(expense: Expense) {
         notifyWithUndo(t('common.deleted'), await removeExpense(trip.id, expense.id));

@@ -1,3 +1,4 @@
+import {addAction, importAction} from '../../components/controls/commonActions';
 import {useExport} from '../../components/exporting';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -24,11 +25,11 @@ export default function UserList() {
     const [exportAction, exportDialog] = useExport(async () =>
         (await import('../../services/importing/users')).userSheet(await listUsers()),
     );
-    const importAction = {label: t('common.import'), icon: 'tray-arrow-up', onPress: () => go('Users/Import')};
-    const add = {label: t('accounts.newUser'), icon: 'plus', onPress: () => go('Users/Form')};
+    const bringIn = importAction(t('common.import'), () => go('Users/Import'));
+    const add = addAction(t('accounts.newUser'), () => go('Users/Form'));
 
     return (
-        <Screen title={t('accounts.users')} actions={[importAction, exportAction, add]} body="fill">
+        <Screen title={t('accounts.users')} actions={[bringIn, exportAction, add]} body="fill">
             <PagedList
                 pages={users}
                 empty={{icon: 'account-multiple-outline', title: t('accounts.users'), actions: [add]}}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActionIcon} from '../../components/controls/Buttons';
 import {Chips} from '../../components/controls/Chips';
+import {addAction} from '../../components/controls/commonActions';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
@@ -64,11 +65,10 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                     icon: 'calendar-today-outline',
                     onPress: () => setParams({date: undefined}),
                 },
-                mayPlan && {
-                    label: t('visits.agenda.newVisit'),
-                    icon: 'plus',
-                    onPress: () => go('Visits/Form', {...link, date: date < today() ? today() : date}),
-                },
+                mayPlan &&
+                    addAction(t('visits.agenda.newVisit'), () =>
+                        go('Visits/Form', {...link, date: date < today() ? today() : date}),
+                    ),
             ]}
             menu={[
                 {

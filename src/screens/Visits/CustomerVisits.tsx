@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
@@ -21,11 +22,7 @@ export default function CustomerVisits({customerId}: {customerId: string}) {
             emptyText={isEmpty && t('visits.agenda.noneYet')}
             actions={[
                 !isEmpty && {label: t('common.seeAll'), onPress: () => go('Visits/History', {customerId})},
-                mayPlan && {
-                    label: t('visits.agenda.newVisit'),
-                    icon: 'plus',
-                    onPress: () => go('Visits/Form', {customerId}),
-                },
+                mayPlan && addAction(t('visits.agenda.newVisit'), () => go('Visits/Form', {customerId})),
             ]}>
             <Loaded reading={reading}>
                 {visits => visits.map(visit => <CustomerVisitRow key={visit.id} visit={visit} />)}

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/page/Screen';
 import {usePages, useRecord} from '../../hooks/useRead';
@@ -23,11 +24,9 @@ export function CustomerVisitRow({visit}: {visit: AgendaVisit}) {
 
 export default function History({customerId}: Routes['Visits/History']) {
     const {go} = useNavigator();
-    const add = mayWrite(Visit, useSession().user.role) && {
-        label: t('visits.agenda.newVisit'),
-        icon: 'plus',
-        onPress: () => go('Visits/Form', {customerId}),
-    };
+    const add =
+        mayWrite(Visit, useSession().user.role) &&
+        addAction(t('visits.agenda.newVisit'), () => go('Visits/Form', {customerId}));
     return (
         <Screen
             title={t('visits.agenda.visits')}

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Buttons} from '../../components/controls/Buttons';
+import {addAction} from '../../components/controls/commonActions';
 import {Hint} from '../../components/text/Hint';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
@@ -16,7 +17,7 @@ import {dayHeadline, keptVisits} from './dayTexts';
 export default function TodayCard() {
     const {go} = useNavigator();
     const reading = useRead(loadDay, useSession().user.id, today());
-    const add = {label: t('visits.agenda.newVisit'), icon: 'plus', onPress: () => go('Visits/Form')};
+    const add = addAction(t('visits.agenda.newVisit'), () => go('Visits/Form'));
     const route = {label: t('visits.route.open'), icon: 'map-marker-path', onPress: () => go('Visits/Route')};
     const due = {label: t('visits.route.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due')};
     return (

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {addAction} from '../../components/controls/commonActions';
 import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
@@ -21,7 +22,7 @@ export default function WindowList() {
     const [search, setSearch] = useState('');
     const actions = [
         mayEdit && {label: t('windows.import'), icon: 'file-import-outline', onPress: () => go('Windows/Import')},
-        mayEdit && {label: t('windows.new'), icon: 'plus', onPress: () => go('Windows/Form')},
+        mayEdit && addAction(t('windows.new'), () => go('Windows/Form')),
     ];
 
     return (

@@ -1,5 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {Buttons} from '../../../components/controls/Buttons';
+import {addAction} from '../../../components/controls/commonActions';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import type {BudgetLine, ProjectCrop} from '../../../entities/projectParts';
@@ -35,7 +36,7 @@ export function BudgetTab({file, mayEdit}: TabProps) {
                 <Buttons
                     quiet
                     actions={[
-                        {label: t('projects.budget.add'), icon: 'plus', onPress: () => editLine(null)},
+                        addAction(t('projects.budget.add'), () => editLine(null)),
                         {
                             label: t('projects.plans.choose'),
                             icon: 'sprout-outline',
@@ -64,7 +65,7 @@ export function BudgetTab({file, mayEdit}: TabProps) {
             <Section
                 rows
                 title={t('projects.crops.title')}
-                actions={[mayEdit && {label: t('projects.crops.add'), icon: 'plus', onPress: () => editCrop(null)}]}
+                actions={[mayEdit && addAction(t('projects.crops.add'), () => editCrop(null))]}
                 emptyText={project.crops.length === 0 && t('projects.crops.none')}>
                 {project.crops.map(crop => (
                     <Row

@@ -2,6 +2,7 @@ import {type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import {AttachmentList} from '../../../components/attachments';
 import {Buttons} from '../../../components/controls/Buttons';
+import {deleteAction, editAction} from '../../../components/controls/commonActions';
 import {DateField, RecordForm} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
@@ -15,7 +16,7 @@ import type {ChecklistRow} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
 import {layout} from '../../../styles/layout';
-import {ChecklistFields, removal} from '../parts/fields';
+import {ChecklistFields} from '../parts/fields';
 import {FileRows, FilesField} from './FilesField';
 import type {TabProps} from './tab';
 
@@ -80,7 +81,7 @@ export function DocumentsTab({file, mayEdit}: TabProps) {
                         actions={[
                             mayAdd && {label: t('projects.documents.renew'), onPress: () => edit()},
                             mayChange && {label: t('common.edit'), onPress: () => edit(paper.id)},
-                            mayChange && removal(ProjectDocument, paper.id, close),
+                            mayChange && deleteAction(ProjectDocument, paper.id, close),
                         ]}
                     />
                 </View>
@@ -104,9 +105,7 @@ export function DocumentsTab({file, mayEdit}: TabProps) {
             <Section
                 rows
                 title={t('projects.documents.title')}
-                actions={[
-                    mayEdit && {label: t('projects.documents.editList'), icon: 'pencil-outline', onPress: editList},
-                ]}
+                actions={[mayEdit && editAction(t('projects.documents.editList'), editList)]}
                 emptyText={file.checklist.length === 0 && t('projects.documents.none')}>
                 {file.checklist.map(row => {
                     const {item, paper} = row;

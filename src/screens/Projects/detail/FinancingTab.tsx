@@ -1,3 +1,4 @@
+import {editAction} from '../../../components/controls/commonActions';
 import {Banner} from '../../../components/detail/Banner';
 import {Buttons} from '../../../components/controls/Buttons';
 import {Facts} from '../../../components/detail/Figures';
@@ -34,16 +35,8 @@ export function FinancingTab({file, mayEdit}: TabProps) {
     const {project, simulation, capacity, appraisal} = file;
     const {id, loan} = project;
     const line = file.creditLines.find(candidate => candidate.id === loan?.creditLineId);
-    const editLoan = mayEdit && {
-        label: t('finance.setUp'),
-        icon: 'pencil-outline',
-        onPress: () => go('Projects/Financing', {id}),
-    };
-    const editFigures = mayEdit && {
-        label: t('finance.editFigures'),
-        icon: 'pencil-outline',
-        onPress: () => go('Projects/Capacity', {id}),
-    };
+    const editLoan = mayEdit && editAction(t('finance.setUp'), () => go('Projects/Financing', {id}));
+    const editFigures = mayEdit && editAction(t('finance.editFigures'), () => go('Projects/Capacity', {id}));
     const problems = file.gaps.filter(gap => /Cents$|^loan\./.test(gap.path));
 
     return (

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {Buttons} from '../../../components/controls/Buttons';
 import {Meter} from '../../../components/charts/Meter';
+import {addAction, deleteAction} from '../../../components/controls/commonActions';
 import {CheckField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../../components/form';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
@@ -12,7 +13,6 @@ import type {ProjectFile} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
 import {RUNNING_STAGES} from '../../../rules/projects/stages';
-import {removal} from '../parts/fields';
 
 export function Milestones({file}: {file: ProjectFile}) {
     const {project, milestones, today} = file;
@@ -46,9 +46,7 @@ export function Milestones({file}: {file: ProjectFile}) {
             <Section
                 rows
                 title={t('projects.milestones.title')}
-                actions={[
-                    mayEdit && {label: t('projects.milestones.add'), icon: 'plus', onPress: () => setEditing({})},
-                ]}
+                actions={[mayEdit && addAction(t('projects.milestones.add'), () => setEditing({}))]}
                 emptyText={timeline.length === 0 && t('projects.milestones.none')}>
                 {timeline.map((item, index) =>
                     'id' in item ? (
@@ -71,7 +69,7 @@ export function Milestones({file}: {file: ProjectFile}) {
                         <NumberField name="progressPct" label={t('projects.milestones.progress')} suffix="%" />
                     </FieldRow>
                     <CheckField name="isInspection" label={t('projects.milestones.isInspection')} />
-                    <Buttons quiet actions={[!!editing.id && removal(Milestone, editing.id, close)]} />
+                    <Buttons quiet actions={[!!editing.id && deleteAction(Milestone, editing.id, close)]} />
                 </RecordForm>
             )}
         </>

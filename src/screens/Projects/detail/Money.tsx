@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {ActionButton, Buttons} from '../../../components/controls/Buttons';
 import {Meter} from '../../../components/charts/Meter';
+import {addAction, deleteAction, editAction} from '../../../components/controls/commonActions';
 import {Facts, Figures} from '../../../components/detail/Figures';
 import {DateField, FieldRow, MoneyField, RecordForm, TextField} from '../../../components/form';
 import {Row} from '../../../components/lists/Row';
@@ -17,7 +18,7 @@ import {spentByCategory} from '../../../rules/projects/budget';
 import type {ProjectView} from '../../../services/projects/projectFile';
 import {layout} from '../../../styles/layout';
 import {useAppTheme} from '../../../styles/theme';
-import {CategoryField, removal} from '../parts/fields';
+import {CategoryField} from '../parts/fields';
 import {FilesField} from './FilesField';
 
 const NEXT_INSTALMENTS = 4;
@@ -55,7 +56,7 @@ export function EntrySheet({
             {kind === 'spending' && <CategoryField name="category" />}
             <TextField name="note" label={t('common.notes')} />
             <FilesField name="receipts" label={t('projectPapers.receipts')} />
-            <Buttons quiet actions={[!!id && removal(ProjectEntry, id, onClose)]} />
+            <Buttons quiet actions={[!!id && deleteAction(ProjectEntry, id, onClose)]} />
         </RecordForm>
     );
 }
@@ -102,11 +103,8 @@ function Progress({title, partCents, totalCents}: {title: string; partCents: num
 export function Contract({file, edit}: Props) {
     const {go} = useNavigator();
     const {contract, entries, project} = file;
-    const record = isOpen(file) && {
-        label: t('projects.contract.record'),
-        icon: 'pencil-outline',
-        onPress: () => go('Projects/Contract', {id: project.id}),
-    };
+    const record =
+        isOpen(file) && editAction(t('projects.contract.record'), () => go('Projects/Contract', {id: project.id}));
     if (!contract) {
         return (
             record && (
@@ -118,13 +116,13 @@ export function Contract({file, edit}: Props) {
     }
     const {lender, answer, answeredOn, amountCents, number, signedOn, note} = contract;
     const disbursed = totalOf(entries, 'disbursement');
-    const disburse = isOpen(file) &&
+    const disburse =
+        isOpen(file) &&
         !!signedOn &&
-        disbursed < amountCents && {
-            label: t('projects.entries.addDisbursement'),
-            icon: 'plus',
-            onPress: () => edit({kind: 'disbursement', amountCents: amountCents - disbursed}),
-        };
+        disbursed < amountCents &&
+        addAction(t('projects.entries.addDisbursement'), () =>
+            edit({kind: 'disbursement', amountCents: amountCents - disbursed}),
+        );
     return (
         <Section rows title={t('projects.contract.title')} actions={[record, disburse]}>
             <View style={layout.padded}>
@@ -160,13 +158,7 @@ export function Spending({file, edit}: Props) {
         <Section
             rows
             title={t('projects.entries.againstBudget')}
-            actions={[
-                isOpen(file) && {
-                    label: t('projects.entries.addSpending'),
-                    icon: 'plus',
-                    onPress: () => edit({kind: 'spending'}),
-                },
-            ]}>
+            actions={[isOpen(file) && addAction(t('projects.entries.addSpending'), () => edit({kind: 'spending'}))]}>
             <Progress
                 title={t('common.total')}
                 partCents={sumCents(categories, row => row.spentCents)}
@@ -193,11 +185,9 @@ export function Instalments({file, edit}: Props) {
         return null;
     }
     const {open, owedCents, overdueCents, paidCents, excessCents} = account;
-    const pay = open.length > 0 && {
-        label: t('projects.entries.addRepayment'),
-        icon: 'plus',
-        onPress: () => edit({kind: 'repayment', amountCents: owedCents}),
-    };
+    const pay =
+        open.length > 0 &&
+        addAction(t('projects.entries.addRepayment'), () => edit({kind: 'repayment', amountCents: owedCents}));
     return (
         <Section rows title={t('finance.instalments')} actions={[pay]}>
             <View style={layout.padded}>

@@ -1,3 +1,4 @@
+import {editAction} from '../../../components/controls/commonActions';
 import {Facts} from '../../../components/detail/Figures';
 import {Section} from '../../../components/detail/Section';
 import {borrowerFacts, formatGuaranteeCover} from '../../../factories/projects/parties';
@@ -10,16 +11,10 @@ import type {TabProps} from './tab';
 export function Parties({file: {project, customer, borrower}, mayEdit}: TabProps) {
     const {go} = useNavigator();
     const {id, pledges, guarantors, guarantees} = project;
-    const editBorrower = {
-        label: t('lender.borrower.edit'),
-        icon: 'pencil-outline',
-        onPress: () => go('Projects/Borrower', {customerId: customer.id}),
-    };
-    const editGuarantees = {
-        label: t('lender.guarantees.edit'),
-        icon: 'pencil-outline',
-        onPress: () => go('Projects/Guarantees', {id}),
-    };
+    const editBorrower = editAction(t('lender.borrower.edit'), () =>
+        go('Projects/Borrower', {customerId: customer.id}),
+    );
+    const editGuarantees = editAction(t('lender.guarantees.edit'), () => go('Projects/Guarantees', {id}));
     const pledged = pledges.map(({kind, description, reference, valueCents}) =>
         joinDetails(t(`lender.guarantees.kinds.${kind}`), description, reference, formatMoney(valueCents)),
     );

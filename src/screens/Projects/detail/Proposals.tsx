@@ -1,3 +1,4 @@
+import {addAction} from '../../../components/controls/commonActions';
 import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
@@ -16,18 +17,17 @@ export function Proposals({file: {project, proposals}}: {file: ProjectView}) {
     const {go} = useNavigator();
     const {id: projectId, customerId, loan, financedCents} = project;
     const mayRaise = mayWrite(CreditProposal, useSession().actor.role) && project.stage !== 'closed';
-    const raise = mayRaise &&
-        loan && {
-            label: t('projects.raiseCredit'),
-            icon: 'plus',
-            onPress: () =>
-                go('Credit/Form', {
-                    customerId,
-                    projectId,
-                    amountCents: String(financedCents),
-                    termDays: String(termDaysOf(loan)),
-                }),
-        };
+    const raise =
+        mayRaise &&
+        loan &&
+        addAction(t('projects.raiseCredit'), () =>
+            go('Credit/Form', {
+                customerId,
+                projectId,
+                amountCents: String(financedCents),
+                termDays: String(termDaysOf(loan)),
+            }),
+        );
     return (
         <Section rows title={t('projects.creditProposals')} actions={[raise]}>
             {proposals.map(proposal => (

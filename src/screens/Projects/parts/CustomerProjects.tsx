@@ -1,3 +1,4 @@
+import {addAction} from '../../../components/controls/commonActions';
 import {Section} from '../../../components/detail/Section';
 import {useRead} from '../../../hooks/useRead';
 import {useSession} from '../../../hooks/useSession';
@@ -11,11 +12,9 @@ import {ProjectRow} from './ProjectRow';
 export default function CustomerProjects({customerId}: {customerId: string}) {
     const {go} = useNavigator();
     const {data: cards} = useRead(listProjects, {customerId}, {limit: 100, offset: 0});
-    const add = mayWrite(Project, useSession().actor.role) && {
-        label: t('projects.add'),
-        icon: 'plus',
-        onPress: () => go('Projects/New', {customerId}),
-    };
+    const add =
+        mayWrite(Project, useSession().actor.role) &&
+        addAction(t('projects.add'), () => go('Projects/New', {customerId}));
     return (
         <Section
             rows

@@ -1,6 +1,5 @@
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {type Action} from '../../../components/overlays/feedback';
 import {
     CheckField,
     CheckInput,
@@ -14,7 +13,6 @@ import {
 import {RepeatedFields} from '../../../components/harvest/RepeatedFields';
 import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
-import type {Entity} from '../../../entities/core/entity';
 import {ASKS_BY_KIND} from '../../../entities/lenderParts';
 import {optionsOf, t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
@@ -22,12 +20,6 @@ import {formatArea} from '../../../locales/measures';
 import {BUDGET_CATEGORIES} from '../../../rules/projects/budget';
 import type {ProjectKind} from '../../../rules/projects/stages';
 import {plansToChooseFrom} from '../../../services/projects/plans';
-import {removeWithUndo} from '../../../components/overlays/removeWithUndo';
-
-export function removal(entity: Entity, id: string, onRemoved: () => void): Action {
-    const onPress = () => removeWithUndo(entity, id, onRemoved);
-    return {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress};
-}
 
 export function ChecklistFields() {
     return (

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {ScrollView} from 'react-native';
 import {Buttons} from '../../../components/controls/Buttons';
+import {addAction} from '../../../components/controls/commonActions';
 import {Later} from '../../../components/page/Later';
 import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
@@ -53,13 +54,13 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
                                 onPress={() => onOpenDay(day.date)}
                                 actions={[
                                     mayPlan &&
-                                        day.date >= today() && {
-                                            label: t('visits.agenda.newVisitOn', {
+                                        day.date >= today() &&
+                                        addAction(
+                                            t('visits.agenda.newVisitOn', {
                                                 date: formatDate(day.date, 'weekdayDayMonth'),
                                             }),
-                                            icon: 'plus',
-                                            onPress: () => go('Visits/Form', {...link, date: day.date}),
-                                        },
+                                            () => go('Visits/Form', {...link, date: day.date}),
+                                        ),
                                 ]}
                             />
                             {visitsBefore(index) < VISITS_IN_VIEW ? (

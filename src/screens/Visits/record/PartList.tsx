@@ -1,6 +1,7 @@
 import {type ReactNode, useContext, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Buttons} from '../../../components/controls/Buttons';
+import {addAction} from '../../../components/controls/commonActions';
 import {notifyWithUndo} from '../../../components/overlays/feedback';
 import type {RowProps} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
@@ -72,7 +73,7 @@ export function PartList<Part extends {id: string}>({
             rows
             title={t(`visits.record.${field}`)}
             emptyText={parts.length === 0 && t(`visits.record.empty.${field}`)}
-            actions={[onChange && {label: t(`visits.record.add.${field}`), icon: 'plus', onPress: () => add()}]}>
+            actions={[onChange && addAction(t(`visits.record.add.${field}`), () => add())]}>
             {parts.map((part, index) => {
                 const itsProblems = problems.filter(({path}) => path.startsWith(`${field}.${index}.`));
                 const isOpen = !!onChange && (part.id === openId || itsProblems.length > 0);
@@ -98,11 +99,7 @@ export function PartList<Part extends {id: string}>({
                                 <Buttons
                                     quiet
                                     actions={[
-                                        {
-                                            label: t(`visits.record.another.${field}`),
-                                            icon: 'plus',
-                                            onPress: () => add(),
-                                        },
+                                        addAction(t(`visits.record.another.${field}`), () => add()),
                                         {label: t('common.done'), icon: 'check', onPress: () => open(null)},
                                         {
                                             label: t('common.remove'),

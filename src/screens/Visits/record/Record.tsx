@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {AttachmentList} from '../../../components/attachments';
+import {addAction} from '../../../components/controls/commonActions';
 import {Banner} from '../../../components/detail/Banner';
 import {TextBox, TypedTextsContext} from '../../../components/form';
 import {SprayRow} from '../../../components/scouting/SprayRow';
@@ -43,7 +44,7 @@ function Sprays({file: {visit}, recorder, isEditable}: Props) {
             rows
             title={t('sprays.title')}
             emptyText={visit.sprays.length === 0 && t('sprays.empty')}
-            actions={[isEditable && {label: t('sprays.add'), icon: 'plus', onPress: () => open()}]}>
+            actions={[isEditable && addAction(t('sprays.add'), () => open())]}>
             {visit.sprays.map(spray => (
                 <SprayRow
                     key={spray.id}

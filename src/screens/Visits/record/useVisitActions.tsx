@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useActionLink} from '../../../components/actions/useActionLink';
+import {deleteAction, editAction, useOpenCustomer} from '../../../components/controls/commonActions';
 import {type Actions, confirm, givenActions, notify} from '../../../components/overlays/feedback';
 import {useLongWork} from '../../../components/overlays/LongWork';
 import {useSession} from '../../../hooks/useSession';
@@ -26,7 +27,6 @@ import {draftOrderForVisit} from '../../../services/insights/followUp';
 import {AssignSheet, WhenLeftSheet} from './sheets';
 import {useAdviceCheck} from './useAdviceCheck';
 import {useWhereabouts} from './useWhereabouts';
-import {removeWithUndo} from '../../../components/overlays/removeWithUndo';
 
 export async function shareKeptReport({file}: KeptReport) {
     await shareFile(await readFile(file));
@@ -39,6 +39,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
     const {actor, isDemo} = useSession();
     const {go, back, setParams} = useNavigator();
     const [askWhereabouts, whereaboutsSheet] = useWhereabouts(file.property);
+    const openCustomer = useOpenCustomer(customer.id, t('visits.record.openCustomer'));
     const checkAdvice = useAdviceCheck(id);
     const [linkAction, actionSheet] = useActionLink(Visit, visit);
     const [runLong, progress] = useLongWork();
@@ -148,8 +149,6 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         await (report && shareFile(report));
     }
 
-    const remove = () => removeWithUndo(Visit, id, back);
-
     async function orderAdvice() {
         await settle();
         go('Orders/Detail', {id: (await draftOrderForVisit(id)).id});
@@ -173,14 +172,11 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
         isCorrecting && {label: t('common.done'), icon: 'check', onPress: stopCorrecting},
         status === 'done' && report,
         status === 'done' &&
-            isHers && {
-                label: t('visits.record.editRecord'),
-                icon: 'pencil-outline',
-                onPress: () => {
-                    setCorrecting(true);
-                    setParams({view: undefined});
-                },
-            },
+            isHers &&
+            editAction(t('visits.record.editRecord'), () => {
+                setCorrecting(true);
+                setParams({view: undefined});
+            }),
         mayPlan && {
             label: t('visits.record.move'),
             icon: 'calendar-edit-outline',
@@ -193,11 +189,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             },
     ];
     const menu: Actions = [
-        {
-            label: t('visits.record.openCustomer'),
-            icon: 'account-outline',
-            onPress: () => go('Customers/Detail', {id: customer.id}),
-        },
+        openCustomer,
         maySell && {
             label: t('visits.record.newOrder'),
             icon: 'cart-plus',
@@ -232,14 +224,7 @@ export function useVisitActions(file: VisitFile, recorder: Recorder) {
             destructive: true,
             onPress: () => setSheet('cancel'),
         },
-        isRecorder &&
-            status === 'done' &&
-            !Visit.frozen?.(visit).includes('deleted') && {
-                label: t('common.delete'),
-                icon: 'delete-outline',
-                destructive: true,
-                onPress: remove,
-            },
+        isRecorder && status === 'done' && !Visit.frozen?.(visit).includes('deleted') && deleteAction(Visit, id, back),
     ];
     const onClose = () => setSheet(null);
 

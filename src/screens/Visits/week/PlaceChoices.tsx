@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {Buttons} from '../../../components/controls/Buttons';
 import {Chips} from '../../../components/controls/Chips';
+import {addAction} from '../../../components/controls/commonActions';
 import {MapView} from '../../../components/map/MapView';
 import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
@@ -50,11 +51,10 @@ export function PlaceChoices({choices}: {choices: WeekChoices}) {
                         icon: 'map-outline',
                         onPress: () => setHasMap(!hasMap),
                     },
-                    others.length > 0 && {
-                        label: t('visits.route.week.addOthers', {count: others.length}),
-                        icon: 'plus',
-                        onPress: () => include(others, true),
-                    },
+                    others.length > 0 &&
+                        addAction(t('visits.route.week.addOthers', {count: others.length}), () =>
+                            include(others, true),
+                        ),
                 ]}
             />
             {hasMap && (
