@@ -1,5 +1,7 @@
 import {useRef} from 'react';
 import {useStore} from 'zustand';
+import type {Entity} from '../entities/core/entity';
+import {mayWrite} from '../entities/core/permissions';
 import {type Session, sessionState} from '../services/session';
 
 export function useOptionalSession(): Session | null {
@@ -12,4 +14,8 @@ export function useSession(): Session {
     const last = useRef(session);
     last.current = session ?? last.current;
     return last.current as Session;
+}
+
+export function useMayWrite(entity: Entity): boolean {
+    return mayWrite(entity, useSession().user.role);
 }

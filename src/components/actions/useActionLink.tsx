@@ -1,9 +1,8 @@
 import {type ReactNode, useState} from 'react';
-import {mayWrite} from '../../entities/core/permissions';
 import type {SalesOrder} from '../../entities/SalesOrder';
 import type {Visit} from '../../entities/Visit';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {fittingActions, type Linkable, workOf} from '../../services/actions/fitting';
 import {RecordForm} from '../form';
@@ -14,7 +13,7 @@ import {ActionField} from './ActionField';
 export function useActionLink(entity: typeof SalesOrder | typeof Visit, record: Linkable): [Action | false, ReactNode] {
     const [isOpen, setIsOpen] = useState(false);
     const {data: fitting = []} = useRead(fittingActions, workOf(record));
-    const isOffered = mayWrite(entity, useSession().user.role) && (fitting.length > 0 || !!record.actionId);
+    const isOffered = useMayWrite(entity) && (fitting.length > 0 || !!record.actionId);
     return [
         isOffered && {label: t('actions.link'), icon: 'flag-outline', onPress: () => setIsOpen(true)},
         isOpen && (

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {locate} from '../../device/location';
 import {Attachment} from '../../entities/Attachment';
-import {mayWrite} from '../../entities/core/permissions';
 import {t} from '../../locales';
 import {isPicture, type NamedBytes} from '../../rules/files';
 import {addAttachments, type AttachmentOwner, attachmentsOf} from '../../services/files/attachments';
@@ -13,7 +12,7 @@ import {Hint} from '../text/Hint';
 import {NotLoaded} from '../page/Loaded';
 import {Row} from '../lists/Row';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {AttachmentSheet, describeAttachment} from './AttachmentSheet';
 import {openStoredFile} from './openStoredFile';
 import {PhotoButtons} from './PhotoButtons';
@@ -39,7 +38,7 @@ export function AttachmentList({
 }: AttachmentOwner & {photosOnly?: boolean; readOnly?: boolean}) {
     const reading = useRead(attachmentsOf, owner);
     const [openId, setOpenId] = useState<string>();
-    const mayEdit = mayWrite(Attachment, useSession().actor.role) && !readOnly;
+    const mayEdit = useMayWrite(Attachment) && !readOnly;
     if (!reading.data) {
         return <NotLoaded {...reading} />;
     }

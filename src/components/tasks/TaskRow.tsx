@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import {mayWrite} from '../../entities/core/permissions';
 import {Task} from '../../entities/Task';
 import {t} from '../../locales';
 import {today} from '../../services/session/clock';
@@ -8,7 +7,7 @@ import {layout} from '../../styles/layout';
 import {type Actions, notifyWithUndo} from '../overlays/feedback';
 import {Row} from '../lists/Row';
 import {Status} from '../detail/Status';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 
 interface Props {
     task: Task;
@@ -18,7 +17,7 @@ interface Props {
 }
 
 export function TaskRow({task: {id, text, dueDate, done, syncState}, subtitle, actions = [], onEdit}: Props) {
-    const mayEdit = mayWrite(Task, useSession().actor.role);
+    const mayEdit = useMayWrite(Task);
     async function toggle() {
         notifyWithUndo(t(done ? 'tasks.reopened' : 'tasks.finished'), await updateWithUndo(Task, id, {done: !done}));
     }

@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {mayWrite} from '../../entities/core/permissions';
 import {Task} from '../../entities/Task';
 import {addAction} from '../controls/commonActions';
 import {Section} from '../detail/Section';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {TaskForm, type TaskSubject} from './TaskForm';
 import {TaskRow} from './TaskRow';
 
@@ -18,7 +17,7 @@ interface Props {
 
 export function TaskSection({title, emptyText, addLabel, tasks, about}: Props) {
     const [form, setForm] = useState<{id?: string} | null>(null);
-    const mayAdd = mayWrite(Task, useSession().actor.role);
+    const mayAdd = useMayWrite(Task);
     return (
         <>
             <Section

@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import {mayWrite} from '../../entities/core/permissions';
 import {calendarDate} from '../../entities/core/fields';
 import {PlantingWindow} from '../../entities/PlantingWindow';
 import {t} from '../../locales';
@@ -14,7 +13,7 @@ import type {Tone} from '../../styles/theme';
 import {Banner} from '../detail/Banner';
 import {Hint} from '../text/Hint';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {RiskStrip} from './RiskStrip';
 
 const LOW_RISK = 20;
@@ -40,7 +39,7 @@ function wordVerdict({risks, dependsOn, bestRisks}: WindowVerdict & {isChecked: 
 
 function Verdict(planting: Planting) {
     const {go} = useNavigator();
-    const {role} = useSession().user;
+    const mayEdit = useMayWrite(PlantingWindow);
     const {data: verdict} = useRead(checkPlanting, planting);
     if (!verdict) {
         return verdict === null && <Banner tone="neutral">{t('windows.noMunicipality')}</Banner>;
@@ -49,7 +48,7 @@ function Verdict(planting: Planting) {
     if (!verdict.isChecked) {
         const seeWindows = {label: t('windows.title'), onPress: () => go('Windows/List')};
         return (
-            <Banner tone="neutral" action={mayWrite(PlantingWindow, role) && seeWindows}>
+            <Banner tone="neutral" action={mayEdit && seeWindows}>
                 {verdict.unmatched.length > 0
                     ? t('windows.noRow', {town, keys: keyNames(verdict.unmatched)})
                     : t(

@@ -1,10 +1,9 @@
 import {addAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
-import {mayWrite} from '../../entities/core/permissions';
 import {Cultivar} from '../../entities/Cultivar';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -15,7 +14,7 @@ export function Cultivars({cropId}: {cropId: string}) {
     const {go} = useNavigator();
     const {data: cultivars} = useRead(listCultivars, cropId);
     const {data: names = []} = useRead(uncataloguedNames, cropId);
-    const mayEdit = mayWrite(Cultivar, useSession().user.role);
+    const mayEdit = useMayWrite(Cultivar);
     const opening = (params: Routes['Crops/Cultivar']) => (mayEdit ? () => go('Crops/Cultivar', params) : undefined);
     return (
         <Section

@@ -7,8 +7,7 @@ import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
 import {useRead, useRecord} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {Crop} from '../../entities/Crop';
 import {InputPackage} from '../../entities/InputPackage';
 import {t} from '../../locales';
@@ -25,7 +24,7 @@ const shown = (value: number | null, unit: string) => value !== null && `${forma
 function Packages({crop}: {crop: Crop}) {
     const {go} = useNavigator();
     const {data: packages} = useRead(listPackages, crop.id);
-    const mayEdit = mayWrite(InputPackage, useSession().user.role);
+    const mayEdit = useMayWrite(InputPackage);
     return (
         <Section
             rows
@@ -52,8 +51,7 @@ function Packages({crop}: {crop: Crop}) {
 function CropPage({crop}: {crop: Crop}) {
     const {go} = useNavigator();
     const show = planMeasures({}, crop);
-    const edit =
-        mayWrite(Crop, useSession().user.role) && editAction(t('common.edit'), () => go('Crops/Form', {id: crop.id}));
+    const edit = useMayWrite(Crop) && editAction(t('common.edit'), () => go('Crops/Form', {id: crop.id}));
     return (
         <Screen title={t('common.crop')} actions={[edit]}>
             <Summary

@@ -6,8 +6,7 @@ import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
 import {SplitView} from '../../components/page/SplitView';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {Crop} from '../../entities/Crop';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
@@ -28,7 +27,7 @@ export default function CropList() {
     const {go} = useNavigator();
     const crops = useRead(listCrops);
     const colorOf = useCropColor();
-    const add = mayWrite(Crop, useSession().user.role) && addAction(t('crops.new'), () => go('Crops/Form'));
+    const add = useMayWrite(Crop) && addAction(t('crops.new'), () => go('Crops/Form'));
     return (
         <SplitView detail="Crops/Detail">
             {(open, selectedId) => (

@@ -10,8 +10,7 @@ import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
 import {type Column, Table} from '../../components/lists/Table';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {Load} from '../../entities/Load';
 import {Warehouse} from '../../entities/Warehouse';
 import {t} from '../../locales';
@@ -83,7 +82,7 @@ function Outlook({board}: {board: Figured}) {
     const {go} = useNavigator();
     const {colors} = useAppTheme();
     const colorOf = useCropColor();
-    const addWarehouse = mayWrite(Warehouse, useSession().user.role) && {
+    const addWarehouse = useMayWrite(Warehouse) && {
         label: t('logistics.warehouses'),
         onPress: () => go('Logistics/Warehouses'),
     };
@@ -167,8 +166,7 @@ export default function Board() {
     const {go} = useNavigator();
     const board = useRead(readBoard, today());
     const {data: loads} = useRead(listNextLoads);
-    const add =
-        mayWrite(Load, useSession().user.role) && addAction(t('logistics.addLoad'), () => go('Logistics/LoadForm'));
+    const add = useMayWrite(Load) && addAction(t('logistics.addLoad'), () => go('Logistics/LoadForm'));
     const [exportAction, exportDialog] = useExport<BoardMonth>(async () => {
         const figured = await readBoard(today());
         const measures = [...totals(), ...figured.crops.map(intakeOf)].map(({title, kgOf}) => ({

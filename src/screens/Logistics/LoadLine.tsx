@@ -1,7 +1,6 @@
 import {notifyWithUndo} from '../../components/overlays/feedback';
 import {Row} from '../../components/lists/Row';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {Load} from '../../entities/Load';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
@@ -22,7 +21,7 @@ async function advance({id, status}: LoadRow): Promise<void> {
 export function LoadLine({load}: {load: LoadRow}) {
     const {id, status, truck} = load;
     const {go} = useNavigator();
-    const mayEdit = mayWrite(Load, useSession().user.role);
+    const mayEdit = useMayWrite(Load);
     return (
         <Row
             date={load.date}

@@ -5,8 +5,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/page/Screen';
 import {StatusChips} from '../../components/trade/StatusChips';
 import {usePages} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {Load, LOAD_STATUSES} from '../../entities/Load';
 import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
@@ -18,8 +17,7 @@ import {LoadLine} from './LoadLine';
 export default function Loads({status}: Routes['Logistics/Loads']) {
     const {go} = useNavigator();
     const pages = usePages(listLoads, {status});
-    const add =
-        mayWrite(Load, useSession().user.role) && addAction(t('logistics.addLoad'), () => go('Logistics/LoadForm'));
+    const add = useMayWrite(Load) && addAction(t('logistics.addLoad'), () => go('Logistics/LoadForm'));
     const [exportAction, exportDialog] = useExport<LoadRow>(async () => ({
         name: t('logistics.loads'),
         rows: await listLoads({status}),

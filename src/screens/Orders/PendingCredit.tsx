@@ -1,9 +1,8 @@
 import {Banner} from '../../components/detail/Banner';
-import {mayWrite} from '../../entities/core/permissions';
 import {CreditProposal} from '../../entities/CreditProposal';
 import type {SalesOrder} from '../../entities/SalesOrder';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -12,7 +11,7 @@ import {readShortfall} from '../../services/credit/credit';
 /** How much credit a pending order lacks, and what became of the request for it. */
 export function PendingCredit({order}: {order: SalesOrder}) {
     const {go} = useNavigator();
-    const {role} = useSession().user;
+    const mayPropose = useMayWrite(CreditProposal);
     const {data} = useRead(readShortfall, order);
     if (!data || data.shortCents <= 0) {
         return data && <Banner tone="warning">{t('orders.recheckHint')}</Banner>;
@@ -30,7 +29,7 @@ export function PendingCredit({order}: {order: SalesOrder}) {
     };
     return (
         <>
-            <Banner tone="warning" action={shortCents > proposedCents && mayWrite(CreditProposal, role) && propose}>
+            <Banner tone="warning" action={shortCents > proposedCents && mayPropose && propose}>
                 {t(ahead > 0 ? 'orders.pendingBehind' : 'orders.pendingHint', {
                     amount: formatMoney(shortCents),
                     count: ahead,

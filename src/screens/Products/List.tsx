@@ -7,8 +7,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
 import {usePages} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {Product, PRODUCT_CATEGORIES, type ProductCategory} from '../../entities/Product';
 import {optionsOf, t} from '../../locales';
 import {formatMoney, joinDetails} from '../../locales/format';
@@ -18,7 +17,7 @@ import {listProducts} from '../../services/products/products';
 
 export default function ProductList() {
     const {go} = useNavigator();
-    const mayEdit = mayWrite(Product, useSession().user.role);
+    const mayEdit = useMayWrite(Product);
     const [search, setSearch] = useState('');
     const [category, setCategory] = useState<ProductCategory | null>(null);
     const pages = usePages(listProducts, {search, category});

@@ -3,10 +3,9 @@ import {ChoiceField, DateField, FieldRow, Form, MoneyField, NumberField, TextFie
 import {RepeatedFields} from '../../components/harvest/RepeatedFields';
 import {Hint} from '../../components/text/Hint';
 import {CIVIL_STATUSES} from '../../entities/Borrower';
-import {mayWrite} from '../../entities/core/permissions';
 import {Customer} from '../../entities/Customer';
 import {useRecord} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {optionsOf, t} from '../../locales';
 import type {Routes} from '../../navigation/routes';
 import {borrowerToEdit, saveBorrower} from '../../services/projects/borrower';
@@ -46,7 +45,7 @@ function WealthFields() {
 }
 
 export default function BorrowerForm({customerId}: Routes['Projects/Borrower']) {
-    const isCustomerLocked = !mayWrite(Customer, useSession().actor.role);
+    const isCustomerLocked = !useMayWrite(Customer);
     return (
         <Form
             title={t('lender.asks.borrower')}

@@ -3,8 +3,7 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {CreditLine} from '../../entities/CreditLine';
 import {describeLimits} from '../../factories/projects/facts';
 import {t} from '../../locales';
@@ -15,7 +14,7 @@ import {listCreditLines} from '../../services/projects/projectFile';
 
 export default function CreditLines() {
     const {go} = useNavigator();
-    const mayEdit = mayWrite(CreditLine, useSession().actor.role);
+    const mayEdit = useMayWrite(CreditLine);
     const add = mayEdit && addAction(t('finance.lines.add'), () => go('Projects/CreditLine'));
     return (
         <Screen title={t('finance.lines.title')} actions={[add]} body="fill">

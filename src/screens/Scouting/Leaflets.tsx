@@ -5,11 +5,10 @@ import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
-import {mayWrite} from '../../entities/core/permissions';
 import {Leaflet} from '../../entities/Leaflet';
 import {intervalsText, rangeText} from '../../factories/visits/sprayWording';
 import {usePages} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -19,7 +18,7 @@ import {listLeaflets} from '../../services/scouting/leaflets';
 
 export default function Leaflets() {
     const {go} = useNavigator();
-    const mayEdit = mayWrite(Leaflet, useSession().user.role);
+    const mayEdit = useMayWrite(Leaflet);
     const [search, setSearch] = useState('');
     const [exportAll, exportDialog] = useExport(async () => leafletSheet(await listLeaflets(search, EVERY_ROW)));
     const add = mayEdit && addAction(t('sprays.leaflets.add'), () => go('Scouting/Leaflet', {}));

@@ -4,11 +4,10 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
 import {Hint} from '../../components/text/Hint';
-import {mayWrite} from '../../entities/core/permissions';
 import {Target} from '../../entities/Target';
 import {inCountUnit} from '../../factories/visits/visitWording';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -26,7 +25,7 @@ function levelText({fromStage, untilStage, countUnit, grain, seed}: Target['leve
 
 export default function Targets() {
     const {go} = useNavigator();
-    const mayEdit = mayWrite(Target, useSession().user.role);
+    const mayEdit = useMayWrite(Target);
     const crops = useCrops();
     const {data: targets, error} = useRead(listTargets);
     const data =

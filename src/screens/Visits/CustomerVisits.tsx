@@ -2,8 +2,7 @@ import {addAction} from '../../components/controls/commonActions';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
-import {mayWrite} from '../../entities/core/permissions';
+import {useMayWrite} from '../../hooks/useSession';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
@@ -14,7 +13,7 @@ export default function CustomerVisits({customerId}: {customerId: string}) {
     const {go} = useNavigator();
     const reading = useRead(visitsAroundToday, customerId);
     const isEmpty = reading.data?.length === 0;
-    const mayPlan = mayWrite(Visit, useSession().user.role);
+    const mayPlan = useMayWrite(Visit);
     return (
         <Section
             title={t('visits.agenda.visits')}

@@ -4,11 +4,10 @@ import {Divider} from 'react-native-paper';
 import {ActionSheet} from '../../components/overlays/ActionSheet';
 import type {Actions} from '../../components/overlays/feedback';
 import type {StatusProps} from '../../components/detail/Status';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {CancelVisitSheet} from '../../components/visits/CancelVisitSheet';
 import {VisitRow} from '../../components/visits/VisitRow';
 import {openInMaps} from '../../device/runtime/links';
-import {mayWrite} from '../../entities/core/permissions';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {formatDuration} from '../../locales/format';
@@ -30,7 +29,7 @@ export function navigateAction({place, propertyName, customerName}: AgendaVisit)
 /** The sheet of what can be done with a planned visit. Render the node. */
 export function useVisitMenu() {
     const {go} = useNavigator();
-    const mayPlan = mayWrite(Visit, useSession().user.role);
+    const mayPlan = useMayWrite(Visit);
     const [menu, setMenu] = useState<{visit: AgendaVisit; first: Actions} | null>(null);
     const [cancelling, setCancelling] = useState<AgendaVisit | null>(null);
     const actionsOf = (visit: AgendaVisit): Actions => [

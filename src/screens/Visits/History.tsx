@@ -2,9 +2,8 @@ import {addAction} from '../../components/controls/commonActions';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/page/Screen';
 import {usePages, useRecord} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {VisitRow} from '../../components/visits/VisitRow';
-import {mayWrite} from '../../entities/core/permissions';
 import {Customer} from '../../entities/Customer';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
@@ -24,9 +23,7 @@ export function CustomerVisitRow({visit}: {visit: AgendaVisit}) {
 
 export default function History({customerId}: Routes['Visits/History']) {
     const {go} = useNavigator();
-    const add =
-        mayWrite(Visit, useSession().user.role) &&
-        addAction(t('visits.agenda.newVisit'), () => go('Visits/Form', {customerId}));
+    const add = useMayWrite(Visit) && addAction(t('visits.agenda.newVisit'), () => go('Visits/Form', {customerId}));
     return (
         <Screen
             title={t('visits.agenda.visits')}

@@ -5,9 +5,8 @@ import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
 import {usePages} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {RiskLegend, RiskStrip} from '../../components/windows/RiskStrip';
-import {mayWrite} from '../../entities/core/permissions';
 import {PlantingWindow} from '../../entities/PlantingWindow';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
@@ -18,7 +17,7 @@ import {cropCycleName, describeCase, describeSpans} from '../../locales/windowWo
 
 export default function WindowList() {
     const {go} = useNavigator();
-    const mayEdit = mayWrite(PlantingWindow, useSession().user.role);
+    const mayEdit = useMayWrite(PlantingWindow);
     const [search, setSearch] = useState('');
     const actions = [
         mayEdit && {label: t('windows.import'), icon: 'file-import-outline', onPress: () => go('Windows/Import')},

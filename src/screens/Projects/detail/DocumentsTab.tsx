@@ -8,8 +8,7 @@ import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import {Sheet} from '../../../components/overlays/Sheet';
-import {useSession} from '../../../hooks/useSession';
-import {mayWrite} from '../../../entities/core/permissions';
+import {useMayWrite} from '../../../hooks/useSession';
 import {Project} from '../../../entities/Project';
 import {ProjectDocument} from '../../../entities/ProjectDocument';
 import type {ChecklistRow} from '../../../factories/projects/projectFile';
@@ -60,10 +59,7 @@ function PaperForm({
 export function DocumentsTab({file, mayEdit}: TabProps) {
     const {project} = file;
     const [sheet, setSheet] = useState<ReactNode>();
-    const mayAdd =
-        mayWrite(ProjectDocument, useSession().actor.role) &&
-        project.stage !== 'submitted' &&
-        project.stage !== 'closed';
+    const mayAdd = useMayWrite(ProjectDocument) && project.stage !== 'submitted' && project.stage !== 'closed';
     const close = () => setSheet(null);
 
     function open({item, paper}: ChecklistRow) {

@@ -1,9 +1,8 @@
 import {useLongWork} from '../../../components/overlays/LongWork';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
-import {useSession} from '../../../hooks/useSession';
+import {useMayWrite} from '../../../hooks/useSession';
 import {shareFile} from '../../../device/files/files';
-import {mayWrite} from '../../../entities/core/permissions';
 import {Inspection} from '../../../entities/Inspection';
 import type {Visit} from '../../../entities/Visit';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
@@ -16,7 +15,7 @@ import {RUNNING_STAGES} from '../../../rules/projects/stages';
 export function Inspections({file: {project, visits, inspections, today}}: {file: ProjectFile}) {
     const {go} = useNavigator();
     const [run, progress] = useLongWork();
-    const mayReport = mayWrite(Inspection, useSession().actor.role);
+    const mayReport = useMayWrite(Inspection);
     const plan = () =>
         go('Visits/Form', {
             customerId: project.customerId,

@@ -5,8 +5,7 @@ import {addAction, deleteAction} from '../../../components/controls/commonAction
 import {CheckField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../../components/form';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
-import {useSession} from '../../../hooks/useSession';
-import {mayWrite} from '../../../entities/core/permissions';
+import {useMayWrite} from '../../../hooks/useSession';
 import {Milestone} from '../../../entities/Milestone';
 import {cropEvents} from '../../../factories/projects/drafts';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
@@ -19,7 +18,7 @@ export function Milestones({file}: {file: ProjectFile}) {
     const timeline = [...cropEvents(file), ...milestones].sort((a, b) => a.dueDate.localeCompare(b.dueDate));
     const [editing, setEditing] = useState<{id?: string}>();
     const isRunning = RUNNING_STAGES.includes(project.stage);
-    const mayEdit = mayWrite(Milestone, useSession().actor.role) && (isRunning || project.stage === 'idea');
+    const mayEdit = useMayWrite(Milestone) && (isRunning || project.stage === 'idea');
     const close = () => setEditing(undefined);
     const milestoneRow = ({id, title, dueDate, progressPct, syncState}: Milestone) => (
         <Row

@@ -2,8 +2,7 @@ import {addAction} from '../../../components/controls/commonActions';
 import {Hint} from '../../../components/text/Hint';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
-import {useSession} from '../../../hooks/useSession';
-import {mayWrite} from '../../../entities/core/permissions';
+import {useMayWrite} from '../../../hooks/useSession';
 import {CreditProposal} from '../../../entities/CreditProposal';
 import {t} from '../../../locales';
 import {formatMoney} from '../../../locales/format';
@@ -16,7 +15,7 @@ import {proposalStatus} from '../../Credit/proposalRow';
 export function Proposals({file: {project, proposals}}: {file: ProjectView}) {
     const {go} = useNavigator();
     const {id: projectId, customerId, loan, financedCents} = project;
-    const mayRaise = mayWrite(CreditProposal, useSession().actor.role) && project.stage !== 'closed';
+    const mayRaise = useMayWrite(CreditProposal) && project.stage !== 'closed';
     const raise =
         mayRaise &&
         loan &&

@@ -1,8 +1,7 @@
 import {addAction} from '../../../components/controls/commonActions';
 import {Section} from '../../../components/detail/Section';
 import {useRead} from '../../../hooks/useRead';
-import {useSession} from '../../../hooks/useSession';
-import {mayWrite} from '../../../entities/core/permissions';
+import {useMayWrite} from '../../../hooks/useSession';
 import {Project} from '../../../entities/Project';
 import {t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
@@ -12,9 +11,7 @@ import {ProjectRow} from './ProjectRow';
 export default function CustomerProjects({customerId}: {customerId: string}) {
     const {go} = useNavigator();
     const {data: cards} = useRead(listProjects, {customerId}, {limit: 100, offset: 0});
-    const add =
-        mayWrite(Project, useSession().actor.role) &&
-        addAction(t('projects.add'), () => go('Projects/New', {customerId}));
+    const add = useMayWrite(Project) && addAction(t('projects.add'), () => go('Projects/New', {customerId}));
     return (
         <Section
             rows
