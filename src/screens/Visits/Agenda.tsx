@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActionIcon} from '../../components/controls/Buttons';
 import {Chips} from '../../components/controls/Chips';
-import {addAction} from '../../components/controls/commonActions';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
@@ -21,6 +20,7 @@ import {MonthView} from './agenda/MonthView';
 import {MoveDaySheet} from './agenda/MoveDaySheet';
 import {WeekView} from './agenda/WeekView';
 import {linkedDate, useAgendaOwner} from './useAgendaOwner';
+import {usePlanningLinks} from './usePlanningLinks';
 import {daysFrom, weekOf} from './weekdays';
 
 const VIEWS = ['day', 'week', 'month'] as const;
@@ -35,6 +35,7 @@ function monthGrid(date: CalendarDate): CalendarDate[] {
 
 export default function Agenda(params: Routes['Visits/Agenda']) {
     const {go, setParams} = useNavigator();
+    const links = usePlanningLinks();
     const owner = useAgendaOwner(params.agentId);
     const {agentId, mayPlan, leadsTeam, link} = owner;
     const date = linkedDate(params.date);
@@ -65,22 +66,11 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                     icon: 'calendar-today-outline',
                     onPress: () => setParams({date: undefined}),
                 },
-                mayPlan &&
-                    addAction(t('visits.agenda.newVisit'), () =>
-                        go('Visits/Form', {...link, date: date < today() ? today() : date}),
-                    ),
+                mayPlan && links.newVisit({...link, date: date < today() ? today() : date}),
             ]}
             menu={[
-                {
-                    label: t('visits.route.due.title'),
-                    icon: 'account-clock-outline',
-                    onPress: () => go('Visits/Due', link),
-                },
-                mayPlan && {
-                    label: t('visits.route.week.title'),
-                    icon: 'calendar-star-outline',
-                    onPress: () => go('Visits/Week', {...link, date}),
-                },
+                links.due(link),
+                mayPlan && links.week({...link, date}),
                 ...(['unplanned', 'call', 'late'] as const).map(
                     mode =>
                         mayPlan && {
@@ -101,17 +91,13 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                     icon: 'checkbox-marked-circle-outline',
                     onPress: () => go('Tasks/List'),
                 },
-                leadsTeam && {label: t('team.title'), icon: 'account-tie-outline', onPress: () => go('Team/Agenda')},
+                leadsTeam && links.team(),
                 {
                     label: t('visits.agenda.exportCalendar'),
                     icon: 'calendar-export-outline',
                     onPress: () => setSheet('export'),
                 },
-                mayPlan && {
-                    label: t('visits.agenda.profile.title'),
-                    icon: 'home-clock-outline',
-                    onPress: () => go('Visits/Hours', link),
-                },
+                mayPlan && links.hours(link),
             ]}>
             <FilterBar>
                 <View style={styles.controls}>

@@ -1,4 +1,3 @@
-import {addAction} from '../../components/controls/commonActions';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
@@ -8,9 +7,11 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {visitsAroundToday} from '../../services/visits/agenda/agenda';
 import {CustomerVisitRow} from './History';
+import {usePlanningLinks} from './usePlanningLinks';
 
 export default function CustomerVisits({customerId}: {customerId: string}) {
     const {go} = useNavigator();
+    const links = usePlanningLinks();
     const reading = useRead(visitsAroundToday, customerId);
     const isEmpty = reading.data?.length === 0;
     const mayPlan = useMayWrite(Visit);
@@ -21,7 +22,7 @@ export default function CustomerVisits({customerId}: {customerId: string}) {
             emptyText={isEmpty && t('visits.agenda.noneYet')}
             actions={[
                 !isEmpty && {label: t('common.seeAll'), onPress: () => go('Visits/History', {customerId})},
-                mayPlan && addAction(t('visits.agenda.newVisit'), () => go('Visits/Form', {customerId})),
+                mayPlan && links.newVisit({customerId}),
             ]}>
             <Loaded reading={reading}>
                 {visits => visits.map(visit => <CustomerVisitRow key={visit.id} visit={visit} />)}

@@ -22,6 +22,7 @@ import {type DueCustomer, listDue, listDueNear, ownsCustomers, scheduleDue} from
 import {layout} from '../../styles/layout';
 import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
 import {linkedDate, useAgendaOwner} from './useAgendaOwner';
+import {usePlanningLinks} from './usePlanningLinks';
 import {daysFrom} from './weekdays';
 
 const MOST_REASONS = 3;
@@ -57,6 +58,7 @@ function DueMap({agentId, date, customers}: {agentId: string; date: string; cust
 
 export default function Due(params: Routes['Visits/Due']) {
     const {go, setParams} = useNavigator();
+    const links = usePlanningLinks();
     const {agentId, mayPlan, leadsTeam, link, picker, name} = useAgendaOwner(params.agentId);
     const date = [linkedDate(params.date), today()].sort()[1];
     const isNear = !!params.near;
@@ -76,11 +78,7 @@ export default function Due(params: Routes['Visits/Due']) {
             subtitle={name}
             body="fill"
             actions={[
-                mayPlan && {
-                    label: t('visits.route.week.title'),
-                    icon: 'calendar-star-outline',
-                    onPress: () => go('Visits/Week', link),
-                },
+                mayPlan && links.week(link),
                 leadsTeam && {label: t('visits.agenda.rules.title'), icon: 'tune', onPress: () => go('Visits/Rules')},
             ]}>
             <FilterBar>
@@ -122,12 +120,7 @@ export default function Due(params: Routes['Visits/Due']) {
                                       icon: 'map-marker-path',
                                       title: t('visits.route.due.emptyNear'),
                                       message: t('visits.route.due.emptyNearHint'),
-                                      actions: [
-                                          mayPlan && {
-                                              label: t('visits.route.setBase'),
-                                              onPress: () => go('Visits/Hours', link),
-                                          },
-                                      ],
+                                      actions: [mayPlan && links.setBase(link)],
                                   }
                                 : {
                                       icon: 'check-all',

@@ -1,4 +1,3 @@
-import {addAction} from '../../components/controls/commonActions';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/page/Screen';
 import {usePages, useRecord} from '../../hooks/useRead';
@@ -7,9 +6,9 @@ import {VisitRow} from '../../components/visits/VisitRow';
 import {Customer} from '../../entities/Customer';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
-import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {type AgendaVisit, visitsOfCustomer} from '../../services/visits/agenda/agenda';
+import {usePlanningLinks} from './usePlanningLinks';
 
 export function CustomerVisitRow({visit}: {visit: AgendaVisit}) {
     return (
@@ -22,8 +21,8 @@ export function CustomerVisitRow({visit}: {visit: AgendaVisit}) {
 }
 
 export default function History({customerId}: Routes['Visits/History']) {
-    const {go} = useNavigator();
-    const add = useMayWrite(Visit) && addAction(t('visits.agenda.newVisit'), () => go('Visits/Form', {customerId}));
+    const links = usePlanningLinks();
+    const add = useMayWrite(Visit) && links.newVisit({customerId});
     return (
         <Screen
             title={t('visits.agenda.visits')}

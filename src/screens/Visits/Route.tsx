@@ -18,9 +18,11 @@ import {StopList} from './route/StopList';
 import {useRouteEditor} from './route/useRouteEditor';
 import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
 import {type AgendaOwner, linkedDate, useAgendaOwner} from './useAgendaOwner';
+import {usePlanningLinks} from './usePlanningLinks';
 
 function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner; opensBuilt: boolean}) {
     const {go, setParams} = useNavigator();
+    const links = usePlanningLinks();
     const {agentId, mayPlan, leadsTeam, isOwn, link} = owner;
     const editor = useRouteEditor(agentId, day);
     const {plan} = editor;
@@ -65,11 +67,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                         icon: 'restore',
                         onPress: editor.forgetRestart,
                     },
-                mayPlan && {
-                    label: t('visits.agenda.profile.title'),
-                    icon: 'home-clock-outline',
-                    onPress: () => go('Visits/Hours', link),
-                },
+                mayPlan && links.hours(link),
                 {label: t('roads.title'), icon: 'map-outline', onPress: () => go('Roads/Overview')},
                 leadsTeam && {
                     label: t('visits.agenda.rules.title'),
@@ -98,14 +96,7 @@ function DayRoute({day, owner, opensBuilt}: {day: AgendaDay; owner: AgendaOwner;
                                 <EmptyState
                                     icon="map-marker-path"
                                     title={t('visits.route.empty')}
-                                    actions={[
-                                        mayPlan &&
-                                            day.date >= today() && {
-                                                label: t('visits.route.due.title'),
-                                                icon: 'account-clock-outline',
-                                                onPress: () => go('Visits/Due', {...link, date: day.date}),
-                                            },
-                                    ]}
+                                    actions={[mayPlan && day.date >= today() && links.due({...link, date: day.date})]}
                                 />
                             )
                         }

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 import {Buttons} from '../../components/controls/Buttons';
-import {addAction} from '../../components/controls/commonActions';
 import {Hint} from '../../components/text/Hint';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
@@ -13,15 +12,15 @@ import {today} from '../../services/session/clock';
 import {layout} from '../../styles/layout';
 import {DayRows} from './DayRows';
 import {dayHeadline, keptVisits} from './dayTexts';
+import {usePlanningLinks} from './usePlanningLinks';
 
 export default function TodayCard() {
     const {go} = useNavigator();
+    const links = usePlanningLinks();
     const reading = useRead(loadDay, useSession().user.id, today());
-    const add = addAction(t('visits.agenda.newVisit'), () => go('Visits/Form'));
     const route = {label: t('visits.route.open'), icon: 'map-marker-path', onPress: () => go('Visits/Route')};
-    const due = {label: t('visits.route.due.title'), icon: 'account-clock-outline', onPress: () => go('Visits/Due')};
     return (
-        <Section title={t('visits.agenda.todaysVisits')} rows actions={[add]}>
+        <Section title={t('visits.agenda.todaysVisits')} rows actions={[links.newVisit()]}>
             <Loaded reading={reading}>
                 {day => (
                     <>
@@ -29,7 +28,7 @@ export default function TodayCard() {
                             <Hint>{keptVisits(day).length > 0 ? dayHeadline(day) : t('visits.agenda.noneToday')}</Hint>
                             <Buttons
                                 quiet={day.plan.stops.length === 0}
-                                actions={[day.plan.stops.length > 0 && route, due]}
+                                actions={[day.plan.stops.length > 0 && route, links.due()]}
                             />
                         </View>
                         <DayRows day={{...day, visits: keptVisits(day)}} />

@@ -10,12 +10,14 @@ import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {acceptWeek, newVisitsOf, proposeWeek, type WeekProposal} from '../../services/visits/agenda/week';
 import {useAgendaOwner} from './useAgendaOwner';
+import {usePlanningLinks} from './usePlanningLinks';
 import {CustomerChoices, DayChoices} from './week/Choices';
 import {Preview} from './week/Preview';
 import {useWeekChoices} from './week/useWeekChoices';
 
 export default function Week(params: Routes['Visits/Week']) {
-    const {go, replace} = useNavigator();
+    const {replace} = useNavigator();
+    const links = usePlanningLinks();
     const {agentId, link, picker, name} = useAgendaOwner(params.agentId);
     const choices = useWeekChoices(agentId, params);
     const [proposal, setProposal] = useState<WeekProposal | null>(null);
@@ -72,12 +74,7 @@ export default function Week(params: Routes['Visits/Week']) {
                 {working => (
                     <>
                         {picker}
-                        {!working.base && (
-                            <Banner
-                                action={{label: t('visits.route.setBase'), onPress: () => go('Visits/Hours', link)}}>
-                                {t('visits.route.noBase')}
-                            </Banner>
-                        )}
+                        {!working.base && <Banner action={links.setBase(link)}>{t('visits.route.noBase')}</Banner>}
                         <DayChoices choices={choices} />
                         <Loaded reading={{data: choices.candidates, error: null}}>
                             {() => <CustomerChoices choices={choices} />}

@@ -15,6 +15,7 @@ import {DayRows} from '../DayRows';
 import {dayHeadline, faultOf} from '../dayTexts';
 import {BesideMap, drawnRouteOf, pageStyles, RouteMap} from '../RouteMap';
 import type {AgendaOwner} from '../useAgendaOwner';
+import {usePlanningLinks} from '../usePlanningLinks';
 import {ConfirmSheet} from './ConfirmSheet';
 import {DayCell} from './DayCell';
 
@@ -28,6 +29,7 @@ interface Props {
 
 export function DayView({week, day, owner: {mayPlan, leadsTeam, link, name}, onOpenDay, onMoveDay}: Props) {
     const {go} = useNavigator();
+    const links = usePlanningLinks();
     const {colors} = useAppTheme();
     const {date, plan, visits} = day;
     const routes = useMemo(() => [drawnRouteOf(plan)], [plan]);
@@ -48,16 +50,8 @@ export function DayView({week, day, owner: {mayPlan, leadsTeam, link, name}, onO
         icon: 'map-marker-path',
         onPress: () => go('Visits/Route', {...link, date, build: isBuilt ? undefined : 'yes'}),
     };
-    const team = leadsTeam && {
-        label: t('team.title'),
-        icon: 'account-tie-outline',
-        onPress: () => go('Team/Agenda', {date}),
-    };
-    const due = {
-        label: t('visits.route.due.title'),
-        icon: 'account-clock-outline',
-        onPress: () => go('Visits/Due', {...link, date}),
-    };
+    const team = leadsTeam && links.team({date});
+    const due = links.due({...link, date});
     const add = mayPlan && {label: t('visits.agenda.newVisitHere'), onPress: () => go('Visits/Form', {...link, date})};
 
     return (

@@ -15,6 +15,7 @@ import {DayRows} from '../DayRows';
 import {dayHeadline} from '../dayTexts';
 import {BesideMap, drawnRouteOf, pageStyles, RouteMap} from '../RouteMap';
 import type {AgendaOwner} from '../useAgendaOwner';
+import {usePlanningLinks} from '../usePlanningLinks';
 
 const VISITS_IN_VIEW = 8;
 
@@ -26,26 +27,18 @@ interface Props {
 
 export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
     const {go} = useNavigator();
+    const links = usePlanningLinks();
     const {working} = days[0].plan;
     const routes = useMemo(() => days.map(({date, plan}) => ({...drawnRouteOf(plan), series: seriesOf(date)})), [days]);
     const shown = days.filter(day => day.visits.length > 0 || working.weekdays.includes(weekdayOf(day.date)));
     const visitsBefore = (index: number) => shown.slice(0, index).reduce((sum, day) => sum + day.visits.length, 0);
-    const plan = {
-        label: t('visits.route.week.title'),
-        icon: 'calendar-star-outline',
-        onPress: () => go('Visits/Week', {...link, date: days[0].date}),
-    };
-    const due = {
-        label: t('visits.route.due.title'),
-        icon: 'account-clock-outline',
-        onPress: () => go('Visits/Due', link),
-    };
+    const plan = links.week({...link, date: days[0].date});
 
     return (
         <BesideMap map={<RouteMap routes={routes} working={working} onSelect={id => go('Visits/Detail', {id})} />}>
             {() => (
                 <ScrollView contentContainerStyle={pageStyles.content}>
-                    {days[6].date >= today() && <Buttons actions={[mayPlan && plan, due]} />}
+                    {days[6].date >= today() && <Buttons actions={[mayPlan && plan, links.due(link)]} />}
                     {shown.map((day, index) => (
                         <Section key={day.date} rows>
                             <DayHeading

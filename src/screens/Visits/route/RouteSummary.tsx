@@ -5,9 +5,9 @@ import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
 import {t} from '../../../locales';
 import {formatDuration, formatKm, formatNumber, formatTime} from '../../../locales/format';
-import {useNavigator} from '../../../navigation/context';
 import {estimatesNote, faultOf, finishLabel} from '../dayTexts';
 import type {AgendaOwner} from '../useAgendaOwner';
+import {usePlanningLinks} from '../usePlanningLinks';
 import type {RouteEditor} from './useRouteEditor';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) {
-    const {go} = useNavigator();
+    const links = usePlanningLinks();
     const {plan, outcome, offer} = editor;
     // A day that no order can fit says so itself.
     const fault = (offer ?? outcome)?.tone !== 'bad' && faultOf(plan);
@@ -58,11 +58,7 @@ export function RouteSummary({editor, owner: {mayPlan, link}, onReplan}: Props) 
                     {offer.message}
                 </Banner>
             )}
-            {!plan.start && (
-                <Banner action={mayPlan && {label: t('visits.route.setBase'), onPress: () => go('Visits/Hours', link)}}>
-                    {t('visits.route.noBase')}
-                </Banner>
-            )}
+            {!plan.start && <Banner action={mayPlan && links.setBase(link)}>{t('visits.route.noBase')}</Banner>}
         </>
     );
 }
