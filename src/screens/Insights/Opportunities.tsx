@@ -6,6 +6,7 @@ import {FilterBar} from '../../components/lists/FilterBar';
 import {SelectInput, useAgentOptions} from '../../components/form';
 import {SeasonInput} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/lists/PagedList';
+import {useParamFilter} from '../../components/lists/useParamFilter';
 import {ProductInput} from '../../components/products/ProductField';
 import {Screen} from '../../components/page/Screen';
 import {usePages} from '../../hooks/useRead';
@@ -47,12 +48,7 @@ export default function Opportunities({
     };
     const pages = usePages(listNeedsWithTotals, query);
     const totals = pages.data?.[0]?.totals;
-    const filterBy = (name: string, value?: string) => ({
-        compact: true,
-        noneLabel: t('common.all'),
-        value: value ?? null,
-        onChange: (chosen: string | null) => setParams({[name]: chosen ?? undefined}),
-    });
+    const filterBy = useParamFilter();
     const [exportAction, exportDialog] = useExport<Need>(async () => ({
         name: t('opportunities.title'),
         rows: await listNeeds(query),

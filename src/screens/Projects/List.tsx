@@ -1,4 +1,5 @@
 import {addAction} from '../../components/controls/commonActions';
+import {useParamFilter} from '../../components/lists/useParamFilter';
 import {EVERY_ROW} from '../../services/database';
 import {useExport} from '../../components/exporting';
 import {View} from 'react-native';
@@ -70,12 +71,7 @@ export default function List({agentId, season, ...params}: Routes['Projects/List
         message: t('projects.emptyHint'),
         actions: [add],
     };
-    const select = (name: 'agentId' | 'type' | 'season') => ({
-        compact: true,
-        noneLabel: t('common.all'),
-        value: filter[name] ?? null,
-        onChange: (value: string | null) => setParams({[name]: value ?? undefined}),
-    });
+    const filterBy = useParamFilter();
     const [exportAction, exportDialog] = useExport<ProjectCard>(async () => ({
         name: t('projects.title'),
         rows: await listProjects(filter, EVERY_ROW),
@@ -110,18 +106,18 @@ export default function List({agentId, season, ...params}: Routes['Projects/List
                                 <View style={layout.wrap}>
                                     {role !== 'agent' && (
                                         <SelectInput
-                                            {...select('agentId')}
+                                            {...filterBy('agentId', agentId)}
                                             label={t('common.agent')}
                                             options={choices?.agents.map(({id, name}) => ({value: id, label: name}))}
                                         />
                                     )}
                                     <SelectInput
-                                        {...select('type')}
+                                        {...filterBy('type', filter.type)}
                                         label={t('projects.type')}
                                         options={optionsOf('projects.types', PROJECT_TYPES)}
                                     />
                                     <SelectInput
-                                        {...select('season')}
+                                        {...filterBy('season', season)}
                                         label={t('common.season')}
                                         options={choices?.seasons.map(value => ({value, label: value}))}
                                     />

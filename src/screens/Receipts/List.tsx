@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {CropInput, SeasonInput} from '../../components/harvest/CropField';
+import {useParamFilter} from '../../components/lists/useParamFilter';
 import {DocumentList} from '../../components/trade/DocumentList';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
@@ -11,7 +12,8 @@ import {layout} from '../../styles/layout';
 import {receiptRow} from './receiptRow';
 
 export default function List({customerId, planId, cropId, season}: Routes['Receipts/List']) {
-    const {go, setParams} = useNavigator();
+    const {go} = useNavigator();
+    const filterBy = useParamFilter();
     return (
         <DocumentList
             entity={ProductionReceipt}
@@ -26,18 +28,8 @@ export default function List({customerId, planId, cropId, season}: Routes['Recei
             sheetOf={receiptSheet}
             imports={[{route: 'Receipts/Import', label: t('erp.receipts.action'), field: 'importedAt'}]}>
             <View style={layout.wrap}>
-                <CropInput
-                    compact
-                    noneLabel={t('common.all')}
-                    value={cropId ?? null}
-                    onChange={chosen => setParams({cropId: chosen ?? undefined})}
-                />
-                <SeasonInput
-                    compact
-                    noneLabel={t('common.all')}
-                    value={season ?? null}
-                    onChange={chosen => setParams({season: chosen ?? undefined})}
-                />
+                <CropInput {...filterBy('cropId', cropId)} />
+                <SeasonInput {...filterBy('season', season)} />
             </View>
         </DocumentList>
     );

@@ -5,6 +5,7 @@ import {Legend} from '../../components/charts/Legend';
 import {SelectInput} from '../../components/form';
 import {PagedList} from '../../components/lists/PagedList';
 import {Row} from '../../components/lists/Row';
+import {useParamFilter} from '../../components/lists/useParamFilter';
 import {MapView} from '../../components/map/MapView';
 import {Hint} from '../../components/text/Hint';
 import {useRead} from '../../hooks/useRead';
@@ -58,6 +59,7 @@ function ByWeek({until, outbreaks}: {until: string; outbreaks: ListedOutbreak[]}
 
 export default function Outbreaks({targetId, team, ...params}: Routes['Scouting/Outbreaks']) {
     const {go, setParams} = useNavigator();
+    const filterBy = useParamFilter();
     const {heat} = useAppTheme();
     const isWide = useIsWide();
     const until = linkedDate(params.until);
@@ -109,12 +111,9 @@ export default function Outbreaks({targetId, team, ...params}: Routes['Scouting/
                         onStep={weeks => setParams({until: addDays(until, 7 * weeks)})}
                     />
                     <SelectInput
-                        compact
+                        {...filterBy('targetId', targetId)}
                         label={t('targets.edit')}
-                        noneLabel={t('common.all')}
                         options={targets?.map(({id, name}) => ({value: id, label: name}))}
-                        value={targetId ?? null}
-                        onChange={id => setParams({targetId: id ?? undefined})}
                     />
                 </>
             }>

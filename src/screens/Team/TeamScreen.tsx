@@ -5,6 +5,7 @@ import {Chips} from '../../components/controls/Chips';
 import {useExport} from '../../components/exporting';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {SelectInput, useAgentOptions} from '../../components/form';
+import {useParamFilter} from '../../components/lists/useParamFilter';
 import {Screen, type ScreenProps} from '../../components/page/Screen';
 import {Text} from '../../components/text/Text';
 import {useRead} from '../../hooks/useRead';
@@ -106,17 +107,8 @@ export function DateStepper({
 }
 
 export function AgentFilter({value}: {value?: string}) {
-    const {setParams} = useNavigator();
-    return (
-        <SelectInput
-            compact
-            label={t('common.agent')}
-            noneLabel={t('common.all')}
-            options={useAgentOptions()}
-            value={value ?? null}
-            onChange={id => setParams({agentId: id ?? undefined})}
-        />
-    );
+    const filterBy = useParamFilter();
+    return <SelectInput {...filterBy('agentId', value)} label={t('common.agent')} options={useAgentOptions()} />;
 }
 
 export function PeriodFilter({value}: {value: string}) {

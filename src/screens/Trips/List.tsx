@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {SelectInput, useAgentOptions} from '../../components/form';
+import {useParamFilter} from '../../components/lists/useParamFilter';
 import {DocumentList} from '../../components/trade/DocumentList';
 import {StatusChips} from '../../components/trade/StatusChips';
 import type {SheetExport} from '../../factories/sheets/writeSheet';
@@ -13,7 +14,8 @@ import {layout} from '../../styles/layout';
 import {tripRow, tripStatus} from './tripRow';
 
 export default function List({status, agentId}: Routes['Trips/List']) {
-    const {go, setParams} = useNavigator();
+    const {go} = useNavigator();
+    const filterBy = useParamFilter();
     const agents = useAgentOptions();
     const seesTeam = useSession().user.role !== 'agent';
     return (
@@ -46,14 +48,7 @@ export default function List({status, agentId}: Routes['Trips/List']) {
             <StatusChips statuses={TRIP_STATUSES} labelOf={each => t(`trips.status.${each}`)} />
             {seesTeam && (
                 <View style={layout.wrap}>
-                    <SelectInput
-                        compact
-                        label={t('common.agent')}
-                        noneLabel={t('common.all')}
-                        options={agents}
-                        value={agentId ?? null}
-                        onChange={chosen => setParams({agentId: chosen ?? undefined})}
-                    />
+                    <SelectInput {...filterBy('agentId', agentId)} label={t('common.agent')} options={agents} />
                 </View>
             )}
         </DocumentList>
