@@ -5,7 +5,7 @@ import {plainCode, resetRequest, signInRequest} from '../../entities/sync/access
 import {User} from '../../entities/User';
 import {Refusal, refuse} from '../../rules/refusal';
 import {parseServerAddress} from '../../rules/input/serverAddress';
-import {createReader} from '../database/reader';
+import {unscopedReader} from '../database/reader';
 import {openStore} from '../database/store';
 import {restoreLanguage} from '../settings/language';
 import {beginSession, endSession, sessionState} from '../session';
@@ -57,7 +57,7 @@ export async function enterAs({userId, storeName}: AccountKey): Promise<void> {
     const [store, account] = await Promise.all([openStore(storeName), findAccount(key)]);
     const isLocal = !account?.address;
     // With sync on, the server's word counts: the record here cannot hear of a reactivation.
-    if (isLocal ? !(await createReader(store.run, () => null).get(User, userId))?.active : account?.isClosed) {
+    if (isLocal ? !(await unscopedReader(store).get(User, userId))?.active : account?.isClosed) {
         await Promise.all([store.close(), lastSignedIn.clear()]);
         refuse('accounts.deactivated');
     }

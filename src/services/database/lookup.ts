@@ -1,13 +1,13 @@
 import type {Loader} from '../../entities/core/batchLookup';
 import type {AnyRecord} from '../../entities/core/entity';
 import {inChunks} from '../../lib/chunks';
-import {createReader} from './reader';
+import {unscopedReader} from './reader';
 import {rawSql, sql} from './sql';
 import type {Run} from './store';
 
 /** Reads this device's tables with no scope, for the checks and for sync. */
 export function createLoader(run: Run): Loader {
-    const reader = createReader(run, () => null);
+    const reader = unscopedReader({run});
     return {
         async where(entity, column, values, fields) {
             const from = sql`FROM "${rawSql(entity.name)}" WHERE ${rawSql(column)}`;

@@ -5,7 +5,7 @@ import {inChunks} from '../../lib/chunks';
 import {newId} from '../../lib/ids';
 import {type Pending, SyncChange, SyncLink} from '../sync/tables';
 import {putRows} from './put';
-import {createReader, type Reader} from './reader';
+import {type Reader, unscopedReader} from './reader';
 import {sql} from './sql';
 import type {Connection} from './store';
 
@@ -56,7 +56,7 @@ async function continuesLast(reader: Reader, {type, recordId, was, unit, overrul
 
 /** With sync on, queues what a transaction changed. One that deletes or decides stands or falls as one. */
 export async function queueChanges(connection: Connection, saved: Saved[]): Promise<void> {
-    const reader = createReader(connection.run, () => null);
+    const reader = unscopedReader(connection);
     if (saved.length === 0 || !(await reader.total(sql`SELECT count(*) FROM ${SyncLink}`))) {
         return;
     }

@@ -30,7 +30,6 @@ export interface Reader {
     require<E extends Entity>(entity: E, id: string): Promise<RecordOf<E>>;
 }
 
-/** With no actor nothing is out of scope: for signing in, sync and checks. */
 export function createReader(run: Run, currentActor: () => Actor | null): Reader {
     const query = async (statement: Sql) => {
         const {text, params} = render(statement, currentActor());
@@ -47,3 +46,6 @@ export function createReader(run: Run, currentActor: () => Actor | null): Reader
     };
     return reader;
 }
+
+/** With no actor nothing is out of scope: for signing in, sync and checks. */
+export const unscopedReader = ({run}: {run: Run}) => createReader(run, () => null);

@@ -4,7 +4,7 @@ import {User} from '../../entities/User';
 import {setRegion} from '../../locales/format';
 import {forbid} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
-import {createReader} from '../database/reader';
+import {unscopedReader} from '../database/reader';
 import type {Store} from '../database/store';
 
 export interface Session {
@@ -24,7 +24,7 @@ export function currentSession(): Session {
 }
 
 async function loadSession(store: Store, userId: string, isDemo: boolean): Promise<Session> {
-    const reader = createReader(store.run, () => null);
+    const reader = unscopedReader(store);
     const user = await reader.require(User, userId);
     const organization = await reader.require(Organization, user.orgId);
     return {store, user, organization, isDemo, actor: {userId, orgId: user.orgId, role: user.role}};

@@ -5,12 +5,12 @@ import {type Problem, Refusal} from '../../rules/refusal';
 import type {Actor} from '../../rules/roles';
 import {pendingFor} from '../database/outbox';
 import {purgeRecords, putRecords, putRows} from '../database/put';
-import {createReader, type Page, paged, type Reader} from '../database/reader';
+import {type Page, paged, type Reader, unscopedReader} from '../database/reader';
 import {contains, type Sql, sql} from '../database/sql';
 import type {Connection, Store} from '../database/store';
 import {rehearseAs, writeOn} from '../database/writer';
 import {type Refused, SyncChange, SyncRefusal} from './tables';
-import {execute, findRows, markConflicts, tableOf} from './unsent';
+import {execute, findRows, idsWhere, markConflicts, tableOf} from './unsent';
 
 /** A change that the server refused. */
 export interface Conflict {
@@ -48,8 +48,7 @@ export async function findConflict(reader: Reader, entity: Entity, id: string): 
 
 async function forget(connection: Connection, {entity, record: {id}, was}: Conflict): Promise<void> {
     const isMarked = sql`id = ${id} AND syncState = 'conflict'`;
-    const reader = createReader(connection.run, () => null);
-    if (!was && (await findRows(reader, entity, sql`${isMarked} AND baseVersion = 0`)).length > 0) {
+    if (!was && (await idsWhere(connection, entity, sql`${isMarked} AND baseVersion = 0`)).length > 0) {
         await purgeRecords(connection, entity, [id]);
     }
     await execute(connection, sql`UPDATE ${tableOf(entity)} SET syncState = 'synced' WHERE ${isMarked}`);
@@ -64,8 +63,7 @@ function resolve<Result>(
     work?: (connection: Connection, now: Conflict) => Promise<Result>,
 ) {
     return store.transact(async connection => {
-        const reader = createReader(connection.run, () => null);
-        const conflict = await findConflict(reader, entity, record.id);
+        const conflict = await findConflict(unscopedReader(connection), entity, record.id);
         if (conflict) {
             await forget(connection, conflict);
             return work?.(connection, conflict);
@@ -134,8 +132,7 @@ export function sendAgain(store: Store, conflict: Conflict, actor: Actor, fields
 /** Puts a refused new record back on the device, so that it can be opened. Saving it sends it again. */
 export function reopen(store: Store, {entity, record}: Conflict): Promise<void> {
     return store.transact(async connection => {
-        const reader = createReader(connection.run, () => null);
-        if ((await findRows(reader, entity, sql`id = ${record.id}`)).length === 0) {
+        if ((await idsWhere(connection, entity, sql`id = ${record.id}`)).length === 0) {
             await putRecords(connection, entity, [{...record, baseVersion: 0, syncState: 'conflict'}]);
         }
     });
@@ -144,15 +141,11 @@ export function reopen(store: Store, {entity, record}: Conflict): Promise<void> 
 /** New records that were refused for want of a parent get another turn, since the parent may have arrived. */
 export async function queueOrphans(store: Store): Promise<void> {
     const isOrphan = sql`was IS NULL AND ${contains('problems', 'errors.missingParent')} ORDER BY rowid`;
-    for (const orphan of await findConflicts(
-        createReader(store.run, () => null),
-        isOrphan,
-    )) {
+    for (const orphan of await findConflicts(unscopedReader(store), isOrphan)) {
         await store.transact(async connection => {
             const {entity, record} = orphan;
             await forget(connection, orphan);
-            const reader = createReader(connection.run, () => null);
-            if ((await findRows(reader, entity, sql`id = ${record.id} AND syncState = 'local'`)).length === 0) {
+            if ((await idsWhere(connection, entity, sql`id = ${record.id} AND syncState = 'local'`)).length === 0) {
                 await putRecords(connection, entity, [{...record, syncState: 'local'}]);
                 await putRows(connection, SyncChange, [pendingFor(entity, record.id, null)]);
             }

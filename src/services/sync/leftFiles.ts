@@ -4,7 +4,7 @@ import {hasFileFields} from '../../entities/core/storedFiles';
 import {ENTITIES} from '../../entities/registry';
 import {ReviewEntry} from '../../entities/ReviewEntry';
 import {filesNamedBy} from '../../entities/sync/records';
-import {createReader} from '../database/reader';
+import {unscopedReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Store} from '../database/store';
 import {textOfAllDrafts} from '../drafts';
@@ -18,7 +18,7 @@ import {findRows} from './unsent';
 const leavingFrom = (store: Store) => preference<string[]>(`sync.leaving.${store.name}`);
 
 export async function filesInUse(store: Store): Promise<StoredFile[]> {
-    const reader = createReader(store.run, () => null);
+    const reader = unscopedReader(store);
     const files = (await findConflicts(reader, sql`1`)).map(({entity, record}) => filesNamedBy(entity, record));
     for (const entity of [...ENTITIES.filter(hasFileFields), ReviewEntry]) {
         files.push((await findRows(reader, entity, sql`1`)).flatMap(record => filesNamedBy(entity, record)));

@@ -1,7 +1,7 @@
 import type {Cursor} from '../../entities/sync/protocol';
 import {newId} from '../../lib/ids';
 import {putRows} from '../database/put';
-import {createReader} from '../database/reader';
+import {unscopedReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Store} from '../database/store';
 import {preference} from '../settings/preferences';
@@ -22,7 +22,7 @@ export interface Position {
 const positionOf = ({deviceId}: Link) => preference<Position>(`sync.position.${deviceId}`);
 
 export async function readLink(store: Store): Promise<Link | null> {
-    const [link] = await createReader(store.run, () => null).decoded<Link>(SyncLink, sql`SELECT * FROM ${SyncLink}`);
+    const [link] = await unscopedReader(store).decoded<Link>(SyncLink, sql`SELECT * FROM ${SyncLink}`);
     return link ?? null;
 }
 

@@ -4,7 +4,7 @@ import {MAX_PUSH_CHANGES, type PushedChange, type Was} from '../../entities/sync
 import {groupBy} from '../../lib/lists';
 import {createLoader} from '../database/lookup';
 import {pendingOn} from '../database/outbox';
-import {createReader} from '../database/reader';
+import {unscopedReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Connection} from '../database/store';
 import {type Pending, SyncChange} from './tables';
@@ -22,8 +22,7 @@ export const wasOf = ({kind, was}: Pending): Was => (kind === 'copy' ? undefined
 /** Records that are unsent with no change to show for it, as in a first upload or from a backup, go whole. */
 export async function queueStrays(connection: Connection): Promise<void> {
     const isStray = sql`${inState('local')} AND id NOT IN (SELECT recordId FROM ${SyncChange})`;
-    const reader = createReader(connection.run, () => null);
-    for (const {entity} of await countEach(reader, isStray)) {
+    for (const {entity} of await countEach(unscopedReader(connection), isStray)) {
         await queueCopies(connection, entity, isStray);
     }
 }
@@ -38,8 +37,7 @@ async function withRecords(connection: Connection, first: Pending[]): Promise<Ou
         rows.forEach(row => records.set(keyOf({type, recordId: row.id}), row));
     }
     const leftBy = new Map<string, AnyRecord>();
-    const reader = createReader(connection.run, () => null);
-    for (const pending of (await pendingOn(reader, ids)).reverse()) {
+    for (const pending of (await pendingOn(unscopedReader(connection), ids)).reverse()) {
         const record = records.get(keyOf(pending)) ?? ({id: pending.recordId} as AnyRecord);
         leftBy.set(pending.id, record);
         records.set(keyOf(pending), pending.was ? {...record, ...pending.was} : record);
@@ -61,7 +59,7 @@ export interface BatchSize {
 
 /** The next changes to send, in the order in which they were made, and how many are left with them. */
 export async function nextBatch(connection: Connection, size: BatchSize) {
-    const reader = createReader(connection.run, () => null);
+    const reader = unscopedReader(connection);
     const ready = sql`FROM ${SyncChange} WHERE kind < 'waiting'`;
     const first = await reader.decoded<Pending>(
         SyncChange,

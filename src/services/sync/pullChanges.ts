@@ -1,22 +1,13 @@
-import type {Entity} from '../../entities/core/entity';
 import {ENTITIES, entityNamed} from '../../entities/registry';
 import type {Cursor, PullReply} from '../../entities/sync/protocol';
 import {fillUnknown, shapeOf} from '../../entities/sync/versions';
 import {purgeRecords, putRecords} from '../database/put';
-import {createReader} from '../database/reader';
-import {rawSql, scopeCondition, type Sql, sql} from '../database/sql';
+import {rawSql, scopeCondition, sql} from '../database/sql';
 import type {Connection} from '../database/store';
 import {filesInUse, noteAllLeaving, noteLeaving} from './leftFiles';
 import {readPosition, savePosition} from './link';
 import type {Run} from './run';
-import {inState, markConflicts, tableOf, wakeChanges} from './unsent';
-
-async function idsWhere(connection: Connection, entity: Entity, condition: Sql): Promise<string[]> {
-    const reader = createReader(connection.run, () => null);
-    return (await reader.rows<{id: string}>(sql`SELECT id FROM ${tableOf(entity)} WHERE ${condition}`)).map(
-        row => row.id,
-    );
-}
+import {idsWhere, inState, markConflicts, wakeChanges} from './unsent';
 
 /** Takes off the device what the agent may no longer read. Her unsent and refused work stays. */
 async function applyNotice(connection: Connection, userId: string, customerIds: string[]): Promise<void> {

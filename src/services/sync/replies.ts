@@ -7,7 +7,7 @@ import {fillUnknown, shapeOf} from '../../entities/sync/versions';
 import {byId, groupBy} from '../../lib/lists';
 import {pendingFor, pendingOn} from '../database/outbox';
 import {purgeRecords, putRecords, putRows} from '../database/put';
-import {createReader} from '../database/reader';
+import {unscopedReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Connection} from '../database/store';
 import {callFailure} from './api';
@@ -110,7 +110,7 @@ async function applyResults(
     entity: Entity,
     answers: (Outgoing & Pick<Answered, 'result' | 'isOtherVersion'>)[],
 ) {
-    const reader = createReader(connection.run, () => null);
+    const reader = unscopedReader(connection);
     const lastAnswers = new Map(answers.map(answer => [answer.change.record.id, answer]));
     const ids = [...lastAnswers.keys()];
     const ofThese = sql`FROM ${SyncRefusal} WHERE type = ${entity.name} AND id IN`;

@@ -1,6 +1,6 @@
 import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {PARENTS_FIRST} from '../../entities/sync/records';
-import type {Reader} from '../database/reader';
+import {type Reader, unscopedReader} from '../database/reader';
 import {joinSql, rawSql, render, type Sql, sql} from '../database/sql';
 import type {Connection} from '../database/store';
 import {SyncChange, SyncRefusal, SyncUpload} from './tables';
@@ -40,6 +40,11 @@ export async function countUnsynced(reader: Reader): Promise<Unsynced> {
 
 export function findRows(reader: Reader, entity: Entity, condition: Sql): Promise<AnyRecord[]> {
     return reader.decoded(entity, sql`SELECT * FROM ${tableOf(entity)} WHERE ${condition}`);
+}
+
+export async function idsWhere(connection: Connection, entity: Entity, condition: Sql): Promise<string[]> {
+    const query = sql`SELECT id FROM ${tableOf(entity)} WHERE ${condition}`;
+    return (await unscopedReader(connection).rows<{id: string}>(query)).map(row => row.id);
 }
 
 export async function execute(connection: Connection, statement: Sql): Promise<void> {

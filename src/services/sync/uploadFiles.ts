@@ -1,5 +1,5 @@
 import {fileStore} from '../../device/files/fileStore';
-import {createReader} from '../database/reader';
+import {unscopedReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Store} from '../database/store';
 import {hasStatus} from './api';
@@ -9,7 +9,7 @@ import {SyncUpload} from './tables';
 import {execute} from './unsent';
 
 async function smallestFirst(store: Store) {
-    const queue = await createReader(store.run, () => null).rows<{hash: string}>(sql`SELECT hash FROM ${SyncUpload}`);
+    const queue = await unscopedReader(store).rows<{hash: string}>(sql`SELECT hash FROM ${SyncUpload}`);
     const sized = queue.map(async ({hash}) => ({hash, size: await fileStore.sizeOf(store.name, hash)}));
     return (await Promise.all(sized)).sort((a, b) => a.size - b.size);
 }
