@@ -51,6 +51,11 @@ export function Section({title, actions, rows, emptyText, children}: Props) {
     );
 }
 
+/** A section of rows that is left out while it has none. */
+export function RowsIfAny(props: Pick<Props, 'title' | 'actions'> & {children: ReactNode[]}) {
+    return props.children.length > 0 && <Section rows {...props} />;
+}
+
 const styles = StyleSheet.create({
     card: {borderRadius: RADIUS, borderWidth: 1, overflow: 'hidden'},
     top: {flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, paddingLeft: 16, paddingRight: 4},

@@ -2,7 +2,7 @@ import {t} from '../../locales';
 import {type MenuEntry, menuFor} from '../../navigation/area';
 import {usePlace} from '../../navigation/context';
 import {Row} from '../lists/Row';
-import {Section} from '../detail/Section';
+import {RowsIfAny} from '../detail/Section';
 import {useSession} from '../../hooks/useSession';
 
 /** A section for each of these groups in which the user's role has an entry. */
@@ -12,13 +12,11 @@ export function MenuGroups({groups}: {groups: Exclude<MenuEntry['group'], 'work'
     return groups.map(group => {
         const entries = menu.filter(entry => entry.group === group);
         return (
-            entries.length > 0 && (
-                <Section key={group} title={t(`home.groups.${group}`)} rows>
-                    {entries.map(({route, icon, title}) => (
-                        <Row key={route} icon={icon} title={t(title)} onPress={() => go(route)} />
-                    ))}
-                </Section>
-            )
+            <RowsIfAny key={group} title={t(`home.groups.${group}`)}>
+                {entries.map(({route, icon, title}) => (
+                    <Row key={route} icon={icon} title={t(title)} onPress={() => go(route)} />
+                ))}
+            </RowsIfAny>
         );
     });
 }

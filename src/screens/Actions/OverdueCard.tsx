@@ -1,5 +1,5 @@
 import {Row} from '../../components/lists/Row';
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
@@ -11,12 +11,10 @@ export default function OverdueCard() {
     const {go} = useNavigator();
     const {data: overdue = []} = useRead(listOverdueActions, today());
     return (
-        overdue.length > 0 && (
-            <Section title={t('actions.overdue')} rows>
-                {overdue.map(action => (
-                    <Row key={action.id} {...actionRow(action)} onPress={() => go('Actions/Detail', {id: action.id})} />
-                ))}
-            </Section>
-        )
+        <RowsIfAny title={t('actions.overdue')}>
+            {overdue.map(action => (
+                <Row key={action.id} {...actionRow(action)} onPress={() => go('Actions/Detail', {id: action.id})} />
+            ))}
+        </RowsIfAny>
     );
 }

@@ -1,5 +1,5 @@
 import {Row} from '../../components/lists/Row';
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
@@ -57,9 +57,8 @@ function Waiting({isForMe}: {isForMe: boolean}) {
     const shown = queues.filter(queue => queue.isMine === isForMe && counts?.[queue.key]);
 
     return (
-        !!counts &&
-        shown.length > 0 && (
-            <Section title={t(isForMe ? 'waiting.forYou' : 'waiting.forOthers')} rows>
+        !!counts && (
+            <RowsIfAny title={t(isForMe ? 'waiting.forYou' : 'waiting.forOthers')}>
                 {shown.map(({key, icon, open}) => (
                     <Row
                         key={key}
@@ -72,7 +71,7 @@ function Waiting({isForMe}: {isForMe: boolean}) {
                         onPress={open}
                     />
                 ))}
-            </Section>
+            </RowsIfAny>
         )
     );
 }

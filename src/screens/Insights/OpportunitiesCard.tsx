@@ -1,4 +1,4 @@
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
@@ -19,20 +19,17 @@ export default function OpportunitiesCard({customerId}: {customerId: string}) {
         shown: 'open',
     });
     return (
-        needs.length > 0 && (
-            <Section
-                title={t('opportunities.title')}
-                rows
-                actions={[
-                    needs.length > SHOWN && {
-                        label: t('common.seeAll'),
-                        onPress: () => go('Insights/Opportunities', {customerId}),
-                    },
-                ]}>
-                {needs.slice(0, SHOWN).map(need => (
-                    <NeedRow key={need.id} need={need} ofCustomer />
-                ))}
-            </Section>
-        )
+        <RowsIfAny
+            title={t('opportunities.title')}
+            actions={[
+                needs.length > SHOWN && {
+                    label: t('common.seeAll'),
+                    onPress: () => go('Insights/Opportunities', {customerId}),
+                },
+            ]}>
+            {needs.slice(0, SHOWN).map(need => (
+                <NeedRow key={need.id} need={need} ofCustomer />
+            ))}
+        </RowsIfAny>
     );
 }

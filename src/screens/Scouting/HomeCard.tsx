@@ -1,4 +1,4 @@
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
 import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
@@ -11,19 +11,17 @@ export default function HomeCard() {
     const {go} = useNavigator();
     const outbreaks = useRead(activeOutbreaks, today()).data ?? [];
     return (
-        outbreaks.length > 0 && (
-            <Section rows title={t('scouting.outbreaks.title')}>
-                {outbreaks.map(({id, name, count, latest}) => (
-                    <Row
-                        key={id}
-                        icon="alert-decagram-outline"
-                        tone="bad"
-                        title={name}
-                        subtitle={t('scouting.outbreaks.summary', {count, date: formatDate(latest, 'dayMonth')})}
-                        onPress={() => go('Scouting/Outbreaks', {targetId: id})}
-                    />
-                ))}
-            </Section>
-        )
+        <RowsIfAny title={t('scouting.outbreaks.title')}>
+            {outbreaks.map(({id, name, count, latest}) => (
+                <Row
+                    key={id}
+                    icon="alert-decagram-outline"
+                    tone="bad"
+                    title={name}
+                    subtitle={t('scouting.outbreaks.summary', {count, date: formatDate(latest, 'dayMonth')})}
+                    onPress={() => go('Scouting/Outbreaks', {targetId: id})}
+                />
+            ))}
+        </RowsIfAny>
     );
 }

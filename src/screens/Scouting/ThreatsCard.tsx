@@ -1,4 +1,4 @@
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
 import {useRead} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
@@ -11,19 +11,17 @@ export default function ThreatsCard() {
     const {go} = useNavigator();
     const threats = useRead(threatsTo, useSession().user.id).data ?? [];
     return (
-        threats.length > 0 && (
-            <Section rows title={t('scouting.outbreaks.title')}>
-                {threats.map(({name, growers}) => (
-                    <Row
-                        key={name}
-                        icon="alert-decagram-outline"
-                        tone="bad"
-                        title={name}
-                        subtitle={t('scouting.outbreaks.nearMine', {count: growers})}
-                        onPress={() => go('Visits/Due', {})}
-                    />
-                ))}
-            </Section>
-        )
+        <RowsIfAny title={t('scouting.outbreaks.title')}>
+            {threats.map(({name, growers}) => (
+                <Row
+                    key={name}
+                    icon="alert-decagram-outline"
+                    tone="bad"
+                    title={name}
+                    subtitle={t('scouting.outbreaks.nearMine', {count: growers})}
+                    onPress={() => go('Visits/Due', {})}
+                />
+            ))}
+        </RowsIfAny>
     );
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny} from '../../components/detail/Section';
 import {TaskForm} from '../../components/tasks/TaskForm';
 import {TaskRow} from '../../components/tasks/TaskRow';
 import {useRead} from '../../hooks/useRead';
@@ -20,21 +20,18 @@ export default function HomeCard() {
     const count = useRead(countTasks, due).data ?? 0;
     return (
         <>
-            {tasks.length > 0 && (
-                <Section
-                    rows
-                    title={t('tasks.reminders.tasksDue', {count})}
-                    actions={[{label: t('common.seeAll'), onPress: () => go('Tasks/List', {whose: 'mine'})}]}>
-                    {tasks.map(task => (
-                        <TaskRow
-                            key={task.id}
-                            task={task}
-                            subtitle={task.customerName}
-                            onEdit={() => setEditing(task.id)}
-                        />
-                    ))}
-                </Section>
-            )}
+            <RowsIfAny
+                title={t('tasks.reminders.tasksDue', {count})}
+                actions={[{label: t('common.seeAll'), onPress: () => go('Tasks/List', {whose: 'mine'})}]}>
+                {tasks.map(task => (
+                    <TaskRow
+                        key={task.id}
+                        task={task}
+                        subtitle={task.customerName}
+                        onEdit={() => setEditing(task.id)}
+                    />
+                ))}
+            </RowsIfAny>
             <PermissionBanner />
             {!!editing && <TaskForm id={editing} onClose={() => setEditing(undefined)} />}
         </>

@@ -1,5 +1,5 @@
 import {Row} from '../../components/lists/Row';
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny, Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {formatInstant} from '../../locales/format';
@@ -37,32 +37,28 @@ export default function HomeCard() {
                     </Section>
                 );
             })}
-            {followUps.length > 0 && (
-                <Section rows title={t('team.followUps')}>
-                    {followUps.map(({id, date, customerName, comment}) => (
-                        <Row
-                            key={id}
-                            date={date}
-                            title={customerName}
-                            subtitle={comment}
-                            onPress={() => go('Visits/Detail', {id})}
-                        />
-                    ))}
-                </Section>
-            )}
-            {kept.length > 0 && (
-                <Section rows title={t('visits.record.kept.list')}>
-                    {kept.map(report => (
-                        <Row
-                            key={report.visitId}
-                            date={report.date}
-                            title={report.customerName}
-                            subtitle={t('visits.record.shareReport')}
-                            onPress={() => shareKeptReport(report)}
-                        />
-                    ))}
-                </Section>
-            )}
+            <RowsIfAny title={t('team.followUps')}>
+                {followUps.map(({id, date, customerName, comment}) => (
+                    <Row
+                        key={id}
+                        date={date}
+                        title={customerName}
+                        subtitle={comment}
+                        onPress={() => go('Visits/Detail', {id})}
+                    />
+                ))}
+            </RowsIfAny>
+            <RowsIfAny title={t('visits.record.kept.list')}>
+                {kept.map(report => (
+                    <Row
+                        key={report.visitId}
+                        date={report.date}
+                        title={report.customerName}
+                        subtitle={t('visits.record.shareReport')}
+                        onPress={() => shareKeptReport(report)}
+                    />
+                ))}
+            </RowsIfAny>
         </>
     );
 }

@@ -2,7 +2,7 @@ import {Form, TextField} from '../../components/form';
 import {Row} from '../../components/lists/Row';
 import {SprayRow} from '../../components/scouting/SprayRow';
 import {Loaded} from '../../components/page/Loaded';
-import {Section} from '../../components/detail/Section';
+import {RowsIfAny, Section} from '../../components/detail/Section';
 import {Text} from '../../components/text/Text';
 import {useRead} from '../../hooks/useRead';
 import {nextStepsOf, stepText} from '../../factories/visits/visitReport';
@@ -28,34 +28,26 @@ export default function Sign({id}: {id: string}) {
                         draftKey={`signature/${id}/${file.visit.updatedAt}`}
                         load={() => ({signature: {name: file.customer.name, strokes: [] as number[][]}})}
                         save={({signature}) => signVisit(file, signature)}>
-                        {observations.length > 0 && (
-                            <Section rows title={t('visits.record.observations')}>
-                                {observations.map(seen => (
-                                    <ObservationRow key={seen.id} seen={seen} file={file} />
-                                ))}
-                            </Section>
-                        )}
-                        {sprays.length > 0 && (
-                            <Section rows title={t('sprays.title')}>
-                                {sprays.map(spray => (
-                                    <SprayRow key={spray.id} isPlain visit={file.visit} spray={spray} />
-                                ))}
-                            </Section>
-                        )}
-                        {recommendations.length > 0 && (
-                            <Section rows title={t('visits.record.recommendations')}>
-                                {recommendations.map(advice => (
-                                    <RecommendationRow key={advice.id} advice={advice} file={file} />
-                                ))}
-                            </Section>
-                        )}
-                        {steps.length > 0 && (
-                            <Section rows title={t('visits.report.step')}>
-                                {steps.map((step, at) => (
-                                    <Row key={at} date={step.date} title={stepText(step)} />
-                                ))}
-                            </Section>
-                        )}
+                        <RowsIfAny title={t('visits.record.observations')}>
+                            {observations.map(seen => (
+                                <ObservationRow key={seen.id} seen={seen} file={file} />
+                            ))}
+                        </RowsIfAny>
+                        <RowsIfAny title={t('sprays.title')}>
+                            {sprays.map(spray => (
+                                <SprayRow key={spray.id} isPlain visit={file.visit} spray={spray} />
+                            ))}
+                        </RowsIfAny>
+                        <RowsIfAny title={t('visits.record.recommendations')}>
+                            {recommendations.map(advice => (
+                                <RecommendationRow key={advice.id} advice={advice} file={file} />
+                            ))}
+                        </RowsIfAny>
+                        <RowsIfAny title={t('visits.report.step')}>
+                            {steps.map((step, at) => (
+                                <Row key={at} date={step.date} title={stepText(step)} />
+                            ))}
+                        </RowsIfAny>
                         <Section>
                             {notes !== '' && <Text variant="bodyLarge">{notes}</Text>}
                             <TextField name="signature.name" label={t('visits.record.signature.name')} />

@@ -1,4 +1,4 @@
-import {Section} from '../../../components/detail/Section';
+import {RowsIfAny} from '../../../components/detail/Section';
 import {Row} from '../../../components/lists/Row';
 import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
@@ -10,8 +10,8 @@ import {answeredProjects} from '../../../services/projects/pipeline';
 export default function AnswersCard() {
     const {go} = useNavigator();
     const {data: answered = []} = useRead(answeredProjects, 10);
-    return answered.length === 0 ? null : (
-        <Section rows title={t('projects.answered')}>
+    return (
+        <RowsIfAny title={t('projects.answered')}>
             {answered.map(({id, at, title, customerName, move, reason}) => (
                 <Row
                     key={id}
@@ -21,6 +21,6 @@ export default function AnswersCard() {
                     onPress={() => go('Projects/Detail', {id})}
                 />
             ))}
-        </Section>
+        </RowsIfAny>
     );
 }

@@ -1,4 +1,4 @@
-import {Section} from '../../../components/detail/Section';
+import {RowsIfAny} from '../../../components/detail/Section';
 import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {useNavigator} from '../../../navigation/context';
@@ -10,14 +10,13 @@ const SHOWN = 3;
 export default function DeadlinesCard() {
     const {go} = useNavigator();
     const {data: alerts = []} = useRead(listAlerts, {limit: SHOWN + 1, offset: 0});
-    return alerts.length === 0 ? null : (
-        <Section
-            rows
+    return (
+        <RowsIfAny
             title={t('projects.alerts.title')}
             actions={[alerts.length > SHOWN && {label: t('common.seeAll'), onPress: () => go('Projects/Deadlines')}]}>
             {alerts.slice(0, SHOWN).map(alert => (
                 <DeadlineRow key={alert.id} alert={alert} />
             ))}
-        </Section>
+        </RowsIfAny>
     );
 }

@@ -3,7 +3,7 @@ import {Platform, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import {attempt} from '../../../components/overlays/feedback';
-import {Section} from '../../../components/detail/Section';
+import {RowsIfAny} from '../../../components/detail/Section';
 import {VisitRow} from '../../../components/visits/VisitRow';
 import {t} from '../../../locales';
 import {formatKm, formatTime, joinDetails} from '../../../locales/format';
@@ -59,14 +59,13 @@ export function StopList({editor: {agentId, plan, move}, clashes, mayPlan, heade
         );
     }
 
-    const aside = (title: string, visits: AgendaVisit[]) =>
-        visits.length > 0 && (
-            <Section title={title} rows>
-                {visits.map(visit => (
-                    <VisitRow key={visit.id} visit={visit} actions={[menu.button(visit)]} />
-                ))}
-            </Section>
-        );
+    const aside = (title: string, visits: AgendaVisit[]) => (
+        <RowsIfAny title={title}>
+            {visits.map(visit => (
+                <VisitRow key={visit.id} visit={visit} actions={[menu.button(visit)]} />
+            ))}
+        </RowsIfAny>
+    );
 
     return (
         <GestureHandlerRootView>
