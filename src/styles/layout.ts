@@ -25,4 +25,5 @@ export const layout = StyleSheet.create({
     centred: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: 24, gap: 12},
     centredText: {textAlign: 'center'},
     strong: {fontWeight: '700'},
+    pressed: {opacity: 0.6},
 });

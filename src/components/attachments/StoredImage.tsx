@@ -73,7 +73,7 @@ export function StoredImage({file, size, label = t('files.photo'), onPress}: Pro
         <Pressable
             role="button"
             aria-label={t('files.open', {name: label})}
-            style={({pressed}) => [frame, pressed && styles.pressed]}
+            style={({pressed}) => [frame, pressed && layout.pressed]}
             onPress={() => attempt(press)}>
             {content}
         </Pressable>
@@ -83,5 +83,4 @@ export function StoredImage({file, size, label = t('files.photo'), onPress}: Pro
 const styles = StyleSheet.create({
     frame: {borderRadius: RADIUS, overflow: 'hidden', alignItems: 'center', justifyContent: 'center'},
     whole: {width: '100%', aspectRatio: 4 / 3},
-    pressed: {opacity: 0.6},
 });

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {useHasRail} from '../../styles/layout';
+import {layout, useHasRail} from '../../styles/layout';
 import {edgeOf, groundOf} from '../../styles/paint';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 import {Glyph} from '../text/Glyph';
@@ -13,7 +13,7 @@ export interface Option<Value = string> {
     detail?: string;
 }
 
-interface Props<Value> {
+export interface ChipsProps<Value> {
     /** Names the group for screen readers. */
     label: string;
     options: Option<Value>[];
@@ -43,7 +43,7 @@ const Chip = memo(({index, label, isOn, isMultiple, onPress}: ChipProps) => {
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isOn}
             onPress={() => onPress(index)}
-            style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+            style={({pressed}) => [styles.target, pressed && layout.pressed]}>
             <View style={[styles.chip, look]}>
                 {isOn && isMultiple && <Glyph name="check" size={16} color={ink} />}
                 <Text variant="labelLarge" color={ink} style={styles.label}>
@@ -55,7 +55,7 @@ const Chip = memo(({index, label, isOn, isMultiple, onPress}: ChipProps) => {
 });
 
 /** A few choices, all in view. */
-export function Chips<Value>({label, options, value, onPress, ...props}: Props<Value>) {
+export function Chips<Value>({label, options, value, onPress, ...props}: ChipsProps<Value>) {
     // A mouse cannot drag a line sideways.
     const scrolls = !useHasRail() && props.scrolls;
     const press = useStableCallback((index: number) => onPress(options[index].value));
@@ -91,7 +91,6 @@ const styles = StyleSheet.create({
     group: {flexDirection: 'row', columnGap: 8},
     wrap: {flexWrap: 'wrap'},
     target: {minHeight: TOUCH_TARGET, justifyContent: 'center', maxWidth: '100%'},
-    pressed: {opacity: 0.6},
     chip: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -45,7 +45,7 @@ export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: 
                             key={label}
                             role="button"
                             onPress={onPress}
-                            style={({pressed}) => [size, pressed && styles.pressed]}>
+                            style={({pressed}) => [size, pressed && layout.pressed]}>
                             {content}
                         </Pressable>
                     ) : (
@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
     // A browser enlarges text without telling its scale, but there 'auto' is the width of the longest word.
     figure: {flexGrow: 1, flexShrink: 1, minWidth: 'auto', maxWidth: '100%', minHeight: TOUCH_TARGET},
-    pressed: {opacity: 0.6},
     value: {fontSize: 19, lineHeight: 26, fontWeight: '700'},
     facts: {gap: 8},
     shortValue: {flex: 0.7},

@@ -72,7 +72,7 @@ export function Table<Item>({label, columns, items, onPress, wraps}: Props<Item>
                             key={index}
                             role="button"
                             onPress={() => onPress(item)}
-                            style={({pressed}) => [line, styles.target, pressed && styles.pressed]}>
+                            style={({pressed}) => [line, styles.target, pressed && layout.pressed]}>
                             {content}
                         </Pressable>
                     ) : (
@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
     wrapped: {flexWrap: 'wrap', alignContent: 'center', paddingVertical: 4},
     heading: {width: '100%'},
     target: {minHeight: TOUCH_TARGET},
-    pressed: {opacity: 0.6},
     cell: {paddingHorizontal: 8, paddingVertical: 6},
     tight: {paddingHorizontal: 2, paddingVertical: 2},
     figure: {textAlign: 'right', fontVariant: ['tabular-nums']},

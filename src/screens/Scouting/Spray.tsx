@@ -1,9 +1,9 @@
 import type {UseFormReturn} from 'react-hook-form';
 import {View} from 'react-native';
-import {Chips} from '../../components/controls/Chips';
+import {LabelledChips} from '../../components/controls/LabelledChips';
 import {Facts} from '../../components/detail/Figures';
 import {Section} from '../../components/detail/Section';
-import {DateField, FieldLabel, FieldRow, Form, NumberField, TextField} from '../../components/form';
+import {DateField, FieldRow, Form, NumberField, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
 import {notifyWithUndo} from '../../components/overlays/feedback';
 import {Loaded} from '../../components/page/Loaded';
@@ -48,10 +48,7 @@ function WhereAndWhen({file: {plots, visit}, growingOn, values: {plotIds, cropId
             <TextField name="target" label={t('sprays.target')} />
             <CropField onChosen={id => form.setValue('areaHa', areaUnder(plotIds, growingOn, id))} />
             {options.length > 0 && (
-                <View>
-                    <FieldLabel>{t('sprays.plots')}</FieldLabel>
-                    <Chips label={t('sprays.plots')} options={options} value={plotIds} onPress={toggle} />
-                </View>
+                <LabelledChips label={t('sprays.plots')} options={options} value={plotIds} onPress={toggle} />
             )}
             <FieldRow>
                 <NumberField name="areaHa" label={t('visits.record.area')} unit={areaUnit()} />

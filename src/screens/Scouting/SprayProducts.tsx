@@ -2,8 +2,9 @@ import {useFieldArray, useFormContext} from 'react-hook-form';
 import {View} from 'react-native';
 import {ActionIcon} from '../../components/controls/Buttons';
 import {Chips} from '../../components/controls/Chips';
+import {LabelledChips} from '../../components/controls/LabelledChips';
 import {Section} from '../../components/detail/Section';
-import {FieldLabel, NumberField} from '../../components/form';
+import {NumberField} from '../../components/form';
 import {ProductInput} from '../../components/products/ProductField';
 import {intervalsText, perArea, rangeText, totalText} from '../../factories/visits/sprayWording';
 import {useRead} from '../../hooks/useRead';
@@ -45,16 +46,13 @@ export function SprayProducts({values: {cropId, products, areaHa}}: {values: Spr
     return (
         <Section title={t('sprays.products')}>
             {mixes.length > 0 && (
-                <View>
-                    <FieldLabel>{t('sprays.mixes.title')}</FieldLabel>
-                    <Chips
-                        scrolls
-                        label={t('sprays.mixes.title')}
-                        options={mixes.map(({name}, at) => ({value: at, label: name}))}
-                        value={null}
-                        onPress={takeMix}
-                    />
-                </View>
+                <LabelledChips
+                    scrolls
+                    label={t('sprays.mixes.title')}
+                    options={mixes.map(({name}, at) => ({value: at, label: name}))}
+                    value={null}
+                    onPress={takeMix}
+                />
             )}
             {offered.length > 0 && (
                 <Chips

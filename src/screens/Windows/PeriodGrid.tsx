@@ -9,6 +9,7 @@ import {t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {inChunks} from '../../lib/chunks';
 import {describeSpan, periodEnd, periodStart} from '../../locales/windowWords';
+import {layout} from '../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 
 const daysOf = (period: number) => [periodStart(period), periodEnd(period)].map(day => Number(day.slice(8))).join('–');
@@ -32,7 +33,7 @@ export function PeriodGrid({name}: {name: string}) {
                     risk > 0 ? t('windows.risk', {risk}) : t('windows.neverOpen')
                 }`}
                 onPress={() => mark(period)}
-                style={({pressed}) => [styles.period, {backgroundColor: ground}, pressed && styles.pressed]}>
+                style={({pressed}) => [styles.period, {backgroundColor: ground}, pressed && layout.pressed]}>
                 <Text variant={risk > 0 ? 'titleSmall' : 'bodySmall'} style={{color: ink}}>
                     {risk > 0 ? `${risk}%` : daysOf(period)}
                 </Text>
@@ -66,5 +67,4 @@ const styles = StyleSheet.create({
     month: {flexGrow: 1, flexBasis: 260, flexDirection: 'row', alignItems: 'center', gap: 3},
     monthName: {width: 40},
     period: {flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: 6},
-    pressed: {opacity: 0.6},
 });

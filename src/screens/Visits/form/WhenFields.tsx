@@ -1,8 +1,7 @@
 import type {UseFormReturn} from 'react-hook-form';
-import {View} from 'react-native';
+import {LabelledChips} from '../../../components/controls/LabelledChips';
 import {Banner} from '../../../components/detail/Banner';
-import {Chips} from '../../../components/controls/Chips';
-import {ChoiceField, DateField, FieldLabel, FieldRow, NumberField, TimeField} from '../../../components/form';
+import {ChoiceField, DateField, FieldRow, NumberField, TimeField} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
 import {zoneNote} from '../../../components/visits/visitStatus';
@@ -109,15 +108,12 @@ export function RepeatFields({values, form}: {values: VisitValues; form: UseForm
             />
             {isRepeating && (
                 <>
-                    <View>
-                        <FieldLabel>{t('visits.agenda.form.weekday')}</FieldLabel>
-                        <Chips
-                            label={t('visits.agenda.form.weekday')}
-                            options={weekdayOptions()}
-                            value={repeatOf(values)?.weekday}
-                            onPress={weekday => form.setValue('weekday', weekday)}
-                        />
-                    </View>
+                    <LabelledChips
+                        label={t('visits.agenda.form.weekday')}
+                        options={weekdayOptions()}
+                        value={repeatOf(values)?.weekday}
+                        onPress={weekday => form.setValue('weekday', weekday)}
+                    />
                     <DateField name="until" label={t('visits.agenda.form.until')} />
                 </>
             )}

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {AttachmentList} from '../../../components/attachments';
 import {Buttons} from '../../../components/controls/Buttons';
 import {Chips, type Option} from '../../../components/controls/Chips';
+import {LabelledChips} from '../../../components/controls/LabelledChips';
 import {Banner} from '../../../components/detail/Banner';
-import {CheckInput, FieldLabel, FieldRow, NumberInput, SelectInput, TextBox} from '../../../components/form';
+import {CheckInput, FieldRow, NumberInput, SelectInput, TextBox} from '../../../components/form';
 import {CropInput} from '../../../components/harvest/CropField';
 import {Hint} from '../../../components/text/Hint';
 import {COUNT_UNITS, type CountUnit, type Observation, type Scouting, SEVERITIES} from '../../../entities/visitRecord';
@@ -40,10 +40,7 @@ interface ChoiceProps<Value> {
 function OptionalChoice<Value>({onChange, ...props}: ChoiceProps<Value>) {
     return (
         props.options.length > 0 && (
-            <View>
-                <FieldLabel>{props.label}</FieldLabel>
-                <Chips {...props} onPress={pressed => onChange(pressed === props.value ? null : pressed)} />
-            </View>
+            <LabelledChips {...props} onPress={pressed => onChange(pressed === props.value ? null : pressed)} />
         )
     );
 }

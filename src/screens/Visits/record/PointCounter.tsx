@@ -26,7 +26,7 @@ function Key({text, label = text, isMain, onPress}: {text: string; label?: strin
             role="button"
             aria-label={label}
             onPress={onPress}
-            style={({pressed}) => [styles.key, groundOf(ground), pressed && styles.pressed]}>
+            style={({pressed}) => [styles.key, groundOf(ground), pressed && layout.pressed]}>
             <Text variant="titleLarge" color={ink} style={!isMain && styles.sign}>
                 {text}
             </Text>
@@ -128,7 +128,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         userSelect: 'none',
     },
-    pressed: {opacity: 0.6},
     sign: {fontSize: 34, lineHeight: 42},
     count: {fontSize: 56, lineHeight: 64, fontWeight: '700'},
 });

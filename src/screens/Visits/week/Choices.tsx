@@ -1,8 +1,8 @@
 import {useDeferredValue} from 'react';
 import {View} from 'react-native';
-import {Chips} from '../../../components/controls/Chips';
+import {LabelledChips} from '../../../components/controls/LabelledChips';
 import {CustomerInput} from '../../../components/customers/CustomerField';
-import {CheckInput, FieldLabel, FieldRow, NumberInput} from '../../../components/form';
+import {CheckInput, FieldRow, NumberInput} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {useShownSoFar} from '../../../components/lists/useShownSoFar';
 import {Section} from '../../../components/detail/Section';
@@ -31,32 +31,24 @@ export function DayChoices({choices}: {choices: WeekChoices}) {
     const mondays = [...new Set([...[0, 7, 14].map(days => addDays(thisMonday, days)), monday])];
     return (
         <Section>
-            <View>
-                <FieldLabel>{t('visits.route.week.week')}</FieldLabel>
-                <Chips
-                    label={t('visits.route.week.week')}
-                    options={mondays.map(value => ({
-                        value,
-                        label: value === thisMonday ? t('visits.route.week.thisWeek') : formatDate(value, 'dayMonth'),
-                    }))}
-                    value={monday}
-                    onPress={chosen => change({monday: chosen, dates: undefined})}
-                />
-            </View>
-            <View>
-                <FieldLabel>{t('visits.route.week.days')}</FieldLabel>
-                <Chips
-                    label={t('visits.route.week.days')}
-                    options={openDates.map(value => ({
-                        value,
-                        label: `${formatDate(value, 'weekday')} ${Number(value.slice(8))}`,
-                    }))}
-                    value={dates}
-                    onPress={date =>
-                        change({dates: openDates.filter(other => dates.includes(other) !== (other === date))})
-                    }
-                />
-            </View>
+            <LabelledChips
+                label={t('visits.route.week.week')}
+                options={mondays.map(value => ({
+                    value,
+                    label: value === thisMonday ? t('visits.route.week.thisWeek') : formatDate(value, 'dayMonth'),
+                }))}
+                value={monday}
+                onPress={chosen => change({monday: chosen, dates: undefined})}
+            />
+            <LabelledChips
+                label={t('visits.route.week.days')}
+                options={openDates.map(value => ({
+                    value,
+                    label: `${formatDate(value, 'weekday')} ${Number(value.slice(8))}`,
+                }))}
+                value={dates}
+                onPress={date => change({dates: openDates.filter(other => dates.includes(other) !== (other === date))})}
+            />
             <FieldRow>
                 <NumberInput
                     label={t('visits.route.week.duration')}
