@@ -7,7 +7,7 @@ import {sumCents} from '../../rules/finance/sum';
 import {type BudgetCategory, lineCents, linesByCrop, shownFactors} from '../../rules/projects/budget';
 import {monthlyFlowOf, outlaysOf, releasesOf} from '../../rules/projects/outlays';
 import {type Cell, column, type FigureTable, formatCell} from './figureTable';
-import {cropLabel, type ProjectFile} from './projectFile';
+import {cropLabel, orNotGiven, type ProjectFile} from './projectFile';
 
 const INPUTS: BudgetCategory[] = ['seed', 'fertiliser', 'soilAmendment', 'cropProtection'];
 export const EQUIPMENT_FIELDS = ['make', 'model', 'supplier', 'code'] as const;
@@ -86,7 +86,7 @@ export function equipmentTable({lines}: Project): FigureTable {
             .filter(({equipment}) => EQUIPMENT_FIELDS.some(field => equipment?.[field]))
             .map(({description, equipment}) => [
                 description,
-                ...EQUIPMENT_FIELDS.map(field => equipment?.[field] || t('projectPapers.notGiven')),
+                ...EQUIPMENT_FIELDS.map(field => orNotGiven(equipment?.[field])),
             ]),
     };
 }

@@ -5,6 +5,7 @@ import {formatDate, joinDetails} from '../../locales/format';
 import {formatArea, formatYield} from '../../locales/measures';
 import {describeSpans, soilName} from '../../locales/windowWords';
 import type {Fact} from './facts';
+import {orNotGiven} from './projectFile';
 
 function describeVerdict(risks: number[]): string {
     const outcomes = risks.map(risk => (risk ? t('lender.sheet.inside', {risk}) : t('lender.sheet.outside')));
@@ -32,7 +33,6 @@ function zoningFacts(zoning: CropSheet['zoning'] | undefined): Fact[] {
 export function cropFacts(crop: ProjectCrop, sheets: CropSheet[]): Fact[] {
     const {cultivar, cultivarGroup, soil, zoning} = sheets.find(sheet => sheet.cropKey === crop.key) ?? {};
     const {plantDate, harvestDate, insurance} = crop;
-    const orNotGiven = (value: string | null | undefined) => value || t('projectPapers.notGiven');
     return [
         [t('projects.crops.area'), formatArea(crop.areaHa)],
         [

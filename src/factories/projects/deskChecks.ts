@@ -13,7 +13,7 @@ import {drawnHaOf, type DrawnLand, parcelsOf} from '../../rules/projects/finance
 import {guaranteeCover, isSamePledge} from '../../rules/projects/guarantees';
 import {EQUIPMENT_FIELDS} from './budgetTables';
 import {formatGuaranteeCover, whyNot} from './parties';
-import {cropLabel, type ProjectFile, userIn} from './projectFile';
+import {cropLabel, financedCrops, type ProjectFile, userIn} from './projectFile';
 
 /** Banks are said to allow this much between the financed area and the drawn one. */
 const AREA_TOLERANCE = 0.1;
@@ -53,7 +53,6 @@ function lacking(name: string, fields: [label: TextKey, isMissing: boolean][], r
 }
 
 const asksFor = ({project}: ProjectFile, ask: LenderAsk) => project.asks.includes(ask);
-const financedCrops = ({project}: ProjectFile) => (project.kind === 'cropCosts' ? project.crops : []);
 const sourceOf = ({planMarks, key}: ProjectCrop): Remedy => (planMarks ? {at: 'plan', id: key} : {at: 'budget'});
 
 function partyFindings(file: ProjectFile): Findings {
@@ -116,7 +115,7 @@ function landFindings(file: ProjectFile): Findings {
             }),
         ];
     });
-    const ofCrops = financedCrops(file).flatMap((crop): Findings => {
+    const ofCrops = financedCrops(file.project).flatMap((crop): Findings => {
         const [name, parcels] = [cropLabel(file, crop), parcelsOf(crop, file)];
         const undrawn = parcels.filter(({boundary}) => !boundary);
         if (parcels.length === 0 || undrawn.length > 0) {
@@ -139,7 +138,7 @@ function landFindings(file: ProjectFile): Findings {
 }
 
 function overlapFindings(file: ProjectFile, rivals: Rivals): Findings {
-    const crops = financedCrops(file);
+    const crops = financedCrops(file.project);
     return crops.flatMap((crop, index) =>
         [{...file.project, crops: crops.slice(index)}, ...rivals.planting].flatMap(({id, title, crops: others}) =>
             others.flatMap((other): Findings => {
@@ -171,7 +170,7 @@ function overlapFindings(file: ProjectFile, rivals: Rivals): Findings {
 
 function cropFindings(file: ProjectFile): Findings {
     const isAsked = asksFor(file, 'cropSheets');
-    return financedCrops(file).flatMap((crop): Findings => {
+    return financedCrops(file.project).flatMap((crop): Findings => {
         const name = cropLabel(file, crop);
         const sheet = file.cropSheets.find(({cropKey}) => cropKey === crop.key);
         const risks = sheet?.zoning?.risks ?? [];
@@ -209,7 +208,7 @@ function dateFindings(file: ProjectFile): Findings {
     }
     const rows = simulation.rows.filter(row => row.paymentCents > 0);
     const [first, last] = [rows[0], rows[rows.length - 1]].map(row => dueDateOf(loan, row.number));
-    const harvests = financedCrops(file)
+    const harvests = financedCrops(file.project)
         .flatMap(crop => (crop.harvestDate ? {name: cropLabel(file, crop), date: crop.harvestDate} : []))
         .sort((a, b) => a.date.localeCompare(b.date));
     const undated = project.lines.filter(line => line.unitPriceCents > 0 && !line.date);

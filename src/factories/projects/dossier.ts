@@ -31,7 +31,7 @@ import {
     guaranteeTables,
     wealthTables,
 } from './parties';
-import {cropLabel, hasFirstLayout, type ProjectFile, userIn} from './projectFile';
+import {cropLabel, hasFirstLayout, orNotGiven, type ProjectFile, userIn} from './projectFile';
 import {
     cashFlowTable,
     checklistTable,
@@ -95,7 +95,7 @@ function applicant(file: ProjectFile): Blocks {
             kind: 'facts',
             facts: [
                 [t('common.name'), customer.name],
-                [t('projectPapers.taxId'), customer.taxId || t('projectPapers.notGiven')],
+                [t('projectPapers.taxId'), orNotGiven(customer.taxId)],
                 [t('projectPapers.phone'), customer.phone],
                 [t('projects.kind'), t(`projects.kinds.${project.kind}`)],
                 [t('common.season'), project.season],

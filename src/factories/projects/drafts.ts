@@ -11,7 +11,7 @@ import {addDays, addMonths, type CalendarDate} from '../../rules/dates';
 import {mostFinanced} from '../../rules/finance/creditLine';
 import {cropRevenueCents} from '../../rules/projects/budget';
 import {type PlanCopy, withPlans} from './fromPlans';
-import {cropLabel, type Land, type ProjectFile} from './projectFile';
+import {cropLabel, financedCrops, type Land, type ProjectFile} from './projectFile';
 
 const DAYS_TO_SELL = 60;
 
@@ -28,12 +28,10 @@ const CROP_EVENTS = [
 
 /** The planting and the harvest of each financed crop, shaped like milestones. */
 export function cropEvents(file: ProjectFile) {
-    return (file.project.kind === 'cropCosts' ? file.project.crops : []).flatMap(crop =>
+    return financedCrops(file.project).flatMap(crop =>
         CROP_EVENTS.flatMap(([event, field]) => {
-            const [title, dueDate] = [
-                `${t(`projectStarters.milestones.${event}`)}: ${cropLabel(file, crop)}`,
-                crop[field],
-            ];
+            const title = `${t(`projectStarters.milestones.${event}`)}: ${cropLabel(file, crop)}`;
+            const dueDate = crop[field];
             return dueDate ? {title, dueDate, progressPct: null} : [];
         }),
     );
@@ -51,7 +49,7 @@ export function milestonesFrom(
     project: Project,
     today: CalendarDate,
 ): DraftOf<typeof Milestone>[] {
-    const plantings = project.kind === 'cropCosts' ? project.crops.flatMap(crop => crop.plantDate ?? []) : [];
+    const plantings = financedCrops(project).flatMap(crop => crop.plantDate ?? []);
     return template.milestones
         .filter(milestone => !isCropEvent(project, milestone))
         .map(({afterDays, ...milestone}) => ({
@@ -64,7 +62,7 @@ export function milestonesFrom(
 
 /** Each financed crop as a guarantee, worth its expected sales. */
 export function cropPledges({project, ...land}: Land & {project: Pick<Project, 'kind' | 'crops'>}): Project['pledges'] {
-    return (project.kind === 'cropCosts' ? project.crops : [])
+    return financedCrops(project)
         .map(crop => ({
             kind: 'cropPledge' as const,
             description: cropLabel(land, crop).slice(0, 200),

@@ -9,7 +9,7 @@ import {spentByCategory} from '../../rules/projects/budget';
 import {reportDueDate} from '../../rules/projects/checklist';
 import type {PdfContent} from '../pdf';
 import {type Photos, sections, signersOf} from './dossier';
-import {tableBlock} from './figureTable';
+import {column, tableBlock} from './figureTable';
 import {landMap} from './landPages';
 import {cropLabel, type ProjectFile} from './projectFile';
 
@@ -104,9 +104,9 @@ export function inspectionContent(file: ProjectFile, inspection: Inspection, vis
                     tableBlock({
                         title: '',
                         columns: [
-                            {title: t('projects.budget.category'), kind: 'text'},
-                            {title: t('projects.budget.title'), kind: 'money'},
-                            {title: t('projects.entries.spent'), kind: 'money'},
+                            column('projects.budget.category', 'text'),
+                            column('projects.budget.title'),
+                            column('projects.entries.spent'),
                         ],
                         rows: spending.map(row => [
                             t(`projects.categories.${row.category}`),

@@ -4,7 +4,7 @@ import {formatArea} from '../../locales/measures';
 import type {FinancedArea} from '../../rules/projects/financedAreas';
 import type {Block} from '../pdf';
 import {type Blocks, column, type FigureTable, note, subheading, tableBlock, titled} from './figureTable';
-import type {ProjectFile} from './projectFile';
+import {orNotGiven, type ProjectFile} from './projectFile';
 import {areasOf} from './tables';
 
 /** Beyond these, numbers no longer fit on the property's sketch, and each area gets its own. */
@@ -71,8 +71,8 @@ export function propertyBlocks({plots}: ProjectFile, property: ProjectProperty, 
             facts: [
                 [t('projectPapers.municipality'), property.municipality],
                 [t('projects.crops.area'), property.areaHa !== null && formatArea(property.areaHa)],
-                [t('projectPapers.landRegistry'), property.landRegistry || t('projectPapers.notGiven')],
-                [t('projectPapers.ruralRegistry'), property.ruralRegistry || t('projectPapers.notGiven')],
+                [t('projectPapers.landRegistry'), orNotGiven(property.landRegistry)],
+                [t('projectPapers.ruralRegistry'), orNotGiven(property.ruralRegistry)],
             ],
         },
         {

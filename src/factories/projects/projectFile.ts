@@ -13,6 +13,7 @@ import type {ProjectEvent} from '../../entities/ProjectEvent';
 import type {ProjectPlot, ProjectProperty} from '../../entities/SubmittedLand';
 import type {User} from '../../entities/User';
 import type {Visit} from '../../entities/Visit';
+import {t} from '../../locales';
 import type {CalendarDate} from '../../rules/dates';
 import type {Condition} from '../../rules/finance/eligibility';
 import type {Analysis} from '../../rules/projects/analysis';
@@ -69,3 +70,10 @@ export function cropLabel({plots, properties}: Land, crop: Project['crops'][numb
     const land = places.map(place => place.name).join(', ');
     return `${crop.name} ${crop.season}${land && ` (${land})`}`;
 }
+
+/** Other kinds of project list crops only for the income that they bring. */
+export const financedCrops = ({kind, crops}: Pick<Project, 'kind' | 'crops'>) => (kind === 'cropCosts' ? crops : []);
+
+export const shownState = ({item, state}: ChecklistRow) => (state === 'missing' && !item.required ? 'optional' : state);
+
+export const orNotGiven = (value: string | null | undefined) => value || t('projectPapers.notGiven');

@@ -10,7 +10,7 @@ import {cropRevenueCents} from '../../rules/projects/budget';
 import {fromStored} from '../../rules/units';
 import {cropEvents, isCropEvent} from './drafts';
 import {type Cell, column, type FigureTable} from './figureTable';
-import {cropLabel, hasFirstLayout, type ProjectFile} from './projectFile';
+import {cropLabel, hasFirstLayout, type ProjectFile, shownState} from './projectFile';
 
 /** Rounded down, so that a cover just under 1 never reads as 1. */
 export const shownCover = (cover: number) => Math.floor(cover * 100 + 1e-9) / 100;
@@ -155,10 +155,10 @@ export function checklistTable({checklist}: ProjectFile): FigureTable {
             column('common.status', 'text'),
             column('projects.documents.expiresOn', 'date'),
         ],
-        rows: checklist.map(({item, paper, state}) => [
-            item.name,
-            t(`projects.papers.${state === 'missing' && !item.required ? 'optional' : state}`),
-            paper?.expiresOn ?? null,
+        rows: checklist.map(row => [
+            row.item.name,
+            t(`projects.papers.${shownState(row)}`),
+            row.paper?.expiresOn ?? null,
         ]),
     };
 }

@@ -1,4 +1,4 @@
-import {AgentField, ChoiceField, FieldRow, MoneyField, RecordForm, TextField} from '../../components/form';
+import {AgentField, ChoiceField, FieldRow, RecordForm, TextField} from '../../components/form';
 import {SeasonField} from '../../components/harvest/CropField';
 import {Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
@@ -6,7 +6,7 @@ import {LIABILITY_KINDS} from '../../entities/lenderParts';
 import {Project} from '../../entities/Project';
 import {t} from '../../locales';
 import {propertyChoices} from '../../services/projects/projects';
-import {LenderFields} from './parts/fields';
+import {EstimateField, LenderFields} from './parts/fields';
 
 function LandField({customerId}: {customerId: string}) {
     const {data: options = []} = useRead(propertyChoices, customerId);
@@ -20,13 +20,7 @@ export default function ProjectForm({id}: {id: string}) {
                 <Section>
                     <TextField name="title" label={t('projects.projectTitle')} />
                     <SeasonField />
-                    {!project.lines.some(line => line.unitPriceCents > 0) && (
-                        <MoneyField
-                            name="budgetCents"
-                            label={t('projects.budget.estimate')}
-                            hint={t('projects.budget.estimateHint')}
-                        />
-                    )}
+                    {!project.lines.some(line => line.unitPriceCents > 0) && <EstimateField />}
                     <AgentField name="agentId" label={t('projects.adviser')} />
                     <LandField customerId={project.customerId} />
                     <TextField name="technicalPlan" label={t('projects.technicalPlan')} multiline />

@@ -5,12 +5,12 @@ import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
 import {useReadToEdit} from '../../hooks/useRead';
 import {USES_OF_FUNDS} from '../../entities/Inspection';
-import {cropLabel} from '../../factories/projects/projectFile';
+import {cropLabel, financedCrops} from '../../factories/projects/projectFile';
 import {optionsOf, t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {areaUnit, formatArea, formatYield, massUnit, yieldUnit} from '../../locales/measures';
 import {reportDueDate} from '../../rules/projects/checklist';
-import {inspectedCrops, loadInspection, reportToEdit, saveInspection} from '../../services/projects/inspections';
+import {loadInspection, reportToEdit, saveInspection} from '../../services/projects/inspections';
 
 export default function InspectionForm({visitId}: {visitId: string}) {
     const title = t('projects.inspections.report');
@@ -28,7 +28,7 @@ export default function InspectionForm({visitId}: {visitId: string}) {
                             {t('projects.inspections.reportBy', {date: formatDate(reportDueDate(visit.date))})}
                         </Banner>
                     )}
-                    {inspectedCrops(file.project).map((crop, at) => (
+                    {financedCrops(file.project).map((crop, at) => (
                         <Section key={crop.key} title={cropLabel(file, crop)}>
                             <FieldRow>
                                 <NumberField

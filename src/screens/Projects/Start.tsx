@@ -1,5 +1,5 @@
 import {CustomerField} from '../../components/customers/CustomerField';
-import {Form, MoneyField, TextField} from '../../components/form';
+import {Form, TextField} from '../../components/form';
 import {SeasonField} from '../../components/harvest/CropField';
 import {Hint} from '../../components/text/Hint';
 import {Section} from '../../components/detail/Section';
@@ -9,7 +9,7 @@ import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {createProject, newProjectFrom} from '../../services/projects/projects';
-import {PlansField} from './parts/fields';
+import {EstimateField, PlansField} from './parts/fields';
 
 export default function Start({templateId, customerId, planId}: Routes['Projects/Start']) {
     const {replace} = useNavigator();
@@ -27,20 +27,10 @@ export default function Start({templateId, customerId, planId}: Routes['Projects
             {(values, form) => (
                 <>
                     <Section>
-                        <CustomerField
-                            name="customerId"
-                            label={t('common.customer')}
-                            onChosen={() => form.setValue('planIds', [])}
-                        />
+                        <CustomerField onChosen={() => form.setValue('planIds', [])} />
                         <TextField name="title" label={t('projects.projectTitle')} />
                         <SeasonField />
-                        {!(fillsBudget && values.planIds?.length) && (
-                            <MoneyField
-                                name="budgetCents"
-                                label={t('projects.budget.estimate')}
-                                hint={t('projects.budget.estimateHint')}
-                            />
-                        )}
+                        {!(fillsBudget && values.planIds?.length) && <EstimateField />}
                     </Section>
                     {!!values.customerId && (
                         <Section title={t('projects.plans.title')}>

@@ -4,6 +4,7 @@ import {Milestone} from '../../entities/Milestone';
 import {Project} from '../../entities/Project';
 import {Visit} from '../../entities/Visit';
 import {YieldEstimate} from '../../entities/YieldEstimate';
+import {financedCrops} from '../../factories/projects/projectFile';
 import {formatDate} from '../../locales/format';
 import {dateAt} from '../../rules/dates';
 import {derivedId} from '../../lib/ids';
@@ -52,8 +53,6 @@ export async function loadInspection(visitId: string) {
 
 type Report = Pick<DraftOf<typeof Inspection>, 'findings' | 'progressPct' | 'useOfFunds' | 'remarks' | 'advice'>;
 
-export const inspectedCrops = ({kind, crops}: Project) => (kind === 'cropCosts' ? crops : []);
-
 /** The report so far, or a new one that starts from each plan's stage and latest estimate. */
 export async function reportToEdit({
     file,
@@ -61,7 +60,7 @@ export async function reportToEdit({
     inspection,
 }: Awaited<ReturnType<typeof loadInspection>>): Promise<Report> {
     const plans = inspection ? [] : await plansOfCustomer(visit.customerId);
-    const fresh = inspectedCrops(file.project).map(({key, areaHa, yieldKgHa}) => {
+    const fresh = financedCrops(file.project).map(({key, areaHa, yieldKgHa}) => {
         const plan = plans.find(({id}) => id === key);
         return {
             cropKey: key,

@@ -11,7 +11,7 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useMayWrite} from '../../../hooks/useSession';
 import {Project} from '../../../entities/Project';
 import {ProjectDocument} from '../../../entities/ProjectDocument';
-import type {ChecklistRow} from '../../../factories/projects/projectFile';
+import {type ChecklistRow, shownState} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
 import {layout} from '../../../styles/layout';
@@ -105,7 +105,7 @@ export function DocumentsTab({file, mayEdit}: TabProps) {
                 emptyText={file.checklist.length === 0 && t('projects.documents.none')}>
                 {file.checklist.map(row => {
                     const {item, paper} = row;
-                    const state = row.state === 'missing' && !item.required ? 'optional' : row.state;
+                    const state = shownState(row);
                     const isReused = paper && paper.createdAt < project.createdAt;
                     return (
                         <Row

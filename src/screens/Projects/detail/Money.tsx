@@ -1,6 +1,5 @@
-import {useState} from 'react';
 import {View} from 'react-native';
-import {ActionButton, Buttons} from '../../../components/controls/Buttons';
+import {Buttons} from '../../../components/controls/Buttons';
 import {Meter} from '../../../components/charts/Meter';
 import {addAction, deleteAction, editAction} from '../../../components/controls/commonActions';
 import {Facts, Figures} from '../../../components/detail/Figures';
@@ -19,6 +18,7 @@ import type {ProjectView} from '../../../services/projects/projectFile';
 import {layout} from '../../../styles/layout';
 import {useAppTheme} from '../../../styles/theme';
 import {CategoryField} from '../parts/fields';
+import {useFirstRows} from '../parts/useFirstRows';
 import {FilesField} from './FilesField';
 
 const NEXT_INSTALMENTS = 4;
@@ -180,7 +180,7 @@ export function Spending({file, edit}: Props) {
 
 export function Instalments({file, edit}: Props) {
     const {account, today} = file;
-    const [showsAll, setShowsAll] = useState(false);
+    const {limit, showAll} = useFirstRows(NEXT_INSTALMENTS, account?.open.length ?? 0);
     if (!account) {
         return null;
     }
@@ -208,7 +208,7 @@ export function Instalments({file, edit}: Props) {
                     ]}
                 />
             </View>
-            {open.slice(0, showsAll ? undefined : NEXT_INSTALMENTS).map(({number, row, dueDate, leftCents}) => (
+            {open.slice(0, limit).map(({number, row, dueDate, leftCents}) => (
                 <Row
                     key={number}
                     date={dueDate}
@@ -223,13 +223,7 @@ export function Instalments({file, edit}: Props) {
                     onPress={() => edit({kind: 'repayment', instalment: row, amountCents: leftCents})}
                 />
             ))}
-            {!showsAll && open.length > NEXT_INSTALMENTS && (
-                <ActionButton
-                    mode="text"
-                    label={t('finance.showAllRows', {count: open.length})}
-                    onPress={() => setShowsAll(true)}
-                />
-            )}
+            {showAll}
             <EntryRows file={file} edit={edit} kind="repayment" />
         </Section>
     );

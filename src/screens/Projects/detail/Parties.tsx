@@ -2,6 +2,7 @@ import {editAction} from '../../../components/controls/commonActions';
 import {Facts} from '../../../components/detail/Figures';
 import {Section} from '../../../components/detail/Section';
 import {borrowerFacts, formatGuaranteeCover} from '../../../factories/projects/parties';
+import {orNotGiven} from '../../../factories/projects/projectFile';
 import {t} from '../../../locales';
 import {formatMoney, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
@@ -28,7 +29,7 @@ export function Parties({file: {project, customer, borrower}, mayEdit}: TabProps
                 actions={[!['submitted', 'closed'].includes(project.stage) && editBorrower]}>
                 <Facts
                     facts={[
-                        [t('projectPapers.taxId'), customer.taxId || t('projectPapers.notGiven')],
+                        [t('projectPapers.taxId'), orNotGiven(customer.taxId)],
                         ...borrowerFacts(borrower, customer.address),
                     ]}
                 />

@@ -7,7 +7,7 @@ import {Text} from '../../../components/text/Text';
 import {cropFacts} from '../../../factories/projects/cropSheet';
 import {financedAreasTable} from '../../../factories/projects/landPages';
 import {describeLiability} from '../../../factories/projects/parties';
-import {cropLabel, userIn} from '../../../factories/projects/projectFile';
+import {cropLabel, orNotGiven, userIn} from '../../../factories/projects/projectFile';
 import {areasOf} from '../../../factories/projects/tables';
 import {t} from '../../../locales';
 import {joinDetails} from '../../../locales/format';
@@ -28,7 +28,6 @@ export function SummaryTab({file, mayEdit}: TabProps) {
         [file],
     );
     const isWide = useIsWide();
-    const notGiven = t('projectPapers.notGiven');
 
     return (
         <>
@@ -77,8 +76,8 @@ export function SummaryTab({file, mayEdit}: TabProps) {
                             key={id}
                             facts={[
                                 [t('common.property'), joinDetails(name, municipality)],
-                                [t('projectPapers.landRegistry'), landRegistry || notGiven],
-                                [t('projectPapers.ruralRegistry'), ruralRegistry || notGiven],
+                                [t('projectPapers.landRegistry'), orNotGiven(landRegistry)],
+                                [t('projectPapers.ruralRegistry'), orNotGiven(ruralRegistry)],
                             ]}
                         />
                     ))}

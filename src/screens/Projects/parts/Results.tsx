@@ -1,7 +1,5 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/detail/Banner';
-import {ActionButton} from '../../../components/controls/Buttons';
 import {Chart} from '../../../components/charts/Chart';
 import type {Actions} from '../../../components/overlays/feedback';
 import {Facts, Figures} from '../../../components/detail/Figures';
@@ -27,6 +25,7 @@ import {fromCents} from '../../../rules/money';
 import type {Analysis, Appraisal} from '../../../rules/projects/analysis';
 import {layout} from '../../../styles/layout';
 import {FigureGrid} from './FigureGrid';
+import {useFirstRows} from './useFirstRows';
 
 const FIRST_ROWS = 12;
 
@@ -88,17 +87,11 @@ export function LoanResults({option, other, actions}: {option: Option; other?: O
 
 /** Mounted with its first rows only, so that typing on a 360-month loan redraws a dozen. */
 export function Schedule({terms, rows}: {terms: Loan; rows: ScheduleRow[]}) {
-    const [showsAll, setShowsAll] = useState(false);
+    const {limit, showAll} = useFirstRows(FIRST_ROWS, rows.length);
     return (
         <Section rows title={t('finance.schedule')}>
-            <FigureGrid table={scheduleTable(terms, rows, {limit: showsAll ? undefined : FIRST_ROWS})} />
-            {!showsAll && rows.length > FIRST_ROWS && (
-                <ActionButton
-                    mode="text"
-                    label={t('finance.showAllRows', {count: rows.length})}
-                    onPress={() => setShowsAll(true)}
-                />
-            )}
+            <FigureGrid table={scheduleTable(terms, rows, {limit})} />
+            {showAll}
         </Section>
     );
 }

@@ -5,6 +5,7 @@ import {
     CheckInput,
     ChoiceField,
     type FieldProps,
+    MoneyField,
     NumberField,
     SelectField,
     TextField,
@@ -78,4 +79,10 @@ export function PlansField({customerId, keptIds}: {customerId: string; keptIds?:
             onChange={isOn => onChange(isOn ? [...value, crop.key] : value.filter(id => id !== crop.key))}
         />
     ));
+}
+
+export function EstimateField() {
+    return (
+        <MoneyField name="budgetCents" label={t('projects.budget.estimate')} hint={t('projects.budget.estimateHint')} />
+    );
 }
