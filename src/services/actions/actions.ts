@@ -66,15 +66,16 @@ function stillToReach({id, goal, segment}: TacticalAction, customerIds?: Sql): S
     return sql`${inSegment(segment, customerIds)} AND c.id NOT IN (SELECT customerId FROM ${linked(goal, id)})`;
 }
 
+const idsToReach = (action: TacticalAction, customerIds?: Sql) =>
+    db.column(sql`SELECT c.id FROM ${Customer} c WHERE ${stillToReach(action, customerIds)}`);
+
 export async function readAction(id: string, shown: number) {
     const [action] = await findActions(sql`a.id = ${id}`);
     if (!action) {
         return null;
     }
     const mine = myCustomers();
-    const leftToMe = await db.rows<{id: string}>(
-        sql`SELECT c.id FROM ${Customer} c WHERE ${stillToReach(action, mine)}`,
-    );
+    const myCustomerIds = await idsToReach(action, mine);
     return {
         action,
         segmentNames: await namesIn(action.segment),
@@ -83,7 +84,7 @@ export async function readAction(id: string, shown: number) {
             FROM ${achieved(action)} GROUP BY agentId ORDER BY count DESC`),
         toReach: await firstMembers(stillToReach(action, isAgent() ? mine : undefined), shown),
         hasReachedSome: (await db.total(sql`SELECT 1 FROM ${linked(action.goal, id)} LIMIT 1`)) > 0,
-        myCustomerIds: leftToMe.map(customer => customer.id),
+        myCustomerIds,
     };
 }
 
@@ -91,15 +92,10 @@ export const dueByAction = defineDueSource(async ({customerIds, today}) => {
     const reasons: DueReason[] = [];
     for (const action of await findActions(sql`a.closed = 0`)) {
         const {id: actionId, title, deadline} = action;
-        const members =
-            stateOf(action, today) === 'reached'
-                ? []
-                : await db.rows<{id: string}>(
-                      sql`SELECT c.id FROM ${Customer} c WHERE ${stillToReach(action, customerIds)}`,
-                  );
+        const members = stateOf(action, today) === 'reached' ? [] : await idsToReach(action, customerIds);
         const dueDate = [addDays(deadline, -DUE_AHEAD_DAYS), today].sort()[1];
         const params = {title, date: formatDate(deadline, 'dayMonth')};
-        members.forEach(({id}) =>
+        members.forEach(id =>
             reasons.push({
                 customerId: id,
                 dueDate,

@@ -28,7 +28,7 @@ export async function recheckOrders(transaction: Transaction, customerId: string
 
 export async function recheckAllOrders(transaction: Transaction): Promise<void> {
     const waiting = sql`SELECT DISTINCT customerId FROM ${SalesOrder} WHERE status = 'pending_credit'`;
-    for (const {customerId} of await transaction.rows<{customerId: string}>(waiting)) {
+    for (const customerId of await transaction.column(waiting)) {
         await recheckOrders(transaction, customerId);
     }
 }

@@ -19,6 +19,8 @@ export const paged = ({limit, offset}: Page = EVERY_ROW): Sql => sql`LIMIT ${lim
 export interface Reader {
     /** Rows as SQLite gives them. */
     rows<Row>(query: Sql): Promise<Row[]>;
+    /** The first column of each row. */
+    column(query: Sql): Promise<string[]>;
     /** The first column of the first row, or 0: for counts and sums. */
     total(query: Sql): Promise<number>;
     /** Rows in which the table's own columns are decoded, beside any joined ones. */
@@ -38,6 +40,7 @@ export function createReader(run: Run, currentActor: () => Actor | null): Reader
     };
     const reader: Reader = {
         rows: async <Row>(statement: Sql) => (await query(statement)) as Row[],
+        column: async statement => (await query(statement)).map(row => Object.values(row)[0] as string),
         total: async statement => Number(Object.values((await query(statement))[0] ?? {})[0] ?? 0),
         decoded: async (table, statement) => decode(table, await query(statement)),
         find: (entity, condition = sql`1`) => reader.decoded(entity, sql`SELECT * FROM ${entity} WHERE ${condition}`),

@@ -83,10 +83,10 @@ export async function stageTotals(filter: PipelineFilter): Promise<StageTotal[]>
 }
 
 export async function pipelineChoices() {
-    const seasons = await db.rows<{season: Season}>(sql`SELECT DISTINCT season FROM ${Project} ORDER BY season DESC`);
+    const seasons = await db.column(sql`SELECT DISTINCT season FROM ${Project} ORDER BY season DESC`);
     const agents = await db.rows<Pick<User, 'id' | 'name'>>(sql`
         SELECT id, name FROM ${User} u WHERE EXISTS (SELECT 1 FROM ${Project} WHERE agentId = u.id) ORDER BY name`);
-    return {seasons: seasons.map(row => row.season), agents};
+    return {seasons, agents};
 }
 
 /** The user's projects that an approver returned and that wait for her, and those decided in the last week. */

@@ -61,10 +61,7 @@ export function createProject({templateId, planIds = [], budgetCents, ...fields}
         const customer =
             (await transaction.get(Customer, fields.customerId)) ?? refuse('errors.required', 'customerId');
         const copies = await copiesOfPlans(transaction, planIds);
-        const properties = await transaction.rows<{id: string}>(
-            sql`SELECT id FROM ${Property} WHERE customerId = ${customer.id}`,
-        );
-        const propertyIds = properties.map(property => property.id);
+        const propertyIds = await transaction.column(sql`SELECT id FROM ${Property} WHERE customerId = ${customer.id}`);
         const project = await transaction.save(Project, {
             ...fields,
             ...contentFrom(

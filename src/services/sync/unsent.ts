@@ -42,9 +42,8 @@ export function findRows(reader: Reader, entity: Entity, condition: Sql): Promis
     return reader.decoded(entity, sql`SELECT * FROM ${tableOf(entity)} WHERE ${condition}`);
 }
 
-export async function idsWhere(connection: Connection, entity: Entity, condition: Sql): Promise<string[]> {
-    const query = sql`SELECT id FROM ${tableOf(entity)} WHERE ${condition}`;
-    return (await unscopedReader(connection).rows<{id: string}>(query)).map(row => row.id);
+export function idsWhere(connection: Connection, entity: Entity, condition: Sql): Promise<string[]> {
+    return unscopedReader(connection).column(sql`SELECT id FROM ${tableOf(entity)} WHERE ${condition}`);
 }
 
 export async function execute(connection: Connection, statement: Sql): Promise<void> {

@@ -9,8 +9,8 @@ import {SyncUpload} from './tables';
 import {execute} from './unsent';
 
 async function smallestFirst(store: Store) {
-    const queue = await unscopedReader(store).rows<{hash: string}>(sql`SELECT hash FROM ${SyncUpload}`);
-    const sized = queue.map(async ({hash}) => ({hash, size: await fileStore.sizeOf(store.name, hash)}));
+    const queue = await unscopedReader(store).column(sql`SELECT hash FROM ${SyncUpload}`);
+    const sized = queue.map(async hash => ({hash, size: await fileStore.sizeOf(store.name, hash)}));
     return (await Promise.all(sized)).sort((a, b) => a.size - b.size);
 }
 

@@ -14,9 +14,8 @@ export interface TeamFilter {
     agentId?: string;
 }
 
-export async function listTeams(): Promise<string[]> {
-    const rows = await db.rows<{team: string}>(sql`SELECT DISTINCT team FROM ${User} WHERE team != '' ORDER BY team`);
-    return rows.map(row => row.team);
+export function listTeams(): Promise<string[]> {
+    return db.column(sql`SELECT DISTINCT team FROM ${User} WHERE team != '' ORDER BY team`);
 }
 
 /** The condition that the user whom a column names is in the team; none without a team. */
@@ -108,12 +107,9 @@ export function countToReview(query: ReviewQuery): Promise<number> {
 const UNFLAGGED = sql`v.checkInFlag IS NULL AND v.lateEntry = 0`;
 
 /** The visits that wait for a review and were checked in to by GPS, at the farm. */
-export async function unflaggedToReview(query: Period & TeamFilter): Promise<string[]> {
-    const visits = await db.rows<{
-        id: string;
-    }>(sql`SELECT v.id AS id FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId
+export function unflaggedToReview(query: Period & TeamFilter): Promise<string[]> {
+    return db.column(sql`SELECT v.id AS id FROM ${Visit} v JOIN ${Customer} c ON c.id = v.customerId
         WHERE ${toReview({...query, filter: 'waiting'})} AND ${UNFLAGGED}`);
-    return visits.map(({id}) => id);
 }
 
 /** One that has been reviewed since it was counted is left as it is. */

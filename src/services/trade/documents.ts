@@ -23,12 +23,10 @@ async function ofCustomersNamed(search: string): Promise<Sql | null> {
     }
     const named = sql`${Customer} WHERE ${allOf(...words.map(word => contains('sortName', word)))}`;
     // In the names' order, the search reads their index and no other customer's row.
-    const found = await db.rows<{id: string}>(
-        sql`SELECT id FROM ${named} ORDER BY sortName LIMIT ${FEW_CUSTOMERS + 1}`,
-    );
+    const found = await db.column(sql`SELECT id FROM ${named} ORDER BY sortName LIMIT ${FEW_CUSTOMERS + 1}`);
     return found.length > FEW_CUSTOMERS
         ? sql`EXISTS (SELECT 1 FROM ${named} AND id = +d.customerId)`
-        : sql`d.customerId IN ${found.map(({id}) => id)}`;
+        : sql`d.customerId IN ${found}`;
 }
 
 async function withNumber(entity: Entity, search: string): Promise<Sql | null> {
@@ -44,8 +42,8 @@ async function withNumber(entity: Entity, search: string): Promise<Sql | null> {
         sql`customerId IN (SELECT id FROM ${Customer} WHERE erpCode IN ${codes})`,
     ];
     const condition = ending ? sql`id LIKE ${`%${ending}`}` : joinSql(ways, ' OR ');
-    const found = await db.rows<{id: string}>(sql`SELECT id FROM ${entity} WHERE ${condition}`);
-    return found.length > 0 ? sql`d.id IN ${found.map(({id}) => id)}` : null;
+    const found = await db.column(sql`SELECT id FROM ${entity} WHERE ${condition}`);
+    return found.length > 0 ? sql`d.id IN ${found}` : null;
 }
 
 /** A customer's dated documents, newest first, under the alias `d`. Without a page it gives all, for an export. */

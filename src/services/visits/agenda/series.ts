@@ -3,7 +3,6 @@ import {calendarDate} from '../../../entities/core/fields';
 import {parse} from '../../../entities/core/parse';
 import {Visit} from '../../../entities/Visit';
 import {derivedId} from '../../../lib/ids';
-import type {CalendarDate} from '../../../rules/dates';
 import {refuse} from '../../../rules/refusal';
 import {type Repeat, REPEAT_RHYTHMS, repeatDates} from '../../../rules/visits/repeats';
 import {db, type Reader, sql, type Transaction} from '../../database';
@@ -20,10 +19,10 @@ const repeating = z.object({
 /** The days that a series would add, and how many of its days have that visit already. The form's preview asks too. */
 export async function seriesDates(visit: Pattern, repeat: Repeat, reader: Reader = db) {
     const all = repeatDates(visit.date, parse(repeating, {...repeat, date: visit.date}));
-    const booked = await reader.rows<{date: CalendarDate}>(sql`SELECT date FROM ${Visit}
+    const booked = await reader.column(sql`SELECT date FROM ${Visit}
         WHERE customerId = ${visit.customerId} AND status != 'cancelled' AND kind = 'visit' AND +date IN ${all}
             AND propertyId IS ${visit.propertyId} AND +agentId = ${visit.agentId} AND startMinute IS ${visit.startMinute}`);
-    const dates = all.filter(date => !booked.some(other => other.date === date));
+    const dates = all.filter(date => !booked.includes(date));
     return {dates, alreadyBooked: all.length - dates.length};
 }
 
@@ -46,10 +45,10 @@ export async function addSeries(transaction: Transaction, visit: Omit<Visit, 'id
 
 /** Derives ids that pass over those of the customer's visits, since one that was moved or cancelled keeps its own. */
 export async function freeVisitIds(reader: Reader, customerId: string) {
-    const taken = await reader.rows<{id: string}>(sql`SELECT id FROM ${Visit} WHERE customerId = ${customerId}`);
+    const taken = await reader.column(sql`SELECT id FROM ${Visit} WHERE customerId = ${customerId}`);
     return function freeId(...parts: string[]): string {
         const id = derivedId(...parts);
-        return taken.some(visit => visit.id === id) ? freeId(id) : id;
+        return taken.includes(id) ? freeId(id) : id;
     };
 }
 
