@@ -66,7 +66,6 @@ export const evaluation = {
         byProduct: ['By product', 'Por produto'],
         byAgent: ['By agent', 'Por consultor'],
         grain: ['Expected against delivered', 'Previsto e entregue'],
-        expected: ['Expected', 'Previsto'],
         openPlans: ['Plans of {{crop}}', 'Planos de {{crop}}'],
         deliveredOf: ['{{delivered}} of {{expected}}', '{{delivered}} de {{expected}}'],
         converted: ['Prospects converted', 'Clientes convertidos'],

@@ -309,7 +309,6 @@ export const projects = {
         ],
         of: ['This visit is an inspection of “{{title}}”.', 'Esta visita é uma vistoria de “{{title}}”.'],
         reportPdf: ['Report (PDF)', 'Laudo (PDF)'],
-        reported: ['Report made', 'Laudo feito'],
         reportBy: ['Report due {{date}}', 'Laudo até {{date}}'],
         openVisit: ['Open the visit', 'Abrir a visita'],
         visitDate: ['Visit', 'Visita'],

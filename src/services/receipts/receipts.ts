@@ -4,13 +4,14 @@ import {HarvestPlan} from '../../entities/HarvestPlan';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Property} from '../../entities/Property';
 import {Warehouse} from '../../entities/Warehouse';
+import {byId} from '../../lib/lists';
 import {addDays, type CalendarDate, daysBetween} from '../../rules/dates';
 import {type Season, seasonOf} from '../../rules/seasons';
 import {allOf, db, type Page, sql} from '../database';
 import {PlanOutlook} from '../harvest/outlook';
 import {type DocumentFilter, listDocuments, type WithCustomer} from '../trade/documents';
 
-export type ReceiptRow = WithCustomer<typeof ProductionReceipt> & {cropName: string; warehouseName: string};
+export type ReceiptRow = WithCustomer<typeof ProductionReceipt> & {cropName: string};
 
 export interface ReceiptFilter extends DocumentFilter {
     cropId?: string | null;
@@ -27,15 +28,9 @@ export async function listReceipts(
         planId && sql`d.planId = ${planId}`,
         season && sql`d.season = ${season}`,
     );
-    const named = await db.rows<{id: string; name: string}>(
-        sql`SELECT id, name FROM ${Crop} UNION ALL SELECT id, name FROM ${Warehouse}`,
-    );
-    const names = new Map<string | null, string>(named.map(({id, name}) => [id, name]));
-    return (await listDocuments(ProductionReceipt, filter, condition, page)).map(receipt => ({
-        ...receipt,
-        cropName: names.get(receipt.cropId) ?? '',
-        warehouseName: names.get(receipt.warehouseId) ?? '',
-    }));
+    const crops = byId(await db.rows<{id: string; name: string}>(sql`SELECT id, name FROM ${Crop}`));
+    const receipts = await listDocuments(ProductionReceipt, filter, condition, page);
+    return receipts.map(receipt => ({...receipt, cropName: crops.get(receipt.cropId)?.name ?? ''}));
 }
 
 export async function readReceipt(id: string) {
