@@ -2,12 +2,13 @@ import type {Access} from '../../src/entities/core/check';
 import type {AnyRecord, Entity} from '../../src/entities/core/entity';
 import {Customer} from '../../src/entities/Customer';
 import {Visit} from '../../src/entities/Visit';
+import {DAY_MS} from '../../src/rules/dates';
 import type {GrantRow} from '../database/schema';
 import type {Batch} from './batch';
 import {userOf} from './history';
 
 /** How long after a handover the work done before it is still taken. */
-const GRACE_MS = 60 * 24 * 3600_000;
+const GRACE_MS = 60 * DAY_MS;
 
 /** Whether the record is a visit at which she checked in, or something that she noted on one. */
 async function isOfHerVisit(batch: Batch, entity: Entity, before: AnyRecord | null, after: AnyRecord) {

@@ -40,6 +40,10 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
     return utcDateAt(Date.parse(date) + days * DAY_MS);
 }
 
+export function daysFrom(first: CalendarDate, count: number): CalendarDate[] {
+    return Array.from({length: count}, (_, offset) => addDays(first, offset));
+}
+
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
     return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

@@ -5,12 +5,11 @@ import {Attachment} from '../../entities/Attachment';
 import {t} from '../../locales';
 import {formatInstant, formatNumber, joinDetails} from '../../locales/format';
 import {isPicture, MEGABYTE} from '../../rules/files';
-import {removeRecord} from '../../services/database';
 import {readFile} from '../../services/files';
 import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
-import {notifyWithUndo} from '../overlays/feedback';
 import {RecordForm, TextField} from '../form';
+import {removeWithUndo} from '../overlays/removeWithUndo';
 import {Hint} from '../text/Hint';
 import {Sheet} from '../overlays/Sheet';
 import {openStoredFile} from './openStoredFile';
@@ -30,11 +29,7 @@ interface Props {
 export function AttachmentSheet({attachment, mayEdit, onClose}: Props) {
     const {id, file, caption, position} = attachment;
     const title = isPicture(file.mime) ? t('files.photo') : file.name;
-    const remove = async () => {
-        const undo = await removeRecord(Attachment, id);
-        onClose();
-        notifyWithUndo(t('common.deleted'), undo);
-    };
+    const remove = () => removeWithUndo(Attachment, id, onClose);
     const content = (
         <>
             {isPicture(file.mime) && (

@@ -1,5 +1,5 @@
 import {Project} from '../../entities/Project';
-import type {Visit} from '../../entities/Visit';
+import {hasTakenPlace, type Visit} from '../../entities/Visit';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {hasBeenApproved} from '../../rules/projects/stages';
@@ -14,7 +14,7 @@ export function InspectionBanner({visit}: {visit: Visit}) {
         return null;
     }
     const action =
-        hasBeenApproved(project) && (visit.status === 'in_progress' || visit.status === 'done')
+        hasBeenApproved(project) && hasTakenPlace(visit)
             ? {label: t('projects.inspections.report'), onPress: () => go('Projects/Inspection', {visitId: visit.id})}
             : {label: t('projects.project'), onPress: () => go('Projects/Detail', {id: project.id})};
     return <Banner action={action}>{t('projects.inspections.of', {title: project.title})}</Banner>;

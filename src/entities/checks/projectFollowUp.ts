@@ -9,8 +9,9 @@ import {Milestone} from '../Milestone';
 import {Project} from '../Project';
 import {contractIdOf, ProjectContract} from '../ProjectContract';
 import {ProjectEntry} from '../ProjectEntry';
-import {Visit} from '../Visit';
-import {differ, projectOf} from './projects';
+import {hasTakenPlace, Visit} from '../Visit';
+import {projectOf} from './projects';
+import {differ} from './shared';
 
 /** A loan outlives a cancelled project. */
 async function approvedProjectOf(record: {projectId: string}, lookup: Lookup): Promise<Project> {
@@ -63,8 +64,7 @@ export const entryFitsTheContract = defineCheck(ProjectEntry, async ({before, af
 export const inspectionFollowsItsVisit = defineCheck(Inspection, async ({before, after}, lookup) => {
     await approvedProjectOf(after, lookup);
     const visit = await lookup.get(Visit, after.visitId);
-    const hasBegun = visit?.status === 'done' || visit?.status === 'in_progress';
-    if (!before && (visit?.projectId !== after.projectId || !hasBegun)) {
+    if (!before && (visit?.projectId !== after.projectId || !hasTakenPlace(visit))) {
         refuse('projects.errors.visitNotMade');
     }
 });

@@ -10,8 +10,7 @@ import {contractIdOf, ProjectContract} from '../ProjectContract';
 import {ProjectDocument} from '../ProjectDocument';
 import {ProjectEvent} from '../ProjectEvent';
 import {contentGaps, documentGaps, financingProblems} from '../projectReadiness';
-
-export const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+import {differ} from './shared';
 
 function refuseAll(problems: Problem[]): void {
     if (problems.length > 0) {

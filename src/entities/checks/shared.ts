@@ -7,6 +7,8 @@ import type {Customer} from '../Customer';
 import type {Product} from '../Product';
 import {User} from '../User';
 
+export const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+
 /** Nobody decides on their own trip or price while another active user could. */
 export async function needsAnotherDecider(
     authorId: string,

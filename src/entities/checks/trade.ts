@@ -10,9 +10,7 @@ import {CreditProposal} from '../CreditProposal';
 import {Customer} from '../Customer';
 import {Product} from '../Product';
 import {isSubmitted, SalesOrder} from '../SalesOrder';
-import {defineErpCheck, defineUniqueCodeCheck, needsAnotherDecider} from './shared';
-
-const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+import {defineErpCheck, defineUniqueCodeCheck, differ, needsAnotherDecider} from './shared';
 
 const productIdsOf = ({lines}: SalesOrder) => lines.map(line => line.productId);
 
@@ -32,12 +30,12 @@ export const orderPassesPriceAndCredit = defineCheck(SalesOrder, async ({before,
     if (before?.status === 'confirmed' || after.status === 'cancelled' || isImport({before, after})) {
         return;
     }
-    const needsApproval = (await hasLowPrice(after, lookup)) && !isSame(after.priceApproval?.lines, after.lines);
+    const needsApproval = (await hasLowPrice(after, lookup)) && differ(after.priceApproval?.lines, after.lines);
     if (after.status === 'draft') {
         return {awaitsPriceApproval: after.awaitsPriceApproval && needsApproval};
     }
     // A list price that rose after the order was submitted does not send it back.
-    const hasPassedPrices = before?.status === 'pending_credit' && isSame(before.lines, after.lines);
+    const hasPassedPrices = before?.status === 'pending_credit' && !differ(before.lines, after.lines);
     if (needsApproval && !hasPassedPrices) {
         return {status: 'draft' as const, awaitsPriceApproval: true, paidDate: null};
     }
@@ -49,7 +47,7 @@ export const orderPassesPriceAndCredit = defineCheck(SalesOrder, async ({before,
 });
 
 export const ownPricesGoToAnother = defineCheck(SalesOrder, async ({actor, before, after}, lookup) => {
-    const isApproval = after.priceApproval && !isSame(before?.priceApproval, after.priceApproval);
+    const isApproval = after.priceApproval && differ(before?.priceApproval, after.priceApproval);
     if (isApproval && (await needsAnotherDecider(after.agentId, actor.userId, lookup))) {
         forbid('orders.ownPrices');
     }

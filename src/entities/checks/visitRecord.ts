@@ -8,11 +8,12 @@ import {Property} from '../Property';
 import {User} from '../User';
 import {isAhead, isOpen, mayAssign, mayRecord, SIGNED_PARTS, Visit} from '../Visit';
 import {VisitReview} from '../VisitReview';
+import {differ} from './shared';
 
 const FIELD_WORK = ['checkIn', 'checkOut', 'observations', 'sprays', 'recommendations', 'signature'] as const;
 
 function changes(before: Visit, after: Visit, fields: readonly (keyof Visit)[]): boolean {
-    return fields.some(field => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+    return fields.some(field => differ(before[field], after[field]));
 }
 
 /** Otherwise an agent sent to a colleague's customer could book herself in again, and keep her access for ever. */

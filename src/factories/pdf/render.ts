@@ -1,4 +1,5 @@
 import {PDFDocument} from 'pdf-lib';
+import type {Watcher} from '../../lib/steps';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {currentLanguage} from '../../locales/language';
@@ -111,7 +112,7 @@ function textsIn(value: unknown): string[] {
     return parts.flatMap(([key, part]) => (NEVER_TEXT.includes(key) ? [] : textsIn(part)));
 }
 
-export async function render(content: PdfContent, onProgress?: (fraction: number) => unknown): Promise<Uint8Array> {
+export async function render(content: PdfContent, onProgress?: Watcher): Promise<Uint8Array> {
     const document = await PDFDocument.create({updateMetadata: false});
     document.setTitle(joinDetails(content.title, content.subtitle));
     document.setAuthor(content.organization);

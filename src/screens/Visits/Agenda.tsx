@@ -10,7 +10,7 @@ import {optionsOf, t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {addDays, addMonths, type CalendarDate, daysBetween, mondayOf} from '../../rules/dates';
+import {addDays, addMonths, type CalendarDate, daysBetween, daysFrom, mondayOf} from '../../rules/dates';
 import {loadAgenda} from '../../services/visits/agenda/agenda';
 import {today} from '../../services/session/clock';
 import {layout} from '../../styles/layout';
@@ -21,7 +21,7 @@ import {MoveDaySheet} from './agenda/MoveDaySheet';
 import {WeekView} from './agenda/WeekView';
 import {linkedDate, useAgendaOwner} from './useAgendaOwner';
 import {usePlanningLinks} from './usePlanningLinks';
-import {daysFrom, weekOf} from './weekdays';
+import {weekOf} from './weekdays';
 
 const VIEWS = ['day', 'week', 'month'] as const;
 const LOG_ICONS = {unplanned: 'map-marker-plus', call: 'phone-log', late: 'history'};

@@ -15,7 +15,7 @@ import {t} from '../../locales';
 import {formatDate, formatKm} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {daysBetween} from '../../rules/dates';
+import {daysBetween, daysFrom} from '../../rules/dates';
 import {loadDay} from '../../services/visits/agenda/agenda';
 import {today} from '../../services/session/clock';
 import {type DueCustomer, listDue, listDueNear, ownsCustomers, scheduleDue} from '../../services/visits/due';
@@ -23,7 +23,6 @@ import {layout} from '../../styles/layout';
 import {BesideMap, drawnRouteOf, RouteMap} from './RouteMap';
 import {linkedDate, useAgendaOwner} from './useAgendaOwner';
 import {usePlanningLinks} from './usePlanningLinks';
-import {daysFrom} from './weekdays';
 
 const MOST_REASONS = 3;
 const DAYS_OFFERED = 8;

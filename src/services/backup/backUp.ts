@@ -5,13 +5,14 @@ import {storedFilesOf} from '../../entities/core/storedFiles';
 import {RoadPack} from '../../entities/RoadPack';
 import {ENTITIES} from '../../entities/registry';
 import {countRecords, type Origin, writeBackupFile} from '../../factories/backup/backupFile';
+import type {Watcher} from '../../lib/steps';
 import {dateAt} from '../../rules/dates';
-import {forbid, Refusal} from '../../rules/refusal';
+import {forbid} from '../../rules/refusal';
 import {decode} from '../database/columns';
 import {scopeCondition} from '../database/sql';
-import {readFile} from '../files';
+import {bytesIfHere} from '../files';
 import {currentSession} from '../session';
-import {type OnProgress, stepper} from './progress';
+import {stepper} from './progress';
 
 const PAGE = 2000;
 
@@ -29,7 +30,7 @@ export function backupFileName(): string {
 }
 
 /** One transaction, so that the backup is of one moment. Deleted records go too, or a merge would bring them back. */
-function addRecords(writer: Writer, onProgress: OnProgress): Promise<StoredFile[]> {
+function addRecords(writer: Writer, onProgress: Watcher): Promise<StoredFile[]> {
     const {store, actor} = currentSession();
     return store.transact(async ({run}) => {
         const files = new Map<string, StoredFile>();
@@ -62,7 +63,7 @@ function addRecords(writer: Writer, onProgress: OnProgress): Promise<StoredFile[
 /** Writes every record that the user may see, with its attachments. Passwords and tokens are not records. */
 export async function writeBackup(
     append: (bytes: Uint8Array) => Promise<void>,
-    onProgress?: OnProgress,
+    onProgress?: Watcher,
 ): Promise<BackupSummary> {
     const {user, organization, isDemo} = currentSession();
     if (isDemo) {
@@ -77,9 +78,9 @@ export async function writeBackup(
     const files = await addRecords(writer, fraction => onProgress?.(fraction / 2));
     const step = stepper(files.length, fraction => onProgress?.(0.5 + fraction / 2));
     for (const file of files) {
-        const content = await readFile(file).catch(error => (error instanceof Refusal ? null : Promise.reject(error)));
-        if (content) {
-            await writer.addFile(file.hash, content.bytes);
+        const bytes = await bytesIfHere(file);
+        if (bytes) {
+            await writer.addFile(file.hash, bytes);
         }
         await step();
     }

@@ -5,6 +5,7 @@ import type {AnyRecord, Entity, Stamp} from '../../entities/core/entity';
 import {fillUnknown} from '../../entities/sync/versions';
 import {damaged} from '../../factories/backup/archive';
 import {type Backup, countRecords} from '../../factories/backup/backupFile';
+import type {Watcher} from '../../lib/steps';
 import {type Outcome, outcomeOnDevice, outcomeWithServer} from '../../rules/files/backups';
 import {forbid, refuse} from '../../rules/refusal';
 import {putRecords} from '../database/put';
@@ -12,14 +13,14 @@ import {rawSql, render, sql} from '../database/sql';
 import type {Run, Store} from '../database/store';
 import {currentSession, type Session} from '../session';
 import {syncNow, syncStatus} from '../sync/scheduler';
-import {type OnProgress, stepper} from './progress';
+import {stepper} from './progress';
 
 /** A file takes about as long as this many records. */
 const FILE_STEPS = 200;
 
 export type MergeCounts = Record<Outcome | 'files', number>;
 
-const stepperFor = (backup: Backup, onProgress?: OnProgress) =>
+const stepperFor = (backup: Backup, onProgress?: Watcher) =>
     stepper(countRecords(backup) + backup.files.length * FILE_STEPS, onProgress);
 
 /** Checks the files that the store lacks, stores them unless this is a preview, and counts them. */
@@ -51,7 +52,7 @@ function makeLocal(entity: Entity, record: AnyRecord): AnyRecord {
 }
 
 /** Fills an empty store, whole or not at all. */
-export function fillFromBackup(store: Store, backup: Backup, onProgress?: OnProgress): Promise<void> {
+export function fillFromBackup(store: Store, backup: Backup, onProgress?: Watcher): Promise<void> {
     const step = stepperFor(backup, onProgress);
     return store.transact(async connection => {
         for (const {entity, count, read} of backup.parts) {
@@ -109,7 +110,7 @@ async function catchUpWithServer(): Promise<void> {
     }
 }
 
-async function merge(backup: Backup, isPreview: boolean, onProgress?: OnProgress): Promise<MergeCounts> {
+async function merge(backup: Backup, isPreview: boolean, onProgress?: Watcher): Promise<MergeCounts> {
     const session = currentSession();
     assertMayMerge(session, backup);
     const {store, organization} = session;
@@ -143,11 +144,11 @@ async function merge(backup: Backup, isPreview: boolean, onProgress?: OnProgress
 }
 
 /** Reads the whole backup and tells what `mergeBackup` would do, changing nothing. */
-export function previewMerge(backup: Backup, onProgress?: OnProgress): Promise<MergeCounts> {
+export function previewMerge(backup: Backup, onProgress?: Watcher): Promise<MergeCounts> {
     return merge(backup, true, onProgress);
 }
 
 /** Adds to the open organisation what it lacks, and keeps whatever is newer here. */
-export function mergeBackup(backup: Backup, onProgress?: OnProgress): Promise<MergeCounts> {
+export function mergeBackup(backup: Backup, onProgress?: Watcher): Promise<MergeCounts> {
     return merge(backup, false, onProgress);
 }

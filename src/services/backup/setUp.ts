@@ -4,6 +4,7 @@ import {parse} from '../../entities/core/parse';
 import {emailAddress, newPassword, User} from '../../entities/User';
 import {damaged} from '../../factories/backup/archive';
 import type {Backup} from '../../factories/backup/backupFile';
+import type {Watcher} from '../../lib/steps';
 import {refuse} from '../../rules/refusal';
 import {accountWithEmail, listAccounts} from '../accounts/directory';
 import {localStoreName} from '../accounts/register';
@@ -12,7 +13,6 @@ import {openStore} from '../database/store';
 import {writeAs} from '../database/writer';
 import {deleteStoreFiles} from '../files';
 import {noteBackup} from './lastBackup';
-import type {OnProgress} from './progress';
 import {fillFromBackup} from './restore';
 
 const credentials = z.object({email: emailAddress(), password: newPassword()});
@@ -48,7 +48,7 @@ async function deleteStore(name: string): Promise<void> {
 export async function setUpFromBackup(
     backup: Backup,
     input: z.input<typeof credentials>,
-    onProgress?: OnProgress,
+    onProgress?: Watcher,
 ): Promise<Admission> {
     const {email, password} = parse(credentials, input);
     const admin = await administratorFor(backup, email);

@@ -5,6 +5,7 @@ import {Municipality} from '../../entities/Municipality';
 import {Property} from '../../entities/Property';
 import {ENTITIES, entityNamed} from '../../entities/registry';
 import {Visit} from '../../entities/Visit';
+import {byId} from '../../lib/lists';
 import type {CalendarDate} from '../../rules/dates';
 import {refuse} from '../../rules/refusal';
 import {db, type Page, sql, type Undo, write, writeWithUndo} from '../database';
@@ -25,8 +26,8 @@ export async function listCustomers(filter: CustomerFilter, page: Page): Promise
                 WHERE p.customerId = c.id) AS town
             FROM ${Customer} c WHERE c.id IN ${customers.map(({id}) => id)}`,
     );
-    const byId = new Map(details.map(row => [row.id, row]));
-    return customers.map(customer => ({lastVisit: null, town: null, ...customer, ...byId.get(customer.id)}));
+    const detailsOf = byId(details);
+    return customers.map(customer => ({lastVisit: null, town: null, ...customer, ...detailsOf.get(customer.id)}));
 }
 
 /** Creates a customer or, if it is stored, applies the changes to it. */

@@ -2,7 +2,7 @@ import {sha256} from '../../device/crypto/digest';
 import {fileStore} from '../../device/files/fileStore';
 import type {StoredFile} from '../../entities/core/fields';
 import {assertFileSize, checkedMimeOf, MAX_ATTACHMENT_BYTES, type NamedBytes, safeFileName} from '../../rules/files';
-import {forbid, refuse} from '../../rules/refusal';
+import {forbid, Refusal, refuse} from '../../rules/refusal';
 import {currentSession} from '../session';
 
 /** Gets a file's bytes from the server, or null when it cannot. */
@@ -44,6 +44,13 @@ async function bringHere(hash: string): Promise<string> {
 /** Refuses when the file is not on this device and cannot be downloaded. */
 export async function readFile({hash, name}: StoredFile): Promise<NamedBytes> {
     return {name, bytes: (await fileStore.read(await bringHere(hash), hash)) ?? refuse('files.notHere')};
+}
+
+export function bytesIfHere(file: StoredFile): Promise<Uint8Array | null> {
+    return readFile(file).then(
+        ({bytes}) => bytes,
+        error => (error instanceof Refusal ? null : Promise.reject(error)),
+    );
 }
 
 /** An address for an `Image`, to be released when it leaves the screen. */

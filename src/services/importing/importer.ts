@@ -74,3 +74,17 @@ export interface Importer<C extends Columns = Columns> {
 export function defineImporter<C extends Columns>(importer: Importer<C>): Importer<C> {
     return importer;
 }
+
+/** Returns whether a row is the first with its key, and refuses it if not. */
+export function repeatGuard(job: ImportJob, problem: TextKey = 'erp.repeats') {
+    const firstLines = new Map<string, number>();
+    return (key: string, line: number): boolean => {
+        const first = firstLines.get(key);
+        if (first) {
+            job.refuse(line, problem, {row: String(first)});
+        } else {
+            firstLines.set(key, line);
+        }
+        return !first;
+    };
+}

@@ -13,7 +13,7 @@ import type {Wording} from '../../locales/keys';
 import {cropNamed} from '../../rules/harvest/starterCrops';
 import {convertDose} from '../../rules/scouting/doses';
 import type {ListedLeaflet} from '../scouting/leaflets';
-import {type Change, defineImporter} from './importer';
+import {type Change, defineImporter, repeatGuard} from './importer';
 import {DOSE_UNIT_WORDS} from './products';
 
 /** `mL`, `L/ha` or `kg p.c./ha`. A dose per 100 L of water or per alqueire is not one of them. */
@@ -97,7 +97,7 @@ export const leafletImporter = defineImporter({
     async save(rows, job) {
         const products = groupBy(await job.tx.find(Product), product => product.sortName);
         const [crops, stored] = [await job.tx.find(Crop), byId(await job.tx.find(Leaflet))];
-        const firstLines = new Map<string, number>();
+        const refuseRepeat = repeatGuard(job, 'sprays.leaflets.twice');
         const changes = rows.flatMap(({line, ...row}): Change<typeof Leaflet>[] => {
             const [packs, crop] = [products.get(fold(row.product)), cropNamed(crops, row.crop)];
             if (!packs || !crop) {
@@ -109,10 +109,7 @@ export const leafletImporter = defineImporter({
             // A product that is sold in several packs has one leaflet for all of them.
             return packs.map(({id: productId, doseUnit}) => {
                 const id = leafletId(productId, crop.id);
-                if (firstLines.has(id)) {
-                    job.refuse(line, 'sprays.leaflets.twice', {row: String(firstLines.get(id))});
-                }
-                firstLines.set(id, firstLines.get(id) ?? line);
+                refuseRepeat(id, line);
                 const rowUnit = row.doseUnit ? doseUnitOf(row.doseUnit) ?? row.doseUnit : doseUnit;
                 const [minDoseHa, maxDoseHa] = [row.minDoseHa, row.maxDoseHa].map(dose => {
                     const converted = dose ? convertDose(dose.amount, dose.unit ?? rowUnit, doseUnit) : undefined;

@@ -8,6 +8,7 @@ import {User} from '../../entities/User';
 import type {Cell} from '../../factories/sheets/sheet';
 import {importableSheet} from '../../factories/sheets/template';
 import type {ExportColumn, SheetExport} from '../../factories/sheets/writeSheet';
+import {byId} from '../../lib/lists';
 import {t} from '../../locales';
 import {tidy} from '../../rules/units';
 import {db, sql} from '../database';
@@ -26,7 +27,7 @@ export async function planSheet<Plan extends HarvestPlan & {currentKg?: number}>
     );
     const plotOf = ({plots}: Plan) => (plots.length === 1 ? plots[0].plotId : '');
     const plots = await db.rows<Plot>(sql`SELECT id, name FROM ${Plot} WHERE id IN ${plans.map(plotOf)}`);
-    const names = new Map(named.map(row => [row.id, row]));
+    const names = byId(named);
     const plotNames = new Map(plots.map(plot => [plot.id, plot.name]));
     const rows = plans.map(plan => ({
         ...plan,

@@ -4,8 +4,7 @@ import {type Choices, choiceColumn, textColumn} from '../../factories/sheets/tex
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import type {Role} from '../../rules/roles';
-import {repeatGuard} from './history/documents';
-import {defineImporter} from './importer';
+import {defineImporter, repeatGuard} from './importer';
 import {YES_NO} from './products';
 
 const ROLES: Choices<Role> = {

@@ -26,34 +26,22 @@ import {
     sourcesTable,
 } from '../../factories/projects/tables';
 import {type SheetExport, writeWorkbook} from '../../factories/sheets/writeSheet';
+import type {Watcher} from '../../lib/steps';
 import {t} from '../../locales';
 import {isPicture, type NamedBytes, safeFileName} from '../../rules/files';
-import {Refusal, refuse} from '../../rules/refusal';
+import {refuse} from '../../rules/refusal';
 import {db, sql} from '../database';
-import {readFile} from '../files';
+import {bytesIfHere} from '../files';
 import {loadInspection} from './inspections';
 import {makePdf} from '../files/pdf';
-
-type OnProgress = (fraction: number) => unknown;
 
 const READING_SHARE = 0.3;
 
 /** Maps the progress of one step onto its part of the whole. */
-const part = (onProgress: OnProgress, from: number, to: number) => (fraction: number) =>
+const part = (onProgress: Watcher, from: number, to: number) => (fraction: number) =>
     onProgress(from + fraction * (to - from));
 
-async function bytesIfHere(file: StoredFile): Promise<Uint8Array | null> {
-    try {
-        return (await readFile(file)).bytes;
-    } catch (error) {
-        if (error instanceof Refusal) {
-            return null;
-        }
-        throw error;
-    }
-}
-
-async function readPhotos(attachments: Attachment[], onProgress: OnProgress): Promise<Photos> {
+async function readPhotos(attachments: Attachment[], onProgress: Watcher): Promise<Photos> {
     const pictures = attachments.filter(({file}) => isPicture(file.mime));
     const photos: Photos = [];
     for (const {file, caption} of pictures) {
@@ -63,12 +51,12 @@ async function readPhotos(attachments: Attachment[], onProgress: OnProgress): Pr
     return photos;
 }
 
-export async function buildDossier(file: ProjectFile, onProgress: OnProgress = () => {}): Promise<NamedBytes> {
+export async function buildDossier(file: ProjectFile, onProgress: Watcher = () => {}): Promise<NamedBytes> {
     const photos = await readPhotos(file.attachments, onProgress);
     return makePdf(dossierContent(file, photos), part(onProgress, READING_SHARE, 1));
 }
 
-export async function buildInspectionReport(visitId: string, onProgress: OnProgress = () => {}): Promise<NamedBytes> {
+export async function buildInspectionReport(visitId: string, onProgress: Watcher = () => {}): Promise<NamedBytes> {
     const {file, visit, inspection} = await loadInspection(visitId);
     const photos = await readPhotos(await db.find(Attachment, sql`recordId = ${visitId} ORDER BY id`), onProgress);
     const content = inspectionContent(file, inspection ?? refuse('errors.notFound'), visit, photos);
@@ -136,7 +124,7 @@ function inFolder(folder: string, files: {file: StoredFile; label?: string}[]) {
 export async function writePackage(
     file: ProjectFile,
     append: (bytes: Uint8Array) => Promise<void>,
-    onProgress: OnProgress = () => {},
+    onProgress: Watcher = () => {},
 ): Promise<void> {
     const archive = writeArchive(append);
     const name = t('projectPapers.dossier');

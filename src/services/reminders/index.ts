@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
 import {areRemindersAllowed, replaceReminders} from '../../device/reminders';
 import {languageState} from '../../locales/language';
-import {addDays, dateAt} from '../../rules/dates';
+import {dateAt, daysFrom} from '../../rules/dates';
 import {forbid} from '../../rules/refusal';
 import {overdueActions} from '../actions/reminders';
 import {preference} from '../settings/preferences';
@@ -46,7 +46,7 @@ export async function upcomingReminders(now = Date.now()): Promise<Reminder[]> {
     if (!session || session.isDemo || !enabled) {
         return [];
     }
-    const days = Array.from({length: DAYS_AHEAD}, (_, day) => addDays(dateAt(now), day));
+    const days = daysFrom(dateAt(now), DAYS_AHEAD);
     const found = await Promise.all(SOURCES.map(source => source.find({userId: session.user.id, days, leadMin})));
     return found
         .flat()

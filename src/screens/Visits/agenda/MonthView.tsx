@@ -2,6 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Hint} from '../../../components/text/Hint';
 import {Tags} from '../../../components/visits/VisitRow';
 import {visitStatus} from '../../../components/visits/visitStatus';
+import {inChunks} from '../../../lib/chunks';
 import type {CalendarDate} from '../../../rules/dates';
 import type {AgendaDay} from '../../../services/visits/agenda/agenda';
 import {layout, useHasRail} from '../../../styles/layout';
@@ -20,7 +21,7 @@ interface Props {
 export function MonthView({days, month, onOpenDay}: Props) {
     const {colors} = useAppTheme();
     const showsNames = useHasRail();
-    const weeks = Array.from({length: days.length / 7}, (_, week) => days.slice(week * 7, week * 7 + 7));
+    const weeks = inChunks(days, 7);
     const statuses = days
         .filter(day => day.date.startsWith(month))
         .flatMap(keptVisits)

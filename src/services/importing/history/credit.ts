@@ -12,16 +12,8 @@ import {codeKey} from '../../../rules/input/code';
 import {toCents} from '../../../rules/money';
 import {recheckAllOrders} from '../../credit/credit';
 import {sql} from '../../database';
-import {type Change, defineImporter} from '../importer';
-import {
-    CANCELLED,
-    CUSTOMER_COLUMNS,
-    CUSTOMER_KEYS,
-    customerFinder,
-    customerIn,
-    needsOneOf,
-    repeatGuard,
-} from './documents';
+import {type Change, defineImporter, repeatGuard} from '../importer';
+import {CANCELLED, CUSTOMER_COLUMNS, CUSTOMER_KEYS, customerFinder, customerIn, needsOneOf} from './documents';
 
 const LAST_MINUTE = 24 * 60 - 1;
 const DAYS_TO_REACH_THE_ERP = 30;

@@ -69,17 +69,3 @@ export async function customerFinder(job: ImportJob) {
         return found.length === 1 ? found[0].before : null;
     };
 }
-
-/** Returns whether a row is the first with its key, and refuses it if not. */
-export function repeatGuard(job: ImportJob) {
-    const firstLines = new Map<string, number>();
-    return (key: string, line: number): boolean => {
-        const first = firstLines.get(key);
-        if (first) {
-            job.refuse(line, 'erp.repeats', {row: String(first)});
-        } else {
-            firstLines.set(key, line);
-        }
-        return !first;
-    };
-}

@@ -13,11 +13,12 @@ import {plainWords} from '../../../rules/customers/words';
 import {daysBetween} from '../../../rules/dates';
 import {codeKey} from '../../../rules/input/code';
 import {discountTableFor, HEAVIEST_TRUCK_KG} from '../../../rules/trade/weighing';
+import {DEFAULT_SACK_KG} from '../../../rules/units';
 import {sql} from '../../database';
 import {PlanOutlook} from '../../harvest/outlook';
 import {isLikelyFrom, likelySeason} from '../../receipts/receipts';
 import {currentSession} from '../../session';
-import {type Change, defineImporter, type ImportJob} from '../importer';
+import {type Change, defineImporter, type ImportJob, repeatGuard} from '../importer';
 import {cropFinder} from '../planEntries';
 import {
     CANCELLED,
@@ -26,11 +27,9 @@ import {
     customerFinder,
     customerIn,
     needsOneOf,
-    repeatGuard,
     SEASON_COLUMN,
 } from './documents';
 
-const USUAL_SACK_KG = 60;
 /** Our discount table and the weighbridge's may differ by this much. */
 const NET_TOLERANCE = 0.02;
 
@@ -168,7 +167,7 @@ export const receiptImporter = defineImporter({
     objection: needsOneOf(columns, CUSTOMER_KEYS, ['ticket', 'erpCode']),
     describe: row => ({
         title: joinDetails(row.ticket ?? row.erpCode, customerIn(row)),
-        details: joinDetails(formatDate(row.date), row.crop, `${formatNumber(row.weighedKg(USUAL_SACK_KG), 0)} kg`),
+        details: joinDetails(formatDate(row.date), row.crop, `${formatNumber(row.weighedKg(DEFAULT_SACK_KG), 0)} kg`),
     }),
     async save(rows, job) {
         const {tx} = job;

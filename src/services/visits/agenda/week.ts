@@ -2,7 +2,7 @@ import {Customer} from '../../../entities/Customer';
 import {DayRoute, dayRouteId} from '../../../entities/DayRoute';
 import type {Property} from '../../../entities/Property';
 import {Visit} from '../../../entities/Visit';
-import {asPart, runWatched} from '../../../lib/steps';
+import {asPart, runWatched, type Watcher} from '../../../lib/steps';
 import {addDays, type CalendarDate, minuteOfDayAt, mondayOf} from '../../../rules/dates';
 import {placeOf} from '../../../rules/geo';
 import {refuse} from '../../../rules/refusal';
@@ -88,7 +88,7 @@ async function bookedThatWeek(wanted: WantedVisit[], dates: CalendarDate[], read
 }
 
 /** Works out a week and saves nothing. */
-export async function proposeWeek(request: WeekRequest, onProgress: (share: number) => unknown): Promise<WeekProposal> {
+export async function proposeWeek(request: WeekRequest, onProgress: Watcher): Promise<WeekProposal> {
     const agenda = await loadDays(request.agentId, request.dates);
     const wanted = request.customers.map(
         (due): WantedVisit => ({

@@ -1,5 +1,6 @@
 import type {StoredFile} from '../../../entities/core/fields';
 import {reportPhotos, type VisitFile, visitReport} from '../../../factories/visits/visitReport';
+import type {Watcher} from '../../../lib/steps';
 import type {NamedBytes} from '../../../rules/files';
 import {db, sql, type Transaction} from '../../database';
 import {readFile, storeFile} from '../../files';
@@ -11,7 +12,7 @@ import {makePdf} from '../../files/pdf';
 const KEPT_MS = 14 * DAY_MS;
 
 /** A photo that is still on another device does not hold the report back: its frame says so. */
-export async function makeReport(file: VisitFile, onProgress?: (fraction: number) => void): Promise<NamedBytes> {
+export async function makeReport(file: VisitFile, onProgress?: Watcher): Promise<NamedBytes> {
     const {name, logo} = currentSession().organization;
     const bytesOf = (picture: StoredFile) =>
         readFile(picture).then(
