@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import {type AnyRecord, type Entity, stampFields} from '../../src/entities/core/entity';
 import {MAX_PUSH_BYTES, type PushResult} from '../../src/entities/sync/protocol';
-import {groupBy} from '../../src/lib/lists';
+import {groupBy, sumOf} from '../../src/lib/lists';
 import {bodyFor} from '../accounts/users';
 import {Failure, statusOf} from '../failure';
 import {type Batch, keyOf} from './batch';
@@ -43,7 +43,7 @@ export async function resultsOf(batch: Batch, changes: Change[], sent: {record: 
         .filter((_, index) => mayRead(places[index]))
         .map(({entity, record}) => ({type: entity.name, id: record.id, body: JSON.stringify(record)}));
     if (rows.length > 1) {
-        assertReplyFits(rows.reduce((size, {body}) => size + body.length, 0));
+        assertReplyFits(sumOf(rows, ({body}) => body.length));
     }
     const bodies = new Map(rows.map(row => [keyOf(row.type, row.id), bodyFor(actor, row)]));
     const lastOf = new Map(known.map(change => [keyOf(change.type, change.recordId), change]));

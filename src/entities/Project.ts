@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {sumCents} from '../rules/finance/sum';
+import {sumOf} from '../lib/lists';
 import {lineCents} from '../rules/projects/budget';
 import {OUTCOMES, PROJECT_KINDS, PROJECT_STAFF, PROJECT_TYPES, STAGES, typeOf} from '../rules/projects/stages';
 import {FIELD_STAFF} from '../rules/roles';
@@ -97,7 +97,7 @@ export const Project = defineEntity({
     },
     derive: project => ({
         type: typeOf(project.kind),
-        budgetCents: sumCents(project.lines, lineCents) || project.budgetCents,
+        budgetCents: sumOf(project.lines, lineCents) || project.budgetCents,
         propertyIds: [...new Set([...project.propertyIds, ...project.crops.flatMap(crop => crop.propertyId ?? [])])],
         ...(project.kind === 'technical' && {ownCents: 0, financedCents: 0, loan: null, alternative: null}),
     }),

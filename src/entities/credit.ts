@@ -1,3 +1,4 @@
+import {sumOf} from '../lib/lists';
 import {addMonths, dateAt, daysBetween, type Instant} from '../rules/dates';
 import type {Cents} from '../rules/money';
 import {type CreditPosition, creditPositionOf, headroomOf, scoreOf, scorePointsOf} from '../rules/trade/credit';
@@ -51,7 +52,7 @@ export async function assessCredit(
         ...position,
         amountCents,
         today,
-        deliveredKg: receipts.reduce((sum, receipt) => sum + receipt.netKg, 0),
+        deliveredKg: sumOf(receipts, receipt => receipt.netKg),
         referencePrice: crop?.priceCents ? {cents: crop.priceCents, sackKg: crop.sackKg} : null,
         activeSince: customer?.status === 'active' ? customer.activeSince : null,
         limitCents: customer?.creditLimitCents ?? organization.defaultCreditLimitCents,

@@ -36,3 +36,9 @@ export function memoizeLast<Key, Answer>(work: (key: Key) => Answer): (key: Key)
 export function byId<Item extends {id: string}>(items: readonly Item[]): Map<string, Item> {
     return new Map(items.map(item => [item.id, item]));
 }
+
+export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
+    return items.reduce((total, item) => total + amountOf(item), 0);
+}
+
+export const sum = (amounts: readonly number[]) => amounts.reduce((total, amount) => total + amount, 0);

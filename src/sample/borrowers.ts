@@ -10,10 +10,9 @@ import type {Project} from '../entities/Project';
 import {Property} from '../entities/Property';
 import {SubmittedLand} from '../entities/SubmittedLand';
 import {cropPledges} from '../factories/projects/drafts';
-import {byId, groupBy} from '../lib/lists';
+import {byId, groupBy, sumOf} from '../lib/lists';
 import {t} from '../locales';
 import {addMonths} from '../rules/dates';
-import {sumCents} from '../rules/finance/sum';
 import {checkWindow} from '../rules/harvest/plantingWindows';
 import {parseBrazilianTaxId, withCheckDigits} from '../rules/input/taxId';
 import {cropRevenueCents, lineCents} from '../rules/projects/budget';
@@ -40,8 +39,8 @@ export function createBorrowers(sample: Sample) {
     const townOf = (property?: Property) => towns.get(String(property?.municipalityId)) as Municipality;
 
     function addBorrower(customer: Customer, farms: Property[], idea: Idea, count: number) {
-        const revenueCents = sumCents(idea.crops, cropRevenueCents);
-        const fiscalModules = Math.round((100 * sumCents(farms, farm => farm.areaHa ?? 0)) / FISCAL_MODULE_HA) / 100;
+        const revenueCents = sumOf(idea.crops, cropRevenueCents);
+        const fiscalModules = Math.round((100 * sumOf(farms, farm => farm.areaHa ?? 0)) / FISCAL_MODULE_HA) / 100;
         customer.taxId ||= taxIdOf(3 * count);
         customer.address ||= `Linha Exemplo, km ${count}, ${townLabel(townOf(farms[0]))}`;
         farms.forEach((farm, at) => {
@@ -106,7 +105,7 @@ export function createBorrowers(sample: Sample) {
             kind: 'goods' as const,
             description: idea.title,
             reference: `EX-${padded(count, 6)}`,
-            valueCents: hasWorks ? idea.budgetCents : sumCents(idea.lines.slice(0, 1), lineCents),
+            valueCents: hasWorks ? idea.budgetCents : sumOf(idea.lines.slice(0, 1), lineCents),
         };
         const guarantor = {
             name: 'Arlindo Exemplo',

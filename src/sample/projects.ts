@@ -17,9 +17,8 @@ import {copyPlan} from '../factories/projects/fromPlans';
 import {t} from '../locales';
 import type {sampleProjects} from '../locales/sampleProjects';
 import {addDays, type CalendarDate, dateAt, instantAt, DAY_MS} from '../rules/dates';
-import {sumCents} from '../rules/finance/sum';
 import {derivedId} from '../lib/ids';
-import {byId, groupBy} from '../lib/lists';
+import {byId, groupBy, sumOf} from '../lib/lists';
 import {cropRevenueCents} from '../rules/projects/budget';
 import {approverOf, MOVES, type MoveName} from '../rules/projects/stages';
 import {seasonOf} from '../rules/seasons';
@@ -85,7 +84,7 @@ function contentOf(
     date: CalendarDate,
 ) {
     const content = contentFrom(template, copies);
-    const revenueCents = sumCents(content.crops, cropRevenueCents);
+    const revenueCents = sumOf(content.crops, cropRevenueCents);
     const share = (fraction: number) => Math.ceil((revenueCents * fraction) / 100_00) * 100_00;
     const priced = content.lines.map(line => {
         const at = template.lines.findIndex(({description}) => description === line.description);

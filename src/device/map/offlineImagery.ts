@@ -1,4 +1,5 @@
 import {offlineManager} from '@rnmapbox/maps';
+import {sumOf} from '../../lib/lists';
 import type {Watcher} from '../../lib/steps';
 import type {LatLng} from '../../rules/geo';
 import {Refusal} from '../../rules/refusal';
@@ -71,7 +72,7 @@ export async function download(places: LatLng[], onProgress: Watcher): Promise<v
 
 export async function keptBytes(): Promise<number> {
     const statuses = await Promise.all((await keptPacks()).map(pack => pack.status()));
-    return statuses.reduce((sum, status) => sum + status.completedResourceSize, 0);
+    return sumOf(statuses, status => status.completedResourceSize);
 }
 
 export async function remove(): Promise<void> {

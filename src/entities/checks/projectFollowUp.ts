@@ -1,4 +1,4 @@
-import {sumCents} from '../../rules/finance/sum';
+import {sumOf} from '../../lib/lists';
 import {hasBeenApproved} from '../../rules/projects/stages';
 import {refuse} from '../../rules/refusal';
 import {type Change, defineCheck, defineDeviceCheck, type Lookup} from '../core/check';
@@ -22,7 +22,7 @@ async function approvedProjectOf(record: {projectId: string}, lookup: Lookup): P
 
 async function disbursedCents(record: {customerId: string; projectId: string; id: string}, lookup: Lookup) {
     const entries = await lookup.ofCustomer(ProjectEntry, record.customerId);
-    return sumCents(entries, ({id, kind, projectId, amountCents}) =>
+    return sumOf(entries, ({id, kind, projectId, amountCents}) =>
         kind === 'disbursement' && projectId === record.projectId && id !== record.id ? amountCents : 0,
     );
 }

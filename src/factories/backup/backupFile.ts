@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {sha256} from '../../device/crypto/digest';
 import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {entityNamed} from '../../entities/registry';
+import {sumOf} from '../../lib/lists';
 import {type FileSource, MEGABYTE} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
 import {ROLES} from '../../rules/roles';
@@ -41,7 +42,7 @@ export interface Backup extends Origin {
     files: {hash: string; read(): Promise<Uint8Array>}[];
 }
 
-export const countRecords = ({parts}: {parts: {count: number}[]}) => parts.reduce((sum, {count}) => sum + count, 0);
+export const countRecords = ({parts}: {parts: {count: number}[]}) => sumOf(parts, ({count}) => count);
 
 export function writeBackupFile(origin: Origin, append: (bytes: Uint8Array) => Promise<void>) {
     const archive = writeArchive(append);

@@ -1,10 +1,10 @@
+import {sum} from '../../lib/lists';
 import type {FactsBlock, TableBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Canvas, STYLES, type TextStyle, WIDTH} from './canvas';
 
 const PAD = {x: 5, y: 3.5};
 const WHOLE_ROW_LINES = 12;
 const ROWS_KEPT_WITH_HEAD = 3;
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const most = (values: number[]) => values.reduce((max, value) => Math.max(max, value), 0);
 
 /** Narrow columns get all that they need, so figures stay on one line; the wide ones share the rest. */

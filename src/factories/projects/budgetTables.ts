@@ -1,9 +1,9 @@
 import type {Project} from '../../entities/Project';
 import type {BudgetLine, ProjectCrop} from '../../entities/projectParts';
+import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatDate, formatNumber, formatUnitPrice} from '../../locales/format';
 import type {CalendarDate} from '../../rules/dates';
-import {sumCents} from '../../rules/finance/sum';
 import {type BudgetCategory, lineCents, linesByCrop, shownFactors} from '../../rules/projects/budget';
 import {monthlyFlowOf, outlaysOf, releasesOf} from '../../rules/projects/outlays';
 import {type Cell, column, type FigureTable, formatCell} from './figureTable';
@@ -91,7 +91,7 @@ export function equipmentTable({lines}: Project): FigureTable {
     };
 }
 
-const totalsOf = (rows: Cell[][], ...columns: number[]) => columns.map(at => sumCents(rows, row => Number(row[at])));
+const totalsOf = (rows: Cell[][], ...columns: number[]) => columns.map(at => sumOf(rows, row => Number(row[at])));
 
 /** They differ in a draft whose budget has changed since its financing was set. */
 const sourcesAddUp = ({ownCents, financedCents, budgetCents}: Project) => ownCents + financedCents === budgetCents;

@@ -5,10 +5,9 @@ import type {Project} from '../../entities/Project';
 import {type BudgetLine, PLAN_ASPECTS, type ProjectCrop} from '../../entities/projectParts';
 import {t} from '../../locales';
 import {addDays} from '../../rules/dates';
-import {sumCents} from '../../rules/finance/sum';
 import {quantityOf} from '../../rules/harvest/inputs';
 import {derivedId} from '../../lib/ids';
-import {groupBy} from '../../lib/lists';
+import {groupBy, sumOf} from '../../lib/lists';
 import {type BudgetCategory, isFinancedTwice, lineCents} from '../../rules/projects/budget';
 import {tidy} from '../../rules/units';
 
@@ -90,7 +89,7 @@ export function copyPlan(plan: HarvestPlan, yieldKgHa: number, crop: Crop, produ
             yieldKgHa,
             sackKg: crop.sackKg,
             priceCents,
-            costsCents: sumCents(lines, lineCents),
+            costsCents: sumOf(lines, lineCents),
             plantDate,
             harvestDate,
             planMarks: {

@@ -1,10 +1,10 @@
 import type {Inspection} from '../../entities/Inspection';
 import type {Visit} from '../../entities/Visit';
+import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatPercent, joinDetails} from '../../locales/format';
 import {formatArea, formatYield} from '../../locales/measures';
 import {totalOf} from '../../rules/finance/account';
-import {sumCents} from '../../rules/finance/sum';
 import {spentByCategory} from '../../rules/projects/budget';
 import {reportDueDate} from '../../rules/projects/checklist';
 import type {PdfContent} from '../pdf';
@@ -98,7 +98,7 @@ export function inspectionContent(file: ProjectFile, inspection: Inspection, vis
                                 t('projects.entries.disbursed'),
                                 contract && formatMoney(totalOf(entries, 'disbursement')),
                             ],
-                            [t('projects.entries.spent'), formatMoney(sumCents(spending, row => row.spentCents))],
+                            [t('projects.entries.spent'), formatMoney(sumOf(spending, row => row.spentCents))],
                         ],
                     },
                     tableBlock({

@@ -1,15 +1,15 @@
 import type {BorrowerDetails} from '../../entities/Borrower';
 import type {ProjectContent} from '../../entities/Project';
+import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatNumber, formatPercent, joinDetails} from '../../locales/format';
 import {type Condition, fitOf} from '../../rules/finance/eligibility';
-import {sumCents} from '../../rules/finance/sum';
 import {guaranteeCover} from '../../rules/projects/guarantees';
 import type {Fact} from './facts';
 import {column, type FigureTable} from './figureTable';
 import {shownCover} from './tables';
 
-const valueOf = (items: {valueCents: number}[]) => sumCents(items, item => item.valueCents);
+const valueOf = (items: {valueCents: number}[]) => sumOf(items, item => item.valueCents);
 const moneyIfAny = (cents: number | null) => (cents === null ? '' : formatMoney(cents));
 
 /** A fact that has not been given is empty. */

@@ -1,9 +1,9 @@
 import type {Loan} from '../../entities/projectParts';
+import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {areaUnit, massUnit, yieldUnit} from '../../locales/measures';
 import type {Capacity} from '../../rules/finance/cashFlow';
 import {dueDateOf, type ScheduleRow} from '../../rules/finance/loan';
-import {sumCents} from '../../rules/finance/sum';
 import {toLatLng, verticesOf} from '../../rules/geo';
 import type {Appraisal} from '../../rules/projects/analysis';
 import {cropRevenueCents} from '../../rules/projects/budget';
@@ -40,7 +40,7 @@ export function cropsTable(file: ProjectFile): FigureTable {
             crop.priceCents,
             cropRevenueCents(crop),
         ]),
-        total: [t('common.total'), null, null, null, null, null, sumCents(crops, cropRevenueCents)],
+        total: [t('common.total'), null, null, null, null, null, sumOf(crops, cropRevenueCents)],
     };
 }
 
@@ -70,7 +70,7 @@ export function scheduleTable(
                 ...parts.map(part => row[part]),
                 row.balanceCents,
             ]),
-        total: [t('common.total'), null, ...parts.map(part => sumCents(rows, row => row[part])), null],
+        total: [t('common.total'), null, ...parts.map(part => sumOf(rows, row => row[part])), null],
     };
 }
 
@@ -96,7 +96,7 @@ export function yearPartsTable(file: ProjectFile): FigureTable {
     const {kind, crops, budgetCents, household, investment} = file.project;
     const rows: Cell[][] = [
         ...(kind === 'cropCosts'
-            ? [[t('lender.flow.financedCrops'), sumCents(crops, cropRevenueCents), budgetCents]]
+            ? [[t('lender.flow.financedCrops'), sumOf(crops, cropRevenueCents), budgetCents]]
             : crops.map(crop => [cropLabel(file, crop), cropRevenueCents(crop), crop.costsCents])),
         [t('finance.eachYear'), household.otherRevenueCents, household.otherCostsCents],
     ];

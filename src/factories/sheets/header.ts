@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import {plainWords} from '../../rules/customers/words';
 import {type Column, type Columns} from './column';
 import type {Cell, Worksheet} from './sheet';
@@ -113,7 +114,7 @@ function matchRow(rows: Cell[][], row: number, columns: Columns, names: Map<stri
             taken.add(index);
         }
     }
-    return {row, places, score: Object.keys(places).reduce((sum, name) => sum + (columns[name].required ? 2 : 1), 0)};
+    return {row, places, score: sumOf(Object.keys(places), name => (columns[name].required ? 2 : 1))};
 }
 
 /** The row near the top that names most of the columns, or the given row. With no names, the fullest row. */

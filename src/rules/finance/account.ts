@@ -1,7 +1,7 @@
+import {sumOf} from '../../lib/lists';
 import {type CalendarDate, daysBetween} from '../dates';
 import {type Cents, multiplyCents} from '../money';
 import {dueDateOf, type LoanTerms, periodRateOf, scheduleOf} from './loan';
-import {sumCents} from './sum';
 
 interface Movement {
     kind: string;
@@ -31,7 +31,7 @@ export interface LoanAccount {
 const ORDER_IN_A_DAY = ['disbursement', 'repayment', 'today'];
 
 export const totalOf = (movements: Movement[], kind: string) =>
-    sumCents(movements, movement => (movement.kind === kind ? movement.amountCents : 0));
+    sumOf(movements, movement => (movement.kind === kind ? movement.amountCents : 0));
 
 /**
  * Follows a signed loan through the money that really moved. An instalment is whatever brings the balance down to the
@@ -61,8 +61,8 @@ export function accountOf(
 
     function apply({kind, amountCents: moved}: Movement, fraction: number): void {
         if (kind === 'today') {
-            overdueCents = sumCents(instalments, due => (due.dueDate < today ? due.leftCents : 0));
-            owedCents = Math.max(0, balanceAt(fraction)) + sumCents(instalments, due => due.leftCents);
+            overdueCents = sumOf(instalments, due => (due.dueDate < today ? due.leftCents : 0));
+            owedCents = Math.max(0, balanceAt(fraction)) + sumOf(instalments, due => due.leftCents);
             return;
         }
         let change = kind === 'disbursement' ? moved : -moved;

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {inspect} from '../../../scripts/inspect/kinds/finance';
 import {hasOutsideData, outsideFile, outsideJson} from '../../../testing/outsideData';
+import {sumOf} from '../../lib/lists';
 import {capacityOf} from './cashFlow';
 import {lineProblems} from './creditLine';
 import {dueDateOf, FREQUENCIES, type LoanTerms, simulate, termProblems} from './loan';
 import {internalRates, netPresentValue, paybackPeriods} from './returns';
-import {sumCents} from './sum';
 
 const terms = (changes: Partial<LoanTerms> = {}): LoanTerms => ({
     system: 'sac',
@@ -79,9 +79,9 @@ describe('schedules', () => {
                     principal,
                     terms({...rest, ...months, yearlyRatePct: basisPoints / 100}),
                 );
-                const capitalised = sumCents(rows, row => row.interestCents + row.principalCents - row.paymentCents);
-                expect(sumCents(rows, row => row.principalCents)).toBe(principal + capitalised);
-                expect(sumCents(rows, row => row.paymentCents)).toBe(principal + interestCents);
+                const capitalised = sumOf(rows, row => row.interestCents + row.principalCents - row.paymentCents);
+                expect(sumOf(rows, row => row.principalCents)).toBe(principal + capitalised);
+                expect(sumOf(rows, row => row.paymentCents)).toBe(principal + interestCents);
                 expect(rows.flatMap(Object.values).every(value => Number.isInteger(value) && value >= 0)).toBe(true);
                 expect(rows.at(-1)?.balanceCents).toBe(0);
             }),

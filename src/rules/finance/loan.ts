@@ -1,10 +1,10 @@
+import {sumOf} from '../../lib/lists';
 import {addMonths, type CalendarDate, daysBetween} from '../dates';
 import {type Cents, multiplyCents} from '../money';
 import type {Problem} from '../refusal';
 import {tidy} from '../units';
 import {type Amortisation, amortise, type Period} from './amortise';
 import {internalRates} from './returns';
-import {sumCents} from './sum';
 
 export const LOAN_SYSTEMS = ['single', 'sac', 'price'] as const;
 export const FREQUENCIES = ['monthly', 'halfYearly', 'yearly'] as const;
@@ -118,9 +118,9 @@ export function simulate(principalCents: Cents, terms: LoanTerms): Simulation {
     return {
         rows,
         firstInstalmentCents: rows.find(row => row.principalCents > 0)?.paymentCents ?? 0,
-        interestCents: sumCents(rows, row => row.interestCents),
+        interestCents: sumOf(rows, row => row.interestCents),
         chargesCents,
-        totalCents: sumCents(rows, row => row.paymentCents) + chargesCents,
+        totalCents: sumOf(rows, row => row.paymentCents) + chargesCents,
         effectiveCost: periodCost === undefined ? null : (1 + periodCost) ** (1 / yearsPerPeriod(terms)) - 1,
     };
 }

@@ -1,7 +1,7 @@
+import {sumOf} from '../../lib/lists';
 import {type Capacity, capacityOf} from '../finance/cashFlow';
 import {type LoanTerms, simulate, type Simulation} from '../finance/loan';
 import {internalRates, netPresentValue, paybackPeriods} from '../finance/returns';
-import {sumCents} from '../finance/sum';
 import type {Cents} from '../money';
 import {cropRevenueCents} from './budget';
 import type {ProjectKind} from './stages';
@@ -72,9 +72,9 @@ function capacityFor(project: Figures, {rows, chargesCents}: Simulation): Capaci
     const isCropLoan = project.kind === 'cropCosts';
     // A crop loan's single payment is met by the one crop that it paid for, even when it falls due after a year.
     const payments = isCropLoan && rows.length === 1 ? [{...rows[0], year: 1}] : rows;
-    const revenueCents = sumCents(crops, cropRevenueCents) + household.otherRevenueCents;
+    const revenueCents = sumOf(crops, cropRevenueCents) + household.otherRevenueCents;
     const costsCents =
-        (isCropLoan ? project.budgetCents : sumCents(crops, crop => crop.costsCents)) + household.otherCostsCents;
+        (isCropLoan ? project.budgetCents : sumOf(crops, crop => crop.costsCents)) + household.otherCostsCents;
     const firstYearCents = chargesCents - (isCropLoan ? Math.min(project.financedCents, project.budgetCents) : 0);
     const invested = yearsOf(project);
 

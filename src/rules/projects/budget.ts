@@ -1,5 +1,5 @@
+import {sumOf} from '../../lib/lists';
 import type {CalendarDate} from '../dates';
-import {sumCents} from '../finance/sum';
 import {valueCents} from '../harvest/value';
 import {type Cents, multiplyCents} from '../money';
 import type {ProjectKind} from './stages';
@@ -59,7 +59,7 @@ export function linesByCrop<Row extends Line, Crop extends {key: string}>({
     return [...crops, null]
         .map(crop => {
             const own = lines.filter(line => line.cropKey === (crop?.key ?? null));
-            return {crop, lines: own, totalCents: sumCents(own, lineCents)};
+            return {crop, lines: own, totalCents: sumOf(own, lineCents)};
         })
         .filter(group => group.lines.length > 0);
 }
@@ -80,8 +80,8 @@ export function uncostedCrops<Crop extends {key: string; costsCents: Cents}>(pro
 export function spentByCategory(lines: Line[], spending: {category: BudgetCategory | null; amountCents: Cents}[]) {
     return BUDGET_CATEGORIES.map(category => ({
         category,
-        budgetCents: sumCents(lines, line => (line.category === category ? lineCents(line) : 0)),
-        spentCents: sumCents(spending, entry => (entry.category === category ? entry.amountCents : 0)),
+        budgetCents: sumOf(lines, line => (line.category === category ? lineCents(line) : 0)),
+        spentCents: sumOf(spending, entry => (entry.category === category ? entry.amountCents : 0)),
     })).filter(row => row.budgetCents > 0 || row.spentCents > 0);
 }
 

@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import {areaHaOf, type Boundary} from '../geo';
 import {type Part, toMultiPolygon} from '../geo/shapes';
 import {simplifyPart} from '../geo/simplify';
@@ -33,8 +34,7 @@ export interface FinancedArea {
     drawnVertices: number;
 }
 
-export const drawnHaOf = (parcels: Parcel[]) =>
-    parcels.reduce((sum, {boundary, areaHa}) => sum + (boundary ? Number(areaHa) : 0), 0);
+export const drawnHaOf = (parcels: Parcel[]) => sumOf(parcels, ({boundary, areaHa}) => (boundary ? Number(areaHa) : 0));
 
 const asParcel = (property: Place): Parcel => ({...property, propertyId: property.id});
 

@@ -1,5 +1,5 @@
+import {sumOf} from '../../lib/lists';
 import {fold} from '../../lib/text';
-import {sumCents} from '../finance/sum';
 import type {Cents} from '../money';
 import type {Season} from '../seasons';
 
@@ -14,7 +14,7 @@ interface Pledge {
 
 /** Guarantors vouch in person, so their worth is not counted. Null without a loan. */
 export function guaranteeCover({pledges, financedCents}: {pledges: Pledge[]; financedCents: Cents}): number | null {
-    return financedCents > 0 ? sumCents(pledges, pledge => pledge.valueCents) / financedCents : null;
+    return financedCents > 0 ? sumOf(pledges, pledge => pledge.valueCents) / financedCents : null;
 }
 
 const bare = (text: string) => fold(text).replace(/[\s.,/-]/g, '');

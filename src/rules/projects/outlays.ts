@@ -1,7 +1,6 @@
-import {groupBy} from '../../lib/lists';
+import {groupBy, sumOf} from '../../lib/lists';
 import {addDays, type CalendarDate} from '../dates';
 import {dueDateOf, type LoanTerms, type Simulation} from '../finance/loan';
-import {sumCents} from '../finance/sum';
 import type {Cents} from '../money';
 import {cropRevenueCents, lineCents} from './budget';
 
@@ -28,7 +27,7 @@ export const monthOf = (date: CalendarDate): CalendarDate => `${date.slice(0, 7)
 
 /** Parts in proportion to the weights, which add up to the cent. */
 function shareOut(cents: Cents, weights: number[]): Cents[] {
-    const total = sumCents(weights, weight => weight);
+    const total = sumOf(weights, weight => weight);
     let [weighed, given] = [0, 0];
     return weights.map(weight => {
         weighed += weight;
@@ -56,7 +55,7 @@ function allOutlays({lines, budgetCents}: Financed): Dated[] {
 export function releasesOf(project: Financed, {releaseDate}: LoanTerms) {
     const byMonth = groupBy(allOutlays(project), ({date}) => monthOf(date && date > releaseDate ? date : releaseDate));
     const months = [...byMonth.keys()].sort();
-    const outlays = months.map(month => sumCents(byMonth.get(month) ?? [], ({cents}) => cents));
+    const outlays = months.map(month => sumOf(byMonth.get(month) ?? [], ({cents}) => cents));
     return shareOut(project.financedCents, outlays).map((financedCents, at) => ({
         month: months[at],
         outlayCents: outlays[at],
@@ -84,7 +83,7 @@ export function monthlyFlowOf(
     let runningCents = 0;
     return [...new Set(moving.map(keyOf))].sort().map(key => {
         const [releasedCents, salesCents, outlayCents, repaidCents] = flows.map(flow =>
-            sumCents(flow, item => (keyOf(item) === key ? item.cents : 0)),
+            sumOf(flow, item => (keyOf(item) === key ? item.cents : 0)),
         );
         runningCents += releasedCents + salesCents - outlayCents - repaidCents;
         return {

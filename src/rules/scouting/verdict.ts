@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import {addDays, type CalendarDate} from '../dates';
 import {tidy} from '../units';
 import {isWithin, type Stages, type StageSpan} from './stages';
@@ -39,7 +40,7 @@ export function pointsNeededFor(areaHa: number | null): number {
 }
 
 export function meanOf(points: {count: number}[]): number | null {
-    return points.length > 0 ? tidy(points.reduce((sum, {count}) => sum + count, 0) / points.length) : null;
+    return points.length > 0 ? tidy(sumOf(points, ({count}) => count) / points.length) : null;
 }
 
 interface Seen {

@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import {addMonths, type CalendarDate, type Instant, DAY_MS} from '../dates';
 import type {Cents} from '../money';
 import {owedCents, type Payable} from './orders';
@@ -27,8 +28,8 @@ export function creditPositionOf(
     const confirmed = orders.filter(order => order.status === 'confirmed');
     const open = proposals.filter(proposal => proposal.openUntil !== null && now < proposal.openUntil);
     return {
-        unpaidCents: confirmed.reduce((sum, order) => sum + owedCents(order), 0),
-        openCreditCents: open.reduce((sum, proposal) => sum + proposal.amountCents, 0),
+        unpaidCents: sumOf(confirmed, order => owedCents(order)),
+        openCreditCents: sumOf(open, proposal => proposal.amountCents),
     };
 }
 

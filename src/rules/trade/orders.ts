@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import {type CalendarDate, daysBetween} from '../dates';
 import {type Cents, multiplyCents} from '../money';
 
@@ -12,7 +13,7 @@ export function lineTotalCents({quantity, unitPriceCents, totalCents}: PricedLin
 }
 
 export function orderTotalCents(lines: readonly PricedLine[]): Cents {
-    return lines.reduce((sum, line) => sum + lineTotalCents(line), 0);
+    return sumOf(lines, line => lineTotalCents(line));
 }
 
 /** Under 80% of the list price. In whole numbers, so that exactly 80% passes. */
@@ -31,8 +32,7 @@ export interface Payable {
     payments: readonly Payment[];
 }
 
-export const paidCents = (payments: readonly Payment[]) =>
-    payments.reduce((sum, {amountCents}) => sum + amountCents, 0);
+export const paidCents = (payments: readonly Payment[]) => sumOf(payments, ({amountCents}) => amountCents);
 
 /** What is still to pay, or was on that day. */
 export function owedCents({totalCents, paidDate, payments}: Payable, day?: CalendarDate): Cents {

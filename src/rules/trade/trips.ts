@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {sumOf} from '../../lib/lists';
 import type {Instant} from '../dates';
 import {distanceKm, type LatLng} from '../geo';
 import {type Cents, multiplyCents} from '../money';
@@ -19,7 +20,7 @@ export interface Travelled {
 
 export function tripTotals({startOdo, endOdo, kmRateCents, expenses}: Travelled) {
     const km = endOdo === null ? 0 : Big(endOdo).minus(startOdo).toNumber();
-    const expensesCents = expenses.reduce((sum, expense) => sum + expense.amountCents, 0);
+    const expensesCents = sumOf(expenses, expense => expense.amountCents);
     return {km, reimbursementCents: multiplyCents(kmRateCents, km) + expensesCents};
 }
 

@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import {tidy} from '../units';
 
 /** Dose times area, in the dose's unit; null until both are given. */
@@ -22,6 +23,6 @@ export function growingOn(plotId: string | null, plans: Planting[], landHa: numb
     const unplaced = plans.filter(plan => plan.plots.length === 0);
     const found = !plotId ? plans : onPlot.length > 0 ? onPlot : unplaced;
     const isOneCrop = new Set(found.map(({cropId}) => cropId)).size === 1;
-    const areaHa = isOneCrop && found !== unplaced ? found.reduce((sum, use) => sum + use.areaHa, 0) : landHa;
+    const areaHa = isOneCrop && found !== unplaced ? sumOf(found, use => use.areaHa) : landHa;
     return {cropId: isOneCrop ? found[0].cropId : null, areaHa: Number(areaHa?.toFixed(2)) || null};
 }

@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import {asPart, type Steps} from '../../lib/steps';
 import type {CalendarDate} from '../dates';
 import {nearestNext} from '../routes/nearestNext';
@@ -143,7 +144,7 @@ export function* planWeek<Booked extends Appointment, Wanted extends Candidate>(
         overfull,
         noRoom: wanted.filter(item => item.place && !placed.has(item)),
         unlocated: wanted.filter(item => !item.place),
-        km: planned.reduce((km, day) => km + day.km, 0),
+        km: sumOf(planned, day => day.km),
         listOrderKm: listOrderKm(problem, routes.flat()),
     };
 }

@@ -4,7 +4,7 @@ import {Organization} from '../../entities/Organization';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Warehouse} from '../../entities/Warehouse';
 import {addDays} from '../../rules/dates';
-import {groupBy} from '../../lib/lists';
+import {groupBy, sumOf} from '../../lib/lists';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {discountTableFor} from '../../rules/trade/weighing';
 import type {Sample} from '../sample';
@@ -56,19 +56,11 @@ function addLoads(sample: Sample, warehouses: Warehouse[]): void {
         sample.all(ProductionReceipt),
         ({cropId, date}) => cropId + date.slice(0, 7),
     ).values()) {
-        ship(
-            receipts[0].cropId,
-            addDays(receipts[0].date, 45),
-            0.92 * receipts.reduce((sum, receipt) => sum + receipt.netKg, 0),
-        );
+        ship(receipts[0].cropId, addDays(receipts[0].date, 45), 0.92 * sumOf(receipts, receipt => receipt.netKg));
     }
     const growing = sample.all(HarvestPlan).filter(plan => plan.status === 'planted' || plan.status === 'planned');
     for (const plans of groupBy(growing, ({cropId, endDate}) => cropId + endDate.slice(0, 7)).values()) {
-        ship(
-            plans[0].cropId,
-            addDays(plans[0].endDate, 55),
-            0.85 * plans.reduce((sum, plan) => sum + plan.expectedKg, 0),
-        );
+        ship(plans[0].cropId, addDays(plans[0].endDate, 55), 0.85 * sumOf(plans, plan => plan.expectedKg));
     }
     [0, 1, 3].forEach(days => ship(starterCropId('maize'), addDays(today, days), TRUCK_KG));
 }

@@ -13,6 +13,7 @@ import {useRead} from '../../hooks/useRead';
 import {useMayWrite} from '../../hooks/useSession';
 import {Load} from '../../entities/Load';
 import {Warehouse} from '../../entities/Warehouse';
+import {sum, sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatDate, formatNumber, joinDetails} from '../../locales/format';
 import {formatIn} from '../../locales/measures';
@@ -25,7 +26,7 @@ import {LoadLine, tonnes} from './LoadLine';
 const inTonnes = (kg: number) => formatIn(tonnes(), kg, 0);
 const monthName = ({month}: BoardMonth) => formatDate(month, 'monthYear');
 
-const allCrops = (kgByCrop: Record<string, number>) => Object.values(kgByCrop).reduce((sum, kg) => sum + kg, 0);
+const allCrops = (kgByCrop: Record<string, number>) => sum(Object.values(kgByCrop));
 const cellOf = (kg: number) => (kg === 0 ? '–' : formatNumber(kg / 1000, Math.abs(kg) < 1e6 ? 1 : 0));
 const INTAKES = ['received', 'expected'] as const;
 
@@ -132,7 +133,7 @@ function Outlook({board}: {board: Figured}) {
                         {label: t('logistics.receivedNow'), value: inTonnes(allCrops(months[0].receivedKg))},
                         {
                             label: t('logistics.stillExpected'),
-                            value: inTonnes(months.reduce((sum, month) => sum + allCrops(month.expectedKg), 0)),
+                            value: inTonnes(sumOf(months, month => allCrops(month.expectedKg))),
                         },
                         {
                             label: t('logistics.peak'),

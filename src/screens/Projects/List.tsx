@@ -1,5 +1,6 @@
 import {addAction} from '../../components/controls/commonActions';
 import {useParamFilter} from '../../components/lists/useParamFilter';
+import {sumOf} from '../../lib/lists';
 import {EVERY_ROW} from '../../services/database';
 import {useExport} from '../../components/exporting';
 import {View} from 'react-native';
@@ -19,7 +20,6 @@ import {optionsOf, t} from '../../locales';
 import {formatMoney} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
-import {sumCents} from '../../rules/finance/sum';
 import {PROJECT_TYPES, STAGES} from '../../rules/projects/stages';
 import {
     listProjects,
@@ -38,7 +38,7 @@ function StageList({totals, filter, empty}: {totals: StageTotal[]; filter: Pipel
     const heading = chosen
         ? describeTotal(chosen)
         : `${t('common.total')}: ${formatMoney(
-              sumCents(totals, total => total.budgetCents),
+              sumOf(totals, total => total.budgetCents),
               0,
           )}`;
     return (

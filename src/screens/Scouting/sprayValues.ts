@@ -1,5 +1,6 @@
 import type {Spray} from '../../entities/visitRecord';
 import {newId} from '../../lib/ids';
+import {sum} from '../../lib/lists';
 import {addDays} from '../../rules/dates';
 import {isFound, verdictOf} from '../../rules/scouting/verdict';
 import {tidy} from '../../rules/units';
@@ -19,7 +20,7 @@ export type SprayValues = Omit<Spray, 'cropId' | 'areaHa' | 'products'> & {
 /** What is planted on the plots or, with none chosen, on the whole property. */
 export function areaUnder(plotIds: string[], growingOn: GrowingOn, cropId: string | null): number | null {
     const areas = (plotIds.length > 0 ? plotIds : [null]).map(id => growingOn(id, cropId).areaHa ?? 0);
-    return tidy(areas.reduce((sum, area) => sum + area, 0)) || null;
+    return tidy(sum(areas)) || null;
 }
 
 /** Against what the visit found at its action level, else against all that it found. */

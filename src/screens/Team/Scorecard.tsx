@@ -5,6 +5,7 @@ import {Table} from '../../components/lists/Table';
 import {Loaded} from '../../components/page/Loaded';
 import {Hint} from '../../components/text/Hint';
 import {useRead} from '../../hooks/useRead';
+import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatNumber} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -32,7 +33,7 @@ export default function Scorecards({period = 'last7', team}: Routes['Team/Scorec
             title,
             width,
             cell: (row: Scorecard) => show(row[key]),
-            total: show(rows.reduce((sum, row) => sum + row[key], 0)),
+            total: show(sumOf(rows, row => row[key])),
         });
         const share = (key: 'kept' | 'coverage', title: string) => ({
             title,

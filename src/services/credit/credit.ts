@@ -5,6 +5,7 @@ import {Customer} from '../../entities/Customer';
 import {Organization} from '../../entities/Organization';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {User} from '../../entities/User';
+import {sumOf} from '../../lib/lists';
 import type {Cents} from '../../rules/money';
 import {type CreditPosition, headroomOf} from '../../rules/trade/credit';
 import {allOf, db, type Page, sql, type Transaction, write} from '../database';
@@ -45,7 +46,7 @@ export function readCreditPosition(customerId: string): Promise<CreditPosition> 
 export async function readShortfall({id, customerId, createdAt}: SalesOrder) {
     const queue = await pendingOrders(customerId, lookupThrough(db));
     const ahead = queue.findIndex(order => order.id === id);
-    const neededCents = queue.slice(0, ahead + 1).reduce((sum, order) => sum + order.totalCents, 0);
+    const neededCents = sumOf(queue.slice(0, ahead + 1), order => order.totalCents);
     const proposals = await db.find(
         CreditProposal,
         sql`customerId = ${customerId} AND +status <> 'draft' ORDER BY createdAt DESC`,
@@ -55,7 +56,7 @@ export async function readShortfall({id, customerId, createdAt}: SalesOrder) {
     return {
         ahead,
         shortCents: neededCents - headroomOf(await readCreditPosition(customerId)),
-        proposedCents: waiting.reduce((sum, proposal) => sum + proposal.amountCents, 0),
+        proposedCents: sumOf(waiting, proposal => proposal.amountCents),
         waitingId: waiting[0]?.id,
         rejected: latest?.status === 'rejected' && (latest.decidedAt ?? 0) >= createdAt ? latest : null,
     };

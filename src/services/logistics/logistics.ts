@@ -2,6 +2,7 @@ import {Crop} from '../../entities/Crop';
 import {Load} from '../../entities/Load';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {Warehouse} from '../../entities/Warehouse';
+import {sumOf} from '../../lib/lists';
 import {addDays, addMonths, type CalendarDate} from '../../rules/dates';
 import {allOf, db, type Page, paged, type Reader, sql, type Sql} from '../database';
 import {PlanOutlook} from '../harvest/outlook';
@@ -57,7 +58,7 @@ interface Flow {
     kg: number;
 }
 
-const sumOf = (flows: Flow[]) => flows.reduce((sum, flow) => sum + flow.kg, 0);
+const kgOf = (flows: Flow[]) => sumOf(flows, flow => flow.kg);
 
 /** Each thing that moves the stock, as rows of `date`, `cropId` and `kg`. A load between two of our warehouses is none. */
 function movements(today: CalendarDate, exceptLoadId = '') {
@@ -109,9 +110,9 @@ export async function readBoard(today: CalendarDate): Promise<Board> {
         const month = addMonths(first, index);
         const during = (flows: Flow[]) => flows.filter(flow => month.startsWith(flow.month));
         const byCrop = (flows: Flow[]) =>
-            Object.fromEntries(crops.map(({id}) => [id, sumOf(during(flows).filter(flow => flow.cropId === id))]));
-        const [arrivingKg, leavingKg] = [sumOf(during(arriving)), sumOf(during(leaving))];
-        stockKg += sumOf(during(intake)) + arrivingKg - leavingKg;
+            Object.fromEntries(crops.map(({id}) => [id, kgOf(during(flows).filter(flow => flow.cropId === id))]));
+        const [arrivingKg, leavingKg] = [kgOf(during(arriving)), kgOf(during(leaving))];
+        stockKg += kgOf(during(intake)) + arrivingKg - leavingKg;
         return {month, receivedKg: byCrop(received), expectedKg: byCrop(expected), arrivingKg, leavingKg, stockKg};
     });
     return {

@@ -2,7 +2,7 @@ import {parse} from '../../entities/core/parse';
 import {Project} from '../../entities/Project';
 import {type BudgetLine, budgetLine, type ProjectCrop, projectCrop} from '../../entities/projectParts';
 import {fieldsTypedOver} from '../../factories/projects/fromPlans';
-import {sumCents} from '../../rules/finance/sum';
+import {sumOf} from '../../lib/lists';
 import {lineCents} from '../../rules/projects/budget';
 import {refuse} from '../../rules/refusal';
 import {type Undo, writeWithUndo} from '../database';
@@ -21,7 +21,7 @@ function changeBudget(projectId: string, change: (budget: Budget) => Partial<Bud
     return writeWithUndo(async transaction => {
         const {lines, crops, budgetCents} = await transaction.require(Project, projectId);
         // A total that came from lines goes with them; only a typed estimate outlives them.
-        const estimate = sumCents(lines, lineCents) > 0 ? 0 : budgetCents;
+        const estimate = sumOf(lines, lineCents) > 0 ? 0 : budgetCents;
         await transaction.update(Project, projectId, {...change({lines, crops}), budgetCents: estimate});
     });
 }

@@ -10,12 +10,12 @@ import {ProjectDocument} from '../../entities/ProjectDocument';
 import {ProjectEntry} from '../../entities/ProjectEntry';
 import type {ProjectCrop} from '../../entities/projectParts';
 import {Property} from '../../entities/Property';
+import {sumOf} from '../../lib/lists';
 import {fold} from '../../lib/text';
 import {formatMoney, formatNumber} from '../../locales/format';
 import {formatArea, formatYield} from '../../locales/measures';
 import {addMonths, type CalendarDate, dateAt} from '../../rules/dates';
 import {totalOf} from '../../rules/finance/account';
-import {sumCents} from '../../rules/finance/sum';
 import {seasonSpan} from '../../rules/harvest/plan';
 import {cropRevenueCents, lineCents} from '../../rules/projects/budget';
 import type {Problem} from '../../rules/refusal';
@@ -75,7 +75,7 @@ async function lineDoubts(project: Project, reader: Reader) {
             typedOver.flatMap(line => line.cropKey ?? []),
         )
     ).flatMap(copy => copy.lines);
-    const revenueCents = project.kind === 'cropCosts' ? sumCents(project.crops, cropRevenueCents) : 0;
+    const revenueCents = project.kind === 'cropCosts' ? sumOf(project.crops, cropRevenueCents) : 0;
     return project.lines
         .filter(line => !line.fromPlan || line.typed)
         .flatMap(line => {
@@ -107,7 +107,7 @@ export const projectDoubts = defineDoubt(Project, async (project, reader) => {
         ...pledges.map(
             ({kind, valueCents}, at) =>
                 kind === 'cropPledge' &&
-                above(`pledges.${at}.valueCents`, valueCents, 3 * sumCents(crops, cropRevenueCents), formatMoney),
+                above(`pledges.${at}.valueCents`, valueCents, 3 * sumOf(crops, cropRevenueCents), formatMoney),
         ),
     ];
 });
@@ -134,7 +134,7 @@ export const entryDoubts = defineDoubt(
         const contract = await reader.get(ProjectContract, contractIdOf(projectId));
         const others = await reader.find(ProjectEntry, sql`projectId = ${projectId} AND id != ${id}`);
         const account = kind === 'repayment' ? loanAccount(contract, others, date) : null;
-        const dueCents = sumCents(
+        const dueCents = sumOf(
             (account?.open ?? []).filter((due, at) => at === 0 || due.dueDate <= date),
             due => due.leftCents,
         );

@@ -5,8 +5,8 @@ import {Project} from '../../entities/Project';
 import {ProjectContract} from '../../entities/ProjectContract';
 import type {Loan} from '../../entities/projectParts';
 import {financingProblems} from '../../entities/projectReadiness';
+import {sumOf} from '../../lib/lists';
 import {type Condition, conditionsOf} from '../../rules/finance/eligibility';
-import {sumCents} from '../../rules/finance/sum';
 import {Refusal} from '../../rules/refusal';
 import {type Reader, sql, write} from '../database';
 import {today} from '../session/clock';
@@ -38,7 +38,7 @@ export async function lineFitsOf(
 ): Promise<LineFit[]> {
     const others = lines.some(line => line.seasonCeilingCents) ? await seasonLoans(reader, project) : [];
     return lines.map(line => {
-        const usedCents = sumCents(others, other => (other.loan?.creditLineId === line.id ? other.financedCents : 0));
+        const usedCents = sumOf(others, other => (other.loan?.creditLineId === line.id ? other.financedCents : 0));
         const loan = {
             seasonCents: usedCents + (project.financedCents || project.budgetCents),
             releaseDate: project.loan?.releaseDate ?? today(),

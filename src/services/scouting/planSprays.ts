@@ -4,6 +4,7 @@ import {Product} from '../../entities/Product';
 import {SprayApplication} from '../../entities/SprayApplication';
 import {Visit} from '../../entities/Visit';
 import type {Spray} from '../../entities/visitRecord';
+import {sum} from '../../lib/lists';
 import {addDays} from '../../rules/dates';
 import {quantityOf} from '../../rules/harvest/inputs';
 import {convertDose, firstSafeHarvest} from '../../rules/scouting/doses';
@@ -51,7 +52,7 @@ export async function spraysOfPlan(plan: HarvestPlan, reader: Reader = db) {
     return {advised, applied, safeHarvest: firstSafeHarvest(applied)};
 }
 
-const sumOf = (amounts: number[]) => tidy(amounts.reduce((sum, amount) => sum + amount, 0));
+const tidySum = (amounts: number[]) => tidy(sum(amounts));
 
 /** For each product that is sprayed, what the plan foresaw and what was applied, in the product's dose unit. */
 export async function plannedAgainstApplied(planId: string) {
@@ -68,8 +69,8 @@ export async function plannedAgainstApplied(planId: string) {
         id,
         name,
         doseUnit,
-        planned: sumOf(plan.inputs.filter(line => line.productId === id).map(line => quantityOf(line, plan.areaHa))),
-        applied: sumOf(
+        planned: tidySum(plan.inputs.filter(line => line.productId === id).map(line => quantityOf(line, plan.areaHa))),
+        applied: tidySum(
             applied
                 .filter(use => use.productId === id)
                 .map(

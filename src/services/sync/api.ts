@@ -2,6 +2,7 @@ import type {z} from 'zod';
 import * as access from '../../entities/sync/access';
 import {BYTES, pieceReply} from '../../entities/sync/files';
 import * as protocol from '../../entities/sync/protocol';
+import {sumOf} from '../../lib/lists';
 import {type ApiOptions, callerOf, callFailure, failedWith, readAs} from './calls';
 import {createPace} from './pace';
 
@@ -22,7 +23,7 @@ export function createApi(options: ApiOptions) {
     const call = callerOf(options);
     const paces = [PULL_CHARACTERS, PUSH_CHARACTERS, UPLOAD_BYTES, DOWNLOAD_BYTES].map(createPace);
     const [pulls, pushes, uploads, downloads] = paces;
-    const headway = () => paces.reduce((sum, pace) => sum + pace.successes(), 0);
+    const headway = () => sumOf(paces, pace => pace.successes());
 
     const postText = <Reply>(path: string, body: string, read: (text: string) => Reply | undefined) =>
         call(path, {method: 'POST', headers: {'content-type': 'application/json'}, body}, async response =>
@@ -105,7 +106,7 @@ export function createApi(options: ApiOptions) {
         }
         let size = 0;
         return acrossCuts(async () => {
-            let done = pieces.reduce((sum, piece) => sum + piece.length, 0);
+            let done = sumOf(pieces, piece => piece.length);
             let ahead: ReturnType<typeof askFrom> | undefined;
             do {
                 // Two pieces under way, half a piece apart, keep the link busy through each other's round trips.

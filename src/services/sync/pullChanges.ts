@@ -1,6 +1,7 @@
 import {ENTITIES, entityNamed} from '../../entities/registry';
 import type {Cursor, PullReply} from '../../entities/sync/protocol';
 import {fillUnknown, shapeOf} from '../../entities/sync/versions';
+import {sumOf} from '../../lib/lists';
 import {purgeRecords, putRecords} from '../database/put';
 import {rawSql, scopeCondition, sql} from '../database/sql';
 import type {Connection} from '../database/store';
@@ -77,7 +78,7 @@ export async function pullChanges(run: Run, {pushedAfter, essentialsOnly}: PullO
         const page: PullReply = await next;
         const isEnough = !page.more || (essentialsOnly && page.cursor.part !== 'essentials');
         next = isEnough ? null : ask(page.cursor);
-        const count = Object.values(page.records).reduce((sum, records) => sum + records.length, 0);
+        const count = sumOf(Object.values(page.records), records => records.length);
         if (page.customerIds) {
             await noteLeaving(store, await filesInUse(store));
         }

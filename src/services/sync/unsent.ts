@@ -1,5 +1,6 @@
 import type {AnyRecord, Entity} from '../../entities/core/entity';
 import {PARENTS_FIRST} from '../../entities/sync/records';
+import {sumOf} from '../../lib/lists';
 import {type Reader, unscopedReader} from '../database/reader';
 import {joinSql, rawSql, render, type Sql, sql} from '../database/sql';
 import type {Connection} from '../database/store';
@@ -21,7 +22,7 @@ export async function countEach(reader: Reader, condition: Sql): Promise<{entity
     return PARENTS_FIRST.map(entity => ({entity, count: row[entity.name]})).filter(({count}) => count > 0);
 }
 
-export const totalOf = (counts: {count: number}[]) => counts.reduce((sum, {count}) => sum + count, 0);
+export const totalOf = (counts: {count: number}[]) => sumOf(counts, ({count}) => count);
 
 export interface Unsynced {
     /** Records and files that the server has not acknowledged, conflicts included. */

@@ -1,4 +1,5 @@
 import {fileStore} from '../../device/files/fileStore';
+import {sumOf} from '../../lib/lists';
 import {unscopedReader} from '../database/reader';
 import {sql} from '../database/sql';
 import type {Store} from '../database/store';
@@ -17,7 +18,7 @@ async function smallestFirst(store: Store) {
 /** Sends the files that the server has asked for, giving way to records. Each stays queued until it is acknowledged. */
 export async function uploadFiles({store, api, onProgress, isAnotherDue}: Run): Promise<void> {
     const queue = await smallestFirst(store);
-    const total = queue.reduce((sum, {size}) => sum + size, 0);
+    const total = sumOf(queue, ({size}) => size);
     let [done, pieces] = [0, 0];
     let refused: unknown;
 

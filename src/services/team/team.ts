@@ -4,6 +4,7 @@ import {User} from '../../entities/User';
 import {Visit} from '../../entities/Visit';
 import {VisitReview} from '../../entities/VisitReview';
 import {inChunks} from '../../lib/chunks';
+import {sumOf} from '../../lib/lists';
 import {addDays, type CalendarDate, dateAt, DAY_MS} from '../../rules/dates';
 import {type Period, tallyByAgent, type VisitCount} from '../../rules/visits/tally';
 import {allOf, countQueue, db, type Page, paged, rawSql, sql, undoable} from '../database';
@@ -172,9 +173,7 @@ export interface Coverage {
 }
 
 export function shareCovered(groups: Coverage[]) {
-    const [part, whole] = (['covered', 'customers'] as const).map(key =>
-        groups.reduce((sum, group) => sum + group[key], 0),
-    );
+    const [part, whole] = (['covered', 'customers'] as const).map(key => sumOf(groups, group => group[key]));
     return {part, whole, share: whole > 0 ? part / whole : null};
 }
 

@@ -8,11 +8,11 @@ import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import {ProjectEntry} from '../../../entities/ProjectEntry';
 import type {ProjectFile} from '../../../factories/projects/projectFile';
+import {sumOf} from '../../../lib/lists';
 import {t} from '../../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
 import {totalOf} from '../../../rules/finance/account';
-import {sumCents} from '../../../rules/finance/sum';
 import {spentByCategory} from '../../../rules/projects/budget';
 import type {ProjectView} from '../../../services/projects/projectFile';
 import {layout} from '../../../styles/layout';
@@ -161,7 +161,7 @@ export function Spending({file, edit}: Props) {
             actions={[isOpen(file) && addAction(t('projects.entries.addSpending'), () => edit({kind: 'spending'}))]}>
             <Progress
                 title={t('common.total')}
-                partCents={sumCents(categories, row => row.spentCents)}
+                partCents={sumOf(categories, row => row.spentCents)}
                 totalCents={file.project.budgetCents}
             />
             {hasLines &&

@@ -4,6 +4,7 @@ import {Buttons} from '../../../components/controls/Buttons';
 import {addAction} from '../../../components/controls/commonActions';
 import {Later} from '../../../components/page/Later';
 import {Section} from '../../../components/detail/Section';
+import {sumOf} from '../../../lib/lists';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
 import {useNavigator} from '../../../navigation/context';
@@ -31,7 +32,7 @@ export function WeekView({days, owner: {mayPlan, link}, onOpenDay}: Props) {
     const {working} = days[0].plan;
     const routes = useMemo(() => days.map(({date, plan}) => ({...drawnRouteOf(plan), series: seriesOf(date)})), [days]);
     const shown = days.filter(day => day.visits.length > 0 || working.weekdays.includes(weekdayOf(day.date)));
-    const visitsBefore = (index: number) => shown.slice(0, index).reduce((sum, day) => sum + day.visits.length, 0);
+    const visitsBefore = (index: number) => sumOf(shown.slice(0, index), day => day.visits.length);
     const plan = links.week({...link, date: days[0].date});
 
     return (

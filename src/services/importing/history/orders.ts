@@ -1,5 +1,5 @@
 import {SalesOrder} from '../../../entities/SalesOrder';
-import {addTo, groupBy} from '../../../lib/lists';
+import {addTo, groupBy, sum} from '../../../lib/lists';
 import {t} from '../../../locales';
 import {formatDate, formatMoney, formatNumber, joinDetails} from '../../../locales/format';
 import {addMonths, type CalendarDate, dateAt} from '../../../rules/dates';
@@ -18,7 +18,6 @@ import {putInvoicedProducts} from './invoicedProducts';
 
 type Invoice = Omit<ReadInvoice, 'rows'> & {rows: InvoiceRow[]; agentId: string; isCancelled: boolean};
 
-const sum = (amounts: Cents[]) => amounts.reduce((total, amount) => total + amount, 0);
 const grossCents = ({price, quantity}: InvoiceRow) => multiplyCents(100, price ?? 0, quantity);
 const latest = (...dates: (CalendarDate | null | undefined)[]) => dates.filter(Boolean).sort().pop() ?? undefined;
 const isNear = (a: Cents, b: Cents) => Math.abs(a - b) <= b / 2;

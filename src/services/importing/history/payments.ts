@@ -1,7 +1,7 @@
 import {SalesOrder} from '../../../entities/SalesOrder';
 import {dateColumn} from '../../../factories/sheets/dateColumn';
 import {numberColumn} from '../../../factories/sheets/numberColumns';
-import {groupBy} from '../../../lib/lists';
+import {groupBy, sumOf} from '../../../lib/lists';
 import {formatDate, formatMoney, joinDetails} from '../../../locales/format';
 import {type CalendarDate, dateAt} from '../../../rules/dates';
 import {codeKey} from '../../../rules/input/code';
@@ -74,7 +74,7 @@ export const paymentImporter = defineImporter({
             for (const [day, ofDay] of groupBy(rows, row => row.paidDate as CalendarDate)) {
                 byDay.set(
                     day,
-                    ofDay.reduce((sum, row) => sum + (row.paid === null ? before.totalCents : toCents(row.paid)), 0),
+                    sumOf(ofDay, row => (row.paid === null ? before.totalCents : toCents(row.paid))),
                 );
             }
             const fields = settlementOf(

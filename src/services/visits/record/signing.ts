@@ -1,5 +1,6 @@
 import {Visit} from '../../../entities/Visit';
 import {nextStepsOf} from '../../../factories/visits/visitReport';
+import {sumOf} from '../../../lib/lists';
 import {refuse} from '../../../rules/refusal';
 import {write} from '../../database';
 import type {VisitFile} from './visitFile';
@@ -12,7 +13,7 @@ const lengthOf = (stroke: number[]) =>
 
 /** Needs and the next visit go on changing, so the signature keeps them as the grower saw them. */
 export async function signVisit(file: VisitFile, {name, strokes}: {name: string; strokes: number[][]}): Promise<Visit> {
-    if (strokes.reduce((sum, stroke) => sum + lengthOf(stroke), 0) < SHORTEST_SIGNATURE) {
+    if (sumOf(strokes, stroke => lengthOf(stroke)) < SHORTEST_SIGNATURE) {
         refuse('visits.record.signature.empty', 'signature.strokes');
     }
     const signature = {name, strokes, time: Date.now(), agreed: nextStepsOf(file)};
