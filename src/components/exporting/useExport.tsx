@@ -1,13 +1,41 @@
 import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {shareFile} from '../../device/files/files';
+import {SHEET_FORMATS, type SheetExport, type SheetFormat, writeSheet} from '../../factories/sheets/writeSheet';
 import {t} from '../../locales';
+import {layout} from '../../styles/layout';
+import {ActionButton} from '../controls/Buttons';
 import type {Action} from '../overlays/feedback';
-import {ExportDialog, type ExportProps} from './ExportDialog';
+import {Sheet} from '../overlays/Sheet';
+
+/** Reads every row that the list's filters let through, not only the pages shown. */
+type Load<Row> = () => SheetExport<Row> | Promise<SheetExport<Row>>;
+
+const ICONS = {xlsx: 'file-excel-outline', csv: 'file-delimited-outline'};
 
 /** The Export action of a list, and the dialog to render beside it. */
-export function useExport<Row>(load: ExportProps<Row>['load'], label = t('common.export')): [Action, ReactNode] {
+export function useExport<Row>(load: Load<Row>, label = t('common.export')): [Action, ReactNode] {
     const [isOpen, setIsOpen] = useState(false);
-    return [
-        {label, icon: 'tray-arrow-down', onPress: () => setIsOpen(true)},
-        isOpen && <ExportDialog title={label} load={load} onClose={() => setIsOpen(false)} />,
-    ];
+    const onClose = () => setIsOpen(false);
+
+    async function exportAs(format: SheetFormat) {
+        await shareFile(await writeSheet(await load(), format));
+        onClose();
+    }
+
+    const dialog = isOpen && (
+        <Sheet title={label} onClose={onClose}>
+            <View style={layout.padded}>
+                {SHEET_FORMATS.map(format => (
+                    <ActionButton
+                        key={format}
+                        label={t(`sheets.${format}`)}
+                        icon={ICONS[format]}
+                        onPress={() => exportAs(format)}
+                    />
+                ))}
+            </View>
+        </Sheet>
+    );
+    return [{label, icon: 'tray-arrow-down', onPress: () => setIsOpen(true)}, dialog];
 }
