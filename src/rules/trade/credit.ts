@@ -28,7 +28,7 @@ export function creditPositionOf(
     const confirmed = orders.filter(order => order.status === 'confirmed');
     const open = proposals.filter(proposal => proposal.openUntil !== null && now < proposal.openUntil);
     return {
-        unpaidCents: sumOf(confirmed, order => owedCents(order)),
+        unpaidCents: sumOf(confirmed, owedCents),
         openCreditCents: sumOf(open, proposal => proposal.amountCents),
     };
 }

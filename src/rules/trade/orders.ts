@@ -13,7 +13,7 @@ export function lineTotalCents({quantity, unitPriceCents, totalCents}: PricedLin
 }
 
 export function orderTotalCents(lines: readonly PricedLine[]): Cents {
-    return sumOf(lines, line => lineTotalCents(line));
+    return sumOf(lines, lineTotalCents);
 }
 
 /** Under 80% of the list price. In whole numbers, so that exactly 80% passes. */

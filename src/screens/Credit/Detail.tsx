@@ -56,7 +56,7 @@ function Proposal({
             <Summary
                 title={customer.name}
                 subtitle={joinDetails(formatDate(proposal.date), agent?.name)}
-                statuses={[proposalStatus(proposal), ...(proposal.importedAt ? [{label: t('erp.imported')}] : [])]}
+                statuses={[proposalStatus(proposal), !!proposal.importedAt && {label: t('erp.imported')}]}
                 syncState={proposal.syncState}
                 figures={[
                     {label: t('credit.amount'), value: formatMoney(proposal.amountCents)},

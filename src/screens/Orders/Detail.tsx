@@ -35,7 +35,7 @@ function Order({
                 subtitle={joinDetails(formatDate(order.date), order.season)}
                 statuses={[
                     orderStatus(order),
-                    ...(order.importedAt ? [{label: t(order.erpCode ? 'erp.imported' : 'erp.partInvoiced')}] : []),
+                    !!order.importedAt && {label: t(order.erpCode ? 'erp.imported' : 'erp.partInvoiced')},
                 ]}
                 syncState={order.syncState}
                 figures={[{label: t('common.total'), value: formatMoney(order.totalCents)}]}

@@ -35,7 +35,7 @@ function Receipt({receipt, customer, crop, warehouse, hasPlan}: NonNullable<Awai
                 subtitle={formatDate(receipt.date)}
                 statuses={[
                     {label: joinDetails(crop.name, receipt.season), tone: 'good'},
-                    ...(receipt.importedAt ? [{label: t('erp.imported')}] : []),
+                    !!receipt.importedAt && {label: t('erp.imported')},
                 ]}
                 syncState={receipt.syncState}
                 figures={[

@@ -80,14 +80,12 @@ async function readInvoices(all: InvoiceRow[], job: ImportJob): Promise<Invoice[
             const live = rows.filter(({status}) => status !== 'cancelled');
             const [{erpCode, date}] = rows;
             invoices.push({
-                ...{
-                    customerId: customer.id,
-                    agentId: customer.ownerId,
-                    erpCode,
-                    date,
-                    rows,
-                    isCancelled: live.length === 0,
-                },
+                customerId: customer.id,
+                agentId: customer.ownerId,
+                erpCode,
+                date,
+                rows,
+                isCancelled: live.length === 0,
                 lines: (live.length > 0 ? live : rows).map(row => lineOf(row, productIds.get(row.line) as string)),
                 names: [...new Set(rows.flatMap(row => idEndingOf(row.orderNumber ?? '') ?? []))],
             });

@@ -13,7 +13,7 @@ const lengthOf = (stroke: number[]) =>
 
 /** Needs and the next visit go on changing, so the signature keeps them as the grower saw them. */
 export async function signVisit(file: VisitFile, {name, strokes}: {name: string; strokes: number[][]}): Promise<Visit> {
-    if (sumOf(strokes, stroke => lengthOf(stroke)) < SHORTEST_SIGNATURE) {
+    if (sumOf(strokes, lengthOf) < SHORTEST_SIGNATURE) {
         refuse('visits.record.signature.empty', 'signature.strokes');
     }
     const signature = {name, strokes, time: Date.now(), agreed: nextStepsOf(file)};
