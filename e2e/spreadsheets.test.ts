@@ -32,6 +32,11 @@ describe.each(WIDTHS)('spreadsheets on a %s', width => {
         await app.see('Alfa · 1.23 ha');
         await app.tap('Import 2 rows');
         await app.see('Leave out 1 row?');
+        await app.open('Crops/List');
+        await app.notSee('Leave out 1 row?');
+        await app.page.goBack();
+        await app.tap('Import 2 rows');
+        await app.see('Leave out 1 row?');
         await app.tap('Import');
         await app.see('2 rows imported');
         await app.see('=Eva');

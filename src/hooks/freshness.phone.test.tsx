@@ -14,7 +14,7 @@ import {useFreshPlace} from '../components/frame/useFreshPlace';
 import {Parts} from '../components/page/Parts';
 import {queryClient, refreshReads, usePages, useRead, useReadToEdit} from './useRead';
 
-const PLACE = {route: 'Home/Hub', params: {}};
+const PLACE = {route: 'Home/Hub', params: {}, back: jest.fn(), replace: jest.fn()};
 
 queryClient.setDefaultOptions({queries: {...queryClient.getDefaultOptions().queries, gcTime: Infinity}});
 afterEach(() => {
@@ -167,4 +167,17 @@ test("an open page's parts follow a change of the organisation's units", async (
     await screen.findByText(/^10\b.*alq/);
     screen.unmount();
     await endSession();
+});
+
+test.each(['back', 'replace'])('%s waits while its screen is behind another, and then happens once', async exit => {
+    let place;
+    const Working = () => void (place = usePlace());
+    const setInFront = await show(<Working />);
+    await setInFront(false);
+    place[exit]();
+    expect(PLACE[exit]).not.toHaveBeenCalled();
+    for (const isInFront of [true, false, true]) {
+        await setInFront(isInFront);
+    }
+    expect(PLACE[exit]).toHaveBeenCalledTimes(1);
 });

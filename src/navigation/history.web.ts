@@ -61,11 +61,14 @@ export function back(): void {
     }
 }
 
-export function setParams(key: number, changes: Params): void {
+export function setParams(changes: Params): void {
     const entry = currentEntry();
-    if (entry.key === key) {
-        show({...entry, params: {...entry.params, ...changes}}, historyState.getState().depth, 'replaceState');
-    }
+    show({...entry, params: {...entry.params, ...changes}}, historyState.getState().depth, 'replaceState');
+}
+
+/** Work can end after the user has left its screen, and must not then move the one that she is on. */
+export function whileAt<Args extends unknown[]>({key}: Entry, move: (...args: Args) => void) {
+    return (...args: Args) => void (currentEntry().key === key && move(...args));
 }
 
 /** Forgets the screens behind this one, as when another user signs in. */

@@ -30,9 +30,9 @@ const WebScreen = memo(({entry, root, isFocused}: {entry: history.Entry; root: R
             tab: root === 'tabs' ? entry.tab : null,
             canGoBack: isAllowed && !tabRootedAt(route) && route !== WELCOME_SCREEN,
             go: history.go,
-            replace: history.replace,
-            back: history.back,
-            setParams: changes => history.setParams(entry.key, changes),
+            replace: history.whileAt(entry, history.replace),
+            back: history.whileAt(entry, history.back),
+            setParams: history.whileAt(entry, history.setParams),
         };
     }, [entry, root]);
 

@@ -1,11 +1,11 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {type ComponentProps, memo, useContext} from 'react';
+import {type ComponentProps, memo, useContext, useEffect} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {FocusContext, type Place, PlaceContext} from '../../navigation/context';
 import {layout, useHasRail} from '../../styles/layout';
 import {darkTheme, lightTheme} from '../../styles/theme';
-import {SheetFeedbackContext} from '../overlays/feedback';
+import {dismissQuestion, SheetFeedbackContext} from '../overlays/feedback';
 import {Glyph} from '../text/Glyph';
 import {queryClient} from '../../hooks/useRead';
 import {FeedbackHost} from './FeedbackHost';
@@ -50,6 +50,7 @@ interface Props {
 
 /** Everything around one screen. On phones each screen is its own React root, so each gets the providers. */
 export function ScreenFrame({place, isFocused, hasTabBar}: Props) {
+    useEffect(() => (isFocused ? dismissQuestion : undefined), [isFocused]);
     return (
         <PlaceContext value={useFreshPlace(place, isFocused)}>
             <FocusContext value={isFocused}>

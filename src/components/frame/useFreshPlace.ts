@@ -16,6 +16,7 @@ export function useFreshPlace(place: Place, isFocused: boolean): ShownPlace {
     const [moment, setMoment] = useState(thisMoment);
     const inFront = useRef(isFocused);
     const leftAt = useRef<number>(null);
+    const dueExit = useRef<() => void>(null);
 
     const onReturn = useEffectEvent(() => {
         if (moment.day !== today()) {
@@ -38,6 +39,8 @@ export function useFreshPlace(place: Place, isFocused: boolean): ShownPlace {
         if (!isFocused) {
             return;
         }
+        dueExit.current?.();
+        dueExit.current = null;
         void catchUpReads();
         const renew = () => {
             setMoment(thisMoment());
@@ -51,5 +54,15 @@ export function useFreshPlace(place: Place, isFocused: boolean): ShownPlace {
         };
     }, [isFocused, moment]);
 
-    return useMemo(() => ({...place, moment, isInFront: () => inFront.current}), [place, moment]);
+    return useMemo(() => {
+        // Navigators close whichever screen is on top, so one whose work ends behind another leaves on its return.
+        const leave = (exit: () => void) => void (inFront.current ? exit() : (dueExit.current = exit));
+        return {
+            ...place,
+            moment,
+            isInFront: () => inFront.current,
+            back: () => leave(place.back),
+            replace: (...next) => leave(() => place.replace(...next)),
+        };
+    }, [place, moment]);
 }

@@ -58,7 +58,11 @@ export async function attempt<Result>(work: () => Result): Promise<Awaited<Resul
     }
 }
 
+export const dismissQuestion = () => feedbackState.getState().question?.answer(false);
+
+/** The answer is no if the user leaves the screen, or another question takes its place. */
 export function confirm(question: Question): Promise<boolean> {
+    dismissQuestion();
     return new Promise(resolve => {
         const answer = (isYes: boolean) => {
             feedbackState.setState({question: null, answeredAt: Date.now()});
