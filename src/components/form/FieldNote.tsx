@@ -34,7 +34,7 @@ export function FieldNote({error, hint}: {error?: string; hint?: string}) {
     ) : null;
 }
 
-/** Short fields side by side, as far as they fit. */
+/** Short fields side by side, as far as they fit, with their boxes level however their labels wrap. */
 export function FieldRow({children, basis = 150}: {children: ReactNode; basis?: number}) {
     const flexBasis = basis * useWindowDimensions().fontScale;
     return (
@@ -46,6 +46,6 @@ export function FieldRow({children, basis = 150}: {children: ReactNode; basis?: 
 
 const styles = StyleSheet.create({
     note: {paddingHorizontal: 4, paddingTop: 4},
-    row: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
+    row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: 12},
     cell: {flexGrow: 1, flexShrink: 1},
 });

@@ -27,12 +27,24 @@ type Extras = Pick<
 /** Lets Enter in a one-line field submit a short form, such as signing in. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
+/**
+ * The empty view puts a field's baseline at the foot of its label, for `FieldRow`. A phone must be told its height, since
+ * Yoga measures the row before it stretches the view.
+ */
 export function FieldLabel({children}: {children: string}) {
     const {colors} = useAppTheme();
+    const [height, setHeight] = useState<number>();
     return (
-        <Text variant="labelLarge" color={colors.onSurfaceVariant} style={fieldStyles.label}>
-            {children}
-        </Text>
+        <View style={fieldStyles.labelRow}>
+            <View style={{height}} />
+            <Text
+                variant="labelLarge"
+                color={colors.onSurfaceVariant}
+                style={fieldStyles.label}
+                onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+                {children}
+            </Text>
+        </View>
     );
 }
 
@@ -95,7 +107,8 @@ export function TextField({name, ...props}: FieldProps & Extras) {
 }
 
 export const fieldStyles = StyleSheet.create({
-    label: {paddingBottom: 4, paddingHorizontal: 2},
+    labelRow: {flexDirection: 'row', maxWidth: '100%'},
+    label: {flexShrink: 1, alignSelf: 'flex-end', paddingBottom: 4, paddingHorizontal: 2},
     box: {flexDirection: 'row', alignItems: 'center', minHeight: 50, borderWidth: 1, borderRadius: 8},
     input: {
         flex: 1,
