@@ -191,12 +191,18 @@ describe.each(WIDTHS)('on a %s', width => {
         const app = await openWithGrower(width);
         const row = (plot, area) => `Vânia Rech,Boa Vista,${plot},soybean,${area},3600,2026-10-01`;
         const header = 'customer,property,plot,crop,area (ha),yield (kg/ha),planting date';
-        await importSheet(app, 'Harvest/Import', csv('plans.csv', header, row('North', 60), row('South', 30)));
+        await importSheet(
+            app,
+            'Harvest/Import',
+            csv('plans.csv', header, row('North', 60.0041), row('South', 30.0041)),
+        );
         await startPlan(app, 'Beans', {'Planting date': '10/12/2026'});
         await app.tap('South');
         await valueOf(app, 'Area in South').toBe('30');
         await app.tap('Save');
         await app.see('South has 30 ha, and only 0 ha are free on these dates.');
+        await app.tap('North');
+        await app.see('Total: 90.01 ha');
         await app.shot('plan-plots');
 
         await app.open('Customers/List');

@@ -13,6 +13,7 @@ import {YieldEstimate} from '../entities/YieldEstimate';
 import {t} from '../locales';
 import {addDays, type CalendarDate, daysBetween} from '../rules/dates';
 import {byId, groupBy} from '../lib/lists';
+import {withWholePlots} from '../rules/harvest/landUse';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
 import {starterCropId, type StarterCropKey} from '../rules/harvest/starterCrops';
 import {type Season, seasonOf, shiftSeason, startYearOf} from '../rules/seasons';
@@ -78,7 +79,10 @@ function createPlanter(sample: Sample) {
 
     return ({property, plots, crop: key, season, plantDate, previous}: Sowing): HarvestPlan => {
         const crop = crops.get(starterCropId(key)) as Crop;
-        const uses = plots.map(plot => ({plotId: plot.id, areaHa: Math.round(plot.areaHa * 100) / 100}));
+        const uses = withWholePlots(
+            plots.map(plot => ({plotId: plot.id, areaHa: plot.areaHa})),
+            plots,
+        );
         const areaHa = uses.reduce((sum, use) => sum + use.areaHa, 0) || Math.floor((property.areaHa ?? 10) * 0.8);
         const yieldKgHa = Math.round(((crop.usualYieldKgHa ?? 0) * random.between(0.92, 1.15)) / 60) * 60;
         const harvestDate = addDays(plantDate, crop.cycleDays + random.int(-6, 6));

@@ -18,6 +18,8 @@ interface Extras {
     signed?: boolean;
     /** The value is whole cents. */
     isMoney?: boolean;
+    /** The most that are shown of a value that was not typed. It keeps the rest. */
+    decimals?: number;
 }
 
 /** With spaces between thousands, since `30.000` shown back as `30.000` would not say how it was read. */
@@ -32,13 +34,14 @@ export function NumberInput({
     suffix,
     signed,
     isMoney,
+    decimals = 6,
     ...props
 }: InputProps<number | null> & Extras & Named) {
     const factor = isMoney ? 100 : unit?.factor ?? 1;
     const format = (stored: number) =>
         isMoney && Number.isInteger(stored) && stored % 100 !== 0
             ? formatAmount(stored)
-            : formatNumber(fromStored(stored, factor), 6);
+            : formatNumber(fromStored(stored, factor), decimals);
     const [text, setText, isTyped] = useTypedText(value, onChange, {
         name,
         read(typed) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {addDays} from '../dates';
-import {freeAreaHa, overusesOf} from './landUse';
+import {freeAreaHa, overusesOf, withWholePlots} from './landUse';
 
 const land = {name: 'Farm', areaHa: 100, plots: []};
 const planOf = (id, areaHa, from, to) => ({
@@ -46,4 +46,16 @@ test('the free area is what is left on the fullest day', () => {
     const plans = [planOf('a', 60, 0, 10), planOf('b', 70, 10, 20)];
     expect(freeAreaHa(planOf('c', 0, 5, 15), plans, land)).toBe(30);
     expect(freeAreaHa(planOf('c', 0, 5, 15), plans, {...land, areaHa: null})).toBeNull();
+});
+
+test('whole plots are rounded only where that keeps their total', () => {
+    const plots = [30.466, 25.466].map((areaHa, at) => ({id: String(at), name: '', areaHa}));
+    const planted = (...areas) =>
+        withWholePlots(
+            areas.map((areaHa, at) => ({plotId: String(at), areaHa})),
+            plots,
+        ).map(use => use.areaHa);
+    expect(planted(30.466)).toEqual([30.47]);
+    expect(planted(30.47, 25.466)).toEqual([30.466, 25.466]);
+    expect(planted(30.466, 10)).toEqual([30.47, 10]);
 });

@@ -1,4 +1,4 @@
-import type {PlanStatus, Span} from './plan';
+import {areaOf, type PlanStatus, type Span} from './plan';
 
 export interface LandUser extends Span {
     id: string;
@@ -26,9 +26,24 @@ export interface Overuse<Plan> {
 }
 
 const hundredths = (ha: number) => Math.round(ha * 100 + 1e-6);
+export const roundedArea = (ha: number) => hundredths(ha) / 100;
 
 export const excessOf = ({askedHa, takenHa, limitHa}: Omit<Overuse<unknown>, 'plotId' | 'name' | 'inTheWay'>) =>
     (hundredths(askedHa + takenHa) - hundredths(limitHa)) / 100;
+
+/** Plots that are planted whole count to 0.01 ha, unless their sum would then differ from the land's. */
+export function withWholePlots(uses: LandUser['plots'], plots: Land['plots']): LandUser['plots'] {
+    const sized = (size: (ha: number) => number) =>
+        uses.map(use => {
+            const whole = plots.find(
+                ({id, areaHa}) => id === use.plotId && [areaHa, roundedArea(areaHa)].includes(use.areaHa),
+            );
+            return whole ? {...use, areaHa: size(whole.areaHa)} : use;
+        });
+    const total = (some: LandUser['plots']) => hundredths(areaOf({plots: some, areaHa: 0}));
+    const [rounded, exact] = [sized(roundedArea), sized(ha => ha)];
+    return total(rounded) === total(exact) ? rounded : exact;
+}
 
 export function overlapInTime(a: Span, b: Span): boolean {
     return a.startDate < b.endDate && b.startDate < a.endDate;

@@ -74,7 +74,7 @@ export async function flaggedPlanIds(season: Season): Promise<string[]> {
                 (SELECT SUM(areaHa) FROM plot WHERE propertyId = p.propertyId AND deleted = 0))
         UNION ALL SELECT t.propertyId FROM plot t CROSS JOIN planPlot u ON u.plotId = t.id
         WHERE t.propertyId IN (SELECT p.propertyId FROM ${inSeason}) AND u.startDate < ${last} AND u.endDate > ${first}
-            AND ROUND(t.areaHa, 2) < (SELECT SUM(v.areaHa) FROM planPlot v
+            AND max(t.areaHa, ROUND(t.areaHa, 2)) < (SELECT SUM(v.areaHa) FROM planPlot v
                 WHERE v.plotId = u.plotId AND v.startDate < u.endDate AND v.endDate > u.startDate)`);
     const lands = await loadLands(
         db,

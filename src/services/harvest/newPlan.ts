@@ -3,6 +3,7 @@ import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Property} from '../../entities/Property';
 import {addDays} from '../../rules/dates';
 import {isSecondCrop} from '../../rules/harvest/sequence';
+import {roundedArea} from '../../rules/harvest/landUse';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {proposeYield} from '../../rules/harvest/yields';
 import {type Season, seasonOf} from '../../rules/seasons';
@@ -16,8 +17,6 @@ export async function soleProperty(customerId: string | null | undefined): Promi
     );
     return found.length === 1 ? found[0].id : null;
 }
-
-export const roundedArea = (ha: number) => Math.round(ha * 100) / 100;
 
 /** The same land from the day it is free. Maize is offered after soybean. */
 async function planAfter(previous: HarvestPlan): Promise<Partial<PlanDraft>> {

@@ -8,12 +8,11 @@ import type {HarvestPlan} from '../../../entities/HarvestPlan';
 import {t} from '../../../locales';
 import {currentRegion} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';
-import {freeAreaHa} from '../../../rules/harvest/landUse';
+import {freeAreaHa, roundedArea, withWholePlots} from '../../../rules/harvest/landUse';
 import {areaOf, spanOf} from '../../../rules/harvest/plan';
 import {proposeYield} from '../../../rules/harvest/yields';
 import {AREA_UNITS, MASS_UNITS} from '../../../rules/units';
 import type {PlannedLand} from '../../../services/harvest/land';
-import {roundedArea} from '../../../services/harvest/newPlan';
 import {layout} from '../../../styles/layout';
 import {Proposal} from './Proposal';
 
@@ -67,9 +66,9 @@ export function SizeFields({plan, crop, here, isNew}: Props) {
 
     function togglePlot(plotId: string) {
         const kept = plan.plots.filter(use => use.plotId !== plotId);
-        const areaHa = roundedArea(plots.find(plot => plot.id === plotId)?.areaHa ?? 0);
+        const areaHa = plots.find(plot => plot.id === plotId)?.areaHa ?? 0;
         clearErrors();
-        setValue('plots', kept.length < plan.plots.length ? kept : [...kept, {plotId, areaHa}]);
+        setValue('plots', withWholePlots(kept.length < plan.plots.length ? kept : [...kept, {plotId, areaHa}], plots));
     }
 
     const gone = plan.plots.filter(use => !plots.some(plot => plot.id === use.plotId));
@@ -108,7 +107,7 @@ export function SizeFields({plan, crop, here, isNew}: Props) {
                         hint={roomIn(here?.land.areaHa)}
                     />
                 )}
-                {plan.plots.map(({plotId}, index) => {
+                {plan.plots.map(({plotId, areaHa}, index) => {
                     const plot = plots.find(each => each.id === plotId);
                     return (
                         <NumberField
@@ -116,6 +115,7 @@ export function SizeFields({plan, crop, here, isNew}: Props) {
                             name={`plots.${index}.areaHa`}
                             label={t('harvest.areaIn', {plot: plot?.name ?? t('harvest.deletedPlot')})}
                             unit={show.units.area}
+                            decimals={areaHa === plot?.areaHa ? 2 : undefined}
                             hint={roomIn(plot?.areaHa, plotId)}
                         />
                     );
