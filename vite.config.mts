@@ -70,6 +70,9 @@ const databaseFirst: Plugin = {
     },
 };
 
+/** A slow machine would print the plugins' timings as a warning. */
+const checks = {bundlerTimings: false};
+
 export default defineConfig(({mode}) => ({
     base: './',
     cacheDir: '.cache/vite',
@@ -81,6 +84,7 @@ export default defineConfig(({mode}) => ({
         chunkSizeWarningLimit: 2000,
         reportCompressedSize: false,
         rolldownOptions: {
+            checks,
             input: {index: 'index.html', database: 'src/device/database/index.web.ts'},
             output: {
                 codeSplitting: {
@@ -131,5 +135,5 @@ export default defineConfig(({mode}) => ({
         exclude: ['@sqlite.org/sqlite-wasm'],
         rolldownOptions: {resolve: {extensions}, plugins: [worklets]},
     },
-    worker: {format: 'es'},
+    worker: {format: 'es', rolldownOptions: {checks}},
 }));
