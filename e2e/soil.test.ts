@@ -57,6 +57,8 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.see('(60 − 25) × 8 ÷ 80 = 3.5 t/ha');
         await app.tap('Put on the plan');
         await app.see('140 t · 140 × t');
+        await app.tap('Work out the doses');
+        await app.see('(60 − 25) × 8 ÷ 80 = 3.5 t/ha');
     });
 
     test('a cultivar is given to many plans, undone, and gives one plan its bags of seed', async () => {

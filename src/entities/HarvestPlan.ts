@@ -9,10 +9,22 @@ import {calendarDate, cents, flag, id, list, name, notes, optional, percent, ref
 import {yieldKgHa} from './Crop';
 import {plantsHa} from './Cultivar';
 import {inputFields, MAX_INPUT_LINES} from './InputPackage';
+import {prntPct} from './Product';
 
 const areaHa = () => z.number().positive().max(1_000_000);
 /** A rate, not an amount: it keeps its fraction, so that a cost typed per alqueire reads back as typed. */
 const centsPerHa = () => z.number().min(0).max(1_000_000_00);
+
+/** The liming's two figures, and the product for each need. */
+export const doseChoices = z.object({
+    targetSaturation: percent(),
+    prntPct: prntPct(),
+    lime: optional(id()),
+    gypsum: optional(id()),
+    phosphate: optional(id()),
+    potash: optional(id()),
+});
+export type DoseChoices = z.output<typeof doseChoices>;
 
 /** The columns that tell what a plan will give, and when. */
 const OUTLOOK = [
@@ -86,6 +98,8 @@ export const HarvestPlan = defineEntity({
         packageName: text(),
         /** The inputs whose doses came from a soil analysis. */
         soilProductIds: list(id(), MAX_INPUT_LINES),
+        /** What those doses were worked out with, and a digest of the soil that they were for. */
+        dosing: optional(z.object({choices: doseChoices, soilDigest: id()})),
         otherCosts: list(z.object({name: name(80), centsPerHa: centsPerHa()}), 30),
         rentCentsPerHa: optional(centsPerHa()),
         /** Rent paid in grain. */
@@ -135,7 +149,7 @@ export const HarvestPlan = defineEntity({
             'lostReason',
             'shifts',
         ],
-        ['inputs', 'packageName', 'soilProductIds'],
+        ['inputs', 'packageName', 'soilProductIds', 'dosing'],
         ['rentCentsPerHa', 'rentKgHa'],
     ],
     naturalKey: plan => [plan.propertyId, plan.plots, plan.areaHa, plan.cropId, plan.season, plan.plantDate],

@@ -138,8 +138,8 @@ export const soil = {
             'Outro plano nesta área já tem corretivo depois desta análise; por isso nenhum vem escolhido aqui.',
         ],
         stale: [
-            'An analysis has changed since the doses were put on the plan. Work them out again.',
-            'Uma análise mudou depois que as doses entraram no plano. Calcule-as de novo.',
+            'An analysis or a plot has changed since the doses were put on the plan. Work them out again.',
+            'Uma análise ou um talhão mudou depois que as doses entraram no plano. Calcule-as de novo.',
         ],
         target: ['Target V%', 'V% desejado'],
         needs: {

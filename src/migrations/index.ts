@@ -11,3 +11,4 @@ export * from './1799261548600-Scouting';
 export * from './1799264052065-NeedSummary';
 export * from './1799264281529-FirstKmRate';
 export * from './1799278483284-PortfolioIndexes';
+export * from './1799278798625-PlanDosing';

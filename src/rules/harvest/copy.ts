@@ -28,6 +28,7 @@ export function copiedToNextSeason<Plan extends Source>(source: Plan, land: Land
         plotHarvests: [],
         shifts: [],
         soilProductIds: [],
+        dosing: null,
         lostDate: null,
         lostReason: '',
         priceCents: null,

@@ -8,20 +8,14 @@ import {notifyWithUndo} from '../../components/overlays/feedback';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Hint} from '../../components/text/Hint';
-import {useRead} from '../../hooks/useRead';
+import {type DoseChoices, doseChoices} from '../../entities/HarvestPlan';
+import {useReadToEdit} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {useNavigator} from '../../navigation/context';
 import {formatQuantity} from '../../services/harvest/wording';
-import {
-    type DoseChoices,
-    doseChoices,
-    dosesFor,
-    productsFor,
-    proposedChoices,
-    putDosesOnPlan,
-} from '../../services/soil/doses';
+import {dosesFor, productsFor, proposedChoices, putDosesOnPlan} from '../../services/soil/doses';
 import {NEEDS, needsOf} from '../../services/soil/needs';
 import {type PlanSoil, planSoil} from '../../services/soil/planSoil';
 import {layout} from '../../styles/layout';
@@ -134,7 +128,7 @@ function DosesForm({soil}: {soil: PlanSoil}) {
 
 export default function Doses({planId}: {planId: string}) {
     return (
-        <Loaded reading={useRead(planSoil, planId)} screenTitle={t('soil.doses.title')}>
+        <Loaded reading={useReadToEdit(planSoil, planId)} screenTitle={t('soil.doses.title')}>
             {soil => <DosesForm soil={soil} />}
         </Loaded>
     );

@@ -9,7 +9,7 @@ export {
     paperDoubts,
     projectDoubts,
 } from '../projects/doubts';
-export {cropDoubts, cultivarDoubts, estimateDoubts, planDoubts} from '../harvest/doubts';
+export {cropDoubts, cultivarDoubts, estimateDoubts, packageDoubts, planDoubts} from '../harvest/doubts';
 export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/doubts';
 export * from '../trade/doubts';
 export {legDoubts, speedDoubts} from '../roads/doubts';

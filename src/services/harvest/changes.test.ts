@@ -1,7 +1,7 @@
 import {afterAll, beforeEach, describe, expect, test, vi} from 'vitest';
 import {openSuppliedFarm} from '../../../testing/agronomy';
 import {pdfText} from '../../../testing/pdfText';
-import {Crop, Customer, HarvestPlan, Plot, Product, Property, YieldEstimate} from '../../entities';
+import {Crop, Customer, HarvestPlan, InputPackage, Plot, Product, Property, YieldEstimate} from '../../entities';
 import {newId} from '../../lib/ids';
 import {starterCropId} from '../../rules/harvest/starterCrops';
 import {db, saveRecord, sql, updateRecord} from '../database';
@@ -122,6 +122,30 @@ test.each([
             () => changePlan(id, changes),
         ),
     ).rejects.toMatchObject({problems: [{path}]});
+});
+
+test('a tenfold dose is questioned by its package, else by other plans, else by what it was', async () => {
+    const declining = save => questioning(async () => false, save);
+    const dose = ({id}, product, doseHa) => {
+        const inputs = [{productId: farm.products[product], doseHa, packSize: 50, packPriceCents: 200_00}];
+        return declining(() => changePlan(id, {inputs}));
+    };
+    const farFrom = expected => ({problems: [{path: 'inputs.0.doseHa', params: {expected}}]});
+    const [first, second] = [await soybean(60), await soybean(40)];
+    await expect(dose(first, 'npk', 3000)).rejects.toMatchObject(farFrom('300'));
+    await dose(first, 'potash', 100);
+    await expect(dose(first, 'potash', 1000)).rejects.toMatchObject(farFrom('100'));
+    await expect(dose(second, 'potash', 1000)).rejects.toMatchObject(farFrom('100'));
+
+    await changePlan(first.id, {soilProductIds: [farm.products.potash]});
+    await dose(second, 'potash', 400);
+    await expect(dose(first, 'potash', 1000)).rejects.toMatchObject(farFrom('100'));
+
+    await farm.actAs('admin');
+    const lines = [{productId: farm.products.npk, doseHa: 3000}];
+    await expect(declining(() => updateRecord(InputPackage, farm.recipe.id, {lines}))).rejects.toThrow(
+        'lines.0.doseHa',
+    );
 });
 
 test('a catalogue price that grows tenfold is questioned, unless the pack grew too', async () => {

@@ -1,6 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import {Crop} from '../../entities/Crop';
 import {Cultivar} from '../../entities/Cultivar';
-import {HarvestPlan} from '../../entities/HarvestPlan';
+import {HarvestPlan, type PlanInput} from '../../entities/HarvestPlan';
 import {InputPackage} from '../../entities/InputPackage';
 import {YieldEstimate} from '../../entities/YieldEstimate';
 import {t} from '../../locales';
@@ -9,14 +10,19 @@ import {planMeasures} from '../../locales/planMeasures';
 import {addDays, daysBetween} from '../../rules/dates';
 import {isUnusualYield} from '../../rules/harvest/yields';
 import type {Problem} from '../../rules/refusal';
+import {shiftSeason} from '../../rules/seasons';
+import type {Reader} from '../database/reader';
 import {sql} from '../database/sql';
 import {defineDoubt, oddDate, oddFigure} from '../doubts/doubt';
+import {PlanApplication} from './projections';
 
 /** A planting this far from its planned day more likely has the wrong month or year. */
 const MOST_DAYS_OFF_PLAN = 120;
 
 /** Three times either way spans wheat's rows and sugar cane's. */
 const USUAL_SPACING_CM = 50;
+
+const PLANS_COMPARED = 25;
 
 const days = (count: number) => t('harvest.days', {count});
 
@@ -26,15 +32,44 @@ function oddYield(path: string, kgHa: number, plan: HarvestPlan, crop: Crop): Pr
     return kgHa > 0 && isUnusualYield(kgHa, crop.usualYieldKgHa) && {path, key: 'harvest.unusualYield', params};
 }
 
-export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader) => {
+const doseIn = (lines: InputPackage['lines'] | undefined, productId: string) =>
+    lines?.find(line => line.productId === productId)?.doseHa;
+
+/** The median of some of the crop's other plans, this season and last. A dose from the soil fits only its own land. */
+async function doseElsewhere({id, cropId, season}: HarvestPlan, productId: string, reader: Reader) {
+    const others = await reader.find(
+        HarvestPlan,
+        sql`id IN (SELECT DISTINCT sourceId FROM ${PlanApplication} WHERE season IN ${[season, shiftSeason(season, -1)]}
+            AND productId = ${productId} AND cropId = ${cropId} AND sourceId <> ${id} LIMIT ${PLANS_COMPARED})`,
+    );
+    const doses = others
+        .filter(other => !other.soilProductIds.includes(productId))
+        .flatMap(other => doseIn(other.inputs, productId) ?? []);
+    return doses.sort((a, b) => a - b)[Math.floor(doses.length / 2)];
+}
+
+async function oddDoses(plan: HarvestPlan, reader: Reader, before?: HarvestPlan | null) {
+    const packed = (await reader.find(InputPackage, sql`cropId = ${plan.cropId}`)).flatMap(recipe => recipe.lines);
+    async function usualFor({productId, doseHa}: PlanInput) {
+        const former = doseIn(before?.inputs, productId);
+        if (doseHa === former) {
+            return null;
+        }
+        if (plan.soilProductIds.includes(productId)) {
+            return isEqual(plan.dosing, before?.dosing) ? former : null;
+        }
+        return doseIn(packed, productId) ?? (await doseElsewhere(plan, productId, reader)) ?? former;
+    }
+    const usual = await Promise.all(plan.inputs.map(usualFor));
+    return plan.inputs.map((line, at) => oddFigure(`inputs.${at}.doseHa`, line.doseHa, usual[at], formatNumber));
+}
+
+export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader, _today, before) => {
     const crop = await reader.require(Crop, plan.cropId);
     const [cultivar] = await reader.find(
         Cultivar,
         sql`cropId = ${crop.id} AND plantsHa > 0 ORDER BY name <> ${plan.cultivar} LIMIT 1`,
     );
-    const packed = (await reader.find(InputPackage, sql`cropId = ${crop.id}`)).flatMap(recipe => recipe.lines);
-    const usualDose = (productId: string) =>
-        plan.soilProductIds.includes(productId) ? null : packed.find(line => line.productId === productId)?.doseHa;
     const {plantDate} = plan;
     return [
         oddYield('yieldKgHa', plan.yieldKgHa, plan, crop),
@@ -42,9 +77,7 @@ export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader) => {
         oddFigure('priceCents', plan.priceCents, crop.priceCents, planMeasures(plan).perSack),
         oddFigure('plantsHa', plan.plantsHa, cultivar?.plantsHa, formatNumber),
         !!plantDate && oddFigure('rowSpacingCm', plan.rowSpacingCm, USUAL_SPACING_CM, cm => `${formatNumber(cm)} cm`),
-        ...plan.inputs.map((line, at) =>
-            oddFigure(`inputs.${at}.doseHa`, line.doseHa, usualDose(line.productId), formatNumber),
-        ),
+        ...(await oddDoses(plan, reader, before)),
         !!plantDate &&
             oddDate('actualPlantDate', plan.actualPlantDate, {
                 from: addDays(plantDate, -MOST_DAYS_OFF_PLAN),
@@ -53,6 +86,12 @@ export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader) => {
         !!plantDate && oddFigure('harvestDate', daysBetween(plan.startDate, plan.harvestDate), crop.cycleDays, days),
     ];
 });
+
+export const packageDoubts = defineDoubt(InputPackage, ({lines}, _reader, _today, before) =>
+    lines.map(({productId, doseHa}, at) =>
+        oddFigure(`lines.${at}.doseHa`, doseHa, doseIn(before?.lines, productId), formatNumber),
+    ),
+);
 
 export const estimateDoubts = defineDoubt(YieldEstimate, async ({planId, yieldKgHa}, reader) => {
     const plan = await reader.require(HarvestPlan, planId);

@@ -79,6 +79,7 @@ const OF_THE_CROP: Partial<PlanFields> = {
     inputs: [],
     packageName: '',
     soilProductIds: [],
+    dosing: null,
     priceCents: null,
 };
 const SEED_FIELDS = ['cultivar', 'plantsHa', 'emergencePct', 'seedMarginPct'] as const;

@@ -1,9 +1,7 @@
-import {z} from 'zod';
-import {id, optional, percent} from '../../entities/core/fields';
 import {parse} from '../../entities/core/parse';
-import {HarvestPlan} from '../../entities/HarvestPlan';
+import {type DoseChoices, doseChoices, HarvestPlan} from '../../entities/HarvestPlan';
 import {ONE_APPLICATION} from '../../entities/InputPackage';
-import {type Product, prntPct} from '../../entities/Product';
+import type {Product} from '../../entities/Product';
 import {fold} from '../../lib/text';
 import {t} from '../../locales';
 import {type CalendarDate, dateAt, daysBetween} from '../../rules/dates';
@@ -20,30 +18,23 @@ import {OXIDES} from './wording';
 const AMENDMENT_DAY = -60;
 const GYPSUM = /gesso|gypsum/;
 
-/** The liming's two figures, and the product for each need. */
-export const doseChoices = z.object({
-    targetSaturation: percent(),
-    prntPct: prntPct(),
-    lime: optional(id()),
-    gypsum: optional(id()),
-    phosphate: optional(id()),
-    potash: optional(id()),
-});
-export type DoseChoices = z.output<typeof doseChoices>;
-
 const isNutrient = (need: NeedName): need is Nutrient => need in OXIDES;
 const kgPerUnit = (product: Product) => KG_PER_DOSE_UNIT[product.doseUnit] ?? 1;
 const percentOf = (nutrient: Nutrient, product: Product | undefined) => formulaOf(product)?.[nutrient] ?? 0;
 
-export function productsFor(need: NeedName, {products}: PlanSoil): Product[] {
+export function productsFor(need: NeedName, {plan, products}: PlanSoil): Product[] {
     return [...products.values()].filter(
         product =>
-            product.active && (isNutrient(need) ? percentOf(need, product) > 0 : product.category === 'soilAmendment'),
+            (product.active || product.id === plan.dosing?.choices[need]) &&
+            (isNutrient(need) ? percentOf(need, product) > 0 : product.category === 'soilAmendment'),
     );
 }
 
-/** The plan's own products where it has them. Potassium is topped up with the strongest source. */
+/** What was last used, else the plan's own products. Potassium is topped up with the strongest source. */
 export function proposedChoices(soil: PlanSoil): DoseChoices {
+    if (soil.plan.dosing) {
+        return soil.plan.dosing.choices;
+    }
     const likeliest = (products: Product[]): Product | undefined =>
         products.find(product => soil.plan.inputs.some(line => line.productId === product.id)) ?? products[0];
     const strongestIn = (nutrient: Nutrient) =>
@@ -113,7 +104,7 @@ export function dosesFor(soil: PlanSoil, choices: DoseChoices): Dose[] {
 
 /** The doses replace the earlier ones and the plan's lines of their products, so doing it again changes nothing. */
 export function dosedInputs(soil: PlanSoil, choices: DoseChoices, today: CalendarDate) {
-    const {plan, products} = soil;
+    const {plan, products, soilDigest} = soil;
     const doses = dosesFor(soil, parse(doseChoices, choices));
     if (doses.length === 0) {
         refuse('soil.doses.nothing');
@@ -132,7 +123,11 @@ export function dosedInputs(soil: PlanSoil, choices: DoseChoices, today: Calenda
     const kept = plan.inputs.filter(
         ({productId}) => !plan.soilProductIds.includes(productId) && !doses.some(dose => dose.product.id === productId),
     );
-    return {inputs: [...kept, ...lines], soilProductIds: lines.map(line => line.productId)};
+    return {
+        inputs: [...kept, ...lines],
+        soilProductIds: lines.map(line => line.productId),
+        dosing: {choices, soilDigest},
+    };
 }
 
 export function putDosesOnPlan(planId: string, choices: DoseChoices): Promise<Undo> {

@@ -3,10 +3,11 @@ import {HarvestPlan} from '../../entities/HarvestPlan';
 import {NutrientTable} from '../../entities/NutrientTable';
 import {Product} from '../../entities/Product';
 import {SoilAnalysis} from '../../entities/SoilAnalysis';
+import {derivedId} from '../../lib/ids';
 import {byId} from '../../lib/lists';
 import {type Land, mayShareGround} from '../../rules/harvest/landUse';
 import {refuse} from '../../rules/refusal';
-import {isSubsoil, isTopsoil, latestFor, mixOf, oldestValidFor} from '../../rules/soil/analysis';
+import {isSubsoil, isTopsoil, latestFor, mixOf, oldestValidFor, type Soil} from '../../rules/soil/analysis';
 import {db, type Reader, sql} from '../database';
 import {KG_PER_DOSE_UNIT} from '../harvest/costing';
 import {loadLand, type PlannedLand} from '../harvest/land';
@@ -17,6 +18,26 @@ function partsOf(plan: HarvestPlan, land: Land, topsoils: SoilAnalysis[]): {plot
     const sampledHa = sampled.reduce((sum, plot) => sum + plot.areaHa, 0);
     const spread = sampled.map(plot => ({plotId: plot.id, areaHa: (plan.areaHa * plot.areaHa) / sampledHa}));
     return [plan.plots, spread].find(parts => parts.length > 0) ?? [{plotId: null, areaHa: plan.areaHa}];
+}
+
+const DOSED_BY = [
+    'cec',
+    'baseSaturation',
+    'calcium',
+    'aluminium',
+    'potassium',
+    'pMehlich',
+    'pResin',
+    'clayPct',
+] as const;
+
+/** Of figures, not of times: an analysis may be deleted, or arrive late from another device. Plans store it. */
+function digestOf(parts: {areaHa: number; topsoil: Soil | null; subsoil: Soil | null}[], totalHa: number): string {
+    const figures = parts.map(({areaHa, topsoil, subsoil}) => [
+        Math.round((100 * areaHa) / totalHa),
+        DOSED_BY.map(measure => [topsoil?.[measure], subsoil?.[measure]]),
+    ]);
+    return derivedId(...figures.map(String).sort());
 }
 
 export function listNutrientTables(cropId: string, reader: Reader = db): Promise<NutrientTable[]> {
@@ -46,7 +67,6 @@ export function soilOf(plan: HarvestPlan, {crop, here, analyses, tables, listed}
             isOld: samples.some(({date}) => date < oldestValidFor(plan.startDate)),
             topsoil: mixOf(samples),
             subsoil: mixOf(deeper),
-            changedAt: Math.max(...[...samples, ...deeper].map(sample => sample.updatedAt)),
         };
     });
     const wasCorrected = here.plans.some(
@@ -56,8 +76,9 @@ export function soilOf(plan: HarvestPlan, {crop, here, analyses, tables, listed}
             parts.some(({topsoil}) => topsoil && topsoil.date <= other.startDate) &&
             other.inputs.some(line => products.get(line.productId)?.category === 'soilAmendment'),
     );
-    const areDosesStale = plan.soilProductIds.length > 0 && parts.some(part => part.changedAt > plan.updatedAt);
-    return {plan, crop, parts, tables, products, wasCorrected, areDosesStale};
+    const soilDigest = digestOf(parts, plan.areaHa);
+    const areDosesStale = !!plan.dosing && plan.dosing.soilDigest !== soilDigest;
+    return {plan, crop, parts, tables, products, wasCorrected, soilDigest, areDosesStale};
 }
 export type PlanSoil = ReturnType<typeof soilOf>;
 export type LandPart = PlanSoil['parts'][number];

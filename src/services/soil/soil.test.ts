@@ -18,7 +18,7 @@ import {buildSample} from '../../sample';
 import {db, removeRecord, saveRecord, sql} from '../database';
 import {questioning} from '../doubts';
 import {checkCopy} from '../harvest/copyPreview';
-import {applyPackage} from '../harvest/editing';
+import {applyPackage, changePlan} from '../harvest/editing';
 import {listNeeds} from '../insights/needs';
 import {copiesOfPlans} from '../projects/plans';
 import {starterTemplate} from '../projects/starterTables';
@@ -200,14 +200,31 @@ describe('doses from the soil', () => {
         expect((await db.require(HarvestPlan, id)).inputs).toHaveLength(5);
     });
 
-    test('are out of date once an analysis is corrected, until they are put on again', async () => {
+    test('reopen with the figures and products that were used', async () => {
         const id = await dosedPlan();
-        expect((await planSoil(id)).areDosesStale).toBe(false);
+        const used = {...proposedChoices(await planSoil(id)), targetSaturation: 70, prntPct: 50, gypsum: null};
+        const decline = vi.fn(async () => false);
+        await questioning(decline, () => putDosesOnPlan(id, used));
+        expect(proposedChoices(await planSoil(id))).toEqual(used);
+        // Sede (70 − 60) × 10 ÷ 50 on 60 ha, and Fundos (70 − 25) × 8 ÷ 50 on 40.
+        expect((await dosesOn(id)).lime).toBe(4.08);
+        const undo = await putDosesOnPlan(id, {...used, prntPct: 100});
+        await undo();
+        expect(proposedChoices(await planSoil(id))).toEqual(used);
+    });
+
+    test('are out of date while the analyses or plots differ from those used, whatever else is edited', async () => {
+        const id = await dosedPlan();
+        const isStaleAfter = change => change.then(() => planSoil(id)).then(soil => soil.areDosesStale);
+        expect(await isStaleAfter(changePlan(id, {plots: [...farm.uses].reverse()}))).toBe(false);
+        expect(await isStaleAfter(load([SHEET[0], SHEET[2].replace(';6;', ';3;')]))).toBe(true);
         vi.advanceTimersByTime(60_000);
-        await load([SHEET[0], SHEET[2].replace(';6;', ';3;')]);
-        expect((await planSoil(id)).areDosesStale).toBe(true);
-        await putDosesOnPlan(id, proposedChoices(await planSoil(id)));
-        expect((await planSoil(id)).areDosesStale).toBe(false);
+        expect(await isStaleAfter(changePlan(id, {notes: 'Call first'}))).toBe(true);
+        expect(await isStaleAfter(putDosesOnPlan(id, proposedChoices(await planSoil(id))))).toBe(false);
+        const removal = removeRecord(SoilAnalysis, (await analyses())[0].id);
+        expect(await isStaleAfter(removal)).toBe(true);
+        expect(await isStaleAfter(removal.then(undo => undo()))).toBe(false);
+        expect(await isStaleAfter(changePlan(id, {plots: [farm.uses[0]]}))).toBe(true);
     });
 
     test('reach its opportunities and a soil correction’s budget', async () => {
@@ -228,7 +245,7 @@ describe('doses from the soil', () => {
         await dosedPlan();
         const maize = await farm.plant('maize', 100, ['2027-02-01', '2027-06-20'], {plots: farm.uses});
         expect(proposedChoices(await planSoil(maize.id))).toMatchObject({lime: null, gypsum: null});
-        expect((await checkCopy({season: '2027/28'})).plans[0].inputs).toHaveLength(3);
+        expect((await checkCopy({season: '2027/28'})).plans[0]).toMatchObject({inputs: {length: 3}, dosing: null});
     });
 });
 
