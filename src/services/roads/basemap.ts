@@ -1,12 +1,12 @@
 import {runWatched, takingTurns, type Watcher} from '../../lib/steps';
 import {t} from '../../locales';
+import {roads} from '../../locales/roads';
 import type {LatLng} from '../../rules/geo';
 import type {Camera, Size} from '../../rules/geo/projection';
 import {boundsAround} from '../../rules/roads/area';
 import {type Basemap, boundsInView, drawBasemap} from '../../rules/roads/basemap';
 import {placesOf} from '../../rules/roads/lines';
 import {roadsNear} from '../../rules/roads/network/nearby';
-import {currentSession} from '../session';
 import {piecesWithin, roadPack} from './pieces';
 
 const TAP_REACH_KM = 1.5;
@@ -17,8 +17,9 @@ export async function basemapFor(
     size: Size,
     onProgress: Watcher = takingTurns(),
 ): Promise<Basemap | null> {
-    const pieces = await piecesWithin(await roadPack(), boundsInView(camera, size));
-    const credit = t(currentSession().isDemo ? 'roads.madeUp' : 'roads.credit');
+    const pack = await roadPack();
+    const pieces = await piecesWithin(pack, boundsInView(camera, size));
+    const credit = t(roads.madeUp.some(name => name === pack?.name) ? 'roads.madeUp' : 'roads.credit');
     return pieces.length > 0 ? {...(await runWatched(drawBasemap(pieces, camera, size), onProgress)), credit} : null;
 }
 

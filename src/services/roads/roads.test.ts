@@ -17,6 +17,7 @@ import {issueCode, saveUser} from '../accounts/users';
 import {saveRecord} from '../database';
 import {questioning} from '../doubts';
 import {makePdf} from '../files/pdf';
+import {currentSession, sessionState} from '../session';
 import {today} from '../session/clock';
 import {restartSync, syncNow} from '../sync/scheduler';
 import {clashingCustomers, loadDayToPlan} from '../visits/agenda/agenda';
@@ -120,7 +121,8 @@ describe('with a pack', () => {
         expect(await saveUnlessAsked(50)).toMatchObject({classKmh: {primary: 50}});
     });
 
-    test('a PDF’s sketch names the town and credits OpenStreetMap', async () => {
+    test('a PDF’s sketch names the town and credits OpenStreetMap, in the demo too', async () => {
+        sessionState.setState({session: {...currentSession(), isDemo: true}});
         const blocks = [{kind: 'map', shapes: [], points: [inValley(-3, 12), farBank]}];
         const text = await pdfText((await makePdf({title: 'Sketch', organization: 'Coop', blocks})).bytes);
         expect(text).toMatch(/© OpenStreetMap contributors[^]*Ponte Alta/);
