@@ -67,4 +67,25 @@ describeContract('restoring', scene => {
         expect(await supervisor.reviews()).toMatchObject([{reason: 'restored', copy: {notes: 'Lost'}}]);
         expect(await supervisor.get(Task, task.id)).not.toBeNull();
     });
+
+    test('a copy that is offered twice, in small pushes, does not undo what was done since', async () => {
+        const {ana, supervisor, customer} = scene;
+        const takingAtMost = most => (_url, request, send) => {
+            const isTooMany = JSON.parse(request.body ?? '{}').changes?.length > most;
+            return isTooMany ? Promise.resolve(new Response('', {status: 413})) : send();
+        };
+        const restoreBackup = await takeBackup();
+        await ana.update(Customer, customer.id, {notes: 'Lost'});
+        await ana.sync();
+        await ana.update(Customer, customer.id, {name: 'Renamed'});
+        await restoreBackup();
+        let calls = 0;
+        ana.conditions.network = (_url, _request, send) => (calls++ ? Promise.reject(new TypeError()) : send());
+        await expect(ana.sync()).rejects.toThrow();
+        await restoreBackup();
+        await supervisor.update(Customer, customer.id, {notes: 'After'});
+        ana.conditions.network = takingAtMost(1);
+        await syncInTurn(supervisor, ana, supervisor);
+        expect(await supervisor.get(Customer, customer.id)).toMatchObject({name: 'Renamed', notes: 'After'});
+    });
 });

@@ -95,7 +95,8 @@ function apply(answered: Answered, effects: Effects): void {
               }
             : result.current;
     if (later.length > 0) {
-        effects.rebased.push([id, current?.baseVersion ?? record.baseVersion]);
+        // The record keeps its own content, so it must not claim a version that holds other people's changes.
+        effects.rebased.push([id, result.status === 'stored' ? result.version : record.baseVersion]);
     } else if (!current) {
         effects.gone.push(id);
     } else if (result.status === 'stored') {
