@@ -14,11 +14,14 @@ import {LACKING, type World} from './world';
 /** A refused child may wait for a parent that another device brings in the round after. */
 const FINAL_ROUNDS = 3;
 
+/** The sample changes with its day, and a seed must give the same history on any. */
+const SAMPLE_AT = Date.UTC(2026, 0, 6, 12);
+
 const DECK = Object.entries(EVENTS).flatMap(([name, [weight]]) => Array<string>(weight).fill(name));
 
 /** The sample organisation, with a device for each user and a second for one agent. */
 async function joinSample(server: Server, seed: number) {
-    const sample = buildSample({seed, customers: 12, now: Date.now()});
+    const sample = buildSample({seed, customers: 12, now: SAMPLE_AT});
     const store = await openStore(newId());
     await storeSample(store, sample);
     const [founder, ...others] = sample.all(User);
