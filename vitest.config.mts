@@ -1,6 +1,9 @@
 import {defineConfig, type Plugin} from 'vitest/config';
 import {BaseSequencer, type TestSpecification} from 'vitest/node';
 
+// Devices stand where the tests' farms do, or their days would differ for some hours of each.
+process.env.TZ = 'America/Sao_Paulo';
+
 const resolve = {extensions: ['.node.ts', '.ts', '.tsx', '.mjs', '.js', '.json']};
 
 /** In Node, an imported font is the path of its file. */
@@ -19,11 +22,12 @@ const oldSqlite: Plugin = {
             : null,
 };
 
-/** Vitest starts with the largest files, which would leave the tour and the soak, small but long, to run alone at the end. */
+/** The browser's tests go first, so that the short ones fill the end. Vitest then goes by size, which misses these long ones. */
 class LongestFirst extends BaseSequencer {
     async sort(files: TestSpecification[]) {
-        const isLong = ({moduleId}: TestSpecification) => Number(/\/(tour|soak)\.test\.ts$/.test(moduleId));
-        return (await super.sort(files)).sort((a, b) => isLong(b) - isLong(a));
+        const lengthOf = ({project, moduleId}: TestSpecification) =>
+            2 * Number(project.name === 'browser') + Number(/\/(tour|soak|exchange|command)\.test\.ts$/.test(moduleId));
+        return (await super.sort(files)).sort((a, b) => lengthOf(b) - lengthOf(a));
     }
 }
 
@@ -39,8 +43,9 @@ export default defineConfig(({mode}) => ({
                     name: 'node',
                     include: ['{src,server,scripts,soak}/**/*.test.ts'],
                     exclude: ['**/*.phone.test.*', ...(mode === 'old-sqlite' ? ['**/queryPlans.test.ts'] : [])],
+                    isolate: false,
                     globalSetup: 'testing/node/emptyDatabase.ts',
-                    setupFiles: 'testing/node/devices.ts',
+                    setupFiles: ['testing/node/freshModules.ts', 'testing/node/devices.ts'],
                     testTimeout: 120_000,
                     hookTimeout: 120_000,
                 },

@@ -248,6 +248,6 @@ test('a new device signs in at the page’s own server, a password set elsewhere
 
 test('the demo says that it never syncs', async () => {
     const app = await openDemo();
-    await app.tap('Server sync not contracted');
+    await app.tap(/^Server sync not contracted/);
     await app.see('The demo never syncs.');
 });

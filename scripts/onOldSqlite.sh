@@ -9,4 +9,4 @@ if [ -z "${OLD_SQLITE:-}" ]; then
 fi
 
 npx vitest run --project node --mode old-sqlite "${@:-src/services}"
-[ $# -gt 0 ] || npx jest src/screens/screens.phone
+[ $# -gt 0 ] || THOROUGH=1 npx jest src/screens/screens.phone

@@ -6,18 +6,15 @@ async function runCheck(script) {
     return {title: script, status: (await succeeds(`npm run ${script}`)) ? 'passed' : 'failed'};
 }
 
-async function withoutBrowser() {
-    return [
-        await runTests('vitest run --project node --maxWorkers=50% --reporter=default --reporter=json'),
-        await runTests('jest --maxWorkers=50% --json'),
-        await Promise.all(['lint', 'types'].map(runCheck)),
-    ];
+async function besideVitest() {
+    return [await runCheck('lint'), await runCheck('types'), await runTests('jest --runInBand --json')];
 }
 
 ensureChromium();
-const browsers = Math.ceil(availableParallelism() * 0.75);
-const inBrowser = runTests(`vitest run --project browser --maxWorkers=${browsers} --reporter=default --reporter=json`);
-const results = (await Promise.all([withoutBrowser(), inBrowser])).flat(2);
+// A browser's test spends half its time waiting for frames.
+const workers = Math.ceil(availableParallelism() * 1.25);
+const inVitest = runTests(`vitest run --maxWorkers=${workers} --reporter=default --reporter=json`);
+const results = (await Promise.all([besideVitest(), inVitest])).flat(2);
 
 results
     .filter(result => result.status === 'failed')

@@ -10,6 +10,9 @@ export const VIEWPORTS = {
 
 export const CASCAVEL = {latitude: -24.9573, longitude: -53.459, accuracy: 8};
 
+/** A story ends before V8's optimising compilers have earned back their time. */
+const NO_OPTIMISERS = '--js-flags=--no-maglev --no-turbofan --liftoff-only';
+
 /** Runs in the page. Dates single clicks a second apart, as a person's are, so that only a double click is a double tap. */
 function spaceClicks() {
     let time = 1000;
@@ -21,7 +24,7 @@ function spaceClicks() {
 export async function launch(width, profile, options = {}) {
     const context = await chromium.launchPersistentContext(profile, {
         executablePath: findChromium(),
-        args: QUIET_FLAGS,
+        args: [...QUIET_FLAGS, NO_OPTIMISERS],
         viewport: VIEWPORTS[width],
         locale: 'en-GB',
         timezoneId: 'America/Sao_Paulo',

@@ -19,11 +19,20 @@ export function driverFor(page, width) {
             .reduce((all, next) => all.or(next));
 
     /** Waits for `find` to match something in front, as a sheet may open or close meanwhile. */
-    async function reach(find) {
+    async function reach(find, findFirst = find) {
         await settle();
+        const atOnce = findFirst(await front());
+        if ((await atOnce.count()) > 0) {
+            return atOnce;
+        }
         await find(page).first().waitFor();
-        const inFront = find(await front());
-        return (await inFront.count()) > 0 ? inFront : find(page);
+        const scope = await front();
+        for (const found of [findFirst(scope), find(scope)]) {
+            if ((await found.count()) > 0) {
+                return found;
+            }
+        }
+        return find(page);
     }
 
     const app = {
@@ -31,9 +40,8 @@ export function driverFor(page, width) {
         settle,
         /** A control with exactly this name, else the first whose name contains it. */
         async control(name) {
-            const loose = await reach(scope => controls(scope, name, false));
-            const exact = controls(await front(), name, true);
-            return ((await exact.count()) > 0 ? exact : loose).first();
+            const [loosely, exactly] = [false, true].map(exact => scope => controls(scope, name, exact));
+            return (await reach(loosely, exactly)).first();
         },
         tap: async name => (await app.control(name)).click(),
         async hasControl(name) {
