@@ -1,7 +1,10 @@
 import {expect, test} from 'vitest';
-import {Customer, Municipality, Property, SalesOrder, Task, Visit, WorkProfile} from '../../src/entities';
+import {Customer, Municipality, Property, SalesOrder, Target, Task, Visit, WorkProfile} from '../../src/entities';
 import {municipalityId} from '../../src/entities/Municipality';
 import {workProfileId} from '../../src/entities/WorkProfile';
+import {newId} from '../../src/lib/ids';
+import {starterCropId} from '../../src/rules/harvest/starterCrops';
+import {addStarterCatalogue} from '../../src/services/harvest/starterCatalogue';
 import {discard} from '../../src/services/sync/conflicts';
 import {restoreIn} from '../../src/services/sync/reviewLog';
 import {describeContract} from '../../testing/sync/contract';
@@ -179,6 +182,35 @@ describeContract('conflicts', scene => {
         await syncInTurn(ana, analyst);
         expect(await analyst.get(SalesOrder, id)).toMatchObject({totalCents: 200_00, notes: 'By Friday'});
         expect(await ana.unsynced()).toBe(0);
+    });
+
+    test('what is kept of a refused second entry logs the value that it replaces', async () => {
+        const {admin, supervisor} = scene;
+        await admin.write(addStarterCatalogue);
+        await syncInTurn(admin, supervisor);
+        const rust = {id: newId(), name: 'Rust'};
+        await admin.save(Target, {...rust, cropId: starterCropId('soybean'), source: 'his'});
+        await supervisor.save(Target, {...rust, cropId: starterCropId('maize'), source: 'hers'});
+        await syncInTurn(admin, supervisor);
+        expect(await supervisor.keepAllowed((await supervisor.conflicts())[0])).toEqual(['source']);
+        await syncInTurn(supervisor, admin);
+        expect((await admin.reviews()).map(({copy}) => copy.source).sort()).toEqual(['hers', 'his']);
+    });
+
+    test('a refused edit is logged though a restore replaced it before it was sent', async () => {
+        const {ana, admin, customer} = scene;
+        const {id} = await ana.save(SalesOrder, orderFor(customer, ana, 2));
+        await syncInTurn(ana, admin);
+        await ana.update(SalesOrder, id, {notes: 'first'});
+        minutesPass(ana, admin);
+        await admin.update(SalesOrder, id, {notes: 'second'});
+        await syncInTurn(admin, ana);
+        await admin.update(SalesOrder, id, {status: 'cancelled'});
+        await ana.update(SalesOrder, id, {lines: orderFor(customer, ana, 20).lines, notes: 'third'});
+        const [entry] = await ana.reviews();
+        await ana.write(tx => restoreIn(tx, entry));
+        await syncInTurn(admin, ana);
+        expect((await ana.reviews()).map(({copy}) => copy.notes)).toContain('third');
     });
 
     test('a deleted record stays deleted when an earlier edit arrives', async () => {

@@ -47,10 +47,17 @@ export async function replay(batch: Batch, changes: Change[], setting: Setting) 
     const refused = new Map<string, Change[]>();
     const edits = new Map<Change, Edit>();
 
+    async function logRefused(change: Change): Promise<void> {
+        const edit = edits.get(change);
+        await (edit && logRefusal(batch, edit, change.refusal as Refusal));
+    }
+
     async function read(change: Change): Promise<Edit> {
         const entity = change.entity as Entity;
         const earlier = refused.get(keyOfChange(change))?.at(-1);
         if (earlier && earlier !== change) {
+            // What a change overrules is always logged.
+            await (change.overrules && logRefused(earlier));
             change.was = joinChanges(earlier.was, change.was);
             change.overrules ||= earlier.overrules;
         }
@@ -152,8 +159,6 @@ export async function replay(batch: Batch, changes: Change[], setting: Setting) 
         await takeUnit(unit);
     }
     for (const run of refused.values()) {
-        const last = run[run.length - 1];
-        const edit = edits.get(last);
-        await (edit && logRefusal(batch, edit, last.refusal as Refusal));
+        await logRefused(run[run.length - 1]);
     }
 }

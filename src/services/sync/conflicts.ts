@@ -118,7 +118,12 @@ export async function waysOut(store: Store, conflict: Conflict, actor: Actor) {
 export function sendAgain(store: Store, conflict: Conflict, actor: Actor, fields = conflict.fields, now = Date.now()) {
     return resolve(store, conflict, (connection, current) => {
         const {entity, record, was, serverCopy} = current;
-        const others = serverCopy ? editedFields(entity, {...record, ...was}, serverCopy) : [];
+        // Only an edit keeps the stamp of the copy that it was made from. The author of anything else saw none of this one.
+        const others = !serverCopy
+            ? []
+            : was?.updatedAt
+            ? editedFields(entity, {...record, ...was}, serverCopy)
+            : fields;
         return writeOn(connection, actor, now, async tx => {
             await tx.save(entity, draftOf(current, fields));
             if (fields.some(field => others.includes(field))) {
