@@ -9,7 +9,7 @@ import {beginSession} from '../../src/services/session';
 import {newId} from '../../src/lib/ids';
 import {csv, importFile} from '../../testing/sheets';
 import {describeContract} from '../../testing/sync/contract';
-import {addDevice, syncInTurn} from '../../testing/sync/devices';
+import {addDevice, minutesPass, syncInTurn} from '../../testing/sync/devices';
 import {orderFor, taskFor} from '../../testing/sync/drafts';
 
 const taxId = '12345678909';
@@ -81,6 +81,30 @@ describeContract('the same thing entered twice', scene => {
         expect(await listDuplicates(null, undefined, supervisor.reader)).toMatchObject([
             {firstId: customer.id, isCertain: 0},
         ]);
+    });
+
+    test('a grower who is brought back after a colleague entered him is flagged', async () => {
+        const {ana, bruno, supervisor} = scene;
+        const grower = await ana.save(Customer, {name: 'Odete', taxId, ownerId: ana.id});
+        await ana.remove(Customer, grower.id);
+        await bruno.save(Customer, {name: 'O. Rech', taxId, ownerId: bruno.id});
+        await syncInTurn(ana, bruno);
+        await ana.save(Customer, grower);
+        await syncInTurn(ana, supervisor);
+        expect(await supervisor.reviews()).toMatchObject([{reason: 'duplicate', recordId: grower.id}]);
+    });
+
+    test('a merge that meets a deletion keeps the records, and the merged grower stays gone', async () => {
+        const {bruno, supervisor, customer} = scene;
+        const twin = await bruno.save(Customer, {name: 'J. Becker', ownerId: bruno.id});
+        const farm = await bruno.save(Property, {customerId: twin.id, name: 'Alto'});
+        await syncInTurn(bruno, supervisor);
+        await bruno.write(tx => tx.remove(Customer, twin.id).then(() => tx.remove(Property, farm.id)));
+        minutesPass(bruno, supervisor);
+        await supervisor.write(tx => mergeIn(tx, customer.id, twin.id));
+        await syncInTurn(bruno, supervisor);
+        expect(await namesOn(supervisor, Customer)).toEqual([customer.name]);
+        expect(await supervisor.reader.find(Property)).toMatchObject([{customerId: customer.id}]);
     });
 
     test('a colleague’s grower is kept, its agent is named, and a merge moves all its records', async () => {

@@ -8,13 +8,16 @@ import {logCopy} from './reviews';
 /** Someone has changed or added to a record that is being deleted, so nothing that goes with it is deleted either. */
 export class DeletionOvertaken extends Error {}
 
+/** A merged customer stays gone, since the records that would bring it back move to the one that was kept. */
+const mayReturn = ({deleted, mergedIntoId}: AnyRecord) => deleted && !mergedIntoId;
+
 /** Brings back a record with everything that was deleted with it, and logs the deletion. */
 export async function reviveDeletion(batch: Batch, entity: Entity, tombstone: AnyRecord, deletionId: string | null) {
     const rows = deletionId ? await batch.documents().where('deletionId', '=', deletionId).execute() : [];
     const written = [...batch.writes.values()].filter(write => deletionId && write.deletionId === deletionId);
     const found = [{entity, record: tombstone}, ...rows.map(row => batch.read(row)), ...written];
     const members = [...new Map(found.map(one => [keyOf(one.entity.name, one.record.id), one])).values()]
-        .filter(({record}) => record.deleted)
+        .filter(({record}) => mayReturn(record) || record.id === tombstone.id)
         .sort((a, b) => PARENTS_FIRST.indexOf(a.entity) - PARENTS_FIRST.indexOf(b.entity));
 
     await logCopy(batch, members[0].entity, members[0].record, {reason: 'undeleted', fields: ['deleted']});
@@ -33,7 +36,7 @@ export async function reviveParents(batch: Batch, entity: Entity, before: AnyRec
     for (const {parent: parentName, id} of record.deleted ? [] : linksOf(entity, record)) {
         const parentEntity = entityNamed(parentName) as Entity;
         const parent = !known.has(id) || id === record.customerId ? await batch.get(parentEntity, id) : null;
-        if (parent?.deleted) {
+        if (parent && mayReturn(parent)) {
             await reviveDeletion(batch, parentEntity, parent, batch.notesOn(parentEntity, parent).deletionId);
         }
     }

@@ -127,7 +127,8 @@ export function twinFinder(batch: Batch) {
 /** A grower who could not be joined to the one with the same tax ID is kept, and put before a supervisor. */
 export async function flagSharedTaxIds(batch: Batch): Promise<void> {
     for (const {entity, before, record} of [...batch.writes.values()]) {
-        if (entity === Customer && !record.deleted && record.taxId && record.taxId !== before?.taxId) {
+        const isNewHolder = !record.deleted && (before?.deleted || record.taxId !== before?.taxId);
+        if (entity === Customer && record.taxId && isNewHolder) {
             const sharing = await batch.lookup.withKey(Customer, 'taxId', record.taxId as string);
             const other = sharing.find(({id}) => id !== record.id);
             if (other) {

@@ -45,8 +45,9 @@ function isForeign(entity: Entity, record: AnyRecord, parentEntity: Entity, pare
 async function movedInMerge(entity: Entity, change: Change<AnyRecord> & {before: AnyRecord}, lookup: Lookup) {
     const {actor, before, after} = change;
     const merged = await lookup.get(Customer, before.customerId as string);
+    const deleted = before.deleted && after.deleted;
     return actsAs(actor.role, ['supervisor']) && merged?.mergedIntoId === after.customerId
-        ? {...after, ...pick(before, [...Object.keys(entity.fields), 'deleted']), customerId: after.customerId}
+        ? {...after, ...pick(before, Object.keys(entity.fields)), customerId: after.customerId, deleted}
         : forbid('errors.frozen', 'customerId');
 }
 
