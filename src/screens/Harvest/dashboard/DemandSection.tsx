@@ -13,15 +13,14 @@ const MAX_SHOWN = 40;
 
 /** It starts out of view and is the slowest to sum, so it has a read of its own. */
 export function DemandSection({filter, openPlans}: {filter: PlanFilter; openPlans(narrowing: FilterParams): void}) {
-    const {data: demand, error} = useRead(demandByProduct, filter);
-    if (!demand || error) {
-        return <NotLoaded data={undefined} error={error} />;
-    }
+    const reading = useRead(demandByProduct, filter);
+    const demand = reading.data ?? [];
     return (
         <Section
             rows
             title={t('harvest.dashboard.byProduct')}
-            emptyText={demand.length === 0 && t('harvest.dashboard.noDemand')}>
+            emptyText={reading.data?.length === 0 && t('harvest.dashboard.noDemand')}>
+            {(!reading.data || !!reading.error) && <NotLoaded {...reading} />}
             {demand.slice(0, MAX_SHOWN).map(({productId, name, unit, doseUnit, quantity, packs, valueCents}) => (
                 <Row
                     key={productId}
