@@ -1,9 +1,10 @@
 import {rmSync} from 'node:fs';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
-import {Attachment, Customer, Task} from '../../src/entities';
+import {Attachment, Customer, Task, Visit} from '../../src/entities';
+import {mergeIn} from '../../src/services/customers/merge';
 import {describeContract, pushUnchecked} from '../../testing/sync/contract';
-import {taskFor} from '../../testing/sync/drafts';
+import {taskFor, visitTo} from '../../testing/sync/drafts';
 import {addDevice, syncInTurn} from '../../testing/sync/devices';
 import {scratchFolder} from '../../testing/sync/servers';
 import {backUp, restore} from '../backup';
@@ -66,6 +67,19 @@ describeContract('restoring', scene => {
         expect(await ana.get(Customer, customer.id)).toMatchObject({notes: 'After', syncState: 'synced'});
         expect(await supervisor.reviews()).toMatchObject([{reason: 'restored', copy: {notes: 'Lost'}}]);
         expect(await supervisor.get(Task, task.id)).not.toBeNull();
+    });
+
+    test('a visit that comes back under the grower who was kept no longer opens the merged one', async () => {
+        const {ana, bruno, supervisor, customer} = scene;
+        const twin = await supervisor.save(Customer, {name: 'J. Becker', ownerId: ana.id});
+        await supervisor.save(Visit, visitTo(twin, bruno));
+        await supervisor.sync();
+        const restoreBackup = await takeBackup();
+        await supervisor.write(tx => mergeIn(tx, customer.id, twin.id));
+        await syncInTurn(supervisor, bruno);
+        await restoreBackup();
+        await bruno.sync();
+        expect(await bruno.all(Customer)).toMatchObject([{id: customer.id}]);
     });
 
     test('a copy that is offered twice, in small pushes, does not undo what was done since', async () => {

@@ -62,7 +62,11 @@ async function offerAgain(batch: Batch, customerIds: Set<string>): Promise<void>
 export async function updateGrants(batch: Batch): Promise<void> {
     const {actor, now} = batch;
     const writes = [...batch.writes.values()].filter(changesReaders);
-    const customerIds = new Set(writes.map(({entity, record}) => customerIdOf(entity, record)));
+    const customerIds = new Set(
+        writes.flatMap(({entity, before, record}) =>
+            [before ?? record, record].map(copy => customerIdOf(entity, copy)),
+        ),
+    );
     await grantsOn(batch, customerIds);
     const changed: GrantRow[] = [];
     const gained = new Set<string>();
