@@ -6,6 +6,8 @@ import {cleanText, refuseOver, type Worksheet, SHEET_LIMITS, unguardFormula} fro
 /** In order of preference: a comma also turns up inside numbers and names. */
 const SEPARATORS = ['\t', ';', '|', ','];
 const MOST_LINES = 2 ** 20 + 1;
+/** Excel's longest cell. Without a bound, a run of doubled quotes overflows a regex's stack. */
+const MOST_QUOTES = 32_767;
 const SAMPLE = {characters: 50_000, rows: 100};
 
 /** The one that splits most rows. Papa's own guess wants even rows, and a title above the table defeats it. */
@@ -33,7 +35,7 @@ function cellOf(field: string): string {
 
 /** Quotes the fields that only begin with a quoted word, such as `"Zé" Prado`. */
 function withNicknamesQuoted(text: string, separator: string): string {
-    const field = new RegExp(`"[^"]*(?:""[^"]*)*" *(?![^${separator}\\n])|([^${separator}\\n]+)`, 'g');
+    const field = new RegExp(`"[^"]*(?:""[^"]*){0,${MOST_QUOTES}}" *(?![^${separator}\\n])|([^${separator}\\n]+)`, 'g');
     return text.replace(field, (whole, bare = '') =>
         bare[0] === '"' && countOf('"', bare) % 2 === 0 ? `"${bare.replace(/"/g, '""')}"` : whole,
     );

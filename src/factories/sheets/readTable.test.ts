@@ -50,6 +50,9 @@ describe('layout', () => {
     test('refuses an open quote instead of losing the rows after it', () =>
         expect(read('Name', 'Ana', '"Rui', 'Eva')).rejects.toMatchObject({problems: [{params: {row: '3'}}]}));
 
+    test('names the open quote though millions of doubled ones follow it', () =>
+        expect(read('Name', `"${'a""'.repeat(5e6)}`)).rejects.toThrow('sheets.openQuote'));
+
     test('says so when two columns have one header', async () => {
         const {rows, readings} = await read('Name,Area (ha),Area (ha)', 'Ana,10,5');
         expect([rows[0].area, readings[0].why]).toEqual([10, expect.stringMatching('More than one column')]);
