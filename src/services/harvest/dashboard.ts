@@ -143,7 +143,7 @@ export interface UnplannedGrower extends Pick<Customer, 'id' | 'name' | 'status'
 export function listUnplannedGrowers(season: Season, page: Page): Promise<UnplannedGrower[]> {
     return db.rows(sql`SELECT c.id, c.name, c.status, (SELECT TOTAL(areaHa) FROM harvestPlan
             WHERE customerId = c.id AND season = ${shiftSeason(season, -1)} AND deleted = 0) AS formerAreaHa
-        FROM ${unplanned(season)} ORDER BY c.sortName, c.id ${paged(page)}`);
+        FROM ${unplanned(season)} ORDER BY c.sortName ${paged(page)}`);
 }
 
 export async function seasonDashboard(filter: {season: Season; cropId?: string}) {
