@@ -119,14 +119,10 @@ export function sendAgain(store: Store, conflict: Conflict, actor: Actor, fields
     return resolve(store, conflict, (connection, current) => {
         const {entity, record, was, serverCopy} = current;
         // Only an edit keeps the stamp of the copy that it was made from. The author of anything else saw none of this one.
-        const others = !serverCopy
-            ? []
-            : was?.updatedAt
-            ? editedFields(entity, {...record, ...was}, serverCopy)
-            : fields;
+        const unseen = serverCopy && (was?.updatedAt ? editedFields(entity, {...record, ...was}, serverCopy) : fields);
         return writeOn(connection, actor, now, async tx => {
             await tx.save(entity, draftOf(current, fields));
-            if (fields.some(field => others.includes(field))) {
+            if (fields.some(field => unseen?.includes(field))) {
                 tx.overrule();
             }
             return tx.changes;

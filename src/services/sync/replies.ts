@@ -96,7 +96,9 @@ function apply(answered: Answered, effects: Effects): void {
             : result.current;
     if (later.length > 0) {
         // The record keeps its own content, so it must not claim a version that holds other people's changes.
-        effects.rebased.push([id, result.status === 'stored' ? result.version : record.baseVersion]);
+        if (result.status === 'stored') {
+            effects.rebased.push([id, result.version]);
+        }
     } else if (!current) {
         effects.gone.push(id);
     } else if (result.status === 'stored') {
