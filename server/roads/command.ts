@@ -1,6 +1,7 @@
 import {existsSync, statSync} from 'node:fs';
 import {writeFile} from 'node:fs/promises';
 import {basename} from 'node:path';
+import {sumOf} from '../../src/lib/lists';
 import {explain} from '../../src/locales';
 import {MEGABYTE} from '../../src/rules/files';
 import type {LatLng} from '../../src/rules/geo';
@@ -51,8 +52,8 @@ function readAround(path: string, places: LatLng[]): Promise<NewPiece[]> {
 }
 
 function summaryOf(pieces: NewPiece[]): string {
-    const km = pieces.reduce((sum, piece) => sum + piece.km, 0);
-    const bytes = pieces.reduce((sum, piece) => sum + piece.content.bytes.length, 0);
+    const km = sumOf(pieces, piece => piece.km);
+    const bytes = sumOf(pieces, piece => piece.content.bytes.length);
     return `Kept ${km} km of roads (${(bytes / MEGABYTE).toFixed(1)} MB).`;
 }
 

@@ -1,3 +1,4 @@
+import {sumOf} from '../lib/lists';
 import {areaHaOf, innerPoint} from '../rules/geo';
 import {z} from 'zod';
 import {FIELD_STAFF} from '../rules/roles';
@@ -47,5 +48,5 @@ export type Property = RecordOf<typeof Property>;
 
 /** The boundary's area, else the typed one, else the sum of the property's plots; null when nothing is known. */
 export function propertyAreaHa(property: Pick<Property, 'areaHa'>, itsPlots: {areaHa: number}[]): number | null {
-    return property.areaHa ?? (itsPlots.reduce((sum, plot) => sum + plot.areaHa, 0) || null);
+    return property.areaHa ?? (sumOf(itsPlots, plot => plot.areaHa) || null);
 }

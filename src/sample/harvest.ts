@@ -12,7 +12,7 @@ import {StageSighting} from '../entities/StageSighting';
 import {YieldEstimate} from '../entities/YieldEstimate';
 import {t} from '../locales';
 import {addDays, type CalendarDate, daysBetween} from '../rules/dates';
-import {byId, groupBy} from '../lib/lists';
+import {byId, groupBy, sumOf} from '../lib/lists';
 import {withWholePlots} from '../rules/harvest/landUse';
 import {stageCalendar, stageOn} from '../rules/harvest/stages';
 import {starterCropId, type StarterCropKey} from '../rules/harvest/starterCrops';
@@ -83,7 +83,7 @@ function createPlanter(sample: Sample) {
             plots.map(plot => ({plotId: plot.id, areaHa: plot.areaHa})),
             plots,
         );
-        const areaHa = uses.reduce((sum, use) => sum + use.areaHa, 0) || Math.floor((property.areaHa ?? 10) * 0.8);
+        const areaHa = sumOf(uses, use => use.areaHa) || Math.floor((property.areaHa ?? 10) * 0.8);
         const yieldKgHa = Math.round(((crop.usualYieldKgHa ?? 0) * random.between(0.92, 1.15)) / 60) * 60;
         const harvestDate = addDays(plantDate, crop.cycleDays + random.int(-6, 6));
         const isDetailed = isDemo || season === thisSeason;

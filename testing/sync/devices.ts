@@ -6,7 +6,7 @@ import {Organization, Product, ReviewEntry, User} from '../../src/entities';
 import type {DraftOf, Entity, RecordOf} from '../../src/entities/core/entity';
 import {newId} from '../../src/lib/ids';
 import type {Actor, Role} from '../../src/rules/roles';
-import {createReader} from '../../src/services/database/reader';
+import {unscopedReader} from '../../src/services/database/reader';
 import {sql} from '../../src/services/database/sql';
 import {openStore, type Store} from '../../src/services/database/store';
 import {type Transaction, writeAs} from '../../src/services/database/writer';
@@ -27,7 +27,7 @@ export type Device = ReturnType<typeof deviceOn>;
 
 /** The app's real data layer and sync client, with a clock and a network that a test can tamper with. */
 export function deviceOn(server: Server, store: Store, link: Link, actor: Actor, token: string) {
-    const reader = createReader(store.run, () => null);
+    const reader = unscopedReader(store);
     const conditions = {
         clockErrorMs: 0,
         /** Stands between the device and the server. */

@@ -1,6 +1,7 @@
 import {addDays, type CalendarDate} from '../dates';
 import type {Cents} from '../money';
 import {tidy} from '../units';
+import {sum} from '../../lib/lists';
 import {valueCents} from './value';
 
 export interface InputLine {
@@ -67,5 +68,5 @@ export function inputsCostCents(plan: Supplied<InputLine>): Cents {
         plan.lostDate === null
             ? plan.inputs.map(line => lineCostCents(line, plan.areaHa))
             : scheduleOf(plan).map(application => application.valueCents);
-    return costs.reduce((sum, cost) => sum + cost, 0);
+    return sum(costs);
 }

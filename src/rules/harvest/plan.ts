@@ -2,6 +2,7 @@ import {type CalendarDate, daysBetween} from '../dates';
 import type {Problem} from '../refusal';
 import {type Season, startYearOf} from '../seasons';
 import {tidy} from '../units';
+import {sumOf} from '../../lib/lists';
 
 export const PLAN_STATUSES = ['planned', 'planted', 'harvested', 'lost'] as const;
 export type PlanStatus = (typeof PLAN_STATUSES)[number];
@@ -30,7 +31,7 @@ const MAX_DAYS_OUTSIDE_SEASON = 365;
 export const SAME_FIELD_SHARE = 0.85;
 
 export function areaOf({plots, areaHa}: {plots: {areaHa: number}[]; areaHa: number}): number {
-    return plots.length > 0 ? tidy(plots.reduce((sum, use) => sum + use.areaHa, 0)) : areaHa;
+    return plots.length > 0 ? tidy(sumOf(plots, use => use.areaHa)) : areaHa;
 }
 
 export function expectedKgOf(plan: {areaHa: number; yieldKgHa: number}): number {

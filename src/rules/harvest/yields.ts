@@ -1,5 +1,6 @@
 import type {Season} from '../seasons';
 import {tidy} from '../units';
+import {sumOf} from '../../lib/lists';
 import {type LandUser, mayShareGround} from './landUse';
 
 /** The best and worst real harvests are well within this; a sack typed as a kg is 15 to 60 times off. */
@@ -46,8 +47,7 @@ export function proposeYield(
     const recent = history.filter(past => seasons.includes(past.season));
     const kg = recent.reduce((sum, past) => sum + (past.harvestedKg ?? 0), 0);
     return {
-        yieldKgHa:
-            Math.round(kg / recent.reduce((sum, past) => sum + past.areaHa, 0) / PROPOSAL_STEP_KG) * PROPOSAL_STEP_KG,
+        yieldKgHa: Math.round(kg / sumOf(recent, past => past.areaHa) / PROPOSAL_STEP_KG) * PROPOSAL_STEP_KG,
         basis: onPlots.length > 0 ? 'plots' : 'property',
         seasons: seasons.length,
     };

@@ -1,4 +1,4 @@
-import {groupBy, sumOf} from '../../lib/lists';
+import {groupBy, sum, sumOf} from '../../lib/lists';
 import {addDays, type CalendarDate} from '../dates';
 import {dueDateOf, type LoanTerms, type Simulation} from '../finance/loan';
 import type {Cents} from '../money';
@@ -27,7 +27,7 @@ export const monthOf = (date: CalendarDate): CalendarDate => `${date.slice(0, 7)
 
 /** Parts in proportion to the weights, which add up to the cent. */
 function shareOut(cents: Cents, weights: number[]): Cents[] {
-    const total = sumOf(weights, weight => weight);
+    const total = sum(weights);
     let [weighed, given] = [0, 0];
     return weights.map(weight => {
         weighed += weight;

@@ -1,9 +1,8 @@
 import {Section} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
-import {mayWrite} from '../../entities/core/permissions';
 import {NutrientTable} from '../../entities/NutrientTable';
 import {useRead} from '../../hooks/useRead';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
@@ -13,7 +12,7 @@ import {measureName} from '../../services/soil/wording';
 export function NutrientTables({cropId}: {cropId: string}) {
     const {go} = useNavigator();
     const {data: tables} = useRead(listNutrientTables, cropId);
-    const mayEdit = mayWrite(NutrientTable, useSession().user.role);
+    const mayEdit = useMayWrite(NutrientTable);
     return (
         <Section
             rows

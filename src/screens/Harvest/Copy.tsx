@@ -13,6 +13,7 @@ import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
 import {type Pages, readsGeneration, usePages, useReadWhen} from '../../hooks/useRead';
 import type {HarvestPlan} from '../../entities/HarvestPlan';
+import {sumOf} from '../../lib/lists';
 import {describeProblem, t} from '../../locales';
 import {formatDate, joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
@@ -27,7 +28,7 @@ import {seasonParam} from './filterParams';
 import {reasonsFor} from './leftOut';
 import {useUnwanted} from './useUnwanted';
 
-const areaOfAll = (plans: {areaHa: number}[]) => plans.reduce((sum, plan) => sum + plan.areaHa, 0);
+const areaOfAll = (plans: {areaHa: number}[]) => sumOf(plans, plan => plan.areaHa);
 
 /** The listed plans count as they were judged, and those below them as if all could be copied. */
 function useListedFigures(choice: CopyChoice, {data: listed, isCurrent, isOfOldFilter}: Pages<Copy>, chosen: Copy[]) {

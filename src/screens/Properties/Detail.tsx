@@ -11,6 +11,7 @@ import {shareFile} from '../../device/files/files';
 import {openInMaps} from '../../device/runtime/links';
 import type {Customer} from '../../entities/Customer';
 import type {Plot} from '../../entities/Plot';
+import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
@@ -27,7 +28,7 @@ const FORMATS = {kml: 'KML', geojson: 'GeoJSON'} as const;
 /** Plots traced one by one never add up to their property exactly. */
 const TRACING_MARGIN = 1.01;
 
-const hectaresOf = (plots: Plot[]) => plots.reduce((sum, plot) => sum + plot.areaHa, 0);
+const hectaresOf = (plots: Plot[]) => sumOf(plots, plot => plot.areaHa);
 
 function exportActions(farm: Farm, what: 'plots' | 'boundary'): Actions {
     const leftOut = what === 'plots' ? farm.plots.filter(plot => !plot.boundary).length : 0;

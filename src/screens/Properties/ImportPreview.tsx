@@ -9,6 +9,7 @@ import {useLongWork} from '../../components/overlays/LongWork';
 import {MapView} from '../../components/map/MapView';
 import {Screen} from '../../components/page/Screen';
 import {Text} from '../../components/text/Text';
+import {sumOf} from '../../lib/lists';
 import {explain, t} from '../../locales';
 import {currentRegion, formatKm} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
@@ -80,7 +81,7 @@ export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
         ];
     }, [fields, stored, chosen, asPlots, colors]);
     const doubt = doubtAbout(picked, farm);
-    const area = formatArea(picked.reduce((sum, field) => sum + field.areaHa, 0));
+    const area = formatArea(sumOf(picked, field => field.areaHa));
 
     function toggle(id: string) {
         const next = new Set(chosen);

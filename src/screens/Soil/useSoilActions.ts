@@ -1,12 +1,11 @@
-import {mayWrite} from '../../entities/core/permissions';
 import {SoilAnalysis} from '../../entities/SoilAnalysis';
-import {useSession} from '../../hooks/useSession';
+import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 
 export function useSoilActions(propertyId?: string) {
     const {go} = useNavigator();
-    const mayAdd = mayWrite(SoilAnalysis, useSession().user.role);
+    const mayAdd = useMayWrite(SoilAnalysis);
     return {
         add: mayAdd && {label: t('soil.new'), icon: 'plus', onPress: () => go('Soil/Form', {propertyId})},
         load: mayAdd && {

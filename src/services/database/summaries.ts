@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {Entity} from '../../entities/core/entity';
 import {inChunks} from '../../lib/chunks';
 import {defineLocalTable, type LocalTable} from './localTable';
-import {createReader} from './reader';
+import {unscopedReader} from './reader';
 import {rawSql, type Sql, sql} from './sql';
 import type {Connection, Store} from './store';
 
@@ -26,7 +26,7 @@ export const Summed = defineLocalTable({
 
 /** Marks the customers that these records belong to as they are stored now. */
 export async function outdateSummaries(connection: Connection, entity: Entity, ids: string[]): Promise<void> {
-    const {rows} = createReader(connection.run, () => null);
+    const {rows} = unscopedReader(connection);
     const owner = rawSql('customerId' in entity.columns ? 'customerId' : 'id');
     for (const chunk of inChunks(ids)) {
         await rows(sql`UPDATE ${Summed} SET isFresh = 0 WHERE EXISTS (SELECT 1 FROM ${Summed})
@@ -42,15 +42,12 @@ export async function refreshSummary(
     rowsOf: (customerIds: Sql) => Sql,
 ): Promise<void> {
     const marks = sql`${Summed} WHERE summary = ${summary.name} AND season = ${season}`;
-    const outdated = await createReader(store.run, () => null).rows<{id: string}>(sql`
+    const outdated = await unscopedReader(store).column(sql`
         SELECT customerId AS id FROM ${marks} AND isFresh = 0
         UNION SELECT id FROM customer WHERE NOT EXISTS (SELECT 1 FROM ${marks} AND customerId = customer.id)`);
-    for (const ids of inChunks(
-        outdated.map(({id}) => id),
-        CUSTOMERS_PER_TURN,
-    )) {
-        await store.transact(async ({run}) => {
-            const {rows} = createReader(run, () => null);
+    for (const ids of inChunks(outdated, CUSTOMERS_PER_TURN)) {
+        await store.transact(async connection => {
+            const {rows} = unscopedReader(connection);
             await rows(sql`DELETE FROM ${summary} WHERE +season = ${season} AND customerId IN ${ids}`);
             await rows(
                 sql`INSERT INTO ${summary} (${rawSql(Object.keys(summary.columns).join())}) ${rowsOf(sql`${ids}`)}`,

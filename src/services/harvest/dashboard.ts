@@ -4,7 +4,7 @@ import {Municipality} from '../../entities/Municipality';
 import type {DoseUnit} from '../../entities/Product';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {User} from '../../entities/User';
-import {byId, groupBy} from '../../lib/lists';
+import {byId, groupBy, sumOf} from '../../lib/lists';
 import {type Season, shiftSeason} from '../../rules/seasons';
 import {allOf, db, type Page, paged, type Sql, sql} from '../database';
 import {needCells, roundedUp} from '../insights/needs';
@@ -43,7 +43,7 @@ const SUMS = sql`COUNT(*) AS plans, TOTAL(p.areaHa) AS areaHa, TOTAL(p.currentKg
     TOTAL(p.expectedKg) AS firstKg, TOTAL(p.inputsCents) AS inputsCents`;
 
 function added<Field extends string>(rows: Record<NoInfer<Field>, number>[], fields: readonly Field[]) {
-    const sums = fields.map(field => [field, rows.reduce((sum, row) => sum + row[field], 0)]);
+    const sums = fields.map(field => [field, sumOf(rows, row => row[field])]);
     return Object.fromEntries(sums) as Record<Field, number>;
 }
 

@@ -2,6 +2,7 @@ import type {DraftOf} from '../../entities/core/entity';
 import {parseFields} from '../../entities/core/parse';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {StageSighting} from '../../entities/StageSighting';
+import {sumOf} from '../../lib/lists';
 import {daysBetween} from '../../rules/dates';
 import {overusesOf} from '../../rules/harvest/landUse';
 import {isOpenPlan, spanOf} from '../../rules/harvest/plan';
@@ -94,7 +95,7 @@ export type Harvest = Pick<HarvestPlan, 'actualHarvestDate' | 'harvestedKg'> &
     Partial<Pick<HarvestPlan, 'plotHarvests'>>;
 
 export function harvestedKgOf({harvestedKg, plotHarvests = []}: Harvest): number | null {
-    return plotHarvests.length > 0 ? tidy(plotHarvests.reduce((sum, part) => sum + part.harvestedKg, 0)) : harvestedKg;
+    return plotHarvests.length > 0 ? tidy(sumOf(plotHarvests, part => part.harvestedKg)) : harvestedKg;
 }
 
 export function recordHarvest(id: string, harvest: Harvest) {

@@ -1,6 +1,7 @@
 import type {Cultivar} from '../../entities/Cultivar';
 import type {PlanInput} from '../../entities/HarvestPlan';
 import type {DoseUnit} from '../../entities/Product';
+import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatDate, formatMoney, formatNumber, joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
@@ -43,9 +44,7 @@ export function describeInput(line: PlanInput, {plan, products}: PlanDetail) {
         dates: applications.map(({date}) => formatDate(date, 'dayMonth')).join(', '),
         quantity: formatQuantity(quantity, product?.doseUnit),
         packs: `${formatNumber(packsToBuy(quantity, line.packSize))} × ${product?.unit ?? ''}`,
-        cost: formatMoney(
-            isCut ? applications.reduce((sum, each) => sum + each.valueCents, 0) : lineCostCents(line, plan.areaHa),
-        ),
+        cost: formatMoney(isCut ? sumOf(applications, each => each.valueCents) : lineCostCents(line, plan.areaHa)),
     };
 }
 

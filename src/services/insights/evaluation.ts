@@ -3,6 +3,7 @@ import {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {SalesOrder} from '../../entities/SalesOrder';
+import {sumOf} from '../../lib/lists';
 import {addMonths, type CalendarDate, dateAt, type Instant, instantAt} from '../../rules/dates';
 import {deliveryShareOf, walletShareOf} from '../../rules/insights/shares';
 import {type Season, seasonOf, shiftSeason} from '../../rules/seasons';
@@ -20,7 +21,7 @@ export interface Source {
     amount: number;
 }
 
-export const totalOf = (sources: Source[]) => sources.reduce((sum, source) => sum + source.amount, 0);
+export const totalOf = (sources: Source[]) => sumOf(sources, source => source.amount);
 
 async function readSources(customerId: string) {
     const cropName = sql`(SELECT name FROM ${Crop} WHERE id = r.cropId) AS cropName`;

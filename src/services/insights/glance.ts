@@ -5,7 +5,7 @@ import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {User} from '../../entities/User';
 import type {CalendarDate} from '../../rules/dates';
 import {seasonSpan} from '../../rules/harvest/plan';
-import {byId, groupBy} from '../../lib/lists';
+import {byId, groupBy, sumOf} from '../../lib/lists';
 import type {Season} from '../../rules/seasons';
 import {db, type Page, paged, sql} from '../database';
 import {coverage} from '../team/team';
@@ -14,8 +14,8 @@ import {needCells, type NeedTotals} from './needs';
 
 export type NamedTotals = NeedTotals & {id: string; name: string};
 
-function sumOf(rows: NeedTotals[]): NeedTotals {
-    const total = (figure: keyof NeedTotals) => rows.reduce((sum, row) => sum + row[figure], 0);
+function totalsOf(rows: NeedTotals[]): NeedTotals {
+    const total = (figure: keyof NeedTotals) => sumOf(rows, row => row[figure]);
     return {potentialCents: total('potentialCents'), soldCents: total('soldCents'), gapCents: total('gapCents')};
 }
 
@@ -39,9 +39,9 @@ export async function readSeasonSales(season: Season) {
     );
     const by = (part: 'productId' | 'agentId'): NamedTotals[] =>
         [...groupBy(cells, cell => cell[part])]
-            .map(([id, rows]) => ({id, name: names.get(id)?.name ?? '', ...sumOf(rows)}))
+            .map(([id, rows]) => ({id, name: names.get(id)?.name ?? '', ...totalsOf(rows)}))
             .sort((a, b) => b.potentialCents - a.potentialCents || (a.id < b.id ? -1 : 1));
-    return {season, totals: sumOf(cells), byProduct: by('productId'), byAgent: by('agentId')};
+    return {season, totals: totalsOf(cells), byProduct: by('productId'), byAgent: by('agentId')};
 }
 
 export async function readGlance(season: Season, today: CalendarDate) {
@@ -56,7 +56,7 @@ export async function readGlance(season: Season, today: CalendarDate) {
             ORDER BY expectedKg DESC`),
         converted: await db.total(sql`SELECT count(*) FROM ${convertedIn(season)}`),
         prospects: await db.total(sql`SELECT count(*) FROM ${Customer} WHERE status = 'prospect'`),
-        covered: covered.reduce((sum, row) => sum + row.covered, 0),
-        customers: covered.reduce((sum, row) => sum + row.customers, 0),
+        covered: sumOf(covered, row => row.covered),
+        customers: sumOf(covered, row => row.customers),
     };
 }

@@ -1,5 +1,6 @@
 import {ROAD_PACK_ID, RoadPack} from '../../entities/RoadPack';
 import type {Watcher} from '../../lib/steps';
+import {sumOf} from '../../lib/lists';
 import {assertFileSize, type FileSource, MEGABYTE, safeFileName} from '../../rules/files';
 import {areaAround, EVERYWHERE} from '../../rules/roads/area';
 import {readRoadFile} from '../../rules/roads/pack/roadFile';
@@ -34,13 +35,11 @@ export async function packSummary() {
         return null;
     }
     const {needed, missing} = await myPieces(pack);
-    const [neededBytes, missingBytes] = [needed, missing].map(entries =>
-        entries.reduce((sum, {file}) => sum + file.size, 0),
-    );
+    const [neededBytes, missingBytes] = [needed, missing].map(entries => sumOf(entries, ({file}) => file.size));
     return {
         name: pack.name,
         loadedAt: pack.loadedAt,
-        km: pack.pieces.reduce((sum, piece) => sum + piece.km, 0),
+        km: sumOf(pack.pieces, piece => piece.km),
         neededBytes,
         missingBytes,
     };

@@ -6,6 +6,7 @@ import {SprayApplication} from '../../entities/SprayApplication';
 import {Visit} from '../../entities/Visit';
 import type {SprayProduct} from '../../entities/visitRecord';
 import {doseText, rangeText} from '../../factories/visits/sprayWording';
+import {sumOf} from '../../lib/lists';
 import {formatDate} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {addDays, type CalendarDate} from '../../rules/dates';
@@ -107,7 +108,7 @@ export const sprayDoubts = defineDoubt(Visit, async (visit, reader) => {
     for (const spray of visit.sprays) {
         const {areaHa, waterLHa, applyBy} = spray;
         const plans = await plansUnder(reader, visit, spray);
-        const plantedHa = plans.reduce((sum, plan) => sum + plan.areaHa, 0);
+        const plantedHa = sumOf(plans, plan => plan.areaHa);
         for (const [at, product] of spray.products.entries()) {
             const leaflet = await reader.get(Leaflet, leafletId(product.productId, spray.cropId));
             doubts.push(

@@ -4,7 +4,7 @@ import {NutrientTable} from '../../entities/NutrientTable';
 import {Product} from '../../entities/Product';
 import {SoilAnalysis} from '../../entities/SoilAnalysis';
 import {derivedId} from '../../lib/ids';
-import {byId} from '../../lib/lists';
+import {byId, sumOf} from '../../lib/lists';
 import {type Land, mayShareGround} from '../../rules/harvest/landUse';
 import {refuse} from '../../rules/refusal';
 import {isSubsoil, isTopsoil, latestFor, mixOf, oldestValidFor, type Soil} from '../../rules/soil/analysis';
@@ -15,7 +15,7 @@ import {loadLand, type PlannedLand} from '../harvest/land';
 /** A plan on the property as a whole is taken to lie evenly over the plots that were sampled. */
 function partsOf(plan: HarvestPlan, land: Land, topsoils: SoilAnalysis[]): {plotId: string | null; areaHa: number}[] {
     const sampled = land.plots.filter(plot => topsoils.some(sample => sample.plotId === plot.id));
-    const sampledHa = sampled.reduce((sum, plot) => sum + plot.areaHa, 0);
+    const sampledHa = sumOf(sampled, plot => plot.areaHa);
     const spread = sampled.map(plot => ({plotId: plot.id, areaHa: (plan.areaHa * plot.areaHa) / sampledHa}));
     return [plan.plots, spread].find(parts => parts.length > 0) ?? [{plotId: null, areaHa: plan.areaHa}];
 }

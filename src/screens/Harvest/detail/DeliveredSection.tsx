@@ -1,5 +1,6 @@
 import {BarList} from '../../../components/charts/BarList';
 import {Section} from '../../../components/detail/Section';
+import {sumOf} from '../../../lib/lists';
 import {t} from '../../../locales';
 import {formatDate, formatPercent} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';
@@ -12,7 +13,7 @@ export function DeliveredSection({detail: {plan, receipts}}: {detail: PlanDetail
         return null;
     }
     const show = planMeasures(plan, plan.crop);
-    const kg = receipts.reduce((sum, receipt) => sum + receipt.netKg, 0);
+    const kg = sumOf(receipts, receipt => receipt.netKg);
     const bar = {
         label: t('harvest.delivered.of', {delivered: show.mass(kg), expected: show.mass(plan.currentKg)}),
         amount: kg,

@@ -5,8 +5,7 @@ import {DateField, Form, SelectField} from '../../../components/form';
 import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
 import {Text} from '../../../components/text/Text';
-import {useSession} from '../../../hooks/useSession';
-import {mayWrite} from '../../../entities/core/permissions';
+import {useMayWrite} from '../../../hooks/useSession';
 import {StageSighting} from '../../../entities/StageSighting';
 import {t} from '../../../locales';
 import {formatDate} from '../../../locales/format';
@@ -66,7 +65,7 @@ function basisOf({calendar: {sighting, shiftDays}}: PlanSummary): string {
 
 export function StageSection({detail: {plan}}: {detail: PlanDetail}) {
     const [isNoting, setIsNoting] = useState(false);
-    const mayNote = mayWrite(StageSighting, useSession().user.role) && plan.startDate <= today();
+    const mayNote = useMayWrite(StageSighting) && plan.startDate <= today();
     const {stage, calendar, customerId, id: planId} = plan;
     const coming = calendar.stages.find(({key, date}) => key && date > today());
     if (!isOpenPlan(plan) || calendar.stages.length === 0) {

@@ -3,8 +3,7 @@ import {Chart} from '../../../components/charts/Chart';
 import {notifyWithUndo} from '../../../components/overlays/feedback';
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
-import {useSession} from '../../../hooks/useSession';
-import {mayWrite} from '../../../entities/core/permissions';
+import {useMayWrite} from '../../../hooks/useSession';
 import {YieldEstimate} from '../../../entities/YieldEstimate';
 import {t} from '../../../locales';
 import {formatDate, joinDetails} from '../../../locales/format';
@@ -48,7 +47,7 @@ export function YieldSection({detail}: {detail: PlanDetail}) {
     const {plan, estimates} = detail;
     const {go} = useNavigator();
     const show = planMeasures(plan, plan.crop);
-    const mayRevise = mayWrite(YieldEstimate, useSession().user.role) && isOpenPlan(plan);
+    const mayRevise = useMayWrite(YieldEstimate) && isOpenPlan(plan);
     const remove = async (id: string) => notifyWithUndo(t('common.deleted'), await removeRecord(YieldEstimate, id));
     return (
         <Section
