@@ -61,6 +61,12 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.tap('Submit');
         await app.see('Pending credit');
         await app.see('Approved credit is R$343.50 short');
+
+        // The question's answer comes up under the menu's line, where a double tap must not give it.
+        await app.tap('More actions');
+        await (await app.control('Cancel order')).dblclick({delay: 40});
+        await app.tap('Keep it');
+        await app.see('Pending credit');
     });
 
     test('acceptance 8: an agent has no approve button, and an analyst cannot reject without a reason', async () => {

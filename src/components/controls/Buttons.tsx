@@ -6,7 +6,7 @@ import {layout, useHasRail} from '../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 import {type Action, type Actions, attempt, givenActions} from '../overlays/feedback';
 import {useStableCallback} from '../../hooks/useStableCallback';
-import {isEcho, noteTap} from './doubleTap';
+import {isNewTap} from './doubleTap';
 
 // Paper's own spinner turns in JavaScript on notebooks, and so slows the work that it waits for.
 const spinner = ({color}: {color: string}) => <ActivityIndicator aria-label={t('common.loading')} color={color} />;
@@ -15,14 +15,11 @@ const spinner = ({color}: {color: string}) => <ActivityIndicator aria-label={t('
 const [SteadyButton, SteadyIconButton] = [memo(Button), memo(IconButton)];
 
 /** Runs an action once however often it is tapped, and says whether it is still running. */
-function usePress(action: Action, isRepeatable = false): [boolean, (event?: GestureResponderEvent) => Promise<void>] {
+function usePress(action: Action, repeats = false): [boolean, (event?: GestureResponderEvent) => Promise<void>] {
     const [isBusy, setIsBusy] = useState(false);
     const isRunning = useRef(false);
     const press = useStableCallback(async (event?: GestureResponderEvent) => {
-        if (!isRunning.current && !isEcho(event, isRunning)) {
-            if (!isRepeatable) {
-                noteTap(isRunning, event);
-            }
+        if (!isRunning.current && (repeats || isNewTap(event))) {
             isRunning.current = true;
             const slow = setTimeout(() => setIsBusy(true), 150);
             await attempt(action.onPress);
@@ -57,9 +54,9 @@ export function ActionButton({mode = 'outlined', grows, ...action}: ButtonProps)
     );
 }
 
-export function ActionIcon(action: Action) {
-    // Back is tapped twice on purpose, to leave two screens.
-    const [isBusy, press] = usePress(action, true);
+/** One that `repeats` is tapped twice on purpose, such as Back or the next day. */
+export function ActionIcon({repeats, ...action}: Action & {repeats?: boolean}) {
+    const [isBusy, press] = usePress(action, repeats);
     return (
         <SteadyIconButton
             icon={isBusy ? spinner : action.icon ?? 'dots-vertical'}

@@ -2,22 +2,16 @@ import type {GestureResponderEvent} from 'react-native';
 
 export const ECHO = {withinMs: 600, withinDp: 16};
 
-let last: {button: object; at: number; x: number; y: number} | undefined;
+let last = {at: NaN, x: NaN, y: NaN};
 
-/** A button's press may put something else under the finger: a sheet's Cancel, a row, or the tab beneath a sheet. */
-export function noteTap(button: object, event?: GestureResponderEvent): void {
-    const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
-    // A key has no place.
-    last = event && x && y ? {button, at: event.timeStamp, x, y} : undefined;
-}
-
-/** Whether this is the second half of a double tap that began on another button. A busy screen does not stretch their times. */
-export function isEcho(event?: GestureResponderEvent, button?: object): boolean {
-    const {pageX = NaN, pageY = NaN} = event?.nativeEvent ?? {};
-    return (
-        !!last &&
-        last.button !== button &&
-        Number(event?.timeStamp) - last.at < ECHO.withinMs &&
-        Math.hypot(pageX - last.x, pageY - last.y) <= ECHO.withinDp
-    );
+/**
+ * False for the second half of a double tap, wherever it lands: the first may have put a question's answer, a row or
+ * a tab under the finger. A busy screen does not stretch their times, and a key has no place.
+ */
+export function isNewTap(event?: GestureResponderEvent): boolean {
+    const {pageX, pageY} = event?.nativeEvent ?? {};
+    const tap = {at: Number(event?.timeStamp), x: pageX || NaN, y: pageY || NaN};
+    const isEcho = tap.at - last.at < ECHO.withinMs && Math.hypot(tap.x - last.x, tap.y - last.y) <= ECHO.withinDp;
+    last = isEcho ? last : tap;
+    return !isEcho;
 }

@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {t} from '../../locales';
 import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
+import {isNewTap} from '../controls/doubleTap';
 import {attempt, feedbackState} from '../overlays/feedback';
 import {Sheet} from '../overlays/Sheet';
 import {Text} from '../text/Text';
@@ -35,7 +36,9 @@ export function FeedbackHost({sheetId}: {sheetId?: string}) {
                     onDismiss={() => feedbackState.setState(now => (now.notice === notice ? {notice: null} : now))}
                     wrapperStyle={sheetId ? styles.overSheet : styles.notice}
                     style={styles.bar}
-                    action={action && {label: action.label, onPress: () => void attempt(action.onPress)}}>
+                    action={
+                        action && {label: action.label, onPress: event => isNewTap(event) && attempt(action.onPress)}
+                    }>
                     {notice.message}
                 </Snackbar>
             )}

@@ -8,7 +8,7 @@ import {today} from '../../services/session/clock';
 import {groundOf} from '../../styles/paint';
 import {type Tone, useAppTheme} from '../../styles/theme';
 import {ActionIcon} from '../controls/Buttons';
-import {isEcho} from '../controls/doubleTap';
+import {isNewTap} from '../controls/doubleTap';
 import {type Actions, attempt, givenActions} from '../overlays/feedback';
 import {Glyph} from '../text/Glyph';
 import {Hint} from '../text/Hint';
@@ -101,7 +101,7 @@ const RowBody = memo((props: BodyProps) => {
 
 export function Row({status, actions, selected, onPress, ...props}: RowProps) {
     const {colors} = useAppTheme();
-    const press = useStableCallback((event?: GestureResponderEvent) => onPress && !isEcho(event) && attempt(onPress));
+    const press = useStableCallback((event?: GestureResponderEvent) => onPress && isNewTap(event) && attempt(onPress));
     return (
         <View style={[styles.row, groundOf(selected ? colors.secondaryContainer : colors.surface)]}>
             <RowBody

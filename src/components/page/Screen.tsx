@@ -73,7 +73,7 @@ export function Screen({
             <PageTitle title={title} />
             {!useContext(InPaneContext) && <ScreenTop />}
             <View style={[styles.bar, chrome]}>
-                {canGoBack && <ActionIcon label={t('common.back')} icon="arrow-left" onPress={back} />}
+                {canGoBack && <ActionIcon repeats label={t('common.back')} icon="arrow-left" onPress={back} />}
                 <View style={[layout.fill, styles.titles, !canGoBack && styles.inset]}>
                     <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
                         {title}

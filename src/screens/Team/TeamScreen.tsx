@@ -99,9 +99,9 @@ export function DateStepper({
 }) {
     return (
         <View style={teamStyles.stepper}>
-            <ActionIcon label={labels[0]} icon="chevron-left" onPress={() => onStep(-1)} />
+            <ActionIcon label={labels[0]} icon="chevron-left" repeats onPress={() => onStep(-1)} />
             <Text variant="titleMedium">{text}</Text>
-            <ActionIcon label={labels[1]} icon="chevron-right" onPress={() => onStep(1)} />
+            <ActionIcon label={labels[1]} icon="chevron-right" repeats onPress={() => onStep(1)} />
         </View>
     );
 }

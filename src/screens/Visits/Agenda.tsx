@@ -111,11 +111,13 @@ export default function Agenda(params: Routes['Visits/Agenda']) {
                         <ActionIcon
                             label={t(`visits.agenda.previous.${period}`)}
                             icon="chevron-left"
+                            repeats
                             onPress={() => turn(-1)}
                         />
                         <ActionIcon
                             label={t(`visits.agenda.next.${period}`)}
                             icon="chevron-right"
+                            repeats
                             onPress={() => turn(1)}
                         />
                     </View>
