@@ -1,6 +1,7 @@
 import {sumOf} from '../lib/lists';
 import {areaHaOf, innerPoint} from '../rules/geo';
 import {z} from 'zod';
+import type {Land} from '../rules/harvest/landUse';
 import {FIELD_STAFF} from '../rules/roles';
 import {boundary, hectares} from './core/boundary';
 import {fold} from '../lib/text';
@@ -49,4 +50,8 @@ export type Property = RecordOf<typeof Property>;
 /** The boundary's area, else the typed one, else the sum of the property's plots; null when nothing is known. */
 export function propertyAreaHa(property: Pick<Property, 'areaHa'>, itsPlots: {areaHa: number}[]): number | null {
     return property.areaHa ?? (sumOf(itsPlots, plot => plot.areaHa) || null);
+}
+
+export function landOf(property: Pick<Property, 'name' | 'areaHa'>, itsPlots: Land['plots']): Land {
+    return {name: property.name, areaHa: propertyAreaHa(property, itsPlots), plots: itsPlots};
 }

@@ -1,4 +1,3 @@
-import {landOf} from '../entities/checks/harvest';
 import {parseFields} from '../entities/core/parse';
 import {Crop} from '../entities/Crop';
 import {Cultivar} from '../entities/Cultivar';
@@ -7,7 +6,7 @@ import {HarvestPlan} from '../entities/HarvestPlan';
 import {NutrientTable} from '../entities/NutrientTable';
 import {Plot} from '../entities/Plot';
 import {Product} from '../entities/Product';
-import {Property} from '../entities/Property';
+import {landOf, Property} from '../entities/Property';
 import {SalesOrder} from '../entities/SalesOrder';
 import {SoilAnalysis} from '../entities/SoilAnalysis';
 import {type Random, seededRandom} from '../lib/random';

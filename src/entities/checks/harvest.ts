@@ -1,7 +1,7 @@
-import {type CalendarDate, dateAt} from '../../rules/dates';
-import {excessOf, type Land, mayShareGround, type Overuse, overusesOf} from '../../rules/harvest/landUse';
+import {dateAt} from '../../rules/dates';
+import {excessOf, mayShareGround, type Overuse, overusesOf} from '../../rules/harvest/landUse';
 import {seasonSpan} from '../../rules/harvest/plan';
-import {type Problem, Refusal, refuse} from '../../rules/refusal';
+import {Refusal, refuse} from '../../rules/refusal';
 import {fold} from '../../lib/text';
 import {defineCheck, defineDeviceCheck, defineRemovalCheck, type Lookup} from '../core/check';
 import {Crop} from '../Crop';
@@ -10,35 +10,14 @@ import {InputPackage} from '../InputPackage';
 import {Plot} from '../Plot';
 import {Product} from '../Product';
 import {ProductionReceipt} from '../ProductionReceipt';
-import {Property, propertyAreaHa} from '../Property';
+import {landOf, Property} from '../Property';
 import {StageSighting} from '../StageSighting';
 import {YieldEstimate} from '../YieldEstimate';
+import {type Named, overuseProblem} from './overuse';
 
-const MAX_PLANS_NAMED = 5;
 /** What the land's rules read of a plan's neighbours, which spares their boundaries and inputs. */
 const PLOT_FIELDS = ['propertyId', 'name', 'areaHa'] as const;
 const PLAN_FIELDS = ['propertyId', 'plots', 'cropId', 'season', 'status', 'areaHa', 'startDate', 'endDate'] as const;
-
-export function landOf(property: Pick<Property, 'name' | 'areaHa'>, itsPlots: Land['plots']): Land {
-    return {name: property.name, areaHa: propertyAreaHa(property, itsPlots), plots: itsPlots};
-}
-
-const dayFirst = (date: CalendarDate) => date.split('-').reverse().join('/');
-
-type Named = Pick<HarvestPlan, 'cropId' | 'season' | 'startDate' | 'endDate'>;
-
-export function overuseProblem(overuse: Overuse<Named>, crops: Crop[], path = 'areaHa'): Problem {
-    const {name: land, limitHa: limit, askedHa: area, takenHa, inTheWay} = overuse;
-    if (inTheWay.length === 0) {
-        return {path, key: 'harvest.errors.overArea', params: {land, limit, area}};
-    }
-    const names = inTheWay.slice(0, MAX_PLANS_NAMED).map(({cropId, season, startDate, endDate}) => {
-        const crop = crops.find(({id}) => id === cropId);
-        return `${crop?.name} ${season} (${dayFirst(startDate)} – ${dayFirst(endDate)})`;
-    });
-    const plans = names.join(', ') + (inTheWay.length > MAX_PLANS_NAMED ? '…' : '');
-    return {path, key: 'harvest.errors.landTaken', params: {land, limit, free: Math.max(0, limit - takenHa), plans}};
-}
 
 async function assertFitsItsLand(before: HarvestPlan | null, plan: HarvestPlan, lookup: Lookup): Promise<void> {
     const isHere = (record: {propertyId: string}) => record.propertyId === plan.propertyId;

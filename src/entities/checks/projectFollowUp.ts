@@ -10,8 +10,7 @@ import {Project} from '../Project';
 import {contractIdOf, ProjectContract} from '../ProjectContract';
 import {ProjectEntry} from '../ProjectEntry';
 import {hasTakenPlace, Visit} from '../Visit';
-import {projectOf} from './projects';
-import {differ} from './shared';
+import {differ, projectOf} from './shared';
 
 /** A loan outlives a cancelled project. */
 async function approvedProjectOf(record: {projectId: string}, lookup: Lookup): Promise<Project> {

@@ -1,7 +1,7 @@
 import {dateAt} from '../../rules/dates';
 import {hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
 import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
-import {type Change, type CheckLookup, defineCheck, defineDeviceCheck, type Lookup} from '../core/check';
+import {type Change, type CheckLookup, defineCheck, defineDeviceCheck} from '../core/check';
 import {Attachment} from '../Attachment';
 import {CreditLine} from '../CreditLine';
 import {Milestone} from '../Milestone';
@@ -10,7 +10,7 @@ import {contractIdOf, ProjectContract} from '../ProjectContract';
 import {ProjectDocument} from '../ProjectDocument';
 import {ProjectEvent} from '../ProjectEvent';
 import {contentGaps, documentGaps, financingProblems} from '../projectReadiness';
-import {differ} from './shared';
+import {differ, projectOf} from './shared';
 
 function refuseAll(problems: Problem[]): void {
     if (problems.length > 0) {
@@ -104,9 +104,6 @@ export const financedWorkNeedsAContract = defineDeviceCheck(Project, async ({bef
         }
     }
 });
-
-export const projectOf = async ({projectId}: {projectId: string}, lookup: Lookup) =>
-    (await lookup.get(Project, projectId)) ?? refuse('errors.missingParent', 'projectId');
 
 /** A step that lost to someone else's while offline leaves no line in the history. */
 export const historyTellsWhatHappened = defineCheck(ProjectEvent, async ({actor, before, after}, lookup) => {

@@ -5,9 +5,13 @@ import type {AnyRecord, Entity} from '../core/entity';
 import {mayChange} from '../core/permissions';
 import type {Customer} from '../Customer';
 import type {Product} from '../Product';
+import {Project} from '../Project';
 import {User} from '../User';
 
 export const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+
+export const projectOf = async ({projectId}: {projectId: string}, lookup: Lookup) =>
+    (await lookup.get(Project, projectId)) ?? refuse('errors.missingParent', 'projectId');
 
 /** Nobody decides on their own trip or price while another active user could. */
 export async function needsAnotherDecider(

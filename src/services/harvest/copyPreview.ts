@@ -1,4 +1,4 @@
-import {overuseProblem} from '../../entities/checks/harvest';
+import {overuseProblem} from '../../entities/checks/overuse';
 import type {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {HarvestPlan} from '../../entities/HarvestPlan';

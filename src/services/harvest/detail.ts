@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import {overuseProblem} from '../../entities/checks/harvest';
+import {overuseProblem} from '../../entities/checks/overuse';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {YieldEstimate} from '../../entities/YieldEstimate';
 import {planEconomics} from '../../rules/harvest/economics';

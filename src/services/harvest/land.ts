@@ -1,7 +1,6 @@
-import {landOf} from '../../entities/checks/harvest';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {Plot} from '../../entities/Plot';
-import {Property} from '../../entities/Property';
+import {landOf, Property} from '../../entities/Property';
 import {groupBy} from '../../lib/lists';
 import {type Land, overusesOf} from '../../rules/harvest/landUse';
 import type {Season} from '../../rules/seasons';
