@@ -42,3 +42,7 @@ export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => nu
 }
 
 export const sum = (amounts: readonly number[]) => amounts.reduce((total, amount) => total + amount, 0);
+
+/** The upper of the two middle figures where their number is even, so always one that was given. */
+export const median = (figures: readonly number[]): number | undefined =>
+    [...figures].sort((a, b) => a - b)[Math.floor(figures.length / 2)];

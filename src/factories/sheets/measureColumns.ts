@@ -3,7 +3,7 @@ import {currentRegion} from '../../locales/format';
 import type {Wording} from '../../locales/keys';
 import {refuse} from '../../rules/refusal';
 import {AREA_UNITS, type AreaUnit, HA_PER, kgPer, MASS_UNITS, type MassUnit, toStored} from '../../rules/units';
-import {memoize} from '../../lib/lists';
+import {median, memoize} from '../../lib/lists';
 import {plainWords} from '../../rules/customers/words';
 import {type ColumnContext, type ColumnOf, type ColumnOptions} from './column';
 import {figureReader} from './numberColumns';
@@ -141,7 +141,7 @@ export const yieldColumn = measureColumn<YieldUnit, (sackKg: number) => number>(
     parse: yieldUnitOf,
     assume: amounts => {
         const area = currentRegion().areaUnit;
-        const typical = amounts.sort((a, b) => a - b)[Math.floor(amounts.length / 2)] ?? 0;
+        const typical = median(amounts) ?? 0;
         const perHa = typical / HA_PER[area];
         const mass = perHa < TYPICAL_YIELD.tonnesBelow ? 'tonne' : perHa < TYPICAL_YIELD.sacksBelow ? 'sack' : 'kg';
         return {unit: `${mass}/${area}`, why: t('sheets.why.typicalYield', {value: typical}), guessed: true};

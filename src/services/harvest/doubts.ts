@@ -4,6 +4,7 @@ import {Cultivar} from '../../entities/Cultivar';
 import {HarvestPlan, type PlanInput} from '../../entities/HarvestPlan';
 import {InputPackage} from '../../entities/InputPackage';
 import {YieldEstimate} from '../../entities/YieldEstimate';
+import {median} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatNumber} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
@@ -15,6 +16,7 @@ import type {Reader} from '../database/reader';
 import {sql} from '../database/sql';
 import {defineDoubt, oddDate, oddFigure} from '../doubts/doubt';
 import {PlanApplication} from './projections';
+import {dosesIn, packedDoses, plannedDoses} from './usualDoses';
 
 /** A planting this far from its planned day more likely has the wrong month or year. */
 const MOST_DAYS_OFF_PLAN = 120;
@@ -32,33 +34,27 @@ function oddYield(path: string, kgHa: number, plan: HarvestPlan, crop: Crop): Pr
     return kgHa > 0 && isUnusualYield(kgHa, crop.usualYieldKgHa) && {path, key: 'harvest.unusualYield', params};
 }
 
-const doseIn = (lines: InputPackage['lines'] | undefined, productId: string) =>
-    lines?.find(line => line.productId === productId)?.doseHa;
-
-/** The median of some of the crop's other plans, this season and last. A dose from the soil fits only its own land. */
+/** The median of some of the crop's other plans, this season and last. */
 async function doseElsewhere({id, cropId, season}: HarvestPlan, productId: string, reader: Reader) {
     const others = await reader.find(
         HarvestPlan,
         sql`id IN (SELECT DISTINCT sourceId FROM ${PlanApplication} WHERE season IN ${[season, shiftSeason(season, -1)]}
             AND productId = ${productId} AND cropId = ${cropId} AND sourceId <> ${id} LIMIT ${PLANS_COMPARED})`,
     );
-    const doses = others
-        .filter(other => !other.soilProductIds.includes(productId))
-        .flatMap(other => doseIn(other.inputs, productId) ?? []);
-    return doses.sort((a, b) => a - b)[Math.floor(doses.length / 2)];
+    return median(others.flatMap(other => plannedDoses(other, productId).slice(0, 1)));
 }
 
 async function oddDoses(plan: HarvestPlan, reader: Reader, before?: HarvestPlan | null) {
-    const packed = (await reader.find(InputPackage, sql`cropId = ${plan.cropId}`)).flatMap(recipe => recipe.lines);
+    const packages = await reader.find(InputPackage, sql`cropId = ${plan.cropId}`);
     async function usualFor({productId, doseHa}: PlanInput) {
-        const former = doseIn(before?.inputs, productId);
+        const [former] = dosesIn(before?.inputs ?? [], productId);
         if (doseHa === former) {
             return null;
         }
         if (plan.soilProductIds.includes(productId)) {
             return isEqual(plan.dosing, before?.dosing) ? former : null;
         }
-        return doseIn(packed, productId) ?? (await doseElsewhere(plan, productId, reader)) ?? former;
+        return packedDoses(packages, productId)[0] ?? (await doseElsewhere(plan, productId, reader)) ?? former;
     }
     const usual = await Promise.all(plan.inputs.map(usualFor));
     return plan.inputs.map((line, at) => oddFigure(`inputs.${at}.doseHa`, line.doseHa, usual[at], formatNumber));
@@ -89,7 +85,7 @@ export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader, _today, 
 
 export const packageDoubts = defineDoubt(InputPackage, ({lines}, _reader, _today, before) =>
     lines.map(({productId, doseHa}, at) =>
-        oddFigure(`lines.${at}.doseHa`, doseHa, doseIn(before?.lines, productId), formatNumber),
+        oddFigure(`lines.${at}.doseHa`, doseHa, dosesIn(before?.lines ?? [], productId)[0], formatNumber),
     ),
 );
 

@@ -14,6 +14,7 @@ import type {Problem} from '../../rules/refusal';
 import {convertDose, isFarFromUsual} from '../../rules/scouting/doses';
 import {db, type Reader, sql} from '../database';
 import {defineDoubt, oddDate} from '../doubts/doubt';
+import {packedDoses, plannedDoses} from '../harvest/usualDoses';
 import {oddCount} from './oddCount';
 import {isSprayOfPlan, spraysOfPlan} from './planSprays';
 
@@ -33,16 +34,6 @@ async function plansUnder(reader: Reader, visit: Visit, where: Parameters<typeof
     return plans.filter(plan => isSprayOfPlan(plan, visit, where));
 }
 
-/** The packages' doses of a product, else those of the plans. A dose from the soil is a mean that no plot need match. */
-async function plannedDoses(reader: Reader, productId: string, plans: HarvestPlan[]): Promise<number[]> {
-    const dosesIn = (lines: {productId: string; doseHa: number}[]) =>
-        lines.filter(line => line.productId === productId).map(line => line.doseHa);
-    const packed = (await reader.find(InputPackage)).flatMap(recipe => dosesIn(recipe.lines));
-    return packed.length > 0
-        ? packed
-        : plans.filter(plan => !plan.soilProductIds.includes(productId)).flatMap(plan => dosesIn(plan.inputs));
-}
-
 /** The planned doses are asked even within a leaflet's range, since that too may have been mistyped. */
 async function oddDose(
     reader: Reader,
@@ -60,7 +51,8 @@ async function oddDose(
         }
     }
     const unit = (await reader.get(Product, productId))?.doseUnit ?? doseUnit;
-    const planned = await plannedDoses(reader, productId, plans);
+    const packed = packedDoses(await reader.find(InputPackage), productId);
+    const planned = packed.length > 0 ? packed : plans.flatMap(plan => plannedDoses(plan, productId));
     const usual = planned.flatMap(dose => convertDose(dose, unit, doseUnit) ?? []);
     return (
         isFarFromUsual(dosePerHa, usual) && {

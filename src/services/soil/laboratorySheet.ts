@@ -1,5 +1,6 @@
 import {splitFigure} from '../../factories/sheets/numberColumns';
 import {type Cell, SHEET_LIMITS, type Worksheet} from '../../factories/sheets/sheet';
+import {median} from '../../lib/lists';
 import {fold} from '../../lib/text';
 import {t} from '../../locales';
 import type {OpenedSheets} from '../importing/importer';
@@ -54,7 +55,7 @@ const figureIn = (cell: Cell | undefined) => parseFloat(splitFigure(String(cell 
 
 export function medianOf(cells: Cell[]): number {
     const figures = cells.map(figureIn).filter(figure => figure >= 0);
-    return figures.sort((a, b) => a - b)[Math.floor(figures.length / 2)] ?? 0;
+    return median(figures) ?? 0;
 }
 
 /** Ca, Mg, Al and H+Al add up to less than this in cmolc/dm³, and to more in mmolc/dm³. */
@@ -123,7 +124,7 @@ function withPlainHeaders(written: Cell[][]): Cell[][] {
     const medians = names.map((_, index) => medianOf(rows.slice(at + 1).map(row => row[index])));
     const charges = medians
         .filter((_, index) => CHARGE.test(fold(names[index])) && units[index] !== '%')
-        .reduce((sum, median) => sum + median, 0);
+        .reduce((sum, figure) => sum + figure, 0);
     const likelyUnit = likelyChargeUnit(written, charges);
     let potassiums = 0;
 
