@@ -3,7 +3,7 @@ import {editedFields} from '../../src/entities/core/edits';
 import {customerIdOf, type Entity} from '../../src/entities/core/entity';
 import {mayWrite} from '../../src/entities/core/permissions';
 import {Customer} from '../../src/entities/Customer';
-import {Refusal} from '../../src/rules/refusal';
+import {assertRefusal, Refusal} from '../../src/rules/refusal';
 import type {Role} from '../../src/rules/roles';
 import type {Batch} from './batch';
 import type {Edit} from './change';
@@ -17,10 +17,8 @@ export function asRefusal(error: unknown, log: Log): Refusal {
         log.error({error: error.stack}, 'a record could not be checked');
         return new Refusal([{path: '', key: 'sync.errors.serverFailed'}]);
     }
-    if (error instanceof Refusal) {
-        return error;
-    }
-    throw error;
+    assertRefusal(error);
+    return error;
 }
 
 /** Field work that its author may no longer save, after a handover or a change of role. Someone else can accept it. */

@@ -22,3 +22,10 @@ export function refuse(key: TextKey, path = '', params?: TextParams): never {
 export function forbid(key: TextKey = 'errors.notAllowed', path = ''): never {
     throw new Refusal([{path, key}], 'forbidden');
 }
+
+/** For a `catch` that expects a refusal: anything else is thrown on. */
+export function assertRefusal(error: unknown): asserts error is Refusal {
+    if (!(error instanceof Refusal)) {
+        throw error;
+    }
+}

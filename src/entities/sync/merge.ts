@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {Refusal} from '../../rules/refusal';
+import {assertRefusal} from '../../rules/refusal';
 import {editedFields, groupOf, pick, type Values} from '../core/edits';
 import type {AnyRecord, Entity} from '../core/entity';
 import {parseFields} from '../core/parse';
@@ -14,10 +14,8 @@ export function withFields(entity: Entity, onto: AnyRecord, from: Values, fields
         const merged = {...onto, ...pick(from, fields)};
         return {...merged, ...(parseFields(entity, merged) as object)};
     } catch (error) {
-        if (error instanceof Refusal) {
-            return null;
-        }
-        throw error;
+        assertRefusal(error);
+        return null;
     }
 }
 

@@ -2,7 +2,7 @@ import {describeProblem, t} from '../../locales';
 import type {NamedBytes} from '../../rules/files';
 import {areaHaOf, type Boundary} from '../../rules/geo';
 import {faultOf} from '../../rules/geo/validity';
-import {Refusal, refuse} from '../../rules/refusal';
+import {assertRefusal, Refusal, refuse} from '../../rules/refusal';
 import {detailsOf, namesOf} from './attributes';
 import {boundaryOf} from './geometry';
 import {type Layer, type LayerContent, type Pause} from './layer';
@@ -98,10 +98,8 @@ export async function readLayer(layer: Layer, pause = noPause): Promise<LayerRea
         const content = await contentOf(layer, done => pause(done / 2));
         return await measure(content, done => pause((1 + done) / 2));
     } catch (error) {
-        if (error instanceof Refusal) {
-            return {fields: [], problems: [], warnings: [], refusal: error};
-        }
-        throw error;
+        assertRefusal(error);
+        return {fields: [], problems: [], warnings: [], refusal: error};
     }
 }
 

@@ -1,7 +1,7 @@
 import {gpx, kml} from '@tmcw/togeojson';
 import {DOMParser} from '@xmldom/xmldom';
 import {inChunks} from '../../lib/chunks';
-import {Refusal, refuse} from '../../rules/refusal';
+import {assertRefusal, Refusal, refuse} from '../../rules/refusal';
 import {countOf} from '../../lib/text';
 import {partfieldsIn} from './isoxml';
 import {
@@ -71,9 +71,7 @@ function takeOutUnreadable(batch: Element, check: Format['check']): Map<number, 
         try {
             check?.(element);
         } catch (error) {
-            if (!(error instanceof Refusal)) {
-                throw error;
-            }
+            assertRefusal(error);
             const name = elementsNamed(element, 'name')[0]?.textContent;
             unreadable.set(at, {geometry: null, properties: {name}, problem: error.problems[0]});
             batch.removeChild(element);

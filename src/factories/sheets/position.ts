@@ -1,7 +1,7 @@
 import {currentRegion} from '../../locales/format';
 import type {Wording} from '../../locales/keys';
 import {type CoordinateReading, parseCoordinates, readLatLng} from '../../rules/input/coordinates';
-import {type Problem, Refusal, refuse} from '../../rules/refusal';
+import {assertRefusal, type Problem, refuse} from '../../rules/refusal';
 import type {ColumnOf, ColumnOptions} from './column';
 import {figureOf, splitFigure} from './numberColumns';
 import type {Cell} from './sheet';
@@ -32,9 +32,7 @@ export function positionOf({lat, lng, coordinates}: Cells): Partial<CoordinateRe
         }
         return lat === null || lng === null ? refuse('sheets.halfPosition') : readLatLng(lat, lng, country);
     } catch (error) {
-        if (!(error instanceof Refusal)) {
-            throw error;
-        }
+        assertRefusal(error);
         return {problem: error.problems[0]};
     }
 }

@@ -1,5 +1,5 @@
 import {describeProblem, optionsOf, t} from '../../locales';
-import {Refusal, refuse} from '../../rules/refusal';
+import {assertRefusal, Refusal, refuse} from '../../rules/refusal';
 import {bodyOf, carryDown, cellAt, joinedAt, type Line} from './body';
 import {type Column, type ColumnContext, type Columns, type Reading, titleOf, type ValuesOf} from './column';
 import {findHeader, type Header, unitIn} from './header';
@@ -208,9 +208,7 @@ export async function readTable<C extends Columns>(
             try {
                 row[reader.name] = reader.read(reader.cells[at]);
             } catch (error) {
-                if (!(error instanceof Refusal)) {
-                    throw error;
-                }
+                assertRefusal(error);
                 table.problems.push({
                     line,
                     column: reader.name,

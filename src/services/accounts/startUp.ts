@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {claimDatabases} from '../../device/database';
 import {canStoreData} from '../../device/storage/runMemory';
 import {currentLanguage, type Language} from '../../locales/language';
-import {Refusal, refuse} from '../../rules/refusal';
+import {assertRefusal, refuse} from '../../rules/refusal';
 import {chooseLanguage, restoreLanguage} from '../settings/language';
 import {endSession, sessionState} from '../session';
 import {clearDemo, interruptedDemoRole, openDemo} from './demo';
@@ -23,12 +23,8 @@ async function resume(): Promise<void> {
     }
     const [account] = await Promise.all([lastSignedIn.read(), clearDemo()]);
     if (account) {
-        await enterAs(account).catch(error => {
-            // Someone who was deactivated meanwhile starts at Welcome.
-            if (!(error instanceof Refusal)) {
-                throw error;
-            }
-        });
+        // Someone who was deactivated meanwhile starts at Welcome.
+        await enterAs(account).catch(assertRefusal);
     }
 }
 

@@ -2,7 +2,7 @@ import {parseFields} from '../../entities/core/parse';
 import {HarvestPlan} from '../../entities/HarvestPlan';
 import {plainWords} from '../../rules/customers/words';
 import {addDays, daysBetween} from '../../rules/dates';
-import {Refusal} from '../../rules/refusal';
+import {assertRefusal} from '../../rules/refusal';
 import {tidy} from '../../rules/units';
 import type {Catalogue} from '../harvest/catalogue';
 import type {PlannedLand} from '../harvest/land';
@@ -98,11 +98,9 @@ function withInputs(fields: Fields, {row, before, crop}: Entry, catalogue: Catal
         const {inputs, packageName, cultivarGroup} = recipe ? withPackage(plan, recipe, catalogue) : plan;
         return {...fields, inputs, packageName, cultivarGroup};
     } catch (error) {
-        if (error instanceof Refusal) {
-            // Saving the row reports it by its column.
-            return fields;
-        }
-        throw error;
+        assertRefusal(error);
+        // Saving the row reports it by its column.
+        return fields;
     }
 }
 
