@@ -6,7 +6,7 @@ import type {TableChoices} from '../../src/factories/sheets/readTable';
 import {SHEET_LIMITS, type Worksheet} from '../../src/factories/sheets/sheet';
 import {fold} from '../../src/lib/text';
 import {describeProblem, t} from '../../src/locales';
-import {type FileSource, MEGABYTE} from '../../src/rules/files';
+import {type FileSource, MEGABYTE, sourceOf} from '../../src/rules/files';
 import {forbid} from '../../src/rules/refusal';
 import {actsAs} from '../../src/rules/roles';
 import {db, EVERY_ROW} from '../../src/services/database';
@@ -31,8 +31,7 @@ function fileAt(path: string, mostMb: number): FileSource {
     if (statSync(path).size > mostMb * MEGABYTE) {
         throw new Error(`${path} is over ${mostMb} MB. Split it.`);
     }
-    const bytes = new Uint8Array(readFileSync(path));
-    return {name: basename(path), size: bytes.length, read: async (at, length) => bytes.subarray(at, at + length)};
+    return sourceOf({name: basename(path), bytes: new Uint8Array(readFileSync(path))});
 }
 
 /** What choosing columns in the preview does. */

@@ -1,4 +1,5 @@
 import {crc32} from '@exodus/bytes/crc.js';
+import {createView} from '@noble/hashes/utils.js';
 import {Inflate, Zip, ZipDeflate, ZipPassThrough} from 'fflate';
 import {type FileSource, MEGABYTE} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
@@ -59,8 +60,6 @@ export function writeArchive(append: (bytes: Uint8Array) => Promise<void>): Arch
 
 export const damaged = (): never => refuse('backup.damaged');
 
-const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
 /** Stops as soon as the output outgrows its stated size. */
 function inflate(packed: Uint8Array, size: number): Uint8Array {
     const bytes = new Uint8Array(size);
@@ -108,7 +107,7 @@ function entryOf(source: FileSource, header: DataView): ArchiveEntry {
         if (Math.max(size, packedSize) > MAX_ENTRY_BYTES || offset + LOCAL_HEADER + packedSize > source.size) {
             damaged();
         }
-        const local = viewOf(await source.read(offset, LOCAL_HEADER));
+        const local = createView(await source.read(offset, LOCAL_HEADER));
         const start = offset + LOCAL_HEADER + local.getUint16(26, true) + local.getUint16(28, true);
         const packed = await source.read(start, packedSize);
         const bytes = isDeflated ? inflate(packed, size) : packed;
@@ -120,7 +119,7 @@ function entryOf(source: FileSource, header: DataView): ArchiveEntry {
 /** Empty when the file has none. */
 async function directoryOf(source: FileSource): Promise<Uint8Array> {
     const tailLength = Math.min(source.size, END.length + END.maxComment);
-    const tail = viewOf(await source.read(source.size - tailLength, tailLength));
+    const tail = createView(await source.read(source.size - tailLength, tailLength));
     let end = tail.byteLength - END.length;
     while (end >= 0 && tail.getUint32(end, true) !== END.signature) {
         end--;
@@ -142,11 +141,11 @@ export async function readArchive(source: FileSource, most: number): Promise<Map
     const entries = new Map<string, ArchiveEntry>();
     const decoder = new TextDecoder();
     for (let at = 0; at + DIRECTORY_HEADER <= directory.length && entries.size <= most; ) {
-        const header = viewOf(directory.subarray(at));
+        const header = createView(directory.subarray(at));
         const [nameLength, extraLength, commentLength] = [28, 30, 32].map(field => header.getUint16(field, true));
         const nameEnd = at + DIRECTORY_HEADER + nameLength;
         const name = decoder.decode(directory.subarray(at + DIRECTORY_HEADER, nameEnd));
-        entries.set(name, entryOf(source, viewOf(directory.subarray(at, nameEnd + extraLength))));
+        entries.set(name, entryOf(source, createView(directory.subarray(at, nameEnd + extraLength))));
         at = nameEnd + extraLength + commentLength;
     }
     return entries;

@@ -1,4 +1,4 @@
-import {assertFileSize, MEGABYTE, type NamedBytes} from '../../rules/files';
+import {assertFileSize, MEGABYTE, type NamedBytes, sourceOf} from '../../rules/files';
 import {refuse} from '../../rules/refusal';
 import {fold} from '../../lib/text';
 import {readArchive} from '../backup/archive';
@@ -34,12 +34,7 @@ function unlikelihood({name}: Layer): number {
 /** Checks the sizes that the zip declares. Its entries are then never inflated past them. */
 async function entriesOf({name, bytes}: NamedBytes, spent: Spent): Promise<Entries> {
     const damaged = () => refuse('boundaries.damagedZip', '', {name});
-    const source = {
-        name,
-        size: bytes.length,
-        read: async (at: number, length: number) => bytes.subarray(at, at + length),
-    };
-    const listed = await readArchive(source, BOUNDARY_LIMITS.filesInZip);
+    const listed = await readArchive(sourceOf({name, bytes}), BOUNDARY_LIMITS.filesInZip);
     if (listed.size === 0 && !startsWith(bytes, EMPTY_ZIP)) {
         damaged();
     }

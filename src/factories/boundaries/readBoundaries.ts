@@ -39,15 +39,15 @@ async function contentOf(layer: Layer, pause: Pause): Promise<LayerContent> {
     let cancellation: unknown;
     const watched: Pause = fraction => pause(fraction).catch(error => Promise.reject((cancellation = error)));
     // The parsers throw whatever they run into on a damaged file.
-    return layer.read(watched).catch(error => {
-        return error instanceof Refusal || error === cancellation
-            ? Promise.reject(error)
-            : refuse('boundaries.damaged');
-    });
+    return layer
+        .read(watched)
+        .catch(error =>
+            error instanceof Refusal || error === cancellation ? Promise.reject(error) : refuse('boundaries.damaged'),
+        );
 }
 
 async function measure({features, unknownProjection, isUnshifted}: LayerContent, pause: Pause): Promise<LayerReading> {
-    const reading: LayerReading = {fields: [], problems: [], warnings: [], features: []};
+    const reading: Required<Omit<LayerReading, 'refusal'>> = {fields: [], problems: [], warnings: [], features: []};
     const names = namesOf(features);
     const mended: string[] = [];
     let isInMetres = false;
@@ -62,12 +62,9 @@ async function measure({features, unknownProjection, isUnshifted}: LayerContent,
         if (fault && !whole) {
             isInMetres ||= fault.key === 'properties.faults.notDegrees';
             const where = [t('boundaries.feature', {number}), names[index]].filter(Boolean).join(': ');
-            reading.problems.push({where, message: describeProblem(fault)});
-            reading.features?.push({
-                properties: feature.properties,
-                name: names[index],
-                outcome: describeProblem(fault),
-            });
+            const message = describeProblem(fault);
+            reading.problems.push({where, message});
+            reading.features.push({properties: feature.properties, name: names[index], outcome: message});
         } else {
             const name = names[index] || t('boundaries.unnamed', {number});
             const sound = whole || (boundary as Boundary);
@@ -75,7 +72,7 @@ async function measure({features, unknownProjection, isUnshifted}: LayerContent,
                 mended.push(name);
             }
             reading.fields.push({...detailsOf(feature), name, boundary: sound, areaHa: areaHaOf(sound)});
-            reading.features?.push({properties: feature.properties, name, outcome: sound});
+            reading.features.push({properties: feature.properties, name, outcome: sound});
         }
     }
     if (isInMetres && reading.fields.length === 0) {

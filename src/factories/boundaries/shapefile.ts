@@ -1,5 +1,7 @@
 import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
+import {concatBytes, createView} from '@noble/hashes/utils.js';
 import {parseDbf, parseShp} from 'shpjs';
+import {sum} from '../../lib/lists';
 import {refuse} from '../../rules/refusal';
 import {isUnshifted, withDatumShift} from './datums';
 import {
@@ -24,18 +26,9 @@ const DBF = {countAt: 4, headerLengthAt: 8, recordLengthAt: 10, deleted: 0x2a, e
 const RECORDS_PER_TURN = 25;
 const LONGEST_PRJ = 4096;
 
-const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
-function joined(head: Uint8Array, body: Uint8Array): Uint8Array {
-    const bytes = new Uint8Array(head.length + body.length);
-    bytes.set(head);
-    bytes.set(body, head.length);
-    return bytes;
-}
-
 /** Where each record starts, then where the last one ends. The parser would take a cut file as a shorter one. */
 function recordOffsets(shp: Uint8Array): number[] {
-    const view = viewOf(shp);
+    const view = createView(shp);
     const end = view.getUint32(SHP.lengthAt) * 2;
     if (end > shp.length) {
         refuse('boundaries.cutShort');
@@ -53,7 +46,7 @@ function recordOffsets(shp: Uint8Array): number[] {
 
 /** How many points each line or polygon says that it has. */
 function pointCounts(shp: Uint8Array, offsets: number[]): number[] {
-    const view = viewOf(shp);
+    const view = createView(shp);
     const hasParts = [3, 5].includes(shp[SHP.typeAt] % 10);
     return offsets
         .slice(1)
@@ -72,7 +65,7 @@ function statedEncoding(cpg: Uint8Array): string | null {
 
 /** Reads a run of rows by handing the parser a table of just those. Deleted rows are null. */
 async function rowReader(dbf: Uint8Array, cpg?: Uint8Array) {
-    const [start, width] = [DBF.headerLengthAt, DBF.recordLengthAt].map(at => viewOf(dbf).getUint16(at, true));
+    const [start, width] = [DBF.headerLengthAt, DBF.recordLengthAt].map(at => createView(dbf).getUint16(at, true));
     let fieldsEnd = DBF.field;
     while (fieldsEnd < start - 1 && dbf[fieldsEnd] !== DBF.endOfFields) {
         fieldsEnd += DBF.field;
@@ -83,8 +76,8 @@ async function rowReader(dbf: Uint8Array, cpg?: Uint8Array) {
         (await import('../text')).encodingOf(dbf.subarray(start).filter(byte => byte >= 0x20));
     return (from: number, to: number) => {
         const body = dbf.subarray(start + from * width, start + to * width);
-        const table = joined(dbf.subarray(0, fieldsEnd + 1), body);
-        viewOf(table).setUint32(DBF.countAt, Math.floor(body.length / width) || 0, true);
+        const table = concatBytes(dbf.subarray(0, fieldsEnd + 1), body);
+        createView(table).setUint32(DBF.countAt, Math.floor(body.length / width) || 0, true);
         return parseDbf(table, encoding).map((row, at) => (body[at * width] === DBF.deleted ? null : row));
     };
 }
@@ -92,7 +85,7 @@ async function rowReader(dbf: Uint8Array, cpg?: Uint8Array) {
 export async function readShapefile({shp, dbf, prj, cpg}: Parts, pause: Pause): Promise<LayerContent> {
     const offsets = recordOffsets(shp);
     const points = pointCounts(shp, offsets);
-    assertPointCount(points.reduce((sum, more) => sum + more, 0));
+    assertPointCount(sum(points));
     const header = shp.slice(0, SHP.header);
     // Polygons (5, 15, 25) are laid out like lines (3, 13, 23). Read as lines, their rings come back untouched; read
     // as polygons, holes are placed by winding and bounding box alone, and rings that fit nowhere are dropped.
@@ -107,12 +100,13 @@ export async function readShapefile({shp, dbf, prj, cpg}: Parts, pause: Pause): 
         await pause(from / count);
         const to = Math.min(count, from + RECORDS_PER_TURN);
         const rows = readRows?.(from, to) ?? [];
-        const batch = joined(header, shp.subarray(offsets[from], offsets[to]));
+        const batch = concatBytes(header, shp.subarray(offsets[from], offsets[to]));
         const isTooLarge = points.slice(from, to).map(some => some > MOST_POINTS_READ);
         // The parser steps over a record of type 0.
         isTooLarge.forEach(
             (is, at) =>
-                is && viewOf(batch).setUint32(SHP.header + offsets[from + at] - offsets[from] + SHP.recordHeader, 0),
+                is &&
+                createView(batch).setUint32(SHP.header + offsets[from + at] - offsets[from] + SHP.recordHeader, 0),
         );
         parseShp(batch, projection).forEach((shape, at) => {
             const rings =

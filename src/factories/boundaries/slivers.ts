@@ -1,4 +1,5 @@
 import {union} from 'polyclip-ts';
+import {sumOf} from '../../lib/lists';
 import {areaHaOf, type Boundary} from '../../rules/geo';
 import {crossingsOf} from '../../rules/geo/crossings';
 import {distanceKm} from '../../rules/geo/distance';
@@ -21,8 +22,8 @@ function mainLoopOf(drawn: Ring): Ring {
         .flat()
         .map(tidyRing)
         .sort((a, b) => haOf(b) - haOf(a));
-    const cutHa = rest.reduce((sum, loop) => sum + haOf(loop), 0);
-    const changeHa = Math.max(cutHa, Math.abs(haOf(ring) - haOf(main)));
+
+    const changeHa = Math.max(sumOf(rest, haOf), Math.abs(haOf(ring) - haOf(main)));
     return changeHa <= Math.min(SLIVER.ha, SLIVER.share * haOf(main)) ? main : ring;
 }
 

@@ -1,6 +1,7 @@
 import {gpx, kml} from '@tmcw/togeojson';
 import {DOMParser} from '@xmldom/xmldom';
 import {inChunks} from '../../lib/chunks';
+import {sum} from '../../lib/lists';
 import {assertRefusal, Refusal, refuse} from '../../rules/refusal';
 import {countOf} from '../../lib/text';
 import {partfieldsIn} from './isoxml';
@@ -154,7 +155,7 @@ export async function readXml(text: string, pause: Pause): Promise<LayerContent>
     const format = FORMAT_BY_ROOT[root];
     const texts = featureTexts(plain, format.featureTags);
     const points = texts.map(pointsIn);
-    assertPointCount(points.reduce((sum, more) => sum + more, 0));
+    assertPointCount(sum(points));
     const isTooLarge = texts.map((feature, at) => points[at] > MOST_POINTS_READ || countOf('<', feature) > MOST_TAGS);
 
     const features: RawFeature[] = [];

@@ -112,20 +112,30 @@ export const areaColumn = measureColumn<AreaUnit, number>({
     value: (amount, unit) => toStored(amount, HA_PER[unit]),
 });
 
+/** In any unit. It gives kg once it is told the weight of the crop's sack. */
+const MASS: Omit<Measure<MassUnit, (sackKg: number) => number>, 'assume'> = {
+    units: [...MASS_UNITS],
+    label: unit => t(`common.units.${unit}`),
+    parse: text => MASS_WORDS.find(([pattern]) => pattern.test(plainWords(text)))?.[1],
+    value: (amount, unit) => sackKg => toStored(amount, kgPer(unit, sackKg)),
+};
+
+export const massColumn = measureColumn({
+    ...MASS,
+    assume: () => ({unit: currentRegion().massUnit, why: t('sheets.why.organizationUnit'), guessed: true}),
+});
+
 /** No truckload is under this many kilos, or over as many tonnes. */
 const TONNES_BELOW = 100;
 
-/** A truck's weight in any unit. It gives kg once it is told the weight of the crop's sack. */
-export const weightColumn = measureColumn<MassUnit, (sackKg: number) => number>({
-    units: [...MASS_UNITS],
+/** A truck's weight. */
+export const weightColumn = measureColumn({
+    ...MASS,
     mayBeZero: true,
-    label: unit => t(`common.units.${unit}`),
-    parse: text => MASS_WORDS.find(([pattern]) => pattern.test(plainWords(text)))?.[1],
     assume: amounts => {
         const isTonnes = amounts.length > 0 && amounts.every(amount => amount < TONNES_BELOW);
         return {unit: isTonnes ? 'tonne' : 'kg', why: t('erp.receipts.unitBySize'), guessed: isTonnes};
     },
-    value: (amount, unit) => sackKg => toStored(amount, kgPer(unit, sackKg)),
 });
 
 /** No field crop gives under 15 sacks or over 400 of them, nor under 400 kg, on a typical hectare. */
@@ -150,13 +160,4 @@ export const yieldColumn = measureColumn<YieldUnit, (sackKg: number) => number>(
         const [mass, area] = partsOf(unit);
         return sackKg => toStored(amount, (Number(mass) || kgPer(mass, sackKg)) / HA_PER[area]);
     },
-});
-
-/** A weight in any unit. It gives kg once it is told the weight of the crop's sack. */
-export const massColumn = measureColumn<MassUnit, (sackKg: number) => number>({
-    units: [...MASS_UNITS],
-    label: unit => t(`common.units.${unit}`),
-    parse: text => MASS_WORDS.find(([pattern]) => pattern.test(plainWords(text)))?.[1],
-    assume: () => ({unit: currentRegion().massUnit, why: t('sheets.why.organizationUnit'), guessed: true}),
-    value: (amount, unit) => sackKg => toStored(amount, kgPer(unit, sackKg)),
 });

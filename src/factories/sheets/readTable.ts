@@ -209,11 +209,8 @@ export async function readTable<C extends Columns>(
                 row[reader.name] = reader.read(reader.cells[at]);
             } catch (error) {
                 assertRefusal(error);
-                table.problems.push({
-                    line,
-                    column: reader.name,
-                    message: `${reader.title}: ${describeProblem(error.problems[0])}`,
-                });
+                const message = `${reader.title}: ${describeProblem(error.problems[0])}`;
+                table.problems.push({line, column: reader.name, message});
             }
         }
         if (table.problems.length === problemsBefore) {

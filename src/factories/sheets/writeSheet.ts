@@ -22,8 +22,6 @@ export interface SheetExport<Row> {
 
 const NUMBER_FORMATS = {date: 'dd/mm/yyyy', money: '#,##0.00'};
 
-const plainName = (name: string) => name.replace(/[\\/:*?"<>|[\]]/g, '-');
-
 function valueOf<Row>(column: ExportColumn<Row>, row: Row): string | number | null {
     const value = column.value(row) ?? null;
     return column.kind === 'money' && typeof value === 'number' ? fromCents(value) : value;
@@ -52,9 +50,7 @@ function worksheetOf<Row>({name, columns, rows}: SheetExport<Row>) {
         return column.kind === 'date' ? new Date(value) : value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
     };
     return {
-        name: plainName(name)
-            .slice(0, 31)
-            .replace(/[\\/:*?[\]]|^'|'$/g, '-'),
+        name: name.slice(0, 31).replace(/[\\/:*?"<>|[\]]|^'|'$/g, '-'),
         columns: columns.map(({title, kind}, index) => ({
             header: title,
             key: String(index),

@@ -12,6 +12,10 @@ export interface FileSource {
     read(offset: number, length: number): Promise<Uint8Array>;
 }
 
+export function sourceOf({name, bytes}: NamedBytes): FileSource {
+    return {name, size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length)};
+}
+
 export const MEGABYTE = 1024 * 1024;
 export const MAX_ATTACHMENT_BYTES = 20 * MEGABYTE;
 export const MAX_PICKED_BYTES = 50 * MEGABYTE;

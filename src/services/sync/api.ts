@@ -1,3 +1,4 @@
+import {concatBytes} from '@noble/hashes/utils.js';
 import type {z} from 'zod';
 import * as access from '../../entities/sync/access';
 import {BYTES, pieceReply} from '../../entities/sync/files';
@@ -117,12 +118,7 @@ export function createApi(options: ApiOptions) {
                 [done, size] = [done + piece.length, total];
                 onProgress?.(done, size);
             } while (done < size);
-            const whole = new Uint8Array(done);
-            pieces.reduce((offset, piece) => {
-                whole.set(piece, offset);
-                return offset + piece.length;
-            }, 0);
-            return whole;
+            return concatBytes(...pieces);
         });
     }
 

@@ -1,4 +1,5 @@
 // The container of an `.osm.pbf` file: typed, compressed blocks, one after another. A finished road pack uses it too.
+import {concatBytes, createView} from '@noble/hashes/utils.js';
 import {zlibSync} from 'fflate';
 import {PbfReader, PbfWriter} from 'pbf';
 import {type FileSource, MEGABYTE} from '../../files';
@@ -94,9 +95,7 @@ export function writeBlock(type: string, bytes: Uint8Array): Uint8Array {
         pbf.writeStringField(1, type);
         pbf.writeVarintField(3, body.length);
     });
-    const block = new Uint8Array(4 + header.length + body.length);
-    new DataView(block.buffer).setUint32(0, header.length);
-    block.set(header, 4);
-    block.set(body, 4 + header.length);
+    const block = concatBytes(new Uint8Array(4), header, body);
+    createView(block).setUint32(0, header.length);
     return block;
 }

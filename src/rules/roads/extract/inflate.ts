@@ -1,3 +1,4 @@
+import {createView} from '@noble/hashes/utils.js';
 import {unzlibSync} from 'fflate';
 
 const MODULUS = 65_521;
@@ -15,8 +16,7 @@ function adler32(bytes: Uint8Array): number {
     return high * 2 ** 16 + low;
 }
 
-export const uint32At = (bytes: Uint8Array, at: number) =>
-    new DataView(bytes.buffer, bytes.byteOffset, bytes.length).getUint32(at);
+export const uint32At = (bytes: Uint8Array, at: number) => createView(bytes).getUint32(at);
 
 /** Unpacks zlib data of a known size. fflate skips the checksum, without which a damaged byte would move a road. */
 export function inflate(packed: Uint8Array, size: number): Uint8Array {
