@@ -1,5 +1,6 @@
 import {customerIdOf, type Entity} from '../../src/entities/core/entity';
 import {joinChanges} from '../../src/entities/sync/merge';
+import {runsOf} from '../../src/lib/lists';
 import {Refusal} from '../../src/rules/refusal';
 import type {GrantRow} from '../database/schema';
 import {type Batch, keyOf} from './batch';
@@ -26,15 +27,7 @@ const keyOfChange = ({type, recordId}: Change) => keyOf(type, recordId);
 const isDeletion = ({record, was}: Change) => !!record?.deleted && was?.deleted !== true && was !== null;
 
 /** Runs of changes that stand or fall together. Most are a single change. */
-function unitsOf(changes: Change[]): Change[][] {
-    const units: Change[][] = [];
-    changes.forEach((change, index) =>
-        change.unit && change.unit === changes[index - 1]?.unit
-            ? units[units.length - 1].push(change)
-            : units.push([change]),
-    );
-    return units;
-}
+const unitsOf = (changes: Change[]) => runsOf(changes, (a, b) => !!a.unit && a.unit === b.unit);
 
 /** Takes a device's changes in the order in which they were made. Those that it refuses are left with a `refusal`. */
 export async function replay(batch: Batch, changes: Change[], setting: Setting) {

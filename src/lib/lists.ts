@@ -10,6 +10,15 @@ export function groupBy<Key, Item>(items: readonly Item[], keyOf: (item: Item) =
     return groups;
 }
 
+/** Cuts a list wherever two neighbours do not belong together. */
+export function runsOf<Item>(items: readonly Item[], belongTogether: (a: Item, b: Item) => boolean): Item[][] {
+    const runs: Item[][] = [];
+    items.forEach((item, at) =>
+        at > 0 && belongTogether(items[at - 1], item) ? runs[runs.length - 1].push(item) : runs.push([item]),
+    );
+    return runs;
+}
+
 /** Works each answer out once. A sheet repeats the same few crops, towns and agents on every row. */
 export function memoize<Answer, Key = string>(work: (key: Key) => Answer): (key: Key) => Answer {
     const answers = new Map<Key, Answer>();

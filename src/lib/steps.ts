@@ -26,7 +26,7 @@ export async function runWatched<Result>(steps: Steps<Result>, onProgress: Watch
 }
 
 /** For work with no progress bar: it only gives the screen its turn now and then. */
-export function takingTurns(): Watcher {
+export function takingTurns(): (share?: number) => Promise<void> {
     let restedAt = Date.now();
     return async () => {
         if (Date.now() - restedAt >= TURN_MS) {

@@ -1,11 +1,11 @@
 import {type Color, type PDFDocument, type PDFPage, rgb} from 'pdf-lib';
+import {takingTurns} from '../../lib/steps';
 import type {Typefaces} from './typeface';
 import {wrap} from './wrap';
 
 export const PAGE = {width: 595.28, height: 841.89, left: 48, top: 62, bottom: 780};
 export const WIDTH = PAGE.width - 2 * PAGE.left;
 export const BLOCK_GAP = 10;
-const TURN_MS = 40;
 
 export const COLORS = {
     ink: rgb(0.1, 0.11, 0.1),
@@ -44,7 +44,8 @@ export class Canvas {
     y = 0;
     /** Headings wait for the block after them, so that none is left alone at the foot of a page. */
     private waiting: {height: number; draw(): void}[] = [];
-    private restedAt = Date.now();
+    /** Lets the screen draw now and then, since other scripts are slow to shape. */
+    private readonly breathe = takingTurns();
 
     constructor(readonly document: PDFDocument, private readonly faces: Typefaces) {
         this.newPage();
@@ -106,14 +107,6 @@ export class Canvas {
         }
     }
 
-    /** Lets the screen draw now and then, since other scripts are slow to shape. */
-    private async breathe(): Promise<void> {
-        if (Date.now() - this.restedAt > TURN_MS) {
-            await new Promise(resolve => setTimeout(resolve));
-            this.restedAt = Date.now();
-        }
-    }
-
     box(x: number, top: number, width: number, height: number, color: Color): void {
         this.page.drawRectangle({x, y: PAGE.height - top - height, width, height, color});
     }
@@ -124,14 +117,10 @@ export class Canvas {
 
     /** Lines through points, each run of points a stroke or a ring of its own. */
     trace(runs: number[][][], options: Parameters<PDFPage['drawSvgPath']>[1], closed = false): void {
+        const pointOf = ([x, y]: number[]) => `${x.toFixed(2)},${y.toFixed(2)}`;
         const path = runs
             .filter(run => run.length > 0)
-            .map(
-                run =>
-                    `M${[run[0], ...run].map(([x, y]) => `${x.toFixed(2)},${y.toFixed(2)}`).join('L')}${
-                        closed ? 'Z' : ''
-                    }`,
-            )
+            .map(run => `M${[run[0], ...run].map(pointOf).join('L')}${closed ? 'Z' : ''}`)
             .join('');
         this.page.drawSvgPath(path, {x: 0, y: PAGE.height, ...options});
     }

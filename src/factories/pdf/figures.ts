@@ -1,4 +1,5 @@
 import {LineCapStyle} from 'pdf-lib';
+import {inChunks} from '../../lib/chunks';
 import type {BarsBlock, SignaturesBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Canvas, STYLES, WIDTH} from './canvas';
 
@@ -47,8 +48,8 @@ function drawStrokes(canvas: Canvas, strokes: number[][], left: number, width: n
 
 export function drawSignatures(canvas: Canvas, {signers}: SignaturesBlock): void {
     const width = (WIDTH - SIGNING.gap) / 2;
-    for (let first = 0; first < signers.length; first += 2) {
-        const pair = signers.slice(first, first + 2).map(({name, detail = '', strokes}) => ({
+    for (const two of inChunks(signers, 2)) {
+        const pair = two.map(({name, detail = '', strokes}) => ({
             strokes,
             name: canvas.wrap(name, STYLES.strong, width),
             detail: canvas.wrap(detail, STYLES.small, width),

@@ -1,4 +1,5 @@
 import {degrees, type PDFImage} from 'pdf-lib';
+import {inChunks} from '../../lib/chunks';
 import {t} from '../../locales';
 import {measurePicture} from '../../rules/files/pictures';
 import type {PhotosBlock} from './content';
@@ -55,8 +56,7 @@ export async function drawLogo(canvas: Canvas, bytes: Uint8Array): Promise<numbe
 export async function drawPhotos(canvas: Canvas, {photos, perRow = 2}: PhotosBlock): Promise<void> {
     const width = (WIDTH + GAP) / perRow - GAP;
     const frame = {width, height: width * 0.75};
-    for (let first = 0; first < photos.length; first += perRow) {
-        const row = photos.slice(first, first + perRow);
+    for (const row of inChunks(photos, perRow)) {
         const captions = row.map(({caption = ''}) => canvas.wrap(caption, STYLES.small, frame.width, 12));
         const height = frame.height + 3 + Math.max(...captions.map(lines => lines.length)) * leadingOf(STYLES.small);
         canvas.reserve(height);

@@ -1,3 +1,4 @@
+import {inChunks} from '../../lib/chunks';
 import {sum} from '../../lib/lists';
 import type {FactsBlock, TableBlock} from './content';
 import {COLORS, leadingOf, PAGE, type Canvas, STYLES, type TextStyle, WIDTH} from './canvas';
@@ -86,8 +87,7 @@ export function drawFacts(canvas: Canvas, {facts, columns = 3}: FactsBlock, widt
     const cells = facts.flatMap(([label, value]) =>
         value ? [[canvas.wrap(label, STYLES.small, step - 12), canvas.wrap(value, STYLES.body, step - 12)]] : [],
     );
-    for (let first = 0; first < cells.length; first += columns) {
-        const row = cells.slice(first, first + columns);
+    for (const row of inChunks(cells, columns)) {
         const labelHeight = most(row.map(([label]) => label.length)) * leadingOf(STYLES.small);
         const lines = most(row.map(([, value]) => value.length));
         // Cell by cell, so that copied text and screen readers keep each value with its label.
@@ -97,12 +97,8 @@ export function drawFacts(canvas: Canvas, {facts, columns = 3}: FactsBlock, widt
             canvas.reserve(height);
             row.forEach(([label, value], at) => {
                 canvas.write(line === 0 ? label : [], PAGE.left + at * step, canvas.y, STYLES.small);
-                canvas.write(
-                    value.slice(line, line + WHOLE_ROW_LINES),
-                    PAGE.left + at * step,
-                    canvas.y + above,
-                    STYLES.body,
-                );
+                const part = value.slice(line, line + WHOLE_ROW_LINES);
+                canvas.write(part, PAGE.left + at * step, canvas.y + above, STYLES.body);
             });
             canvas.y += height;
         }

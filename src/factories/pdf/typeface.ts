@@ -11,7 +11,7 @@ import {
     setFontAndSize,
     showText,
 } from 'pdf-lib';
-import {memoize} from '../../lib/lists';
+import {memoize, sumOf} from '../../lib/lists';
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 /** Soft hyphens, and what only steers line breaks and direction. */
@@ -69,7 +69,7 @@ export async function embedPlain(document: PDFDocument, weight: string, file: Ui
         canDraw: text =>
             PRINTABLE_ASCII.test(text) ||
             [...tidy(text)].every(character => drawable.has(character.codePointAt(0) as number)),
-        widthOf: (text, size) => size * glyphsOf(text).reduce((sum, glyph) => sum + glyph.width, 0),
+        widthOf: (text, size) => size * sumOf(glyphsOf(text), glyph => glyph.width),
         draw(text, {page, x, y, size, color}) {
             page.node.setFontDictionary(PDFName.of(weight), font.ref);
             page.pushOperators(

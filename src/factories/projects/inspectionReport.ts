@@ -41,7 +41,7 @@ export function inspectionContent(file: ProjectFile, inspection: Inspection, vis
                 [
                     {
                         kind: 'facts',
-                        columns: 3,
+
                         facts: [
                             [t('projectPapers.applicant'), joinDetails(customer.name, customer.taxId)],
                             [t('common.property'), file.properties.map(property => property.name).join(', ')],
@@ -91,7 +91,7 @@ export function inspectionContent(file: ProjectFile, inspection: Inspection, vis
                     {kind: 'text', style: 'strong', text: t(`projects.inspections.uses.${inspection.useOfFunds}`)},
                     {
                         kind: 'facts',
-                        columns: 3,
+
                         facts: [
                             [t('projects.contract.amount'), contract && formatMoney(contract.amountCents)],
                             [

@@ -1,5 +1,5 @@
 import type {PDFDocument} from 'pdf-lib';
-import {memoize} from '../../../lib/lists';
+import {memoize, sumOf} from '../../../lib/lists';
 import {type PlainTypeface, tidy, type Typeface, type Typefaces} from '../typeface';
 import {fontsFor, openFont} from './fonts';
 import {outliner} from './outlines';
@@ -22,10 +22,10 @@ export async function withOtherScripts(
         const shaped = memoize(text => setLine(tidy(text), font, others));
         const spansOf = (text: string): Span[] => (plain.canDraw(text) ? [{text}] : shaped(text));
         const emsOf = (span: Span) =>
-            'text' in span ? plain.widthOf(span.text, 1) : span.runs.reduce((sum, run) => sum + run.width, 0);
+            'text' in span ? plain.widthOf(span.text, 1) : sumOf(span.runs, run => run.width);
 
         return {
-            widthOf: (text, size) => size * spansOf(text).reduce((sum, span) => sum + emsOf(span), 0),
+            widthOf: (text, size) => size * sumOf(spansOf(text), emsOf),
             draw(text, start) {
                 const pen = {...start};
                 for (const span of spansOf(text)) {

@@ -60,19 +60,9 @@ export function outliner(document: PDFDocument, isThickened: (font: Font) => boo
             const form = formOf(glyph, font);
             const name = PDFName.of(`g${form.objectNumber}`);
             page.node.setXObject(name, form);
-            page.pushOperators(
-                pushGraphicsState(),
-                concatTransformationMatrix(
-                    scale,
-                    0,
-                    0,
-                    scale,
-                    rounded(pen.x + x * size, 2),
-                    rounded(pen.y + y * size, 2),
-                ),
-                drawObject(name),
-                popGraphicsState(),
-            );
+            const [left, baseline] = [rounded(pen.x + x * size, 2), rounded(pen.y + y * size, 2)];
+            const placing = concatTransformationMatrix(scale, 0, 0, scale, left, baseline);
+            page.pushOperators(pushGraphicsState(), placing, drawObject(name), popGraphicsState());
         }
         page.pushOperators(popGraphicsState());
     };

@@ -1,4 +1,5 @@
 import type {Font, Glyph, GlyphRun} from 'fontkit';
+import {runsOf} from '../../../lib/lists';
 import {type Cluster, inVisualOrder, isRightToLeft, mirrored} from './direction';
 import {hasGlyph} from './fonts';
 
@@ -21,14 +22,6 @@ export type Span = {text: string} | {runs: Run[]};
 
 /** A cluster, with the font that draws it and its spelling in that font. */
 type Fitted = Cluster & {font: Font; spelling: string};
-
-function groups<T>(items: T[], belongTogether: (a: T, b: T) => boolean): T[][] {
-    const found: T[][] = [];
-    items.forEach((item, at) =>
-        at > 0 && belongTogether(items[at - 1], item) ? found[found.length - 1].push(item) : found.push([item]),
-    );
-    return found;
-}
 
 /** The first font that has the whole cluster, else a plainer spelling of it. Failing that, the first font draws a box. */
 function fit(cluster: Cluster, fonts: Font[]): Fitted {
@@ -79,9 +72,9 @@ export function setLine(line: string, plain: Font, others: Font[]): Span[] {
         .map(({font}) => font);
     const clusters = inVisualOrder(line).map(cluster => fit(cluster, [plain, ...fonts]));
     const isPlain = ({font, level, text, spelling}: Fitted) => font === plain && level === 0 && spelling === text;
-    return groups(clusters, (a, b) => isPlain(a) === isPlain(b) && a.level > 0 === b.level > 0).map(span =>
+    return runsOf(clusters, (a, b) => isPlain(a) === isPlain(b) && a.level > 0 === b.level > 0).map(span =>
         isPlain(span[0])
             ? {text: span.map(cluster => cluster.text).join('')}
-            : {runs: groups(span, (a, b) => a.font === b.font && a.level === b.level).map(shape)},
+            : {runs: runsOf(span, (a, b) => a.font === b.font && a.level === b.level).map(shape)},
     );
 }
