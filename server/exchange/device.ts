@@ -34,11 +34,8 @@ async function accountOf(db: Database, {as: email, organization}: Identity) {
     const all = await activeAccounts(db).where('email', '=', email.trim().toLowerCase()).execute();
     const found = all.filter(({orgId}) => orgId === (organization ?? orgId));
     if (found.length > 1) {
-        throw new Error(
-            `${email} is in several organisations. Add --organization with one of: ${found
-                .map(({orgId}) => orgId)
-                .join(', ')}`,
-        );
+        const ids = found.map(({orgId}) => orgId).join(', ');
+        throw new Error(`${email} is in several organisations. Add --organization with one of: ${ids}`);
     }
     if (found.length === 0 || found[0].uploaderId) {
         throw new Error(

@@ -15,3 +15,8 @@ export type Routes = FastifyPluginAsyncZod<{context: Context}>;
 export const OPEN = [];
 export const SIGNED_IN = [{bearer: []}];
 export const FAILURES = {'4xx': failureReply, '5xx': failureReply};
+
+/** The schema of a call that takes JSON and answers with it. */
+export function described<Body, Reply>(summary: string, body: Body, reply: Reply, security = SIGNED_IN) {
+    return {summary, security, body, response: {200: reply, ...FAILURES}};
+}

@@ -2,21 +2,14 @@ import {MAX_PUSH_BYTES, pullReply, pullRequest, pushReply, pushRequest} from '..
 import {pull} from '../sync/pull';
 import {pushQueue} from '../sync/queue';
 import {inSlices} from '../sync/slices';
-import {FAILURES, type Routes, SIGNED_IN} from './shared';
+import {described, type Routes} from './shared';
 
 export const syncRoutes: Routes = async (app, {context}) => {
     const push = pushQueue(context);
 
     app.post(
         '/pull',
-        {
-            schema: {
-                summary: 'Get the next page of changed records',
-                security: SIGNED_IN,
-                body: pullRequest,
-                response: {200: pullReply, ...FAILURES},
-            },
-        },
+        {schema: described('Get the next page of changed records', pullRequest, pullReply)},
         // Fastify sends a string as it is, so the page is not parsed and written again.
         async ({caller, body}, reply) =>
             reply.type('application/json').send((await pull(context, caller, body)) as never),
@@ -24,15 +17,7 @@ export const syncRoutes: Routes = async (app, {context}) => {
 
     app.post(
         '/push',
-        {
-            bodyLimit: MAX_PUSH_BYTES,
-            schema: {
-                summary: 'Send changed records',
-                security: SIGNED_IN,
-                body: pushRequest,
-                response: {200: pushReply, ...FAILURES},
-            },
-        },
+        {bodyLimit: MAX_PUSH_BYTES, schema: described('Send changed records', pushRequest, pushReply)},
         ({caller, body, log}, reply) =>
             inSlices({caller, request: body, log, arrivedAt: context.now() - Math.floor(reply.elapsedTime)}, push),
     );

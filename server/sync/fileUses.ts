@@ -5,7 +5,7 @@ import {type Database, forAll, upsert} from '../database';
 import type {Batch} from './batch';
 import {readableFiles} from './scope';
 
-export const hashesIn = (entity: Entity, record: AnyRecord | null | undefined) =>
+const hashesIn = (entity: Entity, record: AnyRecord | null | undefined) =>
     record ? [...new Set(filesNamedBy(entity, record).map(file => file.hash))] : [];
 
 /** Knowing a hash is no proof of having the file: of these, an agent must upload those that only others may read. */

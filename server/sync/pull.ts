@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {ENTITIES} from '../../src/entities/registry';
 import {type Cursor, MAX_PAGE_CHARACTERS, type PullRequest} from '../../src/entities/sync/protocol';
 import {shapeOf} from '../../src/entities/sync/versions';
+import {groupBy} from '../../src/lib/lists';
 import type {Caller} from '../accounts';
 import {bodyFor} from '../accounts/users';
 import type {Context} from '../context';
@@ -23,9 +24,7 @@ export const senderOf = ({userId}: Caller, deviceId: string) => `${userId} ${dev
 
 /** Stored bodies go out as they are, without being parsed. */
 function replyOf(cursor: Cursor, more: boolean, customerIds: string[] | null, rows: Row[]): string {
-    const byType: Record<string, string[]> = {};
-    rows.forEach(({type, body}) => (byType[type] ??= []).push(body));
-    const records = Object.entries(byType).map(([type, bodies]) => `"${type}":[${bodies}]`);
+    const records = [...groupBy(rows, row => row.type)].map(([type, own]) => `"${type}":[${own.map(row => row.body)}]`);
     const head = JSON.stringify({cursor, more, customerIds, shape: shapeOf(ENTITIES)}).slice(0, -1);
     return `${head},"records":{${records}}}`;
 }

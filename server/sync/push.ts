@@ -31,12 +31,8 @@ function asChange(pushed: PushedChange): Change {
 /** Leaves out the changes that an earlier push brought, whose reply was lost. */
 async function withoutRepeats(turn: Turn, changes: Change[]): Promise<Change[]> {
     const receipts = turn.tx.selectFrom('receipts').select('id').where('orgId', '=', turn.organization.id);
-    const rows = await turn.read(
-        'receipts',
-        'id',
-        changes.map(({id}) => id),
-        ids => receipts.where('id', 'in', ids).execute(),
-    );
+    const sent = changes.map(({id}) => id);
+    const rows = await turn.read('receipts', 'id', sent, ids => receipts.where('id', 'in', ids).execute());
     const taken = new Set(rows.map(({id}) => id));
     return changes.filter(({id}) => !taken.has(id) && taken.add(id));
 }
