@@ -21,9 +21,6 @@ import {catalogueOf} from '../services/harvest/catalogue';
 import {withPackage} from '../services/harvest/revision';
 import type {Sample} from './sample';
 
-/** Larger organisations are built for timing, with about three plans a customer and inputs on this season's only. */
-const DEMO_SIZE = 100;
-
 const SETBACKS = ['drought', 'excessRain', 'pests', 'disease', 'poorStand'] as const;
 
 interface Sowing {
@@ -36,8 +33,7 @@ interface Sowing {
 }
 
 function createPlanter(sample: Sample) {
-    const {random, today} = sample;
-    const isDemo = sample.customers <= DEMO_SIZE;
+    const {random, today, isDemo} = sample;
     const crops = byId(sample.all(Crop));
     const catalogue = catalogueOf(sample.all(Cultivar), sample.all(InputPackage), sample.all(Product));
     const cultivars = groupBy(catalogue.cultivars, cultivar => cultivar.cropId);
@@ -126,8 +122,7 @@ function createPlanter(sample: Sample) {
 
 /** Three seasons of western Paraná's rotation: soybean, then second-crop maize or wheat. Some growers have no plan yet. */
 export function addHarvest(sample: Sample): void {
-    const {random} = sample;
-    const isDemo = sample.customers <= DEMO_SIZE;
+    const {random, isDemo} = sample;
     const plant = createPlanter(sample);
     const customers = byId(sample.all(Customer));
     const plotsOf = groupBy(sample.all(Plot), plot => plot.propertyId);

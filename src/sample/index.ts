@@ -11,7 +11,10 @@ import {addRoads} from './roads';
 import {emptySample, type Sample, type SampleOptions} from './sample';
 import {addScouting} from './scouting';
 import {addSoil} from './soil';
-import {addTrade} from './trade';
+import {addCredit} from './trade/credit';
+import {addGrain} from './trade/grain';
+import {addOrders} from './trade/orders';
+import {addTrips} from './trade/trips';
 import {addVisits} from './visits';
 
 const AREAS = [
@@ -21,7 +24,10 @@ const AREAS = [
     addHarvest,
     addVisits,
     addPlanning,
-    addTrade,
+    addOrders,
+    addGrain,
+    addCredit,
+    addTrips,
     addSoil,
     addProjects,
     addCampaigns,

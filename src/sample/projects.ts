@@ -117,7 +117,7 @@ function asSubmitted(project: Project, version: number): Project {
 
 /** Templates, credit lines, and a project at each stage for every forty customers. */
 export function addProjects(sample: Sample): void {
-    const {today} = sample;
+    const {today, isDemo} = sample;
     const morning = instantAt(today, 9 * 60);
     const templates = new Map(STARTER_NAMES.map(name => [name, sample.add(ProjectTemplate, starterTemplate(name))]));
     const lines = [addDays(today, -366), today].flatMap(exampleCreditLines).map(line => sample.add(CreditLine, line));
@@ -129,7 +129,6 @@ export function addProjects(sample: Sample): void {
     const estimates = new Map(sample.all(YieldEstimate).map(estimate => [estimate.planId, estimate.yieldKgHa]));
     const paper = addSampleFile(sample, {name: 'document.pdf', bytes: standInPdf()});
     const growers = sample.all(Customer).filter(customer => plansOf.has(customer.id));
-    const isDemo = sample.customers <= 100;
     // The demo opens as the first agent, who should have a project at every stage.
     const hers = isDemo ? growers.filter(customer => customer.ownerId === growers[0].ownerId).slice(0, 8) : [];
     const chosen = [...hers, ...growers.filter(customer => !isDemo || customer.ownerId !== growers[0].ownerId)];

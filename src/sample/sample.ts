@@ -4,6 +4,8 @@ import type {NamedBytes} from '../rules/files';
 import {type CalendarDate, type Instant, dateAt} from '../rules/dates';
 import {type Random, seededRandom} from '../lib/random';
 
+const DEMO_SIZE = 100;
+
 export interface SampleOptions {
     seed: number;
     /** The demo has a few dozen; benchmarks have up to 20,000. Everything else scales with it. */
@@ -17,6 +19,8 @@ export interface SampleOptions {
 export interface Sample extends SampleOptions {
     orgId: string;
     today: CalendarDate;
+    /** Larger organisations are built for timing, with fewer plans, inputs and receipts to a customer. */
+    isDemo: boolean;
     random: Random;
     records: Map<Entity, Stamp[]>;
     /** Photos and documents that its records refer to, each named by its hash. */
@@ -59,5 +63,6 @@ export function emptySample(options: SampleOptions): Sample {
     }
 
     const random = seededRandom(options.seed);
-    return {...options, orgId, today: dateAt(options.now), random, records, files: [], nextId, add, all};
+    const isDemo = options.customers <= DEMO_SIZE;
+    return {...options, orgId, isDemo, today: dateAt(options.now), random, records, files: [], nextId, add, all};
 }

@@ -1,5 +1,5 @@
 import {get, useFormState} from 'react-hook-form';
-import {useContext, useEffect, useEffectEvent, useState} from 'react';
+import {useContext, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {openAppSettings} from '../../device/runtime/links';
 import {locate, type LocationFailure} from '../../device/location';
@@ -20,8 +20,7 @@ export interface PositionEntryProps {
     value: Position | null;
     /** Text that cannot be read gives null, with `isUnreadable` set. */
     onChange(position: Position | null, isUnreadable: boolean): void;
-    /** Asks for GPS as soon as it is shown. */
-    autoLocate?: boolean;
+
     /** Opens on manual entry, for a caller whose own `locate()` has already failed. */
     failure?: LocationFailure;
     /** Where the map opens, and what it shows for bearings. */
@@ -46,17 +45,7 @@ function read(text: string, near?: LatLng | null) {
 }
 
 /** A position from GPS, typed or pasted, or dropped on the map. Any but the first is flagged as manual. */
-export function PositionEntry({
-    label,
-    value,
-    onChange,
-    autoLocate,
-    near,
-    shapes,
-    withoutMap,
-    hint,
-    ...given
-}: PositionEntryProps) {
+export function PositionEntry({label, value, onChange, near, shapes, withoutMap, hint, ...given}: PositionEntryProps) {
     const [lastTyped, setTyped] = useState<string | null>(null);
     const [isTyping, setTyping] = useState(false);
     const [failure, setFailure] = useState(given.failure);
@@ -90,8 +79,6 @@ export function PositionEntry({
             setJumps(count => count + 1);
         }
     }
-    const askAtOnce = useEffectEvent(() => autoLocate && askGps());
-    useEffect(() => void askAtOnce(), []);
 
     const error = !isTyping && reading?.error;
     const source = value?.manual !== undefined && (value.manual ? t('map.position.manual') : t('map.position.fromGps'));

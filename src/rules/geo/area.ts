@@ -1,4 +1,5 @@
 import geographiclib from 'geographiclib-geodesic';
+import {sum} from '../../lib/lists';
 import type {Boundary, Ring} from './shapes';
 
 const SQUARE_METRES_PER_HA = 10_000;
@@ -12,5 +13,5 @@ function ringAreaHa(ring: Ring): number {
 /** On the WGS84 ellipsoid, whichever way the rings run: holes subtracted, parts summed. */
 export function areaHaOf(boundary: Boundary): number {
     const signed = boundary.flatMap(part => part.map((ring, index) => (index === 0 ? 1 : -1) * ringAreaHa(ring)));
-    return Number(signed.reduce((sum, area) => sum + area, 0).toFixed(7));
+    return Number(sum(signed).toFixed(7));
 }

@@ -1,3 +1,4 @@
+import {sumOf} from '../../lib/lists';
 import type {Problem} from '../refusal';
 import {crossingsOf} from './crossings';
 import {KM_PER_DEGREE} from './distance';
@@ -32,7 +33,7 @@ export function faultOf(boundary: Boundary): BoundaryFault | null {
     if (rings.length > MAX_RINGS) {
         return {key: 'properties.faults.tooManyRings', params: {limit: MAX_RINGS}};
     }
-    if (rings.reduce((count, ring) => count + ring.length, 0) > MAX_VERTICES) {
+    if (sumOf(rings, ring => ring.length) > MAX_VERTICES) {
         return {key: 'properties.faults.tooManyVertices', params: {limit: MAX_VERTICES}};
     }
     if (!rings.every(ring => ring.every(isOnEarth))) {
@@ -56,7 +57,7 @@ export function faultOf(boundary: Boundary): BoundaryFault | null {
     }
     const netWinding = (part: Part) =>
         part.reduce((sum, ring, index) => sum + (index === 0 ? 1 : -1) * Math.abs(windingOf(ring)), 0);
-    if (boundary.reduce((sum, part) => sum + netWinding(part), 0) < FLAT_WINDING) {
+    if (sumOf(boundary, netWinding) < FLAT_WINDING) {
         return {key: 'properties.faults.flat'};
     }
     return liesOnAnother(boundary) ? {key: 'properties.faults.partsOverlap'} : null;

@@ -10,15 +10,14 @@ import {discountTableFor} from '../../rules/trade/weighing';
 import type {Sample} from '../sample';
 
 const TRUCK_KG = 36_000;
-/** Larger organisations are built for timing, with about one receipt to a harvest. */
-const DEMO_SIZE = 100;
+
 const BUYERS = ['Porto de Paranaguá', 'Esmagadora Campos Gerais', 'Fábrica de ração'];
 
 function addReceipts(sample: Sample, warehouses: Warehouse[]): void {
     const {random, today} = sample;
     const table = discountTableFor(sample.all(Organization)[0]);
     let ticket = 40_000;
-    const mostTrucks = sample.customers <= DEMO_SIZE ? 8 : 1;
+    const mostTrucks = sample.isDemo ? 8 : 1;
     for (const {id: planId, customerId, cropId, season, harvestedKg, endDate} of sample.all(HarvestPlan)) {
         const ourKg = (harvestedKg ?? 0) * random.pick([0.15, 0.6, 0.8, 0.9, 0.95]);
         const trucks = Math.min(mostTrucks, Math.ceil(ourKg / TRUCK_KG));
