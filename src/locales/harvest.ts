@@ -12,7 +12,6 @@ export const harvest = {
     edit: ['Edit plan', 'Editar plano'],
     addNext: ['Add the next crop', 'Adicionar a próxima cultura'],
     import: ['Import a spreadsheet', 'Importar planilha'],
-    openCustomer: ['Open the customer', 'Abrir o cliente'],
     search: ['Search by grower', 'Buscar por produtor'],
     allCrops: ['All crops', 'Todas as culturas'],
     empty: ['No plans for {{season}} yet', 'Nenhum plano para {{season}} ainda'],

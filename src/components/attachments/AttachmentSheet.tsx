@@ -8,6 +8,7 @@ import {isPicture, MEGABYTE} from '../../rules/files';
 import {readFile} from '../../services/files';
 import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
+import {removeAction} from '../controls/commonActions';
 import {RecordForm, TextField} from '../form';
 import {removeWithUndo} from '../overlays/removeWithUndo';
 import {Hint} from '../text/Hint';
@@ -49,7 +50,7 @@ export function AttachmentSheet({attachment, mayEdit, onClose}: Props) {
                         icon: 'map-marker-outline',
                         onPress: () => openInMaps(position, caption || title),
                     },
-                    mayEdit && {label: t('common.remove'), icon: 'delete-outline', destructive: true, onPress: remove},
+                    mayEdit && removeAction(t('common.remove'), remove),
                 ]}
             />
         </>

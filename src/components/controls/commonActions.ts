@@ -10,9 +10,13 @@ export const addAction = withIcon('plus');
 export const editAction = withIcon('pencil-outline');
 export const importAction = withIcon('tray-arrow-up');
 
+export const removeAction = (label: string, onPress: Action['onPress']): Action => ({
+    ...withIcon('delete-outline')(label, onPress),
+    destructive: true,
+});
+
 export function deleteAction(entity: Entity, id: string, leave: () => void): Action {
-    const onPress = () => removeWithUndo(entity, id, leave);
-    return {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress};
+    return removeAction(t('common.delete'), () => removeWithUndo(entity, id, leave));
 }
 
 /** Deletes the record on this screen, goes back and offers undo. A form for a new record has none. */

@@ -126,7 +126,7 @@ const SelectButton = memo(({label, noneLabel, error, hint, disabled, compact, ch
                 aria-label={chosen ? `${label}: ${chosen}` : label}
                 disabled={disabled}
                 onPress={onOpen}
-                style={({pressed}) => [compact && styles.chipTarget, pressed && styles.pressed]}>
+                style={({pressed}) => [compact && styles.chipTarget, pressed && layout.pressed]}>
                 <View style={[look, styles.roomAtEnd]}>
                     <Text
                         variant={compact ? 'labelLarge' : 'bodyLarge'}
@@ -178,5 +178,4 @@ const styles = StyleSheet.create({
     roomAtEnd: {paddingRight: 6},
     chip: {flexDirection: 'row', alignItems: 'center', minHeight: 38, maxWidth: 220, borderWidth: 1, borderRadius: 10},
     chipTarget: {paddingVertical: 5},
-    pressed: {opacity: 0.6},
 });

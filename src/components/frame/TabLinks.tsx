@@ -38,7 +38,7 @@ export function TabLinks({direction}: {direction: 'row' | 'column'}) {
                         style={({pressed}) => [
                             styles.link,
                             direction === 'row' ? layout.fill : styles.railLink,
-                            pressed && styles.pressed,
+                            pressed && layout.pressed,
                         ]}>
                         <View style={[styles.pill, isCurrent && {backgroundColor: colors.primaryContainer}]}>
                             <Glyph name={isCurrent ? icon : `${icon}-outline`} size={24} color={color} />
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
     rail: {borderRightWidth: 1, gap: 8},
     link: {alignItems: 'center', paddingVertical: 8, gap: 2},
     railLink: {width: 88},
-    pressed: {opacity: 0.6},
     pill: {width: 56, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center'},
     badge: {position: 'absolute', top: -4, right: 2},
 });

@@ -5,6 +5,7 @@ import {Divider} from 'react-native-paper';
 import {t} from '../../locales';
 import {layout} from '../../styles/layout';
 import {ActionIcon, Buttons} from '../controls/Buttons';
+import {addAction} from '../controls/commonActions';
 import {notifyWithUndo} from '../overlays/feedback';
 
 interface Props {
@@ -43,10 +44,7 @@ export function RepeatedFields({name, addLabel, blank, children}: Props) {
                     <Divider />
                 </View>
             ))}
-            <Buttons
-                quiet
-                actions={[{label: addLabel, icon: 'plus', onPress: () => append(blank, {shouldFocus: false})}]}
-            />
+            <Buttons quiet actions={[addAction(addLabel, () => append(blank, {shouldFocus: false}))]} />
         </>
     );
 }

@@ -1,17 +1,16 @@
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
-import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 import {ProductField} from '../../components/products/ProductField';
 import {CultivarGroupField} from '../../components/windows/WindowKeyFields';
 import {Cultivar} from '../../entities/Cultivar';
 import {t} from '../../locales';
-import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {saveCultivar} from '../../services/harvest/cultivars';
 
 export default function CultivarForm({id, cropId, name = ''}: Routes['Crops/Cultivar']) {
-    const {back} = useNavigator();
+    const remove = useDeleteAction(Cultivar, id);
     return (
         <RecordForm
             entity={Cultivar}
@@ -19,13 +18,7 @@ export default function CultivarForm({id, cropId, name = ''}: Routes['Crops/Cult
             title={t(id ? 'harvest.cultivar' : 'cultivars.new')}
             initial={() => ({cropId, name})}
             save={(cultivar, changes) => saveCultivar(cultivar.id, id ? changes : cultivar)}
-            actions={[
-                !!id && {
-                    label: t('common.delete'),
-                    icon: 'delete-outline',
-                    onPress: () => removeWithUndo(Cultivar, id, back),
-                },
-            ]}>
+            actions={[remove]}>
             <Section>
                 <FieldRow>
                     <TextField name="name" label={t('common.name')} />

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
 import {NutrientTable} from '../../entities/NutrientTable';
@@ -18,9 +19,7 @@ export function NutrientTables({cropId}: {cropId: string}) {
             rows
             title={t('soil.tables.title')}
             emptyText={tables?.length === 0 && t('soil.tables.empty')}
-            actions={[
-                mayEdit && {label: t('soil.tables.new'), icon: 'plus', onPress: () => go('Soil/Table', {cropId})},
-            ]}>
+            actions={[mayEdit && addAction(t('soil.tables.new'), () => go('Soil/Table', {cropId}))]}>
             {tables?.map(({id, soilTest, source, date, isExample, syncState}) => (
                 <Row
                     key={id}

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {editAction} from '../../components/controls/commonActions';
+import {editAction, removeAction} from '../../components/controls/commonActions';
 import {MessageSheet} from '../../components/customers/MessageSheet';
 import {customerStatus} from '../../components/customers/CustomerRow';
 import {confirm, notify, notifyWithUndo} from '../../components/overlays/feedback';
@@ -77,7 +77,7 @@ function Page({customer}: {customer: Customer}) {
                     icon: 'file-compare',
                     onPress: () => go('Customers/Merge', {id}),
                 },
-                mayManage && {label: t('customers.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
+                mayManage && removeAction(t('customers.delete'), remove),
             ]}>
             <Summary
                 title={name}

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chips} from '../../components/controls/Chips';
+import {addAction} from '../../components/controls/commonActions';
 import {useCropColor} from '../../components/harvest/CropField';
 import {Row} from '../../components/lists/Row';
 import {Section} from '../../components/detail/Section';
@@ -36,7 +37,7 @@ export default function CustomerPlans({customerId}: {customerId: string}) {
                     icon: 'file-pdf-box',
                     onPress: async () => shareFile(await growerPlanPdf(customerId, season)),
                 },
-                mayPlan && {label: t('harvest.new'), icon: 'plus', onPress: () => go('Harvest/Form', {customerId})},
+                mayPlan && addAction(t('harvest.new'), () => go('Harvest/Form', {customerId})),
             ]}>
             <View style={styles.seasons}>
                 <Chips

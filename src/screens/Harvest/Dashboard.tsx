@@ -7,7 +7,7 @@ import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatMoney, formatNumber, formatPercent} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {formatProduction} from '../../locales/planMeasures';
@@ -95,10 +95,7 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
                                 <Fragment key={JSON.stringify(dashboard.filter)}>
                                     <Chips
                                         label={t('harvest.dashboard.measure')}
-                                        options={MEASURES.map(value => ({
-                                            value,
-                                            label: t(`harvest.dashboard.measures.${value}`),
-                                        }))}
+                                        options={optionsOf('harvest.dashboard.measures', MEASURES)}
                                         value={measure}
                                         onPress={value => setParams({measure: value})}
                                     />

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {addAction, editAction, useDeleteAction, useOpenCustomer} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {Facts} from '../../components/detail/Figures';
 import {confirm, notifyWithUndo} from '../../components/overlays/feedback';
@@ -34,21 +35,21 @@ import {YieldSection} from './detail/YieldSection';
 import {cropTitle, planStatus} from './PlanRow';
 import {PlotResultRows} from './PlotResultRows';
 import {useMayPlan} from './useMayPlan';
-import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 
 const SHEETS = {planting: PlantingSheet, harvest: HarvestSheet, loss: LossSheet};
 
 function PlanPage({detail}: {detail: PlanDetail}) {
     const {plan, flags} = detail;
     const {id, customerId, status, season} = plan;
-    const {go, back} = useNavigator();
+    const {go} = useNavigator();
     const [step, setStep] = useState<keyof typeof SHEETS | null>(null);
     const mayPlan = useMayPlan(customerId);
     const show = planMeasures(plan, plan.crop);
     const StepSheet = step && SHEETS[step];
     const change = plan.currentYieldKgHa / plan.yieldKgHa - 1;
 
-    const remove = () => removeWithUndo(HarvestPlan, id, back);
+    const remove = useDeleteAction(HarvestPlan, id);
+    const openCustomer = useOpenCustomer(customerId);
 
     async function takeBack() {
         const title = t(`harvest.steps.undo.${status as 'planted'}`);
@@ -62,13 +63,9 @@ function PlanPage({detail}: {detail: PlanDetail}) {
         }
     }
 
-    const edit = mayPlan && {label: t('common.edit'), icon: 'pencil-outline', onPress: () => go('Harvest/Form', {id})};
+    const edit = mayPlan && editAction(t('common.edit'), () => go('Harvest/Form', {id}));
     const harvest = {label: t('harvest.steps.harvest'), icon: 'tractor', onPress: () => setStep('harvest')};
-    const addNext = {
-        label: t('harvest.addNext'),
-        icon: 'plus',
-        onPress: () => go('Harvest/Form', {previousPlanId: id}),
-    };
+    const addNext = addAction(t('harvest.addNext'), () => go('Harvest/Form', {previousPlanId: id}));
     const canStepBack = !isOpenPlan(plan) || (status === 'planted' && plan.plantDate !== null);
 
     return (
@@ -82,11 +79,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                     icon: 'file-pdf-box',
                     onPress: async () => shareFile(await growerPlanPdf(customerId, season)),
                 },
-                {
-                    label: t('harvest.openCustomer'),
-                    icon: 'account-outline',
-                    onPress: () => go('Customers/Detail', {id: customerId}),
-                },
+                openCustomer,
                 mayPlan && {
                     label: t('projects.fromPlan'),
                     icon: 'clipboard-text-outline',
@@ -106,7 +99,7 @@ function PlanPage({detail}: {detail: PlanDetail}) {
                         icon: 'undo',
                         onPress: takeBack,
                     },
-                mayPlan && {label: t('common.delete'), icon: 'delete-outline', destructive: true, onPress: remove},
+                mayPlan && remove,
             ]}>
             {flags.map((flag, index) => (
                 <Banner key={index} tone="warning" action={edit}>

@@ -6,7 +6,7 @@ import {Section} from '../../components/detail/Section';
 import {useRead} from '../../hooks/useRead';
 import {Visit} from '../../entities/Visit';
 import {ESTIMATE_CAUSES, YieldEstimate} from '../../entities/YieldEstimate';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {today} from '../../services/session/clock';
@@ -51,7 +51,7 @@ function EstimateForm({plan, visitId}: {plan: PlanSummary; visitId?: string}) {
                         <SelectField
                             name="cause"
                             label={t('harvest.estimates.cause')}
-                            options={ESTIMATE_CAUSES.map(value => ({value, label: t(`harvest.causes.${value}`)}))}
+                            options={optionsOf('harvest.causes', ESTIMATE_CAUSES)}
                         />
                         <TextField name="note" label={t('common.notes')} multiline />
                     </Section>

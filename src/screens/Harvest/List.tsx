@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {addAction} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {useCrop, useCropColor} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/lists/PagedList';
@@ -38,7 +39,7 @@ export default function PlanList(params: FilterParams) {
 
     const isNarrowed = NARROWINGS.some(name => params[name]);
     const openDashboard = () => go('Harvest/Dashboard', {season, cropId});
-    const add = mayPlan && {label: t('harvest.new'), icon: 'plus', onPress: () => go('Harvest/Form', {season})};
+    const add = mayPlan && addAction(t('harvest.new'), () => go('Harvest/Form', {season}));
     const copy = mayPlan && {
         label: t('harvest.copy.title'),
         icon: 'content-copy',

@@ -12,7 +12,7 @@ import {MapView} from '../../components/map/MapView';
 import {ListHeading} from '../../components/lists/PagedList';
 import {Screen} from '../../components/page/Screen';
 import {useRead} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
@@ -137,7 +137,7 @@ export default function SeasonMap(params: Routes['Harvest/Map']) {
                 </ScrollView>
                 <Chips
                     label={t('harvest.map.colour')}
-                    options={COLOURINGS.map(value => ({value, label: t(`harvest.map.by.${value}`)}))}
+                    options={optionsOf('harvest.map.by', COLOURINGS)}
                     value={colouring}
                     onPress={setColouring}
                 />

@@ -4,7 +4,7 @@ import {Banner} from '../../components/detail/Banner';
 import {SelectInput} from '../../components/form';
 import {CropInput, SeasonInput} from '../../components/harvest/CropField';
 import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {PLAN_STATUSES} from '../../rules/harvest/plan';
 import {filterOf, type FilterParams, NARROWINGS} from './filterParams';
@@ -39,7 +39,7 @@ export function PlanFilters({params, search, onSearch, children}: Props) {
                     compact
                     label={t('common.status')}
                     noneLabel={t('common.all')}
-                    options={PLAN_STATUSES.map(value => ({value, label: t(`harvest.statuses.${value}`)}))}
+                    options={optionsOf('harvest.statuses', PLAN_STATUSES)}
                     value={status ?? null}
                     onChange={choose('status')}
                 />

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {Text} from '../../components/text/Text';
 import {useRead} from '../../hooks/useRead';
@@ -23,11 +24,7 @@ export default function PropertyCrops({customerId, propertyId}: {customerId: str
                     label: t('harvest.timeline.allSeasons'),
                     onPress: () => go('Harvest/Timeline', {propertyId}),
                 },
-                useMayPlan(customerId) && {
-                    label: t('harvest.new'),
-                    icon: 'plus',
-                    onPress: () => go('Harvest/Form', {propertyId}),
-                },
+                useMayPlan(customerId) && addAction(t('harvest.new'), () => go('Harvest/Form', {propertyId})),
             ]}>
             {!!here && !!season && (
                 <>

@@ -6,7 +6,7 @@ import {FilterBar} from '../../components/lists/FilterBar';
 import {PagedList} from '../../components/lists/PagedList';
 import {Screen} from '../../components/page/Screen';
 import {usePages, useRead} from '../../hooks/useRead';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {useNavigator} from '../../navigation/context';
@@ -89,7 +89,7 @@ export default function Results({cropId, ...params}: Routes['Harvest/Results']) 
                 <SeasonAndCrop {...filter} />
                 <Chips
                     label={t('harvestResults.view')}
-                    options={VIEWS.map(value => ({value, label: t(`harvestResults.views.${value}`)}))}
+                    options={optionsOf('harvestResults.views', VIEWS)}
                     value={view}
                     onPress={setView}
                 />

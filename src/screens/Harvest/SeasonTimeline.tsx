@@ -11,6 +11,7 @@ import {layOutSeason} from '../../rules/harvest/timeline';
 import type {Season} from '../../rules/seasons';
 import {today} from '../../services/session/clock';
 import type {PlannedLand} from '../../services/harvest/land';
+import {layout} from '../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 
 const MAX_MONTH_NAMES = 12;
@@ -54,7 +55,7 @@ export function SeasonTimeline({season, here, selectedId}: {season: Season; here
                     },
                     plan.status === 'planned' && styles.planned,
                     isSelected && styles.selected,
-                    pressed && styles.pressed,
+                    pressed && layout.pressed,
                 ]}>
                 <Text variant="labelLarge" numberOfLines={1}>
                     {name}
@@ -122,6 +123,5 @@ const styles = StyleSheet.create({
     },
     planned: {borderStyle: 'dashed'},
     selected: {borderWidth: 2},
-    pressed: {opacity: 0.6},
     today: {position: 'absolute', top: -3, bottom: -3, width: 2},
 });

@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {EmptyState} from '../../components/lists/EmptyState';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
@@ -12,11 +13,8 @@ import {useMayPlan} from './useMayPlan';
 export default function Timeline({propertyId}: {propertyId: string}) {
     const {go} = useNavigator();
     const reading = useRead(loadLand, propertyId);
-    const add = useMayPlan(reading.data?.customerId) && {
-        label: t('harvest.new'),
-        icon: 'plus',
-        onPress: () => go('Harvest/Form', {propertyId}),
-    };
+    const add =
+        useMayPlan(reading.data?.customerId) && addAction(t('harvest.new'), () => go('Harvest/Form', {propertyId}));
     return (
         <Screen title={t('harvest.timeline.title')} subtitle={reading.data?.land.name} actions={[add]}>
             <Loaded reading={reading}>

@@ -1,3 +1,4 @@
+import {removeAction} from '../../components/controls/commonActions';
 import {Figures} from '../../components/detail/Figures';
 import {
     CheckField,
@@ -30,15 +31,10 @@ function PricePerDoseUnit({listPriceCents, packSize, doseUnit}: Product) {
 
 export default function ProductForm({id}: {id?: string}) {
     const {back} = usePlace();
-    const remove = !!id && {
-        label: t('common.delete'),
-        icon: 'delete-outline',
-        destructive: true,
-        async onPress() {
-            notifyWithUndo(t('common.deleted'), await deleteProduct(id));
-            back();
-        },
-    };
+    async function remove(productId: string) {
+        notifyWithUndo(t('common.deleted'), await deleteProduct(productId));
+        back();
+    }
     const categories = optionsOf('products.categories', PRODUCT_CATEGORIES);
     const doseUnits = optionsOf('products.doseUnits', DOSE_UNITS);
     return (
@@ -46,7 +42,7 @@ export default function ProductForm({id}: {id?: string}) {
             entity={Product}
             id={id}
             title={t(id ? 'products.edit' : 'products.add')}
-            actions={[remove]}
+            actions={[!!id && removeAction(t('common.delete'), () => remove(id))]}
             figure={product => <PricePerDoseUnit {...product} />}>
             {product => (
                 <>

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {addAction} from '../../components/controls/commonActions';
 import {MapView} from '../../components/map/MapView';
 import {Row} from '../../components/lists/Row';
 import {Section} from '../../components/detail/Section';
@@ -40,13 +41,7 @@ export default function CustomerProperties({customerId}: {customerId: string}) {
         <Section
             rows
             title={t('properties.properties')}
-            actions={[
-                mayEdit && {
-                    label: t('properties.newProperty'),
-                    icon: 'plus',
-                    onPress: () => go('Properties/Form', {customerId}),
-                },
-            ]}
+            actions={[mayEdit && addAction(t('properties.newProperty'), () => go('Properties/Form', {customerId}))]}
             emptyText={farms?.length === 0 && t('properties.noProperties')}>
             {!!scene.markers?.length && (
                 <View style={styles.map}>

@@ -1,3 +1,4 @@
+import {editAction, removeAction, useOpenCustomer} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {type Actions, notify, notifyWithUndo} from '../../components/overlays/feedback';
 import {Facts} from '../../components/detail/Figures';
@@ -48,6 +49,7 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
     const {go, back} = useNavigator();
     const mayEdit = useMayEditLand(farm.customer);
     const {data: overlaps} = useRead(plotOverlaps, customerId);
+    const openCustomer = useOpenCustomer(customerId, farm.customer.name);
     const place = placeOf(farm);
     const [plotsHa, rentedHa] = [hectaresOf(plots), hectaresOf(plots.filter(plot => plot.tenure === 'rented'))];
     const edit = () => go('Properties/Form', {id, customerId});
@@ -61,21 +63,12 @@ function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
     return (
         <Screen
             title={t('common.property')}
-            actions={[mayEdit && {label: t('properties.editProperty'), icon: 'pencil-outline', onPress: edit}]}
+            actions={[mayEdit && editAction(t('properties.editProperty'), edit)]}
             menu={[
-                {
-                    label: farm.customer.name,
-                    icon: 'account-outline',
-                    onPress: () => go('Customers/Detail', {id: customerId}),
-                },
+                openCustomer,
                 ...(plots.some(isDrawn) ? exportActions(farm, 'plots') : []),
                 ...(boundary ? exportActions(farm, 'boundary') : []),
-                mayEdit && {
-                    label: t('properties.deleteProperty'),
-                    icon: 'delete-outline',
-                    destructive: true,
-                    onPress: remove,
-                },
+                mayEdit && removeAction(t('properties.deleteProperty'), remove),
             ]}>
             <Summary
                 title={name}

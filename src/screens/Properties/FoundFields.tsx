@@ -69,7 +69,7 @@ export function FoundFields({fields, chosen, asPlots, onToggle, header}: Props) 
                 role="checkbox"
                 aria-checked={isOn}
                 onPress={() => onToggle(id)}
-                style={({pressed}) => pressed && styles.pressed}>
+                style={({pressed}) => pressed && layout.pressed}>
                 <Row
                     leading={
                         <Glyph
@@ -111,4 +111,4 @@ export function FoundFields({fields, chosen, asPlots, onToggle, header}: Props) 
     );
 }
 
-const styles = StyleSheet.create({header: {padding: 12}, pressed: {opacity: 0.6}});
+const styles = StyleSheet.create({header: {padding: 12}});

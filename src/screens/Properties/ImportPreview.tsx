@@ -1,10 +1,10 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {LabelledChips} from '../../components/controls/LabelledChips';
 import {Banner} from '../../components/detail/Banner';
 import {ActionButton, Buttons} from '../../components/controls/Buttons';
-import {Chips} from '../../components/controls/Chips';
 import {notify} from '../../components/overlays/feedback';
-import {FieldLabel, SelectInput} from '../../components/form';
+import {SelectInput} from '../../components/form';
 import {useLongWork} from '../../components/overlays/LongWork';
 import {MapView} from '../../components/map/MapView';
 import {Screen} from '../../components/page/Screen';
@@ -119,18 +119,15 @@ export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
                     onChange={index => onLayer(Number(index))}
                 />
             )}
-            <View>
-                <FieldLabel>{t('boundaries.importAs')}</FieldLabel>
-                <Chips
-                    label={t('boundaries.importAs')}
-                    value={asPlots}
-                    onPress={setAsPlots}
-                    options={[
-                        {value: true, label: t('properties.plots')},
-                        {value: false, label: t('boundaries.asBoundary')},
-                    ]}
-                />
-            </View>
+            <LabelledChips
+                label={t('boundaries.importAs')}
+                value={asPlots}
+                onPress={setAsPlots}
+                options={[
+                    {value: true, label: t('properties.plots')},
+                    {value: false, label: t('boundaries.asBoundary')},
+                ]}
+            />
             {fields.length === 0 && (
                 <Banner tone="bad">{refusal ? explain(refusal) : t('boundaries.noneFound')}</Banner>
             )}

@@ -5,7 +5,7 @@ import {Section} from '../../components/detail/Section';
 import {SoilClassField} from '../../components/windows/WindowKeyFields';
 import {useRead} from '../../hooks/useRead';
 import {Plot, TENURES} from '../../entities/Plot';
-import {t} from '../../locales';
+import {optionsOf, t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {savePlot} from '../../services/properties/plots';
 import {placeOf} from '../../rules/geo';
@@ -48,7 +48,7 @@ function PlotOfFarm({id, farm}: {id?: string; farm: Farm}) {
                             <ChoiceField
                                 name="tenure"
                                 label={t('properties.tenure')}
-                                options={TENURES.map(value => ({value, label: t(`properties.tenures.${value}`)}))}
+                                options={optionsOf('properties.tenures', TENURES)}
                             />
                         </FieldRow>
                     </Section>

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Legend} from '../../components/charts/Legend';
+import {addAction} from '../../components/controls/commonActions';
 import {MapView} from '../../components/map/MapView';
 import {Row} from '../../components/lists/Row';
 import {Section} from '../../components/detail/Section';
@@ -75,11 +76,7 @@ export function PlotList({farm, overlaps, mayEdit}: Props) {
             rows
             title={t('properties.plots')}
             actions={[
-                mayEdit && {
-                    label: t('properties.newPlot'),
-                    icon: 'plus',
-                    onPress: () => go('Properties/Plot', {propertyId: farm.id}),
-                },
+                mayEdit && addAction(t('properties.newPlot'), () => go('Properties/Plot', {propertyId: farm.id})),
             ]}
             emptyText={farm.plots.length === 0 && t('properties.noPlots')}>
             {farm.plots.slice(0, shown).map(({id, name, tenure, boundary, areaHa, notes, syncState}) => {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
+import {addAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
 import {useShownSoFar} from '../../components/lists/useShownSoFar';
@@ -25,7 +26,7 @@ export function Closures({mayEdit}: {mayEdit: boolean}) {
         <Section
             rows
             title={t('roads.closures.title')}
-            actions={[mayEdit && {label: t('roads.closures.add'), icon: 'plus', onPress: () => go('Roads/Close', {})}]}>
+            actions={[mayEdit && addAction(t('roads.closures.add'), () => go('Roads/Close', {}))]}>
             {closures?.length === 0 && <Row title={t('roads.closures.none')} />}
             {!!closures?.length && (
                 <View style={layout.padded}>

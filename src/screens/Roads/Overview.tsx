@@ -1,3 +1,4 @@
+import {removeAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {Row} from '../../components/lists/Row';
 import {useShownSoFar} from '../../components/lists/useShownSoFar';
@@ -53,12 +54,7 @@ export default function Overview() {
     const {user, isDemo} = useSession();
     const reading = useRead(packSummary);
     const mayEdit = actsAs(user.role, FIELD_STAFF);
-    const remove = {
-        label: t('roads.pack.remove'),
-        icon: 'delete-outline',
-        destructive: true,
-        onPress: removal(RoadPack, ROAD_PACK_ID, t('roads.pack.removed')),
-    };
+    const remove = removeAction(t('roads.pack.remove'), removal(RoadPack, ROAD_PACK_ID, t('roads.pack.removed')));
     return (
         <Screen title={t('roads.title')} menu={[user.role === 'admin' && !!reading.data && remove]}>
             <Loaded reading={{...reading, data: reading.data === undefined ? undefined : {pack: reading.data}}}>

@@ -1,5 +1,6 @@
 import type {UseFormReturn} from 'react-hook-form';
 import {View} from 'react-native';
+import {removeAction} from '../../components/controls/commonActions';
 import {LabelledChips} from '../../components/controls/LabelledChips';
 import {Facts} from '../../components/detail/Figures';
 import {Section} from '../../components/detail/Section';
@@ -99,14 +100,7 @@ export default function SprayForm({visitId, id}: Routes['Scouting/Spray']) {
                     <Form<SprayValues, unknown>
                         title={t('sprays.one')}
                         subtitle={file.customer.name}
-                        menu={[
-                            stored && {
-                                label: t('common.remove'),
-                                icon: 'delete-outline',
-                                destructive: true,
-                                onPress: () => remove(stored.id),
-                            },
-                        ]}
+                        menu={[stored && removeAction(t('common.remove'), () => remove(stored.id))]}
                         draftKey={`spray/${visitId}/${id}`}
                         load={() => (stored ? {...stored, mixName: ''} : proposedSpray(file, growingOn))}
                         save={values => saveSpray(visitId, values, values.mixName)}

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Chart} from '../../components/charts/Chart';
+import {editAction, useDeleteAction} from '../../components/controls/commonActions';
 import {Facts} from '../../components/detail/Figures';
 import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
 import {Row} from '../../components/lists/Row';
-import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 import {Loaded} from '../../components/page/Loaded';
 import {Screen} from '../../components/page/Screen';
 import {SoilAnalysis} from '../../entities/SoilAnalysis';
@@ -69,23 +69,15 @@ function History({analysis, history}: Props) {
 
 function AnalysisPage({analysis, history}: Props) {
     const {id, propertyId} = analysis;
-    const {go, back} = useNavigator();
+    const {go} = useNavigator();
+    const remove = useDeleteAction(SoilAnalysis, id);
     const {add: mayEdit, map} = useSoilActions(propertyId);
     const measured = SOIL_MEASURES.slice(DERIVED_MEASURES.length).filter(measure => analysis[measure] !== null);
     return (
         <Screen
             title={t('soil.one')}
-            actions={[
-                mayEdit && {label: t('common.edit'), icon: 'pencil-outline', onPress: () => go('Soil/Form', {id})},
-            ]}
-            menu={[
-                mayEdit && {
-                    label: t('common.delete'),
-                    icon: 'delete-outline',
-                    destructive: true,
-                    onPress: () => removeWithUndo(SoilAnalysis, id, back),
-                },
-            ]}>
+            actions={[mayEdit && editAction(t('common.edit'), () => go('Soil/Form', {id}))]}
+            menu={[mayEdit && remove]}>
             <Summary
                 title={joinDetails(analysis.plotName, analysis.propertyName)}
                 subtitle={joinDetails(analysis.customerName, formatDate(analysis.date), formatDepth(analysis))}

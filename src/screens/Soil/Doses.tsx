@@ -1,4 +1,5 @@
 import {useFormContext} from 'react-hook-form';
+import {addAction} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {Section} from '../../components/detail/Section';
 import {FieldRow, Form, NumberField, SelectField} from '../../components/form';
@@ -95,7 +96,7 @@ function DosesForm({soil}: {soil: PlanSoil}) {
     const {go, back} = useNavigator();
     const {plan, crop} = soil;
     if (!soil.parts.some(part => part.topsoil)) {
-        const add = {label: t('soil.new'), icon: 'plus', onPress: () => go('Soil/Form', {propertyId: plan.propertyId})};
+        const add = addAction(t('soil.new'), () => go('Soil/Form', {propertyId: plan.propertyId}));
         return (
             <Screen title={t('soil.doses.title')}>
                 <EmptyState icon="flask-outline" title={t('soil.doses.none')} actions={[add]} />

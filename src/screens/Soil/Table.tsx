@@ -1,12 +1,11 @@
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {Section} from '../../components/detail/Section';
 import {ChoiceField, DateField, FieldRow, NumberField, RecordForm, TextField} from '../../components/form';
 import {CropField} from '../../components/harvest/CropField';
 import {RepeatedFields} from '../../components/harvest/RepeatedFields';
-import {removeWithUndo} from '../../components/overlays/removeWithUndo';
 import {Hint} from '../../components/text/Hint';
 import {NutrientTable} from '../../entities/NutrientTable';
 import {t} from '../../locales';
-import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {SOIL_TESTS} from '../../rules/soil/doses';
 import {today} from '../../services/session/clock';
@@ -15,20 +14,14 @@ import {measureName, OXIDES} from '../../services/soil/wording';
 const BLANK_BAND = {clayUpToPct: null, upToMgDm3: null, nutrientKgHa: null};
 
 export default function NutrientTableForm({id, cropId}: Routes['Soil/Table']) {
-    const {back} = useNavigator();
+    const remove = useDeleteAction(NutrientTable, id);
     return (
         <RecordForm
             entity={NutrientTable}
             id={id}
             title={t(id ? 'soil.tables.one' : 'soil.tables.new')}
             initial={() => ({cropId, soilTest: SOIL_TESTS[0], date: today(), bands: []})}
-            actions={[
-                !!id && {
-                    label: t('common.delete'),
-                    icon: 'delete-outline',
-                    onPress: () => removeWithUndo(NutrientTable, id, back),
-                },
-            ]}>
+            actions={[remove]}>
             {({soilTest}) => (
                 <>
                     <Section>

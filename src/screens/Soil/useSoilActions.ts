@@ -1,3 +1,4 @@
+import {addAction} from '../../components/controls/commonActions';
 import {SoilAnalysis} from '../../entities/SoilAnalysis';
 import {useMayWrite} from '../../hooks/useSession';
 import {t} from '../../locales';
@@ -7,7 +8,7 @@ export function useSoilActions(propertyId?: string) {
     const {go} = useNavigator();
     const mayAdd = useMayWrite(SoilAnalysis);
     return {
-        add: mayAdd && {label: t('soil.new'), icon: 'plus', onPress: () => go('Soil/Form', {propertyId})},
+        add: mayAdd && addAction(t('soil.new'), () => go('Soil/Form', {propertyId})),
         load: mayAdd && {
             label: t('soil.import'),
             icon: 'file-import-outline',

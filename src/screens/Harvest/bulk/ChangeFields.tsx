@@ -3,7 +3,7 @@ import {NumberInput, SelectInput} from '../../../components/form';
 import {CultivarInput} from '../../../components/harvest/CultivarField';
 import {Hint} from '../../../components/text/Hint';
 import {useRead} from '../../../hooks/useRead';
-import {t} from '../../../locales';
+import {optionsOf, t} from '../../../locales';
 import {planMeasures} from '../../../locales/planMeasures';
 import type {BulkChange} from '../../../services/harvest/bulkChange';
 import {listPackages} from '../../../services/harvest/catalogue';
@@ -67,7 +67,7 @@ export function ChangeFields(props: Props) {
         <>
             <Chips
                 label={t('bulkChange.what')}
-                options={KINDS.map(value => ({value, label: t(`bulkChange.kinds.${value}`)}))}
+                options={optionsOf('bulkChange.kinds', KINDS)}
                 value={props.value.kind}
                 onPress={kind => props.onChange({kind})}
             />

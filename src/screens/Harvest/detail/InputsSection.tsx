@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {addAction, editAction} from '../../../components/controls/commonActions';
 import {ActionSheet} from '../../../components/overlays/ActionSheet';
 import {notifyWithUndo} from '../../../components/overlays/feedback';
 import {Hint} from '../../../components/text/Hint';
@@ -35,11 +36,7 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
                 emptyText={plan.inputs.length === 0 && t('harvest.inputs.empty')}
                 actions={[
                     mayPlan && {label: t('harvest.inputs.usePackage'), onPress: () => setIsChoosing(true)},
-                    mayPlan && {
-                        label: t('harvest.inputs.edit'),
-                        icon: 'pencil-outline',
-                        onPress: () => go('Harvest/Inputs', {id: plan.id}),
-                    },
+                    mayPlan && editAction(t('harvest.inputs.edit'), () => go('Harvest/Inputs', {id: plan.id})),
                 ]}>
                 {inputsInOrder(plan.inputs).map((line, index) => {
                     const {name, dose, dates, quantity, packs, cost} = describeInput(line, detail);
@@ -68,11 +65,7 @@ export function InputsSection({detail, mayPlan}: {detail: PlanDetail; mayPlan: b
                             icon: 'package-variant-closed',
                             onPress: async () => tell(await applyPackage(plan.id, id)),
                         })),
-                        {
-                            label: t('crops.newPackage'),
-                            icon: 'plus',
-                            onPress: () => go('Crops/Package', {cropId: plan.cropId}),
-                        },
+                        addAction(t('crops.newPackage'), () => go('Crops/Package', {cropId: plan.cropId})),
                     ]}
                 />
             )}

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {editAction} from '../../../components/controls/commonActions';
 import {Facts, Figures} from '../../../components/detail/Figures';
 import {Hint} from '../../../components/text/Hint';
 import {Section} from '../../../components/detail/Section';
@@ -63,13 +64,7 @@ export function MoneySection({detail, mayPlan}: {detail: PlanDetail; mayPlan: bo
                 rows
                 title={t('harvest.money.title')}
                 emptyText={costCents === 0 && t('harvest.money.empty')}
-                actions={[
-                    mayPlan && {
-                        label: t('harvest.money.edit'),
-                        icon: 'pencil-outline',
-                        onPress: () => go('Harvest/Costs', {id: plan.id}),
-                    },
-                ]}>
+                actions={[mayPlan && editAction(t('harvest.money.edit'), () => go('Harvest/Costs', {id: plan.id}))]}>
                 <View style={layout.padded}>
                     <Figures
                         figures={[

@@ -5,7 +5,7 @@ import {FieldLabel, FieldNote, FieldRow, NumberField, SelectInput} from '../../.
 import {Section} from '../../../components/detail/Section';
 import type {Crop} from '../../../entities/Crop';
 import type {HarvestPlan} from '../../../entities/HarvestPlan';
-import {t} from '../../../locales';
+import {optionsOf, t} from '../../../locales';
 import {currentRegion} from '../../../locales/format';
 import {planMeasures} from '../../../locales/planMeasures';
 import {freeAreaHa, roundedArea, withWholePlots} from '../../../rules/harvest/landUse';
@@ -29,7 +29,7 @@ function UnitChoices({plan}: {plan: HarvestPlan}) {
         <SelectInput
             compact
             label={t(`harvest.${name}`)}
-            options={units.map(value => ({value, label: t(`common.units.${value}`)}))}
+            options={optionsOf('common.units', units)}
             value={plan[name] ?? currentRegion()[name]}
             onChange={unit => setValue(name, unit)}
         />
