@@ -4,6 +4,7 @@ import {ActionButton} from '../../components/controls/Buttons';
 import {SelectInput, useAgentOptions} from '../../components/form';
 import {useCrop} from '../../components/harvest/CropField';
 import {PagedList} from '../../components/lists/PagedList';
+import {useParamChoice} from '../../components/lists/useParamFilter';
 import {confirm, notify, notifyWithUndo} from '../../components/overlays/feedback';
 import {useLongWork} from '../../components/overlays/LongWork';
 import {Screen} from '../../components/page/Screen';
@@ -13,7 +14,6 @@ import {usePages} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {describeProblem, t} from '../../locales';
 import {planMeasures} from '../../locales/planMeasures';
-import {useNavigator} from '../../navigation/context';
 import {oddFigure} from '../../services/doubts/doubt';
 import {applyBulkChange, type BulkOrder, checkBulkChange, previewBulkChange} from '../../services/harvest/bulkChange';
 import {layout} from '../../styles/layout';
@@ -27,7 +27,7 @@ import {useUnwanted} from './useUnwanted';
 const MOST_GROWERS_NAMED = 10;
 
 export default function BulkChange(params: FilterParams) {
-    const {setParams} = useNavigator();
+    const choice = useParamChoice();
     const [search, setSearch] = useState('');
     const [chosen, choose] = useState<TypedChange & {cropId?: string}>({kind: 'package'});
     const [unwantedIds, toggle] = useUnwanted();
@@ -74,12 +74,6 @@ export default function BulkChange(params: FilterParams) {
         }
     }
 
-    const narrowing = (name: 'municipalityId' | 'agentId') => ({
-        compact: true,
-        value: filter[name] ?? null,
-        onChange: (value: string | null) => setParams({[name]: value ?? undefined}),
-    });
-
     return (
         <Screen
             title={t('bulkChange.title')}
@@ -98,7 +92,7 @@ export default function BulkChange(params: FilterParams) {
                         label={t('properties.municipality')}
                         noneLabel={t('bulkChange.allTowns')}
                         options={towns}
-                        {...narrowing('municipalityId')}
+                        {...choice('municipalityId', filter.municipalityId)}
                     />
                 )}
                 {!params.label && !isAgent && (
@@ -106,7 +100,7 @@ export default function BulkChange(params: FilterParams) {
                         label={t('common.agent')}
                         noneLabel={t('bulkChange.allAgents')}
                         options={agents}
-                        {...narrowing('agentId')}
+                        {...choice('agentId', filter.agentId)}
                     />
                 )}
             </PlanFilters>

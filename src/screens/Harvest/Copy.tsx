@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {ActionButton} from '../../components/controls/Buttons';
 import {CustomerInput} from '../../components/customers/CustomerField';
+import {useParamChoice} from '../../components/lists/useParamFilter';
 import {confirm, notify, notifyWithUndo} from '../../components/overlays/feedback';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {SeasonInput} from '../../components/harvest/CropField';
@@ -68,7 +69,8 @@ function CopyRow({
 }
 
 export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy']) {
-    const {setParams, replace} = useNavigator();
+    const {replace} = useNavigator();
+    const inParam = useParamChoice();
     const season = seasonParam(params.season);
     const former = shiftSeason(season, -1);
     const choice = {season, customerId};
@@ -142,18 +144,8 @@ export default function CopySeason({customerId, ...params}: Routes['Harvest/Copy
             footer={footer}>
             <FilterBar>
                 <View style={layout.wrap}>
-                    <SeasonInput
-                        compact
-                        label={t('harvest.copy.target')}
-                        value={season}
-                        onChange={value => setParams({season: value ?? undefined})}
-                    />
-                    <CustomerInput
-                        compact
-                        noneLabel={t('harvest.copy.allGrowers')}
-                        value={customerId ?? null}
-                        onChange={value => setParams({customerId: value ?? undefined})}
-                    />
+                    <SeasonInput {...inParam('season', season)} label={t('harvest.copy.target')} />
+                    <CustomerInput {...inParam('customerId', customerId)} noneLabel={t('harvest.copy.allGrowers')} />
                 </View>
                 <Hint small>{t('harvest.copy.hint')}</Hint>
             </FilterBar>

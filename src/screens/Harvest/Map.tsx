@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/lists/EmptyState';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {SelectInput} from '../../components/form';
 import {CropInput, SeasonInput, useCropColor} from '../../components/harvest/CropField';
+import {useParamChoice} from '../../components/lists/useParamFilter';
 import {Loaded} from '../../components/page/Loaded';
 import {MapView} from '../../components/map/MapView';
 import {ListHeading} from '../../components/lists/PagedList';
@@ -114,7 +115,7 @@ function CropMap({placed, colouring}: {placed: MappedPlan[]; colouring: (typeof 
 }
 
 export default function SeasonMap(params: Routes['Harvest/Map']) {
-    const {setParams} = useNavigator();
+    const choice = useParamChoice();
     const season = seasonParam(params.season);
     const days = daysOf(season);
     const [chosenDay, chooseDay] = useState<string | null>(null);
@@ -126,14 +127,9 @@ export default function SeasonMap(params: Routes['Harvest/Map']) {
         <Screen title={t('harvest.map.title')} body="fill">
             <FilterBar>
                 <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-                    <SeasonInput compact value={season} onChange={value => setParams({season: value ?? undefined})} />
+                    <SeasonInput {...choice('season', season)} />
                     <SelectInput compact label={t('common.date')} options={days} value={day} onChange={chooseDay} />
-                    <CropInput
-                        compact
-                        noneLabel={t('harvest.allCrops')}
-                        value={params.cropId ?? null}
-                        onChange={value => setParams({cropId: value ?? undefined})}
-                    />
+                    <CropInput {...choice('cropId', params.cropId)} noneLabel={t('harvest.allCrops')} />
                 </ScrollView>
                 <Chips
                     label={t('harvest.map.colour')}

@@ -4,6 +4,7 @@ import {Banner} from '../../components/detail/Banner';
 import {SelectInput} from '../../components/form';
 import {CropInput, SeasonInput} from '../../components/harvest/CropField';
 import {FilterBar, SearchBox} from '../../components/lists/FilterBar';
+import {useParamChoice} from '../../components/lists/useParamFilter';
 import {optionsOf, t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {PLAN_STATUSES} from '../../rules/harvest/plan';
@@ -23,25 +24,18 @@ export function PlanFilters({params, search, onSearch, children}: Props) {
     const {season, cropId, status} = filterOf(params);
     const narrowing = params.flagged ? t('harvest.overArea') : params.label;
     const widen = () => setParams(Object.fromEntries([...NARROWINGS, 'label'].map(name => [name, undefined])));
-    const choose = (name: string) => (value: string | null) => setParams({[name]: value ?? undefined});
+    const choice = useParamChoice();
     return (
         <FilterBar>
             <SearchBox label={t('harvest.search')} value={search} onChange={onSearch} />
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-                <SeasonInput compact value={season} onChange={choose('season')} />
-                <CropInput
-                    compact
-                    noneLabel={t('harvest.allCrops')}
-                    value={cropId ?? null}
-                    onChange={choose('cropId')}
-                />
+                <SeasonInput {...choice('season', season)} />
+                <CropInput {...choice('cropId', cropId)} noneLabel={t('harvest.allCrops')} />
                 <SelectInput
-                    compact
+                    {...choice('status', status)}
                     label={t('common.status')}
                     noneLabel={t('common.all')}
                     options={optionsOf('harvest.statuses', PLAN_STATUSES)}
-                    value={status ?? null}
-                    onChange={choose('status')}
                 />
                 {children}
             </ScrollView>

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Meter} from '../../components/charts/Meter';
 import {Figures} from '../../components/detail/Figures';
 import {SeasonInput, useCropColor} from '../../components/harvest/CropField';
+import {useParamChoice} from '../../components/lists/useParamFilter';
 import {Loaded} from '../../components/page/Loaded';
 import {Row} from '../../components/lists/Row';
 import {Screen} from '../../components/page/Screen';
@@ -107,14 +108,15 @@ function Glance({season, glance}: {season: string; glance: Awaited<ReturnType<ty
 }
 
 export default function Season({season = seasonOf(today())}: {season?: string}) {
-    const {go, setParams} = useNavigator();
+    const {go} = useNavigator();
+    const choice = useParamChoice();
     return (
         <Screen
             title={t('evaluation.glance.title')}
             body="wide"
             actions={[{label: t('evaluation.classes.title'), icon: 'podium', onPress: () => go('Insights/Classes')}]}>
             <View style={layout.wrap}>
-                <SeasonInput compact value={season} onChange={chosen => setParams({season: chosen ?? undefined})} />
+                <SeasonInput {...choice('season', season)} />
             </View>
             <Loaded reading={useRead(readGlance, season, today())}>
                 {glance => <Glance season={season} glance={glance} />}

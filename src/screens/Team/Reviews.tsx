@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {Buttons} from '../../components/controls/Buttons';
+import {useParamChoice} from '../../components/lists/useParamFilter';
 import {notifyWithUndo} from '../../components/overlays/feedback';
 import {SelectInput} from '../../components/form';
 import {PagedList} from '../../components/lists/PagedList';
@@ -9,7 +10,6 @@ import {Status} from '../../components/detail/Status';
 import {usePages, useReadWhen} from '../../hooks/useRead';
 import {optionsOf, t} from '../../locales';
 import {joinDetails} from '../../locales/format';
-import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {datesOf} from '../../rules/visits/tally';
 import {today} from '../../services/session/clock';
@@ -24,7 +24,7 @@ async function approve(ids: string[]) {
 }
 
 export default function Reviews({period = 'last30', agentId, team, ...params}: Routes['Team/Reviews']) {
-    const {setParams} = useNavigator();
+    const choice = useParamChoice();
     const filter = REVIEW_FILTERS.find(known => known === params.filter) ?? 'waiting';
     const query = {...datesOf(period, today()), agentId, team};
     const pages = usePages(visitsToReview, {...query, filter});
@@ -32,11 +32,9 @@ export default function Reviews({period = 'last30', agentId, team, ...params}: R
     const filters = (
         <>
             <SelectInput
-                compact
+                {...choice('filter', filter)}
                 label={t('team.show')}
                 options={optionsOf('team.filters', REVIEW_FILTERS)}
-                value={filter}
-                onChange={next => setParams({filter: next ?? undefined})}
             />
             <PeriodFilter value={period} />
             <AgentFilter value={agentId} />

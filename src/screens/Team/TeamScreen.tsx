@@ -5,7 +5,7 @@ import {Chips} from '../../components/controls/Chips';
 import {useExport} from '../../components/exporting';
 import {FilterBar} from '../../components/lists/FilterBar';
 import {SelectInput, useAgentOptions} from '../../components/form';
-import {useParamFilter} from '../../components/lists/useParamFilter';
+import {useParamChoice, useParamFilter} from '../../components/lists/useParamFilter';
 import {Screen, type ScreenProps} from '../../components/page/Screen';
 import {Text} from '../../components/text/Text';
 import {useRead} from '../../hooks/useRead';
@@ -112,17 +112,9 @@ export function AgentFilter({value}: {value?: string}) {
 }
 
 export function PeriodFilter({value}: {value: string}) {
-    const {setParams} = useNavigator();
+    const choice = useParamChoice();
     const options = optionsOf('team.periods', PERIODS);
-    return (
-        <SelectInput
-            compact
-            label={t('team.period')}
-            options={options}
-            value={value}
-            onChange={period => setParams({period: period ?? undefined})}
-        />
-    );
+    return <SelectInput {...choice('period', value)} label={t('team.period')} options={options} />;
 }
 
 export const teamStyles = StyleSheet.create({

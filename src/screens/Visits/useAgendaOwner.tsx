@@ -1,10 +1,10 @@
 import {SelectInput, useAgentOptions} from '../../components/form';
+import {useParamChoice} from '../../components/lists/useParamFilter';
 import {useSession} from '../../hooks/useSession';
 import {calendarDate} from '../../entities/core/fields';
 import {mayWrite} from '../../entities/core/permissions';
 import {Visit} from '../../entities/Visit';
 import {t} from '../../locales';
-import {useNavigator} from '../../navigation/context';
 import type {CalendarDate} from '../../rules/dates';
 import {actsAs} from '../../rules/roles';
 import {today} from '../../services/session/clock';
@@ -17,7 +17,7 @@ export function linkedDate(date?: string): CalendarDate {
 /** Whose agenda is shown. An agent has only her own; the others can pick anyone's. */
 export function useAgendaOwner(wantedId?: string) {
     const {user} = useSession();
-    const {setParams} = useNavigator();
+    const choice = useParamChoice();
     const options = useAgentOptions();
     const mayPlan = mayWrite(Visit, user.role);
     const mayPick = user.role !== 'agent' && (options?.length ?? 0) > 1;
@@ -31,15 +31,7 @@ export function useAgendaOwner(wantedId?: string) {
         /** For links to the other planning screens. */
         link: isOwn ? {} : {agentId},
         name: isOwn ? undefined : options?.find(option => option.value === agentId)?.label,
-        picker: mayPick && (
-            <SelectInput
-                compact
-                label={t('common.agent')}
-                options={options}
-                value={agentId}
-                onChange={id => setParams({agentId: id ?? undefined})}
-            />
-        ),
+        picker: mayPick && <SelectInput {...choice('agentId', agentId)} label={t('common.agent')} options={options} />,
     };
 }
 
