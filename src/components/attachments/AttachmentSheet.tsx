@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {shareFile} from '../../device/files/files';
 import {openInMaps} from '../../device/runtime/links';
 import {Attachment} from '../../entities/Attachment';
@@ -6,7 +5,6 @@ import {t} from '../../locales';
 import {formatInstant, formatNumber, joinDetails} from '../../locales/format';
 import {isPicture, MEGABYTE} from '../../rules/files';
 import {readFile} from '../../services/files';
-import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
 import {removeAction} from '../controls/commonActions';
 import {RecordForm, TextField} from '../form';
@@ -61,8 +59,8 @@ export function AttachmentSheet({attachment, mayEdit, onClose}: Props) {
             <TextField name="caption" label={t('files.caption')} />
         </RecordForm>
     ) : (
-        <Sheet title={caption || title} onClose={onClose}>
-            <View style={layout.padded}>{content}</View>
+        <Sheet padded title={caption || title} onClose={onClose}>
+            {content}
         </Sheet>
     );
 }

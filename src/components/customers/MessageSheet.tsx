@@ -1,10 +1,8 @@
-import {View} from 'react-native';
 import {messagePhone, openWhatsApp} from '../../device/runtime/links';
 import {type Customer, phonesOf} from '../../entities/Customer';
 import {useSession} from '../../hooks/useSession';
 import {t} from '../../locales';
 import {internationalDigits} from '../../rules/customers/whatsApp';
-import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
 import {Sheet} from '../overlays/Sheet';
 import {Hint} from '../text/Hint';
@@ -27,16 +25,14 @@ export function MessageSheet({customer, text = '', onClose}: {customer: Customer
         },
     ];
     return (
-        <Sheet title={t('messages.title', {name: customer.name})} onClose={onClose}>
-            <View style={layout.padded}>
-                {text !== '' && (
-                    <Text selectable variant="bodyMedium">
-                        {text}
-                    </Text>
-                )}
-                <Hint>{number ? `+${number}` : t('messages.noNumber')}</Hint>
-                <Buttons actions={ways} />
-            </View>
+        <Sheet padded title={t('messages.title', {name: customer.name})} onClose={onClose}>
+            {text !== '' && (
+                <Text selectable variant="bodyMedium">
+                    {text}
+                </Text>
+            )}
+            <Hint>{number ? `+${number}` : t('messages.noNumber')}</Hint>
+            <Buttons actions={ways} />
         </Sheet>
     );
 }

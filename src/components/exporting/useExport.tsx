@@ -1,9 +1,7 @@
 import {type ReactNode, useState} from 'react';
-import {View} from 'react-native';
 import {shareFile} from '../../device/files/files';
 import {SHEET_FORMATS, type SheetExport, type SheetFormat, writeSheet} from '../../factories/sheets/writeSheet';
 import {t} from '../../locales';
-import {layout} from '../../styles/layout';
 import {ActionButton} from '../controls/Buttons';
 import type {Action} from '../overlays/feedback';
 import {Sheet} from '../overlays/Sheet';
@@ -24,17 +22,15 @@ export function useExport<Row>(load: Load<Row>, label = t('common.export')): [Ac
     }
 
     const dialog = isOpen && (
-        <Sheet title={label} onClose={onClose}>
-            <View style={layout.padded}>
-                {SHEET_FORMATS.map(format => (
-                    <ActionButton
-                        key={format}
-                        label={t(`sheets.${format}`)}
-                        icon={ICONS[format]}
-                        onPress={() => exportAs(format)}
-                    />
-                ))}
-            </View>
+        <Sheet padded title={label} onClose={onClose}>
+            {SHEET_FORMATS.map(format => (
+                <ActionButton
+                    key={format}
+                    label={t(`sheets.${format}`)}
+                    icon={ICONS[format]}
+                    onPress={() => exportAs(format)}
+                />
+            ))}
         </Sheet>
     );
     return [{label, icon: 'tray-arrow-down', onPress: () => setIsOpen(true)}, dialog];

@@ -48,8 +48,8 @@ export function Form<Values extends FieldValues, Result>(props: FormProps<Values
     );
 
     return onClose ? (
-        <Sheet title={props.title} onClose={onClose} footer={<View style={layout.padded}>{footer}</View>}>
-            <View style={layout.padded}>{content}</View>
+        <Sheet padded title={props.title} onClose={onClose} footer={<View style={layout.padded}>{footer}</View>}>
+            {content}
         </Sheet>
     ) : (
         <Screen {...props} footer={footer}>

@@ -72,6 +72,6 @@ export function NumberField({name, ...props}: FieldProps & Extras) {
     return <NumberInput {...props} name={name} {...useField<number | null>(name)} />;
 }
 
-export function MoneyField(props: FieldProps & Pick<Extras, 'suffix' | 'signed'>) {
+export function MoneyField(props: FieldProps) {
     return <NumberField {...props} isMoney />;
 }

@@ -1,10 +1,9 @@
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {DateTime} from 'luxon';
 import {useState} from 'react';
-import {Platform, View} from 'react-native';
+import {Platform} from 'react-native';
 import {t} from '../../locales';
 import {currentLanguage} from '../../locales/language';
-import {layout} from '../../styles/layout';
 import {ActionIcon, Buttons} from '../controls/Buttons';
 import {Sheet} from '../overlays/Sheet';
 
@@ -41,17 +40,15 @@ export function PickerButton({mode, label, value, onPick}: PickerButtonProps) {
         <>
             <ActionIcon label={label} icon={mode === 'date' ? 'calendar' : 'clock-outline'} onPress={open} />
             {turned && (
-                <Sheet title={label} onClose={() => setTurned(null)}>
-                    <View style={layout.padded}>
-                        <DateTimePicker
-                            mode={mode}
-                            display={mode === 'date' ? 'inline' : 'spinner'}
-                            locale={currentLanguage()}
-                            value={turned}
-                            onValueChange={(_, date) => setTurned(date)}
-                        />
-                        <Buttons actions={[{label: t('common.done'), onPress: () => finish(turned)}]} />
-                    </View>
+                <Sheet padded title={label} onClose={() => setTurned(null)}>
+                    <DateTimePicker
+                        mode={mode}
+                        display={mode === 'date' ? 'inline' : 'spinner'}
+                        locale={currentLanguage()}
+                        value={turned}
+                        onValueChange={(_, date) => setTurned(date)}
+                    />
+                    <Buttons actions={[{label: t('common.done'), onPress: () => finish(turned)}]} />
                 </Sheet>
             )}
         </>

@@ -7,7 +7,8 @@ import {TextField} from './TextField';
 
 interface Props {
     title: string;
-    saveLabel: string;
+    /** The title, unless it is given. */
+    saveLabel?: string;
     label?: string;
     isOptional?: boolean;
     save(reason: string): Promise<unknown>;
@@ -22,6 +23,7 @@ export function ReasonSheet({label = t('common.reason'), isOptional, ...props}: 
     return (
         <Form
             draftKey={`${route}/${params.id}/${props.title}`}
+            saveLabel={props.title}
             {...props}
             load={() => ({reason: ''})}
             save={async ({reason}) =>

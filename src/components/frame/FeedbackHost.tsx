@@ -1,8 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {t} from '../../locales';
-import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
 import {isNewTap} from '../controls/doubleTap';
 import {attempt, feedbackState} from '../overlays/feedback';
@@ -43,16 +42,14 @@ export function FeedbackHost({sheetId}: {sheetId?: string}) {
                 </Snackbar>
             )}
             {question && (
-                <Sheet title={question.title} onClose={() => question.answer(false)}>
-                    <View style={layout.padded}>
-                        {!!question.message && <Text variant="bodyLarge">{question.message}</Text>}
-                        <Buttons
-                            actions={[
-                                {label: question.yes, onPress: () => question.answer(true)},
-                                {label: question.no ?? t('common.cancel'), onPress: () => question.answer(false)},
-                            ]}
-                        />
-                    </View>
+                <Sheet padded title={question.title} onClose={() => question.answer(false)}>
+                    {!!question.message && <Text variant="bodyLarge">{question.message}</Text>}
+                    <Buttons
+                        actions={[
+                            {label: question.yes, onPress: () => question.answer(true)},
+                            {label: question.no ?? t('common.cancel'), onPress: () => question.answer(false)},
+                        ]}
+                    />
                 </Sheet>
             )}
         </>

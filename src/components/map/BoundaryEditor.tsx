@@ -73,26 +73,24 @@ function PointSheet({
         onClose();
     };
     return (
-        <Sheet title={t('map.editor.typePoint')} onClose={onClose}>
-            <View style={layout.padded}>
-                <PositionEntry
-                    withoutMap
-                    label={t('map.editor.coordinates')}
-                    value={position}
-                    onChange={setPosition}
-                    near={near}
-                />
-                <Buttons
-                    actions={[
-                        {label: t('map.editor.addPoint'), disabled: !position, onPress: apply(addPoint)},
-                        sketch.selected && {
-                            label: t('map.editor.movePoint'),
-                            disabled: !position,
-                            onPress: apply(moveSelected),
-                        },
-                    ]}
-                />
-            </View>
+        <Sheet padded title={t('map.editor.typePoint')} onClose={onClose}>
+            <PositionEntry
+                withoutMap
+                label={t('map.editor.coordinates')}
+                value={position}
+                onChange={setPosition}
+                near={near}
+            />
+            <Buttons
+                actions={[
+                    {label: t('map.editor.addPoint'), disabled: !position, onPress: apply(addPoint)},
+                    sketch.selected && {
+                        label: t('map.editor.movePoint'),
+                        disabled: !position,
+                        onPress: apply(moveSelected),
+                    },
+                ]}
+            />
         </Sheet>
     );
 }

@@ -1,8 +1,6 @@
 import {type ReactNode, useState} from 'react';
-import {View} from 'react-native';
 import {t} from '../../locales';
 import {beginWork} from '../../services/drafts/unsavedWork';
-import {layout} from '../../styles/layout';
 import {Buttons} from '../controls/Buttons';
 import {Meter} from '../charts/Meter';
 import {feedbackState} from './feedback';
@@ -60,11 +58,9 @@ export function useLongWork(): [run: RunLongWork, progress: ReactNode] {
     };
 
     const progress = state && (
-        <Sheet title={state.title} onClose={state.cancel}>
-            <View style={layout.padded}>
-                <Meter label={state.title} fraction={state.fraction} />
-                <Buttons quiet actions={[{label: t('common.cancel'), onPress: state.cancel}]} />
-            </View>
+        <Sheet padded title={state.title} onClose={state.cancel}>
+            <Meter label={state.title} fraction={state.fraction} />
+            <Buttons quiet actions={[{label: t('common.cancel'), onPress: state.cancel}]} />
         </Sheet>
     );
     return [run, progress];

@@ -20,6 +20,8 @@ interface Props {
     /** Stays above the scrolling content, such as a search box. */
     header?: ReactNode;
     footer?: ReactNode;
+    /** For anything but Rows, which bring their own padding. */
+    padded?: boolean;
     children: ReactNode;
 }
 
@@ -38,7 +40,7 @@ function SheetFeedback({Host}: {Host: ComponentType<{sheetId: string}>}) {
 }
 
 /** A modal: it rises from the foot of a phone and sits in the middle of a wide screen. Mount it to open it. */
-export function Sheet({title, onClose, header, footer, children}: Props) {
+export function Sheet({title, onClose, header, footer, padded, children}: Props) {
     const {colors} = useAppTheme();
     const isCentred = useHasRail();
     const {scroller, content, reveal} = useScrollArea();
@@ -72,7 +74,7 @@ export function Sheet({title, onClose, header, footer, children}: Props) {
                         </View>
                         {header}
                         <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-                            <View ref={content}>
+                            <View ref={content} style={padded && layout.padded}>
                                 <RevealContext value={reveal}>
                                     <ListSectionContext value={null}>{children}</ListSectionContext>
                                 </RevealContext>

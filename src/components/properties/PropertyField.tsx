@@ -1,10 +1,11 @@
+import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {farmsOfCustomer} from '../../services/properties/properties';
-import {type FieldProps, type SelectExtras, SelectField} from '../form';
+import {type SelectExtras, SelectField} from '../form';
 import {useRead} from '../../hooks/useRead';
 
-type Props = FieldProps & Omit<SelectExtras, 'options'> & {customerId: string | null | undefined};
+type Props = Omit<SelectExtras, 'options'> & {customerId: string | null | undefined};
 
 /** One of a customer's properties. */
 export function PropertyField({customerId, ...props}: Props) {
@@ -13,5 +14,13 @@ export function PropertyField({customerId, ...props}: Props) {
         label: name,
         detail: joinDetails(municipality, totalHa !== null && formatArea(totalHa)),
     }));
-    return <SelectField disabled={!customerId} {...props} options={options} />;
+    return (
+        <SelectField
+            name="propertyId"
+            label={t('common.property')}
+            disabled={!customerId}
+            {...props}
+            options={options}
+        />
+    );
 }

@@ -1,10 +1,10 @@
 import {addAction} from '../../components/controls/commonActions';
-import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Figures} from '../../components/detail/Figures';
 import {DateField, MoneyField, RecordForm} from '../../components/form';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
+import {useMayWriteFor} from '../../hooks/useMayWriteFor';
 import {useRead, useRecord} from '../../hooks/useRead';
 import {useSession} from '../../hooks/useSession';
 import {mayChange} from '../../entities/core/permissions';
@@ -24,7 +24,7 @@ export default function CustomerCredit({customerId}: {customerId: string}) {
     const {user, organization} = useSession();
     const {data: position} = useRead(readCreditPosition, customerId);
     const limitCents = useRecord(Customer, customerId).data?.creditLimitCents ?? organization.defaultCreditLimitCents;
-    const mayAdd = useMayAddFor(CreditProposal, customerId);
+    const mayAdd = useMayWriteFor(CreditProposal, customerId);
     const [isSettingLimit, setIsSettingLimit] = useState(false);
 
     return (

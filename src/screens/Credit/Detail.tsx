@@ -118,7 +118,6 @@ function Proposal({
                     <ReasonSheet
                         isOptional
                         title={decision}
-                        saveLabel={decision}
                         save={reason => decideProposal(proposal, open, reason)}
                         onClose={() => setOpen(null)}
                     />

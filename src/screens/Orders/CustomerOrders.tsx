@@ -1,6 +1,6 @@
 import {addAction} from '../../components/controls/commonActions';
-import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
+import {useMayWriteFor} from '../../hooks/useMayWriteFor';
 import {useRead} from '../../hooks/useRead';
 import {SalesOrder} from '../../entities/SalesOrder';
 import {t} from '../../locales';
@@ -10,7 +10,7 @@ import {orderRow} from './orderRow';
 
 export default function CustomerOrders({customerId}: {customerId: string}) {
     const {go} = useNavigator();
-    const mayAdd = useMayAddFor(SalesOrder, customerId);
+    const mayAdd = useMayWriteFor(SalesOrder, customerId);
     return (
         <DocumentSection
             title={t('orders.title')}

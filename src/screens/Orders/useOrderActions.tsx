@@ -87,18 +87,12 @@ export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean)
         refuse: (
             <ReasonSheet
                 title={t('orders.refusePrices')}
-                saveLabel={t('orders.refusePrices')}
                 save={reason => refusePrices(order, reason)}
                 onClose={onClose}
             />
         ),
         release: (
-            <ReasonSheet
-                title={t('orders.release')}
-                saveLabel={t('orders.release')}
-                save={reason => releaseOrder(order, reason)}
-                onClose={onClose}
-            />
+            <ReasonSheet title={t('orders.release')} save={reason => releaseOrder(order, reason)} onClose={onClose} />
         ),
         pay: (
             <Form

@@ -4,8 +4,9 @@ import {addAction} from '../../components/controls/commonActions';
 import {MapView} from '../../components/map/MapView';
 import {Row} from '../../components/lists/Row';
 import {Section} from '../../components/detail/Section';
-import {useRead, useRecord} from '../../hooks/useRead';
-import {Customer} from '../../entities/Customer';
+import {Property} from '../../entities/Property';
+import {useMayWriteFor} from '../../hooks/useMayWriteFor';
+import {useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
@@ -13,12 +14,11 @@ import {useNavigator} from '../../navigation/context';
 import {placeOf} from '../../rules/geo';
 import {farmsOfCustomer} from '../../services/properties/properties';
 import {outlineShapes, plotShapes} from './farmShapes';
-import {useMayEditLand} from './useMayEditLand';
 
 export default function CustomerProperties({customerId}: {customerId: string}) {
     const {go} = useNavigator();
     const {data: farms} = useRead(farmsOfCustomer, customerId);
-    const mayEdit = useMayEditLand(useRecord(Customer, customerId).data);
+    const mayEdit = useMayWriteFor(Property, customerId);
     const scene = useMemo(
         () => ({
             shapes: farms?.flatMap(farm =>

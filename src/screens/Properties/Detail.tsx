@@ -7,11 +7,13 @@ import {Parts} from '../../components/page/Parts';
 import {Screen} from '../../components/page/Screen';
 import {Section} from '../../components/detail/Section';
 import {Summary} from '../../components/detail/Summary';
+import {Property} from '../../entities/Property';
 import {useRead} from '../../hooks/useRead';
 import {shareFile} from '../../device/files/files';
 import {openInMaps} from '../../device/runtime/links';
 import type {Customer} from '../../entities/Customer';
 import type {Plot} from '../../entities/Plot';
+import {useMayWrite, useSession} from '../../hooks/useSession';
 import {sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
@@ -23,7 +25,6 @@ import {isDrawn, plotOverlaps} from '../../services/properties/plots';
 import {placeOf} from '../../rules/geo';
 import {type Farm, getFarm, removeProperty} from '../../services/properties/properties';
 import {FarmMap, PlotList} from './Plots';
-import {useMayEditLand} from './useMayEditLand';
 
 const FORMATS = {kml: 'KML', geojson: 'GeoJSON'} as const;
 /** Plots traced one by one never add up to their property exactly. */
@@ -47,7 +48,8 @@ function exportActions(farm: Farm, what: 'plots' | 'boundary'): Actions {
 function FarmPage({farm}: {farm: Farm & {customer: Customer}}) {
     const {id, customerId, name, plots, boundary, areaHa, totalHa, point, gate} = farm;
     const {go, back} = useNavigator();
-    const mayEdit = useMayEditLand(farm.customer);
+    const {user} = useSession();
+    const mayEdit = useMayWrite(Property) && (user.role !== 'agent' || farm.customer.ownerId === user.id);
     const {data: overlaps} = useRead(plotOverlaps, customerId);
     const openCustomer = useOpenCustomer(customerId, farm.customer.name);
     const place = placeOf(farm);

@@ -1,6 +1,6 @@
 import {addAction} from '../../components/controls/commonActions';
-import {useMayAddFor} from '../../components/trade/useMayAddFor';
 import {DocumentSection, SECTION_PAGE} from '../../components/trade/DocumentSection';
+import {useMayWriteFor} from '../../hooks/useMayWriteFor';
 import {useRead} from '../../hooks/useRead';
 import {ProductionReceipt} from '../../entities/ProductionReceipt';
 import {t} from '../../locales';
@@ -10,7 +10,7 @@ import {receiptRow} from './receiptRow';
 
 export default function CustomerReceipts({customerId}: {customerId: string}) {
     const {go} = useNavigator();
-    const mayAdd = useMayAddFor(ProductionReceipt, customerId);
+    const mayAdd = useMayWriteFor(ProductionReceipt, customerId);
     return (
         <DocumentSection
             title={t('receipts.deliveries')}

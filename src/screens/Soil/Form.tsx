@@ -40,12 +40,7 @@ function PlaceFields({analysis}: {analysis: SoilAnalysis}) {
                 onChosen={id => attempt(async () => chooseProperty(await soleProperty(id)))}
             />
             <FieldRow basis={240}>
-                <PropertyField
-                    name="propertyId"
-                    label={t('common.property')}
-                    customerId={analysis.customerId}
-                    onChosen={chooseProperty}
-                />
+                <PropertyField customerId={analysis.customerId} onChosen={chooseProperty} />
                 <SelectField
                     name="plotId"
                     label={t('properties.plot')}

@@ -124,7 +124,6 @@ function TripPage({trip, agent, decider, needsAnother, doubts}: NonNullable<Awai
             {open === 'reject' && (
                 <ReasonSheet
                     title={t('credit.reject')}
-                    saveLabel={t('credit.reject')}
                     save={reason => decideTrip(trip, 'rejected', reason)}
                     onClose={() => setOpen(null)}
                 />

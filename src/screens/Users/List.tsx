@@ -1,7 +1,6 @@
 import {addAction, importAction} from '../../components/controls/commonActions';
 import {useExport} from '../../components/exporting';
 import {useState} from 'react';
-import {View} from 'react-native';
 import {CodeText} from '../../components/accounts/RecoveryCode';
 import {Hint} from '../../components/text/Hint';
 import {PagedList} from '../../components/lists/PagedList';
@@ -15,7 +14,6 @@ import {t} from '../../locales';
 import {joinDetails} from '../../locales/format';
 import {useNavigator} from '../../navigation/context';
 import {issueCode, listUsers} from '../../services/accounts/users';
-import {layout} from '../../styles/layout';
 
 export default function UserList() {
     const {go} = useNavigator();
@@ -53,11 +51,9 @@ export default function UserList() {
                 )}
             />
             {issued && (
-                <Sheet title={t('accounts.issueCode', {name: issued.name})} onClose={() => setIssued(null)}>
-                    <View style={layout.padded}>
-                        <CodeText>{issued.code}</CodeText>
-                        <Hint>{t('accounts.issuedCodeHint', {hours: CODE_LIFETIME_HOURS})}</Hint>
-                    </View>
+                <Sheet padded title={t('accounts.issueCode', {name: issued.name})} onClose={() => setIssued(null)}>
+                    <CodeText>{issued.code}</CodeText>
+                    <Hint>{t('accounts.issuedCodeHint', {hours: CODE_LIFETIME_HOURS})}</Hint>
                 </Sheet>
             )}
             {exportDialog}

@@ -43,8 +43,6 @@ function Fields({params, values, form}: {params: Params; values: VisitValues; fo
                 />
                 {mode !== 'call' && (
                     <PropertyField
-                        name="propertyId"
-                        label={t('common.property')}
                         customerId={customerId}
                         noneLabel={customerId ? t('common.noneFeminine') : undefined}
                     />

@@ -58,12 +58,7 @@ export function PlanFields({plan, isNew, openedIn}: {plan: HarvestPlan; isNew: b
                     disabled={!isNew}
                     onChosen={id => attempt(async () => chooseProperty(await soleProperty(id)))}
                 />
-                <PropertyField
-                    name="propertyId"
-                    label={t('common.property')}
-                    customerId={plan.customerId}
-                    onChosen={chooseProperty}
-                />
+                <PropertyField customerId={plan.customerId} onChosen={chooseProperty} />
                 <FieldRow>
                     <CropField onChosen={id => setValue('cultivar', saved?.cropId === id ? saved.cultivar : '')} />
                     <SeasonField />

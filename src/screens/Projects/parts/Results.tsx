@@ -53,7 +53,7 @@ const factsOf = ({terms, simulation, capacity}: Option): Fact[] =>
         : [];
 
 /** One option's figures, or two side by side. */
-export function LoanResults({option, other, actions}: {option: Option; other?: Option | null; actions?: Actions}) {
+export function LoanResults({option, other}: {option: Option; other?: Option | null}) {
     const otherFacts = other ? factsOf(other) : [];
     const pair = (first: string, second: string, variant: 'labelLarge' | 'bodyMedium') => (
         <View style={[layout.row, styles.top]}>
@@ -66,7 +66,7 @@ export function LoanResults({option, other, actions}: {option: Option; other?: O
         </View>
     );
     return (
-        <Section title={t('finance.simulation')} actions={actions}>
+        <Section title={t('finance.simulation')}>
             {otherFacts.length === 0 ? (
                 <Facts facts={factsOf(option)} />
             ) : (

@@ -32,7 +32,7 @@ interface ChoiceProps<Value> {
     label: string;
     options: Option<Value>[];
     value: Value | null;
-    scrolls?: boolean;
+
     /** Tapping the chosen one again gives null. */
     onChange(value: Value | null): void;
 }

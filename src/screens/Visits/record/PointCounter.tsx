@@ -90,30 +90,28 @@ export function PointCounter({seen, scouting: {points, pointsNeeded}, onChange, 
         </View>
     );
     return (
-        <Sheet title={seen.problem} onClose={finish} footer={keys}>
-            <View style={layout.padded}>
-                <Verdict seen={seen} />
-                {!!fix?.failure && <Hint small>{t('scouting.counter.noPosition')}</Hint>}
-                <Figures
-                    compact
-                    figures={[
-                        {
-                            label: t('scouting.counter.mean'),
-                            value: points.length > 0 ? formatNumber(seen.count ?? 0) : '–',
-                            note: points.map(point => point.count).join(' · '),
-                        },
-                        {label: t('scouting.counter.toGo'), value: String(Math.max(0, pointsNeeded - points.length))},
-                    ]}
-                />
-                <View aria-live="polite">
-                    <Text style={[layout.centredText, styles.count]}>{count}</Text>
-                    <Hint style={layout.centredText}>
-                        {joinDetails(
-                            t('scouting.counter.point', {number: points.length + 1}),
-                            countUnitText(seen.countUnit),
-                        )}
-                    </Hint>
-                </View>
+        <Sheet padded title={seen.problem} onClose={finish} footer={keys}>
+            <Verdict seen={seen} />
+            {!!fix?.failure && <Hint small>{t('scouting.counter.noPosition')}</Hint>}
+            <Figures
+                compact
+                figures={[
+                    {
+                        label: t('scouting.counter.mean'),
+                        value: points.length > 0 ? formatNumber(seen.count ?? 0) : '–',
+                        note: points.map(point => point.count).join(' · '),
+                    },
+                    {label: t('scouting.counter.toGo'), value: String(Math.max(0, pointsNeeded - points.length))},
+                ]}
+            />
+            <View aria-live="polite">
+                <Text style={[layout.centredText, styles.count]}>{count}</Text>
+                <Hint style={layout.centredText}>
+                    {joinDetails(
+                        t('scouting.counter.point', {number: points.length + 1}),
+                        countUnitText(seen.countUnit),
+                    )}
+                </Hint>
             </View>
         </Sheet>
     );

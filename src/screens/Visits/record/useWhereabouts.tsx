@@ -82,20 +82,18 @@ export function useWhereabouts(property: Property | null): [(title: string) => P
         });
 
     const sheet = asking && (
-        <Sheet title={asking.title} onClose={() => asking.answer(null)}>
-            <View style={layout.padded}>
-                {asking.failure ? (
-                    <ManualEntry asking={asking} property={property} />
-                ) : (
-                    <>
-                        <View style={layout.row}>
-                            <ActivityIndicator aria-label={t('common.loading')} />
-                            <Hint style={layout.fill}>{t('visits.record.position.finding')}</Hint>
-                        </View>
-                        <Buttons quiet actions={[{label: t('visits.record.position.enter'), onPress: asking.giveUp}]} />
-                    </>
-                )}
-            </View>
+        <Sheet padded title={asking.title} onClose={() => asking.answer(null)}>
+            {asking.failure ? (
+                <ManualEntry asking={asking} property={property} />
+            ) : (
+                <>
+                    <View style={layout.row}>
+                        <ActivityIndicator aria-label={t('common.loading')} />
+                        <Hint style={layout.fill}>{t('visits.record.position.finding')}</Hint>
+                    </View>
+                    <Buttons quiet actions={[{label: t('visits.record.position.enter'), onPress: asking.giveUp}]} />
+                </>
+            )}
         </Sheet>
     );
     return [ask, sheet];

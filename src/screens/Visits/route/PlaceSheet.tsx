@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {Buttons} from '../../../components/controls/Buttons';
 import {PositionEntry} from '../../../components/map/PositionEntry';
 import {Sheet} from '../../../components/overlays/Sheet';
@@ -7,7 +6,6 @@ import type {LocationFailure} from '../../../device/location';
 import type {Position} from '../../../entities/core/fields';
 import {t} from '../../../locales';
 import type {LatLng} from '../../../rules/geo';
-import {layout} from '../../../styles/layout';
 
 interface Props {
     failure: LocationFailure;
@@ -24,17 +22,15 @@ export function PlaceSheet({failure, near, onChosen, onClose}: Props) {
         return position && onChosen(position);
     };
     return (
-        <Sheet title={t('visits.route.replan')} onClose={onClose}>
-            <View style={layout.padded}>
-                <PositionEntry
-                    label={t('visits.route.whereAreYou')}
-                    value={position}
-                    onChange={setPosition}
-                    failure={failure}
-                    near={near}
-                />
-                <Buttons actions={[{label: t('common.continue'), disabled: !position, onPress: choose}]} />
-            </View>
+        <Sheet padded title={t('visits.route.replan')} onClose={onClose}>
+            <PositionEntry
+                label={t('visits.route.whereAreYou')}
+                value={position}
+                onChange={setPosition}
+                failure={failure}
+                near={near}
+            />
+            <Buttons actions={[{label: t('common.continue'), disabled: !position, onPress: choose}]} />
         </Sheet>
     );
 }
