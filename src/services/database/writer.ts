@@ -14,6 +14,7 @@ import {createLoader} from './lookup';
 import {queueChanges, type Saved} from './outbox';
 import {putRecords} from './put';
 import {createReader, type Reader} from './reader';
+import type {Sql} from './sql';
 import type {Connection, Store} from './store';
 
 export interface Transaction extends Reader {
@@ -31,6 +32,8 @@ export interface Transaction extends Reader {
     ): Promise<RecordOf<E>[]>;
     /** Changes some fields of the record as it is stored now. */
     update<E extends Entity>(entity: E, id: string, changes: Partial<DraftOf<E>>): Promise<RecordOf<E>>;
+    /** Gives the same changes to every record that meets the condition. */
+    updateWhere<E extends Entity>(entity: E, condition: Sql, changes: Partial<DraftOf<E>>): Promise<RecordOf<E>[]>;
     /** An update that approves, rejects or signs. It is refused if what it decides on is no longer as in `seen`. */
     decide<E extends Entity>(entity: E, seen: RecordOf<E>, changes: Partial<DraftOf<E>>): Promise<RecordOf<E>>;
     /** Says that its saves so far were chosen over someone else's values, which the server then puts in the review log. */
@@ -119,6 +122,10 @@ function createTransaction(connection: Connection, actor: Actor, now: Instant): 
         save,
         saveMany,
         update,
+        async updateWhere(entity, condition, fields) {
+            const drafts = (await reader.find(entity, condition)).map(record => ({...record, ...fields}));
+            return saveMany(entity, drafts as DraftOf<typeof entity>[]);
+        },
         async decide(entity, seen, fields) {
             const current = (await reader.require(entity, seen.id)) as Values;
             return isOvertaken(entity, seen as Values, {...seen, ...fields}, current)

@@ -37,14 +37,8 @@ export function saveCultivar(id: string, changes: Partial<DraftOf<typeof Cultiva
             const spellings = (await namesOnPlans(saved.cropId, transaction))
                 .map(({name}) => name)
                 .filter(name => cultivarNamed([stored], name));
-            const plans = await transaction.find(
-                HarvestPlan,
-                sql`cropId = ${saved.cropId} AND cultivar IN ${spellings}`,
-            );
-            await transaction.saveMany(
-                HarvestPlan,
-                plans.map(plan => ({...plan, cultivar: saved.name})),
-            );
+            const named = sql`cropId = ${saved.cropId} AND cultivar IN ${spellings}`;
+            await transaction.updateWhere(HarvestPlan, named, {cultivar: saved.name});
         }
         return saved;
     });

@@ -33,13 +33,9 @@ export async function saveWithNextCrops(transaction: Transaction, plan: HarvestP
 
 /** Plots with no soil class take the plan's, so that it is typed once. */
 async function rememberSoil(transaction: Transaction, {soil, plots}: PlanFields): Promise<void> {
-    const unclassed = soil
-        ? await transaction.find(Plot, sql`id IN ${plots.map(use => use.plotId)} AND soil IS NULL`)
-        : [];
-    await transaction.saveMany(
-        Plot,
-        unclassed.map(plot => ({...plot, soil})),
-    );
+    if (soil) {
+        await transaction.updateWhere(Plot, sql`id IN ${plots.map(use => use.plotId)} AND soil IS NULL`, {soil});
+    }
 }
 
 export function addPlan(draft: PlanDraft): Promise<HarvestPlan> {
@@ -60,11 +56,7 @@ export function changePlan(id: string, changes: Partial<PlanDraft>) {
             withConsequences(before, typed, await loadCatalogue(transaction)),
         );
         for (const entity of plan.cropId === before.cropId ? [] : [YieldEstimate, StageSighting]) {
-            const ofOldCrop = await transaction.find(entity, sql`planId = ${id}`);
-            await transaction.saveMany(
-                entity,
-                ofOldCrop.map(record => ({...record, deleted: true})),
-            );
+            await transaction.updateWhere(entity, sql`planId = ${id}`, {deleted: true});
         }
         await rememberSoil(transaction, plan);
         return plan;

@@ -57,11 +57,7 @@ export async function placeNear(customerId: string, municipalityId: string | nul
 /** Deletes a property with its plots, and returns the way to undo it. */
 export function removeProperty(id: string): Promise<Undo> {
     return writeWithUndo(async tx => {
-        const plots = await tx.find(Plot, sql`propertyId = ${id}`);
         await tx.remove(Property, id);
-        await tx.saveMany(
-            Plot,
-            plots.map(plot => ({...plot, deleted: true})),
-        );
+        await tx.updateWhere(Plot, sql`propertyId = ${id}`, {deleted: true});
     });
 }

@@ -35,14 +35,8 @@ export async function handOver(wanted: Handover) {
         if (toId === fromId || !to.active || !actsAs(to.role, FIELD_STAFF)) {
             refuse(toId === fromId ? 'team.handover.sameAgent' : 'visits.record.errors.notFieldStaff', 'toId');
         }
-        const customers = await tx.find(
-            Customer,
-            allOf(sql`ownerId = ${fromId}`, customerIds && sql`id IN ${customerIds}`),
-        );
-        return tx.saveMany(
-            Customer,
-            customers.map(customer => ({...customer, ownerId: toId})),
-        );
+        const chosen = allOf(sql`ownerId = ${fromId}`, customerIds && sql`id IN ${customerIds}`);
+        return tx.updateWhere(Customer, chosen, {ownerId: toId});
     });
     const visits = changesTo(Visit, done).filter(({after}) => after.status === 'planned');
     return {customers: done.result.length, visits: visits.length, undo: done.undo};
