@@ -50,9 +50,8 @@ const myCustomers = () => sql`(SELECT id FROM ${Customer} WHERE ownerId = ${curr
 
 /** Open actions past their deadline and short of their goal. For an agent, only those where she has someone left to reach. */
 export async function listOverdueActions(day: CalendarDate): Promise<ActionRow[]> {
-    const hasSomeoneLeft = async (action: TacticalAction) =>
-        (await db.rows(sql`SELECT 1 FROM ${Customer} c WHERE ${stillToReach(action, myCustomers())} LIMIT 1`)).length >
-        0;
+    const hasSomeoneLeft = (action: TacticalAction) =>
+        db.exists(sql`${Customer} c WHERE ${stillToReach(action, myCustomers())}`);
     const overdue: ActionRow[] = [];
     for (const action of await findActions(sql`a.closed = 0 AND a.deadline < ${day}`)) {
         if (stateOf(action, day) === 'overdue' && (!isAgent() || (await hasSomeoneLeft(action)))) {
@@ -83,7 +82,7 @@ export async function readAction(id: string, shown: number) {
             SELECT (SELECT name FROM ${User} WHERE id = agentId) AS name, count(*) AS count
             FROM ${achieved(action)} GROUP BY agentId ORDER BY count DESC`),
         toReach: await firstMembers(stillToReach(action, isAgent() ? mine : undefined), shown),
-        hasReachedSome: (await db.total(sql`SELECT 1 FROM ${linked(action.goal, id)} LIMIT 1`)) > 0,
+        hasReachedSome: await db.exists(linked(action.goal, id)),
         myCustomerIds,
     };
 }

@@ -37,7 +37,7 @@ export async function fittingActions({id = '', customerId, date, productIds}: Wo
             productId && hadOpenNeed({customerId, productId, season}, date, id),
         );
         const holdsProduct = !productId || !productIds || productIds.includes(productId);
-        if (holdsProduct && (await reader.total(sql`SELECT 1 FROM ${Customer} c WHERE ${isMember}`))) {
+        if (holdsProduct && (await reader.exists(sql`${Customer} c WHERE ${isMember}`))) {
             fitting.push(action);
         }
     }

@@ -52,9 +52,7 @@ export function deleteCustomer(id: string): Promise<Undo> {
         (a, b) => depthOf(b) - depthOf(a),
     );
     return writeWithUndo(async tx => {
-        const isBeingVisited = await tx.total(
-            sql`SELECT 1 FROM ${Visit} WHERE customerId = ${id} AND status = 'in_progress'`,
-        );
+        const isBeingVisited = await tx.exists(sql`${Visit} WHERE customerId = ${id} AND status = 'in_progress'`);
         // First, so that the customer's own check still sees their orders.
         await tx.remove(Customer, id);
         if (isBeingVisited) {

@@ -97,8 +97,7 @@ async function withNearWords(terms: Term[], onlyUnknown: boolean): Promise<Term[
     const known = await vocabulary();
     const widened: Term[] = [];
     for (const term of terms) {
-        const isKnown = () =>
-            db.total(sql`SELECT 1 FROM ${readableWords()} WHERE ${startsWith('word', term.typed)} LIMIT 1`);
+        const isKnown = () => db.exists(sql`${readableWords()} WHERE ${startsWith('word', term.typed)}`);
         const keeps = term.typed.length < SHORTEST_TYPO || /\d/.test(term.typed) || (onlyUnknown && (await isKnown()));
         widened.push(keeps ? term : {...term, near: nearWords(term.typed, known)});
     }

@@ -23,6 +23,8 @@ export interface Reader {
     column(query: Sql): Promise<string[]>;
     /** The first column of the first row, or 0: for counts and sums. */
     total(query: Sql): Promise<number>;
+    /** Whether there is any row. `source` is what follows FROM. */
+    exists(source: Sql): Promise<boolean>;
     /** Rows in which the table's own columns are decoded, beside any joined ones. */
     decoded<Row>(table: Table, query: Sql): Promise<Row[]>;
     /** Records that meet a condition, which may end in ORDER BY and LIMIT. */
@@ -42,6 +44,7 @@ export function createReader(run: Run, currentActor: () => Actor | null): Reader
         rows: async <Row>(statement: Sql) => (await query(statement)) as Row[],
         column: async statement => (await query(statement)).map(row => Object.values(row)[0] as string),
         total: async statement => Number(Object.values((await query(statement))[0] ?? {})[0] ?? 0),
+        exists: async source => (await query(sql`SELECT 1 FROM ${source} LIMIT 1`)).length > 0,
         decoded: async (table, statement) => decode(table, await query(statement)),
         find: (entity, condition = sql`1`) => reader.decoded(entity, sql`SELECT * FROM ${entity} WHERE ${condition}`),
         get: async (entity, id) => (id ? (await reader.find(entity, sql`id = ${id}`))[0] ?? null : null),

@@ -59,7 +59,7 @@ async function assertNothingBuiltOn(reader: Reader, entity: Entity, created: Any
                     sharesCustomer && sql`customerId IN ${chunk.map(record => customerIdOf(entity, record))}`,
                     sql`${rawSql(field)} IN ${chunk.map(record => record.id)}`,
                 );
-                if (await reader.total(sql`SELECT 1 FROM ${child} WHERE ${condition} LIMIT 1`)) {
+                if (await reader.exists(sql`${child} WHERE ${condition}`)) {
                     refuse('errors.undo.builtOn');
                 }
             }

@@ -28,7 +28,7 @@ async function isInUse(reader: Reader, id: string): Promise<boolean> {
     for (const entity of ENTITIES.filter(each => each !== ReviewEntry)) {
         const holders = columnsOf(entity).filter(([name, kind]) => kind === 'json' || name === 'productId');
         const holds = joinSql([sql`0`, ...holders.map(([name]) => contains(`"${name}"`, id))], ' OR ');
-        if (await reader.total(sql`SELECT 1 FROM ${entity} WHERE ${holds} LIMIT 1`)) {
+        if (await reader.exists(sql`${entity} WHERE ${holds}`)) {
             return true;
         }
     }

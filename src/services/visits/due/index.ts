@@ -78,8 +78,8 @@ export async function listDue(agentId: string, until = addDays(today(), LOOK_AHE
     });
 }
 
-export async function ownsCustomers(agentId: string): Promise<boolean> {
-    return (await db.rows(sql`SELECT 1 FROM ${Customer} WHERE ownerId = ${agentId} LIMIT 1`)).length > 0;
+export function ownsCustomers(agentId: string): Promise<boolean> {
+    return db.exists(sql`${Customer} WHERE ownerId = ${agentId}`);
 }
 
 /** Any customers, due or not, ranked in the same way. */
