@@ -1,7 +1,7 @@
 import {cultivarKey} from '../../entities/Cultivar';
 import type {HarvestPlan} from '../../entities/HarvestPlan';
 import {Plot} from '../../entities/Plot';
-import {groupBy} from '../../lib/lists';
+import {groupBy, sumOf} from '../../lib/lists';
 import {t} from '../../locales';
 import {formatPercent} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
@@ -53,13 +53,13 @@ type Cell = Pick<HarvestPlan, 'cropId' | 'secondCrop' | 'cultivar' | 'startDate'
     Record<'plans' | 'areaHa' | 'kg' | 'lostHa', number>;
 
 function yieldOf(label: string, cells: Cell[]) {
-    const sumOf = (field: 'plans' | 'areaHa' | 'kg' | 'lostHa') => cells.reduce((sum, cell) => sum + cell[field], 0);
+    const total = (field: 'plans' | 'areaHa' | 'kg' | 'lostHa') => sumOf(cells, cell => cell[field]);
     return {
         label,
-        plans: sumOf('plans'),
-        areaHa: sumOf('areaHa'),
-        lostHa: sumOf('lostHa'),
-        yieldKgHa: sumOf('kg') / sumOf('areaHa') || 0,
+        plans: total('plans'),
+        areaHa: total('areaHa'),
+        lostHa: total('lostHa'),
+        yieldKgHa: total('kg') / total('areaHa') || 0,
     };
 }
 

@@ -2,6 +2,7 @@ import {parse} from '../../entities/core/parse';
 import {type DoseChoices, doseChoices, HarvestPlan} from '../../entities/HarvestPlan';
 import {ONE_APPLICATION} from '../../entities/InputPackage';
 import type {Product} from '../../entities/Product';
+import {sumOf} from '../../lib/lists';
 import {fold} from '../../lib/text';
 import {t} from '../../locales';
 import {type CalendarDate, dateAt, daysBetween} from '../../rules/dates';
@@ -66,9 +67,9 @@ export function dosesFor(soil: PlanSoil, choices: DoseChoices): Dose[] {
             const kgHa = needsOf(part, soil, choices)?.[need].kgHa ?? null;
             return kgHa === null ? [] : {kg: kgHa * part.areaHa, areaHa: part.areaHa};
         });
-        const sumOf = (field: 'kg' | 'areaHa') => kgs.reduce((sum, each) => sum + each[field], 0);
+        const total = (field: 'kg' | 'areaHa') => sumOf(kgs, each => each[field]);
         // Land that was not sampled is not limed, but is fertilised like the rest.
-        const kgHa = sumOf('kg') / (isNutrient(need) ? sumOf('areaHa') : plan.areaHa);
+        const kgHa = total('kg') / (isNutrient(need) ? total('areaHa') : plan.areaHa);
         const product = products.get(choices[need] ?? '');
         return product && kgs.length > 0 ? {need, product, kgHa} : [];
     });
@@ -83,9 +84,9 @@ export function dosesFor(soil: PlanSoil, choices: DoseChoices): Dose[] {
         const dose = doses.get(product) as Dose;
         let productKgHa = Math.round(kgHa / 10) * 10;
         if (isNutrient(need)) {
-            const supplied = [...others, ...doses.values()].reduce(
-                (sum, each) => sum + (each.doseHa * kgPerUnit(each.product) * percentOf(need, each.product)) / 100,
-                0,
+            const supplied = sumOf(
+                [...others, ...doses.values()],
+                each => (each.doseHa * kgPerUnit(each.product) * percentOf(need, each.product)) / 100,
             );
             productKgHa = (Math.max(0, kgHa - supplied) * 100) / percentOf(need, product);
             dose.workings.push(
