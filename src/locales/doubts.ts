@@ -4,6 +4,7 @@ export const doubts = {
     title: ['Is this right?', 'Isto está certo?'],
     yes: ['Yes, save', 'Sim, salvar'],
     no: ['Correct it', 'Corrigir'],
+    namesake: ['There is already one with this name.', 'Já existe um cadastro com este nome.'],
     before: [
         '{{date}} is earlier than expected: before {{limit}}.',
         '{{date}} é mais cedo que o esperado: antes de {{limit}}.',

@@ -100,6 +100,7 @@ export const agenda = {
         series_other: ['{{count}} visits, the first on {{first}}', '{{count}} visitas, a primeira em {{first}}'],
         alreadyBooked_one: ['{{count}} day is booked already', '{{count}} dia já está agendado'],
         alreadyBooked_other: ['{{count}} days are booked already', '{{count}} dias já estão agendados'],
+        second: ['This farm already has a visit on {{date}}.', 'Esta propriedade já tem uma visita em {{date}}.'],
         completes: ['Completes the visit planned for {{date}}', 'Conclui a visita agendada para {{date}}'],
         clash: [
             'This clashes with the visit to {{names}}. You can still save it.',

@@ -2,6 +2,8 @@
 export * from '../projects/doubts';
 export * from '../harvest/doubts';
 export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/doubts';
+export * from '../scouting/catalogueDoubts';
+export * from '../customers/doubts';
 export * from '../trade/doubts';
 export * from '../roads/doubts';
 export * from '../products/doubts';

@@ -3,15 +3,15 @@ import type {Observation} from '../../entities/visitRecord';
 import {byId} from '../../lib/lists';
 import type {Stages} from '../../rules/scouting/stages';
 import {levelAt, pointsNeededFor} from '../../rules/scouting/verdict';
-import {db, sql, write} from '../database';
+import {db, type Reader, sql, write} from '../database';
 import {today} from '../session/clock';
 import {type ListedTarget, starterTargets} from './starterTargets';
 
 export type {ListedTarget};
 
 /** The starters, as the organisation has edited them, then its own. Retired ones are included. */
-export async function listTargets(): Promise<ListedTarget[]> {
-    return [...byId([...starterTargets(), ...(await db.find(Target, sql`1 ORDER BY name`))]).values()];
+export async function listTargets(reader: Reader = db): Promise<ListedTarget[]> {
+    return [...byId([...starterTargets(), ...(await reader.find(Target, sql`1 ORDER BY name`))]).values()];
 }
 
 /** What someone has edited is dated, and is no longer an example. */
