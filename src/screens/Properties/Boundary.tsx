@@ -2,10 +2,11 @@ import {useMemo} from 'react';
 import {Form} from '../../components/form';
 import {Loaded} from '../../components/page/Loaded';
 import {BoundaryEditor} from '../../components/map/BoundaryEditor';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {useRead, useReadToEdit} from '../../hooks/useRead';
 import {Property} from '../../entities/Property';
 import {t} from '../../locales';
-import {updateRecord} from '../../services/database';
+import {updateWithUndo} from '../../services/database';
 import {placeOf} from '../../rules/geo';
 import {type Farm, getFarm, placeNear} from '../../services/properties/properties';
 import {plotShapes} from './farmShapes';
@@ -21,8 +22,11 @@ function Drawing({farm}: {farm: Farm}) {
             draftKey={`boundary/${farm.id}`}
             load={() => ({boundary: farm.boundary})}
             // An erased boundary takes its area with it; a typed area was never the boundary's.
-            save={({boundary}) =>
-                updateRecord(Property, farm.id, {boundary, areaHa: farm.boundary ? null : farm.areaHa})
+            save={async ({boundary}) =>
+                notifyWithUndo(
+                    t('common.saved'),
+                    await updateWithUndo(Property, farm.id, {boundary, areaHa: farm.boundary ? null : farm.areaHa}),
+                )
             }>
             <BoundaryEditor name="boundary" around={around} near={placeOf(farm) ?? nearby} />
         </Form>

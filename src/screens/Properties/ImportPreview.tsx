@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {LabelledChips} from '../../components/controls/LabelledChips';
 import {Banner} from '../../components/detail/Banner';
 import {ActionButton, Buttons} from '../../components/controls/Buttons';
-import {notify} from '../../components/overlays/feedback';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {SelectInput} from '../../components/form';
 import {useLongWork} from '../../components/overlays/LongWork';
 import {MapView} from '../../components/map/MapView';
@@ -90,13 +90,13 @@ export function ImportPreview({farm, preview, onLayer, onPickFile}: Props) {
     }
 
     async function save() {
-        if (!asPlots) {
-            await importPropertyBoundary(farm.id, picked);
-        } else if (!(await run(t('boundaries.saving'), pause => importPlots(farm, picked, pause)))) {
-            return;
+        const undo = await (asPlots
+            ? run(t('boundaries.saving'), pause => importPlots(farm, picked, pause))
+            : importPropertyBoundary(farm.id, picked));
+        if (undo) {
+            back();
+            notifyWithUndo(asPlots ? t('boundaries.imported', {count: picked.length}) : t('common.saved'), undo);
         }
-        back();
-        notify(asPlots ? t('boundaries.imported', {count: picked.length}) : t('common.saved'));
     }
 
     const map = fields.length > 0 && (

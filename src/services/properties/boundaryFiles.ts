@@ -9,7 +9,7 @@ import {type Boundary, innerPoint, isInside, placeOf, verticesOf} from '../../ru
 import {findOverlaps} from '../../rules/geo/overlaps';
 import {refuse} from '../../rules/refusal';
 import {fold} from '../../lib/text';
-import {write} from '../database';
+import {type Undo, updateWithUndo, writeWithUndo} from '../database';
 import {groupBy} from '../../lib/lists';
 import {isDrawn, type Overlap, placeProperty, plotNamer} from './plots';
 import {type Farm} from './properties';
@@ -94,8 +94,8 @@ export function importPlots(
     {id: propertyId, customerId}: Property,
     fields: PreviewField[],
     pause: Pause,
-): Promise<number> {
-    return write(async tx => {
+): Promise<Undo> {
+    return writeWithUndo(async tx => {
         const freeName = await plotNamer(tx, propertyId);
         for (const [turn, chunk] of inChunks(fields, PLOTS_PER_TURN).entries()) {
             await pause((turn * PLOTS_PER_TURN) / fields.length);
@@ -107,18 +107,17 @@ export function importPlots(
             }));
             await placeProperty(tx, await tx.saveMany(Plot, drafts));
         }
-        return fields.length;
     });
 }
 
 /** Several fields are merged into one outline, so that land that they share counts once. */
-export async function importPropertyBoundary(propertyId: string, fields: PreviewField[]): Promise<Property> {
+export async function importPropertyBoundary(propertyId: string, fields: PreviewField[]): Promise<Undo> {
     const [first, ...others] = fields.map(field => field.boundary);
     if (others.length > 0 && verticesOf(first.concat(...others)).length > MOST_VERTICES_MERGED) {
         refuse('boundaries.tooManyToMerge', '', {limit: MOST_VERTICES_MERGED});
     }
     const boundary = others.length > 0 ? ((await import('polyclip-ts')).union(first, ...others) as Boundary) : first;
-    return write(tx => tx.update(Property, propertyId, {boundary}));
+    return updateWithUndo(Property, propertyId, {boundary});
 }
 
 export async function exportBoundaries(

@@ -81,6 +81,16 @@ it('imports plots once, updates a redrawn one, and keeps a namesake elsewhere ap
     expect(isInside(farm, [[box]])).toBe(true);
 });
 
+it('takes back a wrong file, with the place that it gave the property and the boundary that it replaced', async () => {
+    const before = await updateRecord(Property, propertyId, {areaHa: 50});
+    const {fields} = await preview(placemark('T1', box));
+    for (const save of [() => importPlots(before, fields, noPause), () => importPropertyBoundary(propertyId, fields)]) {
+        const undo = await save();
+        await undo();
+        expect(await getFarm(propertyId)).toMatchObject({areaHa: 50, boundary: null, lat: null, plots: []});
+    }
+});
+
 it('stores nothing of an import that is cancelled', async () => {
     const {fields} = await preview(
         ...Array.from({length: 120}, (_, at) => placemark(`T${at}`, boxAt(-53 + at / 50, -25))),
@@ -94,7 +104,8 @@ it('flags overlaps with stored plots, and merges overlapping fields into one out
     const stored = await addPlot('Old', {boundary: [[boxAt(-53.445, -24.96)]]});
     const {fields} = await preview(placemark('A', box), placemark('B', boxAt(-53.452, -24.96)));
     expect(fields.map(field => field.overlap.name)).toEqual(['B', 'A']);
-    expect((await importPropertyBoundary(propertyId, fields)).areaHa).toBeCloseTo(111.87 * 1.8, 1);
+    await importPropertyBoundary(propertyId, fields);
+    expect((await getFarm(propertyId)).areaHa).toBeCloseTo(111.87 * 1.8, 1);
     await expect(importPropertyBoundary(propertyId, Array(751).fill(fields[0]))).rejects.toThrow('tooManyToMerge');
     await importPlots(await getFarm(propertyId), [fields[1]], noPause);
     expect((await plotOverlaps(customerId))[stored.id]).toMatchObject({name: 'B'});
