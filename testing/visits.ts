@@ -5,7 +5,11 @@ import {newId} from '../src/lib/ids';
 import {seasonOf} from '../src/rules/seasons';
 import {saveRecord, updateRecord, write} from '../src/services/database';
 import {addStarterCatalogue} from '../src/services/harvest/starterCatalogue';
+import {enterVisit} from '../src/services/visits/agenda/scheduling';
 import {openEmptyWorkspace} from './workspace';
+
+/** As the visit form does. Gives the visits. */
+export const addVisit = async (draft, repeat = null) => (await enterVisit(draft, repeat)).result;
 
 export const ZONE = 'America/Sao_Paulo';
 export const ON_THE_FARM = {lat: -24.9573, lng: -53.459, accuracyM: 8, manual: false};
@@ -61,9 +65,9 @@ export async function openFarm() {
     });
 
     await workspace.actAs('agent');
-    const addVisit = (details = {}) => saveRecord(Visit, {...here, agentId, zone: ZONE, date: day(0), ...details});
+    const visitHere = (details = {}) => saveRecord(Visit, {...here, agentId, zone: ZONE, date: day(0), ...details});
     const recommendations = [{id: newId(), note: 'Hold the spraying until flowering.'}];
-    await addVisit({date: day(-10), status: 'done', purpose: 'First look', recommendations});
-    const visit = await addVisit({purpose: 'Crop scouting'});
-    return {...workspace, customer, property, plots, product, visit, addVisit, day};
+    await visitHere({date: day(-10), status: 'done', purpose: 'First look', recommendations});
+    const visit = await visitHere({purpose: 'Crop scouting'});
+    return {...workspace, customer, property, plots, product, visit, addVisit: visitHere, day};
 }

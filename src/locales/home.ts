@@ -25,6 +25,7 @@ export const home = {
         choose: ['Choose whom to visit', 'Escolher quem visitar'],
         done: ['Done', 'Feito'],
         hide: ['Hide this guide', 'Ocultar este guia'],
+        hidden: ['Guide hidden', 'Guia ocultado'],
     },
     startersInOtherLanguage: [
         'The starter crops, project templates and credit lines are named in another language. Translating renames them for everyone.',

@@ -48,7 +48,7 @@ export function AttachmentList({
 
     async function addPhotos(picked: NamedBytes[], source: 'camera' | 'library') {
         const [first] = await addAttachments(owner, picked);
-        if (source === 'camera') {
+        if (first && source === 'camera') {
             addPosition(first).catch(report);
         }
     }

@@ -62,9 +62,14 @@ export const activeCustomerHasStartDate = defineDeviceCheck(Customer, ({after, n
     after.status === 'active' && !after.activeSince ? {activeSince: dayOf(now)} : undefined,
 );
 
-export const conversionIsDated = defineDeviceCheck(Customer, ({before, after, now}) =>
-    before?.status === 'prospect' && after.status === 'active' ? {convertedOn: dateAt(now)} : undefined,
-);
+/** Going back to being a prospect takes back the dates that the conversion gave. */
+export const conversionIsDated = defineDeviceCheck(Customer, ({before, after, now}) => {
+    const {status, convertedOn, activeSince} = after;
+    if (status === 'prospect' && convertedOn) {
+        return {convertedOn: null, activeSince: activeSince === convertedOn ? null : activeSince};
+    }
+    return before?.status === 'prospect' && status === 'active' ? {convertedOn: dateAt(now)} : undefined;
+});
 
 export const customerWithBusinessStays = defineRemovalCheck(Customer, async (customer, lookup) => {
     for (const [entity, key] of customer.mergedIntoId ? [] : KEPT_FOR) {

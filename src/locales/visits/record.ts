@@ -12,6 +12,7 @@ export const record = {
     checkInNoun: ['Check-in', 'Check-in'],
     checkOutNoun: ['Check-out', 'Check-out'],
     checkedInAt: ['Checked in {{time}}', 'Check-in em {{time}}'],
+    checkOutIsFinal: ['Check-out cannot be undone.', 'O check-out não pode ser desfeito.'],
     checkedOut: ['Checked out. The report is ready to share.', 'Check-out feito. O relatório já pode ser enviado.'],
     atTheFarm: ['Visit in progress', 'Visita em andamento'],
     undoCheckIn: ['Undo check-in', 'Desfazer o check-in'],
@@ -57,8 +58,8 @@ export const record = {
         ],
         takeOver: ['It is {{agent}}’s visit and will become yours.', 'A visita é de {{agent}} e passará a ser sua.'],
         late: [
-            'It will have no time or position, and is marked as entered late.',
-            'Ela ficará sem horário nem posição, marcada como lançada depois.',
+            'It will have no time or position, is marked as entered late, and cannot go back to planned.',
+            'Ela ficará sem horário nem posição, marcada como lançada depois, e não poderá voltar a agendada.',
         ],
     },
     position: {

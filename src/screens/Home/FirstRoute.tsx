@@ -1,12 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {Buttons} from '../../components/controls/Buttons';
 import {Row} from '../../components/lists/Row';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {Section} from '../../components/detail/Section';
 import {refreshReads, useRead} from '../../hooks/useRead';
 import {t} from '../../locales';
 import {useNavigator} from '../../navigation/context';
 import {today} from '../../services/session/clock';
 import {firstRouteProgress, hideFirstRoute} from '../../services/home/firstRoute';
+
+async function putAway() {
+    const setHidden = (hides: boolean) => hideFirstRoute(hides).then(refreshReads);
+    await setHidden(true);
+    notifyWithUndo(t('home.firstRoute.hidden'), () => setHidden(false));
+}
 
 /** Leads a new organisation to its first route. Each step ticks itself off, and the next one offers its buttons. */
 export default function FirstRoute() {
@@ -49,7 +56,7 @@ export default function FirstRoute() {
         },
     ] as const;
     const next = steps.find(step => !step.isDone);
-    const hide = {label: t('home.firstRoute.hide'), icon: 'close', onPress: () => hideFirstRoute().then(refreshReads)};
+    const hide = {label: t('home.firstRoute.hide'), icon: 'close', onPress: putAway};
 
     return (
         <Section rows title={t('home.firstRoute.title')} actions={[hide]}>

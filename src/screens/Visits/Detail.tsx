@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {Buttons} from '../../components/controls/Buttons';
 import {Chips} from '../../components/controls/Chips';
 import {EmptyState} from '../../components/lists/EmptyState';
+import {Hint} from '../../components/text/Hint';
 import {attempt} from '../../components/overlays/feedback';
 import {NotLoaded} from '../../components/page/Loaded';
 import {InspectionBanner} from '../../components/projects/InspectionBanner';
@@ -55,9 +56,12 @@ function VisitPage({file, chosenView}: {file: VisitFile; chosenView?: string}) {
             menu={menu}
             footer={
                 showsFooter && (
-                    <SaveState recorder={recorder}>
-                        <Buttons actions={main.slice(0, 1)} />
-                    </SaveState>
+                    <>
+                        {isUnderWay && !hasFindings && <Hint small>{t('visits.record.checkOutIsFinal')}</Hint>}
+                        <SaveState recorder={recorder}>
+                            <Buttons actions={main.slice(0, 1)} />
+                        </SaveState>
+                    </>
                 )
             }>
             <Header file={file} givesWay={isRecording} actions={showsFooter ? [] : main} onAskWhenLeft={askWhenLeft} />

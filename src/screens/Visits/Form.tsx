@@ -2,7 +2,7 @@ import type {UseFormReturn} from 'react-hook-form';
 import {ActionField} from '../../components/actions/ActionField';
 import {Chips} from '../../components/controls/Chips';
 import {CustomerField} from '../../components/customers/CustomerField';
-import {attempt, notify, notifyWithUndo} from '../../components/overlays/feedback';
+import {attempt, notifyWithUndo} from '../../components/overlays/feedback';
 import {AgentField, Form, TextField} from '../../components/form';
 import {PropertyField} from '../../components/properties/PropertyField';
 import {Section} from '../../components/detail/Section';
@@ -80,7 +80,7 @@ export default function VisitForm(params: Params) {
             notifyWithUndo(t('common.saved'), await changeVisit(params.id, changes, values.reach));
             return back;
         }
-        const visits = await addFromValues(values);
+        const {result: visits, undo} = await addFromValues(values);
         const [{id, date}] = visits;
         if (values.mode === 'unplanned' || values.mode === 'late') {
             return () => replace('Visits/Detail', {id});
@@ -89,7 +89,7 @@ export default function VisitForm(params: Params) {
             count: visits.length,
             date: formatDate(date, 'weekdayDayMonth'),
         });
-        notify(values.mode === 'call' ? t('common.saved') : planned);
+        notifyWithUndo(values.mode === 'call' ? t('common.saved') : planned, undo);
         return back;
     }
 

@@ -14,7 +14,7 @@ import {today} from '../session/clock';
 import {handOver} from '../team/handover';
 import {approveVisits, unflaggedToReview} from '../team/team';
 import {removeExpense} from '../trips/trips';
-import {backToPlanned, cancelVisit, changeVisit, moveDay, addVisit} from '../visits/agenda/scheduling';
+import {backToPlanned, cancelVisit, changeVisit, enterVisit, moveDay} from '../visits/agenda/scheduling';
 import {acceptWeek, proposeWeek} from '../visits/agenda/week';
 import {listDue, scheduleDue} from '../visits/due';
 import {checkIn} from '../visits/record/checkIn';
@@ -39,7 +39,10 @@ async function open() {
     const {id: customerId} = await saveRecord(E.Customer, {name: 'Prospect', ownerId: workspace.users.agent.id});
     const {id: propertyId} = await saveRecord(E.Property, {customerId, name: 'Farm', areaHa: 50});
     await saveRecord(E.Plot, {customerId, propertyId, name: 'Plot', areaHa: 10});
-    await addVisit({customerId, agentId, date: today()}, {rhythm: 'weekly', weekday: 2, until: addDays(today(), 120)});
+    await enterVisit(
+        {customerId, agentId, date: today()},
+        {rhythm: 'weekly', weekday: 2, until: addDays(today(), 120)},
+    );
     const products = [{productId: newId(), productName: 'Oil', doseUnit: 'L', dosePerHa: 1}];
     const sprays = [{id: newId(), cropId: newId(), areaHa: 5, applyBy: today(), products}];
     await saveRecord(E.Visit, {customerId, agentId, date: addDays(today(), -1), zone: 'UTC', status: 'done', sprays});
@@ -62,6 +65,12 @@ const DELETED = [
 describeUndo(
     'field work',
     {
+        async 'planning a series'(random) {
+            const {customerId, agentId} = await planned(random);
+            const date = someDay(random);
+            const repeat = {rhythm: 'weekly', weekday: 3, until: addDays(date, 30)};
+            return (await enterVisit({customerId, agentId, date}, repeat)).undo;
+        },
         'cancelling a visit': async random =>
             (await cancelVisit((await planned(random)).id, 'Rain', someReach(random))).undo,
         'moving a visit': async random =>

@@ -1,7 +1,7 @@
 import {Attachment} from '../../entities/Attachment';
 import type {StoredFile} from '../../entities/core/fields';
 import type {NamedBytes} from '../../rules/files';
-import {db, sql, write} from '../database';
+import {db, type Reader, sql, write} from '../database';
 import {storeFile} from '.';
 
 /** The record, or the part of one, that attachments belong to. */
@@ -11,15 +11,20 @@ export interface AttachmentOwner {
     partId?: string | null;
 }
 
-export function attachmentsOf({recordId, partId}: AttachmentOwner): Promise<Attachment[]> {
+export function attachmentsOf({recordId, partId}: AttachmentOwner, reader: Reader = db): Promise<Attachment[]> {
     const ofPart = partId ? sql`partId = ${partId}` : sql`partId IS NULL`;
-    return db.find(Attachment, sql`recordId = ${recordId} AND ${ofPart} ORDER BY createdAt, id`);
+    return reader.find(Attachment, sql`recordId = ${recordId} AND ${ofPart} ORDER BY createdAt, id`);
 }
 
+/** A file that is attached there already is left out. */
 export async function addAttachments(owner: AttachmentOwner, picked: NamedBytes[]): Promise<Attachment[]> {
-    const drafts: (AttachmentOwner & {file: StoredFile})[] = [];
-    for (const file of picked) {
-        drafts.push({...owner, file: await storeFile(file)});
+    const drafts = new Map<string, AttachmentOwner & {file: StoredFile}>();
+    for (const bytes of picked) {
+        const file = await storeFile(bytes);
+        drafts.set(file.hash, {...owner, file});
     }
-    return write(transaction => transaction.saveMany(Attachment, drafts));
+    return write(async transaction => {
+        (await attachmentsOf(owner, transaction)).forEach(({file}) => drafts.delete(file.hash));
+        return transaction.saveMany(Attachment, [...drafts.values()]);
+    });
 }

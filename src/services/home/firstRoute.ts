@@ -33,6 +33,6 @@ export async function firstRouteProgress(today: CalendarDate) {
     };
 }
 
-export function hideFirstRoute(): Promise<void> {
-    return isHidden().write(true);
+export function hideFirstRoute(hides: boolean): Promise<void> {
+    return isHidden().write(hides);
 }

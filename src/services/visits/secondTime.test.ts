@@ -1,19 +1,21 @@
 import ical from 'node-ical';
 import {describe, expect, test} from 'vitest';
 import {pdfText} from '../../../testing/pdfText';
+import {blankPng} from '../../../testing/pictures';
 import {importFile} from '../../../testing/sheets';
-import {ON_THE_FARM, openFarm} from '../../../testing/visits';
+import {addVisit, ON_THE_FARM, openFarm} from '../../../testing/visits';
 import {Customer, Task, Visit, VisitReview} from '../../entities';
 import {weekdayOf} from '../../rules/dates';
 import {minutesBetween} from '../../rules/visits/checkIn';
 import {deleteCustomer, saveCustomer} from '../customers/customers';
 import {db, saveRecord, sql, updateRecord} from '../database';
 import {questioning} from '../doubts';
+import {addAttachments, attachmentsOf} from '../files/attachments';
 import {customerImporter} from '../importing/customers';
 import {handOver} from '../team/handover';
 import {followUpsAsked, teamResults} from '../team/team';
 import {agendaAsCalendar} from './agenda/calendarFile';
-import {addVisit, backToPlanned, cancelVisit, changeVisit} from './agenda/scheduling';
+import {backToPlanned, cancelVisit, changeVisit} from './agenda/scheduling';
 import {seriesDates} from './agenda/series';
 import {checkIn} from './record/checkIn';
 import {bookNextVisit} from './record/nextVisit';
@@ -202,4 +204,24 @@ test('a calendar that is fed each export in turn ends with only the live visits'
     expect(await liveAfterImport()).toEqual([first, second]);
     await handToOther(farm);
     expect(await liveAfterImport()).toEqual([]);
+});
+
+test('a prospect made active by mistake, and put back, was never converted', async () => {
+    const {customer} = await openFarm();
+    const {id} = await saveRecord(Customer, {name: 'New', ownerId: customer.ownerId});
+    await updateRecord(Customer, id, {status: 'active'});
+    expect(await updateRecord(Customer, id, {status: 'prospect'})).toMatchObject({
+        convertedOn: null,
+        activeSince: null,
+    });
+    expect((await updateRecord(Customer, customer.id, {status: 'prospect'})).activeSince).toBe(customer.activeSince);
+});
+
+test('a photo chosen twice is attached once', async () => {
+    const {visit} = await openFarm();
+    const owner = {customerId: visit.customerId, recordId: visit.id};
+    const photo = {name: 'leaf.png', bytes: blankPng(2, 2)};
+    await addAttachments(owner, [photo, photo]);
+    await addAttachments(owner, [photo]);
+    expect(await attachmentsOf(owner)).toHaveLength(1);
 });

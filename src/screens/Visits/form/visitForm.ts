@@ -6,7 +6,7 @@ import type {Routes} from '../../../navigation/routes';
 import {addDays, addMonths, type CalendarDate, weekdayOf} from '../../../rules/dates';
 import type {Repeat} from '../../../rules/visits/repeats';
 import {mainPropertyOf} from '../../../services/visits/agenda/agenda';
-import {addVisit, type Reach} from '../../../services/visits/agenda/scheduling';
+import {enterVisit, type Reach} from '../../../services/visits/agenda/scheduling';
 import {today} from '../../../services/session/clock';
 import {db} from '../../../services/database';
 import {currentSession} from '../../../services/session';
@@ -56,16 +56,16 @@ export async function loadValues(params: Routes['Visits/Form']): Promise<VisitVa
     return {...visit, mode, reach: 'one', rhythm: 'none', weekday: null, until: addMonths(visit.date, SERIES_MONTHS)};
 }
 
-export function addFromValues(values: VisitValues): Promise<Visit[]> {
+export function addFromValues(values: VisitValues) {
     const untimed = {...values, timing: 'free' as const};
     switch (values.mode) {
         case 'unplanned':
-            return addVisit({...untimed, kind: 'unplanned', date: today(), notes: ''});
+            return enterVisit({...untimed, kind: 'unplanned', date: today(), notes: ''});
         case 'call':
-            return addVisit({...untimed, kind: 'call', status: 'done', propertyId: null});
+            return enterVisit({...untimed, kind: 'call', status: 'done', propertyId: null});
         case 'late':
-            return addVisit({...untimed, status: 'done'});
+            return enterVisit({...untimed, status: 'done'});
         case 'plan':
-            return addVisit({...values, notes: ''}, repeatOf(values));
+            return enterVisit({...values, notes: ''}, repeatOf(values));
     }
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {ChoiceField, RecordForm, TextField} from '../../../components/form';
 import {Row} from '../../../components/lists/Row';
+import {notifyWithUndo} from '../../../components/overlays/feedback';
 import {Section} from '../../../components/detail/Section';
 import {Text} from '../../../components/text/Text';
 import {useRead} from '../../../hooks/useRead';
@@ -10,6 +11,7 @@ import type {Visit} from '../../../entities/Visit';
 import {REVIEW_OUTCOMES, VisitReview} from '../../../entities/VisitReview';
 import {optionsOf, t} from '../../../locales';
 import {formatInstant} from '../../../locales/format';
+import {removeRecord} from '../../../services/database';
 import {reviewsOf} from '../../../services/team/team';
 import {outcomeStatus} from './flags';
 
@@ -45,6 +47,7 @@ export function Reviews({visit: {id: visitId, customerId, agentId}}: {visit: Vis
                     title={t('team.addReview')}
                     draftKey={`review/${visitId}`}
                     initial={() => ({customerId, visitId, reviewerId: actor.userId})}
+                    onSaved={({id}) => notifyWithUndo(t('common.saved'), () => removeRecord(VisitReview, id))}
                     onClose={() => setOpen(false)}>
                     <ChoiceField
                         name="outcome"

@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import {Settings} from 'luxon';
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {addVisit} from '../../../../testing/visits';
 import {openEmptyWorkspace} from '../../../../testing/workspace';
 import {Customer, DayRoute, Organization, Property, Task, Visit, WorkProfile} from '../../../entities';
 import {workProfileId} from '../../../entities/WorkProfile';
@@ -13,7 +14,7 @@ import {listDue, listDueNear, scheduleDue, weekCandidates} from '../due';
 import {checkIn, checkOut} from '../record/checkIn';
 import {builtOrder, loadDay} from './agenda';
 import {agendaAsCalendar} from './calendarFile';
-import {addVisit, cancelVisit, changeVisit, moveDay, saveDayOrder} from './scheduling';
+import {cancelVisit, changeVisit, moveDay, saveDayOrder} from './scheduling';
 import {acceptWeek, newVisitsOf, proposeWeek} from './week';
 
 const FRIDAY = '2027-01-08';

@@ -72,8 +72,8 @@ async function enterLate(transaction: Transaction, visit: Visit): Promise<Visit>
 }
 
 /** Adds a visit, or a whole series, in the device's time zone. */
-export function addVisit(draft: VisitDraft, repeat?: Repeat | null): Promise<Visit[]> {
-    return write(async transaction => {
+export function enterVisit(draft: VisitDraft, repeat?: Repeat | null) {
+    return undoable(async transaction => {
         const visit = parseVisit({...draft, zone: deviceZone()} as Partial<Visit>);
         if (visit.lateEntry) {
             return [await enterLate(transaction, visit)];
