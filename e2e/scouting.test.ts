@@ -88,8 +88,11 @@ test('points are counted with one thumb, a slipped dose is questioned, and the s
     await app.page.mouse.click(x + width / 2, y + height - 4, {clickCount: 2, delay: 60});
     await app.see('1.33 per metre · mean of 3 points');
     await app.tap('Seed crop');
-    await app.tap('Book it');
+    // Booked twice, the Undo would take back only the second.
+    await (await app.control('Book it')).dblclick();
     await app.notSee('None booked.');
+    await app.tap('Undo');
+    await app.see('None booked.');
 
     await app.tap('Add a spray');
     await app.tap('Triazole');

@@ -15,7 +15,7 @@ const spinner = ({color}: {color: string}) => <ActivityIndicator aria-label={t('
 const [SteadyButton, SteadyIconButton] = [memo(Button), memo(IconButton)];
 
 /** Runs an action once however often it is tapped, and says whether it is still running. */
-function usePress(action: Action, repeats = false): [boolean, (event?: GestureResponderEvent) => Promise<void>] {
+export function usePress(action: Action, repeats = false): [boolean, (event?: GestureResponderEvent) => Promise<void>] {
     const [isBusy, setIsBusy] = useState(false);
     const isRunning = useRef(false);
     const press = useStableCallback(async (event?: GestureResponderEvent) => {

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {Button} from 'react-native-paper';
 import {RADIUS, TOUCH_TARGET, type Tone, useAppTheme} from '../../styles/theme';
-import {type Action, attempt} from '../overlays/feedback';
+import {usePress} from '../controls/Buttons';
+import type {Action} from '../overlays/feedback';
 import {Glyph} from '../text/Glyph';
 import {Text} from '../text/Text';
 
@@ -19,6 +20,15 @@ interface Props {
     children: string;
 }
 
+function BannerButton({action, ink}: {action: Action; ink: string}) {
+    const [, press] = usePress(action);
+    return (
+        <Button compact textColor={ink} contentStyle={styles.button} onPress={press}>
+            {action.label}
+        </Button>
+    );
+}
+
 export function Banner({tone = 'info', action, children}: Props) {
     const {ground, ink} = useAppTheme().tones[tone];
     return (
@@ -29,11 +39,7 @@ export function Banner({tone = 'info', action, children}: Props) {
                     {children}
                 </Text>
             </View>
-            {!!action && (
-                <Button compact textColor={ink} contentStyle={styles.button} onPress={() => attempt(action.onPress)}>
-                    {action.label}
-                </Button>
-            )}
+            {!!action && <BannerButton action={action} ink={ink} />}
         </View>
     );
 }
