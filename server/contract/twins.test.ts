@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {Borrower, Customer, Municipality, Plot, Product, Property, SalesOrder, Task} from '../../src/entities';
+import {Borrower, Customer, Municipality, Plot, Product, Property, SalesOrder, Task, Visit} from '../../src/entities';
 import {borrowerIdOf} from '../../src/entities/Borrower';
 import {listDuplicates, mergeIn} from '../../src/services/customers/merge';
 import {customerImporter} from '../../src/services/importing/customers';
@@ -72,6 +72,18 @@ describeContract('the same thing entered twice', scene => {
         expect(await notebook.all(Municipality)).toMatchObject([{name: 'Toledo', state: 'PR'}]);
         expect(await namesOn(notebook, Product)).toEqual(['Potash', 'Urea']);
         expect(await notebook.reviews()).toMatchObject([{reason: 'enteredTwice', copy: {listPriceCents: 200}}]);
+    });
+
+    test('a visit that an agent and her supervisor both book is one, and her own second one stays', async () => {
+        const {ana, supervisor, customer} = scene;
+        const visit = {customerId: customer.id, agentId: ana.id, date: '2031-03-04', zone: 'UTC'};
+        for (const device of [supervisor, ana, ana]) {
+            await device.save(Visit, visit);
+        }
+        await syncInTurn(supervisor, ana, supervisor);
+        for (const device of [ana, supervisor]) {
+            expect(await device.reader.find(Visit)).toHaveLength(2);
+        }
     });
 
     test('namesakes stay two, and are flagged', async () => {

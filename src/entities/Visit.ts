@@ -91,6 +91,10 @@ export const Visit = defineEntity({
         ['status', 'cancelReason', 'plannedAs', 'checkIn', 'checkOut'],
     ],
     decisions: [{field: 'signature', on: SIGNED_PARTS}],
+    // A repeat has one id on every device already.
+    naturalKey: ({status, seriesId, propertyId, agentId, kind, date, startMinute}) =>
+        status === 'planned' && !seriesId ? [propertyId, agentId, kind, date, startMinute] : null,
+    tellsApart: ['projectId'],
     openToVisitors: true,
     steps: {field: 'status', moves: MOVES.map(([from, to]) => ({from, to, roles: FIELD_STAFF}))},
     frozen: ({status, checkIn}) =>

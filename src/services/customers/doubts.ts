@@ -2,6 +2,7 @@ import {Customer} from '../../entities/Customer';
 import {Plot} from '../../entities/Plot';
 import {Property} from '../../entities/Property';
 import {fold} from '../../lib/text';
+import {formatMoney} from '../../locales/format';
 import {formatArea} from '../../locales/measures';
 import {sql} from '../database';
 import {defineDoubt} from '../doubts/doubt';
@@ -13,8 +14,9 @@ const namesake = {path: 'name', key: 'doubts.namesake'} as const;
 const oddTypedArea = (land: Property | Plot, before?: Property | Plot | null) =>
     land.boundary ? [] : oddChanges(['areaHa'], land, before, {show: formatArea});
 
-export const customerDoubts = defineDoubt(Customer, async ({id}, reader) => [
-    (await listDuplicates(id, {limit: 1, offset: 0}, reader)).length > 0 && namesake,
+export const customerDoubts = defineDoubt(Customer, async (customer, reader, _, before) => [
+    ...oddChanges(['creditLimitCents'], customer, before, {show: formatMoney}),
+    (await listDuplicates(customer.id, {limit: 1, offset: 0}, reader)).length > 0 && namesake,
 ]);
 
 export const propertyDoubts = defineDoubt(Property, async (property, reader, _, before) => {

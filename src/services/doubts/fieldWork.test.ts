@@ -38,12 +38,14 @@ test('a second customer, property or target of one name is questioned', async ()
     expect(await askedAbout(() => saveTarget(starter, {active: false}))).toEqual([]);
 });
 
-test('an area, a cadence, a speed, an action level or an interval changed tenfold is questioned', async () => {
+test('a credit limit, an area, a cadence, a speed, an action level or an interval changed tenfold is questioned', async () => {
     const {id: customerId, orgId} = farm.customer;
     const {id: propertyId} = await saveRecord(Property, {customerId, name: 'Typed', areaHa: 50});
     const plot = await saveRecord(Plot, {customerId, propertyId, name: 'T1', areaHa: 20});
     const leaflet = await addLeaflet({productId: farm.product.id, cropId: SOYBEAN, doseUnit: 'L', preHarvestDays: 30});
+    await updateRecord(Customer, customerId, {creditLimitCents: 100_000_00});
     for (const [entity, id, changes] of [
+        [Customer, customerId, {creditLimitCents: 1_000_000_00}],
         [Property, propertyId, {areaHa: 500}],
         [Plot, plot.id, {areaHa: 2}],
         [Organization, orgId, {cadenceDaysA: 140, speedKmh: 5}],
