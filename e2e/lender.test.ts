@@ -38,8 +38,10 @@ async function answerTheDesk(app) {
     await app.tap('Summary');
     await app.shot('lender-findings');
     await app.tap('The listed guarantees cover 0% of the loan.');
-    await app.tap('Pledge the financed crops');
+    // The new pledge's kinds come up under the button, where a double tap must not choose one.
+    await (await app.control('Pledge the financed crops')).dblclick({delay: 40, position: {x: 200, y: 10}});
     await app.see('180%');
+    expect(await app.hasControl('Pledge the financed crops')).toBe(false);
     await app.shot('lender-guarantees');
     await save(app);
     await app.tap('missing Insurance');

@@ -5,6 +5,7 @@ import {edgeOf, groundOf} from '../../styles/paint';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 import {Glyph} from '../text/Glyph';
 import {Text} from '../text/Text';
+import {isNewTap} from './doubleTap';
 import {useStableCallback} from '../../hooks/useStableCallback';
 
 export interface Option<Value = string> {
@@ -42,7 +43,7 @@ const Chip = memo(({index, label, isOn, isMultiple, onPress}: ChipProps) => {
         <Pressable
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isOn}
-            onPress={() => onPress(index)}
+            onPress={event => isNewTap(event) && onPress(index)}
             style={({pressed}) => [styles.target, pressed && layout.pressed]}>
             <View style={[styles.chip, look]}>
                 {isOn && isMultiple && <Glyph name="check" size={16} color={ink} />}
