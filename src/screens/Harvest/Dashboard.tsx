@@ -15,7 +15,6 @@ import {useNavigator} from '../../navigation/context';
 import type {Routes} from '../../navigation/routes';
 import {seasonDashboard} from '../../services/harvest/dashboard';
 import {Breakdowns, MEASURES} from './dashboard/Breakdowns';
-import {DemandSection} from './dashboard/DemandSection';
 import {type FilterParams, seasonParam} from './filterParams';
 import {usePlanExport} from './usePlanExport';
 import {SeasonAndCrop} from './SeasonAndCrop';
@@ -105,7 +104,6 @@ export default function Dashboard(params: Routes['Harvest/Dashboard']) {
                                         crop={crop}
                                         openPlans={openPlans}
                                     />
-                                    <DemandSection filter={dashboard.filter} openPlans={openPlans} />
                                 </Fragment>
                             )}
                         </>

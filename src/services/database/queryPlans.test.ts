@@ -5,7 +5,7 @@ import {Customer, SalesOrder} from '../../entities';
 import {byId} from '../../lib/lists';
 import {findCustomers} from '../customers/search';
 import {listDue} from '../visits/due';
-import {demandByProduct, seasonDashboard, totalsOf} from '../harvest/dashboard';
+import {inputDemand, seasonDashboard, totalsOf} from '../harvest/dashboard';
 import {flaggedPlanIds} from '../harvest/land';
 import {listClassProposals} from '../insights/classes';
 import {readGlance, readSeasonSales} from '../insights/glance';
@@ -36,7 +36,7 @@ const TOTALS = {
     'season at a glance': () => readGlance(season, today),
     'season’s sales': () => readSeasonSales(season),
     dashboard: () => seasonDashboard({season}),
-    'input demand': () => demandByProduct({season}),
+    'input demand': () => inputDemand({season}),
     'harvest totals': () => totalsOf({season}),
     'plans over their area': () => flaggedPlanIds(season),
     opportunities: () => listNeedsWithTotals({seasons: [season], today, shown: 'open'}, page),

@@ -10,7 +10,7 @@ import {savePlot} from '../properties/plots';
 import {applyBulkChange, checkBulkChange} from './bulkChange';
 import {checkCopy} from './copyPreview';
 import {saveCultivar, uncataloguedNames} from './cultivars';
-import {demandByProduct} from './dashboard';
+import {inputDemand} from './dashboard';
 import {planDetail} from './detail';
 import {applyPackage, changePlan, workOutSeed} from './editing';
 import {growerPlanPdf} from './growerPlan';
@@ -181,9 +181,9 @@ test('demand rounds each grower’s packs up', async () => {
     const inputs = [{productId: farm.products.npk, doseHa: 10, packSize: 50, packPriceCents: 1}];
     await soybean(66, {inputs});
     await soybean(21, {inputs, customerId: customer.id, propertyId: property.id});
-    expect(await demandByProduct({season})).toMatchObject([{packs: 14 + 5}]);
+    expect((await inputDemand({season})).byProduct).toMatchObject([{packs: 14 + 5}]);
     await farm.actAs('supervisor');
-    expect(await demandByProduct({season})).toMatchObject([{packs: 14 + 5}]);
+    expect((await inputDemand({season})).byProduct).toMatchObject([{packs: 14 + 5}]);
 });
 
 describe('a copy of last season', () => {

@@ -1,7 +1,7 @@
 import {beforeAll, expect, test} from 'vitest';
 import {openSampleWorkspace} from '../../../testing/workspace';
 import {Customer, HarvestPlan} from '../../entities';
-import {listUnplannedGrowers, demandByMonth, demandByProduct, seasonDashboard, totalsOf} from './dashboard';
+import {listUnplannedGrowers, inputDemand, seasonDashboard, totalsOf} from './dashboard';
 import {flaggedPlanIds} from './land';
 import {listPlans} from './plans';
 import {seasonMap} from './seasonMap';
@@ -32,8 +32,8 @@ test('every breakdown adds up to the total', async () => {
         expect(sum(groups, 'kg')).toBeCloseTo(totals.kg, 1);
     }
     expect([
-        sum(await demandByMonth({season}), 'inputsCents'),
-        sum(await demandByProduct({season}), 'valueCents'),
+        sum((await inputDemand({season})).byMonth, 'amount'),
+        sum((await inputDemand({season})).byProduct, 'valueCents'),
     ]).toEqual([totals.inputsCents, totals.inputsCents]);
 });
 
@@ -77,7 +77,7 @@ test("an agent's dashboard holds her own growers only", async () => {
     await workspace.actAs('agent');
     const own = await seasonDashboard({season});
     expect(own.byAgent).toEqual(byAgent.filter(group => group.key === workspace.users.agent.id));
-    expect(sum(await demandByProduct({season}), 'valueCents')).toBe(own.totals.inputsCents);
+    expect(sum((await inputDemand({season})).byProduct, 'valueCents')).toBe(own.totals.inputsCents);
 });
 
 test.each(['2027-03-20', '2027-07-01', '2027-09-25'])('the sample fits its land when built on %s', async day => {

@@ -97,21 +97,10 @@ function packsToBuy({season, ...others}: PlanFilter): Promise<{productId: string
                 GROUP BY a.customerId, a.productId) GROUP BY 1`);
 }
 
-function demandCells(filter: PlanFilter) {
+export async function inputDemand(filter: PlanFilter) {
     type Cell = Pick<ProductDemand, 'productId' | (typeof DEMANDED)[number]> & {month: string};
-    return db.rows<Cell>(sql`SELECT a.month, a.productId, TOTAL(a.quantity) AS quantity,
+    const cells = await db.rows<Cell>(sql`SELECT a.month, a.productId, TOTAL(a.quantity) AS quantity,
         TOTAL(a.valueCents) AS valueCents FROM ${applications(filter)} GROUP BY 1, 2`);
-}
-
-export async function demandByMonth(filter: PlanFilter) {
-    return [...groupBy(await demandCells(filter), cell => cell.month)].map(([key, rows]) => ({
-        key,
-        inputsCents: added(rows, DEMANDED).valueCents,
-    }));
-}
-
-export async function demandByProduct(filter: PlanFilter): Promise<ProductDemand[]> {
-    const cells = await demandCells(filter);
     const toBuy = groupBy(await packsToBuy(filter), cell => cell.productId);
     const products = await productsOf(cells);
     const demand = [...groupBy(cells, cell => cell.productId)].flatMap(([productId, rows]): ProductDemand[] => {
@@ -129,8 +118,16 @@ export async function demandByProduct(filter: PlanFilter): Promise<ProductDemand
               ]
             : [];
     });
-    return demand.sort((a, b) => b.valueCents - a.valueCents);
+    return {
+        byProduct: demand.sort((a, b) => b.valueCents - a.valueCents),
+        byMonth: [...groupBy(cells, cell => cell.month)].map(([key, rows]) => ({
+            key,
+            amount: sumOf(rows, row => row.valueCents),
+        })),
+    };
 }
+
+export type InputDemand = Awaited<ReturnType<typeof inputDemand>>;
 
 const unplanned = (season: Season) => sql`${Customer} c WHERE c.status <> 'inactive'
     AND NOT EXISTS (SELECT 1 FROM harvestPlan WHERE customerId = c.id AND season = ${season} AND deleted = 0)`;

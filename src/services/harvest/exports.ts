@@ -4,7 +4,7 @@ import {t} from '../../locales';
 import {tidy} from '../../rules/units';
 import {db, sql} from '../database';
 import {planSheet} from '../importing/planSheet';
-import {demandByProduct, type ProductDemand} from './dashboard';
+import {inputDemand, type ProductDemand} from './dashboard';
 import {matching, type PlanFilter, plansWithCustomers} from './filter';
 import type {Outlook} from './outlook';
 
@@ -19,7 +19,7 @@ export async function plansExport(filter: PlanFilter) {
 export async function demandExport(filter: PlanFilter): Promise<SheetExport<ProductDemand>> {
     return {
         name: `${t('harvest.dashboard.demand')} ${filter.season ?? ''}`.trim(),
-        rows: await demandByProduct(filter),
+        rows: (await inputDemand(filter)).byProduct,
         columns: [
             {title: t('harvest.inputs.product'), value: row => row.name},
             {title: t('harvest.inputs.quantity'), value: row => tidy(row.quantity)},

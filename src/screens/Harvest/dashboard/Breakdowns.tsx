@@ -5,14 +5,15 @@ import {useCropColor, useCrops} from '../../../components/harvest/CropField';
 import {Section} from '../../../components/detail/Section';
 import {NotLoaded} from '../../../components/page/Loaded';
 import type {Crop} from '../../../entities/Crop';
-import {useReadWhen} from '../../../hooks/useRead';
+import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {formatDate, formatMoney, joinDetails} from '../../../locales/format';
 import {formatArea, formatYield} from '../../../locales/measures';
 import {formatProduction} from '../../../locales/planMeasures';
-import {demandByMonth, type Group, type SeasonDashboard} from '../../../services/harvest/dashboard';
+import {type Group, inputDemand, type SeasonDashboard} from '../../../services/harvest/dashboard';
 import {layout, useIsWide} from '../../../styles/layout';
 import type {FilterParams} from '../filterParams';
+import {DemandSection} from './DemandSection';
 
 export const MEASURES = ['areaHa', 'kg', 'inputsCents'] as const;
 const SHOWN_AT_FIRST = 12;
@@ -42,12 +43,13 @@ function Bars({title, bars}: {title: string; bars: Bar[]}) {
     );
 }
 
-/** One measure by crop, month, municipality and agent. Each bar leads to its plans. */
+/** One measure by crop, month, municipality and agent, then the demand by product. Each bar leads to its plans. */
 export function Breakdowns({dashboard, measure, crop, openPlans}: Props) {
     const crops = useCrops();
     const colorOf = useCropColor();
     const isWide = useIsWide();
-    const demand = useReadWhen(measure === 'inputsCents', demandByMonth, dashboard.filter);
+    // It is the slowest to sum, so it has a read of its own.
+    const demand = useRead(inputDemand, dashboard.filter);
     const format = {
         areaHa: formatArea,
         kg: (kg: number) => formatProduction(kg, crop),
@@ -76,7 +78,7 @@ export function Breakdowns({dashboard, measure, crop, openPlans}: Props) {
     const monthField = measure === 'inputsCents' ? 'inputMonth' : 'harvestMonth';
     const months =
         measure === 'inputsCents'
-            ? demand.data?.map(({key, inputsCents}) => ({key, amount: inputsCents}))
+            ? demand.data?.byMonth
             : dashboard.byHarvestMonth.map(group => ({key: group.key, amount: group[measure]}));
     const byMonth = months?.map(({key, amount}) => {
         const month = formatDate(`${key}-01`, 'monthYear');
@@ -85,26 +87,29 @@ export function Breakdowns({dashboard, measure, crop, openPlans}: Props) {
 
     const column = [layout.stack, isWide && layout.fill];
     return (
-        <View style={[layout.stack, isWide && styles.columns]}>
-            <View style={column}>
-                <Bars title={t('harvest.dashboard.byCrop')} bars={byCrop} />
-                {byMonth ? (
-                    <Bars title={t(`harvest.dashboard.${monthField}`)} bars={byMonth} />
-                ) : (
-                    <NotLoaded {...demand} />
-                )}
+        <>
+            <View style={[layout.stack, isWide && styles.columns]}>
+                <View style={column}>
+                    <Bars title={t('harvest.dashboard.byCrop')} bars={byCrop} />
+                    {byMonth ? (
+                        <Bars title={t(`harvest.dashboard.${monthField}`)} bars={byMonth} />
+                    ) : (
+                        <NotLoaded {...demand} />
+                    )}
+                </View>
+                <View style={column}>
+                    <Bars
+                        title={t('harvest.dashboard.byMunicipality')}
+                        bars={named(dashboard.byMunicipality, 'municipalityId', t('harvest.dashboard.noMunicipality'))}
+                    />
+                    <Bars
+                        title={t('harvest.dashboard.byAgent')}
+                        bars={named(dashboard.byAgent, 'agentId', t('common.none'))}
+                    />
+                </View>
             </View>
-            <View style={column}>
-                <Bars
-                    title={t('harvest.dashboard.byMunicipality')}
-                    bars={named(dashboard.byMunicipality, 'municipalityId', t('harvest.dashboard.noMunicipality'))}
-                />
-                <Bars
-                    title={t('harvest.dashboard.byAgent')}
-                    bars={named(dashboard.byAgent, 'agentId', t('common.none'))}
-                />
-            </View>
-        </View>
+            <DemandSection reading={demand} openPlans={openPlans} />
+        </>
     );
 }
 

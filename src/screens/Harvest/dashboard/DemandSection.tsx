@@ -1,25 +1,28 @@
 import {Row} from '../../../components/lists/Row';
 import {Section} from '../../../components/detail/Section';
 import {NotLoaded} from '../../../components/page/Loaded';
-import {useRead} from '../../../hooks/useRead';
+import type {Reading} from '../../../hooks/useRead';
 import {t} from '../../../locales';
 import {formatMoney, formatNumber, joinDetails} from '../../../locales/format';
-import {demandByProduct} from '../../../services/harvest/dashboard';
-import type {PlanFilter} from '../../../services/harvest/filter';
+import type {InputDemand} from '../../../services/harvest/dashboard';
 import {formatQuantity} from '../../../services/harvest/wording';
 import type {FilterParams} from '../filterParams';
 
 const MAX_SHOWN = 40;
 
-/** It starts out of view and is the slowest to sum, so it has a read of its own. */
-export function DemandSection({filter, openPlans}: {filter: PlanFilter; openPlans(narrowing: FilterParams): void}) {
-    const reading = useRead(demandByProduct, filter);
-    const demand = reading.data ?? [];
+export function DemandSection({
+    reading,
+    openPlans,
+}: {
+    reading: Reading<InputDemand>;
+    openPlans(narrowing: FilterParams): void;
+}) {
+    const demand = reading.data?.byProduct ?? [];
     return (
         <Section
             rows
             title={t('harvest.dashboard.byProduct')}
-            emptyText={reading.data?.length === 0 && t('harvest.dashboard.noDemand')}>
+            emptyText={reading.data?.byProduct.length === 0 && t('harvest.dashboard.noDemand')}>
             {(!reading.data || !!reading.error) && <NotLoaded {...reading} />}
             {demand.slice(0, MAX_SHOWN).map(({productId, name, unit, doseUnit, quantity, packs, valueCents}) => (
                 <Row
