@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {useFieldArray, useFormContext} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
@@ -6,7 +6,11 @@ import {t} from '../../locales';
 import {layout} from '../../styles/layout';
 import {ActionIcon, Buttons} from '../controls/Buttons';
 import {addAction} from '../controls/commonActions';
-import {notifyWithUndo} from '../overlays/feedback';
+import {feedbackState, notifyWithUndo} from '../overlays/feedback';
+
+/** A line can be put back only while its form is open. */
+const withdrawUndo = () =>
+    feedbackState.setState(now => (now.notice?.message === t('harvest.lineRemoved') ? {notice: null} : now));
 
 interface Props {
     name: string;
@@ -20,6 +24,7 @@ interface Props {
 export function RepeatedFields({name, addLabel, blank, children}: Props) {
     const {fields, append, remove, insert} = useFieldArray({name});
     const {getValues} = useFormContext();
+    useEffect(() => withdrawUndo, []);
 
     function removeItem(index: number) {
         const item = getValues(`${name}.${index}`);

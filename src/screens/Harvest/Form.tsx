@@ -49,9 +49,7 @@ export default function PlanForm({id, ...origin}: Routes['Harvest/Form']) {
             return addPlan({...plan, ...settled});
         }
         const {result, undo} = await changePlan(id, {...changes, ...settled});
-        if (changes.cropId) {
-            notifyWithUndo(t('common.saved'), undo);
-        }
+        notifyWithUndo(t('common.saved'), undo);
         return result;
     }
 
