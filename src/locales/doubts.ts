@@ -17,4 +17,5 @@ export const doubts = {
         '{{typed}} is far from the expected {{expected}}.',
         '{{typed}} está muito longe do esperado, que é {{expected}}.',
     ],
+    twin: ['One like this has already been entered.', 'Já existe um registro igual a este.'],
 } satisfies Texts;

@@ -84,6 +84,7 @@ export const harvest = {
             'Últimas {{count}} colheitas nestes talhões: {{yield}}',
         ],
     },
+    beyondRevenue: ['{{typed}} is more than the crop brings in.', '{{typed}} é mais do que a lavoura rende.'],
     unusualYield: [
         '{{typed}} is far from the usual {{usual}} for {{crop}}. Were sacks and kg mixed up?',
         '{{typed}} está muito longe do usual para {{crop}}, que é {{usual}}. Sacas e kg foram trocados?',

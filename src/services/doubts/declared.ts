@@ -7,5 +7,5 @@ export * from '../customers/doubts';
 export * from '../trade/doubts';
 export * from '../roads/doubts';
 export * from '../products/doubts';
-export {analysisDoubts, nutrientTableDoubts} from '../soil/doubts';
+export {analysisDoubts, analysisTwins, nutrientTableDoubts, nutrientTableTwins} from '../soil/doubts';
 export * from '../visits/doubts';

@@ -3,10 +3,12 @@ import {Crop} from '../../entities/Crop';
 import {Cultivar} from '../../entities/Cultivar';
 import {HarvestPlan, type PlanInput} from '../../entities/HarvestPlan';
 import {InputPackage} from '../../entities/InputPackage';
+import {Product} from '../../entities/Product';
 import {YieldEstimate} from '../../entities/YieldEstimate';
 import {median} from '../../lib/lists';
+import {fold} from '../../lib/text';
 import {t} from '../../locales';
-import {formatNumber} from '../../locales/format';
+import {formatMoney, formatNumber} from '../../locales/format';
 import {planMeasures} from '../../locales/planMeasures';
 import {addDays, daysBetween} from '../../rules/dates';
 import {isUnusualYield} from '../../rules/harvest/yields';
@@ -15,6 +17,7 @@ import {shiftSeason} from '../../rules/seasons';
 import type {Reader} from '../database/reader';
 import {sql} from '../database/sql';
 import {defineDoubt, oddDate, oddFigure} from '../doubts/doubt';
+import {twinDoubt} from '../doubts/twinDoubt';
 import {PlanApplication} from './projections';
 import {dosesIn, packedDoses, plannedDoses} from './usualDoses';
 
@@ -60,20 +63,67 @@ async function oddDoses(plan: HarvestPlan, reader: Reader, before?: HarvestPlan 
     return plan.inputs.map((line, at) => oddFigure(`inputs.${at}.doseHa`, line.doseHa, usual[at], formatNumber));
 }
 
-export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader, _today, before) => {
-    const crop = await reader.require(Crop, plan.cropId);
+async function oddPrices({inputs}: HarvestPlan, reader: Reader) {
+    const products = await reader.find(Product, sql`id IN ${inputs.map(line => line.productId)}`);
+    return inputs.map(({productId, packPriceCents}, at) =>
+        oddFigure(
+            `inputs.${at}.packPriceCents`,
+            packPriceCents,
+            products.find(({id}) => id === productId)?.listPriceCents,
+            formatMoney,
+        ),
+    );
+}
+
+function oddCosts(plan: HarvestPlan, crop: Crop) {
+    const revenueCentsHa = (plan.yieldKgHa * (plan.priceCents ?? crop.priceCents ?? Infinity)) / crop.sackKg;
+    const show = planMeasures(plan, crop);
+    const beyond = (
+        path: string,
+        typed: number | null,
+        limit: number,
+        print: (figure: number) => string,
+    ): Problem | false =>
+        !!typed && typed > limit && {path, key: 'harvest.beyondRevenue', params: {typed: print(typed)}};
+    return [
+        beyond('rentKgHa', plan.rentKgHa, plan.yieldKgHa, show.yield),
+        beyond('rentCentsPerHa', plan.rentCentsPerHa, revenueCentsHa, show.moneyPerArea),
+        ...plan.otherCosts.map((cost, at) =>
+            beyond(`otherCosts.${at}.centsPerHa`, cost.centsPerHa, revenueCentsHa, show.moneyPerArea),
+        ),
+    ];
+}
+
+function oddHarvests(plan: HarvestPlan, crop: Crop) {
+    const haOf = (id: string) => plan.plots.find(use => use.plotId === id)?.areaHa ?? Infinity;
+    return plan.plotHarvests.length > 0
+        ? plan.plotHarvests.map(({plotId, harvestedKg}, at) =>
+              oddYield(`plotHarvests.${at}.harvestedKg`, harvestedKg / haOf(plotId), plan, crop),
+          )
+        : [oddYield('harvestedKg', (plan.harvestedKg ?? 0) / plan.areaHa, plan, crop)];
+}
+
+/** The cultivar's population, else that of another of the crop. */
+async function usualPlantsHa(cropId: string, name: string, reader: Reader, exceptId = '') {
     const [cultivar] = await reader.find(
         Cultivar,
-        sql`cropId = ${crop.id} AND plantsHa > 0 ORDER BY name <> ${plan.cultivar} LIMIT 1`,
+        sql`cropId = ${cropId} AND plantsHa > 0 AND id != ${exceptId} ORDER BY name <> ${name} LIMIT 1`,
     );
+    return cultivar?.plantsHa;
+}
+
+export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader, _today, before) => {
+    const crop = await reader.require(Crop, plan.cropId);
     const {plantDate} = plan;
     return [
         oddYield('yieldKgHa', plan.yieldKgHa, plan, crop),
-        oddYield('harvestedKg', (plan.harvestedKg ?? 0) / plan.areaHa, plan, crop),
+        ...oddHarvests(plan, crop),
         oddFigure('priceCents', plan.priceCents, crop.priceCents, planMeasures(plan).perSack),
-        oddFigure('plantsHa', plan.plantsHa, cultivar?.plantsHa, formatNumber),
+        oddFigure('plantsHa', plan.plantsHa, await usualPlantsHa(crop.id, plan.cultivar, reader), formatNumber),
         !!plantDate && oddFigure('rowSpacingCm', plan.rowSpacingCm, USUAL_SPACING_CM, cm => `${formatNumber(cm)} cm`),
         ...(await oddDoses(plan, reader, before)),
+        ...(await oddPrices(plan, reader)),
+        ...oddCosts(plan, crop),
         !!plantDate &&
             oddDate('actualPlantDate', plan.actualPlantDate, {
                 from: addDays(plantDate, -MOST_DAYS_OFF_PLAN),
@@ -83,11 +133,15 @@ export const planDoubts = defineDoubt(HarvestPlan, async (plan, reader, _today, 
     ];
 });
 
-export const packageDoubts = defineDoubt(InputPackage, ({lines}, _reader, _today, before) =>
-    lines.map(({productId, doseHa}, at) =>
-        oddFigure(`lines.${at}.doseHa`, doseHa, dosesIn(before?.lines ?? [], productId)[0], formatNumber),
-    ),
-);
+export const packageDoubts = defineDoubt(InputPackage, async ({id, cropId, lines}, reader, _today, before) => {
+    const others = await reader.find(InputPackage, sql`cropId = ${cropId} AND id != ${id}`);
+    const compared = before ? [before, ...others] : others;
+    return lines.map(({productId, doseHa}, at) =>
+        oddFigure(`lines.${at}.doseHa`, doseHa, packedDoses(compared, productId)[0], formatNumber),
+    );
+});
+
+export const packageTwins = twinDoubt(InputPackage, {at: 'name', by: ({cropId, name}) => [cropId, fold(name)]});
 
 export const estimateDoubts = defineDoubt(YieldEstimate, async ({planId, yieldKgHa}, reader) => {
     const plan = await reader.require(HarvestPlan, planId);
@@ -96,13 +150,16 @@ export const estimateDoubts = defineDoubt(YieldEstimate, async ({planId, yieldKg
 
 export const cropDoubts = defineDoubt(Crop, (crop, _reader, _today, before) => [
     oddFigure('priceCents', crop.priceCents, before?.priceCents, planMeasures({}).perSack),
+    oddFigure('sackKg', crop.sackKg, before?.sackKg, kg => `${formatNumber(kg)} kg`, 5),
     oddFigure('usualYieldKgHa', crop.usualYieldKgHa, before?.usualYieldKgHa, planMeasures({}, crop).yield),
 ]);
 
-export const cultivarDoubts = defineDoubt(Cultivar, async ({cropId, cycleDays, thousandSeedG}, reader) => {
+export const cultivarDoubts = defineDoubt(Cultivar, async (cultivar, reader) => {
+    const {id, cropId, name, cycleDays, thousandSeedG, plantsHa} = cultivar;
     const crop = await reader.require(Crop, cropId);
     return [
         oddFigure('cycleDays', cycleDays, crop.cycleDays, days, 2),
+        oddFigure('plantsHa', plantsHa, await usualPlantsHa(cropId, name, reader, id), formatNumber),
         oddFigure('thousandSeedG', thousandSeedG, crop.thousandGrainG, grams => `${formatNumber(grams)} g`),
     ];
 });

@@ -106,9 +106,14 @@ export function recordLoss(id: string, loss: Pick<HarvestPlan, 'lostDate' | 'los
     return recordStep(id, {...loss, status: 'lost'});
 }
 
-/** Takes back the last step, with the dates that it moved: the harvest or loss if there is one, else the planting. */
+/** Takes back the last step, with the dates that it moved: the harvest or loss if there is one, else the planting and its stages. */
 export function stepBack(id: string): Promise<Undo> {
-    return writeWithUndo(async transaction => takeBack(transaction, await transaction.require(HarvestPlan, id)));
+    return writeWithUndo(async transaction => {
+        const {status} = await takeBack(transaction, await transaction.require(HarvestPlan, id));
+        if (status === 'planned') {
+            await transaction.updateWhere(StageSighting, sql`planId = ${id}`, {deleted: true});
+        }
+    });
 }
 
 /** A crop that was seen growing was planted: on its planned day, until someone says otherwise. A visitor cannot say so. */

@@ -5,6 +5,7 @@ import {formatNumber} from '../../locales/format';
 import type {Problem} from '../../rules/refusal';
 import {type Charges, saturationsOf} from '../../rules/soil/analysis';
 import {defineDoubt, oddFigure} from '../doubts/doubt';
+import {twinDoubt} from '../doubts/twinDoubt';
 import {formatMeasure, measureName} from './wording';
 
 /** Laboratories round each figure first, so theirs may be this far from ours. */
@@ -61,3 +62,9 @@ export const nutrientTableDoubts = defineDoubt(NutrientTable, ({bands}) =>
             ),
     ),
 );
+
+export const analysisTwins = twinDoubt(SoilAnalysis, {at: 'sample', within: 'propertyId'});
+export const nutrientTableTwins = twinDoubt(NutrientTable, {
+    at: 'date',
+    by: ({cropId, soilTest, date}) => [cropId, soilTest, date],
+});
