@@ -415,6 +415,10 @@ export const projects = {
             'The contract has {{limitCents}} left to disburse.',
             'Restam {{limitCents}} a liberar neste contrato.',
         ],
+        visitReported: [
+            'This visit has an inspection report, so it stays as made.',
+            'Esta visita tem laudo de vistoria, por isso continua como feita.',
+        ],
         visitNotMade: ['Make the inspection visit before its report.', 'Faça a visita de vistoria antes do laudo.'],
     },
     gaps: {

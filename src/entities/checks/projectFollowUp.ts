@@ -68,6 +68,13 @@ export const inspectionFollowsItsVisit = defineCheck(Inspection, async ({before,
     }
 });
 
+export const aReportedVisitStays = defineDeviceCheck(Visit, async ({before, after}, lookup) => {
+    const isUnmade = before?.projectId && hasTakenPlace(before) && (after.deleted || !hasTakenPlace(after));
+    if (isUnmade && (await lookup.ofCustomer(Inspection, after.customerId)).some(({visitId}) => visitId === after.id)) {
+        refuse('projects.errors.visitReported');
+    }
+});
+
 export const aSignedLoanWasNotRefused = defineCheck(Project, async ({before, after}, lookup) => {
     const isRefusal = after.outcome === 'rejected' && before?.stage === 'approved';
     if (isRefusal && (await lookup.get(ProjectContract, contractIdOf(after.id)))?.signedOn) {

@@ -16,8 +16,9 @@ const monthName = (date: CalendarDate | null) => (date ? formatDate(date, 'month
 
 export function describePrice(line: BudgetLine): string {
     const {quantity, unitPriceCents} = shownFactors(line);
+    const unit = /^\d/.test(line.unit) ? `(${line.unit})` : line.unit;
     return unitPriceCents > 0
-        ? `${`${formatCell(quantity, 'quantity')} ${line.unit}`.trim()} × ${formatUnitPrice(unitPriceCents)}`
+        ? `${`${formatCell(quantity, 'quantity')} ${unit}`.trim()} × ${formatUnitPrice(unitPriceCents)}`
         : t('projects.budget.noPrice');
 }
 

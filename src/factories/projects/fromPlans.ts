@@ -130,15 +130,45 @@ export function changesSince(crops: ProjectCrop[], fresh: PlanCopy[]): PlanChang
         .filter(({aspects}) => aspects.length > 0);
 }
 
-/** The fields typed over earlier, and those that this edit changes. */
-export function fieldsTypedOver<Item extends object>(before: Item, after: Item, earlier: string[] = []): string[] {
-    const fields = Object.keys(after) as (keyof Item & string)[];
-    return [
-        ...new Set([
-            ...earlier,
-            ...fields.filter(field => JSON.stringify(before[field]) !== JSON.stringify(after[field])),
-        ]),
-    ];
+/** A copied line is known by its crop and the description that it came with. */
+export const sourceKeyOf = ({cropKey, typed, description}: BudgetLine) => `${cropKey} ${typed?.of ?? description}`;
+
+/** The fields typed over earlier and those that this edit changes, but for any that now say what the plan does. */
+export function fieldsTypedOver<Item extends object>(
+    before: Item,
+    after: Item,
+    planned?: Item,
+    earlier: string[] = [],
+): string[] {
+    return (Object.keys(after) as (keyof Item & string)[]).filter(field => {
+        const differsFrom = (other?: Item) => JSON.stringify(other?.[field]) !== JSON.stringify(after[field]);
+        return (earlier.includes(field) || differsFrom(before)) && differsFrom(planned);
+    });
+}
+
+/** Earlier releases did not note what was typed. A price shows it, by differing from what the plan said when copied. */
+function withTypingNoted({crops, lines}: Budgeted, copies: PlanCopy[]) {
+    const isAsCopied = ({crop: {key, planMarks: now}}: PlanCopy) =>
+        crops.some(
+            ({key: own, planMarks: then}) => own === key && then?.costs === now?.costs && then?.price === now?.price,
+        );
+    const copied = copies.filter(isAsCopied).flatMap(copy => copy.lines);
+    return {
+        crops: crops.map(crop =>
+            crop.planMarks && !crop.typed && crop.planMarks.price !== String(crop.priceCents)
+                ? {...crop, typed: ['priceCents']}
+                : crop,
+        ),
+        lines: lines.map(line => {
+            const sources = copied.filter(
+                source => line.fromPlan && !line.typed && sourceKeyOf(source) === sourceKeyOf(line),
+            );
+            const isTyped =
+                sources.length > 0 &&
+                sources.every(source => Math.abs(source.unitPriceCents - line.unitPriceCents) >= 1);
+            return isTyped ? {...line, typed: {of: line.description, fields: ['unitPriceCents']}} : line;
+        }),
+    };
 }
 
 function withTyped<Item extends object>(fresh: Item, old: Item | undefined, fields: string[] = []): Item {
@@ -146,15 +176,14 @@ function withTyped<Item extends object>(fresh: Item, old: Item | undefined, fiel
     return {...fresh, ...Object.fromEntries(kept)};
 }
 
-/** A copied line is known by its crop and the description that it came with. Namesakes pair up in order. */
+/** Namesakes pair up in order. */
 function linesWithTyped(fresh: BudgetLine[], old: BudgetLine[]): BudgetLine[] {
-    const keyOf = ({cropKey, typed, description}: BudgetLine) => `${cropKey} ${typed?.of ?? description}`;
     const copied = groupBy(
         old.filter(line => line.fromPlan),
-        keyOf,
+        sourceKeyOf,
     );
     return fresh.map(line => {
-        const before = copied.get(keyOf(line))?.shift();
+        const before = copied.get(sourceKeyOf(line))?.shift();
         return withTyped(line, before, before?.typed?.fields);
     });
 }
@@ -172,7 +201,8 @@ function suppliedByPlans({kind, lines}: Budgeted): (line: BudgetLine) => boolean
  * Replaces what came from plans with these copies. Whatever was typed stays: a line, even if its crop goes, and a field
  * of a copy. A crop carried over from last season gives way to a plan on its land.
  */
-export function withPlans(project: Budgeted, copies: PlanCopy[]) {
+export function withPlans(stored: Budgeted, copies: PlanCopy[]) {
+    const project = {...stored, ...withTypingNoted(stored, copies)};
     const isSupplied = suppliedByPlans(project);
     const fresh = copies.flatMap(copy => copy.lines).filter(isSupplied);
     const unplanned = project.crops.filter(

@@ -1,11 +1,12 @@
 import {parse} from '../../entities/core/parse';
 import {Project} from '../../entities/Project';
 import {type BudgetLine, budgetLine, type ProjectCrop, projectCrop} from '../../entities/projectParts';
-import {fieldsTypedOver} from '../../factories/projects/fromPlans';
+import {fieldsTypedOver, sourceKeyOf} from '../../factories/projects/fromPlans';
 import {sumOf} from '../../lib/lists';
 import {lineCents} from '../../rules/projects/budget';
 import {refuse} from '../../rules/refusal';
-import {type Undo, writeWithUndo} from '../database';
+import {db, type Undo, writeWithUndo} from '../database';
+import {copiesOfPlans} from './plans';
 
 type Budget = Pick<Project, 'lines' | 'crops'>;
 
@@ -34,9 +35,11 @@ export async function replaceLine(
 ): Promise<Undo> {
     const line = after && parse(budgetLine, after);
     if (line && before?.fromPlan) {
+        const [copy] = await copiesOfPlans(db, [before.cropKey ?? '']);
+        const planned = copy?.lines.find(source => sourceKeyOf(source) === sourceKeyOf(before));
         line.typed = {
             of: before.typed?.of ?? before.description,
-            fields: fieldsTypedOver(before, line, before.typed?.fields),
+            fields: fieldsTypedOver(before, line, planned, before.typed?.fields),
         };
     }
     return changeBudget(projectId, ({lines}) => ({lines: replaced(lines, before, line)}));
@@ -50,7 +53,8 @@ export async function replaceCrop(
 ): Promise<Undo> {
     const crop = after && parse(projectCrop, after);
     if (crop && before?.planMarks) {
-        crop.typed = fieldsTypedOver(before, crop, before.typed);
+        const [copy] = await copiesOfPlans(db, [before.key]);
+        crop.typed = fieldsTypedOver(before, crop, copy?.crop, before.typed);
     }
     return changeBudget(projectId, ({crops, lines}) => ({
         crops: replaced(crops, before, crop),

@@ -9,6 +9,7 @@ import {contractIdOf, ProjectContract} from '../../entities/ProjectContract';
 import {ProjectDocument} from '../../entities/ProjectDocument';
 import {ProjectEntry} from '../../entities/ProjectEntry';
 import type {ProjectCrop} from '../../entities/projectParts';
+import {ProjectTemplate} from '../../entities/ProjectTemplate';
 import {Property} from '../../entities/Property';
 import {sumOf} from '../../lib/lists';
 import {fold} from '../../lib/text';
@@ -21,10 +22,12 @@ import {cropRevenueCents, lineCents} from '../../rules/projects/budget';
 import type {Problem} from '../../rules/refusal';
 import {type Reader, sql} from '../database';
 import {defineDoubt, oddDate, oddFigure} from '../doubts/doubt';
+import {twinDoubt} from '../doubts/twinDoubt';
 import {loanAccount} from './loanAccounts';
 import {copiesOfPlans} from './plans';
 
 const HIGHEST_USUAL_RATE_PCT = 40;
+const HIGHEST_USUAL_INSURANCE_PCT = 20;
 const MOST_USUAL_MODULES = 1000;
 
 const percent = (rate: number) => `${formatNumber(rate)}%`;
@@ -103,6 +106,7 @@ export const projectDoubts = defineDoubt(Project, async (project, reader) => {
         ...(await Promise.all(typedCrops.map(crop => cropDoubts(project, crop, reader)))).flat(),
         ...(await lineDoubts(project, reader)),
         !loan?.creditLineId && oddRate('loan.yearlyRatePct', loan?.yearlyRatePct),
+        above('loan.insurancePct', loan?.insurancePct ?? 0, HIGHEST_USUAL_INSURANCE_PCT, percent),
         oddDate('loan.releaseDate', loan?.releaseDate ?? null, lifeOf(project, 2)),
         ...pledges.map(
             ({kind, valueCents}, at) =>
@@ -184,13 +188,19 @@ export const paperDoubts = defineDoubt(ProjectDocument, ({expiresOn}, _, today) 
     oddExpiry('expiresOn', expiresOn, today),
 ]);
 
-export const borrowerDoubts = defineDoubt(Borrower, (borrower, _, today) => [
+export const borrowerDoubts = defineDoubt(Borrower, (borrower, _, today, before) => [
+    oddFigure('farmIncomeCents', borrower.farmIncomeCents, before?.farmIncomeCents, formatMoney),
     oddExpiry('familyRegisterUntil', borrower.familyRegisterUntil, today),
     above('fiscalModules', borrower.fiscalModules ?? 0, MOST_USUAL_MODULES, formatNumber),
     ...borrower.debts.map(({dueDate}, at) => oddExpiry(`debts.${at}.dueDate`, dueDate, today)),
 ]);
 
-export const creditLineDoubts = defineDoubt(CreditLine, line => [
-    oddRate('yearlyRatePct', line.yearlyRatePct),
+export const creditLineDoubts = defineDoubt(CreditLine, (line, _reader, _today, before) => [
+    oddRate('yearlyRatePct', line.yearlyRatePct) ||
+        oddFigure('yearlyRatePct', line.yearlyRatePct, before?.yearlyRatePct, percent),
     oddDate('validTo', line.validTo, {to: addMonths(line.validFrom, 5 * 12)}),
 ]);
+
+export const entryTwins = twinDoubt(ProjectEntry, {at: 'amountCents', within: 'projectId'});
+export const creditLineTwins = twinDoubt(CreditLine, {at: 'name'});
+export const templateTwins = twinDoubt(ProjectTemplate, {at: 'name', by: ({kind, name}) => [kind, fold(name)]});

@@ -40,7 +40,8 @@ export function FilesField({name, label}: FieldProps) {
     async function add(picked: NamedBytes[]) {
         const results = await Promise.allSettled(picked.map(storeFile));
         setRefusals(results.flatMap(result => (result.status === 'rejected' ? [explain(result.reason)] : [])));
-        onChange([...files, ...results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []))]);
+        const all = [...files, ...results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []))];
+        onChange([...new Map(all.map(file => [file.hash, file])).values()]);
     }
     const attach = () =>
         pickAttachment().then(
