@@ -15,7 +15,9 @@ const columnSql = ([name, kind]: [string, ColumnKind]) => `"${name}" ${SQL_TYPES
 
 function createTable(table: KeyedTable, name = table.name): string {
     const key = table.key.length > 0 ? `PRIMARY KEY (${quoted(table.key)})` : '"rowNumber" integer PRIMARY KEY';
-    return `CREATE TABLE "${name}" (${[...columnsOf(table).map(columnSql), key].join(', ')})`;
+    // A summary is read in the order of its key, so it is stored in that order and only once.
+    const storage = 'sources' in table ? ' WITHOUT ROWID' : '';
+    return `CREATE TABLE "${name}" (${[...columnsOf(table).map(columnSql), key].join(', ')})${storage}`;
 }
 
 /** Stored rows read the column's default, so none of them is rewritten. */

@@ -1,26 +1,36 @@
+import {Mutex} from 'async-mutex';
 import {z} from 'zod';
 import type {Entity} from '../../entities/core/entity';
 import {inChunks} from '../../lib/chunks';
+import {memoize} from '../../lib/lists';
 import {defineLocalTable, type LocalTable} from './localTable';
 import {unscopedReader} from './reader';
 import {rawSql, type Sql, sql} from './sql';
 import type {Connection, Store} from './store';
 
-/** Each commit writes most pages of the summary's indexes again, so smaller turns cost more in all. */
-const CUSTOMERS_PER_TURN = 2500;
+/** A tap waits for the turn under way, and each turn waits for the disk. */
+const CUSTOMERS_PER_TURN = 500;
 
 /**
  * Sums for each customer and season, from which a whole organisation's totals are read. A change only marks its
- * customer, so that saving and syncing stay cheap; the next total sums the marked ones again.
+ * customer, so that saving and syncing stay cheap; the next total sums the marked ones again. It goes agent by agent:
+ * with a key that starts with `season` and `agentId`, and no other index, each turn writes only its own pages.
  */
 export interface Summary extends LocalTable {
     sources: Entity[];
 }
 
+/** `agentId` says where the customer's sums are kept, which a handover changes only at the next total. */
 export const Summed = defineLocalTable({
     name: 'summed',
-    columns: {customerId: z.string(), summary: z.string(), season: z.string(), isFresh: z.boolean()},
-    key: ['customerId', 'summary', 'season'],
+    columns: {
+        agentId: z.string(),
+        customerId: z.string(),
+        summary: z.string(),
+        season: z.string(),
+        isFresh: z.boolean(),
+    },
+    key: ['agentId', 'customerId', 'summary', 'season'],
     indexes: [['isFresh']],
 });
 
@@ -29,33 +39,43 @@ export async function outdateSummaries(connection: Connection, entity: Entity, i
     const {rows} = unscopedReader(connection);
     const owner = rawSql('customerId' in entity.columns ? 'customerId' : 'id');
     for (const chunk of inChunks(ids)) {
-        await rows(sql`UPDATE ${Summed} SET isFresh = 0 WHERE EXISTS (SELECT 1 FROM ${Summed})
-            AND customerId IN (SELECT ${owner} FROM "${rawSql(entity.name)}" WHERE id IN ${chunk})`);
+        await rows(sql`UPDATE ${Summed} SET isFresh = 0 WHERE EXISTS (SELECT 1 FROM ${Summed}) AND rowid IN (
+            SELECT s.rowid FROM customer c CROSS JOIN ${Summed} s ON s.agentId = c.ownerId AND s.customerId = c.id
+            WHERE c.id IN (SELECT ${owner} FROM "${rawSql(entity.name)}" WHERE id IN ${chunk}))`);
     }
 }
 
+/** Totals that are asked for together share one build. */
+const lockOf = memoize((_summaryOfSeason: string) => new Mutex());
+
 /** `rowsOf` selects the summary's columns, in their order. Other reads get their turn between the batches. */
-export async function refreshSummary(
+export function refreshSummary(
     store: Store,
     summary: Summary,
     season: string,
     rowsOf: (customerIds: Sql) => Sql,
 ): Promise<void> {
     const marks = sql`${Summed} WHERE summary = ${summary.name} AND season = ${season}`;
-    const outdated = await unscopedReader(store).column(sql`
-        SELECT customerId AS id FROM ${marks} AND isFresh = 0
-        UNION SELECT id FROM customer WHERE NOT EXISTS (SELECT 1 FROM ${marks} AND customerId = customer.id)`);
-    for (const ids of inChunks(outdated, CUSTOMERS_PER_TURN)) {
-        await store.transact(async connection => {
-            const {rows} = unscopedReader(connection);
-            await rows(sql`DELETE FROM ${summary} WHERE +season = ${season} AND customerId IN ${ids}`);
-            await rows(
-                sql`INSERT INTO ${summary} (${rawSql(Object.keys(summary.columns).join())}) ${rowsOf(sql`${ids}`)}`,
-            );
-            await rows(sql`DELETE FROM ${marks} AND customerId IN ${ids}`);
-            await rows(
-                sql`INSERT INTO ${Summed} SELECT id, ${summary.name}, ${season}, 1 FROM customer WHERE id IN ${ids}`,
-            );
-        });
-    }
+    const columns = rawSql(Object.keys(summary.columns).join());
+    return lockOf(summary.name + season).runExclusive(async () => {
+        // Counting spares the search for new customers, of which there is seldom one.
+        const outdated = await unscopedReader(store).rows<{agentId: string; id: string}>(sql`
+            SELECT agentId, customerId AS id FROM ${marks} AND isFresh = 0
+            UNION ALL SELECT ownerId, id FROM customer c
+            WHERE (SELECT count(*) FROM customer) > (SELECT count(*) FROM ${marks} AND +isFresh = 1)
+                AND NOT EXISTS (SELECT 1 FROM ${marks} AND agentId = c.ownerId AND customerId = c.id)
+                AND id NOT IN (SELECT customerId FROM ${marks} AND isFresh = 0) ORDER BY 1`);
+        for (const turn of inChunks(outdated, CUSTOMERS_PER_TURN)) {
+            const ids = turn.map(({id}) => id);
+            const ofTurn = sql`agentId IN ${[...new Set(turn.map(({agentId}) => agentId))]} AND +customerId IN ${ids}`;
+            await store.transact(async connection => {
+                const {rows} = unscopedReader(connection);
+                await rows(sql`DELETE FROM ${summary} WHERE season = ${season} AND ${ofTurn}`);
+                await rows(sql`INSERT INTO ${summary} (${columns}) ${rowsOf(sql`${ids}`)}`);
+                await rows(sql`DELETE FROM ${marks} AND ${ofTurn}`);
+                await rows(sql`INSERT INTO ${Summed}
+                    SELECT ownerId, id, ${summary.name}, ${season}, 1 FROM customer WHERE id IN ${ids}`);
+            });
+        }
+    });
 }

@@ -16,6 +16,7 @@ test('the kept sums follow every kind of change, and sum only what changed', asy
     const plans = await db.find(HarvestPlan, sql`season = ${season} AND inputsCents > 0 GROUP BY customerId`);
     const [order] = await db.find(SalesOrder, sql`season = ${season} AND status = 'confirmed'`);
     const owner = await db.require(Customer, plans[0].customerId);
+    const leaver = await db.require(Customer, plans[3].customerId);
     const product = await db.require(Product, plans[0].inputs[0].productId);
     const changes = [
         connection => putRecords(connection, Customer, [{...owner, ownerId: users.supervisor.id}]),
@@ -24,6 +25,14 @@ test('the kept sums follow every kind of change, and sum only what changed', asy
         connection => putRecords(connection, SalesOrder, [{...order, status: 'cancelled'}]),
         connection => putRecords(connection, Product, [{...product, listPriceCents: 1}]),
         connection => purgeRecords(connection, Customer, [plans[3].customerId]),
+        async connection => {
+            await purgeRecords(connection, Customer, [owner.id]);
+            await putRecords(connection, Customer, [{...leaver, ownerId: users.supervisor.id}]);
+        },
+        async connection => {
+            await purgeRecords(connection, Customer, [leaver.id]);
+            await putRecords(connection, Customer, [leaver]);
+        },
     ];
     for (const change of changes) {
         const before = await kept();
@@ -32,4 +41,11 @@ test('the kept sums follow every kind of change, and sum only what changed', asy
         expect(await kept()).toEqual(await live());
     }
     expect((await statementsOf(kept)).filter(({text}) => text.includes('planApplication'))).toEqual([]);
+});
+
+test('totals that are asked for together build the sums once', async () => {
+    const {actAs} = await openSampleWorkspace({customers: 30, now: Date.parse('2027-01-06')});
+    await actAs('supervisor');
+    const statements = await statementsOf(() => Promise.all([1, 2].map(() => needCells({seasons: [season]}))));
+    expect(statements.filter(({text}) => text.includes('planApplication'))).toHaveLength(1);
 });

@@ -20,12 +20,7 @@ export const NeedSummary: Summary = {
             agentId: z.string(),
             soldCents: z.int(),
         },
-        key: ['customerId', 'season', 'productId'],
-        // For the season's totals, and for the needs that are still to come.
-        indexes: [
-            ['season', 'agentId', 'productId', 'needed', 'packs', 'soldCents'],
-            ['season', 'lastDate', 'productId', 'needed', 'packs', 'soldCents', 'firstDate', 'customerId', 'agentId'],
-        ],
+        key: ['season', 'agentId', 'productId', 'customerId'],
     }),
     sources: [Customer, HarvestPlan, SalesOrder],
 };
