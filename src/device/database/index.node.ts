@@ -3,6 +3,7 @@ import {rmSync} from 'node:fs';
 import {scratchPath} from '../files/scratch.node';
 import {withPlainNames} from './columnNames';
 import {type Engine, LARGE_PAGES, type Row} from './engine';
+import {statementCache} from './statementCache';
 
 /** Lets tests and benchmarks see each statement. */
 export const statementWatchers = new Set<(sql: string, params: unknown[]) => void>();
@@ -11,17 +12,15 @@ export async function openDatabase(name: string, _isThrowaway = false): Promise<
     const database = new Database(scratchPath(name));
     database.prepare(LARGE_PAGES).run([]);
     database.pragma('synchronous = OFF');
-    let last: Database.Statement | undefined;
+    const prepare = statementCache(sql => database.prepare(sql));
     return {
         run(sql, params) {
             statementWatchers.forEach(watch => watch(sql, params));
-            if (last?.source !== sql) {
-                last = database.prepare(sql);
+            const statement = prepare(sql);
+            if (statement.reader) {
+                return withPlainNames(statement.all(params) as Row[]);
             }
-            if (last.reader) {
-                return withPlainNames(last.all(params) as Row[]);
-            }
-            last.run(params);
+            statement.run(params);
             return [];
         },
         close: () => void database.close(),

@@ -6,15 +6,15 @@ import loadSqlite, {
 } from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
 import {LARGE_PAGES, type Row, type SqlValue} from './engine';
+import {statementCache} from './statementCache';
 import {runStatement} from './wasmStatement';
 
-const CACHED_STATEMENTS = 200;
 const HANDLE_RETRIES = 40;
 
 interface Connection {
     library: Sqlite3Static;
     database: Database;
-    statements: Map<string, PreparedStatement>;
+    prepare(sql: string): PreparedStatement;
 }
 
 const sqlite = loadSqlite();
@@ -45,25 +45,17 @@ async function openFile(name: string): Promise<Database> {
     return new files.OpfsSAHPoolDb(`/${name}`);
 }
 
-function prepare({database, statements}: Connection, sql: string): PreparedStatement {
-    const statement = statements.get(sql) ?? database.prepare(sql);
-    statements.delete(sql);
-    statements.set(sql, statement);
-    if (statements.size > CACHED_STATEMENTS) {
-        const [[oldestSql, oldest]] = statements;
-        statements.delete(oldestSql);
-        oldest.finalize();
-    }
-    return statement;
-}
-
 const worker = {
     async open(name: string, isThrowaway: boolean): Promise<void> {
         const library = await sqlite;
         const database = isThrowaway ? new library.oo1.DB(':memory:') : await openFile(name);
         database.exec(LARGE_PAGES);
         database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -64000; PRAGMA temp_store = MEMORY');
-        connections.set(name, {library, database, statements: new Map()});
+        const prepare = statementCache(
+            sql => database.prepare(sql),
+            old => old.finalize(),
+        );
+        connections.set(name, {library, database, prepare});
     },
 
     run(name: string, sql: string, params: SqlValue[]): Row[] {
@@ -71,7 +63,7 @@ const worker = {
         if (!connection) {
             throw new Error(`The database ${name} is closed`);
         }
-        return runStatement(connection.library, connection.database, prepare(connection, sql), params);
+        return runStatement(connection.library, connection.database, connection.prepare(sql), params);
     },
 
     close(name: string): void {
