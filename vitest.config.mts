@@ -31,6 +31,9 @@ class LongestFirst extends BaseSequencer {
     }
 }
 
+/** Libraries load once in each worker, and with room for young objects it collects garbage less often. */
+const SHARED_WORKERS = {isolate: false, execArgv: ['--max-semi-space-size=64']};
+
 export default defineConfig(({mode}) => ({
     cacheDir: '.cache/vitest',
     test: {
@@ -43,7 +46,7 @@ export default defineConfig(({mode}) => ({
                     name: 'node',
                     include: ['{src,server,scripts,soak}/**/*.test.ts'],
                     exclude: ['**/*.phone.test.*', ...(mode === 'old-sqlite' ? ['**/queryPlans.test.ts'] : [])],
-                    isolate: false,
+                    ...SHARED_WORKERS,
                     globalSetup: 'testing/node/emptyDatabase.ts',
                     setupFiles: ['testing/node/freshModules.ts', 'testing/node/devices.ts'],
                     testTimeout: 120_000,
@@ -55,7 +58,9 @@ export default defineConfig(({mode}) => ({
                 test: {
                     name: 'browser',
                     include: [mode === 'pictures' ? 'e2e/*.pictures.ts' : 'e2e/**/*.test.ts'],
+                    ...SHARED_WORKERS,
                     globalSetup: 'e2e/support/build.ts',
+                    setupFiles: ['testing/node/freshModules.ts'],
                     testTimeout: 300_000,
                     hookTimeout: 120_000,
                     expect: {poll: {timeout: 20_000}},

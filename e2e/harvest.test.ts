@@ -1,22 +1,16 @@
 import {describe, expect, test} from 'vitest';
 import {pdfText} from '../testing/pdfText';
-import {openApp, openDemo, WIDTHS} from './support/app';
+import {openApp, openDemo, startingFrom, WIDTHS} from './support/app';
 import {csv, importSheet} from './support/records';
 
 const NOW = new Date('2027-01-06T12:00:00-03:00');
 
 /** A new organisation on a fixed day, with one grower who has 100 ha. */
-async function openWithGrower(width) {
-    const app = await openApp(width);
-    await app.page.clock.setSystemTime(NOW);
-    await app.register();
-    await importSheet(
-        app,
-        'Customers/Import',
-        csv('growers.csv', 'name,property,area (ha)', 'Vânia Rech,Boa Vista,100'),
-    );
-    return app;
-}
+const openWithGrower = startingFrom(
+    app =>
+        importSheet(app, 'Customers/Import', csv('growers.csv', 'name,property,area (ha)', 'Vânia Rech,Boa Vista,100')),
+    {now: NOW},
+);
 
 async function startPlan(app, crop, fields) {
     await app.open('Harvest/List');

@@ -1,7 +1,7 @@
 import {zipSync} from 'fflate';
 import {describe, expect, it} from 'vitest';
 import {boxAt, geoJsonOf, kmlOf, placemark, shapefileOf} from '../testing/boundaryFiles';
-import {CASCAVEL, openDemo, openOrganization, WIDTHS} from './support/app';
+import {CASCAVEL, openDemo, openOrganization, startingFrom, WIDTHS} from './support/app';
 
 const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
 const editorMap = app => app.page.getByRole('img', {name: /^Map: tap to add/});
@@ -28,8 +28,7 @@ async function tapMap(app, ...offsets) {
     }
 }
 
-async function startProperty(width, options = {}) {
-    const app = await openOrganization(width, options);
+async function startProperty(app) {
     await app.tap('Customers');
     await app.tap('Add customer');
     await app.fill('Name', 'Inês Müller');
@@ -37,19 +36,17 @@ async function startProperty(width, options = {}) {
     await app.tap('Inês Müller');
     await app.tap('New property');
     await app.fill('Property name', 'Fazenda Boa Vista');
-    return app;
 }
 
-async function openProperty(width) {
-    const app = await startProperty(width);
+const openProperty = startingFrom(async app => {
+    await startProperty(app);
     await app.choose('Municipality', 'Cascavel - PR');
     await app.tap('Use GPS');
     await app.see('From GPS · ± 8 m');
     await app.shot('property-form');
     await app.tap('Save');
     await app.see('Inês Müller · Cascavel - PR');
-    return app;
-}
+});
 
 describe.each(WIDTHS)('at %s width', width => {
     it('acceptance 2: a 4-point polygon shows its area, and editing a point updates it', async () => {
@@ -85,7 +82,8 @@ describe.each(WIDTHS)('at %s width', width => {
     });
 
     it('with location denied takes pasted coordinates and typed corners, and keeps them over a reload', async () => {
-        const app = await startProperty(width, {permissions: []});
+        const app = await openOrganization(width, {permissions: []});
+        await startProperty(app);
         await app.tap('Use GPS');
         await app.see('Location off — enter manually');
         await app.fill('Point', 'near the church');

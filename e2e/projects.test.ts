@@ -4,7 +4,7 @@ import {formatDate} from '../src/locales/format';
 import {addDays, dateAt} from '../src/rules/dates';
 import {seasonOf} from '../src/rules/seasons';
 import {pdfText} from '../testing/pdfText';
-import {openDemo, openOrganization, WIDTHS} from './support/app';
+import {openDemo, startingFrom, WIDTHS} from './support/app';
 
 const inDays = (days, style = 'numeric') => formatDate(addDays(dateAt(Date.now(), 'America/Sao_Paulo'), days), style);
 const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
@@ -29,8 +29,7 @@ async function openProject(app, title) {
 }
 
 /** As the administrator: the team and a credit line. Then, as the agent, a grower with 100 ha of soybean. */
-async function openWithPlan(width) {
-    const app = await openOrganization(width);
+const openWithPlan = startingFrom(async app => {
     for (const role of ['agent', 'analyst', 'supervisor']) {
         await app.addUser(role);
     }
@@ -55,8 +54,7 @@ async function openWithPlan(width) {
     await app.fillAll({'Expected yield': 3600, 'Planting date': inDays(-57)});
     await app.tap('Save');
     await app.see('Soybean · Boa Vista');
-    return app;
-}
+});
 
 async function prepare(app) {
     await app.page.getByRole('button', {name: 'More actions'}).last().click();

@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {dateAt} from '../src/rules/dates';
 import {seasonOf, shiftSeason} from '../src/rules/seasons';
-import {openDemo, openOrganization, WIDTHS} from './support/app';
+import {openDemo, startingFrom, WIDTHS} from './support/app';
 import {csv, importSheet} from './support/records';
 
 const PLANS = csv(
@@ -16,12 +16,10 @@ const PRODUCTS = csv(
     'Seed 5917,seed,bag,400,40,kg',
 );
 
-async function openWithPlans(width) {
-    const app = await openOrganization(width);
+const openWithPlans = startingFrom(async app => {
     await importSheet(app, 'Harvest/Import', PLANS);
     await importSheet(app, 'Products/Import', PRODUCTS);
-    return app;
-}
+});
 
 describe.each(WIDTHS)('on a %s', width => {
     test('an analysis is typed in mmolc, corrected by the laboratory’s sheet, and puts lime on the plan', async () => {

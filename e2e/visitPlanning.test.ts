@@ -1,14 +1,12 @@
 import {describe, expect, test} from 'vitest';
 import {offsetByKm} from '../src/rules/geo';
-import {CASCAVEL, openDemo, openOrganization, WIDTHS} from './support/app';
+import {CASCAVEL, openDemo, openOrganization, startingFrom, WIDTHS} from './support/app';
 
 const FRIDAY_MORNING = '2027-01-08T06:30:00-03:00';
 const base = {lat: CASCAVEL.latitude, lng: CASCAVEL.longitude};
 
-/** An organisation on a Friday morning, with a base and growers so many km east of it. */
-async function openWithGrowers(width, growers, {returns = true} = {}) {
-    const app = await openOrganization(width);
-    await app.page.clock.setSystemTime(FRIDAY_MORNING);
+/** A base, and growers so many km east of it. */
+async function addGrowers(app, growers, {returns = true} = {}) {
     const lines = Object.entries(growers).map(([name, eastKm]) => {
         const {lat = '', lng = ''} = eastKm === null ? {} : offsetByKm(base, eastKm, 0);
         return [name, `${name} farm`, lat, lng].join();
@@ -28,8 +26,15 @@ async function openWithGrowers(width, growers, {returns = true} = {}) {
     }
     await app.tap('Save');
     await app.see('Nothing planned for this day');
+}
+
+async function openWithGrowers(width, growers, options) {
+    const app = await openOrganization(width, {now: FRIDAY_MORNING});
+    await addGrowers(app, growers, options);
     return app;
 }
+
+const openWithAlceu = startingFrom(app => addGrowers(app, {Alceu: 10}), {now: FRIDAY_MORNING});
 
 async function fromMenu(app, label) {
     await app.tap('More actions');
@@ -143,7 +148,7 @@ describe.each(WIDTHS)('planning at %s width', width => {
     });
 
     test('a series starts on its weekday and is cancelled from one visit on; a call is logged', async () => {
-        const app = await openWithGrowers(width, {Alceu: 10});
+        const app = await openWithAlceu(width);
         await addVisit(app, 'Alceu', async () => {
             await app.tap('Every week');
             await app.tap('Mon');
@@ -238,7 +243,7 @@ test('a late entry shows on the customer’s page, and replanning without GPS as
 });
 
 test('Navigate hands the next stop to the map app, and new road settings change the estimates', async () => {
-    const app = await openWithGrowers('phone', {Alceu: 10});
+    const app = await openWithAlceu('phone');
     await addVisit(app, 'Alceu');
     await app.tap('Build route');
     await app.see('13 km, arrive 07:46');
@@ -263,7 +268,7 @@ test('Navigate hands the next stop to the map app, and new road settings change 
 });
 
 test('an Undo does not outlive its user’s session', async () => {
-    const app = await openWithGrowers('phone', {Alceu: 10});
+    const app = await openWithAlceu('phone');
     await app.tap('Who is due');
     await app.tap('Schedule Alceu');
     await app.control('Undo');
@@ -272,7 +277,7 @@ test('an Undo does not outlive its user’s session', async () => {
 });
 
 test('an app left open overnight shows the new day when the user comes back', async () => {
-    const app = await openWithGrowers('phone', {Alceu: 10});
+    const app = await openWithAlceu('phone');
     await addVisit(app, 'Alceu');
     await app.open('Home/Hub');
     await app.see('Alceu farm');

@@ -12,11 +12,12 @@ export const WIDTHS = process.env.SCREENSHOTS ? BOTH_WIDTHS : firstUnlessThoroug
 
 /**
  * Opens the app in a real browser, at Welcome. When the test ends it must have logged no error and sent no request
- * beyond its own origin. `profile` is a folder that outlives the browser; other options go to Playwright's context.
+ * beyond its own origin. `profile` is a folder that outlives the browser, and `now` sets its clock. Other options go to
+ * Playwright's context.
  */
 export async function openApp(
     width = 'phone',
-    {url = inject('appUrl'), profile = '', allowErrors = null, consoleFaults = ['error'], ...options} = {},
+    {url = inject('appUrl'), profile = '', now = null, allowErrors = null, consoleFaults = ['error'], ...options} = {},
 ) {
     const context = await launch(width, profile, options);
 
@@ -38,6 +39,7 @@ export async function openApp(
         await context.close();
         expect(faults.filter(fault => !allowErrors?.test(fault))).toEqual([]);
     });
+    await (now && context.clock.setSystemTime(now));
     await page.goto(url);
     return app;
 }
@@ -49,16 +51,45 @@ export async function openDemo(width = 'phone', options = {}) {
     return app;
 }
 
+const newProfile = () => mkdtempSync(join(inject('profiles'), 'story-'));
+
+function openCopy(original, width, options) {
+    const profile = newProfile();
+    cpSync(original, profile, {recursive: true});
+    return openApp(width, {...options, profile});
+}
+
 /** A new, empty organisation, with its administrator signed in. */
 export async function openOrganization(width = 'phone', options = {}) {
-    if (Object.keys(options).length > 0) {
+    if (options.url || options.profile) {
         const app = await openApp(width, options);
         await app.register();
         return app;
     }
-    const profile = mkdtempSync(join(inject('profiles'), 'copy-'));
-    cpSync(join(inject('profiles'), 'registered'), profile, {recursive: true});
-    const app = await openApp(width, {profile});
+    const app = await openCopy(join(inject('profiles'), 'registered'), width, options);
     await app.see('Hello, Marta');
     return app;
+}
+
+/**
+ * For stories that begin alike. `setUp` runs once, on a new organisation. The function that this gives opens a copy of
+ * what it left, on the same screen.
+ */
+export function startingFrom(setUp, options = {}) {
+    let start;
+    async function prepare(width) {
+        const profile = newProfile();
+        const app = await openOrganization(width, {...options, profile});
+        await setUp(app);
+        await app.settle();
+        const url = app.page.url();
+        await app.context.close();
+        return {profile, url};
+    }
+    return async (width = 'phone') => {
+        start ??= await prepare(width);
+        const app = await openCopy(start.profile, width, {...options, url: start.url});
+        await app.page.getByRole('heading', {level: 1}).first().waitFor();
+        return app;
+    };
 }

@@ -10,8 +10,8 @@ export const VIEWPORTS = {
 
 export const CASCAVEL = {latitude: -24.9573, longitude: -53.459, accuracy: 8};
 
-/** A story ends before V8's optimising compilers have earned back their time. */
-const NO_OPTIMISERS = '--js-flags=--no-maglev --no-turbofan --liftoff-only';
+/** A story ends before V8's optimising compilers have earned back their time, on all but its hottest loops. */
+const FEW_OPTIMISERS = '--js-flags=--no-maglev --liftoff-only --invocation-count-for-turbofan=20000';
 
 /** Runs in the page. Dates single clicks a second apart, as a person's are, so that only a double click is a double tap. */
 function spaceClicks() {
@@ -24,7 +24,7 @@ function spaceClicks() {
 export async function launch(width, profile, options = {}) {
     const context = await chromium.launchPersistentContext(profile, {
         executablePath: findChromium(),
-        args: [...QUIET_FLAGS, NO_OPTIMISERS],
+        args: [...QUIET_FLAGS, FEW_OPTIMISERS],
         viewport: VIEWPORTS[width],
         locale: 'en-GB',
         timezoneId: 'America/Sao_Paulo',

@@ -22,7 +22,9 @@ export default async function setup({provide}) {
     if (!process.env.SKIP_BUILD) {
         execSync('npx vite build -l warn', {stdio: 'inherit', env: {...process.env, NODE_ENV: 'production'}});
     }
-    const server = await preview({logLevel: 'warn', preview: {host: '127.0.0.1', port: 0}});
+    // Vite would compress the scripts again for every story.
+    const headers = {'Content-Encoding': 'identity'};
+    const server = await preview({logLevel: 'warn', preview: {host: '127.0.0.1', port: 0, headers}});
     provide('appUrl', server.resolvedUrls.local[0]);
     const profiles = mkdtempSync(join(tmpdir(), 'field-crm-profiles-'));
     await registerIn(join(profiles, 'registered'), server.resolvedUrls.local[0]);

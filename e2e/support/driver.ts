@@ -12,27 +12,35 @@ const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 export function driverFor(page, width) {
     const settle = settlerFor(page);
     const shown = locator => locator.filter({visible: true});
-    const front = async () => ((await page.getByRole('dialog').count()) > 0 ? page.getByRole('dialog').last() : page);
+    const sheets = shown(page.locator('[role=dialog]'));
+    const front = async () => ((await sheets.count()) > 0 ? sheets.last() : page);
     const controls = (scope, name, exact) =>
         ['button', 'radio', 'checkbox', 'link', 'tab']
             .map(role => scope.getByRole(role, {name, exact}))
             .reduce((all, next) => all.or(next));
 
-    /** Waits for `find` to match something in front, as a sheet may open or close meanwhile. */
-    async function reach(find, findFirst = find) {
-        await settle();
-        const atOnce = findFirst(await front());
-        if ((await atOnce.count()) > 0) {
-            return atOnce;
-        }
-        await find(page).first().waitFor();
+    async function firstFound(finds) {
         const scope = await front();
-        for (const found of [findFirst(scope), find(scope)]) {
+        for (const found of finds.map(find => find(scope))) {
             if ((await found.count()) > 0) {
                 return found;
             }
         }
-        return find(page);
+    }
+
+    /** What the first of `finds` to match in front gives. The last is waited for, as a sheet may open or close meanwhile. */
+    async function reach(...finds) {
+        await settle();
+        const atOnce = await firstFound(finds.length > 1 ? finds.slice(0, -1) : finds);
+        const anywhere = finds.at(-1)(page);
+        return (
+            atOnce ??
+            (await anywhere
+                .first()
+                .waitFor()
+                .then(() => firstFound(finds))) ??
+            anywhere
+        );
     }
 
     const app = {
@@ -41,7 +49,8 @@ export function driverFor(page, width) {
         /** A control with exactly this name, else the first whose name contains it. */
         async control(name) {
             const [loosely, exactly] = [false, true].map(exact => scope => controls(scope, name, exact));
-            return (await reach(loosely, exactly)).first();
+            // Each role is a walk through the whole page, and most controls are buttons.
+            return (await reach(scope => scope.getByRole('button', {name, exact: true}), exactly, loosely)).first();
         },
         tap: async name => (await app.control(name)).click(),
         async hasControl(name) {

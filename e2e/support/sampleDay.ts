@@ -30,9 +30,9 @@ export async function openSampleDay(width, role, options = {}) {
     const app = await openApp(width, {
         consoleFaults: ['error', 'warning', 'info', 'log'],
         allowErrors: /blocked by Playwright/,
+        now: MORNING,
         ...options,
     });
-    await app.context.clock.setSystemTime(MORNING);
 
     async function enterDemo() {
         await app.open('Accounts/Welcome');

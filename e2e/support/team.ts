@@ -13,10 +13,7 @@ export async function serveTeam({store, users}, now = null) {
 
     return async (who, width = 'phone') => {
         const {id: userId, email} = users[who];
-        const app = await openApp(width, {url: server.address});
-        if (now) {
-            await app.context.clock.setSystemTime(now());
-        }
+        const app = await openApp(width, {url: server.address, now: now?.()});
         await app.open('Accounts/Reset');
         await app.fillAll({
             'E-mail': email,
