@@ -58,7 +58,7 @@ test('a draft holds no password, comes back in a sheet, and ends when it is save
     await app.tap('New warehouse');
     await app.fillAll({Name: 'Silo 1', Capacity: '5,000'});
     await app.tap('Close');
-    await app.page.reload();
+    await app.reload();
     await app.tap('New warehouse');
     await app.see(KEPT);
     await app.tap('Save');
@@ -74,7 +74,7 @@ test('half-typed numbers and dates come back as typed, also on a line that moved
     const typed = {'Gross weight': '1,2,3,', Tare: '12.', Date: '17/09/202'};
     await app.fill('Gross weight', '1,2,3');
     await app.fillAll(typed);
-    await app.page.reload();
+    await app.reload();
     await app.see(KEPT);
     for (const [label, text] of Object.entries(typed)) {
         await valueOf(app, label).toBe(text);
@@ -88,7 +88,7 @@ test('half-typed numbers and dates come back as typed, also on a line that moved
     await app.tap('Add a product');
     await app.page.getByLabel('Quantity').nth(1).fill('4x');
     await app.tap('Remove product 1');
-    await app.page.reload();
+    await app.reload();
     await valueOf(app, 'Quantity').toBe('4x');
 });
 

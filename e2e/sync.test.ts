@@ -149,7 +149,12 @@ describe.each(WIDTHS)('sync at %s width', width => {
         await agent.shot('sync-conflict');
         await agent.tap('Keep what I may change');
         await agent.see('By Friday');
-        await addCustomer(agent, 'Vania Rech');
+        await agent.open('Customers/Form');
+        await agent.fill('Name', 'Vania Rech');
+        await agent.tap('Save');
+        await agent.see('There is already one with this name.');
+        await agent.tap('Yes, save');
+        await agent.page.waitForURL(url => !url.hash.includes('Form'));
         await sync(agent);
         await sync(admin);
 

@@ -84,6 +84,10 @@ export function driverFor(page, width) {
         },
         see: (text, options?) => shown(page.getByText(text, options)).first().waitFor(),
         notSee: (text, options?) => shown(page.getByText(text, options)).first().waitFor({state: 'detached'}),
+        async reload() {
+            await settle();
+            await page.reload();
+        },
         /** Follows a link to a screen. */
         async open(route, params = {}) {
             await settle();

@@ -13,7 +13,9 @@ export async function serveTeam({store, users}, now = null) {
 
     return async (who, width = 'phone') => {
         const {id: userId, email} = users[who];
-        const app = await openApp(width, {url: server.address, now: now?.()});
+        const app = await openApp(width, {url: server.address});
+        // Not before the page loads: Playwright would move it on by the gap between this process's clock and the real one.
+        await (now && app.context.clock.setSystemTime(now()));
         await app.open('Accounts/Reset');
         await app.fillAll({
             'E-mail': email,
