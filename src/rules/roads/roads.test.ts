@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {fileAt} from '../../../scripts/inspect/file';
 import {inspect} from '../../../scripts/inspect/kinds/route';
@@ -11,6 +12,7 @@ import {fitCamera} from '../geo/projection';
 import {areaAround, boundsAround, EVERYWHERE} from './area';
 import {drawBasemap} from './basemap';
 import {ROAD_CLASSES, STARTER_SPEEDS} from './kinds';
+import {HIERARCHY_FORMAT} from './network/hierarchy';
 import {openRouter} from './network/router';
 import {buildPack} from './pack/buildPack';
 import {LAKE, readPiece} from './pack/piece';
@@ -103,12 +105,12 @@ test.each([1, 2, 3])(
     },
 );
 
-test('closing and reopening roads on an open network gives the drives of one opened afresh', () => {
+test('closing and reopening roads on an open network, or on a stored copy, gives the drives of one opened afresh', () => {
     const {map, farm} = madeUpRegion(4, 6000);
     const pieces = runToEnd(buildPack(map)).map(readPiece);
     const farms = Array.from({length: 12}, farm);
     const drivesOn = router => runToEnd(router.drives([[farms, farms]]));
-    const kept = runToEnd(openRouter(pieces, STARTER_SPEEDS));
+    let kept = runToEnd(openRouter(pieces, STARTER_SPEEDS));
     const [a, b, c] = [0, 2, 4].map(at => {
         const line = kept.line(farms[at], farms[at + 1]);
         const [one, next] = line.slice(line.length / 2);
@@ -119,7 +121,17 @@ test('closing and reopening roads on an open network gives the drives of one ope
         runToEnd(kept.setClosures(closures));
         expect(drivesOn(kept)).not.toEqual(before);
         expect(drivesOn(kept)).toEqual(drivesOn(runToEnd(openRouter(pieces, STARTER_SPEEDS, closures))));
+        kept = runToEnd(openRouter(pieces, STARTER_SPEEDS, closures, kept.timed.slice()));
     }
+});
+
+test('what devices store of a network changes only with the number of its format', () => {
+    const pieces = runToEnd(buildPack(madeUpRegion(4, 6000).map)).map(readPiece);
+    const {timed} = runToEnd(openRouter(pieces, STARTER_SPEEDS));
+    expect([HIERARCHY_FORMAT, createHash('sha256').update(timed).digest('hex').slice(0, 12)]).toEqual([
+        1,
+        '92bbb9d997ad',
+    ]);
 });
 
 describe('files', () => {

@@ -6,6 +6,7 @@ import {startStandIn} from '../../../testing/sync/servers';
 import {describeUndo} from '../../../testing/undo';
 import {addVisit} from '../../../testing/visits';
 import {openEmptyWorkspace} from '../../../testing/workspace';
+import {fileStore} from '../../device/files/fileStore';
 import {Customer, Property, WorkProfile} from '../../entities';
 import {workProfileId} from '../../entities/WorkProfile';
 import {addDays} from '../../rules/dates';
@@ -86,6 +87,63 @@ describe('with a pack', () => {
         expect(await later).toEqual([46, 44]);
         await reopen();
         expect(await kmTo()).toEqual([22, 24]);
+    });
+
+    describe('after a start', () => {
+        let packFiles, writing;
+        const networkFiles = async () =>
+            (await fileStore.hashes(workspace.store.name)).filter(hash => !packFiles.includes(hash));
+
+        /** Asking in another database makes the open network be forgotten. */
+        async function driveAfterStart() {
+            const session = currentSession();
+            const ask = () => drivesByRoad([[[VALLEY], [farBank]]]);
+            sessionState.setState({session: {...session, store: {...session.store, name: 'another'}}});
+            await ask();
+            sessionState.setState({session});
+            writing.mockClear();
+            const {km, minutes} = (await ask())[placeKey(VALLEY)][placeKey(farBank)];
+            return [km, minutes].map(Math.round);
+        }
+
+        async function expectStoredAgain(drive) {
+            expect(await driveAfterStart()).toEqual(drive);
+            await expect.poll(() => writing.mock.settledResults).toMatchObject([{type: 'fulfilled'}]);
+            const files = await networkFiles();
+            const reading = vi.spyOn(fileStore, 'read').mockClear();
+            expect([await driveAfterStart(), files.length]).toEqual([drive, 1]);
+            expect(reading).toHaveBeenCalledWith(workspace.store.name, files[0]);
+            await new Promise(resume => setTimeout(resume, 50));
+            expect(writing).not.toHaveBeenCalled();
+        }
+
+        beforeEach(async () => {
+            packFiles = await fileStore.hashes(workspace.store.name);
+            writing = vi.spyOn(fileStore, 'write');
+            await expectStoredAgain([24, 18]);
+            return () => vi.restoreAllMocks();
+        });
+
+        test('the stored network follows speeds and closures that changed meanwhile', async () => {
+            await saveRoadSpeeds({...STARTER_SPEEDS, classKmh: {...STARTER_SPEEDS.classKmh, primary: 60}});
+            await expectStoredAgain([24, 24]);
+            const reopen = await closeRoad(inValley(2, 10), 'Flood');
+            await expectStoredAgain([44, 44]);
+            await reopen();
+            await expectStoredAgain([24, 24]);
+        });
+
+        test('a damaged or lost network is built again, and a full disk stops no drive', async () => {
+            const [{name}, [file]] = [workspace.store, await networkFiles()];
+            await fileStore.write(name, file, (await fileStore.read(name, file)).fill(0));
+            await expectStoredAgain([24, 18]);
+
+            await fileStore.remove(name, file);
+            writing.mockRejectedValueOnce(new Error('ENOSPC'));
+            expect(await driveAfterStart()).toEqual([24, 18]);
+            await expect.poll(() => writing.mock.settledResults).toMatchObject([{type: 'rejected'}]);
+            await expectStoredAgain([24, 18]);
+        });
     });
 
     test('the week, clashes and “near the route” go by the bridge; a farm far from any road is estimated', async () => {

@@ -30,7 +30,12 @@ interface Arcs {
 export interface Hierarchy extends Arcs {
     up: Direction;
     down: Direction;
+    /** The memory that all of the above lie in. */
+    bytes: Uint8Array;
 }
+
+/** Raise it when the same roads, speeds and closures come to give other bytes, since devices keep those. */
+export const HIERARCHY_FORMAT = 1;
 
 const WORK_PER_STEP = 30_000;
 
@@ -102,12 +107,29 @@ export function arcBetween({first, head}: Arcs, lower: number, higher: number): 
     return head.indexOf(higher, first[lower]);
 }
 
+/** Decodes and copies nothing. */
+export function hierarchyIn(bytes: Uint8Array, junctions: number): Hierarchy {
+    const [whole, real] = [new Int32Array(bytes.buffer), new Float32Array(bytes.buffer)];
+    let at = 0;
+    const next = <Column extends Int32Array | Float32Array>(words: Column, length: number) =>
+        words.subarray(at, (at += length)) as Column;
+    const [first, parent] = [next(whole, junctions + 1), next(whole, junctions)];
+    const count = first[junctions];
+    const head = next(whole, count);
+    const [up, down] = [0, 1].map(() => ({minutes: next(real, count), via: next(whole, count)}));
+    return {first, parent, head, up, down, bytes};
+}
+
 /** Its arcs have no minutes until `timeArcs` gives them. */
 export function* layHierarchy(roads: Roads): Steps<Hierarchy> {
-    const arcs = yield* layArcs(roads);
-    const count = arcs.first[roads.junctions];
-    const [up, down] = [0, 1].map(() => ({minutes: new Float32Array(count), via: new Int32Array(count)}));
-    return {...arcs, up, down};
+    const {first, parent, head} = yield* layArcs(roads);
+    const count = first[roads.junctions];
+    const words = new Int32Array(first.length + parent.length + count * 5);
+    words.set(first);
+    const hierarchy = hierarchyIn(new Uint8Array(words.buffer), roads.junctions);
+    hierarchy.parent.set(parent);
+    hierarchy.head.set(head.subarray(0, count));
+    return hierarchy;
 }
 
 /** For each junction, a number that it shares with those that it can both reach and be reached from. */

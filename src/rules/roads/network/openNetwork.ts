@@ -3,7 +3,7 @@ import {asPart, type Steps} from '../../../lib/steps';
 import type {LatLng} from '../../geo';
 import {isOneWay, KIND_COUNT, kmhOf, type Speeds} from '../kinds';
 import type {Piece} from '../pack/piece';
-import {componentsOf, forEachOf, type Hierarchy, layHierarchy} from './hierarchy';
+import {componentsOf, forEachOf, type Hierarchy, hierarchyIn, layHierarchy} from './hierarchy';
 import {type RoadSpot, roadsNear} from './nearby';
 import {retimeArcs, timeArcs} from './timeArcs';
 
@@ -82,7 +82,7 @@ function* connectionsOf(hierarchy: Hierarchy): Steps<Network['isConnected']> {
     return junction => sizes[components[junction]] >= fewest;
 }
 
-export function* openNetwork(pieces: Piece[], speeds: Speeds, closures: LatLng[]): Steps<Network> {
+export function* openNetwork(pieces: Piece[], speeds: Speeds, closures: LatLng[], timed?: Uint8Array): Steps<Network> {
     const {firstRoads, km, ...roads} = yield* asPart(joinPieces(pieces, speeds), 0, 0);
     const {from, to, minutesThere, minutesBack} = roads;
     const roadAt = ({piece, feature}: RoadSpot) => firstRoads[pieces.indexOf(piece)] + feature;
@@ -125,8 +125,10 @@ export function* openNetwork(pieces: Piece[], speeds: Speeds, closures: LatLng[]
     }
 
     const barriers = yield* bar(closures);
-    const hierarchy = yield* asPart(layHierarchy(roads), 0, 0);
-    yield* timeArcs(hierarchy, roads);
+    const hierarchy = timed ? hierarchyIn(timed, roads.junctions) : yield* asPart(layHierarchy(roads), 0, 0);
+    if (!timed) {
+        yield* timeArcs(hierarchy, roads);
+    }
     const isConnected = yield* asPart(connectionsOf(hierarchy), 1, 1);
     const network: Network = {
         pieces,

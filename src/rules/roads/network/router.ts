@@ -24,6 +24,8 @@ export interface Router {
     drives(pairings: Pairing[]): Steps<Drives>;
     /** Far quicker than opening the roads again. Nothing may be asked until it is done. */
     setClosures(closures: LatLng[]): Steps<void>;
+    /** What took long to work out. `setClosures` changes it in place. */
+    timed: Uint8Array;
 }
 
 type Terminal = Access & {leaving: Climb; arriving: Climb};
@@ -172,9 +174,15 @@ function createRouter(network: Network): Router {
         ({kmOf, trace} = createUnpacker(network));
     }
 
-    return {drive, line, drives, setClosures};
+    return {drive, line, drives, setClosures, timed: network.hierarchy.bytes};
 }
 
-export function* openRouter(pieces: Piece[], speeds: Speeds, closures: LatLng[] = []): Steps<Router> {
-    return createRouter(yield* openNetwork(pieces, speeds, closures));
+/** Far quicker with the `timed` of a router that had the same speeds, closures and pieces, in the same order. */
+export function* openRouter(
+    pieces: Piece[],
+    speeds: Speeds,
+    closures: LatLng[] = [],
+    timed?: Uint8Array,
+): Steps<Router> {
+    return createRouter(yield* openNetwork(pieces, speeds, closures, timed));
 }
