@@ -67,6 +67,9 @@ test('with no network, a loaded pack takes the route round by the bridge, and by
     await app.page.getByRole('button', {name: 'Undo'}).last().click();
     await app.see('44 km, arrive 08:03');
 
+    await app.reload();
+    await app.see('44 km, arrive 08:03');
+
     await app.tap('Actions for Alceu');
     await app.tap('Correct the drive here');
     await app.fillAll({'Driving time': '25', Distance: '6'});
