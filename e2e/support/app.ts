@@ -1,4 +1,5 @@
 import {cpSync, mkdtempSync} from 'node:fs';
+import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {expect, inject, onTestFinished} from 'vitest';
 import {firstUnlessThorough} from '../../testing/thorough';
@@ -55,6 +56,7 @@ const newProfile = () => mkdtempSync(join(inject('profiles'), 'story-'));
 
 function openCopy(original, width, options) {
     const profile = newProfile();
+    onTestFinished(() => rm(profile, {recursive: true}));
     cpSync(original, profile, {recursive: true});
     return openApp(width, {...options, profile});
 }
