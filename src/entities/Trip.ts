@@ -15,7 +15,7 @@ export const expenseFields = () =>
     z.object({id: id(), type: z.enum(EXPENSE_TYPES), amountCents: cents().positive(), photo: optional(storedFile())});
 export type Expense = z.output<ReturnType<typeof expenseFields>>;
 
-const LOGGED = ['agentId', 'date', 'purpose', 'startOdo', 'endOdo', 'track', 'expenses', 'deleted'] as const;
+const LOGGED = ['agentId', 'date', 'purpose', 'startOdo', 'endOdo', 'expenses', 'deleted'] as const;
 
 export const Trip = defineEntity({
     name: 'trip',

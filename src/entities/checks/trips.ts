@@ -1,10 +1,10 @@
 import {dateAt} from '../../rules/dates';
 import {forbid, refuse} from '../../rules/refusal';
-import {tripTotals} from '../../rules/trade/trips';
+import {pointsMissingFrom, tripTotals} from '../../rules/trade/trips';
 import {defineCheck, defineDeviceCheck} from '../core/check';
 import {Organization} from '../Organization';
-import {awaitsRate, rateFor, Trip} from '../Trip';
-import {needsAnotherDecider} from './shared';
+import {awaitsRate, isTripEditable, rateFor, Trip} from '../Trip';
+import {differ, needsAnotherDecider} from './shared';
 
 export const firstRateIsKept = defineCheck(Organization, ({before, after}) =>
     before && before.kmRateCents !== after.kmRateCents
@@ -21,6 +21,14 @@ export const tripTakesOurRate = defineDeviceCheck(Trip, async ({before}, lookup)
 export const tripKeepsItsRate = defineCheck(Trip, ({before, after}) => {
     const {kmRateCents} = before && before.status !== 'open' && !awaitsRate(before) ? before : after;
     return {kmRateCents, ...tripTotals({...after, kmRateCents})};
+});
+
+/** Its author's phone may still hold the last points of a trip that was stopped from another device. */
+export const lockedTrackOnlyGrows = defineCheck(Trip, ({actor, before, after: {agentId, track}}) => {
+    const isChanged = before && !isTripEditable(before) && differ(before.track, track);
+    if (isChanged && (actor.userId !== agentId || pointsMissingFrom(track, before.track).length > 0)) {
+        forbid('errors.frozen', 'track');
+    }
 });
 
 export const tripIsOfThePast = defineDeviceCheck(Trip, ({before, after: {date, status}, now}) => {

@@ -30,6 +30,11 @@ export function isWorthKeeping(last: TrackPoint | undefined, next: TrackPoint): 
     return !last || distanceKm(placeOf(last), placeOf(next)) >= STEP_KM;
 }
 
+export function pointsMissingFrom(track: readonly TrackPoint[], points: readonly TrackPoint[]): TrackPoint[] {
+    const held = new Set(track.map(String));
+    return points.filter(point => !held.has(String(point)));
+}
+
 /** The stretches that were recorded, and the straight gaps between them. */
 export function splitTrack(track: readonly TrackPoint[]): {stretches: LatLng[][]; gaps: LatLng[][]} {
     const stretches: LatLng[][] = [];

@@ -3,7 +3,7 @@ import {type Fix, watchLocation} from '../../device/location';
 import {Trip} from '../../entities/Trip';
 import type {Session} from '../../services/session';
 import {refreshReads} from '../../hooks/useRead';
-import {extendTrack} from '../../services/trips/track';
+import {extendTrack, joinStoppedTrack} from '../../services/trips/track';
 import {myOpenTrip} from '../../services/trips/trips';
 
 /** A fix from a distant mast would draw a road that was never taken. */
@@ -27,10 +27,13 @@ export function recordOpenTrip({store, isDemo}: Session): () => void {
     }
 
     const check = () =>
-        myOpenTrip().then(
-            trip => follow(trip?.recordsTrack && !hasEnded && !isDemo ? trip.id : undefined),
-            error => hasEnded || report(error),
-        );
+        joinStoppedTrack()
+            .catch(error => hasEnded || report(error))
+            .then(myOpenTrip)
+            .then(
+                trip => follow(trip?.recordsTrack && !hasEnded && !isDemo ? trip.id : undefined),
+                error => hasEnded || report(error),
+            );
     const stopListening = store.onChange(tables => tables.has(Trip.name) && void check());
     void check();
 
