@@ -28,6 +28,28 @@ describeContract('trade documents', scene => {
         return id;
     }
 
+    test('an agent who cancels an order that was paid meanwhile is told that it changed, and nothing of her role', async () => {
+        const {ana, analyst, customer} = scene;
+        const {id, date: paidDate} = await ana.save(SalesOrder, orderFor(customer, ana, 1));
+        await syncInTurn(ana, analyst);
+        await analyst.update(SalesOrder, id, {status: 'confirmed', release: {userId: analyst.id, reason: 'Cash'}});
+        await syncInTurn(analyst, ana);
+        await analyst.update(SalesOrder, id, {paidDate});
+        await ana.update(SalesOrder, id, {status: 'cancelled'});
+        await syncInTurn(analyst, ana);
+        expect(await ana.conflicts()).toMatchObject([{problems: [{key: 'sync.errors.overtaken'}]}]);
+    });
+
+    test('so is one who withdraws a proposal that was approved meanwhile', async () => {
+        const {ana, analyst, customer} = scene;
+        const {id} = await ana.save(CreditProposal, proposalFor(customer, ana, 1000_00));
+        await syncInTurn(ana, analyst);
+        await analyst.update(CreditProposal, id, approvalBy(analyst));
+        await ana.update(CreditProposal, id, {status: 'draft'});
+        await syncInTurn(analyst, ana);
+        expect(await ana.conflicts()).toMatchObject([{problems: [{key: 'sync.errors.overtaken'}]}]);
+    });
+
     test('an order drafted and submitted offline is confirmed by credit that its device had not heard of', async () => {
         const {ana, analyst, customer} = scene;
         const proposal = await ana.save(CreditProposal, proposalFor(customer, ana, 1000_00));

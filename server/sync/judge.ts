@@ -5,7 +5,7 @@ import {mayChange, mayWrite} from '../../src/entities/core/permissions';
 import {Customer} from '../../src/entities/Customer';
 import {fieldsToTake, type Sides, sidesOf, withFields} from '../../src/entities/sync/merge';
 import {vetOnServer} from '../../src/entities/vet';
-import {refuse} from '../../src/rules/refusal';
+import {assertRefusal, refuse} from '../../src/rules/refusal';
 import type {GrantRow} from '../database/schema';
 import type {Batch} from './batch';
 import type {Edit} from './change';
@@ -98,7 +98,15 @@ async function merge(batch: Batch, edit: Edit, stored: AnyRecord, grant?: GrantR
         lead < 0 ? asIfPlanned(copy, copy) : before,
         lead < 0 ? copy : asWon,
         grant,
-    );
+    ).catch(error => {
+        assertRefusal(error);
+        // Her role is not at fault for a field that only others have changed.
+        const [{key, path}] = error.problems;
+        if (key === 'errors.notAllowed' && theirs.includes(path) && !mine.includes(path)) {
+            refuse('sync.errors.overtaken');
+        }
+        throw error;
+    });
 
     // A deletion, or a merge that breaks a rule, sets the two copies against each other whole.
     const merged = theirs.length === 0 ? asWon : taking(fieldsToTake(sides, wins));
