@@ -29,6 +29,7 @@ export const opportunities = {
     draftOrder: ['Draft an order', 'Criar pedido'],
     bookVisit: ['Book a visit', 'Agendar visita'],
     booked: ['Visit booked for {{date}}', 'Visita agendada para {{date}}'],
+    alreadyBooked: ['A visit for this is already booked for {{date}}', 'Já há visita para isto agendada para {{date}}'],
     orderAdvice: ['Draft an order from the recommendations', 'Criar pedido com as recomendações'],
     nothingToOrder: [
         'No recommendation has a catalogue product, a dose and an area.',

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {ActionButton} from '../../components/controls/Buttons';
-import {notifyWithUndo} from '../../components/overlays/feedback';
+import {notify, notifyWithUndo} from '../../components/overlays/feedback';
 import {Row} from '../../components/lists/Row';
 import type {StatusProps} from '../../components/detail/Status';
 import {useSession} from '../../hooks/useSession';
@@ -26,7 +26,10 @@ function urgencyOf({neededBy, lastDate}: Need): StatusProps | null {
 
 async function book(need: Need): Promise<void> {
     const {date, undo} = await bookVisitForNeed(need, need.productName);
-    notifyWithUndo(t('opportunities.booked', {date: formatDate(date, 'weekdayDayMonth')}), undo);
+    const when = {date: formatDate(date, 'weekdayDayMonth')};
+    return undo
+        ? notifyWithUndo(t('opportunities.booked', when), undo)
+        : notify(t('opportunities.alreadyBooked', when));
 }
 
 interface Props {

@@ -103,16 +103,21 @@ export async function draftOrderForVisit(visitId: string): Promise<SalesOrder> {
 export async function bookVisitForNeed(
     {customerId, agentId}: Need,
     purpose: string,
-): Promise<{date: CalendarDate; undo: Undo}> {
+): Promise<{date: CalendarDate; undo?: Undo}> {
     const weekday = weekdayOf(today());
     const date = addDays(today(), weekday >= 5 ? 8 - weekday : 1);
     const [booked] = await db.find(
         Visit,
         sql`customerId = ${customerId} AND date = ${date} AND +status = 'planned' AND kind != 'call'`,
     );
+    if (booked?.purpose.includes(purpose)) {
+        return {date};
+    }
     if (booked) {
-        const purposes = booked.purpose.includes(purpose) ? [booked.purpose] : [booked.purpose, purpose];
-        const visit = {...booked, purpose: purposes.filter(Boolean).join(', ').slice(0, PURPOSE_LENGTH)};
+        const visit = {
+            ...booked,
+            purpose: [booked.purpose, purpose].filter(Boolean).join(', ').slice(0, PURPOSE_LENGTH),
+        };
         return {date, undo: await writeWithUndo(transaction => transaction.save(Visit, visit))};
     }
     const [customer] = await weekCandidates(agentId, date, [customerId], []);

@@ -125,7 +125,7 @@ describe('opportunities', () => {
         await plan();
         const [need] = await needs();
         await bookVisitForNeed(need, 'Fungicide');
-        await bookVisitForNeed(need, 'Fungicide');
+        expect((await bookVisitForNeed(need, 'Fungicide')).undo).toBeUndefined();
         const {undo} = await bookVisitForNeed(need, 'Urea');
         expect(await db.find(Visit)).toMatchObject([{purpose: 'Fungicide, Urea'}]);
         await undo();
