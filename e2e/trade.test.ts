@@ -112,6 +112,8 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.see('R$174.00');
         expect(await app.hasControl('Add an expense')).toBe(false);
         await app.tap('Approve');
+        await app.see('R$174.00 will be owed for it.');
+        await app.tap('Approve');
         await app.see('Approved', {exact: true});
     });
 
@@ -121,6 +123,7 @@ describe.each(WIDTHS)('at %s width', width => {
         await propose(app, '1,000');
         await openProposalAsAnalyst(app);
         await app.tap('Approve');
+        await app.see('R$1,000.00 for Vânia. Your decision cannot be changed');
         await app.tap('Approve');
         await app.see('Open until');
 
@@ -164,6 +167,7 @@ test('a low price waits for the supervisor, and the analyst releases the order a
     await app.see('a supervisor must approve');
     await app.tap('Submit');
     await app.tap('Approve prices');
+    await app.tap('Approve');
     await app.see('Pending credit');
 
     await app.switchTo('analyst');

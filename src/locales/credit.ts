@@ -24,6 +24,11 @@ export const credit = {
     unpaid: ['Unpaid confirmed orders', 'Pedidos confirmados em aberto'],
     openCredit: ['Approved credit still open', 'Crédito aprovado vigente'],
     limit: ['Credit limit', 'Limite de crédito'],
+    decisionIsFinal: [
+        '{{amountCents}} for {{name}}. Your decision cannot be changed afterwards.',
+        '{{amountCents}} para {{name}}. A decisão não poderá ser alterada depois.',
+    ],
+    commentStays: ['A comment cannot be edited or deleted.', 'O comentário não pode ser editado nem excluído.'],
     setLimit: ['Limit and seniority', 'Limite e antiguidade'],
     limitHint: [
         'Leave it empty to use the organisation’s default.',

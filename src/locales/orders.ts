@@ -65,6 +65,14 @@ export const orders = {
     markUnpaid: ['Mark unpaid', 'Marcar como não pago'],
     paidOn: ['Paid on', 'Pago em'],
     cancel: ['Cancel order', 'Cancelar pedido'],
+    approvePricesHint: [
+        'The order of {{totalCents}} goes on to the credit check. The approval cannot be taken back.',
+        'O pedido de {{totalCents}} segue para a análise de crédito. A aprovação não pode ser desfeita.',
+    ],
+    releaseHint: [
+        'This confirms {{totalCents}} without enough approved credit, and cannot be taken back.',
+        'Isto confirma {{totalCents}} sem crédito aprovado suficiente e não pode ser desfeito.',
+    ],
     cancelQuestion: ['Cancel this order?', 'Cancelar este pedido?'],
     cancelHint: ['A cancelled order cannot be reopened.', 'Um pedido cancelado não pode ser reaberto.'],
     keep: ['Keep it', 'Manter'],

@@ -49,8 +49,8 @@ export const sync = {
     ],
     switchOn: ['Switch sync on', 'Ativar a sincronização'],
     switchOnHint: [
-        'This registers the organisation on the server and uploads all it holds. The other users then set a server password with a one-time code from you.',
-        'Isto registra a organização no servidor e envia todos os dados. Depois, os outros usuários criam a senha do servidor com um código de uso único gerado por você.',
+        'This registers the organisation on the server and uploads all it holds, and cannot be switched off. The other users then set a server password with a one-time code from you.',
+        'Isto registra a organização no servidor e envia todos os dados, e não pode ser desativado. Depois, os outros usuários criam a senha do servidor com um código de uso único gerado por você.',
     ],
     address: ['Server address', 'Endereço do servidor'],
     useServer: ['Use a server', 'Usar um servidor'],

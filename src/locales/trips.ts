@@ -6,6 +6,11 @@ export const trips = {
     start: ['Start a trip', 'Iniciar viagem'],
     begin: ['Start', 'Iniciar'],
     stop: ['Stop the trip', 'Encerrar viagem'],
+    approveQuestion: ['Approve this trip?', 'Aprovar esta viagem?'],
+    approveHint: [
+        '{{amountCents}} will be owed for it. An approved trip cannot be reopened.',
+        'O reembolso será de {{amountCents}}. Uma viagem aprovada não pode ser reaberta.',
+    ],
     sendAgain: ['Send again', 'Reenviar'],
     edit: ['Edit trip', 'Editar viagem'],
     empty: ['No trips yet', 'Nenhuma viagem ainda'],

@@ -109,6 +109,7 @@ function Proposal({
                 <ReasonSheet
                     title={t('credit.comments')}
                     label={t('credit.comment')}
+                    warning={t('credit.commentStays')}
                     saveLabel={t('common.save')}
                     save={text => saveRecord(CreditComment, {customerId: customer.id, proposalId: id, text})}
                     onClose={() => setOpen(null)}
@@ -118,6 +119,7 @@ function Proposal({
                     <ReasonSheet
                         isOptional
                         title={decision}
+                        warning={t('credit.decisionIsFinal', {amountCents: proposal.amountCents, name: customer.name})}
                         save={reason => decideProposal(proposal, open, reason)}
                         onClose={() => setOpen(null)}
                     />

@@ -35,6 +35,13 @@ async function confirmCancel(id: string): Promise<void> {
     }
 }
 
+async function confirmPrices(order: SalesOrder): Promise<void> {
+    const message = t('orders.approvePricesHint', {totalCents: order.totalCents});
+    if (await confirm({title: t('orders.approvePrices'), message, yes: t('credit.approve')})) {
+        await approvePrices(order);
+    }
+}
+
 /** What this user can do with the order as it stands, and the sheet that one of those may open. */
 export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean) {
     const {id, status, customerId, paidDate, awaitsPriceApproval} = order;
@@ -61,7 +68,7 @@ export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean)
     }
 
     const main = [
-        decidesPrices && {label: t('orders.approvePrices'), onPress: () => approvePrices(order)},
+        decidesPrices && {label: t('orders.approvePrices'), onPress: () => confirmPrices(order)},
         decidesPrices && {label: t('orders.refusePrices'), onPress: () => setOpen('refuse')},
         isEditable && status === 'draft' && !awaitsPriceApproval && {label: t('orders.submit'), onPress: submit},
         status === 'pending_credit' &&
@@ -92,7 +99,12 @@ export function useOrderActions(order: SalesOrder, needsAnotherDecider: boolean)
             />
         ),
         release: (
-            <ReasonSheet title={t('orders.release')} save={reason => releaseOrder(order, reason)} onClose={onClose} />
+            <ReasonSheet
+                title={t('orders.release')}
+                warning={t('orders.releaseHint', {totalCents: order.totalCents})}
+                save={reason => releaseOrder(order, reason)}
+                onClose={onClose}
+            />
         ),
         pay: (
             <Form

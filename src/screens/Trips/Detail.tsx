@@ -4,6 +4,7 @@ import {Banner} from '../../components/detail/Banner';
 import {Facts, Figures} from '../../components/detail/Figures';
 import {NumberField, ReasonSheet, RecordForm} from '../../components/form';
 import {Loaded} from '../../components/page/Loaded';
+import {confirm} from '../../components/overlays/feedback';
 import {Screen} from '../../components/page/Screen';
 import {Summary} from '../../components/detail/Summary';
 import {useRead} from '../../hooks/useRead';
@@ -49,6 +50,13 @@ function StopSheet({id, onClose}: {id: string; onClose(): void}) {
     );
 }
 
+async function confirmApproval(trip: Trip): Promise<void> {
+    const message = t('trips.approveHint', {amountCents: trip.reimbursementCents});
+    if (await confirm({title: t('trips.approveQuestion'), message, yes: t('credit.approve')})) {
+        await decideTrip(trip, 'approved');
+    }
+}
+
 function TripPage({trip, agent, decider, needsAnother, doubts}: NonNullable<Awaited<ReturnType<typeof readTrip>>>) {
     const {id, status, endOdo} = trip;
     const {go} = useNavigator();
@@ -82,7 +90,7 @@ function TripPage({trip, agent, decider, needsAnother, doubts}: NonNullable<Awai
                             onPress: () => updateRecord(Trip, id, {status: 'closed'}),
                         },
                     mayEdit && {label: t('common.edit'), onPress: () => go('Trips/Form', {id})},
-                    mayDecide && {label: t('credit.approve'), onPress: () => decideTrip(trip, 'approved')},
+                    mayDecide && {label: t('credit.approve'), onPress: () => confirmApproval(trip)},
                     mayDecide && {label: t('credit.reject'), destructive: true, onPress: () => setOpen('reject')},
                 ]}>
                 <Facts
