@@ -244,6 +244,8 @@ test('a new device signs in at the page’s own server, a password set elsewhere
     await admin.tap('agent@example.com');
     await admin.tap('Can sign in');
     await admin.tap('Save');
+    await admin.see('still has 1 customer');
+    await admin.tap('Yes, save');
     await admin.see('Deactivated');
     await sync(admin);
     await phone.page.reload();

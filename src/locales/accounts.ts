@@ -99,6 +99,14 @@ export const accounts = {
         'A pessoa escolhe “Entrar” e depois “Esqueceu ou tem um código?”. Vale uma vez, por {{hours}} horas.',
     ],
     emailTaken: ['Someone already uses this e-mail address.', 'Este e-mail já está em uso.'],
+    holdsCustomers_one: [
+        '{{name}} still has {{count}} customer, whom nobody will visit until a handover, under Team.',
+        '{{name}} ainda tem {{count}} cliente, que ninguém visitará até a transferência da carteira, em Equipe.',
+    ],
+    holdsCustomers_other: [
+        '{{name}} still has {{count}} customers, whom nobody will visit until a handover, under Team.',
+        '{{name}} ainda tem {{count}} clientes, que ninguém visitará até a transferência da carteira, em Equipe.',
+    ],
     lastAdministrator: [
         'The last active administrator cannot be deactivated or given another role.',
         'O último administrador ativo não pode ser desativado nem mudar de perfil.',

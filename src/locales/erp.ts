@@ -95,6 +95,10 @@ export const erp = {
             'Payments of cancelled invoices change nothing.',
             'Pagamentos de notas canceladas não alteram nada.',
         ],
+        tooMuch: [
+            'This is far more than the invoice’s {{totalCents}}. Is it right?',
+            'Isto é muito mais que os {{totalCents}} da nota. Está certo?',
+        ],
         noAmount: [
             'Other rows have an amount, and this one has none. Was the invoice paid in full?',
             'As outras linhas têm valor, e esta não. A nota foi quitada?',

@@ -5,6 +5,7 @@ export {applicationDoubts, earlyHarvestDoubts, sprayDoubts} from '../scouting/do
 export * from '../scouting/catalogueDoubts';
 export * from '../customers/doubts';
 export * from '../trade/doubts';
+export * from '../accounts/doubts';
 export * from '../roads/doubts';
 export * from '../products/doubts';
 export {analysisDoubts, analysisTwins, nutrientTableDoubts, nutrientTableTwins} from '../soil/doubts';

@@ -1,14 +1,21 @@
+import {CreditProposal} from '../../entities/CreditProposal';
 import {Crop} from '../../entities/Crop';
 import {Customer} from '../../entities/Customer';
 import {Load} from '../../entities/Load';
+import {Organization} from '../../entities/Organization';
+import {Product} from '../../entities/Product';
 import {isSameTicket, ProductionReceipt} from '../../entities/ProductionReceipt';
 import {isSubmitted, SalesOrder} from '../../entities/SalesOrder';
 import {Trip} from '../../entities/Trip';
-import {formatDate, formatNumber} from '../../locales/format';
+import {Warehouse} from '../../entities/Warehouse';
+import {byId} from '../../lib/lists';
+import {formatDate, formatMoney, formatNumber} from '../../locales/format';
 import type {Problem} from '../../rules/refusal';
 import {HEAVIEST_TRUCK_KG} from '../../rules/trade/weighing';
 import {sql} from '../database/sql';
-import {defineDoubt} from '../doubts/doubt';
+import {defineDoubt, oddFigure} from '../doubts/doubt';
+import {oddChanges} from '../doubts/oddChanges';
+import {twinDoubt} from '../doubts/twinDoubt';
 import {stockBefore} from '../logistics/logistics';
 
 const LONG_TRIP_KM = 1500;
@@ -19,11 +26,43 @@ const tooHeavy = (path: string, kg: number) =>
 
 export const orderDoubts = defineDoubt(SalesOrder, async (order, reader) => {
     const {status, name} = await reader.require(Customer, order.customerId);
+    const products = byId(await reader.find(Product, sql`id IN ${order.lines.map(line => line.productId)}`));
     return [
+        // A price that is too low goes to a supervisor instead.
+        ...order.lines.map(({productId, unitPriceCents}, index) => {
+            const listCents = products.get(productId)?.listPriceCents ?? 0;
+            return (
+                unitPriceCents > listCents &&
+                oddFigure(`lines.${index}.unitPriceCents`, unitPriceCents, listCents, formatMoney)
+            );
+        }),
         isSubmitted(order) &&
             status === 'inactive' && {path: 'customerId', key: 'orders.inactiveCustomer', params: {name}},
     ];
 });
+
+export const orderTwins = twinDoubt(SalesOrder, {
+    at: 'customerId',
+    within: 'customerId',
+    by: order => (isSubmitted(order) && order.status !== 'cancelled' ? [order.date, order.lines] : order.id),
+});
+
+export const proposalTwins = twinDoubt(CreditProposal, {
+    at: 'amountCents',
+    within: 'customerId',
+    by: ({id, status, amountCents, projectId}) => (status === 'submitted' ? [amountCents, projectId] : id),
+});
+
+export const warehouseTwins = twinDoubt(Warehouse, {at: 'name'});
+
+export const tableDoubts = defineDoubt(Organization, (tables, _reader, _today, before) => [
+    ...oddChanges(['kmRateCents', 'defaultCreditLimitCents'], tables, before, {show: formatMoney}),
+    ...oddChanges(['moistureBase', 'moistureFactor', 'impurityBase'], tables, before),
+]);
+
+export const capacityDoubts = defineDoubt(Warehouse, (warehouse, _reader, _today, before) =>
+    oddChanges(['capacityKg'], warehouse, before, {show: kg => `${inTonnes(kg)} t`}),
+);
 
 /** A landlord and a tenant may share one ticket, so another customer's is only a doubt. */
 export const receiptDoubts = defineDoubt(ProductionReceipt, async (receipt, reader): Promise<(Problem | false)[]> => {

@@ -203,4 +203,37 @@ describeTrade('slips of everyday work', shop => {
         await saveRecord(SalesOrder, order(500_00));
         await expect(shop.as('admin', () => deleteProduct(shop.productId))).rejects.toThrow('products.inUse');
     });
+
+    test('a price, rate, discount or capacity with a zero too many or too few is questioned', async () => {
+        expect(await doubtsOf(() => submitOrder(order(5000_00)))).toEqual(['doubts.far']);
+        await shop.as('admin', async () => {
+            const {id: orgId} = currentSession().organization;
+            const silo = await saveRecord(Warehouse, {name: 'Silo', capacityKg: 5e6});
+            await updateRecord(Organization, orgId, {kmRateCents: 120});
+            for (const [entity, id, slip] of [
+                [Organization, orgId, {kmRateCents: 1200}],
+                [Organization, orgId, {moistureBase: 1.4}],
+                [Warehouse, silo.id, {capacityKg: 5e7}],
+            ]) {
+                expect(await doubtsOf(() => updateRecord(entity, id, slip))).toEqual(['doubts.far']);
+            }
+        });
+    });
+
+    test('an order, a proposal or a warehouse that is entered a second time is questioned', async () => {
+        const twice = async save => [await doubtsOf(save), await doubtsOf(save)];
+        expect(await twice(() => submitOrder(order(500_00)))).toEqual([[], ['doubts.twin']]);
+        expect(await twice(() => propose(1000_00))).toEqual([[], ['doubts.twin']]);
+        const addSilo = () => saveRecord(Warehouse, {name: 'Silo', capacityKg: 1});
+        expect(await shop.as('admin', () => twice(addSilo))).toEqual([[], ['doubts.twin']]);
+    });
+
+    test('the administrator is asked before customers are left with nobody to visit them', () =>
+        shop.as('admin', async () => {
+            for (const leaving of [{active: false}, {role: 'analyst'}]) {
+                const doubts = await doubtsOf(() => updateRecord(User, shop.agentId, leaving));
+                expect(doubts).toEqual(['accounts.holdsCustomers']);
+            }
+            expect(await doubtsOf(() => updateRecord(User, shop.agentId, {role: 'supervisor'}))).toEqual([]);
+        }));
 });

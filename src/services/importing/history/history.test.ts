@@ -129,6 +129,15 @@ describeTrade('history from the ERP', shop => {
         expect((await position()).unpaidCents).toBe(100_00);
     });
 
+    test('a payment of ten times its invoice is queried, and one with interest is not', async () => {
+        await invoice('1;Lime;1;100', '2;Lime;1;100');
+        const rows = [`1;${today()};112`, `2;${today()};1000`];
+        expect(await load(paymentImporter, 'NF;Pago em;Valor', ...rows)).toMatchObject({
+            queried: 1,
+            problems: [{line: 3}],
+        });
+    });
+
     test('a grower with two codes, or merged here, stays one and gets the documents of both', async () => {
         const growers = [
             'Código;Nome;CPF;Fazenda',

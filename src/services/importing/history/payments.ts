@@ -21,6 +21,9 @@ const columns = {
     paid: numberColumn(paid.titles, {aliases: `${paid.aliases}, valor, amount`, example: 3240}),
 };
 
+/** Times the invoice's total. */
+const MOST_WITH_INTEREST = 3;
+
 /** Payments are known by invoice and day, so a file may hold all of them or only the latest days'. */
 export const paymentImporter = defineImporter({
     title: 'erp.payments.title',
@@ -60,6 +63,8 @@ export const paymentImporter = defineImporter({
                     job.refuse(row.line, 'errors.future');
                 } else if (row.paid === null && hasAmounts) {
                     job.ask(row.line, 'erp.payments.noAmount');
+                } else if (toCents(row.paid ?? 0) > found[0].totalCents * MOST_WITH_INTEREST) {
+                    job.ask(row.line, 'erp.payments.tooMuch', {totalCents: found[0].totalCents});
                 }
                 return job.isRefused(row.line) ? null : found[0];
             },
