@@ -2,7 +2,7 @@ import {fold} from '../../lib/text';
 import {dateAt} from '../../rules/dates';
 import {forbid, refuse} from '../../rules/refusal';
 import {headroomOf} from '../../rules/trade/credit';
-import {isLowPrice} from '../../rules/trade/orders';
+import {isLowPrice, owedCents} from '../../rules/trade/orders';
 import {type CheckLookup, defineCheck, defineDeviceCheck} from '../core/check';
 import {isImport} from '../core/permissions';
 import {assessCredit, creditPosition} from '../credit';
@@ -69,6 +69,18 @@ export const orderedProductsAreOnSale = defineDeviceCheck(SalesOrder, async ({be
 });
 
 export const invoicedOrderStays = defineErpCheck(SalesOrder, 'erpCode', ['status']);
+
+export const settledInvoiceStaysPaid = defineDeviceCheck(SalesOrder, ({before, after}) => {
+    if (
+        !isImport({before, after}) &&
+        before?.paidDate &&
+        !after.paidDate &&
+        after.payments.length > 0 &&
+        owedCents(after) === 0
+    ) {
+        forbid('erp.locked');
+    }
+});
 
 export const paymentIsOfThePast = defineDeviceCheck(SalesOrder, async ({before, after: {paidDate}, now}) => {
     if (paidDate && paidDate !== before?.paidDate && paidDate > dateAt(now)) {

@@ -8,7 +8,7 @@ import {orderNumber} from '../../../rules/trade/orders';
 import {decideProposal, readCreditPosition} from '../../credit/credit';
 import {mergeCustomers} from '../../customers/merge';
 import {db, saveRecord, sql, updateRecord} from '../../database';
-import {cancelOrder, listOrders, submitOrder} from '../../orders/orders';
+import {cancelOrder, listOrders, markPaid, submitOrder} from '../../orders/orders';
 import {today} from '../../session/clock';
 import {customerImporter} from '../customers';
 import {creditImporter} from './credit';
@@ -136,6 +136,13 @@ describeTrade('history from the ERP', shop => {
             queried: 1,
             problems: [{line: 3}],
         });
+    });
+
+    test('what the ERP says was paid in full is not marked unpaid here, with nothing left to pay', async () => {
+        await invoice('1;Lime;1;100');
+        await load(paymentImporter, 'NF;Pago em;Valor', `1;${today()};100`);
+        const [{id}] = await db.find(SalesOrder, sql`erpCode = '1'`);
+        await expect(shop.as('analyst', () => markPaid(id, null))).rejects.toThrow('erp.locked');
     });
 
     test('a grower with two codes, or merged here, stays one and gets the documents of both', async () => {
