@@ -15,7 +15,11 @@ export const Municipality = defineEntity({
 });
 export type Municipality = RecordOf<typeof Municipality>;
 
-/** Spellings of one town share an id, so totals cannot split over them. */
-export function municipalityId(townName: string, state = ''): string {
-    return derivedId('municipality', fold(townName), fold(state));
+/** Spellings of one town share an id, so totals cannot split over them. A renamed town among `listed` keeps its own. */
+export function municipalityId(townName: string, state = '', listed: {id: string}[] = []): string {
+    let id = derivedId('municipality', fold(townName), fold(state));
+    while (listed.some(town => town.id === id)) {
+        id = derivedId('municipality', id);
+    }
+    return id;
 }

@@ -12,6 +12,29 @@ export const properties = {
     propertyName: ['Property name', 'Nome da propriedade'],
     municipality: ['Municipality', 'Município'],
     municipalityHint: ['For a new one, add its state: Toledo - PR.', 'Para um novo, inclua a UF: Toledo - PR.'],
+    towns: {
+        title: ['Municipalities', 'Municípios'],
+        none: ['No municipalities yet', 'Nenhum município ainda'],
+        noneHint: [
+            'Each one typed on a property is listed here.',
+            'Cada município digitado em uma propriedade aparece aqui.',
+        ],
+        search: ['Search municipalities', 'Buscar municípios'],
+        rename: ['Rename municipality', 'Renomear município'],
+        renameHint: [
+            'With its state: Toledo - PR. It changes for everyone.',
+            'Com a UF: Toledo - PR. Muda para todos.',
+        ],
+        renamed: ['Municipality renamed', 'Município renomeado'],
+        listed: [
+            '{{town}} is already listed. Choose it on the properties, then delete this one.',
+            '{{town}} já está na lista. Escolha-o nas propriedades e depois exclua este.',
+        ],
+        inUse: [
+            'A property or a tactical action uses this municipality. Rename it, or choose another there first.',
+            'Uma propriedade ou ação tática usa este município. Renomeie-o ou escolha outro nela antes.',
+        ],
+    },
     point: ['Point', 'Ponto'],
     gate: ['Gate', 'Porteira'],
     gateHint: ['Where visits and routes go, if not to the point.', 'Destino de visitas e rotas, se não for o ponto.'],

@@ -15,7 +15,7 @@ export const removeAction = (label: string, onPress: Action['onPress']): Action 
     destructive: true,
 });
 
-export function deleteAction(entity: Entity, id: string, leave: () => void): Action {
+export function deleteAction(entity: Entity, id: string, leave?: () => void): Action {
     return removeAction(t('common.delete'), () => removeWithUndo(entity, id, leave));
 }
 

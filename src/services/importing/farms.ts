@@ -37,7 +37,8 @@ export function townOf({municipality, state}: Pick<FarmRow, 'municipality' | 'st
 }
 
 async function putTowns(rows: FarmRow[], job: ImportJob): Promise<Map<number, string>> {
-    const byName = groupBy<string, {id: string; state: string}>(await job.tx.find(Municipality), town =>
+    const listed = await job.tx.find(Municipality);
+    const byName = groupBy<string, {id: string; state: string}>(listed, town =>
         plainWords((town as Municipality).name),
     );
     const words = memoize(plainWords);
@@ -52,7 +53,7 @@ async function putTowns(rows: FarmRow[], job: ImportJob): Promise<Map<number, st
         const isTheOnlyOne = namesakes.length === 1 && (!state || !namesakes[0].state);
         let town = isTheOnlyOne ? namesakes[0] : namesakes.find(other => words(other.state) === words(state));
         if (!town) {
-            town = {id: municipalityId(name, state), state};
+            town = {id: municipalityId(name, state, listed), state};
             addTo(byName, words(name), town);
             created.set(town.id, {lines: [], fields: {...town, name}});
         }

@@ -1,13 +1,13 @@
 import {beforeEach, expect, it} from 'vitest';
 import {boxAt, kmlOf, placemark} from '../../../testing/boundaryFiles';
 import {openEmptyWorkspace, openSampleWorkspace} from '../../../testing/workspace';
-import {Customer, HarvestPlan, Plot, Property, Visit} from '../../entities';
+import {Customer, HarvestPlan, Municipality, Plot, Property, Visit} from '../../entities';
 import {isInside} from '../../rules/geo';
 import {MAX_VERTICES} from '../../rules/geo/validity';
 import {newId} from '../../lib/ids';
 import {db, removeRecord, saveRecord, updateRecord} from '../database';
 import {importPlots, importPropertyBoundary, previewBoundaries} from './boundaryFiles';
-import {addMunicipality, listMunicipalities} from './municipalities';
+import {addMunicipality, listMunicipalities, renameMunicipality, townLabel} from './municipalities';
 import {plotOverlaps, savePlot} from './plots';
 import {getFarm, removeProperty} from './properties';
 
@@ -141,4 +141,20 @@ it('keeps one municipality however it is typed', async () => {
         'Céu Azul GO',
         'Céu Azul PR',
     ]);
+});
+
+it('renames a municipality, unless to a listed one, and frees its old name', async () => {
+    const {id} = await addMunicipality('Tolledo');
+    await renameMunicipality(id, 'Toledo/PR');
+    const other = await addMunicipality('Tolledo');
+    await expect(renameMunicipality(other.id, 'toledo')).rejects.toThrow('properties.towns.listed');
+    await expect(renameMunicipality(other.id, ' ')).rejects.toThrow('errors.required');
+    expect((await listMunicipalities()).map(townLabel)).toEqual(['Toledo - PR', 'Tolledo']);
+});
+
+it('deletes only a municipality that nothing uses', async () => {
+    await openSampleWorkspace({customers: 2});
+    await removeRecord(Municipality, (await addMunicipality('Tolledo')).id);
+    const [{municipalityId}] = await db.find(Property);
+    await expect(removeRecord(Municipality, municipalityId)).rejects.toThrow('properties.towns.inUse');
 });
