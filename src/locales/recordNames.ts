@@ -112,6 +112,8 @@ export const recordNames = {
         clayUpToPct: ['Clay up to (%)', 'Argila até (%)'],
         classKmh: ['Speeds (km/h)', 'Velocidades (km/h)'],
         closed: ['Closed', 'Encerrada'],
+        closedAt: ['Closed on', 'Fechada em'],
+        closedBy: ['Closed by', 'Fechada por'],
         code: ['Code', 'Código'],
         comment: ['Comment', 'Comentário'],
         convertedOn: ['Converted on', 'Convertido em'],

@@ -13,3 +13,4 @@ export * from './1799264281529-FirstKmRate';
 export * from './1799278483284-PortfolioIndexes';
 export * from './1799278798625-PlanDosing';
 export * from './1799654414647-SumsByAgent';
+export * from './1799654974178-RoadClosers';

@@ -6,7 +6,8 @@ import {type ListedClosure, reopenRoad} from '../../services/roads/localKnowledg
 
 export const closureTitle = ({reason}: ListedClosure) => reason || t('roads.closures.closed');
 
-export const closedBy = ({authorName, updatedAt}: ListedClosure) => joinDetails(authorName, formatInstant(updatedAt));
+export const closedBy = ({authorName, closedAt, updatedAt}: ListedClosure) =>
+    joinDetails(authorName, formatInstant(closedAt ?? updatedAt));
 
 export function closureMarker(closure: ListedClosure, color: string): MapMarker {
     return {...closure.point, id: closure.id, label: '!', title: closureTitle(closure), color, isLandmark: true};

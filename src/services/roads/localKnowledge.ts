@@ -11,13 +11,20 @@ export type ListedClosure = RoadClosure & {authorName: string | null};
 export function listClosures() {
     return db.decoded<ListedClosure>(
         RoadClosure,
-        sql`SELECT *, (SELECT name FROM user WHERE id = c.updatedBy) AS authorName FROM ${RoadClosure} c ORDER BY updatedAt DESC`,
+        sql`SELECT *, (SELECT name FROM user WHERE id = coalesce(c.closedBy, c.updatedBy)) AS authorName
+            FROM ${RoadClosure} c ORDER BY coalesce(closedAt, updatedAt) DESC`,
     );
 }
 
 export function closeRoad(point: LatLng, reason: string): Promise<Undo> {
     return writeWithUndo(transaction =>
-        transaction.save(RoadClosure, {id: derivedId(RoadClosure.name, placeKey(point)), point, reason}),
+        transaction.save(RoadClosure, {
+            id: derivedId(RoadClosure.name, placeKey(point)),
+            point,
+            reason,
+            closedBy: transaction.actor.userId,
+            closedAt: transaction.now,
+        }),
     );
 }
 

@@ -26,7 +26,7 @@ import {clashingCustomers, loadDayToPlan} from '../visits/agenda/agenda';
 import {proposeWeek} from '../visits/agenda/week';
 import {listDue, listDueNear} from '../visits/due';
 import {loadRoads, packSummary} from './loadRoads';
-import {closeRoad, correctLeg} from './localKnowledge';
+import {closeRoad, correctLeg, listClosures, reopenRoad} from './localKnowledge';
 import {myPieces, roadPack} from './pieces';
 import {drivesByRoad} from './routing';
 import {saveRoadSpeeds} from './speeds';
@@ -235,6 +235,18 @@ test('an agent’s device fetches only her area, carries on after a lost link, a
     expect([pack.pieces.length, fetched.length]).toEqual([4, 2]);
     expect(fetched).toEqual((await myPieces(pack)).needed.map(({file}) => file.hash));
     expect(await firstLeg()).toEqual([20, 15]);
+});
+
+test('undoing a reopening keeps who closed the road, and when', async () => {
+    const {actAs, users} = await openEmptyWorkspace();
+    await actAs('agent');
+    await closeRoad(VALLEY, 'Flood');
+    const [{id, closedAt}] = await listClosures();
+    await actAs('supervisor');
+    await (
+        await reopenRoad(id)
+    )();
+    expect(await listClosures()).toMatchObject([{authorName: users.agent.name, closedAt}]);
 });
 
 describeUndo('roads', {
