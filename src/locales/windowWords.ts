@@ -18,6 +18,13 @@ export function describeSpans(risks: number[]): string {
     return openSpans(risks).map(describeSpan).join(', ') || t('windows.neverOpen');
 }
 
+/** "20% (1 Oct – 10 Dec), 40% (11 Sep – 30 Sep)" */
+export function describeRisks(risks: number[]): string {
+    const levels = [...new Set(risks)].filter(Boolean).sort((a, b) => a - b);
+    const spansAt = (level: number) => describeSpans(risks.map(risk => Number(risk === level)));
+    return levels.map(level => `${level}% (${spansAt(level)})`).join(', ') || t('windows.neverOpen');
+}
+
 export function describeCase({
     cultivarGroup,
     soil,

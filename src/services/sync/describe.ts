@@ -6,6 +6,8 @@ import * as areas from '../../locales/areas';
 import {formatDate, formatInstant, formatMoney, formatNumber, formatTime, joinDetails} from '../../locales/format';
 import type {Texts} from '../../locales/keys';
 import {recordNames} from '../../locales/recordNames';
+import {describeRisks} from '../../locales/windowWords';
+import {PERIODS} from '../../rules/harvest/plantingWindows';
 import type {Problem} from '../../rules/refusal';
 import {type Names, TITLE_FIELDS} from './recordNames';
 
@@ -79,6 +81,9 @@ export function describeValue(field: string, schema: z.core.$ZodType, value: unk
     const bare = bareField(schema);
     if (value === null || value === undefined) {
         return '';
+    }
+    if (field === 'risks' && Array.isArray(value) && value.length === PERIODS) {
+        return describeRisks(value);
     }
     if (Array.isArray(value)) {
         return Array.isArray(value[0]) || !(bare instanceof z.ZodArray)

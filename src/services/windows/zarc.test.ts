@@ -7,6 +7,7 @@ import {starterCropId} from '../../rules/harvest/starterCrops';
 import {db, sql, updateRecord} from '../database';
 import {checkBulkChange} from '../harvest/bulkChange';
 import {addMunicipality} from '../properties/municipalities';
+import {describeChanges} from '../sync/describe';
 import {windowImporter} from './windowImporter';
 import {checkPlanting, saveWindow} from './windows';
 
@@ -124,4 +125,12 @@ test.each(['utf8', 'latin1', 'utf16le'])('streams a large table in %s, and keeps
         expect.stringMatching(/^32003 Row 32002/),
     ]);
     expect(await windows()).toMatchObject([{town: 'Céu Azul'}, {town: 'Céu Azul'}]);
+});
+
+test('previews changed risks as dates', async () => {
+    await load(row());
+    const {replacements} = await load(row({risks: risksOf(25, 33, 20).fill(40, 25, 27)}));
+    expect(replacements.flatMap(({entity, before, after}) => describeChanges(entity, before, after, {}))).toEqual([
+        'Risks (%): 20% (11 Sep – 10 Dec) → 20% (1 Oct – 10 Dec), 40% (11 Sep – 30 Sep)',
+    ]);
 });
