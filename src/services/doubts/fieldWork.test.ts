@@ -28,6 +28,12 @@ test('a visit entered a second time is questioned, unless it is a call or has an
     expect(await askedAbout(() => farm.addVisit({kind: 'call', status: 'done'}))).toEqual([]);
 });
 
+test('a visit of ten hours is questioned, and a long morning or a short call is not', async () => {
+    expect(await askedAbout(() => farm.addVisit({date: farm.day(3), durationMin: 600}))).toEqual(['durationMin']);
+    expect(await askedAbout(() => farm.addVisit({date: farm.day(4), durationMin: 240}))).toEqual([]);
+    expect(await askedAbout(() => farm.addVisit({kind: 'call', status: 'done', durationMin: 5}))).toEqual([]);
+});
+
 test('a second customer, property or target of one name is questioned', async () => {
     const {id: customerId, ownerId} = farm.customer;
     expect(await askedAbout(() => saveRecord(Customer, {name: 'joao muller', ownerId}))).toEqual(['name']);

@@ -1,20 +1,22 @@
 import {Organization} from '../../entities/Organization';
 import {Task} from '../../entities/Task';
 import {Visit} from '../../entities/Visit';
-import {formatDate} from '../../locales/format';
+import {formatDate, formatDuration} from '../../locales/format';
 import {addMonths, type CalendarDate} from '../../rules/dates';
 import {sql} from '../database';
-import {defineDoubt, oddDate} from '../doubts/doubt';
+import {defineDoubt, oddDate, oddFigure} from '../doubts/doubt';
 import {oddChanges} from '../doubts/oddChanges';
 
 /** Under a year, so that a wrong year is caught. */
 const MONTHS_AWAY = 11;
+const MINUTES = {usual: 60, longest: 240};
 
 const around = (day: CalendarDate) => ({from: addMonths(day, -MONTHS_AWAY), to: addMonths(day, MONTHS_AWAY)});
 
 /** A repeat is expected near the day that its series gave it. */
-export const visitDoubts = defineDoubt(Visit, ({date, seriesDate}, _, today) => [
+export const visitDoubts = defineDoubt(Visit, ({date, seriesDate, durationMin}, _, today) => [
     oddDate('date', date, around(seriesDate ?? today)),
+    durationMin > MINUTES.longest && oddFigure('durationMin', durationMin, MINUTES.usual, formatDuration),
 ]);
 
 export const secondVisitDoubts = defineDoubt(Visit, async (visit, reader) => {
