@@ -32,8 +32,6 @@ export const CreditLine = defineEntity({
     },
     writers: ['admin'],
     naturalKey: line => [fold(line.name), line.kind, line.validFrom],
-    // Projects keep pointing at it, so it is ended by its dates instead.
-    frozen: () => ['deleted'],
     validate: line => [
         line.validTo < line.validFrom && {path: 'validTo', key: 'finance.errors.lineEndsFirst'},
         line.maxGraceMonths >= line.maxTermMonths && {path: 'maxGraceMonths', key: 'finance.errors.graceTooLong'},

@@ -181,6 +181,10 @@ export const finance = {
             'This credit line is not available for this kind of project.',
             'Esta linha não está disponível para este tipo de projeto.',
         ],
+        lineInUse: [
+            'A project uses this line, so it stays. To end it, change its last day.',
+            'Um projeto usa esta linha, por isso ela fica. Para encerrá-la, mude o último dia.',
+        ],
         lineEndsFirst: ['The last day cannot come before the first.', 'O último dia não pode vir antes do primeiro.'],
         unreadableCases: [
             '{{name}} is not a file of loans and cash flows. {{detail}}',

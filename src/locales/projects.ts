@@ -129,6 +129,10 @@ export const projects = {
             '{{typed}} is unusually high: above {{limit}}.',
             '{{typed}} é mais alto que o comum: acima de {{limit}}.',
         ],
+        secondProposal: [
+            'This project already has a credit proposal. If both are approved, both count as credit.',
+            'Este projeto já tem uma proposta de crédito. Se as duas forem aprovadas, ambas contam como crédito.',
+        ],
         beyondLand: ['{{typed}} is more than the farm’s {{land}}.', '{{typed}} é mais que os {{land}} da propriedade.'],
         beyondRevenue: [
             '{{name}} alone costs {{costCents}}, more than the crops bring in.',

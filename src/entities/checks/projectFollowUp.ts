@@ -63,7 +63,11 @@ export const entryFitsTheContract = defineCheck(ProjectEntry, async ({before, af
 export const inspectionFollowsItsVisit = defineCheck(Inspection, async ({before, after}, lookup) => {
     await approvedProjectOf(after, lookup);
     const visit = await lookup.get(Visit, after.visitId);
-    if (!before && (visit?.projectId !== after.projectId || !hasTakenPlace(visit))) {
+    if (
+        (!before || before.deleted) &&
+        !after.deleted &&
+        (visit?.projectId !== after.projectId || !hasTakenPlace(visit))
+    ) {
         refuse('projects.errors.visitNotMade');
     }
 });

@@ -1,7 +1,7 @@
 import {dateAt} from '../../rules/dates';
 import {hasTakenEffect, isAbandoned, mayArrive, mayMake} from '../../rules/projects/stages';
 import {forbid, type Problem, Refusal, refuse} from '../../rules/refusal';
-import {type Change, type CheckLookup, defineCheck, defineDeviceCheck} from '../core/check';
+import {type Change, type CheckLookup, defineCheck, defineDeviceCheck, defineRemovalCheck} from '../core/check';
 import {Attachment} from '../Attachment';
 import {CreditLine} from '../CreditLine';
 import {Milestone} from '../Milestone';
@@ -163,5 +163,17 @@ export const submittedPapersStay = defineCheck(ProjectDocument, async (change, l
         if (holder && !ledUpTo(holder, change)) {
             refuse('projects.errors.paperSubmitted', '', {title: holder.title});
         }
+    }
+});
+
+/** An earlier submission's dossier names its line too. */
+export const usedCreditLineStays = defineRemovalCheck(CreditLine, async (line, lookup) => {
+    const usesIt = (content: Pick<Project, 'loan' | 'alternative'> | null) =>
+        [content?.loan, content?.alternative].some(terms => terms?.creditLineId === line.id);
+    if (
+        (await lookup.all(Project)).some(usesIt) ||
+        (await lookup.all(ProjectEvent)).some(({content}) => usesIt(content))
+    ) {
+        refuse('finance.errors.lineInUse');
     }
 });

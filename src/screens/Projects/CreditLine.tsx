@@ -1,3 +1,4 @@
+import {useDeleteAction} from '../../components/controls/commonActions';
 import {
     CheckField,
     ChoiceField,
@@ -22,13 +23,15 @@ const blankLine = () => ({
 });
 
 export default function CreditLineForm({id}: {id?: string}) {
+    const remove = useDeleteAction(CreditLine, id);
     const months = t('finance.monthsUnit');
     return (
         <RecordForm
             entity={CreditLine}
             id={id}
             title={t(id ? 'finance.creditLine' : 'finance.lines.add')}
-            initial={blankLine}>
+            initial={blankLine}
+            actions={[remove]}>
             <Section>
                 <TextField name="name" label={t('common.name')} />
                 <ChoiceField

@@ -1,6 +1,8 @@
 import {AttachmentList} from '../../components/attachments';
+import {removeAction} from '../../components/controls/commonActions';
 import {Banner} from '../../components/detail/Banner';
 import {ChoiceField, FieldRow, Form, NumberField, TextField} from '../../components/form';
+import {notifyWithUndo} from '../../components/overlays/feedback';
 import {Loaded} from '../../components/page/Loaded';
 import {Section} from '../../components/detail/Section';
 import {useReadToEdit} from '../../hooks/useRead';
@@ -9,10 +11,17 @@ import {cropLabel, financedCrops} from '../../factories/projects/projectFile';
 import {optionsOf, t} from '../../locales';
 import {formatDate} from '../../locales/format';
 import {areaUnit, formatArea, formatYield, massUnit, yieldUnit} from '../../locales/measures';
+import {useNavigator} from '../../navigation/context';
 import {reportDueDate} from '../../rules/projects/checklist';
-import {loadInspection, reportToEdit, saveInspection} from '../../services/projects/inspections';
+import {loadInspection, removeInspection, reportToEdit, saveInspection} from '../../services/projects/inspections';
 
 export default function InspectionForm({visitId}: {visitId: string}) {
+    const {back} = useNavigator();
+    const remove = removeAction(t('common.delete'), async () => {
+        const undo = await removeInspection(visitId);
+        back();
+        notifyWithUndo(t('common.deleted'), undo);
+    });
     const title = t('projects.inspections.report');
     return (
         <Loaded reading={useReadToEdit(loadInspection, visitId)} screenTitle={title}>
@@ -20,6 +29,7 @@ export default function InspectionForm({visitId}: {visitId: string}) {
                 <Form
                     title={title}
                     subtitle={file.project.title}
+                    actions={[!!inspection && remove]}
                     draftKey={`inspection/${visitId}`}
                     load={() => reportToEdit({file, visit, inspection})}
                     save={report => saveInspection(visitId, report)}>

@@ -1,5 +1,6 @@
 import {Borrower} from '../../entities/Borrower';
 import {CreditLine} from '../../entities/CreditLine';
+import {CreditProposal} from '../../entities/CreditProposal';
 import {Crop} from '../../entities/Crop';
 import {Inspection} from '../../entities/Inspection';
 import {Milestone} from '../../entities/Milestone';
@@ -22,6 +23,7 @@ import {cropRevenueCents, lineCents} from '../../rules/projects/budget';
 import type {Problem} from '../../rules/refusal';
 import {type Reader, sql} from '../database';
 import {defineDoubt, oddDate, oddFigure} from '../doubts/doubt';
+import {oddChanges} from '../doubts/oddChanges';
 import {twinDoubt} from '../doubts/twinDoubt';
 import {loanAccount} from './loanAccounts';
 import {copiesOfPlans} from './plans';
@@ -29,6 +31,7 @@ import {copiesOfPlans} from './plans';
 const HIGHEST_USUAL_RATE_PCT = 40;
 const HIGHEST_USUAL_INSURANCE_PCT = 20;
 const MOST_USUAL_MODULES = 1000;
+const HOUSEHOLD_FIGURES = ['otherRevenueCents', 'otherCostsCents', 'drawingsCents', 'otherDebtsCents'] as const;
 
 const percent = (rate: number) => `${formatNumber(rate)}%`;
 
@@ -113,6 +116,24 @@ export const projectDoubts = defineDoubt(Project, async (project, reader) => {
                 kind === 'cropPledge' &&
                 above(`pledges.${at}.valueCents`, valueCents, 3 * sumOf(crops, cropRevenueCents), formatMoney),
         ),
+    ];
+});
+
+/** A first figure has none before it, so it is held against the year's revenue. */
+export const householdDoubts = defineDoubt(Project, ({household, crops}, _reader, _today, before) => {
+    const {drawingsCents, otherRevenueCents} = household;
+    const revenueCents = sumOf(crops, cropRevenueCents) + otherRevenueCents;
+    return [
+        ...oddChanges(HOUSEHOLD_FIGURES, household, before?.household, {path: 'household.', show: formatMoney}),
+        before?.household.drawingsCents === 0 &&
+            above('household.drawingsCents', drawingsCents, Math.round(revenueCents / 2), formatMoney),
+    ];
+});
+
+export const proposalDoubts = defineDoubt(CreditProposal, async ({id, projectId}, reader) => {
+    const others = sql`${CreditProposal} WHERE projectId = ${projectId} AND id != ${id} AND status != 'rejected'`;
+    return [
+        !!projectId && (await reader.exists(others)) && {path: 'amountCents', key: 'projects.doubts.secondProposal'},
     ];
 });
 

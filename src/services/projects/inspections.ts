@@ -11,7 +11,7 @@ import {derivedId} from '../../lib/ids';
 import {RUNNING_STAGES} from '../../rules/projects/stages';
 import {refuse} from '../../rules/refusal';
 import {tidy} from '../../rules/units';
-import {db, sql, type Transaction, write} from '../database';
+import {db, sql, type Transaction, type Undo, write, writeWithUndo} from '../database';
 import {defineDueSource} from '../visits/due/source';
 import {type Outlook, PlanOutlook} from '../harvest/outlook';
 import {plansOfCustomer} from '../harvest/plans';
@@ -132,5 +132,15 @@ export function saveInspection(visitId: string, report: Report): Promise<Inspect
             !before?.findings.some(old => old.cropKey === cropKey && old.revisedYieldKgHa === revisedYieldKgHa);
         await revisePlans(transaction, {...saved, findings: saved.findings.filter(isNew)});
         return saved;
+    });
+}
+
+/** Its milestone is due again, and the plans lose the estimates that it gave them. */
+export function removeInspection(visitId: string): Promise<Undo> {
+    return writeWithUndo(async transaction => {
+        const {customerId, milestoneId} = await transaction.remove(Inspection, inspectionIdOf(visitId));
+        await transaction.updateWhere(Milestone, sql`id = ${milestoneId} AND progressPct = 100`, {progressPct: 0});
+        const given = sql`customerId = ${customerId} AND visitId = ${visitId} AND cause = 'inspection'`;
+        await transaction.updateWhere(YieldEstimate, given, {deleted: true});
     });
 }

@@ -1,14 +1,25 @@
 import {beforeEach, expect, test, vi} from 'vitest';
 import {openBorrowersFarm} from '../../../testing/lender';
 import {openProjectWorkspace} from '../../../testing/projects';
-import {CreditLine, HarvestPlan, Project, ProjectEntry, ProjectTemplate, Visit} from '../../entities';
+import {recordsIn} from '../../../testing/undo';
+import {
+    CreditLine,
+    CreditProposal,
+    HarvestPlan,
+    Milestone,
+    Project,
+    ProjectEntry,
+    ProjectTemplate,
+    Visit,
+} from '../../entities';
 import {describePrice} from '../../factories/projects/budgetTables';
 import {db, removeRecord, saveRecord, updateRecord} from '../database';
 import {questioning} from '../doubts';
+import {currentSession} from '../session';
 import {today} from '../session/clock';
 import {saveBorrower} from './borrower';
 import {replaceCrop, replaceLine} from './budget';
-import {saveInspection} from './inspections';
+import {loadInspection, removeInspection, reportToEdit, saveInspection} from './inspections';
 import {fillFromPlans} from './plans';
 
 vi.useFakeTimers({toFake: ['Date'], now: new Date('2027-01-06T12:00:00'), shouldAdvanceTime: true});
@@ -99,4 +110,58 @@ test('money entered again is questioned, and a visit with a report stays made', 
         'projects.errors.visitReported',
     );
     await expect(removeRecord(Visit, id)).rejects.toThrow('projects.errors.visitReported');
+});
+
+test('a second credit proposal for a project, and tenfold drawings, are questioned', async () => {
+    const {id: projectId, customerId, agentId, household} = project;
+    const raise = () =>
+        saveRecord(CreditProposal, {customerId, projectId, agentId, date: today(), amountCents: 100, termDays: 90});
+    expect([await doubted(raise), await doubted(raise)]).toEqual([[], ['amountCents']]);
+
+    const draw = (drawingsCents: number) =>
+        doubted(() => updateRecord(Project, projectId, {household: {...household, drawingsCents}}));
+    const asked = ['household.drawingsCents'];
+    expect([await draw(6_000_000_00), await draw(6_000_00), await draw(60_000_00)]).toEqual([asked, [], asked]);
+});
+
+test('a credit line can be deleted until a project uses it', async () => {
+    await w.actAs('admin');
+    const line = await w.lineAt(10);
+    const undo = await removeRecord(CreditLine, line.id);
+    await undo();
+    const loan = {
+        creditLineId: line.id,
+        system: 'single',
+        yearlyRatePct: 10,
+        releaseDate: '2027-01-06',
+        dueDate: '2027-09-06',
+    } as const;
+    await updateRecord(Project, project.id, {financedCents: project.budgetCents, loan});
+    await expect(removeRecord(CreditLine, line.id)).rejects.toThrow('finance.errors.lineInUse');
+});
+
+test('deleting an inspection report takes back its milestone and estimate, and can be undone', async () => {
+    const {approved} = await openProjectWorkspace();
+    const {id: projectId, customerId, agentId} = await approved();
+    await saveRecord(Milestone, {customerId, projectId, title: 'Look', dueDate: today(), isInspection: true});
+    const {id} = await saveRecord(Visit, {
+        ...{customerId, projectId, agentId, date: today(), zone: 'UTC'},
+        status: 'in_progress',
+        checkIn: {time: Date.now(), position: null},
+    });
+    const records = () => recordsIn(currentSession().store);
+    const [unreported, report] = [await records(), await reportToEdit(await loadInspection(id))];
+    const findings = report.findings?.map(found => ({...found, stage: 'R1', revisedYieldKgHa: 3210}));
+    await saveInspection(id, {...report, findings});
+    const reported = await records();
+    expect(reported.size).toBe(unreported.size + 2);
+
+    await (
+        await removeInspection(id)
+    )();
+    expect(await records()).toEqual(reported);
+    const undo = await removeInspection(id);
+    expect(await records()).toEqual(unreported);
+    await updateRecord(Visit, id, {status: 'planned', checkIn: null});
+    await expect(undo()).rejects.toThrow('projects.errors.visitNotMade');
 });
