@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {ActivityIndicator, Image, Pressable, StyleSheet, View} from 'react-native';
+import {onNewTap} from '../controls/doubleTap';
 import type {StoredFile} from '../../entities/core/fields';
 import {t} from '../../locales';
 import {showFile} from '../../services/files';
@@ -74,7 +75,7 @@ export function StoredImage({file, size, label = t('files.photo'), onPress}: Pro
             role="button"
             aria-label={t('files.open', {name: label})}
             style={({pressed}) => [frame, pressed && layout.pressed]}
-            onPress={() => attempt(press)}>
+            onPress={onNewTap(() => attempt(press))}>
             {content}
         </Pressable>
     );

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
+import {onNewTap} from '../controls/doubleTap';
 import {layout} from '../../styles/layout';
 import {TOUCH_TARGET} from '../../styles/theme';
 import {Hint} from '../text/Hint';
@@ -32,7 +33,7 @@ export function BarList({bars, full = Math.max(...bars.map(bar => bar.amount))}:
             </View>
         );
         return onPress ? (
-            <TouchableRipple key={index} role="button" onPress={onPress}>
+            <TouchableRipple key={index} role="button" onPress={onNewTap(onPress)}>
                 {content}
             </TouchableRipple>
         ) : (

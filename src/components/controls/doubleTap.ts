@@ -11,7 +11,10 @@ let last = {at: NaN, x: NaN, y: NaN};
 export function isNewTap(event?: GestureResponderEvent): boolean {
     const {pageX, pageY} = event?.nativeEvent ?? {};
     const tap = {at: Number(event?.timeStamp), x: pageX || NaN, y: pageY || NaN};
-    const isEcho = tap.at - last.at < ECHO.withinMs && Math.hypot(tap.x - last.x, tap.y - last.y) <= ECHO.withinDp;
+    const isEcho =
+        Math.abs(tap.at - last.at) < ECHO.withinMs && Math.hypot(tap.x - last.x, tap.y - last.y) <= ECHO.withinDp;
     last = isEcho ? last : tap;
     return !isEcho;
 }
+
+export const onNewTap = (handle: () => unknown) => (event: GestureResponderEvent) => isNewTap(event) && handle();

@@ -1,4 +1,5 @@
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {onNewTap} from '../controls/doubleTap';
 import {layout} from '../../styles/layout';
 import {TOUCH_TARGET, type Tone, useAppTheme} from '../../styles/theme';
 import {Hint} from '../text/Hint';
@@ -44,7 +45,7 @@ export function Figures({figures, compact}: {figures: Listed<Figure>; compact?: 
                         <Pressable
                             key={label}
                             role="button"
-                            onPress={onPress}
+                            onPress={onNewTap(onPress)}
                             style={({pressed}) => [size, pressed && layout.pressed]}>
                             {content}
                         </Pressable>

@@ -1,4 +1,5 @@
 import {Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {onNewTap} from '../controls/doubleTap';
 import {layout} from '../../styles/layout';
 import {edgeOf} from '../../styles/paint';
 import {TOUCH_TARGET, type Tone, useAppTheme} from '../../styles/theme';
@@ -71,7 +72,7 @@ export function Table<Item>({label, columns, items, onPress, wraps}: Props<Item>
                         <Pressable
                             key={index}
                             role="button"
-                            onPress={() => onPress(item)}
+                            onPress={onNewTap(() => onPress(item))}
                             style={({pressed}) => [line, styles.target, pressed && layout.pressed]}>
                             {content}
                         </Pressable>

@@ -1,8 +1,10 @@
-import {Suspense, useEffect, useState} from 'react';
+import {Suspense, useEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {TileMap} from '../../device/map';
 import type {CanvasProps} from '../../device/map/scene';
 import {watchNetwork} from '../../device/network';
 import {scaleAtZoom} from '../../rules/geo/projection';
+import {isNewTap} from '../controls/doubleTap';
 import {useUncluttered} from './useUncluttered';
 
 /** Until the map tells its zoom, only markers in the very same place are parted. */
@@ -27,5 +29,14 @@ export function TileCanvas(props: CanvasProps & {onFail(): void}) {
     const scene = useUncluttered(props.scene, scaleAtZoom(zoom), props.inks, bounds =>
         props.controls.current?.show(bounds),
     );
-    return <Suspense>{TileMap && <TileMap {...props} scene={scene} onZoom={setZoom} />}</Suspense>;
+    // Mapbox tells of a tap without its time, so the touch is judged as it starts.
+    const isEcho = useRef(false);
+    const unlessEcho = <Target,>(handle?: (target: Target) => void) =>
+        handle && ((target: Target) => void (isEcho.current || handle(target)));
+    const guarded = {...scene, onPress: unlessEcho(scene.onPress), onSelect: unlessEcho(scene.onSelect)};
+    return (
+        <View style={StyleSheet.absoluteFill} onTouchStart={event => (isEcho.current = !isNewTap(event))}>
+            <Suspense>{TileMap && <TileMap {...props} scene={guarded} onZoom={setZoom} />}</Suspense>
+        </View>
+    );
 }

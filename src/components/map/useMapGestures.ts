@@ -4,6 +4,7 @@ import type {MapScene} from '../../device/map/scene';
 import type {Steering} from '../../device/map/wheelAndKeys';
 import {fromScreen, type XY} from '../../rules/geo/projection';
 import {isInside} from '../../rules/geo/shapes';
+import {isNewTap} from '../controls/doubleTap';
 import {handlesOn, pixelsApart, pointsOn, type Viewport} from './layout';
 
 const TAP_SLOP = 6;
@@ -83,9 +84,9 @@ export function useMapGestures(viewport: Viewport, scene: MapScene, steering: St
             return !embedded;
         },
         onResponderMove: move,
-        onResponderRelease() {
+        onResponderRelease(event) {
             const gesture = current.current;
-            if (gesture && !gesture.hasMoved) {
+            if (gesture && !gesture.hasMoved && isNewTap(event)) {
                 return gesture.handle ? scene.onSelect?.(gesture.handle.id) : tap(gesture.start);
             }
         },

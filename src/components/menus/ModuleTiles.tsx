@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
+import {onNewTap} from '../controls/doubleTap';
 import {t} from '../../locales';
 import {menuFor} from '../../navigation/area';
 import {usePlace} from '../../navigation/context';
@@ -30,7 +31,7 @@ export function ModuleTiles({scrolls, withTabs}: {scrolls?: boolean; withTabs?: 
             <TouchableRipple
                 role="button"
                 borderless
-                onPress={() => go(route)}
+                onPress={onNewTap(() => go(route))}
                 style={[
                     styles.tile,
                     scrolls && styles.inLine,

@@ -1,4 +1,5 @@
 import {Pressable, StyleSheet, View} from 'react-native';
+import {onNewTap} from '../../components/controls/doubleTap';
 import {useCropColor, useCrops} from '../../components/harvest/CropField';
 import {Hint} from '../../components/text/Hint';
 import {Text} from '../../components/text/Text';
@@ -44,7 +45,7 @@ export function SeasonTimeline({season, here, selectedId}: {season: Season; here
                     `${formatDate(plan.startDate)} – ${formatDate(plan.endDate)}`,
                 )}
                 disabled={isSelected}
-                onPress={() => go('Harvest/Detail', {id: plan.id})}
+                onPress={onNewTap(() => go('Harvest/Detail', {id: plan.id}))}
                 style={({pressed}) => [
                     styles.bar,
                     {

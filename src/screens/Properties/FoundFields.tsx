@@ -1,6 +1,7 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {FlatList, Pressable, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
+import {onNewTap} from '../../components/controls/doubleTap';
 import {Banner} from '../../components/detail/Banner';
 import {SearchBox} from '../../components/lists/FilterBar';
 import {Glyph} from '../../components/text/Glyph';
@@ -68,7 +69,7 @@ export function FoundFields({fields, chosen, asPlots, onToggle, header}: Props) 
             <Pressable
                 role="checkbox"
                 aria-checked={isOn}
-                onPress={() => onToggle(id)}
+                onPress={onNewTap(() => onToggle(id))}
                 style={({pressed}) => pressed && layout.pressed}>
                 <Row
                     leading={

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {onNewTap} from '../../components/controls/doubleTap';
 import {Chips} from '../../components/controls/Chips';
 import {FieldNote, useField} from '../../components/form';
 import {Hint} from '../../components/text/Hint';
@@ -32,7 +33,7 @@ export function PeriodGrid({name}: {name: string}) {
                 aria-label={`${describeSpan([period, period])}: ${
                     risk > 0 ? t('windows.risk', {risk}) : t('windows.neverOpen')
                 }`}
-                onPress={() => mark(period)}
+                onPress={onNewTap(() => mark(period))}
                 style={({pressed}) => [styles.period, {backgroundColor: ground}, pressed && layout.pressed]}>
                 <Text variant={risk > 0 ? 'titleSmall' : 'bodySmall'} style={{color: ink}}>
                     {risk > 0 ? `${risk}%` : daysOf(period)}

@@ -1,4 +1,5 @@
 import {FlatList, Pressable, StyleSheet, View} from 'react-native';
+import {onNewTap} from '../../../components/controls/doubleTap';
 import {Glyph} from '../../../components/text/Glyph';
 import {Hint} from '../../../components/text/Hint';
 import {NotLoaded} from '../../../components/page/Loaded';
@@ -29,7 +30,7 @@ function Card({card}: {card: ProjectCard}) {
     return (
         <Pressable
             role="button"
-            onPress={() => go('Projects/Detail', {id: card.id})}
+            onPress={onNewTap(() => go('Projects/Detail', {id: card.id}))}
             style={({pressed}) => [
                 styles.card,
                 {backgroundColor: pressed ? colors.secondaryContainer : colors.surface},

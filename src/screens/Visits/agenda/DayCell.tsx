@@ -1,4 +1,5 @@
 import {Pressable, StyleSheet, View} from 'react-native';
+import {onNewTap} from '../../../components/controls/doubleTap';
 import {Hint} from '../../../components/text/Hint';
 import {Text} from '../../../components/text/Text';
 import {visitStatus} from '../../../components/visits/visitStatus';
@@ -35,7 +36,7 @@ export function DayCell({day, isSelected, isOutside, showsWeekday, showsNames, o
             role="button"
             aria-label={`${formatDate(day.date, 'long')}, ${t('visits.agenda.count', {count: visits.length})}`}
             aria-current={isSelected ? 'date' : undefined}
-            onPress={onPress}
+            onPress={onNewTap(onPress)}
             style={({pressed}) => [styles.cell, (isSelected || pressed) && {backgroundColor: colors.primaryContainer}]}>
             {showsWeekday && <Hint small>{formatDate(day.date, 'weekday')}</Hint>}
             <View style={[styles.number, isToday && {backgroundColor: colors.primary}]}>
