@@ -7,6 +7,7 @@ import {describeContract, pushUnchecked} from '../../testing/sync/contract';
 import {taskFor, visitTo} from '../../testing/sync/drafts';
 import {addDevice, syncInTurn} from '../../testing/sync/devices';
 import {scratchFolder} from '../../testing/sync/servers';
+import {withOlderApp} from '../../testing/sync/versions';
 import {backUp, restore} from '../backup';
 
 describeContract('restoring', scene => {
@@ -41,6 +42,22 @@ describeContract('restoring', scene => {
         for (const {file} of photos) {
             expect(await notebook.api.download(file.hash)).toHaveLength(5);
         }
+    });
+
+    test('two like records stay two when an older app brings one back', async () => {
+        const {ana, analyst, supervisor, customer} = scene;
+        const restoreBackup = await takeBackup();
+        withOlderApp(ana, {types: [], fields: ['internalNotes']});
+        await supervisor.save(Visit, visitTo(customer, ana));
+        await syncInTurn(supervisor, analyst);
+        await supervisor.save(Visit, {...visitTo(customer, ana), internalNotes: 'Again'});
+        await syncInTurn(supervisor, ana);
+
+        await restoreBackup();
+        await syncInTurn(analyst, ana, supervisor, analyst);
+        const visits = await analyst.all(Visit);
+        expect(visits).toHaveLength(2);
+        expect(JSON.stringify([visits, await supervisor.reviews()])).toContain('Again');
     });
 
     test('a lost copy that was tampered with is judged as the sender’s own edit', async () => {

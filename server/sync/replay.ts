@@ -82,7 +82,8 @@ export async function replay(batch: Batch, changes: Change[], setting: Setting) 
             // A sealed copy is older than the merge. Any other only adds to the record that was kept.
             return sent.seal ? undefined : judge(batch, {...edit, base: null}, grants.get(customerIdOf(entity, copy)));
         }
-        const twin = (await batch.get(entity, copy.id)) ? undefined : await findTwin(entity, copy);
+        // A sealed copy was told from its twins when it was first stored, though a restore may have lost it since.
+        const twin = sent.seal || (await batch.get(entity, copy.id)) ? undefined : await findTwin(entity, copy);
         const judged = twin ? {...edit, copy: {...copy, id: twin.id}, base: null, isOfTwin: true} : edit;
         await judge(batch, judged, grants.get(customerIdOf(entity, copy)));
         if (twin) {
