@@ -1,4 +1,5 @@
 import {onTestFinished} from 'vitest';
+import {Organization} from '../../src/entities';
 import {registerStore} from '../../testing/sync/devices';
 import {startServer} from '../../testing/sync/servers';
 import {openApp} from './app';
@@ -9,6 +10,7 @@ export async function serveTeam({store, users}, now = null) {
     const server = await startServer({}, `${process.cwd()}/dist/web`);
     onTestFinished(server.close);
     const office = await registerStore(server, store, users.admin);
+    await office.update(Organization, office.actor.orgId, {syncEnabled: true});
     await office.sync();
 
     return async (who, width = 'phone') => {
