@@ -88,22 +88,13 @@ export async function readAction(id: string, shown: number) {
 }
 
 export const dueByAction = defineDueSource(async ({customerIds, today}) => {
-    const reasons: DueReason[] = [];
-    for (const action of await findActions(sql`a.closed = 0`)) {
+    async function reasonsFor(action: ActionRow): Promise<DueReason[]> {
         const {id: actionId, title, deadline} = action;
         const members = stateOf(action, today) === 'reached' ? [] : await idsToReach(action, customerIds);
         const dueDate = [addDays(deadline, -DUE_AHEAD_DAYS), today].sort()[1];
         const params = {title, date: formatDate(deadline, 'dayMonth')};
-        members.forEach(id =>
-            reasons.push({
-                customerId: id,
-                dueDate,
-                weight: 14,
-                key: 'actions.dueReason',
-                params,
-                visit: {actionId, purpose: title},
-            }),
-        );
+        const visit = {actionId, purpose: title};
+        return members.map(customerId => ({customerId, dueDate, weight: 14, key: 'actions.dueReason', params, visit}));
     }
-    return reasons;
+    return (await Promise.all((await findActions(sql`a.closed = 0`)).map(reasonsFor))).flat();
 });

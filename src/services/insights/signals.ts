@@ -131,8 +131,12 @@ export function signalsOf(customerId: string, today: CalendarDate): Promise<Sign
 }
 
 export const dueBySignal = defineDueSource(async ({customerIds, today}) => {
-    const notJustSeen = sql`(SELECT id FROM ${Customer} c WHERE id IN ${customerIds} AND NOT EXISTS (SELECT 1 FROM ${Visit} v
-        WHERE v.customerId = c.id AND v.status = 'done' AND v.date > ${addDays(today, -QUIET_DAYS)}))`;
+    // Every rule works this out, so it reads indexes alone, and tests no scope that the customers have passed already.
+    const notJustSeen = sql`(SELECT id FROM customer c WHERE id IN ${customerIds} AND NOT EXISTS (SELECT 1 FROM visit v
+        WHERE v.customerId = c.id AND v.status = 'done' AND v.deleted = 0 AND v.date > ${addDays(
+            today,
+            -QUIET_DAYS,
+        )}))`;
     const signals = await apply([...SIGNAL_RULES, inputsNotOrdered], notJustSeen, today);
     return signals.map(signal => ({...signal, dueDate: today, weight: 16}));
 });

@@ -68,12 +68,13 @@ export const dueByOutbreak = defineDueSource(async query => {
             target => target.cropId === crop.id && stage && isWithin(crop.stages, target, stage.code),
         );
         return threats.flatMap((target): DueReason[] => {
-            const [nearest] = (spotsOf.get(target.id) ?? [])
-                .flatMap(spot => (place && spot.date > lastVisit ? [{...spot, km: distanceKm(place, spot)}] : []))
-                .sort((a, b) => a.km - b.km);
-            if (!nearest || nearest.km > (target.spreadKm ?? 0)) {
+            const unseen = (spotsOf.get(target.id) ?? []).filter(spot => spot.date > lastVisit);
+            const distances = place ? unseen.map(spot => distanceKm(place, spot)) : [];
+            const km = Math.min(...distances);
+            if (km > (target.spreadKm ?? 0)) {
                 return [];
             }
+            const nearest = unseen[distances.indexOf(km)];
             const count = daysBetween(nearest.date, today);
             const soonest = lastVisit && addDays(lastVisit, SCOUTING_INTERVAL_DAYS);
             return [
@@ -82,7 +83,7 @@ export const dueByOutbreak = defineDueSource(async query => {
                     dueDate: [addDays(nearest.date, WARNING_DAYS), soonest].sort()[1],
                     weight: WEIGHTS.outbreak,
                     key: count > 0 ? 'scouting.due.nearby' : 'scouting.due.nearbyToday',
-                    params: {target: target.name, km: Math.max(1, Math.round(nearest.km)), count},
+                    params: {target: target.name, km: Math.max(1, Math.round(km)), count},
                     visit: {propertyId, purpose: target.name},
                     urgentSince: nearest.since,
                 },

@@ -4,9 +4,7 @@ import {Chips} from '../../../components/controls/Chips';
 import {addAction} from '../../../components/controls/commonActions';
 import {MapView} from '../../../components/map/MapView';
 import {Hint} from '../../../components/text/Hint';
-import {useRead} from '../../../hooks/useRead';
 import {t} from '../../../locales';
-import {customerPlaces} from '../../../services/visits/agenda/week';
 import {useAppTheme} from '../../../styles/theme';
 import type {WeekChoices} from './useWeekChoices';
 
@@ -14,9 +12,8 @@ const MAP_HEIGHT = 340;
 
 /** Ticks and unticks customers by where they farm. */
 export function PlaceChoices({choices}: {choices: WeekChoices}) {
-    const {agentId, candidates = [], chosen, towns, change, include} = choices;
+    const {portfolio: customers, candidates = [], chosen, towns, change, include} = choices;
     const {colors} = useAppTheme();
-    const {data: customers} = useRead(customerPlaces, agentId);
     const [hasMap, setHasMap] = useState(false);
     const chosenIds = useMemo(() => new Set(chosen.map(customer => customer.id)), [chosen]);
     const idsIn = (names: string[]) =>

@@ -9,7 +9,7 @@ import {addDays, type CalendarDate, minuteOfDayAt, mondayOf, weekdayOf} from '..
 import {Refusal, refuse} from '../../../rules/refusal';
 import {firstDayToPlan, workingDaysFrom} from '../../../rules/visits/workingDay';
 import {workingOf} from '../../../services/visits/agenda/agenda';
-import type {WeekRequest} from '../../../services/visits/agenda/week';
+import {customerPlaces, type WeekRequest} from '../../../services/visits/agenda/week';
 import {today} from '../../../services/session/clock';
 import {weekCandidates} from '../../../services/visits/due';
 import {linkedDate} from '../useAgendaOwner';
@@ -41,6 +41,7 @@ export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
     });
     const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
     const {data: working} = useRead(workingOf, agentId);
+    const {data: portfolio} = useRead(customerPlaces, agentId);
     const weekdays = working?.weekdays ?? [1];
     const firstFree = working ? firstDayToPlan(today(), minuteOfDayAt(Date.now()), working) : today();
     const from = [linkedDate(params.date), firstFree].sort()[1];
@@ -93,7 +94,7 @@ export function useWeekChoices(agentId: string, params: Routes['Visits/Week']) {
 
     return {
         ...state,
-        agentId,
+        portfolio,
         include,
         working,
         monday,

@@ -66,15 +66,20 @@ async function rank(agentId: string, condition: Sql, until: CalendarDate): Promi
 
 /** The agent's customers that are due by a day and have no visit planned soon enough, the most urgent first. */
 export async function listDue(agentId: string, until = addDays(today(), LOOK_AHEAD_DAYS)): Promise<DueCustomer[]> {
-    const coveredUntil = [until, addDays(today(), COVERED_DAYS)].sort()[1];
+    const day = today();
+    const coveredUntil = [until, addDays(day, COVERED_DAYS)].sort()[1];
     const ownOrSentTo = sql`SELECT id FROM ${Customer} WHERE ownerId = ${agentId} UNION
-        SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND +date < ${today()}`;
-    const ranked = await rank(agentId, sql`status != 'inactive' AND id IN (${ownOrSentTo})`, until);
+        SELECT customerId FROM ${Visit} WHERE agentId = ${agentId} AND status = 'planned' AND +date < ${day}`;
+    const [ranked, visitsTo] = await Promise.all([
+        rank(agentId, sql`status != 'inactive' AND id IN (${ownOrSentTo})`, until),
+        comingVisitsTo(sql`(${ownOrSentTo})`),
+    ]);
     const due = ranked.filter(customer => customer.reasons.length > 0);
-    const visitsTo = await comingVisitsTo(due.map(customer => customer.id));
     return due.filter(({id, reasons}) => {
         const coming = visitsTo.get(id);
-        return !coming?.some(({date}) => date <= coveredUntil) || reasons.some(reason => cannotWait(reason, coming));
+        return (
+            !coming?.some(({date}) => date <= coveredUntil) || reasons.some(reason => cannotWait(reason, day, coming))
+        );
     });
 }
 
