@@ -59,20 +59,22 @@ export function refreshSummary(
     const columns = rawSql(Object.keys(summary.columns).join());
     return lockOf(summary.name + season).runExclusive(async () => {
         // Counting spares the search for new customers, of which there is seldom one.
-        const outdated = await unscopedReader(store).rows<{agentId: string; id: string}>(sql`
-            SELECT agentId, customerId AS id FROM ${marks} AND isFresh = 0
-            UNION ALL SELECT ownerId, id FROM customer c
+        const outdated = await unscopedReader(store).rows<{agentId: string; id: string; isKept: number}>(sql`
+            SELECT agentId, customerId AS id, 1 AS isKept FROM ${marks} AND isFresh = 0
+            UNION ALL SELECT ownerId, id, 0 FROM customer c
             WHERE (SELECT count(*) FROM customer) > (SELECT count(*) FROM ${marks} AND +isFresh = 1)
                 AND NOT EXISTS (SELECT 1 FROM ${marks} AND agentId = c.ownerId AND customerId = c.id)
                 AND id NOT IN (SELECT customerId FROM ${marks} AND isFresh = 0) ORDER BY 1`);
         for (const turn of inChunks(outdated, CUSTOMERS_PER_TURN)) {
             const ids = turn.map(({id}) => id);
-            const ofTurn = sql`agentId IN ${[...new Set(turn.map(({agentId}) => agentId))]} AND +customerId IN ${ids}`;
+            const kept = turn.filter(({isKept}) => isKept);
+            const agentIds = [...new Set(kept.map(({agentId}) => agentId))];
+            const ofKept = sql`agentId IN ${agentIds} AND +customerId IN ${kept.map(({id}) => id)}`;
             await store.transact(async connection => {
                 const {rows} = unscopedReader(connection);
-                await rows(sql`DELETE FROM ${summary} WHERE season = ${season} AND ${ofTurn}`);
+                await rows(sql`DELETE FROM ${summary} WHERE season = ${season} AND ${ofKept}`);
                 await rows(sql`INSERT INTO ${summary} (${columns}) ${rowsOf(sql`${ids}`)}`);
-                await rows(sql`DELETE FROM ${marks} AND ${ofTurn}`);
+                await rows(sql`DELETE FROM ${marks} AND ${ofKept}`);
                 await rows(sql`INSERT INTO ${Summed}
                     SELECT ownerId, id, ${summary.name}, ${season}, 1 FROM customer WHERE id IN ${ids}`);
             });
