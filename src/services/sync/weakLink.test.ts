@@ -72,7 +72,10 @@ test('a file carries on from where it was cut, up and down, and its progress nev
     expect(link.carried.cuts).toBeGreaterThan(6);
     expect(link.carried.up).toBeLessThan(file.size * 2);
     expect(shown).toEqual([...shown].sort((a, b) => a - b));
-    expect(new TextDecoder().decode(await link.api.download(file.hash)) === content).toBe(true);
+    // A cut before anything has arrived reads as no signal, so the download starts on a fresh link.
+    const {api, carried} = await over(ana, {cutEveryBytes: 200_000});
+    expect(new TextDecoder().decode(await api.download(file.hash)) === content).toBe(true);
+    expect(carried.cuts).toBeGreaterThan(0);
 });
 
 test('a download that was given up carries on when the file is next opened', async () => {
