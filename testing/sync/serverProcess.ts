@@ -3,6 +3,7 @@ import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
+import {dependencies} from '../../package.json';
 import {signedTokens} from '../../server/accounts/tokens';
 import {openDatabase} from '../../server/database';
 import {readSettings} from '../../server/settings';
@@ -11,16 +12,22 @@ import {scratchFolder, type TestServer} from './servers';
 /** Builds the `field-crm` command, and returns its path. */
 export async function buildCommand(plugins: Plugin[] = []): Promise<string> {
     const outfile = join(scratchFolder(), 'server', 'main.mjs');
-    const options = {bundle: true, platform: 'node', format: 'esm', packages: 'external'} as const;
     await build({
         entryPoints: ['server/main.ts'],
         outdir: dirname(outfile),
         outExtension: {'.js': '.mjs'},
         splitting: true,
-        resolveExtensions: ['.node.ts', '.ts', '.json'],
+        resolveExtensions: ['.node.ts', '.ts', '.mjs', '.js', '.json'],
         plugins,
         logLevel: 'error',
-        ...options,
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        // As in the shipped build, which starts sooner for it.
+        external: [...Object.keys(dependencies), 'react-native-sqlite-storage'],
+        banner: {
+            js: "import {createRequire as requireFrom} from 'node:module'; const require = requireFrom(import.meta.url);",
+        },
     });
     return outfile;
 }
