@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {pdfText} from '../testing/pdfText';
-import {openApp, openDemo, startingFrom, WIDTHS} from './support/app';
+import {openApp, demoWalk, openDemo, startingFrom, WIDTHS} from './support/app';
 import {csv, importSheet} from './support/records';
 
 const NOW = new Date('2027-01-06T12:00:00-03:00');
@@ -308,7 +308,7 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.notSee('This price is only an example.');
     });
 
-    test("the demo's dashboard leads to plans, the map, growers with no plan and a spreadsheet", async () => {
+    demoWalk("the demo's dashboard leads to plans, the map, growers with no plan and a spreadsheet", async () => {
         const app = await openDemo(width);
         await app.open('Harvest/List');
         await app.see('Open the dashboard');

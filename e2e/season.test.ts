@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {openDemo, openOrganization, WIDTHS} from './support/app';
+import {demoWalk, openDemo, openOrganization, WIDTHS} from './support/app';
 import {csv, importSheet} from './support/records';
 
 async function submitAndApproveCredit(app) {
@@ -144,7 +144,7 @@ test.each(WIDTHS)('a season with all four roles, at %s width', async width => {
     await app.shot('evaluation-sources');
 });
 
-test.each(WIDTHS)('the demo shows opportunities, actions, classes and the season, at %s width', async width => {
+demoWalk.each(WIDTHS)('the demo shows opportunities, actions, classes and the season, at %s width', async width => {
     const app = await openDemo(width);
     await app.see('Overdue tactical actions');
     await app.tap('Opportunities');

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {addDays} from '../src/rules/dates';
-import {openDemo, openOrganization, WIDTHS} from './support/app';
+import {demoWalk, openDemo, openOrganization, WIDTHS} from './support/app';
 import {addCustomer, addProduct, csv, fillOrder} from './support/records';
 
 async function openShop(width, roles = []) {
@@ -141,7 +141,7 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.see('Inactive', {exact: true});
     });
 
-    test('the demo shows a price to approve, a track with a gap and the logistics board', async () => {
+    demoWalk('the demo shows a price to approve, a track with a gap and the logistics board', async () => {
         const app = await openDemo(width);
         await app.viewAs('supervisor');
         await app.shot('home-supervisor');

@@ -1,8 +1,8 @@
 import {cpSync, mkdtempSync} from 'node:fs';
 import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
-import {expect, inject, onTestFinished} from 'vitest';
-import {firstUnlessThorough} from '../../testing/thorough';
+import {expect, inject, onTestFinished, test} from 'vitest';
+import {firstUnlessThorough, isThorough} from '../../testing/thorough';
 import {driverFor} from './driver';
 import {launch} from './browser';
 
@@ -10,6 +10,9 @@ export {CASCAVEL, VIEWPORTS} from './browser';
 
 const BOTH_WIDTHS = ['phone', 'notebook'];
 export const WIDTHS = process.env.SCREENSHOTS ? BOTH_WIDTHS : firstUnlessThorough(BOTH_WIDTHS);
+
+/** For a module's walk through the demo, whose screens the tour opens in every run. */
+export const demoWalk = test.runIf(isThorough || process.env.SCREENSHOTS);
 
 /**
  * Opens the app in a real browser, at Welcome. When the test ends it must have logged no error and sent no request
