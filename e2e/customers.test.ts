@@ -1,5 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {demoWalk, openDemo, openOrganization, WIDTHS} from './support/app';
+import {longStory, openDemo, openOrganization, WIDTHS} from './support/app';
 import {addCustomer} from './support/records';
 
 describe.each(WIDTHS)('customers on a %s', width => {
@@ -39,7 +39,7 @@ describe.each(WIDTHS)('customers on a %s', width => {
         await app.see('Not visited yet');
     });
 
-    demoWalk('the demo is searched from Home and filtered by status, in Portuguese', async () => {
+    longStory('the demo is searched from Home and filtered by status, in Portuguese', async () => {
         const app = await openDemo(width, {locale: 'pt-BR'});
         await app.fill('Buscar cliente', 'a');
         await app.shot('customers-home');

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {pdfText} from '../testing/pdfText';
-import {openApp, demoWalk, openDemo, startingFrom, WIDTHS} from './support/app';
+import {openApp, longStory, openDemo, startingFrom, WIDTHS} from './support/app';
 import {csv, importSheet} from './support/records';
 
 const NOW = new Date('2027-01-06T12:00:00-03:00');
@@ -238,50 +238,53 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.see('Already planned for this season.');
     });
 
-    test('a long season is previewed by the page, and its exact figures are confirmed before the copy', async () => {
-        const app = await openWithGrower(width);
-        const plan = (grower, planted, areaHa = 10) => `Grower ${grower},Farm,Soybean,${areaHa},3500,${planted}`;
-        const growers = Array.from({length: 90}, (_, at) => at + 10);
-        const lines = [
-            ...growers.map(grower => plan(grower, '2026-10-01')),
-            plan(10, '2027-10-01'),
-            plan(99, '2027-10-01'),
-        ];
-        const header = 'customer,property,crop,area (ha),yield (kg/ha),planting date';
-        await importSheet(app, 'Harvest/Import', csv('plans.csv', header, ...lines));
-        await app.open('Harvest/Copy', {season: '2027/28'});
-        await app.see('Up to 89 plans');
-        await app.tap('1 Oct 2027');
-        await app.see('Up to 88 plans');
-        await app.see('880 ha');
-        await app.shot('copy-preview');
+    longStory(
+        'a long season is previewed by the page, and its exact figures are confirmed before the copy',
+        async () => {
+            const app = await openWithGrower(width);
+            const plan = (grower, planted, areaHa = 10) => `Grower ${grower},Farm,Soybean,${areaHa},3500,${planted}`;
+            const growers = Array.from({length: 90}, (_, at) => at + 10);
+            const lines = [
+                ...growers.map(grower => plan(grower, '2026-10-01')),
+                plan(10, '2027-10-01'),
+                plan(99, '2027-10-01'),
+            ];
+            const header = 'customer,property,crop,area (ha),yield (kg/ha),planting date';
+            await importSheet(app, 'Harvest/Import', csv('plans.csv', header, ...lines));
+            await app.open('Harvest/Copy', {season: '2027/28'});
+            await app.see('Up to 89 plans');
+            await app.tap('1 Oct 2027');
+            await app.see('Up to 88 plans');
+            await app.see('880 ha');
+            await app.shot('copy-preview');
 
-        await app.tap('Copy the plans');
-        await app.see('Copy 87 plans, on 870 ha?');
-        await app.shot('copy-confirm');
-        await app.tap('Copy');
-        await app.see(/87 plans copied\s+2 left out: Already planned for this season.\s+1 left out: Your choice./);
-        await app.see('89 plans');
-        await app.shot('copy-done');
-        await app.tap('Undo');
-        await app.see('2 plans');
+            await app.tap('Copy the plans');
+            await app.see('Copy 87 plans, on 870 ha?');
+            await app.shot('copy-confirm');
+            await app.tap('Copy');
+            await app.see(/87 plans copied\s+2 left out: Already planned for this season.\s+1 left out: Your choice./);
+            await app.see('89 plans');
+            await app.shot('copy-done');
+            await app.tap('Undo');
+            await app.see('2 plans');
 
-        await app.open('Harvest/Copy', {season: '2027/28'});
-        await app.tap('Copy the plans');
-        await app.see('Copy 88 plans, on 880 ha?');
-        await app.tap('Cancel');
-        await app.see('88 plans', {exact: true});
-        await app.tap('1 Oct 2027');
-        await app.see('Up to 88 plans');
-        await app.tap('1 Oct 2027');
-        await app.tap('Copy the plans');
-        await app.see(/88 plans copied/);
+            await app.open('Harvest/Copy', {season: '2027/28'});
+            await app.tap('Copy the plans');
+            await app.see('Copy 88 plans, on 880 ha?');
+            await app.tap('Cancel');
+            await app.see('88 plans', {exact: true});
+            await app.tap('1 Oct 2027');
+            await app.see('Up to 88 plans');
+            await app.tap('1 Oct 2027');
+            await app.tap('Copy the plans');
+            await app.see(/88 plans copied/);
 
-        await app.open('Harvest/Copy', {season: '2027/28'});
-        await app.tap('Copy the plans');
-        await app.see('No plan can be copied');
-        await app.see('0 plans', {exact: true});
-    });
+            await app.open('Harvest/Copy', {season: '2027/28'});
+            await app.tap('Copy the plans');
+            await app.see('No plan can be copied');
+            await app.see('0 plans', {exact: true});
+        },
+    );
 
     test('a crop is added to the catalogue with a stage, and a starter price is replaced', async () => {
         const app = await openApp(width);
@@ -308,7 +311,7 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.notSee('This price is only an example.');
     });
 
-    demoWalk("the demo's dashboard leads to plans, the map, growers with no plan and a spreadsheet", async () => {
+    longStory("the demo's dashboard leads to plans, the map, growers with no plan and a spreadsheet", async () => {
         const app = await openDemo(width);
         await app.open('Harvest/List');
         await app.see('Open the dashboard');

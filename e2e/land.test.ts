@@ -1,7 +1,7 @@
 import {zipSync} from 'fflate';
 import {describe, expect, it} from 'vitest';
 import {boxAt, geoJsonOf, kmlOf, placemark, shapefileOf} from '../testing/boundaryFiles';
-import {CASCAVEL, demoWalk, openDemo, openOrganization, startingFrom, WIDTHS} from './support/app';
+import {CASCAVEL, longStory, openDemo, openOrganization, startingFrom, WIDTHS} from './support/app';
 
 const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
 const editorMap = app => app.page.getByRole('img', {name: /^Map: tap to add/});
@@ -211,7 +211,7 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.see('111.87 ha');
     });
 
-    demoWalk('shows the demo’s farms in Portuguese and in the dark', async () => {
+    longStory('shows the demo’s farms in Portuguese and in the dark', async () => {
         const app = await openDemo(width, {locale: 'pt-BR', colorScheme: 'dark'});
         await app.open('Customers/List');
         await app.tap(/Cascavel|Corbélia/);

@@ -4,7 +4,7 @@ import {formatDate} from '../src/locales/format';
 import {addDays, dateAt} from '../src/rules/dates';
 import {seasonOf} from '../src/rules/seasons';
 import {pdfText} from '../testing/pdfText';
-import {demoWalk, openDemo, startingFrom, WIDTHS} from './support/app';
+import {longStory, openDemo, startingFrom, WIDTHS} from './support/app';
 
 const inDays = (days, style = 'numeric') => formatDate(addDays(dateAt(Date.now(), 'America/Sao_Paulo'), days), style);
 const file = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
@@ -195,7 +195,7 @@ describe.each(WIDTHS)('projects on a %s', width => {
         await app.see('Completed', {exact: true});
     });
 
-    demoWalk('the demo has each stage, and its simulations follow the typing', async () => {
+    longStory('the demo has each stage, and its simulations follow the typing', async () => {
         const app = await openDemo(width);
         await app.see('Project deadlines');
         await app.tap('Projects');
@@ -230,7 +230,7 @@ describe.each(WIDTHS)('projects on a %s', width => {
     });
 });
 
-test('a supervisor edits a template, and returns and approves a technical project', async () => {
+longStory('a supervisor edits a template, and returns and approves a technical project', async () => {
     const app = await openWithPlan('notebook');
     await app.switchTo('supervisor');
     await app.open('Projects/Templates');
@@ -261,7 +261,7 @@ test('a supervisor edits a template, and returns and approves a technical projec
     await app.see('Approved · 0');
 });
 
-demoWalk('the demo makes a dossier in Portuguese', async () => {
+longStory('the demo makes a dossier in Portuguese', async () => {
     const app = await openDemo('phone', {locale: 'pt-BR', colorScheme: 'dark', viewport: {width: 360, height: 2000}});
     await app.tap('Projetos');
     await app.tap('Silo e secador de grãos');

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {extractOf, inValley, VALLEY, VALLEY_LINES} from '../testing/roads';
-import {demoWalk, openDemo, openOrganization, WIDTHS} from './support/app';
+import {longStory, openDemo, openOrganization, WIDTHS} from './support/app';
 
 const fileOf = (name, content) => ({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
 
@@ -78,7 +78,7 @@ test('with no network, a loaded pack takes the route round by the bridge, and by
     await app.shot('roads-closed');
 });
 
-demoWalk.each(WIDTHS)('the demo plans on its made-up roads, by town and on the map, at %s width', async width => {
+longStory.each(WIDTHS)('the demo plans on its made-up roads, by town and on the map, at %s width', async width => {
     const app = await openDemo(width);
     await app.tap('Open route');
     await app.see('By road');

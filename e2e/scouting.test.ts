@@ -5,7 +5,7 @@ import {saveRecord} from '../src/services/database';
 import {pdfText} from '../testing/pdfText';
 import {addNeighbour, SOYBEAN} from '../testing/scouting';
 import {openFarm} from '../testing/visits';
-import {demoWalk, openDemo} from './support/app';
+import {longStory, openDemo} from './support/app';
 import {serveTeam, sync} from './support/team';
 
 /** The farm and a colleague's neighbour, on a real server. Gives the way to open a user's own phone. */
@@ -112,7 +112,7 @@ test('points are counted with one thumb, a slipped dose is questioned, and the s
     await app.shot('scouting-record');
 });
 
-demoWalk('the demo’s supervisor exports the scorecards of one team', async () => {
+longStory('the demo’s supervisor exports the scorecards of one team', async () => {
     const app = await openDemo('notebook');
     await app.viewAs('supervisor');
     await app.open('Team/Agenda');

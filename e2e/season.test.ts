@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {demoWalk, openDemo, openOrganization, WIDTHS} from './support/app';
+import {longStory, openDemo, openOrganization, WIDTHS} from './support/app';
 import {csv, importSheet} from './support/records';
 
 async function submitAndApproveCredit(app) {
@@ -27,7 +27,7 @@ async function planHarvest(app) {
     await app.see('181.5 L');
 }
 
-test.each(WIDTHS)('a season with all four roles, at %s width', async width => {
+longStory.each(WIDTHS)('a season with all four roles, at %s width', async width => {
     const app = await openOrganization(width);
     await app.page.clock.setSystemTime('2027-01-11T06:00:00-03:00');
     // The browser's GPS has a clock of its own.
@@ -144,7 +144,7 @@ test.each(WIDTHS)('a season with all four roles, at %s width', async width => {
     await app.shot('evaluation-sources');
 });
 
-demoWalk.each(WIDTHS)('the demo shows opportunities, actions, classes and the season, at %s width', async width => {
+longStory.each(WIDTHS)('the demo shows opportunities, actions, classes and the season, at %s width', async width => {
     const app = await openDemo(width);
     await app.see('Overdue tactical actions');
     await app.tap('Opportunities');

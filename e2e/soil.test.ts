@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {dateAt} from '../src/rules/dates';
 import {seasonOf, shiftSeason} from '../src/rules/seasons';
-import {demoWalk, openDemo, startingFrom, WIDTHS} from './support/app';
+import {longStory, openDemo, startingFrom, WIDTHS} from './support/app';
 import {csv, importSheet} from './support/records';
 
 const PLANS = csv(
@@ -95,7 +95,7 @@ describe.each(WIDTHS)('on a %s', width => {
         await app.see('2,805 kg · 71 × bag');
     });
 
-    demoWalk('the demo shows the soil on a map, and last season’s yields', async () => {
+    longStory('the demo shows the soil on a map, and last season’s yields', async () => {
         const app = await openDemo(width);
         await app.open('Soil/List');
         await app.tap(/0–20 cm/);

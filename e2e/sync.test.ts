@@ -2,7 +2,7 @@ import {describe, expect, onTestFinished, test} from 'vitest';
 import {issueContractCode} from '../server/accounts/codes';
 import {buildSample} from '../src/sample';
 import {startServer} from '../testing/sync/servers';
-import {openApp, openDemo, openOrganization, WIDTHS} from './support/app';
+import {longStory, openApp, openDemo, openOrganization, WIDTHS} from './support/app';
 import {PASSWORD} from './support/driver';
 import {addCustomer, addProduct, fillOrder} from './support/records';
 
@@ -90,7 +90,7 @@ describe.each(WIDTHS)('sync at %s width', width => {
         await app.see('Up to date');
     });
 
-    test('a lost edit is reviewed and restored, and a refused one is explained and fixed', async () => {
+    longStory('a lost edit is reviewed and restored, and a refused one is explained and fixed', async () => {
         const {admin, join} = await openSynced(width, ['agent']);
         const agent = await join('agent', 'Field agent One');
         await addCustomer(agent, 'Vânia Rech');
@@ -172,7 +172,7 @@ describe.each(WIDTHS)('sync at %s width', width => {
     });
 });
 
-test('an agent and an analyst see each other’s work and photos', async () => {
+longStory('an agent and an analyst see each other’s work and photos', async () => {
     const {join} = await openSynced('phone', ['agent', 'analyst']);
     const [agent, analyst] = [await join('agent', 'Field agent One'), await join('analyst', 'Credit analyst One')];
     await addCustomer(agent, 'Vânia');
@@ -213,45 +213,48 @@ test('an agent and an analyst see each other’s work and photos', async () => {
     await agent.see('Confirmed');
 });
 
-test('a new device signs in at the page’s own server, a password set elsewhere asks for sign-in again, and deactivation closes the app', async () => {
-    const {admin, join, codeFor, options} = await openSynced('phone', ['agent']);
-    const phone = await join('agent', 'Field agent One');
-    await addCustomer(phone, 'Vânia');
-    await sync(phone);
+longStory(
+    'a new device signs in at the page’s own server, a password set elsewhere asks for sign-in again, and deactivation closes the app',
+    async () => {
+        const {admin, join, codeFor, options} = await openSynced('phone', ['agent']);
+        const phone = await join('agent', 'Field agent One');
+        await addCustomer(phone, 'Vânia');
+        await sync(phone);
 
-    const notebook = await openApp('notebook', options);
-    await notebook.signIn('agent@example.com');
-    await notebook.open('Customers/List');
-    await notebook.see('Vânia');
-    await notebook.signOut();
-    await notebook.open('Accounts/Reset');
-    await notebook.fillAll({
-        'E-mail': 'agent@example.com',
-        Code: await codeFor('Field agent One'),
-        'New password': 'a new secret',
-    });
-    await notebook.tap('Save');
-    await notebook.see('Hello, ');
+        const notebook = await openApp('notebook', options);
+        await notebook.signIn('agent@example.com');
+        await notebook.open('Customers/List');
+        await notebook.see('Vânia');
+        await notebook.signOut();
+        await notebook.open('Accounts/Reset');
+        await notebook.fillAll({
+            'E-mail': 'agent@example.com',
+            Code: await codeFor('Field agent One'),
+            'New password': 'a new secret',
+        });
+        await notebook.tap('Save');
+        await notebook.see('Hello, ');
 
-    await addCustomer(phone, 'Odete');
-    await phone.open('Sync/Status');
-    await phone.see('Sign in again to sync');
-    await phone.tap('Sign in');
-    await phone.fill('Password', 'a new secret');
-    await phone.tap('Sign in');
-    await phone.see('Up to date');
+        await addCustomer(phone, 'Odete');
+        await phone.open('Sync/Status');
+        await phone.see('Sign in again to sync');
+        await phone.tap('Sign in');
+        await phone.fill('Password', 'a new secret');
+        await phone.tap('Sign in');
+        await phone.see('Up to date');
 
-    await admin.tap('agent@example.com');
-    await admin.tap('Can sign in');
-    await admin.tap('Save');
-    await admin.see('still has 1 customer');
-    await admin.tap('Yes, save');
-    await admin.see('Deactivated');
-    await sync(admin);
-    await phone.page.reload();
-    await phone.see('This account was deactivated.');
-    await phone.shot('deactivated');
-});
+        await admin.tap('agent@example.com');
+        await admin.tap('Can sign in');
+        await admin.tap('Save');
+        await admin.see('still has 1 customer');
+        await admin.tap('Yes, save');
+        await admin.see('Deactivated');
+        await sync(admin);
+        await phone.page.reload();
+        await phone.see('This account was deactivated.');
+        await phone.shot('deactivated');
+    },
+);
 
 test('the demo says that it never syncs', async () => {
     const app = await openDemo();

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {addDays} from '../src/rules/dates';
-import {demoWalk, openDemo, openOrganization, WIDTHS} from './support/app';
+import {longStory, openDemo, openOrganization, WIDTHS} from './support/app';
 import {addCustomer, addProduct, csv, fillOrder} from './support/records';
 
 async function openShop(width, roles = []) {
@@ -141,7 +141,7 @@ describe.each(WIDTHS)('at %s width', width => {
         await app.see('Inactive', {exact: true});
     });
 
-    demoWalk('the demo shows a price to approve, a track with a gap and the logistics board', async () => {
+    longStory('the demo shows a price to approve, a track with a gap and the logistics board', async () => {
         const app = await openDemo(width);
         await app.viewAs('supervisor');
         await app.shot('home-supervisor');
@@ -181,7 +181,7 @@ test('a low price waits for the supervisor, and the analyst releases the order a
     await app.see('Paid', {exact: true});
 });
 
-test('an order due on a day joins its action, and becomes the invoice that is imported for it', async () => {
+longStory('an order due on a day joins its action, and becomes the invoice that is imported for it', async () => {
     const app = await openShop('phone');
     await addCustomer(app, 'Vânia');
     await app.open('Actions/Form');
@@ -255,7 +255,7 @@ test('a load is assigned and moved through its states', async () => {
     await app.see('No load is planned or on the road.');
 });
 
-test('a rejected trip goes back to its author, whose distance multiplies out to the reimbursement', async () => {
+longStory('a rejected trip goes back to its author, whose distance multiplies out to the reimbursement', async () => {
     const app = await openOrganization();
     await app.addUser('supervisor');
     await app.open('Settings/Organization');

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {offsetByKm} from '../src/rules/geo';
-import {CASCAVEL, demoWalk, openDemo, openOrganization, startingFrom, WIDTHS} from './support/app';
+import {CASCAVEL, longStory, openDemo, openOrganization, startingFrom, WIDTHS} from './support/app';
 
 const FRIDAY_MORNING = '2027-01-08T06:30:00-03:00';
 const base = {lat: CASCAVEL.latitude, lng: CASCAVEL.longitude};
@@ -204,7 +204,7 @@ describe.each(WIDTHS)('planning at %s width', width => {
         await app.notSee('2 visits');
     });
 
-    demoWalk('the demo previews routes and weeks, and saves neither', async () => {
+    longStory('the demo previews routes and weeks, and saves neither', async () => {
         const app = await openDemo(width);
         await app.tap('Open route');
         await app.tap('Build route');

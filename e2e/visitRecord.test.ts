@@ -6,7 +6,7 @@ import {checkIn} from '../src/services/visits/record/checkIn';
 import {backupBytes} from '../testing/backups';
 import {ON_THE_FARM, openFarm} from '../testing/visits';
 import {pdfText} from '../testing/pdfText';
-import {CASCAVEL, demoWalk, openDemo, WIDTHS} from './support/app';
+import {CASCAVEL, longStory, openDemo, WIDTHS} from './support/app';
 import {PASSWORD} from './support/driver';
 import {restoreOnNewProfile} from './support/restore';
 
@@ -265,7 +265,7 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
         await app.see('Handed over 1 customer and 0 planned visits');
     });
 
-    demoWalk.each([
+    longStory.each([
         ['en-GB', 'Share report', /Crop scouting/, /days? ago/, 'Recommendations'],
         ['pt-BR', 'Enviar relatório', /Monitoramento/, /dias? ·/, 'Recomendações'],
     ])('the demo shows a briefing, a report and tasks in %s', async (locale, share, purpose, ago, advice) => {
@@ -282,7 +282,7 @@ describe.each(WIDTHS)('at the farm, on a %s', width => {
         await app.shot(`tasks-${locale}`);
     });
 
-    demoWalk('the demo shows the team’s day, results and reviews', async () => {
+    longStory('the demo shows the team’s day, results and reviews', async () => {
         const app = await openDemo(width);
         await app.viewAs('supervisor');
         await app.tap(/^Team$/);

@@ -1,6 +1,6 @@
 /**
- * CI sets THOROUGH=1. That adds the second width, the other tours, each module's walk through the demo, the stand-in
- * server's contract and the soak's mutations.
+ * CI sets THOROUGH=1. That adds the second width, the other tours, the long stories, the stand-in server's
+ * contract and the soak's mutations.
  */
 export const isThorough = !!process.env.THOROUGH;
 

@@ -11,8 +11,8 @@ export {CASCAVEL, VIEWPORTS} from './browser';
 const BOTH_WIDTHS = ['phone', 'notebook'];
 export const WIDTHS = process.env.SCREENSHOTS ? BOTH_WIDTHS : firstUnlessThorough(BOTH_WIDTHS);
 
-/** For a module's walk through the demo, whose screens the tour opens in every run. */
-export const demoWalk = test.runIf(isThorough || process.env.SCREENSHOTS);
+/** For a long story whose parts other tests cover in every run, such as a module's walk through the demo. */
+export const longStory = test.runIf(isThorough || process.env.SCREENSHOTS);
 
 /**
  * Opens the app in a real browser, at Welcome. When the test ends it must have logged no error and sent no request

@@ -13,8 +13,9 @@ import {erpFiles} from '../../testing/erpFiles';
 import {actorOf, addDevice, joinTeam} from '../../testing/sync/devices';
 import {buildCommand, exchangeWith, startServerProcess} from '../../testing/sync/serverProcess';
 import {createPostgresDatabase, POSTGRES_URL} from '../../testing/sync/servers';
+import {isThorough} from '../../testing/thorough';
 
-test(
+test.runIf(isThorough)(
     'a co-operative goes from empty to true evaluation cards, and two nights double and miss nothing',
     {timeout: 300_000},
     async () => {
