@@ -5,7 +5,7 @@ import {edgeOf, groundOf} from '../../styles/paint';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 import {Glyph} from '../text/Glyph';
 import {Text} from '../text/Text';
-import {isNewTap} from './doubleTap';
+import {onNewTap} from './doubleTap';
 import {useStableCallback} from '../../hooks/useStableCallback';
 
 export interface Option<Value = string> {
@@ -43,7 +43,7 @@ const Chip = memo(({index, label, isOn, isMultiple, onPress}: ChipProps) => {
         <Pressable
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isOn}
-            onPress={event => isNewTap(event) && onPress(index)}
+            onPress={onNewTap(() => onPress(index))}
             style={({pressed}) => [styles.target, pressed && layout.pressed]}>
             <View style={[styles.chip, look]}>
                 {isOn && isMultiple && <Glyph name="check" size={16} color={ink} />}

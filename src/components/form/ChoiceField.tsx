@@ -2,7 +2,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {TOUCH_TARGET, useAppTheme} from '../../styles/theme';
 import {Chips, type Option} from '../controls/Chips';
-import {isNewTap} from '../controls/doubleTap';
+import {onNewTap} from '../controls/doubleTap';
 import {Glyph} from '../text/Glyph';
 import {Hint} from '../text/Hint';
 import {Text} from '../text/Text';
@@ -45,7 +45,7 @@ export function CheckInput({
                 role="checkbox"
                 aria-checked={!!value}
                 disabled={disabled}
-                onPress={event => isNewTap(event) && onChange(!value)}
+                onPress={onNewTap(() => onChange(!value))}
                 style={({pressed}) => [layout.row, styles.target, (pressed || disabled) && styles.dimmed]}>
                 <Glyph
                     name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}

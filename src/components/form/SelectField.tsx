@@ -8,7 +8,7 @@ import {edgeOf, groundOf} from '../../styles/paint';
 import {useAppTheme} from '../../styles/theme';
 import type {Option} from '../controls/Chips';
 import {FilterBar, SearchBox} from '../lists/FilterBar';
-import {isNewTap} from '../controls/doubleTap';
+import {onNewTap} from '../controls/doubleTap';
 import {Glyph} from '../text/Glyph';
 import {Hint} from '../text/Hint';
 import {Row} from '../lists/Row';
@@ -126,7 +126,7 @@ const SelectButton = memo(({label, noneLabel, error, hint, disabled, compact, ch
                 role="button"
                 aria-label={chosen ? `${label}: ${chosen}` : label}
                 disabled={disabled}
-                onPress={event => isNewTap(event) && onOpen()}
+                onPress={onNewTap(onOpen)}
                 style={({pressed}) => [compact && styles.chipTarget, pressed && layout.pressed]}>
                 <View style={[look, styles.roomAtEnd]}>
                     <Text

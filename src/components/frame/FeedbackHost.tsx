@@ -3,7 +3,7 @@ import {Snackbar} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {t} from '../../locales';
 import {Buttons} from '../controls/Buttons';
-import {isNewTap} from '../controls/doubleTap';
+import {onNewTap} from '../controls/doubleTap';
 import {attempt, feedbackState} from '../overlays/feedback';
 import {Sheet} from '../overlays/Sheet';
 import {Text} from '../text/Text';
@@ -35,9 +35,7 @@ export function FeedbackHost({sheetId}: {sheetId?: string}) {
                     onDismiss={() => feedbackState.setState(now => (now.notice === notice ? {notice: null} : now))}
                     wrapperStyle={sheetId ? styles.overSheet : styles.notice}
                     style={styles.bar}
-                    action={
-                        action && {label: action.label, onPress: event => isNewTap(event) && attempt(action.onPress)}
-                    }>
+                    action={action && {label: action.label, onPress: onNewTap(() => attempt(action.onPress))}}>
                     {notice.message}
                 </Snackbar>
             )}

@@ -8,7 +8,7 @@ import {usePlace} from '../../navigation/context';
 import {TABS} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {useAppTheme} from '../../styles/theme';
-import {isNewTap} from '../controls/doubleTap';
+import {onNewTap} from '../controls/doubleTap';
 import {Glyph} from '../text/Glyph';
 import {Text} from '../text/Text';
 
@@ -34,7 +34,7 @@ export function TabLinks({direction}: {direction: 'row' | 'column'}) {
                         role="link"
                         aria-label={t(`common.tabs.${name}`)}
                         aria-current={isCurrent ? 'page' : undefined}
-                        onPress={event => isNewTap(event) && go(root)}
+                        onPress={onNewTap(() => go(root))}
                         style={({pressed}) => [
                             styles.link,
                             direction === 'row' ? layout.fill : styles.railLink,
