@@ -32,15 +32,12 @@ export function driverFor(page, width) {
     async function reach(...finds) {
         await settle();
         const atOnce = await firstFound(finds.length > 1 ? finds.slice(0, -1) : finds);
+        if (atOnce) {
+            return atOnce;
+        }
         const anywhere = finds.at(-1)(page);
-        return (
-            atOnce ??
-            (await anywhere
-                .first()
-                .waitFor()
-                .then(() => firstFound(finds))) ??
-            anywhere
-        );
+        await anywhere.first().waitFor();
+        return (await firstFound(finds)) ?? anywhere;
     }
 
     const app = {
